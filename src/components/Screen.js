@@ -1,0 +1,33 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, sizes, spacing } from '../styles/theme';
+import Header from './Header';
+
+/**
+ * A Header above the children; other props go to the Header. `isScrollable` gives a padded, centered column that
+ * clears the home bar. Without it, the children fill the screen and handle the bottom inset themselves.
+ */
+export default function Screen({ children, isScrollable, ...headerProps }) {
+    return (
+        <View style={styles.screen}>
+            <Header {...headerProps} />
+            <SafeAreaView edges={['left', 'right']} style={styles.screen}>
+                {isScrollable ? (
+                    <ScrollView contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled">
+                        <SafeAreaView edges={['bottom']} style={styles.column}>
+                            {children}
+                        </SafeAreaView>
+                    </ScrollView>
+                ) : (
+                    children
+                )}
+            </SafeAreaView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    scrollContent: { flexGrow: 1, alignItems: 'center' },
+    column: { flexGrow: 1, width: '100%', maxWidth: sizes.contentWidth, padding: spacing.lg, gap: spacing.md },
+});

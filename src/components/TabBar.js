@@ -1,0 +1,57 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, opacities, radii, sizes, spacing } from '../styles/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+
+const TAB_ICONS = { Home: 'home', Library: 'book-open-page-variant', Quiz: 'cards', Settings: 'cog' };
+
+export default function TabBar({ state, navigation, insets }) {
+    function selectTab(route) {
+        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        navigation.navigate(route.name);
+    }
+
+    return (
+        <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+            <View role="tablist" style={styles.tabs}>
+                {state.routes.map((route, index) => {
+                    const isSelected = index === state.index;
+                    const color = isSelected ? colors.link : colors.secondaryText;
+                    return (
+                        <Pressable
+                            key={route.key}
+                            role="tab"
+                            aria-label={route.name}
+                            aria-selected={isSelected}
+                            onPress={() => selectTab(route)}
+                            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+                        >
+                            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                                <Icon name={TAB_ICONS[route.name]} color={color} />
+                            </View>
+                            <AppText variant="badge" color={color} maxFontSizeMultiplier={sizes.maxBarFontScale}>
+                                {route.name}
+                            </AppText>
+                        </Pressable>
+                    );
+                })}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { alignItems: 'center', backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.workspace },
+    tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.contentWidth },
+    tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+    indicator: {
+        width: 60,
+        height: 30,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        backgroundColor: colors.surface,
+    },
+    selectedIndicator: { backgroundColor: colors.selectedTint },
+    pressed: { opacity: opacities.pressed },
+});

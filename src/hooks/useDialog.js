@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+export const DialogContext = createContext(null);
+
+/**
+ * Returns `confirm({ title, message, confirmLabel, cancelLabel, isDestructive })`, which resolves to a boolean, and
+ * `showMessage({ title, message })`, which resolves when the dialog closes.
+ */
+export function useDialog() {
+    return useContext(DialogContext);
+}
