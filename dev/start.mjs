@@ -1,0 +1,16 @@
+// `npm run dev [-- --lan]`: the local backend and the Expo dev server. --lan opens both to a phone on the same network.
+import { lanNetwork } from 'lan-network';
+import { parseArgs } from 'node:util';
+import { runNodeScript, runWithBackend } from './backend/runWithBackend.mjs';
+import { loopbackHost, ports } from './ports.js';
+
+const { values: options } = parseArgs({ options: { lan: { type: 'boolean' } } });
+const host = options.lan ? (await lanNetwork()).address : loopbackHost;
+
+await runWithBackend({ host }, (abortSignal) =>
+    runNodeScript('expo/bin/cli', ['start', import.meta.dirname, '--port', String(ports.app)], {
+        abortSignal,
+        // Linnet uses no Expo account or service, so the CLI needs no network.
+        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', REACT_NATIVE_PACKAGER_HOSTNAME: host },
+    }),
+);

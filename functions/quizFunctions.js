@@ -1,0 +1,3 @@
+export function createQuizFunctions() {
+    return {};
+}

@@ -1,0 +1,39 @@
+/** Firebase Auth users and the records under users/{uid}. */
+export function createAccountRepository({ auth, firestore }) {
+    return {
+        async findOrCreateUser(email) {
+            try {
+                return await auth.createUser({ email, emailVerified: true });
+            } catch (error) {
+                if (error.code === 'auth/email-already-exists') {
+                    return auth.getUserByEmail(email);
+                }
+                throw error;
+            }
+        },
+
+        async removeCredentials({ uid, providerData }) {
+            await auth.updateUser(uid, { providersToUnlink: providerData.map(({ providerId }) => providerId) });
+            await auth.revokeRefreshTokens(uid);
+        },
+
+        async setVerifiedEmail(uid, email) {
+            await auth.updateUser(uid, { email, emailVerified: true });
+        },
+
+        createCustomToken: (uid) => auth.createCustomToken(uid),
+
+        deleteUserRecords: (uid) => firestore.recursiveDelete(firestore.collection('users').doc(uid)),
+
+        async deleteUser(uid) {
+            try {
+                await auth.deleteUser(uid);
+            } catch (error) {
+                // A simultaneous request may have deleted the user first.
+                if (error.code !== 'auth/user-not-found') {
+                    throw error;
+                }
+            }
+        },
+    };
+}
