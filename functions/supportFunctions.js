@@ -1,3 +1,8 @@
-export function createSupportFunctions() {
-    return {};
+import { createSupportController } from './controller/supportController.js';
+import { createSupportRepository } from './repository/supportRepository.js';
+import { createSupportService } from './service/supportService.js';
+
+export function createSupportFunctions({ firestore, createEndpoint, rateLimiter }) {
+    const supportService = createSupportService({ supportRepository: createSupportRepository(firestore), rateLimiter });
+    return createSupportController({ createEndpoint, supportService });
 }

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { ApiError } from '../apiError.js';
+import { MAX_MESSAGE_LENGTH } from '../service/supportService.js';
+
+// userId becomes a segment of a document path.
+const userIdSchema = z.string().regex(/^[a-z\d][\w-]{0,127}$/i);
+
+const messageSchema = z.object({
+    id: z.uuid().toLowerCase(),
+    body: z
+        .string()
+        .trim()
+        .min(1)
+        .refine((body) => [...body].length <= MAX_MESSAGE_LENGTH, `must have at most ${MAX_MESSAGE_LENGTH} characters`),
+});
+
+const pageSchema = z
+    .object({ before: z.int().min(1).optional(), after: z.int().min(0).optional() })
+    .refine(({ before, after }) => before === undefined || after === undefined, 'before and after are exclusive');
+
+const inboxPageSchema = z.object({ cursor: z.string().max(200).optional() });
+
+export function createSupportController({ createEndpoint, supportService }) {
+    function createAgentEndpoint(bodySchema, handleRequest) {
+        return createEndpoint({ bodySchema }, (request) => {
+            if (request.claims.supportAgent !== true) {
+                throw new ApiError(403, 'agent-required', 'The ID token must have the claim supportAgent: true');
+            }
+            return handleRequest(request);
+        });
+    }
+
+    return {
+        postSupportMessage: createEndpoint({ bodySchema: messageSchema }, async ({ claims, body }) => ({
+            message: await supportService.postMessage(claims, body),
+        })),
+
+        listSupportMessages: createEndpoint({ bodySchema: pageSchema }, async ({ uid, body }) => ({
+            messages: await supportService.listMessages(uid, body),
+        })),
+
+        listSupportThreads: createAgentEndpoint(inboxPageSchema, ({ body }) => supportService.listThreads(body.cursor)),
+
+        listThreadMessages: createAgentEndpoint(pageSchema.safeExtend({ userId: userIdSchema }), async ({ body }) => ({
+            messages: await supportService.listMessages(body.userId, body),
+        })),
+
+        postSupportReply: createAgentEndpoint(
+            messageSchema.extend({ userId: userIdSchema }),
+            async ({ uid, body }) => ({
+                message: await supportService.postReply(uid, body),
+            }),
+        ),
+    };
+}
