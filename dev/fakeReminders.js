@@ -1,0 +1,37 @@
+import { getLocalDate } from '../src/utilities/localDate';
+import { getUpcomingReminders } from '../src/utilities/reminderSchedule';
+
+/**
+ * Shows no notification. It records `calls` and keeps `pendingReminders`.
+ * Set `isPermissionGranted` to false to deny the permission.
+ */
+export function createFakeReminders() {
+    const reminders = {
+        isPermissionGranted: true,
+        calls: [],
+        pendingReminders: [],
+
+        hasPermission: async () => reminders.isPermissionGranted,
+
+        async requestPermission() {
+            reminders.calls.push({ name: 'requestPermission' });
+            return reminders.isPermissionGranted;
+        },
+
+        async schedule(time, { skipToday = false } = {}) {
+            reminders.calls.push({ name: 'schedule', time, skipToday });
+            reminders.pendingReminders = getUpcomingReminders({ time, skipToday, now: new Date() });
+        },
+
+        async cancelToday() {
+            reminders.calls.push({ name: 'cancelToday' });
+            reminders.pendingReminders = reminders.pendingReminders.filter(({ date }) => date !== getLocalDate());
+        },
+
+        async cancelAll() {
+            reminders.calls.push({ name: 'cancelAll' });
+            reminders.pendingReminders = [];
+        },
+    };
+    return reminders;
+}

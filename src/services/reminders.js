@@ -1,0 +1,81 @@
+import * as Notifications from 'expo-notifications';
+import { getLocalDate } from '../utilities/localDate';
+import { getUpcomingReminders } from '../utilities/reminderSchedule';
+import { createTaskQueue } from '../utilities/taskQueue';
+
+const CHANNEL_ID = 'daily-reminder';
+
+// The timestamp is part of the identifier, so a change of time or time zone replaces the notification.
+function getIdentifier({ date, triggerAt }) {
+    return `${date}_${triggerAt.getTime()}`;
+}
+
+/** Does nothing on iOS. */
+function createChannel() {
+    return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+        name: 'Daily reminder',
+        importance: Notifications.AndroidImportance.DEFAULT,
+    });
+}
+
+async function getPendingIdentifiers() {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.map(({ identifier }) => identifier);
+}
+
+function cancelNotifications(identifiers) {
+    return Promise.all(identifiers.map((identifier) => Notifications.cancelScheduledNotificationAsync(identifier)));
+}
+
+function scheduleNotification(reminder) {
+    return Notifications.scheduleNotificationAsync({
+        identifier: getIdentifier(reminder),
+        content: { ...reminder.message, sound: true },
+        trigger: {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: reminder.triggerAt,
+            channelId: CHANNEL_ID,
+        },
+    });
+}
+
+async function replaceSchedule(time, skipToday) {
+    await createChannel();
+    const pendingIdentifiers = await getPendingIdentifiers();
+    const reminders = getUpcomingReminders({ time, skipToday, now: new Date() });
+    const requiredIdentifiers = reminders.map(getIdentifier);
+    const missingReminders = reminders.filter((reminder) => !pendingIdentifiers.includes(getIdentifier(reminder)));
+
+    await cancelNotifications(pendingIdentifiers.filter((identifier) => !requiredIdentifiers.includes(identifier)));
+    await Promise.all(missingReminders.map(scheduleNotification));
+}
+
+async function cancelToday() {
+    const pendingIdentifiers = await getPendingIdentifiers();
+    await cancelNotifications(pendingIdentifiers.filter((identifier) => identifier.startsWith(getLocalDate())));
+    await Notifications.dismissAllNotificationsAsync();
+}
+
+/** Daily reminders, which are the app's only notifications. */
+export function createReminders() {
+    // Serialized, so that a schedule in progress cannot restore a reminder that a later call cancels.
+    const enqueue = createTaskQueue();
+
+    return {
+        hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+
+        /** Resolves to whether the permission is granted. */
+        async requestPermission() {
+            // Android 13 shows the permission prompt only after a channel exists.
+            await createChannel();
+            return (await Notifications.requestPermissionsAsync()).granted;
+        },
+
+        /** Replaces the pending reminders with one a day at `time` ('HH:mm'). Idempotent. */
+        schedule: (time, { skipToday = false } = {}) => enqueue(() => replaceSchedule(time, skipToday)),
+
+        cancelToday: () => enqueue(cancelToday),
+
+        cancelAll: () => enqueue(() => Notifications.cancelAllScheduledNotificationsAsync()),
+    };
+}
