@@ -1,0 +1,26 @@
+export function createFakeMediaStore() {
+    const files = new Map();
+
+    async function read(path) {
+        if (!files.has(path)) {
+            throw new Error(`No file at path ${path}`);
+        }
+        return files.get(path);
+    }
+
+    return {
+        files,
+        read,
+        readText: async (path) => Buffer.from(await read(path)).toString(),
+        getUri: async (path) => `memory:///${path}`,
+        async save(path, bytes) {
+            files.set(path, bytes);
+        },
+        async remove(path) {
+            files.delete(path);
+        },
+        async removeDirectory(directory) {
+            [...files.keys()].filter((path) => path.startsWith(`${directory}/`)).forEach((path) => files.delete(path));
+        },
+    };
+}
