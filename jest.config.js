@@ -30,6 +30,7 @@ module.exports = {
             testEnvironment: 'node',
             testMatch: NODE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
             transform: { '\\.m?js$': 'babel-jest' },
+            transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
         },
     ],
 };

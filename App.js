@@ -1,0 +1,43 @@
+import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
+import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ServicesContext } from './src/hooks/useServices';
+import AppNavigator from './src/root/AppNavigator';
+import DialogProvider from './src/root/DialogProvider';
+import UserScope from './src/root/UserScope';
+import { fonts } from './src/styles/theme';
+
+const FONT_SOURCES = {
+    [fonts.regular]: DMSans_400Regular,
+    [fonts.bold]: DMSans_700Bold,
+    ...MaterialCommunityIcons.font,
+};
+
+export default function App({ services }) {
+    const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+    if (!areFontsLoaded && !fontError) {
+        return null;
+    }
+
+    return (
+        <GestureHandlerRootView>
+            <SafeAreaProvider>
+                <ServicesContext value={services}>
+                    <StatusBar style="light" />
+                    <ActionSheetProvider>
+                        <DialogProvider>
+                            <UserScope uid="local">
+                                <AppNavigator />
+                            </UserScope>
+                        </DialogProvider>
+                    </ActionSheetProvider>
+                </ServicesContext>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}

@@ -1,0 +1,24 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { registerRootComponent } from 'expo';
+import { createDevServices } from '../devServices';
+import { createFakeReminders } from '../fakeReminders';
+import { createBrowserTimePicker } from '../browserTimePicker';
+import { createBrowserMediaStore } from './mediaStore';
+import { createBrowserPhotoDecoder } from './photoDecoder';
+import { createBrowserPrinter } from './printer';
+import { createBrowserSharing } from './sharing';
+
+const services = createDevServices({
+    mediaStore: createBrowserMediaStore(),
+    photoDecoder: createBrowserPhotoDecoder(),
+    printer: createBrowserPrinter(),
+    reminders: createFakeReminders(),
+    sharing: createBrowserSharing(),
+    timePicker: createBrowserTimePicker(),
+});
+
+// Skia reads the CanvasKit global on import, so App loads after it.
+LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` }).then(() => {
+    const App = require('../../App').default;
+    registerRootComponent(() => <App services={services} />);
+});

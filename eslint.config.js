@@ -1,0 +1,75 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+// Each directory of src/ and the other directories that it may import.
+const ALLOWED_IMPORTS = {
+    root: ['screens', 'components', 'hooks', 'stores', 'styles'],
+    screens: ['components', 'hooks', 'graphics', 'styles', 'utilities'],
+    components: ['graphics', 'styles', 'utilities'],
+    hooks: ['graphics', 'utilities'],
+    stores: ['utilities'],
+    api: ['utilities'],
+    graphics: ['utilities'],
+    services: ['utilities'],
+    styles: [],
+    utilities: [],
+};
+
+const IMPORT_ZONES = [
+    ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({
+        target: `src/${directory}`,
+        from: 'src',
+        except: [directory, ...allowedDirectories],
+    })),
+    { target: ['index.js', 'dev'], from: 'src', except: ['services', 'api', 'utilities'] },
+    { target: 'App.js', from: 'src', except: ['root', ...ALLOWED_IMPORTS.root] },
+    { target: ['App.js', 'src/!(services)/**'], from: 'modules' },
+    { target: ['index.js', 'App.js', 'src', 'modules', 'functions'], from: ['dev', 'test', 'scripts'] },
+    { target: ['index.js', 'App.js', 'src'], from: 'functions' },
+    { target: 'functions', from: 'src' },
+    { target: 'functions/controller', from: 'functions/repository' },
+    { target: 'functions/service', from: 'functions/controller' },
+    { target: 'functions/repository', from: ['functions/controller', 'functions/service'] },
+];
+
+const SERVICE_PACKAGES = [
+    'firebase',
+    '@sentry/*',
+    '@react-native-async-storage/*',
+    '@react-native-community/*',
+    '@react-native-google-signin/*',
+    'expo-*',
+    '!expo-image',
+    '!expo-splash-screen',
+    '!expo-status-bar',
+];
+
+module.exports = defineConfig([
+    globalIgnores(['android', 'ios', 'output', '**/.expo']),
+    expoConfig,
+    {
+        rules: {
+            'import/no-cycle': ['error', { ignoreExternal: true }],
+            'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+            'prefer-const': 'error',
+            curly: 'error',
+        },
+    },
+    {
+        files: ['src/**'],
+        ignores: ['src/services/**'],
+        rules: {
+            'no-console': 'error',
+            'no-restricted-imports': [
+                'error',
+                { patterns: [{ group: SERVICE_PACKAGES, message: 'Only src/services imports this package.' }] },
+            ],
+        },
+    },
+    {
+        files: ['*.config.js', 'dev/**', 'functions/**', 'scripts/**', 'test/**'],
+        languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+    },
+    { files: ['test/**'], languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,37 @@
+// CommonJS, because both Node scripts and Jest load this file.
+const { chromium } = require('playwright-core');
+const which = require('which');
+const { ports } = require('../../dev/ports');
+
+// `insets` are the status bar and the home bar.
+const SCREEN_SIZES = {
+    small: { viewport: { width: 320, height: 568 }, insets: { top: 20 } },
+    phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+    tablet: { viewport: { width: 1366, height: 1024 }, insets: { top: 24, bottom: 20 } },
+};
+const FIRST_BUNDLE_TIMEOUT_MS = 300_000;
+
+function launchBrowser() {
+    return chromium.launch({
+        executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+        args: ['--enable-unsafe-swiftshader'],
+    });
+}
+
+/** Opens the browser preview in a fresh profile and returns the Playwright page, at Home. */
+async function openApp(browser, { size = 'phone', deviceScaleFactor = 1 } = {}) {
+    const { viewport, insets } = SCREEN_SIZES[size];
+    const page = await browser.newPage({ viewport, deviceScaleFactor, hasTouch: true, locale: 'en-GB' });
+    page.setDefaultTimeout(60_000);
+    page.on('pageerror', (error) => console.error(error));
+    // Without Metro's sockets, an edit to a source file cannot reload the page.
+    await page.routeWebSocket(/\/(hot|message)$/, () => {});
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+
+    await page.goto(`http://localhost:${ports.app}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
+    await page.getByRole('tab', { name: 'Home' }).waitFor();
+    return page;
+}
+
+module.exports = { SCREEN_SIZES, launchBrowser, openApp };

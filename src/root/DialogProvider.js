@@ -1,0 +1,48 @@
+import { useMemo, useState } from 'react';
+import Dialog from '../components/Dialog';
+import { DialogContext } from '../hooks/useDialog';
+
+/** Shows the dialogs requested through useDialog, one at a time in request order. */
+export default function DialogProvider({ children }) {
+    const [requests, setRequests] = useState([]);
+    const [request] = requests;
+
+    const dialog = useMemo(() => {
+        const openDialog = (content) =>
+            new Promise((resolve) => setRequests((queue) => [...queue, { ...content, resolve }]));
+        return {
+            showMessage: ({ title, message }) => openDialog({ title, message, choices: [{ label: 'OK' }] }),
+            confirm: ({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive }) =>
+                openDialog({
+                    title,
+                    message,
+                    choices: [
+                        { label: confirmLabel, variant: isDestructive ? 'danger' : 'primary', result: true },
+                        { label: cancelLabel, variant: 'secondary', result: false },
+                    ],
+                }),
+        };
+    }, []);
+
+    function closeDialog(result) {
+        setRequests((queue) => queue.filter((queuedRequest) => queuedRequest !== request));
+        request.resolve(result);
+    }
+
+    return (
+        <DialogContext value={dialog}>
+            {children}
+            {request && (
+                <Dialog
+                    title={request.title}
+                    message={request.message}
+                    actions={request.choices.map(({ result, ...button }) => ({
+                        ...button,
+                        onPress: () => closeDialog(result),
+                    }))}
+                    onDismiss={() => closeDialog(false)}
+                />
+            )}
+        </DialogContext>
+    );
+}

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createDevice } from './device';
+import { createHaptics } from './haptics';
+import { createLifecycle } from './lifecycle';
+import { createMediaStore } from './mediaStore';
+import { createNetwork } from './network';
+import { createPhotoDecoder } from './photoDecoder';
+import { createPhotoPicker } from './photoPicker';
+import { createPrinter } from './printer';
+import { createSharing } from './sharing';
+import { createTimePicker } from './timePicker';
+
+/** The services that need neither settings nor a custom native build. */
+export function createDeviceServices() {
+    const sharing = createSharing();
+    return {
+        device: createDevice(),
+        haptics: createHaptics(),
+        lifecycle: createLifecycle(),
+        mediaStore: createMediaStore(),
+        network: createNetwork(),
+        photoDecoder: createPhotoDecoder(),
+        photoPicker: createPhotoPicker(),
+        printer: createPrinter({ sharing }),
+        sharing,
+        storage: AsyncStorage,
+        timePicker: createTimePicker(),
+    };
+}

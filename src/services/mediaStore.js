@@ -1,0 +1,25 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+function removeEntry(entry) {
+    if (entry.exists) {
+        entry.delete();
+    }
+}
+
+/** Page files. Paths are relative to the document directory, which moves when iOS updates the app. */
+export function createMediaStore() {
+    const getFile = (path) => new File(Paths.document, path);
+
+    return {
+        async save(path, bytes) {
+            const file = getFile(path);
+            file.create({ intermediates: true });
+            file.write(bytes);
+        },
+        read: async (path) => getFile(path).bytes(),
+        readText: async (path) => getFile(path).text(),
+        getUri: async (path) => getFile(path).uri,
+        remove: async (path) => removeEntry(getFile(path)),
+        removeDirectory: async (path) => removeEntry(new Directory(Paths.document, path)),
+    };
+}

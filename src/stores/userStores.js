@@ -1,0 +1,28 @@
+import { createAppLockStore } from './appLockStore';
+import { createEntitlementStore } from './entitlementStore';
+import { createMessageQueueStore } from './messageQueueStore';
+import { createPagesStore } from './pagesStore';
+import { createPaletteStore } from './paletteStore';
+import { createPrintSettingsStore } from './printSettingsStore';
+import { createQuizAttemptStore } from './quizAttemptStore';
+import { createReminderStore } from './reminderStore';
+import { createStreakStore } from './streakStore';
+
+/** `context` is `{ services, uid }`. */
+export function createUserStores(context) {
+    return {
+        appLock: createAppLockStore(context),
+        entitlement: createEntitlementStore(context),
+        messageQueue: createMessageQueueStore(context),
+        pages: createPagesStore(context),
+        palette: createPaletteStore(context),
+        printSettings: createPrintSettingsStore(context),
+        quizAttempt: createQuizAttemptStore(context),
+        reminder: createReminderStore(context),
+        streak: createStreakStore(context),
+    };
+}
+
+export function loadStores(stores) {
+    return Promise.all(Object.values(stores).map((store) => store.getState().load()));
+}

@@ -1,0 +1,17 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { createFakeServices } from '../fakes/fakeServices';
+
+export const TEST_UID = 'local';
+
+/** Renders the whole app as the subscriber TEST_UID and waits for Home. Returns `services`. */
+export async function renderApp(services = createFakeServices()) {
+    render(<App services={services} />);
+    await screen.findByRole('tab', { name: 'Home' });
+    return services;
+}
+
+/** Waits for an enabled control and presses it. */
+export async function pressControl(name, role = 'button') {
+    fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
