@@ -1,0 +1,63 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, opacities, radii, sizes, spacing } from '../../styles/theme';
+import { QUESTION_COUNT } from '../../utilities/quizAttempt';
+import { formatRank } from '../../utilities/quizFormat';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import Card from '../Card';
+
+const TILE_COLORS = [colors.orange, colors.sky, colors.accent, colors.lavender];
+
+function getSummary(hasPlayed, result) {
+    if (result) {
+        return `${result.score} points · ${formatRank(result)}`;
+    }
+    return hasPlayed ? 'New colors tomorrow' : `${QUESTION_COUNT} colors, about a minute`;
+}
+
+export default function QuizCard({ hasPlayed, result, onPress }) {
+    const summary = getSummary(hasPlayed, result);
+    return (
+        <Pressable
+            role="button"
+            aria-label={`Today's Color Quiz, ${hasPlayed ? 'played' : 'not played yet'}, ${summary}`}
+            onPress={onPress}
+            style={({ pressed }) => pressed && styles.pressed}
+        >
+            <Card style={styles.card}>
+                <View style={styles.tiles}>
+                    {TILE_COLORS.map((backgroundColor) => (
+                        <View key={backgroundColor} style={[styles.tile, { backgroundColor }]} />
+                    ))}
+                </View>
+                <View style={styles.text}>
+                    <AppText variant="bodyBold">{"Today's Color Quiz"}</AppText>
+                    <AppText variant="caption" color={colors.secondaryText}>
+                        {summary}
+                    </AppText>
+                </View>
+                {hasPlayed ? (
+                    <Badge label="Played" />
+                ) : (
+                    <AppText variant="bodyBold" color={colors.link}>
+                        Play
+                    </AppText>
+                )}
+            </Card>
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+    tiles: {
+        width: sizes.touchTarget,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        overflow: 'hidden',
+        borderRadius: radii.field,
+    },
+    tile: { width: '50%', height: sizes.touchTarget / 2 },
+    text: { flex: 1 },
+    pressed: { opacity: opacities.pressed },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../styles/theme';
+import { QUESTION_COUNT } from '../../utilities/quizAttempt';
+import AppText from '../AppText';
+import Button from '../Button';
+import Card from '../Card';
+import TimerRing from './TimerRing';
+
+/** `answer` is undefined until the user chooses an option or the time runs out. */
+export default function QuizQuestion({ question, questionIndex, remainingMs, answer, onChoose }) {
+    return (
+        <>
+            <View style={styles.progress}>
+                {Array.from({ length: QUESTION_COUNT }, (_, index) => (
+                    <View key={index} style={[styles.segment, index <= questionIndex && styles.reachedSegment]} />
+                ))}
+            </View>
+            <View style={styles.headingRow}>
+                <View aria-live="polite" style={styles.heading}>
+                    <AppText variant="caption" color={colors.secondaryText}>
+                        Question {questionIndex + 1} of {QUESTION_COUNT}
+                    </AppText>
+                    <AppText role="heading" variant="title">
+                        {answer?.choiceIndex === null ? "Time's up" : 'Name this color'}
+                    </AppText>
+                </View>
+                <TimerRing remainingMs={remainingMs} />
+            </View>
+            <Card style={styles.swatchCard}>
+                <View
+                    accessible
+                    role="img"
+                    aria-label="The color to name"
+                    style={[styles.swatch, { backgroundColor: question.hex }]}
+                />
+            </Card>
+            <View style={styles.options}>
+                {question.options.map((name, index) => (
+                    <Button
+                        key={name}
+                        label={name}
+                        variant={answer?.choiceIndex === index ? 'primary' : 'secondary'}
+                        isDisabled={answer !== undefined && answer.choiceIndex !== index}
+                        onPress={() => onChoose(index)}
+                    />
+                ))}
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    progress: { flexDirection: 'row', gap: spacing.sm },
+    segment: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
+    reachedSegment: { backgroundColor: colors.primary },
+    headingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    heading: { flex: 1 },
+    swatchCard: { flexGrow: 1, padding: spacing.sm },
+    swatch: { flexGrow: 1, minHeight: 96, borderRadius: radii.field },
+    options: { gap: spacing.sm },
+});

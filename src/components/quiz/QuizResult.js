@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../styles/theme';
+import { formatCountdown, formatRankWithPercentile } from '../../utilities/quizFormat';
+import AppText from '../AppText';
+import Card from '../Card';
+import Icon from '../Icon';
+import AnswerList from './AnswerList';
+import Podium from './Podium';
+
+export default function QuizResult({ result, nextQuizInMs }) {
+    return (
+        <>
+            <Card style={styles.summary}>
+                <Podium leaders={result.leaders} />
+                <View>
+                    <AppText role="heading" variant="display" isCentered>
+                        {result.score} points
+                    </AppText>
+                    <AppText color={colors.secondaryText} isCentered>
+                        You named {result.correct} of {result.answers.length} colors
+                    </AppText>
+                </View>
+                <View style={styles.rank}>
+                    <AppText variant="bodyBold" isCentered>
+                        {formatRankWithPercentile(result)}
+                    </AppText>
+                </View>
+                <AppText variant="footnote" color={colors.secondaryText} isCentered>
+                    Your place can change as more people play.
+                </AppText>
+            </Card>
+            <Card style={styles.countdown}>
+                <Icon name="clock-outline" color={colors.primary} />
+                <AppText style={styles.countdownText}>
+                    Next quiz in <AppText variant="bodyBold">{formatCountdown(nextQuizInMs)}</AppText>
+                </AppText>
+            </Card>
+            <AnswerList title="Answers" answers={result.answers} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: { alignItems: 'center', gap: spacing.md },
+    rank: {
+        paddingHorizontal: spacing.xl,
+        paddingVertical: spacing.sm,
+        borderRadius: radii.card,
+        backgroundColor: colors.accent,
+    },
+    countdown: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    countdownText: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import Banner from '../components/Banner';
+import LoadingView from '../components/LoadingView';
+import AnswerList from '../components/quiz/AnswerList';
+import QuizFailure from '../components/quiz/QuizFailure';
+import QuizIntro from '../components/quiz/QuizIntro';
+import QuizResult from '../components/quiz/QuizResult';
+import Screen from '../components/Screen';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useStartQuiz } from '../hooks/useStartQuiz';
+import { useStoreState } from '../hooks/useStoreState';
+import { TODAY_QUIZ_KEY, useTodayQuiz } from '../hooks/useTodayQuiz';
+import { formatRankWithPercentile } from '../utilities/quizFormat';
+
+const COUNTDOWN_INTERVAL_MS = 10_000;
+const OFFLINE_ERROR = { kind: 'offline' };
+
+function QuizContent() {
+    const isOnline = useIsOnline();
+    const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS);
+    const { query, result, previousResult, nextQuizAt } = useTodayQuiz();
+    const { attempt, submitError, submitAttempt } = useStoreState('quizAttempt');
+    const start = useStartQuiz();
+    const hasUnsentAnswers = attempt?.status === 'finished';
+
+    if (result && currentTime < nextQuizAt) {
+        return (
+            <>
+                {!isOnline && (
+                    <Banner icon="wifi-off" tone="warning" message="You're offline. Your place may have changed." />
+                )}
+                <QuizResult result={result} nextQuizInMs={nextQuizAt - currentTime} />
+            </>
+        );
+    }
+    if (!isOnline) {
+        return <QuizFailure error={OFFLINE_ERROR} hasUnsentAnswers={hasUnsentAnswers} />;
+    }
+    if (hasUnsentAnswers) {
+        return submitError ? (
+            <QuizFailure error={submitError} hasUnsentAnswers onRetry={submitAttempt} />
+        ) : (
+            <LoadingView message="Adding up your score…" />
+        );
+    }
+    if (query.isError && !query.isFetching) {
+        return <QuizFailure error={query.error} onRetry={query.refetch} />;
+    }
+    if (!query.isSuccess || currentTime >= nextQuizAt) {
+        return <LoadingView message="Mixing today's colors…" />;
+    }
+    if (start.isError) {
+        return <QuizFailure error={start.error} onRetry={start.mutate} />;
+    }
+    return (
+        <>
+            {attempt?.status === 'expired' && (
+                <Banner message="Your last quiz closed before we could send your answers. Here's a new one." />
+            )}
+            {previousResult && (
+                <Banner
+                    icon="podium"
+                    message={`Your last quiz: ${previousResult.score} points · ${formatRankWithPercentile(previousResult)}. A new one is ready.`}
+                />
+            )}
+            <QuizIntro isStarting={start.isPending} onStart={start.mutate} />
+            {previousResult && <AnswerList title="Your last answers" answers={previousResult.answers} />}
+        </>
+    );
+}
+
+export default function QuizScreen() {
+    const queryClient = useQueryClient();
+    // A tab stays mounted, so focus takes the place of the refetch on mount.
+    useFocusEffect(
+        useCallback(() => {
+            queryClient.refetchQueries({ queryKey: TODAY_QUIZ_KEY, stale: true }, { cancelRefetch: false });
+        }, [queryClient]),
+    );
+
+    return (
+        <Screen title="Color Quiz" isScrollable>
+            <QuizContent />
+        </Screen>
+    );
+}

@@ -1,0 +1,124 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Banner from '../components/Banner';
+import LoadingView from '../components/LoadingView';
+import Screen from '../components/Screen';
+import StateView from '../components/StateView';
+import MessageComposer from '../components/support/MessageComposer';
+import MessageList from '../components/support/MessageList';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useStoreState } from '../hooks/useStoreState';
+import { useSupportChat } from '../hooks/useSupportChat';
+import { colors, sizes, spacing } from '../styles/theme';
+
+// A separate component, so that typing does not render the thread again.
+function DraftComposer({ onSend }) {
+    const { draft, setDraft } = useStoreState('messageQueue');
+    return <MessageComposer text={draft} onChangeText={setDraft} onSend={onSend} />;
+}
+
+function EmptyThread({ status, onRetry }) {
+    if (status === 'offline') {
+        return (
+            <StateView
+                icon="wifi-off"
+                title="You're offline"
+                message="Write now, and we'll send your message when you're back online."
+            />
+        );
+    }
+    if (status === 'error') {
+        return (
+            <StateView
+                icon="cloud-alert-outline"
+                title="We couldn't load your chat"
+                message="Please try again in a moment."
+                actionLabel="Try again"
+                onAction={onRetry}
+            />
+        );
+    }
+    if (status === 'loading') {
+        return <LoadingView message="Opening your chat…" />;
+    }
+    return (
+        <StateView
+            icon="chat-processing-outline"
+            title="How can we help?"
+            message="Ask us anything about Linnet. Our reply will appear right here."
+        />
+    );
+}
+
+function ConnectionBanner({ status, onRetry }) {
+    if (status === 'offline') {
+        return (
+            <Banner
+                icon="wifi-off"
+                tone="warning"
+                message="You're offline. Messages will send when you're back."
+                style={styles.banner}
+            />
+        );
+    }
+    if (status === 'error') {
+        return (
+            <Banner
+                tone="error"
+                message="We couldn't check for replies."
+                actionLabel="Try again"
+                onAction={() => onRetry()}
+                style={styles.banner}
+            />
+        );
+    }
+    return null;
+}
+
+function getStatus(query, isOnline) {
+    if (!isOnline || query.error?.kind === 'offline') {
+        return 'offline';
+    }
+    // A query without data returns to 'pending' on each poll, which must not hide its failure.
+    if (query.isError || (query.isPending && query.errorUpdateCount > 0)) {
+        return 'error';
+    }
+    return query.isPending ? 'loading' : 'ready';
+}
+
+export default function SupportChatScreen({ navigation }) {
+    const { query, messages, olderPage, hasOlderPage, sendDraft, retryMessage, discardMessage } = useSupportChat();
+    const status = getStatus(query, useIsOnline());
+    // The keyboard covers the home bar, so it may also cover the composer's padding for it.
+    const keyboardOffset = Math.min(0, spacing.lg - useSafeAreaInsets().bottom);
+
+    return (
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.screen}>
+            <Screen title="Support" onBack={navigation.goBack}>
+                {messages.length === 0 ? (
+                    <ScrollView contentContainerStyle={styles.emptyContent} keyboardShouldPersistTaps="handled">
+                        <EmptyThread status={status} onRetry={query.refetch} />
+                    </ScrollView>
+                ) : (
+                    <>
+                        <ConnectionBanner status={status} onRetry={query.refetch} />
+                        <MessageList
+                            messages={messages}
+                            olderPageStatus={hasOlderPage ? olderPage.status : 'none'}
+                            onLoadOlder={olderPage.mutate}
+                            onRetry={retryMessage}
+                            onDiscard={discardMessage}
+                        />
+                    </>
+                )}
+                <DraftComposer onSend={sendDraft} />
+            </Screen>
+        </KeyboardAvoidingView>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.surface },
+    emptyContent: { flexGrow: 1 },
+    banner: { width: '92%', maxWidth: sizes.contentWidth, alignSelf: 'center', marginVertical: spacing.sm },
+});

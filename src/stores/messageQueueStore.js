@@ -1,0 +1,148 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { createStoredRecord, getUserKey } from '../utilities/storedRecord';
+import { isValidMessage, MAX_MESSAGE_LENGTH } from '../utilities/supportMessages';
+
+const MAX_TRY_COUNT = 5;
+// Doubles after each failed try.
+const INITIAL_BACKOFF_MS = 1000;
+// The delay after a failure that is not counted as a try: no connection, or the rate limit.
+const UNCOUNTED_RETRY_DELAY_MS = 10_000;
+
+const messageSchema = z.object({
+    id: z.string(),
+    body: z.string(),
+    createdAt: z.iso.datetime(),
+    localState: z.enum(['queued', 'failed']),
+    tryCount: z.int(),
+    // Orders the queue. createdAt cannot, because the device clock can change.
+    queueIndex: z.int(),
+});
+
+function sortByQueueIndex(messages) {
+    return [...messages].sort((first, second) => first.queueIndex - second.queueIndex);
+}
+
+/**
+ * Outgoing support messages, posted one at a time in order between `resumeSending` and `pauseSending`.
+ * Each has its own storage key, so a damaged record affects no other. A sent message stays in memory only.
+ */
+export function createMessageQueueStore({ services, uid }) {
+    const { storage } = services;
+    const keyPrefix = getUserKey(uid, 'messageQueue/');
+    const getRecord = (key) => createStoredRecord(storage, key, messageSchema);
+    const reportError = (error) => {
+        services.crashReporter.reportError(error);
+    };
+
+    let lastQueueIndex = 0;
+    let isPaused = true;
+    let isPosting = false;
+    let retryTimer = null;
+
+    return createStore((set, get) => {
+        const getOtherMessages = (messageId) => get().messages.filter(({ id }) => id !== messageId);
+        const setMessage = (message) => set({ messages: sortByQueueIndex([...getOtherMessages(message.id), message]) });
+
+        async function appendMessage(id, body) {
+            lastQueueIndex += 1;
+            const createdAt = new Date().toISOString();
+            const message = { id, body, createdAt, localState: 'queued', tryCount: 0, queueIndex: lastQueueIndex };
+            await getRecord(keyPrefix + id).write(message);
+            setMessage(message);
+            postNextMessage();
+        }
+
+        async function postNextMessage() {
+            const message = get().messages.find(({ localState }) => localState === 'queued');
+            if (!message || isPaused || isPosting || retryTimer !== null) {
+                return;
+            }
+            isPosting = true;
+            try {
+                const { createdAt } = await services.api.support.postMessage({ id: message.id, body: message.body });
+                setMessage({ ...message, createdAt, localState: 'sent' });
+                await getRecord(keyPrefix + message.id)
+                    .remove()
+                    .catch(reportError);
+            } catch (error) {
+                await handleFailure(message, error).catch(reportError);
+            }
+            isPosting = false;
+            postNextMessage();
+        }
+
+        async function handleFailure(message, error) {
+            if (error.kind === 'offline' || error.code === 'rate-limited' || isPaused) {
+                scheduleRetry(UNCOUNTED_RETRY_DELAY_MS);
+                return;
+            }
+            const tryCount = message.tryCount + 1;
+            const hasFailed = tryCount >= MAX_TRY_COUNT;
+            if (!hasFailed) {
+                scheduleRetry(INITIAL_BACKOFF_MS * 2 ** message.tryCount);
+            }
+            const updatedMessage = { ...message, tryCount, localState: hasFailed ? 'failed' : 'queued' };
+            setMessage(updatedMessage);
+            await getRecord(keyPrefix + message.id).write(updatedMessage);
+        }
+
+        function scheduleRetry(delayMs) {
+            if (!isPaused) {
+                retryTimer = setTimeout(get().resumeSending, delayMs);
+            }
+        }
+
+        function cancelRetry() {
+            clearTimeout(retryTimer);
+            retryTimer = null;
+        }
+
+        return {
+            messages: [],
+            // Kept here so that unsent text survives leaving the chat.
+            draft: '',
+
+            setDraft: (draft) => set({ draft }),
+
+            async load() {
+                try {
+                    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+                    const records = await Promise.all(keys.map((key) => getRecord(key).read().catch(reportError)));
+                    const messages = sortByQueueIndex(records.filter(Boolean));
+                    lastQueueIndex = messages.at(-1)?.queueIndex ?? 0;
+                    set({ messages });
+                } catch (error) {
+                    reportError(error);
+                }
+            },
+
+            /** Resolves once the message is stored. Rejects, and queues nothing, when it cannot be stored. */
+            async enqueueMessage(text) {
+                if (!isValidMessage(text)) {
+                    throw new RangeError(`text must have 1 to ${MAX_MESSAGE_LENGTH} characters`);
+                }
+                await appendMessage(services.device.createUuid(), text.trim());
+            },
+
+            /** Moves a failed message to the end of the queue. It keeps its id, in case an earlier try was stored. */
+            retryMessage: ({ id, body }) => appendMessage(id, body),
+
+            async discardMessage({ id }) {
+                await getRecord(keyPrefix + id).remove();
+                set({ messages: getOtherMessages(id) });
+            },
+
+            resumeSending() {
+                isPaused = false;
+                cancelRetry();
+                postNextMessage();
+            },
+
+            pauseSending() {
+                isPaused = true;
+                cancelRetry();
+            },
+        };
+    });
+}
