@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createAccountController } from './controller/accountController.js';
+import { createPageController } from './controller/pageController.js';
 import { createSignInController } from './controller/signInController.js';
 import { createMailer } from './gateway/mailer.js';
 import { createEndpointFactory } from './http/endpoint.js';
@@ -41,6 +42,7 @@ export function createFunctions({ getSettings, storeVerifiers }) {
     return {
         ...createSignInController({ createEndpoint, signInService }),
         ...createAccountController({ createEndpoint, accountService, entitlementService }),
+        ...createPageController({ getSettings }),
         ...createQuizFunctions(dependencies),
         ...createSupportFunctions(dependencies),
     };

@@ -1,16 +1,41 @@
-import nodemailer from 'nodemailer';
+import * as logger from 'firebase-functions/logger';
+import { ApiError } from '../apiError.js';
+import { renderTemplate } from '../templates.js';
+
+const SMTP_TIMEOUT_MS = 10_000;
 
 export function createMailer(getSettings) {
     return {
         async sendSignInMail({ email, code, lifetimeMinutes }) {
             const { smtpUrl, mailFrom, functionsUrl } = getSettings();
-            const link = `${functionsUrl}/openApp#code=${code}`;
-            await nodemailer.createTransport(smtpUrl).sendMail({
-                from: mailFrom,
-                to: email,
-                subject: 'Sign in to Linnet',
-                text: `Open this link on your phone to sign in:\n${link}\n\nOr enter this code: ${code}\n\nIt works for ${lifetimeMinutes} minutes.`,
+            // Imported on demand, to keep it out of the other functions' cold start.
+            const { createTransport } = await import('nodemailer');
+            const transport = createTransport({
+                url: smtpUrl,
+                connectionTimeout: SMTP_TIMEOUT_MS,
+                socketTimeout: SMTP_TIMEOUT_MS,
             });
+            // Mail clients strip linnet:// links, so the mail links to a page that opens the app.
+            const content = renderSignInMail({ link: `${functionsUrl}/openApp#code=${code}`, code, lifetimeMinutes });
+            try {
+                await transport.sendMail({ from: mailFrom, to: email, ...content });
+            } catch (error) {
+                logger.error(`SMTP command ${error.command} failed with ${error.code} ${error.responseCode ?? ''}`);
+                throw new ApiError(503, 'mail-unavailable', 'The SMTP server did not accept the mail');
+            }
         },
+    };
+}
+
+function renderSignInMail({ link, code, lifetimeMinutes }) {
+    const footnote = `The link and code work once, for ${lifetimeMinutes} minutes. Don’t share them with anyone. If you didn’t ask to sign in, you can ignore this email.`;
+    return {
+        subject: 'Sign in to Linnet',
+        text: [
+            `Open this link on the phone or tablet where you use Linnet:\n${link}`,
+            `Or type this code into the app: ${code}`,
+            footnote,
+        ].join('\n\n'),
+        html: renderTemplate('signInMail.mustache', { link, code, footnote }),
     };
 }

@@ -24,8 +24,16 @@ export function createEntitlementService({ entitlementRepository, storeVerifiers
         }
     }
 
+    async function acknowledgeIfNeeded({ store, purchaseId }, subscription) {
+        if (subscription?.needsAcknowledgement) {
+            await callStore(store, (verifier) => verifier.acknowledgePurchase(purchaseId, subscription.productId));
+        }
+    }
+
     async function refreshRecord(record) {
         const subscription = await callStore(record.store, (verifier) => verifier.fetchSubscription(record.purchaseId));
+        // A purchase that was pending may have been paid since.
+        await acknowledgeIfNeeded(record, subscription);
         const expiresAt = isPremiumPlan(subscription) ? subscription.expiresAt : null;
         // The account may have been deleted, or the purchase moved, during the store request.
         await entitlementRepository.saveRecordIf(
@@ -70,7 +78,10 @@ export function createEntitlementService({ entitlementRepository, storeVerifiers
             throw new ApiError(400, 'invalid-receipt', `receipt is not a Linnet subscription in store "${store}"`);
         }
 
-        const { productId, expiresAt, isPending, accountToken, needsAcknowledgement } = subscription;
+        // Before the write: a client that already has premium would not retry a failed acknowledgement.
+        await acknowledgeIfNeeded({ store, purchaseId }, subscription);
+
+        const { expiresAt, isPending, accountToken } = subscription;
         // Apple reuses the purchase id when a lapsed subscriber pays again from another Linnet account.
         const isBuyer = accountToken === getAccountToken(uid);
         const isSaved = await entitlementRepository.saveRecordIf(
@@ -79,9 +90,6 @@ export function createEntitlementService({ entitlementRepository, storeVerifiers
         );
         if (!isSaved) {
             throw new ApiError(409, 'purchase-in-use', 'receipt belongs to another account');
-        }
-        if (needsAcknowledgement) {
-            await callStore(store, (verifier) => verifier.acknowledgePurchase(purchaseId, productId));
         }
         return { ...(await readEntitlement(uid)), isPending };
     }
