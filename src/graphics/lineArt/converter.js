@@ -1,0 +1,66 @@
+import { createRenderer } from './pixels/renderer';
+import { PHOTO_STAGES, SHADER_STAGES, TRACING_STAGES } from './stages';
+import { buildLineArt } from './vectors/buildLineArt';
+
+const STAGES = [...PHOTO_STAGES, ...SHADER_STAGES, ...TRACING_STAGES];
+
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+/**
+ * Converts one upright photo to LineArt for any number of filters. The caller owns `image` and keeps it alive until
+ * `dispose()`. Stage results are cached, so a change of threshold or thickness reruns only buildLineArt.
+ */
+export function createConverter(skia, image) {
+    const photoRenderer = createRenderer(skia);
+    const blurRenderer = createRenderer(skia);
+    const results = { image, blur: null };
+    let stageIndex = 0;
+    let lastConversion = Promise.resolve();
+    let isDisposed = false;
+
+    function selectBlur(blur) {
+        if (blur !== results.blur) {
+            results.blur = blur;
+            stageIndex = Math.min(stageIndex, PHOTO_STAGES.length);
+            blurRenderer.releaseImages();
+        }
+    }
+
+    async function runConversion(filter, { signal, onProgress }) {
+        const isCancelled = () => isDisposed || signal?.aborted;
+        await yieldToEventLoop();
+        if (isCancelled()) {
+            return null;
+        }
+        selectBlur(filter.blur);
+        while (stageIndex < STAGES.length) {
+            const renderer = stageIndex < PHOTO_STAGES.length ? photoRenderer : blurRenderer;
+            Object.assign(results, STAGES[stageIndex](results, renderer));
+            stageIndex += 1;
+            onProgress?.(stageIndex / (STAGES.length + 1));
+            await yieldToEventLoop();
+            if (isCancelled()) {
+                return null;
+            }
+        }
+        blurRenderer.releaseImages();
+        const lineArt = buildLineArt(results, filter);
+        onProgress?.(1);
+        return { lineArt, edgeRatio: results.edgeRatio };
+    }
+
+    return {
+        /** Resolves to `{ lineArt, edgeRatio }`, or to null after an abort or `dispose()`. Calls run in order. */
+        convert(filter, options = {}) {
+            const startConversion = () => runConversion(filter, options);
+            lastConversion = lastConversion.then(startConversion, startConversion);
+            return lastConversion;
+        },
+
+        dispose() {
+            isDisposed = true;
+            photoRenderer.releaseImages();
+            blurRenderer.releaseImages();
+        },
+    };
+}

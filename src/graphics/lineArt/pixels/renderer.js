@@ -1,0 +1,109 @@
+/** Twice the largest working size, because resizePhoto supersamples. */
+const SURFACE_SIZE = 1920;
+
+// One surface serves every pass of every photo. Each pass draws and takes its snapshot synchronously.
+let sharedSurface = null;
+const effectsBySource = new Map();
+
+function getSurface({ Skia }) {
+    sharedSurface ??= Skia.Surface.MakeOffscreen(SURFACE_SIZE, SURFACE_SIZE);
+    if (!sharedSurface) {
+        throw new Error(`Cannot create an offscreen surface: size=${SURFACE_SIZE}`);
+    }
+    return sharedSurface;
+}
+
+function getEffect({ Skia }, source) {
+    if (!effectsBySource.has(source)) {
+        effectsBySource.set(source, Skia.RuntimeEffect.Make(source));
+    }
+    return effectsBySource.get(source);
+}
+
+export function getImageSize(image) {
+    return { width: image.width(), height: image.height() };
+}
+
+export function scaleSize({ width, height }, scale) {
+    return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+/** Runs image passes on the GPU. The renderer owns the images that it returns, until `releaseImages()`. */
+export function createRenderer(skia) {
+    const { Skia, AlphaType, BlendMode, ClipOp, ColorType, FilterMode, MipmapMode, TileMode } = skia;
+    const images = [];
+    const createRect = ({ width, height }) => Skia.XYWHRect(0, 0, width, height);
+
+    function renderImage(size, draw) {
+        const surface = getSurface(skia);
+        const canvas = surface.getCanvas();
+        const paint = Skia.Paint();
+        paint.setAntiAlias(false);
+        paint.setBlendMode(BlendMode.Src);
+        canvas.save();
+        try {
+            canvas.clipRect(createRect(size), ClipOp.Intersect, false);
+            draw(canvas, paint);
+        } finally {
+            canvas.restore();
+            paint.dispose();
+        }
+        const image = surface.makeImageSnapshot(createRect(size));
+        images.push(image);
+        return image;
+    }
+
+    /** Resamples bilinearly onto white, so the result is opaque. */
+    function resizeImage(image, size) {
+        return renderImage(size, (canvas) => {
+            const source = createRect(getImageSize(image));
+            canvas.clear(Skia.Color('white'));
+            canvas.drawImageRectOptions(image, source, createRect(size), FilterMode.Linear, MipmapMode.None);
+        });
+    }
+
+    function filterImage(image, imageFilter) {
+        return renderImage(getImageSize(image), (canvas, paint) => {
+            paint.setImageFilter(imageFilter);
+            canvas.drawImage(image, 0, 0, paint);
+            imageFilter.dispose();
+        });
+    }
+
+    function createInputShader(image, size, filterMode) {
+        const matrix = Skia.Matrix().scale(size.width / image.width(), size.height / image.height());
+        return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None, matrix);
+    }
+
+    /** `inputs` are the shader's children in order. Each is stretched to `size`, the size of the result. */
+    function runShader(source, inputs, { uniforms = [], size = getImageSize(inputs[0]), isInterpolated = true } = {}) {
+        const filterMode = isInterpolated ? FilterMode.Linear : FilterMode.Nearest;
+        return renderImage(size, (canvas, paint) => {
+            const children = inputs.map((image) => createInputShader(image, size, filterMode));
+            const shader = getEffect(skia, source).makeShaderWithChildren(uniforms, children);
+            paint.setShader(shader);
+            canvas.drawPaint(paint);
+            [shader, ...children].forEach((resource) => resource.dispose());
+        });
+    }
+
+    /** Returns a pixel map: `{ width, height, data }` with four bytes (RGBA) per pixel. */
+    function readPixelMap(image) {
+        const size = getImageSize(image);
+        const data = image.readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul });
+        if (!data) {
+            throw new Error(`Cannot read pixels: width=${size.width}, height=${size.height}`);
+        }
+        return { ...size, data };
+    }
+
+    return {
+        resizeImage,
+        runShader,
+        readPixelMap,
+        blurImage: (image, sigma) => filterImage(image, Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp)),
+        dilateImage: (image, radius) => filterImage(image, Skia.ImageFilter.MakeDilate(radius, radius)),
+        erodeImage: (image, radius) => filterImage(image, Skia.ImageFilter.MakeErode(radius, radius)),
+        releaseImages: () => images.splice(0).forEach((image) => image.dispose()),
+    };
+}
