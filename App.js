@@ -3,13 +3,15 @@ import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext } from './src/hooks/useServices';
 import AppNavigator from './src/root/AppNavigator';
 import DialogProvider from './src/root/DialogProvider';
-import UserScope from './src/root/UserScope';
+import StoreScope from './src/root/StoreScope';
+import { createDeviceStores } from './src/stores/deviceStores';
 import { fonts } from './src/styles/theme';
 
 const FONT_SOURCES = {
@@ -17,6 +19,9 @@ const FONT_SOURCES = {
     [fonts.bold]: DMSans_700Bold,
     ...MaterialCommunityIcons.font,
 };
+
+// AppNavigator hides the splash screen when the first screen has rendered.
+SplashScreen.preventAutoHideAsync();
 
 export default function App({ services }) {
     const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
@@ -31,9 +36,9 @@ export default function App({ services }) {
                     <StatusBar style="light" />
                     <ActionSheetProvider>
                         <DialogProvider>
-                            <UserScope uid="local">
+                            <StoreScope createStores={createDeviceStores}>
                                 <AppNavigator />
-                            </UserScope>
+                            </StoreScope>
                         </DialogProvider>
                     </ActionSheetProvider>
                 </ServicesContext>

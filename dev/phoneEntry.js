@@ -1,8 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { getReactNativePersistence } from 'firebase/auth';
 import App from '../App';
 import { createReminders } from '../src/services/reminders';
+import { createSecureStorage } from '../src/services/secureStorage';
+import { addDevMenuItems } from './devMenu';
 import { createDevServices } from './devServices';
 
-const services = createDevServices({ reminders: createReminders() });
+// The backend runs on the same machine as the Expo dev server.
+const [host] = Constants.expoConfig.hostUri.split(':');
+
+const services = createDevServices(
+    { host, persistence: getReactNativePersistence(AsyncStorage) },
+    { reminders: createReminders(), secureStorage: createSecureStorage() },
+);
+addDevMenuItems(services);
 
 registerRootComponent(() => <App services={services} />);

@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
+import { browserLocalPersistence } from 'firebase/auth';
 import { createDevServices } from '../devServices';
 import { createFakeReminders } from '../fakeReminders';
 import { createBrowserTimePicker } from '../browserTimePicker';
@@ -8,14 +10,18 @@ import { createBrowserPhotoDecoder } from './photoDecoder';
 import { createBrowserPrinter } from './printer';
 import { createBrowserSharing } from './sharing';
 
-const services = createDevServices({
-    mediaStore: createBrowserMediaStore(),
-    photoDecoder: createBrowserPhotoDecoder(),
-    printer: createBrowserPrinter(),
-    reminders: createFakeReminders(),
-    sharing: createBrowserSharing(),
-    timePicker: createBrowserTimePicker(),
-});
+const services = createDevServices(
+    { host: location.hostname, persistence: browserLocalPersistence },
+    {
+        mediaStore: createBrowserMediaStore(),
+        photoDecoder: createBrowserPhotoDecoder(),
+        printer: createBrowserPrinter(),
+        reminders: createFakeReminders(),
+        secureStorage: AsyncStorage,
+        sharing: createBrowserSharing(),
+        timePicker: createBrowserTimePicker(),
+    },
+);
 
 // Skia reads the CanvasKit global on import, so App loads after it.
 LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` }).then(() => {

@@ -1,4 +1,5 @@
 // CommonJS, because both Node scripts and Jest load this file.
+const { randomUUID } = require('node:crypto');
 const { chromium } = require('playwright-core');
 const which = require('which');
 const { ports } = require('../../dev/ports');
@@ -18,8 +19,17 @@ function launchBrowser() {
     });
 }
 
-/** Opens the browser preview in a fresh profile and returns the Playwright page, at Home. */
-async function openApp(browser, { size = 'phone', deviceScaleFactor = 1 } = {}) {
+/** Goes from Sign-in to the Paywall through the test login. The default `email` creates a new account. */
+async function signIn(page, email = `tester-${randomUUID().slice(0, 8)}@example.com`) {
+    await page.evaluate((address) => globalThis.linnet.socialSignIn.setEmail(address), email);
+    await page.getByRole('button', { name: 'Continue with Google' }).click();
+}
+
+/**
+ * Opens the browser preview in a fresh profile and returns the Playwright page: at the Tour when `isSignedOut`,
+ * otherwise at Home as a new subscriber. `email` selects an existing account that has no subscription.
+ */
+async function openApp(browser, { size = 'phone', deviceScaleFactor = 1, isSignedOut = false, email } = {}) {
     const { viewport, insets } = SCREEN_SIZES[size];
     const page = await browser.newPage({ viewport, deviceScaleFactor, hasTouch: true, locale: 'en-GB' });
     page.setDefaultTimeout(60_000);
@@ -30,8 +40,16 @@ async function openApp(browser, { size = 'phone', deviceScaleFactor = 1 } = {}) 
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
     await page.goto(`http://localhost:${ports.app}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
+    await page.getByRole('button', { name: 'Skip' }).waitFor();
+    if (isSignedOut) {
+        return page;
+    }
+
+    await page.getByRole('button', { name: 'Skip' }).click();
+    await signIn(page, email);
+    await page.getByRole('button', { name: 'Subscribe' }).click();
     await page.getByRole('tab', { name: 'Home' }).waitFor();
     return page;
 }
 
-module.exports = { SCREEN_SIZES, launchBrowser, openApp };
+module.exports = { SCREEN_SIZES, launchBrowser, openApp, signIn };

@@ -1,65 +1,43 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import TabBar from '../components/TabBar';
-import AdjustScreen from '../screens/AdjustScreen';
-import AppLockSetupScreen from '../screens/AppLockSetupScreen';
-import CanvasScreen from '../screens/CanvasScreen';
-import CelebrationScreen from '../screens/CelebrationScreen';
-import HomeScreen from '../screens/HomeScreen';
-import LibraryScreen from '../screens/LibraryScreen';
-import PrintScreen from '../screens/PrintScreen';
-import QuizPlayScreen from '../screens/QuizPlayScreen';
-import QuizScreen from '../screens/QuizScreen';
-import SettingsScreen from '../screens/SettingsScreen';
-import SourceScreen from '../screens/SourceScreen';
-import SupportChatScreen from '../screens/SupportChatScreen';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { useHabitShutdown } from '../hooks/useHabitShutdown';
+import { useStoreState } from '../hooks/useStoreState';
+import { createUserStores } from '../stores/userStores';
 import { colors } from '../styles/theme';
-
-const Stack = createNativeStackNavigator();
-const Tab = createBottomTabNavigator();
+import BackgroundSync from './BackgroundSync';
+import SignedInNavigator from './SignedInNavigator';
+import SignedOutNavigator from './SignedOutNavigator';
+import StoreScope from './StoreScope';
 
 const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } };
 const LINKING = {
     prefixes: ['linnet://'],
     config: {
         initialRouteName: 'Tabs',
-        screens: { Tabs: { screens: { Library: 'library' } }, Canvas: 'canvas/:pageId' },
+        screens: { Tabs: { screens: { Library: 'library' } }, Canvas: 'canvas/:pageId', SignIn: 'sign-in' },
     },
 };
-// A drag that starts at the edge of these screens belongs to their content.
-const NO_BACK_GESTURE = { gestureEnabled: false };
-
-function Tabs() {
-    return (
-        <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-            <Tab.Screen name="Home" component={HomeScreen} />
-            <Tab.Screen name="Library" component={LibraryScreen} />
-            <Tab.Screen name="Quiz" component={QuizScreen} />
-            <Tab.Screen name="Settings" component={SettingsScreen} />
-        </Tab.Navigator>
-    );
-}
 
 export default function AppNavigator() {
+    const { status, user, subscribeToAuth } = useStoreState('session');
+    useEffect(() => subscribeToAuth(), [subscribeToAuth]);
+    useHabitShutdown(status === 'signedOut');
+
+    if (status === 'loading') {
+        return null;
+    }
+    // One container serves every session, so the link that launched the app is handled only once.
     return (
-        <NavigationContainer theme={NAVIGATION_THEME} linking={LINKING}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-                <Stack.Screen name="Tabs" component={Tabs} />
-                <Stack.Screen name="Source" component={SourceScreen} />
-                <Stack.Screen name="Adjust" component={AdjustScreen} options={NO_BACK_GESTURE} />
-                <Stack.Screen
-                    name="Canvas"
-                    component={CanvasScreen}
-                    options={NO_BACK_GESTURE}
-                    getId={({ params }) => params.pageId}
-                />
-                <Stack.Screen name="QuizPlay" component={QuizPlayScreen} options={NO_BACK_GESTURE} />
-                <Stack.Screen name="Celebration" component={CelebrationScreen} />
-                <Stack.Screen name="Print" component={PrintScreen} />
-                <Stack.Screen name="AppLockSetup" component={AppLockSetupScreen} />
-                <Stack.Screen name="SupportChat" component={SupportChatScreen} />
-            </Stack.Navigator>
+        <NavigationContainer theme={NAVIGATION_THEME} linking={LINKING} onReady={SplashScreen.hide}>
+            {user ? (
+                <StoreScope key={user.uid} uid={user.uid} createStores={createUserStores}>
+                    <BackgroundSync />
+                    <SignedInNavigator />
+                </StoreScope>
+            ) : (
+                <SignedOutNavigator />
+            )}
         </NavigationContainer>
     );
 }

@@ -22,7 +22,3 @@ export function createUserStores(context) {
         streak: createStreakStore(context),
     };
 }
-
-export function loadStores(stores) {
-    return Promise.all(Object.values(stores).map((store) => store.getState().load()));
-}

@@ -1,15 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeAppLock } from '../../dev/fakeAppLock';
 import { createFakeReminders } from '../../dev/fakeReminders';
+import { createFakeSocialSignIn } from '../../dev/fakeSocialSignIn';
+import { createFakeSubscription } from '../../dev/fakeSubscription';
 import { createTimePicker } from '../../src/services/timePicker';
 import { encodeSamplePhoto, SAMPLE_PHOTO } from '../support/samplePhoto';
+import { createFakeApi } from './fakeApi';
+import { createFakeAuth } from './fakeAuth';
 import { createFakeMediaStore } from './fakeMediaStore';
+import { createFakeSecrets } from './fakeSecrets';
 import { createFakeLifecycle, createFakeNetwork } from './fakeSystemState';
 import { createFakeStorage } from './fakeStorage';
 
-export function createFakeServices(overrides) {
+/** The services of a signed-in subscriber. `api` replaces only the modules that it contains. */
+export function createFakeServices({ api: apiOverrides, ...overrides } = {}) {
+    const api = { ...createFakeApi(), ...apiOverrides };
     return {
+        api,
         appLock: createFakeAppLock(),
+        auth: createFakeAuth(),
         crashReporter: { reportError: jest.fn() },
         device: { createUuid: randomUUID, getRegionCode: () => 'GB', openUrl: jest.fn(), openSettings: jest.fn() },
         haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
@@ -24,9 +33,14 @@ export function createFakeServices(overrides) {
         },
         printer: { print: jest.fn(async () => {}), exportPdf: jest.fn(async () => {}) },
         reminders: createFakeReminders(),
+        secrets: createFakeSecrets(),
+        secureStorage: createFakeStorage(),
         sharing: { shareFile: jest.fn(async () => {}) },
+        socialSignIn: createFakeSocialSignIn(),
         storage: createFakeStorage(),
+        subscription: createFakeSubscription({ entitlementApi: api.entitlement }),
         timePicker: createTimePicker(),
+        userProfile: { getSupportReadAt: jest.fn(async () => null), setSupportReadAt: jest.fn(async () => {}) },
         ...overrides,
     };
 }

@@ -1,12 +1,18 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
+import { TEST_USER } from '../fakes/fakeAuth';
 import { createFakeServices } from '../fakes/fakeServices';
 
-export const TEST_UID = 'local';
+export const TEST_UID = TEST_USER.uid;
+
+/** Renders the whole app without waiting for a screen. */
+export function launchApp(services) {
+    render(<App services={services} />);
+}
 
 /** Renders the whole app as the subscriber TEST_UID and waits for Home. Returns `services`. */
 export async function renderApp(services = createFakeServices()) {
-    render(<App services={services} />);
+    launchApp(services);
     await screen.findByRole('tab', { name: 'Home' });
     return services;
 }

@@ -1,0 +1,105 @@
+import browserSupport from '../../support/openApp.js';
+
+const { signIn } = browserSupport;
+
+function pressButton(page, name) {
+    return page.getByRole('button', { name, exact: true }).click();
+}
+
+function setStoreBehavior(page, behavior) {
+    return page.evaluate((overrides) => globalThis.linnet.subscription.setBehavior(overrides), behavior);
+}
+
+async function captureTour(page, captureState) {
+    for (const cardName of ['create', 'filters', 'tools']) {
+        await captureState(`tour-${cardName}`, 'Next');
+        await pressButton(page, 'Next');
+    }
+    await captureState('tour-print', 'Done');
+    await pressButton(page, 'Done');
+}
+
+async function captureSignIn(page, captureState) {
+    await captureState('sign-in', 'Email me a link');
+
+    await page.getByRole('textbox').fill('robin@example');
+    await pressButton(page, 'Email me a link');
+    await captureState('sign-in-invalid-email', 'look like an email address');
+
+    await page.getByRole('textbox').fill(`robin${Date.now() % 10000}@example.com`);
+    await page.context().setOffline(true);
+    await pressButton(page, 'Email me a link');
+    await captureState('sign-in-offline', 'You’re offline');
+
+    await page.context().setOffline(false);
+    await pressButton(page, 'Try again');
+    await captureState('sign-in-check-email', 'Send a new link');
+
+    await page.getByRole('textbox').fill('k7qm2xwp');
+    await pressButton(page, 'Sign in');
+    await captureState('sign-in-wrong-code', 'That code doesn’t match');
+    await pressButton(page, 'Change email');
+}
+
+async function capturePaywall(page, captureState) {
+    await setStoreBehavior(page, { delayMs: 4000, isReachable: false });
+    await signIn(page);
+    await captureState('paywall-checking', 'Checking your subscription');
+    await captureState('paywall-store-unreachable', 'Reload prices');
+
+    await setStoreBehavior(page, { delayMs: 3000 });
+    await pressButton(page, 'Reload prices');
+    await captureState('paywall-loading', 'Color everything you love');
+    await captureState('paywall', 'Yearly');
+
+    await setStoreBehavior(page, { delayMs: 3000, purchaseResult: 'cancelled' });
+    await pressButton(page, 'Subscribe');
+    await captureState('paywall-purchasing', 'Yearly');
+    await captureState('paywall-cancelled', 'Purchase cancelled');
+
+    await setStoreBehavior(page, { purchaseResult: 'failed' });
+    await pressButton(page, 'Subscribe');
+    await captureState('paywall-failed', 'didn’t go through');
+
+    await setStoreBehavior(page, { purchaseResult: 'pending' });
+    await pressButton(page, 'Subscribe');
+    await captureState('paywall-pending', 'waiting for approval');
+
+    await pressButton(page, 'Restore purchases');
+    await captureState('paywall-nothing-to-restore', 'no subscription to restore');
+}
+
+async function captureSettings(page, captureState) {
+    await pressButton(page, 'Settings');
+    await captureState('settings-without-premium', 'Get Premium');
+    await pressButton(page, 'Back');
+
+    await setStoreBehavior(page, {});
+    await pressButton(page, 'Subscribe');
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await captureState('settings', 'Linnet Premium');
+
+    await pressButton(page, 'Sign out');
+    await captureState('settings-sign-out', 'Sign out?');
+    await pressButton(page, 'Cancel');
+
+    await pressButton(page, 'Delete account');
+    await captureState('settings-delete-account', 'Delete your account?');
+
+    await page.context().setOffline(true);
+    await pressButton(page, 'Delete forever');
+    await captureState('settings-delete-offline', 'Check your connection');
+}
+
+export async function captureScenes({ openApp, capture }) {
+    const page = await openApp({ isSignedOut: true });
+
+    async function captureState(name, expectedText) {
+        await page.getByText(expectedText).last().waitFor();
+        await capture(page, name);
+    }
+
+    for (const captureScreen of [captureTour, captureSignIn, capturePaywall, captureSettings]) {
+        await captureScreen(page, captureState);
+    }
+}

@@ -1,0 +1,10 @@
+export function createAccountApi(httpClient) {
+    return {
+        termsUrl: httpClient.getUri({ url: 'terms' }),
+        privacyUrl: httpClient.getUri({ url: 'privacy' }),
+
+        async deleteAccount() {
+            await httpClient.post('deleteAccount', {});
+        },
+    };
+}

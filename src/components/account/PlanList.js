@@ -1,0 +1,90 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, opacities, radii, spacing } from '../../styles/theme';
+import { getSavingsPercent, PLAN_IDS, PLAN_PERIODS } from '../../utilities/plans';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import Icon from '../Icon';
+
+function PlanOption({ plan, savingsPercent, isSelected, isDisabled, onPress }) {
+    const { title, unit } = PLAN_PERIODS[plan.period];
+    return (
+        <Pressable
+            role="radio"
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={onPress}
+            style={({ pressed }) => [styles.option, isSelected && styles.selected, pressed && styles.pressed]}
+        >
+            <Icon
+                name={isSelected ? 'check-circle' : 'circle-outline'}
+                size={22}
+                color={isSelected ? colors.primary : colors.secondaryText}
+            />
+            <View style={styles.details}>
+                <View style={styles.name}>
+                    <AppText variant="bodyBold">{title}</AppText>
+                    {savingsPercent > 0 && <Badge label={`Save ${savingsPercent}%`} backgroundColor={colors.reward} />}
+                </View>
+                <AppText variant="bodyBold">{`${plan.displayPrice} / ${unit}`}</AppText>
+            </View>
+        </Pressable>
+    );
+}
+
+/** Shows placeholders while `plans` is undefined. */
+export default function PlanList({ plans, selectedPlanId, isDisabled, onSelect }) {
+    if (!plans) {
+        return (
+            <View accessible role="progressbar" aria-label="Loading plans" style={styles.list}>
+                {PLAN_IDS.map((planId) => (
+                    <View key={planId} style={[styles.option, styles.placeholder]}>
+                        <View style={styles.placeholderText} />
+                        <View style={styles.placeholderText} />
+                    </View>
+                ))}
+            </View>
+        );
+    }
+    return (
+        <View role="radiogroup" aria-label="Plans" style={styles.list}>
+            {plans.map((plan) => (
+                <PlanOption
+                    key={plan.id}
+                    plan={plan}
+                    savingsPercent={getSavingsPercent(plan, plans)}
+                    isSelected={plan.id === selectedPlanId}
+                    isDisabled={isDisabled}
+                    onPress={() => onSelect(plan.id)}
+                />
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { gap: spacing.sm, marginBottom: spacing.xs },
+    option: {
+        minHeight: 60,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.md,
+        paddingVertical: spacing.sm,
+        borderRadius: radii.option,
+        borderWidth: 2,
+        borderColor: colors.workspace,
+    },
+    selected: { borderColor: colors.primary, backgroundColor: colors.selectedTint },
+    pressed: { opacity: opacities.pressed },
+    details: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: spacing.sm,
+    },
+    name: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+    placeholder: { justifyContent: 'space-between' },
+    placeholderText: { width: '30%', height: spacing.lg, borderRadius: radii.pill, backgroundColor: colors.workspace },
+});

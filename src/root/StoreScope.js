@@ -1,0 +1,30 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { useServices } from '../hooks/useServices';
+import { StoresContext, useStores } from '../hooks/useStores';
+
+/**
+ * Adds the stores of `createStores({ services, uid })` to those of the enclosing scope, with a server
+ * cache of its own. It renders `children` once every store has loaded. Render it with `key={uid}`.
+ */
+export default function StoreScope({ createStores, uid, children }) {
+    const services = useServices();
+    const parentStores = useStores();
+    const [ownStores] = useState(() => createStores({ services, uid }));
+    const [queryClient] = useState(() => new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } }));
+    const [isLoaded, setIsLoaded] = useState(false);
+    const stores = useMemo(() => ({ ...parentStores, ...ownStores }), [parentStores, ownStores]);
+
+    useEffect(() => {
+        Promise.all(Object.values(ownStores).map((store) => store.getState().load())).then(() => setIsLoaded(true));
+    }, [ownStores]);
+
+    if (!isLoaded) {
+        return null;
+    }
+    return (
+        <StoresContext value={stores}>
+            <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+        </StoresContext>
+    );
+}

@@ -1,0 +1,99 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import ActionButton from '../components/account/ActionButton';
+import FittedPageFan from '../components/account/FittedPageFan';
+import LegalLinks from '../components/account/LegalLinks';
+import NoticeBanner from '../components/account/NoticeBanner';
+import PlanList from '../components/account/PlanList';
+import PremiumBenefits from '../components/account/PremiumBenefits';
+import StoreUnreachable from '../components/account/StoreUnreachable';
+import AppText from '../components/AppText';
+import Backdrop from '../components/Backdrop';
+import IconButton from '../components/IconButton';
+import LoadingView from '../components/LoadingView';
+import Panel from '../components/Panel';
+import { useExternalLinks } from '../hooks/useExternalLinks';
+import { usePaywall } from '../hooks/usePaywall';
+import { colors, sizes, spacing } from '../styles/theme';
+
+function Offer({ paywall }) {
+    const { openTerms, openPrivacy } = useExternalLinks();
+    const { plans, runningAction, storeName } = paywall;
+
+    return (
+        <>
+            <PremiumBenefits />
+            {paywall.isStoreUnreachable ? (
+                <StoreUnreachable storeName={storeName} onRetry={paywall.reloadPlans} />
+            ) : (
+                <PlanList
+                    plans={plans}
+                    selectedPlanId={paywall.selectedPlanId}
+                    isDisabled={runningAction !== null}
+                    onSelect={paywall.selectPlan}
+                />
+            )}
+            <NoticeBanner notice={paywall.notice} onRetry={paywall.retryAction} />
+            {!paywall.isStoreUnreachable && (
+                <ActionButton
+                    action="purchase"
+                    runningAction={runningAction}
+                    isDisabled={!plans}
+                    label="Subscribe"
+                    onPress={paywall.purchasePlan}
+                />
+            )}
+            <ActionButton
+                action="restore"
+                runningAction={runningAction}
+                variant="text"
+                label="Restore purchases"
+                onPress={paywall.restorePurchases}
+            />
+            <AppText variant="footnote" color={colors.secondaryText} isCentered>
+                Renews automatically at the price shown, unless you cancel in {storeName} at least 24 hours before the
+                period ends.
+            </AppText>
+            <LegalLinks onOpenTerms={openTerms} onOpenPrivacy={openPrivacy} />
+        </>
+    );
+}
+
+export default function PaywallScreen({ navigation }) {
+    const paywall = usePaywall();
+
+    return (
+        <Backdrop>
+            <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+                <ScrollView contentContainerStyle={styles.content} bounces={false}>
+                    <View style={styles.artwork}>
+                        <FittedPageFan />
+                        <IconButton
+                            icon="cog"
+                            label="Settings"
+                            color={colors.onPrimary}
+                            onPress={() => navigation.navigate('Settings')}
+                            style={styles.settingsButton}
+                        />
+                    </View>
+                    <Panel style={styles.panel}>
+                        {paywall.isChecking ? (
+                            <LoadingView message="Checking your subscription…" style={styles.checking} />
+                        ) : (
+                            <Offer paywall={paywall} />
+                        )}
+                    </Panel>
+                </ScrollView>
+            </SafeAreaView>
+        </Backdrop>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    content: { flexGrow: 1 },
+    artwork: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xxl, paddingBottom: spacing.md },
+    settingsButton: { position: 'absolute', top: spacing.xs, right: spacing.sm },
+    panel: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
+    checking: { minHeight: 240 },
+});

@@ -1,0 +1,85 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import CodeForm from '../components/account/CodeForm';
+import EmailForm from '../components/account/EmailForm';
+import FittedPageFan from '../components/account/FittedPageFan';
+import LegalLinks from '../components/account/LegalLinks';
+import NoticeBanner from '../components/account/NoticeBanner';
+import ProviderButtons from '../components/account/ProviderButtons';
+import SentMailHeading from '../components/account/SentMailHeading';
+import AppText from '../components/AppText';
+import Backdrop from '../components/Backdrop';
+import Card from '../components/Card';
+import { useExternalLinks } from '../hooks/useExternalLinks';
+import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
+import { useSignIn } from '../hooks/useSignIn';
+import { sizes, spacing } from '../styles/theme';
+
+export default function SignInScreen({ route }) {
+    const signIn = useSignIn(route.params);
+    const { openTerms, openPrivacy } = useExternalLinks();
+    const isKeyboardOpen = useIsKeyboardOpen();
+    const { email, isAwaitingCode, runningAction } = signIn;
+
+    return (
+        <Backdrop>
+            <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+                <SafeAreaView style={styles.screen}>
+                    <ScrollView
+                        contentContainerStyle={styles.content}
+                        keyboardShouldPersistTaps="handled"
+                        alwaysBounceVertical={false}
+                    >
+                        {!isKeyboardOpen && (
+                            <View style={styles.branding}>
+                                <FittedPageFan />
+                                <AppText
+                                    role="heading"
+                                    variant="display"
+                                    isCentered
+                                    maxFontSizeMultiplier={sizes.maxBarFontScale}
+                                >
+                                    Linnet
+                                </AppText>
+                                <AppText isCentered>Turn any photo into a coloring page</AppText>
+                            </View>
+                        )}
+                        <Card style={styles.card}>
+                            {isAwaitingCode && <SentMailHeading email={email} />}
+                            <NoticeBanner notice={signIn.notice} onRetry={signIn.retryAction} />
+                            {isAwaitingCode ? (
+                                <CodeForm
+                                    runningAction={runningAction}
+                                    onSubmit={signIn.redeemCode}
+                                    onResend={signIn.resendLink}
+                                    onChangeEmail={signIn.changeEmail}
+                                />
+                            ) : (
+                                <>
+                                    <EmailForm
+                                        defaultEmail={email}
+                                        runningAction={runningAction}
+                                        onSubmit={signIn.requestLink}
+                                    />
+                                    <ProviderButtons
+                                        providers={signIn.providers}
+                                        runningAction={runningAction}
+                                        onSelect={signIn.signInWithProvider}
+                                    />
+                                    <LegalLinks onOpenTerms={openTerms} onOpenPrivacy={openPrivacy} />
+                                </>
+                            )}
+                        </Card>
+                    </ScrollView>
+                </SafeAreaView>
+            </KeyboardAvoidingView>
+        </Backdrop>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    content: { flexGrow: 1, gap: spacing.xl, padding: spacing.lg },
+    branding: { flexGrow: 1 },
+    card: { width: '100%', maxWidth: sizes.sidePanelWidth, alignSelf: 'center', gap: spacing.md, padding: spacing.xl },
+});
