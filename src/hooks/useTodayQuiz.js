@@ -1,14 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useServerQuery } from './useServerQuery';
 import { useServices } from './useServices';
 import { useStoreState } from './useStoreState';
 
-// Every fetch of a result counts the day's players on the server.
-const RANK_STALE_TIME_MS = 5 * 60_000;
 const MIN_REFETCH_DELAY_MS = 1000;
-
-function getStaleTime({ state }) {
-    return state.data ? Math.min(RANK_STALE_TIME_MS, state.data.nextQuizInMs) : 0;
-}
 
 function getDelayUntilNextQuiz({ state }) {
     if (state.status !== 'success') {
@@ -19,15 +14,17 @@ function getDelayUntilNextQuiz({ state }) {
 
 /**
  * The user's result for today, or null. The server decides what today is, so a wrong device clock has no effect.
+ * It is fetched again when the next quiz starts, and on focus when it is older than `maxAgeMs`.
  * `previousResult` is a result of an earlier date that was submitted since the app started.
  */
-export function useTodayQuiz() {
+export function useTodayQuiz({ maxAgeMs = Infinity } = {}) {
     const { api } = useServices();
     const submittedResult = useStoreState('quizAttempt', (state) => state.submittedResult);
     const query = useServerQuery({
         queryKey: ['todayQuiz'],
         queryFn: () => api.quiz.getQuizResult(),
-        staleTime: getStaleTime,
+        enabled: useIsFocused(),
+        staleTime: ({ state }) => Math.min(maxAgeMs, state.data?.nextQuizInMs ?? 0),
         refetchInterval: getDelayUntilNextQuiz,
     });
 

@@ -1,6 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import Banner from '../components/Banner';
 import LoadingView from '../components/LoadingView';
 import AnswerList from '../components/quiz/AnswerList';
@@ -12,16 +9,18 @@ import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useStartQuiz } from '../hooks/useStartQuiz';
 import { useStoreState } from '../hooks/useStoreState';
-import { TODAY_QUIZ_KEY, useTodayQuiz } from '../hooks/useTodayQuiz';
+import { useTodayQuiz } from '../hooks/useTodayQuiz';
 import { formatRankWithPercentile } from '../utilities/quizFormat';
 
 const COUNTDOWN_INTERVAL_MS = 10_000;
+// Every fetch of a result counts the day's players on the server.
+const RANK_MAX_AGE_MS = 5 * 60_000;
 const OFFLINE_ERROR = { kind: 'offline' };
 
 function QuizContent() {
     const isOnline = useIsOnline();
     const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS);
-    const { query, result, previousResult, nextQuizAt } = useTodayQuiz();
+    const { query, result, previousResult, nextQuizAt } = useTodayQuiz({ maxAgeMs: RANK_MAX_AGE_MS });
     const { attempt, submitError, submitAttempt } = useStoreState('quizAttempt');
     const start = useStartQuiz();
     const hasUnsentAnswers = attempt?.status === 'finished';
@@ -73,14 +72,6 @@ function QuizContent() {
 }
 
 export default function QuizScreen() {
-    const queryClient = useQueryClient();
-    // A tab stays mounted, so focus takes the place of the refetch on mount.
-    useFocusEffect(
-        useCallback(() => {
-            queryClient.refetchQueries({ queryKey: TODAY_QUIZ_KEY, stale: true }, { cancelRefetch: false });
-        }, [queryClient]),
-    );
-
     return (
         <Screen title="Color Quiz" isScrollable>
             <QuizContent />
