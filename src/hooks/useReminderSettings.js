@@ -1,23 +1,17 @@
-import { useDialog } from './useDialog';
+import { useGuardedAction } from './useGuardedAction';
 import { useServices } from './useServices';
 import { useStoreState } from './useStoreState';
 import { useSyncReminders } from './useSyncReminders';
 
 /** Returns the props of ReminderRows. */
 export function useReminderSettings() {
-    const { showMessage } = useDialog();
-    const { crashReporter, device, timePicker } = useServices();
+    const { device, timePicker } = useServices();
     const reminder = useStoreState('reminder');
     const syncReminders = useSyncReminders();
-
-    async function changeEnabled(enabled) {
-        try {
-            await reminder.setEnabled(enabled);
-        } catch (error) {
-            crashReporter.reportError(error);
-            showMessage({ title: 'The reminder didn’t turn on', message: 'Please try again in a moment.' });
-        }
-    }
+    const [changeEnabled] = useGuardedAction(reminder.setEnabled, {
+        title: 'The reminder didn’t turn on',
+        message: 'Please try again in a moment.',
+    });
 
     return {
         isEnabled: reminder.enabled,

@@ -16,23 +16,16 @@ export default function StreakCard({
     hasSaveFailed,
     onRetryLoad,
     onRetrySave,
-    style,
 }) {
     if (hasLoadFailed) {
         return (
-            <Banner
-                tone="error"
-                message="Your streak didn’t load."
-                actionLabel="Try again"
-                onAction={onRetryLoad}
-                style={style}
-            />
+            <Banner tone="error" message="Your streak didn’t load." actionLabel="Try again" onAction={onRetryLoad} />
         );
     }
 
     const hasStreak = dayCount > 0;
     return (
-        <Card style={[styles.card, style]}>
+        <Card style={styles.card}>
             <View style={styles.header}>
                 <View style={styles.title}>
                     <Icon name="fire" size={28} color={hasStreak ? colors.orange : colors.control} />
