@@ -1,12 +1,12 @@
 // Talks to the local backend over HTTP only, so that both Jest projects can use it.
 // Test files share one backend: isolate with unique users and addresses, and never clear the database.
-import axios from 'axios';
+import axios, { create as createAxios } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { getBackendUrls, projectId } from '../../dev/ports';
 
 const { authUrl, functionsUrl, mailboxUrl } = getBackendUrls();
 
-const authClient = axios.create({
+const authClient = createAxios({
     baseURL: `${authUrl}/identitytoolkit.googleapis.com/v1`,
     // The Auth emulator treats the token "owner" as an administrator.
     headers: { Authorization: 'Bearer owner' },
