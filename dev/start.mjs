@@ -3,14 +3,22 @@ import { lanNetwork } from 'lan-network';
 import { parseArgs } from 'node:util';
 import { runNodeScript, runWithBackend } from './backend/runWithBackend.mjs';
 import { loopbackHost, ports } from './ports.js';
+import { createTestAgent } from './testAgent.mjs';
 
 const { values: options } = parseArgs({ options: { lan: { type: 'boolean' } } });
 const host = options.lan ? (await lanNetwork()).address : loopbackHost;
 
-await runWithBackend({ host }, (abortSignal) =>
-    runNodeScript('expo/bin/cli', ['start', import.meta.dirname, '--port', String(ports.app)], {
-        abortSignal,
-        // Linnet uses no Expo account or service, so the CLI needs no network.
-        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', REACT_NATIVE_PACKAGER_HOSTNAME: host },
-    }),
-);
+const expoArguments = [
+    'start',
+    import.meta.dirname,
+    '--port',
+    String(ports.app),
+    options.lan ? '--lan' : '--localhost',
+];
+// Linnet uses no Expo account or service, so the CLI needs no network.
+const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', REACT_NATIVE_PACKAGER_HOSTNAME: host };
+
+await runWithBackend({ host }, async (abortSignal) => {
+    await createTestAgent();
+    return runNodeScript('expo/bin/cli', expoArguments, { abortSignal, env });
+});

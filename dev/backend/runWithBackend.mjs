@@ -25,6 +25,7 @@ export async function runWithBackend(backendOptions, run) {
 
 /** Runs the script `moduleName` in this terminal until it exits or `abortSignal` ends it. Returns its exit code. */
 export async function runNodeScript(moduleName, scriptArguments, { abortSignal, env }) {
+    abortSignal.throwIfAborted();
     const child = spawn(process.execPath, [require.resolve(moduleName), ...scriptArguments], {
         stdio: 'inherit',
         env: { ...process.env, ...env },

@@ -5,6 +5,9 @@ import { loopbackHost } from '../ports.js';
 import { startEmulators } from './emulators.mjs';
 import { startMailServer } from './mailServer.mjs';
 
+// The emulator prints two lines for every request, which would hide the sign-in codes.
+const REQUEST_LOG_PATTERN = /Beginning execution of "|Finished ".+" in /;
+
 /**
  * Starts the emulators and the mail server, and returns `{ stop }`.
  * A `host` other than loopback opens the emulators to the network. `log` receives each line of output.
@@ -14,7 +17,11 @@ export async function startBackend({ host = loopbackHost, log = console.log } = 
     const emulators = await startEmulators({
         listenHost: host === loopbackHost ? loopbackHost : '0.0.0.0',
         publicHost: host,
-        onOutput: log,
+        onOutput(line) {
+            if (!REQUEST_LOG_PATTERN.test(line)) {
+                log(line);
+            }
+        },
     });
     const watcher = watchFunctions();
 
