@@ -5,6 +5,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { createDevServices } from '../devServices';
 import { createFakeReminders } from '../fakeReminders';
 import { createBrowserTimePicker } from '../browserTimePicker';
+import { createInlineImageEncoder } from '../inlineImageEncoder';
 import { createBrowserMediaStore } from './mediaStore';
 import { createBrowserPhotoDecoder } from './photoDecoder';
 import { createBrowserPrinter } from './printer';
@@ -13,6 +14,7 @@ import { createBrowserSharing } from './sharing';
 const services = createDevServices(
     { host: location.hostname, persistence: browserLocalPersistence },
     {
+        imageEncoder: createInlineImageEncoder(),
         mediaStore: createBrowserMediaStore(),
         photoDecoder: createBrowserPhotoDecoder(),
         printer: createBrowserPrinter(),

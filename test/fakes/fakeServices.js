@@ -3,6 +3,7 @@ import { createFakeAppLock } from '../../dev/fakeAppLock';
 import { createFakeReminders } from '../../dev/fakeReminders';
 import { createFakeSocialSignIn } from '../../dev/fakeSocialSignIn';
 import { createFakeSubscription } from '../../dev/fakeSubscription';
+import { createInlineImageEncoder } from '../../dev/inlineImageEncoder';
 import { createTimePicker } from '../../src/services/timePicker';
 import { encodeSamplePhoto, SAMPLE_PHOTO } from '../support/samplePhoto';
 import { createFakeApi } from './fakeApi';
@@ -22,6 +23,7 @@ export function createFakeServices({ api: apiOverrides, ...overrides } = {}) {
         crashReporter: { reportError: jest.fn() },
         device: { createUuid: randomUUID, getRegionCode: () => 'GB', openUrl: jest.fn(), openSettings: jest.fn() },
         haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+        imageEncoder: createInlineImageEncoder(),
         lifecycle: createFakeLifecycle(),
         mediaStore: createFakeMediaStore(),
         network: createFakeNetwork(),
