@@ -1,0 +1,76 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, sizes, spacing } from '../../styles/theme';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Button from '../Button';
+import IconButton from '../IconButton';
+
+/** What floats over the page: the state of saving, and the ways out of a selection and a zoom. */
+export default function CanvasNotices({
+    isSaving,
+    hasSaveFailed,
+    onRetrySave,
+    isZoomed,
+    onFitPage,
+    hasSelection,
+    onClearSelection,
+}) {
+    return (
+        <>
+            {isSaving && (
+                <View aria-live="polite" style={styles.savingNotice}>
+                    <ActivityIndicator color={colors.onPrimary} />
+                    <AppText variant="label" color={colors.onPrimary}>
+                        Saving…
+                    </AppText>
+                </View>
+            )}
+            {hasSaveFailed && !isSaving && (
+                <Banner
+                    tone="error"
+                    message="Your latest coloring isn't saved. Is your device full?"
+                    actionLabel="Try again"
+                    onAction={onRetrySave}
+                    style={styles.banner}
+                />
+            )}
+            {hasSelection && (
+                <Button
+                    label="Clear selection"
+                    icon="selection-remove"
+                    variant="secondary"
+                    isCompact
+                    maxFontSizeMultiplier={sizes.maxBarFontScale}
+                    onPress={onClearSelection}
+                    style={styles.clearButton}
+                />
+            )}
+            {isZoomed && (
+                <IconButton
+                    icon="arrow-collapse"
+                    label="Show whole page"
+                    isFilled
+                    onPress={onFitPage}
+                    style={styles.fitButton}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    savingNotice: {
+        alignSelf: 'center',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        marginTop: spacing.md,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.sm,
+        borderRadius: radii.pill,
+        backgroundColor: colors.text,
+    },
+    banner: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentWidth, ...shadows.control },
+    clearButton: { position: 'absolute', left: spacing.md, bottom: spacing.md, borderWidth: 0, ...shadows.control },
+    fitButton: { position: 'absolute', right: spacing.md, bottom: spacing.md, ...shadows.control },
+});

@@ -1,0 +1,22 @@
+import { Canvas, Group } from '@shopify/react-native-skia';
+import { StyleSheet } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+
+/** A transparent Skia canvas that fills its parent. Its children draw in page pixels. */
+export default function PageCanvas({ pageTransform, children }) {
+    const transform = useDerivedValue(() => {
+        const { x, y, scale } = pageTransform.get();
+        return [{ translateX: x }, { translateY: y }, { scale }];
+    });
+
+    // The tiles carry no color space, so the default Display P3 canvas would show them more vivid than an export.
+    return (
+        <Canvas colorSpace="srgb" style={styles.canvas}>
+            <Group transform={transform}>{children}</Group>
+        </Canvas>
+    );
+}
+
+const styles = StyleSheet.create({
+    canvas: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
+});

@@ -1,0 +1,41 @@
+import { BlurMask, Group, Picture, Rect } from '@shopify/react-native-skia';
+import { memo } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
+import { colors } from '../../styles/theme';
+import PageCanvas from './PageCanvas';
+
+const EMPTY_RECT = { x: 0, y: 0, width: 0, height: 0 };
+// In page pixels.
+const PAPER_SHADOW = { offset: 10, blur: 14, opacity: 0.18 };
+
+/**
+ * Paper and color on one canvas, and the vector lines on a second one, which a stroke does not redraw.
+ * Vectors stay sharp at any zoom but are slow to draw, so a raster copy replaces them while the page moves.
+ */
+function PageLayers({ pageRect, paperColor, pictures, pageTransform, isMoving }) {
+    const rasterLinesClip = useDerivedValue(() => (isMoving.get() ? pageRect : EMPTY_RECT));
+    const vectorLinesClip = useDerivedValue(() => (isMoving.get() ? EMPTY_RECT : pageRect));
+
+    return (
+        <>
+            <PageCanvas pageTransform={pageTransform}>
+                <Rect {...pageRect} y={PAPER_SHADOW.offset} color={colors.text} opacity={PAPER_SHADOW.opacity}>
+                    <BlurMask blur={PAPER_SHADOW.blur} />
+                </Rect>
+                <Rect {...pageRect} color={paperColor} />
+                <Picture picture={pictures.color} />
+                <Group clip={rasterLinesClip}>
+                    <Picture picture={pictures.rasterLines} />
+                </Group>
+            </PageCanvas>
+            <PageCanvas pageTransform={pageTransform}>
+                <Group clip={vectorLinesClip}>
+                    <Picture picture={pictures.vectorLines} />
+                </Group>
+            </PageCanvas>
+        </>
+    );
+}
+
+// Each render records and redraws both canvases.
+export default memo(PageLayers);

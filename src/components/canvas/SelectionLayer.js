@@ -1,0 +1,47 @@
+import { DashPathEffect, Group, Path, Rect } from '@shopify/react-native-skia';
+import { useDerivedValue } from 'react-native-reanimated';
+import { colors } from '../../styles/theme';
+import { getPolygonPath } from '../../utilities/polygon';
+import PageCanvas from './PageCanvas';
+
+const UNSELECTED_AREA_OPACITY = 0.55;
+// In points on the screen, at any zoom.
+const OUTLINE_WIDTH = 2;
+const DASH_LENGTH = 6;
+
+/** Fades the page outside `selection`, which may be null, and outlines it and the lasso being drawn. */
+export default function SelectionLayer({ pageRect, pageTransform, selection, lassoPath }) {
+    const selectionPath = selection && getPolygonPath(selection);
+
+    return (
+        <PageCanvas pageTransform={pageTransform}>
+            {selectionPath && (
+                <>
+                    <Group clip={selectionPath} invertClip>
+                        <Rect {...pageRect} color={colors.workspace} opacity={UNSELECTED_AREA_OPACITY} />
+                    </Group>
+                    <DashedOutline path={selectionPath} pageTransform={pageTransform} />
+                </>
+            )}
+            <DashedOutline path={lassoPath} pageTransform={pageTransform} />
+        </PageCanvas>
+    );
+}
+
+/** Dashes in two colors, so that one of them shows on any background. */
+function DashedOutline({ path, pageTransform }) {
+    const strokeWidth = useDerivedValue(() => OUTLINE_WIDTH / pageTransform.get().scale);
+    const intervals = useDerivedValue(() => {
+        const dashLength = DASH_LENGTH / pageTransform.get().scale;
+        return [dashLength, dashLength];
+    });
+
+    return (
+        <>
+            <Path path={path} style="stroke" strokeWidth={strokeWidth} color={colors.surface} />
+            <Path path={path} style="stroke" strokeWidth={strokeWidth} color={colors.primary}>
+                <DashPathEffect intervals={intervals} phase={0} />
+            </Path>
+        </>
+    );
+}

@@ -1,0 +1,39 @@
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { opacities, sizes } from '../../styles/theme';
+import { TOOLS } from '../../utilities/canvasTools';
+import ToolIllustration, { ILLUSTRATION_SIZE } from './ToolIllustration';
+
+const RISE_DISTANCE = 18;
+const RISE_TIMING = { duration: 160 };
+
+export default function ToolButton({ tool, color, isSelected, onPress }) {
+    const riseStyle = useAnimatedStyle(() => ({
+        transform: [{ translateY: withTiming(isSelected ? 0 : RISE_DISTANCE, RISE_TIMING) }],
+    }));
+
+    return (
+        <Pressable
+            role="button"
+            aria-label={TOOLS[tool].label}
+            aria-selected={isSelected}
+            onPress={onPress}
+            style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        >
+            <Animated.View style={riseStyle}>
+                <ToolIllustration tool={tool} color={color} />
+            </Animated.View>
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: {
+        flexGrow: 1,
+        minWidth: sizes.touchTarget,
+        height: ILLUSTRATION_SIZE.height,
+        alignItems: 'center',
+        overflow: 'hidden',
+    },
+    pressed: { opacity: opacities.pressed },
+});

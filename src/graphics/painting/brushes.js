@@ -1,0 +1,90 @@
+import { clamp } from '../../utilities/clamp';
+
+const MIN_PRESSURE_SCALE = 0.3;
+// A stylus in a writing grip leans about this far from upright, in radians, which does not widen its mark.
+const UPRIGHT_TILT = 0.5;
+
+const DEFAULT_BRUSH = {
+    // The shaders that draw a dab and that turn coverage into color; see brushShaders.js.
+    tip: 'smooth',
+    texture: 'flat',
+    blendMode: 'SrcOver',
+    opacity: 1,
+    // The fraction of a dab's radius over which its coverage falls to 0.
+    softness: 0,
+    // The distance between dabs, as a fraction of their radius.
+    spacing: 0.16,
+    // How far one dab raises the coverage towards its own, at pressure 0 and 1. Below 1, a stroke builds up.
+    flowRange: [1, 1],
+    // The largest random offset of a dab, as a fraction of its radius.
+    jitter: 0,
+    // The extra width with the stylus flat, as a multiple of the upright width.
+    tiltGain: 0,
+    // The length of the taper at each end, in diameters.
+    taperLength: 0,
+    // Page pixels per pixel of the paper grain, and the width of the transition from paper to pigment.
+    grainScale: 1,
+    grainSoftness: 0,
+};
+
+export const BRUSHES = {
+    marker: { ...DEFAULT_BRUSH, diameterRange: [12, 220], opacity: 0.82 },
+    crayon: {
+        ...DEFAULT_BRUSH,
+        diameterRange: [20, 220],
+        tip: 'worn',
+        texture: 'grain',
+        opacity: 0.97,
+        softness: 0.12,
+        spacing: 0.3,
+        flowRange: [0.24, 0.52],
+        jitter: 0.03,
+        tiltGain: 1,
+        grainScale: 1.15,
+        grainSoftness: 0.4,
+    },
+    watercolor: {
+        ...DEFAULT_BRUSH,
+        diameterRange: [36, 340],
+        texture: 'wash',
+        blendMode: 'Multiply',
+        opacity: 0.4,
+        softness: 0.6,
+        spacing: 0.25,
+        jitter: 0.03,
+        grainScale: 2,
+    },
+    pencil: {
+        ...DEFAULT_BRUSH,
+        diameterRange: [6, 70],
+        tip: 'worn',
+        texture: 'grain',
+        opacity: 0.92,
+        softness: 0.25,
+        spacing: 0.3,
+        flowRange: [0.14, 0.4],
+        jitter: 0.05,
+        tiltGain: 3,
+        grainScale: 0.6,
+        grainSoftness: 1.4,
+    },
+    pen: { ...DEFAULT_BRUSH, diameterRange: [6, 60], spacing: 0.25, taperLength: 6 },
+    eraser: { ...DEFAULT_BRUSH, diameterRange: [12, 300], blendMode: 'DstOut' },
+};
+
+/** Maps the size setting, 1 to 100, to page pixels. The curve gives the small diameters most of the slider. */
+export function getBrushDiameter(brush, size) {
+    const [minDiameter, maxDiameter] = brush.diameterRange;
+    return minDiameter + (maxDiameter - minDiameter) * ((size - 1) / 99) ** 1.5;
+}
+
+export function getDabRadius(brush, diameter, { pressure, tilt }) {
+    const pressureScale = MIN_PRESSURE_SCALE + (1 - MIN_PRESSURE_SCALE) * pressure;
+    const tiltFraction = clamp((tilt - UPRIGHT_TILT) / (Math.PI / 2 - UPRIGHT_TILT), 0, 1);
+    return (diameter / 2) * pressureScale * (1 + brush.tiltGain * tiltFraction);
+}
+
+export function getDabFlow(brush, { pressure }) {
+    const [minFlow, maxFlow] = brush.flowRange;
+    return minFlow + (maxFlow - minFlow) * pressure;
+}

@@ -1,0 +1,113 @@
+import { clamp } from '../../utilities/clamp';
+import {
+    dilateRunSet,
+    erodeRunSet,
+    getBounds,
+    getRow,
+    inflateRow,
+    intersectRows,
+    subtractRunSet,
+    uniteRunSets,
+} from './runSet';
+import { splitComponents } from './splitComponents';
+
+const MIN_INK_ALPHA = 128;
+// Erosion by this radius disconnects regions across any gap of up to 4 px.
+const GAP_RADIUS = 2;
+// A tap on ink selects the nearest region within this many pixels.
+const MAX_SNAP_DISTANCE = 48;
+
+/**
+ * Returns the regions that the lines enclose, each as a run set with `bounds`. `pixels` is the RGBA line layer.
+ * Blank paper is sampled every `scanStep` pixels, so `scanStep` must be less than the width of the thinnest line.
+ */
+export function buildRegionIndex({ pixels, width, height }, scanStep) {
+    const paper = { top: 0, rows: Array.from({ length: height }, (_, y) => scanPaperRow(pixels, width, y, scanStep)) };
+    const cores = erodeRunSet(paper, GAP_RADIUS);
+    const interiors = splitComponents(cores).map((core) => addBounds(dilateRunSet(core, GAP_RADIUS)));
+    // The paper that erosion removed for good: narrow corners, the gaps themselves and very small regions.
+    const slivers = splitComponents(subtractRunSet(paper, dilateRunSet(cores, GAP_RADIUS))).map(addBounds);
+
+    const isolatedSlivers = new Set(slivers);
+    const regions = interiors.map((interior) => {
+        const adjacentSlivers = slivers.filter((sliver) => isAdjacent(sliver, interior));
+        adjacentSlivers.forEach((sliver) => isolatedSlivers.delete(sliver));
+        return addBounds(uniteRunSets([interior, ...adjacentSlivers]));
+    });
+    return regions.concat(Array.from(isolatedSlivers));
+}
+
+/** Returns the region nearest to `point` and its pixel nearest to `point` as `{ region, seed }`, or null. */
+export function findRegion(regions, point) {
+    const x = Math.floor(point.x);
+    const y = Math.floor(point.y);
+    let nearest = null;
+    let nearestDistance = MAX_SNAP_DISTANCE;
+
+    function searchRow(region, rowY) {
+        const row = getRow(region, rowY);
+        for (let index = 0; index < row.length; index += 2) {
+            const nearestX = clamp(x, row[index], row[index + 1] - 1);
+            const distance = Math.hypot(nearestX - x, rowY - y);
+            if (distance < nearestDistance) {
+                nearestDistance = distance;
+                nearest = { region, seed: { x: nearestX, y: rowY } };
+            }
+        }
+    }
+
+    for (let offset = 0; offset < nearestDistance; offset += 1) {
+        for (const region of regions) {
+            searchRow(region, y - offset);
+            searchRow(region, y + offset);
+        }
+    }
+    return nearest;
+}
+
+function scanPaperRow(pixels, width, y, scanStep) {
+    const row = [];
+    const firstOffset = y * width * 4 + 3;
+    const endOffset = firstOffset + width * 4;
+    const byteStep = scanStep * 4;
+    let offset = firstOffset;
+    while (offset < endOffset) {
+        if (pixels[offset] >= MIN_INK_ALPHA) {
+            offset += 4;
+            continue;
+        }
+        const startOffset = offset;
+        do {
+            offset += byteStep;
+        } while (offset < endOffset && pixels[offset] < MIN_INK_ALPHA);
+        // The run ends within the last step.
+        offset -= byteStep;
+        while (offset < endOffset && pixels[offset] < MIN_INK_ALPHA) {
+            offset += 4;
+        }
+        row.push((startOffset - firstOffset) / 4, (offset - firstOffset) / 4);
+    }
+    return row;
+}
+
+function addBounds(runSet) {
+    return { top: runSet.top, rows: runSet.rows, bounds: getBounds(runSet) };
+}
+
+function isAdjacent(sliver, interior) {
+    const first = sliver.bounds;
+    const second = interior.bounds;
+    if (
+        first.y > second.y + second.height ||
+        second.y > first.y + first.height ||
+        first.x > second.x + second.width ||
+        second.x > first.x + first.width
+    ) {
+        return false;
+    }
+    const overlapsInterior = (row, y) => intersectRows(row, getRow(interior, y)).length > 0;
+    return sliver.rows.some((row, rowIndex) => {
+        const y = sliver.top + rowIndex;
+        return overlapsInterior(inflateRow(row, 1), y) || overlapsInterior(row, y - 1) || overlapsInterior(row, y + 1);
+    });
+}

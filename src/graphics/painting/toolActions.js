@@ -1,0 +1,40 @@
+// Each function starts what one kind of tool does with a pointer, and returns `{ move(point), finish(), cancel() }`.
+// Nothing is final before `finish`, because a pointer may still turn out to be part of a pinch.
+import { getSweptArea } from '../../utilities/polygon';
+
+// A lasso around fewer page pixels than this is a stray tap.
+const MIN_SELECTION_AREA = 400;
+
+export function beginBrushAction(painting, settings, point) {
+    painting.beginStroke(settings, point);
+    return { move: painting.extendStroke, finish: painting.finishStroke, cancel: painting.cancelStroke };
+}
+
+/** Calls `onLift` with the pointer's last position. */
+export function beginTapAction(point, onLift) {
+    let lastPoint = point;
+    return {
+        move(nextPoint) {
+            lastPoint = nextPoint;
+        },
+        finish: () => onLift(lastPoint),
+        cancel() {},
+    };
+}
+
+export function beginLassoAction(point, { onOutlineChange, onSelect }) {
+    const points = [point];
+    return {
+        move(nextPoint) {
+            points.push(nextPoint);
+            onOutlineChange(points);
+        },
+        finish() {
+            onOutlineChange([]);
+            if (getSweptArea(points) >= MIN_SELECTION_AREA) {
+                onSelect(points);
+            }
+        },
+        cancel: () => onOutlineChange([]),
+    };
+}

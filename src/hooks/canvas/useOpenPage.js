@@ -1,0 +1,78 @@
+import * as skia from '@shopify/react-native-skia';
+import { useEffect, useState } from 'react';
+import { createPainting } from '../../graphics/painting/painting';
+import { createAutosaver } from '../../utilities/autosaver';
+import { useServices } from '../useServices';
+import { useStores } from '../useStores';
+import { useStoreState } from '../useStoreState';
+
+/**
+ * Opens a page and keeps it saved. `status` is 'loading', 'missing', 'damaged' or 'ready'; a ready page has a
+ * `painting` and its `autosaver`.
+ */
+export function useOpenPage(pageId) {
+    const { crashReporter, imageEncoder } = useServices();
+    const { pages } = useStores();
+    const isInverted = useStoreState('pages', (state) => state.pages.find(({ id }) => id === pageId)?.filter.invert);
+    const isMissing = isInverted === undefined;
+    const [openedPage, setOpenedPage] = useState({ status: 'loading' });
+    const [attemptCount, setAttemptCount] = useState(0);
+    const [hasSaveFailed, setHasSaveFailed] = useState(false);
+
+    useEffect(() => {
+        if (isMissing) {
+            return undefined;
+        }
+        const { readLineArt, readColorLayer, saveColorLayer } = pages.getState();
+        let isClosed = false;
+        let closePainting = null;
+
+        function handleSaveResult(error) {
+            setHasSaveFailed(Boolean(error));
+            if (error) {
+                crashReporter.reportError(error);
+            }
+        }
+
+        async function openPainting() {
+            const [lineArt, colorLayerBytes] = await Promise.all([readLineArt(pageId), readColorLayer(pageId)]);
+            if (isClosed) {
+                return;
+            }
+            const painting = createPainting(skia, { lineArt, isInverted, colorLayerBytes });
+            const save = async () => saveColorLayer(pageId, await encodeSaveImages(painting, imageEncoder));
+            const autosaver = createAutosaver({ store: painting.store, save, onResult: handleSaveResult });
+            closePainting = () => {
+                painting.finishStroke();
+                autosaver.stop().then(painting.dispose);
+            };
+            setOpenedPage({ status: 'ready', painting, autosaver });
+        }
+
+        openPainting().catch((error) => {
+            crashReporter.reportError(error);
+            setOpenedPage({ status: 'damaged' });
+        });
+        return () => {
+            isClosed = true;
+            closePainting?.();
+            setOpenedPage({ status: 'loading' });
+        };
+    }, [attemptCount, crashReporter, imageEncoder, isInverted, isMissing, pageId, pages]);
+
+    const retry = () => setAttemptCount(attemptCount + 1);
+    return isMissing ? { status: 'missing' } : { ...openedPage, hasSaveFailed, retry };
+}
+
+async function encodeSaveImages(painting, imageEncoder) {
+    const { colorLayer, thumbnail } = painting.createSaveImages();
+    try {
+        return {
+            colorLayer: await imageEncoder.encodePng(colorLayer),
+            thumbnail: await imageEncoder.encodePng(thumbnail),
+        };
+    } finally {
+        colorLayer.dispose();
+        thumbnail.dispose();
+    }
+}

@@ -1,0 +1,66 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { runOnUIAsync } from 'react-native-worklets';
+
+// The region index is built this long after the page opens: behind its first frames, and before the first touch.
+const REGION_INDEX_DELAY_MS = 100;
+
+function setSharedValue(sharedValue, value) {
+    'worklet';
+    sharedValue.set(value);
+}
+
+function doNothing() {
+    'worklet';
+}
+
+/**
+ * The SkPictures that the UI thread draws. They hold only CPU images and paths, so they can cross threads.
+ * `redrawColor()` shows the stroke in progress without a React render.
+ */
+export function usePagePictures(painting) {
+    const [{ rasterLines, vectorLines, initialColor }] = useState(() => ({
+        rasterLines: painting.lineLayer.createRasterPicture(),
+        vectorLines: painting.lineLayer.createVectorPicture(),
+        initialColor: painting.createColorPicture(),
+    }));
+    const color = useSharedValue(initialColor);
+    const redrawRef = useRef(null);
+
+    useEffect(() => {
+        let shownPicture = initialColor;
+        let isStale = false;
+        let isSending = false;
+
+        // One picture is on its way at a time, so the points that arrive meanwhile are shaded together.
+        async function redraw() {
+            isStale = true;
+            while (isStale && !isSending) {
+                isStale = false;
+                const picture = painting.createColorPicture();
+                isSending = true;
+                await runOnUIAsync(setSharedValue, color, picture);
+                // Any earlier, the UI thread could still read the old picture, which throws once it is disposed of.
+                shownPicture.dispose();
+                shownPicture = picture;
+                isSending = false;
+            }
+        }
+
+        redrawRef.current = redraw;
+        const unsubscribe = painting.store.subscribe(redraw);
+        const indexTimer = setTimeout(painting.lineLayer.getRegions, REGION_INDEX_DELAY_MS);
+        return () => {
+            redrawRef.current = null;
+            isStale = false;
+            unsubscribe();
+            clearTimeout(indexTimer);
+            runOnUIAsync(doNothing).then(() => {
+                [shownPicture, rasterLines, vectorLines].forEach((picture) => picture.dispose());
+            });
+        };
+    }, [color, initialColor, painting, rasterLines, vectorLines]);
+
+    const pictures = useMemo(() => ({ color, rasterLines, vectorLines }), [color, rasterLines, vectorLines]);
+    return { pictures, redrawColor: () => redrawRef.current?.() };
+}

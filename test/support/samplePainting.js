@@ -1,0 +1,75 @@
+import * as skia from '@shopify/react-native-skia';
+import { createHash } from 'node:crypto';
+import { createPainting } from '../../src/graphics/painting/painting';
+import { readRgba } from '../../src/graphics/painting/skiaHelpers';
+
+export const RED = '#FF0000';
+export const BLUE = '#0000FF';
+export const WHITE = '#FFFFFF';
+
+const PAGE_SIZE = 300;
+const SQUARE_PATH = 'M100 100H200V200H100Z';
+const DEFAULT_SETTINGS = { tool: 'marker', color: RED, size: 20, staysInLines: false, selection: null };
+
+/** A 300 px page, which is four tiles, with one line art unit to a pixel. */
+export function createLineArt(path = SQUARE_PATH) {
+    return { width: PAGE_SIZE, height: PAGE_SIZE, strokes: [{ path, width: 6 }], fills: [] };
+}
+
+export function openPainting({ path, ...options } = {}) {
+    return createPainting(skia, { lineArt: createLineArt(path), longEdge: PAGE_SIZE, ...options });
+}
+
+/** Begins and extends a stroke without finishing it. `positions` is a list of `[x, y]`. */
+export function beginStroke(painting, positions, { pressure = 0.7, tilt = 0, seed = 1, ...settings } = {}) {
+    const [firstPoint, ...otherPoints] = positions.map(([x, y]) => ({ x, y, pressure, tilt }));
+    painting.beginStroke({ ...DEFAULT_SETTINGS, ...settings }, firstPoint, seed);
+    otherPoints.forEach(painting.extendStroke);
+}
+
+export function drawStroke(painting, positions, options) {
+    beginStroke(painting, positions, options);
+    painting.finishStroke();
+}
+
+/** Draws a horizontal stroke across the whole page. */
+export function drawLine(painting, y, options) {
+    drawStroke(
+        painting,
+        [-200, 500].map((x) => [x, y]),
+        options,
+    );
+}
+
+export function fillAt(painting, x, y, settings) {
+    painting.fillAt({ ...DEFAULT_SETTINGS, ...settings }, { x, y });
+}
+
+export function getColorAt(painting, x, y) {
+    return painting.pickColor({ x, y });
+}
+
+/** Returns the premultiplied RGBA bytes of the color layer. */
+export function readColorLayer(painting) {
+    const { colorLayer, thumbnail } = painting.createSaveImages();
+    const pixels = readRgba(skia, colorLayer, painting.bounds);
+    colorLayer.dispose();
+    thumbnail.dispose();
+    return pixels;
+}
+
+/** Returns the alpha of each pixel of `rect` in the color layer. */
+export function readAlphas(painting, { x, y, width = 1, height = 1 }) {
+    const pixels = readColorLayer(painting);
+    return Array.from({ length: width * height }, (_, index) => {
+        return pixels[((y + Math.floor(index / width)) * PAGE_SIZE + x + (index % width)) * 4 + 3];
+    });
+}
+
+export function hashPixels(pixels) {
+    return createHash('sha256').update(pixels).digest('hex');
+}
+
+export function hashColorLayer(painting) {
+    return hashPixels(readColorLayer(painting));
+}

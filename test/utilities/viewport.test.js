@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import {
+    getFitViewport,
+    getPagePoint,
+    getPageTransform,
+    panViewport,
+    zoomViewport,
+} from '../../src/utilities/viewport';
+
+const LAYOUT = { viewSize: { width: 440, height: 700 }, pageSize: { width: 1600, height: 2000 } };
+const FIT_VIEWPORT = getFitViewport(LAYOUT.pageSize);
+
+function zoomAboutCenter(viewport, factor) {
+    return zoomViewport(LAYOUT, viewport, { factor, focalPoint: { x: 220, y: 350 } });
+}
+
+test('centers the fitted page inside a margin', () => {
+    expect(getPageTransform(LAYOUT, FIT_VIEWPORT)).toEqual({ x: 20, y: 100, scale: 0.25 });
+});
+
+test('keeps the page pixel between the fingers in place', () => {
+    const focalPointArbitrary = fc.record({
+        x: fc.integer({ min: 20, max: 420 }),
+        y: fc.integer({ min: 100, max: 600 }),
+    });
+
+    const property = fc.property(
+        focalPointArbitrary,
+        fc.double({ min: 1, max: 12, noNaN: true }),
+        (focalPoint, factor) => {
+            const viewport = zoomViewport(LAYOUT, FIT_VIEWPORT, { factor, focalPoint });
+
+            const pagePoint = getPagePoint(getPageTransform(LAYOUT, viewport), focalPoint);
+            expect(pagePoint.x).toBeCloseTo((focalPoint.x - 20) * 4);
+            expect(pagePoint.y).toBeCloseTo((focalPoint.y - 100) * 4);
+        },
+    );
+
+    fc.assert(property, { seed: 1 });
+});
+
+test.each([
+    [0.2, 1],
+    [30, 8],
+])('limits a pinch by the factor %d to the zoom %d', (factor, expectedZoom) => {
+    expect(zoomAboutCenter(FIT_VIEWPORT, factor).zoom).toBe(expectedZoom);
+});
+
+test('moves a zoomed page with the fingers', () => {
+    const viewport = panViewport(LAYOUT, zoomAboutCenter(FIT_VIEWPORT, 4), { x: 30, y: -10 });
+
+    expect(viewport).toEqual({ zoom: 4, centerX: 770, centerY: 1010 });
+});
+
+test('stops a pan with the edge of the page in view', () => {
+    const viewport = panViewport(LAYOUT, zoomAboutCenter(FIT_VIEWPORT, 4), { x: 9000, y: 0 });
+
+    expect(getPageTransform(LAYOUT, viewport).x).toBe(92);
+});
+
+test('returns to the fitted page when pinched all the way out', () => {
+    const pannedViewport = panViewport(LAYOUT, zoomAboutCenter(FIT_VIEWPORT, 4), { x: 300, y: 300 });
+
+    expect(zoomAboutCenter(pannedViewport, 0.1)).toEqual(FIT_VIEWPORT);
+});
