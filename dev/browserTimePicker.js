@@ -1,6 +1,13 @@
 import { createTimePicker } from '../src/services/timePicker';
 
-const INPUT_STYLE = { font: '20px DMSans-Bold', padding: 12, border: 0, borderRadius: 12, background: 'whitesmoke' };
+const INPUT_STYLE = {
+    font: '20px DMSans-Bold',
+    padding: 12,
+    marginBottom: 12,
+    border: 0,
+    borderRadius: 12,
+    background: 'whitesmoke',
+};
 
 function BrowserTimeInput({ time, onChange }) {
     function handleChange({ target }) {

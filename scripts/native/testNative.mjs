@@ -1,15 +1,16 @@
 // Tests what can be tested of modules/ without a platform SDK. Needs kotlinc, kotlin and ktlint on PATH.
 import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, sep } from 'node:path';
 import { findSwiftErrorLines } from './swiftSyntax.mjs';
 
 const LOCK_DECISION_PATH = 'modules/app-lock/android/src/main/java/com/linnetapp/applock/LockDecision.kt';
 const CLASS_DIRECTORY = 'output/native/classes';
 
+/** Skips what a local Gradle build has generated. */
 function findFiles(directory, extension) {
     return readdirSync(directory, { recursive: true })
-        .filter((path) => path.endsWith(extension))
+        .filter((path) => path.endsWith(extension) && !path.split(sep).includes('build'))
         .map((path) => join(directory, path));
 }
 

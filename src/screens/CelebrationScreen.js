@@ -1,9 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import Backdrop from '../components/Backdrop';
 import Button from '../components/Button';
-import Confetti from '../components/habit/Confetti';
 import FinishedArtwork from '../components/habit/FinishedArtwork';
 import StreakCard from '../components/habit/StreakCard';
 import Panel from '../components/Panel';
@@ -13,6 +12,9 @@ import { useSharePage } from '../hooks/useSharePage';
 import { useStoreState } from '../hooks/useStoreState';
 import { useStreakSummary } from '../hooks/useStreakSummary';
 import { sizes, spacing } from '../styles/theme';
+
+// Below this window height the buttons share one row, which leaves room for the artwork.
+const COMPACT_HEIGHT = 700;
 
 function getSubtitle(lockStatus, { dayCount, bestDayCount }) {
     if (lockStatus === 'unlocked') {
@@ -28,10 +30,10 @@ export default function CelebrationScreen({ navigation, route }) {
     const streakSummary = useStreakSummary();
     const lockStatus = useLockStatus();
     const sharePage = useSharePage();
+    const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
 
     return (
         <Backdrop>
-            <Confetti />
             <SafeAreaView edges={['top', 'left', 'right']} style={styles.body}>
                 <ScrollView contentContainerStyle={styles.content}>
                     {page && <FinishedArtwork page={page} mediaStore={mediaStore} />}
@@ -48,6 +50,7 @@ export default function CelebrationScreen({ navigation, route }) {
                 <View style={styles.actionRow}>
                     <Button
                         variant="secondary"
+                        isCompact={isCompact}
                         icon="printer-outline"
                         label="Print"
                         onPress={() => navigation.navigate('Print', { pageIds: [pageId] })}
@@ -55,13 +58,19 @@ export default function CelebrationScreen({ navigation, route }) {
                     />
                     <Button
                         variant="secondary"
+                        isCompact={isCompact}
                         icon="export-variant"
                         label="Share"
                         onPress={() => sharePage(pageId)}
                         style={styles.action}
                     />
                 </View>
-                <Button label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />
+                <Button
+                    isCompact={isCompact}
+                    label="Done"
+                    onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+                    style={isCompact ? styles.action : styles.wideAction}
+                />
             </Panel>
         </Backdrop>
     );
@@ -79,4 +88,5 @@ const styles = StyleSheet.create({
     },
     actionRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
     action: { flexGrow: 1 },
+    wideAction: { width: '100%' },
 });

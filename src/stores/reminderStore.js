@@ -31,8 +31,8 @@ export function createReminderStore({ services, uid }) {
 
         /** Makes the pending notifications match this state. Never rejects. */
         async syncSchedule({ skipToday }) {
-            const { enabled, time, hasPermission, hasLoadFailed } = get();
-            if (hasPermission === null || hasLoadFailed) {
+            const { enabled, time, hasPermission } = get();
+            if (hasPermission === null) {
                 return;
             }
             try {

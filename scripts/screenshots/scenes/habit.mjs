@@ -1,6 +1,11 @@
 import { addDays, getLocalDate } from '../../../src/utilities/localDate.js';
+import appSteps from '../../support/appSteps.js';
+import canvasInput from '../../support/canvasInput.js';
 
-const clickControl = (page, name, role = 'button') => page.getByRole(role, { name, exact: true }).click();
+const { clickControl } = appSteps;
+
+// Fractions of the Songbird page.
+const FILL_POSITIONS = { 'Sky blue': [0.2, 0.55], Raspberry: [0.72, 0.55], Yellow: [0.52, 0.58], Orange: [0.47, 0.43] };
 
 /** Sends the event that makes the app read its permissions again. */
 function enterForeground(page) {
@@ -72,10 +77,13 @@ async function captureAppLockSetup(page, capture) {
 }
 
 async function captureCelebration(page, capture) {
-    await clickControl(page, 'Library', 'tab');
-    await clickControl(page, 'Songbird');
+    const canvas = await canvasInput.openLibraryPage(page, 'Songbird');
+    await clickControl(page, 'Fill');
+    for (const [colorName, position] of Object.entries(FILL_POSITIONS)) {
+        await page.getByRole('radio', { name: colorName, exact: true }).last().click();
+        await canvas.tap(position);
+    }
     await clickControl(page, 'Mark finished');
-    await clickControl(page, 'Yes, on paper');
     await page.getByText('Page finished!').waitFor();
     await capture(page, 'celebration');
     await clickControl(page, 'Done');

@@ -8,7 +8,7 @@ export default function AppLockBanner({ isVisible, onOpenSetup, onDismiss }) {
         <Banner
             tone="warning"
             icon="lock-open-alert-outline"
-            message="App lock is off because its accessibility permission was turned off."
+            message="App lock is off because it lost its accessibility permission."
             actionLabel={onOpenSetup && 'Turn it back on'}
             onAction={onOpenSetup}
             onDismiss={onDismiss}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../styles/theme';
 import AspectFitView from '../AspectFitView';
 import StoredThumbnail from '../pages/StoredThumbnail';
+import Confetti from './Confetti';
 
 const A4_SIZE = { width: 210, height: 297 };
 
@@ -12,27 +13,30 @@ export default function FinishedArtwork({ page, mediaStore }) {
     return (
         <AspectFitView contentSize={imageSize} style={styles.area}>
             {(size) => (
-                <View
-                    accessible
-                    role="img"
-                    aria-label={`Your finished page, ${page.title}`}
-                    style={[styles.paper, size]}
-                >
-                    <View style={styles.image}>
-                        <StoredThumbnail
-                            mediaStore={mediaStore}
-                            path={page.thumbPath}
-                            onLoad={({ source }) => setImageSize(source)}
-                        />
+                <>
+                    <Confetti {...size} />
+                    <View
+                        accessible
+                        role="img"
+                        aria-label={`Your finished page, ${page.title}`}
+                        style={[styles.paper, size]}
+                    >
+                        <View style={styles.image}>
+                            <StoredThumbnail
+                                mediaStore={mediaStore}
+                                path={page.thumbPath}
+                                onLoad={({ source }) => setImageSize(source)}
+                            />
+                        </View>
                     </View>
-                </View>
+                </>
             )}
         </AspectFitView>
     );
 }
 
 const styles = StyleSheet.create({
-    area: { minHeight: 130, marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+    area: { minHeight: 130, marginHorizontal: spacing.xxl, marginVertical: spacing.sm },
     paper: {
         borderRadius: radii.paper,
         backgroundColor: colors.surface,

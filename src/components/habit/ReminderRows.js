@@ -23,7 +23,7 @@ export default function ReminderRows({
             <ListRow
                 icon="bell-outline"
                 title="Daily reminder"
-                subtitle="A gentle nudge, skipped once you’ve colored"
+                subtitle="Skipped once you’ve colored"
                 trailing={<Toggle label="Daily reminder" value={isEnabled} onChange={onChangeEnabled} />}
             />
             {isPermissionDenied && (

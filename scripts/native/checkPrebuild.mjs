@@ -1,0 +1,73 @@
+// Checks autolinking and the generated Android and iOS projects. Needs no platform SDK.
+import assert from 'node:assert/strict';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, before, test } from 'node:test';
+import { getAndroidPermissions, prebuildProject, runAutolinking } from './prebuiltProject.mjs';
+
+const EXPECTED_ANDROID_PERMISSIONS = [
+    'ACCESS_NETWORK_STATE', // Offline states.
+    'CAMERA',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED', // Restores the reminders after a reboot.
+    'VIBRATE', // Haptics.
+    'WRITE_EXTERNAL_STORAGE', // expo-image-picker requires it for the camera before Android 10.
+].map((name) => `android.permission.${name}`);
+
+const EXPECTED_IOS_USAGE_DESCRIPTIONS = [
+    'NSCameraUsageDescription',
+    'NSLocalNetworkUsageDescription', // expo-dev-client adds it, and removes it from release builds.
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+];
+
+const projectDirectory = mkdtempSync(join(tmpdir(), 'linnet-prebuild-'));
+const readGeneratedFile = (path) => readFileSync(join(projectDirectory, path), 'utf8');
+
+function getLocalPackages(platform) {
+    const { modules } = runAutolinking(projectDirectory, 'resolve', platform);
+    return modules.filter(({ packageName }) => ['app-lock', 'store-billing'].includes(packageName));
+}
+
+before(() => prebuildProject(projectDirectory));
+after(() => rmSync(projectDirectory, { recursive: true }));
+
+test('Android links the app lock and store billing', () => {
+    const classNames = getLocalPackages('android').map(({ projects }) => projects[0].modules[0].classifier);
+
+    assert.deepEqual(classNames, [
+        'com.linnetapp.applock.AppLockModule',
+        'com.linnetapp.storebilling.StoreBillingModule',
+    ]);
+});
+
+test('iOS links store billing and not the app lock', () => {
+    const classNames = getLocalPackages('apple').map(({ modules }) => modules[0].class);
+
+    assert.deepEqual(classNames, ['StoreBillingModule']);
+});
+
+test('Android requests only the permissions in use', async () => {
+    assert.deepEqual(await getAndroidPermissions(projectDirectory), EXPECTED_ANDROID_PERMISSIONS);
+});
+
+test('iOS describes only the permissions in use', () => {
+    const keys = readGeneratedFile('ios/Linnet/Info.plist').match(/NS\w+UsageDescription/g);
+
+    assert.deepEqual(keys.sort(), EXPECTED_IOS_USAGE_DESCRIPTIONS);
+});
+
+for (const [description, path, pattern] of [
+    ['the Android application id', 'android/app/build.gradle', /applicationId 'com\.linnetapp\.linnet'/],
+    ['the Android URL scheme', 'android/app/src/main/AndroidManifest.xml', /<data android:scheme="linnet"\/>/],
+    ['the Android notification icon', 'android/app/src/main/AndroidManifest.xml', /@drawable\/notification_icon/],
+    ['the iOS bundle identifier', 'ios/Linnet.xcodeproj/project.pbxproj', /IDENTIFIER = "?com\.linnetapp\.linnet/],
+    ['the iOS URL scheme', 'ios/Linnet/Info.plist', /<string>linnet<\/string>/],
+    ['the Sign in with Apple entitlement', 'ios/Linnet/Linnet.entitlements', /com\.apple\.developer\.applesignin/],
+]) {
+    test(`prebuild sets ${description}`, () => {
+        assert.match(readGeneratedFile(path), pattern);
+    });
+}
