@@ -9,14 +9,13 @@ const CLOCK_INTERVAL_MS = 60_000;
 export function useQuizCard() {
     const navigation = useNavigation();
     const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
-    const { result, nextQuizAt } = useTodayQuiz();
+    const todayQuiz = useTodayQuiz();
     const attemptDate = useStoreState('quizAttempt', (state) => state.attempt?.date);
-    const onPress = () => navigation.navigate('Quiz');
 
-    if (nextQuizAt !== null && currentTime < nextQuizAt) {
-        return { hasPlayed: result !== null, result, onPress };
-    }
-    // Without a server response from today, the stored attempt shows whether this device has played.
-    const utcDate = new Date(currentTime).toISOString().slice(0, 10);
-    return { hasPlayed: attemptDate === utcDate, result: null, onPress };
+    // Offline, the last server response may be missing or from an earlier day.
+    const isCurrent = todayQuiz.nextQuizAt !== null && currentTime < todayQuiz.nextQuizAt;
+    const date = isCurrent ? todayQuiz.query.data.date : new Date(currentTime).toISOString().slice(0, 10);
+    const result = isCurrent ? todayQuiz.result : null;
+
+    return { hasPlayed: result !== null || attemptDate === date, result, onPress: () => navigation.navigate('Quiz') };
 }

@@ -13,7 +13,7 @@ const READ_AT_KEY = ['supportReadAt'];
 export function useUnreadReply(history) {
     const { userProfile } = useServices();
     const queryClient = useQueryClient();
-    const uid = useStoreState('messageQueue', (state) => state.uid);
+    const uid = useStoreState('session', (state) => state.user?.uid);
     const lastReplyAt = getLastReplyAt(history);
 
     const { data: readAt } = useServerQuery({

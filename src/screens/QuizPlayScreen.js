@@ -32,7 +32,7 @@ export default function QuizPlayScreen({ navigation }) {
             {isQuitRequested && isPlaying && (
                 <Dialog
                     title="Quit today's quiz?"
-                    message="Your score so far will count, and you can't play again today. The timer is still running."
+                    message="The timer is still running. If you quit, your score so far counts and you can't play again today."
                     actions={[
                         { label: 'Keep playing', onPress: cancelQuit },
                         { label: 'Quit and see my score', variant: 'secondary', onPress: finishAttempt },

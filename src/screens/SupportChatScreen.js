@@ -1,78 +1,19 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Banner from '../components/Banner';
-import LoadingView from '../components/LoadingView';
 import Screen from '../components/Screen';
-import StateView from '../components/StateView';
+import ConnectionBanner from '../components/support/ConnectionBanner';
+import EmptyThread from '../components/support/EmptyThread';
 import MessageComposer from '../components/support/MessageComposer';
 import MessageList from '../components/support/MessageList';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useStoreState } from '../hooks/useStoreState';
 import { useSupportChat } from '../hooks/useSupportChat';
-import { colors, sizes, spacing } from '../styles/theme';
+import { colors, spacing } from '../styles/theme';
 
 // A separate component, so that typing does not render the thread again.
 function DraftComposer({ onSend }) {
     const { draft, setDraft } = useStoreState('messageQueue');
     return <MessageComposer text={draft} onChangeText={setDraft} onSend={onSend} />;
-}
-
-function EmptyThread({ status, onRetry }) {
-    if (status === 'offline') {
-        return (
-            <StateView
-                icon="wifi-off"
-                title="You're offline"
-                message="Write now, and we'll send your message when you're back online."
-            />
-        );
-    }
-    if (status === 'error') {
-        return (
-            <StateView
-                icon="cloud-alert-outline"
-                title="We couldn't load your chat"
-                message="Please try again in a moment."
-                actionLabel="Try again"
-                onAction={onRetry}
-            />
-        );
-    }
-    if (status === 'loading') {
-        return <LoadingView message="Opening your chat…" />;
-    }
-    return (
-        <StateView
-            icon="chat-processing-outline"
-            title="How can we help?"
-            message="Ask us anything about Linnet. Our reply will appear right here."
-        />
-    );
-}
-
-function ConnectionBanner({ status, onRetry }) {
-    if (status === 'offline') {
-        return (
-            <Banner
-                icon="wifi-off"
-                tone="warning"
-                message="You're offline. Messages will send when you're back."
-                style={styles.banner}
-            />
-        );
-    }
-    if (status === 'error') {
-        return (
-            <Banner
-                tone="error"
-                message="We couldn't check for replies."
-                actionLabel="Try again"
-                onAction={() => onRetry()}
-                style={styles.banner}
-            />
-        );
-    }
-    return null;
 }
 
 function getStatus(query, isOnline) {
@@ -120,5 +61,4 @@ export default function SupportChatScreen({ navigation }) {
 const styles = StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.surface },
     emptyContent: { flexGrow: 1 },
-    banner: { width: '92%', maxWidth: sizes.contentWidth, alignSelf: 'center', marginVertical: spacing.sm },
 });

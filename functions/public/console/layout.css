@@ -29,6 +29,11 @@ textarea {
     background: var(--background);
     color: inherit;
     font: inherit;
+
+    &:focus-visible {
+        outline-width: 2px;
+        outline-offset: -2px;
+    }
 }
 
 .text-button {

@@ -20,9 +20,7 @@ function describeFailure(error, hasUnsentAnswers) {
     return {
         icon: 'cloud-alert-outline',
         title: hasUnsentAnswers ? "We couldn't send your answers" : "We couldn't load the quiz",
-        message: hasUnsentAnswers
-            ? "They're saved on this device, so nothing is lost."
-            : 'Please try again in a moment.',
+        message: hasUnsentAnswers ? "They're saved on this device." : 'Please try again in a moment.',
     };
 }
 

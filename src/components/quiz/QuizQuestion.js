@@ -24,7 +24,7 @@ export default function QuizQuestion({ question, questionIndex, remainingMs, ans
                         {answer?.choiceIndex === null ? "Time's up" : 'Name this color'}
                     </AppText>
                 </View>
-                <TimerRing remainingMs={remainingMs} />
+                <TimerRing key={questionIndex} remainingMs={remainingMs} />
             </View>
             <Card style={styles.swatchCard}>
                 <View

@@ -11,6 +11,9 @@ export default function QuizResult({ result, nextQuizInMs }) {
     return (
         <>
             <Card style={styles.summary}>
+                <AppText variant="label" color={colors.secondaryText}>
+                    {"Today's top scores"}
+                </AppText>
                 <Podium leaders={result.leaders} />
                 <View>
                     <AppText role="heading" variant="display" isCentered>

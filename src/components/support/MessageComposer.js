@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, sizes, spacing } from '../../styles/theme';
+import { colors, sizes, spacing, typography } from '../../styles/theme';
 import { getMessageLength, isValidMessage, MAX_MESSAGE_LENGTH } from '../../utilities/supportMessages';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
@@ -12,7 +12,8 @@ const MAX_INPUT_HEIGHT_RATIO = 0.17;
 
 /** The input has no `maxLength`, which would silently truncate pasted text. */
 export default function MessageComposer({ text, onChangeText, onSend }) {
-    const { height } = useWindowDimensions();
+    const { height, fontScale } = useWindowDimensions();
+    const singleLineHeight = typography.body.lineHeight * fontScale + 2 * spacing.md;
     const length = getMessageLength(text);
     const counter = `${length} of ${MAX_MESSAGE_LENGTH} characters`;
     const isTooLong = length > MAX_MESSAGE_LENGTH;
@@ -24,12 +25,12 @@ export default function MessageComposer({ text, onChangeText, onSend }) {
                 <TextField
                     label="Message"
                     isLabelHidden
-                    placeholder="Write a message"
+                    placeholder="Message"
                     multiline
                     value={text}
                     onChangeText={onChangeText}
                     style={styles.field}
-                    inputStyle={{ maxHeight: height * MAX_INPUT_HEIGHT_RATIO }}
+                    inputStyle={{ maxHeight: text === '' ? singleLineHeight : height * MAX_INPUT_HEIGHT_RATIO }}
                 />
                 <IconButton
                     icon="send"

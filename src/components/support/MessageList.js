@@ -3,6 +3,7 @@ import { colors, sizes, spacing } from '../../styles/theme';
 import { getDayLabel } from '../../utilities/supportMessages';
 import AppText from '../AppText';
 import Button from '../Button';
+import ChatIntro from './ChatIntro';
 import MessageBubble from './MessageBubble';
 
 /** `messages` is oldest first. `olderPageStatus` is 'none', 'idle', 'pending', 'success' or 'error'. */
@@ -24,7 +25,7 @@ export default function MessageList({ messages, olderPageStatus, onLoadOlder, on
         );
     }
 
-    function renderOlderPageStatus() {
+    function renderThreadStart() {
         if (olderPageStatus === 'pending') {
             return (
                 <ActivityIndicator
@@ -34,9 +35,10 @@ export default function MessageList({ messages, olderPageStatus, onLoadOlder, on
                 />
             );
         }
-        return olderPageStatus === 'none' ? null : (
-            <Button variant="text" isCompact label="Show earlier messages" onPress={() => onLoadOlder()} />
-        );
+        if (olderPageStatus === 'none') {
+            return <ChatIntro />;
+        }
+        return <Button variant="text" isCompact label="Show earlier messages" onPress={() => onLoadOlder()} />;
     }
 
     function handleEndReached() {
@@ -50,7 +52,7 @@ export default function MessageList({ messages, olderPageStatus, onLoadOlder, on
             inverted
             data={newestFirst}
             renderItem={renderMessage}
-            ListFooterComponent={renderOlderPageStatus()}
+            ListFooterComponent={renderThreadStart()}
             onEndReached={handleEndReached}
             onEndReachedThreshold={0.5}
             keyboardShouldPersistTaps="handled"

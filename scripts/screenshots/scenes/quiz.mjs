@@ -1,0 +1,56 @@
+import sampleQuiz from '../../../test/support/sampleQuiz.js';
+
+const respondWithServerError = (route) => route.fulfill({ status: 503, json: {} });
+
+async function captureLoadingStates(page, capture) {
+    const pendingRoute = new Promise((resolve) => page.route('**/getQuizResult', resolve));
+    await page.reload();
+    await page.getByRole('tab', { name: 'Quiz' }).click();
+    await capture(page, 'quiz-loading');
+
+    await respondWithServerError(await pendingRoute);
+    await page.getByText("We couldn't load the quiz").waitFor();
+    await capture(page, 'quiz-error');
+
+    await page.unroute('**/getQuizResult');
+    await page.context().setOffline(true);
+    await page.getByText("You're offline").waitFor();
+    await capture(page, 'quiz-offline');
+    await page.context().setOffline(false);
+}
+
+export async function captureScenes({ openApp, capture }) {
+    const page = await openApp();
+    const getButton = (name) => page.getByRole('button', { name });
+    await captureLoadingStates(page, capture);
+
+    await getButton('Start quiz').waitFor();
+    await capture(page, 'quiz-intro');
+
+    // Fixed questions and a fixed result keep the screenshots the same from day to day.
+    const date = new Date().toISOString().slice(0, 10);
+    await page.route('**/getQuizDay', (route) => route.fulfill({ json: { ...sampleQuiz.SAMPLE_QUIZ_DAY, date } }));
+    await getButton('Start quiz').click();
+    await page.getByRole('timer', { name: '12 seconds left' }).waitFor();
+    await capture(page, 'quiz-question');
+
+    await getButton('Cerulean').click();
+    await getButton('Quit quiz').click();
+    await capture(page, 'quiz-quit');
+
+    await page.route('**/submitQuiz', respondWithServerError);
+    await getButton('Quit and see my score').click();
+    await page.getByText("We couldn't send your answers").waitFor();
+    await capture(page, 'quiz-submit-error');
+
+    await page.route('**/submitQuiz', (route) => route.fulfill({ json: { ...sampleQuiz.SAMPLE_RESULT, date } }));
+    await getButton('Try again').click();
+    await page.getByText('Next quiz in').waitFor();
+    await capture(page, 'quiz-result');
+
+    await page.getByText('No answer').scrollIntoViewIfNeeded();
+    await capture(page, 'quiz-answers');
+
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await capture(page, 'home-quiz-played');
+}

@@ -1,0 +1,65 @@
+import backend from '../../../test/support/backend.js';
+import supportConsole from '../../support/supportConsole.js';
+
+const { openConsole, openConsoleThread, sendConsoleReply, signInToConsole } = supportConsole;
+const REPLY = 'Yes! Tap Select in the Library, choose your pages, then set "Copies of each" to 28.';
+
+async function sendMessage(page, body) {
+    await page.getByRole('textbox', { name: 'Message' }).fill(body);
+    await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+async function captureConsole(appPage, userEmail, capture) {
+    const agent = await backend.createUser({ claims: { supportAgent: true } });
+    const page = await openConsole(appPage.context().browser(), { viewport: appPage.viewportSize() });
+    await page.getByLabel('Work email').waitFor();
+    await capture(page, 'console-sign-in');
+
+    await signInToConsole(page, agent.email);
+    await page.getByRole('heading', { name: 'Needs a reply' }).waitFor();
+    await capture(page, 'console-inbox');
+
+    await openConsoleThread(page, userEmail);
+    await sendConsoleReply(page, REPLY);
+    await page.getByRole('list', { name: 'Messages' }).getByText(REPLY).waitFor();
+    await capture(page, 'console-thread');
+    await page.close();
+}
+
+export async function captureScenes({ openApp, capture }) {
+    const { email } = await backend.createUser();
+    const page = await openApp({ email });
+    await page.route('**/listSupportMessages', (route) => route.fulfill({ status: 503, json: {} }));
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: 'Chat with support' }).click();
+    await page.getByText("We couldn't load your chat").waitFor();
+    await capture(page, 'support-error');
+
+    await page.unroute('**/listSupportMessages');
+    await page.getByText('How can we help?').waitFor();
+    await capture(page, 'support-empty');
+
+    await sendMessage(page, 'Hi! Can I print the same page for my whole class?');
+    await page.getByText(/^Sent/).waitFor();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await captureConsole(page, email, capture);
+    await page.getByText('New reply').scrollIntoViewIfNeeded();
+    await capture(page, 'settings-unread-reply');
+
+    await page.getByRole('button', { name: 'Chat with support' }).click();
+    await sendMessage(page, 'That worked, thank you.');
+    await page.getByText(/^Sent/).nth(1).waitFor();
+    await capture(page, 'support-thread');
+
+    await page.context().setOffline(true);
+    await sendMessage(page, 'Does it work with Letter paper too?');
+    await capture(page, 'support-offline');
+
+    await page.route('**/postSupportMessage', (route) => route.fulfill({ status: 503, json: {} }));
+    await page.context().setOffline(false);
+    await page.getByText('Not sent').waitFor();
+    await capture(page, 'support-failed');
+
+    await page.getByRole('textbox', { name: 'Message' }).fill('A very long message. '.repeat(100));
+    await capture(page, 'support-too-long');
+}

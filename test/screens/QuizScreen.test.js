@@ -1,0 +1,195 @@
+import { act, screen } from '@testing-library/react-native';
+import { RequestError } from '../../src/utilities/requestError';
+import { createFakeServices } from '../fakes/fakeServices';
+import { chooseOptions, quitQuiz, startQuiz } from '../support/quizSteps';
+import { pressControl, renderApp } from '../support/renderApp';
+import { SAMPLE_QUIZ_DAY, SAMPLE_RESULT } from '../support/sampleQuiz';
+
+const PLAYED_TODAY = { date: '2027-03-14', nextQuizInMs: 120_000, result: SAMPLE_RESULT };
+const NEXT_DAY = { date: '2027-03-15', nextQuizInMs: 86_400_000, result: null };
+
+let services;
+let quizApi;
+
+beforeEach(() => {
+    jest.useFakeTimers({ now: new Date('2027-03-14T23:00:00Z') });
+    services = createFakeServices();
+    quizApi = services.api.quiz;
+    quizApi.getQuizDay.mockResolvedValue(SAMPLE_QUIZ_DAY);
+    quizApi.submitQuiz.mockResolvedValue(SAMPLE_RESULT);
+});
+
+afterEach(() => jest.useRealTimers());
+
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const setIsOnline = (isOnline) => act(async () => services.network.setIsOnline(isOnline));
+const getSubmittedChoices = () => quizApi.submitQuiz.mock.lastCall[0].answers.map(({ choiceIndex }) => choiceIndex);
+
+async function openQuizTab() {
+    await renderApp(services);
+    await pressControl('Quiz', 'tab');
+}
+
+describe('before playing', () => {
+    test("Home's card opens the intro without fetching the questions", async () => {
+        await renderApp(services);
+
+        await pressControl(/Color Quiz, not played yet/);
+
+        expect(await screen.findByText('Know your colors?')).toBeOnTheScreen();
+        expect(quizApi.getQuizDay).not.toHaveBeenCalled();
+    });
+
+    test('shows the offline state without a connection', async () => {
+        services.network.setIsOnline(false);
+
+        await openQuizTab();
+
+        expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+    });
+
+    test.each(['timeout', 'server'])('offers a retry after a %s error', async (kind) => {
+        quizApi.getQuizResult.mockRejectedValue(new RequestError('Failed', { kind }));
+        await openQuizTab();
+        await screen.findByText("We couldn't load the quiz");
+        quizApi.getQuizResult.mockResolvedValue(NEXT_DAY);
+
+        await pressControl('Try again');
+
+        expect(await screen.findByText('Know your colors?')).toBeOnTheScreen();
+    });
+
+    test('offers a retry when the questions cannot be fetched', async () => {
+        quizApi.getQuizDay.mockRejectedValueOnce(new RequestError('Failed', { kind: 'server' }));
+        await openQuizTab();
+        await pressControl('Start quiz');
+
+        await pressControl('Try again');
+
+        expect(await screen.findByText('Question 1 of 5')).toBeOnTheScreen();
+    });
+});
+
+describe('while playing', () => {
+    beforeEach(async () => {
+        await renderApp(services);
+        await startQuiz();
+    });
+
+    test('submits the five choices and shows the result', async () => {
+        await chooseOptions(['Cerulean', 'Saffron', 'Mulberry', 'Terracotta', 'Jade']);
+
+        expect(await screen.findByText('413 points')).toBeOnTheScreen();
+        expect(getSubmittedChoices()).toEqual([1, 0, 0, 2, 3]);
+    });
+
+    test('moves to the next question after 15 seconds', async () => {
+        await advanceTime(15_200);
+
+        expect(await screen.findByText('Question 2 of 5', {}, { timeout: 1000 })).toBeOnTheScreen();
+    });
+
+    test('counts the time during which timers were suspended', async () => {
+        jest.setSystemTime(Date.now() + 10_000);
+
+        await advanceTime(200);
+
+        expect(screen.getByRole('timer', { name: '5 seconds left' })).toBeOnTheScreen();
+    });
+
+    test('submits the answers so far on quitting', async () => {
+        await chooseOptions(['Cerulean', 'Khaki']);
+
+        await quitQuiz();
+
+        await screen.findByText('413 points');
+        expect(getSubmittedChoices()).toEqual([1, 1, null, null, null]);
+    });
+
+    test('continues when quitting is cancelled', async () => {
+        await pressControl('Quit quiz');
+
+        await pressControl('Keep playing');
+
+        expect(screen.getByText('Question 1 of 5')).toBeOnTheScreen();
+        expect(quizApi.submitQuiz).not.toHaveBeenCalled();
+    });
+
+    test('submits from Home after the app was terminated', async () => {
+        await chooseOptions(['Cerulean']);
+        // Unmounting finishes the attempt, which a terminated app cannot do.
+        const storedEntries = [...services.storage.entries];
+        screen.unmount();
+        storedEntries.forEach(([key, value]) => services.storage.entries.set(key, value));
+
+        await renderApp(services);
+
+        expect(await screen.findByText('413 points · 3rd of 120')).toBeOnTheScreen();
+        expect(getSubmittedChoices()).toEqual([1, null, null, null, null]);
+    });
+
+    test('submits an attempt finished offline when the connection returns', async () => {
+        await setIsOnline(false);
+        await quitQuiz();
+        await screen.findByText(/Your answers are saved/);
+
+        await setIsOnline(true);
+
+        expect(await screen.findByText('413 points')).toBeOnTheScreen();
+    });
+
+    test("Home's card shows an attempt finished offline as played", async () => {
+        await setIsOnline(false);
+        await quitQuiz();
+
+        await pressControl('Home', 'tab');
+
+        expect(await screen.findByText('Played')).toBeOnTheScreen();
+    });
+
+    test('offers a retry when the submission fails', async () => {
+        quizApi.submitQuiz.mockRejectedValueOnce(new RequestError('Failed', { kind: 'server' }));
+        await quitQuiz();
+
+        await pressControl('Try again');
+
+        expect(await screen.findByText('413 points')).toBeOnTheScreen();
+    });
+
+    test('shows the result of an attempt that crossed midnight beside the new quiz', async () => {
+        jest.setSystemTime(new Date('2027-03-15T00:01:00Z'));
+        quizApi.getQuizResult.mockResolvedValue(NEXT_DAY);
+
+        await quitQuiz();
+
+        expect(await screen.findByText(/Your last quiz: 413 points · 3rd of 120/)).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Start quiz' })).toBeEnabled();
+    });
+});
+
+describe('after playing', () => {
+    beforeEach(async () => {
+        quizApi.getQuizResult.mockResolvedValue(PLAYED_TODAY);
+        await openQuizTab();
+        await screen.findByText('413 points');
+    });
+
+    test.each(['3rd of 120 · Top 3%', 'Amethyst', 'You chose Mulberry', 'Next quiz in 2 min'])('shows "%s"', (text) => {
+        expect(screen.getByText(text)).toBeOnTheScreen();
+    });
+
+    test('keeps the result on screen when the connection drops', async () => {
+        await setIsOnline(false);
+
+        expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+        expect(screen.getByText('413 points')).toBeOnTheScreen();
+    });
+
+    test('offers the next quiz at midnight', async () => {
+        quizApi.getQuizResult.mockResolvedValue(NEXT_DAY);
+
+        await advanceTime(120_000);
+
+        expect(await screen.findByRole('button', { name: 'Start quiz' })).toBeOnTheScreen();
+    });
+});
