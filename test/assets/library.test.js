@@ -1,0 +1,82 @@
+import { Resvg } from '@resvg/resvg-js';
+import { readdirSync, readFileSync } from 'node:fs';
+import { formatLineArtSvg } from '../../src/graphics/print/pageSvg';
+import { listLibraryItems } from '../../src/utilities/library';
+
+const WIDTH = 840;
+const HEIGHT = 1188;
+const MIN_COLORABLE_AREA = 100;
+const ALL_ITEMS = listLibraryItems('all');
+
+function renderLuminance(svg) {
+    const options = { background: 'white', fitTo: { mode: 'width', value: WIDTH }, font: { loadSystemFonts: false } };
+    const { pixels } = new Resvg(svg, options).render();
+    return new Uint8Array(WIDTH * HEIGHT).map((_, index) => pixels[index * 4]);
+}
+
+/** The pixel counts of the white regions in scan order, so the margin outside the frame is first. */
+function measureRegions(luminance) {
+    const isUnvisited = luminance.map((value) => value >= 128);
+    const areas = [];
+    for (let seed = isUnvisited.indexOf(1); seed >= 0; seed = isUnvisited.indexOf(1, seed)) {
+        const stack = [seed];
+        let area = 0;
+        while (stack.length > 0) {
+            const index = stack.pop();
+            if (index >= 0 && isUnvisited[index]) {
+                isUnvisited[index] = 0;
+                area += 1;
+                stack.push(index - WIDTH, index + WIDTH, index - 1, index + 1);
+            }
+        }
+        areas.push(area);
+    }
+    return areas;
+}
+
+const pages = ALL_ITEMS.map((item) => {
+    const luminance = renderLuminance(formatLineArtSvg(item.loadLineArt(), item.title));
+    const [marginArea, ...areas] = measureRegions(luminance);
+    const regionCount = areas.filter((area) => area >= MIN_COLORABLE_AREA).length;
+    return { ...item, svg: readFileSync(`assets/library/${item.id}.svg`, 'utf8'), luminance, marginArea, regionCount };
+});
+
+test('lists each SVG file once', () => {
+    const fileNames = readdirSync('assets/library').filter((name) => name.endsWith('.svg'));
+
+    expect(ALL_ITEMS.map(({ id }) => `${id}.svg`).sort()).toEqual(fileNames.sort());
+});
+
+test.each(Object.entries({ letters: 26, animals: 8, characters: 5, food: 5, nature: 6, objects: 6, vehicles: 5 }))(
+    'category %s has %i pages',
+    (category, expectedCount) => {
+        expect(listLibraryItems(category)).toHaveLength(expectedCount);
+    },
+);
+
+test('at least 10 picture pages have 100 regions or more', () => {
+    const intricatePages = pages.filter(({ category, regionCount }) => category !== 'letters' && regionCount >= 100);
+
+    expect(intricatePages.length).toBeGreaterThanOrEqual(10);
+});
+
+const listIds = (predicate) => pages.filter(predicate).map(({ id }) => id);
+
+test('no page has fewer than 15 colorable regions', () => {
+    expect(listIds(({ regionCount }) => regionCount < 15)).toEqual([]);
+});
+
+test('no region leaks into the margin, which covers 11% of a page', () => {
+    expect(listIds(({ marginArea }) => marginArea > 0.11 * WIDTH * HEIGHT)).toEqual([]);
+});
+
+test('no drawing has a text or image element', () => {
+    expect(listIds(({ svg }) => /<(text|image)\b/.test(svg))).toEqual([]);
+});
+
+test('no line art is out of date with its drawing (npm run build:library)', () => {
+    const isStale = ({ svg, luminance }) =>
+        renderLuminance(svg).some((value, index) => value - luminance[index] > 200 || luminance[index] - value > 200);
+
+    expect(listIds(isStale)).toEqual([]);
+});
