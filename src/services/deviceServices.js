@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDevice } from './device';
 import { createHaptics } from './haptics';
+import { createImageEncoder } from './imageEncoder';
 import { createLifecycle } from './lifecycle';
 import { createMediaStore } from './mediaStore';
 import { createNetwork } from './network';
@@ -16,6 +17,7 @@ export function createDeviceServices() {
     return {
         device: createDevice(),
         haptics: createHaptics(),
+        imageEncoder: createImageEncoder(),
         lifecycle: createLifecycle(),
         mediaStore: createMediaStore(),
         network: createNetwork(),

@@ -2,7 +2,7 @@ import { drawLineArt } from './drawLineArt';
 import { getPageColors } from './pageColors';
 import { getRasterSize, RASTER_LONG_EDGE } from './pageSize';
 
-const THUMBNAIL_LONG_EDGE = 720;
+export const THUMBNAIL_LONG_EDGE = 720;
 
 /**
  * Composes paper, color layer and lines into an image that the caller disposes of.

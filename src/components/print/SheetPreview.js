@@ -1,0 +1,71 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows } from '../../styles/theme';
+import { getSheetLayout, NAME_LINE } from '../../utilities/printJob';
+import AppText from '../AppText';
+import AspectFitView from '../AspectFitView';
+import LineArtView from '../LineArtView';
+import LoadingView from '../LoadingView';
+import StateView from '../StateView';
+
+function NameLine({ scale }) {
+    const { x, y, width, fontSize } = NAME_LINE;
+    return (
+        <View style={[styles.nameLine, { left: x * scale, width: width * scale, height: y * scale }]}>
+            <AppText
+                allowFontScaling={false}
+                style={{ fontSize: fontSize * scale, lineHeight: 1.3 * fontSize * scale }}
+            >
+                Name
+            </AppText>
+        </View>
+    );
+}
+
+/** One print source, laid out as it will print. */
+export default function SheetPreview({ source, options }) {
+    const [{ page, hasFailed }, setState] = useState({});
+    const { isColored } = options;
+
+    useEffect(() => {
+        let isCurrent = true;
+        source.load({ isColored }).then(
+            (loadedPage) => isCurrent && setState({ page: loadedPage }),
+            () => isCurrent && setState({ hasFailed: true }),
+        );
+        return () => {
+            isCurrent = false;
+        };
+    }, [source, isColored]);
+
+    if (hasFailed) {
+        return (
+            <StateView icon="file-alert-outline" title="We can't open this page" message="Go back and leave it out." />
+        );
+    }
+    if (!page) {
+        return <LoadingView message="Laying out the page…" />;
+    }
+
+    const { sheet, pageBounds } = getSheetLayout(page.lineArt, options);
+    return (
+        <AspectFitView contentSize={sheet}>
+            {(size) => {
+                const scale = size.width / sheet.width;
+                const { x, y, width, height } = pageBounds;
+                const pageStyle = { left: x * scale, top: y * scale, width: width * scale, height: height * scale };
+                return (
+                    <View style={[styles.sheet, size]}>
+                        <LineArtView {...page} label={`Preview of ${source.title}`} style={pageStyle} />
+                        {options.hasNameLine && <NameLine scale={scale} />}
+                    </View>
+                );
+            }}
+        </AspectFitView>
+    );
+}
+
+const styles = StyleSheet.create({
+    sheet: { borderRadius: radii.paper, backgroundColor: colors.surface, ...shadows.paper },
+    nameLine: { position: 'absolute', justifyContent: 'flex-end', borderBottomWidth: 1, borderColor: colors.text },
+});

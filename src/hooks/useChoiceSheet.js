@@ -1,0 +1,48 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, sizes, spacing, typography } from '../styles/theme';
+
+const CANCEL_CHOICE = { label: 'Cancel', icon: 'close' };
+
+function renderIcon({ icon, isDestructive }) {
+    return <MaterialCommunityIcons name={icon} size={24} color={isDestructive ? colors.danger : colors.text} />;
+}
+
+/** Returns `showChoices(title, choices)`, an action sheet of `{ label, icon, isDestructive, onSelect }` choices. */
+export function useChoiceSheet() {
+    const { showActionSheetWithOptions } = useActionSheet();
+    const { bottom } = useSafeAreaInsets();
+
+    return function showChoices(title, choices) {
+        const rows = [...choices, CANCEL_CHOICE];
+        showActionSheetWithOptions(
+            {
+                title,
+                options: rows.map(({ label }) => label),
+                icons: rows.map(renderIcon),
+                cancelButtonIndex: choices.length,
+                destructiveButtonIndex: rows.flatMap(({ isDestructive }, index) => (isDestructive ? [index] : [])),
+                destructiveColor: colors.danger,
+                containerStyle: { ...styles.sheet, paddingBottom: bottom + spacing.sm },
+                titleTextStyle: styles.title,
+                textStyle: styles.label,
+            },
+            (index) => choices[index]?.onSelect(),
+        );
+    };
+}
+
+const styles = StyleSheet.create({
+    sheet: {
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: sizes.contentWidth,
+        padding: spacing.sm,
+        borderTopLeftRadius: radii.panel,
+        borderTopRightRadius: radii.panel,
+    },
+    title: { ...typography.heading, color: colors.text },
+    label: { ...typography.bodyBold, color: colors.text },
+});

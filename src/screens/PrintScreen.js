@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import Banner from '../components/Banner';
+import Button from '../components/Button';
+import EditorLayout from '../components/EditorLayout';
+import PrintOptions from '../components/print/PrintOptions';
+import SheetCarousel from '../components/print/SheetCarousel';
+import ProgressBar from '../components/ProgressBar';
+import { usePrintJob } from '../hooks/print/usePrintJob';
+import { sizes, spacing } from '../styles/theme';
+import { formatCount } from '../utilities/formatCount';
+
+export default function PrintScreen({ navigation, route }) {
+    const job = usePrintJob(route.params);
+    const { sources, options, limitMessage } = job;
+    const sheetCountLabel = formatCount(job.sheetCount, 'sheet');
+    const isOverLimit = limitMessage !== null;
+
+    const preview = (
+        <>
+            <SheetCarousel sources={sources} options={options} />
+            {isOverLimit && <Banner tone="error" message={limitMessage} style={styles.banner} />}
+        </>
+    );
+    const footer = job.isPreparing ? (
+        // The last step is the platform's conversion to PDF.
+        <ProgressBar
+            label={`Preparing ${sheetCountLabel}…`}
+            progress={(job.preparedCount + 1) / (sources.length + 1)}
+            style={styles.progress}
+        />
+    ) : (
+        <View style={styles.actions}>
+            <Button
+                variant="secondary"
+                label="Save PDF"
+                isDisabled={isOverLimit}
+                onPress={job.savePdf}
+                style={styles.saveButton}
+            />
+            <Button
+                icon="printer"
+                label={`Print ${sheetCountLabel}`}
+                isDisabled={isOverLimit}
+                onPress={job.print}
+                style={styles.printButton}
+            />
+        </View>
+    );
+
+    return (
+        <EditorLayout title="Print" onBack={navigation.goBack} preview={preview} footer={footer}>
+            <PrintOptions
+                options={options}
+                hasStyleOption={'pageIds' in route.params}
+                onChangePaper={job.setPaper}
+                onChange={job.changeOptions}
+            />
+        </EditorLayout>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: { marginHorizontal: spacing.lg },
+    progress: { minHeight: sizes.button },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    saveButton: { flexGrow: 1, paddingHorizontal: spacing.md },
+    printButton: { flexGrow: 3, paddingHorizontal: spacing.md },
+});
