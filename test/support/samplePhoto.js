@@ -1,12 +1,14 @@
 import { Skia } from '@shopify/react-native-skia';
 
-export const SAMPLE_PHOTO = { uri: 'file:///sample.png', width: 320, height: 240, mimeType: 'image/png' };
+// Small, because the line-art shaders run on the CPU in Jest.
+export const SAMPLE_PHOTO = { uri: 'file:///sample.png', width: 128, height: 96, mimeType: 'image/png' };
 
 /** A red disc and a blue square on a pale ground, above a row of discs whose contrast rises from left to right. */
 export function encodeSamplePhoto() {
     const surface = Skia.Surface.Make(SAMPLE_PHOTO.width, SAMPLE_PHOTO.height);
     const canvas = surface.getCanvas();
     const paint = Skia.Paint();
+    canvas.scale(0.4, 0.4);
     canvas.clear(Skia.Color('#E8E8E8'));
     paint.setColor(Skia.Color('#C01818'));
     canvas.drawCircle(90, 90, 60, paint);

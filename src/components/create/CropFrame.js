@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Path } from 'react-native-svg';
+import { colors, radii, shadows, sizes } from '../../styles/theme';
+import { moveCrop, resizeCrop } from '../../utilities/framing';
+
+const HANDLE_OFFSET = sizes.touchTarget / 2;
+const CORNERS = ['top', 'bottom'].flatMap((yEdge) => ['left', 'right'].map((xEdge) => ({ xEdge, yEdge })));
+
+/** The draggable crop rectangle over a photo of `size`. `onUpdateCrop` receives a function of the current crop. */
+export default function CropFrame({ size, crop, onUpdateCrop }) {
+    const { width, height } = size;
+    const edges = {
+        left: crop.left * width,
+        right: crop.right * width,
+        top: crop.top * height,
+        bottom: crop.bottom * height,
+    };
+    const cropPath = `M${edges.left} ${edges.top}H${edges.right}V${edges.bottom}H${edges.left}Z`;
+
+    const createDrag = (applyOffset) =>
+        Gesture.Pan()
+            .runOnJS(true)
+            .minDistance(0)
+            .onChange(({ changeX, changeY }) =>
+                onUpdateCrop((currentCrop) => applyOffset(currentCrop, { x: changeX / width, y: changeY / height })),
+            );
+
+    return (
+        <>
+            <GestureDetector gesture={createDrag(moveCrop)}>
+                <View style={StyleSheet.absoluteFill}>
+                    <Svg {...size}>
+                        <Path d={`M0 0H${width}V${height}H0Z${cropPath}`} fill={colors.scrim} fillRule="evenodd" />
+                        <Path d={cropPath} fill="none" stroke={colors.surface} strokeWidth={2} />
+                    </Svg>
+                </View>
+            </GestureDetector>
+            {CORNERS.map((corner, index) => (
+                <GestureDetector
+                    key={index}
+                    gesture={createDrag((currentCrop, offset) => resizeCrop(currentCrop, corner, offset))}
+                >
+                    <View
+                        testID={`crop-${corner.yEdge}-${corner.xEdge}`}
+                        style={[
+                            styles.handle,
+                            { left: edges[corner.xEdge] - HANDLE_OFFSET, top: edges[corner.yEdge] - HANDLE_OFFSET },
+                        ]}
+                    >
+                        <View style={styles.knob} />
+                    </View>
+                </GestureDetector>
+            ))}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    handle: {
+        position: 'absolute',
+        width: sizes.touchTarget,
+        height: sizes.touchTarget,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    knob: {
+        width: 22,
+        height: 22,
+        borderRadius: radii.pill,
+        borderWidth: 4,
+        borderColor: colors.surface,
+        backgroundColor: colors.primary,
+        ...shadows.control,
+    },
+});

@@ -1,0 +1,54 @@
+import * as skia from '@shopify/react-native-skia';
+import { useEffect, useRef, useState } from 'react';
+import { createConverter } from '../../graphics/lineArt/converter';
+import { framePhoto } from '../../graphics/photo/framePhoto';
+import { useServices } from '../useServices';
+
+/**
+ * Converts the framed `image` each time `filter` changes. `result` is `{ lineArt, edgeRatio }` of the latest finished
+ * conversion of this framing, or null.
+ */
+export function useConversion(image, framing, { threshold, thickness, blur }) {
+    const { crashReporter } = useServices();
+    const converterRef = useRef(null);
+    const [conversion, setConversion] = useState(null);
+    const [progress, setProgress] = useState(0);
+    const [hasFailed, setHasFailed] = useState(false);
+
+    useEffect(() => {
+        if (!image) {
+            return undefined;
+        }
+        const framedImage = framePhoto(skia, image, framing);
+        const converter = createConverter(skia, framedImage);
+        converterRef.current = converter;
+        return () => {
+            converter.dispose();
+            framedImage.dispose();
+        };
+    }, [image, framing]);
+
+    useEffect(() => {
+        if (!image) {
+            return undefined;
+        }
+        const abortController = new AbortController();
+        const { signal } = abortController;
+        converterRef.current
+            .convert({ threshold, thickness, blur }, { signal, onProgress: setProgress })
+            .then((result) => !signal.aborted && setConversion({ framing, result }))
+            .catch((error) => {
+                crashReporter.reportError(error);
+                setHasFailed(true);
+            });
+        return () => abortController.abort();
+    }, [image, framing, threshold, thickness, blur, crashReporter]);
+
+    return {
+        result: conversion?.framing === framing ? conversion.result : null,
+        progress,
+        hasFailed,
+        /** Resolves to the result for the current `filter`, which `result` may still lag behind. */
+        waitForResult: () => converterRef.current.convert({ threshold, thickness, blur }, {}),
+    };
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
+import { useMemo, useState } from 'react';
+import { eraseLines } from '../../graphics/lineArt/eraseLines';
+import { needsClearSubjectHint } from '../../utilities/clearSubject';
+import { DEFAULT_FILTER } from '../../utilities/filterPresets';
+import { DEFAULT_FRAMING } from '../../utilities/framing';
+import { CREATE_PAGE_FAILURE, useCreatePage } from '../useCreatePage';
+import { useGuardedAction } from '../useGuardedAction';
+import { useConversion } from './useConversion';
+import { useDecodedPhoto } from './useDecodedPhoto';
+
+/** The unsaved page made from `photo`: its framing, filter and erasures, and the line art that they give. */
+export function usePageDraft(photo) {
+    const navigation = useNavigation();
+    const createPage = useCreatePage();
+    const { status, image } = useDecodedPhoto(photo);
+    const [framing, setFraming] = useState(DEFAULT_FRAMING);
+    const [filter, setFilter] = useState(DEFAULT_FILTER);
+    const [erasures, setErasures] = useState([]);
+    const { result, progress, hasFailed, waitForResult } = useConversion(image, framing, filter);
+    const lineArt = useMemo(() => result && eraseLines(result.lineArt, erasures), [result, erasures]);
+
+    const [savePage, isSaving] = useGuardedAction(async () => {
+        const finalResult = await waitForResult();
+        // The result is null when the user has left the screen in the meantime.
+        if (!finalResult) {
+            return;
+        }
+        const page = await createPage({
+            title: `Photo, ${dayjs().format('MMM D')}`,
+            source: 'photo',
+            filter,
+            lineArt: eraseLines(finalResult.lineArt, erasures),
+        });
+        const [tabsRoute] = navigation.getState().routes;
+        navigation.reset({ index: 1, routes: [tabsRoute, { name: 'Canvas', params: { pageId: page.id } }] });
+    }, CREATE_PAGE_FAILURE);
+
+    // Erasures are positions on one framing's line art.
+    function changeFraming(nextFraming) {
+        if (nextFraming !== framing) {
+            setFraming(nextFraming);
+            setErasures([]);
+        }
+    }
+
+    return {
+        status: hasFailed ? 'unconvertible' : status,
+        image,
+        lineArt,
+        progress,
+        needsHint: result !== null && needsClearSubjectHint(result.edgeRatio),
+        framing,
+        changeFraming,
+        filter,
+        setFilter,
+        erasures,
+        setErasures,
+        savePage,
+        isSaving,
+    };
+}

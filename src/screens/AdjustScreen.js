@@ -1,0 +1,162 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Banner from '../components/Banner';
+import Button from '../components/Button';
+import CleanUpEditor from '../components/create/CleanUpEditor';
+import CropEditor from '../components/create/CropEditor';
+import DraftPreview from '../components/create/DraftPreview';
+import FilterControls from '../components/create/FilterControls';
+import EditorLayout from '../components/EditorLayout';
+import IconButton from '../components/IconButton';
+import Screen from '../components/Screen';
+import SegmentedControl from '../components/SegmentedControl';
+import StateView from '../components/StateView';
+import { usePageDraft } from '../hooks/create/usePageDraft';
+import { usePhotoPreview } from '../hooks/create/usePhotoPreview';
+import { useBackHandler } from '../hooks/useBackHandler';
+import { useDialog } from '../hooks/useDialog';
+import { colors, spacing } from '../styles/theme';
+import { DEFAULT_FRAMING } from '../utilities/framing';
+import { MAX_PHOTO_MEGAPIXELS } from '../utilities/photoLimits';
+
+const FAILURES = {
+    tooLarge: {
+        title: 'This photo is too large',
+        message: `Linnet opens photos of up to ${MAX_PHOTO_MEGAPIXELS} megapixels.`,
+    },
+    unreadable: { title: "We can't open this photo", message: 'The file seems to be empty or damaged.' },
+    unconvertible: { title: "We couldn't draw this page", message: 'Try again, or start from a different photo.' },
+};
+const COMPARISON_OPTIONS = [
+    { value: 'before', label: 'Before' },
+    { value: 'after', label: 'After' },
+];
+const DISCARD_QUESTION = {
+    title: 'Leave without saving?',
+    message: 'Your crop and clean-up will be lost.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+};
+
+export default function AdjustScreen({ navigation, route }) {
+    const draft = usePageDraft(route.params.photo);
+    const { lineArt, filter, framing, erasures } = draft;
+    const { confirm } = useDialog();
+    // One of: after, before, crop, cleanUp.
+    const [view, setView] = useState('after');
+    const [isHintDismissed, setIsHintDismissed] = useState(false);
+    const photo = usePhotoPreview(draft.image, { before: framing, crop: DEFAULT_FRAMING }[view]);
+    const showLineArt = () => setView('after');
+
+    async function leaveScreen() {
+        const hasEdits = erasures.length > 0 || framing !== DEFAULT_FRAMING;
+        if (!hasEdits || (await confirm(DISCARD_QUESTION))) {
+            navigation.goBack();
+        }
+    }
+    useBackHandler(true, ['crop', 'cleanUp'].includes(view) ? showLineArt : leaveScreen);
+
+    function applyFraming(nextFraming) {
+        draft.changeFraming(nextFraming);
+        showLineArt();
+    }
+
+    if (draft.status in FAILURES) {
+        return (
+            <Screen title="Adjust" onBack={navigation.goBack} isScrollable>
+                <StateView
+                    icon="image-broken-variant"
+                    {...FAILURES[draft.status]}
+                    actionLabel="Choose another photo"
+                    onAction={() => navigation.popTo('Source')}
+                />
+            </Screen>
+        );
+    }
+    if (view === 'crop') {
+        return (
+            <CropEditor
+                photo={photo}
+                initialFraming={framing}
+                hasErasures={erasures.length > 0}
+                onApply={applyFraming}
+                onCancel={showLineArt}
+            />
+        );
+    }
+    if (view === 'cleanUp') {
+        return (
+            <CleanUpEditor
+                lineArt={lineArt}
+                isInverted={filter.invert}
+                erasures={erasures}
+                onChangeErasures={draft.setErasures}
+                onClose={showLineArt}
+            />
+        );
+    }
+
+    const preview = (
+        <>
+            <DraftPreview photo={photo} lineArt={lineArt} isInverted={filter.invert} progress={draft.progress} />
+            <View style={styles.previewTools}>
+                <SegmentedControl label="Preview" options={COMPARISON_OPTIONS} value={view} onChange={setView} />
+                <Button
+                    variant="secondary"
+                    isCompact
+                    icon="eraser"
+                    label="Clean up"
+                    isDisabled={!lineArt}
+                    onPress={() => setView('cleanUp')}
+                />
+            </View>
+            {draft.needsHint && !isHintDismissed && (
+                <Banner
+                    tone="warning"
+                    message="Photos with one clear subject work best. Crop closer, or try another."
+                    onDismiss={() => setIsHintDismissed(true)}
+                    style={styles.hint}
+                />
+            )}
+        </>
+    );
+
+    return (
+        <EditorLayout
+            title="Adjust"
+            onBack={leaveScreen}
+            action={
+                <IconButton
+                    icon="crop-rotate"
+                    label="Crop and rotate"
+                    color={colors.onPrimary}
+                    isDisabled={!draft.image}
+                    onPress={() => setView('crop')}
+                />
+            }
+            preview={preview}
+            footer={
+                <Button
+                    label="Save and color"
+                    isDisabled={!lineArt}
+                    isLoading={draft.isSaving}
+                    onPress={draft.savePage}
+                />
+            }
+        >
+            <FilterControls
+                filter={filter}
+                onChange={(nextFilter) => {
+                    draft.setFilter(nextFilter);
+                    showLineArt();
+                }}
+            />
+        </EditorLayout>
+    );
+}
+
+const styles = StyleSheet.create({
+    previewTools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+    hint: { position: 'absolute', top: spacing.sm, left: spacing.lg, right: spacing.lg },
+});

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Banner from '../components/Banner';
+import Button from '../components/Button';
+import SourceOption from '../components/create/SourceOption';
+import SubjectTip from '../components/create/SubjectTip';
+import Screen from '../components/Screen';
+import StateView from '../components/StateView';
+import { useGuardedAction } from '../hooks/useGuardedAction';
+import { useServices } from '../hooks/useServices';
+import { spacing } from '../styles/theme';
+
+export default function SourceScreen({ navigation }) {
+    const { photoPicker, device } = useServices();
+    const [isDenied, setIsDenied] = useState(false);
+
+    const [choosePhoto] = useGuardedAction(
+        async (openPicker) => {
+            const { status, photo } = await openPicker();
+            setIsDenied(status === 'denied');
+            if (status === 'picked') {
+                navigation.navigate('Adjust', { photo });
+            }
+        },
+        { title: "We couldn't get that photo", message: 'Try again, or choose another photo.' },
+    );
+    const openGallery = () => choosePhoto(photoPicker.pickFromGallery);
+    const openCamera = () => choosePhoto(photoPicker.takePhoto);
+
+    function openSettings() {
+        setIsDenied(false);
+        device.openSettings();
+    }
+
+    return (
+        <Screen title="New from photo" onBack={navigation.goBack} isScrollable>
+            {isDenied ? (
+                <StateView
+                    icon="camera-off-outline"
+                    title="Camera access is off"
+                    message="Allow the camera in Settings to take a photo for your page."
+                    actionLabel="Open settings"
+                    onAction={openSettings}
+                >
+                    <Button variant="text" label="Choose from the gallery" onPress={openGallery} />
+                </StateView>
+            ) : (
+                <>
+                    <View style={styles.options}>
+                        <SourceOption
+                            isPrimary
+                            icon="image-multiple"
+                            label="Gallery"
+                            description="Choose a photo"
+                            onPress={openGallery}
+                        />
+                        <SourceOption icon="camera" label="Camera" description="Take a new one" onPress={openCamera} />
+                    </View>
+                    <SubjectTip />
+                    <Banner icon="shield-check-outline" message="Your photo never leaves this device." />
+                </>
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});
