@@ -1,11 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { DEFAULT_FILTER } from '../utilities/filterPresets';
+import { sortNewestFirst } from '../utilities/pageSchema';
 import { createTaskQueue } from '../utilities/taskQueue';
 import { createPageRepository } from './pageRepository';
-
-function sortNewestFirst(pages) {
-    return [...pages].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
-}
 
 export function createPagesStore({ services, uid }) {
     const { mediaStore, device } = services;

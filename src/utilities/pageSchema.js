@@ -22,3 +22,8 @@ export const pageSchema = z.object({
     updatedAt: z.string(),
     finishedAt: z.string().nullable(),
 });
+
+/** ISO timestamps in UTC sort as strings. */
+export function sortNewestFirst(pages) {
+    return [...pages].sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
+}

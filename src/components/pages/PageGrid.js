@@ -1,0 +1,80 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../styles/theme';
+import PageTile from './PageTile';
+import SelectionBar from './SelectionBar';
+
+const MIN_TILE_WIDTH = 210;
+const CELL_PADDING = spacing.md / 2;
+
+/**
+ * A grid of `items` (`{ id, title, status }`) that mounts only the rows near the viewport. `selection` is the result
+ * of useSelection; `onPrint` receives the selected ids.
+ */
+export default function PageGrid({
+    items,
+    renderImage,
+    selection,
+    onOpen,
+    onShowActions,
+    onPrint,
+    header,
+    emptyState,
+}) {
+    const listRef = useRef(null);
+    useScrollToTop(listRef);
+    const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH));
+    const { isSelecting, selectedIds, selectIds, toggleId, stopSelecting } = selection;
+
+    const renderItem = ({ item }) => (
+        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            <PageTile
+                title={item.title}
+                image={renderImage(item)}
+                isFinished={item.status === 'finished'}
+                isSelecting={isSelecting}
+                isSelected={selectedIds.includes(item.id)}
+                onPress={() => (isSelecting ? toggleId(item.id) : onOpen(item))}
+                onLongPress={() => selectIds([item.id])}
+                onShowActions={onShowActions && (() => onShowActions(item))}
+            />
+        </View>
+    );
+
+    function printSelection() {
+        stopSelecting();
+        onPrint(selectedIds);
+    }
+
+    return (
+        <>
+            <FlatList
+                ref={listRef}
+                key={columnCount}
+                testID="page-grid"
+                data={items}
+                renderItem={renderItem}
+                numColumns={columnCount}
+                initialNumToRender={4}
+                windowSize={5}
+                ListHeaderComponent={header}
+                ListHeaderComponentStyle={styles.cell}
+                ListEmptyComponent={emptyState}
+                contentContainerStyle={styles.content}
+            />
+            {isSelecting && (
+                <SelectionBar
+                    selectedCount={selectedIds.length}
+                    onSelectAll={() => selectIds(items.map(({ id }) => id))}
+                    onPrint={printSelection}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1, paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom: spacing.md },
+    cell: { padding: CELL_PADDING },
+});

@@ -1,0 +1,88 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, opacities, radii, shadows, sizes, spacing } from '../../styles/theme';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+
+export default function PageTile({
+    title,
+    image,
+    isFinished,
+    isSelecting,
+    isSelected,
+    onPress,
+    onLongPress,
+    onShowActions,
+}) {
+    return (
+        <View style={[styles.tile, isSelected && styles.selectedTile]}>
+            <Pressable
+                role={isSelecting ? 'checkbox' : 'button'}
+                aria-label={title}
+                aria-checked={isSelecting ? isSelected : undefined}
+                accessibilityHint={isFinished ? 'Finished' : undefined}
+                onPress={onPress}
+                onLongPress={onLongPress}
+                style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+            >
+                <View style={styles.image}>
+                    {image}
+                    {isFinished && <Badge label="Finished" style={styles.badge} />}
+                </View>
+                <View style={[styles.caption, onShowActions && styles.captionBesideActions]}>
+                    <AppText variant="label" numberOfLines={2}>
+                        {title}
+                    </AppText>
+                </View>
+                {isSelecting && (
+                    <View style={[styles.checkbox, isSelected && styles.checkedBox]}>
+                        {isSelected && <Icon name="check-bold" size={18} color={colors.onPrimary} />}
+                    </View>
+                )}
+            </Pressable>
+            {onShowActions && !isSelecting && (
+                <IconButton
+                    icon="dots-vertical"
+                    label={`Actions for ${title}`}
+                    color={colors.secondaryText}
+                    onPress={onShowActions}
+                    style={styles.actions}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: {
+        flexGrow: 1,
+        borderRadius: radii.card,
+        borderWidth: 2,
+        borderColor: colors.surface,
+        backgroundColor: colors.surface,
+        ...shadows.card,
+    },
+    selectedTile: { borderColor: colors.primary },
+    content: { flexGrow: 1, paddingTop: spacing.sm, paddingHorizontal: spacing.sm },
+    pressed: { opacity: opacities.pressed },
+    image: { aspectRatio: 840 / 1188 },
+    badge: { position: 'absolute', right: 0, bottom: 0 },
+    caption: { minHeight: sizes.touchTarget, justifyContent: 'center', padding: spacing.xs },
+    captionBesideActions: { paddingRight: spacing.xxl },
+    actions: { position: 'absolute', right: 0, bottom: 0 },
+    checkbox: {
+        position: 'absolute',
+        top: spacing.sm,
+        right: spacing.sm,
+        width: 30,
+        height: 30,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        borderWidth: 2,
+        borderColor: colors.secondaryText,
+        backgroundColor: colors.workspace,
+    },
+    checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, shadows, sizes, spacing } from '../../styles/theme';
+import { formatCount } from '../../utilities/formatCount';
+import Button from '../Button';
+
+export default function SelectionBar({ selectedCount, onSelectAll, onPrint }) {
+    return (
+        <View style={styles.bar}>
+            <Button variant="secondary" isCompact label="Select all" onPress={onSelectAll} />
+            <Button
+                isCompact
+                icon="printer"
+                label={selectedCount > 0 ? `Print ${formatCount(selectedCount, 'page')}` : 'Choose pages'}
+                isDisabled={selectedCount === 0}
+                onPress={onPrint}
+                style={styles.printButton}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.sm,
+        backgroundColor: colors.surface,
+        ...shadows.panel,
+    },
+    printButton: { flexGrow: 1, maxWidth: sizes.sidePanelWidth },
+});

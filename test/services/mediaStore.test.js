@@ -1,0 +1,48 @@
+import { Directory, Paths } from 'expo-file-system';
+import { createMediaStore } from '../../src/services/mediaStore';
+import { createFakeMediaStore } from '../fakes/fakeMediaStore';
+import { createFakeServices } from '../fakes/fakeServices';
+import { SQUARE_LINE_ART } from '../support/sampleLineArt';
+import { loadStoredPages, seedPage } from '../support/seedPage';
+
+// The real store runs on the in-memory native module that expo-file-system ships for Jest.
+describe.each([
+    ['real', createMediaStore],
+    ['fake', createFakeMediaStore],
+])('the %s media store', (_, createStore) => {
+    test('reads back bytes saved in a new directory', async () => {
+        const store = createStore();
+
+        await store.save('saved/nested/file.png', Uint8Array.of(1, 2));
+
+        expect([...(await store.read('saved/nested/file.png'))]).toEqual([1, 2]);
+    });
+
+    test('rejects a read after the directory is removed', async () => {
+        const store = createStore();
+        await store.save('removed/nested/file.png', Uint8Array.of(1));
+
+        await store.removeDirectory('removed');
+
+        await expect(store.read('removed/nested/file.png')).rejects.toThrow();
+    });
+
+    test('accepts the removal of a missing file', async () => {
+        await expect(createStore().remove('missing.png')).resolves.toBeUndefined();
+    });
+});
+
+test('opens a page after the document directory has moved', async () => {
+    const firstRoot = new Directory('file:///containers/first');
+    const getRoot = jest.spyOn(Paths, 'document', 'get').mockReturnValue(firstRoot);
+    const services = createFakeServices({ mediaStore: createMediaStore() });
+    const page = await seedPage(services);
+    const movedRoot = new Directory('file:///containers/second');
+    movedRoot.create();
+    await new Directory(firstRoot, 'pages').move(movedRoot);
+    getRoot.mockReturnValue(movedRoot);
+
+    const { readLineArt } = await loadStoredPages(services);
+
+    expect(await readLineArt(page.id)).toEqual(SQUARE_LINE_ART);
+});
