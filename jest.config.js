@@ -6,9 +6,15 @@ const TRANSFORMED_PACKAGES = [
     '@react-navigation',
     '@sentry/react-native',
     '@shopify/react-native-skia',
+    'flatqueue',
     'standard-navigation',
 ];
-const NODE_TEST_DIRECTORIES = ['e2e', 'functions', 'rules', 'scripts'].map((name) => `<rootDir>/test/${name}/`);
+
+const NODE_PROJECT = {
+    testEnvironment: 'node',
+    transform: { '\\.m?js$': 'babel-jest' },
+    transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
+};
 
 module.exports = {
     testTimeout: 120_000,
@@ -21,16 +27,17 @@ module.exports = {
             setupFiles: ['react-native-gesture-handler/jestSetup.js'],
             setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/support/setup.js'],
             testMatch: ['<rootDir>/test/**/*.test.js'],
-            testPathIgnorePatterns: NODE_TEST_DIRECTORIES,
+            testPathIgnorePatterns: ['<rootDir>/test/(e2e|functions|rules|scripts)/'],
             transform: { '\\.mjs$': 'babel-jest' },
             transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
         },
+        { ...NODE_PROJECT, displayName: 'node', testMatch: ['<rootDir>/test/{functions,rules,scripts}/**/*.test.js'] },
         {
-            displayName: 'node',
-            testEnvironment: 'node',
-            testMatch: NODE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
-            transform: { '\\.m?js$': 'babel-jest' },
-            transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
+            ...NODE_PROJECT,
+            displayName: 'e2e',
+            testMatch: ['<rootDir>/test/e2e/**/*.test.js'],
+            globalSetup: '<rootDir>/test/e2e/startPreview.js',
+            globalTeardown: '<rootDir>/test/e2e/stopPreview.js',
         },
     ],
 };

@@ -1,0 +1,31 @@
+import appSteps from '../../support/appSteps.js';
+
+const { clickControl } = appSteps;
+
+export async function captureScenes({ openApp, capture }) {
+    const page = await openApp();
+    await clickControl(page, 'Library', 'tab');
+    await capture(page, 'library');
+
+    await clickControl(page, 'Letters', 'radio');
+    await clickControl(page, 'Select');
+    for (const title of [/^C is/, /^B is/, /^A is/]) {
+        await clickControl(page, title, 'checkbox');
+    }
+    await capture(page, 'library-selection');
+
+    await clickControl(page, 'Print 3 pages');
+    await page.getByLabel('Copies of each').fill('99');
+    await capture(page, 'print-over-limit');
+    await page.getByLabel('Copies of each').fill('28');
+    await clickControl(page, 'Add a name line', 'switch');
+    await capture(page, 'print-batch');
+
+    await page.evaluate(
+        'void (linnet.printer.print = () => new Promise((_, reject) => (window.rejectPrint = reject)))',
+    );
+    await clickControl(page, 'Print 84 sheets');
+    await capture(page, 'print-progress');
+    await page.evaluate('rejectPrint(new Error("Simulated printer failure"))');
+    await capture(page, 'print-failed');
+}

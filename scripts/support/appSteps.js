@@ -1,0 +1,30 @@
+// User steps in the browser preview. CommonJS, because both Node scripts and Jest load this file.
+const path = require('node:path');
+
+const SAMPLE_PHOTO_PATH = path.join(__dirname, '../../dev/samples/photo.jpg');
+
+function clickControl(page, name, role = 'button') {
+    return page.getByRole(role, { name, exact: true }).click();
+}
+
+/** From the Source screen. `file` is a path or a Playwright file payload. */
+async function pickPhoto(page, file = SAMPLE_PHOTO_PATH) {
+    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickControl(page, 'Gallery')]);
+    await fileChooser.setFiles(file);
+}
+
+function waitForLineArt(page) {
+    return page.getByRole('img', { name: 'Your coloring page' }).waitFor();
+}
+
+/** Drags the mouse by `offset`, from the center of `locator`. */
+async function dragFromCenter(locator, offset) {
+    const { x, y, width, height } = await locator.boundingBox();
+    const { mouse } = locator.page();
+    await mouse.move(x + width / 2, y + height / 2);
+    await mouse.down();
+    await mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, { steps: 8 });
+    await mouse.up();
+}
+
+module.exports = { clickControl, dragFromCenter, pickPhoto, waitForLineArt };

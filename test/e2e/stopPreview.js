@@ -1,0 +1,3 @@
+module.exports = async function stopPreview() {
+    globalThis.previewProcess.kill();
+};
