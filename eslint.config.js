@@ -7,7 +7,7 @@ const ALLOWED_IMPORTS = {
     root: ['screens', 'components', 'hooks', 'stores', 'styles'],
     screens: ['components', 'hooks', 'graphics', 'styles', 'utilities'],
     components: ['graphics', 'styles', 'utilities'],
-    hooks: ['graphics', 'utilities'],
+    hooks: ['graphics', 'styles', 'utilities'],
     stores: ['utilities'],
     api: ['utilities'],
     graphics: ['utilities'],
