@@ -51,9 +51,6 @@ function QuizContent() {
     if (!query.isSuccess || currentTime >= nextQuizAt) {
         return <LoadingView message="Mixing today's colors…" />;
     }
-    if (start.isError) {
-        return <QuizFailure error={start.error} onRetry={start.mutate} />;
-    }
     return (
         <>
             {attempt?.status === 'expired' && (
@@ -63,6 +60,14 @@ function QuizContent() {
                 <Banner
                     icon="podium"
                     message={`Your last quiz: ${previousResult.score} points · ${formatRankWithPercentile(previousResult)}. A new one is ready.`}
+                />
+            )}
+            {start.isError && (
+                <Banner
+                    tone="error"
+                    message={start.error.kind === 'offline' ? "You're offline." : "We couldn't start the quiz."}
+                    actionLabel="Try again"
+                    onAction={() => start.mutate()}
                 />
             )}
             <QuizIntro isStarting={start.isPending} onStart={start.mutate} />

@@ -10,19 +10,21 @@ export const sessionEvents = new EventTarget();
 
 let cachedToken = null;
 
-async function postJson(url, body, headers) {
-    const response = await fetch(url, {
-        method: 'POST',
-        headers: { 'Content-Type': 'application/json', ...headers },
-        body: JSON.stringify(body),
-        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-    });
+async function postRequest(url, options) {
+    const response = await fetch(url, { method: 'POST', signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS), ...options });
     const data = await response.json();
     if (!response.ok) {
         const { status } = response;
         throw Object.assign(new Error(`POST ${url} returned status ${status}`), { status, code: data.error?.code });
     }
     return data;
+}
+
+function postJson(url, body, headers) {
+    return postRequest(url, {
+        headers: { 'Content-Type': 'application/json', ...headers },
+        body: JSON.stringify(body),
+    });
 }
 
 function rejectSession(error) {
@@ -35,10 +37,11 @@ async function getIdToken() {
         return cachedToken.idToken;
     }
     try {
-        const token = await postJson(`${settings.secureTokenUrl}/v1/token?key=${settings.webApiKey}`, {
+        const body = new URLSearchParams({
             grant_type: 'refresh_token',
             refresh_token: sessionStorage.getItem(REFRESH_TOKEN_KEY),
         });
+        const token = await postRequest(`${settings.secureTokenUrl}/v1/token?key=${settings.webApiKey}`, { body });
         cachedToken = { idToken: token.id_token, expiresAt: Date.now() + token.expires_in * 1000 };
         return cachedToken.idToken;
     } catch (error) {

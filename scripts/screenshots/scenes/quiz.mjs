@@ -1,4 +1,5 @@
-import sampleQuiz from '../../../test/support/sampleQuiz.js';
+// tsx loads test/ as CommonJS, whose named exports a static import cannot see.
+const { SAMPLE_QUIZ_DAY, SAMPLE_RESULT } = await import('../../../test/support/sampleQuiz.js');
 
 const respondWithServerError = (route) => route.fulfill({ status: 503, json: {} });
 
@@ -29,9 +30,9 @@ export async function captureScenes({ openApp, capture }) {
 
     // Fixed questions and a fixed result keep the screenshots the same from day to day.
     const date = new Date().toISOString().slice(0, 10);
-    await page.route('**/getQuizDay', (route) => route.fulfill({ json: { ...sampleQuiz.SAMPLE_QUIZ_DAY, date } }));
+    await page.route('**/getQuizDay', (route) => route.fulfill({ json: { ...SAMPLE_QUIZ_DAY, date } }));
     await getButton('Start quiz').click();
-    await page.getByRole('timer', { name: '12 seconds left' }).waitFor();
+    await page.getByRole('timer', { name: /^(12|11|10) seconds left/ }).waitFor();
     await capture(page, 'quiz-question');
 
     await getButton('Cerulean').click();
@@ -43,7 +44,7 @@ export async function captureScenes({ openApp, capture }) {
     await page.getByText("We couldn't send your answers").waitFor();
     await capture(page, 'quiz-submit-error');
 
-    await page.route('**/submitQuiz', (route) => route.fulfill({ json: { ...sampleQuiz.SAMPLE_RESULT, date } }));
+    await page.route('**/submitQuiz', (route) => route.fulfill({ json: { ...SAMPLE_RESULT, date } }));
     await getButton('Try again').click();
     await page.getByText('Next quiz in').waitFor();
     await capture(page, 'quiz-result');

@@ -1,6 +1,7 @@
-import backend from '../../../test/support/backend.js';
 import supportConsole from '../../support/supportConsole.js';
 
+// tsx loads test/ as CommonJS, whose named exports a static import cannot see.
+const { createUser } = await import('../../../test/support/backend.js');
 const { openConsole, openConsoleThread, sendConsoleReply, signInToConsole } = supportConsole;
 const REPLY = 'Yes! Tap Select in the Library, choose your pages, then set "Copies of each" to 28.';
 
@@ -10,7 +11,7 @@ async function sendMessage(page, body) {
 }
 
 async function captureConsole(appPage, userEmail, capture) {
-    const agent = await backend.createUser({ claims: { supportAgent: true } });
+    const agent = await createUser({ claims: { supportAgent: true } });
     const page = await openConsole(appPage.context().browser(), { viewport: appPage.viewportSize() });
     await page.getByLabel('Work email').waitFor();
     await capture(page, 'console-sign-in');
@@ -27,7 +28,7 @@ async function captureConsole(appPage, userEmail, capture) {
 }
 
 export async function captureScenes({ openApp, capture }) {
-    const { email } = await backend.createUser();
+    const { email } = await createUser();
     const page = await openApp({ email });
     await page.route('**/listSupportMessages', (route) => route.fulfill({ status: 503, json: {} }));
     await page.getByRole('tab', { name: 'Settings' }).click();

@@ -3,16 +3,16 @@ import { colors, opacities, radii, sizes, spacing } from '../../styles/theme';
 import { QUESTION_COUNT } from '../../utilities/quizAttempt';
 import { formatRank } from '../../utilities/quizFormat';
 import AppText from '../AppText';
-import Badge from '../Badge';
 import Card from '../Card';
+import Icon from '../Icon';
 
 const TILE_COLORS = [colors.orange, colors.sky, colors.accent, colors.lavender];
 
 function getSummary(hasPlayed, result) {
     if (result) {
-        return `${result.score} points · ${formatRank(result)}`;
+        return `Played · ${formatRank(result)}`;
     }
-    return hasPlayed ? 'New colors tomorrow' : `${QUESTION_COUNT} colors, about a minute`;
+    return hasPlayed ? 'Played today' : `${QUESTION_COUNT} colors, about a minute`;
 }
 
 export default function QuizCard({ hasPlayed, result, onPress }) {
@@ -20,7 +20,7 @@ export default function QuizCard({ hasPlayed, result, onPress }) {
     return (
         <Pressable
             role="button"
-            aria-label={`Today's Color Quiz, ${hasPlayed ? 'played' : 'not played yet'}, ${summary}`}
+            aria-label={`Today's Color Quiz, ${hasPlayed ? summary : 'not played yet'}`}
             onPress={onPress}
             style={({ pressed }) => pressed && styles.pressed}
         >
@@ -37,9 +37,11 @@ export default function QuizCard({ hasPlayed, result, onPress }) {
                     </AppText>
                 </View>
                 {hasPlayed ? (
-                    <Badge label="Played" />
+                    <View style={styles.check}>
+                        <Icon name="check-bold" size={16} />
+                    </View>
                 ) : (
-                    <AppText variant="bodyBold" color={colors.link}>
+                    <AppText variant="bodyBold" color={colors.link} maxFontSizeMultiplier={sizes.maxBarFontScale}>
                         Play
                     </AppText>
                 )}
@@ -59,5 +61,13 @@ const styles = StyleSheet.create({
     },
     tile: { width: '50%', height: sizes.touchTarget / 2 },
     text: { flex: 1 },
+    check: {
+        width: 28,
+        height: 28,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        backgroundColor: colors.accent,
+    },
     pressed: { opacity: opacities.pressed },
 });

@@ -1,5 +1,5 @@
 import { differenceCiede2000 } from 'culori';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { generateQuestions } from '../../../functions/service/quiz/generateQuestions';
 import { NAMED_COLORS } from '../../../functions/service/quiz/namedColors';
 

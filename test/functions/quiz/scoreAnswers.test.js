@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getDurationMs, getRankValue, scoreAnswers } from '../../../functions/service/quiz/scoreAnswers';
 import { SAMPLE_QUESTIONS } from '../../support/sampleQuiz';
 
