@@ -7,10 +7,12 @@ const require = createRequire(import.meta.url);
 
 /**
  * Starts the backend, awaits `run(abortSignal)` and stops the backend. The result of `run` becomes the exit code.
- * `abortSignal` is aborted on SIGINT, SIGTERM and SIGHUP.
+ * `abortSignal` is aborted on SIGINT, SIGTERM and SIGHUP. The npm scripts start with `exec` so that a signal sent to
+ * npm reaches this process and not only npm's shell.
  */
 export async function runWithBackend(backendOptions, run) {
     const abortController = new AbortController();
+    abortController.signal.addEventListener('abort', () => console.log('Stopping the backend'));
     for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
         process.on(signalName, () => abortController.abort());
     }
