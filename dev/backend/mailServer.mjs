@@ -7,6 +7,7 @@ import { getBackendUrls, loopbackHost, ports } from '../ports.js';
 /**
  * Starts an SMTP server that keeps mail in memory and passes each mail to `onMail`.
  * `GET /?to=ADDRESS` on the mailbox port returns that recipient's mail as JSON, oldest first.
+ * A recipient whose address starts with "refused" simulates a delivery failure.
  */
 export async function startMailServer(onMail) {
     const mails = [];
@@ -23,6 +24,8 @@ export async function startMailServer(onMail) {
     const smtpServer = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
+        onRcptTo: ({ address }, session, callback) =>
+            callback(address.startsWith('refused') ? new Error(`Mailbox ${address} is unavailable`) : null),
         onData: (stream, session, callback) => receiveMail(stream).then(() => callback(), callback),
     });
     smtpServer.on('error', (error) => console.error(`SMTP server: ${error.message}`));

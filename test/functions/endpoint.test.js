@@ -2,7 +2,19 @@ import { auth } from '../support/admin';
 import { callFunction, createUser, revokeTokens } from '../support/backend';
 import { getError } from './support/getError';
 
-const PROTECTED_FUNCTIONS = ['getEntitlement', 'verifyPurchase', 'deleteAccount'];
+const PROTECTED_FUNCTIONS = [
+    'getEntitlement',
+    'verifyPurchase',
+    'deleteAccount',
+    'getQuizDay',
+    'submitQuiz',
+    'getQuizResult',
+    'postSupportMessage',
+    'listSupportMessages',
+    'listSupportThreads',
+    'listThreadMessages',
+    'postSupportReply',
+];
 const PUBLIC_FUNCTIONS = ['requestSignInLink', 'redeemSignInCode'];
 
 describe.each(PROTECTED_FUNCTIONS)('%s', (name) => {

@@ -93,6 +93,10 @@ describe('requestSignInLink', () => {
         expect([unknownResponse.status, unknownResponse.data]).toEqual([200, {}]);
     });
 
+    test('answers 503 when the SMTP server refuses the mail', async () => {
+        expect(getError(await requestLink({ address: `refused-${email}` }))).toBe('503 mail-unavailable');
+    });
+
     test('refuses a sixth mail to one address', async () => {
         await repeatRequest(5, requestLink);
 

@@ -1,12 +1,15 @@
 // Talks to the local backend over HTTP only, so that both Jest projects can use it.
 // Test files share one backend: isolate with unique users and addresses, and never clear the database.
-import axios, { create as createAxios } from 'axios';
+import { create as createAxios } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { getBackendUrls, projectId } from '../../dev/ports';
 
 const { authUrl, functionsUrl, mailboxUrl } = getBackendUrls();
 
-const authClient = createAxios({
+// Without keep-alive, because a busy Jest worker can reuse a socket that the server has already closed.
+const httpClient = createAxios({ headers: { Connection: 'close' } });
+
+const authClient = httpClient.create({
     baseURL: `${authUrl}/identitytoolkit.googleapis.com/v1`,
     // The Auth emulator treats the token "owner" as an administrator.
     headers: { Authorization: 'Bearer owner' },
@@ -63,7 +66,7 @@ export async function grantPremium(user) {
 
 /** POSTs `body` and resolves with `{ status, data, headers }` for any status. Pass a user as the third argument. */
 export async function callFunction(name, body = {}, { idToken, method = 'POST', headers } = {}) {
-    const response = await axios.request({
+    const response = await httpClient.request({
         url: `${functionsUrl}/${name}`,
         method,
         data: method === 'POST' ? body : undefined,
@@ -75,7 +78,7 @@ export async function callFunction(name, body = {}, { idToken, method = 'POST', 
 
 /** Returns `[{ to, subject, text, html, link, code }]`, oldest first. Mail is stored before its sender responds. */
 export async function readMails(email) {
-    const { data } = await axios.get(mailboxUrl, { params: { to: email } });
+    const { data } = await httpClient.get(mailboxUrl, { params: { to: email } });
     return data;
 }
 
