@@ -49,7 +49,10 @@ function PageEditor({ pageId, painting, autosaver, hasSaveFailed, onBack }) {
     const editor = { canUndo, canRedo, undo: painting.undo, redo: painting.redo, markFinished: actions.markFinished };
 
     return (
-        <View style={[styles.screen, isLandscape && styles.landscape, actions.isSaving && styles.saving]}>
+        <View
+            collapsable={false}
+            style={[styles.screen, isLandscape && styles.landscape, actions.isSaving && styles.saving]}
+        >
             <SafeAreaView edges={['top', 'left', isLandscape ? 'bottom' : 'right']} style={styles.screen}>
                 <TopBar onBack={onBack} editor={editor} />
                 <DrawingArea

@@ -53,21 +53,22 @@ export function getPagePoint({ x, y, scale }, viewPoint) {
     return { x: (viewPoint.x - x) / scale, y: (viewPoint.y - y) / scale };
 }
 
-/** Multiplies the zoom by `factor` and keeps the page pixel under `focalPoint` in place. */
-export function zoomViewport(layout, viewport, { factor, focalPoint }) {
+/** Returns the midpoint of two touches and the `span` between them. */
+export function measurePinch([first, second]) {
     'worklet';
-    const zoom = clamp(viewport.zoom * factor, MIN_ZOOM, MAX_ZOOM);
-    const focus = getPagePoint(getPageTransform(layout, viewport), focalPoint);
-    const ratio = viewport.zoom / zoom;
-    return clampViewport(layout, {
-        zoom,
-        centerX: focus.x + (viewport.centerX - focus.x) * ratio,
-        centerY: focus.y + (viewport.centerY - focus.y) * ratio,
-    });
+    const span = Math.max(1, Math.hypot(second.x - first.x, second.y - first.y));
+    return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, span };
 }
 
-export function panViewport(layout, { zoom, centerX, centerY }, change) {
+/** Zooms by the change in span, and moves the page pixel under `lastPinch` to `pinch`. */
+export function applyPinch(layout, viewport, lastPinch, pinch) {
     'worklet';
+    const zoom = clamp((viewport.zoom * pinch.span) / lastPinch.span, MIN_ZOOM, MAX_ZOOM);
+    const focus = getPagePoint(getPageTransform(layout, viewport), lastPinch);
     const scale = getScale(layout, zoom);
-    return clampViewport(layout, { zoom, centerX: centerX - change.x / scale, centerY: centerY - change.y / scale });
+    return clampViewport(layout, {
+        zoom,
+        centerX: focus.x + (layout.viewSize.width / 2 - pinch.x) / scale,
+        centerY: focus.y + (layout.viewSize.height / 2 - pinch.y) / scale,
+    });
 }

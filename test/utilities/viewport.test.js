@@ -1,18 +1,26 @@
-import fc from 'fast-check';
-import {
-    getFitViewport,
-    getPagePoint,
-    getPageTransform,
-    panViewport,
-    zoomViewport,
-} from '../../src/utilities/viewport';
+import * as fc from 'fast-check';
+import { getFitViewport, getPagePoint, getPageTransform, applyPinch, measurePinch } from '../../src/utilities/viewport';
 
 const LAYOUT = { viewSize: { width: 440, height: 700 }, pageSize: { width: 1600, height: 2000 } };
 const FIT_VIEWPORT = getFitViewport(LAYOUT.pageSize);
+const CENTER_PINCH = { x: 220, y: 350, span: 1 };
+
+function panBy(viewport, { x, y }) {
+    return applyPinch(LAYOUT, viewport, CENTER_PINCH, { x: 220 + x, y: 350 + y, span: 1 });
+}
 
 function zoomAboutCenter(viewport, factor) {
-    return zoomViewport(LAYOUT, viewport, { factor, focalPoint: { x: 220, y: 350 } });
+    return applyPinch(LAYOUT, viewport, CENTER_PINCH, { ...CENTER_PINCH, span: factor });
 }
+
+test('measures the midpoint and span of two touches', () => {
+    expect(
+        measurePinch([
+            { x: 0, y: 0 },
+            { x: 30, y: 40 },
+        ]),
+    ).toEqual({ x: 15, y: 20, span: 50 });
+});
 
 test('centers the fitted page inside a margin', () => {
     expect(getPageTransform(LAYOUT, FIT_VIEWPORT)).toEqual({ x: 20, y: 100, scale: 0.25 });
@@ -28,7 +36,12 @@ test('keeps the page pixel between the fingers in place', () => {
         focalPointArbitrary,
         fc.double({ min: 1, max: 12, noNaN: true }),
         (focalPoint, factor) => {
-            const viewport = zoomViewport(LAYOUT, FIT_VIEWPORT, { factor, focalPoint });
+            const viewport = applyPinch(
+                LAYOUT,
+                FIT_VIEWPORT,
+                { ...focalPoint, span: 1 },
+                { ...focalPoint, span: factor },
+            );
 
             const pagePoint = getPagePoint(getPageTransform(LAYOUT, viewport), focalPoint);
             expect(pagePoint.x).toBeCloseTo((focalPoint.x - 20) * 4);
@@ -47,19 +60,19 @@ test.each([
 });
 
 test('moves a zoomed page with the fingers', () => {
-    const viewport = panViewport(LAYOUT, zoomAboutCenter(FIT_VIEWPORT, 4), { x: 30, y: -10 });
+    const viewport = panBy(zoomAboutCenter(FIT_VIEWPORT, 4), { x: 30, y: -10 });
 
     expect(viewport).toEqual({ zoom: 4, centerX: 770, centerY: 1010 });
 });
 
 test('stops a pan with the edge of the page in view', () => {
-    const viewport = panViewport(LAYOUT, zoomAboutCenter(FIT_VIEWPORT, 4), { x: 9000, y: 0 });
+    const viewport = panBy(zoomAboutCenter(FIT_VIEWPORT, 4), { x: 9000, y: 0 });
 
     expect(getPageTransform(LAYOUT, viewport).x).toBe(92);
 });
 
 test('returns to the fitted page when pinched all the way out', () => {
-    const pannedViewport = panViewport(LAYOUT, zoomAboutCenter(FIT_VIEWPORT, 4), { x: 300, y: 300 });
+    const pannedViewport = panBy(zoomAboutCenter(FIT_VIEWPORT, 4), { x: 300, y: 300 });
 
     expect(zoomAboutCenter(pannedViewport, 0.1)).toEqual(FIT_VIEWPORT);
 });

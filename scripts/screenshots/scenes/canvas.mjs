@@ -30,22 +30,22 @@ export async function captureScenes({ openApp, capture }) {
     await capture(page, 'canvas-paper-question');
     await press('Keep coloring');
 
-    await press('Fill');
+    await press('Fill', 'radio');
     for (const [colorName, positions] of Object.entries(FILLS_BY_COLOR)) {
         await press(colorName, 'radio');
         for (const position of positions) {
             await canvas.tap(position);
         }
     }
-    await press('Watercolor');
+    await press('Watercolor', 'radio');
     await press('Sky blue', 'radio');
     await canvas.drawWithFinger(createScribble([0.5, 0.05], 1, 0.3, 12));
-    await press('Crayon');
+    await press('Crayon', 'radio');
     await press('Orange', 'radio');
     await canvas.drawWithFinger(createScribble([0.56, 0.32], 0.5, 0.34, 16));
     await capture(page, 'canvas-coloring');
 
-    await press('Lasso');
+    await press('Lasso', 'radio');
     const angles = Array.from({ length: 24 }, (_, index) => (index * Math.PI) / 12);
     await canvas.drawWithFinger(angles.map((angle) => [0.55 + 0.36 * Math.cos(angle), 0.47 + 0.26 * Math.sin(angle)]));
     await capture(page, 'canvas-selection');

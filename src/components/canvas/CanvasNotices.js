@@ -28,7 +28,7 @@ export default function CanvasNotices({
             {hasSaveFailed && !isSaving && (
                 <Banner
                     tone="error"
-                    message="Your latest coloring isn't saved. Is your device full?"
+                    message="Your latest coloring isn't saved. Your device may be full."
                     actionLabel="Try again"
                     onAction={onRetrySave}
                     style={styles.banner}
@@ -49,7 +49,7 @@ export default function CanvasNotices({
                 <IconButton
                     icon="arrow-collapse"
                     label="Show whole page"
-                    isFilled
+                    color={colors.onPrimary}
                     onPress={onFitPage}
                     style={styles.fitButton}
                 />
@@ -72,5 +72,11 @@ const styles = StyleSheet.create({
     },
     banner: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentWidth, ...shadows.control },
     clearButton: { position: 'absolute', left: spacing.md, bottom: spacing.md, borderWidth: 0, ...shadows.control },
-    fitButton: { position: 'absolute', right: spacing.md, bottom: spacing.md, ...shadows.control },
+    fitButton: {
+        position: 'absolute',
+        right: spacing.md,
+        bottom: spacing.md,
+        backgroundColor: colors.text,
+        ...shadows.control,
+    },
 });

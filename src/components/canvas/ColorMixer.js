@@ -27,15 +27,17 @@ const SHADE_ACTIONS = {
 };
 
 export default function ColorMixer({ initialColor, onSelect }) {
-    const [hsv, setHsv] = useState(() => colord(initialColor).toHsv());
-    const color = colord(hsv).toHex().toUpperCase();
+    const [mixedHsv, setMixedHsv] = useState(null);
+    const hsv = mixedHsv ?? colord(initialColor).toHsv();
+    // `toHsv` rounds, so converting back would alter a color that the user has not touched.
+    const color = mixedHsv ? colord(mixedHsv).toHex().toUpperCase() : initialColor;
     const pureColor = getPureColor(hsv.h);
 
     const getActionProps = (actions) => ({
         accessibilityActions: Object.entries(actions).map(([name, { label }]) => ({ name, label })),
         onAccessibilityAction({ nativeEvent }) {
             const { h = 0, s = 0, v = 0 } = actions[nativeEvent.actionName];
-            setHsv({ h: clamp(hsv.h + h, 0, MAX_HUE), s: clamp(hsv.s + s, 0, 100), v: clamp(hsv.v + v, 0, 100) });
+            setMixedHsv({ h: clamp(hsv.h + h, 0, MAX_HUE), s: clamp(hsv.s + s, 0, 100), v: clamp(hsv.v + v, 0, 100) });
         },
     });
 
@@ -49,7 +51,7 @@ export default function ColorMixer({ initialColor, onSelect }) {
                 height={SHADE_PAD_HEIGHT}
                 position={{ x: hsv.s / 100, y: 1 - hsv.v / 100 }}
                 thumbColor={color}
-                onChange={({ x, y }) => setHsv({ h: hsv.h, s: x * 100, v: (1 - y) * 100 })}
+                onChange={({ x, y }) => setMixedHsv({ h: hsv.h, s: x * 100, v: (1 - y) * 100 })}
             />
             <ColorPad
                 aria-label="Hue"
@@ -59,7 +61,7 @@ export default function ColorMixer({ initialColor, onSelect }) {
                 height={sizes.touchTarget}
                 position={{ x: hsv.h / MAX_HUE, y: 0.5 }}
                 thumbColor={pureColor}
-                onChange={({ x }) => setHsv({ ...hsv, h: x * MAX_HUE })}
+                onChange={({ x }) => setMixedHsv({ ...hsv, h: x * MAX_HUE })}
             />
             <View style={styles.result}>
                 <View style={[styles.preview, { backgroundColor: color }]} />

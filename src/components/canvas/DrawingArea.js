@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { spacing } from '../../styles/theme';
+import BrushSizePreview from './BrushSizePreview';
 import PageLayers from './PageLayers';
 import SelectionLayer from './SelectionLayer';
 
@@ -32,7 +33,14 @@ export default function DrawingArea({ painting, pictures, viewport, tools, gestu
                     )}
                 </View>
             </GestureDetector>
-            <View style={[StyleSheet.absoluteFill, styles.overlay]}>{children}</View>
+            <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+                <BrushSizePreview
+                    diameter={tools.previewDiameter}
+                    opacity={tools.previewOpacity}
+                    pageTransform={viewport.pageTransform}
+                />
+                {children}
+            </View>
         </View>
     );
 }

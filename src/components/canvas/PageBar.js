@@ -31,8 +31,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: spacing.xs,
         paddingHorizontal: spacing.md,
-        paddingTop: spacing.xs,
-        paddingBottom: spacing.sm,
+        paddingVertical: spacing.sm,
     },
     toggle: {
         flexShrink: 1,

@@ -2,14 +2,13 @@ import { Canvas, Group } from '@shopify/react-native-skia';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
-/** A transparent Skia canvas that fills its parent. Its children draw in page pixels. */
+/** A transparent Skia canvas that fills its parent, in the color space of the saved page. Its children draw in page pixels. */
 export default function PageCanvas({ pageTransform, children }) {
     const transform = useDerivedValue(() => {
         const { x, y, scale } = pageTransform.get();
         return [{ translateX: x }, { translateY: y }, { scale }];
     });
 
-    // The tiles carry no color space, so the default Display P3 canvas would show them more vivid than an export.
     return (
         <Canvas colorSpace="srgb" style={styles.canvas}>
             <Group transform={transform}>{children}</Group>

@@ -14,9 +14,9 @@ export default function ToolButton({ tool, color, isSelected, onPress }) {
 
     return (
         <Pressable
-            role="button"
+            role="radio"
             aria-label={TOOLS[tool].label}
-            aria-selected={isSelected}
+            aria-checked={isSelected}
             onPress={onPress}
             style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         >

@@ -62,7 +62,7 @@ function SizePreview({ size, color }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.sm },
-    label: { minWidth: 56, marginRight: spacing.xs },
+    label: { marginRight: spacing.xs },
     hint: { flex: 1 },
     preview: { width: MAX_PREVIEW_DIAMETER, alignItems: 'center', marginLeft: spacing.xs },
     dot: { borderRadius: radii.pill, borderWidth: 1, borderColor: colors.control },

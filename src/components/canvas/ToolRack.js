@@ -6,6 +6,8 @@ import ToolButton from './ToolButton';
 export default function ToolRack({ tools }) {
     return (
         <ScrollView
+            role="radiogroup"
+            aria-label="Tools"
             horizontal
             alwaysBounceHorizontal={false}
             showsHorizontalScrollIndicator={false}

@@ -32,7 +32,8 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: spacing.xs,
         paddingHorizontal: spacing.md,
-        paddingVertical: spacing.xs,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.sm,
     },
     finishButton: { flexShrink: 1, marginLeft: 'auto', paddingLeft: spacing.md },
 });

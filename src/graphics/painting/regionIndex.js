@@ -1,5 +1,6 @@
 import { clamp } from '../../utilities/clamp';
 import {
+    countPixels,
     dilateRunSet,
     erodeRunSet,
     getBounds,
@@ -14,6 +15,9 @@ import { splitComponents } from './splitComponents';
 const MIN_INK_ALPHA = 128;
 // Erosion by this radius disconnects regions across any gap of up to 4 px.
 const GAP_RADIUS = 2;
+// Erosion breaks a narrowing corner into thin islands, which must not become regions of their own.
+const MIN_CORE_THICKNESS = 3;
+const EMPTY_RUN_SET = { top: 0, rows: [] };
 // A tap on ink selects the nearest region within this many pixels.
 const MAX_SNAP_DISTANCE = 48;
 
@@ -23,10 +27,10 @@ const MAX_SNAP_DISTANCE = 48;
  */
 export function buildRegionIndex({ pixels, width, height }, scanStep) {
     const paper = { top: 0, rows: Array.from({ length: height }, (_, y) => scanPaperRow(pixels, width, y, scanStep)) };
-    const cores = erodeRunSet(paper, GAP_RADIUS);
-    const interiors = splitComponents(cores).map((core) => addBounds(dilateRunSet(core, GAP_RADIUS)));
+    const cores = splitComponents(erodeRunSet(paper, GAP_RADIUS)).filter(isThick);
+    const interiors = cores.map((core) => addBounds(dilateRunSet(core, GAP_RADIUS)));
     // The paper that erosion removed for good: narrow corners, the gaps themselves and very small regions.
-    const slivers = splitComponents(subtractRunSet(paper, dilateRunSet(cores, GAP_RADIUS))).map(addBounds);
+    const slivers = splitComponents(subtractRunSet(paper, uniteRunSets([EMPTY_RUN_SET, ...interiors]))).map(addBounds);
 
     const isolatedSlivers = new Set(slivers);
     const regions = interiors.map((interior) => {
@@ -88,6 +92,11 @@ function scanPaperRow(pixels, width, y, scanStep) {
         row.push((startOffset - firstOffset) / 4, (offset - firstOffset) / 4);
     }
     return row;
+}
+
+function isThick(core) {
+    const { width, height } = getBounds(core);
+    return countPixels(core) / Math.max(width, height) >= MIN_CORE_THICKNESS;
 }
 
 function addBounds(runSet) {

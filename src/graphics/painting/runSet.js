@@ -16,6 +16,14 @@ export function forEachRun({ top, rows }, visitRun) {
     });
 }
 
+export function countPixels(runSet) {
+    let pixelCount = 0;
+    forEachRun(runSet, (y, start, end) => {
+        pixelCount += end - start;
+    });
+    return pixelCount;
+}
+
 export function containsPixel(runSet, { x, y }) {
     return intersectRows(getRow(runSet, y), [x, x + 1]).length > 0;
 }

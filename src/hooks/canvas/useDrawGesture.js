@@ -53,5 +53,5 @@ export function useDrawGesture({ viewport, beginAction, redrawColor }) {
         return Math.min(interruption.startX, windowWidth - interruption.startX) < BACK_GESTURE_EDGE_WIDTH;
     }
 
-    return { gesture: Gesture.Simultaneous(drawGesture, ...viewport.gestures), shouldIgnoreBack };
+    return { gesture: Gesture.Simultaneous(drawGesture, viewport.gesture), shouldIgnoreBack };
 }

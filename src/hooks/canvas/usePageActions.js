@@ -63,7 +63,7 @@ export function usePageActions({ pageId, painting, autosaver, shouldIgnoreBack }
     }
 
     const handleBeforeRemove = useEffectEvent(async (event) => {
-        if (shouldIgnoreBack()) {
+        if (event.data.action.type === 'GO_BACK' && shouldIgnoreBack()) {
             event.preventDefault();
         } else if (autosaver.hasUnsavedChanges()) {
             event.preventDefault();

@@ -1,10 +1,13 @@
 import { useState } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { ReduceMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import { BRUSHES, getBrushDiameter } from '../../graphics/painting/brushes';
 import { beginBrushAction, beginLassoAction, beginTapAction } from '../../graphics/painting/toolActions';
 import { TOOLS } from '../../utilities/canvasTools';
 import { getPolygonPath } from '../../utilities/polygon';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
+
+const SIZE_PREVIEW_DURATION_MS = 700;
 
 /** The state of the tools. `beginAction(point)` starts what the current tool does with a pointer. */
 export function useTools(painting) {
@@ -15,6 +18,7 @@ export function useTools(painting) {
     const [selection, setSelection] = useState(null);
     const [isPickingColor, setIsPickingColor] = useState(false);
     const lassoPath = useSharedValue(getPolygonPath([]));
+    const previewOpacity = useSharedValue(0);
     const size = palette.sizesByTool[tool] ?? TOOLS[tool].defaultSize;
 
     function selectTool(nextTool) {
@@ -28,6 +32,12 @@ export function useTools(painting) {
     function selectColor(nextColor) {
         selectTool(palette.coloringTool);
         palette.selectColor(nextColor);
+    }
+
+    function setSize(nextSize) {
+        palette.setToolSize(tool, nextSize);
+        previewOpacity.set(1);
+        previewOpacity.set(withDelay(SIZE_PREVIEW_DURATION_MS, withTiming(0), ReduceMotion.Never));
     }
 
     function beginAction(point) {
@@ -53,11 +63,13 @@ export function useTools(painting) {
         staysInLines,
         selection,
         lassoPath,
+        previewDiameter: tool in BRUSHES ? getBrushDiameter(BRUSHES[tool], size) : 0,
+        previewOpacity,
         isPickingColor,
         selectTool,
         selectColor,
         setStaysInLines,
-        setSize: (nextSize) => palette.setToolSize(tool, nextSize),
+        setSize,
         toggleColorPicking: () => setIsPickingColor(!isPickingColor),
         clearSelection: () => setSelection(null),
         beginAction,

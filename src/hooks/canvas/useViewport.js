@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getFitViewport, getPageTransform, MIN_ZOOM, panViewport, zoomViewport } from '../../utilities/viewport';
+import { applyPinch, getFitViewport, getPageTransform, measurePinch, MIN_ZOOM } from '../../utilities/viewport';
 
 const FIT_TIMING = { duration: 220 };
 
@@ -13,6 +13,7 @@ export function useViewport(pageSize) {
     const zoom = useSharedValue(fitViewport.zoom);
     const centerX = useSharedValue(fitViewport.centerX);
     const centerY = useSharedValue(fitViewport.centerY);
+    const lastPinch = useSharedValue(null);
     const isMoving = useSharedValue(false);
     const isLocked = useSharedValue(false);
     const [isZoomed, setIsZoomed] = useState(false);
@@ -29,13 +30,15 @@ export function useViewport(pageSize) {
         },
     );
 
-    const moveViewport = (getNextViewport, movement) => {
+    const movePinch = ({ allTouches }) => {
         'worklet';
-        if (isLocked.get()) {
+        if (allTouches.length !== 2 || isLocked.get()) {
             return;
         }
+        const pinch = measurePinch(allTouches);
         const viewport = { zoom: zoom.get(), centerX: centerX.get(), centerY: centerY.get() };
-        const nextViewport = getNextViewport(layout.get(), viewport, movement);
+        const nextViewport = applyPinch(layout.get(), viewport, lastPinch.get() ?? pinch, pinch);
+        lastPinch.set(pinch);
         isMoving.set(true);
         zoom.set(nextViewport.zoom);
         centerX.set(nextViewport.centerX);
@@ -43,27 +46,19 @@ export function useViewport(pageSize) {
     };
     const stopMoving = () => {
         'worklet';
+        lastPinch.set(null);
         isMoving.set(false);
     };
 
-    const pinchGesture = Gesture.Pinch()
-        .withTestId('canvas-pinch')
-        .onChange(({ scaleChange, focalX, focalY }) =>
-            moveViewport(zoomViewport, { factor: scaleChange, focalPoint: { x: focalX, y: focalY } }),
-        )
-        .onFinalize(stopMoving);
-    const panGesture = Gesture.Pan()
-        .minPointers(2)
-        .averageTouches(true)
-        .onChange(({ changeX, changeY }) => moveViewport(panViewport, { x: changeX, y: changeY }))
-        .onFinalize(stopMoving);
+    // Raw touches give zoom and pan in one step, with no distance to cover before the page follows the fingers.
+    const gesture = Gesture.Pan().onTouchesMove(movePinch).onTouchesUp(stopMoving).onFinalize(stopMoving);
 
     return {
         pageTransform,
         isMoving,
         isLocked,
         isZoomed,
-        gestures: [pinchGesture, panGesture],
+        gesture,
         setViewSize: ({ width, height }) => layout.set({ viewSize: { width, height }, pageSize }),
         fitPage() {
             isMoving.set(true);

@@ -72,6 +72,20 @@ test('reaches the tip of a narrow corner', () => {
     expect(new Set(readAlphas(painting, { x: 24, y: 150, width: 195 }))).toEqual(new Set([255]));
 });
 
+test('a narrow corner is part of its region at any angle', () => {
+    const countRegions = (angle) => {
+        const [x, y] = [Math.cos(angle), Math.sin(angle)];
+        const path = `M${150 + 130 * x} ${150 + 130 * y}l${-260 * x - 15 * y} ${-260 * y + 15 * x}l${30 * y} ${-30 * x}Z`;
+        // Single pixels beyond the tip are covered by the overlap under the lines.
+        const regions = openPainting({ path }).lineLayer.getRegions();
+        return regions.filter(({ bounds }) => Math.min(bounds.width, bounds.height) > 4).length;
+    };
+
+    const regionCounts = [0.1, 0.3, 0.5, 0.7, 0.9, 1.1].map(countRegions);
+
+    expect(regionCounts).toEqual([2, 2, 2, 2, 2, 2]);
+});
+
 test('fills a region smaller than a closed gap', () => {
     const painting = openPainting({ path: 'M100 100H109V109H100Z' });
 

@@ -1,5 +1,5 @@
 import * as skia from '@shopify/react-native-skia';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createColorLayer } from '../../../src/graphics/painting/colorLayer';
 import { createHistory } from '../../../src/graphics/painting/history';
 
