@@ -35,6 +35,7 @@ export function useSignIn(linkParams) {
         runningAction,
         notice: getNotice(),
         retryAction,
+        clearNotice: resetAction,
         redeemCode,
         requestLink: (email) => startAction('requestLink', () => signIn.requestLink(email)),
         resendLink: () => startAction('resendLink', () => signIn.requestLink(signIn.email)),

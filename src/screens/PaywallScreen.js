@@ -13,16 +13,20 @@ import IconButton from '../components/IconButton';
 import LoadingView from '../components/LoadingView';
 import Panel from '../components/Panel';
 import { useExternalLinks } from '../hooks/useExternalLinks';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { usePaywall } from '../hooks/usePaywall';
 import { colors, sizes, spacing } from '../styles/theme';
 
+const MIN_FAN_HEIGHT = 104;
+
 function Offer({ paywall }) {
     const { openTerms, openPrivacy } = useExternalLinks();
+    const isNarrowWindow = useIsNarrowWindow();
     const { plans, runningAction, storeName } = paywall;
 
     return (
         <>
-            <PremiumBenefits />
+            <PremiumBenefits isCompact={isNarrowWindow} />
             {paywall.isStoreUnreachable ? (
                 <StoreUnreachable storeName={storeName} onRetry={paywall.reloadPlans} />
             ) : (
@@ -30,6 +34,7 @@ function Offer({ paywall }) {
                     plans={plans}
                     selectedPlanId={paywall.selectedPlanId}
                     isDisabled={runningAction !== null}
+                    isCompact={isNarrowWindow}
                     onSelect={paywall.selectPlan}
                 />
             )}
@@ -67,7 +72,7 @@ export default function PaywallScreen({ navigation }) {
             <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
                 <ScrollView contentContainerStyle={styles.content} bounces={false}>
                     <View style={styles.artwork}>
-                        <FittedPageFan />
+                        <FittedPageFan minHeight={MIN_FAN_HEIGHT} />
                         <IconButton
                             icon="cog"
                             label="Settings"

@@ -1,5 +1,5 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import CodeForm from '../components/account/CodeForm';
 import EmailForm from '../components/account/EmailForm';
 import FittedPageFan from '../components/account/FittedPageFan';
@@ -15,33 +15,41 @@ import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useSignIn } from '../hooks/useSignIn';
 import { sizes, spacing } from '../styles/theme';
 
+// Of the window height. It keeps the wordmark below the backdrop's raspberry diagonal.
+const MIN_FAN_FRACTION = 0.2;
+
+function Wordmark() {
+    return (
+        <>
+            <AppText role="heading" variant="display" isCentered maxFontSizeMultiplier={sizes.maxBarFontScale}>
+                Linnet
+            </AppText>
+            <AppText isCentered>Turn any photo into a coloring page</AppText>
+        </>
+    );
+}
+
 export default function SignInScreen({ route }) {
     const signIn = useSignIn(route.params);
     const { openTerms, openPrivacy } = useExternalLinks();
     const isKeyboardOpen = useIsKeyboardOpen();
+    const windowHeight = useWindowDimensions().height;
+    const insets = useSafeAreaInsets();
     const { email, isAwaitingCode, runningAction } = signIn;
 
     return (
         <Backdrop>
             <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-                <SafeAreaView style={styles.screen}>
+                <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
                     <ScrollView
-                        contentContainerStyle={styles.content}
+                        contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
                         keyboardShouldPersistTaps="handled"
                         alwaysBounceVertical={false}
                     >
                         {!isKeyboardOpen && (
                             <View style={styles.branding}>
-                                <FittedPageFan />
-                                <AppText
-                                    role="heading"
-                                    variant="display"
-                                    isCentered
-                                    maxFontSizeMultiplier={sizes.maxBarFontScale}
-                                >
-                                    Linnet
-                                </AppText>
-                                <AppText isCentered>Turn any photo into a coloring page</AppText>
+                                <FittedPageFan minHeight={windowHeight * MIN_FAN_FRACTION} />
+                                {!isAwaitingCode && <Wordmark />}
                             </View>
                         )}
                         <Card style={styles.card}>
@@ -59,6 +67,7 @@ export default function SignInScreen({ route }) {
                                     <EmailForm
                                         defaultEmail={email}
                                         runningAction={runningAction}
+                                        onEdit={signIn.clearNotice}
                                         onSubmit={signIn.requestLink}
                                     />
                                     <ProviderButtons

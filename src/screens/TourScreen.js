@@ -7,12 +7,18 @@ import Button from '../components/Button';
 import PageDots from '../components/tour/PageDots';
 import TourCard from '../components/tour/TourCard';
 import { TOUR_CARDS } from '../components/tour/tourCards';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useStoreState } from '../hooks/useStoreState';
 import { sizes, spacing } from '../styles/theme';
+
+const MAX_CARD_HEIGHT = 700;
+// Height over width.
+const MAX_CARD_ASPECT_RATIO = 1.45;
 
 export default function TourScreen({ navigation }) {
     const completeTour = useStoreState('tour', (state) => state.completeTour);
     const { width } = useWindowDimensions();
+    const isNarrowWindow = useIsNarrowWindow();
     const isMotionReduced = useReducedMotion();
     const pagerRef = useRef(null);
     const [cardIndex, setCardIndex] = useState(0);
@@ -20,6 +26,11 @@ export default function TourScreen({ navigation }) {
 
     function showNextCard() {
         pagerRef.current.scrollTo({ x: (cardIndex + 1) * width, animated: !isMotionReduced });
+    }
+
+    // Rotation changes the card width, which would leave the pager between two cards.
+    function realignPager() {
+        pagerRef.current.scrollTo({ x: cardIndex * width, animated: false });
     }
 
     function closeTour() {
@@ -46,10 +57,17 @@ export default function TourScreen({ navigation }) {
                         showsHorizontalScrollIndicator={false}
                         scrollEventThrottle={32}
                         onScroll={(event) => setCardIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
-                        style={styles.pager}
+                        onContentSizeChange={realignPager}
+                        style={{ maxHeight: Math.min(width * MAX_CARD_ASPECT_RATIO, MAX_CARD_HEIGHT) }}
                     >
                         {TOUR_CARDS.map((card, index) => (
-                            <TourCard key={card.title} {...card} width={width} isCurrent={index === cardIndex} />
+                            <TourCard
+                                key={card.title}
+                                {...card}
+                                width={width}
+                                isCurrent={index === cardIndex}
+                                isCompact={isNarrowWindow}
+                            />
                         ))}
                     </ScrollView>
                     <View style={styles.footer}>
@@ -66,7 +84,6 @@ const styles = StyleSheet.create({
     screen: { flex: 1 },
     topBar: { minHeight: sizes.touchTarget, alignItems: 'flex-end', paddingHorizontal: spacing.md },
     body: { flex: 1, justifyContent: 'center' },
-    pager: { maxHeight: 680 },
     footer: {
         width: '100%',
         maxWidth: sizes.sidePanelWidth,

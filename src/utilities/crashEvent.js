@@ -3,6 +3,8 @@
 const PRIVATE_TEXT_PATTERNS = [
     /\b(?:(?:file|content|ph|assets-library):\/|data:\w+\/)[^"'\n]*/g,
     /\B\/[\w.-]+\/[^"'\n]*/g,
+    // iOS puts file names in typographic quotes.
+    /“[^”]*”/g,
     /[\w.+-]{1,64}@[\w-]+\.[\w.-]+/g,
 ];
 

@@ -19,5 +19,5 @@ export function getPremiumEndMs(entitlement) {
 
 /** A `checkedAt` after `nowMs` means that the clock was set back, which invalidates the cache. */
 export function isPremiumAt(entitlement, nowMs) {
-    return nowMs < getPremiumEndMs(entitlement) && nowMs >= Date.parse(entitlement.checkedAt);
+    return entitlement !== null && Date.parse(entitlement.checkedAt) <= nowMs && nowMs < getPremiumEndMs(entitlement);
 }

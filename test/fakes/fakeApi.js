@@ -1,4 +1,7 @@
-export const PREMIUM_ENTITLEMENT = { isPremium: true, expiresAt: '2099-06-15T12:00:00.000Z' };
+import { RequestError } from '../../src/utilities/requestError';
+
+export const OFFLINE_ERROR = new RequestError('Network Error', { kind: 'offline' });
+export const PREMIUM_ENTITLEMENT = { isPremium: true, expiresAt: new Date(2099, 5, 15).toISOString() };
 export const NO_ENTITLEMENT = { isPremium: false, expiresAt: null };
 
 /** The server as a new subscriber sees it. Every method is a Jest mock. */

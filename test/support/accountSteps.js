@@ -16,7 +16,7 @@ export async function requestLink(email) {
 }
 
 export async function submitCode(code) {
-    fireEvent.changeText(await screen.findByLabelText('Or type the code from the email'), code);
+    fireEvent.changeText(await screen.findByLabelText('Or enter the email’s code'), code);
     await pressControl('Sign in');
 }
 
@@ -38,6 +38,11 @@ export async function deleteAccount() {
     await pressControl('Settings', 'tab');
     await pressControl('Delete account');
     await pressControl('Delete forever');
+}
+
+export async function returnToForeground({ lifecycle }) {
+    await act(async () => lifecycle.setIsForeground(false));
+    await act(async () => lifecycle.setIsForeground(true));
 }
 
 /** Makes `url` the link that starts the next launch. */

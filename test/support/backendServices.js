@@ -5,8 +5,12 @@ import { createEmulatedServices } from '../../dev/emulatedServices';
 import { createFakeServices } from '../fakes/fakeServices';
 
 /** Fake device services with the real Firebase SDK and HTTP client, connected to the emulators and signed out. */
-export function createBackendServices({ persistence = inMemoryPersistence, ...overrides } = {}) {
-    return createFakeServices({ ...createEmulatedServices({ persistence, appName: randomUUID() }), ...overrides });
+export function createBackendServices({
+    persistence = inMemoryPersistence,
+    appName = randomUUID(),
+    ...overrides
+} = {}) {
+    return createFakeServices({ ...createEmulatedServices({ persistence, appName }), ...overrides });
 }
 
 /** The same, signed in as `user`, which comes from createUser or createPremiumUser. */

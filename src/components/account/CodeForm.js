@@ -26,7 +26,7 @@ export default function CodeForm({ runningAction, onSubmit, onResend, onChangeEm
                 render={({ field, fieldState }) => (
                     <TextField
                         ref={field.ref}
-                        label="Or type the code from the email"
+                        label="Or enter the email’s code"
                         placeholder="XXXX-XXXX"
                         value={field.value}
                         error={fieldState.error?.message}

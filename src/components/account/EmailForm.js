@@ -4,7 +4,7 @@ import { emailFormSchema } from '../../utilities/signInInput';
 import TextField from '../TextField';
 import ActionButton from './ActionButton';
 
-export default function EmailForm({ defaultEmail, runningAction, onSubmit }) {
+export default function EmailForm({ defaultEmail, runningAction, onEdit, onSubmit }) {
     const { control, handleSubmit } = useForm({
         resolver: zodResolver(emailFormSchema),
         defaultValues: { email: defaultEmail },
@@ -16,6 +16,7 @@ export default function EmailForm({ defaultEmail, runningAction, onSubmit }) {
             <Controller
                 control={control}
                 name="email"
+                rules={{ onChange: onEdit }}
                 render={({ field, fieldState }) => (
                     <TextField
                         ref={field.ref}

@@ -1,15 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import PageFan from '../PageFan';
 
 const FAN_ASPECT_RATIO = 1.6;
 const MAX_FAN_HEIGHT = 380;
-// Keeps the content below the fan clear of the backdrop's raspberry diagonal.
-const MIN_WINDOW_FRACTION = 0.24;
 
 /** The largest PageFan that fits the free space of a column. */
-export default function FittedPageFan() {
-    const minHeight = useWindowDimensions().height * MIN_WINDOW_FRACTION;
+export default function FittedPageFan({ minHeight }) {
     const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
 
     return (

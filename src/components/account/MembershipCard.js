@@ -40,7 +40,7 @@ export default function MembershipCard({ email, hasPremium, expiresAt, onManage,
                 hasDivider
                 icon="credit-card-outline"
                 title="Manage subscription"
-                subtitle={hasPremium && expiresAt && `Paid through ${dayjs(expiresAt).format('MMMM D, YYYY')}`}
+                subtitle={hasPremium && expiresAt && `Paid through ${dayjs(expiresAt).format('MMM D, YYYY')}`}
                 onPress={onManage}
             />
         </Card>

@@ -5,7 +5,7 @@ import AppText from '../AppText';
 import Badge from '../Badge';
 import Icon from '../Icon';
 
-function PlanOption({ plan, savingsPercent, isSelected, isDisabled, onPress }) {
+function PlanOption({ plan, savingsPercent, isSelected, isDisabled, isCompact, onPress }) {
     const { title, unit } = PLAN_PERIODS[plan.period];
     return (
         <Pressable
@@ -20,7 +20,7 @@ function PlanOption({ plan, savingsPercent, isSelected, isDisabled, onPress }) {
                 size={22}
                 color={isSelected ? colors.primary : colors.secondaryText}
             />
-            <View style={styles.details}>
+            <View style={[styles.details, !isCompact && styles.detailsRow]}>
                 <View style={styles.name}>
                     <AppText variant="bodyBold">{title}</AppText>
                     {savingsPercent > 0 && <Badge label={`Save ${savingsPercent}%`} backgroundColor={colors.reward} />}
@@ -32,7 +32,7 @@ function PlanOption({ plan, savingsPercent, isSelected, isDisabled, onPress }) {
 }
 
 /** Shows placeholders while `plans` is undefined. */
-export default function PlanList({ plans, selectedPlanId, isDisabled, onSelect }) {
+export default function PlanList({ plans, selectedPlanId, isDisabled, isCompact, onSelect }) {
     if (!plans) {
         return (
             <View accessible role="progressbar" aria-label="Loading plans" style={styles.list}>
@@ -54,6 +54,7 @@ export default function PlanList({ plans, selectedPlanId, isDisabled, onSelect }
                     savingsPercent={getSavingsPercent(plan, plans)}
                     isSelected={plan.id === selectedPlanId}
                     isDisabled={isDisabled}
+                    isCompact={isCompact}
                     onPress={() => onSelect(plan.id)}
                 />
             ))}
@@ -76,8 +77,8 @@ const styles = StyleSheet.create({
     },
     selected: { borderColor: colors.primary, backgroundColor: colors.selectedTint },
     pressed: { opacity: opacities.pressed },
-    details: {
-        flex: 1,
+    details: { flex: 1 },
+    detailsRow: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',

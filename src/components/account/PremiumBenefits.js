@@ -9,16 +9,18 @@ const BENEFITS = [
     { icon: 'brush', label: 'Every filter and tool, and no ads' },
 ];
 
-export default function PremiumBenefits() {
+export default function PremiumBenefits({ isCompact }) {
     return (
         <View style={styles.benefits}>
-            <AppText role="heading" variant="title">
+            <AppText role="heading" variant={isCompact ? 'heading' : 'title'}>
                 Color everything you love
             </AppText>
             {BENEFITS.map(({ icon, label }) => (
                 <View key={icon} style={styles.row}>
                     <Icon name={icon} size={22} color={colors.primary} />
-                    <AppText style={styles.label}>{label}</AppText>
+                    <AppText variant={isCompact ? 'caption' : 'body'} style={styles.label}>
+                        {label}
+                    </AppText>
                 </View>
             ))}
         </View>

@@ -15,7 +15,7 @@ export default function SentMailHeading({ email }) {
                 </AppText>
             </View>
             <AppText color={colors.secondaryText}>
-                Open the link we sent to <AppText variant="bodyBold">{email}</AppText>. It works for 10 minutes.
+                Within 10 minutes, open the link we sent to <AppText variant="bodyBold">{email}</AppText>
             </AppText>
         </View>
     );

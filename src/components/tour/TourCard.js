@@ -5,7 +5,7 @@ import AppText from '../AppText';
 import Card from '../Card';
 
 /** One page of the tour, `width` wide. `Scene` draws in a 320 by 300 view box. */
-export default function TourCard({ title, message, Scene, tint, width, isCurrent }) {
+export default function TourCard({ title, message, Scene, tint, width, isCurrent, isCompact }) {
     return (
         <ScrollView
             aria-hidden={!isCurrent}
@@ -24,7 +24,7 @@ export default function TourCard({ title, message, Scene, tint, width, isCurrent
                     </View>
                 </View>
                 <View style={styles.text}>
-                    <AppText role="heading" variant="title" isCentered>
+                    <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
                         {title}
                     </AppText>
                     <AppText color={colors.secondaryText} isCentered>

@@ -8,26 +8,27 @@ export const TOUR_CARDS = [
     {
         title: 'Turn a photo into a page',
         message:
-            'Pick a photo or take a new one. A clear subject gives the cleanest lines, and it never leaves your device.',
+            'Pick a photo or take a new one. It never leaves your device. A clear subject gives the cleanest lines.',
         Scene: CreateScene,
         tint: colors.selectedTint,
     },
     {
         title: 'Get the lines just right',
-        message: 'Choose Simple for little hands or Detailed for a slow evening, then fine-tune with the sliders.',
+        message:
+            'Choose Simple for little hands or Detailed for a slow evening. The sliders make the lines bolder, finer or smoother.',
         Scene: FiltersScene,
         tint: colors.workspace,
     },
     {
         title: 'Color with eight tools',
-        message: 'Tap to fill, or draw with a finger or a stylus. Pinch to zoom, and move the page with two fingers.',
+        message:
+            'Tap to fill, or draw with a finger or a stylus. Pinch to zoom in on the small parts, and move around with two fingers.',
         Scene: ToolsScene,
         tint: colors.rewardTint,
     },
     {
         title: 'Print it, keep a streak',
-        message:
-            'Print full pages for the fridge or the whole class. Finish a page each day and watch your streak grow.',
+        message: 'Print full pages for the fridge or the whole class. Finish a page each day to grow your streak.',
         Scene: PrintScene,
         tint: colors.accentTint,
     },

@@ -1,0 +1,65 @@
+/**
+ * Runs index.js with the real services, once for iOS and once for Android. Only native modules are mocked.
+ *
+ * @jest-environment-options {"customExportConditions": ["react-native"]}
+ */
+import './support/nodeFetch';
+import { googleSignInModule } from './support/nativeModules';
+import { render, screen } from '@testing-library/react-native';
+import { AppRegistry, Platform } from 'react-native';
+import { getBackendUrls } from '../dev/ports';
+import { createEmail, createReceipt } from './support/backend';
+import { pressControl } from './support/renderApp';
+import { REQUIRED_VARIABLES } from './support/requiredVariables';
+
+const { authUrl, functionsUrl } = getBackendUrls();
+const EXPECTED_BY_PLATFORM = {
+    ios: { providerCount: 2, renewalTerms: /cancel in the App Store/ },
+    android: { providerCount: 1, renewalTerms: /cancel in Google Play/ },
+};
+
+const mockStoreBilling = {
+    getProducts: async () => [{ id: 'linnet_premium_yearly', period: 'P1Y', displayPrice: '€30.00', price: 30 }],
+    getPurchases: async () => [],
+    purchase: async (planId) => ({ status: 'purchased', receipt: createReceipt({ planId }), transactionId: '1' }),
+    finishPurchase: async () => {},
+};
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('../modules/store-billing', () => ({ loadStoreBilling: () => mockStoreBilling }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+
+/** The Auth emulator serves https://HOST/PATH at /HOST/PATH, so no request leaves this machine. */
+function redirectHttpsToEmulator() {
+    const nodeFetch = globalThis.fetch;
+    globalThis.fetch = (resource, options) =>
+        nodeFetch(typeof resource === 'string' ? resource.replace('https:/', authUrl) : resource, options);
+}
+
+function loadRootComponent() {
+    Object.assign(process.env, REQUIRED_VARIABLES, { EXPO_PUBLIC_FUNCTIONS_URL: functionsUrl });
+    const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+    jest.requireActual('../index');
+    const [, getComponent] = registerComponent.mock.lastCall;
+    return getComponent();
+}
+
+test('the production root takes a new user from the Tour to Home', async () => {
+    const expected = EXPECTED_BY_PLATFORM[Platform.OS];
+    const idToken = JSON.stringify({ sub: createEmail() });
+    googleSignInModule.signIn.mockResolvedValue({ idToken });
+    redirectHttpsToEmulator();
+    const Root = loadRootComponent();
+
+    render(<Root />);
+    await pressControl('Skip');
+    expect(await screen.findAllByRole('button', { name: /Continue with/ })).toHaveLength(expected.providerCount);
+    await pressControl('Continue with Google');
+    expect(await screen.findByText(expected.renewalTerms)).toBeVisible();
+    await pressControl('Subscribe');
+
+    expect(await screen.findByText('Make your first page')).toBeVisible();
+});

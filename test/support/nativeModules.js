@@ -1,0 +1,18 @@
+// Native modules that jest-expo does not mock. Their packages look them up on import.
+import { NativeModules } from 'react-native';
+
+export const googleSignInModule = {
+    getConstants: () => ({ SIGN_IN_CANCELLED: 'cancelled' }),
+    configure: async () => {},
+    playServicesAvailable: async () => true,
+    signIn: jest.fn(),
+    signOut: async () => null,
+};
+
+Object.assign(NativeModules, {
+    RNGoogleSignin: googleSignInModule,
+    RNCDatePicker: {},
+    RNCTimePicker: {},
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
+});
