@@ -17,6 +17,9 @@ export function useFinishPage() {
         // Not awaited: a slow notification service must not delay the celebration.
         reminders.cancelToday().catch(crashReporter.reportError);
         haptics.playSuccess();
-        navigation.dispatch(StackActions.replace('Celebration', { pageId }));
+        // `replace` acts on the top route, which is not Canvas if the user has gone back in the meantime.
+        if (navigation.isFocused()) {
+            navigation.dispatch(StackActions.replace('Celebration', { pageId }));
+        }
     };
 }

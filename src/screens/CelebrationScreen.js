@@ -64,13 +64,13 @@ export default function CelebrationScreen({ navigation, route }) {
                         onPress={() => sharePage(pageId)}
                         style={styles.action}
                     />
+                    <Button
+                        isCompact={isCompact}
+                        label="Done"
+                        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+                        style={isCompact ? styles.action : styles.wideAction}
+                    />
                 </View>
-                <Button
-                    isCompact={isCompact}
-                    label="Done"
-                    onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-                    style={isCompact ? styles.action : styles.wideAction}
-                />
             </Panel>
         </Backdrop>
     );

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createFakeServices } from '../fakes/fakeServices';
 import { finishPage, seedAppLock, setClock } from '../support/habitSteps';
 import { pressControl, renderApp, TEST_UID } from '../support/renderApp';
@@ -69,4 +70,23 @@ test('plays the success haptic', async () => {
     await finishPage('Square');
 
     expect(haptics.playSuccess).toHaveBeenCalledTimes(1);
+});
+
+test('stays on Home when Android Back is pressed before the streak is stored', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { storage } = await renderWithLockAndDraft();
+    const [, pressAndroidBack] = addBackListener.mock.calls[0];
+    const { setItem } = storage;
+    let resolveStreakWrite;
+    storage.setItem = (key, value) =>
+        key === STREAK_KEY ? new Promise((resolve) => (resolveStreakWrite = resolve)) : setItem(key, value);
+    await pressControl('Square');
+    await pressControl('Mark finished');
+    await waitFor(() => expect(resolveStreakWrite).toBeDefined());
+    await act(async () => pressAndroidBack());
+    await screen.findByText('My Pages');
+
+    await act(async () => resolveStreakWrite());
+
+    expect(screen.getByText('My Pages')).toBeOnTheScreen();
 });

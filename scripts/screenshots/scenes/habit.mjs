@@ -78,7 +78,7 @@ async function captureAppLockSetup(page, capture) {
 
 async function captureCelebration(page, capture) {
     const canvas = await canvasInput.openLibraryPage(page, 'Songbird');
-    await clickControl(page, 'Fill');
+    await clickControl(page, 'Fill', 'radio');
     for (const [colorName, position] of Object.entries(FILL_POSITIONS)) {
         await page.getByRole('radio', { name: colorName, exact: true }).last().click();
         await canvas.tap(position);
