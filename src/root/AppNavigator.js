@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { Linking } from 'react-native';
 import { useHabitShutdown } from '../hooks/useHabitShutdown';
 import { useStoreState } from '../hooks/useStoreState';
 import { createUserStores } from '../stores/userStores';
@@ -13,6 +14,8 @@ import StoreScope from './StoreScope';
 const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } };
 const LINKING = {
     prefixes: ['linnet://'],
+    // The default gives up after 150 ms, which loses the link on a slow cold start.
+    getInitialURL: () => Linking.getInitialURL(),
     config: {
         initialRouteName: 'Tabs',
         screens: { Tabs: { screens: { Library: 'library' } }, Canvas: 'canvas/:pageId', SignIn: 'sign-in' },

@@ -40,6 +40,14 @@ function convertUser({ uid, email, providerData }) {
 
 /** Wraps a Firebase Auth instance. Calls that need the network reject with a RequestError. */
 export function createAuth(firebaseAuth) {
+    async function handleRefreshError(error) {
+        // Firebase signs out by itself when the refresh token has expired, but not when it is unknown.
+        if (error.code === 'auth/invalid-refresh-token') {
+            await signOut(firebaseAuth);
+        }
+        throwRequestError(error);
+    }
+
     return {
         /** Calls `listener` with `{ uid, email, hasAppleId }` or null. Returns the unsubscribe function. */
         subscribe(listener) {
@@ -49,7 +57,7 @@ export function createAuth(firebaseAuth) {
         async getIdToken({ forceRefresh = false } = {}) {
             await firebaseAuth.authStateReady();
             const { currentUser } = firebaseAuth;
-            return currentUser && currentUser.getIdToken(forceRefresh).catch(throwRequestError);
+            return currentUser && currentUser.getIdToken(forceRefresh).catch(handleRefreshError);
         },
 
         signInWithCustomToken(customToken) {

@@ -60,6 +60,15 @@ test('launching with linnet://library takes a subscriber to the Library', async 
     expect(await screen.findByRole('tab', { name: 'Library' })).toBeSelected();
 });
 
+test('follows a launch link that the system delivers late', async () => {
+    const services = await createReturningServices();
+    setLaunchUrl(new Promise((resolve) => setTimeout(resolve, 1000, 'linnet://library')));
+
+    launchApp(services);
+
+    expect(await screen.findByRole('tab', { name: 'Library' })).toBeSelected();
+});
+
 test('launching with an old sign-in link takes a subscriber to Home', async () => {
     const services = await createReturningServices();
     setLaunchUrl('linnet://sign-in?code=K7QM-2XWP');
