@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../styles/theme';
+import { colors, radii, sizes, spacing } from '../../styles/theme';
 import { formatCountdown, formatRankWithPercentile } from '../../utilities/quizFormat';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -16,7 +16,7 @@ export default function QuizResult({ result, nextQuizInMs }) {
                 </AppText>
                 <Podium leaders={result.leaders} />
                 <View>
-                    <AppText role="heading" variant="display" isCentered>
+                    <AppText role="heading" variant="display" isCentered maxFontSizeMultiplier={sizes.maxBarFontScale}>
                         {result.score} points
                     </AppText>
                     <AppText color={colors.secondaryText} isCentered>

@@ -29,5 +29,13 @@ export default function ConnectionBanner({ status, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-    banner: { width: '92%', maxWidth: sizes.contentWidth, alignSelf: 'center', marginVertical: spacing.sm },
+    // Shrinks, so that large text cannot push the composer under the keyboard.
+    banner: {
+        flexShrink: 1,
+        overflow: 'hidden',
+        width: '92%',
+        maxWidth: sizes.contentWidth,
+        alignSelf: 'center',
+        marginVertical: spacing.sm,
+    },
 });
