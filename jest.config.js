@@ -10,6 +10,18 @@ const TRANSFORMED_PACKAGES = [
     'standard-navigation',
 ];
 
+const APP_PROJECT = {
+    preset: 'jest-expo',
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/support/setup.js'],
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    testPathIgnorePatterns: ['<rootDir>/test/(e2e|functions|rules|scripts)/'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
+
 const NODE_PROJECT = {
     testEnvironment: 'node',
     transform: { '\\.m?js$': 'babel-jest' },
@@ -19,17 +31,12 @@ const NODE_PROJECT = {
 module.exports = {
     testTimeout: 120_000,
     projects: [
+        { ...APP_PROJECT, displayName: 'app' },
         {
-            displayName: 'app',
-            preset: 'jest-expo',
-            testEnvironment: '@shopify/react-native-skia/jestEnv.js',
-            resolver: 'react-native-worklets/jest/resolver.js',
-            setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-            setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/support/setup.js'],
-            testMatch: ['<rootDir>/test/**/*.test.js'],
-            testPathIgnorePatterns: ['<rootDir>/test/(e2e|functions|rules|scripts)/'],
-            transform: { '\\.mjs$': 'babel-jest' },
-            transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+            ...APP_PROJECT,
+            displayName: 'android',
+            preset: 'jest-expo/android',
+            testMatch: ['<rootDir>/test/index.test.js'],
         },
         { ...NODE_PROJECT, displayName: 'node', testMatch: ['<rootDir>/test/{functions,rules,scripts}/**/*.test.js'] },
         {

@@ -44,7 +44,8 @@ test('a photo is converted, colored, kept across a restart and printed', async (
 
 test('creating, coloring and printing a page make no network request', async () => {
     const page = await openApp(browser);
-    await page.reload({ waitUntil: 'networkidle' });
+    // A launch makes these two requests.
+    await Promise.all([page.waitForResponse(/getEntitlement/), page.waitForResponse(/getQuizResult/), page.reload()]);
     const requestedUrls = [];
     page.on('request', (request) => requestedUrls.push(request.url()));
 

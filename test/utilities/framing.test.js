@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { FULL_CROP, getCenteredCrop, moveCrop, resizeCrop, rotateFraming } from '../../src/utilities/framing';
 
 const EPSILON = 1e-9;

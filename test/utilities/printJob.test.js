@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getDefaultPaper, getLimitMessage, getSheetLayout } from '../../src/utilities/printJob';
 
 const edge = fc.integer({ min: 50, max: 6000 });
