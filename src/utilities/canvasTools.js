@@ -7,7 +7,7 @@ export const TOOLS = {
     pen: { label: 'Pen', defaultSize: 35 },
     fill: { label: 'Fill', hint: 'Tap a shape to color it in.' },
     eraser: { label: 'Eraser', defaultSize: 40 },
-    lasso: { label: 'Lasso', hint: 'Circle an area to color only there.' },
+    lasso: { label: 'Lasso', hint: 'Circle the area to color.' },
 };
 
 export const COLORING_TOOLS = ['marker', 'crayon', 'watercolor', 'pencil', 'pen', 'fill'];

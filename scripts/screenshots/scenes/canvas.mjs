@@ -1,15 +1,16 @@
+import appSteps from '../../support/appSteps.js';
 import canvasInput from '../../support/canvasInput.js';
 
 const FILLS_BY_COLOR = {
     Raspberry: [
         [0.7, 0.5],
-        [0.62, 0.27],
+        [0.62, 0.24],
     ],
     Yellow: [
-        [0.225, 0.16],
+        [0.79, 0.305],
         [0.8, 0.345],
     ],
-    Brown: [[0.4, 0.47]],
+    Green: [[0.47, 0.44]],
 };
 
 /** A back-and-forth stroke from `[x, y]` that moves down by `height`. */
@@ -22,47 +23,52 @@ function createScribble([x, y], width, height, passCount) {
 
 export async function captureScenes({ openApp, capture }) {
     const page = await openApp();
-    const press = (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click();
+    // In landscape, a recent color is listed twice.
+    const pressControl = (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click();
     const canvas = await canvasInput.openLibraryPage(page, 'Songbird');
     await capture(page, 'canvas-blank');
 
-    await press('Mark finished');
+    await pressControl('Mark finished');
     await capture(page, 'canvas-paper-question');
-    await press('Keep coloring');
+    await pressControl('Keep coloring');
 
-    await press('Fill', 'radio');
+    await pressControl('Fill', 'radio');
     for (const [colorName, positions] of Object.entries(FILLS_BY_COLOR)) {
-        await press(colorName, 'radio');
+        await pressControl(colorName, 'radio');
         for (const position of positions) {
             await canvas.tap(position);
         }
     }
-    await press('Watercolor', 'radio');
-    await press('Sky blue', 'radio');
-    await canvas.drawWithFinger(createScribble([0.5, 0.05], 1, 0.3, 12));
-    await press('Crayon', 'radio');
-    await press('Orange', 'radio');
-    await canvas.drawWithFinger(createScribble([0.56, 0.32], 0.5, 0.34, 16));
+    await pressControl('Watercolor', 'radio');
+    await pressControl('Sky blue', 'radio');
+    await canvas.drawWithFinger(createScribble([0.3, 0.035], 1, 0.5, 22));
+    await pressControl('Crayon', 'radio');
+    await pressControl('Orange', 'radio');
+    await canvas.drawWithFinger(createScribble([0.56, 0.28], 0.5, 0.15, 10));
+    await canvas.drawWithFinger(createScribble([0.55, 0.645], 0.45, -0.22, 14));
     await capture(page, 'canvas-coloring');
 
-    await press('Lasso', 'radio');
+    await appSteps.dragFromCenter(page.getByLabel('Crayon size'), { x: 90, y: 0 });
+    await capture(page, 'canvas-brush-size');
+
+    await pressControl('Lasso', 'radio');
     const angles = Array.from({ length: 24 }, (_, index) => (index * Math.PI) / 12);
     await canvas.drawWithFinger(angles.map((angle) => [0.55 + 0.36 * Math.cos(angle), 0.47 + 0.26 * Math.sin(angle)]));
     await capture(page, 'canvas-selection');
-    await press('Clear selection');
+    await pressControl('Clear selection');
 
-    await press('Eyedropper');
+    await pressControl('Eyedropper');
     await canvas.pinchOpen([0.55, 0.36], 4);
     await capture(page, 'canvas-zoomed');
-    await press('Show whole page');
+    await pressControl('Show whole page');
 
     if (await page.getByRole('button', { name: 'More colors' }).isVisible()) {
-        await press('More colors');
+        await pressControl('More colors');
         await capture(page, 'canvas-palettes');
     }
-    await press('Mix your own', 'radio');
+    await pressControl('Mix your own', 'radio');
     await capture(page, 'canvas-custom-color');
-    await press('Use this color');
+    await pressControl('Use this color');
 
     await page.evaluate(() => {
         globalThis.linnet.mediaStore.save = () => Promise.reject(new Error('Disk full'));
@@ -70,10 +76,10 @@ export async function captureScenes({ openApp, capture }) {
     await canvas.tap([0.5, 0.95]);
     await page.getByRole('button', { name: 'Try again' }).waitFor();
     await capture(page, 'canvas-save-failed');
-    await press('Back');
+    await pressControl('Back');
     await page.getByText('Leave without saving?').waitFor();
     await capture(page, 'canvas-leave-question');
-    await press('Leave anyway');
+    await pressControl('Leave anyway');
 
     await page.evaluate(() => {
         globalThis.linnet.mediaStore.readText = () =>
@@ -81,9 +87,13 @@ export async function captureScenes({ openApp, capture }) {
                 globalThis.resolveRead = resolve;
             });
     });
-    await press('Home', 'tab');
-    await page.getByRole('button', { name: 'Songbird' }).first().click();
+    await pressControl('Home', 'tab');
+    await pressControl(/^Songbird/);
     await capture(page, 'canvas-loading');
     await page.evaluate(() => globalThis.resolveRead('{'));
     await capture(page, 'canvas-damaged');
+
+    await page.goto(new URL('/canvas/deleted-page', page.url()).href);
+    await page.getByText("This page isn't here").waitFor();
+    await capture(page, 'canvas-missing');
 }

@@ -5,7 +5,7 @@ import AppText from '../AppText';
 import IconButton from '../IconButton';
 import Slider from '../Slider';
 
-const EYEDROPPER = { label: 'Eyedropper', hint: 'Tap a color on your page.' };
+const EYEDROPPER = { label: 'Eyedropper', hint: 'Tap a color to use it.' };
 const MIN_PREVIEW_DIAMETER = 5;
 const MAX_PREVIEW_DIAMETER = 32;
 

@@ -1,9 +1,14 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { colors } from '../../styles/theme';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { colors, spacing } from '../../styles/theme';
 import { TOOLS } from '../../utilities/canvasTools';
 import ToolButton from './ToolButton';
 
+// On a narrower screen the rack scrolls.
+const MIN_FITTING_WIDTH = 360;
+
 export default function ToolRack({ tools }) {
+    const isNarrow = useWindowDimensions().width < MIN_FITTING_WIDTH;
+
     return (
         <ScrollView
             role="radiogroup"
@@ -12,7 +17,7 @@ export default function ToolRack({ tools }) {
             alwaysBounceHorizontal={false}
             showsHorizontalScrollIndicator={false}
             style={styles.rack}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
         >
             {Object.keys(TOOLS).map((tool) => (
                 <ToolButton
@@ -28,6 +33,14 @@ export default function ToolRack({ tools }) {
 }
 
 const styles = StyleSheet.create({
-    rack: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.border },
+    rack: {
+        flexGrow: 0,
+        flexShrink: 0,
+        marginHorizontal: -spacing.xs,
+        borderBottomWidth: 1,
+        borderBottomColor: colors.border,
+    },
     content: { flexGrow: 1 },
+    // The gap cuts the last visible tool in half, which shows that there are more.
+    narrowContent: { gap: spacing.xs },
 });

@@ -35,6 +35,7 @@ const COLOR_UNIFORMS = `
     uniform float opacity;
     uniform float grainFrequency;
     uniform float grainSoftness;
+    uniform float grainDepth;
     uniform float2 noiseOffset;
 `;
 
@@ -47,10 +48,10 @@ const COLOR_SOURCES = {
     // Dry pigment reaches the peaks of the paper first, and its valleys as the coverage rises.
     grain: `
         half4 main(float2 position) {
-            float coverage = mask.eval(position - maskOrigin).r;
+            float coverage = grainDepth * mask.eval(position - maskOrigin).r;
             half4 grain = paperGrain.eval(position * grainFrequency);
             float deposit = saturate((coverage * (1 + grainSoftness) - grain.r) / grainSoftness);
-            return half4(color, 1) * (opacity * deposit * (1 - 0.5 * grain.g * (1.05 - coverage)));
+            return half4(color, 1) * (opacity * deposit * (1 - 0.4 * grain.g * (1 - coverage)));
         }`,
 
     // Wet pigment dries unevenly, settles into the grain and collects at an irregular edge.
@@ -60,7 +61,7 @@ const COLOR_SOURCES = {
             float grain = paperGrain.eval(position * grainFrequency).r;
             half4 noise = pigmentNoise.eval(position * 0.2 + noiseOffset);
             float depth = coverage - 0.3 * noise.g - 0.05 * grain;
-            float edge = 1 - saturate(depth * 1.6);
+            float edge = 1 - saturate(depth * 1.9);
             edge *= edge * edge;
             float density = opacity * (0.5 + 0.75 * noise.r + 0.2 * grain + edge * (0.7 + noise.b));
             return half4(color * (1 - 0.14 * edge), 1) * (saturate(density) * saturate(depth * 14));
@@ -92,7 +93,7 @@ export function createBrushShaders(skia) {
             const [red, green, blue] = Skia.Color(color);
             const getRandom = createRandom(seed);
             const noiseOffset = [getRandom() * PIGMENT_NOISE.size, getRandom() * PIGMENT_NOISE.size];
-            const brushUniforms = [brush.opacity, 1 / brush.grainScale, brush.grainSoftness];
+            const brushUniforms = [brush.opacity, 1 / brush.grainScale, brush.grainSoftness, brush.grainDepth];
             const mask = maskImage.makeShaderOptions(
                 TileMode.Clamp,
                 TileMode.Clamp,

@@ -25,6 +25,8 @@ const DEFAULT_BRUSH = {
     // Page pixels per pixel of the paper grain, and the width of the transition from paper to pigment.
     grainScale: 1,
     grainSoftness: 0,
+    // How far into the grain full coverage reaches. Below 1, the deepest valleys stay bare.
+    grainDepth: 1,
 };
 
 export const BRUSHES = {
@@ -37,11 +39,12 @@ export const BRUSHES = {
         opacity: 0.97,
         softness: 0.12,
         spacing: 0.3,
-        flowRange: [0.24, 0.52],
+        flowRange: [0.32, 0.8],
         jitter: 0.03,
         tiltGain: 1,
-        grainScale: 1.15,
+        grainScale: 1.25,
         grainSoftness: 0.4,
+        grainDepth: 0.76,
     },
     watercolor: {
         ...DEFAULT_BRUSH,
@@ -62,11 +65,12 @@ export const BRUSHES = {
         opacity: 0.92,
         softness: 0.25,
         spacing: 0.3,
-        flowRange: [0.14, 0.4],
+        flowRange: [0.2, 0.58],
         jitter: 0.05,
         tiltGain: 3,
         grainScale: 0.6,
         grainSoftness: 1.4,
+        grainDepth: 0.8,
     },
     pen: { ...DEFAULT_BRUSH, diameterRange: [6, 60], spacing: 0.25, taperLength: 6 },
     eraser: { ...DEFAULT_BRUSH, diameterRange: [12, 300], blendMode: 'DstOut' },

@@ -7,7 +7,7 @@ import { getPolygonPath } from '../../utilities/polygon';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
 
-const SIZE_PREVIEW_DURATION_MS = 700;
+const SIZE_PREVIEW_DURATION_MS = 1200;
 
 /** The state of the tools. `beginAction(point)` starts what the current tool does with a pointer. */
 export function useTools(painting) {
