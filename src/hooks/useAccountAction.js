@@ -12,7 +12,6 @@ export function useAccountAction() {
         mutationFn: ({ operation }) => operation(),
         // Fail when offline. A paused purchase or deletion would start unexpectedly on reconnection.
         networkMode: 'always',
-        gcTime: 0,
         onError(actionError) {
             if (!findErrorNotice(actionError)) {
                 crashReporter.reportError(actionError);

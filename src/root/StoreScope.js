@@ -3,6 +3,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../hooks/useServices';
 import { StoresContext, useStores } from '../hooks/useStores';
 
+// The cache is discarded with its scope, so it needs no garbage collection timers.
+const QUERY_DEFAULTS = { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } };
+
 /**
  * Adds the stores of `createStores({ services, uid })` to those of the enclosing scope, with a server
  * cache of its own. It renders `children` once every store has loaded. Render it with `key={uid}`.
@@ -11,7 +14,7 @@ export default function StoreScope({ createStores, uid, children }) {
     const services = useServices();
     const parentStores = useStores();
     const [ownStores] = useState(() => createStores({ services, uid }));
-    const [queryClient] = useState(() => new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } }));
+    const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
     const [isLoaded, setIsLoaded] = useState(false);
     const stores = useMemo(() => ({ ...parentStores, ...ownStores }), [parentStores, ownStores]);
 

@@ -36,10 +36,13 @@ test.each(PREMIUM_LINKS)('without premium, launching with %s shows the Paywall',
 test.each(PREMIUM_LINKS)('without premium, opening %s stays on the Paywall', async (url) => {
     launchApp(createFreeServices());
     await findPaywall();
+    const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
 
     await openLink(url);
 
+    expect(logError).toHaveBeenCalledWith(expect.stringContaining('was not handled by any navigator'));
     expect(await findPaywall()).toBeVisible();
+    logError.mockRestore();
 });
 
 test('without premium, Settings leads to the support chat', async () => {

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { RequestError } from '../../src/utilities/requestError';
 import { OFFLINE_ERROR } from '../fakes/fakeApi';
 import { launchToSignIn, openLink, requestLink, setLaunchUrl, signOut, submitCode } from '../support/accountSteps';
@@ -51,6 +52,16 @@ describe('email form', () => {
         await requestLink(createEmail());
 
         expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+    });
+
+    test('hides the branding while the keyboard is open', async () => {
+        await launchToSignIn(createBackendServices());
+
+        act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+        expect(screen.queryByRole('heading', { name: 'Linnet' })).toBeNull();
+        act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+
+        expect(screen.getByRole('heading', { name: 'Linnet' })).toBeVisible();
     });
 
     test('Try again repeats a failed request', async () => {

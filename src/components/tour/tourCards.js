@@ -15,7 +15,7 @@ export const TOUR_CARDS = [
     {
         title: 'Get the lines just right',
         message:
-            'Choose Simple for little hands or Detailed for a slow evening. The sliders make the lines bolder, finer or smoother.',
+            'Choose Simple for little hands or Detailed for a slow evening. Then fine-tune the lines with sliders.',
         Scene: FiltersScene,
         tint: colors.workspace,
     },
