@@ -13,6 +13,7 @@ export function createLineLayer(skia, { lineArt, isInverted, longEdge }) {
     const { width, height } = getRasterSize(lineArt, longEdge);
     const bounds = { x: 0, y: 0, width, height };
     const image = renderPage(skia, { lineArt, isInverted }, { longEdge, isTransparent: true });
+    // A library page has only fills, whose lines are at least 6 px wide, so it gets the maximum overlap.
     const minLineWidth = (Math.min(...lineArt.strokes.map((stroke) => stroke.width)) * width) / lineArt.width;
     // Color extends this many pixels under a line: past its anti-aliased edge, but never out of its other side.
     const lineOverlap = clamp(Math.floor(minLineWidth / 2), 1, MAX_LINE_OVERLAP);
