@@ -1,9 +1,12 @@
 // `npm run dev [-- --lan]`: the local backend and the Expo dev server. --lan opens both to a phone on the same network.
-import { lanNetwork } from 'lan-network';
+import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
 import { runNodeScript, runWithBackend } from './backend/runWithBackend.mjs';
 import { loopbackHost, ports } from './ports.js';
 import { createTestAgent } from './testAgent.mjs';
+
+// lan-network exports only a CommonJS entry point.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 const { values: options } = parseArgs({ options: { lan: { type: 'boolean' } } });
 const host = options.lan ? (await lanNetwork()).address : loopbackHost;
