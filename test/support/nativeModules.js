@@ -16,3 +16,9 @@ Object.assign(NativeModules, {
     RNCMaterialDatePicker: {},
     RNCMaterialTimePicker: {},
 });
+
+// jest-expo generates its mocks on iOS, which has no notification channels.
+Object.assign(globalThis.expo.modules, {
+    ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+    ExpoNotificationChannelGroupManager: {},
+});
