@@ -23,6 +23,8 @@ const IMPORT_ZONES = [
         except: [directory, ...allowedDirectories],
     })),
     { target: ['index.js', 'dev'], from: 'src', except: ['services', 'api', 'utilities'] },
+    // In development Metro bundles every import, and the browser's modules do not resolve for a phone.
+    { target: 'dev/!(index.web).js', from: 'dev/browser' },
     { target: 'App.js', from: 'src', except: ['root', ...ALLOWED_IMPORTS.root] },
     { target: ['App.js', 'src/!(services)/**'], from: 'modules' },
     { target: ['index.js', 'App.js', 'src', 'modules', 'functions'], from: ['dev', 'test', 'scripts'] },

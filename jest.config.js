@@ -36,7 +36,7 @@ module.exports = {
             ...APP_PROJECT,
             displayName: 'android',
             preset: 'jest-expo/android',
-            testMatch: ['<rootDir>/test/index.test.js'],
+            testMatch: ['<rootDir>/test/index.test.js', '<rootDir>/test/dev/index.test.js'],
         },
         { ...NODE_PROJECT, displayName: 'node', testMatch: ['<rootDir>/test/{functions,rules,scripts}/**/*.test.js'] },
         {

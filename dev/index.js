@@ -1,7 +1,21 @@
-import { Platform } from 'react-native';
+// The development entry point for Android and iOS.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { getReactNativePersistence } from 'firebase/auth';
+import App from '../App';
+import { createReminders } from '../src/services/reminders';
+import { createSecureStorage } from '../src/services/secureStorage';
+import { addDevMenuItems } from './devMenu';
+import { createDevServices } from './devServices';
 
-if (Platform.OS === 'web') {
-    require('./browser/entry');
-} else {
-    require('./phoneEntry');
-}
+// The backend runs on the same machine as the Expo dev server.
+const [host] = Constants.expoConfig.hostUri.split(':');
+
+const services = createDevServices(
+    { host, persistence: getReactNativePersistence(AsyncStorage) },
+    { reminders: createReminders(), secureStorage: createSecureStorage() },
+);
+addDevMenuItems(services);
+
+registerRootComponent(() => <App services={services} />);

@@ -16,6 +16,9 @@ const expoArguments = [
     import.meta.dirname,
     '--port',
     String(ports.app),
+    // The scheme that expo-dev-client registers in a development build.
+    '--scheme',
+    'exp+linnet',
     options.lan ? '--lan' : '--localhost',
 ];
 // Linnet uses no Expo account or service, so the CLI needs no network.

@@ -6,9 +6,10 @@
 import './support/nodeFetch';
 import { googleSignInModule } from './support/nativeModules';
 import { render, screen } from '@testing-library/react-native';
-import { AppRegistry, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { getBackendUrls } from '../dev/ports';
 import { createEmail, createReceipt } from './support/backend';
+import { loadRootComponent } from './support/loadRootComponent';
 import { pressControl } from './support/renderApp';
 import { REQUIRED_VARIABLES } from './support/requiredVariables';
 
@@ -25,12 +26,7 @@ const mockStoreBilling = {
     finishPurchase: async () => {},
 };
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('../modules/store-billing', () => ({ loadStoreBilling: () => mockStoreBilling }));
-jest.mock('@react-native-async-storage/async-storage', () =>
-    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 
 /** The Auth emulator serves https://HOST/PATH at /HOST/PATH, so no request leaves this machine. */
 function redirectHttpsToEmulator() {
@@ -39,20 +35,13 @@ function redirectHttpsToEmulator() {
         nodeFetch(typeof resource === 'string' ? resource.replace('https:/', authUrl) : resource, options);
 }
 
-function loadRootComponent() {
-    Object.assign(process.env, REQUIRED_VARIABLES, { EXPO_PUBLIC_FUNCTIONS_URL: functionsUrl });
-    const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-    jest.requireActual('../index');
-    const [, getComponent] = registerComponent.mock.lastCall;
-    return getComponent();
-}
-
 test('the production root takes a new user from the Tour to Home', async () => {
     const expected = EXPECTED_BY_PLATFORM[Platform.OS];
     const idToken = JSON.stringify({ sub: createEmail() });
     googleSignInModule.signIn.mockResolvedValue({ idToken });
     redirectHttpsToEmulator();
-    const Root = loadRootComponent();
+    Object.assign(process.env, REQUIRED_VARIABLES, { EXPO_PUBLIC_FUNCTIONS_URL: functionsUrl });
+    const Root = loadRootComponent(require.resolve('../index'));
 
     render(<Root />);
     await pressControl('Skip');

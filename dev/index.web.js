@@ -1,15 +1,16 @@
+// The development entry point for the browser preview.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
-import { createDevServices } from '../devServices';
-import { createFakeReminders } from '../fakeReminders';
-import { createBrowserTimePicker } from '../browserTimePicker';
-import { createInlineImageEncoder } from '../inlineImageEncoder';
-import { createBrowserMediaStore } from './mediaStore';
-import { createBrowserPhotoDecoder } from './photoDecoder';
-import { createBrowserPrinter } from './printer';
-import { createBrowserSharing } from './sharing';
+import { createBrowserMediaStore } from './browser/mediaStore';
+import { createBrowserPhotoDecoder } from './browser/photoDecoder';
+import { createBrowserPrinter } from './browser/printer';
+import { createBrowserSharing } from './browser/sharing';
+import { createBrowserTimePicker } from './browser/timePicker';
+import { createDevServices } from './devServices';
+import { createFakeReminders } from './fakeReminders';
+import { createInlineImageEncoder } from './inlineImageEncoder';
 
 const services = createDevServices(
     { host: location.hostname, persistence: browserLocalPersistence },
@@ -27,6 +28,6 @@ const services = createDevServices(
 
 // Skia reads the CanvasKit global on import, so App loads after it.
 LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` }).then(() => {
-    const App = require('../../App').default;
+    const App = require('../App').default;
     registerRootComponent(() => <App services={services} />);
 });

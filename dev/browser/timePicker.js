@@ -1,4 +1,4 @@
-import { createTimePicker } from '../src/services/timePicker';
+import { createTimePicker } from '../../src/services/timePicker';
 
 const INPUT_STYLE = {
     font: '20px DMSans-Bold',
