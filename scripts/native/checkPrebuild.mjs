@@ -63,8 +63,14 @@ for (const [description, path, pattern] of [
     ['the Android application id', 'android/app/build.gradle', /applicationId 'com\.linnetapp\.linnet'/],
     ['the Android URL scheme', 'android/app/src/main/AndroidManifest.xml', /<data android:scheme="linnet"\/>/],
     ['the Android notification icon', 'android/app/src/main/AndroidManifest.xml', /@drawable\/notification_icon/],
+    ['the R8 rule that Skia requires', 'android/app/proguard-rules.pro', /-keep class com\.shopify\.reactnative\.skia/],
     ['the iOS bundle identifier', 'ios/Linnet.xcodeproj/project.pbxproj', /IDENTIFIER = "?com\.linnetapp\.linnet/],
     ['the iOS URL scheme', 'ios/Linnet/Info.plist', /<string>linnet<\/string>/],
+    [
+        'the scene life cycle, without which an Xcode 27 build stops at launch',
+        'ios/Linnet/Info.plist',
+        /EXExpoAppSceneDelegate/,
+    ],
     ['the Sign in with Apple entitlement', 'ios/Linnet/Linnet.entitlements', /com\.apple\.developer\.applesignin/],
 ]) {
     test(`prebuild sets ${description}`, () => {
