@@ -1,6 +1,7 @@
-// npm run build:library -- [ID...]: derives the line art, the asset index and the contact sheet from assets/library.
+// npm run build:library -- [ID...]: derives line art, thumbnails, the asset index and the contact sheet from the drawings.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { Resvg } from '@resvg/resvg-js';
+import { renderThumbnail } from './renderThumbnail.mjs';
 import { traceDrawing } from './traceDrawing.mjs';
 
 const LIBRARY_DIRECTORY = 'assets/library';
@@ -15,7 +16,7 @@ function formatIndex(items) {
         id: '${id}',
         category: '${category}',
         title: ${JSON.stringify(title)},
-        image: require('./${id}.svg'),
+        image: require('./thumbnails/${id}.png'),
         loadLineArt: () => require('./lines/${id}.json'),
     },`,
     );
@@ -40,7 +41,9 @@ const requestedIds = process.argv.slice(2);
 
 for (const id of requestedIds.length > 0 ? requestedIds : allIds) {
     console.log(`Tracing ${id}`);
-    writeFileSync(`${LIBRARY_DIRECTORY}/lines/${id}.json`, JSON.stringify(traceDrawing(readLibraryFile(`${id}.svg`))));
+    const svg = readLibraryFile(`${id}.svg`);
+    writeFileSync(`${LIBRARY_DIRECTORY}/lines/${id}.json`, JSON.stringify(traceDrawing(svg)));
+    writeFileSync(`${LIBRARY_DIRECTORY}/thumbnails/${id}.png`, renderThumbnail(svg));
 }
 writeFileSync(`${LIBRARY_DIRECTORY}/index.js`, formatIndex(items));
 writeFileSync('docs/images/library.png', renderContactSheet(allIds.map((id) => readLibraryFile(`${id}.svg`))));

@@ -1,5 +1,6 @@
 import { Resvg } from '@resvg/resvg-js';
 import { readdirSync, readFileSync } from 'node:fs';
+import { PNG } from 'pngjs';
 import { formatLineArtSvg } from '../../src/graphics/print/pageSvg';
 import { listLibraryItems } from '../../src/utilities/library';
 
@@ -8,9 +9,17 @@ const HEIGHT = 1188;
 const MIN_COLORABLE_AREA = 100;
 const ALL_ITEMS = listLibraryItems('all');
 
+function renderPixels(svg, height) {
+    const options = { background: 'white', fitTo: { mode: 'height', value: height }, font: { loadSystemFonts: false } };
+    return new Resvg(svg, options).render().pixels;
+}
+
+function hasLargeDifference(firstLevels, secondLevels) {
+    return firstLevels.some((level, index) => level - secondLevels[index] > 200 || secondLevels[index] - level > 200);
+}
+
 function renderLuminance(svg) {
-    const options = { background: 'white', fitTo: { mode: 'width', value: WIDTH }, font: { loadSystemFonts: false } };
-    const { pixels } = new Resvg(svg, options).render();
+    const pixels = renderPixels(svg, HEIGHT);
     return new Uint8Array(WIDTH * HEIGHT).map((_, index) => pixels[index * 4]);
 }
 
@@ -75,8 +84,16 @@ test('no drawing has a text or image element', () => {
 });
 
 test('no line art is out of date with its drawing (npm run build:library)', () => {
-    const isStale = ({ svg, luminance }) =>
-        renderLuminance(svg).some((value, index) => value - luminance[index] > 200 || luminance[index] - value > 200);
+    const isStale = ({ svg, luminance }) => hasLargeDifference(renderLuminance(svg), luminance);
+
+    expect(listIds(isStale)).toEqual([]);
+});
+
+test('no thumbnail is out of date with its drawing (npm run build:library)', () => {
+    const isStale = ({ id, svg }) => {
+        const { height, data } = PNG.sync.read(readFileSync(`assets/library/thumbnails/${id}.png`));
+        return hasLargeDifference(data, renderPixels(svg, height));
+    };
 
     expect(listIds(isStale)).toEqual([]);
 });
