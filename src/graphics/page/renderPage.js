@@ -6,9 +6,10 @@ export const THUMBNAIL_LONG_EDGE = 720;
 
 /**
  * Composes paper, color layer and lines into an image that the caller disposes of.
- * `artwork` is `{ lineArt, colorLayer, isInverted }`; `colorLayer` is an SkImage or absent.
+ * `artwork` is `{ lineArt, colorLayer, isInverted }`; `colorLayer` is an SkImage or absent. `lineImage` is an earlier,
+ * transparent result of the same size, which saves drawing the paths again.
  */
-export function renderPage(skia, artwork, { longEdge = RASTER_LONG_EDGE, isTransparent = false } = {}) {
+export function renderPage(skia, artwork, { longEdge = RASTER_LONG_EDGE, isTransparent = false, lineImage } = {}) {
     const { Skia, FilterMode, MipmapMode } = skia;
     const { lineArt, colorLayer, isInverted } = artwork;
     const { width, height } = getRasterSize(lineArt, longEdge);
@@ -22,8 +23,12 @@ export function renderPage(skia, artwork, { longEdge = RASTER_LONG_EDGE, isTrans
         const destination = Skia.XYWHRect(0, 0, width, height);
         canvas.drawImageRectOptions(colorLayer, source, destination, FilterMode.Linear, MipmapMode.Nearest);
     }
-    canvas.scale(width / lineArt.width, height / lineArt.height);
-    drawLineArt(skia, canvas, lineArt, ink);
+    if (lineImage) {
+        canvas.drawImage(lineImage, 0, 0);
+    } else {
+        canvas.scale(width / lineArt.width, height / lineArt.height);
+        drawLineArt(skia, canvas, lineArt, ink);
+    }
 
     const image = surface.makeImageSnapshot();
     surface.dispose();

@@ -1,7 +1,10 @@
 import { createRandom } from '../../utilities/createRandom';
+import { getNoiseTexture, PAPER_GRAIN, PIGMENT_NOISE } from './noiseTextures';
 
 // The narrowest edge of a dab, in pixels, which anti-aliases the hard brushes.
 const MIN_EDGE_WIDTH = 1.6;
+// Page pixels per pixel of the pigment noise.
+const PIGMENT_SCALE = 5;
 
 // A tip shader draws one dab of radius 1 that travels along the x axis. Its gray level is the dab's coverage, and
 // its alpha scales the flow.
@@ -28,12 +31,9 @@ const TIP_SOURCES = {
 // Each color shader reads only the coverage of its own pixel, so any part of a stroke can be shaded again on its own.
 const COLOR_UNIFORMS = `
     uniform shader mask;
-    uniform shader paperGrain;
-    uniform shader pigmentNoise;
     uniform float2 maskOrigin;
     uniform float3 color;
     uniform float opacity;
-    uniform float grainFrequency;
     uniform float grainSoftness;
     uniform float grainDepth;
     uniform float2 noiseOffset;
@@ -47,19 +47,24 @@ const COLOR_SOURCES = {
 
     // Dry pigment reaches the peaks of the paper first, and its valleys as the coverage rises.
     grain: `
+        uniform shader paperGrain;
+
         half4 main(float2 position) {
             float coverage = grainDepth * mask.eval(position - maskOrigin).r;
-            half4 grain = paperGrain.eval(position * grainFrequency);
+            half4 grain = paperGrain.eval(position);
             float deposit = saturate((coverage * (1 + grainSoftness) - grain.r) / grainSoftness);
             return half4(color, 1) * (opacity * deposit * (1 - 0.4 * grain.g * (1 - coverage)));
         }`,
 
     // Wet pigment dries unevenly, settles into the grain and collects at an irregular edge.
     wash: `
+        uniform shader paperGrain;
+        uniform shader pigmentNoise;
+
         half4 main(float2 position) {
             float coverage = mask.eval(position - maskOrigin).r;
-            float grain = paperGrain.eval(position * grainFrequency).r;
-            half4 noise = pigmentNoise.eval(position * 0.2 + noiseOffset);
+            float grain = paperGrain.eval(position).r;
+            half4 noise = pigmentNoise.eval(position + noiseOffset);
             float depth = coverage - 0.3 * noise.g - 0.05 * grain;
             float edge = 1 - saturate(depth * 1.9);
             edge *= edge * edge;
@@ -68,10 +73,7 @@ const COLOR_SOURCES = {
         }`,
 };
 
-const PAPER_GRAIN = { size: 320, frequencyX: 0.2, frequencyY: 0.15, octaveCount: 2, contrast: 2.3 };
-const PIGMENT_NOISE = { size: 192, frequencyX: 0.021, frequencyY: 0.021, octaveCount: 5, contrast: 2.2 };
-
-/** Compiles the brush shaders and renders their textures. */
+/** Compiles the brush shaders. */
 export function createBrushShaders(skia) {
     const { Skia, TileMode, FilterMode, MipmapMode } = skia;
     const compileSources = (uniforms, sources) =>
@@ -80,7 +82,6 @@ export function createBrushShaders(skia) {
         ...compileSources(TIP_UNIFORMS, TIP_SOURCES),
         ...compileSources(COLOR_UNIFORMS, COLOR_SOURCES),
     ]);
-    const textures = [PAPER_GRAIN, PIGMENT_NOISE].map((settings) => createNoiseTexture(skia, settings));
 
     return {
         createTipShader({ brush, diameter, seed }) {
@@ -92,8 +93,10 @@ export function createBrushShaders(skia) {
         createColorShader({ brush, color, seed }, maskImage, maskOrigin) {
             const [red, green, blue] = Skia.Color(color);
             const getRandom = createRandom(seed);
-            const noiseOffset = [getRandom() * PIGMENT_NOISE.size, getRandom() * PIGMENT_NOISE.size];
-            const brushUniforms = [brush.opacity, 1 / brush.grainScale, brush.grainSoftness, brush.grainDepth];
+            const noiseOffset = [getRandom(), getRandom()].map((fraction) =>
+                Math.floor(fraction * PIGMENT_NOISE.size * PIGMENT_SCALE),
+            );
+            const brushUniforms = [brush.opacity, brush.grainSoftness, brush.grainDepth];
             const mask = maskImage.makeShaderOptions(
                 TileMode.Clamp,
                 TileMode.Clamp,
@@ -102,38 +105,21 @@ export function createBrushShaders(skia) {
             );
             const shader = effects[brush.texture].makeShaderWithChildren(
                 [maskOrigin.x, maskOrigin.y, red, green, blue, ...brushUniforms, ...noiseOffset],
-                [mask, ...textures],
+                [mask, ...getTextures(skia, brush)],
             );
             mask.dispose();
             return shader;
         },
 
-        dispose: () => [...Object.values(effects), ...textures].forEach((resource) => resource.dispose()),
+        dispose: () => Object.values(effects).forEach((effect) => effect.dispose()),
     };
 }
 
-/** Returns a repeating, opaque shader with independent noise in its red, green and blue channels. */
-function createNoiseTexture(skia, { size, frequencyX, frequencyY, octaveCount, contrast }) {
-    const { Skia, BlendMode, TileMode, FilterMode, MipmapMode } = skia;
-    const bias = (1 - contrast) / 2;
-    const contrastFilter = Skia.ColorFilter.MakeMatrix(
-        [
-            [contrast, 0, 0, 0, bias],
-            [0, contrast, 0, 0, bias],
-            [0, 0, contrast, 0, bias],
-            [0, 0, 0, 0, 1],
-        ].flat(),
-    );
-    const noise = Skia.Shader.MakeFractalNoise(frequencyX, frequencyY, octaveCount, 1, size, size);
-    const paint = Skia.Paint();
-    paint.setShader(noise);
-    paint.setColorFilter(contrastFilter);
-    paint.setBlendMode(BlendMode.Src);
-
-    const surface = Skia.Surface.Make(size, size);
-    surface.getCanvas().drawPaint(paint);
-    const image = surface.makeImageSnapshot();
-    const texture = image.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.None);
-    [contrastFilter, noise, paint, image, surface].forEach((resource) => resource.dispose());
-    return texture;
+/** Returns the child shaders that the color shader of `brush` declares after `mask`. */
+function getTextures(skia, brush) {
+    if (brush.texture === 'flat') {
+        return [];
+    }
+    const paperGrain = getNoiseTexture(skia, PAPER_GRAIN, brush.grainScale);
+    return brush.texture === 'wash' ? [paperGrain, getNoiseTexture(skia, PIGMENT_NOISE, PIGMENT_SCALE)] : [paperGrain];
 }

@@ -1,4 +1,4 @@
-export const MAX_UNDO_COUNT = 50;
+const MAX_UNDO_COUNT = 50;
 // Eight snapshots of an A4 page that share no tile.
 const DEFAULT_BYTE_BUDGET = 140e6;
 const CHECKPOINT_INTERVAL = 10;

@@ -136,7 +136,8 @@ export function createPainting(skia, { lineArt, isInverted = false, colorLayerBy
         createSaveImages() {
             const image = colorLayer.createImage();
             const artwork = { lineArt, isInverted, colorLayer: image };
-            return { colorLayer: image, thumbnail: renderPage(skia, artwork, { longEdge: THUMBNAIL_LONG_EDGE }) };
+            const thumbnailOptions = { longEdge: THUMBNAIL_LONG_EDGE, lineImage: lineLayer.thumbnailImage };
+            return { colorLayer: image, thumbnail: renderPage(skia, artwork, thumbnailOptions) };
         },
 
         dispose() {

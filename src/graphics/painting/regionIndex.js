@@ -1,8 +1,11 @@
 import { clamp } from '../../utilities/clamp';
+import { mapInSteps } from '../../utilities/incrementalTask';
 import {
+    addRunSet,
     countPixels,
+    createEmptyRunSet,
     dilateRunSet,
-    erodeRunSet,
+    erodeRow,
     getBounds,
     getRow,
     inflateRow,
@@ -17,23 +20,28 @@ const MIN_INK_ALPHA = 128;
 const GAP_RADIUS = 2;
 // Erosion breaks a narrowing corner into thin islands, which must not become regions of their own.
 const MIN_CORE_THICKNESS = 3;
-const EMPTY_RUN_SET = { top: 0, rows: [] };
 // A tap on ink selects the nearest region within this many pixels.
 const MAX_SNAP_DISTANCE = 48;
 
 /**
- * Returns the regions that the lines enclose, each as a run set with `bounds`. `pixels` is the RGBA line layer.
- * Blank paper is sampled every `scanStep` pixels, so `scanStep` must be less than the width of the thinnest line.
+ * The steps of an incremental task whose result is the regions that the lines enclose, each as a run set with `bounds`.
+ * `pixels` is the RGBA line layer. Blank paper is sampled every `scanStep` pixels, so `scanStep` must be less than the
+ * width of the thinnest line.
  */
-export function buildRegionIndex({ pixels, width, height }, scanStep) {
-    const paper = { top: 0, rows: Array.from({ length: height }, (_, y) => scanPaperRow(pixels, width, y, scanStep)) };
-    const cores = splitComponents(erodeRunSet(paper, GAP_RADIUS)).filter(isThick);
-    const interiors = cores.map((core) => addBounds(dilateRunSet(core, GAP_RADIUS)));
+export function* buildRegionIndex({ pixels, width, height }, scanStep) {
+    const rowIndexes = Array.from({ length: height }, (_, y) => y);
+    const paper = { top: 0, rows: yield* mapInSteps(rowIndexes, (y) => scanPaperRow(pixels, width, y, scanStep)) };
+    const erodedPaper = { top: 0, rows: yield* mapInSteps(rowIndexes, (y) => erodeRow(paper, y, GAP_RADIUS)) };
+    const cores = splitComponents(erodedPaper).filter(isThick);
+    const interiors = yield* mapInSteps(cores, (core) => addBounds(dilateRunSet(core, GAP_RADIUS)));
+
+    const interiorPaper = createEmptyRunSet(0, height);
+    yield* mapInSteps(interiors, (interior) => addRunSet(interiorPaper, interior));
     // The paper that erosion removed for good: narrow corners, the gaps themselves and very small regions.
-    const slivers = splitComponents(subtractRunSet(paper, uniteRunSets([EMPTY_RUN_SET, ...interiors]))).map(addBounds);
+    const slivers = splitComponents(subtractRunSet(paper, interiorPaper)).map(addBounds);
 
     const isolatedSlivers = new Set(slivers);
-    const regions = interiors.map((interior) => {
+    const regions = yield* mapInSteps(interiors, (interior) => {
         const adjacentSlivers = slivers.filter((sliver) => isAdjacent(sliver, interior));
         adjacentSlivers.forEach((sliver) => isolatedSlivers.delete(sliver));
         return addBounds(uniteRunSets([interior, ...adjacentSlivers]));

@@ -102,17 +102,24 @@ export function inflateRow(row, distance) {
     return inflatedRow;
 }
 
+export function createEmptyRunSet(top, height) {
+    return { top, rows: new Array(height).fill(EMPTY_ROW) };
+}
+
+/** Adds the pixels of `runSet` to `target`, whose rows must span those of `runSet`. */
+export function addRunSet(target, runSet) {
+    runSet.rows.forEach((row, rowIndex) => {
+        const targetIndex = runSet.top + rowIndex - target.top;
+        target.rows[targetIndex] = uniteRows(target.rows[targetIndex], row);
+    });
+}
+
 export function uniteRunSets(runSets) {
     const top = runSets.reduce((minimum, runSet) => Math.min(minimum, runSet.top), Infinity);
     const bottom = runSets.reduce((maximum, runSet) => Math.max(maximum, runSet.top + runSet.rows.length), top);
-    const rows = new Array(bottom - top).fill(EMPTY_ROW);
-    runSets.forEach((runSet) => {
-        runSet.rows.forEach((row, rowIndex) => {
-            const unitedIndex = runSet.top + rowIndex - top;
-            rows[unitedIndex] = uniteRows(rows[unitedIndex], row);
-        });
-    });
-    return { top, rows };
+    const union = createEmptyRunSet(top, bottom - top);
+    runSets.forEach((runSet) => addRunSet(union, runSet));
+    return union;
 }
 
 export function subtractRunSet({ top, rows }, subtrahend) {
@@ -128,15 +135,11 @@ export function dilateRunSet({ top, rows }, radius) {
     );
 }
 
-/** Morphological erosion by a square with sides of `2 * radius + 1`. */
-export function erodeRunSet({ top, rows }, radius) {
-    const narrowed = { top, rows: rows.map((row) => inflateRow(row, -radius)) };
-    const erodeRow = (y) => {
-        let row = getRow(narrowed, y - radius);
-        for (let offset = 1 - radius; offset <= radius; offset += 1) {
-            row = intersectRows(row, getRow(narrowed, y + offset));
-        }
-        return row;
-    };
-    return { top, rows: rows.map((_, rowIndex) => erodeRow(top + rowIndex)) };
+/** Row `y` of the morphological erosion of `runSet` by a square with sides of `2 * radius + 1`. */
+export function erodeRow(runSet, y, radius) {
+    let row = getRow(runSet, y - radius);
+    for (let offset = 1 - radius; offset <= radius; offset += 1) {
+        row = intersectRows(row, getRow(runSet, y + offset));
+    }
+    return inflateRow(row, -radius);
 }

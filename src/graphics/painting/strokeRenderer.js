@@ -1,5 +1,5 @@
 import { createBrushShaders } from './brushShaders';
-import { clipToRuns, clipToSelection } from './clipping';
+import { createCoverageMask } from './coverageMask';
 import { createDabGenerator } from './dabs';
 import { createRect, inflateRect, intersectRects, uniteRects } from './rects';
 
@@ -13,14 +13,11 @@ const MIN_DAB_RADIUS = 1;
 export function createStrokeRenderer(skia, colorLayer) {
     const { Skia, BlendMode } = skia;
     const shaders = createBrushShaders(skia);
-    const maskSurface = Skia.Surface.Make(colorLayer.bounds.width, colorLayer.bounds.height);
-    const maskCanvas = maskSurface.getCanvas();
-    const blackPaint = Skia.Paint();
-    maskCanvas.drawPaint(blackPaint);
+    const mask = createCoverageMask(skia, colorLayer.bounds);
 
     /** `stroke` is `{ brush, color, diameter, seed, region, lineOverlap, selection }`; either clip may be null. */
     function beginStroke(stroke) {
-        const { brush, diameter, seed, region, lineOverlap, selection } = stroke;
+        const { brush, diameter, seed, region, lineOverlap } = stroke;
         const dabGenerator = createDabGenerator(brush, diameter, seed);
         const baseSnapshot = colorLayer.takeSnapshot();
         const clipBounds = region ? inflateRect(region.bounds, lineOverlap) : colorLayer.bounds;
@@ -31,18 +28,14 @@ export function createStrokeRenderer(skia, colorLayer) {
         const touchedCells = new Set();
         let hasChangedPixels = false;
 
-        maskCanvas.save();
-        if (region) {
-            clipToRuns(skia, maskCanvas, region, lineOverlap);
-        }
-        clipToSelection(skia, maskCanvas, selection);
+        mask.beginStroke(stroke);
 
         function drawDabs(dabs) {
             const dabBounds = dabs.length > 0 && intersectRects(dabs.map(getDabBounds).reduce(uniteRects), clipBounds);
             if (!dabBounds) {
                 return;
             }
-            dabs.forEach((dab) => drawDab(maskCanvas, dab, dabPaint));
+            dabs.forEach((dab) => drawDab(mask.canvas, dab, dabPaint));
             for (const cell of colorLayer.findCells(dabBounds)) {
                 const rect = intersectRects(dabBounds, cell.rect);
                 dirtyRectsByCell.set(cell, uniteRects(rect, dirtyRectsByCell.get(cell) ?? rect));
@@ -51,7 +44,7 @@ export function createStrokeRenderer(skia, colorLayer) {
         }
 
         function shadeRect(cell, rect) {
-            const maskImage = maskSurface.makeImageSnapshot(rect);
+            const maskImage = mask.createImage(rect);
             const shader = shaders.createColorShader(stroke, maskImage, rect);
             colorPaint.setShader(shader);
             colorLayer.revertRect(baseSnapshot, cell, rect);
@@ -75,8 +68,7 @@ export function createStrokeRenderer(skia, colorLayer) {
                 colorLayer.restoreSnapshot(baseSnapshot);
             }
             colorLayer.releaseSnapshot(baseSnapshot);
-            maskCanvas.restore();
-            touchedCells.forEach((cell) => maskCanvas.drawRect(cell.rect, blackPaint));
+            mask.endStroke(Array.from(touchedCells, (cell) => cell.rect));
             dabPaint.dispose();
             colorPaint.dispose();
         }
@@ -103,7 +95,7 @@ export function createStrokeRenderer(skia, colorLayer) {
             points.forEach(activeStroke.addPoint);
             activeStroke.finish();
         },
-        dispose: () => [shaders, blackPaint, maskSurface].forEach((resource) => resource.dispose()),
+        dispose: () => [shaders, mask].forEach((resource) => resource.dispose()),
     };
 }
 

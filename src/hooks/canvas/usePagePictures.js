@@ -2,9 +2,6 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { runOnUIAsync } from 'react-native-worklets';
 
-// The region index is built this long after the page opens: behind its first frames, and before the first touch.
-const REGION_INDEX_DELAY_MS = 100;
-
 function setSharedValue(sharedValue, value) {
     'worklet';
     sharedValue.set(value);
@@ -49,12 +46,12 @@ export function usePagePictures(painting) {
 
         redrawRef.current = redraw;
         const unsubscribe = painting.store.subscribe(redraw);
-        const indexTimer = setTimeout(painting.lineLayer.getRegions, REGION_INDEX_DELAY_MS);
+        const stopIndexing = painting.lineLayer.indexInBackground();
         return () => {
             redrawRef.current = null;
             isStale = false;
             unsubscribe();
-            clearTimeout(indexTimer);
+            stopIndexing();
             runOnUIAsync(doNothing).then(() => {
                 [shownPicture, rasterLines, vectorLines].forEach((picture) => picture.dispose());
             });

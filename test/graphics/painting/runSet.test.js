@@ -3,7 +3,7 @@ import {
     appendRun,
     containsPixel,
     dilateRunSet,
-    erodeRunSet,
+    erodeRow,
     subtractRunSet,
     uniteRunSets,
 } from '../../../src/graphics/painting/runSet';
@@ -64,7 +64,9 @@ test('erodes to the pixels with every neighbor in the set', () => {
             listNeighborhood(pixel).every((other) => containsPixel(runSet, other)),
         );
 
-        expect(listPixels(erodeRunSet(runSet, 1))).toEqual(expected);
+        const rows = runSet.rows.map((_, y) => erodeRow(runSet, y, 1));
+
+        expect(listPixels({ top: 0, rows })).toEqual(expected);
     });
 });
 

@@ -118,6 +118,18 @@ test('staysInLines clips a stroke to the region where it starts', () => {
     expect(sumValues(readAlphas(painting, { x: 203, y: 150, width: 90 }))).toBe(0);
 });
 
+test.each([true, false])(
+    'a stroke with staysInLines %s is not clipped to the region of the last one',
+    (staysInLines) => {
+        const painting = openPainting();
+        drawStroke(painting, [[150, 150]], { staysInLines: true });
+
+        drawStroke(painting, [[50, 50]], { tool: 'pen', color: BLUE, staysInLines });
+
+        expect(getColorAt(painting, 50, 50)).toBe(BLUE);
+    },
+);
+
 test.each(Object.keys(BRUSHES))('the selection restricts the %s', (tool) => {
     const selection = [
         { x: 0, y: 0 },
