@@ -1,6 +1,6 @@
 import * as skia from '@shopify/react-native-skia';
 import { decodeImage } from '../graphics/page/decodeImage';
-import { encodePage } from '../graphics/page/renderPage';
+import { renderPage } from '../graphics/page/renderPage';
 import { formatLineArtSvg } from '../graphics/print/pageSvg';
 import { buildPrintDocument } from '../graphics/print/printDocument';
 import { getFileName } from '../utilities/fileName';
@@ -12,22 +12,27 @@ import { useStores } from './useStores';
 
 /** Returns `sharePage(pageId)`, which asks for a format and opens the system share sheet. */
 export function useSharePage() {
-    const { sharing, printer } = useServices();
+    const { imageEncoder, printer, sharing } = useServices();
     const { pages, printSettings } = useStores();
     const { readLineArt, readColorLayer } = pages.getState();
     const showChoices = useChoiceSheet();
     const [runShare] = useGuardedAction((share, page) => share(page), {
-        title: "We couldn't share this page",
+        title: 'We couldn’t share this page',
         message: 'Your page is safe. Please try again.',
     });
+
+    async function shareImage(image, title) {
+        const bytes = await imageEncoder.encodePng(image).finally(() => image.dispose());
+        await sharing.shareFile(getFileName(title, 'png'), bytes);
+    }
 
     async function shareColoredPng({ id, title, filter }) {
         const lineArt = await readLineArt(id);
         const colorLayerBytes = await readColorLayer(id);
         const colorLayer = colorLayerBytes && decodeImage(skia, colorLayerBytes);
-        const bytes = encodePage(skia, { lineArt, colorLayer, isInverted: filter.invert });
+        const image = renderPage(skia, { lineArt, colorLayer, isInverted: filter.invert });
         colorLayer?.dispose();
-        await sharing.shareFile(getFileName(title, 'png'), bytes);
+        await shareImage(image, title);
     }
 
     async function sharePdf(page) {
@@ -37,8 +42,8 @@ export function useSharePage() {
     }
 
     async function shareLinePng({ id, title }) {
-        const bytes = encodePage(skia, { lineArt: await readLineArt(id) }, { isTransparent: true });
-        await sharing.shareFile(getFileName(`${title} lines`, 'png'), bytes);
+        const image = renderPage(skia, { lineArt: await readLineArt(id) }, { isTransparent: true });
+        await shareImage(image, `${title} lines`);
     }
 
     async function shareLineSvg({ id, title }) {

@@ -5,7 +5,7 @@ function encodeImage(image) {
     return image.encodeToBytes();
 }
 
-/** Encodes on a thread of its own, because Skia's encoder is synchronous and would stall a stroke. */
+/** Encodes on a thread of its own, because Skia's encoder is synchronous and would stall strokes and taps. */
 export function createImageEncoder() {
     let runtime = null;
 

@@ -35,6 +35,19 @@ test('shares a PNG that is transparent between the lines', async () => {
     expect(readPixel(bytes, { x: 0.25, y: 0.5 })).toEqual([0, 0, 0, 255]);
 });
 
+test.each(['Colored picture (PNG)', 'Transparent lines (PNG)'])(
+    '%s is encoded off the JavaScript thread',
+    async (label) => {
+        const encodedBytes = Uint8Array.of(1, 2, 3);
+        const services = createFakeServices({ imageEncoder: { encodePng: async () => encodedBytes } });
+
+        await shareRedPage(label, services);
+
+        const [, bytes] = await waitForArguments(services.sharing.shareFile);
+        expect(bytes).toBe(encodedBytes);
+    },
+);
+
 test('shares the vector paths as an SVG', async () => {
     const { sharing } = await shareRedPage('Lines for crafting (SVG)');
 
@@ -57,5 +70,5 @@ test('explains a failure of the share sheet', async () => {
 
     await shareRedPage('Lines for crafting (SVG)', services);
 
-    expect(await screen.findByText("We couldn't share this page")).toBeOnTheScreen();
+    expect(await screen.findByText('We couldn’t share this page')).toBeOnTheScreen();
 });
