@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { getErrorNotice } from '../utilities/accountNotices';
 import { useAccountAction } from './useAccountAction';
+import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 import { useStoreState } from './useStoreState';
 
@@ -30,10 +31,18 @@ export function usePaywall() {
         queryKey: ['plans'],
         queryFn: () => subscription.getPlans(),
         networkMode: 'always',
-        refetchOnReconnect: true,
         retry: false,
     });
     const [chosenPlanId, selectPlan] = useState(null);
+
+    // The query's own refetchOnReconnect listens only to a browser's events.
+    const isOnline = useIsOnline();
+    const { refetch: refetchPlans } = plansQuery;
+    useEffect(() => {
+        if (isOnline) {
+            refetchPlans();
+        }
+    }, [isOnline, refetchPlans]);
 
     const selectedPlanId = chosenPlanId ?? plansQuery.data?.[0].id;
     // The cache is absent or has run out, so this user may be a subscriber.
@@ -51,7 +60,7 @@ export function usePaywall() {
         storeName: subscription.storeName,
         plans: plansQuery.data,
         isStoreUnreachable: plansQuery.isLoadingError,
-        reloadPlans: () => plansQuery.refetch(),
+        reloadPlans: () => refetchPlans(),
         selectedPlanId,
         selectPlan,
         runningAction,
