@@ -3,7 +3,7 @@ import { encodeThumbnail } from '../graphics/page/renderPage';
 import { useStoreState } from './useStoreState';
 
 export const CREATE_PAGE_FAILURE = {
-    title: "We couldn't save this page",
+    title: 'We couldn’t save this page',
     message: 'Your device may be low on storage. Free some space and try again.',
 };
 

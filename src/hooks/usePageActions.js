@@ -13,7 +13,7 @@ export function usePageActions({ onRename }) {
     const { confirm } = useDialog();
     const [deletePage] = useGuardedAction(
         useStoreState('pages', (state) => state.deletePage),
-        { title: "We couldn't delete this page", message: 'Please try again.' },
+        { title: 'We couldn’t delete this page', message: 'Please try again.' },
     );
 
     async function confirmDeletion(page) {

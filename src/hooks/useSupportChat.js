@@ -25,7 +25,7 @@ export function useSupportChat() {
 
     function showStorageError() {
         dialog.showMessage({
-            title: "We couldn't save that",
+            title: 'We couldn’t save that',
             message: 'Your device may be out of space. Free some up, then try again.',
         });
     }
@@ -49,7 +49,7 @@ export function useSupportChat() {
     async function discardMessage(message) {
         const isConfirmed = await dialog.confirm({
             title: 'Delete this message?',
-            message: "We'll stop trying to send it.",
+            message: 'We’ll stop trying to send it.',
             confirmLabel: 'Delete',
             isDestructive: true,
         });

@@ -4,7 +4,7 @@ import { fitSize } from './fitSize';
 // A framing is `{ quarterTurns, crop }`: clockwise turns, then crop edges as fractions of the turned photo.
 export const FULL_CROP = { left: 0, top: 0, right: 1, bottom: 1 };
 export const DEFAULT_FRAMING = { quarterTurns: 0, crop: FULL_CROP };
-export const MIN_CROP_FRACTION = 0.2;
+const MIN_CROP_FRACTION = 0.2;
 
 export function getRotatedSize({ width, height }, quarterTurns) {
     return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };

@@ -8,7 +8,7 @@ const NAME_AREA_HEIGHT = 36;
 
 export const MAX_SHEET_COUNT = 200;
 // Each colored page embeds an image, and the whole document is one string in memory.
-export const MAX_COLORED_PAGE_COUNT = 40;
+const MAX_COLORED_PAGE_COUNT = 40;
 
 // The regions whose paper size is US Letter in Unicode CLDR.
 const LETTER_REGION_CODES = ['BZ', 'CA', 'CL', 'CO', 'CR', 'GT', 'MX', 'NI', 'PA', 'PH', 'PR', 'SV', 'US', 'VE'];

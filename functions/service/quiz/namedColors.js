@@ -126,7 +126,7 @@ export const NAMED_COLORS = [
     { name: 'Turquoise', hex: '#40E0D0' },
     { name: 'Aquamarine', hex: '#7FFFD4' },
     { name: 'Cyan', hex: '#00FFFF' },
-    { name: "Robin's Egg", hex: '#6FD8DC' },
+    { name: 'Robin’s Egg', hex: '#6FD8DC' },
     { name: 'Peacock Blue', hex: '#03708F' },
     { name: 'Petrol Blue', hex: '#14505C' },
     { name: 'Verdigris', hex: '#43B3AE' },

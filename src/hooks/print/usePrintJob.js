@@ -10,12 +10,12 @@ import { createLibrarySource, createPageSource } from './printSources';
 
 const waitForRender = () => new Promise((resolve) => setTimeout(resolve));
 
-/** The options and actions of one print job, for either `pageIds` or `libraryItemIds`. */
-export function usePrintJob({ pageIds, libraryItemIds }) {
+/** The options and actions of one print job, for either `pageIds` or `libraryItemIds`. `isColored` is the initial style. */
+export function usePrintJob({ pageIds, libraryItemIds, isColored = false }) {
     const { printer } = useServices();
     const { pages } = useStores();
     const { paper, setPaper } = useStoreState('printSettings');
-    const [jobOptions, setJobOptions] = useState({ isColored: false, copyCount: 1, hasNameLine: false });
+    const [jobOptions, setJobOptions] = useState({ isColored, copyCount: 1, hasNameLine: false });
     const [preparedCount, setPreparedCount] = useState(0);
     const sources = useMemo(
         () => libraryItemIds?.map(createLibrarySource) ?? pageIds.map((id) => createPageSource(pages.getState(), id)),
@@ -37,7 +37,7 @@ export function usePrintJob({ pageIds, libraryItemIds }) {
             }
             await sendDocument(buildPrintDocument(printPages, { ...options, title }));
         },
-        { title: "We couldn't prepare your pages", message: 'Nothing was printed. Please try again.' },
+        { title: 'We couldn’t prepare your pages', message: 'Nothing was printed. Please try again.' },
     );
 
     return {

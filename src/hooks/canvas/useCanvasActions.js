@@ -14,13 +14,13 @@ const PAPER_QUESTION = {
 };
 const LEAVE_QUESTION = {
     title: 'Leave without saving?',
-    message: "Your latest coloring couldn't be saved. If you leave now, this page goes back to its last save.",
+    message: 'Your latest coloring couldn’t be saved. If you leave now, this page goes back to its last save.',
     confirmLabel: 'Leave anyway',
     cancelLabel: 'Stay here',
     isDestructive: true,
 };
 const SAVE_FAILED_MESSAGE = {
-    title: "Couldn't save this page",
+    title: 'We couldn’t save this page',
     message: 'Check that your device has free space, then try again. Your coloring is still here.',
 };
 
@@ -28,7 +28,7 @@ const SAVE_FAILED_MESSAGE = {
  * Everything that needs the page saved first: finishing, printing, sharing, backgrounding and leaving.
  * `shouldIgnoreBack()` tells that a Back action was really the start of a stroke.
  */
-export function usePageActions({ pageId, painting, autosaver, shouldIgnoreBack }) {
+export function useCanvasActions({ pageId, painting, autosaver, shouldIgnoreBack }) {
     const navigation = useNavigation();
     const { crashReporter } = useServices();
     const { confirm, showMessage } = useDialog();
