@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices';
 import { getNextReminderTime, returnToForeground, seedStreak, setClock } from '../support/habitSteps';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -20,7 +20,7 @@ function turnReminderOnWithoutPermission() {
 async function pickTime(time) {
     await pressControl(/Reminder time/);
     const timestamp = new Date(`2027-03-10T${time}`).getTime();
-    fireEvent(screen.getByTestId('time-picker'), 'change', { nativeEvent: { timestamp } });
+    await fireEventAsync(screen.getByTestId('time-picker'), 'change', { nativeEvent: { timestamp } });
 }
 
 function expectNextReminder(services, localTime) {

@@ -103,9 +103,10 @@ test('a restart after signing out shows Sign-in', async () => {
 
 describe('a second account on the device', () => {
     test('cannot restore the first account’s premium', async () => {
+        const secondUser = await createUser();
         await launchAsSubscriber();
         await signOut();
-        await signInByMail((await createUser()).email);
+        await signInByMail(secondUser.email);
 
         await pressControl('Restore purchases');
 
@@ -113,10 +114,11 @@ describe('a second account on the device', () => {
     });
 
     test('sees none of the first account’s pages', async () => {
+        const secondUser = await createUser();
         await launchAsSubscriber();
         await signOut();
 
-        await signInByMail((await createUser()).email);
+        await signInByMail(secondUser.email);
         await pressControl('Subscribe');
 
         expect(await screen.findByText('Make your first page')).toBeVisible();
@@ -138,7 +140,7 @@ describe('account deletion', () => {
         jest.spyOn(services.api.account, 'deleteAccount').mockRejectedValueOnce(OFFLINE_ERROR);
         await deleteAccount();
         await screen.findByText(/You’re offline/);
-        await callFunction('deleteAccount', {}, user);
+        await act(() => callFunction('deleteAccount', {}, user));
 
         await returnToForeground(services);
         await screen.findByLabelText('Sign in with your email');
@@ -148,7 +150,7 @@ describe('account deletion', () => {
 
     test('on another device signs this device out', async () => {
         const { user, services } = await launchAsSubscriber();
-        await callFunction('deleteAccount', {}, user);
+        await act(() => callFunction('deleteAccount', {}, user));
 
         await returnToForeground(services);
 

@@ -41,7 +41,8 @@ export async function touchCanvas(position) {
 export async function drawOnCanvas([firstPosition, ...otherPositions]) {
     const finger = await touchCanvas(firstPosition);
     otherPositions.forEach(finger.move);
-    finger.lift();
+    // The eyedropper stores its color asynchronously.
+    await act(async () => finger.lift());
 }
 
 export function tapCanvas(position) {
