@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { NO_ENTITLEMENT } from '../fakes/fakeApi';
 import { createFakeServices } from '../fakes/fakeServices';
-import { deleteAccount, signOut } from '../support/accountSteps';
-import { returnToForeground, seedAppLock, seedReminder, setClock } from '../support/habitSteps';
+import { deleteAccount, signOut, returnToForeground } from '../support/accountSteps';
+import { seedAppLock, seedReminder, setClock } from '../support/habitSteps';
 import { renderApp } from '../support/renderApp';
 import { seedPage } from '../support/seedPage';
 

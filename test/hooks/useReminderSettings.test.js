@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices';
-import { getNextReminderTime, returnToForeground, seedStreak, setClock } from '../support/habitSteps';
+import { returnToForeground } from '../support/accountSteps';
+import { getNextReminderTime, seedStreak, setClock } from '../support/habitSteps';
 import { pressControl, renderApp } from '../support/renderApp';
 
 async function turnReminderOn(services = createFakeServices()) {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices';
-import { returnToForeground, seedStreak, setClock } from '../support/habitSteps';
+import { returnToForeground } from '../support/accountSteps';
+import { seedStreak, setClock } from '../support/habitSteps';
 import { pressControl, renderApp, TEST_UID } from '../support/renderApp';
 
 async function renderHome(streak) {

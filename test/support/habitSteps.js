@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createStoredRecord, getUserKey } from '../../src/utilities/storedRecord';
 import { pressControl, TEST_UID } from './renderApp';
 
@@ -46,11 +46,6 @@ export function seedAppLock(services, lockedPackages) {
         hasConsented: true,
         wasRevoked: false,
     });
-}
-
-export async function returnToForeground({ lifecycle }) {
-    await act(async () => lifecycle.setIsForeground(false));
-    await act(async () => lifecycle.setIsForeground(true));
 }
 
 /** Opens the colored page `title` from Home, marks it finished and waits for the celebration. */
