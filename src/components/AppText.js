@@ -1,9 +1,13 @@
 import { Text } from 'react-native';
-import { colors, typography } from '../styles/theme';
+import { colors, sizes, typography } from '../styles/theme';
 
 /** `variant` is a key of the theme's typography. */
 export default function AppText({ variant = 'body', color = colors.text, isCentered, style, ...textProps }) {
     return (
-        <Text style={[typography[variant], { color }, isCentered && { textAlign: 'center' }, style]} {...textProps} />
+        <Text
+            maxFontSizeMultiplier={sizes.maxFontScale}
+            style={[typography[variant], { color }, isCentered && { textAlign: 'center' }, style]}
+            {...textProps}
+        />
     );
 }

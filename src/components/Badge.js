@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../styles/theme';
+import { colors, radii, sizes, spacing } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -7,7 +7,9 @@ export default function Badge({ label, icon, backgroundColor = colors.accent, st
     return (
         <View style={[styles.badge, { backgroundColor }, style]}>
             {icon && <Icon name={icon} size={14} />}
-            <AppText variant="badge">{label}</AppText>
+            <AppText variant="badge" maxFontSizeMultiplier={sizes.maxBarFontScale}>
+                {label}
+            </AppText>
         </View>
     );
 }

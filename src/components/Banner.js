@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../styles/theme';
-import AppText from './AppText';
+import { useWindowLayout } from '../styles/useWindowLayout';
+import AlertText from './AlertText';
 import Button from './Button';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -13,15 +14,22 @@ const TONES = {
 
 /** `tone` is a key of TONES. */
 export default function Banner({ message, tone = 'info', icon, actionLabel, onAction, onDismiss, style }) {
+    const { isNarrow } = useWindowLayout();
+    const isActionBelow = isNarrow || Boolean(onDismiss);
+
     return (
         <View style={[styles.banner, { backgroundColor: TONES[tone].backgroundColor }, style]}>
             <Icon name={icon ?? TONES[tone].icon} size={22} />
-            <View style={styles.content}>
-                <AppText role="alert" aria-live="polite" variant="caption" style={styles.message}>
-                    {message}
-                </AppText>
+            <View style={[styles.content, !isActionBelow && styles.contentRow]}>
+                <AlertText message={message} variant="caption" style={styles.message} />
                 {actionLabel && (
-                    <Button variant="text" isCompact label={actionLabel} onPress={onAction} style={styles.action} />
+                    <Button
+                        variant="text"
+                        isCompact
+                        label={actionLabel}
+                        onPress={onAction}
+                        style={[styles.action, isActionBelow && styles.actionBelow]}
+                    />
                 )}
             </View>
             {onDismiss && (
@@ -40,7 +48,9 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.lg,
         borderRadius: radii.option,
     },
-    content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-    message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: spacing.md },
+    content: { flex: 1, alignItems: 'flex-start' },
+    contentRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
+    message: { flexShrink: 1, paddingVertical: spacing.md },
     action: { marginHorizontal: -spacing.sm },
+    actionBelow: { marginTop: -spacing.lg },
 });

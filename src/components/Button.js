@@ -1,5 +1,6 @@
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, opacities, radii, sizes, spacing } from '../styles/theme';
+import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -26,19 +27,12 @@ export default function Button({
 }) {
     const color = LABEL_COLORS[variant];
     return (
-        <Pressable
+        <AppPressable
             role="button"
             aria-label={label}
             aria-busy={isLoading}
             disabled={isDisabled || isLoading}
-            style={({ pressed }) => [
-                styles.button,
-                isCompact && styles.compact,
-                styles[variant],
-                isDisabled && styles.disabled,
-                style,
-                pressed && styles.pressed,
-            ]}
+            style={[styles.button, isCompact && styles.compact, styles[variant], isDisabled && styles.disabled, style]}
             {...pressableProps}
         >
             {isLoading && <ActivityIndicator color={color} />}
@@ -52,7 +46,7 @@ export default function Button({
             >
                 {label}
             </AppText>
-        </Pressable>
+        </AppPressable>
     );
 }
 
@@ -76,6 +70,5 @@ const styles = StyleSheet.create({
     text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
     header: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
     label: { flexShrink: 1 },
-    pressed: { opacity: opacities.pressed },
     disabled: { opacity: opacities.disabled },
 });

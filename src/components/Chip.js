@@ -1,23 +1,24 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, opacities, radii, sizes, spacing } from '../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../styles/theme';
+import AppPressable from './AppPressable';
 import AppText from './AppText';
 
 /** `isStretched` makes the chips of one row share its width. */
 export default function Chip({ label, isSelected, isStretched, onPress }) {
     return (
-        <Pressable
+        <AppPressable
             role="radio"
             aria-label={label}
             aria-checked={isSelected}
             onPress={onPress}
-            style={({ pressed }) => [styles.target, isStretched && styles.stretchedTarget, pressed && styles.pressed]}
+            style={[styles.target, isStretched && styles.stretchedTarget]}
         >
             <View style={[styles.chip, isStretched && styles.stretchedChip, isSelected && styles.selected]}>
                 <AppText variant="label" color={isSelected ? colors.onPrimary : colors.text} isCentered>
                     {label}
                 </AppText>
             </View>
-        </Pressable>
+        </AppPressable>
     );
 }
 
@@ -34,5 +35,4 @@ const styles = StyleSheet.create({
     },
     stretchedChip: { paddingHorizontal: spacing.xs },
     selected: { backgroundColor: colors.text, borderColor: colors.text },
-    pressed: { opacity: opacities.pressed },
 });

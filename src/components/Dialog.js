@@ -1,20 +1,17 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../styles/theme';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, sizes, spacing } from '../styles/theme';
+import AppModal from './AppModal';
 import AppText from './AppText';
 import Button from './Button';
 
 /** Visible while mounted. `actions` is a list of Button props; Android Back calls `onDismiss`. */
 export default function Dialog({ title, message, children, actions = [], onDismiss }) {
+    const { top, bottom } = useSafeAreaInsets();
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            animationType="fade"
-            onRequestClose={onDismiss}
-        >
+        <AppModal onDismiss={onDismiss}>
             <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-                <View aria-modal style={styles.card}>
+                <View style={[styles.card, { marginTop: top + spacing.sm, marginBottom: bottom + spacing.sm }]}>
                     <View style={styles.band} />
                     <ScrollView
                         contentContainerStyle={styles.content}
@@ -38,21 +35,26 @@ export default function Dialog({ title, message, children, actions = [], onDismi
                     </ScrollView>
                 </View>
             </KeyboardAvoidingView>
-        </Modal>
+        </AppModal>
     );
 }
 
 const styles = StyleSheet.create({
     scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
     card: {
+        flexShrink: 1,
         width: '88%',
         maxWidth: 380,
-        maxHeight: '86%',
         overflow: 'hidden',
         borderRadius: radii.card,
         backgroundColor: colors.surface,
     },
-    band: { height: 22, backgroundColor: colors.primary, borderBottomWidth: 6, borderBottomColor: colors.accent },
+    band: {
+        height: 22,
+        backgroundColor: colors.primary,
+        borderBottomWidth: sizes.track,
+        borderBottomColor: colors.accent,
+    },
     content: { padding: spacing.xl, gap: spacing.md },
     actions: { gap: spacing.sm, marginTop: spacing.xs },
 });

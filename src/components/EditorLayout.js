@@ -1,27 +1,48 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../styles/theme';
+import { useWindowLayout } from '../styles/useWindowLayout';
+import Card from './Card';
 import Panel from './Panel';
 import Screen from './Screen';
 
-/** A Screen with `preview` above a panel of `children` and `footer`. In landscape the panel is at the side. */
+// Of the window's height, so that an open keyboard takes its room from the preview first.
+const MAX_PANEL_FRACTION = 0.55;
+
+/** A Screen with `preview` above a panel of `children` and `footer`. In landscape the panel is a card at the side. */
 export default function EditorLayout({ preview, children, footer, ...screenProps }) {
-    const { width, height } = useWindowDimensions();
-    const isLandscape = width > height;
+    const { height } = useWindowDimensions();
+    const { bottom } = useSafeAreaInsets();
+    const { isLandscape } = useWindowLayout();
+
+    const controls = (
+        <>
+            <ScrollView
+                alwaysBounceVertical={false}
+                persistentScrollbar
+                keyboardShouldPersistTaps="handled"
+                style={styles.options}
+            >
+                {children}
+            </ScrollView>
+            {footer}
+        </>
+    );
+
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <Screen {...screenProps}>
-                <View style={[styles.fill, isLandscape && styles.row]}>
-                    <View style={[styles.preview, isLandscape && styles.sidePreview]}>{preview}</View>
-                    <Panel style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
-                        <ScrollView
-                            alwaysBounceVertical={false}
-                            persistentScrollbar
-                            keyboardShouldPersistTaps="handled"
-                        >
-                            {children}
-                        </ScrollView>
-                        {footer}
-                    </Panel>
+                <View style={[styles.fill, isLandscape && [styles.row, { paddingBottom: bottom }]]}>
+                    <View style={styles.preview}>{preview}</View>
+                    {isLandscape ? (
+                        <View style={styles.sideColumn}>
+                            <Card style={styles.sideCard}>{controls}</Card>
+                        </View>
+                    ) : (
+                        <Panel style={[styles.bottomPanel, { maxHeight: height * MAX_PANEL_FRACTION }]}>
+                            {controls}
+                        </Panel>
+                    )}
                 </View>
             </Screen>
         </KeyboardAvoidingView>
@@ -31,14 +52,9 @@ export default function EditorLayout({ preview, children, footer, ...screenProps
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     row: { flexDirection: 'row' },
-    preview: { flex: 1, gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
-    sidePreview: { paddingTop: spacing.xl, paddingBottom: spacing.xxl },
-    bottomPanel: { maxHeight: '56%' },
-    sidePanel: {
-        width: sizes.sidePanelWidth,
-        maxWidth: '55%',
-        justifyContent: 'center',
-        borderTopLeftRadius: 0,
-        borderTopRightRadius: 0,
-    },
+    preview: { flex: 1, gap: spacing.sm, overflow: 'hidden', paddingVertical: spacing.md },
+    options: { flexGrow: 0 },
+    bottomPanel: { flexShrink: 1 },
+    sideColumn: { width: sizes.sidePanelWidth, maxWidth: '60%', justifyContent: 'center', padding: spacing.md },
+    sideCard: { flexShrink: 1, gap: spacing.md },
 });

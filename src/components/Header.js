@@ -36,7 +36,7 @@ export default function Header({ title, onBack, backIcon = 'arrow-left', backLab
 }
 
 const styles = StyleSheet.create({
-    header: { backgroundColor: colors.primary, borderBottomWidth: 6, borderBottomColor: colors.accent },
+    header: { backgroundColor: colors.primary, borderBottomWidth: sizes.track, borderBottomColor: colors.accent },
     row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
     leading: { flex: 1, minWidth: sizes.touchTarget, alignItems: 'flex-start' },
     title: { flexShrink: 1 },

@@ -1,19 +1,20 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, opacities, radii, sizes } from '../styles/theme';
+import AppPressable from './AppPressable';
 import Icon from './Icon';
 
 /** `isFilled` puts the icon on a white circle. */
 export default function IconButton({ icon, label, onPress, color = colors.text, size, isFilled, isDisabled, style }) {
     return (
-        <Pressable
+        <AppPressable
             role="button"
             aria-label={label}
             disabled={isDisabled}
             onPress={onPress}
-            style={({ pressed }) => [styles.button, isFilled && styles.filled, style, pressed && styles.pressed]}
+            style={[styles.button, isFilled && styles.filled, style]}
         >
             <Icon name={icon} size={size} color={color} style={isDisabled && styles.disabled} />
-        </Pressable>
+        </AppPressable>
     );
 }
 
@@ -26,6 +27,5 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
     },
     filled: { backgroundColor: colors.surface },
-    pressed: { backgroundColor: colors.pressedOverlay },
     disabled: { opacity: opacities.disabled },
 });

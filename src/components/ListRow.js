@@ -1,19 +1,18 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../styles/theme';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, sizes, spacing } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import IconTile from './IconTile';
 
 /** A row of a `<Card isList>`. `leading` replaces the icon; with `onPress` the row is a button with a chevron. */
 export default function ListRow({ icon, leading, title, subtitle, trailing, onPress, isDestructive, hasDivider }) {
+    // Large text needs the icon's width to keep long words whole.
+    const hasRoomForIcon = useWindowDimensions().fontScale <= sizes.maxBarFontScale;
     const rowStyle = [styles.row, hasDivider && styles.divider];
     const content = (
         <>
             {leading}
-            {icon && (
-                <View style={[styles.iconTile, isDestructive && styles.destructiveTile]}>
-                    <Icon name={icon} size={22} color={isDestructive ? colors.danger : colors.link} />
-                </View>
-            )}
+            {icon && hasRoomForIcon && <IconTile icon={icon} isDestructive={isDestructive} />}
             <View style={styles.labels}>
                 <AppText variant="bodyBold" color={isDestructive ? colors.danger : colors.text}>
                     {title}
@@ -49,8 +48,6 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.sm,
     },
     divider: { borderTopWidth: 1, borderTopColor: colors.background },
-    iconTile: { padding: spacing.sm, borderRadius: radii.field, backgroundColor: colors.selectedTint },
-    destructiveTile: { backgroundColor: colors.dangerTint },
     labels: { flex: 1 },
     pressed: { backgroundColor: colors.pressedOverlay },
 });

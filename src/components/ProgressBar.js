@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../styles/theme';
+import { colors, radii, sizes, spacing } from '../styles/theme';
 import AppText from './AppText';
 
 /** `progress` runs from 0 to 1. */
@@ -28,5 +28,5 @@ export default function ProgressBar({ label, progress, style }) {
 const styles = StyleSheet.create({
     container: { justifyContent: 'center', gap: spacing.sm },
     track: { borderRadius: radii.pill, backgroundColor: colors.border },
-    fill: { height: 6, minWidth: 12, borderRadius: radii.pill, backgroundColor: colors.primary },
+    fill: { height: sizes.track, minWidth: spacing.md, borderRadius: radii.pill, backgroundColor: colors.primary },
 });

@@ -1,5 +1,7 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../styles/theme';
 import Header from './Header';
 
@@ -8,15 +10,19 @@ import Header from './Header';
  * clears the home bar. Without it, the children fill the screen and handle the bottom inset themselves.
  */
 export default function Screen({ children, isScrollable, ...headerProps }) {
+    const { bottom } = useSafeAreaInsets();
+    const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+
     return (
         <View style={styles.screen}>
             <Header {...headerProps} />
             <SafeAreaView edges={['left', 'right']} style={styles.screen}>
                 {isScrollable ? (
-                    <ScrollView contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled">
-                        <SafeAreaView edges={['bottom']} style={styles.column}>
-                            {children}
-                        </SafeAreaView>
+                    <ScrollView
+                        contentContainerStyle={[styles.scrollContent, !isAboveTabBar && { paddingBottom: bottom }]}
+                        keyboardShouldPersistTaps="handled"
+                    >
+                        <View style={styles.column}>{children}</View>
                     </ScrollView>
                 ) : (
                     children

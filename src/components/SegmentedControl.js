@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, opacities, radii, shadows, sizes, spacing } from '../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, sizes, spacing } from '../styles/theme';
+import AppPressable from './AppPressable';
 import AppText from './AppText';
 
 /** `options` is `[{ value, label }]`. */
@@ -9,20 +10,25 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             {options.map((option) => {
                 const isSelected = option.value === value;
                 return (
-                    <Pressable
+                    <AppPressable
                         key={option.label}
                         role="radio"
                         aria-label={option.label}
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+                        style={styles.target}
                     >
                         <View style={[styles.segment, isSelected && styles.selected]}>
-                            <AppText variant="label" color={isSelected ? colors.text : colors.secondaryText} isCentered>
+                            <AppText
+                                variant="label"
+                                color={isSelected ? colors.text : colors.secondaryText}
+                                isCentered
+                                maxFontSizeMultiplier={sizes.maxBarFontScale}
+                            >
                                 {option.label}
                             </AppText>
                         </View>
-                    </Pressable>
+                    </AppPressable>
                 );
             })}
         </View>
@@ -31,8 +37,12 @@ export default function SegmentedControl({ label, options, value, onChange, styl
 
 const styles = StyleSheet.create({
     group: { flexDirection: 'row', maxWidth: '100%', borderRadius: radii.panel, backgroundColor: colors.workspace },
-    target: { flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
-    segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md, borderRadius: radii.card },
+    target: { flexShrink: 1, justifyContent: 'center', padding: spacing.xs },
+    segment: {
+        minHeight: sizes.touchTarget - 2 * spacing.xs,
+        justifyContent: 'center',
+        paddingHorizontal: spacing.md,
+        borderRadius: radii.card,
+    },
     selected: { backgroundColor: colors.surface, ...shadows.card },
-    pressed: { opacity: opacities.pressed },
 });

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii, shadows, sizes } from '../styles/theme';
+import { clamp } from '../utilities/clamp';
 
 const THUMB_SIZE = 26;
 const SCREEN_READER_STEP_COUNT = 20;
@@ -16,7 +17,7 @@ export default function Slider({ label, value, minimum, maximum, onChange, style
 
     const getValueAt = (x) => {
         'worklet';
-        const fraction = Math.min(1, Math.max(0, (x - THUMB_SIZE / 2) / travelWidth));
+        const fraction = clamp((x - THUMB_SIZE / 2) / travelWidth, 0, 1);
         return Math.round(minimum + fraction * range);
     };
     const changeValue = (nextValue) => {
@@ -47,7 +48,7 @@ export default function Slider({ label, value, minimum, maximum, onChange, style
 
     function handleAccessibilityAction({ nativeEvent }) {
         const step = Math.ceil(range / SCREEN_READER_STEP_COUNT) * (nativeEvent.actionName === 'increment' ? 1 : -1);
-        changeValue(Math.min(maximum, Math.max(minimum, value + step)));
+        changeValue(clamp(value + step, minimum, maximum));
     }
 
     return (
@@ -59,6 +60,8 @@ export default function Slider({ label, value, minimum, maximum, onChange, style
                 aria-valuemin={minimum}
                 aria-valuemax={maximum}
                 aria-valuenow={value}
+                // Without a text, VoiceOver speaks the value as a percentage.
+                aria-valuetext={`${value} of ${maximum}`}
                 accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
                 onAccessibilityAction={handleAccessibilityAction}
                 onLayout={({ nativeEvent }) => setTravelWidth(Math.max(1, nativeEvent.layout.width - THUMB_SIZE))}
@@ -76,9 +79,9 @@ export default function Slider({ label, value, minimum, maximum, onChange, style
 
 const styles = StyleSheet.create({
     target: { flexGrow: 1, minWidth: 96, height: sizes.touchTarget, justifyContent: 'center' },
-    track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
+    track: { height: sizes.track, borderRadius: radii.pill, backgroundColor: colors.border },
     fill: {
-        height: 6,
+        height: sizes.track,
         alignItems: 'flex-end',
         justifyContent: 'center',
         borderRadius: radii.pill,

@@ -23,6 +23,7 @@ export default function SliderRow(sliderProps) {
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
     label: { minWidth: 104 },
-    control: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    // Without a basis, Yoga measures this row at the full width and always wraps it below the label.
+    control: { flexGrow: 1, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     value: { minWidth: 30, textAlign: 'right' },
 });

@@ -8,7 +8,7 @@ import StateIllustration from './StateIllustration';
 export default function StateView({ icon, title, message, actionLabel, onAction, children, style }) {
     return (
         <View style={[styles.state, style]}>
-            <StateIllustration icon={icon} />
+            {icon && <StateIllustration icon={icon} />}
             <AppText role="heading" variant="heading" isCentered>
                 {title}
             </AppText>

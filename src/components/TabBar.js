@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, opacities, radii, sizes, spacing } from '../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../styles/theme';
+import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -18,13 +19,13 @@ export default function TabBar({ state, navigation, insets }) {
                     const isSelected = index === state.index;
                     const color = isSelected ? colors.link : colors.secondaryText;
                     return (
-                        <Pressable
+                        <AppPressable
                             key={route.key}
                             role="tab"
                             aria-label={route.name}
                             aria-selected={isSelected}
                             onPress={() => selectTab(route)}
-                            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+                            style={styles.tab}
                         >
                             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
                                 <Icon name={TAB_ICONS[route.name]} color={color} />
@@ -32,7 +33,7 @@ export default function TabBar({ state, navigation, insets }) {
                             <AppText variant="badge" color={color} maxFontSizeMultiplier={sizes.maxBarFontScale}>
                                 {route.name}
                             </AppText>
-                        </Pressable>
+                        </AppPressable>
                     );
                 })}
             </View>
@@ -43,7 +44,7 @@ export default function TabBar({ state, navigation, insets }) {
 const styles = StyleSheet.create({
     bar: { alignItems: 'center', backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.workspace },
     tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.contentWidth },
-    tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+    tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
     indicator: {
         width: 60,
         height: 30,
@@ -53,5 +54,4 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface,
     },
     selectedIndicator: { backgroundColor: colors.selectedTint },
-    pressed: { opacity: opacities.pressed },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radii, sizes, spacing, typography } from '../styles/theme';
+import AlertText from './AlertText';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -28,11 +29,7 @@ export default function TextField({ label, isLabelHidden, icon, error, onBlur, s
                     {...inputProps}
                 />
             </View>
-            {Boolean(error) && (
-                <AppText role="alert" aria-live="polite" variant="caption" color={colors.danger}>
-                    {error}
-                </AppText>
-            )}
+            {Boolean(error) && <AlertText message={error} variant="caption" color={colors.danger} />}
         </View>
     );
 }
@@ -56,6 +53,7 @@ const styles = StyleSheet.create({
     input: {
         flex: 1,
         minWidth: 0,
+        minHeight: sizes.touchTarget,
         paddingVertical: spacing.md,
         fontFamily: typography.body.fontFamily,
         fontSize: typography.body.fontSize,

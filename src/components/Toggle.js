@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, opacities, radii, shadows, sizes } from '../styles/theme';
+import AppPressable from './AppPressable';
 
 const TRACK_WIDTH = 50;
 const TRACK_PADDING = 3;
@@ -12,18 +13,18 @@ export default function Toggle({ label, value, onChange, isDisabled }) {
         transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 140 }) }],
     }));
     return (
-        <Pressable
+        <AppPressable
             role="switch"
             aria-label={label}
             aria-checked={value}
             disabled={isDisabled}
             onPress={() => onChange(!value)}
-            style={({ pressed }) => [styles.target, isDisabled && styles.disabled, pressed && styles.pressed]}
+            style={[styles.target, isDisabled && styles.disabled]}
         >
             <View style={[styles.track, value && styles.activeTrack]}>
                 <Animated.View style={[styles.thumb, thumbStyle]} />
             </View>
-        </Pressable>
+        </AppPressable>
     );
 }
 
@@ -38,6 +39,5 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface,
         ...shadows.control,
     },
-    pressed: { opacity: opacities.pressed },
     disabled: { opacity: opacities.disabled },
 });

@@ -1,6 +1,7 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing, typography } from '../styles/theme';
 
@@ -13,9 +14,19 @@ function renderIcon({ icon, isDestructive }) {
 /** Returns `showChoices(title, choices)`, an action sheet of `{ label, icon, isDestructive, onSelect }` choices. */
 export function useChoiceSheet() {
     const { showActionSheetWithOptions } = useActionSheet();
-    const { bottom } = useSafeAreaInsets();
+    const { top, bottom } = useSafeAreaInsets();
+    const { height, fontScale } = useWindowDimensions();
+    // The library's rows have a fixed height and take no `maxFontSizeMultiplier`.
+    const labelFontSize = typography.bodyBold.fontSize * Math.min(1, sizes.maxBarFontScale / fontScale);
+
+    // On Android the library calls back before its closed state has rendered, and drops a sheet that opens until then.
+    const [selectedChoice, setSelectedChoice] = useState(null);
+    useEffect(() => {
+        selectedChoice?.onSelect();
+    }, [selectedChoice]);
 
     return function showChoices(title, choices) {
+        setSelectedChoice(null);
         const rows = [...choices, CANCEL_CHOICE];
         showActionSheetWithOptions(
             {
@@ -25,11 +36,11 @@ export function useChoiceSheet() {
                 cancelButtonIndex: choices.length,
                 destructiveButtonIndex: rows.flatMap(({ isDestructive }, index) => (isDestructive ? [index] : [])),
                 destructiveColor: colors.danger,
-                containerStyle: { ...styles.sheet, paddingBottom: bottom + spacing.sm },
+                containerStyle: { ...styles.sheet, maxHeight: height - top, paddingBottom: bottom + spacing.sm },
                 titleTextStyle: styles.title,
-                textStyle: styles.label,
+                textStyle: { ...styles.label, fontSize: labelFontSize },
             },
-            (index) => choices[index]?.onSelect(),
+            (index) => setSelectedChoice(choices[index]),
         );
     };
 }

@@ -6,16 +6,16 @@ import CleanUpEditor from '../components/create/CleanUpEditor';
 import CropEditor from '../components/create/CropEditor';
 import DraftPreview from '../components/create/DraftPreview';
 import FilterControls from '../components/create/FilterControls';
+import PreviewTools from '../components/create/PreviewTools';
 import EditorLayout from '../components/EditorLayout';
 import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
-import SegmentedControl from '../components/SegmentedControl';
 import StateView from '../components/StateView';
 import { usePageDraft } from '../hooks/create/usePageDraft';
 import { usePhotoPreview } from '../hooks/create/usePhotoPreview';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useDialog } from '../hooks/useDialog';
-import { colors, spacing } from '../styles/theme';
+import { colors, shadows, sizes, spacing } from '../styles/theme';
 import { DEFAULT_FRAMING } from '../utilities/framing';
 import { MAX_PHOTO_MEGAPIXELS } from '../utilities/photoLimits';
 
@@ -24,13 +24,9 @@ const FAILURES = {
         title: 'This photo is too large',
         message: `Linnet opens photos of up to ${MAX_PHOTO_MEGAPIXELS} megapixels.`,
     },
-    unreadable: { title: "We can't open this photo", message: 'The file seems to be empty or damaged.' },
-    unconvertible: { title: "We couldn't draw this page", message: 'Try again, or start from a different photo.' },
+    unreadable: { title: 'We can’t open this photo', message: 'The file seems to be empty or damaged.' },
+    unconvertible: { title: 'We couldn’t draw this page', message: 'Try again, or start from a different photo.' },
 };
-const COMPARISON_OPTIONS = [
-    { value: 'before', label: 'Before' },
-    { value: 'after', label: 'After' },
-];
 const DISCARD_QUESTION = {
     title: 'Leave without saving?',
     message: 'Your crop and clean-up will be lost.',
@@ -98,28 +94,20 @@ export default function AdjustScreen({ navigation, route }) {
     }
 
     const preview = (
-        <>
-            <DraftPreview photo={photo} lineArt={lineArt} isInverted={filter.invert} progress={draft.progress} />
-            <View style={styles.previewTools}>
-                <SegmentedControl label="Preview" options={COMPARISON_OPTIONS} value={view} onChange={setView} />
-                <Button
-                    variant="secondary"
-                    isCompact
-                    icon="eraser"
-                    label="Clean up"
-                    isDisabled={!lineArt}
-                    onPress={() => setView('cleanUp')}
-                />
+        <PreviewTools view={view} canCleanUp={Boolean(lineArt)} onChangeView={setView}>
+            <View style={styles.preview}>
+                <DraftPreview photo={photo} lineArt={lineArt} isInverted={filter.invert} progress={draft.progress} />
+
+                {draft.needsHint && !isHintDismissed && (
+                    <Banner
+                        tone="warning"
+                        message="Photos with one clear subject work best."
+                        onDismiss={() => setIsHintDismissed(true)}
+                        style={styles.hint}
+                    />
+                )}
             </View>
-            {draft.needsHint && !isHintDismissed && (
-                <Banner
-                    tone="warning"
-                    message="Photos with one clear subject work best. Crop closer, or try another."
-                    onDismiss={() => setIsHintDismissed(true)}
-                    style={styles.hint}
-                />
-            )}
-        </>
+        </PreviewTools>
     );
 
     return (
@@ -157,6 +145,13 @@ export default function AdjustScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-    previewTools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-    hint: { position: 'absolute', top: spacing.sm, left: spacing.lg, right: spacing.lg },
+    preview: { flex: 1 },
+    hint: {
+        position: 'absolute',
+        bottom: spacing.md,
+        alignSelf: 'center',
+        width: '94%',
+        maxWidth: sizes.sidePanelWidth,
+        ...shadows.control,
+    },
 });

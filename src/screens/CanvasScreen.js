@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import BottomTray from '../components/canvas/BottomTray';
@@ -12,11 +12,12 @@ import TopBar from '../components/canvas/TopBar';
 import UnopenedPage from '../components/canvas/UnopenedPage';
 import { useDrawGesture } from '../hooks/canvas/useDrawGesture';
 import { useOpenPage } from '../hooks/canvas/useOpenPage';
-import { usePageActions } from '../hooks/canvas/usePageActions';
+import { useCanvasActions } from '../hooks/canvas/useCanvasActions';
 import { usePagePictures } from '../hooks/canvas/usePagePictures';
 import { useTools } from '../hooks/canvas/useTools';
 import { useViewport } from '../hooks/canvas/useViewport';
 import { colors } from '../styles/theme';
+import { useWindowLayout } from '../styles/useWindowLayout';
 
 export default function CanvasScreen({ navigation, route }) {
     const { pageId } = route.params;
@@ -37,15 +38,14 @@ export default function CanvasScreen({ navigation, route }) {
 }
 
 function PageEditor({ pageId, painting, autosaver, hasSaveFailed, onBack }) {
-    const { width, height } = useWindowDimensions();
-    const isLandscape = width > height;
+    const { isLandscape } = useWindowLayout();
     const canUndo = useStore(painting.store, (state) => state.canUndo);
     const canRedo = useStore(painting.store, (state) => state.canRedo);
     const tools = useTools(painting);
     const viewport = useViewport(painting.bounds);
     const { pictures, redrawColor } = usePagePictures(painting);
     const { gesture, shouldIgnoreBack } = useDrawGesture({ viewport, beginAction: tools.beginAction, redrawColor });
-    const actions = usePageActions({ pageId, painting, autosaver, shouldIgnoreBack });
+    const actions = useCanvasActions({ pageId, painting, autosaver, shouldIgnoreBack });
     const editor = { canUndo, canRedo, undo: painting.undo, redo: painting.redo, markFinished: actions.markFinished };
 
     return (

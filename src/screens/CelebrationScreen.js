@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import Backdrop from '../components/Backdrop';
@@ -12,9 +12,7 @@ import { useSharePage } from '../hooks/useSharePage';
 import { useStoreState } from '../hooks/useStoreState';
 import { useStreakSummary } from '../hooks/useStreakSummary';
 import { sizes, spacing } from '../styles/theme';
-
-// Below this window height the buttons share one row, which leaves room for the artwork.
-const COMPACT_HEIGHT = 700;
+import { useWindowLayout } from '../styles/useWindowLayout';
 
 function getSubtitle(lockStatus, { dayCount, bestDayCount }) {
     if (lockStatus === 'unlocked') {
@@ -30,7 +28,7 @@ export default function CelebrationScreen({ navigation, route }) {
     const streakSummary = useStreakSummary();
     const lockStatus = useLockStatus();
     const sharePage = useSharePage();
-    const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+    const { isShort } = useWindowLayout();
 
     return (
         <Backdrop>
@@ -50,25 +48,25 @@ export default function CelebrationScreen({ navigation, route }) {
                 <View style={styles.actionRow}>
                     <Button
                         variant="secondary"
-                        isCompact={isCompact}
+                        isCompact={isShort}
                         icon="printer-outline"
                         label="Print"
-                        onPress={() => navigation.navigate('Print', { pageIds: [pageId] })}
+                        onPress={() => navigation.navigate('Print', { pageIds: [pageId], isColored: true })}
                         style={styles.action}
                     />
                     <Button
                         variant="secondary"
-                        isCompact={isCompact}
+                        isCompact={isShort}
                         icon="export-variant"
                         label="Share"
                         onPress={() => sharePage(pageId)}
                         style={styles.action}
                     />
                     <Button
-                        isCompact={isCompact}
+                        isCompact={isShort}
                         label="Done"
                         onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-                        style={isCompact ? styles.action : styles.wideAction}
+                        style={isShort ? styles.action : styles.wideAction}
                     />
                 </View>
             </Panel>

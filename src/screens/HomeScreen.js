@@ -13,6 +13,7 @@ import Screen from '../components/Screen';
 import StateView from '../components/StateView';
 import { usePendingPhoto } from '../hooks/create/usePendingPhoto';
 import { useAppLockBanner } from '../hooks/useAppLockBanner';
+import { useLockStatus } from '../hooks/useLockStatus';
 import { usePageActions } from '../hooks/usePageActions';
 import { useQuizCard } from '../hooks/useQuizCard';
 import { useSelection } from '../hooks/useSelection';
@@ -20,19 +21,25 @@ import { useServices } from '../hooks/useServices';
 import { useStoreState } from '../hooks/useStoreState';
 import { useStreakSummary } from '../hooks/useStreakSummary';
 import { sizes, spacing } from '../styles/theme';
+import { useWindowLayout } from '../styles/useWindowLayout';
 import { formatCount } from '../utilities/formatCount';
 
 function DailyCards({ onNewPage }) {
+    const appLockBanner = useAppLockBanner();
+    const lockStatus = useLockStatus();
+    const streakSummary = useStreakSummary();
+    const quizCard = useQuizCard();
+
     return (
         <>
-            <AppLockBanner {...useAppLockBanner()} />
+            <AppLockBanner {...appLockBanner} />
             <View style={styles.cards}>
                 <View style={styles.cardColumn}>
-                    <StreakCard {...useStreakSummary()} />
+                    <StreakCard {...streakSummary} areAppsLocked={lockStatus === 'locked'} />
                 </View>
                 <View style={styles.cardColumn}>
                     <Button icon="camera-plus" label="New from photo" onPress={onNewPage} />
-                    <QuizCard {...useQuizCard()} />
+                    <QuizCard {...quizCard} />
                 </View>
             </View>
         </>
@@ -42,6 +49,7 @@ function DailyCards({ onNewPage }) {
 export default function HomeScreen({ navigation }) {
     const { mediaStore } = useServices();
     const { status, pages, damagedCount, load, renamePage } = useStoreState('pages');
+    const { isShort } = useWindowLayout();
     const selection = useSelection();
     const [pageToRename, setPageToRename] = useState(null);
     const showPageActions = usePageActions({ onRename: setPageToRename });
@@ -61,7 +69,8 @@ export default function HomeScreen({ navigation }) {
             {damagedCount > 0 && (
                 <Banner
                     tone="error"
-                    message={`We couldn't open ${formatCount(damagedCount, 'page')}. Your other pages are safe.`}
+                    message={`We couldn’t open ${formatCount(damagedCount, 'page')}. Your other pages are safe.`}
+                    style={styles.damagedBanner}
                 />
             )}
         </View>
@@ -71,14 +80,15 @@ export default function HomeScreen({ navigation }) {
         status === 'error' ? (
             <StateView
                 icon="folder-alert-outline"
-                title="We couldn't load your pages"
+                title="We couldn’t load your pages"
                 message="They are still on this device."
                 actionLabel="Try again"
                 onAction={load}
             />
         ) : (
             <StateView
-                icon="flower-tulip-outline"
+                // In a short window the illustration would push the title off the screen.
+                icon={isShort ? undefined : 'flower-tulip-outline'}
                 title="Make your first page"
                 message="Start from a photo you love, or pick a ready-made page."
             >
@@ -118,6 +128,7 @@ const styles = StyleSheet.create({
     header: { gap: spacing.sm, paddingTop: spacing.sm, marginBottom: -spacing.sm },
     cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
     cardColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: spacing.md },
+    damagedBanner: { marginBottom: spacing.sm },
     sectionTitle: {
         minHeight: sizes.touchTarget,
         flexDirection: 'row',

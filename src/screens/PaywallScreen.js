@@ -13,20 +13,20 @@ import IconButton from '../components/IconButton';
 import LoadingView from '../components/LoadingView';
 import Panel from '../components/Panel';
 import { useExternalLinks } from '../hooks/useExternalLinks';
-import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { usePaywall } from '../hooks/usePaywall';
 import { colors, sizes, spacing } from '../styles/theme';
+import { useWindowLayout } from '../styles/useWindowLayout';
 
 const MIN_FAN_HEIGHT = 104;
 
 function Offer({ paywall }) {
     const { openTerms, openPrivacy } = useExternalLinks();
-    const isNarrowWindow = useIsNarrowWindow();
+    const { isNarrow } = useWindowLayout();
     const { plans, runningAction, storeName } = paywall;
 
     return (
         <>
-            <PremiumBenefits isCompact={isNarrowWindow} />
+            <PremiumBenefits isCompact={isNarrow} />
             {paywall.isStoreUnreachable ? (
                 <StoreUnreachable storeName={storeName} onRetry={paywall.reloadPlans} />
             ) : (
@@ -34,7 +34,7 @@ function Offer({ paywall }) {
                     plans={plans}
                     selectedPlanId={paywall.selectedPlanId}
                     isDisabled={runningAction !== null}
-                    isCompact={isNarrowWindow}
+                    isCompact={isNarrow}
                     onSelect={paywall.selectPlan}
                 />
             )}

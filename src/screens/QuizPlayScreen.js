@@ -31,8 +31,8 @@ export default function QuizPlayScreen({ navigation }) {
             <QuizQuestion {...questionProps} />
             {isQuitRequested && isPlaying && (
                 <Dialog
-                    title="Quit today's quiz?"
-                    message="The timer is still running. If you quit, your score so far counts and you can't play again today."
+                    title="Quit today’s quiz?"
+                    message="The timer is still running. If you quit, your score so far counts and you can’t play again today."
                     actions={[
                         { label: 'Keep playing', onPress: cancelQuit },
                         { label: 'Quit and see my score', variant: 'secondary', onPress: finishAttempt },

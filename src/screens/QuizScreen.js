@@ -17,7 +17,7 @@ const COUNTDOWN_INTERVAL_MS = 10_000;
 const RANK_MAX_AGE_MS = 5 * 60_000;
 const OFFLINE_ERROR = { kind: 'offline' };
 
-function QuizContent() {
+function QuizContent({ onOpenLibrary }) {
     const isOnline = useIsOnline();
     const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS);
     const { query, result, previousResult, nextQuizAt } = useTodayQuiz({ maxAgeMs: RANK_MAX_AGE_MS });
@@ -29,32 +29,39 @@ function QuizContent() {
         return (
             <>
                 {!isOnline && (
-                    <Banner icon="wifi-off" tone="warning" message="You're offline. Your place may have changed." />
+                    <Banner icon="wifi-off" tone="warning" message="You’re offline. Your place may have changed." />
                 )}
                 <QuizResult result={result} nextQuizInMs={nextQuizAt - currentTime} />
             </>
         );
     }
     if (!isOnline) {
-        return <QuizFailure error={OFFLINE_ERROR} hasUnsentAnswers={hasUnsentAnswers} />;
+        return (
+            <QuizFailure
+                error={OFFLINE_ERROR}
+                hasUnsentAnswers={hasUnsentAnswers}
+                actionLabel="Color a page"
+                onAction={onOpenLibrary}
+            />
+        );
     }
     if (hasUnsentAnswers) {
         return submitError ? (
-            <QuizFailure error={submitError} hasUnsentAnswers onRetry={submitAttempt} />
+            <QuizFailure error={submitError} hasUnsentAnswers onAction={submitAttempt} />
         ) : (
             <LoadingView message="Adding up your score…" />
         );
     }
     if (query.isError && !query.isFetching) {
-        return <QuizFailure error={query.error} onRetry={query.refetch} />;
+        return <QuizFailure error={query.error} onAction={query.refetch} />;
     }
     if (!query.isSuccess || currentTime >= nextQuizAt) {
-        return <LoadingView message="Mixing today's colors…" />;
+        return <LoadingView message="Mixing today’s colors…" />;
     }
     return (
         <>
             {attempt?.status === 'expired' && (
-                <Banner message="Your last quiz closed before we could send your answers. Here's a new one." />
+                <Banner message="Your last quiz closed before we could send your answers. Here’s a new one." />
             )}
             {previousResult && (
                 <Banner
@@ -65,7 +72,7 @@ function QuizContent() {
             {start.isError && (
                 <Banner
                     tone="error"
-                    message={start.error.kind === 'offline' ? "You're offline." : "We couldn't start the quiz."}
+                    message={start.error.kind === 'offline' ? 'You’re offline.' : 'We couldn’t start the quiz.'}
                     actionLabel="Try again"
                     onAction={() => start.mutate()}
                 />
@@ -76,10 +83,10 @@ function QuizContent() {
     );
 }
 
-export default function QuizScreen() {
+export default function QuizScreen({ navigation }) {
     return (
         <Screen title="Color Quiz" isScrollable>
-            <QuizContent />
+            <QuizContent onOpenLibrary={() => navigation.navigate('Library')} />
         </Screen>
     );
 }

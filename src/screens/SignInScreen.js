@@ -89,6 +89,6 @@ export default function SignInScreen({ route }) {
 const styles = StyleSheet.create({
     screen: { flex: 1 },
     content: { flexGrow: 1, gap: spacing.xl, padding: spacing.lg },
-    branding: { flexGrow: 1 },
+    branding: { flexGrow: 1, gap: spacing.xs },
     card: { width: '100%', maxWidth: sizes.sidePanelWidth, alignSelf: 'center', gap: spacing.md, padding: spacing.xl },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Banner from '../components/Banner';
+import AppText from '../components/AppText';
 import Button from '../components/Button';
 import SourceOption from '../components/create/SourceOption';
 import SubjectTip from '../components/create/SubjectTip';
@@ -8,7 +8,7 @@ import Screen from '../components/Screen';
 import StateView from '../components/StateView';
 import { useGuardedAction } from '../hooks/useGuardedAction';
 import { useServices } from '../hooks/useServices';
-import { spacing } from '../styles/theme';
+import { colors, spacing } from '../styles/theme';
 
 export default function SourceScreen({ navigation }) {
     const { photoPicker, device } = useServices();
@@ -22,7 +22,7 @@ export default function SourceScreen({ navigation }) {
                 navigation.navigate('Adjust', { photo });
             }
         },
-        { title: "We couldn't get that photo", message: 'Try again, or choose another photo.' },
+        { title: 'We couldn’t get that photo', message: 'Try again, or choose another photo.' },
     );
     const openGallery = () => choosePhoto(photoPicker.pickFromGallery);
     const openCamera = () => choosePhoto(photoPicker.takePhoto);
@@ -46,6 +46,7 @@ export default function SourceScreen({ navigation }) {
                 </StateView>
             ) : (
                 <>
+                    <SubjectTip />
                     <View style={styles.options}>
                         <SourceOption
                             isPrimary
@@ -56,8 +57,9 @@ export default function SourceScreen({ navigation }) {
                         />
                         <SourceOption icon="camera" label="Camera" description="Take a new one" onPress={openCamera} />
                     </View>
-                    <SubjectTip />
-                    <Banner icon="shield-check-outline" message="Your photo never leaves this device." />
+                    <AppText variant="caption" color={colors.secondaryText} isCentered>
+                        Your photo never leaves this device.
+                    </AppText>
                 </>
             )}
         </Screen>
@@ -65,5 +67,5 @@ export default function SourceScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+    options: { flexDirection: 'row', gap: spacing.md },
 });

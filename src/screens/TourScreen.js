@@ -7,9 +7,9 @@ import Button from '../components/Button';
 import PageDots from '../components/tour/PageDots';
 import TourCard from '../components/tour/TourCard';
 import { TOUR_CARDS } from '../components/tour/tourCards';
-import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useStoreState } from '../hooks/useStoreState';
 import { sizes, spacing } from '../styles/theme';
+import { useWindowLayout } from '../styles/useWindowLayout';
 
 const MAX_CARD_HEIGHT = 700;
 // Height over width.
@@ -18,7 +18,7 @@ const MAX_CARD_ASPECT_RATIO = 1.45;
 export default function TourScreen({ navigation }) {
     const completeTour = useStoreState('tour', (state) => state.completeTour);
     const { width } = useWindowDimensions();
-    const isNarrowWindow = useIsNarrowWindow();
+    const { isNarrow } = useWindowLayout();
     const isMotionReduced = useReducedMotion();
     const pagerRef = useRef(null);
     const [cardIndex, setCardIndex] = useState(0);
@@ -66,7 +66,7 @@ export default function TourScreen({ navigation }) {
                                 {...card}
                                 width={width}
                                 isCurrent={index === cardIndex}
-                                isCompact={isNarrowWindow}
+                                isCompact={isNarrow}
                             />
                         ))}
                     </ScrollView>

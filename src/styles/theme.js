@@ -1,6 +1,5 @@
 export const colors = {
     primary: '#E41366',
-    primaryPressed: '#C40E56',
     link: '#C40E56',
     selectedTint: '#FDE7F0',
     accent: '#94FEEC',
@@ -44,7 +43,7 @@ export const typography = {
     footnote: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 
 export const radii = { paper: 6, field: 12, option: 16, card: 20, panel: 24, pill: 999 };
 
@@ -58,10 +57,14 @@ export const shadows = {
 export const sizes = {
     touchTarget: 44,
     button: 52,
+    // The height of slider and progress tracks, and of the mint stripe.
+    track: 6,
     contentWidth: 560,
     sidePanelWidth: 400,
+    // Layouts hold up to this font scale. iOS offers more than 3.
+    maxFontScale: 2,
     // Text inside a bar of fixed proportions stops growing at this font scale.
     maxBarFontScale: 1.3,
 };
 
-export const opacities = { pressed: 0.65, disabled: 0.4 };
+export const opacities = { pressed: 0.55, disabled: 0.4 };

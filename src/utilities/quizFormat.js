@@ -1,19 +1,19 @@
 const MINUTE_MS = 60_000;
 const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
 
-function formatCount(count) {
-    return count.toLocaleString('en-US');
+function formatNumber(number) {
+    return number.toLocaleString('en-US');
 }
 
 // Hermes has no Intl.PluralRules.
 export function formatOrdinal(number) {
     const isTeen = number % 100 >= 11 && number % 100 <= 13;
     const suffix = isTeen ? 'th' : (ORDINAL_SUFFIXES[number % 10] ?? 'th');
-    return formatCount(number) + suffix;
+    return formatNumber(number) + suffix;
 }
 
 export function formatRank({ rank, playerCount }) {
-    return `${formatOrdinal(rank)} of ${formatCount(playerCount)}`;
+    return `${formatOrdinal(rank)} of ${formatNumber(playerCount)}`;
 }
 
 /** Uses the integers instead of the API's `percentile`, because 0.07 * 100 would round up to 8. */

@@ -33,7 +33,7 @@ test('check 4: offline, a fill and a marker stroke persist after leaving and ret
         RASPBERRY_PIXEL,
         [228, 19, 102, 209],
     ]);
-    expect(screen.queryByText(/offline|couldn't|try again/i)).toBeNull();
+    expect(screen.queryByText(/offline|couldn’t|try again/i)).toBeNull();
 });
 
 test('check 5: fill colors only the tapped shape, and undo removes it', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { callFunction, createPremiumUser } from '../support/backend';
 import { createSignedInServices } from '../support/backendServices';
 import { submitTodayQuiz } from '../support/quizRequests';
@@ -38,7 +38,7 @@ test('a second submission shows the result that another device stored first', as
     const user = await createPremiumUser();
     await renderApp(await createSignedInServices(user));
     await startQuiz();
-    await submitTodayQuiz(user);
+    await act(() => submitTodayQuiz(user));
 
     await quitQuiz();
 

@@ -19,13 +19,13 @@ test('check 12: a message written offline goes from queued to sent on reconnecti
     await openSupportChat();
     await sendMessage('How do I print?');
     await screen.findByText('Waiting to send');
-    expect(await listMessageBodies(user)).toEqual([]);
+    expect(await act(() => listMessageBodies(user))).toEqual([]);
 
     act(() => services.network.setIsOnline(true));
 
     expect(await screen.findByText(/^Sent · /)).toBeOnTheScreen();
     expect(screen.queryByText('Waiting to send')).not.toBeOnTheScreen();
-    expect(await listMessageBodies(user)).toEqual(['How do I print?']);
+    expect(await act(() => listMessageBodies(user))).toEqual(['How do I print?']);
 });
 
 test('a message whose response is lost is stored and shown once', async () => {
@@ -41,5 +41,5 @@ test('a message whose response is lost is stored and shown once', async () => {
     await act(() => postSpy.mock.results[1].value);
 
     expect(screen.getAllByText('How do I print?')).toHaveLength(1);
-    expect(await listMessageBodies(user)).toEqual(['How do I print?']);
+    expect(await act(() => listMessageBodies(user))).toEqual(['How do I print?']);
 });

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
     getPreviewLineArt,
@@ -41,7 +42,7 @@ test.each([
 
     await pickGalleryPhoto();
 
-    expect(await screen.findByText("We can't open this photo")).toBeOnTheScreen();
+    expect(await screen.findByText('We can’t open this photo')).toBeOnTheScreen();
 });
 
 test('shows the clear-subject hint for a blank wall', async () => {
@@ -154,4 +155,25 @@ test('asks before discarding a clean-up', async () => {
     await pressControl('Back');
 
     expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('erases nothing when the system cancels the drag', async () => {
+    await renderApp();
+    await openAdjust();
+    await pressControl('Clean up');
+
+    const events = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.CANCELLED].map((state) => ({ state, x: 0, y: 0 }));
+    await act(async () => fireGestureHandler(getByGestureTestId('erase-lines'), events));
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
+test('a screen reader can move a corner of the crop', async () => {
+    await renderApp();
+    await openAdjust();
+    await pressControl('Crop and rotate');
+
+    stepSlider('Crop corner, top left', 'decrement', 10);
+
+    expect(screen.getByLabelText('Crop corner, top left')).toHaveAccessibilityValue({ text: '25% of the photo' });
 });

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createFakeNetwork } from '../fakes/fakeSystemState';
-import { returnToForeground, seedAppLock } from '../support/habitSteps';
+import { returnToForeground } from '../support/accountSteps';
+import { seedAppLock } from '../support/habitSteps';
 import { pressControl, renderApp } from '../support/renderApp';
 
 const DISCLOSURE = 'It never reads your screen or your typing.';

@@ -73,7 +73,7 @@ describe('saving', () => {
 
         await pressControl('Try again');
 
-        await waitFor(() => expect(screen.queryAllByText(/Saving|isn't saved/).length).toBe(0));
+        await waitFor(() => expect(screen.queryAllByText(/Saving|isn’t saved/).length).toBe(0));
         expect(await readSavedPixels(services, INSIDE_SQUARE)).toEqual([RASPBERRY_PIXEL]);
     });
 });
@@ -142,7 +142,7 @@ describe('Mark finished', () => {
 
         await pressControl('Mark finished');
 
-        await screen.findByText("Couldn't save this page");
+        await screen.findByText('We couldn’t save this page');
         expect((await readStoredPage(services)).status).toBe('draft');
     });
 });
@@ -156,7 +156,7 @@ describe('opening', () => {
         services.mediaStore.files.set(colorLayerPath, Uint8Array.of(1, 2, 3));
         await renderApp(services);
         await pressControl(/^Square/);
-        await screen.findByText("This page won't open");
+        await screen.findByText('This page won’t open');
         return { files: services.mediaStore.files, colorLayerPath, intactBytes };
     }
 
@@ -182,6 +182,6 @@ describe('opening', () => {
 
         await openLink('linnet://canvas/deleted-page');
 
-        expect(await screen.findByText("This page isn't here")).toBeOnTheScreen();
+        expect(await screen.findByText('This page isn’t here')).toBeOnTheScreen();
     });
 });

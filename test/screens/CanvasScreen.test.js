@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import App from '../../App';
 import { drawOnCanvas, tapCanvas, touchCanvas } from '../support/canvasGestures';
@@ -114,6 +114,15 @@ test('a color from a palette joins the tray', async () => {
 
     expect(screen.queryByText('Skin tones')).toBeNull();
     expect(getRadio('Deep warm')).toBeChecked();
+});
+
+test('choosing a color in the tray keeps the order of the tray', async () => {
+    await renderCanvas();
+
+    await pressControl('Yellow', 'radio');
+
+    const [firstSwatch] = within(screen.getByLabelText('Colors')).getAllByRole('radio');
+    expect(firstSwatch).toHaveAccessibleName('Raspberry');
 });
 
 test('a screen reader can mix a custom color', async () => {

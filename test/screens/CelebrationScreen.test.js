@@ -26,12 +26,12 @@ test('says that the apps are open when the lock is on', async () => {
     expect(screen.getByText('Your apps are open until midnight.')).toBeOnTheScreen();
 });
 
-test('Print opens the print preview', async () => {
+test('Print opens the print preview in color', async () => {
     await openCelebration();
 
     await pressControl('Print');
 
-    expect(await screen.findByRole('heading', { name: 'Print' })).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: 'Colored' })).toBeChecked();
 });
 
 test('Share offers the export formats', async () => {

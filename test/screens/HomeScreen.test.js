@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices';
+import { seedAppLock } from '../support/habitSteps';
 import { choosePageAction, getGridTitles } from '../support/pageSteps';
 import { pressControl, renderApp, TEST_UID } from '../support/renderApp';
 import { loadStoredPages, seedPage } from '../support/seedPage';
@@ -71,7 +72,7 @@ test('keeps the typed title when it cannot be stored', async () => {
 
     await renameSquare('Rex');
 
-    await screen.findByText(/couldn't save the name/);
+    await screen.findByText(/couldn’t save the name/);
     expect(screen.getByLabelText('Page name')).toHaveDisplayValue('Rex');
 });
 
@@ -100,7 +101,7 @@ test('reports a damaged page record', async () => {
 
     await renderApp(services);
 
-    expect(screen.getByText(/couldn't open 1 page/)).toBeOnTheScreen();
+    expect(screen.getByText(/couldn’t open 1 page/)).toBeOnTheScreen();
 });
 
 test('loads the pages on retry after a failed read', async () => {
@@ -112,4 +113,13 @@ test('loads the pages on retry after a failed read', async () => {
     await pressControl('Try again');
 
     expect(await screen.findByRole('button', { name: 'Square' })).toBeOnTheScreen();
+});
+
+test('says how to unlock the apps while they are locked', async () => {
+    const services = createFakeServices();
+    await seedAppLock(services, ['com.example.clips']);
+
+    await renderApp(services);
+
+    expect(await screen.findByText('Finish a page to unlock your apps.')).toBeOnTheScreen();
 });

@@ -35,7 +35,7 @@ test('explains a copy that cannot be saved', async () => {
 
     await pressControl('Songbird');
 
-    expect(await screen.findByText("We couldn't save this page")).toBeOnTheScreen();
+    expect(await screen.findByText('We couldn’t save this page')).toBeOnTheScreen();
 });
 
 test('keeps the selection across categories', async () => {
@@ -47,4 +47,26 @@ test('keeps the selection across categories', async () => {
     await pressControl('Select all');
 
     expect(screen.getByRole('button', { name: 'Print 27 pages' })).toBeEnabled();
+});
+
+test('Deselect all clears only the visible category', async () => {
+    await renderLibrary();
+    await pressControl('Select');
+    await pressControl('Select all');
+
+    await pressControl('Letters', 'radio');
+    await pressControl('Deselect all');
+
+    expect(screen.getByRole('button', { name: 'Print 35 pages' })).toBeEnabled();
+});
+
+test('keeps the selection after returning from Print', async () => {
+    await renderLibrary();
+    await pressControl('Select');
+    await pressControl('Songbird', 'checkbox');
+    await pressControl('Print 1 page');
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('checkbox', { name: 'Songbird' })).toBeChecked();
 });

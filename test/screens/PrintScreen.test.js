@@ -91,7 +91,7 @@ test('explains a printer failure', async () => {
 
     await pressControl('Print 5 sheets');
 
-    expect(await screen.findByText("We couldn't prepare your pages")).toBeOnTheScreen();
+    expect(await screen.findByText('We couldn’t prepare your pages')).toBeOnTheScreen();
 });
 
 test('embeds the color layer for the Colored style', async () => {

@@ -45,13 +45,22 @@ describe('before playing', () => {
 
         await openQuizTab();
 
-        expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+        expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    });
+
+    test('offers the Library while offline', async () => {
+        services.network.setIsOnline(false);
+        await openQuizTab();
+
+        await pressControl('Color a page');
+
+        expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
     });
 
     test.each(['timeout', 'server'])('offers a retry after a %s error', async (kind) => {
         quizApi.getQuizResult.mockRejectedValue(new RequestError('Failed', { kind }));
         await openQuizTab();
-        await screen.findByText("We couldn't load the quiz");
+        await screen.findByText('We couldn’t load the quiz');
         quizApi.getQuizResult.mockResolvedValue(NEXT_DAY);
 
         await pressControl('Try again');
@@ -181,7 +190,7 @@ describe('after playing', () => {
     test('keeps the result on screen when the connection drops', async () => {
         await setIsOnline(false);
 
-        expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+        expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
         expect(screen.getByText('413 points')).toBeOnTheScreen();
     });
 

@@ -30,7 +30,7 @@ test('explains a picker failure', async () => {
 
     await pickGalleryPhoto();
 
-    expect(await screen.findByText("We couldn't get that photo")).toBeOnTheScreen();
+    expect(await screen.findByText('We couldn’t get that photo')).toBeOnTheScreen();
 });
 
 test('resumes a camera shot after Android has restarted the activity', async () => {

@@ -50,13 +50,13 @@ describe('thread', () => {
 
         await renderChat();
 
-        expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+        expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
     });
 
     test('offers a retry when the thread cannot be loaded', async () => {
         supportApi.listMessages.mockRejectedValue(SERVER_ERROR);
         await renderChat();
-        await screen.findByText("We couldn't load your chat");
+        await screen.findByText('We couldn’t load your chat');
         supportApi.listMessages.mockResolvedValue([QUESTION]);
 
         await pressControl('Try again');

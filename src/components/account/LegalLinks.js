@@ -1,14 +1,15 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, opacities, sizes, spacing } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../../styles/theme';
+import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 
 function LegalLink({ label, onPress }) {
     return (
-        <Pressable role="link" onPress={onPress} style={({ pressed }) => [styles.link, pressed && styles.pressed]}>
+        <AppPressable role="link" onPress={onPress} style={styles.link}>
             <AppText variant="footnote" color={colors.secondaryText} style={styles.label}>
                 {label}
             </AppText>
-        </Pressable>
+        </AppPressable>
     );
 }
 
@@ -25,5 +26,4 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginVertical: -spacing.sm },
     link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
     label: { textDecorationLine: 'underline' },
-    pressed: { opacity: opacities.pressed },
 });

@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, opacities, radii, spacing } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../styles/theme';
 import { getSavingsPercent, PLAN_IDS, PLAN_PERIODS } from '../../utilities/plans';
+import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Icon from '../Icon';
@@ -8,12 +9,12 @@ import Icon from '../Icon';
 function PlanOption({ plan, savingsPercent, isSelected, isDisabled, isCompact, onPress }) {
     const { title, unit } = PLAN_PERIODS[plan.period];
     return (
-        <Pressable
+        <AppPressable
             role="radio"
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={onPress}
-            style={({ pressed }) => [styles.option, isSelected && styles.selected, pressed && styles.pressed]}
+            style={[styles.option, isSelected && styles.selected]}
         >
             <Icon
                 name={isSelected ? 'check-circle' : 'circle-outline'}
@@ -27,7 +28,7 @@ function PlanOption({ plan, savingsPercent, isSelected, isDisabled, isCompact, o
                 </View>
                 <AppText variant="bodyBold">{`${plan.displayPrice} / ${unit}`}</AppText>
             </View>
-        </Pressable>
+        </AppPressable>
     );
 }
 
@@ -76,7 +77,6 @@ const styles = StyleSheet.create({
         borderColor: colors.workspace,
     },
     selected: { borderColor: colors.primary, backgroundColor: colors.selectedTint },
-    pressed: { opacity: opacities.pressed },
     details: { flex: 1 },
     detailsRow: {
         flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
 import AppText from '../AppText';
-import Icon from '../Icon';
+import IconText from '../IconText';
 
 const BENEFITS = [
     { icon: 'camera', label: 'Unlimited pages from your photos' },
@@ -16,12 +16,9 @@ export default function PremiumBenefits({ isCompact }) {
                 Color everything you love
             </AppText>
             {BENEFITS.map(({ icon, label }) => (
-                <View key={icon} style={styles.row}>
-                    <Icon name={icon} size={22} color={colors.primary} />
-                    <AppText variant={isCompact ? 'caption' : 'body'} style={styles.label}>
-                        {label}
-                    </AppText>
-                </View>
+                <IconText key={icon} icon={icon} variant={isCompact ? 'caption' : 'body'}>
+                    {label}
+                </IconText>
             ))}
         </View>
     );
@@ -29,6 +26,4 @@ export default function PremiumBenefits({ isCompact }) {
 
 const styles = StyleSheet.create({
     benefits: { gap: spacing.sm, paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    label: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles/theme';
-import AppText from '../AppText';
+import AlertText from '../AlertText';
 import Button from '../Button';
 import Icon from '../Icon';
 
@@ -9,9 +9,11 @@ export default function StoreUnreachable({ storeName, onRetry }) {
         <>
             <View style={styles.box}>
                 <Icon name="store-off-outline" size={36} color={colors.secondaryText} />
-                <AppText role="alert" color={colors.secondaryText} isCentered>
-                    We can’t reach {storeName} to get the prices. Check your connection.
-                </AppText>
+                <AlertText
+                    message={`We can’t reach ${storeName} to get the prices. Check your connection.`}
+                    color={colors.secondaryText}
+                    isCentered
+                />
             </View>
             <Button label="Reload prices" onPress={onRetry} />
         </>

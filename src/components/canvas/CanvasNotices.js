@@ -28,7 +28,7 @@ export default function CanvasNotices({
             {hasSaveFailed && !isSaving && (
                 <Banner
                     tone="error"
-                    message="Your latest coloring isn't saved. Your device may be full."
+                    message="Your latest coloring isn’t saved. Your device may be full."
                     actionLabel="Try again"
                     onAction={onRetrySave}
                     style={styles.banner}

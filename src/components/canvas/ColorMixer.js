@@ -65,10 +65,16 @@ export default function ColorMixer({ initialColor, onSelect }) {
             />
             <View style={styles.result}>
                 <View style={[styles.preview, { backgroundColor: color }]} />
-                <AppText variant="label" style={styles.hexCode}>
+                <AppText variant="label" maxFontSizeMultiplier={sizes.maxBarFontScale} style={styles.hexCode}>
                     {color}
                 </AppText>
-                <Button label="Use this color" isCompact onPress={() => onSelect(color)} style={styles.button} />
+                <Button
+                    label="Use this color"
+                    isCompact
+                    maxFontSizeMultiplier={sizes.maxBarFontScale}
+                    onPress={() => onSelect(color)}
+                    style={styles.button}
+                />
             </View>
         </View>
     );

@@ -18,7 +18,13 @@ export default function ColorPicker({ color, recentColors, onSelect, onClose }) 
     return (
         <View style={styles.picker}>
             <View style={styles.header}>
-                <SegmentedControl label="Colors" options={MODES} value={mode} onChange={setMode} style={styles.modes} />
+                <SegmentedControl
+                    label="Color source"
+                    options={MODES}
+                    value={mode}
+                    onChange={setMode}
+                    style={styles.modes}
+                />
                 {onClose && <IconButton icon="close" label="Close colors" onPress={onClose} />}
             </View>
             <ScrollView key={mode} alwaysBounceVertical={false} contentContainerStyle={styles.content}>

@@ -1,6 +1,6 @@
-import { Modal, Pressable, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, StyleSheet } from 'react-native';
 import { colors, spacing } from '../../styles/theme';
+import AppModal from '../AppModal';
 import Panel from '../Panel';
 import ColorPicker from './ColorPicker';
 
@@ -8,21 +8,23 @@ import ColorPicker from './ColorPicker';
 export default function ColorSheet(pickerProps) {
     const { onClose } = pickerProps;
     return (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
-            {/* An Android modal is a window of its own, outside the app's gesture root. */}
-            <GestureHandlerRootView style={styles.scrim}>
-                <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.fill} />
-                <Panel style={styles.sheet} contentStyle={styles.fill}>
-                    <ColorPicker {...pickerProps} />
-                </Panel>
-            </GestureHandlerRootView>
-        </Modal>
+        <AppModal onDismiss={onClose}>
+            <Pressable
+                aria-hidden
+                accessible={false}
+                onPress={onClose}
+                style={[StyleSheet.absoluteFill, styles.scrim]}
+            />
+            <Panel style={styles.sheet} contentStyle={styles.content}>
+                <ColorPicker {...pickerProps} />
+            </Panel>
+        </AppModal>
     );
 }
 
 const styles = StyleSheet.create({
     // Lighter than a dialog's scrim, so that colors can be compared with the page.
-    scrim: { flex: 1, backgroundColor: colors.pressedOverlay },
-    fill: { flex: 1 },
-    sheet: { height: 450, maxHeight: '85%', paddingHorizontal: spacing.sm },
+    scrim: { backgroundColor: colors.pressedOverlay },
+    sheet: { height: 470, maxHeight: '85%', marginTop: 'auto', paddingHorizontal: spacing.sm },
+    content: { flex: 1 },
 });

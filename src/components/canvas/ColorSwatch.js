@@ -1,20 +1,21 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, opacities, radii, sizes } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes } from '../../styles/theme';
 import { getColorName } from '../../utilities/palettes';
+import AppPressable from '../AppPressable';
 
 const RING_WIDTH = 2;
 
 export default function ColorSwatch({ color, isSelected, onSelect }) {
     return (
-        <Pressable
+        <AppPressable
             role="radio"
             aria-label={getColorName(color)}
             aria-checked={isSelected}
             onPress={() => onSelect(color)}
-            style={({ pressed }) => [styles.ring, isSelected && styles.selected, pressed && styles.pressed]}
+            style={[styles.ring, isSelected && styles.selected]}
         >
             <View style={[styles.swatch, { backgroundColor: color }]} />
-        </Pressable>
+        </AppPressable>
     );
 }
 
@@ -29,5 +30,4 @@ const styles = StyleSheet.create({
     },
     selected: { borderColor: colors.text },
     swatch: { flex: 1, borderRadius: radii.pill, borderWidth: 1, borderColor: colors.pressedOverlay },
-    pressed: { opacity: opacities.pressed },
 });

@@ -1,7 +1,7 @@
 import { colord } from 'colord';
-import { Pressable, StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { colors, opacities, sizes } from '../../styles/theme';
+import { colors, sizes } from '../../styles/theme';
+import AppPressable from '../AppPressable';
 
 const WEDGE_COUNT = 12;
 const WHEEL_RADIUS = 18;
@@ -18,12 +18,7 @@ const WEDGES = Array.from({ length: WEDGE_COUNT }, (_, index) => ({
 
 export default function ColorWheelButton({ onPress }) {
     return (
-        <Pressable
-            role="button"
-            aria-label="More colors"
-            onPress={onPress}
-            style={({ pressed }) => pressed && styles.pressed}
-        >
+        <AppPressable role="button" aria-label="More colors" onPress={onPress}>
             <Svg width={sizes.touchTarget} height={sizes.touchTarget} viewBox="-22 -22 44 44" aria-hidden>
                 {WEDGES.map(({ path, color }) => (
                     <Path key={color} d={path} fill={color} />
@@ -31,10 +26,6 @@ export default function ColorWheelButton({ onPress }) {
                 <Circle r={9} fill={colors.surface} />
                 <Path d="M-4 0H4M0-4V4" stroke={colors.text} strokeWidth={2} strokeLinecap="round" />
             </Svg>
-        </Pressable>
+        </AppPressable>
     );
 }
-
-const styles = StyleSheet.create({
-    pressed: { opacity: opacities.pressed },
-});

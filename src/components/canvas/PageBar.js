@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, opacities, radii, sizes, spacing } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../styles/theme';
+import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
@@ -7,18 +8,18 @@ import IconButton from '../IconButton';
 export default function PageBar({ staysInLines, onStaysInLinesChange, onPrint, onShare }) {
     return (
         <View style={styles.bar}>
-            <Pressable
+            <AppPressable
                 role="switch"
                 aria-label="Stay in the lines"
                 aria-checked={staysInLines}
                 onPress={() => onStaysInLinesChange(!staysInLines)}
-                style={({ pressed }) => [styles.toggle, staysInLines && styles.checked, pressed && styles.pressed]}
+                style={[styles.toggle, staysInLines && styles.checked]}
             >
                 <Icon name={staysInLines ? 'check-circle' : 'circle-outline'} size={20} />
                 <AppText variant="label" maxFontSizeMultiplier={sizes.maxBarFontScale} style={styles.label}>
                     Stay in the lines
                 </AppText>
-            </Pressable>
+            </AppPressable>
             <IconButton icon="printer-outline" label="Print" isFilled onPress={onPrint} />
             <IconButton icon="export-variant" label="Share" isFilled onPress={onShare} />
         </View>
@@ -47,5 +48,4 @@ const styles = StyleSheet.create({
     },
     checked: { backgroundColor: colors.accent },
     label: { flexShrink: 1 },
-    pressed: { opacity: opacities.pressed },
 });

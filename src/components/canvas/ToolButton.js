@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { opacities, sizes } from '../../styles/theme';
+import { sizes } from '../../styles/theme';
 import { TOOLS } from '../../utilities/canvasTools';
+import AppPressable from '../AppPressable';
 import ToolIllustration, { ILLUSTRATION_SIZE } from './ToolIllustration';
 
 const RISE_DISTANCE = 18;
@@ -13,17 +14,17 @@ export default function ToolButton({ tool, color, isSelected, onPress }) {
     }));
 
     return (
-        <Pressable
+        <AppPressable
             role="radio"
             aria-label={TOOLS[tool].label}
             aria-checked={isSelected}
             onPress={onPress}
-            style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+            style={styles.button}
         >
             <Animated.View style={riseStyle}>
                 <ToolIllustration tool={tool} color={color} />
             </Animated.View>
-        </Pressable>
+        </AppPressable>
     );
 }
 
@@ -35,5 +36,4 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         overflow: 'hidden',
     },
-    pressed: { opacity: opacities.pressed },
 });

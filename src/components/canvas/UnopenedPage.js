@@ -14,7 +14,7 @@ export default function UnopenedPage({ status, onBack, onRetry }) {
                 {status === 'missing' && (
                     <StateView
                         icon="file-search-outline"
-                        title="This page isn't here"
+                        title="This page isn’t here"
                         message="It may have been deleted, or made on another device."
                         actionLabel="Choose another page"
                         onAction={onBack}
@@ -23,8 +23,8 @@ export default function UnopenedPage({ status, onBack, onRetry }) {
                 {status === 'damaged' && (
                     <StateView
                         icon="image-broken-variant"
-                        title="This page won't open"
-                        message="Part of it couldn't be read. Nothing was changed or deleted."
+                        title="This page won’t open"
+                        message="Part of it couldn’t be read. Nothing was changed or deleted."
                         actionLabel="Try again"
                         onAction={onRetry}
                     />

@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, shadows, spacing } from '../../styles/theme';
+import { colors } from '../../styles/theme';
 import AppText from '../AppText';
-import AspectFitView from '../AspectFitView';
 import Button from '../Button';
 import EditorLayout from '../EditorLayout';
 import IconButton from '../IconButton';
 import LineArtView from '../LineArtView';
 import SliderRow from '../SliderRow';
 import EraserOverlay from './EraserOverlay';
+import FittedSheet from './FittedSheet';
 
 export default function CleanUpEditor({ lineArt, isInverted, erasures, onChangeErasures, onClose }) {
     const [diameter, setDiameter] = useState(24);
@@ -23,18 +22,18 @@ export default function CleanUpEditor({ lineArt, isInverted, erasures, onChangeE
         />
     );
     const preview = (
-        <AspectFitView contentSize={lineArt} style={styles.preview}>
+        <FittedSheet contentSize={lineArt}>
             {(size) => (
-                <View style={shadows.paper}>
+                <>
                     <LineArtView lineArt={lineArt} isInverted={isInverted} label="Your coloring page" style={size} />
                     <EraserOverlay
                         scale={size.width / lineArt.width}
                         diameter={diameter}
                         onErase={(erasure) => onChangeErasures((current) => [...current, erasure])}
                     />
-                </View>
+                </>
             )}
-        </AspectFitView>
+        </FittedSheet>
     );
 
     return (
@@ -52,7 +51,3 @@ export default function CleanUpEditor({ lineArt, isInverted, erasures, onChangeE
         </EditorLayout>
     );
 }
-
-const styles = StyleSheet.create({
-    preview: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
-});

@@ -8,6 +8,7 @@ import AppText from '../AppText';
 import AspectFitView from '../AspectFitView';
 import Button from '../Button';
 import EditorLayout from '../EditorLayout';
+import LabeledIconButton from '../LabeledIconButton';
 import CropFrame from './CropFrame';
 
 /** `photo` is the unframed photo, as `{ uri, width, height }`. */
@@ -20,8 +21,8 @@ export default function CropEditor({ photo, initialFraming, hasErasures, onApply
 
     const tools = [
         { label: 'Rotate', icon: 'rotate-right', onPress: () => setFraming(rotateFraming) },
-        { label: 'Whole photo', icon: 'fit-to-screen-outline', onPress: () => cropToShape(rotatedSize) },
-        { label: 'Page shape', icon: 'crop-portrait', onPress: () => cropToShape(PAPER_SIZES.a4) },
+        { label: 'Original', icon: 'fit-to-screen-outline', onPress: () => cropToShape(rotatedSize) },
+        { label: 'Page', icon: 'crop-portrait', onPress: () => cropToShape(PAPER_SIZES.a4) },
         { label: 'Square', icon: 'crop-square', onPress: () => cropToShape({ width: 1, height: 1 }) },
     ];
 
@@ -55,11 +56,11 @@ export default function CropEditor({ photo, initialFraming, hasErasures, onApply
             <AppText variant="caption" color={colors.secondaryText} isCentered>
                 {hasErasures
                     ? 'A new crop brings back the lines you cleaned up.'
-                    : 'Drag the corners close to your subject.'}
+                    : 'Drag the corners in to your subject.'}
             </AppText>
             <View style={styles.tools}>
                 {tools.map((tool) => (
-                    <Button key={tool.label} variant="secondary" isCompact style={styles.tool} {...tool} />
+                    <LabeledIconButton key={tool.label} style={styles.tool} {...tool} />
                 ))}
             </View>
         </EditorLayout>
@@ -69,6 +70,6 @@ export default function CropEditor({ photo, initialFraming, hasErasures, onApply
 const styles = StyleSheet.create({
     preview: { marginHorizontal: spacing.xxl, marginVertical: spacing.md },
     photoBounds: { alignItems: 'center', justifyContent: 'center' },
-    tools: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md, marginBottom: spacing.xs },
-    tool: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: spacing.sm },
+    tools: { flexDirection: 'row', marginTop: spacing.md, marginBottom: spacing.xs },
+    tool: { flex: 1 },
 });

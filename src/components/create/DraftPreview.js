@@ -1,42 +1,46 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { shadows, spacing } from '../../styles/theme';
-import AspectFitView from '../AspectFitView';
+import { spacing } from '../../styles/theme';
 import LineArtView from '../LineArtView';
 import ProgressBar from '../ProgressBar';
+import StateIllustration from '../StateIllustration';
+import FittedSheet from './FittedSheet';
 
 /** Shows `photo` when given, otherwise `lineArt`, or the progress of its first conversion. */
 export default function DraftPreview({ photo, lineArt, isInverted, progress }) {
-    if (!photo && !lineArt) {
-        return <ProgressBar label="Drawing your page…" progress={progress} style={styles.progress} />;
+    if (photo) {
+        return (
+            <FittedSheet contentSize={photo}>
+                {(size) => (
+                    <Image
+                        source={photo.uri}
+                        cachePolicy="none"
+                        accessible
+                        accessibilityLabel="Your photo"
+                        style={size}
+                    />
+                )}
+            </FittedSheet>
+        );
+    }
+    if (lineArt) {
+        return (
+            <FittedSheet contentSize={lineArt}>
+                {(size) => (
+                    <LineArtView lineArt={lineArt} isInverted={isInverted} label="Your coloring page" style={size} />
+                )}
+            </FittedSheet>
+        );
     }
     return (
-        <AspectFitView contentSize={photo ?? lineArt} style={styles.preview}>
-            {(size) => (
-                <View style={shadows.paper}>
-                    {photo ? (
-                        <Image
-                            source={photo.uri}
-                            cachePolicy="none"
-                            accessible
-                            accessibilityLabel="Your photo"
-                            style={size}
-                        />
-                    ) : (
-                        <LineArtView
-                            lineArt={lineArt}
-                            isInverted={isInverted}
-                            label="Your coloring page"
-                            style={size}
-                        />
-                    )}
-                </View>
-            )}
-        </AspectFitView>
+        <View style={styles.pending}>
+            <StateIllustration icon="draw" />
+            <ProgressBar label="Drawing your page…" progress={progress} style={styles.progress} />
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    preview: { marginHorizontal: spacing.lg },
-    progress: { flex: 1, alignSelf: 'center', width: 220 },
+    pending: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+    progress: { width: 200 },
 });

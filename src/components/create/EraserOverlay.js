@@ -21,9 +21,13 @@ export default function EraserOverlay({ scale, diameter, onErase }) {
         .maxPointers(1)
         .onBegin(addPoint)
         .onUpdate(addPoint)
-        .onFinalize(() => {
+        .onFinalize(({ numberOfPointers }, isSuccessful) => {
             const points = trail.get().map(({ x, y }) => ({ x: x / scale, y: y / scale }));
-            scheduleOnRN(onErase, { radius: diameter / 2 / scale, points });
+            // A tap fails the pan, as a second finger or a cancellation by the system does.
+            const isTap = points.length === 1 && numberOfPointers <= 1;
+            if (isSuccessful || isTap) {
+                scheduleOnRN(onErase, { radius: diameter / 2 / scale, points });
+            }
             trail.set([]);
         });
 

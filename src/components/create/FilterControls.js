@@ -40,5 +40,5 @@ export default function FilterControls({ filter, onChange }) {
 }
 
 const styles = StyleSheet.create({
-    presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+    presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

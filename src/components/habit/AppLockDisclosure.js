@@ -3,7 +3,7 @@ import { colors, spacing } from '../../styles/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
-import Icon from '../Icon';
+import IconText from '../IconText';
 import StateView from '../StateView';
 
 const DISCLOSURES = [
@@ -30,12 +30,9 @@ export default function AppLockDisclosure({ hasPermission, onAccept, onDecline }
                     App lock uses Android’s accessibility service
                 </AppText>
                 {DISCLOSURES.map(({ icon, text }) => (
-                    <View key={icon} style={styles.disclosure}>
-                        <Icon name={icon} size={22} color={colors.link} />
-                        <AppText variant="caption" style={styles.disclosureText}>
-                            {text}
-                        </AppText>
-                    </View>
+                    <IconText key={icon} icon={icon} variant="caption">
+                        {text}
+                    </IconText>
                 ))}
             </Card>
             {!hasPermission && (
@@ -55,6 +52,4 @@ export default function AppLockDisclosure({ hasPermission, onAccept, onDecline }
 const styles = StyleSheet.create({
     introduction: { flexGrow: 0, padding: 0 },
     card: { gap: spacing.md },
-    disclosure: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    disclosureText: { flex: 1 },
 });

@@ -7,11 +7,19 @@ import Card from '../Card';
 import Icon from '../Icon';
 import WeekStrip from './WeekStrip';
 
+function getPrompt({ hasStreak, areAppsLocked }) {
+    if (areAppsLocked) {
+        return 'Finish a page to unlock your apps.';
+    }
+    return hasStreak ? 'Finish a page today to keep it going.' : 'Finish a page today to start one.';
+}
+
 export default function StreakCard({
     dayCount,
     bestDayCount,
     isColoredToday,
     weekDays,
+    areAppsLocked,
     hasLoadFailed,
     hasSaveFailed,
     onRetryLoad,
@@ -41,7 +49,7 @@ export default function StreakCard({
             <WeekStrip weekDays={weekDays} />
             {!isColoredToday && (
                 <AppText variant="caption" color={colors.secondaryText} isCentered>
-                    {hasStreak ? 'Finish a page today to keep it going.' : 'Finish a page today to start one.'}
+                    {getPrompt({ hasStreak, areAppsLocked })}
                 </AppText>
             )}
             {hasSaveFailed && (

@@ -25,7 +25,9 @@ export default function PageGrid({
     const listRef = useRef(null);
     useScrollToTop(listRef);
     const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH));
-    const { isSelecting, selectedIds, selectIds, toggleId, stopSelecting } = selection;
+    const { isSelecting, selectedIds, selectIds, toggleId } = selection;
+    const itemIds = items.map(({ id }) => id);
+    const areAllSelected = itemIds.every((id) => selectedIds.includes(id));
 
     const renderItem = ({ item }) => (
         <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
@@ -41,11 +43,6 @@ export default function PageGrid({
             />
         </View>
     );
-
-    function printSelection() {
-        stopSelecting();
-        onPrint(selectedIds);
-    }
 
     return (
         <>
@@ -66,8 +63,9 @@ export default function PageGrid({
             {isSelecting && (
                 <SelectionBar
                     selectedCount={selectedIds.length}
-                    onSelectAll={() => selectIds(items.map(({ id }) => id))}
-                    onPrint={printSelection}
+                    areAllSelected={areAllSelected}
+                    onToggleAll={() => (areAllSelected ? itemIds.forEach(toggleId) : selectIds(itemIds))}
+                    onPrint={() => onPrint(selectedIds)}
                 />
             )}
         </>

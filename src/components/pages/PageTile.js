@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, opacities, radii, shadows, sizes, spacing } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, sizes, spacing } from '../../styles/theme';
+import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Icon from '../Icon';
@@ -17,21 +18,21 @@ export default function PageTile({
 }) {
     return (
         <View style={[styles.tile, isSelected && styles.selectedTile]}>
-            <Pressable
+            <AppPressable
                 role={isSelecting ? 'checkbox' : 'button'}
                 aria-label={title}
                 aria-checked={isSelecting ? isSelected : undefined}
                 accessibilityHint={isFinished ? 'Finished' : undefined}
                 onPress={onPress}
                 onLongPress={onLongPress}
-                style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+                style={styles.content}
             >
                 <View style={styles.image}>
                     {image}
                     {isFinished && <Badge label="Finished" style={styles.badge} />}
                 </View>
                 <View style={[styles.caption, onShowActions && styles.captionBesideActions]}>
-                    <AppText variant="label" numberOfLines={2}>
+                    <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={sizes.maxBarFontScale}>
                         {title}
                     </AppText>
                 </View>
@@ -40,7 +41,7 @@ export default function PageTile({
                         {isSelected && <Icon name="check-bold" size={18} color={colors.onPrimary} />}
                     </View>
                 )}
-            </Pressable>
+            </AppPressable>
             {onShowActions && !isSelecting && (
                 <IconButton
                     icon="dots-vertical"
@@ -65,7 +66,6 @@ const styles = StyleSheet.create({
     },
     selectedTile: { borderColor: colors.primary },
     content: { flexGrow: 1, paddingTop: spacing.sm, paddingHorizontal: spacing.sm },
-    pressed: { opacity: opacities.pressed },
     image: { aspectRatio: 840 / 1188 },
     badge: { position: 'absolute', right: 0, bottom: 0 },
     caption: { minHeight: sizes.touchTarget, justifyContent: 'center', padding: spacing.xs },
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.pill,
         borderWidth: 2,
         borderColor: colors.secondaryText,
-        backgroundColor: colors.workspace,
+        backgroundColor: colors.surface,
     },
     checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

@@ -16,7 +16,7 @@ export default function RenameDialog({ initialTitle, onRename, onClose }) {
             await onRename(title.trim());
             onClose();
         } catch {
-            setError('title', { message: "We couldn't save the name. Please try again." });
+            setError('title', { message: 'We couldn’t save the name. Please try again.' });
         }
     });
 

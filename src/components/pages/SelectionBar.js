@@ -3,13 +3,20 @@ import { colors, shadows, sizes, spacing } from '../../styles/theme';
 import { formatCount } from '../../utilities/formatCount';
 import Button from '../Button';
 
-export default function SelectionBar({ selectedCount, onSelectAll, onPrint }) {
+export default function SelectionBar({ selectedCount, areAllSelected, onToggleAll, onPrint }) {
     return (
         <View style={styles.bar}>
-            <Button variant="secondary" isCompact label="Select all" onPress={onSelectAll} />
+            <Button
+                variant="secondary"
+                isCompact
+                maxFontSizeMultiplier={sizes.maxBarFontScale}
+                label={areAllSelected ? 'Deselect all' : 'Select all'}
+                onPress={onToggleAll}
+            />
             <Button
                 isCompact
                 icon="printer"
+                maxFontSizeMultiplier={sizes.maxBarFontScale}
                 label={selectedCount > 0 ? `Print ${formatCount(selectedCount, 'page')}` : 'Choose pages'}
                 isDisabled={selectedCount === 0}
                 onPress={onPrint}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, spacing } from '../../styles/theme';
+import { colors, sizes, spacing } from '../../styles/theme';
 import AppText from '../AppText';
 import SheetPreview from './SheetPreview';
 
@@ -22,6 +22,7 @@ export default function SheetCarousel({ sources, options }) {
         <>
             <FlatList
                 horizontal
+                scrollEnabled={sources.length > 1}
                 data={sources}
                 renderItem={({ item }) => (
                     <View style={[styles.slide, { width: slideWidth, height }]}>
@@ -38,8 +39,14 @@ export default function SheetCarousel({ sources, options }) {
                 style={styles.carousel}
                 contentContainerStyle={{ paddingHorizontal: (width - slideWidth) / 2 }}
             />
-            <AppText variant="caption" color={colors.secondaryText} isCentered>
-                {sources.length > 1 && `Page ${visibleIndex + 1} of ${sources.length} · `}Full page
+            <AppText
+                variant="caption"
+                color={colors.secondaryText}
+                isCentered
+                maxFontSizeMultiplier={sizes.maxBarFontScale}
+                style={styles.caption}
+            >
+                {sources.length > 1 ? `Page ${visibleIndex + 1} of ${sources.length} · Full page` : 'Full page'}
             </AppText>
         </>
     );
@@ -48,4 +55,6 @@ export default function SheetCarousel({ sources, options }) {
 const styles = StyleSheet.create({
     carousel: { flex: 1 },
     slide: { padding: spacing.sm, paddingBottom: spacing.xl },
+    // Overlaps the room that the slides keep for their shadows.
+    caption: { marginTop: -spacing.lg },
 });

@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows } from '../../styles/theme';
+import { colors, radii, shadows, sizes, spacing } from '../../styles/theme';
 import { getSheetLayout, NAME_LINE } from '../../utilities/printJob';
+import AlertText from '../AlertText';
 import AppText from '../AppText';
 import AspectFitView from '../AspectFitView';
+import Icon from '../Icon';
 import LineArtView from '../LineArtView';
 import LoadingView from '../LoadingView';
-import StateView from '../StateView';
 
 function NameLine({ scale }) {
     const { x, y, width, fontSize } = NAME_LINE;
@@ -40,7 +41,15 @@ export default function SheetPreview({ source, options }) {
 
     if (hasFailed) {
         return (
-            <StateView icon="file-alert-outline" title="We can't open this page" message="Go back and leave it out." />
+            <View style={[styles.sheet, styles.failedSheet]}>
+                <Icon name="file-alert-outline" size={28} color={colors.danger} />
+                <AlertText
+                    message={`We can’t open “${source.title}”. Go back and leave it out.`}
+                    variant="footnote"
+                    isCentered
+                    maxFontSizeMultiplier={sizes.maxBarFontScale}
+                />
+            </View>
         );
     }
     if (!page) {
@@ -67,5 +76,6 @@ export default function SheetPreview({ source, options }) {
 
 const styles = StyleSheet.create({
     sheet: { borderRadius: radii.paper, backgroundColor: colors.surface, ...shadows.paper },
+    failedSheet: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
     nameLine: { position: 'absolute', justifyContent: 'flex-end', borderBottomWidth: 1, borderColor: colors.text },
 });

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, opacities, radii, sizes, spacing } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../styles/theme';
 import { QUESTION_COUNT } from '../../utilities/quizAttempt';
 import { formatRank } from '../../utilities/quizFormat';
+import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -12,17 +13,16 @@ function getSummary(hasPlayed, result) {
     if (result) {
         return `Played · ${formatRank(result)}`;
     }
-    return hasPlayed ? 'Played today' : `${QUESTION_COUNT} colors, about a minute`;
+    return hasPlayed ? 'Played today' : `${QUESTION_COUNT} colors, 1 minute`;
 }
 
 export default function QuizCard({ hasPlayed, result, onPress }) {
     const summary = getSummary(hasPlayed, result);
     return (
-        <Pressable
+        <AppPressable
             role="button"
-            aria-label={`Today's Color Quiz, ${hasPlayed ? summary : 'not played yet'}`}
+            aria-label={`Today’s Color Quiz, ${hasPlayed ? summary : 'not played yet'}`}
             onPress={onPress}
-            style={({ pressed }) => pressed && styles.pressed}
         >
             <Card style={styles.card}>
                 <View style={styles.tiles}>
@@ -31,7 +31,7 @@ export default function QuizCard({ hasPlayed, result, onPress }) {
                     ))}
                 </View>
                 <View style={styles.text}>
-                    <AppText variant="bodyBold">{"Today's Color Quiz"}</AppText>
+                    <AppText variant="bodyBold">Today’s Color Quiz</AppText>
                     <AppText variant="caption" color={colors.secondaryText}>
                         {summary}
                     </AppText>
@@ -46,7 +46,7 @@ export default function QuizCard({ hasPlayed, result, onPress }) {
                     </AppText>
                 )}
             </Card>
-        </Pressable>
+        </AppPressable>
     );
 }
 
@@ -69,5 +69,4 @@ const styles = StyleSheet.create({
         borderRadius: radii.pill,
         backgroundColor: colors.accent,
     },
-    pressed: { opacity: opacities.pressed },
 });

@@ -4,33 +4,27 @@ function describeFailure(error, hasUnsentAnswers) {
     if (error.kind === 'offline') {
         return {
             icon: 'wifi-off',
-            title: "You're offline",
+            title: 'You’re offline',
             message: hasUnsentAnswers
-                ? "Your answers are saved. We'll send them when you're back online."
-                : "Connect to the internet for today's quiz.",
+                ? 'Your answers are saved. We’ll send them when you’re back online.'
+                : 'Connect to the internet for today’s quiz.',
         };
     }
     if (error.code === 'premium-required') {
         return {
             icon: 'crown-outline',
             title: 'The quiz needs Premium',
-            message: "We couldn't find an active subscription. You can check yours in Settings.",
+            message: 'We couldn’t find an active subscription. You can check yours in Settings.',
         };
     }
     return {
         icon: 'cloud-alert-outline',
-        title: hasUnsentAnswers ? "We couldn't send your answers" : "We couldn't load the quiz",
-        message: hasUnsentAnswers ? "They're saved on this device." : 'Please try again in a moment.',
+        title: hasUnsentAnswers ? 'We couldn’t send your answers' : 'We couldn’t load the quiz',
+        message: hasUnsentAnswers ? 'They’re saved on this device.' : 'Please try again in a moment.',
     };
 }
 
-/** `error` has the `kind` and `code` of a RequestError. Without `onRetry` there is no button. */
-export default function QuizFailure({ error, hasUnsentAnswers, onRetry }) {
-    return (
-        <StateView
-            {...describeFailure(error, hasUnsentAnswers)}
-            actionLabel={onRetry && 'Try again'}
-            onAction={onRetry}
-        />
-    );
+/** `error` has the `kind` and `code` of a RequestError. `onAction` retries unless `actionLabel` says otherwise. */
+export default function QuizFailure({ error, hasUnsentAnswers, actionLabel = 'Try again', onAction }) {
+    return <StateView {...describeFailure(error, hasUnsentAnswers)} actionLabel={actionLabel} onAction={onAction} />;
 }

@@ -1,10 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, spacing } from '../../styles/theme';
 import { QUESTION_COUNT, QUESTION_TIME_LIMIT_MS } from '../../utilities/quizAttempt';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
-import Icon from '../Icon';
+import IconText from '../IconText';
 import SwatchFan from './SwatchFan';
 
 const RULES = [
@@ -24,16 +24,15 @@ export default function QuizIntro({ isStarting, onStart }) {
                     Know your colors?
                 </AppText>
                 <AppText color={colors.secondaryText} isCentered>
-                    {"Name today's swatches. Each one is a little harder than the last."}
+                    Name today’s swatches. Each one is a little harder than the last.
                 </AppText>
                 <Button label="Start quiz" isLoading={isStarting} onPress={() => onStart()} style={styles.button} />
             </Card>
             <Card style={styles.rules}>
                 {RULES.map(({ icon, text }) => (
-                    <View key={icon} style={styles.rule}>
-                        <Icon name={icon} color={colors.primary} />
-                        <AppText style={styles.ruleText}>{text}</AppText>
-                    </View>
+                    <IconText key={icon} icon={icon}>
+                        {text}
+                    </IconText>
                 ))}
             </Card>
         </>
@@ -44,6 +43,4 @@ const styles = StyleSheet.create({
     hero: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
     button: { alignSelf: 'stretch', marginTop: spacing.md },
     rules: { gap: spacing.lg, padding: spacing.xl },
-    rule: { flexDirection: 'row', gap: spacing.md },
-    ruleText: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../styles/theme';
+import { colors, radii, sizes, spacing } from '../../styles/theme';
 import { QUESTION_COUNT } from '../../utilities/quizAttempt';
+import AlertText from '../AlertText';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
@@ -16,12 +17,14 @@ export default function QuizQuestion({ question, questionIndex, remainingMs, ans
                 ))}
             </View>
             <View style={styles.headingRow}>
-                <View aria-live="polite" style={styles.heading}>
-                    <AppText variant="caption" color={colors.secondaryText}>
-                        Question {questionIndex + 1} of {QUESTION_COUNT}
-                    </AppText>
-                    <AppText role="heading" variant="title">
-                        {answer?.choiceIndex === null ? "Time's up" : 'Name this color'}
+                <View style={styles.heading}>
+                    <AlertText
+                        message={`Question ${questionIndex + 1} of ${QUESTION_COUNT}`}
+                        variant="caption"
+                        color={colors.secondaryText}
+                    />
+                    <AppText role="heading" variant="title" maxFontSizeMultiplier={sizes.maxBarFontScale}>
+                        {answer?.choiceIndex === null ? 'Time’s up' : 'Name this color'}
                     </AppText>
                 </View>
                 <TimerRing key={questionIndex} remainingMs={remainingMs} />
@@ -51,7 +54,7 @@ export default function QuizQuestion({ question, questionIndex, remainingMs, ans
 
 const styles = StyleSheet.create({
     progress: { flexDirection: 'row', gap: spacing.sm },
-    segment: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
+    segment: { flex: 1, height: sizes.track, borderRadius: radii.pill, backgroundColor: colors.border },
     reachedSegment: { backgroundColor: colors.primary },
     headingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     heading: { flex: 1 },

@@ -3,7 +3,7 @@ import { colors, radii, sizes, spacing } from '../../styles/theme';
 import { formatCountdown, formatRankWithPercentile } from '../../utilities/quizFormat';
 import AppText from '../AppText';
 import Card from '../Card';
-import Icon from '../Icon';
+import IconText from '../IconText';
 import AnswerList from './AnswerList';
 import Podium from './Podium';
 
@@ -12,7 +12,7 @@ export default function QuizResult({ result, nextQuizInMs }) {
         <>
             <Card style={styles.summary}>
                 <AppText variant="label" color={colors.secondaryText}>
-                    {"Today's top scores"}
+                    Today’s top scores
                 </AppText>
                 <Podium leaders={result.leaders} />
                 <View>
@@ -32,11 +32,10 @@ export default function QuizResult({ result, nextQuizInMs }) {
                     Your place can change as more people play.
                 </AppText>
             </Card>
-            <Card style={styles.countdown}>
-                <Icon name="clock-outline" color={colors.primary} />
-                <AppText style={styles.countdownText}>
+            <Card>
+                <IconText icon="clock-outline">
                     Next quiz in <AppText variant="bodyBold">{formatCountdown(nextQuizInMs)}</AppText>
-                </AppText>
+                </IconText>
             </Card>
             <AnswerList title="Answers" answers={result.answers} />
         </>
@@ -51,6 +50,4 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
         backgroundColor: colors.accent,
     },
-    countdown: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    countdownText: { flex: 1 },
 });

@@ -9,7 +9,7 @@ export default function ConnectionBanner({ status, onRetry }) {
             <Banner
                 icon="wifi-off"
                 tone="warning"
-                message="You're offline. Messages will send when you're back."
+                message="You’re offline. Messages will send when you’re back."
                 style={styles.banner}
             />
         );
@@ -18,7 +18,7 @@ export default function ConnectionBanner({ status, onRetry }) {
         return (
             <Banner
                 tone="error"
-                message="We couldn't check for replies."
+                message="We couldn’t check for replies."
                 actionLabel="Try again"
                 onAction={() => onRetry()}
                 style={styles.banner}

@@ -8,8 +8,8 @@ export default function EmptyThread({ status, onRetry }) {
         return (
             <StateView
                 icon="wifi-off"
-                title="You're offline"
-                message="Write now, and we'll send your message when you're back online."
+                title="You’re offline"
+                message="Write now, and we’ll send your message when you’re back online."
             />
         );
     }
@@ -17,7 +17,7 @@ export default function EmptyThread({ status, onRetry }) {
         return (
             <StateView
                 icon="cloud-alert-outline"
-                title="We couldn't load your chat"
+                title="We couldn’t load your chat"
                 message="Please try again in a moment."
                 actionLabel="Try again"
                 onAction={onRetry}

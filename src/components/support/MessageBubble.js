@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, opacities, radii, sizes, spacing } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../styles/theme';
+import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
@@ -68,14 +69,14 @@ export default function MessageBubble({ message, onRetry, onDiscard }) {
                 color={colors.secondaryText}
                 onPress={() => onDiscard(message)}
             />
-            <Pressable
+            <AppPressable
                 role="button"
                 aria-label={`Not sent. Send again: ${message.body}`}
                 onPress={() => onRetry(message)}
-                style={({ pressed }) => [styles.ownMessage, pressed && styles.pressed]}
+                style={styles.ownMessage}
             >
                 <OwnMessageContent message={message} />
-            </Pressable>
+            </AppPressable>
         </View>
     );
 }
@@ -101,5 +102,4 @@ const styles = StyleSheet.create({
     status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     statusText: { flexShrink: 1 },
     failedRow: { flexDirection: 'row', justifyContent: 'flex-end' },
-    pressed: { opacity: opacities.pressed },
 });

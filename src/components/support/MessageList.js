@@ -56,12 +56,14 @@ export default function MessageList({ messages, olderPageStatus, onLoadOlder, on
             onEndReached={handleEndReached}
             onEndReachedThreshold={0.5}
             keyboardShouldPersistTaps="handled"
+            style={styles.list}
             contentContainerStyle={styles.content}
         />
     );
 }
 
 const styles = StyleSheet.create({
+    list: { flex: 1 },
     content: {
         width: '100%',
         maxWidth: sizes.contentWidth + 2 * spacing.lg,

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, opacities, radii, sizes, spacing } from '../styles/theme';
+import AppPressable from './AppPressable';
+import AppText from './AppText';
+import Icon from './Icon';
+
+/** An icon in a circle, above its label. */
+export default function LabeledIconButton({ icon, label, isDisabled, onPress, style }) {
+    return (
+        <AppPressable
+            role="button"
+            aria-label={label}
+            disabled={isDisabled}
+            onPress={onPress}
+            style={[styles.button, isDisabled && styles.disabled, style]}
+        >
+            <View style={styles.circle}>
+                <Icon name={icon} size={22} />
+            </View>
+            <AppText variant="badge" isCentered maxFontSizeMultiplier={sizes.maxBarFontScale}>
+                {label}
+            </AppText>
+        </AppPressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { alignItems: 'center', gap: spacing.xs },
+    circle: {
+        width: sizes.touchTarget,
+        height: sizes.touchTarget,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.surface,
+    },
+    disabled: { opacity: opacities.disabled },
+});
