@@ -1,5 +1,7 @@
 // Touch and pen input for Canvas in the browser preview. CommonJS, because both Node scripts and Jest load this file.
 // Positions are `[x, y]` in fractions of the fitted page.
+const { getCdpSession } = require('./cdpSession');
+
 const A4_ASPECT_RATIO = 1754 / 2480;
 const FIT_MARGIN = { x: 20, y: 12 };
 const PINCH_STEP_COUNT = 8;
@@ -9,7 +11,7 @@ async function openLibraryPage(page, title) {
     await page.getByRole('tab', { name: 'Library' }).click();
     await page.getByRole('button', { name: title, exact: true }).click();
     const area = await page.getByTestId('coloring-canvas').boundingBox();
-    const session = await page.context().newCDPSession(page);
+    const session = await getCdpSession(page);
 
     const pageWidth = Math.min(area.width - 2 * FIT_MARGIN.x, (area.height - 2 * FIT_MARGIN.y) * A4_ASPECT_RATIO);
     const getScreenPoint = ([x, y]) => ({

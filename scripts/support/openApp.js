@@ -3,6 +3,7 @@ const { randomUUID } = require('node:crypto');
 const { chromium } = require('playwright-core');
 const which = require('which');
 const { ports } = require('../../dev/ports');
+const { getCdpSession } = require('./cdpSession');
 
 // `insets` are the status bar and the home bar.
 const SCREEN_SIZES = {
@@ -36,7 +37,7 @@ async function openApp(browser, { size = 'phone', deviceScaleFactor = 1, isSigne
     page.on('pageerror', (error) => console.error(error));
     // Without Metro's sockets, an edit to a source file cannot reload the page.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});
-    const session = await page.context().newCDPSession(page);
+    const session = await getCdpSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
     await page.goto(`http://localhost:${ports.app}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });

@@ -1,10 +1,8 @@
+import appSteps from '../../support/appSteps.js';
 import browserSupport from '../../support/openApp.js';
 
+const { clickControl } = appSteps;
 const { signIn } = browserSupport;
-
-function pressButton(page, name) {
-    return page.getByRole('button', { name, exact: true }).click();
-}
 
 function setStoreBehavior(page, behavior) {
     return page.evaluate((overrides) => globalThis.linnet.subscription.setBehavior(overrides), behavior);
@@ -13,32 +11,32 @@ function setStoreBehavior(page, behavior) {
 async function captureTour(page, captureState) {
     for (const cardName of ['create', 'filters', 'tools']) {
         await captureState(`tour-${cardName}`, 'Next');
-        await pressButton(page, 'Next');
+        await clickControl(page, 'Next');
     }
     await captureState('tour-print', 'Done');
-    await pressButton(page, 'Done');
+    await clickControl(page, 'Done');
 }
 
 async function captureSignIn(page, captureState) {
     await captureState('sign-in', 'Email me a link');
 
     await page.getByRole('textbox').fill('robin@example');
-    await pressButton(page, 'Email me a link');
+    await clickControl(page, 'Email me a link');
     await captureState('sign-in-invalid-email', 'look like an email address');
 
     await page.getByRole('textbox').fill(`robin${Date.now() % 10000}@example.com`);
     await page.context().setOffline(true);
-    await pressButton(page, 'Email me a link');
+    await clickControl(page, 'Email me a link');
     await captureState('sign-in-offline', 'You’re offline');
 
     await page.context().setOffline(false);
-    await pressButton(page, 'Try again');
+    await clickControl(page, 'Try again');
     await captureState('sign-in-check-email', 'Send a new link');
 
     await page.getByRole('textbox').fill('k7qm2xwp');
-    await pressButton(page, 'Sign in');
+    await clickControl(page, 'Sign in');
     await captureState('sign-in-wrong-code', 'That code doesn’t match');
-    await pressButton(page, 'Change email');
+    await clickControl(page, 'Change email');
 }
 
 async function capturePaywall(page, captureState) {
@@ -48,46 +46,46 @@ async function capturePaywall(page, captureState) {
     await captureState('paywall-store-unreachable', 'Reload prices');
 
     await setStoreBehavior(page, { delayMs: 3000 });
-    await pressButton(page, 'Reload prices');
+    await clickControl(page, 'Reload prices');
     await captureState('paywall-loading', 'Color everything you love');
     await captureState('paywall', 'Yearly');
 
     await setStoreBehavior(page, { delayMs: 3000, purchaseResult: 'cancelled' });
-    await pressButton(page, 'Subscribe');
+    await clickControl(page, 'Subscribe');
     await captureState('paywall-purchasing', 'Yearly');
     await captureState('paywall-cancelled', 'Purchase cancelled');
 
     await setStoreBehavior(page, { purchaseResult: 'failed' });
-    await pressButton(page, 'Subscribe');
+    await clickControl(page, 'Subscribe');
     await captureState('paywall-failed', 'didn’t go through');
 
     await setStoreBehavior(page, { purchaseResult: 'pending' });
-    await pressButton(page, 'Subscribe');
+    await clickControl(page, 'Subscribe');
     await captureState('paywall-pending', 'waiting for approval');
 
-    await pressButton(page, 'Restore purchases');
+    await clickControl(page, 'Restore purchases');
     await captureState('paywall-nothing-to-restore', 'no subscription to restore');
 }
 
 async function captureSettings(page, captureState) {
-    await pressButton(page, 'Settings');
+    await clickControl(page, 'Settings');
     await captureState('settings-without-premium', 'Get Premium');
-    await pressButton(page, 'Back');
+    await clickControl(page, 'Back');
 
     await setStoreBehavior(page, {});
-    await pressButton(page, 'Subscribe');
+    await clickControl(page, 'Subscribe');
     await page.getByRole('tab', { name: 'Settings' }).click();
     await captureState('settings', 'Linnet Premium');
 
-    await pressButton(page, 'Sign out');
+    await clickControl(page, 'Sign out');
     await captureState('settings-sign-out', 'Sign out?');
-    await pressButton(page, 'Cancel');
+    await clickControl(page, 'Cancel');
 
-    await pressButton(page, 'Delete account');
+    await clickControl(page, 'Delete account');
     await captureState('settings-delete-account', 'Delete your account?');
 
     await page.context().setOffline(true);
-    await pressButton(page, 'Delete forever');
+    await clickControl(page, 'Delete forever');
     await captureState('settings-delete-offline', 'Check your connection');
 }
 

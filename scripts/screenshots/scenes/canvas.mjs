@@ -1,74 +1,53 @@
 import appSteps from '../../support/appSteps.js';
 import canvasInput from '../../support/canvasInput.js';
+import { createScribble, fillPage, openColorPicker, selectColor } from '../coloringSteps.mjs';
 
-const FILLS_BY_COLOR = {
-    Raspberry: [
-        [0.7, 0.5],
-        [0.62, 0.24],
-    ],
-    Yellow: [
-        [0.79, 0.305],
-        [0.8, 0.345],
-    ],
-    Green: [[0.47, 0.44]],
-};
+const { clickControl, dragFromCenter } = appSteps;
 
-/** A back-and-forth stroke from `[x, y]` that moves down by `height`. */
-function createScribble([x, y], width, height, passCount) {
-    return Array.from({ length: passCount * 4 + 1 }, (_, index) => [
-        x + (width / 2) * Math.sin((index * Math.PI) / 4),
-        y + (height * index) / (passCount * 4),
-    ]);
+async function shadeSongbird(page, canvas) {
+    await clickControl(page, 'Watercolor', 'radio');
+    await selectColor(page, 'Powder blue');
+    await canvas.drawWithFinger(createScribble([0.6, 0.035], { width: 1.2, height: 0.8, passCount: 50 }));
+    await selectColor(page, 'Peach');
+    await canvas.drawWithFinger(createScribble([0.55, 0.645], { width: 0.45, height: -0.04, passCount: 3 }));
+    await clickControl(page, 'Crayon', 'radio');
+    await selectColor(page, 'Pumpkin');
+    await canvas.drawWithFinger(createScribble([0.49, 0.4], { width: 0.25, height: 0.09, passCount: 6 }));
+    await selectColor(page, 'Raspberry');
 }
 
 export async function captureScenes({ openApp, capture }) {
     const page = await openApp();
-    // In landscape, a recent color is listed twice.
-    const pressControl = (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click();
     const canvas = await canvasInput.openLibraryPage(page, 'Songbird');
     await capture(page, 'canvas-blank');
 
-    await pressControl('Mark finished');
+    await clickControl(page, 'Mark finished');
     await capture(page, 'canvas-paper-question');
-    await pressControl('Keep coloring');
+    await clickControl(page, 'Keep coloring');
 
-    await pressControl('Fill', 'radio');
-    for (const [colorName, positions] of Object.entries(FILLS_BY_COLOR)) {
-        await pressControl(colorName, 'radio');
-        for (const position of positions) {
-            await canvas.tap(position);
-        }
-    }
-    await pressControl('Watercolor', 'radio');
-    await pressControl('Sky blue', 'radio');
-    await canvas.drawWithFinger(createScribble([0.3, 0.035], 1, 0.5, 22));
-    await pressControl('Crayon', 'radio');
-    await pressControl('Orange', 'radio');
-    await canvas.drawWithFinger(createScribble([0.56, 0.28], 0.5, 0.15, 10));
-    await canvas.drawWithFinger(createScribble([0.55, 0.645], 0.45, -0.22, 14));
+    await fillPage(page, canvas, 'Songbird');
+    await shadeSongbird(page, canvas);
     await capture(page, 'canvas-coloring');
 
-    await appSteps.dragFromCenter(page.getByLabel('Crayon size'), { x: 90, y: 0 });
+    await dragFromCenter(page.getByLabel('Crayon size'), { x: 90, y: 0 });
     await capture(page, 'canvas-brush-size');
 
-    await pressControl('Lasso', 'radio');
+    await clickControl(page, 'Lasso', 'radio');
     const angles = Array.from({ length: 24 }, (_, index) => (index * Math.PI) / 12);
     await canvas.drawWithFinger(angles.map((angle) => [0.55 + 0.36 * Math.cos(angle), 0.47 + 0.26 * Math.sin(angle)]));
     await capture(page, 'canvas-selection');
-    await pressControl('Clear selection');
+    await clickControl(page, 'Clear selection');
 
-    await pressControl('Eyedropper');
+    await clickControl(page, 'Eyedropper');
     await canvas.pinchOpen([0.55, 0.36], 4);
     await capture(page, 'canvas-zoomed');
-    await pressControl('Show whole page');
+    await clickControl(page, 'Show whole page');
 
-    if (await page.getByRole('button', { name: 'More colors' }).isVisible()) {
-        await pressControl('More colors');
-        await capture(page, 'canvas-palettes');
-    }
-    await pressControl('Mix your own', 'radio');
+    await openColorPicker(page);
+    await capture(page, 'canvas-palettes');
+    await clickControl(page, 'Mix your own', 'radio');
     await capture(page, 'canvas-custom-color');
-    await pressControl('Use this color');
+    await clickControl(page, 'Use this color');
 
     await page.evaluate(() => {
         globalThis.linnet.mediaStore.save = () => Promise.reject(new Error('Disk full'));
@@ -76,10 +55,10 @@ export async function captureScenes({ openApp, capture }) {
     await canvas.tap([0.5, 0.95]);
     await page.getByRole('button', { name: 'Try again' }).waitFor();
     await capture(page, 'canvas-save-failed');
-    await pressControl('Back');
+    await clickControl(page, 'Back');
     await page.getByText('Leave without saving?').waitFor();
     await capture(page, 'canvas-leave-question');
-    await pressControl('Leave anyway');
+    await clickControl(page, 'Leave anyway');
 
     await page.evaluate(() => {
         globalThis.linnet.mediaStore.readText = () =>
@@ -87,13 +66,13 @@ export async function captureScenes({ openApp, capture }) {
                 globalThis.resolveRead = resolve;
             });
     });
-    await pressControl('Home', 'tab');
-    await pressControl(/^Songbird/);
+    await clickControl(page, 'Home', 'tab');
+    await clickControl(page, /^Songbird/);
     await capture(page, 'canvas-loading');
     await page.evaluate(() => globalThis.resolveRead('{'));
     await capture(page, 'canvas-damaged');
 
     await page.goto(new URL('/canvas/deleted-page', page.url()).href);
-    await page.getByText("This page isn't here").waitFor();
+    await page.getByText('This page isn’t here').waitFor();
     await capture(page, 'canvas-missing');
 }

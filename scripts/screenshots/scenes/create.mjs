@@ -14,7 +14,7 @@ export async function captureScenes({ openApp, capture }) {
     await clickControl(page, 'Back');
     await clickControl(page, 'New from photo');
     await pickPhoto(page, { name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('damaged') });
-    await page.getByText("We can't open this photo").waitFor();
+    await page.getByText('We can’t open this photo').waitFor();
     await capture(page, 'adjust-unreadable');
 
     const blankPhoto = await page.screenshot({ clip: { x: 0, y: 0, width: 24, height: 18 } });
@@ -28,7 +28,7 @@ export async function captureScenes({ openApp, capture }) {
     await capture(page, 'adjust-progress');
     await waitForLineArt(page);
     await capture(page, 'adjust');
-    await clickControl(page, 'Before', 'radio');
+    await page.getByLabel('Before').click();
     await capture(page, 'adjust-before');
 
     await clickControl(page, 'Clean up');
@@ -38,11 +38,13 @@ export async function captureScenes({ openApp, capture }) {
 
     await clickControl(page, 'Crop and rotate');
     await page.waitForTimeout(300);
-    await dragFromCenter(page.getByTestId('crop-bottom-right'), { x: -40, y: -50 });
-    await clickControl(page, 'Rotate');
+    await dragFromCenter(page.getByLabel('Crop corner, bottom right'), { x: -40, y: -50 });
     await capture(page, 'adjust-crop');
+    await clickControl(page, 'Rotate');
     await clickControl(page, 'Done');
     await clickControl(page, 'Invert', 'switch');
     await waitForLineArt(page);
     await capture(page, 'adjust-inverted');
+    await clickControl(page, 'Back');
+    await capture(page, 'adjust-leave-question');
 }

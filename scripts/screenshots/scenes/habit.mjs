@@ -1,37 +1,18 @@
-import { addDays, getLocalDate } from '../../../src/utilities/localDate.js';
 import appSteps from '../../support/appSteps.js';
 import canvasInput from '../../support/canvasInput.js';
+import { restartWithRecord, restartWithStreak } from '../storageSteps.mjs';
 
 const { clickControl } = appSteps;
-
-// Fractions of the Songbird page.
-const FILL_POSITIONS = { 'Sky blue': [0.2, 0.55], Raspberry: [0.72, 0.55], Yellow: [0.52, 0.58], Orange: [0.47, 0.43] };
 
 /** Sends the event that makes the app read its permissions again. */
 function enterForeground(page) {
     return page.evaluate(() => globalThis.document.dispatchEvent(new Event('visibilitychange')));
 }
 
-async function restartWithStreak(page, streak) {
-    await page.evaluate(
-        async (json) => {
-            const { storage } = globalThis.linnet;
-            const entitlementKey = (await storage.getAllKeys()).find((key) => key.endsWith('/entitlement'));
-            await storage.setItem(entitlementKey.replace('/entitlement', '/streak'), json);
-        },
-        JSON.stringify({ schemaVersion: 1, ...streak }),
-    );
-    await page.evaluate(() => globalThis.history.replaceState(null, '', '/'));
-    await page.reload();
-    await page.getByRole('tab', { name: 'Home' }).waitFor();
-}
-
 async function captureStreak(page, capture) {
-    await capture(page, 'streak-none');
-    await restartWithStreak(page, { current: 'damaged' });
+    await restartWithRecord(page, 'streak', { current: 'damaged' });
     await capture(page, 'streak-error');
-    const recentDates = [-3, -2, -1].map((dayCount) => addDays(getLocalDate(), dayCount));
-    await restartWithStreak(page, { current: 3, best: 12, lastColoredDate: recentDates.at(-1), recentDates });
+    await restartWithStreak(page);
     await capture(page, 'streak-open');
 }
 
@@ -74,20 +55,17 @@ async function captureAppLockSetup(page, capture) {
     await page.getByLabel('Search apps').fill('zebra');
     await capture(page, 'app-lock-no-match');
     await clickControl(page, 'Back');
+    await clickControl(page, 'Home', 'tab');
+    await capture(page, 'app-lock-home');
 }
 
 async function captureCelebration(page, capture) {
-    const canvas = await canvasInput.openLibraryPage(page, 'Songbird');
-    await clickControl(page, 'Fill', 'radio');
-    for (const [colorName, position] of Object.entries(FILL_POSITIONS)) {
-        await page.getByRole('radio', { name: colorName, exact: true }).last().click();
-        await canvas.tap(position);
-    }
+    await canvasInput.openLibraryPage(page, 'Songbird');
     await clickControl(page, 'Mark finished');
+    await clickControl(page, 'Yes, on paper');
     await page.getByText('Page finished!').waitFor();
-    await capture(page, 'celebration');
+    await capture(page, 'celebration-apps-unlocked');
     await clickControl(page, 'Done');
-    await capture(page, 'streak-colored-today');
 }
 
 async function captureRevocation(page, capture) {

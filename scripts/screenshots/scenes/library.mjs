@@ -9,9 +9,13 @@ export async function captureScenes({ openApp, capture }) {
 
     await clickControl(page, 'Letters', 'radio');
     await clickControl(page, 'Select');
-    for (const title of [/^C is/, /^B is/, /^A is/]) {
+    for (const title of [/^A is/, /^B is/, /^C is/]) {
         await clickControl(page, title, 'checkbox');
     }
+    await page
+        .getByTestId('page-grid')
+        .last()
+        .evaluate((grid) => (grid.scrollTop = 0));
     await capture(page, 'library-selection');
 
     await clickControl(page, 'Print 3 pages');

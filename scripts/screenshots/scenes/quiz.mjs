@@ -10,12 +10,12 @@ async function captureLoadingStates(page, capture) {
     await capture(page, 'quiz-loading');
 
     await respondWithServerError(await pendingRoute);
-    await page.getByText("We couldn't load the quiz").waitFor();
+    await page.getByText('We couldn’t load the quiz').waitFor();
     await capture(page, 'quiz-error');
 
     await page.unroute('**/getQuizResult');
     await page.context().setOffline(true);
-    await page.getByText("You're offline").waitFor();
+    await page.getByText('You’re offline').waitFor();
     await capture(page, 'quiz-offline');
     await page.context().setOffline(false);
 }
@@ -41,13 +41,16 @@ export async function captureScenes({ openApp, capture }) {
 
     await page.route('**/submitQuiz', respondWithServerError);
     await getButton('Quit and see my score').click();
-    await page.getByText("We couldn't send your answers").waitFor();
+    await page.getByText('We couldn’t send your answers').waitFor();
     await capture(page, 'quiz-submit-error');
 
     await page.route('**/submitQuiz', (route) => route.fulfill({ json: { ...SAMPLE_RESULT, date } }));
     await getButton('Try again').click();
     await page.getByText('Next quiz in').waitFor();
     await capture(page, 'quiz-result');
+
+    await page.context().setOffline(true);
+    await capture(page, 'quiz-result-offline');
 
     await page.getByText('No answer').scrollIntoViewIfNeeded();
     await capture(page, 'quiz-answers');

@@ -3,7 +3,7 @@ import supportConsole from '../../support/supportConsole.js';
 // tsx loads test/ as CommonJS, whose named exports a static import cannot see.
 const { createUser } = await import('../../../test/support/backend.js');
 const { openConsole, openConsoleThread, sendConsoleReply, signInToConsole } = supportConsole;
-const REPLY = 'Yes! Tap Select in the Library, choose your pages, then set "Copies of each" to 28.';
+const REPLY = 'Yes! Tap Select in the Library, choose your pages, then set “Copies of each” to 28.';
 
 async function sendMessage(page, body) {
     await page.getByRole('textbox', { name: 'Message' }).fill(body);
@@ -33,12 +33,16 @@ export async function captureScenes({ openApp, capture }) {
     await page.route('**/listSupportMessages', (route) => route.fulfill({ status: 503, json: {} }));
     await page.getByRole('tab', { name: 'Settings' }).click();
     await page.getByRole('button', { name: 'Chat with support' }).click();
-    await page.getByText("We couldn't load your chat").waitFor();
+    await page.getByText('We couldn’t load your chat').waitFor();
     await capture(page, 'support-error');
 
     await page.unroute('**/listSupportMessages');
     await page.getByText('How can we help?').waitFor();
     await capture(page, 'support-empty');
+
+    await page.context().setOffline(true);
+    await capture(page, 'support-empty-offline');
+    await page.context().setOffline(false);
 
     await sendMessage(page, 'Hi! Can I print the same page for my whole class?');
     await page.getByText(/^Sent/).waitFor();
