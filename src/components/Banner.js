@@ -13,7 +13,16 @@ const TONES = {
 };
 
 /** `tone` is a key of TONES. */
-export default function Banner({ message, tone = 'info', icon, actionLabel, onAction, onDismiss, style }) {
+export default function Banner({
+    message,
+    tone = 'info',
+    icon,
+    actionLabel,
+    onAction,
+    onDismiss,
+    maxFontSizeMultiplier,
+    style,
+}) {
     const { isNarrow } = useWindowLayout();
     const isActionBelow = isNarrow || Boolean(onDismiss);
 
@@ -21,7 +30,12 @@ export default function Banner({ message, tone = 'info', icon, actionLabel, onAc
         <View style={[styles.banner, { backgroundColor: TONES[tone].backgroundColor }, style]}>
             <Icon name={icon ?? TONES[tone].icon} size={22} />
             <View style={[styles.content, !isActionBelow && styles.contentRow]}>
-                <AlertText message={message} variant="caption" style={styles.message} />
+                <AlertText
+                    message={message}
+                    variant="caption"
+                    maxFontSizeMultiplier={maxFontSizeMultiplier}
+                    style={styles.message}
+                />
                 {actionLabel && (
                     <Button
                         variant="text"

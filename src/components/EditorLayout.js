@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '../styles/theme';
+import { colors, sizes, spacing } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
 import Card from './Card';
 import Panel from './Panel';
@@ -14,6 +14,7 @@ export default function EditorLayout({ preview, children, footer, ...screenProps
     const { height } = useWindowDimensions();
     const { bottom } = useSafeAreaInsets();
     const { isLandscape } = useWindowLayout();
+    const homeBarPadding = { paddingBottom: Math.max(bottom, spacing.md) };
 
     const controls = (
         <>
@@ -32,10 +33,10 @@ export default function EditorLayout({ preview, children, footer, ...screenProps
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <Screen {...screenProps}>
-                <View style={[styles.fill, isLandscape && [styles.row, { paddingBottom: bottom }]]}>
-                    <View style={styles.preview}>{preview}</View>
+                <View style={[styles.fill, isLandscape && styles.row]}>
+                    <View style={[styles.preview, isLandscape && homeBarPadding]}>{preview}</View>
                     {isLandscape ? (
-                        <View style={styles.sideColumn}>
+                        <View style={[styles.sideColumn, homeBarPadding]}>
                             <Card style={styles.sideCard}>{controls}</Card>
                         </View>
                     ) : (
@@ -55,6 +56,13 @@ const styles = StyleSheet.create({
     preview: { flex: 1, gap: spacing.sm, overflow: 'hidden', paddingVertical: spacing.md },
     options: { flexGrow: 0 },
     bottomPanel: { flexShrink: 1 },
-    sideColumn: { width: sizes.sidePanelWidth, maxWidth: '60%', justifyContent: 'center', padding: spacing.md },
+    sideColumn: {
+        width: sizes.sidePanelWidth,
+        maxWidth: '60%',
+        justifyContent: 'center',
+        padding: spacing.md,
+        borderLeftWidth: 1,
+        borderLeftColor: colors.border,
+    },
     sideCard: { flexShrink: 1, gap: spacing.md },
 });

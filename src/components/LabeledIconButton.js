@@ -4,17 +4,17 @@ import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Icon from './Icon';
 
-/** An icon in a circle, above its label. */
-export default function LabeledIconButton({ icon, label, isDisabled, onPress, style }) {
+/** An icon in a circle, above its label. Other props go to the Pressable. */
+export default function LabeledIconButton({ icon, label, isActive, isDisabled, style, ...pressableProps }) {
     return (
         <AppPressable
             role="button"
             aria-label={label}
             disabled={isDisabled}
-            onPress={onPress}
             style={[styles.button, isDisabled && styles.disabled, style]}
+            {...pressableProps}
         >
-            <View style={styles.circle}>
+            <View style={[styles.circle, isActive && styles.activeCircle]}>
                 <Icon name={icon} size={22} />
             </View>
             <AppText variant="badge" isCentered maxFontSizeMultiplier={sizes.maxBarFontScale}>
@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
+    activeCircle: { borderColor: colors.accent, backgroundColor: colors.accent },
     disabled: { opacity: opacities.disabled },
 });

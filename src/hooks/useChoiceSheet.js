@@ -11,13 +11,18 @@ function renderIcon({ icon, isDestructive }) {
     return <MaterialCommunityIcons name={icon} size={24} color={isDestructive ? colors.danger : colors.text} />;
 }
 
+// The library's rows have a fixed height and take no `maxFontSizeMultiplier`.
+function getLabelStyle(fontScale) {
+    const { fontFamily, fontSize } = typography.bodyBold;
+    const reduction = Math.min(1, sizes.maxBarFontScale / fontScale);
+    return { flexShrink: 1, fontFamily, fontSize: fontSize * reduction, color: colors.text };
+}
+
 /** Returns `showChoices(title, choices)`, an action sheet of `{ label, icon, isDestructive, onSelect }` choices. */
 export function useChoiceSheet() {
     const { showActionSheetWithOptions } = useActionSheet();
     const { top, bottom } = useSafeAreaInsets();
     const { height, fontScale } = useWindowDimensions();
-    // The library's rows have a fixed height and take no `maxFontSizeMultiplier`.
-    const labelFontSize = typography.bodyBold.fontSize * Math.min(1, sizes.maxBarFontScale / fontScale);
 
     // On Android the library calls back before its closed state has rendered, and drops a sheet that opens until then.
     const [selectedChoice, setSelectedChoice] = useState(null);
@@ -38,7 +43,7 @@ export function useChoiceSheet() {
                 destructiveColor: colors.danger,
                 containerStyle: { ...styles.sheet, maxHeight: height - top, paddingBottom: bottom + spacing.sm },
                 titleTextStyle: styles.title,
-                textStyle: { ...styles.label, fontSize: labelFontSize },
+                textStyle: getLabelStyle(fontScale),
             },
             (index) => setSelectedChoice(choices[index]),
         );
@@ -55,5 +60,4 @@ const styles = StyleSheet.create({
         borderTopRightRadius: radii.panel,
     },
     title: { ...typography.heading, color: colors.text },
-    label: { ...typography.bodyBold, color: colors.text },
 });

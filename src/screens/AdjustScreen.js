@@ -103,6 +103,7 @@ export default function AdjustScreen({ navigation, route }) {
                         tone="warning"
                         message="Photos with one clear subject work best."
                         onDismiss={() => setIsHintDismissed(true)}
+                        maxFontSizeMultiplier={sizes.maxBarFontScale}
                         style={styles.hint}
                     />
                 )}

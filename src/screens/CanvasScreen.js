@@ -38,7 +38,7 @@ export default function CanvasScreen({ navigation, route }) {
 }
 
 function PageEditor({ pageId, painting, autosaver, hasSaveFailed, onBack }) {
-    const { isLandscape } = useWindowLayout();
+    const { isLandscape, isShort } = useWindowLayout();
     const canUndo = useStore(painting.store, (state) => state.canUndo);
     const canRedo = useStore(painting.store, (state) => state.canRedo);
     const tools = useTools(painting);
@@ -49,35 +49,35 @@ function PageEditor({ pageId, painting, autosaver, hasSaveFailed, onBack }) {
     const editor = { canUndo, canRedo, undo: painting.undo, redo: painting.redo, markFinished: actions.markFinished };
 
     return (
-        <View
-            collapsable={false}
-            style={[styles.screen, isLandscape && styles.landscape, actions.isSaving && styles.saving]}
-        >
+        <View collapsable={false} style={[styles.screen, isLandscape && styles.row, actions.isSaving && styles.saving]}>
             <SafeAreaView edges={['top', 'left', isLandscape ? 'bottom' : 'right']} style={styles.screen}>
                 <TopBar onBack={onBack} editor={editor} />
-                <DrawingArea
-                    painting={painting}
-                    pictures={pictures}
-                    viewport={viewport}
-                    tools={tools}
-                    gesture={gesture}
-                >
-                    <CanvasNotices
-                        isSaving={actions.isSaving}
-                        hasSaveFailed={hasSaveFailed}
-                        onRetrySave={actions.retrySave}
-                        isZoomed={viewport.isZoomed}
-                        onFitPage={viewport.fitPage}
-                        hasSelection={Boolean(tools.selection)}
-                        onClearSelection={tools.clearSelection}
+                <View style={[styles.screen, isShort && styles.row]}>
+                    <DrawingArea
+                        painting={painting}
+                        pictures={pictures}
+                        viewport={viewport}
+                        tools={tools}
+                        gesture={gesture}
+                    >
+                        <CanvasNotices
+                            isSaving={actions.isSaving}
+                            hasSaveFailed={hasSaveFailed}
+                            onRetrySave={actions.retrySave}
+                            isZoomed={viewport.isZoomed}
+                            onFitPage={viewport.fitPage}
+                            hasSelection={Boolean(tools.selection)}
+                            onClearSelection={tools.clearSelection}
+                        />
+                    </DrawingArea>
+                    <PageBar
+                        isVertical={isShort}
+                        staysInLines={tools.staysInLines}
+                        onStaysInLinesChange={tools.setStaysInLines}
+                        onPrint={actions.printPage}
+                        onShare={actions.sharePage}
                     />
-                </DrawingArea>
-                <PageBar
-                    staysInLines={tools.staysInLines}
-                    onStaysInLinesChange={tools.setStaysInLines}
-                    onPrint={actions.printPage}
-                    onShare={actions.sharePage}
-                />
+                </View>
             </SafeAreaView>
             {isLandscape ? <SideTray tools={tools} /> : <BottomTray tools={tools} />}
         </View>
@@ -86,6 +86,6 @@ function PageEditor({ pageId, painting, autosaver, hasSaveFailed, onBack }) {
 
 const styles = StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.workspace },
-    landscape: { flexDirection: 'row' },
+    row: { flexDirection: 'row' },
     saving: { pointerEvents: 'none' },
 });

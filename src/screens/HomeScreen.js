@@ -35,7 +35,7 @@ function DailyCards({ onNewPage }) {
             <AppLockBanner {...appLockBanner} />
             <View style={styles.cards}>
                 <View style={styles.cardColumn}>
-                    <StreakCard {...streakSummary} areAppsLocked={lockStatus === 'locked'} />
+                    <StreakCard {...streakSummary} areAppsLocked={lockStatus === 'locked'} style={styles.streakCard} />
                 </View>
                 <View style={styles.cardColumn}>
                     <Button icon="camera-plus" label="New from photo" onPress={onNewPage} />
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
     header: { gap: spacing.sm, paddingTop: spacing.sm, marginBottom: -spacing.sm },
     cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
     cardColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: spacing.md },
+    streakCard: { flexGrow: 1 },
     damagedBanner: { marginBottom: spacing.sm },
     sectionTitle: {
         minHeight: sizes.touchTarget,

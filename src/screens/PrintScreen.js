@@ -18,7 +18,14 @@ export default function PrintScreen({ navigation, route }) {
     const preview = (
         <>
             <SheetCarousel sources={sources} options={options} />
-            {isOverLimit && <Banner tone="error" message={limitMessage} style={styles.banner} />}
+            {isOverLimit && (
+                <Banner
+                    tone="error"
+                    message={limitMessage}
+                    maxFontSizeMultiplier={sizes.maxBarFontScale}
+                    style={styles.banner}
+                />
+            )}
         </>
     );
     const footer = job.isPreparing ? (

@@ -9,9 +9,11 @@ import StateView from '../components/StateView';
 import { useGuardedAction } from '../hooks/useGuardedAction';
 import { useServices } from '../hooks/useServices';
 import { colors, spacing } from '../styles/theme';
+import { useWindowLayout } from '../styles/useWindowLayout';
 
 export default function SourceScreen({ navigation }) {
     const { photoPicker, device } = useServices();
+    const { isShort } = useWindowLayout();
     const [isDenied, setIsDenied] = useState(false);
 
     const [choosePhoto] = useGuardedAction(
@@ -46,7 +48,7 @@ export default function SourceScreen({ navigation }) {
                 </StateView>
             ) : (
                 <>
-                    <SubjectTip />
+                    {!isShort && <SubjectTip />}
                     <View style={styles.options}>
                         <SourceOption
                             isPrimary
@@ -60,6 +62,8 @@ export default function SourceScreen({ navigation }) {
                     <AppText variant="caption" color={colors.secondaryText} isCentered>
                         Your photo never leaves this device.
                     </AppText>
+                    {/* In a short window the tip would push the two options off the screen. */}
+                    {isShort && <SubjectTip />}
                 </>
             )}
         </Screen>

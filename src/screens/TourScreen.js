@@ -18,7 +18,7 @@ const MAX_CARD_ASPECT_RATIO = 1.45;
 export default function TourScreen({ navigation }) {
     const completeTour = useStoreState('tour', (state) => state.completeTour);
     const { width } = useWindowDimensions();
-    const { isNarrow } = useWindowLayout();
+    const { isNarrow, isPhoneLandscape } = useWindowLayout();
     const isMotionReduced = useReducedMotion();
     const pagerRef = useRef(null);
     const [cardIndex, setCardIndex] = useState(0);
@@ -44,9 +44,9 @@ export default function TourScreen({ navigation }) {
     return (
         <Backdrop>
             <SafeAreaView edges={['top', 'bottom']} style={styles.screen}>
-                <View style={styles.topBar}>
+                <SafeAreaView edges={['right']} style={styles.topBar}>
                     {!isLastCard && <Button variant="header" label="Skip" onPress={closeTour} />}
-                </View>
+                </SafeAreaView>
                 <View style={styles.body}>
                     <ScrollView
                         ref={pagerRef}
@@ -66,7 +66,7 @@ export default function TourScreen({ navigation }) {
                                 {...card}
                                 width={width}
                                 isCurrent={index === cardIndex}
-                                isCompact={isNarrow}
+                                isCompact={isNarrow || isPhoneLandscape}
                             />
                         ))}
                     </ScrollView>

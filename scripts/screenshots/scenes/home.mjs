@@ -4,6 +4,7 @@ import { fillPage } from '../coloringSteps.mjs';
 import { restartWithRecord, restartWithStreak } from '../storageSteps.mjs';
 
 const { clickControl } = appSteps;
+const CONFETTI_DURATION_MS = 900;
 
 async function colorLibraryPage(page, category, title) {
     await clickControl(page, 'Library', 'tab');
@@ -20,6 +21,7 @@ async function captureFullHome(page, capture) {
     await colorLibraryPage(page, 'Vehicles', 'Rocket');
     await clickControl(page, 'Mark finished');
     await page.getByText('Page finished!').waitFor();
+    await page.waitForTimeout(CONFETTI_DURATION_MS);
     await capture(page, 'celebration');
     await clickControl(page, 'Done');
     await colorLibraryPage(page, 'Animals', 'Woodland Fox');

@@ -31,6 +31,7 @@ export default function CanvasNotices({
                     message="Your latest coloring isn’t saved. Your device may be full."
                     actionLabel="Try again"
                     onAction={onRetrySave}
+                    maxFontSizeMultiplier={sizes.maxBarFontScale}
                     style={styles.banner}
                 />
             )}

@@ -4,29 +4,50 @@ import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
+import LabeledIconButton from '../LabeledIconButton';
 
-export default function PageBar({ staysInLines, onStaysInLinesChange, onPrint, onShare }) {
+const TOGGLE_LABEL = 'Stay in the lines';
+
+/** A row below the page, or with `isVertical` a column beside it. */
+export default function PageBar({ isVertical, staysInLines, onStaysInLinesChange, onPrint, onShare }) {
+    const toggleIcon = staysInLines ? 'check-circle' : 'circle-outline';
+    const toggleProps = {
+        role: 'switch',
+        'aria-checked': staysInLines,
+        onPress: () => onStaysInLinesChange(!staysInLines),
+    };
+    const printProps = { icon: 'printer-outline', label: 'Print', onPress: onPrint };
+    const shareProps = { icon: 'export-variant', label: 'Share', onPress: onShare };
+
+    if (isVertical) {
+        return (
+            <View style={styles.column}>
+                <LabeledIconButton icon={toggleIcon} label={TOGGLE_LABEL} isActive={staysInLines} {...toggleProps} />
+                <LabeledIconButton {...printProps} />
+                <LabeledIconButton {...shareProps} />
+            </View>
+        );
+    }
     return (
         <View style={styles.bar}>
             <AppPressable
-                role="switch"
-                aria-label="Stay in the lines"
-                aria-checked={staysInLines}
-                onPress={() => onStaysInLinesChange(!staysInLines)}
+                aria-label={TOGGLE_LABEL}
                 style={[styles.toggle, staysInLines && styles.checked]}
+                {...toggleProps}
             >
-                <Icon name={staysInLines ? 'check-circle' : 'circle-outline'} size={20} />
+                <Icon name={toggleIcon} size={20} />
                 <AppText variant="label" maxFontSizeMultiplier={sizes.maxBarFontScale} style={styles.label}>
-                    Stay in the lines
+                    {TOGGLE_LABEL}
                 </AppText>
             </AppPressable>
-            <IconButton icon="printer-outline" label="Print" isFilled onPress={onPrint} />
-            <IconButton icon="export-variant" label="Share" isFilled onPress={onShare} />
+            <IconButton isFilled {...printProps} />
+            <IconButton isFilled {...shareProps} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
+    column: { width: 68, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
     bar: {
         flexDirection: 'row',
         alignItems: 'center',

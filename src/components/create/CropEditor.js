@@ -56,7 +56,7 @@ export default function CropEditor({ photo, initialFraming, hasErasures, onApply
             <AppText variant="caption" color={colors.secondaryText} isCentered>
                 {hasErasures
                     ? 'A new crop brings back the lines you cleaned up.'
-                    : 'Drag the corners in to your subject.'}
+                    : 'Drag the corners to frame your subject.'}
             </AppText>
             <View style={styles.tools}>
                 {tools.map((tool) => (

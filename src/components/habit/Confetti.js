@@ -5,7 +5,7 @@ import { colors, radii } from '../../styles/theme';
 import { createRandom } from '../../utilities/createRandom';
 
 const PIECE_COUNT = 28;
-const BURST_DURATION_MS = 1400;
+const BURST_DURATION_MS = 900;
 const PIECE_COLORS = [colors.reward, colors.orange, colors.sky, colors.lavender, colors.pink];
 const MIN_EDGE_DISTANCE = 14;
 const MAX_EDGE_DISTANCE = 90;

@@ -24,6 +24,7 @@ export default function StreakCard({
     hasSaveFailed,
     onRetryLoad,
     onRetrySave,
+    style,
 }) {
     if (hasLoadFailed) {
         return (
@@ -33,7 +34,7 @@ export default function StreakCard({
 
     const hasStreak = dayCount > 0;
     return (
-        <Card style={styles.card}>
+        <Card style={[styles.card, style]}>
             <View style={styles.header}>
                 <View style={styles.title}>
                     <Icon name="fire" size={28} color={hasStreak ? colors.orange : colors.control} />
@@ -65,7 +66,7 @@ export default function StreakCard({
 }
 
 const styles = StyleSheet.create({
-    card: { gap: spacing.sm },
+    card: { justifyContent: 'center', gap: spacing.sm },
     header: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
+import { useWindowLayout } from '../../styles/useWindowLayout';
 import { QUESTION_COUNT } from '../../utilities/quizAttempt';
 import AlertText from '../AlertText';
 import AppText from '../AppText';
@@ -9,6 +10,7 @@ import TimerRing from './TimerRing';
 
 /** `answer` is undefined until the user chooses an option or the time runs out. */
 export default function QuizQuestion({ question, questionIndex, remainingMs, answer, onChoose }) {
+    const { isPhoneLandscape } = useWindowLayout();
     return (
         <>
             <View style={styles.progress}>
@@ -29,24 +31,27 @@ export default function QuizQuestion({ question, questionIndex, remainingMs, ans
                 </View>
                 <TimerRing key={questionIndex} remainingMs={remainingMs} />
             </View>
-            <Card style={styles.swatchCard}>
-                <View
-                    accessible
-                    role="img"
-                    aria-label="The color to name"
-                    style={[styles.swatch, { backgroundColor: question.hex }]}
-                />
-            </Card>
-            <View style={styles.options}>
-                {question.options.map((name, index) => (
-                    <Button
-                        key={name}
-                        label={name}
-                        variant={answer?.choiceIndex === index ? 'primary' : 'secondary'}
-                        isDisabled={answer !== undefined && answer.choiceIndex !== index}
-                        onPress={() => onChoose(index)}
+            <View style={[styles.body, isPhoneLandscape && styles.row]}>
+                <Card style={styles.swatchCard}>
+                    <View
+                        accessible
+                        role="img"
+                        aria-label="The color to name"
+                        style={[styles.swatch, { backgroundColor: question.hex }]}
                     />
-                ))}
+                </Card>
+                <View style={[styles.options, isPhoneLandscape && styles.sideOptions]}>
+                    {question.options.map((name, index) => (
+                        <Button
+                            key={name}
+                            label={name}
+                            isCompact={isPhoneLandscape}
+                            variant={answer?.choiceIndex === index ? 'primary' : 'secondary'}
+                            isDisabled={answer !== undefined && answer.choiceIndex !== index}
+                            onPress={() => onChoose(index)}
+                        />
+                    ))}
+                </View>
             </View>
         </>
     );
@@ -58,7 +63,10 @@ const styles = StyleSheet.create({
     reachedSegment: { backgroundColor: colors.primary },
     headingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     heading: { flex: 1 },
+    body: { flexGrow: 1, gap: spacing.md },
+    row: { flexDirection: 'row' },
     swatchCard: { flexGrow: 1, padding: spacing.sm },
     swatch: { flexGrow: 1, minHeight: 96, borderRadius: radii.field },
     options: { gap: spacing.sm },
+    sideOptions: { width: '50%' },
 });
