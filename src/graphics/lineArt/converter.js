@@ -1,8 +1,8 @@
+import { buildLineArt } from './buildLineArt';
 import { createRenderer } from './pixels/renderer';
-import { PHOTO_STAGES, SHADER_STAGES, TRACING_STAGES } from './stages';
-import { buildLineArt } from './vectors/buildLineArt';
+import { BLUR_STAGES, PHOTO_STAGES } from './stages';
 
-const STAGES = [...PHOTO_STAGES, ...SHADER_STAGES, ...TRACING_STAGES];
+const STAGES = [...PHOTO_STAGES, ...BLUR_STAGES];
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
@@ -13,6 +13,7 @@ const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 export function createConverter(skia, image) {
     const photoRenderer = createRenderer(skia);
     const blurRenderer = createRenderer(skia);
+    const thresholdRenderer = createRenderer(skia);
     const results = { image, blur: null };
     let stageIndex = 0;
     let lastConversion = Promise.resolve();
@@ -43,8 +44,8 @@ export function createConverter(skia, image) {
                 return null;
             }
         }
-        blurRenderer.releaseImages();
-        const lineArt = buildLineArt(results, filter);
+        thresholdRenderer.releaseImages();
+        const lineArt = buildLineArt(results, filter, thresholdRenderer);
         onProgress?.(1);
         return { lineArt, edgeRatio: results.edgeRatio };
     }
@@ -59,8 +60,7 @@ export function createConverter(skia, image) {
 
         dispose() {
             isDisposed = true;
-            photoRenderer.releaseImages();
-            blurRenderer.releaseImages();
+            [photoRenderer, blurRenderer, thresholdRenderer].forEach((renderer) => renderer.releaseImages());
         },
     };
 }

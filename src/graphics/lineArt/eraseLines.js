@@ -1,6 +1,5 @@
 import ClipperLib from 'clipper-lib';
-import { formatFrame } from './vectors/pageFrame';
-import { flattenSubpath, formatPolyline, parsePoints, splitSubpaths } from './vectors/pathData';
+import { flattenSubpath, formatPolyline, parsePoints, splitSubpaths } from './pathData';
 
 const { Clipper, ClipperOffset, ClipType, EndType, JoinType, PolyFillType, PolyTree, PolyType } = ClipperLib;
 
@@ -60,15 +59,14 @@ function subtractAreas(pathData, areas, isFilled) {
 
 /**
  * Returns a photo's `lineArt` without the parts under `erasures`, which are `[{ radius, points: [{ x, y }] }]` in
- * line-art units. The page frame always stays.
+ * line-art units.
  */
 export function eraseLines(lineArt, erasures) {
     if (erasures.length === 0) {
         return lineArt;
     }
     const areas = erasures.map(createErasedArea);
-    const frame = formatFrame(lineArt);
-    const eraseSubpath = (subpath) => (subpath === frame ? subpath : subtractAreas(subpath, areas, false));
+    const eraseSubpath = (subpath) => subtractAreas(subpath, areas, false);
     return {
         ...lineArt,
         strokes: lineArt.strokes

@@ -1,50 +1,44 @@
 import { getRasterSize } from '../page/pageSize';
-import { detectDetails } from './pixels/detectDetails';
+import { mergeRegions } from './outlines/mergeRegions';
+import { traceArcs } from './outlines/traceArcs';
 import { detectEdges } from './pixels/detectEdges';
+import { detectRidges } from './pixels/detectRidges';
 import { measureEdgeRatio } from './pixels/edgeRatio';
 import { computeFlowField } from './pixels/flowField';
+import { blurPlanes } from './pixels/gaussianBlur';
 import { convertToPlanes } from './pixels/grayscale';
+import { rateInk } from './pixels/rateInk';
 import { getImageSize } from './pixels/renderer';
 import { resizePhoto } from './pixels/resizePhoto';
-import { smoothPlanes } from './pixels/smoothPlanes';
+import { measureSurroundings } from './pixels/surroundings';
 import { findBasins } from './pixels/watershed';
-import { mergeRegions } from './vectors/mergeRegions';
-import { traceAccents } from './vectors/traceAccents';
-import { traceArcs } from './vectors/traceArcs';
-import { traceStrokes } from './vectors/traceStrokes';
 
 // A stage takes the results of all earlier stages and a renderer, and returns its own results by name.
 
 /** Run once per photo, starting from `{ image }`. */
 export const PHOTO_STAGES = [
-    ({ image }, renderer) => {
-        const photos = resizePhoto(renderer, image);
-        return {
-            ...convertToPlanes(renderer, photos),
-            edgeRatio: measureEdgeRatio(renderer, photos),
-            pageSize: getRasterSize(getImageSize(image)),
-            detailSize: getImageSize(photos.detailPhoto),
-            outlineSize: getImageSize(photos.outlinePhoto),
-        };
-    },
-    ({ outlinePlanes }, renderer) => ({ flowField: computeFlowField(renderer, outlinePlanes) }),
+    ({ image }, renderer) => ({ photo: resizePhoto(renderer, image), pageSize: getRasterSize(getImageSize(image)) }),
+    ({ photo }, renderer) => ({ edgeRatio: measureEdgeRatio(renderer, photo) }),
+    ({ photo }, renderer) => ({ planes: convertToPlanes(renderer, photo) }),
+    ({ planes }, renderer) => ({ flowField: computeFlowField(renderer, planes.outline) }),
 ];
 
-/** Run once per value of `blur`, and end in pixel maps. */
-export const SHADER_STAGES = [
-    ({ outlinePlanes, blur }, renderer) => ({ smoothed: smoothPlanes(renderer, outlinePlanes, blur) }),
-    ({ smoothed, flowField }, renderer) => {
-        const edges = detectEdges(renderer, smoothed, flowField);
-        return { edges, edgeMap: renderer.readPixelMap(edges), colorMap: renderer.readPixelMap(smoothed) };
-    },
-    ({ edges }, renderer) => ({ cornerMap: findBasins(renderer, edges) }),
-    ({ detailPlanes, flowField, blur }, renderer) => detectDetails(renderer, detailPlanes, flowField, blur),
-];
-
-/** Turn the pixel maps into every line that some threshold can select. They need no Skia. */
-export const TRACING_STAGES = [
-    ({ cornerMap, edgeMap }) => ({ arcs: traceArcs(cornerMap, edgeMap) }),
-    ({ arcs, colorMap }) => ({ merges: mergeRegions(arcs, colorMap) }),
-    ({ ridgeMap, darknessMap }) => ({ strokes: traceStrokes(ridgeMap, darknessMap) }),
-    ({ darknessMap }) => ({ accents: traceAccents(darknessMap) }),
+/** Run once per value of `blur`. */
+export const BLUR_STAGES = [
+    ({ planes, blur }, renderer) => ({ blurred: blurPlanes(renderer, planes, blur) }),
+    ({ blurred, flowField }, renderer) => ({ edges: detectEdges(renderer, blurred.outline, flowField) }),
+    ({ edges, blurred, flowField }, renderer) => ({
+        cornerMap: findBasins(renderer, edges),
+        edgeMap: renderer.readPixelMap(edges),
+        colorMap: renderer.readPixelMap(blurred.outline),
+        textureMap: renderer.readPixelMap(flowField.texture),
+    }),
+    ({ cornerMap }) => ({ arcs: traceArcs(cornerMap) }),
+    ({ arcs, edgeMap, colorMap, textureMap }) => ({ merges: mergeRegions(arcs, { edgeMap, colorMap, textureMap }) }),
+    ({ blurred, flowField }, renderer) => ({ ridges: detectRidges(renderer, blurred, flowField.ridgeFlow) }),
+    ({ blurred }, renderer) => ({ surroundings: measureSurroundings(renderer, blurred) }),
+    ({ blurred, ridges, surroundings }, renderer) => ({
+        surroundingsMap: renderer.readPixelMap(surroundings),
+        inkRatings: rateInk(renderer, blurred.surround, ridges, surroundings),
+    }),
 ];

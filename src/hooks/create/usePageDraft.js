@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { useMemo, useState } from 'react';
 import { eraseLines } from '../../graphics/lineArt/eraseLines';
+import { addFrame } from '../../graphics/lineArt/pageFrame';
 import { needsClearSubjectHint } from '../../utilities/clearSubject';
 import { DEFAULT_FILTER } from '../../utilities/filterPresets';
 import { DEFAULT_FRAMING } from '../../utilities/framing';
@@ -9,6 +10,8 @@ import { CREATE_PAGE_FAILURE, useCreatePage } from '../useCreatePage';
 import { useGuardedAction } from '../useGuardedAction';
 import { useConversion } from './useConversion';
 import { useDecodedPhoto } from './useDecodedPhoto';
+
+const finishLineArt = ({ lineArt }, erasures) => addFrame(eraseLines(lineArt, erasures));
 
 /** The unsaved page made from `photo`: its framing, filter and erasures, and the line art that they give. */
 export function usePageDraft(photo) {
@@ -19,7 +22,7 @@ export function usePageDraft(photo) {
     const [filter, setFilter] = useState(DEFAULT_FILTER);
     const [erasures, setErasures] = useState([]);
     const { result, progress, hasFailed, waitForResult } = useConversion(image, framing, filter);
-    const lineArt = useMemo(() => result && eraseLines(result.lineArt, erasures), [result, erasures]);
+    const lineArt = useMemo(() => result && finishLineArt(result, erasures), [result, erasures]);
 
     const [savePage, isSaving] = useGuardedAction(async () => {
         const finalResult = await waitForResult();
@@ -31,7 +34,7 @@ export function usePageDraft(photo) {
             title: `Photo, ${dayjs().format('MMM D')}`,
             source: 'photo',
             filter,
-            lineArt: eraseLines(finalResult.lineArt, erasures),
+            lineArt: finishLineArt(finalResult, erasures),
         });
         const [tabsRoute] = navigation.getState().routes;
         navigation.reset({ index: 1, routes: [tabsRoute, { name: 'Canvas', params: { pageId: page.id } }] });

@@ -24,9 +24,9 @@ half4 main(float2 position) {
 }`;
 
 /** Returns the share of the photo's pixels that are edge pixels, before any line is selected. */
-export function measureEdgeRatio(renderer, { detailPhoto }) {
-    const blurred = renderer.blurImage(detailPhoto, BLUR_SIGMA);
-    const size = scaleSize(getImageSize(detailPhoto), SAMPLE_SCALE);
+export function measureEdgeRatio(renderer, photo) {
+    const blurred = renderer.blurImage(photo, BLUR_SIGMA);
+    const size = scaleSize(getImageSize(photo), SAMPLE_SCALE);
     const { data } = renderer.readPixelMap(
         renderer.runShader(SOBEL_SHADER, [blurred], { uniforms: [SAMPLE_SCALE], size }),
     );

@@ -1,8 +1,9 @@
-const NOISE_SIGMA = 0.7;
-/** The neighborhood over which edge directions are averaged. */
-const FLOW_SIGMA = 1.8;
+const NOISE_SIGMA = 0.6;
+/** The neighborhoods over which directions are averaged: narrow for edges, and wider for the lines along them. */
+const EDGE_FLOW_SIGMA = 1;
+const RIDGE_FLOW_SIGMA = 2.4;
 /** The neighborhood over which gradient magnitude counts as texture. */
-const TEXTURE_SIGMA = 3;
+const TEXTURE_SIGMA = 5;
 
 // The angle is doubled so that the opposite gradients on the two sides of a line add up when blurred.
 const GRADIENT_SHADER = `
@@ -18,14 +19,15 @@ half4 main(float2 position) {
 }`;
 
 /**
- * Returns the color gradient at three degrees of blur. Red and green hold its direction (see DECODE_FLOW), and blue
+ * Returns the color gradient at four degrees of blur. Red and green hold its direction (see DECODE_FLOW), and blue
  * holds the square root of twice its magnitude, which keeps faint gradients apart in 8 bits.
  */
 export function computeFlowField(renderer, planes) {
     const gradient = renderer.runShader(GRADIENT_SHADER, [renderer.blurImage(planes, NOISE_SIGMA)]);
     return {
         gradient,
-        flow: renderer.blurImage(gradient, FLOW_SIGMA),
+        edgeFlow: renderer.blurImage(gradient, EDGE_FLOW_SIGMA),
+        ridgeFlow: renderer.blurImage(gradient, RIDGE_FLOW_SIGMA),
         texture: renderer.blurImage(gradient, TEXTURE_SIGMA),
     };
 }

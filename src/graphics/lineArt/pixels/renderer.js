@@ -31,6 +31,7 @@ export function scaleSize({ width, height }, scale) {
 /** Runs image passes on the GPU. The renderer owns the images that it returns, until `releaseImages()`. */
 export function createRenderer(skia) {
     const { Skia, AlphaType, BlendMode, ClipOp, ColorType, FilterMode, MipmapMode, TileMode } = skia;
+    const { PaintStyle, StrokeCap, StrokeJoin } = skia;
     const images = [];
     const createRect = ({ width, height }) => Skia.XYWHRect(0, 0, width, height);
 
@@ -62,11 +63,28 @@ export function createRenderer(skia) {
         });
     }
 
-    function filterImage(image, imageFilter) {
+    function blurImage(image, sigma) {
         return renderImage(getImageSize(image), (canvas, paint) => {
+            const imageFilter = Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp);
             paint.setImageFilter(imageFilter);
             canvas.drawImage(image, 0, 0, paint);
             imageFilter.dispose();
+        });
+    }
+
+    /** Draws SVG `pathData` in white on black. `scale` applies to the path and to `strokeWidth`. */
+    function strokePath(pathData, { size, scale, strokeWidth }) {
+        return renderImage(size, (canvas, paint) => {
+            const path = Skia.Path.MakeFromSVGString(pathData);
+            paint.setColor(Skia.Color('white'));
+            paint.setStyle(PaintStyle.Stroke);
+            paint.setStrokeWidth(strokeWidth);
+            paint.setStrokeCap(StrokeCap.Round);
+            paint.setStrokeJoin(StrokeJoin.Round);
+            canvas.clear(Skia.Color('black'));
+            canvas.scale(scale, scale);
+            canvas.drawPath(path, paint);
+            path.dispose();
         });
     }
 
@@ -76,7 +94,7 @@ export function createRenderer(skia) {
     }
 
     /** `inputs` are the shader's children in order. Each is stretched to `size`, the size of the result. */
-    function runShader(source, inputs, { uniforms = [], size = getImageSize(inputs[0]), isInterpolated = true } = {}) {
+    function runShader(source, inputs, { uniforms = [], size = getImageSize(inputs[0]), isInterpolated = false } = {}) {
         const filterMode = isInterpolated ? FilterMode.Linear : FilterMode.Nearest;
         return renderImage(size, (canvas, paint) => {
             const children = inputs.map((image) => createInputShader(image, size, filterMode));
@@ -91,7 +109,8 @@ export function createRenderer(skia) {
     function readPixelMap(image) {
         const size = getImageSize(image);
         const data = image.readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul });
-        if (!data) {
+        // Every pass is opaque. A GPU that refused its work, as on iOS in the background, leaves transparent pixels.
+        if (data?.[3] !== 255) {
             throw new Error(`Cannot read pixels: width=${size.width}, height=${size.height}`);
         }
         return { ...size, data };
@@ -101,9 +120,8 @@ export function createRenderer(skia) {
         resizeImage,
         runShader,
         readPixelMap,
-        blurImage: (image, sigma) => filterImage(image, Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp)),
-        dilateImage: (image, radius) => filterImage(image, Skia.ImageFilter.MakeDilate(radius, radius)),
-        erodeImage: (image, radius) => filterImage(image, Skia.ImageFilter.MakeErode(radius, radius)),
+        blurImage,
+        strokePath,
         releaseImages: () => images.splice(0).forEach((image) => image.dispose()),
     };
 }

@@ -13,9 +13,4 @@ float2 getNormal(float4 flow) {
 
 float getCoherence(float4 flow) {
     return min(1.0, 2.0 * length(flow.rg - 128.0 / 255.0) / (flow.b + 0.004));
-}
-
-// The angle of the normal, from -90 to 90 degrees, as 0-1. vectors/pixelMap.js decodes it.
-float encodeNormal(float2 normal) {
-    return asin(clamp(normal.y, -1.0, 1.0)) / 3.14159265 + 0.5;
 }`;

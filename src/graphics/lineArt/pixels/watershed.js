@@ -2,6 +2,8 @@ import { getImageSize } from './renderer';
 
 /** Each pass triples the distance followed: 81 pixels in all, which still fits the signed byte of a pointer. */
 const JUMP_PASS_COUNT = 4;
+/** More blur gives fewer basins, and so less work in JavaScript, but rounds their corners. */
+const RELIEF_SIGMA = 0.95;
 
 // The relief has 16 bits, split over red and green, because 8 bits leave plateaus that shatter into basins.
 const RELIEF_SHADER = `
@@ -61,8 +63,8 @@ uniform float2 size;
 ${POINTER_FUNCTIONS}
 
 float2 getBasin(float2 pixel) {
-    bool isInside = pixel == clamp(pixel, float2(0.0), size);
-    return isInside ? floor(pixel) + decodePointer(pointers.eval(pixel * (size + 1.0) / size)) : float2(-1.0);
+    float2 nearest = clamp(pixel, float2(0.0), size);
+    return pixel != nearest ? float2(-1.0) : floor(pixel) + decodePointer(pointers.eval(pixel * (size + 1.0) / size));
 }
 
 half4 main(float2 position) {
@@ -81,11 +83,13 @@ half4 main(float2 position) {
  */
 export function findBasins(renderer, edges) {
     const { width, height } = getImageSize(edges);
-    const options = { uniforms: [width, height], isInterpolated: false };
-    let pointers = renderer.runShader(DESCENT_SHADER, [renderer.runShader(RELIEF_SHADER, [edges])], options);
+    const uniforms = [width, height];
+    const heights = renderer.blurImage(edges, RELIEF_SIGMA);
+    const relief = renderer.runShader(RELIEF_SHADER, [heights], { isInterpolated: true });
+    let pointers = renderer.runShader(DESCENT_SHADER, [relief], { uniforms });
     for (let passIndex = 0; passIndex < JUMP_PASS_COUNT; passIndex += 1) {
-        pointers = renderer.runShader(JUMP_SHADER, [pointers], { isInterpolated: false });
+        pointers = renderer.runShader(JUMP_SHADER, [pointers]);
     }
     const size = { width: width + 1, height: height + 1 };
-    return renderer.readPixelMap(renderer.runShader(CORNER_SHADER, [pointers], { ...options, size }));
+    return renderer.readPixelMap(renderer.runShader(CORNER_SHADER, [pointers], { uniforms, size }));
 }

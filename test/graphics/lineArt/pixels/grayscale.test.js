@@ -1,0 +1,25 @@
+import { drawPhoto, readChannels, RIGHT_HALF, runStagesUntil } from '../../../support/lineArtSteps';
+
+function readHalves(leftColor, rightColor) {
+    const { planes } = runStagesUntil('planes', drawPhoto(leftColor, [{ path: RIGHT_HALF, color: rightColor }]));
+    return [readChannels(planes.detail, 30, 45), readChannels(planes.detail, 90, 45)];
+}
+
+test('stretches the lightness of a dim photo', () => {
+    const [left, right] = readHalves('#101010', '#707070');
+
+    expect(right.red - left.red).toBeGreaterThan(220);
+});
+
+test('does not stretch the faint variation of a wall', () => {
+    const [left, right] = readHalves('#C0C0C0', '#C4C4C4');
+
+    expect(right.red - left.red).toBeLessThan(12);
+});
+
+test('separates two colors of equal lightness by chroma', () => {
+    const [red, green] = readHalves('#FF4040', '#40A140');
+
+    expect(Math.abs(red.red - green.red)).toBeLessThan(3);
+    expect(red.green - green.green).toBeGreaterThan(100);
+});
