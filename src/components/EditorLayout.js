@@ -8,13 +8,19 @@ import Screen from './Screen';
 
 // Of the window's height, so that an open keyboard takes its room from the preview first.
 const MAX_PANEL_FRACTION = 0.55;
+const HEADER_HEIGHT = sizes.headerRow + sizes.track;
 
-/** A Screen with `preview` above a panel of `children` and `footer`. In landscape the panel is a card at the side. */
-export default function EditorLayout({ preview, children, footer, ...screenProps }) {
-    const { height } = useWindowDimensions();
-    const { bottom } = useSafeAreaInsets();
+/**
+ * A Screen with `preview` above a panel of `children` and `footer`. In landscape the panel is a card at the side.
+ * In a short window the children scroll, to leave the preview `minPreviewHeight`, or less with large text.
+ */
+export default function EditorLayout({ preview, minPreviewHeight = 0, children, footer, ...screenProps }) {
+    const { height, fontScale } = useWindowDimensions();
+    const { top, bottom } = useSafeAreaInsets();
     const { isLandscape } = useWindowLayout();
     const homeBarPadding = { paddingBottom: Math.max(bottom, spacing.md) };
+    const reservedHeight = top + HEADER_HEIGHT + minPreviewHeight / Math.max(1, fontScale);
+    const maxPanelHeight = Math.min(height * MAX_PANEL_FRACTION, height - reservedHeight);
 
     const controls = (
         <>
@@ -40,9 +46,7 @@ export default function EditorLayout({ preview, children, footer, ...screenProps
                             <Card style={styles.sideCard}>{controls}</Card>
                         </View>
                     ) : (
-                        <Panel style={[styles.bottomPanel, { maxHeight: height * MAX_PANEL_FRACTION }]}>
-                            {controls}
-                        </Panel>
+                        <Panel style={[styles.bottomPanel, { maxHeight: maxPanelHeight }]}>{controls}</Panel>
                     )}
                 </View>
             </Screen>

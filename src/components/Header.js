@@ -37,7 +37,7 @@ export default function Header({ title, onBack, backIcon = 'arrow-left', backLab
 
 const styles = StyleSheet.create({
     header: { backgroundColor: colors.primary, borderBottomWidth: sizes.track, borderBottomColor: colors.accent },
-    row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
+    row: { minHeight: sizes.headerRow, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
     leading: { flex: 1, minWidth: sizes.touchTarget, alignItems: 'flex-start' },
     title: { flexShrink: 1 },
     trailing: { flex: 1, minWidth: sizes.touchTarget, alignItems: 'flex-end' },

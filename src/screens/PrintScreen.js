@@ -9,6 +9,8 @@ import { usePrintJob } from '../hooks/print/usePrintJob';
 import { sizes, spacing } from '../styles/theme';
 import { formatCount } from '../utilities/formatCount';
 
+const MIN_PREVIEW_HEIGHT = 270;
+
 export default function PrintScreen({ navigation, route }) {
     const job = usePrintJob(route.params);
     const { sources, options, limitMessage } = job;
@@ -55,7 +57,13 @@ export default function PrintScreen({ navigation, route }) {
     );
 
     return (
-        <EditorLayout title="Print" onBack={navigation.goBack} preview={preview} footer={footer}>
+        <EditorLayout
+            title="Print"
+            onBack={navigation.goBack}
+            preview={preview}
+            minPreviewHeight={MIN_PREVIEW_HEIGHT}
+            footer={footer}
+        >
             <PrintOptions
                 options={options}
                 hasStyleOption={'pageIds' in route.params}

@@ -57,6 +57,7 @@ export const shadows = {
 export const sizes = {
     touchTarget: 44,
     button: 52,
+    headerRow: 54,
     // The height of slider and progress tracks, and of the mint stripe.
     track: 6,
     contentWidth: 560,
