@@ -1,22 +1,20 @@
-// Touch and pen input for Canvas in the browser preview. CommonJS, because both Node scripts and Jest load this file.
-// Positions are `[x, y]` in fractions of the fitted page.
+// Touch and pen input for Canvas and Clean up in the browser preview. CommonJS, because both Node scripts and Jest load
+// this file. Positions are `[x, y]` in fractions of the fitted page.
 const { getCdpSession } = require('./cdpSession');
 
 const A4_ASPECT_RATIO = 1754 / 2480;
 const FIT_MARGIN = { x: 20, y: 12 };
 const PINCH_STEP_COUNT = 8;
 
-/** Opens a library page from Home and returns functions that send input to it. */
-async function openLibraryPage(page, title) {
-    await page.getByRole('tab', { name: 'Library' }).click();
-    await page.getByRole('button', { name: title, exact: true }).click();
-    const area = await page.getByTestId('coloring-canvas').boundingBox();
-    const session = await getCdpSession(page);
+/** Returns functions that send input to the viewport in `locator`. `aspectRatio` is the page's width over its height. */
+async function createPageInput(locator, aspectRatio) {
+    const area = await locator.boundingBox();
+    const session = await getCdpSession(locator.page());
 
-    const pageWidth = Math.min(area.width - 2 * FIT_MARGIN.x, (area.height - 2 * FIT_MARGIN.y) * A4_ASPECT_RATIO);
+    const pageWidth = Math.min(area.width - 2 * FIT_MARGIN.x, (area.height - 2 * FIT_MARGIN.y) * aspectRatio);
     const getScreenPoint = ([x, y]) => ({
         x: area.x + area.width / 2 + (x - 0.5) * pageWidth,
-        y: area.y + area.height / 2 + ((y - 0.5) * pageWidth) / A4_ASPECT_RATIO,
+        y: area.y + area.height / 2 + ((y - 0.5) * pageWidth) / aspectRatio,
     });
 
     const sendTouches = (type, positions) =>
@@ -72,4 +70,11 @@ async function openLibraryPage(page, title) {
     };
 }
 
-module.exports = { openLibraryPage };
+/** Opens a library page from Home and returns functions that send input to it. */
+async function openLibraryPage(page, title) {
+    await page.getByRole('tab', { name: 'Library' }).click();
+    await page.getByRole('button', { name: title, exact: true }).click();
+    return createPageInput(page.getByTestId('coloring-canvas'), A4_ASPECT_RATIO);
+}
+
+module.exports = { createPageInput, openLibraryPage };

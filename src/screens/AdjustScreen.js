@@ -4,29 +4,23 @@ import Banner from '../components/Banner';
 import Button from '../components/Button';
 import CleanUpEditor from '../components/create/CleanUpEditor';
 import CropEditor from '../components/create/CropEditor';
+import DraftFailure from '../components/create/DraftFailure';
 import DraftPreview from '../components/create/DraftPreview';
 import FilterControls from '../components/create/FilterControls';
 import PreviewTools from '../components/create/PreviewTools';
 import EditorLayout from '../components/EditorLayout';
 import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
-import StateView from '../components/StateView';
+import { useViewport } from '../hooks/canvas/useViewport';
+import { useEraser } from '../hooks/create/useEraser';
 import { usePageDraft } from '../hooks/create/usePageDraft';
 import { usePhotoPreview } from '../hooks/create/usePhotoPreview';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useDialog } from '../hooks/useDialog';
 import { colors, shadows, sizes, spacing } from '../styles/theme';
 import { DEFAULT_FRAMING } from '../utilities/framing';
-import { MAX_PHOTO_MEGAPIXELS } from '../utilities/photoLimits';
 
-const FAILURES = {
-    tooLarge: {
-        title: 'This photo is too large',
-        message: `Linnet opens photos of up to ${MAX_PHOTO_MEGAPIXELS} megapixels.`,
-    },
-    unreadable: { title: 'We can’t open this photo', message: 'The file seems to be empty or damaged.' },
-    unconvertible: { title: 'We couldn’t draw this page', message: 'Try again, or start from a different photo.' },
-};
+const MIN_PREVIEW_HEIGHT = 244;
 const DISCARD_QUESTION = {
     title: 'Leave without saving?',
     message: 'Your crop and clean-up will be lost.',
@@ -45,12 +39,14 @@ export default function AdjustScreen({ navigation, route }) {
     const photo = usePhotoPreview(draft.image, { before: framing, crop: DEFAULT_FRAMING }[view]);
     const showLineArt = () => setView('after');
 
-    async function leaveScreen() {
+    async function confirmDiscard(onDiscard) {
         const hasEdits = erasures.length > 0 || framing !== DEFAULT_FRAMING;
         if (!hasEdits || (await confirm(DISCARD_QUESTION))) {
-            navigation.goBack();
+            onDiscard();
         }
     }
+    const leaveScreen = () => confirmDiscard(navigation.goBack);
+    const chooseAnotherPhoto = () => confirmDiscard(() => navigation.popTo('Source'));
     useBackHandler(true, ['crop', 'cleanUp'].includes(view) ? showLineArt : leaveScreen);
 
     function applyFraming(nextFraming) {
@@ -58,15 +54,15 @@ export default function AdjustScreen({ navigation, route }) {
         showLineArt();
     }
 
-    if (draft.status in FAILURES) {
+    function retryConversion() {
+        draft.retryConversion();
+        showLineArt();
+    }
+
+    if (!['loading', 'ready'].includes(draft.status)) {
         return (
-            <Screen title="Adjust" onBack={navigation.goBack} isScrollable>
-                <StateView
-                    icon="image-broken-variant"
-                    {...FAILURES[draft.status]}
-                    actionLabel="Choose another photo"
-                    onAction={() => navigation.popTo('Source')}
-                />
+            <Screen title="Adjust" onBack={leaveScreen} isScrollable>
+                <DraftFailure status={draft.status} onRetry={retryConversion} onChoosePhoto={chooseAnotherPhoto} />
             </Screen>
         );
     }
@@ -83,7 +79,7 @@ export default function AdjustScreen({ navigation, route }) {
     }
     if (view === 'cleanUp') {
         return (
-            <CleanUpEditor
+            <ZoomableCleanUp
                 lineArt={lineArt}
                 isInverted={filter.invert}
                 erasures={erasures}
@@ -125,6 +121,7 @@ export default function AdjustScreen({ navigation, route }) {
                 />
             }
             preview={preview}
+            minPreviewHeight={MIN_PREVIEW_HEIGHT}
             footer={
                 <Button
                     label="Save and color"
@@ -142,6 +139,24 @@ export default function AdjustScreen({ navigation, route }) {
                 }}
             />
         </EditorLayout>
+    );
+}
+
+// A component of its own, because useViewport needs the size of the line art when it mounts.
+function ZoomableCleanUp({ lineArt, isInverted, erasures, onChangeErasures, onClose }) {
+    const viewport = useViewport({ width: lineArt.width, height: lineArt.height });
+    const eraser = useEraser(viewport, (erasure) => onChangeErasures((current) => [...current, erasure]));
+
+    return (
+        <CleanUpEditor
+            lineArt={lineArt}
+            isInverted={isInverted}
+            viewport={viewport}
+            eraser={eraser}
+            canUndo={erasures.length > 0}
+            onUndo={() => onChangeErasures(erasures.slice(0, -1))}
+            onClose={onClose}
+        />
     );
 }
 

@@ -44,7 +44,11 @@ function PageEditor({ pageId, painting, autosaver, hasSaveFailed, onBack }) {
     const tools = useTools(painting);
     const viewport = useViewport(painting.bounds);
     const { pictures, redrawColor } = usePagePictures(painting);
-    const { gesture, shouldIgnoreBack } = useDrawGesture({ viewport, beginAction: tools.beginAction, redrawColor });
+    const { gesture, shouldIgnoreBack } = useDrawGesture({
+        viewport,
+        beginAction: tools.beginAction,
+        onMove: redrawColor,
+    });
     const actions = useCanvasActions({ pageId, painting, autosaver, shouldIgnoreBack });
     const editor = { canUndo, canRedo, undo: painting.undo, redo: painting.redo, markFinished: actions.markFinished };
 

@@ -3,7 +3,7 @@ import { colors, radii, shadows, sizes, spacing } from '../../styles/theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
-import IconButton from '../IconButton';
+import FitButton from './FitButton';
 
 /** What floats over the page: the state of saving, and the ways out of a selection and a zoom. */
 export default function CanvasNotices({
@@ -46,15 +46,7 @@ export default function CanvasNotices({
                     style={styles.clearButton}
                 />
             )}
-            {isZoomed && (
-                <IconButton
-                    icon="arrow-collapse"
-                    label="Show whole page"
-                    color={colors.onPrimary}
-                    onPress={onFitPage}
-                    style={styles.fitButton}
-                />
-            )}
+            {isZoomed && <FitButton onPress={onFitPage} />}
         </>
     );
 }
@@ -73,11 +65,4 @@ const styles = StyleSheet.create({
     },
     banner: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentWidth, ...shadows.control },
     clearButton: { position: 'absolute', left: spacing.md, bottom: spacing.md, borderWidth: 0, ...shadows.control },
-    fitButton: {
-        position: 'absolute',
-        right: spacing.md,
-        bottom: spacing.md,
-        backgroundColor: colors.text,
-        ...shadows.control,
-    },
 });

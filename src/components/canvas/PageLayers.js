@@ -1,12 +1,10 @@
-import { BlurMask, Group, Picture, Rect } from '@shopify/react-native-skia';
+import { Group, Picture } from '@shopify/react-native-skia';
 import { memo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import { colors } from '../../styles/theme';
 import PageCanvas from './PageCanvas';
+import PagePaper from './PagePaper';
 
 const EMPTY_RECT = { x: 0, y: 0, width: 0, height: 0 };
-// In page pixels.
-const PAPER_SHADOW = { offset: 10, blur: 14, opacity: 0.18 };
 
 /**
  * Paper and color on one canvas, and the vector lines on a second one, which a stroke does not redraw.
@@ -19,10 +17,7 @@ function PageLayers({ pageRect, paperColor, pictures, pageTransform, isMoving })
     return (
         <>
             <PageCanvas pageTransform={pageTransform}>
-                <Rect {...pageRect} y={PAPER_SHADOW.offset} color={colors.text} opacity={PAPER_SHADOW.opacity}>
-                    <BlurMask blur={PAPER_SHADOW.blur} />
-                </Rect>
-                <Rect {...pageRect} color={paperColor} />
+                <PagePaper pageRect={pageRect} color={paperColor} />
                 <Picture picture={pictures.color} />
                 <Group clip={rasterLinesClip}>
                     <Picture picture={pictures.rasterLines} />

@@ -8,8 +8,11 @@ import { getPagePoint } from '../../utilities/viewport';
 const BACK_GESTURE_EDGE_WIDTH = 48;
 const BACK_GESTURE_TIMEOUT_MS = 2000;
 
-/** The one-pointer gesture that drives the current tool. It runs on the JavaScript thread, which owns the pixels. */
-export function useDrawGesture({ viewport, beginAction, redrawColor }) {
+/**
+ * The one-pointer gesture that drives the current tool. It runs on the JavaScript thread, which owns the pixels.
+ * The optional `onMove` is called after each move of the action that `beginAction` returns.
+ */
+export function useDrawGesture({ viewport, beginAction, onMove }) {
     const windowWidth = useWindowDimensions().width;
     const [tracker] = useState(createPointerTracker);
 
@@ -25,7 +28,7 @@ export function useDrawGesture({ viewport, beginAction, redrawColor }) {
                 ...action,
                 move(point) {
                     action.move(convertPoint(point));
-                    redrawColor();
+                    onMove?.();
                 },
             };
         });

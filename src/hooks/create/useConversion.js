@@ -14,6 +14,7 @@ export function useConversion(image, framing, { threshold, thickness, blur }) {
     const [conversion, setConversion] = useState(null);
     const [progress, setProgress] = useState(0);
     const [hasFailed, setHasFailed] = useState(false);
+    const [retryCount, setRetryCount] = useState(0);
 
     useEffect(() => {
         if (!image) {
@@ -26,7 +27,7 @@ export function useConversion(image, framing, { threshold, thickness, blur }) {
             converter.dispose();
             framedImage.dispose();
         };
-    }, [image, framing]);
+    }, [image, framing, retryCount]);
 
     useEffect(() => {
         if (!image) {
@@ -42,12 +43,21 @@ export function useConversion(image, framing, { threshold, thickness, blur }) {
                 setHasFailed(true);
             });
         return () => abortController.abort();
-    }, [image, framing, threshold, thickness, blur, crashReporter]);
+    }, [image, framing, retryCount, threshold, thickness, blur, crashReporter]);
+
+    // A failed converter may have cached blank stage results, so a change of `retryCount` replaces it.
+    function retryConversion() {
+        setConversion(null);
+        setProgress(0);
+        setHasFailed(false);
+        setRetryCount((count) => count + 1);
+    }
 
     return {
         result: conversion?.framing === framing ? conversion.result : null,
         progress,
         hasFailed,
+        retryConversion,
         /** Resolves to the result for the current `filter`, which `result` may still lag behind. */
         waitForResult: () => converterRef.current.convert({ threshold, thickness, blur }, {}),
     };

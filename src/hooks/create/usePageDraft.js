@@ -21,7 +21,7 @@ export function usePageDraft(photo) {
     const [framing, setFraming] = useState(DEFAULT_FRAMING);
     const [filter, setFilter] = useState(DEFAULT_FILTER);
     const [erasures, setErasures] = useState([]);
-    const { result, progress, hasFailed, waitForResult } = useConversion(image, framing, filter);
+    const { result, progress, hasFailed, retryConversion, waitForResult } = useConversion(image, framing, filter);
     const lineArt = useMemo(() => result && finishLineArt(result, erasures), [result, erasures]);
 
     const [savePage, isSaving] = useGuardedAction(async () => {
@@ -53,6 +53,7 @@ export function usePageDraft(photo) {
         image,
         lineArt,
         progress,
+        retryConversion,
         needsHint: result !== null && needsClearSubjectHint(result.edgeRatio),
         framing,
         changeFraming,
