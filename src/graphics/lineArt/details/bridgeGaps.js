@@ -1,7 +1,7 @@
 /** In pixels of the detail size. Shorter strokes, such as eyebrows and eyelids, end where they end. */
 const MIN_BRIDGED_LENGTH = 60;
 /** A stroke is extended by at most MAX_GAP, and by at most MAX_GAP_SHARE of its length above the minimum. */
-const MAX_GAP = 36;
+const MAX_GAP = 30;
 const MAX_GAP_SHARE = 0.7;
 /** The extension turns by at most about 25 degrees. */
 const MIN_BRIDGE_COSINE = 0.9;

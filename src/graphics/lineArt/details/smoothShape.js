@@ -4,7 +4,7 @@ import { INK_LEVEL } from './traceShapes';
 const MIN_POINT_SPACING = 2.5;
 const MAX_POINT_SPACING = 8;
 /** The mean saliency at which the spacing is smallest. */
-const FULL_DETAIL_SALIENCY = 0.8;
+const FULL_DETAIL_SALIENCY = 0.9;
 /** A long contour is a line, whose small bumps are noise, so it gets the wide spacing. */
 const MAX_CLOSE_POINT_COUNT = 70;
 const MIN_POINT_COUNT = 12;

@@ -2,7 +2,7 @@
 export const INK_LEVEL = 64;
 const SALIENCY_PER_BYTE = 8 / 255;
 /** Saliency up to this is ordinary for any ink, and does not count toward a shape's. */
-const BASE_SALIENCY = 1.35;
+const BASE_SALIENCY = 1.6;
 /** Shapes are found and measured on one row in this many. Anything that fits in between is too small to draw. */
 const ROW_SPACING = 3;
 

@@ -26,7 +26,8 @@ const TEXTURED_AREA = 1000;
 const SATURATION_OFFSET = 14;
 /** A short boundary can be visible by chance, so this much invisible length is added to each. */
 const CHANCE_LENGTH = 8;
-const SILHOUETTE_BONUS = 0.3;
+/** The extra cost of joining a background with a subject. */
+const SILHOUETTE_BONUS = 0.1;
 
 function computeDifference({ first, second }, weights) {
     const lightness = weights.lightness * (first.lightness - second.lightness);
@@ -47,7 +48,8 @@ export function computeCriterionCost(boundary, criterion) {
     const { first, second, length, strongLength, visibleLength } = boundary;
     const strength = TYPICAL_STRENGTH * (strongLength / length / TYPICAL_STRENGTH) ** criterion.strengthExponent;
     const difference = criterion.floor + computeDifference(boundary, criterion) / TYPICAL_DIFFERENCE;
-    const unbrokenCost = criterion.unbroken * (visibleLength / (length + CHANCE_LENGTH)) ** 4;
+    const visibility = visibleLength / (length + CHANCE_LENGTH);
+    const unbrokenCost = criterion.unbroken * visibility * visibility * visibility * visibility;
     return (
         (strength * difference + unbrokenCost) *
         (1 + SILHOUETTE_BONUS * getSilhouetteShare(boundary)) *

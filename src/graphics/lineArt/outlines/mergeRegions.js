@@ -3,28 +3,32 @@ import { computeCriterionCost, MERGE_CRITERIA } from './mergeCriteria';
 import { buildBoundaries, copyBoundaries, removeBoundary } from './regionGraph';
 import { computeVotedCost, getVote } from './votes';
 
-/** A boundary is queued again when its cost has grown by more than this factor since it was queued. */
-const REQUEUE_FACTOR = 1.02;
+/** A boundary is queued again when its cost has grown by more than this since it was queued. */
+const REQUEUE_MARGIN = 0.002;
 /** Merges below this level are plain under any criterion. They take thousands of basins down to hundreds. */
-const UNDISPUTED_LEVEL = 0.022;
+const UNDISPUTED_LEVEL = 0.025;
 
 /** Removes `boundaries`, cheapest first, until the cost passes `maxLevel`. Returns the merges as `{ level, boundary }`. */
 function mergeByCost(boundaries, computeCost, maxLevel = Infinity) {
     const queue = new FlatQueue();
-    const enqueueBoundary = (boundary) => queue.push(boundary, computeCost(boundary));
-    boundaries.forEach(enqueueBoundary);
+    function enqueueBoundary(boundary, cost = computeCost(boundary)) {
+        if (cost <= maxLevel) {
+            queue.push(boundary, cost);
+        }
+    }
+    boundaries.forEach((boundary) => enqueueBoundary(boundary));
 
     const merges = [];
     let level = 0;
-    while (queue.length > 0 && queue.peekValue() <= maxLevel) {
+    while (queue.length > 0) {
         const queuedCost = queue.peekValue();
         const boundary = queue.pop();
         if (boundary.isRemoved) {
             continue;
         }
         const cost = computeCost(boundary);
-        if (cost > queuedCost * REQUEUE_FACTOR) {
-            queue.push(boundary, cost);
+        if (cost > queuedCost + REQUEUE_MARGIN) {
+            enqueueBoundary(boundary, cost);
             continue;
         }
         level = Math.max(level, cost);

@@ -2,7 +2,7 @@
 const MAX_NECK_WIDTH = 12;
 const MAX_DETOUR_NODE_COUNT = 22;
 /** Nodes are 3 to 4 pixels apart, so a stretch that advances by less than this per node has doubled back. */
-const MAX_ADVANCE_PER_NODE = 1;
+const MAX_ADVANCE_PER_NODE = 0.85;
 
 function findDetourEnd(nodes, startIndex) {
     const { x, y } = nodes[startIndex];

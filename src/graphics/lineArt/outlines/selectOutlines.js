@@ -1,7 +1,7 @@
 import { findIslandArcs } from './findIslandArcs';
 
 /** The merge level above which a boundary is drawn at simplicity 0, and its growth per unit of simplicity. */
-const BASE_LEVEL = 0.19;
+const BASE_LEVEL = 0.16;
 const LEVEL_GROWTH = 1.4;
 /** The outline length of a typical page, in boundary steps, and its decline per unit of simplicity. */
 const BASE_LENGTH = 6000;

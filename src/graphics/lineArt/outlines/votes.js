@@ -1,11 +1,10 @@
-import { getColorability, getFrameContact, getSilhouetteShare } from './regionMeasures';
+import { getColorability, getFrameContact } from './regionMeasures';
 
 /** Limits the vote of one criterion, so that it cannot overrule the others. */
 const MAX_VOTED_LEVEL = 1.84;
-/** The vote counts for more between large regions, along a visible edge, and around the subject. */
+/** The vote counts for slightly less beside a region below this area, in pixels of the outline size. */
 const REFERENCE_AREA = 60000;
 const VOTED_AREA_EXPONENT = 0.08;
-const VOTED_SILHOUETTE_BONUS = 0.125;
 
 /** A small region that has the hue of its neighbor is a highlight or a shadow, and loses up to this share. */
 const SHADING_DISCOUNT = 0.8;
@@ -38,9 +37,9 @@ export function computeVotedCost(boundary) {
     const compactness = Math.min(1, Math.sqrt(area) / perimeter / COMPACT_RATIO);
     return (
         ((voteSum / length) * getColorability(boundary)) ** 2 *
-        Math.sqrt(compactness * (visibleLength / length)) *
+        Math.sqrt(compactness) *
+        (visibleLength / length) *
         Math.min(1, area / REFERENCE_AREA) ** VOTED_AREA_EXPONENT *
-        (1 + VOTED_SILHOUETTE_BONUS * getSilhouetteShare(boundary)) *
         (1 - SHADING_DISCOUNT * getShadingShare(boundary, area))
     );
 }

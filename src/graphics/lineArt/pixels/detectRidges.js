@@ -3,7 +3,8 @@ import { DECODE_FLOW } from './shaderFunctions';
 /** How far to each side of a line its rim is measured, in multiples of the blur's sigma. */
 const RIM_DISTANCE_PER_SIGMA = 3.8;
 
-// A difference of Gaussians across the flow: positive where a pixel is darker than its two sides.
+// A difference of Gaussians across the flow: positive where a pixel is darker than its two sides. Red holds its signed
+// square root, which keeps faint responses apart in 8 bits.
 const RESPONSE_SHADER = `
 uniform shader center;
 uniform shader surround;
@@ -30,16 +31,16 @@ uniform shader responses;
 
 const float TAP_SPACING = 3.6;
 
-float getResponse(float2 position) {
-    float root = 2.0 * responses.eval(position).r - 1.0;
-    return root * abs(root);
-}
-
 half4 main(float2 position) {
     float3 own = 2.0 * responses.eval(position).rgb - 1.0;
     float2 tapStep = TAP_SPACING * own.gb;
-    float total = own.r * abs(own.r) + getResponse(position - tapStep) + getResponse(position + tapStep);
-    total += getResponse(position - 2.0 * tapStep) + getResponse(position + 2.0 * tapStep);
+    float4 roots = 2.0 * float4(
+        responses.eval(position - 2.0 * tapStep).r,
+        responses.eval(position - tapStep).r,
+        responses.eval(position + tapStep).r,
+        responses.eval(position + 2.0 * tapStep).r
+    ) - 1.0;
+    float total = own.r * abs(own.r) + dot(roots, abs(roots));
     return half4(sqrt(max(0.2 * total, 0.0)), 0.5 + 0.5 * normalize(own.gb), 1.0);
 }`;
 

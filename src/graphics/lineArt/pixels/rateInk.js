@@ -18,10 +18,10 @@ const float CROWDED_SPOT_DEPTH = 0.45;
 const float RIM_OFFSET = 0.25;
 // Added to the grain that divides the response, so that a faint line on a smooth wall is not salient.
 const float GRAIN_OFFSET = 0.03;
-const float SPOT_SALIENCY = 1.8;
+const float SPOT_SALIENCY = 2.05;
 // Skin of every tone has about this chroma. Ink on it is more salient, so a face keeps its nose beside busy clothes.
 const float2 SKIN_CHROMA = float2(0.61, 0.61);
-const float SKIN_BONUS = 0.35;
+const float SKIN_BONUS = 0.6;
 
 half4 main(float2 position) {
     float3 own = planes.eval(position).rgb;

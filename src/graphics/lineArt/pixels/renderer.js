@@ -1,5 +1,5 @@
-/** Twice the largest working size, because resizePhoto supersamples. */
-const SURFACE_SIZE = 1920;
+/** At least the largest working size. */
+const SURFACE_SIZE = 1024;
 
 // One surface serves every pass of every photo. Each pass draws and takes its snapshot synchronously.
 let sharedSurface = null;

@@ -5,11 +5,9 @@ const DETAIL_LONG_EDGE = 960;
 /** Enlarging a photo further only makes its edges look out of focus. */
 const MAX_ENLARGEMENT = 2;
 
-/** Returns the opaque photo at the detail size. The sample count does not depend on the size of `image`. */
+/** Returns the opaque photo at the detail size. `image` comes from framePhoto, so it is too small to alias. */
 export function resizePhoto(renderer, image) {
     const size = getImageSize(image);
     const scale = Math.min(MAX_ENLARGEMENT, DETAIL_LONG_EDGE / Math.max(size.width, size.height));
-    const detailSize = scaleSize(size, scale);
-    const supersampled = renderer.resizeImage(image, scaleSize(detailSize, 2));
-    return renderer.resizeImage(supersampled, detailSize);
+    return renderer.resizeImage(image, scaleSize(size, scale));
 }

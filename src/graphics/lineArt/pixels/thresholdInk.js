@@ -18,10 +18,12 @@ const float DEEP_SPOT_RATING = 1.35;
 
 half4 main(float2 position) {
     float3 rating = ratings.eval(position).rgb;
-    float2 along = PARALLEL_DISTANCE * (2.0 * ridges.eval(position).gb - 1.0);
     float inside = clearance.eval(position).r;
-    float parallel = inside * clearance.eval(position + along).r * clearance.eval(position - along).r;
-    float ink = gain * length(float2((1.0 - parallel) * rating.r, 4.0 * rating.b * rating.b));
+    if (inside > 0.5) {
+        float2 along = PARALLEL_DISTANCE * (2.0 * ridges.eval(position).gb - 1.0);
+        rating.r *= 1.0 - clearance.eval(position + along).r * clearance.eval(position - along).r;
+    }
+    float ink = gain * length(float2(rating.r, 4.0 * rating.b * rating.b));
     return half4(ink, rating.g, inside * step(4.0 * rating.b, DEEP_SPOT_RATING), 1.0);
 }`;
 

@@ -23,57 +23,53 @@ half4 main(float2 position) {
     return half4(floor(relief / 256.0) / 255.0, mod(relief, 256.0) / 255.0, 0.0, 1.0);
 }`;
 
-// A pointer is the offset from a pixel to another one further down the relief.
-const POINTER_FUNCTIONS = `
-float2 decodeBytes(float4 pixel) { return floor(pixel.rg * 255.0 + 0.5); }
-float2 decodePointer(float4 pixel) { return decodeBytes(pixel) - 128.0; }
-half4 encodePointer(float2 offset) { return half4((offset + 128.0) / 255.0, 0.0, 1.0); }`;
+// A pointer is the offset from a pixel to another one further down the relief, plus 128, in red and green.
+
+// A neighbor's key is its height followed by its row and column (0-2) as two base-4 digits. The loop over the
+// neighbors is unrolled here, because Skia's CPU backend runs it almost twice as fast that way.
+const formatNeighborStep = (row, column) => `
+    bytes = floor(relief.eval(position + float2(${column - 1}, ${row - 1})).rg * 255.0 + 0.5);
+    lowestKey = min(lowestKey, dot(bytes, float2(4096.0, 16.0)) + ${4 * row + column}.0);`;
+const NEIGHBOR_STEPS = [0, 1, 2].flatMap((row) => [0, 1, 2].map((column) => formatNeighborStep(row, column)));
 
 const DESCENT_SHADER = `
 uniform shader relief;
 uniform float2 size;
-${POINTER_FUNCTIONS}
 
 half4 main(float2 position) {
-    float3 lowest = float3(position, 1e6);
-    for (int row = -1; row <= 1; row++) {
-        for (int column = -1; column <= 1; column++) {
-            float2 neighbor = clamp(position + float2(column, row), float2(0.5), size - 0.5);
-            float height = dot(decodeBytes(relief.eval(neighbor)), float2(256.0, 1.0));
-            lowest = height < lowest.z ? float3(neighbor, height) : lowest;
-        }
-    }
-    return encodePointer(lowest.xy - position);
+    float2 bytes;
+    float lowestKey = 1e9;
+    ${NEIGHBOR_STEPS.join('')}
+    float2 lowest = position + mod(floor(lowestKey / float2(1.0, 4.0)), 4.0) - 1.0;
+    return half4((clamp(lowest, float2(0.5), size - 0.5) - position + 128.0) / 255.0, 0.0, 1.0);
 }`;
 
 const JUMP_SHADER = `
 uniform shader pointers;
-${POINTER_FUNCTIONS}
 
 half4 main(float2 position) {
-    float2 offset = decodePointer(pointers.eval(position));
-    offset += decodePointer(pointers.eval(position + offset));
-    offset += decodePointer(pointers.eval(position + offset));
-    return encodePointer(offset);
+    float2 target = position + floor(pointers.eval(position).rg * 255.0 - 127.5);
+    target += floor(pointers.eval(target).rg * 255.0 - 127.5);
+    return half4(pointers.eval(target).rg + (target - position) / 255.0, 0.0, 1.0);
 }`;
 
 const CORNER_SHADER = `
 uniform shader pointers;
 uniform float2 size;
-${POINTER_FUNCTIONS}
-
-float2 getBasin(float2 pixel) {
-    float2 nearest = clamp(pixel, float2(0.0), size);
-    return pixel != nearest ? float2(-1.0) : floor(pixel) + decodePointer(pointers.eval(pixel * (size + 1.0) / size));
-}
 
 half4 main(float2 position) {
-    float2 northWest = getBasin(position - 1.0);
-    float2 northEast = getBasin(position - float2(0.0, 1.0));
-    float2 southWest = getBasin(position - float2(1.0, 0.0));
-    float2 southEast = getBasin(position);
-    float4 bits = float4(northEast != southEast, southWest != southEast, northWest != southWest, northWest != northEast);
-    return half4(encodePointer(southEast - floor(position)).rg, dot(bits, float4(1.0, 2.0, 4.0, 8.0)) / 255.0, 1.0);
+    // The input is stretched to the size of the result, which is one pixel larger.
+    float2 pixelSize = 1.0 + 1.0 / size;
+    float4 around = float4(position - 1.0, position) * pixelSize.xyxy;
+    float4 north = float4(pointers.eval(around.xy).rg, pointers.eval(around.zy).rg);
+    float4 south = float4(pointers.eval(around.xw).rg, pointers.eval(around.zw).rg);
+
+    // Two pixels of one basin have pointers that differ by exactly the step between them.
+    float4 vertical = abs(255.0 * (north - south) - float4(0.0, 1.0, 0.0, 1.0));
+    float4 horizontal = abs(255.0 * float4(north.xy - north.zw, south.xy - south.zw) - float4(1.0, 0.0, 1.0, 0.0));
+    float4 mismatch = float4(vertical.zx + vertical.wy, horizontal.zx + horizontal.wy).xzyw;
+    float4 bits = step(0.5, mismatch) * float4(step(position, size), step(1.0, position));
+    return half4(south.zw, dot(bits, float4(1.0, 2.0, 4.0, 8.0)) / 255.0, 1.0);
 }`;
 
 /**
