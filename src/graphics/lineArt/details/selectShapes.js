@@ -7,17 +7,17 @@ const MIN_CLEAR_SHARE = 0.45;
 /** The contour length of a plain stroke, relative to its extent. Branched and ragged shapes have more. */
 const PLAIN_CONTOUR_RATIO = 2.8;
 /** The mean width of a plain stroke. Wider shapes are shadows. */
-const PLAIN_WIDTH = 4.5;
+const PLAIN_WIDTH = 4.2;
 /** Above this mean rating, a stroke is as clear as it can be. */
 const MAX_STROKE_RATING = 0.5;
 
 /** The score that a shape needs at simplicity 0, and the largest number that is drawn. */
-const MIN_STROKE_SCORE = 16;
-const MAX_STROKE_COUNT = 24;
+const MIN_STROKE_SCORE = 850;
+const MAX_STROKE_COUNT = 22;
 const MIN_FEATURE_SCORE = 1.6;
 const MAX_FEATURE_COUNT = 34;
 /** Per unit of simplicity, the scores grow and the counts shrink by these factors. A simple face keeps its features. */
-const STROKE_DECLINE = 2;
+const STROKE_DECLINE = 2.2;
 const FEATURE_DECLINE = 1.35;
 
 const getExtent = ({ bounds }) => Math.hypot(bounds.right - bounds.left, bounds.bottom - bounds.top);
@@ -28,7 +28,7 @@ function scoreAsStroke(shape) {
     const [outerContour] = shape.contours;
     const meanWidth = (2 * shape.area) / shape.contours.reduce((total, sides) => total + sides.length, 0);
     const plainness = Math.min(1, (PLAIN_CONTOUR_RATIO * extent) / outerContour.length, PLAIN_WIDTH / meanWidth);
-    return extent * Math.min(MAX_STROKE_RATING, shape.ratingSum / shape.area) * plainness * plainness;
+    return (extent * plainness) ** 2 * Math.min(MAX_STROKE_RATING, shape.ratingSum / shape.area);
 }
 
 /** High for a shape of any size that stands out, such as an eye or a nostril. */
@@ -54,7 +54,7 @@ export function selectShapes(shapes, { inkMap, surroundingsMap }, simplicity) {
     return {
         strokes: selectBest(candidates, {
             scoreShape: scoreAsStroke,
-            getWeight: (shape) => getSubjectWeight(shape, inkMap) ** 2 * getSmoothness(shape, surroundingsMap) ** 2,
+            getWeight: (shape) => getSubjectWeight(shape, inkMap) ** 2 * getSmoothness(shape, surroundingsMap) ** 3,
             minScore: MIN_STROKE_SCORE * STROKE_DECLINE ** simplicity,
             maxCount: MAX_STROKE_COUNT / STROKE_DECLINE ** simplicity,
         }),

@@ -3,7 +3,7 @@ import { traceShapes } from '../../../../src/graphics/lineArt/details/traceShape
 import { drawInkMap, formatDisc, formatRect } from '../../../support/lineArtSteps';
 
 const FAINT_LINE = { path: formatRect(80, 90, 80, 3), color: '#601000' };
-const createSpot = (x, y, radius = 6) => ({ path: formatDisc(x, y, radius), color: '#FF3300' });
+const createSpot = (x, y, radius = 6) => ({ path: formatDisc(x, y, radius), color: '#FF4000' });
 
 function countSelected(shapes, { grain = 20, simplicity = 0 } = {}) {
     const inkMap = drawInkMap(shapes);
