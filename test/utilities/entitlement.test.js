@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getPremiumEndMs, isPremiumAt } from '../../src/utilities/entitlement';
 
 const ENTITLEMENT = { isPremium: true, checkedAt: '2027-03-01T12:00:00.000Z', expiresAt: '2028-03-01T12:00:00.000Z' };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { codeFormSchema, emailFormSchema, formatCode } from '../../src/utilities/signInInput';
 
 test('trims and lower-cases an email address', () => {
