@@ -41,19 +41,25 @@ function traceContour({ width, data }, startSide) {
 }
 
 /** Adds the run of ink that starts at `startOffset` to the measures of `shape`, and returns the offset after it. */
-function addRun(shape, { width, data }, startOffset) {
+function addRun(shape, data, rowOffset, startOffset) {
+    let clearCount = 0;
+    let ratingSum = 0;
+    let saliencySum = 0;
     let offset = startOffset;
     for (; data[offset] >= INK_LEVEL; offset += 4) {
         if (data[offset + 2] < 128) {
             const saliency = data[offset + 1] * SALIENCY_PER_BYTE - BASE_SALIENCY;
-            shape.clearArea += ROW_SPACING;
-            shape.ratingSum += ROW_SPACING * (data[offset] / INK_LEVEL - 1);
-            shape.saliencySum += saliency > 0 ? ROW_SPACING * saliency : 0;
+            clearCount += 1;
+            ratingSum += data[offset];
+            saliencySum += saliency > 0 ? saliency : 0;
         }
     }
     shape.area += (ROW_SPACING * (offset - startOffset)) / 4;
-    shape.bounds.left = Math.min(shape.bounds.left, (startOffset / 4) % width);
-    shape.bounds.right = Math.max(shape.bounds.right, (offset / 4) % width);
+    shape.clearArea += ROW_SPACING * clearCount;
+    shape.ratingSum += ROW_SPACING * (ratingSum / INK_LEVEL - clearCount);
+    shape.saliencySum += ROW_SPACING * saliencySum;
+    shape.bounds.left = Math.min(shape.bounds.left, (startOffset - rowOffset) / 4);
+    shape.bounds.right = Math.max(shape.bounds.right, (offset - rowOffset) / 4);
     return offset;
 }
 
@@ -83,7 +89,7 @@ export function traceShapes(inkMap) {
             addContour(shapes.length, startOffset + WEST);
         }
         const shapeNumber = shapeNumbers[startOffset + WEST];
-        const endOffset = addRun(shapes[shapeNumber - 1], inkMap, startOffset);
+        const endOffset = addRun(shapes[shapeNumber - 1], data, 4 * y * width, startOffset);
         shapes[shapeNumber - 1].bounds.bottom = y + ROW_SPACING;
         if (shapeNumbers[endOffset - 4 + EAST] === 0) {
             addContour(shapeNumber, endOffset - 4 + EAST);

@@ -8,14 +8,17 @@ const SMOOTHING_PASS_COUNT = 10;
 const MAX_ANCHOR_WEIGHT = 0.3;
 const FULL_ANCHOR_STRENGTH = 170;
 
-function findJunctions(chains) {
-    const visitedCorners = new Set();
-    const junctions = new Set();
+/** Returns how often `chains` use each corner. An end counts twice, so every junction has more than one use. */
+function countCornerUses(chains, { width, height }) {
+    const useCounts = new Uint8Array((width + 1) * (height + 1));
     chains.forEach((chain) => {
-        junctions.add(chain[0]).add(chain[chain.length - 1]);
-        chain.forEach((corner) => (visitedCorners.has(corner) ? junctions : visitedCorners).add(corner));
+        useCounts[chain[0]] += 1;
+        useCounts[chain[chain.length - 1]] += 1;
+        for (let index = 0; index < chain.length; index += 1) {
+            useCounts[chain[index]] += 1;
+        }
     });
-    return junctions;
+    return useCounts;
 }
 
 function createNode(chain, index, { width, height, data }) {
@@ -60,13 +63,13 @@ function relaxNodes(nodes) {
 export function smoothOutlines({ majorArcs, minorArcs }, edgeMap) {
     const { width, height } = edgeMap;
     const [majorChains, minorChains] = [majorArcs, minorArcs].map((arcs) => linkChains(arcs, width + 1));
-    const junctions = findJunctions(majorChains.concat(minorChains));
+    const useCounts = countCornerUses(majorChains.concat(minorChains), edgeMap);
     const nodesByCorner = new Map();
 
     function createLine(chain) {
         const line = [];
         chain.forEach((corner, index) => {
-            const isJunction = junctions.has(corner);
+            const isJunction = useCounts[corner] > 1;
             if (isJunction || index % NODE_SPACING === 0) {
                 const node = nodesByCorner.get(corner) ?? createNode(chain, index, edgeMap);
                 node.isJunction = isJunction;
