@@ -24,3 +24,10 @@ test('writes the paths once for 28 copies', () => {
 
     expect(html.match(/<path /g)).toHaveLength(1);
 });
+
+test('writes the color image once for 28 copies', () => {
+    const page = { lineArt: SQUARE_LINE_ART, colorImageUri: 'data:image/jpeg;base64,' };
+    const { html } = buildPrintDocument([page], { title: 'Square', paper: 'a4', copyCount: 28 });
+
+    expect(html.match(/<image /g)).toHaveLength(1);
+});
