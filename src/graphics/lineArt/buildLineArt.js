@@ -24,7 +24,8 @@ export function buildLineArt(results, filter, renderer) {
     const nodeScale = outlineScale / detailScale;
     const outlineNodes = [majorLines, minorLines].flat(2).map(({ x, y }) => ({ x: x * nodeScale, y: y * nodeScale }));
     const outset = widths.detailOutset / detailScale;
-    const { shapes, bridges } = buildDetails({ inkMap, surroundingsMap }, outlineNodes, { simplicity, outset });
+    const pixelMaps = { inkMap, edgeMap, surroundingsMap };
+    const { shapes, bridges } = buildDetails(pixelMaps, outlineNodes, { simplicity, outset });
 
     return {
         ...pageSize,

@@ -1,4 +1,4 @@
-import { getSmoothness, getSubjectWeight } from './shapeContext';
+import { getSmoothness, getSubjectWeight, isAlongFrame } from './shapeContext';
 
 /** Smaller shapes print as specks. Lengths are in pixels of the detail size. */
 const MIN_EXTENT = 12;
@@ -47,21 +47,25 @@ function selectBest(shapes, { scoreShape, getWeight, minScore, maxCount }) {
 }
 
 /** Returns the shapes worth drawing as `{ strokes, features }`. A shape can be in both lists. */
-export function selectShapes(shapes, { inkMap, surroundingsMap }, simplicity) {
+export function selectShapes(shapes, pixelMaps, simplicity) {
+    const { inkMap, surroundingsMap } = pixelMaps;
     const candidates = shapes.filter(
-        (shape) => shape.clearArea > MIN_CLEAR_SHARE * shape.area && getExtent(shape) > MIN_EXTENT,
+        (shape) =>
+            shape.clearArea > MIN_CLEAR_SHARE * shape.area &&
+            getExtent(shape) > MIN_EXTENT &&
+            !isAlongFrame(shape, inkMap),
     );
     return {
         strokes: selectBest(candidates, {
             scoreShape: scoreAsStroke,
-            getWeight: (shape) => getSubjectWeight(shape, inkMap) ** 2 * getSmoothness(shape, surroundingsMap) ** 3,
+            getWeight: (shape) => getSubjectWeight(shape, pixelMaps) ** 2 * getSmoothness(shape, surroundingsMap) ** 3,
             minScore: MIN_STROKE_SCORE * STROKE_DECLINE ** simplicity,
             maxCount: MAX_STROKE_COUNT / STROKE_DECLINE ** simplicity,
         }),
         features: selectBest(candidates, {
             scoreShape: scoreAsFeature,
             // A line in the background may be a horizon or a wall, but a spot there is only a blot.
-            getWeight: (shape) => getSubjectWeight(shape, inkMap) ** 5,
+            getWeight: (shape) => getSubjectWeight(shape, pixelMaps) ** 5,
             minScore: MIN_FEATURE_SCORE * FEATURE_DECLINE ** simplicity,
             maxCount: MAX_FEATURE_COUNT / FEATURE_DECLINE ** simplicity,
         }),

@@ -3,12 +3,19 @@ import { traceShapes } from '../../../../src/graphics/lineArt/details/traceShape
 import { drawInkMap, formatDisc, formatRect } from '../../../support/lineArtSteps';
 
 const FAINT_LINE = { path: formatRect(80, 90, 80, 3), color: '#601000' };
+const BACKGROUND_LINE = { ...FAINT_LINE, path: formatRect(20, 20, 80, 3) };
+const createUniformMap = (width, height, byte) => ({
+    width,
+    height,
+    data: new Uint8Array(4 * width * height).fill(byte),
+});
 const createSpot = (x, y, radius = 6) => ({ path: formatDisc(x, y, radius), color: '#FF4000' });
 
-function countSelected(shapes, { grain = 20, simplicity = 0 } = {}) {
+function countSelected(shapes, { grain = 20, edgeStrength = 100, simplicity = 0 } = {}) {
     const inkMap = drawInkMap(shapes);
-    const surroundingsMap = { width: 60, height: 45, data: new Uint8Array(4 * 60 * 45).fill(grain) };
-    const { strokes, features } = selectShapes(traceShapes(inkMap), { inkMap, surroundingsMap }, simplicity);
+    const edgeMap = createUniformMap(160, 120, edgeStrength);
+    const surroundingsMap = createUniformMap(60, 45, grain);
+    const { strokes, features } = selectShapes(traceShapes(inkMap), { inkMap, edgeMap, surroundingsMap }, simplicity);
     return { strokeCount: strokes.length, featureCount: features.length };
 }
 
@@ -26,6 +33,22 @@ test('drops the same line at a high simplicity', () => {
 
 test('drops a line that lies beside an outline', () => {
     expect(countSelected([{ ...FAINT_LINE, color: '#FFFFFF' }])).toEqual({ strokeCount: 0, featureCount: 0 });
+});
+
+test('keeps a background line that is in focus', () => {
+    expect(countSelected([BACKGROUND_LINE]).strokeCount).toBe(1);
+});
+
+test('drops a background line that is out of focus', () => {
+    expect(countSelected([BACKGROUND_LINE], { edgeStrength: 40 }).strokeCount).toBe(0);
+});
+
+test('keeps a soft line on the subject', () => {
+    expect(countSelected([FAINT_LINE], { edgeStrength: 0 }).strokeCount).toBe(1);
+});
+
+test('drops a line along the edge of the picture', () => {
+    expect(countSelected([{ ...FAINT_LINE, path: formatRect(20, 3, 200, 3) }]).strokeCount).toBe(0);
 });
 
 test('selects a salient spot in the middle as a feature', () => {
