@@ -15,13 +15,17 @@ function findFarthestIndex(contour, origin) {
     return distances.indexOf(Math.max(...distances));
 }
 
-function findNodeAhead(nodes, tip, direction, maxDistance) {
+function findNodeAhead(nodes, { x, y }, direction, maxDistance) {
+    const maxSquare = maxDistance * maxDistance;
     let bestNode = null;
     let bestCosine = MIN_BRIDGE_COSINE;
-    for (let index = 0; index < nodes.length; index += 1) {
-        const dx = nodes[index].x - tip.x;
-        const dy = nodes[index].y - tip.y;
-        if (dx * dx + dy * dy < maxDistance * maxDistance) {
+    for (let index = 0, nodeCount = nodes.length; index < nodeCount; index += 1) {
+        const dx = nodes[index].x - x;
+        if (dx * dx >= maxSquare) {
+            continue;
+        }
+        const dy = nodes[index].y - y;
+        if (dx * dx + dy * dy < maxSquare) {
             const cosine = (dx * direction.x + dy * direction.y) / Math.hypot(dx, dy);
             if (cosine > bestCosine) {
                 bestNode = nodes[index];
