@@ -30,11 +30,15 @@ async function convertToPdf(options) {
     return PDFDocument.load(new Uint8Array(await page.pdf({ preferCSSPageSize: true })));
 }
 
-/** Returns, for each sheet, the references to the raster images that it draws. */
-function listSheetImages(pdf) {
-    const isImage = (reference) =>
-        pdf.context.lookup(reference).dict.get(PDFName.of('Subtype')) === PDFName.of('Image');
-    return pdf.getPages().map((page) => page.node.normalizedEntries().XObject.values().filter(isImage));
+const isImage = (object) => object.dict?.get(PDFName.of('Subtype')) === PDFName.of('Image');
+
+function countEmbeddedImages(pdf) {
+    return pdf.context.enumerateIndirectObjects().filter(([, object]) => isImage(object)).length;
+}
+
+function countSheetImages({ doc, node }) {
+    const references = node.normalizedEntries().XObject.values();
+    return references.filter((reference) => isImage(doc.context.lookup(reference))).length;
 }
 
 describe.each([
@@ -62,21 +66,21 @@ describe.each([
 });
 
 test('prints line art without any raster image', async () => {
-    expect(listSheetImages(await convertToPdf({}))).toEqual([[]]);
+    expect(countEmbeddedImages(await convertToPdf({}))).toBe(0);
 });
 
 describe('28 copies of a colored page', () => {
-    let sheetImages;
+    let pdf;
     beforeAll(async () => {
-        sheetImages = listSheetImages(await convertToPdf({ colorImageUri: COLOR_IMAGE_URI, copyCount: 28 }));
+        pdf = await convertToPdf({ colorImageUri: COLOR_IMAGE_URI, copyCount: 28 });
     });
 
     test('each draw one image', () => {
-        expect(sheetImages.map((images) => images.length)).toEqual(Array(28).fill(1));
+        expect(pdf.getPages().map(countSheetImages)).toEqual(Array(28).fill(1));
     });
 
     // The count is not always 1: Chromium sometimes loads the same data URI again, and then embeds it again.
     test('share their image data', () => {
-        expect(new Set(sheetImages.flat()).size).toBeLessThan(28 / 4);
+        expect(countEmbeddedImages(pdf)).toBeLessThan(28 / 4);
     });
 });
