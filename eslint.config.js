@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // Each directory of src/ and the other directories that it may import.
@@ -35,6 +35,11 @@ const IMPORT_ZONES = [
     { target: 'functions/repository', from: ['functions/controller', 'functions/service'] },
 ];
 
+const IMPORT_ORDER = {
+    groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
+    alphabetize: { order: 'asc', caseInsensitive: true },
+};
+
 const SERVICE_PACKAGES = [
     'firebase',
     '@sentry/*',
@@ -54,6 +59,7 @@ module.exports = defineConfig([
         rules: {
             'import/no-cycle': ['error', { ignoreExternal: true }],
             'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+            'import/order': ['error', IMPORT_ORDER],
             'prefer-const': 'error',
             curly: 'error',
         },

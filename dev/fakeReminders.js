@@ -1,5 +1,5 @@
+import { getUpcomingReminders } from '../src/utilities/habit/reminderSchedule';
 import { getLocalDate } from '../src/utilities/localDate';
-import { getUpcomingReminders } from '../src/utilities/reminderSchedule';
 
 /**
  * Shows no notification. It records `calls` and keeps `pendingReminders`.

@@ -4,12 +4,12 @@
  * @jest-environment-options {"customExportConditions": ["react-native"]}
  */
 import './support/nodeFetch';
-import { googleSignInModule } from './support/nativeModules';
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { getBackendUrls } from '../dev/ports';
 import { createEmail, createReceipt } from './support/backend';
 import { loadRootComponent } from './support/loadRootComponent';
+import { googleSignInModule } from './support/nativeModules';
 import { pressControl } from './support/renderApp';
 import { REQUIRED_VARIABLES } from './support/requiredVariables';
 

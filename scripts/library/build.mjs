@@ -1,6 +1,6 @@
 // npm run build:library -- [ID...]: derives line art, thumbnails, the asset index and the contact sheet from the drawings.
-import { readFileSync, writeFileSync } from 'node:fs';
 import { Resvg } from '@resvg/resvg-js';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { renderThumbnail } from './renderThumbnail.mjs';
 import { traceDrawing } from './traceDrawing.mjs';
 

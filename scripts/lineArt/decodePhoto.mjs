@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import decodeHeic from 'heic-decode';
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { RASTER_LONG_EDGE } from '../../src/graphics/page/pageSize.js';
-import { isPhotoTooLarge, MAX_PHOTO_MEGAPIXELS } from '../../src/utilities/photoLimits.js';
+import { isPhotoTooLarge, MAX_PHOTO_MEGAPIXELS } from '../../src/utilities/create/photoLimits.js';
 
 const INPUT_OPTIONS = { limitInputPixels: false, failOn: 'error' };
 

@@ -3,7 +3,7 @@ import { mkdir, readdir, realpath, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { encodePage } from '../../src/graphics/page/renderPage.js';
-import { FILTER_PRESETS } from '../../src/utilities/filterPresets.js';
+import { FILTER_PRESETS } from '../../src/utilities/create/filterPresets.js';
 import { loadSkia } from '../support/loadSkia.mjs';
 import { convertPhoto } from './convertPhoto.mjs';
 import { decodePhoto } from './decodePhoto.mjs';

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { findErrorNotice } from '../utilities/accountNotices';
+import { findErrorNotice } from '../utilities/account/accountNotices';
 import { useServices } from './useServices';
 
 /**

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
-import { useHabitShutdown } from '../hooks/useHabitShutdown';
+import { useHabitShutdown } from '../hooks/habit/useHabitShutdown';
 import { useStoreState } from '../hooks/useStoreState';
 import { createUserStores } from '../stores/userStores';
 import { colors } from '../styles/theme';

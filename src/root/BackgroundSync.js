@@ -1,7 +1,7 @@
-import { useEntitlementSync } from '../hooks/useEntitlementSync';
-import { useHabitSync } from '../hooks/useHabitSync';
-import { useQuizSync } from '../hooks/useQuizSync';
-import { useSupportSync } from '../hooks/useSupportSync';
+import { useEntitlementSync } from '../hooks/account/useEntitlementSync';
+import { useHabitSync } from '../hooks/habit/useHabitSync';
+import { useQuizSync } from '../hooks/quiz/useQuizSync';
+import { useSupportSync } from '../hooks/support/useSupportSync';
 
 /** The signed-in user's work that continues on every screen. */
 export default function BackgroundSync() {

@@ -18,7 +18,7 @@ import { usePhotoPreview } from '../hooks/create/usePhotoPreview';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useDialog } from '../hooks/useDialog';
 import { colors, shadows, sizes, spacing } from '../styles/theme';
-import { DEFAULT_FRAMING } from '../utilities/framing';
+import { DEFAULT_FRAMING } from '../utilities/create/framing';
 
 const MIN_PREVIEW_HEIGHT = 244;
 const DISCARD_QUESTION = {

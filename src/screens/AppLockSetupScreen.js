@@ -9,12 +9,12 @@ import { LOCK_STATUS_LABELS } from '../components/habit/lockStatusLabels';
 import ListRow from '../components/ListRow';
 import Screen from '../components/Screen';
 import Toggle from '../components/Toggle';
+import { useLockStatus } from '../hooks/habit/useLockStatus';
+import { useSyncAppLock } from '../hooks/habit/useSyncAppLock';
 import { useGuardedAction } from '../hooks/useGuardedAction';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
-import { useLockStatus } from '../hooks/useLockStatus';
 import { useServices } from '../hooks/useServices';
 import { useStoreState } from '../hooks/useStoreState';
-import { useSyncAppLock } from '../hooks/useSyncAppLock';
 
 export default function AppLockSetupScreen({ navigation }) {
     const { hasConsented, hasPermission, wasRevoked, acceptDisclosure } = useStoreState('appLock');

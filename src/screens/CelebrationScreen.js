@@ -6,11 +6,11 @@ import Button from '../components/Button';
 import FinishedArtwork from '../components/habit/FinishedArtwork';
 import StreakCard from '../components/habit/StreakCard';
 import Panel from '../components/Panel';
-import { useLockStatus } from '../hooks/useLockStatus';
+import { useLockStatus } from '../hooks/habit/useLockStatus';
+import { useStreakSummary } from '../hooks/habit/useStreakSummary';
+import { useSharePage } from '../hooks/print/useSharePage';
 import { useServices } from '../hooks/useServices';
-import { useSharePage } from '../hooks/useSharePage';
 import { useStoreState } from '../hooks/useStoreState';
-import { useStreakSummary } from '../hooks/useStreakSummary';
 import { sizes, spacing } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
 

@@ -5,11 +5,11 @@ import Button from '../components/Button';
 import Chip from '../components/Chip';
 import PageGrid from '../components/pages/PageGrid';
 import Screen from '../components/Screen';
-import { CREATE_PAGE_FAILURE, useCreatePage } from '../hooks/useCreatePage';
+import { CREATE_PAGE_FAILURE, useCreatePage } from '../hooks/pages/useCreatePage';
+import { useSelection } from '../hooks/pages/useSelection';
 import { useGuardedAction } from '../hooks/useGuardedAction';
-import { useSelection } from '../hooks/useSelection';
 import { spacing } from '../styles/theme';
-import { CATEGORY_LABELS, listLibraryItems } from '../utilities/library';
+import { CATEGORY_LABELS, listLibraryItems } from '../utilities/pages/library';
 
 export default function LibraryScreen({ navigation }) {
     const [category, setCategory] = useState('all');

@@ -12,8 +12,8 @@ import Backdrop from '../components/Backdrop';
 import IconButton from '../components/IconButton';
 import LoadingView from '../components/LoadingView';
 import Panel from '../components/Panel';
-import { useExternalLinks } from '../hooks/useExternalLinks';
-import { usePaywall } from '../hooks/usePaywall';
+import { useExternalLinks } from '../hooks/account/useExternalLinks';
+import { usePaywall } from '../hooks/account/usePaywall';
 import { colors, sizes, spacing } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import Dialog from '../components/Dialog';
 import QuizQuestion from '../components/quiz/QuizQuestion';
 import Screen from '../components/Screen';
-import { useQuizQuestion } from '../hooks/useQuizQuestion';
+import { useQuizQuestion } from '../hooks/quiz/useQuizQuestion';
 import { useStoreState } from '../hooks/useStoreState';
 
 export default function QuizPlayScreen({ navigation }) {

@@ -5,12 +5,12 @@ import QuizFailure from '../components/quiz/QuizFailure';
 import QuizIntro from '../components/quiz/QuizIntro';
 import QuizResult from '../components/quiz/QuizResult';
 import Screen from '../components/Screen';
+import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
+import { useTodayQuiz } from '../hooks/quiz/useTodayQuiz';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useStartQuiz } from '../hooks/useStartQuiz';
 import { useStoreState } from '../hooks/useStoreState';
-import { useTodayQuiz } from '../hooks/useTodayQuiz';
-import { formatRankWithPercentile } from '../utilities/quizFormat';
+import { formatRankWithPercentile } from '../utilities/quiz/quizFormat';
 
 const COUNTDOWN_INTERVAL_MS = 10_000;
 // Every fetch of a result counts the day's players on the server.

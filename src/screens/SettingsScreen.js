@@ -7,11 +7,11 @@ import AppLockRow from '../components/habit/AppLockRow';
 import ReminderRows from '../components/habit/ReminderRows';
 import ListRow from '../components/ListRow';
 import Screen from '../components/Screen';
-import { useAccount } from '../hooks/useAccount';
-import { useAppLockRow } from '../hooks/useAppLockRow';
-import { useExternalLinks } from '../hooks/useExternalLinks';
-import { useHasUnreadSupport } from '../hooks/useHasUnreadSupport';
-import { useReminderSettings } from '../hooks/useReminderSettings';
+import { useAccount } from '../hooks/account/useAccount';
+import { useExternalLinks } from '../hooks/account/useExternalLinks';
+import { useAppLockRow } from '../hooks/habit/useAppLockRow';
+import { useReminderSettings } from '../hooks/habit/useReminderSettings';
+import { useHasUnreadSupport } from '../hooks/support/useHasUnreadSupport';
 import { useStoreState } from '../hooks/useStoreState';
 
 /** A tab for subscribers. Without premium, the Paywall opens it as a screen of its own. */

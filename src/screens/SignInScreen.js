@@ -10,9 +10,9 @@ import SentMailHeading from '../components/account/SentMailHeading';
 import AppText from '../components/AppText';
 import Backdrop from '../components/Backdrop';
 import Card from '../components/Card';
-import { useExternalLinks } from '../hooks/useExternalLinks';
+import { useExternalLinks } from '../hooks/account/useExternalLinks';
+import { useSignIn } from '../hooks/account/useSignIn';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
-import { useSignIn } from '../hooks/useSignIn';
 import { sizes, spacing } from '../styles/theme';
 
 // Of the window height. It keeps the wordmark below the backdrop's raspberry diagonal.

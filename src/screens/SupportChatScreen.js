@@ -5,9 +5,9 @@ import ConnectionBanner from '../components/support/ConnectionBanner';
 import EmptyThread from '../components/support/EmptyThread';
 import MessageComposer from '../components/support/MessageComposer';
 import MessageList from '../components/support/MessageList';
+import { useSupportChat } from '../hooks/support/useSupportChat';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useStoreState } from '../hooks/useStoreState';
-import { useSupportChat } from '../hooks/useSupportChat';
 import { colors, spacing } from '../styles/theme';
 
 // A separate component, so that typing does not render the thread again.

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
+import { getUpcomingReminders } from '../utilities/habit/reminderSchedule';
 import { getLocalDate } from '../utilities/localDate';
-import { getUpcomingReminders } from '../utilities/reminderSchedule';
 import { createTaskQueue } from '../utilities/taskQueue';
 
 const CHANNEL_ID = 'daily-reminder';

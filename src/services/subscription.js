@@ -1,4 +1,4 @@
-import { PLAN_IDS } from '../utilities/plans';
+import { PLAN_IDS } from '../utilities/account/plans';
 
 const STORES = {
     apple: { storeName: 'the App Store', manageUrl: 'https://apps.apple.com/account/subscriptions' },

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { entitlementSchema, isPremiumAt } from '../utilities/entitlement';
-import { createStoredRecord, getUserKey } from '../utilities/storedRecord';
+import { entitlementSchema, isPremiumAt } from '../utilities/account/entitlement';
 import { createTaskQueue } from '../utilities/taskQueue';
+import { createStoredRecord, getUserKey } from './storedRecord';
 
 /**
  * `entitlement` is the cached answer of the server, and `hasPremium` decides the routing.

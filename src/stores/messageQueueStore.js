@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { createStoredRecord, getUserKey } from '../utilities/storedRecord';
-import { isValidMessage, MAX_MESSAGE_LENGTH } from '../utilities/supportMessages';
+import { isValidMessage, MAX_MESSAGE_LENGTH } from '../utilities/support/supportMessages';
+import { createStoredRecord, getUserKey } from './storedRecord';
 
 const MAX_TRY_COUNT = 5;
 // Doubles after each failed try.

@@ -1,5 +1,5 @@
-import { pageSchema } from '../utilities/pageSchema';
-import { createStoredRecord, getUserKey, parseRecord } from '../utilities/storedRecord';
+import { pageSchema } from '../utilities/pages/pageSchema';
+import { createStoredRecord, getUserKey, parseRecord } from './storedRecord';
 
 const FILE_SUFFIXES = { lineArtPath: 'lines.json', colorLayerPath: 'color.png', thumbPath: 'thumbnail.png' };
 

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { DEFAULT_FILTER } from '../utilities/filterPresets';
-import { sortNewestFirst } from '../utilities/pageSchema';
+import { DEFAULT_FILTER } from '../utilities/create/filterPresets';
+import { sortNewestFirst } from '../utilities/pages/pageSchema';
 import { createTaskQueue } from '../utilities/taskQueue';
 import { createPageRepository } from './pageRepository';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { COLORING_TOOLS, MAX_TOOL_SIZE, MIN_TOOL_SIZE } from '../utilities/canvasTools';
-import { PALETTES } from '../utilities/palettes';
-import { getUserKey } from '../utilities/storedRecord';
+import { COLORING_TOOLS, MAX_TOOL_SIZE, MIN_TOOL_SIZE } from '../utilities/canvas/canvasTools';
+import { PALETTES } from '../utilities/canvas/palettes';
 import { createPersistedSlice } from './persistedSlice';
+import { getUserKey } from './storedRecord';
 
 const MAX_RECENT_COLOR_COUNT = 12;
 

@@ -1,4 +1,4 @@
-import { createStoredRecord } from '../utilities/storedRecord';
+import { createStoredRecord } from './storedRecord';
 
 /**
  * The part of a store that keeps the fields of the zod `schema` under the storage `key`.

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { getDefaultPaper, PAPER_SIZES } from '../utilities/printJob';
-import { createStoredRecord, getUserKey } from '../utilities/storedRecord';
+import { getDefaultPaper, PAPER_SIZES } from '../utilities/print/printJob';
+import { createStoredRecord, getUserKey } from './storedRecord';
 
 const settingsSchema = z.object({ paper: z.enum(Object.keys(PAPER_SIZES)) });
 

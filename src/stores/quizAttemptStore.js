@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { createAnswer, createSubmission, getRemainingMs, QUESTION_TIME_LIMIT_MS } from '../utilities/quizAttempt';
-import { createStoredRecord, getUserKey } from '../utilities/storedRecord';
+import { createAnswer, createSubmission, getRemainingMs, QUESTION_TIME_LIMIT_MS } from '../utilities/quiz/quizAttempt';
+import { createStoredRecord, getUserKey } from './storedRecord';
 
 const attemptSchema = z.object({
     date: z.iso.date(),

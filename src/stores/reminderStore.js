@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { getUserKey } from '../utilities/storedRecord';
 import { createPersistedSlice } from './persistedSlice';
+import { getUserKey } from './storedRecord';
 
 const schema = z.object({ enabled: z.boolean(), time: z.iso.time({ precision: z.TimePrecision.Minute }) });
 const defaults = { enabled: false, time: '19:00' };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { createStoredRecord, getUserKey } from '../utilities/storedRecord';
+import { createStoredRecord, getUserKey } from './storedRecord';
 
 const userSchema = z.object({ uid: z.string().min(1), email: z.string().nullable(), hasAppleId: z.boolean() });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { RequestError } from '../utilities/requestError';
-import { createStoredRecord } from '../utilities/storedRecord';
+import { createStoredRecord } from './storedRecord';
 
 const CODE_LIFETIME_MS = 10 * 60 * 1000;
 

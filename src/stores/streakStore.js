@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { getUserKey } from '../utilities/storedRecord';
-import { EMPTY_STREAK, streakSchema, updateStreak } from '../utilities/streak';
+import { EMPTY_STREAK, streakSchema, updateStreak } from '../utilities/habit/streak';
 import { createPersistedSlice } from './persistedSlice';
+import { getUserKey } from './storedRecord';
 
 export function createStreakStore({ services, uid }) {
     const persistence = { services, key: getUserKey(uid, 'streak'), schema: streakSchema, defaults: EMPTY_STREAK };

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
-import { createFakeServices } from '../fakes/fakeServices';
 import { createFakeApi } from '../fakes/fakeApi';
+import { createFakeServices } from '../fakes/fakeServices';
 import { finishPage, getNextReminderTime, seedReminder, seedStreak, setClock } from '../support/habitSteps';
 import { pressControl, renderApp } from '../support/renderApp';
 import { seedPage } from '../support/seedPage';

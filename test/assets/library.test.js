@@ -2,7 +2,7 @@ import { Resvg } from '@resvg/resvg-js';
 import { readdirSync, readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 import { formatLineArtSvg } from '../../src/graphics/print/pageSvg';
-import { listLibraryItems } from '../../src/utilities/library';
+import { listLibraryItems } from '../../src/utilities/pages/library';
 
 const WIDTH = 840;
 const HEIGHT = 1188;

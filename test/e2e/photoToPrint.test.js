@@ -1,6 +1,6 @@
+import { ports } from '../../dev/ports';
 import { clickControl, pickPhoto, waitForLineArt } from '../../scripts/support/appSteps';
 import { launchBrowser, openApp } from '../../scripts/support/openApp';
-import { ports } from '../../dev/ports';
 
 let browser;
 beforeEach(async () => {

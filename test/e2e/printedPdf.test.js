@@ -1,6 +1,6 @@
 // Chromium converts the documents here, with the engine that Android's WebView uses for printToFileAsync.
-import { PDFDocument, PDFName } from 'pdf-lib';
 import { readFileSync } from 'node:fs';
+import { PDFDocument, PDFName } from 'pdf-lib';
 import { launchBrowser } from '../../scripts/support/openApp';
 import { buildPrintDocument } from '../../src/graphics/print/printDocument';
 

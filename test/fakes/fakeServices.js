@@ -10,8 +10,8 @@ import { createFakeApi } from './fakeApi';
 import { createFakeAuth } from './fakeAuth';
 import { createFakeMediaStore } from './fakeMediaStore';
 import { createFakeSecrets } from './fakeSecrets';
-import { createFakeLifecycle, createFakeNetwork } from './fakeSystemState';
 import { createFakeStorage } from './fakeStorage';
+import { createFakeLifecycle, createFakeNetwork } from './fakeSystemState';
 
 /** The services of a signed-in subscriber. `api` replaces only the modules that it contains. */
 export function createFakeServices({ api: apiOverrides, ...overrides } = {}) {

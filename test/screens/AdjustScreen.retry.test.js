@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createConverter } from '../../src/graphics/lineArt/converter';
-import { DEFAULT_FILTER } from '../../src/utilities/filterPresets';
+import { DEFAULT_FILTER } from '../../src/utilities/create/filterPresets';
 import { dragEraser, getCleanUpLineArt, getViewPoint, openCleanUp } from '../support/cleanUpGestures';
 import { getPreviewLineArt, openAdjust, stepSlider, waitForPreview } from '../support/createSteps';
 import { pressControl, renderApp } from '../support/renderApp';

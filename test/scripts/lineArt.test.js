@@ -1,9 +1,9 @@
+import { Resvg } from '@resvg/resvg-js';
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { crc32 } from 'node:zlib';
-import { Resvg } from '@resvg/resvg-js';
 import { PNG } from 'pngjs';
 
 const DISC_SVG =

@@ -1,6 +1,6 @@
-import { googleSignInModule } from '../support/nativeModules';
 import { signInAsync } from 'expo-apple-authentication';
 import { createSocialSignIn } from '../../src/services/socialSignIn';
+import { googleSignInModule } from '../support/nativeModules';
 
 jest.mock('expo-apple-authentication', () => ({
     ...jest.requireActual('expo-apple-authentication'),

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createStoredRecord, getUserKey } from '../../src/utilities/storedRecord';
+import { createStoredRecord, getUserKey } from '../../src/stores/storedRecord';
 import { pressControl, TEST_UID } from './renderApp';
 
 const TIMER_FUNCTIONS = [

@@ -3,7 +3,7 @@ import { createConverter } from '../../src/graphics/lineArt/converter';
 import { createRenderer } from '../../src/graphics/lineArt/pixels/renderer';
 import { BLUR_STAGES, PHOTO_STAGES } from '../../src/graphics/lineArt/stages';
 import { renderPage } from '../../src/graphics/page/renderPage';
-import { FILTER_PRESETS } from '../../src/utilities/filterPresets';
+import { FILTER_PRESETS } from '../../src/utilities/create/filterPresets';
 
 const { PaintStyle, Skia, TileMode } = skia;
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { fonts, typography } from '../../styles/theme';
-import { codeFormSchema, formatCode } from '../../utilities/signInInput';
+import { codeFormSchema, formatCode } from '../../utilities/account/signInInput';
 import TextField from '../TextField';
 import ActionButton from './ActionButton';
 

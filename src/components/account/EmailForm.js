@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
-import { emailFormSchema } from '../../utilities/signInInput';
+import { emailFormSchema } from '../../utilities/account/signInInput';
 import TextField from '../TextField';
 import ActionButton from './ActionButton';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles/theme';
-import { getSavingsPercent, PLAN_IDS, PLAN_PERIODS } from '../../utilities/plans';
+import { getSavingsPercent, PLAN_IDS, PLAN_PERIODS } from '../../utilities/account/plans';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Badge from '../Badge';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../styles/theme';
-import { getTrayColors, PALETTES } from '../../utilities/palettes';
+import { getTrayColors, PALETTES } from '../../utilities/canvas/palettes';
 import ColorSwatch from './ColorSwatch';
 import ColorWheelButton from './ColorWheelButton';
 

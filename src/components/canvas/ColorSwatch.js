@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../../styles/theme';
-import { getColorName } from '../../utilities/palettes';
+import { getColorName } from '../../utilities/canvas/palettes';
 import AppPressable from '../AppPressable';
 
 const RING_WIDTH = 2;

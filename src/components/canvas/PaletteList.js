@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
-import { PALETTES } from '../../utilities/palettes';
+import { PALETTES } from '../../utilities/canvas/palettes';
 import AppText from '../AppText';
 import ColorSwatch from './ColorSwatch';
 

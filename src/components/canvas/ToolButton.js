@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { sizes } from '../../styles/theme';
-import { TOOLS } from '../../utilities/canvasTools';
+import { TOOLS } from '../../utilities/canvas/canvasTools';
 import AppPressable from '../AppPressable';
 import ToolIllustration, { ILLUSTRATION_SIZE } from './ToolIllustration';
 

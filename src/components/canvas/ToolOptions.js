@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
-import { COLORING_TOOLS, MAX_TOOL_SIZE, MIN_TOOL_SIZE, TOOLS } from '../../utilities/canvasTools';
+import { COLORING_TOOLS, MAX_TOOL_SIZE, MIN_TOOL_SIZE, TOOLS } from '../../utilities/canvas/canvasTools';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import Slider from '../Slider';

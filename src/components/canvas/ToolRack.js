@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, spacing } from '../../styles/theme';
-import { TOOLS } from '../../utilities/canvasTools';
+import { TOOLS } from '../../utilities/canvas/canvasTools';
 import ToolButton from './ToolButton';
 
 // On a narrower screen the rack scrolls.

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { colors, radii, shadows, sizes } from '../../styles/theme';
-import { moveCrop, resizeCrop } from '../../utilities/framing';
+import { moveCrop, resizeCrop } from '../../utilities/create/framing';
 
 const HANDLE_OFFSET = sizes.touchTarget / 2;
 const CORNERS = ['top', 'bottom'].flatMap((yEdge) => ['left', 'right'].map((xEdge) => ({ xEdge, yEdge })));

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_MEGAPIXELS } from '../../utilities/photoLimits';
+import { MAX_PHOTO_MEGAPIXELS } from '../../utilities/create/photoLimits';
 import Button from '../Button';
 import StateView from '../StateView';
 

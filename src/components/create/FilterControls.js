@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
-import { applyPreset, applySliderValue, FILTER_RANGES } from '../../utilities/filterPresets';
+import { applyPreset, applySliderValue, FILTER_RANGES } from '../../utilities/create/filterPresets';
 import Chip from '../Chip';
 import OptionRow from '../OptionRow';
 import SliderRow from '../SliderRow';

@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
-import { searchApps } from '../../utilities/appLock';
+import { searchApps } from '../../utilities/habit/appLock';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import ListRow from '../ListRow';

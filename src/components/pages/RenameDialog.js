@@ -1,5 +1,5 @@
 import { Controller, useForm } from 'react-hook-form';
-import { MAX_TITLE_LENGTH } from '../../utilities/pageSchema';
+import { MAX_TITLE_LENGTH } from '../../utilities/pages/pageSchema';
 import Dialog from '../Dialog';
 import TextField from '../TextField';
 

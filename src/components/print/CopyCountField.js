@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, typography } from '../../styles/theme';
-import { MAX_SHEET_COUNT } from '../../utilities/printJob';
+import { MAX_SHEET_COUNT } from '../../utilities/print/printJob';
 import IconButton from '../IconButton';
 
 const INPUT_WIDTH = 52;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, sizes, spacing } from '../../styles/theme';
-import { getSheetLayout, NAME_LINE } from '../../utilities/printJob';
+import { getSheetLayout, NAME_LINE } from '../../utilities/print/printJob';
 import AlertText from '../AlertText';
 import AppText from '../AppText';
 import AspectFitView from '../AspectFitView';

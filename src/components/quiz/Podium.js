@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
-import { formatOrdinal } from '../../utilities/quizFormat';
+import { formatOrdinal } from '../../utilities/quiz/quizFormat';
 import AppText from '../AppText';
 import Icon from '../Icon';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
-import { QUESTION_COUNT } from '../../utilities/quizAttempt';
-import { formatRank } from '../../utilities/quizFormat';
+import { QUESTION_COUNT } from '../../utilities/quiz/quizAttempt';
+import { formatRank } from '../../utilities/quiz/quizFormat';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Card from '../Card';

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, spacing } from '../../styles/theme';
-import { QUESTION_COUNT, QUESTION_TIME_LIMIT_MS } from '../../utilities/quizAttempt';
+import { QUESTION_COUNT, QUESTION_TIME_LIMIT_MS } from '../../utilities/quiz/quizAttempt';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';

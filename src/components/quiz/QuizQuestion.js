@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
 import { useWindowLayout } from '../../styles/useWindowLayout';
-import { QUESTION_COUNT } from '../../utilities/quizAttempt';
+import { QUESTION_COUNT } from '../../utilities/quiz/quizAttempt';
 import AlertText from '../AlertText';
 import AppText from '../AppText';
 import Button from '../Button';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
-import { formatCountdown, formatRankWithPercentile } from '../../utilities/quizFormat';
+import { formatCountdown, formatRankWithPercentile } from '../../utilities/quiz/quizFormat';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconText from '../IconText';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
 import { colors, sizes } from '../../styles/theme';
-import { QUESTION_TIME_LIMIT_MS } from '../../utilities/quizAttempt';
+import { QUESTION_TIME_LIMIT_MS } from '../../utilities/quiz/quizAttempt';
 import AppText from '../AppText';
 
 const SIZE = 58;

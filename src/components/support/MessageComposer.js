@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, sizes, spacing, typography } from '../../styles/theme';
-import { getMessageLength, isValidMessage, MAX_MESSAGE_LENGTH } from '../../utilities/supportMessages';
+import { getMessageLength, isValidMessage, MAX_MESSAGE_LENGTH } from '../../utilities/support/supportMessages';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import Panel from '../Panel';

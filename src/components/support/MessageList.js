@@ -1,6 +1,6 @@
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../styles/theme';
-import { getDayLabel } from '../../utilities/supportMessages';
+import { getDayLabel } from '../../utilities/support/supportMessages';
 import AppText from '../AppText';
 import Button from '../Button';
 import ChatIntro from './ChatIntro';

@@ -1,9 +1,9 @@
 import { clamp } from '../../utilities/clamp';
-import { createIncrementalTask } from '../../utilities/incrementalTask';
 import { drawLineArt } from '../page/drawLineArt';
 import { getPageColors } from '../page/pageColors';
 import { getRasterSize } from '../page/pageSize';
 import { renderPage, THUMBNAIL_LONG_EDGE } from '../page/renderPage';
+import { createIncrementalTask } from './incrementalTask';
 import { buildRegionIndex, findRegion } from './regionIndex';
 import { drawFilteredImage, readRgba, recordPicture } from './skiaHelpers';
 

@@ -1,5 +1,5 @@
 import { clamp } from '../../utilities/clamp';
-import { mapInSteps } from '../../utilities/incrementalTask';
+import { mapInSteps } from './incrementalTask';
 import {
     addRunSet,
     countPixels,

@@ -1,6 +1,6 @@
 // Each function starts what one kind of tool does with a pointer, and returns `{ move(point), finish(), cancel() }`.
 // Nothing is final before `finish`, because a pointer may still turn out to be part of a pinch.
-import { getSweptArea } from '../../utilities/polygon';
+import { getSweptArea } from '../../utilities/canvas/polygon';
 
 // A lasso around fewer page pixels than this is a stray tap.
 const MIN_SELECTION_AREA = 400;

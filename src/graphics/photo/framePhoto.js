@@ -1,4 +1,4 @@
-import { getRotatedSize } from '../../utilities/framing';
+import { getRotatedSize } from '../../utilities/create/framing';
 import { getRasterSize } from '../page/pageSize';
 
 // Larger than both the line-art working size and the on-screen preview.

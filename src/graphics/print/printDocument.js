@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import { getSheetLayout, NAME_LINE, PAPER_SIZES, SHEET_MARGIN } from '../../utilities/printJob';
+import { getSheetLayout, NAME_LINE, PAPER_SIZES, SHEET_MARGIN } from '../../utilities/print/printJob';
 import { formatPageElements } from './pageSvg';
 
 function formatNameLine() {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useFinishPage } from '../habit/useFinishPage';
+import { useSharePage } from '../print/useSharePage';
 import { useDialog } from '../useDialog';
-import { useFinishPage } from '../useFinishPage';
 import { useLifecycle } from '../useLifecycle';
 import { useServices } from '../useServices';
-import { useSharePage } from '../useSharePage';
 
 const PAPER_QUESTION = {
     title: 'Did you color it on paper?',

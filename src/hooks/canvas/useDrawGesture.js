@@ -1,8 +1,8 @@
 import { useLayoutEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { createPointerTracker } from '../../utilities/pointerTracker';
-import { getPagePoint } from '../../utilities/viewport';
+import { getPagePoint } from '../../utilities/canvas/viewport';
+import { createPointerTracker } from './pointerTracker';
 
 // Android takes over a swipe that starts this near a side of the screen, and sends Back when the finger lifts.
 const BACK_GESTURE_EDGE_WIDTH = 48;

@@ -1,10 +1,10 @@
 import * as skia from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 import { createPainting } from '../../graphics/painting/painting';
-import { createAutosaver } from '../../utilities/autosaver';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 import { useStoreState } from '../useStoreState';
+import { createAutosaver } from './autosaver';
 
 /**
  * Opens a page and keeps it saved. `status` is 'loading', 'missing', 'damaged' or 'ready'; a ready page has a

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { ReduceMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { BRUSHES, getBrushDiameter } from '../../graphics/painting/brushes';
 import { beginBrushAction, beginLassoAction, beginTapAction } from '../../graphics/painting/toolActions';
-import { TOOLS } from '../../utilities/canvasTools';
-import { getPolygonPath } from '../../utilities/polygon';
+import { TOOLS } from '../../utilities/canvas/canvasTools';
+import { getPolygonPath } from '../../utilities/canvas/polygon';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { applyPinch, getFitViewport, getPageTransform, measurePinch, MIN_ZOOM } from '../../utilities/viewport';
+import { applyPinch, getFitViewport, getPageTransform, measurePinch, MIN_ZOOM } from '../../utilities/canvas/viewport';
 
 const FIT_TIMING = { duration: 220 };
 

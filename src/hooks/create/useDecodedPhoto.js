@@ -2,7 +2,7 @@ import * as skia from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 import { decodeImage } from '../../graphics/page/decodeImage';
 import { RASTER_LONG_EDGE } from '../../graphics/page/pageSize';
-import { isPhotoTooLarge } from '../../utilities/photoLimits';
+import { isPhotoTooLarge } from '../../utilities/create/photoLimits';
 import { useServices } from '../useServices';
 
 /** Returns `{ status, image }` for a picked photo. `status` is loading, ready, tooLarge or unreadable. */

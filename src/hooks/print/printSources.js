@@ -1,7 +1,7 @@
 // A print source is `{ id, title, hasColor, load({ isColored }) }`; `load` resolves to a page of a print document.
 import * as skia from '@shopify/react-native-skia';
 import { encodeColorImage } from '../../graphics/print/colorImage';
-import { getLibraryItem } from '../../utilities/library';
+import { getLibraryItem } from '../../utilities/pages/library';
 
 export function createPageSource({ pages, readLineArt, readColorLayer }, pageId) {
     const { title, filter, colorLayerPath } = pages.find(({ id }) => id === pageId);

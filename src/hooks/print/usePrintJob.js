@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { buildPrintDocument } from '../../graphics/print/printDocument';
-import { getFileName } from '../../utilities/fileName';
-import { getLimitMessage } from '../../utilities/printJob';
+import { getFileName } from '../../utilities/print/fileName';
+import { getLimitMessage } from '../../utilities/print/printJob';
 import { useGuardedAction } from '../useGuardedAction';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';

@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
 import * as skia from '@shopify/react-native-skia';
+import { readFileSync } from 'node:fs';
 import { buildLineArt } from '../../../src/graphics/lineArt/buildLineArt';
 import { decodeImage } from '../../../src/graphics/page/decodeImage';
 import { createLineLayer } from '../../../src/graphics/painting/lineLayer';
-import { FILTER_PRESETS } from '../../../src/utilities/filterPresets';
+import { FILTER_PRESETS } from '../../../src/utilities/create/filterPresets';
 import {
     convertPhoto,
     countInkPixels,

@@ -1,6 +1,6 @@
 import * as skia from '@shopify/react-native-skia';
 import { createConverter } from '../../../src/graphics/lineArt/converter';
-import { FILTER_PRESETS } from '../../../src/utilities/filterPresets';
+import { FILTER_PRESETS } from '../../../src/utilities/create/filterPresets';
 import { convertPhoto, drawPhoto, formatDisc } from '../../support/lineArtSteps';
 
 const { standard, detailed } = FILTER_PRESETS;

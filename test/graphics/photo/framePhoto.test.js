@@ -1,7 +1,7 @@
 import * as skia from '@shopify/react-native-skia';
 import { decodeImage } from '../../../src/graphics/page/decodeImage';
 import { framePhoto } from '../../../src/graphics/photo/framePhoto';
-import { DEFAULT_FRAMING, FULL_CROP } from '../../../src/utilities/framing';
+import { DEFAULT_FRAMING, FULL_CROP } from '../../../src/utilities/create/framing';
 import { readPixel } from '../../support/readPixel';
 import { encodeSamplePhoto } from '../../support/samplePhoto';
 import { createSolidImage } from '../../support/solidImage';

@@ -1,4 +1,4 @@
-import { needsClearSubjectHint } from '../../../../src/utilities/clearSubject';
+import { needsClearSubjectHint } from '../../../../src/utilities/create/clearSubject';
 import { drawPhoto, formatDisc, runStagesUntil } from '../../../support/lineArtSteps';
 
 const STRIPES = Array.from({ length: 30 }, (_, index) => `M${4 * index} 0v90`).join('');

@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent } from 'react';
+import { getErrorNotice } from '../../utilities/account/accountNotices';
+import { useAccountAction } from '../useAccountAction';
+import { useServices } from '../useServices';
+import { useStoreState } from '../useStoreState';
+
+const RESENT_NOTICE = { tone: 'info', icon: 'email-check-outline', message: 'A new link is on its way.' };
+
+/** `linkParams` are the route params of the sign-in link that opened the screen, if any. */
+export function useSignIn(linkParams) {
+    const { socialSignIn } = useServices();
+    const signIn = useStoreState('signIn');
+    const { runningAction, completedAction, error, startAction, retryAction, resetAction } = useAccountAction();
+
+    const redeemCode = (code) => startAction('redeemCode', () => signIn.redeemCode(code));
+
+    const redeemLinkCode = useEffectEvent(redeemCode);
+    useEffect(() => {
+        if (linkParams?.code) {
+            redeemLinkCode(linkParams.code);
+        }
+    }, [linkParams]);
+
+    function getNotice() {
+        if (error) {
+            return getErrorNotice(error, 'We couldn’t sign you in.');
+        }
+        return completedAction === 'resendLink' ? RESENT_NOTICE : null;
+    }
+
+    return {
+        email: signIn.email,
+        isAwaitingCode: signIn.isAwaitingCode,
+        providers: socialSignIn.providers,
+        runningAction,
+        notice: getNotice(),
+        retryAction,
+        clearNotice: resetAction,
+        redeemCode,
+        requestLink: (email) => startAction('requestLink', () => signIn.requestLink(email)),
+        resendLink: () => startAction('resendLink', () => signIn.requestLink(signIn.email)),
+        signInWithProvider: (provider) => startAction(provider, () => signIn.signInWithProvider(provider)),
+        changeEmail() {
+            resetAction();
+            signIn.changeEmail();
+        },
+    };
+}

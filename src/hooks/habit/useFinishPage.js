@@ -1,0 +1,25 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { getLocalDate } from '../../utilities/localDate';
+import { useServices } from '../useServices';
+import { useStores } from '../useStores';
+
+/** Returns `finishPage(pageId)`, which rejects only when the page could not be marked finished. */
+export function useFinishPage() {
+    const navigation = useNavigation();
+    const { crashReporter, haptics, reminders } = useServices();
+    const { appLock, pages, streak } = useStores();
+
+    return async function finishPage(pageId) {
+        const today = getLocalDate();
+        await pages.getState().markFinished(pageId);
+        await streak.getState().recordColoredDay(today);
+        await appLock.getState().unlockApps(today);
+        // Not awaited: a slow notification service must not delay the celebration.
+        reminders.cancelToday().catch(crashReporter.reportError);
+        haptics.playSuccess();
+        // `replace` acts on the top route, which is not Canvas if the user has gone back in the meantime.
+        if (navigation.isFocused()) {
+            navigation.dispatch(StackActions.replace('Celebration', { pageId }));
+        }
+    };
+}

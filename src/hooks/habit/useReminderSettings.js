@@ -1,0 +1,28 @@
+import { useGuardedAction } from '../useGuardedAction';
+import { useServices } from '../useServices';
+import { useStoreState } from '../useStoreState';
+import { useSyncReminders } from './useSyncReminders';
+
+/** Returns the props of ReminderRows. */
+export function useReminderSettings() {
+    const { device, timePicker } = useServices();
+    const reminder = useStoreState('reminder');
+    const syncReminders = useSyncReminders();
+    const [changeEnabled] = useGuardedAction(reminder.setEnabled, {
+        title: 'The reminder didn’t turn on',
+        message: 'Please try again in a moment.',
+    });
+
+    return {
+        isEnabled: reminder.enabled,
+        time: reminder.time,
+        timeLabel: timePicker.formatTime(reminder.time),
+        isPermissionDenied: reminder.enabled && reminder.hasPermission === false,
+        hasFailed: reminder.hasSaveFailed || reminder.hasSyncFailed,
+        TimePicker: timePicker.TimePicker,
+        onChangeEnabled: changeEnabled,
+        onChangeTime: reminder.setTime,
+        onOpenSettings: () => device.openSettings(),
+        onRetry: () => reminder.save().then(syncReminders),
+    };
+}

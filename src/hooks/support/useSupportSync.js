@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useServices } from '../useServices';
+import { useStores } from '../useStores';
+import { useStoreState } from '../useStoreState';
+import { SUPPORT_HISTORY_KEY } from './useSupportHistory';
+
+function countSentMessages({ messages }) {
+    return messages.filter(({ localState }) => localState === 'sent').length;
+}
+
+/** Sends queued support messages from any screen while the device is online. */
+export function useSupportSync() {
+    const { network } = useServices();
+    const { messageQueue } = useStores();
+    const queryClient = useQueryClient();
+    const sentCount = useStoreState('messageQueue', countSentMessages);
+
+    useEffect(() => {
+        const { resumeSending, pauseSending } = messageQueue.getState();
+        const unsubscribe = network.subscribe((isOnline) => (isOnline ? resumeSending() : pauseSending()));
+        return () => {
+            unsubscribe();
+            // After sign-out, a retry would post with the next user's token.
+            pauseSending();
+        };
+    }, [network, messageQueue]);
+
+    useEffect(() => {
+        if (sentCount > 0) {
+            queryClient.invalidateQueries({ queryKey: SUPPORT_HISTORY_KEY });
+        }
+    }, [sentCount, queryClient]);
+}

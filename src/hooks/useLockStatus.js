@@ -1,8 +1,0 @@
-import { getLockStatus } from '../utilities/appLock';
-import { useStoreState } from './useStoreState';
-import { useToday } from './useToday';
-
-export function useLockStatus() {
-    const today = useToday();
-    return useStoreState('appLock', (state) => getLockStatus(state, today));
-}

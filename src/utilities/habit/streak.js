@@ -1,0 +1,54 @@
+import dayjs from 'dayjs';
+import { z } from 'zod';
+import { addDays } from '../localDate';
+
+const DAYS_PER_WEEK = 7;
+
+export const streakSchema = z.object({
+    current: z.int().min(0),
+    best: z.int().min(0),
+    lastColoredDate: z.iso.date().nullable(),
+    // The last seven colored dates. The week strip also marks those from before the current streak.
+    recentDates: z.array(z.iso.date()),
+});
+
+export const EMPTY_STREAK = { current: 0, best: 0, lastColoredDate: null, recentDates: [] };
+
+/** Westward travel can move `today` before lastColoredDate. That day counts as colored. */
+export function hasColoredToday({ lastColoredDate }, today) {
+    return lastColoredDate !== null && lastColoredDate >= today;
+}
+
+/** Returns 0 once a whole calendar day has passed without a finished page. */
+export function getStreakDayCount({ current, lastColoredDate }, today) {
+    return lastColoredDate !== null && lastColoredDate >= addDays(today, -1) ? current : 0;
+}
+
+/** Returns the streak after a page is finished on the local date `today`. */
+export function updateStreak(streak, today) {
+    if (hasColoredToday(streak, today)) {
+        return streak;
+    }
+    const current = getStreakDayCount(streak, today) + 1;
+    return {
+        current,
+        best: Math.max(streak.best, current),
+        lastColoredDate: today,
+        recentDates: [...streak.recentDates, today].slice(-DAYS_PER_WEEK),
+    };
+}
+
+/** Returns Monday to Sunday of the week that contains `today`. */
+export function getWeekDays({ recentDates }, today) {
+    // dayjs numbers Sunday 0 and Monday 1.
+    const daysSinceMonday = (dayjs(today).day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+    return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
+        const date = addDays(today, dayIndex - daysSinceMonday);
+        return {
+            date,
+            name: dayjs(date).format('dddd'),
+            isColored: recentDates.includes(date),
+            isToday: date === today,
+        };
+    });
+}

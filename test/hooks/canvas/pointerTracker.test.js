@@ -1,0 +1,153 @@
+import { createPointerTracker } from '../../../src/hooks/canvas/pointerTracker';
+
+const STYLUS_DATA = { pressure: 0.4, altitudeAngle: Math.PI / 2 };
+const createTouchEvent = (id, x = 0) => ({ changedTouches: [{ id, x, y: 0 }] });
+
+function createRecordingTracker() {
+    const tracker = createPointerTracker();
+    const calls = [];
+    const points = [];
+    const recordPoint = (name, point) => {
+        calls.push(`${name} ${point.x}`);
+        points.push(point);
+    };
+    tracker.setActionFactory((firstPoint) => {
+        recordPoint('begin', firstPoint);
+        return {
+            move: (point) => recordPoint('move', point),
+            finish: () => calls.push('finish'),
+            cancel: () => calls.push('cancel'),
+        };
+    });
+    return { tracker, calls, points };
+}
+
+function putFirstPointerDown(tracker, x, stylusData) {
+    tracker.handleBegin({ x, y: 0, absoluteX: x, stylusData });
+    tracker.handleTouchesDown(createTouchEvent(0, x));
+}
+
+function liftFirstPointer(tracker) {
+    tracker.handleTouchesUp(createTouchEvent(0));
+    tracker.handleFinalize(true);
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('follows one finger from down to up', () => {
+    const { tracker, calls } = createRecordingTracker();
+
+    putFirstPointerDown(tracker, 10);
+    tracker.handleTouchesMove(createTouchEvent(0, 20));
+    liftFirstPointer(tracker);
+
+    expect(calls).toEqual(['begin 10', 'move 20', 'finish']);
+});
+
+test('finishes a tap on iOS, where the touch precedes begin and the pan fails', () => {
+    const { tracker, calls } = createRecordingTracker();
+
+    tracker.handleTouchesDown(createTouchEvent(0, 10));
+    tracker.handleBegin({ x: 10, y: 0 });
+    tracker.handleTouchesUp(createTouchEvent(0, 10));
+    tracker.handleFinalize(false);
+
+    expect(calls).toEqual(['begin 10', 'finish']);
+});
+
+test('a second finger cancels the stroke for the rest of the gesture', () => {
+    const { tracker, calls } = createRecordingTracker();
+    putFirstPointerDown(tracker, 10);
+
+    tracker.handleTouchesDown(createTouchEvent(1));
+    tracker.handleTouchesUp(createTouchEvent(1));
+    tracker.handleTouchesMove(createTouchEvent(0, 20));
+    liftFirstPointer(tracker);
+
+    expect(calls).toEqual(['begin 10', 'cancel']);
+});
+
+test('ignores a palm that lands beside a stylus', () => {
+    const { tracker, calls } = createRecordingTracker();
+    putFirstPointerDown(tracker, 10, STYLUS_DATA);
+
+    tracker.handleTouchesDown(createTouchEvent(1, 300));
+    tracker.handleTouchesMove(createTouchEvent(1, 310));
+    tracker.handleTouchesUp(createTouchEvent(1, 310));
+    tracker.handleTouchesMove(createTouchEvent(0, 20));
+    liftFirstPointer(tracker);
+
+    expect(calls).toEqual(['begin 10', 'move 20', 'finish']);
+});
+
+test('a stylus takes over from a palm that landed first', () => {
+    const { tracker, calls } = createRecordingTracker();
+    putFirstPointerDown(tracker, 300);
+
+    tracker.handleTouchesDown(createTouchEvent(1, 10));
+    tracker.handleUpdate({ stylusData: STYLUS_DATA });
+    tracker.handleTouchesMove(createTouchEvent(1, 20));
+    tracker.handleTouchesUp(createTouchEvent(1));
+    liftFirstPointer(tracker);
+
+    expect(calls).toEqual(['begin 300', 'cancel', 'begin 10', 'move 20', 'finish']);
+});
+
+test('a stylus draws a second stroke while the palm stays down', () => {
+    const { tracker, calls } = createRecordingTracker();
+    putFirstPointerDown(tracker, 10, STYLUS_DATA);
+    tracker.handleTouchesDown(createTouchEvent(1, 300));
+    tracker.handleTouchesUp(createTouchEvent(0));
+
+    tracker.handleTouchesDown(createTouchEvent(0, 50));
+    tracker.handleUpdate({ stylusData: STYLUS_DATA });
+    liftFirstPointer(tracker);
+
+    expect(calls).toEqual(['begin 10', 'finish', 'begin 50', 'finish']);
+});
+
+test.each([
+    [699, []],
+    [700, ['begin 300']],
+])('a finger %i ms after a stylus lifts gives the calls %j', (delayMs, expectedCalls) => {
+    jest.useFakeTimers();
+    const { tracker, calls } = createRecordingTracker();
+    putFirstPointerDown(tracker, 10, STYLUS_DATA);
+    liftFirstPointer(tracker);
+
+    jest.advanceTimersByTime(delayMs);
+    putFirstPointerDown(tracker, 300);
+
+    expect(calls.slice(2)).toEqual(expectedCalls);
+});
+
+test('cancels a stroke that the system takes over', () => {
+    const { tracker, calls } = createRecordingTracker();
+    putFirstPointerDown(tracker, 4);
+
+    tracker.handleFinalize(false);
+
+    expect(calls).toEqual(['begin 4', 'cancel']);
+});
+
+test.each([
+    [undefined, 0.7],
+    [{ pressure: 0.25 }, 0.25],
+    [{ pressure: 1.4 }, 1],
+    [{ pressure: NaN }, 0.7],
+    [{ pressure: Infinity }, 0.7],
+])('stylusData %p gives pressure %d', (stylusData, expectedPressure) => {
+    const { tracker, points } = createRecordingTracker();
+
+    putFirstPointerDown(tracker, 10, stylusData);
+
+    expect(points[0].pressure).toBe(expectedPressure);
+});
+
+test('tilt is the angle from upright', () => {
+    const { tracker, points } = createRecordingTracker();
+
+    putFirstPointerDown(tracker, 10, { pressure: 1, altitudeAngle: Math.PI / 6 });
+
+    expect(points[0].tilt).toBeCloseTo(Math.PI / 3);
+});
