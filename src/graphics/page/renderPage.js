@@ -1,11 +1,13 @@
 import { drawLineArt } from './drawLineArt';
+import { drawShading } from './drawShading';
 import { getPageColors } from './pageColors';
 import { getRasterSize, RASTER_LONG_EDGE } from './pageSize';
 
 export const THUMBNAIL_LONG_EDGE = 720;
 
 /**
- * Composes paper, color layer and lines into an image that the caller disposes of.
+ * Composes paper, color layer, shading and lines into an image that the caller disposes of. `isTransparent` omits the
+ * paper and the shading.
  * `artwork` is `{ lineArt, colorLayer, isInverted }`; `colorLayer` is an SkImage or absent. `lineImage` is an earlier,
  * transparent result of the same size, which saves drawing the paths again.
  */
@@ -23,10 +25,15 @@ export function renderPage(skia, artwork, { longEdge = RASTER_LONG_EDGE, isTrans
         const destination = Skia.XYWHRect(0, 0, width, height);
         canvas.drawImageRectOptions(colorLayer, source, destination, FilterMode.Linear, MipmapMode.Nearest);
     }
+    canvas.save();
+    canvas.scale(width / lineArt.width, height / lineArt.height);
+    if (!isTransparent) {
+        drawShading(skia, canvas, lineArt);
+    }
     if (lineImage) {
+        canvas.restore();
         canvas.drawImage(lineImage, 0, 0);
     } else {
-        canvas.scale(width / lineArt.width, height / lineArt.height);
         drawLineArt(skia, canvas, lineArt, ink);
     }
 

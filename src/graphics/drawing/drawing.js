@@ -1,0 +1,23 @@
+// A Drawing is line art as points: `{ width, height, strokes: [{ points, width, isClosed }], fills: [contours], shading }`.
+// `points` and each contour are polylines of `{ x, y }`, and the contours of one fill combine by the even-odd rule.
+// `shading` is absent or `{ jpeg, rect, clipContours }`. Ink is a Drawing's `{ strokes, fills }` alone.
+
+export function mergeInk(inks) {
+    return { strokes: inks.flatMap(({ strokes }) => strokes), fills: inks.flatMap(({ fills }) => fills) };
+}
+
+/** `placement` is `{ scale, x, y }`: a scale about the origin, then a translation. */
+export function transformPoints(points, { scale, x, y }) {
+    return points.map((point) => ({ x: point.x * scale + x, y: point.y * scale + y }));
+}
+
+export function transformInk({ strokes, fills }, placement) {
+    return {
+        strokes: strokes.map((stroke) => ({
+            ...stroke,
+            points: transformPoints(stroke.points, placement),
+            width: stroke.width * placement.scale,
+        })),
+        fills: fills.map((contours) => contours.map((points) => transformPoints(points, placement))),
+    };
+}
