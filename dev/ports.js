@@ -12,6 +12,7 @@ const ports = {
     smtp: 2525 + portOffset,
     mailbox: 2580 + portOffset,
     hub: 4400 + portOffset,
+    logging: 4500 + portOffset,
     functions: 5001 + portOffset,
     firestore: 8080 + portOffset,
     app: 8081 + portOffset,

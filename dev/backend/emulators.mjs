@@ -51,6 +51,7 @@ async function writeConfig(host) {
             firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
             functions: { host, port: ports.functions },
             hub: { port: ports.hub },
+            logging: { port: ports.logging },
             eventarc: { port: ports.eventarc },
             tasks: { port: ports.tasks },
             ui: { enabled: false },
