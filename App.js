@@ -5,11 +5,13 @@ import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext } from './src/hooks/useServices';
 import AppNavigator from './src/root/AppNavigator';
 import DialogProvider from './src/root/DialogProvider';
+import { connectQueryManagers } from './src/root/queryClient';
 import StoreScope from './src/root/StoreScope';
 import { createDeviceStores } from './src/stores/deviceStores';
 import { fonts } from './src/styles/theme';
@@ -24,6 +26,8 @@ const FONT_SOURCES = {
 SplashScreen.preventAutoHideAsync();
 
 export default function App({ services }) {
+    useEffect(() => connectQueryManagers(services), [services]);
+
     const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
     if (!areFontsLoaded && !fontError) {
         return null;

@@ -37,6 +37,8 @@ const IMPORT_ZONES = [
 
 const IMPORT_ORDER = {
     groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
+    // This module registers mocks, so it loads before the code under test.
+    pathGroups: [{ pattern: '{.,..,../..}/support/nativeModules', group: 'parent', position: 'before' }],
     alphabetize: { order: 'asc', caseInsensitive: true },
 };
 

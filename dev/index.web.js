@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
-import { createBrowserMediaStore } from './browser/mediaStore';
+import { loadBrowserMediaStore } from './browser/mediaStore';
 import { createBrowserPhotoDecoder } from './browser/photoDecoder';
 import { createBrowserPrinter } from './browser/printer';
 import { createBrowserSharing } from './browser/sharing';
@@ -12,22 +12,25 @@ import { createDevServices } from './devServices';
 import { createFakeReminders } from './fakeReminders';
 import { createInlineImageEncoder } from './inlineImageEncoder';
 
-const services = createDevServices(
-    { host: location.hostname, persistence: browserLocalPersistence },
-    {
-        imageEncoder: createInlineImageEncoder(),
-        mediaStore: createBrowserMediaStore(),
-        photoDecoder: createBrowserPhotoDecoder(),
-        printer: createBrowserPrinter(),
-        reminders: createFakeReminders(),
-        secureStorage: AsyncStorage,
-        sharing: createBrowserSharing(),
-        timePicker: createBrowserTimePicker(),
-    },
-);
+async function startPreview() {
+    const services = createDevServices(
+        { host: location.hostname, persistence: browserLocalPersistence },
+        {
+            imageEncoder: createInlineImageEncoder(),
+            mediaStore: await loadBrowserMediaStore(),
+            photoDecoder: createBrowserPhotoDecoder(),
+            printer: createBrowserPrinter(),
+            reminders: createFakeReminders(),
+            secureStorage: AsyncStorage,
+            sharing: createBrowserSharing(),
+            timePicker: createBrowserTimePicker(),
+        },
+    );
 
-// Skia reads the CanvasKit global on import, so App loads after it.
-LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` }).then(() => {
+    // Skia reads the CanvasKit global on import, so App loads after it.
+    await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
     const App = require('../App').default;
     registerRootComponent(() => <App services={services} />);
-});
+}
+
+startPreview();

@@ -6,10 +6,10 @@
 import './support/nodeFetch';
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { googleSignInModule } from './support/nativeModules';
 import { getBackendUrls } from '../dev/ports';
 import { createEmail, createReceipt } from './support/backend';
 import { loadRootComponent } from './support/loadRootComponent';
-import { googleSignInModule } from './support/nativeModules';
 import { pressControl } from './support/renderApp';
 import { REQUIRED_VARIABLES } from './support/requiredVariables';
 

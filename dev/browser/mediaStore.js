@@ -1,7 +1,11 @@
-import { del, delMany, get, keys, set } from 'idb-keyval';
+import { delMany, entries, get, set } from 'idb-keyval';
 
-/** Page files in IndexedDB. */
-export function createBrowserMediaStore() {
+const createObjectUrl = (bytes) => URL.createObjectURL(new Blob([bytes]));
+
+/** Page files in IndexedDB. It reads them all at the start, because `getUri` is synchronous. */
+export async function loadBrowserMediaStore() {
+    const urlsByPath = new Map((await entries()).map(([path, bytes]) => [path, createObjectUrl(bytes)]));
+
     async function read(path) {
         const bytes = await get(path);
         if (!bytes) {
@@ -10,13 +14,24 @@ export function createBrowserMediaStore() {
         return bytes;
     }
 
+    async function removeFiles(paths) {
+        await delMany(paths);
+        paths.forEach((path) => {
+            URL.revokeObjectURL(urlsByPath.get(path));
+            urlsByPath.delete(path);
+        });
+    }
+
     return {
         read,
-        save: (path, bytes) => set(path, bytes),
+        async save(path, bytes) {
+            await set(path, bytes);
+            urlsByPath.set(path, createObjectUrl(bytes));
+        },
         readText: async (path) => new TextDecoder().decode(await read(path)),
-        getUri: async (path) => URL.createObjectURL(new Blob([await read(path)])),
-        remove: (path) => del(path),
-        removeDirectory: async (directory) =>
-            delMany((await keys()).filter((path) => path.startsWith(`${directory}/`))),
+        getUri: (path) => urlsByPath.get(path),
+        remove: (path) => removeFiles([path]),
+        removeDirectory: (directory) =>
+            removeFiles([...urlsByPath.keys()].filter((path) => path.startsWith(`${directory}/`))),
     };
 }

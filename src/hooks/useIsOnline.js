@@ -1,9 +1,6 @@
-import { useEffect, useState } from 'react';
-import { useServices } from './useServices';
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
 export function useIsOnline() {
-    const { network } = useServices();
-    const [isOnline, setIsOnline] = useState(true);
-    useEffect(() => network.subscribe(setIsOnline), [network]);
-    return isOnline;
+    return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }

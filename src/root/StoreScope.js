@@ -1,10 +1,8 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../hooks/useServices';
 import { StoresContext, useStores } from '../hooks/useStores';
-
-// The cache is discarded with its scope, so it needs no garbage collection timers.
-const QUERY_DEFAULTS = { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } };
+import { createQueryClient } from './queryClient';
 
 /**
  * Adds the stores of `createStores({ services, uid })` to those of the enclosing scope, with a server
@@ -14,7 +12,7 @@ export default function StoreScope({ createStores, uid, children }) {
     const services = useServices();
     const parentStores = useStores();
     const [ownStores] = useState(() => createStores({ services, uid }));
-    const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
+    const [queryClient] = useState(createQueryClient);
     const [isLoaded, setIsLoaded] = useState(false);
     const stores = useMemo(() => ({ ...parentStores, ...ownStores }), [parentStores, ownStores]);
 

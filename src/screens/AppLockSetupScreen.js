@@ -11,16 +11,18 @@ import Screen from '../components/Screen';
 import Toggle from '../components/Toggle';
 import { useLockStatus } from '../hooks/habit/useLockStatus';
 import { useSyncAppLock } from '../hooks/habit/useSyncAppLock';
-import { useGuardedAction } from '../hooks/useGuardedAction';
+import { useAction } from '../hooks/useAction';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useServices } from '../hooks/useServices';
 import { useStoreState } from '../hooks/useStoreState';
 
 export default function AppLockSetupScreen({ navigation }) {
     const { hasConsented, hasPermission, wasRevoked, acceptDisclosure } = useStoreState('appLock');
-    const [runAcceptDisclosure] = useGuardedAction(acceptDisclosure, {
-        title: 'Settings didn’t open',
-        message: 'Open your phone’s Settings, go to Accessibility and turn on Linnet app lock.',
+    const [runAcceptDisclosure] = useAction(acceptDisclosure, {
+        failureMessage: {
+            title: 'Settings didn’t open',
+            message: 'Open your phone’s Settings, go to Accessibility and turn on Linnet app lock.',
+        },
     });
 
     if (!hasConsented || !hasPermission) {

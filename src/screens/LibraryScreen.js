@@ -7,7 +7,7 @@ import PageGrid from '../components/pages/PageGrid';
 import Screen from '../components/Screen';
 import { CREATE_PAGE_FAILURE, useCreatePage } from '../hooks/pages/useCreatePage';
 import { useSelection } from '../hooks/pages/useSelection';
-import { useGuardedAction } from '../hooks/useGuardedAction';
+import { useAction } from '../hooks/useAction';
 import { spacing } from '../styles/theme';
 import { CATEGORY_LABELS, listLibraryItems } from '../utilities/pages/library';
 
@@ -16,13 +16,16 @@ export default function LibraryScreen({ navigation }) {
     const selection = useSelection();
     const createPage = useCreatePage();
 
-    const [openCopy] = useGuardedAction(async ({ id, title, loadLineArt }) => {
-        // The second tap of a double tap can land while Canvas slides in.
-        if (navigation.isFocused()) {
-            const page = await createPage({ title, source: 'library', libraryItemId: id, lineArt: loadLineArt() });
-            navigation.navigate('Canvas', { pageId: page.id });
-        }
-    }, CREATE_PAGE_FAILURE);
+    const [openCopy] = useAction(
+        async ({ id, title, loadLineArt }) => {
+            // The second tap of a double tap can land while Canvas slides in.
+            if (navigation.isFocused()) {
+                const page = await createPage({ title, source: 'library', libraryItemId: id, lineArt: loadLineArt() });
+                navigation.navigate('Canvas', { pageId: page.id });
+            }
+        },
+        { failureMessage: CREATE_PAGE_FAILURE },
+    );
 
     const selectButton = selection.isSelecting ? (
         <Button variant="header" label="Cancel" onPress={selection.stopSelecting} />

@@ -6,7 +6,7 @@ import SourceOption from '../components/create/SourceOption';
 import SubjectTip from '../components/create/SubjectTip';
 import Screen from '../components/Screen';
 import StateView from '../components/StateView';
-import { useGuardedAction } from '../hooks/useGuardedAction';
+import { useAction } from '../hooks/useAction';
 import { useServices } from '../hooks/useServices';
 import { colors, spacing } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
@@ -16,7 +16,7 @@ export default function SourceScreen({ navigation }) {
     const { isShort } = useWindowLayout();
     const [isDenied, setIsDenied] = useState(false);
 
-    const [choosePhoto] = useGuardedAction(
+    const [choosePhoto] = useAction(
         async (openPicker) => {
             const { status, photo } = await openPicker();
             setIsDenied(status === 'denied');
@@ -24,7 +24,7 @@ export default function SourceScreen({ navigation }) {
                 navigation.navigate('Adjust', { photo });
             }
         },
-        { title: 'We couldn’t get that photo', message: 'Try again, or choose another photo.' },
+        { failureMessage: { title: 'We couldn’t get that photo', message: 'Try again, or choose another photo.' } },
     );
     const openGallery = () => choosePhoto(photoPicker.pickFromGallery);
     const openCamera = () => choosePhoto(photoPicker.takePhoto);

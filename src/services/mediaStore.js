@@ -18,7 +18,7 @@ export function createMediaStore() {
         },
         read: async (path) => getFile(path).bytes(),
         readText: async (path) => getFile(path).text(),
-        getUri: async (path) => getFile(path).uri,
+        getUri: (path) => getFile(path).uri,
         remove: async (path) => removeEntry(getFile(path)),
         removeDirectory: async (path) => removeEntry(new Directory(Paths.document, path)),
     };

@@ -12,7 +12,7 @@ export function createFakeMediaStore() {
         files,
         read,
         readText: async (path) => Buffer.from(await read(path)).toString(),
-        getUri: async (path) => `memory:///${path}`,
+        getUri: (path) => `memory:///${path}`,
         async save(path, bytes) {
             files.set(path, bytes);
         },

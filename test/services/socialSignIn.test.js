@@ -1,6 +1,6 @@
 import { signInAsync } from 'expo-apple-authentication';
-import { createSocialSignIn } from '../../src/services/socialSignIn';
 import { googleSignInModule } from '../support/nativeModules';
+import { createSocialSignIn } from '../../src/services/socialSignIn';
 
 jest.mock('expo-apple-authentication', () => ({
     ...jest.requireActual('expo-apple-authentication'),

@@ -1,4 +1,5 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
+import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -11,3 +12,14 @@ configure({ asyncUtilTimeout: 30_000 });
 
 // The library's own cleanup first yields to the event loop, where the timers of lists and queries update the app.
 afterEach(cleanupAsync);
+
+// The cache timer of a mutation that a test leaves pending must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+    setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+    clearTimeout: (timer) => clearTimeout(timer),
+    setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+    clearInterval: (timer) => clearInterval(timer),
+});
+
+// The manager is global, and each test launches the app in the foreground.
+beforeEach(() => focusManager.setFocused(true));

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../../utilities/taskQueue';
 import { buildLineArt } from './buildLineArt';
 import { createRenderer } from './pixels/renderer';
 import { BLUR_STAGES, PHOTO_STAGES } from './stages';
@@ -14,9 +15,9 @@ export function createConverter(skia, image) {
     const photoRenderer = createRenderer(skia);
     const blurRenderer = createRenderer(skia);
     const thresholdRenderer = createRenderer(skia);
+    const enqueue = createTaskQueue();
     const results = { image, blur: null };
     let stageIndex = 0;
-    let lastConversion = Promise.resolve();
     let isDisposed = false;
 
     function selectBlur(blur) {
@@ -52,11 +53,7 @@ export function createConverter(skia, image) {
 
     return {
         /** Resolves to `{ lineArt, edgeRatio }`, or to null after an abort or `dispose()`. Calls run in order. */
-        convert(filter, options = {}) {
-            const startConversion = () => runConversion(filter, options);
-            lastConversion = lastConversion.then(startConversion, startConversion);
-            return lastConversion;
-        },
+        convert: (filter, options = {}) => enqueue(() => runConversion(filter, options)),
 
         dispose() {
             isDisposed = true;

@@ -1,3 +1,4 @@
+import { findRoot } from '../../utilities/unionFind';
 import { forEachRun } from './runSet';
 
 /** Returns the 4-connected components of `runSet`, each as a run set. */
@@ -42,13 +43,4 @@ function linkOverlappingRuns(rows) {
         upperRow = row;
     });
     return parents;
-}
-
-function findRoot(parents, runId) {
-    let root = runId;
-    while (parents[root] !== root) {
-        parents[root] = parents[parents[root]];
-        root = parents[root];
-    }
-    return root;
 }

@@ -1,5 +1,5 @@
-import { getErrorNotice } from '../../utilities/account/accountNotices';
-import { useAccountAction } from '../useAccountAction';
+import { findErrorNotice, getErrorNotice } from '../../utilities/account/accountNotices';
+import { useAction } from '../useAction';
 import { useDialog } from '../useDialog';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
@@ -10,7 +10,10 @@ export function useAccount() {
     const { user, signOut, deleteAccount } = useStoreState('session');
     const deleteAllPages = useStoreState('pages', (state) => state.deleteAllPages);
     const { confirm } = useDialog();
-    const { runningAction, error, startAction, retryAction } = useAccountAction();
+    const actions = { signOut, deleteAccount: () => deleteAccount({ deleteAllPages }) };
+    const [startAction, { variables: actionName, isPending, error }] = useAction((name) => actions[name](), {
+        isExpectedError: findErrorNotice,
+    });
 
     async function confirmSignOut() {
         const isConfirmed = await confirm({
@@ -19,7 +22,7 @@ export function useAccount() {
             confirmLabel: 'Yes, sign out',
         });
         if (isConfirmed) {
-            startAction('signOut', signOut);
+            startAction('signOut');
         }
     }
 
@@ -34,15 +37,15 @@ export function useAccount() {
             isDestructive: true,
         });
         if (isConfirmed) {
-            startAction('deleteAccount', () => deleteAccount({ deleteAllPages }));
+            startAction('deleteAccount');
         }
     }
 
     return {
         email: user?.email,
-        runningAction,
+        runningAction: isPending ? actionName : null,
         notice: error && getErrorNotice(error, 'That didn’t work.'),
-        retryAction,
+        retryAction: () => startAction(actionName),
         confirmSignOut,
         confirmDeletion,
     };

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { getErrorNotice } from '../../utilities/account/accountNotices';
-import { useAccountAction } from '../useAccountAction';
-import { useIsOnline } from '../useIsOnline';
+import { useState } from 'react';
+import { findErrorNotice, getErrorNotice } from '../../utilities/account/accountNotices';
+import { useAction } from '../useAction';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
 
@@ -26,25 +25,21 @@ const UNCHECKED_NOTICE = {
 export function usePaywall() {
     const { subscription } = useServices();
     const { entitlement, hasRefreshed, purchase, restore, refresh } = useStoreState('entitlement');
-    const { runningAction, result, error, startAction, retryAction } = useAccountAction();
     const plansQuery = useQuery({
         queryKey: ['plans'],
         queryFn: () => subscription.getPlans(),
         networkMode: 'always',
-        retry: false,
+        refetchOnReconnect: true,
     });
     const [chosenPlanId, selectPlan] = useState(null);
 
-    // The query's own refetchOnReconnect listens only to a browser's events.
-    const isOnline = useIsOnline();
-    const { refetch: refetchPlans } = plansQuery;
-    useEffect(() => {
-        if (isOnline) {
-            refetchPlans();
-        }
-    }, [isOnline, refetchPlans]);
-
     const selectedPlanId = chosenPlanId ?? plansQuery.data?.[0].id;
+    const actions = { purchase: () => purchase(selectedPlanId), restore, refresh };
+    const [startAction, { variables: actionName, isPending, data: result, error }] = useAction(
+        (name) => actions[name](),
+        { isExpectedError: findErrorNotice },
+    );
+    const runningAction = isPending ? actionName : null;
     // The cache is absent or has run out, so this user may be a subscriber.
     const isUnchecked = entitlement?.isPremium !== false;
 
@@ -60,13 +55,13 @@ export function usePaywall() {
         storeName: subscription.storeName,
         plans: plansQuery.data,
         isStoreUnreachable: plansQuery.isLoadingError,
-        reloadPlans: () => refetchPlans(),
+        reloadPlans: () => plansQuery.refetch(),
         selectedPlanId,
         selectPlan,
         runningAction,
         notice: getNotice(),
-        retryAction: error ? retryAction : () => startAction('refresh', refresh),
-        purchasePlan: () => startAction('purchase', () => purchase(selectedPlanId)),
-        restorePurchases: () => startAction('restore', restore),
+        retryAction: () => startAction(error ? actionName : 'refresh'),
+        purchasePlan: () => startAction('purchase'),
+        restorePurchases: () => startAction('restore'),
     };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { getErrorNotice } from '../../utilities/account/accountNotices';
-import { useAccountAction } from '../useAccountAction';
+import { findErrorNotice, getErrorNotice } from '../../utilities/account/accountNotices';
+import { useAction } from '../useAction';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
 
@@ -10,7 +10,11 @@ const RESENT_NOTICE = { tone: 'info', icon: 'email-check-outline', message: 'A n
 export function useSignIn(linkParams) {
     const { socialSignIn } = useServices();
     const signIn = useStoreState('signIn');
-    const { runningAction, completedAction, error, startAction, retryAction, resetAction } = useAccountAction();
+    const [runAction, { variables: lastAction, isPending, isSuccess, error, reset: resetAction }] = useAction(
+        ({ operation }) => operation(),
+        { isExpectedError: findErrorNotice },
+    );
+    const startAction = (name, operation) => runAction({ name, operation });
 
     const redeemCode = (code) => startAction('redeemCode', () => signIn.redeemCode(code));
 
@@ -25,16 +29,16 @@ export function useSignIn(linkParams) {
         if (error) {
             return getErrorNotice(error, 'We couldn’t sign you in.');
         }
-        return completedAction === 'resendLink' ? RESENT_NOTICE : null;
+        return isSuccess && lastAction.name === 'resendLink' ? RESENT_NOTICE : null;
     }
 
     return {
         email: signIn.email,
         isAwaitingCode: signIn.isAwaitingCode,
         providers: socialSignIn.providers,
-        runningAction,
+        runningAction: isPending ? lastAction.name : null,
         notice: getNotice(),
-        retryAction,
+        retryAction: () => runAction(lastAction),
         clearNotice: resetAction,
         redeemCode,
         requestLink: (email) => startAction('requestLink', () => signIn.requestLink(email)),

@@ -7,7 +7,7 @@ import { needsClearSubjectHint } from '../../utilities/create/clearSubject';
 import { DEFAULT_FILTER } from '../../utilities/create/filterPresets';
 import { DEFAULT_FRAMING } from '../../utilities/create/framing';
 import { CREATE_PAGE_FAILURE, useCreatePage } from '../pages/useCreatePage';
-import { useGuardedAction } from '../useGuardedAction';
+import { useAction } from '../useAction';
 import { useConversion } from './useConversion';
 import { useDecodedPhoto } from './useDecodedPhoto';
 
@@ -24,21 +24,24 @@ export function usePageDraft(photo) {
     const { result, progress, hasFailed, retryConversion, waitForResult } = useConversion(image, framing, filter);
     const lineArt = useMemo(() => result && finishLineArt(result, erasures), [result, erasures]);
 
-    const [savePage, isSaving] = useGuardedAction(async () => {
-        const finalResult = await waitForResult();
-        // The result is null when the user has left the screen in the meantime.
-        if (!finalResult) {
-            return;
-        }
-        const page = await createPage({
-            title: `Photo, ${dayjs().format('MMM D')}`,
-            source: 'photo',
-            filter,
-            lineArt: finishLineArt(finalResult, erasures),
-        });
-        const [tabsRoute] = navigation.getState().routes;
-        navigation.reset({ index: 1, routes: [tabsRoute, { name: 'Canvas', params: { pageId: page.id } }] });
-    }, CREATE_PAGE_FAILURE);
+    const [savePage, { isPending: isSaving }] = useAction(
+        async () => {
+            const finalResult = await waitForResult();
+            // The result is null when the user has left the screen in the meantime.
+            if (!finalResult) {
+                return;
+            }
+            const page = await createPage({
+                title: `Photo, ${dayjs().format('MMM D')}`,
+                source: 'photo',
+                filter,
+                lineArt: finishLineArt(finalResult, erasures),
+            });
+            const [tabsRoute] = navigation.getState().routes;
+            navigation.reset({ index: 1, routes: [tabsRoute, { name: 'Canvas', params: { pageId: page.id } }] });
+        },
+        { failureMessage: CREATE_PAGE_FAILURE },
+    );
 
     // Erasures are positions on one framing's line art.
     function changeFraming(nextFraming) {

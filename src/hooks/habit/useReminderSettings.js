@@ -1,4 +1,4 @@
-import { useGuardedAction } from '../useGuardedAction';
+import { useAction } from '../useAction';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
 import { useSyncReminders } from './useSyncReminders';
@@ -8,9 +8,11 @@ export function useReminderSettings() {
     const { device, timePicker } = useServices();
     const reminder = useStoreState('reminder');
     const syncReminders = useSyncReminders();
-    const [changeEnabled] = useGuardedAction(reminder.setEnabled, {
-        title: 'The reminder didn’t turn on',
-        message: 'Please try again in a moment.',
+    const [changeEnabled] = useAction(reminder.setEnabled, {
+        failureMessage: {
+            title: 'The reminder didn’t turn on',
+            message: 'Please try again in a moment.',
+        },
     });
 
     return {

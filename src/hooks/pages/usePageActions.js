@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSharePage } from '../print/useSharePage';
+import { useAction } from '../useAction';
 import { useChoiceSheet } from '../useChoiceSheet';
 import { useDialog } from '../useDialog';
-import { useGuardedAction } from '../useGuardedAction';
 import { useStoreState } from '../useStoreState';
 
 /** Returns `showPageActions(page)`, the action sheet of one saved page. */
@@ -11,9 +11,9 @@ export function usePageActions({ onRename }) {
     const showChoices = useChoiceSheet();
     const sharePage = useSharePage();
     const { confirm } = useDialog();
-    const [deletePage] = useGuardedAction(
+    const [deletePage] = useAction(
         useStoreState('pages', (state) => state.deletePage),
-        { title: 'We couldn’t delete this page', message: 'Please try again.' },
+        { failureMessage: { title: 'We couldn’t delete this page', message: 'Please try again.' } },
     );
 
     async function confirmDeletion(page) {

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { buildPrintDocument } from '../../graphics/print/printDocument';
 import { getFileName } from '../../utilities/print/fileName';
 import { getLimitMessage } from '../../utilities/print/printJob';
-import { useGuardedAction } from '../useGuardedAction';
+import { useAction } from '../useAction';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 import { useStoreState } from '../useStoreState';
@@ -27,7 +27,7 @@ export function usePrintJob({ pageIds, libraryItemIds, isColored = false }) {
     const sheetCount = sources.length * options.copyCount;
     const coloredPageCount = sources.filter(({ hasColor }) => hasColor).length;
 
-    const [runJob, isPreparing] = useGuardedAction(
+    const [runJob, { isPending: isPreparing }] = useAction(
         async (sendDocument) => {
             const printPages = [];
             for (const source of sources) {
@@ -37,7 +37,12 @@ export function usePrintJob({ pageIds, libraryItemIds, isColored = false }) {
             }
             await sendDocument(buildPrintDocument(printPages, { ...options, title }));
         },
-        { title: 'We couldn’t prepare your pages', message: 'Nothing was printed. Please try again.' },
+        {
+            failureMessage: {
+                title: 'We couldn’t prepare your pages',
+                message: 'Nothing was printed. Please try again.',
+            },
+        },
     );
 
     return {

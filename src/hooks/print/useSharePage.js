@@ -4,8 +4,8 @@ import { renderPage } from '../../graphics/page/renderPage';
 import { formatLineArtSvg } from '../../graphics/print/pageSvg';
 import { buildPrintDocument } from '../../graphics/print/printDocument';
 import { getFileName } from '../../utilities/print/fileName';
+import { useAction } from '../useAction';
 import { useChoiceSheet } from '../useChoiceSheet';
-import { useGuardedAction } from '../useGuardedAction';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 import { createPageSource } from './printSources';
@@ -16,9 +16,11 @@ export function useSharePage() {
     const { pages, printSettings } = useStores();
     const { readLineArt, readColorLayer } = pages.getState();
     const showChoices = useChoiceSheet();
-    const [runShare] = useGuardedAction((share, page) => share(page), {
-        title: 'We couldn’t share this page',
-        message: 'Your page is safe. Please try again.',
+    const [runShare] = useAction(({ share, page }) => share(page), {
+        failureMessage: {
+            title: 'We couldn’t share this page',
+            message: 'Your page is safe. Please try again.',
+        },
     });
 
     async function shareImage(image, title) {
@@ -54,10 +56,26 @@ export function useSharePage() {
     return function sharePage(pageId) {
         const page = pages.getState().pages.find(({ id }) => id === pageId);
         showChoices('Share as', [
-            { label: 'Colored picture (PNG)', icon: 'image-outline', onSelect: () => runShare(shareColoredPng, page) },
-            { label: 'Printable page (PDF)', icon: 'file-document-outline', onSelect: () => runShare(sharePdf, page) },
-            { label: 'Transparent lines (PNG)', icon: 'checkerboard', onSelect: () => runShare(shareLinePng, page) },
-            { label: 'Lines for crafting (SVG)', icon: 'vector-curve', onSelect: () => runShare(shareLineSvg, page) },
+            {
+                label: 'Colored picture (PNG)',
+                icon: 'image-outline',
+                onSelect: () => runShare({ share: shareColoredPng, page }),
+            },
+            {
+                label: 'Printable page (PDF)',
+                icon: 'file-document-outline',
+                onSelect: () => runShare({ share: sharePdf, page }),
+            },
+            {
+                label: 'Transparent lines (PNG)',
+                icon: 'checkerboard',
+                onSelect: () => runShare({ share: shareLinePng, page }),
+            },
+            {
+                label: 'Lines for crafting (SVG)',
+                icon: 'vector-curve',
+                onSelect: () => runShare({ share: shareLineSvg, page }),
+            },
         ]);
     };
 }

@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
-import { useCanSync } from '../useCanSync';
+import { useIsOnline } from '../useIsOnline';
 import { useStoreState } from '../useStoreState';
 
 /** Submits a finished attempt from any screen: at once, or after a restart or a reconnection. */
 export function useQuizSync() {
-    const canSync = useCanSync();
+    const isOnline = useIsOnline();
     const isFinished = useStoreState('quizAttempt', (state) => state.attempt?.status === 'finished');
     const submitAttempt = useStoreState('quizAttempt', (state) => state.submitAttempt);
 
     useEffect(() => {
-        if (isFinished && canSync) {
+        if (isFinished && isOnline) {
             submitAttempt();
         }
-    }, [isFinished, canSync, submitAttempt]);
+    }, [isFinished, isOnline, submitAttempt]);
 }

@@ -11,6 +11,5 @@ export function useStartQuiz() {
     return useMutation({
         mutationFn: async () => startAttempt(await api.quiz.getQuizDay()),
         onSuccess: () => navigation.navigate('QuizPlay'),
-        gcTime: 0,
     });
 }

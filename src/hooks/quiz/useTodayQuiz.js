@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useServerQuery } from '../useServerQuery';
+import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
 
@@ -20,7 +20,7 @@ function getDelayUntilNextQuiz({ state }) {
 export function useTodayQuiz({ maxAgeMs = Infinity } = {}) {
     const { api } = useServices();
     const submittedResult = useStoreState('quizAttempt', (state) => state.submittedResult);
-    const query = useServerQuery({
+    const query = useQuery({
         queryKey: ['todayQuiz'],
         queryFn: () => api.quiz.getQuizResult(),
         enabled: useIsFocused(),

@@ -1,6 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { mergeHistory } from '../../utilities/support/supportMessages';
-import { useServerQuery } from '../useServerQuery';
 import { useServices } from '../useServices';
 
 export const SUPPORT_HISTORY_KEY = ['supportHistory'];
@@ -11,7 +10,7 @@ export function useSupportHistory(queryOptions) {
     const queryClient = useQueryClient();
     const getHistory = () => queryClient.getQueryData(SUPPORT_HISTORY_KEY) ?? [];
 
-    const query = useServerQuery({
+    const query = useQuery({
         queryKey: SUPPORT_HISTORY_KEY,
         async queryFn() {
             const page = await api.support.listMessages({ after: getHistory().at(-1)?.sequence });
@@ -23,7 +22,6 @@ export function useSupportHistory(queryOptions) {
     const olderPage = useMutation({
         mutationFn: () => api.support.listMessages({ before: getHistory()[0].sequence }),
         onSuccess: (page) => queryClient.setQueryData(SUPPORT_HISTORY_KEY, mergeHistory(getHistory(), page)),
-        gcTime: 0,
     });
 
     const history = query.data ?? [];

@@ -1,6 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getLastReplyAt } from '../../utilities/support/supportMessages';
-import { useServerQuery } from '../useServerQuery';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
 
@@ -16,7 +15,7 @@ export function useUnreadReply(history) {
     const uid = useStoreState('session', (state) => state.user?.uid);
     const lastReplyAt = getLastReplyAt(history);
 
-    const { data: readAt } = useServerQuery({
+    const { data: readAt } = useQuery({
         queryKey: READ_AT_KEY,
         queryFn: () => userProfile.getSupportReadAt(uid),
         enabled: lastReplyAt !== null,
@@ -27,7 +26,6 @@ export function useUnreadReply(history) {
     const { mutate: markRead } = useMutation({
         mutationFn: (replyAt) => userProfile.setSupportReadAt(uid, replyAt),
         onMutate: (replyAt) => queryClient.setQueryData(READ_AT_KEY, replyAt),
-        gcTime: 0,
     });
 
     const isUnread = readAt === null || (readAt !== undefined && readAt < lastReplyAt);
