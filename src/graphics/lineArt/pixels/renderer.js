@@ -35,6 +35,7 @@ export function createRenderer(skia) {
     const images = [];
     const createRect = ({ width, height }) => Skia.XYWHRect(0, 0, width, height);
 
+    /** Calls `draw(canvas, paint)`, which must cover `size` with opaque pixels, and returns them as an image. */
     function renderImage(size, draw) {
         const surface = getSurface(skia);
         const canvas = surface.getCanvas();
@@ -54,10 +55,10 @@ export function createRenderer(skia) {
         return image;
     }
 
-    /** Resamples bilinearly onto white, so the result is opaque. */
-    function resizeImage(image, size) {
+    /** Resamples a rectangle of `image` bilinearly onto white, so the result is opaque. */
+    function cropImage(image, { x, y, width, height }, size) {
         return renderImage(size, (canvas) => {
-            const source = createRect(getImageSize(image));
+            const source = Skia.XYWHRect(x, y, width, height);
             canvas.clear(Skia.Color('white'));
             canvas.drawImageRectOptions(image, source, createRect(size), FilterMode.Linear, MipmapMode.None);
         });
@@ -117,7 +118,10 @@ export function createRenderer(skia) {
     }
 
     return {
-        resizeImage,
+        skia,
+        renderImage,
+        cropImage,
+        resizeImage: (image, size) => cropImage(image, { x: 0, y: 0, ...getImageSize(image) }, size),
         runShader,
         readPixelMap,
         blurImage,
