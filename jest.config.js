@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
     '@react-navigation',
     '@sentry/react-native',
     '@shopify/react-native-skia',
+    'clipper2-ts',
     'flatqueue',
     'standard-navigation',
 ];
@@ -25,7 +26,7 @@ const APP_PROJECT = {
 const NODE_PROJECT = {
     testEnvironment: 'node',
     transform: { '\\.m?js$': 'babel-jest' },
-    transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
+    transformIgnorePatterns: ['/node_modules/(?!expo/virtual/|clipper2-ts)'],
 };
 
 module.exports = {
