@@ -1,4 +1,5 @@
 import { delMany, entries, get, set } from 'idb-keyval';
+import { computeChecksum } from '../../src/services/mediaStore';
 
 const createObjectUrl = (bytes) => URL.createObjectURL(new Blob([bytes]));
 
@@ -23,6 +24,7 @@ export async function loadBrowserMediaStore() {
     }
 
     return {
+        computeChecksum,
         read,
         async save(path, bytes) {
             await set(path, bytes);

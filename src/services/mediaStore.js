@@ -1,3 +1,4 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 function removeEntry(entry) {
@@ -6,11 +7,18 @@ function removeEntry(entry) {
     }
 }
 
+/** Resolves to the SHA-256 of `bytes` in hexadecimal. */
+export async function computeChecksum(bytes) {
+    const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+    return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
 /** Page files. Paths are relative to the document directory, which moves when iOS updates the app. */
 export function createMediaStore() {
     const getFile = (path) => new File(Paths.document, path);
 
     return {
+        computeChecksum,
         async save(path, bytes) {
             const file = getFile(path);
             file.create({ intermediates: true });

@@ -47,22 +47,19 @@ export function createAppLockStore({ services, uid }) {
         setEnabled: (enabled) => get().save({ enabled, wasRevoked: false }),
 
         setPackageLocked(packageName, isLocked) {
-            const otherPackages = get().lockedPackages.filter((lockedPackage) => lockedPackage !== packageName);
-            return get().save({ lockedPackages: isLocked ? [...otherPackages, packageName] : otherPackages });
+            return get().save(({ lockedPackages }) => {
+                const otherPackages = lockedPackages.filter((lockedPackage) => lockedPackage !== packageName);
+                return { lockedPackages: isLocked ? [...otherPackages, packageName] : otherPackages };
+            });
         },
 
         dismissRevocation: () => get().save({ wasRevoked: false }),
 
-        async unlockApps(today) {
-            // After a failed read the lock is off, and a write would replace the stored lockedPackages.
-            if (!get().hasLoadFailed) {
-                await get().save({ unlockedDate: today });
-            }
-        },
+        unlockApps: (today) => get().save({ unlockedDate: today }),
 
-        /** Copies this state to the native module. Never rejects. */
+        /** Copies this state to the native module, unless it is only the defaults of a failed read. Never rejects. */
         async syncConfig({ premiumEndMs, draftPageId }) {
-            if (!appLock.isSupported) {
+            if (!appLock.isSupported || get().hasLoadFailed) {
                 return;
             }
             const { enabled, lockedPackages, unlockedDate } = get();

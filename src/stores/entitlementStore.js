@@ -1,19 +1,28 @@
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { entitlementSchema, isPremiumAt } from '../utilities/account/entitlement';
 import { createTaskQueue } from '../utilities/taskQueue';
-import { createStoredRecord, getUserKey } from './storedRecord';
+import { createPersistedSlice } from './persistedSlice';
+import { getUserKey } from './storedRecord';
+
+const persistence = {
+    schema: z.object({ entitlement: entitlementSchema.nullable() }),
+    migrations: [(entitlement) => ({ entitlement })],
+    defaults: { entitlement: null },
+};
 
 /**
  * `entitlement` is the cached answer of the server, and `hasPremium` decides the routing.
  * `hasRefreshed` turns true when the first refresh has succeeded or failed.
  */
 export function createEntitlementStore({ services, uid }) {
-    const { crashReporter, storage, subscription } = services;
-    const entitlementRecord = createStoredRecord(storage, getUserKey(uid, 'entitlement'), entitlementSchema);
+    const { crashReporter, subscription } = services;
     // Closing the store's sheet starts a refresh, whose older answer must not overwrite the purchase.
     const enqueue = createTaskQueue();
 
     return createStore((set, get) => {
+        const slice = createPersistedSlice({ services, key: getUserKey(uid, 'entitlement'), ...persistence }, set, get);
+
         function applyEntitlement(entitlement) {
             set({ entitlement, hasPremium: isPremiumAt(entitlement, Date.now()) });
         }
@@ -21,7 +30,7 @@ export function createEntitlementStore({ services, uid }) {
         async function saveEntitlement({ isPremium, expiresAt }) {
             const entitlement = { isPremium, expiresAt, checkedAt: new Date().toISOString() };
             applyEntitlement(entitlement);
-            await entitlementRecord.write(entitlement).catch(crashReporter.reportError);
+            await slice.replace({ entitlement }).catch(crashReporter.reportError);
         }
 
         async function saveResult({ status, entitlement }) {
@@ -42,12 +51,13 @@ export function createEntitlementStore({ services, uid }) {
         }
 
         return {
-            entitlement: null,
+            ...slice,
             hasPremium: false,
             hasRefreshed: false,
 
             async load() {
-                applyEntitlement((await entitlementRecord.read().catch(crashReporter.reportError)) ?? null);
+                await slice.load();
+                applyEntitlement(get().entitlement);
             },
 
             /** Never rejects. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { isValidMessage, MAX_MESSAGE_LENGTH } from '../utilities/support/supportMessages';
-import { createStoredRecord, getUserKey } from './storedRecord';
+import { createRecordCollection, getUserKey } from './storedRecord';
 
 const MAX_TRY_COUNT = 5;
 // Doubles after each failed try.
@@ -28,12 +28,9 @@ function sortByQueueIndex(messages) {
  * Each has its own storage key, so a damaged record affects no other. A sent message stays in memory only.
  */
 export function createMessageQueueStore({ services, uid }) {
-    const { storage } = services;
+    const { reportError } = services.crashReporter;
     const keyPrefix = getUserKey(uid, 'messageQueue/');
-    const getRecord = (key) => createStoredRecord(storage, key, messageSchema);
-    const reportError = (error) => {
-        services.crashReporter.reportError(error);
-    };
+    const collection = createRecordCollection(services.storage, keyPrefix, { schema: messageSchema });
 
     let lastQueueIndex = 0;
     let isPaused = true;
@@ -48,7 +45,7 @@ export function createMessageQueueStore({ services, uid }) {
             lastQueueIndex += 1;
             const createdAt = new Date().toISOString();
             const message = { id, body, createdAt, localState: 'queued', tryCount: 0, queueIndex: lastQueueIndex };
-            await getRecord(keyPrefix + id).write(message);
+            await collection.write(message);
             setMessage(message);
             postNextMessage();
         }
@@ -62,9 +59,7 @@ export function createMessageQueueStore({ services, uid }) {
             try {
                 const { createdAt } = await services.api.support.postMessage({ id: message.id, body: message.body });
                 setMessage({ ...message, createdAt, localState: 'sent' });
-                await getRecord(keyPrefix + message.id)
-                    .remove()
-                    .catch(reportError);
+                await collection.remove(message.id).catch(reportError);
             } catch (error) {
                 await handleFailure(message, error).catch(reportError);
             }
@@ -84,7 +79,7 @@ export function createMessageQueueStore({ services, uid }) {
             }
             const updatedMessage = { ...message, tryCount, localState: hasFailed ? 'failed' : 'queued' };
             setMessage(updatedMessage);
-            await getRecord(keyPrefix + message.id).write(updatedMessage);
+            await collection.write(updatedMessage);
         }
 
         function scheduleRetry(delayMs) {
@@ -107,9 +102,7 @@ export function createMessageQueueStore({ services, uid }) {
 
             async load() {
                 try {
-                    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-                    const records = await Promise.all(keys.map((key) => getRecord(key).read().catch(reportError)));
-                    const messages = sortByQueueIndex(records.filter(Boolean));
+                    const messages = sortByQueueIndex((await collection.readAll()).records);
                     lastQueueIndex = messages.at(-1)?.queueIndex ?? 0;
                     set({ messages });
                 } catch (error) {
@@ -129,7 +122,7 @@ export function createMessageQueueStore({ services, uid }) {
             retryMessage: ({ id, body }) => appendMessage(id, body),
 
             async discardMessage({ id }) {
-                await getRecord(keyPrefix + id).remove();
+                await collection.remove(id);
                 set({ messages: getOtherMessages(id) });
             },
 

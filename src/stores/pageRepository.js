@@ -1,65 +1,69 @@
-import { pageSchema } from '../utilities/pages/pageSchema';
-import { createStoredRecord, getUserKey, parseRecord } from './storedRecord';
+import { DamagedDataError } from '../utilities/damagedDataError';
+import { PAGE_FILE_NAMES, pageRecordType } from '../utilities/pages/pageSchema';
+import { verifyPng } from '../utilities/pages/pngFile';
+import { createRecordCollection, getUserKey } from './storedRecord';
 
-const FILE_SUFFIXES = { lineArtPath: 'lines.json', colorLayerPath: 'color.png', thumbPath: 'thumbnail.png' };
+export const getUserDirectory = (uid) => `pages/${uid}`;
 
 /** Reads and writes one user's page records and their files. */
-export function createPageRepository({ storage, mediaStore, device }, uid) {
-    const keyPrefix = getUserKey(uid, 'pages/');
-    const userDirectory = `pages/${uid}`;
-    const getRecord = (pageId) => createStoredRecord(storage, keyPrefix + pageId, pageSchema);
-    const listKeys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+export function createPageRepository({ storage, mediaStore, device, crashReporter }, uid) {
+    const collection = createRecordCollection(storage, getUserKey(uid, 'pages/'), pageRecordType);
+    const getDirectory = (pageId) => `${getUserDirectory(uid)}/${pageId}`;
 
     // No record refers to these files, so a failed removal costs only space and is not an error.
     const removeUnusedFiles = (paths) =>
         Promise.allSettled(paths.filter(Boolean).map((path) => mediaStore.remove(path)));
 
     return {
-        /** A damaged record is counted and left in storage. */
-        async readAll() {
-            const entries = await storage.multiGet(await listKeys());
-            const pages = entries.flatMap(([, json]) => {
-                try {
-                    return [parseRecord(json, pageSchema)];
-                } catch {
-                    return [];
-                }
-            });
-            return { pages, damagedCount: entries.length - pages.length };
+        readAll: collection.readAll,
+
+        /** Resolves to the bytes at `page[field]`, or to null without such a file. Rejects when they are damaged. */
+        async readFile(page, field) {
+            if (!page[field]) {
+                return null;
+            }
+            const bytes = await mediaStore.read(page[field]);
+            const checksum = page.checksums[field];
+            if (checksum && checksum !== (await mediaStore.computeChecksum(bytes))) {
+                throw new DamagedDataError(`The file at ${field} does not match its checksum ${checksum}`);
+            }
+            // Files of record version 1 have no checksum. The PNG's own CRCs do the same job, but in JavaScript.
+            if (!checksum && page[field].endsWith('.png')) {
+                verifyPng(bytes);
+            }
+            return bytes;
         },
+
+        readJson: async (page, field) => page[field] && JSON.parse(await mediaStore.readText(page[field])),
 
         /**
          * Writes `files` (bytes by path field) under new names, then the record, then removes the files that they
          * replace. An interruption at any step leaves a record whose files all exist.
          */
         async write(page, files = {}) {
-            const fields = Object.keys(files);
-            const pathPrefix = `${userDirectory}/${page.id}/${device.createUuid()}`;
-            const newPaths = Object.fromEntries(
-                fields.map((field) => [field, `${pathPrefix}-${FILE_SUFFIXES[field]}`]),
-            );
-            const savedPage = pageSchema.parse({ ...page, ...newPaths });
+            const fields = Object.keys(files).filter((field) => files[field]);
+            const pathPrefix = `${getDirectory(page.id)}/${device.createUuid()}`;
+            const getNewPath = (field) => `${pathPrefix}-${PAGE_FILE_NAMES[field]}`;
+            const savedPage = { ...page, checksums: { ...page.checksums } };
             try {
                 for (const field of fields) {
-                    await mediaStore.save(newPaths[field], files[field]);
+                    savedPage[field] = getNewPath(field);
+                    savedPage.checksums[field] = await mediaStore.computeChecksum(files[field]);
+                    await mediaStore.save(savedPage[field], files[field]);
                 }
-                await getRecord(page.id).write(savedPage);
+                await collection.write(savedPage);
             } catch (error) {
-                await removeUnusedFiles(Object.values(newPaths));
+                await removeUnusedFiles(fields.map(getNewPath));
                 throw error;
             }
             await removeUnusedFiles(fields.map((field) => page[field]));
-            return savedPage;
+            return pageRecordType.schema.parse(savedPage);
         },
 
+        /** Removes the record first, so a rejection means that nothing was removed. */
         async remove(pageId) {
-            await mediaStore.removeDirectory(`${userDirectory}/${pageId}`);
-            await getRecord(pageId).remove();
-        },
-
-        async removeAll() {
-            await mediaStore.removeDirectory(userDirectory);
-            await Promise.all((await listKeys()).map((key) => storage.removeItem(key)));
+            await collection.remove(pageId);
+            await mediaStore.removeDirectory(getDirectory(pageId)).catch(crashReporter.reportError);
         },
     };
 }

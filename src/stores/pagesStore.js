@@ -4,8 +4,28 @@ import { sortNewestFirst } from '../utilities/pages/pageSchema';
 import { createTaskQueue } from '../utilities/taskQueue';
 import { createPageRepository } from './pageRepository';
 
+const encodeJson = (value) => value && new TextEncoder().encode(JSON.stringify(value));
+
+function createDraft(id, { title, source, libraryItemId = null, filter = DEFAULT_FILTER }) {
+    const createdAt = new Date().toISOString();
+    return {
+        id,
+        title,
+        source,
+        libraryItemId,
+        filter,
+        colorLayerPath: null,
+        photoPath: null,
+        recipePath: null,
+        status: 'draft',
+        createdAt,
+        updatedAt: createdAt,
+        finishedAt: null,
+    };
+}
+
 export function createPagesStore({ services, uid }) {
-    const { mediaStore, device } = services;
+    const { crashReporter, device } = services;
     const repository = createPageRepository(services, uid);
     // Reads share the queue with writes, so a read never opens a file that a save is about to replace.
     const enqueue = createTaskQueue();
@@ -28,59 +48,62 @@ export function createPagesStore({ services, uid }) {
             });
         }
 
+        const readFile = (pageId, field) => enqueue(() => repository.readFile(getPage(pageId), field));
+        const readJson = (pageId, field) => enqueue(() => repository.readJson(getPage(pageId), field));
+
+        async function loadPages() {
+            try {
+                const { records, damagedIds } = await repository.readAll();
+                set({ status: 'ready', pages: sortNewestFirst(records), damagedCount: damagedIds.length });
+            } catch (error) {
+                crashReporter.reportError(error);
+                set({ status: 'error' });
+            }
+        }
+
         return {
             status: 'loading',
             pages: [],
             damagedCount: 0,
 
-            load: () =>
-                enqueue(async () => {
-                    try {
-                        const { pages, damagedCount } = await repository.readAll();
-                        set({ status: 'ready', pages: sortNewestFirst(pages), damagedCount });
-                    } catch {
-                        set({ status: 'error' });
-                    }
-                }),
+            load: () => enqueue(loadPages),
 
-            createPage: ({ title, source, libraryItemId = null, filter = DEFAULT_FILTER, lineArt, thumbnail }) =>
+            /** `thumbnail` is PNG bytes. The optional `photo` is JPEG bytes, and `recipe` any JSON object. */
+            createPage: ({ lineArt, thumbnail, photo, recipe, ...fields }) =>
                 enqueue(async () => {
-                    const createdAt = new Date().toISOString();
-                    const draft = {
-                        id: device.createUuid(),
-                        title,
-                        source,
-                        libraryItemId,
-                        filter,
-                        colorLayerPath: null,
-                        status: 'draft',
-                        createdAt,
-                        updatedAt: createdAt,
-                        finishedAt: null,
-                    };
-                    const page = await repository.write(draft, {
-                        lineArtPath: new TextEncoder().encode(JSON.stringify(lineArt)),
+                    if (get().status === 'error') {
+                        await loadPages();
+                    }
+                    const page = await repository.write(createDraft(device.createUuid(), fields), {
+                        lineArtPath: encodeJson(lineArt),
                         thumbPath: thumbnail,
+                        photoPath: photo,
+                        recipePath: encodeJson(recipe),
                     });
                     set({ pages: [page, ...get().pages] });
                     return page;
                 }),
 
-            async readLineArt(pageId) {
-                return JSON.parse(await mediaStore.readText(getPage(pageId).lineArtPath));
-            },
+            // Each rejects when its file is damaged. All but readLineArt resolve to null for a page without one.
+            readLineArt: (pageId) => readJson(pageId, 'lineArtPath'),
+            readColorLayer: (pageId) => readFile(pageId, 'colorLayerPath'),
+            readPhoto: (pageId) => readFile(pageId, 'photoPath'),
+            readRecipe: (pageId) => readJson(pageId, 'recipePath'),
 
-            readColorLayer: (pageId) =>
-                enqueue(() => {
-                    const { colorLayerPath } = getPage(pageId);
-                    return colorLayerPath && mediaStore.read(colorLayerPath);
-                }),
-
-            saveColorLayer: (pageId, { colorLayer, thumbnail }) =>
+            /** The page becomes a draft, unless `finishedAt` gives the date at which it stays or is again finished. */
+            saveColorLayer: (pageId, { colorLayer, thumbnail, finishedAt = null }) =>
                 updatePage(
                     pageId,
-                    { status: 'draft', finishedAt: null },
+                    { status: finishedAt ? 'finished' : 'draft', finishedAt },
                     { colorLayerPath: colorLayer, thumbPath: thumbnail },
+                ),
+
+            /** Keeps the page's color and status. The optional `recipe` replaces the stored one. */
+            saveLineArt: (pageId, { lineArt, thumbnail, recipe }) =>
+                updatePage(
+                    pageId,
+                    {},
+                    { lineArtPath: encodeJson(lineArt), thumbPath: thumbnail, recipePath: encodeJson(recipe) },
                 ),
 
             markFinished: (pageId) => updatePage(pageId, { status: 'finished', finishedAt: new Date().toISOString() }),
@@ -95,7 +118,7 @@ export function createPagesStore({ services, uid }) {
 
             deleteAllPages: () =>
                 enqueue(async () => {
-                    await repository.removeAll();
+                    await Promise.all(get().pages.map(({ id }) => repository.remove(id)));
                     set({ pages: [], damagedCount: 0 });
                 }),
         };

@@ -35,13 +35,16 @@ export function createPaletteStore({ services, uid }) {
             }
         },
 
-        setToolSize: (tool, size) => get().save({ sizesByTool: { ...get().sizesByTool, [tool]: size } }),
+        setToolSize: (tool, size) =>
+            get().save(({ sizesByTool }) => ({ sizesByTool: { ...sizesByTool, [tool]: size } })),
         setStaysInLines: (staysInLines) => get().save({ staysInLines }),
 
         selectColor(hexColor) {
             const color = hexColor.toUpperCase();
-            const recentColors = [...new Set([color, ...get().recentColors])].slice(0, MAX_RECENT_COLOR_COUNT);
-            return get().save({ color, recentColors });
+            return get().save(({ recentColors }) => ({
+                color,
+                recentColors: [...new Set([color, ...recentColors])].slice(0, MAX_RECENT_COLOR_COUNT),
+            }));
         },
     }));
 }

@@ -1,24 +1,17 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { getDefaultPaper, PAPER_SIZES } from '../utilities/print/printJob';
-import { createStoredRecord, getUserKey } from './storedRecord';
+import { createPersistedSlice } from './persistedSlice';
+import { getUserKey } from './storedRecord';
 
-const settingsSchema = z.object({ paper: z.enum(Object.keys(PAPER_SIZES)) });
+const schema = z.object({ paper: z.enum(Object.keys(PAPER_SIZES)) });
 
 export function createPrintSettingsStore({ services, uid }) {
-    const { storage, device, crashReporter } = services;
-    const record = createStoredRecord(storage, getUserKey(uid, 'printSettings'), settingsSchema);
+    const defaults = { paper: getDefaultPaper(services.device.getRegionCode()) };
 
-    return createStore((set) => ({
-        paper: getDefaultPaper(device.getRegionCode()),
+    return createStore((set, get) => ({
+        ...createPersistedSlice({ services, key: getUserKey(uid, 'printSettings'), schema, defaults }, set, get),
 
-        async load() {
-            set({ ...(await record.read().catch(crashReporter.reportError)) });
-        },
-
-        setPaper(paper) {
-            set({ paper });
-            record.write({ paper }).catch(crashReporter.reportError);
-        },
+        setPaper: (paper) => get().save({ paper }),
     }));
 }

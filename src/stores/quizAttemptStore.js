@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createAnswer, createSubmission, getRemainingMs, QUESTION_TIME_LIMIT_MS } from '../utilities/quiz/quizAttempt';
-import { createStoredRecord, getUserKey } from './storedRecord';
+import { createPersistedSlice } from './persistedSlice';
+import { getUserKey } from './storedRecord';
 
 const attemptSchema = z.object({
     date: z.iso.date(),
@@ -10,18 +11,19 @@ const attemptSchema = z.object({
     answers: z.array(z.object({ choiceIndex: z.int().nullable(), elapsedMs: z.int() })),
 });
 
+const persistence = {
+    schema: z.object({ attempt: attemptSchema.nullable() }),
+    migrations: [(attempt) => ({ attempt })],
+    defaults: { attempt: null },
+};
+
 /** The user's latest quiz attempt. Every change is stored at once, so that an attempt cannot be replayed. */
 export function createQuizAttemptStore({ services, uid }) {
-    const record = createStoredRecord(services.storage, getUserKey(uid, 'quizAttempt'), attemptSchema);
-    const reportError = (error) => services.crashReporter.reportError(error);
-
     return createStore((set, get) => {
+        const slice = createPersistedSlice({ services, key: getUserKey(uid, 'quizAttempt'), ...persistence }, set, get);
+
         // After a failed write the attempt continues in memory and can still be submitted.
-        function updateAttempt(changes) {
-            const attempt = { ...get().attempt, ...changes };
-            set({ attempt });
-            return record.write(attempt).catch(reportError);
-        }
+        const updateAttempt = (changes) => slice.save({ attempt: { ...get().attempt, ...changes } });
 
         const createQuestionState = (questionIndex) => ({
             questionIndex,
@@ -29,7 +31,7 @@ export function createQuizAttemptStore({ services, uid }) {
         });
 
         return {
-            attempt: null,
+            ...slice,
             questions: [],
             questionIndex: 0,
             deadline: null,
@@ -38,23 +40,28 @@ export function createQuizAttemptStore({ services, uid }) {
             submittedResult: null,
 
             async load() {
-                try {
-                    const attempt = await record.read();
-                    // A stored 'playing' status means that the app was terminated during the quiz.
-                    set({ attempt: attempt?.status === 'playing' ? { ...attempt, status: 'finished' } : attempt });
-                } catch (error) {
-                    reportError(error);
+                await slice.load();
+                const { attempt } = get();
+                // A stored 'playing' status means that the app was terminated during the quiz.
+                if (attempt?.status === 'playing') {
+                    set({ attempt: { ...attempt, status: 'finished' } });
                 }
             },
 
             /** Rejects, and shows no question, when the attempt cannot be stored. */
             async startAttempt({ date, questions }) {
+                if (get().hasLoadFailed) {
+                    await get().load();
+                }
+                if (get().hasLoadFailed && !get().isRecordDamaged) {
+                    throw new Error('The stored attempt cannot be read, and may not have been submitted');
+                }
                 if (get().attempt?.date === date) {
                     throw new Error(`An attempt for date ${date} already exists`);
                 }
                 const attempt = { date, status: 'playing', answers: [] };
-                await record.write(attempt);
-                set({ attempt, questions, ...createQuestionState(0) });
+                set({ questions, ...createQuestionState(0) });
+                await slice.replace({ attempt });
             },
 
             /** `choiceIndex` is null on timeout. Only the first answer to a question counts. */

@@ -29,10 +29,10 @@ export function createReminderStore({ services, uid }) {
 
         setTime: (time) => get().save({ time }),
 
-        /** Makes the pending notifications match this state. Never rejects. */
+        /** Makes the pending notifications match this state, once it is known. Never rejects. */
         async syncSchedule({ skipToday }) {
-            const { enabled, time, hasPermission } = get();
-            if (hasPermission === null) {
+            const { enabled, time, hasPermission, hasLoadFailed } = get();
+            if (hasPermission === null || hasLoadFailed) {
                 return;
             }
             try {

@@ -11,7 +11,7 @@ const userSchema = z.object({ uid: z.string().min(1), email: z.string().nullable
  */
 export function createSessionStore({ services }) {
     const { api, auth, crashReporter, socialSignIn, storage } = services;
-    const userRecord = createStoredRecord(storage, 'session', userSchema);
+    const userRecord = createStoredRecord(storage, 'session', { schema: userSchema });
     // Set once a deletion has been requested. If its response is lost, Firebase ends the session by itself.
     let requestedDeletion = null;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { RequestError } from '../utilities/requestError';
-import { createStoredRecord } from './storedRecord';
+import { createPersistedSlice } from './persistedSlice';
 
 const CODE_LIFETIME_MS = 10 * 60 * 1000;
 
@@ -12,25 +12,38 @@ const linkRequestSchema = z.object({
     sentAt: z.iso.datetime().nullable(),
 });
 
+const persistence = {
+    key: 'signInRequest',
+    schema: z.object({ request: linkRequestSchema.nullable() }),
+    migrations: [(request) => ({ request })],
+    defaults: { request: null },
+};
+
 /**
  * The steps of signing in. An emailed code works only together with the secret of the request, which
  * stays in this device's secure storage. `email` is the address of the latest request.
  */
 export function createSignInStore({ services }) {
     const { api, auth, crashReporter, secrets, secureStorage, socialSignIn } = services;
-    const requestRecord = createStoredRecord(secureStorage, 'signInRequest', linkRequestSchema);
-    const readRequest = () => requestRecord.read().catch(crashReporter.reportError);
     // The server accepts a code once, so its token is kept for a retry of the Firebase sign-in.
     const customTokensByCode = new Map();
 
-    return createStore((set) => {
+    return createStore((set, get) => {
+        const slice = createPersistedSlice({ services, storage: secureStorage, ...persistence }, set, get);
+
+        async function readRequest() {
+            await slice.load();
+            return get().request;
+        }
+
         async function clearRequest() {
             set({ email: '', isAwaitingCode: false });
             customTokensByCode.clear();
-            await requestRecord.remove().catch(crashReporter.reportError);
+            await slice.reset().catch(crashReporter.reportError);
         }
 
         return {
+            ...slice,
             email: '',
             isAwaitingCode: false,
 
@@ -49,9 +62,9 @@ export function createSignInStore({ services }) {
                         ? previousRequest
                         : { email, ...(await secrets.generateSecret()), sentAt: null };
                 // Stored first, because the mail can arrive even when the response is lost.
-                await requestRecord.write(request);
+                await slice.replace({ request });
                 await api.signIn.requestLink({ email, secretHash: request.secretHash });
-                await requestRecord.write({ ...request, sentAt: new Date().toISOString() });
+                await slice.replace({ request: { ...request, sentAt: new Date().toISOString() } });
                 set({ email, isAwaitingCode: true });
             },
 

@@ -9,16 +9,6 @@ export function createStreakStore({ services, uid }) {
     return createStore((set, get) => ({
         ...createPersistedSlice(persistence, set, get),
 
-        /** Never overwrites a stored streak that cannot be read. Only `reset` does. */
-        async recordColoredDay(today) {
-            if (get().hasLoadFailed) {
-                await get().load();
-            }
-            if (!get().hasLoadFailed) {
-                await get().save(updateStreak(get(), today));
-            }
-        },
-
-        reset: () => get().save(EMPTY_STREAK),
+        recordColoredDay: (today) => get().save((streak) => updateStreak(streak, today)),
     }));
 }

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 export function createFakeMediaStore() {
     const files = new Map();
 
@@ -10,6 +12,7 @@ export function createFakeMediaStore() {
 
     return {
         files,
+        computeChecksum: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         read,
         readText: async (path) => Buffer.from(await read(path)).toString(),
         getUri: (path) => `memory:///${path}`,

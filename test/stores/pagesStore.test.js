@@ -57,7 +57,7 @@ test('opens a record of schemaVersion 1', async () => {
 
     const { pages } = await loadStoredPages(services, 'u1');
 
-    expect(pages).toEqual([page]);
+    expect(pages).toEqual([{ ...page, photoPath: null, recipePath: null, checksums: {} }]);
 });
 
 describe.each([
@@ -123,7 +123,7 @@ test('makes a finished page a draft when it is colored again', async () => {
     expect(page).toMatchObject({ status: 'draft', finishedAt: null });
 });
 
-test.each(['{"schemaVersion":1', '{"schemaVersion":1}', '{"schemaVersion":2}'])(
+test.each(['{"schemaVersion":1', '{"schemaVersion":1}', '{"schemaVersion":99}'])(
     'loads the other pages and keeps the unreadable record %s',
     async (json) => {
         const { services } = await setUpSavedPage();

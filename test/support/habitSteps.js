@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createStoredRecord, getUserKey } from '../../src/stores/storedRecord';
+import { getUserKey } from '../../src/stores/storedRecord';
 import { pressControl, TEST_UID } from './renderApp';
 
 const TIMER_FUNCTIONS = [
@@ -25,7 +25,7 @@ export function setClock(localTime) {
 }
 
 function seedRecord(services, name, value) {
-    return createStoredRecord(services.storage, getUserKey(TEST_UID, name)).write(value);
+    return services.storage.setItem(getUserKey(TEST_UID, name), JSON.stringify({ schemaVersion: 1, ...value }));
 }
 
 export function seedStreak(services, { current, best = current, lastColoredDate }) {
