@@ -1,0 +1,63 @@
+import memoizeOne from 'memoize-one';
+import { intersectContours, intersectInk } from '../drawing/clipping';
+import { getBounds } from '../drawing/curves';
+import { mergeInk, transformInk, transformPoints } from '../drawing/drawing';
+import { normalizeLettering } from '../lettering';
+import { drawSurroundings } from './drawSurroundings';
+import { layOutPage } from './layOutPage';
+import { loadScene } from './loadScene';
+
+const ALL_EDGES_CUT = { left: true, top: true, right: true, bottom: true };
+
+/** Returns what the layout depends on. A picture with its background counts as a subject that is cut on every side. */
+function describeSubject({ drawing, silhouette, faceBounds, cutEdges, hasBackground }) {
+    if (hasBackground || !silhouette?.length) {
+        const bounds = { left: 0, top: 0, right: drawing.width, bottom: drawing.height };
+        return { bounds, silhouette: null, faceBounds, cutEdges: ALL_EDGES_CUT, hasBackground: true };
+    }
+    return { bounds: getBounds(silhouette.flat()), silhouette, faceBounds, cutEdges, hasBackground: false };
+}
+
+function hasSameSurroundings([figure, options], [lastFigure, lastOptions]) {
+    const formatValues = ({ drawing, faceBounds, cutEdges, hasBackground }, pageOptions) =>
+        JSON.stringify([drawing.width, drawing.height, faceBounds, cutEdges, hasBackground, pageOptions]);
+    return (
+        figure.silhouette === lastFigure.silhouette &&
+        formatValues(figure, options) === formatValues(lastFigure, lastOptions)
+    );
+}
+
+const preparePage = memoizeOne((figure, { sceneId, text, orientation }) => {
+    const subject = describeSubject(figure);
+    const layout = layOutPage(subject, { scene: sceneId ? loadScene(sceneId) : null, text, orientation });
+    return { layout, surroundings: drawSurroundings(subject, layout) };
+}, hasSameSurroundings);
+
+const placeShading = memoizeOne(({ jpeg, rect, clipContours }, placement, visibleRegion) => {
+    const [origin] = transformPoints([rect], placement);
+    const placedContours = clipContours.map((points) => transformPoints(points, placement));
+    return {
+        jpeg,
+        rect: { ...origin, width: rect.width * placement.scale, height: rect.height * placement.scale },
+        clipContours: intersectContours(placedContours, visibleRegion),
+    };
+});
+
+/**
+ * Puts a Figure on a framed page, with an optional scene and lettering. `orientation`, 'portrait' or 'landscape',
+ * overrides the one that suits the subject. Returns `{ drawing, placement }`; `placement` maps picture units to page
+ * units. Everything but the figure's own ink is reused while `figure.silhouette` is the same array.
+ */
+export function composePage(figure, { sceneId, lettering, orientation } = {}) {
+    const text = normalizeLettering(lettering ?? '');
+    const { layout, surroundings } = preparePage(figure, { sceneId, text, orientation });
+    const { size, placement } = layout;
+    const { shading } = figure.drawing;
+    const figureInk = intersectInk(transformInk(figure.drawing, placement), surroundings.visibleRegion);
+    const drawing = {
+        ...size,
+        ...mergeInk([figureInk, surroundings.ink]),
+        ...(shading && { shading: placeShading(shading, placement, surroundings.visibleRegion) }),
+    };
+    return { drawing, placement };
+}
