@@ -8,6 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import DoubleTapGuard from './src/components/DoubleTapGuard';
 import { ServicesContext } from './src/hooks/useServices';
 import AppNavigator from './src/root/AppNavigator';
 import DialogProvider from './src/root/DialogProvider';
@@ -38,13 +39,15 @@ export default function App({ services }) {
             <SafeAreaProvider>
                 <ServicesContext value={services}>
                     <StatusBar style="light" />
-                    <ActionSheetProvider>
-                        <DialogProvider>
-                            <StoreScope createStores={createDeviceStores}>
-                                <AppNavigator />
-                            </StoreScope>
-                        </DialogProvider>
-                    </ActionSheetProvider>
+                    <DoubleTapGuard>
+                        <ActionSheetProvider>
+                            <DialogProvider>
+                                <StoreScope createStores={createDeviceStores}>
+                                    <AppNavigator />
+                                </StoreScope>
+                            </DialogProvider>
+                        </ActionSheetProvider>
+                    </DoubleTapGuard>
                 </ServicesContext>
             </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import DoubleTapGuard, { useViewChange } from './DoubleTapGuard';
 
 // The default on iPhone is portrait only.
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
@@ -14,6 +15,7 @@ const FADE_TIMING = { duration: 160 };
 export default function AppModal({ children, onDismiss }) {
     const opacity = useSharedValue(0);
     useEffect(() => opacity.set(withTiming(1, FADE_TIMING)), [opacity]);
+    useViewChange();
 
     return (
         <Modal
@@ -25,9 +27,11 @@ export default function AppModal({ children, onDismiss }) {
         >
             {/* An Android modal is a window of its own, outside the app's gesture root. */}
             <GestureHandlerRootView>
-                <Animated.View aria-modal onAccessibilityEscape={onDismiss} style={[styles.content, { opacity }]}>
-                    {children}
-                </Animated.View>
+                <DoubleTapGuard>
+                    <Animated.View aria-modal onAccessibilityEscape={onDismiss} style={[styles.content, { opacity }]}>
+                        {children}
+                    </Animated.View>
+                </DoubleTapGuard>
             </GestureHandlerRootView>
         </Modal>
     );

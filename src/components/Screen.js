@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../styles/theme';
+import { useViewChange } from './DoubleTapGuard';
 import Header from './Header';
 
 /**
@@ -12,6 +13,7 @@ import Header from './Header';
 export default function Screen({ children, isScrollable, ...headerProps }) {
     const { bottom } = useSafeAreaInsets();
     const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+    useViewChange();
 
     return (
         <View style={styles.screen}>

@@ -1,9 +1,9 @@
-import { useActionSheet } from '@expo/react-native-action-sheet';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing, typography } from '../styles/theme';
+import { useDialog } from './useDialog';
 
 const CANCEL_CHOICE = { label: 'Cancel', icon: 'close' };
 
@@ -20,7 +20,7 @@ function getLabelStyle(fontScale) {
 
 /** Returns `showChoices(title, choices)`, an action sheet of `{ label, icon, isDestructive, onSelect }` choices. */
 export function useChoiceSheet() {
-    const { showActionSheetWithOptions } = useActionSheet();
+    const { showActionSheet } = useDialog();
     const { top, bottom } = useSafeAreaInsets();
     const { height, fontScale } = useWindowDimensions();
 
@@ -33,7 +33,7 @@ export function useChoiceSheet() {
     return function showChoices(title, choices) {
         setSelectedChoice(null);
         const rows = [...choices, CANCEL_CHOICE];
-        showActionSheetWithOptions(
+        showActionSheet(
             {
                 title,
                 options: rows.map(({ label }) => label),

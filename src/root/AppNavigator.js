@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
+import { recordViewChange } from '../components/DoubleTapGuard';
 import { useHabitShutdown } from '../hooks/habit/useHabitShutdown';
 import { useStoreState } from '../hooks/useStoreState';
 import { createUserStores } from '../stores/userStores';
@@ -32,7 +33,12 @@ export default function AppNavigator() {
     }
     // One container serves every session, so the link that launched the app is handled only once.
     return (
-        <NavigationContainer theme={NAVIGATION_THEME} linking={LINKING} onReady={SplashScreen.hide}>
+        <NavigationContainer
+            theme={NAVIGATION_THEME}
+            linking={LINKING}
+            onReady={SplashScreen.hide}
+            onStateChange={recordViewChange}
+        >
             {user ? (
                 <StoreScope key={user.uid} uid={user.uid} createStores={createUserStores}>
                     <BackgroundSync />

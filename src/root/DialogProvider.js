@@ -1,9 +1,12 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useMemo, useState } from 'react';
 import Dialog from '../components/Dialog';
+import { recordViewChange } from '../components/DoubleTapGuard';
 import { DialogContext } from '../hooks/useDialog';
 
 /** Shows the dialogs requested through useDialog, one at a time in request order. */
 export default function DialogProvider({ children }) {
+    const { showActionSheetWithOptions } = useActionSheet();
     const [requests, setRequests] = useState([]);
     const [request] = requests;
 
@@ -21,8 +24,15 @@ export default function DialogProvider({ children }) {
                         { label: cancelLabel, variant: 'secondary', result: false },
                     ],
                 }),
+            showActionSheet(options, onClose) {
+                recordViewChange();
+                showActionSheetWithOptions(options, (selectedIndex) => {
+                    recordViewChange();
+                    onClose(selectedIndex);
+                });
+            },
         };
-    }, []);
+    }, [showActionSheetWithOptions]);
 
     function closeDialog(result) {
         setRequests((queue) => queue.filter((queuedRequest) => queuedRequest !== request));
