@@ -48,6 +48,7 @@ const SERVICE_PACKAGES = [
     '@react-native-async-storage/*',
     '@react-native-community/*',
     '@react-native-google-signin/*',
+    'onnxruntime-*',
     'expo-*',
     '!expo-image',
     '!expo-splash-screen',
@@ -55,7 +56,7 @@ const SERVICE_PACKAGES = [
 ];
 
 module.exports = defineConfig([
-    globalIgnores(['android', 'ios', 'output', '**/.expo']),
+    globalIgnores(['android', 'ios', 'output', 'dev/public', '**/.expo']),
     expoConfig,
     {
         rules: {

@@ -1,0 +1,16 @@
+// npm run build:models. It also runs after each install.
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { buildFaceDetector, buildFaceLandmarker, buildPersonSegmenter, buildSubjectSegmenter } from './modelGraphs.mjs';
+
+const OUTPUT_URL = new URL('../../assets/models/', import.meta.url);
+const MODEL_BUILDERS = {
+    faceDetector: buildFaceDetector,
+    faceLandmarker: buildFaceLandmarker,
+    personSegmenter: buildPersonSegmenter,
+    subjectSegmenter: buildSubjectSegmenter,
+};
+
+mkdirSync(OUTPUT_URL, { recursive: true });
+for (const [modelName, buildModel] of Object.entries(MODEL_BUILDERS)) {
+    writeFileSync(new URL(`${modelName}.onnx`, OUTPUT_URL), buildModel());
+}

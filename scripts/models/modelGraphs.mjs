@@ -1,0 +1,48 @@
+// Every model takes RGBA bytes as `pixels`, and a mask comes back as bytes, so the app runs no loop over pixels.
+import { addTfliteModel } from './addTfliteModel.mjs';
+import { MODEL_SOURCES, readModelSource } from './modelSources.mjs';
+import { createGraph } from './onnxGraph.mjs';
+import { addColorInput, addMaskOutput } from './pixelNodes.mjs';
+
+const U2NET_OPSET_VERSION = 11;
+const IMAGENET_MEAN = [0.485, 0.456, 0.406];
+const IMAGENET_DEVIATION = [0.229, 0.224, 0.225];
+const LANDMARK_OUTPUTS = ['mesh', 'lips', 'leftEye', 'rightEye', 'leftIris', 'rightIris', 'presenceLogit'];
+
+export function buildSubjectSegmenter() {
+    const graph = createGraph(U2NET_OPSET_VERSION);
+    const { addNode, addFloats } = graph;
+    const colors = addColorInput(graph, [1, 'height', 'width', 4]);
+    const brightest = addNode('Max', [addNode('ReduceMax', [colors]), addFloats([1 / 255])]);
+    const centered = addNode('Sub', [addNode('Div', [colors, brightest]), addFloats(IMAGENET_MEAN)]);
+    const input = graph.addChannelsFirst(addNode('Div', [centered, addFloats(IMAGENET_DEVIATION)]));
+    addMaskOutput(graph, graph.addOnnxModel(readModelSource(MODEL_SOURCES.subjectSegmenter), input));
+    return graph.encodeModel();
+}
+
+export function buildPersonSegmenter() {
+    const graph = createGraph();
+    const input = addColorInput(graph, [1, 256, 256, 4]);
+    const [probability] = addTfliteModel(graph, readModelSource(MODEL_SOURCES.personSegmenter), input);
+    addMaskOutput(graph, probability);
+    return graph.encodeModel();
+}
+
+export function buildFaceDetector() {
+    const graph = createGraph();
+    const { addNode, addFloats } = graph;
+    const colors = addColorInput(graph, [1, 192, 192, 4]);
+    const input = addNode('Sub', [addNode('Mul', [colors, addFloats([2])]), addFloats([1])]);
+    const [regressors, logits] = addTfliteModel(graph, readModelSource(MODEL_SOURCES.faceDetector), input);
+    graph.addOutput('regressors', 'FLOAT', regressors);
+    graph.addOutput('scores', 'FLOAT', addNode('Sigmoid', [logits]));
+    return graph.encodeModel();
+}
+
+export function buildFaceLandmarker() {
+    const graph = createGraph();
+    const input = addColorInput(graph, [1, 192, 192, 4]);
+    const outputs = addTfliteModel(graph, readModelSource(MODEL_SOURCES.faceLandmarker), input);
+    outputs.forEach((value, index) => graph.addOutput(LANDMARK_OUTPUTS[index], 'FLOAT', value));
+    return graph.encodeModel();
+}

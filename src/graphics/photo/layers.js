@@ -1,0 +1,79 @@
+// A layer is `{ image, rect }`: an SkImage stretched over a rect of the photo. Layers of different resolutions, and
+// the masks made from them, thus share one coordinate system.
+import { getRasterSize } from '../page/pageSize';
+import { getCenter, getLongEdge } from './rects';
+
+/**
+ * Returns an SkImage of `size` that shows `rect` of what `draw(canvas)` draws. `angle` is the clockwise tilt of `rect`
+ * about its center, in degrees. The surface is in main memory, so it also works while the app is in the background.
+ */
+export function renderView({ Skia }, { rect, size, angle = 0 }, draw) {
+    const surface = Skia.Surface.Make(size.width, size.height);
+    const canvas = surface.getCanvas();
+    const center = getCenter(rect);
+    canvas.clear(Skia.Color('transparent'));
+    canvas.translate(size.width / 2, size.height / 2);
+    canvas.scale(size.width / rect.width, size.height / rect.height);
+    canvas.rotate(-angle, 0, 0);
+    canvas.translate(-center.x, -center.y);
+    draw(canvas);
+    const image = surface.makeImageSnapshot();
+    surface.dispose();
+    return image;
+}
+
+export function drawLayer(skia, canvas, { image, rect }, blendMode = skia.BlendMode.SrcOver) {
+    const { Skia, FilterMode, MipmapMode } = skia;
+    const paint = Skia.Paint();
+    paint.setAntiAlias(false);
+    paint.setBlendMode(blendMode);
+    canvas.save();
+    canvas.translate(rect.x, rect.y);
+    canvas.scale(rect.width / image.width(), rect.height / image.height());
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint);
+    canvas.restore();
+    paint.dispose();
+}
+
+/** Returns the pixel map `{ width, height, data }`, in RGBA bytes, of what `renderView` renders. */
+export function readView(skia, view, draw) {
+    const image = renderView(skia, view, draw);
+    const format = { colorType: skia.ColorType.RGBA_8888, alphaType: skia.AlphaType.Unpremul };
+    const data = image.readPixels(0, 0, { ...view.size, ...format });
+    image.dispose();
+    return { ...view.size, data };
+}
+
+/** `data` holds one gray level per pixel. */
+export function createGrayImage({ Skia, AlphaType, ColorType }, { width, height, data }) {
+    const pixels = Skia.Data.fromBytes(data);
+    const imageInfo = { width, height, colorType: ColorType.Gray_8, alphaType: AlphaType.Opaque };
+    const image = Skia.Image.MakeImage(imageInfo, pixels, width);
+    pixels.dispose();
+    return image;
+}
+
+/** Returns `mapPoint(x, y)`, from the pixels of an undistorted `view` to the photo, and the `scale` of that mapping. */
+export function createViewMapper({ rect, size, angle = 0 }) {
+    const center = getCenter(rect);
+    const scale = rect.width / size.width;
+    const cosine = scale * Math.cos((angle * Math.PI) / 180);
+    const sine = scale * Math.sin((angle * Math.PI) / 180);
+
+    function mapPoint(x, y) {
+        const dx = x - size.width / 2;
+        const dy = y - size.height / 2;
+        return { x: center.x + cosine * dx - sine * dy, y: center.y + sine * dx + cosine * dy };
+    }
+    return { scale, mapPoint };
+}
+
+/** Returns the opaque SkImage of `rect` of `layer` on white, at the layer's resolution. */
+export function flattenLayer(skia, layer, rect = layer.rect) {
+    const longEdge =
+        (getLongEdge(rect) * Math.max(layer.image.width(), layer.image.height())) / getLongEdge(layer.rect);
+    return renderView(skia, { rect, size: getRasterSize(rect, longEdge) }, (canvas) => {
+        canvas.clear(skia.Skia.Color('white'));
+        drawLayer(skia, canvas, layer);
+    });
+}

@@ -1,0 +1,33 @@
+// A rect is `{ x, y, width, height }`.
+import { getBounds } from '../drawing/curves';
+
+export const getCenter = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
+export const getLongEdge = ({ width, height }) => Math.max(width, height);
+export const getArea = ({ width, height }) => width * height;
+
+export function getBoundingRect(points) {
+    const { left, top, right, bottom } = getBounds(points);
+    return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+export function createSquare(center, size) {
+    return { x: center.x - size / 2, y: center.y - size / 2, width: size, height: size };
+}
+
+export function expandRect({ x, y, width, height }, margin) {
+    return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
+/** The result has no area if the rects do not overlap. */
+export function intersectRects(first, second) {
+    const x = Math.max(first.x, second.x);
+    const y = Math.max(first.y, second.y);
+    const right = Math.min(first.x + first.width, second.x + second.width);
+    const bottom = Math.min(first.y + first.height, second.y + second.height);
+    return { x, y, width: Math.max(0, right - x), height: Math.max(0, bottom - y) };
+}
+
+export function containsRect(outer, inner) {
+    const ROUNDING_TOLERANCE = 1e-9;
+    return getArea(intersectRects(outer, inner)) >= (1 - ROUNDING_TOLERANCE) * getArea(inner);
+}

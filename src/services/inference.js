@@ -1,0 +1,29 @@
+import { createTaskQueue } from '../utilities/taskQueue';
+
+// The arena would keep the segmenter's working memory for as long as the app runs.
+const SESSION_OPTIONS = { enableCpuMemArena: false };
+
+/**
+ * Runs the models that `npm run build:models` writes. `loadRuntime()` returns one of ONNX Runtime's packages, and
+ * `locateModel(modelName)` the path or URL that this package opens. Neither is called before the first run.
+ */
+export function createInference({ loadRuntime, locateModel, sessionOptions }) {
+    const sessionsByModelName = new Map();
+    // onnxruntime-web refuses overlapping runs.
+    const enqueue = createTaskQueue();
+
+    async function runModel(modelName, { data, dims }) {
+        const { InferenceSession, Tensor } = await loadRuntime();
+        if (!sessionsByModelName.has(modelName)) {
+            const options = { ...SESSION_OPTIONS, ...sessionOptions };
+            sessionsByModelName.set(modelName, await InferenceSession.create(await locateModel(modelName), options));
+        }
+        const outputs = await sessionsByModelName.get(modelName).run({ pixels: new Tensor('uint8', data, dims) });
+        return Object.fromEntries(Object.entries(outputs).map(([name, tensor]) => [name, tensor.data]));
+    }
+
+    return {
+        /** `input` is `{ data, dims }` of RGBA bytes. Resolves to the model's outputs as typed arrays, by name. */
+        runModel: (modelName, input) => enqueue(() => runModel(modelName, input)),
+    };
+}

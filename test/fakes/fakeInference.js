@@ -1,0 +1,14 @@
+const isRed = (pixels, offset) => pixels[offset] > 2 * pixels[offset + 1] && pixels[offset] > 2 * pixels[offset + 2];
+
+/** Finds no face. With `hasSubject`, whatever is red is the subject, such as the disc of the sample photo. */
+export function createFakeInference({ hasSubject = false } = {}) {
+    const models = {
+        faceDetector: () => ({ regressors: new Float32Array(0), scores: new Float32Array(0) }),
+        subjectSegmenter: (pixels) => ({
+            mask: new Uint8Array(pixels.length / 4).map((_, index) =>
+                hasSubject && isRed(pixels, 4 * index) ? 255 : 0,
+            ),
+        }),
+    };
+    return { runModel: jest.fn(async (modelName, { data }) => models[modelName](data)) };
+}
