@@ -11,6 +11,7 @@ import { createBrowserTimePicker } from './browser/timePicker';
 import { createDevServices } from './devServices';
 import { createFakeReminders } from './fakeReminders';
 import { createInlineImageEncoder } from './inlineImageEncoder';
+import { createMemorySwapFiles } from './memorySwapFiles';
 
 async function startPreview() {
     const services = createDevServices(
@@ -23,6 +24,7 @@ async function startPreview() {
             reminders: createFakeReminders(),
             secureStorage: AsyncStorage,
             sharing: createBrowserSharing(),
+            swapFiles: createMemorySwapFiles(),
             timePicker: createBrowserTimePicker(),
         },
     );

@@ -1,4 +1,9 @@
-/** Encodes on the JavaScript thread, for the browser and Jest, which have no worklet runtimes. */
+import { encodeImage, rasterizePicture } from '../src/services/imageEncoder';
+
+/** Works on the JavaScript thread, for the browser and Jest, which have no worklet runtimes. */
 export function createInlineImageEncoder() {
-    return { encodePng: async (image) => image.encodeToBytes() };
+    return {
+        renderPicture: async (picture, surface) => rasterizePicture(picture, surface),
+        encodePng: async (image) => encodeImage(image),
+    };
 }

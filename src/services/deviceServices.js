@@ -9,6 +9,7 @@ import { createPhotoDecoder } from './photoDecoder';
 import { createPhotoPicker } from './photoPicker';
 import { createPrinter } from './printer';
 import { createSharing } from './sharing';
+import { createSwapFiles } from './swapFiles';
 import { createTimePicker } from './timePicker';
 
 /** The services that need neither settings nor a custom native build. */
@@ -26,6 +27,7 @@ export function createDeviceServices() {
         printer: createPrinter({ sharing }),
         sharing,
         storage: AsyncStorage,
+        swapFiles: createSwapFiles(),
         timePicker: createTimePicker(),
     };
 }

@@ -1,19 +1,34 @@
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 
-function encodeImage(image) {
+export function rasterizePicture(picture, surface) {
+    'worklet';
+    surface.getCanvas().drawPicture(picture);
+    return surface.makeImageSnapshot();
+}
+
+export function encodeImage(image) {
     'worklet';
     return image.encodeToBytes();
 }
 
-/** Encodes on a thread of its own, because Skia's encoder is synchronous and would stall strokes and taps. */
+/**
+ * Renders and encodes on a thread of its own, because Skia is synchronous and would stall strokes and taps.
+ * Arguments must be CPU objects, which any thread may use. Dispose of them only after the promise settles.
+ */
 export function createImageEncoder() {
     let runtime = null;
 
+    function runWorklet(worklet, ...args) {
+        runtime ??= createWorkletRuntime({ name: 'imageEncoder', enableEventLoop: false });
+        return runOnRuntimeAsync(runtime, worklet, ...args);
+    }
+
     return {
-        /** `image` must be a CPU image, which any thread may read. Dispose of it only after the promise settles. */
+        /** Draws `picture` on `surface` and resolves to an SkImage that the caller disposes of. */
+        renderPicture: (picture, surface) => runWorklet(rasterizePicture, picture, surface),
+
         async encodePng(image) {
-            runtime ??= createWorkletRuntime({ name: 'imageEncoder', enableEventLoop: false });
-            const bytes = await runOnRuntimeAsync(runtime, encodeImage, image);
+            const bytes = await runWorklet(encodeImage, image);
             if (!bytes) {
                 throw new Error('encodeToBytes returned null');
             }

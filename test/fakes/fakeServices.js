@@ -4,6 +4,7 @@ import { createFakeReminders } from '../../dev/fakeReminders';
 import { createFakeSocialSignIn } from '../../dev/fakeSocialSignIn';
 import { createFakeSubscription } from '../../dev/fakeSubscription';
 import { createInlineImageEncoder } from '../../dev/inlineImageEncoder';
+import { createMemorySwapFiles } from '../../dev/memorySwapFiles';
 import { createTimePicker } from '../../src/services/timePicker';
 import { encodeSamplePhoto, SAMPLE_PHOTO } from '../support/samplePhoto';
 import { createFakeApi } from './fakeApi';
@@ -41,6 +42,7 @@ export function createFakeServices({ api: apiOverrides, ...overrides } = {}) {
         socialSignIn: createFakeSocialSignIn(),
         storage: createFakeStorage(),
         subscription: createFakeSubscription({ entitlementApi: api.entitlement }),
+        swapFiles: createMemorySwapFiles(),
         timePicker: createTimePicker(),
         userProfile: { getSupportReadAt: jest.fn(async () => null), setSupportReadAt: jest.fn(async () => {}) },
         ...overrides,
