@@ -49,6 +49,18 @@ test('iOS links store billing and not the app lock', () => {
     assert.deepEqual(classNames, ['StoreBillingModule']);
 });
 
+test('iOS builds expo-print from source, not from its prebuilt framework', () => {
+    const { configuration } = runAutolinking(projectDirectory, 'resolve', 'apple');
+
+    assert.ok(configuration.buildFromSource.includes('expo-print'));
+});
+
+test('the iOS print dialog starts single-sided', () => {
+    const source = readGeneratedFile('node_modules/expo-print/ios/ExpoPrintWithPrinter.swift');
+
+    assert.deepEqual(source.match(/printInfo\.duplex = .*/g), ['printInfo.duplex = UIPrintInfo.Duplex.none']);
+});
+
 test('Android requests only the permissions in use', async () => {
     assert.deepEqual(await getAndroidPermissions(projectDirectory), EXPECTED_ANDROID_PERMISSIONS);
 });
