@@ -4,6 +4,8 @@ const isRed = (pixels, offset) => pixels[offset] > 2 * pixels[offset + 1] && pix
 export function createFakeInference({ hasSubject = false } = {}) {
     const models = {
         faceDetector: () => ({ regressors: new Float32Array(0), scores: new Float32Array(0) }),
+        // Passes on the fine mask, which is the red channel of the second image.
+        maskRefiner: (pixels) => ({ mask: pixels.subarray(pixels.length / 2).filter((_, offset) => offset % 4 === 0) }),
         subjectSegmenter: (pixels) => ({
             mask: new Uint8Array(pixels.length / 4).map((_, index) =>
                 hasSubject && isRed(pixels, 4 * index) ? 255 : 0,
