@@ -6,6 +6,7 @@ import { getSignedArea, simplifyCurve } from '../../src/graphics/drawing/curves'
 import { transformPoints } from '../../src/graphics/drawing/drawing';
 import { packPoints } from '../../src/graphics/drawing/packedPoints';
 import { parsePath } from '../../src/graphics/drawing/parseLineArt';
+import { loadSkia } from '../support/loadSkia.mjs';
 
 const FONT_PATH = 'node_modules/@expo-google-fonts/nunito/900Black/Nunito_900Black.ttf';
 const INCLUDED_CHARACTER = /[\p{Lu}\p{Ll}!-~¡¿«»‘’ʻʼ“”„–—…·€£]/u;
@@ -14,14 +15,15 @@ const TOLERANCE = 0.7;
 /** Counters, such as the eye of "e", grow by this much so that they still hold a fill inside their outline. */
 const COUNTER_GROWTH = 10;
 
-/** Unites the overlapping contours of a glyph. TrueType winds counters against the outer contours. */
+const { Skia, PathOp } = await loadSkia();
+
+/** Returns a glyph as an even-odd region. The font's own contours overlap each other and themselves. */
 function weldGlyph(glyph) {
-    const contours = parsePath(glyph.path.scale(1, -1).toSVG(), TOLERANCE / 4).map(({ points }) => points);
-    const areas = contours.map(getSignedArea);
-    const outerSign = Math.sign(areas.reduce((sum, area) => sum + area));
-    const uniteBySign = (sign) =>
-        uniteContours(contours.filter((_, index) => Math.sign(areas[index]) === sign).map((points) => [points]));
-    return subtractContours(uniteBySign(outerSign), offsetContours(uniteBySign(-outerSign), COUNTER_GROWTH));
+    const outline = Skia.Path.MakeFromSVGString(glyph.path.scale(1, -1).toSVG());
+    const path = Skia.Path.MakeFromOp(outline, Skia.Path.Make(), PathOp.Union);
+    const contours = uniteContours([parsePath(path.toSVGString(), TOLERANCE / 4).map(({ points }) => points)]);
+    const counters = contours.filter((points) => getSignedArea(points) < 0);
+    return subtractContours(contours, offsetContours(counters, COUNTER_GROWTH));
 }
 
 const font = openSync(FONT_PATH);

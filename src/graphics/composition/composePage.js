@@ -5,17 +5,17 @@ import { mergeInk, transformInk, transformPoints } from '../drawing/drawing';
 import { normalizeLettering } from '../lettering';
 import { drawSurroundings } from './drawSurroundings';
 import { layOutPage } from './layOutPage';
-import { loadScene } from './loadScene';
 
 const ALL_EDGES_CUT = { left: true, top: true, right: true, bottom: true };
 
 /** Returns what the layout depends on. A picture with its background counts as a subject that is cut on every side. */
-function describeSubject({ drawing, silhouette, faceBounds, cutEdges, hasBackground }) {
+function describeSubject({ drawing, silhouette, faceBounds, cutEdges, hasBackground }, isWholePictureShown) {
+    const pictureBounds = { left: 0, top: 0, right: drawing.width, bottom: drawing.height };
     if (hasBackground || !silhouette?.length) {
-        const bounds = { left: 0, top: 0, right: drawing.width, bottom: drawing.height };
-        return { bounds, silhouette: null, faceBounds, cutEdges: ALL_EDGES_CUT, hasBackground: true };
+        return { bounds: pictureBounds, silhouette: null, faceBounds, cutEdges: ALL_EDGES_CUT, hasBackground: true };
     }
-    return { bounds: getBounds(silhouette.flat()), silhouette, faceBounds, cutEdges, hasBackground: false };
+    const bounds = isWholePictureShown ? pictureBounds : getBounds(silhouette.flat());
+    return { bounds, silhouette, faceBounds, cutEdges, hasBackground: false };
 }
 
 function hasSameSurroundings([figure, options], [lastFigure, lastOptions]) {
@@ -27,10 +27,10 @@ function hasSameSurroundings([figure, options], [lastFigure, lastOptions]) {
     );
 }
 
-const preparePage = memoizeOne((figure, { sceneId, text, orientation }) => {
-    const subject = describeSubject(figure);
-    const layout = layOutPage(subject, { scene: sceneId ? loadScene(sceneId) : null, text, orientation });
-    return { layout, surroundings: drawSurroundings(subject, layout) };
+const preparePage = memoizeOne((figure, { sceneId, text, orientation, hasManualCrop }) => {
+    const subject = describeSubject(figure, hasManualCrop && !sceneId);
+    const layout = layOutPage(subject, { sceneId, text, orientation });
+    return { layout, surroundings: drawSurroundings(layout) };
 }, hasSameSurroundings);
 
 const placeShading = memoizeOne(({ jpeg, rect, clipContours }, placement, visibleRegion) => {
@@ -45,13 +45,14 @@ const placeShading = memoizeOne(({ jpeg, rect, clipContours }, placement, visibl
 
 /**
  * Puts a Figure on a framed page, with an optional scene and lettering. `orientation`, 'portrait' or 'landscape',
- * overrides the one that suits the subject. Returns `{ drawing, placement }`; `placement` maps picture units to page
- * units. Everything but the figure's own ink is reused while `figure.silhouette` is the same array.
+ * overrides the one that suits the subject. `hasManualCrop` keeps the space around a subject that has no scene.
+ * Returns `{ drawing, placement, frame }`: `placement` maps picture units to page units, and `frame` is the frame's
+ * bounds. Everything but the figure's own ink is reused while `figure.silhouette` is the same array.
  */
-export function composePage(figure, { sceneId, lettering, orientation } = {}) {
+export function composePage(figure, { sceneId, lettering, orientation, hasManualCrop } = {}) {
     const text = normalizeLettering(lettering ?? '');
-    const { layout, surroundings } = preparePage(figure, { sceneId, text, orientation });
-    const { size, placement } = layout;
+    const { layout, surroundings } = preparePage(figure, { sceneId, text, orientation, hasManualCrop });
+    const { size, placement, frame } = layout;
     const { shading } = figure.drawing;
     const figureInk = intersectInk(transformInk(figure.drawing, placement), surroundings.visibleRegion);
     const drawing = {
@@ -59,5 +60,5 @@ export function composePage(figure, { sceneId, lettering, orientation } = {}) {
         ...mergeInk([figureInk, surroundings.ink]),
         ...(shading && { shading: placeShading(shading, placement, surroundings.visibleRegion) }),
     };
-    return { drawing, placement };
+    return { drawing, placement, frame };
 }

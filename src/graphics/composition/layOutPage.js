@@ -1,41 +1,39 @@
 import { getHeight, getWidth, insetBounds } from '../drawing/rectangles';
 import { drawLettering } from '../lettering';
 import { RASTER_LONG_EDGE } from '../page/pageSize';
+import { extendShoulders } from './extendShoulders';
 import { BLEED, fitSubject } from './fitSubject';
+import { loadSpacing } from './loadScene';
 import { getFrameBounds, PAGE_MARGIN, PAGE_SIZES } from './pageStyle';
 
 // Distances are in page units.
 const PLAIN_PADDING = 80;
-const PLAIN_STAGE = { padding: { side: PLAIN_PADDING, top: PLAIN_PADDING, bottom: PLAIN_PADDING } };
-const LETTERING_PADDING = 105;
-const LETTERING_STYLES = {
+const PLAIN_SPACING = { padding: { side: PLAIN_PADDING, top: PLAIN_PADDING, bottom: PLAIN_PADDING } };
+const TITLE_PADDING = { side: 90, top: 90 };
+const TITLE_GAP = 110;
+const TITLE_STYLES = {
     portrait: { height: 460, maxCapHeight: 290, maxLineCount: 3 },
     landscape: { height: 310, maxCapHeight: 230, maxLineCount: 2 },
 };
 /** A page turns to landscape only if that shows the subject larger by this factor. */
 const MIN_LANDSCAPE_GAIN = 1.1;
 
-function drawTitle(text, frame, orientation) {
-    const { height, ...options } = LETTERING_STYLES[orientation];
-    const area = insetBounds(frame, LETTERING_PADDING);
+function drawTitle(text, frame, { titlePadding = TITLE_PADDING }, orientation) {
+    const { height, ...options } = TITLE_STYLES[orientation];
+    const area = insetBounds(frame, titlePadding.side, titlePadding.top);
     return drawLettering(text, { ...area, bottom: area.top + height }, options);
 }
 
 function layOutPlainPage(subject, size) {
     const frame = getFrameBounds(size);
     const { placement, viewport } = fitSubject(subject, { frame, area: insetBounds(frame, PLAIN_PADDING) });
-    return { size, frame: viewport, viewport, placement, isInset: false, stage: null, title: null };
+    return { subject, size, frame: viewport, viewport, placement, isInset: false };
 }
 
-function layOutDecoratedPage(subject, orientation, { scene, text }) {
-    const size = PAGE_SIZES[orientation];
-    const frame = getFrameBounds(size);
-    const stage = scene?.[orientation] ?? null;
-    const title = drawTitle(text, frame, orientation);
-    const { padding, isGrounded } = stage ?? PLAIN_STAGE;
+function fitUnderTitle(subject, frame, { padding, isGrounded }, title) {
     const area = {
         ...insetBounds(frame, padding.side),
-        top: Math.max(frame.top + padding.top, title ? title.bounds.bottom + LETTERING_PADDING : 0),
+        top: Math.max(frame.top + padding.top, title ? title.bounds.bottom + TITLE_GAP : 0),
         bottom: frame.bottom - padding.bottom,
     };
     const fit = fitSubject(subject, { frame, area, isGrounded });
@@ -44,7 +42,7 @@ function layOutDecoratedPage(subject, orientation, { scene, text }) {
     const { placement, viewport } = isInset
         ? fitSubject(subject, { frame: area, area: insetBounds(area, PLAIN_PADDING) })
         : fit;
-    return { size, frame, viewport, placement, isInset, stage, title };
+    return { subject, viewport, placement, isInset };
 }
 
 function chooseOrientation(subject) {
@@ -62,21 +60,21 @@ function getPhotoPageSize(bounds) {
 }
 
 /**
- * Returns the Layout `{ size, frame, viewport, placement, isInset, stage, title }`. The subject is clipped to the
- * bounds `viewport`, which equal `frame` unless `isInset`. `stage` is the scene in the page's orientation, and `title`
- * is the result of drawLettering; either may be null.
+ * Returns the Layout `{ subject, size, frame, viewport, placement, isInset }`. The subject is clipped to the bounds
+ * `viewport`, which equal `frame` unless `isInset`. A page with a scene or lettering also has `sceneId`,
+ * `orientation` and `title`, the result of drawLettering.
  */
-export function layOutPage(subject, { scene, text, orientation }) {
+export function layOutPage(subject, { sceneId, text, orientation }) {
     const bestOrientation = orientation ?? chooseOrientation(subject);
-    if (!scene && !text) {
+    if (!sceneId && !text) {
         const hasOwnSize = subject.hasBackground && !orientation;
         return layOutPlainPage(subject, hasOwnSize ? getPhotoPageSize(subject.bounds) : PAGE_SIZES[bestOrientation]);
     }
-    const layout = layOutDecoratedPage(subject, bestOrientation, { scene, text });
-    if (layout.isInset && !orientation && bestOrientation === 'landscape') {
-        // A subject that is too narrow to span a landscape page may still span a portrait one.
-        const portraitLayout = layOutDecoratedPage(subject, 'portrait', { scene, text });
-        return portraitLayout.isInset ? layout : portraitLayout;
-    }
-    return layout;
+    const size = PAGE_SIZES[bestOrientation];
+    const frame = getFrameBounds(size);
+    const spacing = sceneId ? loadSpacing(sceneId, bestOrientation) : PLAIN_SPACING;
+    const title = drawTitle(text, frame, spacing, bestOrientation);
+    const fit = fitUnderTitle(subject, frame, spacing, title);
+    const bestFit = fit.isInset && sceneId ? fitUnderTitle(extendShoulders(subject), frame, spacing, title) : fit;
+    return { ...bestFit, size, frame, sceneId, orientation: bestOrientation, title };
 }

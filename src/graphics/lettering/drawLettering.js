@@ -1,6 +1,7 @@
 import { loadFont } from '../../../assets/lettering';
 import { transformPoints } from '../drawing/drawing';
 import { centerBounds, getHeight, getWidth, transformBounds } from '../drawing/rectangles';
+import { outlineRegion } from '../drawing/stackLayers';
 import { splitWords } from './letteringText';
 import { shapeWord } from './shapeWord';
 
@@ -8,7 +9,10 @@ import { shapeWord } from './shapeWord';
 const WORD_GAP = 290;
 const LINE_HEIGHT = 980;
 const MIN_LINE_GAP = 90;
-const OUTLINE_WIDTH = 40;
+const OUTLINE_WIDTH = 42;
+
+/** In page units. Large letters are outlined no more heavily than the page's frame. */
+const MAX_OUTLINE_WIDTH = 14;
 
 /** Another line is used only if it makes the letters larger by this factor. */
 const MIN_GAIN_PER_LINE = 1.15;
@@ -74,6 +78,6 @@ export function drawLettering(text, area, { maxLineCount = 3, maxCapHeight = Inf
         const [origin] = transformPoints([word], placement);
         return word.contours.map((points) => transformPoints(points, { scale, ...origin }));
     });
-    const strokes = contours.map((points) => ({ points, width: OUTLINE_WIDTH * scale, isClosed: true }));
-    return { ink: { strokes, fills: [] }, contours, bounds: transformBounds(bounds, placement), lineCount };
+    const { ink } = outlineRegion(contours, Math.min(OUTLINE_WIDTH * scale, MAX_OUTLINE_WIDTH));
+    return { ink, contours, bounds: transformBounds(bounds, placement), lineCount };
 }

@@ -1,0 +1,121 @@
+import { getDistance } from './curves';
+
+/** A stroke's end that lies this close to another stroke, in drawing units, meets it. */
+const JOIN_DISTANCE = 1;
+const CELL_SIZE = 48;
+/** An edge's direction at a node is taken over this distance, which rounding errors cannot reverse. */
+const DIRECTION_DISTANCE = 3;
+
+const getCellIndex = (value) => Math.floor(value / CELL_SIZE);
+const getCellKey = (column, row) => row * 4096 + column;
+
+/** Returns the nodes `{ x, y, halfEdges }` at the ends of `polylines`, listed under each grid cell that they touch. */
+function indexNodes(polylines) {
+    const nodesByCell = new Map();
+    const endNodes = polylines.map((points) =>
+        [points[0], points[points.length - 1]].map(({ x, y }) => {
+            const nearNodes = nodesByCell.get(getCellKey(getCellIndex(x), getCellIndex(y)));
+            const existingNode = nearNodes?.find((node) => getDistance(node, { x, y }) <= JOIN_DISTANCE);
+            if (existingNode) {
+                return existingNode;
+            }
+            const node = { x, y, halfEdges: [] };
+            const corners = [-JOIN_DISTANCE, JOIN_DISTANCE].map((offset) => ({ x: x + offset, y: y + offset }));
+            listCellKeys(...corners).forEach((key) => nodesByCell.set(key, (nodesByCell.get(key) ?? []).concat(node)));
+            return node;
+        }),
+    );
+    return { nodesByCell, endNodes };
+}
+
+function listCellKeys(start, end) {
+    const keys = [];
+    const lastRow = getCellIndex(Math.max(start.y, end.y));
+    const lastColumn = getCellIndex(Math.max(start.x, end.x));
+    for (let row = getCellIndex(Math.min(start.y, end.y)); row <= lastRow; row += 1) {
+        for (let column = getCellIndex(Math.min(start.x, end.x)); column <= lastColumn; column += 1) {
+            keys.push(getCellKey(column, row));
+        }
+    }
+    return keys;
+}
+
+/** Returns the nodes on a segment as `{ node, share }`, ordered from `start` to `end`. */
+function findNodesOnSegment(nodesByCell, start, end) {
+    const dx = end.x - start.x;
+    const dy = end.y - start.y;
+    const matches = [];
+    for (const key of listCellKeys(start, end)) {
+        nodesByCell.get(key)?.forEach((node) => {
+            const projection = ((node.x - start.x) * dx + (node.y - start.y) * dy) / (dx * dx + dy * dy || 1);
+            const share = Math.max(0, Math.min(1, projection));
+            if (getDistance(node, { x: start.x + share * dx, y: start.y + share * dy }) <= JOIN_DISTANCE) {
+                matches.push({ node, share });
+            }
+        });
+    }
+    return matches.length > 1 ? matches.sort((first, second) => first.share - second.share) : matches;
+}
+
+/** Splits a polyline at each node on it. Every part starts and ends with a node. */
+function splitAtNodes(points, [startNode, endNode], nodesByCell) {
+    const parts = [];
+    const visitedNodes = new Set([startNode, endNode]);
+    let part = [startNode];
+    for (let index = 1; index < points.length; index += 1) {
+        for (const { node } of findNodesOnSegment(nodesByCell, points[index - 1], points[index])) {
+            if (!visitedNodes.has(node)) {
+                visitedNodes.add(node);
+                parts.push(part.concat(node));
+                part = [node];
+            }
+        }
+        part.push(index === points.length - 1 ? endNode : points[index]);
+    }
+    return [...parts, part];
+}
+
+function addHalfEdge(edge, points) {
+    const node = points[0];
+    const ahead = points.find((point) => getDistance(node, point) > DIRECTION_DISTANCE) ?? points[points.length - 1];
+    const halfEdge = { edge, points, angle: Math.atan2(ahead.y - node.y, ahead.x - node.x), twin: null, face: null };
+    node.halfEdges.push(halfEdge);
+    return halfEdge;
+}
+
+/** Follows the sharpest right turn at each node until it is back at `firstHalfEdge`. */
+function traceFace(firstHalfEdge) {
+    const face = [];
+    let halfEdge = firstHalfEdge;
+    while (!halfEdge.face) {
+        halfEdge.face = face;
+        face.push(halfEdge);
+        const { halfEdges } = halfEdge.twin.points[0];
+        halfEdge = halfEdges[(halfEdges.indexOf(halfEdge.twin) + halfEdges.length - 1) % halfEdges.length];
+    }
+    return face;
+}
+
+/**
+ * Returns `{ edges, faces }` of strokes that meet only where one of them ends, as stacked layers do. An edge is
+ * `{ stroke, points }`. A face is a cycle of half-edges `{ edge, points, twin, face }`, which runs clockwise on the
+ * page around an enclosed area and counterclockwise around the outside of a connected group.
+ */
+export function buildPlanarGraph(strokes) {
+    const polylines = strokes.map(({ points, isClosed }) => (isClosed ? points.concat(points[0]) : points));
+    const { nodesByCell, endNodes } = indexNodes(polylines);
+    const edges = strokes.flatMap((stroke, index) =>
+        splitAtNodes(polylines[index], endNodes[index], nodesByCell)
+            .filter((points) => points.some((point) => getDistance(points[0], point) > JOIN_DISTANCE))
+            .map((points) => ({ stroke, points })),
+    );
+    const halfEdges = edges.flatMap((edge) => {
+        const forward = addHalfEdge(edge, edge.points);
+        const backward = addHalfEdge(edge, edge.points.slice().reverse());
+        forward.twin = backward;
+        backward.twin = forward;
+        return [forward, backward];
+    });
+    new Set(endNodes.flat()).forEach((node) => node.halfEdges.sort((first, second) => first.angle - second.angle));
+    return { edges, faces: halfEdges.map(traceFace).filter((face) => face.length > 0) };
+}
