@@ -13,8 +13,10 @@ async function pickPhoto(page, file = SAMPLE_PHOTO_PATH) {
     await fileChooser.setFiles(file);
 }
 
-function waitForLineArt(page) {
-    return page.getByRole('img', { name: 'Your coloring page' }).waitFor();
+/** Waits until the page on screen is that of the current settings. */
+async function waitForLineArt(page) {
+    await page.getByRole('img', { name: 'Your coloring page' }).waitFor();
+    await page.getByRole('progressbar').waitFor({ state: 'detached' });
 }
 
 /** Drags the mouse by `offset`, from the center of `locator`. */

@@ -1,5 +1,5 @@
-// Touch and pen input for Canvas and Clean up in the browser preview. CommonJS, because both Node scripts and Jest load
-// this file. Positions are `[x, y]` in fractions of the fitted page.
+// Touch and pen input for Canvas and Edit lines in the browser preview. CommonJS, because both Node scripts and Jest
+// load this file. Positions are `[x, y]` in fractions of the fitted page.
 const { getCdpSession } = require('./cdpSession');
 
 const A4_ASPECT_RATIO = 1754 / 2480;

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
 import Card from './Card';
+import OverflowScrollView from './OverflowScrollView';
 import Panel from './Panel';
 import Screen from './Screen';
 
@@ -17,21 +18,14 @@ const HEADER_HEIGHT = sizes.headerRow + sizes.track;
 export default function EditorLayout({ preview, minPreviewHeight = 0, children, footer, ...screenProps }) {
     const { height, fontScale } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();
-    const { isLandscape } = useWindowLayout();
+    const { isLandscape, isPhoneLandscape } = useWindowLayout();
     const homeBarPadding = { paddingBottom: Math.max(bottom, spacing.md) };
     const reservedHeight = top + HEADER_HEIGHT + minPreviewHeight / Math.max(1, fontScale);
     const maxPanelHeight = Math.min(height * MAX_PANEL_FRACTION, height - reservedHeight);
 
     const controls = (
         <>
-            <ScrollView
-                alwaysBounceVertical={false}
-                persistentScrollbar
-                keyboardShouldPersistTaps="handled"
-                style={styles.options}
-            >
-                {children}
-            </ScrollView>
+            <OverflowScrollView>{children}</OverflowScrollView>
             {footer}
         </>
     );
@@ -43,7 +37,7 @@ export default function EditorLayout({ preview, minPreviewHeight = 0, children, 
                     <View style={[styles.preview, isLandscape && homeBarPadding]}>{preview}</View>
                     {isLandscape ? (
                         <View style={[styles.sideColumn, homeBarPadding]}>
-                            <Card style={styles.sideCard}>{controls}</Card>
+                            <Card style={[styles.sideCard, isPhoneLandscape && styles.shortSideCard]}>{controls}</Card>
                         </View>
                     ) : (
                         <Panel style={[styles.bottomPanel, { maxHeight: maxPanelHeight }]}>{controls}</Panel>
@@ -58,7 +52,6 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     row: { flexDirection: 'row' },
     preview: { flex: 1, gap: spacing.sm, overflow: 'hidden', paddingVertical: spacing.md },
-    options: { flexGrow: 0 },
     bottomPanel: { flexShrink: 1 },
     sideColumn: {
         width: sizes.sidePanelWidth,
@@ -69,4 +62,5 @@ const styles = StyleSheet.create({
         borderLeftColor: colors.border,
     },
     sideCard: { flexShrink: 1, gap: spacing.md },
+    shortSideCard: { gap: spacing.xs, paddingVertical: spacing.sm },
 });

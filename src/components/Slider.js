@@ -36,6 +36,7 @@ export default function Slider({ label, value, minimum, maximum, onChange, style
     };
 
     const pan = Gesture.Pan()
+        .withTestId(label)
         .activeOffsetX([-4, 4])
         .onStart(dragThumb)
         .onUpdate(dragThumb)

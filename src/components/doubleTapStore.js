@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 /** The longest time from the start of the first tap to the start of the second. */
-const DOUBLE_TAP_INTERVAL_MS = 450;
+export const DOUBLE_TAP_INTERVAL_MS = 450;
 /** The largest distance between the two taps along each axis, in points. */
 export const DOUBLE_TAP_SLOP = 28;
 

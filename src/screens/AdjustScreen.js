@@ -1,173 +1,156 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Banner from '../components/Banner';
-import Button from '../components/Button';
-import CleanUpEditor from '../components/create/CleanUpEditor';
+import { Keyboard } from 'react-native';
+import AdjustControls from '../components/create/AdjustControls';
+import AdjustToolbar from '../components/create/AdjustToolbar';
 import CropEditor from '../components/create/CropEditor';
 import DraftFailure from '../components/create/DraftFailure';
 import DraftPreview from '../components/create/DraftPreview';
-import FilterControls from '../components/create/FilterControls';
-import PreviewTools from '../components/create/PreviewTools';
+import HeaderButton from '../components/create/HeaderButton';
+import LineEditor from '../components/create/LineEditor';
 import EditorLayout from '../components/EditorLayout';
-import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
-import { useViewport } from '../hooks/canvas/useViewport';
-import { useEraser } from '../hooks/create/useEraser';
+import { useConfirmDiscard } from '../hooks/create/useConfirmDiscard';
+import { useDraftLineEditor } from '../hooks/create/useDraftLineEditor';
 import { usePageDraft } from '../hooks/create/usePageDraft';
-import { usePhotoPreview } from '../hooks/create/usePhotoPreview';
+import { useSaveDraft } from '../hooks/create/useSaveDraft';
+import { CREATE_PAGE_FAILURE } from '../hooks/pages/useCreatePage';
+import { useAction } from '../hooks/useAction';
 import { useBackHandler } from '../hooks/useBackHandler';
-import { useDialog } from '../hooks/useDialog';
-import { colors, shadows, sizes, spacing } from '../styles/theme';
-import { DEFAULT_FRAMING } from '../utilities/create/framing';
+import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
+import { useWindowLayout } from '../styles/useWindowLayout';
+import { applyFraming } from '../utilities/create/recipe';
 
 const MIN_PREVIEW_HEIGHT = 244;
-const DISCARD_QUESTION = {
-    title: 'Leave without saving?',
-    message: 'Your crop and clean-up will be lost.',
-    confirmLabel: 'Leave',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-};
 
+function getDiscardMessage({ isCameraShot, hasUnsavedWork, status }) {
+    if (isCameraShot && status !== 'unreadable' && status !== 'tooLarge') {
+        return 'The photo you just took will be lost.';
+    }
+    return hasUnsavedWork ? 'Your changes to this page will be lost.' : null;
+}
+
+/**
+ * The params are `{ photo, isCameraShot }`, or `{ pageId }` to adjust a copy of a saved page. With `returnTo`, a route
+ * name, saving goes back to that route with `replacement: { oldPageId, newPageId }` instead of opening Canvas.
+ */
 export default function AdjustScreen({ navigation, route }) {
-    const draft = usePageDraft(route.params.photo);
-    const { lineArt, filter, framing, erasures } = draft;
-    const { confirm } = useDialog();
-    // One of: after, before, crop, cleanUp.
-    const [view, setView] = useState('after');
-    const [isHintDismissed, setIsHintDismissed] = useState(false);
-    const photo = usePhotoPreview(draft.image, { before: framing, crop: DEFAULT_FRAMING }[view]);
-    const showLineArt = () => setView('after');
+    const { photo, isCameraShot, pageId, returnTo } = route.params;
+    const draft = usePageDraft({ photo, pageId });
+    const saveDraft = useSaveDraft();
+    const confirmDiscard = useConfirmDiscard(getDiscardMessage({ ...draft, isCameraShot }));
+    const isKeyboardOpen = useIsKeyboardOpen();
+    const { isNarrow } = useWindowLayout();
+    const [panel, setPanel] = useState('style');
+    const [editor, setEditor] = useState(null);
+    const [isPhotoShown, setIsPhotoShown] = useState(false);
+    const hasFailed = !['loading', 'ready'].includes(draft.status);
 
-    async function confirmDiscard(onDiscard) {
-        const hasEdits = erasures.length > 0 || framing !== DEFAULT_FRAMING;
-        if (!hasEdits || (await confirm(DISCARD_QUESTION))) {
-            onDiscard();
+    async function saveAndContinue() {
+        Keyboard.dismiss();
+        setIsPhotoShown(false);
+        const page = await saveDraft(draft.drafter, draft.recipe);
+        if (returnTo) {
+            navigation.popTo(returnTo, { replacement: { oldPageId: pageId, newPageId: page.id } }, { merge: true });
+        } else {
+            const [tabsRoute] = navigation.getState().routes;
+            navigation.reset({ index: 1, routes: [tabsRoute, { name: 'Canvas', params: { pageId: page.id } }] });
         }
     }
-    const leaveScreen = () => confirmDiscard(navigation.goBack);
-    const chooseAnotherPhoto = () => confirmDiscard(() => navigation.popTo('Source'));
-    useBackHandler(true, ['crop', 'cleanUp'].includes(view) ? showLineArt : leaveScreen);
+    const [savePage, { isPending: isSaving }] = useAction(saveAndContinue, { failureMessage: CREATE_PAGE_FAILURE });
 
-    function applyFraming(nextFraming) {
-        draft.changeFraming(nextFraming);
-        showLineArt();
+    // Nothing changes or cancels the page while it is being saved.
+    function updateRecipe(getChanges) {
+        if (!isSaving) {
+            draft.updateRecipe(getChanges);
+            setIsPhotoShown(false);
+        }
     }
+    const leaveScreen = () => isSaving || confirmDiscard(navigation.goBack);
+    const closeEditor = () => setEditor(null);
+    // Edit lines handles Back itself.
+    useBackHandler(hasFailed || editor !== 'lines', hasFailed || !editor ? leaveScreen : closeEditor);
 
-    function retryConversion() {
-        draft.retryConversion();
-        showLineArt();
-    }
-
-    if (!['loading', 'ready'].includes(draft.status)) {
+    if (hasFailed) {
         return (
             <Screen title="Adjust" onBack={leaveScreen} isScrollable>
-                <DraftFailure status={draft.status} onRetry={retryConversion} onChoosePhoto={chooseAnotherPhoto} />
+                <DraftFailure
+                    status={draft.status}
+                    onRetry={draft.retryConversion}
+                    onChoosePhoto={() => confirmDiscard(() => navigation.popTo('Source'))}
+                />
             </Screen>
         );
     }
-    if (view === 'crop') {
+    if (editor === 'crop') {
         return (
             <CropEditor
-                photo={photo}
-                initialFraming={framing}
-                hasErasures={erasures.length > 0}
-                onApply={applyFraming}
-                onCancel={showLineArt}
-            />
-        );
-    }
-    if (view === 'cleanUp') {
-        return (
-            <ZoomableCleanUp
-                lineArt={lineArt}
-                isInverted={filter.invert}
-                erasures={erasures}
-                onChangeErasures={draft.setErasures}
-                onClose={showLineArt}
-            />
-        );
-    }
-
-    const preview = (
-        <PreviewTools view={view} canCleanUp={Boolean(lineArt)} onChangeView={setView}>
-            <View style={styles.preview}>
-                <DraftPreview photo={photo} lineArt={lineArt} isInverted={filter.invert} progress={draft.progress} />
-
-                {draft.needsHint && !isHintDismissed && (
-                    <Banner
-                        tone="warning"
-                        message="Photos with one clear subject work best."
-                        onDismiss={() => setIsHintDismissed(true)}
-                        maxFontSizeMultiplier={sizes.maxBarFontScale}
-                        style={styles.hint}
-                    />
+                image={draft.image}
+                sourceLongEdge={Math.max(
+                    photo?.width ?? 0,
+                    photo?.height ?? 0,
+                    draft.image.width(),
+                    draft.image.height(),
                 )}
-            </View>
-        </PreviewTools>
-    );
+                initialFraming={draft.recipe.framing}
+                onApply={(framing) => {
+                    updateRecipe((recipe) => applyFraming(recipe, framing));
+                    closeEditor();
+                }}
+                onCancel={closeEditor}
+            />
+        );
+    }
+    if (editor === 'lines') {
+        return <DraftLineEditor draft={draft} onClose={closeEditor} />;
+    }
 
+    const canUsePage = Boolean(draft.page) && !isSaving;
     return (
         <EditorLayout
             title="Adjust"
-            onBack={leaveScreen}
+            onBack={isSaving ? undefined : leaveScreen}
             action={
-                <IconButton
-                    icon="crop-rotate"
-                    label="Crop and rotate"
-                    color={colors.onPrimary}
-                    isDisabled={!draft.image}
-                    onPress={() => setView('crop')}
+                <HeaderButton
+                    label={returnTo ? 'Save' : 'Save and color'}
+                    shortLabel={isNarrow && 'Save'}
+                    isDisabled={!canUsePage}
+                    onPress={savePage}
                 />
             }
-            preview={preview}
+            preview={
+                <DraftPreview
+                    draft={draft}
+                    isSaving={isSaving}
+                    isPhotoShown={isPhotoShown}
+                    onChangePhotoShown={setIsPhotoShown}
+                />
+            }
             minPreviewHeight={MIN_PREVIEW_HEIGHT}
             footer={
-                <Button
-                    label="Save and color"
-                    isDisabled={!lineArt}
-                    isLoading={draft.isSaving}
-                    onPress={draft.savePage}
-                />
+                !isKeyboardOpen && (
+                    <AdjustToolbar
+                        panel={panel}
+                        canOpenEditor={canUsePage}
+                        onSelectPanel={setPanel}
+                        onOpenEditor={setEditor}
+                    />
+                )
             }
         >
-            <FilterControls
-                filter={filter}
-                onChange={(nextFilter) => {
-                    draft.setFilter(nextFilter);
-                    showLineArt();
-                }}
-            />
+            <AdjustControls panel={panel} draft={draft} isDisabled={isSaving} onUpdateRecipe={updateRecipe} />
         </EditorLayout>
     );
 }
 
-// A component of its own, because useViewport needs the size of the line art when it mounts.
-function ZoomableCleanUp({ lineArt, isInverted, erasures, onChangeErasures, onClose }) {
-    const viewport = useViewport({ width: lineArt.width, height: lineArt.height });
-    const eraser = useEraser(viewport, (erasure) => onChangeErasures((current) => [...current, erasure]));
-
+// A component of its own, because its hooks need a drafted page.
+function DraftLineEditor({ draft, onClose }) {
+    const editorProps = useDraftLineEditor(draft, onClose);
     return (
-        <CleanUpEditor
-            lineArt={lineArt}
-            isInverted={isInverted}
-            viewport={viewport}
-            eraser={eraser}
-            canUndo={erasures.length > 0}
-            onUndo={() => onChangeErasures(erasures.slice(0, -1))}
-            onClose={onClose}
+        <LineEditor
+            {...editorProps}
+            progress={draft.isUpdating ? draft.progress : undefined}
+            doneLabel="Done"
+            onDone={onClose}
         />
     );
 }
-
-const styles = StyleSheet.create({
-    preview: { flex: 1 },
-    hint: {
-        position: 'absolute',
-        bottom: spacing.md,
-        alignSelf: 'center',
-        width: '94%',
-        maxWidth: sizes.sidePanelWidth,
-        ...shadows.control,
-    },
-});

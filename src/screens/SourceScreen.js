@@ -21,7 +21,7 @@ export default function SourceScreen({ navigation }) {
             const { status, photo } = await openPicker();
             setIsDenied(status === 'denied');
             if (status === 'picked') {
-                navigation.navigate('Adjust', { photo });
+                navigation.navigate('Adjust', { photo, isCameraShot: openPicker === photoPicker.takePhoto });
             }
         },
         { failureMessage: { title: 'We couldn’t get that photo', message: 'Try again, or choose another photo.' } },

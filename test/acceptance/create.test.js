@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { getPreviewLineArt, openAdjust, saveAndColor, stepSlider } from '../support/createSteps';
+import { screen } from '@testing-library/react-native';
+import { openAdjust, saveAndColor, stepSlider } from '../support/createSteps';
 import { pressControl, renderApp } from '../support/renderApp';
 import { loadStoredPages } from '../support/seedPage';
+import { captureShownPage } from '../support/shownPage';
 
 test('check 2: saving a gallery photo on Detailed creates a draft with threshold 30 and opens Canvas', async () => {
     const services = await renderApp();
@@ -18,10 +19,10 @@ test('check 2: saving a gallery photo on Detailed creates a draft with threshold
 test('check 3: moving the threshold slider selects Custom and updates the preview', async () => {
     await renderApp();
     await openAdjust();
-    const standardLineArt = getPreviewLineArt();
+    const standardPage = await captureShownPage();
 
     stepSlider('Line threshold', 'increment', 10);
 
     expect(screen.getByRole('radio', { name: 'Custom' })).toBeChecked();
-    await waitFor(() => expect(getPreviewLineArt()).not.toEqual(standardLineArt));
+    expect((await captureShownPage()).checksum).not.toBe(standardPage.checksum);
 });

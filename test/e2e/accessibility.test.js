@@ -45,7 +45,7 @@ describe('on the smallest phone, every control has a role, a label and a 44 pt t
         expectAccessibleControls();
     });
 
-    test('in Home, Source, Adjust, Crop and Clean up', async () => {
+    test('in Home, Source, Adjust, Crop and Edit lines', async () => {
         page = await openApp(browser, { size: 'small' });
 
         await recordAndPress('New from photo');
@@ -53,9 +53,11 @@ describe('on the smallest phone, every control has a role, a label and a 44 pt t
         await clickControl(page, 'New from photo');
         await pickPhoto(page);
         await waitForLineArt(page);
-        await recordAndPress('Crop and rotate');
+        await recordAndPress('Scene', 'tab');
+        await recordAndPress('Name', 'tab');
+        await recordAndPress('Crop');
         await recordAndPress('Cancel');
-        await recordAndPress('Clean up');
+        await recordAndPress('Edit lines');
         await recordAndPress('Done');
 
         expectAccessibleControls();

@@ -1,30 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { dragEraser, getViewPoint, openCleanUp } from '../support/cleanUpGestures';
-import {
-    getPreviewLineArt,
-    openAdjust,
-    pickGalleryPhoto,
-    saveAndColor,
-    stepSlider,
-    waitForPreview,
-} from '../support/createSteps';
-import { readPixel } from '../support/readPixel';
+import { screen } from '@testing-library/react-native';
+import { openAdjust, pickGalleryPhoto, saveAndColor, stepSlider } from '../support/createSteps';
 import { pressControl, renderApp } from '../support/renderApp';
 import { SAMPLE_PHOTO } from '../support/samplePhoto';
 import { loadStoredPages } from '../support/seedPage';
+import { captureLineArt, captureShownPage } from '../support/shownPage';
 import { createSolidImage } from '../support/solidImage';
 
-const ERASER_ROW_COUNT = 30;
-
-/** Drags the eraser from side to side, down the whole page. */
-async function eraseAllLines() {
-    await openCleanUp();
-    const positions = Array.from({ length: ERASER_ROW_COUNT + 1 }, (_, row) => ({
-        x: row % 2,
-        y: row / ERASER_ROW_COUNT,
-    }));
-    dragEraser(positions.map(getViewPoint));
-}
+const BLUE_SQUARE = { x: 0.72, y: 0.38 };
 
 test('refuses a photo above 250 megapixels without decoding it', async () => {
     const services = await renderApp();
@@ -59,103 +41,33 @@ test('shows the clear-subject hint for a blank wall', async () => {
     expect(screen.getByText(/one clear subject/)).toBeOnTheScreen();
 });
 
-test('shows no hint for a clear subject', async () => {
+test('shows no notice for a clear subject', async () => {
     await renderApp();
 
     await openAdjust();
 
-    expect(screen.queryByText(/one clear subject/)).toBeNull();
+    expect(screen.queryByRole('alert')).toBeNull();
 });
 
-test('saves the line art that the preview shows', async () => {
+test('Shading turns a dark area of the photo gray', async () => {
+    await renderApp();
+    await openAdjust();
+
+    await pressControl('Shading', 'switch');
+
+    const [grayLevel] = (await captureShownPage()).getColor(BLUE_SQUARE);
+    expect(grayLevel).toBeGreaterThan(60);
+    expect(grayLevel).toBeLessThan(240);
+});
+
+test('saves the page that the preview shows', async () => {
     const services = await renderApp();
     await openAdjust();
-    const standardLineArt = getPreviewLineArt();
     stepSlider('Line thickness', 'increment');
-    await waitFor(() => expect(getPreviewLineArt()).not.toEqual(standardLineArt));
-    const previewLineArt = getPreviewLineArt();
+    const shownPage = await captureShownPage();
 
     await saveAndColor();
 
     const { pages, readLineArt } = await loadStoredPages(services);
-    expect(await readLineArt(pages[0].id)).toEqual(previewLineArt);
-});
-
-test('saves an inverted page with a black thumbnail', async () => {
-    const services = await renderApp();
-    await openAdjust();
-
-    await pressControl('Invert', 'switch');
-    await saveAndColor();
-
-    const { pages } = await loadStoredPages(services);
-    expect(readPixel(await services.mediaStore.read(pages[0].thumbPath), { x: 0.28, y: 0.38 })).toEqual([0, 0, 0, 255]);
-});
-
-test('returns from the new page to Home', async () => {
-    await renderApp();
-    await openAdjust();
-    await saveAndColor();
-
-    await pressControl('Back');
-
-    expect(await screen.findByText('My Pages')).toBeOnTheScreen();
-});
-
-test('creates one page when a failed save is repeated', async () => {
-    const services = await renderApp();
-    await openAdjust();
-    jest.spyOn(services.mediaStore, 'save').mockRejectedValueOnce(new Error('ENOSPC'));
-    await pressControl('Save and color');
-    await pressControl('OK');
-
-    await saveAndColor();
-
-    expect((await loadStoredPages(services)).pages).toHaveLength(1);
-});
-
-test('makes a portrait page from a rotated landscape photo', async () => {
-    await renderApp();
-    await openAdjust();
-
-    await pressControl('Crop and rotate');
-    await pressControl('Rotate');
-    await pressControl('Done');
-
-    await waitForPreview();
-    expect(getPreviewLineArt().height).toBeGreaterThan(getPreviewLineArt().width);
-});
-
-test('saves the page without the lines removed by Clean up', async () => {
-    const services = await renderApp();
-    await openAdjust();
-    const originalLength = JSON.stringify(getPreviewLineArt()).length;
-
-    await eraseAllLines();
-    await pressControl('Done');
-    await saveAndColor();
-
-    const { pages, readLineArt } = await loadStoredPages(services);
-    expect(JSON.stringify(await readLineArt(pages[0].id)).length).toBeLessThan(originalLength / 2);
-});
-
-test('asks before discarding a clean-up', async () => {
-    await renderApp();
-    await openAdjust();
-    await eraseAllLines();
-    await pressControl('Done');
-
-    await pressControl('Back');
-
-    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
-});
-
-test('a screen reader can move a corner of the crop', async () => {
-    await renderApp();
-    await openAdjust();
-    await pressControl('Crop and rotate');
-
-    stepSlider('Crop corner, top left', 'decrement', 10);
-
-    expect(screen.getByLabelText('Crop corner, top left')).toHaveAccessibilityValue({ text: '25% of the photo' });
+    expect(captureLineArt(await readLineArt(pages[0].id)).checksum).toBe(shownPage.checksum);
 });

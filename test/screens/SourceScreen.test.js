@@ -41,3 +41,14 @@ test('resumes a camera shot after Android has restarted the activity', async () 
 
     expect(await waitForPreview()).toBeOnTheScreen();
 });
+
+test('Back asks before discarding a new camera shot', async () => {
+    await renderApp();
+    await pressControl('New from photo');
+    await pressControl('Camera');
+    await waitForPreview();
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('The photo you just took will be lost.')).toBeOnTheScreen();
+});

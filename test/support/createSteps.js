@@ -1,5 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import LineArtView from '../../src/components/LineArtView';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from './renderApp';
 
 export async function pickGalleryPhoto() {
@@ -7,17 +6,16 @@ export async function pickGalleryPhoto() {
     await pressControl('Gallery');
 }
 
-export function waitForPreview() {
-    return screen.findByRole('img', { name: 'Your coloring page' });
+/** Waits until the page on screen is that of the current settings. */
+export async function waitForPreview() {
+    await screen.findByRole('img', { name: 'Your coloring page' });
+    await waitFor(() => expect(screen.queryAllByRole('progressbar').length).toBe(0));
+    return screen.getByRole('img', { name: 'Your coloring page' });
 }
 
 export async function openAdjust() {
     await pickGalleryPhoto();
     await waitForPreview();
-}
-
-export function getPreviewLineArt() {
-    return screen.UNSAFE_getByType(LineArtView).props.lineArt;
 }
 
 /** Moves a slider as a screen reader does. `actionName` is increment or decrement. */

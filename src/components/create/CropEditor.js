@@ -1,44 +1,58 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getPhotoSize } from '../../graphics/editing/photoTransform';
+import { getRasterSize } from '../../graphics/page/pageSize';
 import { colors, spacing } from '../../styles/theme';
-import { getCenteredCrop, getRotatedSize, rotateFraming } from '../../utilities/create/framing';
-import { PAPER_SIZES } from '../../utilities/print/printJob';
+import {
+    DEFAULT_FRAMING,
+    getCenteredCrop,
+    getCropViewport,
+    getRotatedSize,
+    rotateFraming,
+} from '../../utilities/create/framing';
 import AppText from '../AppText';
 import AspectFitView from '../AspectFitView';
-import Button from '../Button';
 import EditorLayout from '../EditorLayout';
-import LabeledIconButton from '../LabeledIconButton';
 import CropFrame from './CropFrame';
+import HeaderButton from './HeaderButton';
+import PhotoView from './PhotoView';
+import ToolbarButton from './ToolbarButton';
 
-/** `photo` is the unframed photo, as `{ uri, width, height }`. */
-export default function CropEditor({ photo, initialFraming, hasErasures, onApply, onCancel }) {
+const PAGE_SHAPE = { width: 1, height: Math.SQRT2 };
+const SQUARE_SHAPE = { width: 1, height: 1 };
+
+/** `image` is the reduced photo, and `sourceLongEdge` the long edge of its file in pixels. */
+export default function CropEditor({ image, sourceLongEdge, initialFraming, onApply, onCancel }) {
     const [framing, setFraming] = useState(initialFraming);
+    // The view zooms to the crop, but holds still during a drag.
+    const [dragViewport, setDragViewport] = useState(null);
     const { quarterTurns, crop } = framing;
-    const rotatedSize = getRotatedSize(photo, quarterTurns);
+    const viewport = dragViewport ?? getCropViewport(crop);
+    const pixelSize = getRotatedSize(getRasterSize(getPhotoSize(image), sourceLongEdge), quarterTurns);
     const updateCrop = (getCrop) => setFraming((current) => ({ ...current, crop: getCrop(current.crop) }));
-    const cropToShape = (shape) => updateCrop(() => getCenteredCrop(rotatedSize, shape));
+    const cropToShape = (shape) => updateCrop(() => getCenteredCrop(pixelSize, shape));
 
     const tools = [
         { label: 'Rotate', icon: 'rotate-right', onPress: () => setFraming(rotateFraming) },
-        { label: 'Original', icon: 'fit-to-screen-outline', onPress: () => cropToShape(rotatedSize) },
-        { label: 'Page', icon: 'crop-portrait', onPress: () => cropToShape(PAPER_SIZES.a4) },
-        { label: 'Square', icon: 'crop-square', onPress: () => cropToShape({ width: 1, height: 1 }) },
+        { label: 'Page', icon: 'crop-portrait', onPress: () => cropToShape(PAGE_SHAPE) },
+        { label: 'Square', icon: 'crop-square', onPress: () => cropToShape(SQUARE_SHAPE) },
+        { label: 'Original', icon: 'restore', onPress: () => setFraming(DEFAULT_FRAMING) },
     ];
 
     const preview = (
-        <AspectFitView contentSize={rotatedSize} style={styles.preview}>
+        <AspectFitView contentSize={pixelSize} style={styles.preview}>
             {(size) => (
-                <View style={[styles.photoBounds, size]}>
-                    <Image
-                        source={photo.uri}
-                        cachePolicy="none"
-                        style={[
-                            getRotatedSize(size, quarterTurns),
-                            { transform: [{ rotate: `${quarterTurns * 90}deg` }] },
-                        ]}
+                <View style={size}>
+                    <PhotoView image={image} framing={{ quarterTurns, crop: viewport }} size={size} />
+                    <CropFrame
+                        size={size}
+                        pixelSize={pixelSize}
+                        viewport={viewport}
+                        crop={crop}
+                        onUpdateCrop={updateCrop}
+                        onDragStart={() => setDragViewport(viewport)}
+                        onDragEnd={() => setDragViewport(null)}
                     />
-                    <CropFrame size={size} crop={crop} onUpdateCrop={updateCrop} />
                 </View>
             )}
         </AspectFitView>
@@ -50,26 +64,25 @@ export default function CropEditor({ photo, initialFraming, hasErasures, onApply
             backIcon="close"
             backLabel="Cancel"
             onBack={onCancel}
+            action={<HeaderButton label="Done" onPress={() => onApply(framing)} />}
             preview={preview}
-            footer={<Button label="Done" onPress={() => onApply(framing)} />}
+            footer={
+                <View style={styles.tools}>
+                    {tools.map((tool) => (
+                        <ToolbarButton key={tool.label} {...tool} />
+                    ))}
+                </View>
+            }
         >
-            <AppText variant="caption" color={colors.secondaryText} isCentered>
-                {hasErasures
-                    ? 'A new crop brings back the lines you cleaned up.'
-                    : 'Drag the corners to frame your subject.'}
+            <AppText variant="caption" color={colors.secondaryText} isCentered style={styles.hint}>
+                Drag the corners to frame your subject.
             </AppText>
-            <View style={styles.tools}>
-                {tools.map((tool) => (
-                    <LabeledIconButton key={tool.label} style={styles.tool} {...tool} />
-                ))}
-            </View>
         </EditorLayout>
     );
 }
 
 const styles = StyleSheet.create({
     preview: { marginHorizontal: spacing.xxl, marginVertical: spacing.md },
-    photoBounds: { alignItems: 'center', justifyContent: 'center' },
-    tools: { flexDirection: 'row', marginTop: spacing.md, marginBottom: spacing.xs },
-    tool: { flex: 1 },
+    hint: { paddingVertical: spacing.xs },
+    tools: { flexDirection: 'row' },
 });

@@ -20,35 +20,45 @@ function getThirdsPath({ left, right, top, bottom }) {
         .join('');
 }
 
-/** The draggable crop rectangle over a photo of `size`. `onUpdateCrop` receives a function of the current crop. */
-export default function CropFrame({ size, crop, onUpdateCrop }) {
+/**
+ * The draggable crop rectangle in a view of `size`, which shows the part `viewport` of a photo of `pixelSize`.
+ * `onUpdateCrop` receives a function of the current crop.
+ */
+export default function CropFrame({ size, pixelSize, viewport, crop, onUpdateCrop, onDragStart, onDragEnd }) {
     const { width, height } = size;
+    const photoWidth = width / (viewport.right - viewport.left);
+    const photoHeight = height / (viewport.bottom - viewport.top);
     const edges = {
-        left: crop.left * width,
-        right: crop.right * width,
-        top: crop.top * height,
-        bottom: crop.bottom * height,
+        left: (crop.left - viewport.left) * photoWidth,
+        right: (crop.right - viewport.left) * photoWidth,
+        top: (crop.top - viewport.top) * photoHeight,
+        bottom: (crop.bottom - viewport.top) * photoHeight,
     };
     const cropPath = `M${edges.left} ${edges.top}H${edges.right}V${edges.bottom}H${edges.left}Z`;
     const areaPercent = Math.round(100 * (crop.right - crop.left) * (crop.bottom - crop.top));
 
-    const createDrag = (applyOffset) =>
+    const createDrag = (testId, applyOffset) =>
         Gesture.Pan()
+            .withTestId(testId)
             .runOnJS(true)
             .minDistance(0)
+            .onStart(onDragStart)
+            .onFinalize(onDragEnd)
             .onChange(({ changeX, changeY }) =>
-                onUpdateCrop((currentCrop) => applyOffset(currentCrop, { x: changeX / width, y: changeY / height })),
+                onUpdateCrop((currentCrop) =>
+                    applyOffset(currentCrop, { x: changeX / photoWidth, y: changeY / photoHeight }),
+                ),
             );
 
     function stepCorner(corner, actionName) {
         const step = SCREEN_READER_STEPS[actionName];
         const offset = { x: step * OUTWARD_DIRECTIONS[corner.xEdge], y: step * OUTWARD_DIRECTIONS[corner.yEdge] };
-        onUpdateCrop((currentCrop) => resizeCrop(currentCrop, corner, offset));
+        onUpdateCrop((currentCrop) => resizeCrop(currentCrop, corner, offset, pixelSize));
     }
 
     return (
         <>
-            <GestureDetector gesture={createDrag(moveCrop)}>
+            <GestureDetector gesture={createDrag('crop-move', moveCrop)}>
                 <View style={StyleSheet.absoluteFill}>
                     <Svg {...size}>
                         <Path d={`M0 0H${width}V${height}H0Z${cropPath}`} fill={colors.scrim} fillRule="evenodd" />
@@ -60,7 +70,9 @@ export default function CropFrame({ size, crop, onUpdateCrop }) {
             {CORNERS.map((corner, index) => (
                 <GestureDetector
                     key={index}
-                    gesture={createDrag((currentCrop, offset) => resizeCrop(currentCrop, corner, offset))}
+                    gesture={createDrag(`crop-${corner.yEdge}-${corner.xEdge}`, (currentCrop, offset) =>
+                        resizeCrop(currentCrop, corner, offset, pixelSize),
+                    )}
                 >
                     <View
                         accessible

@@ -8,6 +8,7 @@ const FAILURES = {
         message: `Linnet opens photos of up to ${MAX_PHOTO_MEGAPIXELS} megapixels.`,
     },
     unreadable: { title: 'We can’t open this photo', message: 'The file seems to be empty or damaged.' },
+    unreadableCopy: { title: 'We can’t open this page’s photo', message: 'The page itself is unchanged.' },
     unconvertible: { title: 'We couldn’t draw this page', message: 'Your photo and your changes are still here.' },
 };
 

@@ -1,46 +1,86 @@
-import { Image } from 'expo-image';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../styles/theme';
-import LineArtView from '../LineArtView';
-import ProgressBar from '../ProgressBar';
-import StateIllustration from '../StateIllustration';
-import FittedSheet from './FittedSheet';
+import { ANALYSIS_PROGRESS } from '../../graphics/editing/drafter';
+import { drawPageView, drawPhotoView } from '../../graphics/editing/drawViews';
+import { colors, shadows, spacing } from '../../styles/theme';
+import AspectFitView from '../AspectFitView';
+import CornerButton from './CornerButton';
+import DraftNotice from './DraftNotice';
+import PhotoView, { getFramedSize } from './PhotoView';
+import PictureView from './PictureView';
+import ProgressCard from './ProgressCard';
 
-/** Shows `photo` when given, otherwise `lineArt`, or the progress of its first conversion. */
-export default function DraftPreview({ photo, lineArt, isInverted, progress }) {
-    if (photo) {
-        return (
-            <FittedSheet contentSize={photo}>
-                {(size) => (
-                    <Image
-                        source={photo.uri}
-                        cachePolicy="none"
-                        accessible
-                        accessibilityLabel="Your photo"
-                        style={size}
-                    />
-                )}
-            </FittedSheet>
-        );
-    }
-    if (lineArt) {
-        return (
-            <FittedSheet contentSize={lineArt}>
-                {(size) => (
-                    <LineArtView lineArt={lineArt} isInverted={isInverted} label="Your coloring page" style={size} />
-                )}
-            </FittedSheet>
-        );
-    }
+function FittedSheet({ label, contentSize, children }) {
     return (
-        <View style={styles.pending}>
-            <StateIllustration icon="draw" />
-            <ProgressBar label="Drawing your page…" progress={progress} style={styles.progress} />
+        <AspectFitView contentSize={contentSize} style={styles.sheetArea}>
+            {(size) => (
+                <View accessible role="img" aria-label={label} style={styles.sheet}>
+                    {children(size)}
+                </View>
+            )}
+        </AspectFitView>
+    );
+}
+
+// The photo takes the position of its lines, so that Before compares the two directly.
+function PageSheet({ page: { lineArt, layout }, image, isInverted, isPhotoShown }) {
+    const drawSheet = useCallback(
+        (skia, canvas) =>
+            isPhotoShown
+                ? drawPhotoView(skia, canvas, { size: lineArt, photo: { image, transform: layout.photoTransform } })
+                : drawPageView(skia, canvas, { lineArt, isInverted }),
+        [lineArt, layout, image, isInverted, isPhotoShown],
+    );
+    return (
+        <FittedSheet label={isPhotoShown ? 'Your photo' : 'Your coloring page'} contentSize={lineArt}>
+            {(size) => <PictureView draw={drawSheet} contentSize={lineArt} size={size} />}
+        </FittedSheet>
+    );
+}
+
+function getProgressLabel(progress, isSaving) {
+    if (isSaving) {
+        return 'Saving your page…';
+    }
+    return progress < ANALYSIS_PROGRESS ? 'Finding your subject…' : 'Drawing your page…';
+}
+
+/** Shows the page of `draft`, a result of usePageDraft, or its photo until the first page is drawn. */
+export default function DraftPreview({ draft, isSaving, isPhotoShown, onChangePhotoShown }) {
+    const { page, image, recipe, progress, isUpdating } = draft;
+
+    return (
+        <View style={styles.preview}>
+            {page && <DraftNotice page={page} />}
+            <View style={styles.content}>
+                {page && (
+                    <>
+                        <PageSheet
+                            page={page}
+                            image={image}
+                            isInverted={recipe.filter.invert}
+                            isPhotoShown={isPhotoShown}
+                        />
+                        <CornerButton icon="compare" label="Before" isOn={isPhotoShown} onChange={onChangePhotoShown} />
+                    </>
+                )}
+                {!page && image && (
+                    <FittedSheet label="Your photo" contentSize={getFramedSize(image, recipe.framing)}>
+                        {(size) => <PhotoView image={image} framing={recipe.framing} size={size} />}
+                    </FittedSheet>
+                )}
+                {(isUpdating || isSaving) && (
+                    <ProgressCard label={getProgressLabel(progress, isSaving)} progress={progress} />
+                )}
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    pending: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-    progress: { width: 200 },
+    // Cancels the padding of EditorLayout, which would cut off the sheet's shadow.
+    preview: { flex: 1, marginVertical: -spacing.md },
+    content: { flex: 1 },
+    sheetArea: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
+    sheet: { backgroundColor: colors.surface, ...shadows.paper },
 });

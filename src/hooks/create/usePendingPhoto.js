@@ -10,7 +10,7 @@ export function usePendingPhoto() {
     useEffect(() => {
         photoPicker
             .getPendingPhoto()
-            .then(({ photo }) => photo && navigation.navigate('Adjust', { photo }))
+            .then(({ photo }) => photo && navigation.navigate('Adjust', { photo, isCameraShot: true }))
             .catch(crashReporter.reportError);
     }, [navigation, photoPicker, crashReporter]);
 }

@@ -12,11 +12,13 @@ export const FILTER_RANGES = {
 
 export const DEFAULT_FILTER = { preset: 'standard', ...FILTER_PRESETS.standard, invert: false };
 
-/** The `custom` preset keeps the current slider values. */
+/** The `custom` preset restores the values that the sliders were last moved to, if any. */
 export function applyPreset(filter, preset) {
-    return { ...filter, ...FILTER_PRESETS[preset], preset };
+    return { ...filter, ...(preset === 'custom' ? filter.customValues : FILTER_PRESETS[preset]), preset };
 }
 
 export function applySliderValue(filter, sliderName, value) {
-    return { ...filter, [sliderName]: value, preset: 'custom' };
+    const { threshold, thickness, blur } = filter;
+    const customValues = { threshold, thickness, blur, [sliderName]: value };
+    return { ...filter, ...customValues, customValues, preset: 'custom' };
 }

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { findUnsupportedCharacters, MAX_LETTERING_LENGTH } from '../../graphics/lettering';
+import { colors, spacing } from '../../styles/theme';
+import AppText from '../AppText';
+import TextField from '../TextField';
+
+function getErrorMessage(text) {
+    const characters = findUnsupportedCharacters(text);
+    return characters.length > 0
+        ? `We can’t draw ${characters.join(' ')} in these letters, so the page leaves it out.`
+        : null;
+}
+
+export default function LetteringField({ recipe: { lettering }, onUpdateRecipe }) {
+    const error = getErrorMessage(lettering);
+    const isFull = lettering.length >= MAX_LETTERING_LENGTH;
+
+    return (
+        <View style={styles.panel}>
+            <TextField
+                label="Name or greeting"
+                placeholder="Happy Birthday, Mia!"
+                value={lettering}
+                error={error}
+                maxLength={MAX_LETTERING_LENGTH}
+                autoFocus={lettering === ''}
+                autoCapitalize="words"
+                autoCorrect={false}
+                returnKeyType="done"
+                onChangeText={(text) => onUpdateRecipe(() => ({ lettering: text }))}
+            />
+            {!error && (
+                <AppText variant="caption" color={colors.secondaryText}>
+                    {isFull
+                        ? `That’s all ${MAX_LETTERING_LENGTH} characters that fit.`
+                        : 'Big letters to color in. They name the page too.'}
+                </AppText>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { gap: spacing.sm, paddingVertical: spacing.xs },
+});

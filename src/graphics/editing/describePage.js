@@ -1,0 +1,45 @@
+import { simplifyCurve } from '../drawing/curves';
+import { normalizeLettering } from '../lettering';
+import { composeTransforms, getFramedView, invertTransform, mapPoints } from './photoTransform';
+
+/** The subject's region only decides what an edit is anchored to, so a coarse outline is enough. In picture units. */
+const REGION_TOLERANCE = 12;
+
+function getSubjectContours({ width, height, silhouette, hasBackground }) {
+    if (hasBackground) {
+        return [
+            [
+                [0, 0],
+                [width, 0],
+                [width, height],
+                [0, height],
+            ].map(([x, y]) => ({ x, y })),
+        ];
+    }
+    return silhouette.map((points) => simplifyCurve(points, REGION_TOLERANCE));
+}
+
+/**
+ * Returns the layout of `page`, a result of composePage. `photoTransform` maps photo units to page units, in which
+ * `frame` and `subjectRegion` are given. `decorationKey` is null for a page without a scene or lettering.
+ */
+export function describeLayout({ photoSize, picture, page, recipe }) {
+    const { drawing, placement, frame } = page;
+    const pictureTransform = { quarterTurns: 0, ...placement };
+    const isDecorated = recipe.sceneId !== null || normalizeLettering(recipe.lettering) !== '';
+    return {
+        photoTransform: composeTransforms(getFramedView(photoSize, picture.framing).transform, pictureTransform),
+        frame,
+        subjectRegion: getSubjectContours(picture).map((points) => mapPoints(points, pictureTransform)),
+        decorationKey: isDecorated ? `${recipe.sceneId ?? 'none'}/${drawing.width}x${drawing.height}` : null,
+    };
+}
+
+/** Returns the subject's `silhouette` on the user's `framing` of the photo, with that view's size and transform. */
+export function describeMask({ photoSize, picture, framing }) {
+    const { size, transform } = getFramedView(photoSize, framing);
+    const pictureToPhoto = invertTransform(getFramedView(photoSize, picture.framing).transform);
+    const pictureToView = composeTransforms(pictureToPhoto, transform);
+    const silhouette = (picture.silhouette ?? []).map((points) => mapPoints(points, pictureToView));
+    return { size, photoTransform: transform, silhouette };
+}

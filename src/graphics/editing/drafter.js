@@ -1,0 +1,125 @@
+import { isMaskEdit } from '../../utilities/create/editTools';
+import { createTaskQueue } from '../../utilities/taskQueue';
+import { yieldToEventLoop } from '../../utilities/yieldToEventLoop';
+import { composePage } from '../composition';
+import { formatLineArt } from '../drawing/formatLineArt';
+import { createConverter } from '../lineArt/createConverter';
+import { analyzePhoto } from '../subject/analyzePhoto';
+import { createPicture } from '../subject/createPicture';
+import { applyLineEdits } from './applyLineEdits';
+import { describeLayout, describeMask } from './describePage';
+import { placeLineEdits } from './editAnchors';
+import { getPhotoSize } from './photoTransform';
+import { createStageCache } from './stageCache';
+
+/** The share of the reported progress that the analysis takes. */
+export const ANALYSIS_PROGRESS = 0.5;
+
+function toMaskStroke({ tool, radius, points }, { width, height }) {
+    return {
+        mode: tool,
+        radius: radius / Math.max(width, height),
+        points: points.map(({ x, y }) => ({ x: x / width, y: y / height })),
+    };
+}
+
+/**
+ * Turns one photo into a page for any number of recipes. Each stage runs again only when its own inputs change, so
+ * only a new framing repeats the inference. The drafter takes ownership of `photo.image`.
+ */
+export function createDrafter(skia, photo, { inference, onInferenceError }) {
+    const photoSize = getPhotoSize(photo.image);
+    const cache = createStageCache();
+    const enqueue = createTaskQueue();
+
+    // An abort does not cancel the analysis, because the next recipe usually needs the same one.
+    async function analyzeFraming(framing) {
+        const analysis = await analyzePhoto(skia, photo, { inference, framing });
+        if (analysis.error) {
+            onInferenceError(analysis.error);
+        }
+        return analysis;
+    }
+
+    function preparePicture(analysis, { background, hasManualCrop }, maskEdits) {
+        const picture = createPicture(skia, analysis, {
+            background: background === 'auto' && maskEdits.length > 0 ? 'subject' : background,
+            isCropped: !hasManualCrop,
+            maskStrokes: maskEdits.map((edit) => toMaskStroke(edit, photoSize)),
+        });
+        const converter = createConverter(skia, picture);
+        return { picture, converter, dispose: () => [converter, picture].forEach((resource) => resource.dispose()) };
+    }
+
+    async function runStages(recipe, { signal, onProgress }) {
+        const { framing, background, hasManualCrop, hasShading, sceneId, lettering, orientation, edits } = recipe;
+        const { threshold, thickness, blur } = recipe.filter;
+        const maskEdits = edits.filter(isMaskEdit);
+
+        const analysis = await cache.getResult('analysis', [framing], () => {
+            onProgress?.(0);
+            return analyzeFraming(framing);
+        });
+        const pictureInputs = [analysis, background, hasManualCrop, ...maskEdits];
+        const { picture, converter } = await cache.getResult('picture', pictureInputs, () =>
+            preparePicture(analysis, recipe, maskEdits),
+        );
+        const figure = await cache.getResult('figure', [picture, threshold, thickness, blur, hasShading], () => {
+            const reportProgress = (share) => onProgress?.(ANALYSIS_PROGRESS + share * (1 - ANALYSIS_PROGRESS));
+            reportProgress(0);
+            return converter.convert(
+                { threshold, thickness, blur, hasShading },
+                { signal, onProgress: reportProgress },
+            );
+        });
+        if (!figure) {
+            return null;
+        }
+        const composition = await cache.getResult('composition', [figure, sceneId, lettering, orientation], () => {
+            const page = composePage(figure, { sceneId, lettering, orientation, hasManualCrop });
+            return { drawing: page.drawing, layout: describeLayout({ photoSize, picture, page, recipe }) };
+        });
+        return cache.getResult('page', [composition, edits], () => {
+            const { layout } = composition;
+            const drawing = applyLineEdits(composition.drawing, placeLineEdits(edits, layout), layout.frame);
+            return {
+                drawing,
+                lineArt: formatLineArt(drawing),
+                layout,
+                mask: describeMask({ photoSize, picture, framing }),
+                hasBackground: figure.hasBackground,
+                edgeRatio: figure.edgeRatio,
+                hasInferenceFailed: Boolean(analysis.error),
+            };
+        });
+    }
+
+    async function draftPage(recipe, options) {
+        // The screen shows its progress before the first stage blocks the thread.
+        await yieldToEventLoop();
+        try {
+            return options.signal?.aborted ? null : await runStages(recipe, options);
+        } catch (error) {
+            // A failed converter may have cached blank results, so the next call replaces it.
+            cache.dropResult('picture');
+            throw error;
+        }
+    }
+
+    return {
+        photo,
+
+        /**
+         * Resolves to `{ drawing, lineArt, layout, mask, hasBackground, edgeRatio, hasInferenceFailed }`, or to null
+         * after an abort. `options` is `{ signal, onProgress }`. Calls run in order.
+         */
+        draftPage: (recipe, options = {}) => enqueue(() => draftPage(recipe, options)),
+
+        /** Waits for the calls in progress. */
+        dispose: () =>
+            enqueue(() => {
+                cache.dropAllResults();
+                photo.image.dispose();
+            }),
+    };
+}

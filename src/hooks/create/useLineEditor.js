@@ -1,0 +1,68 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { formatPolyline } from '../../graphics/drawing/formatLineArt';
+import { finishEdit } from '../../graphics/editing/finishEdit';
+import { EDIT_TOOLS, getPenWidth } from '../../utilities/create/editTools';
+import { useDrawGesture } from '../canvas/useDrawGesture';
+import { useViewport } from '../canvas/useViewport';
+import { useBackHandler } from '../useBackHandler';
+
+const DEFAULT_PEN_THICKNESS = 3;
+const DEFAULT_BRUSH_SIZE = 24;
+const EMPTY_PATH = 'M0 0';
+
+/**
+ * The tools, zoom and gestures of Edit lines. `onEdit` receives each finished gesture in the units of `drawing`, or in
+ * those of `maskSize` for a mask tool. Android Back calls `onBack`.
+ */
+export function useLineEditor({ drawing, maskSize, onEdit, onBack }) {
+    const [tool, setTool] = useState('pen');
+    const [penThickness, setPenThickness] = useState(DEFAULT_PEN_THICKNESS);
+    const [brushSize, setBrushSize] = useState(DEFAULT_BRUSH_SIZE);
+    const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
+    const { width, height } = drawing;
+    const pageViewport = useViewport({ width, height });
+    const maskViewport = useViewport(maskSize ?? { width, height });
+    const viewport = EDIT_TOOLS[tool].isMaskTool ? maskViewport : pageViewport;
+    const trailPath = useSharedValue(EMPTY_PATH);
+    const trailWidth = useSharedValue(0);
+
+    const layOutViewports = useEffectEvent(() => {
+        pageViewport.setViewSize(viewSize);
+        maskViewport.setViewSize(viewSize);
+    });
+    const resetZoom = useEffectEvent(() => pageViewport.fitPage());
+    // A mask edit can change the page's orientation.
+    useEffect(() => layOutViewports(), [viewSize, width, height]);
+    useEffect(() => resetZoom(), [width, height]);
+    // The trail stays until the page shows its edit.
+    useEffect(() => trailPath.set(EMPTY_PATH), [drawing, trailPath]);
+
+    function beginEdit(firstPoint) {
+        const viewScale = viewport.pageTransform.get().scale;
+        const diameter = tool === 'pen' ? getPenWidth(penThickness, drawing) : brushSize / viewScale;
+        const points = [];
+
+        function addPoint({ x, y }) {
+            points.push({ x, y });
+            // The first point is repeated, because a path without a segment draws nothing.
+            trailPath.set(formatPolyline([firstPoint, ...points]));
+        }
+
+        trailWidth.set(diameter);
+        addPoint(firstPoint);
+        return {
+            move: addPoint,
+            cancel: () => trailPath.set(EMPTY_PATH),
+            finish: () => onEdit(finishEdit({ tool, radius: diameter / 2, points }, { drawing, viewScale })),
+        };
+    }
+
+    const { gesture, shouldIgnoreBack } = useDrawGesture({ viewport, beginAction: beginEdit });
+    useBackHandler(true, () => shouldIgnoreBack() || onBack());
+
+    return {
+        tools: { tool, setTool, penThickness, setPenThickness, brushSize, setBrushSize },
+        surface: { viewport, gesture, trailPath, trailWidth, setViewSize },
+    };
+}
