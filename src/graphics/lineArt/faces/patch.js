@@ -1,0 +1,88 @@
+import { getImageSize } from '../pixels/renderer';
+import { getMedian } from './series';
+
+/** The square of face space that holds the head, with its ears and hairline. */
+export const PATCH_AREA = { left: -100, top: -115, size: 200 };
+
+// The color of a patch pixel is its log lightness, redness and yellowness, each 0-1. A shadow shifts only the first,
+// and by the same amount on dark and on light skin.
+const COLOR_SHADER = `
+uniform shader photo;
+half4 main(float2 position) {
+    float3 rgb = photo.eval(position).rgb + 0.04;
+    float lightness = 1.0 + log(dot(rgb, float3(0.35, 0.53, 0.12)) / 1.04) / 3.26;
+    float2 chroma = (rgb.rg - rgb.gb) / (rgb.r + rgb.g + rgb.b + 0.05);
+    return half4(lightness, 0.4 + 1.2 * chroma, 1.0);
+}`;
+
+/** Renders the PATCH_AREA of `image`, which covers a picture of `pictureSize`, with the face upright. */
+export function renderAlignedImage(renderer, image, pictureSize, space, pixelSize) {
+    const { Skia, FilterMode, MipmapMode, TileMode } = renderer.skia;
+    const imageSize = getImageSize(image);
+    return renderer.renderImage({ width: pixelSize, height: pixelSize }, (canvas, paint) => {
+        const matrix = Skia.Matrix().scale(pictureSize.width / imageSize.width, pictureSize.height / imageSize.height);
+        const shader = image.makeShaderOptions(
+            TileMode.Clamp,
+            TileMode.Clamp,
+            FilterMode.Linear,
+            MipmapMode.None,
+            matrix,
+        );
+        paint.setShader(shader);
+        canvas.scale(pixelSize / PATCH_AREA.size, pixelSize / PATCH_AREA.size);
+        canvas.translate(-PATCH_AREA.left, -PATCH_AREA.top);
+        canvas.scale(1 / space.scale, 1 / space.scale);
+        canvas.rotate(-space.rollDegrees, 0, 0);
+        canvas.translate(-space.origin.x, -space.origin.y);
+        canvas.drawPaint(paint);
+        shader.dispose();
+    });
+}
+
+/** Returns a function that gives one channel (0-1) of an aligned image at a position in face space. */
+export function createSampler({ width, data }, channel) {
+    const { left, top, size } = PATCH_AREA;
+    const density = width / size;
+    const lastIndex = width - 1;
+    return (x, y) => {
+        let column = ((x - left) * density) | 0;
+        let row = ((y - top) * density) | 0;
+        column = column < 0 ? 0 : column > lastIndex ? lastIndex : column;
+        row = row < 0 ? 0 : row > lastIndex ? lastIndex : row;
+        return data[4 * (row * width + column) + channel] / 255;
+    };
+}
+
+/** Reads the photo around one face. */
+export function readPatch(renderer, picture, space, pixelSize) {
+    const photo = renderAlignedImage(renderer, picture.image, picture, space, pixelSize);
+    const image = renderer.runShader(COLOR_SHADER, [renderer.blurImage(photo, 0.6)]);
+    const pixelMap = renderer.readPixelMap(image);
+    const [getLightness, getRedness, getYellowness] = [0, 1, 2].map((channel) => createSampler(pixelMap, channel));
+
+    /** Returns `[lightness, redness, yellowness]` around a point. */
+    function getColor({ x, y }) {
+        const color = [0, 0, 0];
+        for (let corner = 0; corner < 4; corner += 1) {
+            const sampleX = x + (corner & 1 ? 1.2 : -1.2);
+            const sampleY = y + (corner & 2 ? 1.2 : -1.2);
+            color[0] += getLightness(sampleX, sampleY) / 4;
+            color[1] += getRedness(sampleX, sampleY) / 4;
+            color[2] += getYellowness(sampleX, sampleY) / 4;
+        }
+        return color;
+    }
+
+    function getMedianColor(points) {
+        const colors = points.map(getColor);
+        return [0, 1, 2].map((channel) => getMedian(colors.map((color) => color[channel])));
+    }
+
+    /** Returns the contrast between the points at `dx`, `dy` before and after a position. */
+    function getEdge(x, y, dx, dy) {
+        const lightnessStep = getLightness(x + dx, y + dy) - getLightness(x - dx, y - dy);
+        const rednessStep = getRedness(x + dx, y + dy) - getRedness(x - dx, y - dy);
+        return Math.abs(lightnessStep) + 2 * Math.abs(rednessStep);
+    }
+    return { image, getLightness, getRedness, getYellowness, getColor, getMedianColor, getEdge };
+}

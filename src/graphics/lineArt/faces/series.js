@@ -1,0 +1,52 @@
+import { clamp } from '../../../utilities/clamp';
+
+/** Returns the numbers from `start` to `end`, both included, that are `step` apart. */
+export function createRange(start, end, step = 1) {
+    return Array.from({ length: Math.floor((end - start) / step + 1e-6) + 1 }, (_, index) => start + index * step);
+}
+
+export const getMean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
+
+export function getQuantile(values, share) {
+    return [...values].sort((first, second) => first - second)[Math.round(share * (values.length - 1))];
+}
+
+export const getMedian = (values) => getQuantile(values, 0.5);
+
+/** Returns 0 at `start` and before it, 1 at `end` and beyond it, and a linear ramp between them. */
+export const getRamp = (value, start, end) => clamp((value - start) / (end - start), 0, 1);
+
+export const interpolateValues = (first, second, share) => first + share * (second - first);
+
+/** Returns the value at `share` (0-1) of the way through `values`. */
+export function interpolateSeries(values, share) {
+    const position = share * (values.length - 1);
+    const index = Math.min(values.length - 2, Math.floor(position));
+    return interpolateValues(values[index], values[index + 1], position - index);
+}
+
+/** Applies a 1-2-1 filter `passCount` times. */
+export function smoothSeries(values, passCount, isCyclic = false) {
+    const smoothed = [...values];
+    const lastIndex = values.length - 1;
+    for (let pass = 0; pass < passCount; pass += 1) {
+        let previous = smoothed[isCyclic ? lastIndex : 0];
+        const afterLast = smoothed[isCyclic ? 0 : lastIndex];
+        for (let index = 0; index <= lastIndex; index += 1) {
+            const value = smoothed[index];
+            smoothed[index] = (previous + 2 * value + (index < lastIndex ? smoothed[index + 1] : afterLast)) / 4;
+            previous = value;
+        }
+    }
+    return smoothed;
+}
+
+/** Returns `{ item, score }` for the item with the highest score. */
+export function findBest(items, getScore) {
+    let best = { item: items[0], score: -Infinity };
+    for (const item of items) {
+        const score = getScore(item);
+        best = score > best.score ? { item, score } : best;
+    }
+    return best;
+}

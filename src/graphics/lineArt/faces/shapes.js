@@ -1,0 +1,53 @@
+import { interpolatePoints } from '../../drawing/curves';
+import { getMean } from './series';
+
+export const movePoint = ({ x, y }, dx, dy) => ({ x: x + dx, y: y + dy });
+
+export const getCentroid = (points) => ({ x: getMean(points.map(({ x }) => x)), y: getMean(points.map(({ y }) => y)) });
+
+export const reverseCurve = (points) => [...points].reverse();
+
+/** Returns the curve at `share` of the way from `first` to `second`, which have the same number of points. */
+export const blendCurves = (first, second, share) =>
+    first.map((point, index) => interpolatePoints(point, second[index], share));
+
+/** Moves the middle of a curve down by `distance`, and keeps its ends. */
+export const bendCurve = (points, distance) =>
+    points.map((point, index) => movePoint(point, 0, distance * Math.sin((Math.PI * index) / (points.length - 1))));
+
+export function createEllipse(center, radiusX, radiusY, pointCount = 24) {
+    return Array.from({ length: pointCount }, (_, index) => {
+        const angle = (2 * Math.PI * index) / pointCount;
+        return movePoint(center, radiusX * Math.cos(angle), radiusY * Math.sin(angle));
+    });
+}
+
+/** Returns the y of a roughly horizontal curve at `x`, or that of its nearer end. */
+export function getCurveY(points, x) {
+    for (let index = 1; index < points.length; index += 1) {
+        const start = points[index - 1];
+        const end = points[index];
+        if (start.x > x !== end.x > x) {
+            return start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x);
+        }
+    }
+    const last = points[points.length - 1];
+    return Math.abs(x - points[0].x) < Math.abs(x - last.x) ? points[0].y : last.y;
+}
+
+/** Returns how far the middle of a curve hangs below the line between its ends. */
+export const getSag = (points) => points[points.length >> 1].y - (points[0].y + points[points.length - 1].y) / 2;
+
+export function findNearestIndex(points, { x, y }) {
+    let nearestIndex = 0;
+    let minSquare = Infinity;
+    for (let index = 0; index < points.length; index += 1) {
+        const dx = points[index].x - x;
+        const dy = points[index].y - y;
+        if (dx * dx + dy * dy < minSquare) {
+            minSquare = dx * dx + dy * dy;
+            nearestIndex = index;
+        }
+    }
+    return nearestIndex;
+}
