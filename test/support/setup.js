@@ -23,3 +23,11 @@ timeoutManager.setTimeoutProvider({
 
 // The manager is global, and each test launches the app in the foreground.
 beforeEach(() => focusManager.setFocused(true));
+
+// CanvasKit loads outside Jest's sandbox, so its `instanceof` checks refuse gradient colors that were made inside it.
+const { Shader, BLACK } = globalThis.CanvasKit;
+for (const name of ['MakeLinearGradient', 'MakeRadialGradient']) {
+    const makeGradient = Shader[name];
+    Shader[name] = (start, end, colors, ...options) =>
+        makeGradient(start, end, BLACK.constructor.from(colors.flatMap((color) => [...color])), ...options);
+}
