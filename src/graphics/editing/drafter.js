@@ -9,6 +9,7 @@ import { createPicture } from '../subject/createPicture';
 import { applyLineEdits } from './applyLineEdits';
 import { describeLayout, describeMask } from './describePage';
 import { placeLineEdits } from './editAnchors';
+import { createEditCache } from './editCache';
 import { getPhotoSize } from './photoTransform';
 import { createStageCache } from './stageCache';
 
@@ -77,15 +78,17 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
         }
         const composition = await cache.getResult('composition', [figure, sceneId, lettering, orientation], () => {
             const page = composePage(figure, { sceneId, lettering, orientation, hasManualCrop });
-            return { drawing: page.drawing, layout: describeLayout({ photoSize, picture, page, recipe }) };
+            const layout = describeLayout({ photoSize, picture, page, recipe });
+            const applyEdits = (drawing, newEdits) =>
+                applyLineEdits(drawing, placeLineEdits(newEdits, layout), layout.frame);
+            return { layout, getDrawing: createEditCache(page.drawing, applyEdits) };
         });
         return cache.getResult('page', [composition, edits], () => {
-            const { layout } = composition;
-            const drawing = applyLineEdits(composition.drawing, placeLineEdits(edits, layout), layout.frame);
+            const drawing = composition.getDrawing(edits);
             return {
                 drawing,
                 lineArt: formatLineArt(drawing),
-                layout,
+                layout: composition.layout,
                 mask: describeMask({ photoSize, picture, framing }),
                 hasBackground: figure.hasBackground,
                 edgeRatio: figure.edgeRatio,

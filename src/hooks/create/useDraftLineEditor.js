@@ -18,6 +18,7 @@ export function useDraftLineEditor({ page, recipe, image, updateRecipe }, onBack
         drawing,
         maskSize: mask.size,
         onEdit: (edit) => history.addEdit(anchorEdit(edit)),
+        onUndo: history.undoEdit,
         onBack,
     });
     const artwork = { lineArt, isInverted: recipe.filter.invert, image, photoTransform: layout.photoTransform, mask };

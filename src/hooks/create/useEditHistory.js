@@ -12,8 +12,10 @@ export function useEditHistory({ lastEdit, onAdd, onRemove }) {
             setUndoneEdits([]);
         },
         undoEdit() {
-            onRemove(lastEdit);
-            setUndoneEdits([...undoneEdits, lastEdit]);
+            if (lastEdit) {
+                onRemove(lastEdit);
+                setUndoneEdits([...undoneEdits, lastEdit]);
+            }
         },
         redoEdit() {
             onAdd(undoneEdits.at(-1));

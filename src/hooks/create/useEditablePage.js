@@ -1,6 +1,8 @@
 import * as skia from '@shopify/react-native-skia';
 import { useCallback } from 'react';
 import { parseLineArt } from '../../graphics/drawing/parseLineArt';
+import { applyLineEdits } from '../../graphics/editing/applyLineEdits';
+import { createEditCache } from '../../graphics/editing/editCache';
 import { decodeImage } from '../../graphics/page/decodeImage';
 import { storedRecipeSchema } from '../../utilities/create/recipe';
 import { useServices } from '../useServices';
@@ -17,7 +19,7 @@ async function readSource({ readRecipe, readPhoto }, pageId) {
 
 async function readEditablePage(pagesState, pageId, onSourceError) {
     const lineArt = await pagesState.readLineArt(pageId);
-    const drawing = parseLineArt(lineArt);
+    const savedDrawing = parseLineArt(lineArt);
     const colorLayerBytes = await pagesState.readColorLayer(pageId);
     const colorLayer = colorLayerBytes && decodeImage(skia, colorLayerBytes);
     // The lines can be edited without the photo.
@@ -25,7 +27,9 @@ async function readEditablePage(pagesState, pageId, onSourceError) {
     return {
         id: pageId,
         isInverted: pagesState.pages.find(({ id }) => id === pageId).filter.invert,
-        drawing,
+        getDrawing: createEditCache(savedDrawing, (drawing, edits) =>
+            applyLineEdits(drawing, edits, source?.recipe.layout.frame),
+        ),
         colorLayer,
         recipe: source?.recipe,
         image: source?.image,

@@ -13,9 +13,9 @@ const EMPTY_PATH = 'M0 0';
 
 /**
  * The tools, zoom and gestures of Edit lines. `onEdit` receives each finished gesture in the units of `drawing`, or in
- * those of `maskSize` for a mask tool. Android Back calls `onBack`.
+ * those of `maskSize` for a mask tool. A two-finger tap calls `onUndo`, and Android Back `onBack`.
  */
-export function useLineEditor({ drawing, maskSize, onEdit, onBack }) {
+export function useLineEditor({ drawing, maskSize, onEdit, onUndo, onBack }) {
     const [tool, setTool] = useState('pen');
     const [penThickness, setPenThickness] = useState(DEFAULT_PEN_THICKNESS);
     const [brushSize, setBrushSize] = useState(DEFAULT_BRUSH_SIZE);
@@ -58,7 +58,7 @@ export function useLineEditor({ drawing, maskSize, onEdit, onBack }) {
         };
     }
 
-    const { gesture, shouldIgnoreBack } = useDrawGesture({ viewport, beginAction: beginEdit });
+    const { gesture, shouldIgnoreBack } = useDrawGesture({ viewport, beginAction: beginEdit, onTwoFingerTap: onUndo });
     useBackHandler(true, () => shouldIgnoreBack() || onBack());
 
     return {

@@ -1,7 +1,6 @@
 import * as skia from '@shopify/react-native-skia';
 import { useMemo, useState } from 'react';
 import { formatLineArt } from '../../graphics/drawing/formatLineArt';
-import { applyLineEdits } from '../../graphics/editing/applyLineEdits';
 import { anchorLineEdit } from '../../graphics/editing/editAnchors';
 import { encodeThumbnail } from '../../graphics/page/renderPage';
 import { CREATE_PAGE_FAILURE } from '../pages/useCreatePage';
@@ -17,7 +16,7 @@ export function useSavedLineEditor(page, onClose) {
     const layout = recipe?.layout;
     const saveLineArt = useStoreState('pages', (state) => state.saveLineArt);
     const [edits, setEdits] = useState([]);
-    const drawing = useMemo(() => applyLineEdits(page.drawing, edits, layout?.frame), [page, edits, layout]);
+    const drawing = page.getDrawing(edits);
     const lineArt = useMemo(() => formatLineArt(drawing), [drawing]);
     const artwork = { lineArt, isInverted, colorLayer, image, photoTransform: layout?.photoTransform };
     const confirmDiscard = useConfirmDiscard(edits.length > 0 && 'Your changes to the lines will be lost.');
@@ -37,7 +36,7 @@ export function useSavedLineEditor(page, onClose) {
         onRemove: () => setEdits((current) => current.slice(0, -1)),
     });
     const onBack = () => isSaving || confirmDiscard(onClose);
-    const editor = useLineEditor({ drawing, onEdit: history.addEdit, onBack });
+    const editor = useLineEditor({ drawing, onEdit: history.addEdit, onUndo: history.undoEdit, onBack });
 
     return { ...editor, history, artwork, onBack, isSaving, onDone: edits.length > 0 ? saveEdits : onClose };
 }
