@@ -16,6 +16,7 @@ import { createDeviceServices } from './src/services/deviceServices';
 import { createReminders } from './src/services/reminders';
 import { createSecrets } from './src/services/secrets';
 import { createSecureStorage } from './src/services/secureStorage';
+import { createSessionStorage } from './src/services/sessionStorage';
 import { readSettings } from './src/services/settings';
 import { createSocialSignIn } from './src/services/socialSignIn';
 import { createSubscription } from './src/services/subscription';
@@ -24,8 +25,10 @@ import { createUserProfile } from './src/services/userProfile';
 const settings = readSettings();
 const crashReporter = createCrashReporter(settings.sentryDsn);
 
+const secureStorage = createSecureStorage();
+const persistence = getReactNativePersistence(createSessionStorage({ secureStorage, storage: AsyncStorage }));
 const firebaseApp = initializeApp(settings.firebase);
-const auth = createAuth(initializeAuth(firebaseApp, { persistence: getReactNativePersistence(AsyncStorage) }));
+const auth = createAuth(initializeAuth(firebaseApp, { persistence }));
 const api = createApi({ baseUrl: settings.functionsUrl, getIdToken: auth.getIdToken });
 const appleTokenApi = createAppleTokenApi({
     apiKey: settings.firebase.apiKey,
@@ -42,7 +45,7 @@ const services = {
     crashReporter,
     reminders: createReminders(),
     secrets,
-    secureStorage: createSecureStorage(),
+    secureStorage,
     socialSignIn: createSocialSignIn({ googleClientIds: settings.google, secrets, appleTokenApi }),
     subscription: createSubscription({
         store: Platform.OS === 'ios' ? 'apple' : 'google',

@@ -6,16 +6,16 @@ import { getReactNativePersistence } from 'firebase/auth';
 import App from '../App';
 import { createReminders } from '../src/services/reminders';
 import { createSecureStorage } from '../src/services/secureStorage';
+import { createSessionStorage } from '../src/services/sessionStorage';
 import { addDevMenuItems } from './devMenu';
 import { createDevServices } from './devServices';
 
 // The backend runs on the same machine as the Expo dev server.
 const [host] = Constants.expoConfig.hostUri.split(':');
 
-const services = createDevServices(
-    { host, persistence: getReactNativePersistence(AsyncStorage) },
-    { reminders: createReminders(), secureStorage: createSecureStorage() },
-);
+const secureStorage = createSecureStorage();
+const persistence = getReactNativePersistence(createSessionStorage({ secureStorage, storage: AsyncStorage }));
+const services = createDevServices({ host, persistence }, { reminders: createReminders(), secureStorage });
 addDevMenuItems(services);
 
 registerRootComponent(() => <App services={services} />);

@@ -6,7 +6,7 @@
 import './support/nodeFetch';
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { googleSignInModule } from './support/nativeModules';
+import { googleSignInModule, keychainItems } from './support/nativeModules';
 import { getBackendUrls } from '../dev/ports';
 import { createEmail, createReceipt } from './support/backend';
 import { loadRootComponent } from './support/loadRootComponent';
@@ -35,7 +35,7 @@ function redirectHttpsToEmulator() {
         nodeFetch(typeof resource === 'string' ? resource.replace('https:/', authUrl) : resource, options);
 }
 
-test('the production root takes a new user from the Tour to Home', async () => {
+test('the production root takes a new user from the Tour to Home, with the session in secure storage', async () => {
     const expected = EXPECTED_BY_PLATFORM[Platform.OS];
     const idToken = JSON.stringify({ sub: createEmail() });
     googleSignInModule.signIn.mockResolvedValue({ idToken });
@@ -51,4 +51,5 @@ test('the production root takes a new user from the Tour to Home', async () => {
     await pressControl('Subscribe');
 
     expect(await screen.findByText('Make your first page')).toBeVisible();
+    expect([...keychainItems.keys()]).toEqual([expect.stringMatching(/^firebase_authUser/)]);
 });

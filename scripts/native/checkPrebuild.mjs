@@ -23,6 +23,9 @@ const EXPECTED_IOS_USAGE_DESCRIPTIONS = [
     'NSPhotoLibraryUsageDescription',
 ];
 
+const ASYNC_STORAGE_SOURCE_DIRECTORY =
+    'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage';
+
 const projectDirectory = mkdtempSync(join(tmpdir(), 'linnet-prebuild-'));
 const readGeneratedFile = (path) => readFileSync(join(projectDirectory, path), 'utf8');
 
@@ -71,11 +74,49 @@ test('iOS describes only the permissions in use', () => {
     assert.deepEqual(keys.sort(), EXPECTED_IOS_USAGE_DESCRIPTIONS);
 });
 
+for (const [fileName, section] of [
+    ['backup_rules.xml', 'full-backup-content'],
+    ['data_extraction_rules.xml', 'cloud-backup'],
+    ['data_extraction_rules.xml', 'device-transfer'],
+]) {
+    test(`Android's ${section} has the records and page files, and nothing else`, () => {
+        const [, sectionXml] = readGeneratedFile(`android/app/src/main/res/xml/${fileName}`).split(section);
+
+        assert.deepEqual(sectionXml.match(/<\w.*>/g), [
+            '<include domain="database" path="RKStorage" />',
+            '<include domain="file" path="pages" />',
+        ]);
+    });
+}
+
+test('AsyncStorage uses the database that the backup rules name', () => {
+    const source = readGeneratedFile(`${ASYNC_STORAGE_SOURCE_DIRECTORY}/ReactDatabaseSupplier.java`);
+
+    assert.match(source, /DATABASE_NAME = "RKStorage"/);
+    assert.doesNotMatch(readGeneratedFile('android/gradle.properties'), /AsyncStorage_useNextStorage/);
+});
+
 for (const [description, path, pattern] of [
     ['the Android application id', 'android/app/build.gradle', /applicationId 'com\.linnetapp\.linnet'/],
     ['the Android URL scheme', 'android/app/src/main/AndroidManifest.xml', /<data android:scheme="linnet"\/>/],
     ['the Android notification icon', 'android/app/src/main/AndroidManifest.xml', /@drawable\/notification_icon/],
     ['the R8 rule that Skia requires', 'android/app/proguard-rules.pro', /-keep class com\.shopify\.reactnative\.skia/],
+    ['Android backup on', 'android/app/src/main/AndroidManifest.xml', /allowBackup="true"/],
+    [
+        'the backup rules up to Android 11',
+        'android/app/src/main/AndroidManifest.xml',
+        /fullBackupContent="@xml\/backup_rules"/,
+    ],
+    [
+        'the backup rules from Android 12',
+        'android/app/src/main/AndroidManifest.xml',
+        /dataExtractionRules="@xml\/data_extraction_rules"/,
+    ],
+    [
+        'iOS backups to include the records',
+        'ios/Linnet/Info.plist',
+        /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/,
+    ],
     ['the iOS bundle identifier', 'ios/Linnet.xcodeproj/project.pbxproj', /IDENTIFIER = "?com\.linnetapp\.linnet/],
     ['the iOS URL scheme', 'ios/Linnet/Info.plist', /<string>linnet<\/string>/],
     [

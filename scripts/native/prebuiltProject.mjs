@@ -4,7 +4,7 @@ import { cpSync, existsSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 const { readAndroidManifestAsync } = configPlugins.AndroidConfig.Manifest;
-const PREBUILD_INPUTS = ['app.config.js', 'app.json', 'assets', 'index.js', 'modules', 'package.json'];
+const PREBUILD_INPUTS = ['app.config.js', 'app.json', 'assets', 'index.js', 'modules', 'package.json', 'plugins'];
 
 function runTool(projectDirectory, toolName, toolArguments) {
     return execFileSync(resolve('node_modules/.bin', toolName), toolArguments, {

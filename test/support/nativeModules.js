@@ -7,6 +7,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 
+export const keychainItems = new Map();
+
 export const googleSignInModule = {
     getConstants: () => ({ SIGN_IN_CANCELLED: 'cancelled' }),
     configure: async () => {},
@@ -31,5 +33,10 @@ Object.assign(globalThis.expo.modules, {
     ExpoNotificationChannelGroupManager: {},
     // Its mocks of these two resolve to undefined, which a phone never does.
     ExpoNotificationPermissionsModule: { getPermissionsAsync: async () => ({ granted: false }) },
-    ExpoSecureStore: { getValueWithKeyAsync: async () => null, deleteValueWithKeyAsync: async () => {} },
+    ExpoSecureStore: {
+        AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
+        getValueWithKeyAsync: async (key) => keychainItems.get(key)?.value ?? null,
+        setValueWithKeyAsync: async (value, key, options) => keychainItems.set(key, { value, ...options }),
+        deleteValueWithKeyAsync: async (key) => keychainItems.delete(key),
+    },
 });
