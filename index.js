@@ -12,6 +12,7 @@ import { createAppleTokenApi } from './src/api/appleTokenApi';
 import { createAppLock } from './src/services/appLock';
 import { createAuth } from './src/services/auth';
 import { createCrashReporter } from './src/services/crashReporter';
+import { createDeviceInference } from './src/services/deviceInference';
 import { createDeviceServices } from './src/services/deviceServices';
 import { createReminders } from './src/services/reminders';
 import { createSecrets } from './src/services/secrets';
@@ -43,6 +44,7 @@ const services = {
     appLock: createAppLock(),
     auth,
     crashReporter,
+    inference: createDeviceInference(),
     reminders: createReminders(),
     secrets,
     secureStorage,

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 import App from '../App';
+import { createDeviceInference } from '../src/services/deviceInference';
 import { createReminders } from '../src/services/reminders';
 import { createSecureStorage } from '../src/services/secureStorage';
 import { createSessionStorage } from '../src/services/sessionStorage';
@@ -15,7 +16,10 @@ const [host] = Constants.expoConfig.hostUri.split(':');
 
 const secureStorage = createSecureStorage();
 const persistence = getReactNativePersistence(createSessionStorage({ secureStorage, storage: AsyncStorage }));
-const services = createDevServices({ host, persistence }, { reminders: createReminders(), secureStorage });
+const services = createDevServices(
+    { host, persistence },
+    { inference: createDeviceInference(), reminders: createReminders(), secureStorage },
+);
 addDevMenuItems(services);
 
 registerRootComponent(() => <App services={services} />);

@@ -64,6 +64,17 @@ test('the iOS print dialog starts single-sided', () => {
     assert.deepEqual(source.match(/printInfo\.duplex = .*/g), ['printInfo.duplex = UIPrintInfo.Duplex.none']);
 });
 
+for (const [platform, field, pattern] of [
+    ['android', 'packageInstance', /new OnnxruntimePackage\(\)/],
+    ['ios', 'podspecPath', /onnxruntime-react-native\.podspec$/],
+]) {
+    test(`${platform} links ONNX Runtime`, () => {
+        const { dependencies } = runAutolinking(projectDirectory, 'react-native-config', platform);
+
+        assert.match(dependencies['onnxruntime-react-native'].platforms[platform][field], pattern);
+    });
+}
+
 test('Android requests only the permissions in use', async () => {
     assert.deepEqual(await getAndroidPermissions(projectDirectory), EXPECTED_ANDROID_PERMISSIONS);
 });
@@ -117,6 +128,7 @@ for (const [description, path, pattern] of [
         'ios/Linnet/Info.plist',
         /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/,
     ],
+    ['the R8 rule that ONNX Runtime requires', 'android/app/proguard-rules.pro', /-keep class ai\.onnxruntime/],
     ['the iOS bundle identifier', 'ios/Linnet.xcodeproj/project.pbxproj', /IDENTIFIER = "?com\.linnetapp\.linnet/],
     ['the iOS URL scheme', 'ios/Linnet/Info.plist', /<string>linnet<\/string>/],
     [
