@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
+import { createBrowserArchivePicker } from './browser/archivePicker';
+import { createBrowserFileCache } from './browser/fileCache';
 import { loadBrowserMediaStore } from './browser/mediaStore';
 import { createBrowserPhotoDecoder } from './browser/photoDecoder';
 import { createBrowserPrinter } from './browser/printer';
@@ -17,6 +19,8 @@ async function startPreview() {
     const services = createDevServices(
         { host: location.hostname, persistence: browserLocalPersistence },
         {
+            archivePicker: createBrowserArchivePicker(),
+            fileCache: createBrowserFileCache(),
             imageEncoder: createInlineImageEncoder(),
             mediaStore: await loadBrowserMediaStore(),
             photoDecoder: createBrowserPhotoDecoder(),

@@ -40,7 +40,7 @@ export function createFunctions({ getSettings, storeVerifiers }) {
 
     const mailer = createMailer(getSettings);
     const rateLimiter = createRateLimiter({ rateLimitRepository });
-    const accountService = createAccountService({ accountRepository, entitlementRepository });
+    const accountService = createAccountService({ accountRepository, entitlementRepository, rateLimiter });
     const entitlementService = createEntitlementService({ entitlementRepository, storeVerifiers });
     const quizService = createQuizService({ quizRepository });
     const signInService = createSignInService({ accountRepository, signInCodeRepository, rateLimiter, mailer });

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 const emptySchema = z.object({});
 
+const uidSchema = z.object({ uid: z.string().min(1).max(128) });
+
 const purchaseSchema = z.object({
     store: z.enum(['apple', 'google']),
     // An Apple receipt, the longer kind, is about 6,000 characters.
@@ -19,5 +21,10 @@ export function createAccountController({ createEndpoint, accountService, entitl
         ),
 
         deleteAccount: createEndpoint({ bodySchema: emptySchema }, ({ uid }) => accountService.deleteAccount(uid)),
+
+        // Public, because a device that missed the response to deleteAccount no longer has a valid token.
+        getAccountStatus: createEndpoint({ isPublic: true, bodySchema: uidSchema }, ({ body, ipAddress }) =>
+            accountService.getAccountStatus(body.uid, ipAddress),
+        ),
     };
 }

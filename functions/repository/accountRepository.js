@@ -25,6 +25,11 @@ export function createAccountRepository({ auth, firestore }) {
 
         deleteUserRecords: (uid) => firestore.recursiveDelete(firestore.collection('users').doc(uid)),
 
+        async hasUser(uid) {
+            const { users } = await auth.getUsers([{ uid }]);
+            return users.length > 0;
+        },
+
         async deleteUser(uid) {
             try {
                 await auth.deleteUser(uid);

@@ -6,5 +6,10 @@ export function createAccountApi(httpClient) {
         async deleteAccount() {
             await httpClient.post('deleteAccount', {});
         },
+
+        async isAccountDeleted(uid) {
+            const { data } = await httpClient.post('getAccountStatus', { uid });
+            return data.isDeleted === true;
+        },
     };
 }

@@ -1,13 +1,16 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../styles/theme';
+import { useWindowLayout } from '../styles/useWindowLayout';
 import AppModal from './AppModal';
 import AppText from './AppText';
 import Button from './Button';
+import StateIllustration from './StateIllustration';
 
 /** Visible while mounted. `actions` is a list of Button props; Android Back calls `onDismiss`. */
-export default function Dialog({ title, message, children, actions = [], onDismiss }) {
+export default function Dialog({ icon, title, message, children, actions = [], onDismiss }) {
     const { top, bottom } = useSafeAreaInsets();
+    const { isShort } = useWindowLayout();
     return (
         <AppModal onDismiss={onDismiss}>
             <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -18,6 +21,11 @@ export default function Dialog({ title, message, children, actions = [], onDismi
                         keyboardShouldPersistTaps="handled"
                         bounces={false}
                     >
+                        {icon && !isShort && (
+                            <View style={styles.illustration}>
+                                <StateIllustration icon={icon} />
+                            </View>
+                        )}
                         <AppText role="heading" variant="heading" isCentered>
                             {title}
                         </AppText>
@@ -56,5 +64,6 @@ const styles = StyleSheet.create({
         borderBottomColor: colors.accent,
     },
     content: { padding: spacing.xl, gap: spacing.md },
+    illustration: { alignItems: 'center' },
     actions: { gap: spacing.sm, marginTop: spacing.xs },
 });

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { recordViewChange } from '../components/DoubleTapGuard';
+import { useLocalCleanup } from '../hooks/account/useLocalCleanup';
 import { useHabitShutdown } from '../hooks/habit/useHabitShutdown';
 import { useStoreState } from '../hooks/useStoreState';
 import { createUserStores } from '../stores/userStores';
@@ -27,6 +28,7 @@ export default function AppNavigator() {
     const { status, user, subscribeToAuth } = useStoreState('session');
     useEffect(() => subscribeToAuth(), [subscribeToAuth]);
     useHabitShutdown(status === 'signedOut');
+    useLocalCleanup();
 
     if (status === 'loading') {
         return null;

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
+import { useLifecycle } from '../hooks/useLifecycle';
 import { useServices } from '../hooks/useServices';
 import { StoresContext, useStores } from '../hooks/useStores';
 import { createQueryClient } from './queryClient';
@@ -17,8 +18,15 @@ export default function StoreScope({ createStores, uid, children }) {
     const stores = useMemo(() => ({ ...parentStores, ...ownStores }), [parentStores, ownStores]);
 
     useEffect(() => {
-        Promise.all(Object.values(ownStores).map((store) => store.getState().load())).then(() => setIsLoaded(true));
+        Promise.all(Object.values(ownStores).map((store) => store.getState().load?.())).then(() => setIsLoaded(true));
     }, [ownStores]);
+
+    useLifecycle((isForeground) => {
+        if (isForeground) {
+            const states = Object.values(ownStores).map((store) => store.getState());
+            states.filter((state) => state.hasLoadFailed).forEach((state) => state.load());
+        }
+    });
 
     if (!isLoaded) {
         return null;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
-import Banner from '../components/Banner';
 import Button from '../components/Button';
 import AppLockBanner from '../components/habit/AppLockBanner';
 import StreakCard from '../components/habit/StreakCard';
 import PageGrid from '../components/pages/PageGrid';
+import PageNotices from '../components/pages/PageNotices';
 import RenameDialog from '../components/pages/RenameDialog';
 import StoredThumbnail from '../components/pages/StoredThumbnail';
 import QuizCard from '../components/quiz/QuizCard';
@@ -16,13 +16,13 @@ import { useAppLockBanner } from '../hooks/habit/useAppLockBanner';
 import { useLockStatus } from '../hooks/habit/useLockStatus';
 import { useStreakSummary } from '../hooks/habit/useStreakSummary';
 import { usePageActions } from '../hooks/pages/usePageActions';
+import { usePageNotices } from '../hooks/pages/usePageNotices';
 import { useSelection } from '../hooks/pages/useSelection';
 import { useQuizCard } from '../hooks/quiz/useQuizCard';
 import { useServices } from '../hooks/useServices';
 import { useStoreState } from '../hooks/useStoreState';
 import { sizes, spacing } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
-import { formatCount } from '../utilities/formatCount';
 
 function DailyCards({ onNewPage }) {
     const appLockBanner = useAppLockBanner();
@@ -48,8 +48,9 @@ function DailyCards({ onNewPage }) {
 
 export default function HomeScreen({ navigation }) {
     const { mediaStore } = useServices();
-    const { status, pages, damagedCount, load, renamePage } = useStoreState('pages');
+    const { status, pages, load, renamePage } = useStoreState('pages');
     const { isShort } = useWindowLayout();
+    const pageNotices = usePageNotices();
     const selection = useSelection();
     const [pageToRename, setPageToRename] = useState(null);
     const showPageActions = usePageActions({ onRename: setPageToRename });
@@ -66,13 +67,7 @@ export default function HomeScreen({ navigation }) {
                     <Button variant="text" label="Select" onPress={() => selection.selectIds([])} />
                 )}
             </View>
-            {damagedCount > 0 && (
-                <Banner
-                    tone="error"
-                    message={`We couldn’t open ${formatCount(damagedCount, 'page')}. Your other pages are safe.`}
-                    style={styles.damagedBanner}
-                />
-            )}
+            <PageNotices {...pageNotices} />
         </View>
     );
 
@@ -129,7 +124,6 @@ const styles = StyleSheet.create({
     cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
     cardColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: spacing.md },
     streakCard: { flexGrow: 1 },
-    damagedBanner: { marginBottom: spacing.sm },
     sectionTitle: {
         minHeight: sizes.touchTarget,
         flexDirection: 'row',

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createArchivePicker } from './archivePicker';
 import { createDevice } from './device';
+import { createFileCache } from './fileCache';
 import { createHaptics } from './haptics';
 import { createImageEncoder } from './imageEncoder';
 import { createLifecycle } from './lifecycle';
@@ -14,9 +16,10 @@ import { createTimePicker } from './timePicker';
 
 /** The services that need neither settings nor a custom native build. */
 export function createDeviceServices() {
-    const sharing = createSharing();
     return {
+        archivePicker: createArchivePicker(),
         device: createDevice(),
+        fileCache: createFileCache(),
         haptics: createHaptics(),
         imageEncoder: createImageEncoder(),
         lifecycle: createLifecycle(),
@@ -24,8 +27,8 @@ export function createDeviceServices() {
         network: createNetwork(),
         photoDecoder: createPhotoDecoder(),
         photoPicker: createPhotoPicker(),
-        printer: createPrinter({ sharing }),
-        sharing,
+        printer: createPrinter(),
+        sharing: createSharing(),
         storage: AsyncStorage,
         swapFiles: createSwapFiles(),
         timePicker: createTimePicker(),

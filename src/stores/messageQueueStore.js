@@ -95,6 +95,7 @@ export function createMessageQueueStore({ services, uid }) {
 
         return {
             messages: [],
+            hasLoadFailed: false,
             // Kept here so that unsent text survives leaving the chat.
             draft: '',
 
@@ -104,9 +105,11 @@ export function createMessageQueueStore({ services, uid }) {
                 try {
                     const messages = sortByQueueIndex((await collection.readAll()).records);
                     lastQueueIndex = messages.at(-1)?.queueIndex ?? 0;
-                    set({ messages });
+                    set({ messages, hasLoadFailed: false });
+                    postNextMessage();
                 } catch (error) {
                     reportError(error);
+                    set({ hasLoadFailed: true });
                 }
             },
 

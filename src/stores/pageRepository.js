@@ -1,9 +1,11 @@
-import { DamagedDataError } from '../utilities/damagedDataError';
-import { PAGE_FILE_NAMES, pageRecordType } from '../utilities/pages/pageSchema';
+import { DamagedDataError, parseJson } from '../utilities/damagedDataError';
+import { listFileFields, PAGE_FILE_NAMES, pageRecordType } from '../utilities/pages/pageSchema';
 import { verifyPng } from '../utilities/pages/pngFile';
 import { createRecordCollection, getUserKey } from './storedRecord';
 
 export const getUserDirectory = (uid) => `pages/${uid}`;
+
+const listPaths = (page) => listFileFields(page).map((field) => page[field]);
 
 /** Reads and writes one user's page records and their files. */
 export function createPageRepository({ storage, mediaStore, device, crashReporter }, uid) {
@@ -11,36 +13,49 @@ export function createPageRepository({ storage, mediaStore, device, crashReporte
     const getDirectory = (pageId) => `${getUserDirectory(uid)}/${pageId}`;
 
     // No record refers to these files, so a failed removal costs only space and is not an error.
-    const removeUnusedFiles = (paths) =>
-        Promise.allSettled(paths.filter(Boolean).map((path) => mediaStore.remove(path)));
+    const removeUnusedFiles = (paths) => Promise.allSettled(paths.map((path) => mediaStore.remove(path)));
+
+    /** Resolves to the bytes at `page[field]`, or to null without such a file. Rejects when they are damaged. */
+    async function readFile(page, field) {
+        if (!page[field]) {
+            return null;
+        }
+        const bytes = await mediaStore.read(page[field]);
+        const checksum = page.checksums[field];
+        if (checksum && checksum !== (await mediaStore.computeChecksum(bytes))) {
+            throw new DamagedDataError(`The file at ${field} does not match its checksum ${checksum}`);
+        }
+        // Files of record version 1 have no checksum. The PNG's own CRCs do the same job, but in JavaScript.
+        if (!checksum && page[field].endsWith('.png')) {
+            verifyPng(bytes);
+        }
+        return bytes;
+    }
+
+    /** Resolves to the bytes of every file of `page`, by path field. */
+    async function readFiles(page) {
+        const readEntry = async (field) => [field, await readFile(page, field)];
+        return Object.fromEntries(await Promise.all(listFileFields(page).map(readEntry)));
+    }
+
+    const readJson = async (page, field) => page[field] && parseJson(await mediaStore.readText(page[field]));
 
     return {
         readAll: collection.readAll,
+        readFile,
+        readFiles,
+        readJson,
 
-        /** Resolves to the bytes at `page[field]`, or to null without such a file. Rejects when they are damaged. */
-        async readFile(page, field) {
-            if (!page[field]) {
-                return null;
-            }
-            const bytes = await mediaStore.read(page[field]);
-            const checksum = page.checksums[field];
-            if (checksum && checksum !== (await mediaStore.computeChecksum(bytes))) {
-                throw new DamagedDataError(`The file at ${field} does not match its checksum ${checksum}`);
-            }
-            // Files of record version 1 have no checksum. The PNG's own CRCs do the same job, but in JavaScript.
-            if (!checksum && page[field].endsWith('.png')) {
-                verifyPng(bytes);
-            }
-            return bytes;
+        async isIntact(page) {
+            const results = await Promise.allSettled([readFiles(page), readJson(page, 'lineArtPath')]);
+            return results.every(({ status }) => status === 'fulfilled');
         },
 
-        readJson: async (page, field) => page[field] && JSON.parse(await mediaStore.readText(page[field])),
-
         /**
-         * Writes `files` (bytes by path field) under new names, then the record, then removes the files that they
-         * replace. An interruption at any step leaves a record whose files all exist.
+         * Writes `files` (bytes by path field) under new names, then the record, then removes the files that only
+         * `oldPage` uses. An interruption at any step leaves a record whose files all exist.
          */
-        async write(page, files = {}) {
+        async write(page, files = {}, oldPage = null) {
             const fields = Object.keys(files).filter((field) => files[field]);
             const pathPrefix = `${getDirectory(page.id)}/${device.createUuid()}`;
             const getNewPath = (field) => `${pathPrefix}-${PAGE_FILE_NAMES[field]}`;
@@ -56,7 +71,9 @@ export function createPageRepository({ storage, mediaStore, device, crashReporte
                 await removeUnusedFiles(fields.map(getNewPath));
                 throw error;
             }
-            await removeUnusedFiles(fields.map((field) => page[field]));
+            if (oldPage) {
+                await removeUnusedFiles(listPaths(oldPage).filter((path) => !listPaths(savedPage).includes(path)));
+            }
             return pageRecordType.schema.parse(savedPage);
         },
 

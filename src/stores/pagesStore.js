@@ -30,6 +30,14 @@ export function createPagesStore({ services, uid }) {
     // Reads share the queue with writes, so a read never opens a file that a save is about to replace.
     const enqueue = createTaskQueue();
 
+    /** A copy of the same age replaces `localPage` only to repair its files. */
+    async function shouldReplacePage(localPage, { updatedAt }) {
+        if (updatedAt === localPage.updatedAt) {
+            return !(await repository.isIntact(localPage));
+        }
+        return updatedAt > localPage.updatedAt;
+    }
+
     return createStore((set, get) => {
         function getPage(pageId) {
             const page = get().pages.find(({ id }) => id === pageId);
@@ -41,8 +49,10 @@ export function createPagesStore({ services, uid }) {
 
         function updatePage(pageId, changes, files) {
             return enqueue(async () => {
-                const updatedAt = new Date().toISOString();
-                const savedPage = await repository.write({ ...getPage(pageId), ...changes, updatedAt }, files);
+                const oldPage = getPage(pageId);
+                // A restore compares updatedAt, so it must increase even when the clock has been set back.
+                const updatedAt = new Date(Math.max(Date.now(), Date.parse(oldPage.updatedAt) + 1)).toISOString();
+                const savedPage = await repository.write({ ...oldPage, ...changes, updatedAt }, files, oldPage);
                 set({ pages: get().pages.map((page) => (page.id === pageId ? savedPage : page)) });
                 return savedPage;
             });
@@ -54,26 +64,34 @@ export function createPagesStore({ services, uid }) {
         async function loadPages() {
             try {
                 const { records, damagedIds } = await repository.readAll();
-                set({ status: 'ready', pages: sortNewestFirst(records), damagedCount: damagedIds.length });
+                set({ status: 'ready', pages: sortNewestFirst(records), damagedIds });
             } catch (error) {
                 crashReporter.reportError(error);
                 set({ status: 'error' });
             }
         }
 
+        const retryFailedLoad = () => get().status === 'error' && loadPages();
+
+        async function listPages() {
+            await retryFailedLoad();
+            if (get().status === 'error') {
+                throw new Error('The stored page records cannot be read');
+            }
+            return get().pages;
+        }
+
         return {
             status: 'loading',
             pages: [],
-            damagedCount: 0,
+            damagedIds: [],
 
             load: () => enqueue(loadPages),
 
             /** `thumbnail` is PNG bytes. The optional `photo` is JPEG bytes, and `recipe` any JSON object. */
             createPage: ({ lineArt, thumbnail, photo, recipe, ...fields }) =>
                 enqueue(async () => {
-                    if (get().status === 'error') {
-                        await loadPages();
-                    }
+                    await retryFailedLoad();
                     const page = await repository.write(createDraft(device.createUuid(), fields), {
                         lineArtPath: encodeJson(lineArt),
                         thumbPath: thumbnail,
@@ -116,10 +134,26 @@ export function createPagesStore({ services, uid }) {
                     set({ pages: get().pages.filter(({ id }) => id !== pageId) });
                 }),
 
-            deleteAllPages: () =>
+            /** Resolves to every stored page. Rejects when `pages` is incomplete because of a failed read. */
+            listPages: () => enqueue(listPages),
+
+            /** Resolves to `{ page, files }` of one revision, where `files` holds bytes by path field. */
+            exportPage: (pageId) =>
+                enqueue(async () => ({ page: getPage(pageId), files: await repository.readFiles(getPage(pageId)) })),
+
+            /** Stores a result of `exportPage` unless the local page is up to date. Resolves to whether it did. */
+            importPage: ({ page, files }) =>
                 enqueue(async () => {
-                    await Promise.all(get().pages.map(({ id }) => repository.remove(id)));
-                    set({ pages: [], damagedCount: 0 });
+                    const localPage = (await listPages()).find(({ id }) => id === page.id);
+                    if (localPage && !(await shouldReplacePage(localPage, page))) {
+                        return false;
+                    }
+                    const savedPage = await repository.write({ ...page, checksums: {} }, files, localPage);
+                    set({
+                        pages: sortNewestFirst([savedPage, ...get().pages.filter(({ id }) => id !== page.id)]),
+                        damagedIds: get().damagedIds.filter((id) => id !== page.id),
+                    });
+                    return true;
                 }),
         };
     });

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { EMPTY_STREAK, streakSchema, updateStreak } from '../utilities/habit/streak';
+import { EMPTY_STREAK, streakRecordType, updateStreak } from '../utilities/habit/streak';
 import { createPersistedSlice } from './persistedSlice';
 import { getUserKey } from './storedRecord';
 
 export function createStreakStore({ services, uid }) {
-    const persistence = { services, key: getUserKey(uid, 'streak'), schema: streakSchema, defaults: EMPTY_STREAK };
+    const persistence = { services, key: getUserKey(uid, 'streak'), ...streakRecordType, defaults: EMPTY_STREAK };
 
     return createStore((set, get) => ({
         ...createPersistedSlice(persistence, set, get),

@@ -1,4 +1,6 @@
 import { createAppLockStore } from './appLockStore';
+import { createBackupStore } from './backup/backupStore';
+import { createDamageNoticeStore } from './damageNoticeStore';
 import { createEntitlementStore } from './entitlementStore';
 import { createMessageQueueStore } from './messageQueueStore';
 import { createPagesStore } from './pagesStore';
@@ -10,8 +12,9 @@ import { createStreakStore } from './streakStore';
 
 /** `context` is `{ services, uid }`. */
 export function createUserStores(context) {
-    return {
+    const stores = {
         appLock: createAppLockStore(context),
+        damageNotice: createDamageNoticeStore(context),
         entitlement: createEntitlementStore(context),
         messageQueue: createMessageQueueStore(context),
         pages: createPagesStore(context),
@@ -21,4 +24,5 @@ export function createUserStores(context) {
         reminder: createReminderStore(context),
         streak: createStreakStore(context),
     };
+    return { ...stores, backup: createBackupStore(context, stores) };
 }

@@ -11,6 +11,7 @@ export function createFakeApi({ entitlement = PREMIUM_ENTITLEMENT } = {}) {
             termsUrl: 'https://functions.example.com/terms',
             privacyUrl: 'https://functions.example.com/privacy',
             deleteAccount: jest.fn(async () => {}),
+            isAccountDeleted: jest.fn(async () => false),
         },
         entitlement: {
             getEntitlement: jest.fn(async () => entitlement),

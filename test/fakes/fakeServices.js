@@ -8,6 +8,7 @@ import { createMemorySwapFiles } from '../../dev/memorySwapFiles';
 import { createTimePicker } from '../../src/services/timePicker';
 import { encodeSamplePhoto, SAMPLE_PHOTO } from '../support/samplePhoto';
 import { createFakeApi } from './fakeApi';
+import { createFakeSharing } from './fakeArchives';
 import { createFakeAuth } from './fakeAuth';
 import { createFakeMediaStore } from './fakeMediaStore';
 import { createFakeSecrets } from './fakeSecrets';
@@ -20,9 +21,11 @@ export function createFakeServices({ api: apiOverrides, ...overrides } = {}) {
     return {
         api,
         appLock: createFakeAppLock(),
+        archivePicker: { pickArchive: jest.fn(async () => null) },
         auth: createFakeAuth(),
         crashReporter: { reportError: jest.fn() },
         device: { createUuid: randomUUID, getRegionCode: () => 'GB', openUrl: jest.fn(), openSettings: jest.fn() },
+        fileCache: { removeOldFiles: jest.fn(async () => {}), removeAllFiles: jest.fn(async () => {}) },
         haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
         imageEncoder: createInlineImageEncoder(),
         lifecycle: createFakeLifecycle(),
@@ -34,11 +37,11 @@ export function createFakeServices({ api: apiOverrides, ...overrides } = {}) {
             takePhoto: jest.fn(async () => ({ status: 'picked', photo: SAMPLE_PHOTO })),
             getPendingPhoto: jest.fn(async () => ({ status: 'cancelled' })),
         },
-        printer: { print: jest.fn(async () => {}), exportPdf: jest.fn(async () => {}) },
+        printer: { print: jest.fn(async () => {}) },
         reminders: createFakeReminders(),
         secrets: createFakeSecrets(),
         secureStorage: createFakeStorage(),
-        sharing: { shareFile: jest.fn(async () => {}) },
+        sharing: createFakeSharing(),
         socialSignIn: createFakeSocialSignIn(),
         storage: createFakeStorage(),
         subscription: createFakeSubscription({ entitlementApi: api.entitlement }),

@@ -66,3 +66,23 @@ test('completes a deletion that failed midway', async () => {
 
     expect(await inspectRecords(user)).toEqual({ hasProfile: false, collectionCount: 0, entitlementCount: 0 });
 });
+
+describe('getAccountStatus without a token', () => {
+    test('reports a deleted account', async () => {
+        const user = await createUser();
+        await callFunction('deleteAccount', {}, user);
+
+        const response = await callFunction('getAccountStatus', { uid: user.uid });
+
+        expect(response.data).toEqual({ isDeleted: true });
+    });
+
+    test('does not report a disabled account as deleted', async () => {
+        const { uid } = await createUser();
+        await auth.updateUser(uid, { disabled: true });
+
+        const response = await callFunction('getAccountStatus', { uid });
+
+        expect(response.data).toEqual({ isDeleted: false });
+    });
+});

@@ -3,7 +3,7 @@
  *
  * @jest-environment-options {"customExportConditions": ["react-native"]}
  */
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { deleteApp, getApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { OFFLINE_ERROR } from '../fakes/fakeApi';
@@ -145,7 +145,20 @@ describe('account deletion', () => {
         await returnToForeground(services);
         await screen.findByLabelText('Sign in with your email');
 
-        expect(services.mediaStore.files.size).toBe(0);
+        await waitFor(() => expect(services.mediaStore.files.size).toBe(0));
+    });
+
+    test('that failed keeps the pages when the session ends later', async () => {
+        const { user, services } = await launchAsSubscriber();
+        jest.spyOn(services.api.account, 'deleteAccount').mockRejectedValueOnce(OFFLINE_ERROR);
+        await deleteAccount();
+        await pressControl('Delete account');
+        await pressControl('Keep my account');
+
+        await act(() => services.auth.signOut());
+        await signInByMail(user.email);
+
+        expect(await screen.findByText('Garden')).toBeVisible();
     });
 
     test('on another device signs this device out', async () => {

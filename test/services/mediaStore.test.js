@@ -5,6 +5,8 @@ import { createFakeServices } from '../fakes/fakeServices';
 import { SQUARE_LINE_ART } from '../support/sampleLineArt';
 import { loadStoredPages, seedPage } from '../support/seedPage';
 
+jest.mock('expo-crypto', () => require('../fakes/fakeExpoCrypto'));
+
 // The real store runs on the in-memory native module that expo-file-system ships for Jest.
 describe.each([
     ['real', createMediaStore],
@@ -25,6 +27,20 @@ describe.each([
         await store.removeDirectory('removed');
 
         await expect(store.read('removed/nested/file.png')).rejects.toThrow();
+    });
+
+    test('reads text as UTF-8', async () => {
+        const store = createStore();
+
+        await store.save('text/file.json', new TextEncoder().encode('Zoë'));
+
+        expect(await store.readText('text/file.json')).toBe('Zoë');
+    });
+
+    test('computes the SHA-256 of bytes', async () => {
+        expect(await createStore().computeChecksum(new TextEncoder().encode('abc'))).toBe(
+            'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+        );
     });
 
     test('accepts the removal of a missing file', async () => {

@@ -7,10 +7,10 @@ import { useStoreState } from '../useStoreState';
 /** The signed-in user, and the two actions that end the session. Both ask first. */
 export function useAccount() {
     const { subscription } = useServices();
-    const { user, signOut, deleteAccount } = useStoreState('session');
-    const deleteAllPages = useStoreState('pages', (state) => state.deleteAllPages);
+    const { user, signOut } = useStoreState('session');
+    const deleteAccount = useStoreState('accountDeletion', (state) => state.deleteAccount);
     const { confirm } = useDialog();
-    const actions = { signOut, deleteAccount: () => deleteAccount({ deleteAllPages }) };
+    const actions = { signOut, deleteAccount };
     const [startAction, { variables: actionName, isPending, error }] = useAction((name) => actions[name](), {
         isExpectedError: findErrorNotice,
     });

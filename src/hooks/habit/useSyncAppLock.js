@@ -11,5 +11,11 @@ export function useSyncAppLock() {
     const premiumEndMs = useStoreState('entitlement', ({ entitlement, hasPremium }) =>
         hasPremium ? getPremiumEndMs(entitlement) : 0,
     );
-    return useCallback(() => syncConfig({ premiumEndMs, draftPageId }), [syncConfig, premiumEndMs, draftPageId]);
+    const isPremiumUnknown = useStoreState('entitlement', (state) => state.hasLoadFailed && !state.entitlement);
+
+    return useCallback(async () => {
+        if (!isPremiumUnknown) {
+            await syncConfig({ premiumEndMs, draftPageId });
+        }
+    }, [syncConfig, isPremiumUnknown, premiumEndMs, draftPageId]);
 }

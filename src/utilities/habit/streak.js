@@ -4,13 +4,15 @@ import { addDays } from '../localDate';
 
 const DAYS_PER_WEEK = 7;
 
-export const streakSchema = z.object({
+const streakSchema = z.object({
     current: z.int().min(0),
     best: z.int().min(0),
     lastColoredDate: z.iso.date().nullable(),
     // The last seven colored dates. The week strip also marks those from before the current streak.
     recentDates: z.array(z.iso.date()),
 });
+
+export const streakRecordType = { schema: streakSchema };
 
 export const EMPTY_STREAK = { current: 0, best: 0, lastColoredDate: null, recentDates: [] };
 
@@ -35,6 +37,19 @@ export function updateStreak(streak, today) {
         best: Math.max(streak.best, current),
         lastColoredDate: today,
         recentDates: [...streak.recentDates, today].slice(-DAYS_PER_WEEK),
+    };
+}
+
+/** Combines the streaks of two devices. The days of the later one continue the earlier one when they follow it. */
+export function mergeStreaks(first, second) {
+    const isFirstEarlier = (first.lastColoredDate ?? '') < (second.lastColoredDate ?? '');
+    const [earlier, later] = isFirstEarlier ? [first, second] : [second, first];
+    const current = Math.max(later.current, later.recentDates.reduce(updateStreak, earlier).current);
+    return {
+        current,
+        best: Math.max(first.best, second.best, current),
+        lastColoredDate: later.lastColoredDate,
+        recentDates: [...new Set([...first.recentDates, ...second.recentDates])].sort().slice(-DAYS_PER_WEEK),
     };
 }
 

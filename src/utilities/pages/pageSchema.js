@@ -41,6 +41,11 @@ export const pageRecordType = {
     migrations: [(page) => ({ ...page, photoPath: null, recipePath: null, checksums: {} })],
 };
 
+/** The path fields for which `page` has a file. */
+export function listFileFields(page) {
+    return Object.keys(PAGE_FILE_NAMES).filter((field) => page[field] !== null);
+}
+
 /** ISO timestamps in UTC sort as strings. */
 export function sortNewestFirst(pages) {
     return [...pages].sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));

@@ -1,6 +1,12 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import * as fc from 'fast-check';
-import { EMPTY_STREAK, getStreakDayCount, getWeekDays, updateStreak } from '../../../src/utilities/habit/streak';
+import {
+    EMPTY_STREAK,
+    getStreakDayCount,
+    getWeekDays,
+    mergeStreaks,
+    updateStreak,
+} from '../../../src/utilities/habit/streak';
 import { addDays, getLocalDate } from '../../../src/utilities/localDate';
 
 const STREAK = { current: 3, best: 5, lastColoredDate: '2027-03-09', recentDates: ['2027-03-09'] };
@@ -100,5 +106,27 @@ describe('getWeekDays', () => {
         const weekDays = getWeekDays(streak, '2027-03-10');
 
         expect(weekDays.map(({ isColored }) => isColored)).toEqual([true, false, true, false, false, false, false]);
+    });
+});
+
+describe('mergeStreaks', () => {
+    const oldStreak = { current: 30, best: 30, lastColoredDate: '2027-03-13', recentDates: ['2027-03-13'] };
+
+    test('continues the old streak with the next day from a new device', () => {
+        const newStreak = updateStreak(EMPTY_STREAK, '2027-03-14');
+
+        expect(mergeStreaks(newStreak, oldStreak)).toMatchObject({ current: 31, best: 31 });
+    });
+
+    test('keeps only the best count of a streak that had ended', () => {
+        const newStreak = updateStreak(EMPTY_STREAK, '2027-03-15');
+
+        expect(mergeStreaks(newStreak, oldStreak)).toMatchObject({ current: 1, best: 30 });
+    });
+
+    test('counts no day twice when it is repeated', () => {
+        const mergedStreak = mergeStreaks(updateStreak(EMPTY_STREAK, '2027-03-14'), oldStreak);
+
+        expect(mergeStreaks(mergedStreak, oldStreak).current).toBe(31);
     });
 });
