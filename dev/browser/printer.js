@@ -1,15 +1,13 @@
-/** Opens the browser's print dialog, which also offers "Save as PDF". */
+/** Opens the browser's print dialog on the PDF. */
 export function createBrowserPrinter() {
     const frame = Object.assign(document.createElement('iframe'), { title: 'Print job', hidden: true });
 
-    async function print({ html }) {
-        await new Promise((resolve) => {
-            frame.onload = resolve;
-            frame.srcdoc = html;
+    return {
+        async print(_fileName, bytes) {
+            URL.revokeObjectURL(frame.src);
+            frame.onload = () => frame.contentWindow.print();
+            frame.src = URL.createObjectURL(new Blob([bytes], { type: 'application/pdf' }));
             document.body.append(frame);
-        });
-        frame.contentWindow.print();
-    }
-
-    return { print, exportPdf: print };
+        },
+    };
 }

@@ -2,10 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import TabBar from '../components/TabBar';
 import { useStoreState } from '../hooks/useStoreState';
+import AddBookPagesScreen from '../screens/AddBookPagesScreen';
 import AdjustScreen from '../screens/AdjustScreen';
 import AppLockSetupScreen from '../screens/AppLockSetupScreen';
+import BookScreen from '../screens/BookScreen';
+import BooksScreen from '../screens/BooksScreen';
 import CanvasScreen from '../screens/CanvasScreen';
 import CelebrationScreen from '../screens/CelebrationScreen';
+import EditLinesScreen from '../screens/EditLinesScreen';
 import HomeScreen from '../screens/HomeScreen';
 import LibraryScreen from '../screens/LibraryScreen';
 import PaywallScreen from '../screens/PaywallScreen';
@@ -13,6 +17,7 @@ import PrintScreen from '../screens/PrintScreen';
 import QuizPlayScreen from '../screens/QuizPlayScreen';
 import QuizScreen from '../screens/QuizScreen';
 import SettingsScreen from '../screens/SettingsScreen';
+import ShareScreen from '../screens/ShareScreen';
 import SourceScreen from '../screens/SourceScreen';
 import SupportChatScreen from '../screens/SupportChatScreen';
 import TourScreen from '../screens/TourScreen';
@@ -45,6 +50,7 @@ export default function SignedInNavigator() {
                     <Stack.Screen name="Tabs" component={Tabs} />
                     <Stack.Screen name="Source" component={SourceScreen} />
                     <Stack.Screen name="Adjust" component={AdjustScreen} options={NO_BACK_GESTURE} />
+                    <Stack.Screen name="EditLines" component={EditLinesScreen} options={NO_BACK_GESTURE} />
                     <Stack.Screen
                         name="Canvas"
                         component={CanvasScreen}
@@ -54,6 +60,10 @@ export default function SignedInNavigator() {
                     <Stack.Screen name="QuizPlay" component={QuizPlayScreen} options={NO_BACK_GESTURE} />
                     <Stack.Screen name="Celebration" component={CelebrationScreen} />
                     <Stack.Screen name="Print" component={PrintScreen} />
+                    <Stack.Screen name="Share" component={ShareScreen} />
+                    <Stack.Screen name="Books" component={BooksScreen} />
+                    <Stack.Screen name="Book" component={BookScreen} />
+                    <Stack.Screen name="AddBookPages" component={AddBookPagesScreen} />
                     <Stack.Screen name="AppLockSetup" component={AppLockSetupScreen} />
                 </>
             ) : (

@@ -11,6 +11,7 @@ import StoredThumbnail from '../components/pages/StoredThumbnail';
 import QuizCard from '../components/quiz/QuizCard';
 import Screen from '../components/Screen';
 import StateView from '../components/StateView';
+import { useBooksEntry } from '../hooks/books/useBooksEntry';
 import { usePendingPhoto } from '../hooks/create/usePendingPhoto';
 import { useAppLockBanner } from '../hooks/habit/useAppLockBanner';
 import { useLockStatus } from '../hooks/habit/useLockStatus';
@@ -51,6 +52,7 @@ export default function HomeScreen({ navigation }) {
     const { status, pages, load, renamePage } = useStoreState('pages');
     const { isShort } = useWindowLayout();
     const pageNotices = usePageNotices();
+    const booksEntry = useBooksEntry();
     const selection = useSelection();
     const [pageToRename, setPageToRename] = useState(null);
     const showPageActions = usePageActions({ onRename: setPageToRename });
@@ -60,9 +62,10 @@ export default function HomeScreen({ navigation }) {
         <View style={styles.header}>
             <DailyCards onNewPage={() => navigation.navigate('Source')} />
             <View style={styles.sectionTitle}>
-                <AppText role="heading" variant="heading">
+                <AppText role="heading" variant="heading" style={styles.sectionHeading}>
                     My Pages
                 </AppText>
+                {!selection.isSelecting && <Button variant="text" {...booksEntry} />}
                 {pages.length > 0 && !selection.isSelecting && (
                     <Button variant="text" label="Select" onPress={() => selection.selectIds([])} />
                 )}
@@ -124,6 +127,7 @@ const styles = StyleSheet.create({
     cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
     cardColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: spacing.md },
     streakCard: { flexGrow: 1 },
+    sectionHeading: { flexGrow: 1 },
     sectionTitle: {
         minHeight: sizes.touchTarget,
         flexDirection: 'row',

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
+import CancellableProgress from '../components/CancellableProgress';
 import EditorLayout from '../components/EditorLayout';
 import PrintOptions from '../components/print/PrintOptions';
 import SheetCarousel from '../components/print/SheetCarousel';
-import ProgressBar from '../components/ProgressBar';
 import { usePrintJob } from '../hooks/print/usePrintJob';
 import { sizes, spacing } from '../styles/theme';
 import { formatCount } from '../utilities/formatCount';
@@ -13,13 +13,18 @@ const MIN_PREVIEW_HEIGHT = 270;
 
 export default function PrintScreen({ navigation, route }) {
     const job = usePrintJob(route.params);
-    const { sources, options, limitMessage } = job;
-    const sheetCountLabel = formatCount(job.sheetCount, 'sheet');
+    const { sources, sheets, options, limitMessage, preparation } = job;
+    const sheetCountLabel = formatCount(sheets.length, 'sheet');
     const isOverLimit = limitMessage !== null;
 
     const preview = (
         <>
-            <SheetCarousel sources={sources} options={options} />
+            <SheetCarousel
+                sources={sources}
+                sheets={sheets}
+                pagesPerSheet={options.pagesPerSheet}
+                loadPreview={job.loadPreview}
+            />
             {isOverLimit && (
                 <Banner
                     tone="error"
@@ -30,12 +35,11 @@ export default function PrintScreen({ navigation, route }) {
             )}
         </>
     );
-    const footer = job.isPreparing ? (
-        // The last step is the platform's conversion to PDF.
-        <ProgressBar
+    const footer = preparation.isPending ? (
+        <CancellableProgress
             label={`Preparing ${sheetCountLabel}…`}
-            progress={(job.preparedCount + 1) / (sources.length + 1)}
-            style={styles.progress}
+            progress={preparation.progress}
+            onCancel={preparation.cancel}
         />
     ) : (
         <View style={styles.actions}>
@@ -65,10 +69,12 @@ export default function PrintScreen({ navigation, route }) {
             footer={footer}
         >
             <PrintOptions
+                sources={sources}
                 options={options}
-                hasStyleOption={'pageIds' in route.params}
+                hasStyleOption={'pageIds' in route.params || sources.some(({ hasColor }) => hasColor)}
                 onChangePaper={job.setPaper}
-                onChange={job.changeOptions}
+                onChangeSheet={job.changeSheetOptions}
+                onChangeCopies={job.changeCopyOptions}
             />
         </EditorLayout>
     );

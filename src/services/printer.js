@@ -1,28 +1,33 @@
-import { File } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
+import { EXPORT_DIRECTORY } from './fileCache';
 
 // iOS rejects with this code when the user closes the print dialog; Android resolves.
 const CANCELLED_ERROR_CODE = 'ERR_PRINT_INCOMPLETE';
 
-/** A `document` is `{ html, width, height }`, with the paper size in points. */
-export function createPrinter({ sharing }) {
+// Android reads the file after printAsync has resolved, so a job's file stays until the next job.
+function writeJobFile(fileName, bytes) {
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY, 'print');
+    if (directory.exists) {
+        directory.delete();
+    }
+    const file = new File(directory, fileName);
+    file.create({ intermediates: true });
+    file.write(bytes);
+    return file;
+}
+
+export function createPrinter() {
     return {
-        async print(document) {
-            const { uri } = await printToFileAsync(document);
+        /** Opens the system print dialog for the PDF in `bytes`. */
+        async print(fileName, bytes) {
             try {
-                await printAsync({ uri });
+                await printAsync({ uri: writeJobFile(fileName, bytes).uri });
             } catch (error) {
                 if (error.code !== CANCELLED_ERROR_CODE) {
                     throw error;
                 }
             }
-        },
-
-        async exportPdf(document, fileName) {
-            const file = new File((await printToFileAsync(document)).uri);
-            const bytes = await file.bytes();
-            file.delete();
-            await sharing.shareFile(fileName, bytes);
         },
     };
 }

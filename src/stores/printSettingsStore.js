@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { getDefaultPaper, PAPER_SIZES } from '../utilities/print/printJob';
+import { getDefaultPaper } from '../utilities/print/printJob';
+import { PAPER_SIZES } from '../utilities/print/sheetGeometry';
 import { createPersistedSlice } from './persistedSlice';
 import { getUserKey } from './storedRecord';
 
@@ -11,7 +12,10 @@ export function createPrintSettingsStore({ services, uid }) {
 
     return createStore((set, get) => ({
         ...createPersistedSlice({ services, key: getUserKey(uid, 'printSettings'), schema, defaults }, set, get),
+        // Not persisted.
+        sentJobCount: 0,
 
         setPaper: (paper) => get().save({ paper }),
+        countSentJob: () => set({ sentJobCount: get().sentJobCount + 1 }),
     }));
 }

@@ -1,5 +1,6 @@
 import { createAppLockStore } from './appLockStore';
 import { createBackupStore } from './backup/backupStore';
+import { createBooksStore } from './booksStore';
 import { createDamageNoticeStore } from './damageNoticeStore';
 import { createEntitlementStore } from './entitlementStore';
 import { createMessageQueueStore } from './messageQueueStore';
@@ -14,6 +15,7 @@ import { createStreakStore } from './streakStore';
 export function createUserStores(context) {
     const stores = {
         appLock: createAppLockStore(context),
+        books: createBooksStore(context),
         damageNotice: createDamageNoticeStore(context),
         entitlement: createEntitlementStore(context),
         messageQueue: createMessageQueueStore(context),

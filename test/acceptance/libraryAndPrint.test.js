@@ -1,5 +1,5 @@
 import { createFakeServices } from '../fakes/fakeServices';
-import { choosePageAction, countSheets, getGridTitles, printJob } from '../support/pageSteps';
+import { choosePageAction, getGridTitles, printJob } from '../support/pageSteps';
 import { pressControl, renderApp } from '../support/renderApp';
 import { seedPage } from '../support/seedPage';
 
@@ -21,10 +21,11 @@ test('check 7: printing a finished page as A4 line art opens the system dialog w
 
     await pressControl('A4', 'radio');
     await pressControl('Line art only', 'radio');
-    const document = await printJob(services);
+    const pdf = await printJob(services);
 
-    expect(document).toMatchObject({ width: 595, height: 842 });
-    expect(countSheets(document)).toBe(1);
-    expect(document.html).toContain('M200 300H600V700H200Z');
-    expect(document.html).not.toContain('<image');
+    const sheet = await pdf.renderSheet(0);
+    expect(pdf.sheetSizes).toEqual([[595, 842]]);
+    // The page spans the 24 pt margins, and its frame starts 11 pt inside it.
+    expect(sheet.getInkBounds()).toMatchObject({ left: 35, right: 560 });
+    expect(sheet.getPixel(297, 421)).toEqual([255, 255, 255]);
 });

@@ -9,7 +9,7 @@ beforeEach(async () => {
 afterEach(() => browser.close());
 
 // The browser runs the same action sheet as Android.
-test('Share in the page actions opens the sheet of formats', async () => {
+test('Share in the page actions opens the Share screen', async () => {
     const page = await openApp(browser);
     await openLibraryPage(page, 'Songbird');
     await clickControl(page, 'Back');
@@ -18,5 +18,5 @@ test('Share in the page actions opens the sheet of formats', async () => {
 
     await clickControl(page, 'Share');
 
-    expect(await page.getByRole('button', { name: 'Printable page (PDF)' }).isEnabled()).toBe(true);
+    expect(await page.getByRole('radio', { name: 'Cut file' }).isEnabled()).toBe(true);
 });

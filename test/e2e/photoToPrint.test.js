@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { ports } from '../../dev/ports';
 import { clickControl, pickPhoto, waitForLineArt } from '../../scripts/support/appSteps';
 import { launchBrowser, openApp } from '../../scripts/support/openApp';
+import { isInk, readPdf } from '../support/readPdf';
 
 let browser;
 beforeEach(async () => {
@@ -20,26 +22,24 @@ async function createColoredPage(page) {
     await page.getByRole('heading', { name: 'My Pages' }).waitFor();
 }
 
-/** Returns the frame that the browser's printer stand-in prints. */
-async function printColoredPage(page) {
+async function openPrintPreview(page) {
     await clickControl(page, /^Photo, /);
     await clickControl(page, 'Print');
     await clickControl(page, 'Colored', 'radio');
-    await clickControl(page, 'Print 1 sheet');
-    const printFrame = page.frameLocator('[title="Print job"]');
-    await printFrame.locator('section').waitFor({ state: 'attached' });
-    return printFrame;
 }
 
-test('a photo is converted, colored, kept across a restart and printed', async () => {
+test('a photo is converted, colored, kept across a restart and saved as a PDF', async () => {
     const page = await openApp(browser);
     await createColoredPage(page);
 
     await page.reload();
-    const printFrame = await printColoredPage(page);
+    await openPrintPreview(page);
+    const [download] = await Promise.all([page.waitForEvent('download'), clickControl(page, 'Save PDF')]);
 
-    expect(await printFrame.locator('image').getAttribute('href')).toMatch(/^data:image\/jpeg/);
-    expect((await printFrame.locator('g[stroke]').innerHTML()).match(/M/g).length).toBeGreaterThan(20);
+    const pdf = await readPdf(readFileSync(await download.path()));
+    const sheet = await pdf.renderSheet(0);
+    expect(sheet.getPixelShare(([red, green]) => Math.abs(red - green) > 50)).toBeGreaterThan(0);
+    expect(sheet.getPixelShare(isInk)).toBeGreaterThan(0.015);
 });
 
 test('creating, coloring and printing a page make no network request', async () => {
@@ -50,7 +50,9 @@ test('creating, coloring and printing a page make no network request', async () 
     page.on('request', (request) => requestedUrls.push(request.url()));
 
     await createColoredPage(page);
-    await printColoredPage(page);
+    await openPrintPreview(page);
+    await clickControl(page, 'Print 1 sheet');
+    await page.getByTitle('Print job').waitFor({ state: 'attached' });
 
     // The preview's own port serves the assets that a phone has in its bundle.
     const isExternal = (url) => url.startsWith('http') && new URL(url).port !== String(ports.app);

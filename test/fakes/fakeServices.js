@@ -34,6 +34,7 @@ export function createFakeServices({ api: apiOverrides, ...overrides } = {}) {
         photoDecoder: { downsamplePhoto: jest.fn(async () => encodeSamplePhoto()) },
         photoPicker: {
             pickFromGallery: jest.fn(async () => ({ status: 'picked', photo: SAMPLE_PHOTO })),
+            pickManyFromGallery: jest.fn(async () => [SAMPLE_PHOTO]),
             takePhoto: jest.fn(async () => ({ status: 'picked', photo: SAMPLE_PHOTO })),
             getPendingPhoto: jest.fn(async () => ({ status: 'cancelled' })),
         },

@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { DEFAULT_FILTER } from '../../src/utilities/create/filterPresets';
 import { createFakeServices } from '../fakes/fakeServices';
-import { choosePageAction, countSheets, printJob } from '../support/pageSteps';
+import { choosePageAction, printJob, waitForFile } from '../support/pageSteps';
+import { isInk, readPdf } from '../support/readPdf';
 import { pressControl, renderApp } from '../support/renderApp';
 import { loadStoredPages, seedPage } from '../support/seedPage';
 
@@ -15,6 +17,19 @@ async function openLibraryJob(services = createFakeServices()) {
     return services;
 }
 
+async function openPageJob(pageFields) {
+    const services = createFakeServices();
+    await seedPage(services, { title: 'Square', ...pageFields });
+    await renderApp(services);
+    await choosePageAction('Square', 'Print');
+    return services;
+}
+
+async function printCenterPixel(services) {
+    const sheet = await (await printJob(services)).renderSheet(0);
+    return sheet.getPixel(297, 421);
+}
+
 const typeCopyCount = (text) => fireEvent.changeText(screen.getByLabelText('Copies of each'), text);
 
 test('prints 28 copies of 5 pages as one job of 140 sheets', async () => {
@@ -22,7 +37,7 @@ test('prints 28 copies of 5 pages as one job of 140 sheets', async () => {
 
     typeCopyCount('28');
 
-    expect(countSheets(await printJob(services))).toBe(140);
+    expect((await printJob(services)).sheetSizes).toHaveLength(140);
 });
 
 test('creates no drafts when printing from Library', async () => {
@@ -50,12 +65,14 @@ test('counts an empty copies field as one copy', async () => {
     expect(screen.getByRole('button', { name: 'Print 5 sheets' })).toBeEnabled();
 });
 
-test('adds a name line to each page', async () => {
+test('adds a name line above the page', async () => {
     const services = await openLibraryJob();
 
+    await pressControl('More options');
     await pressControl('Add a name line', 'switch');
 
-    expect((await printJob(services)).html.match(/>Name</g)).toHaveLength(5);
+    const sheet = await (await printJob(services)).renderSheet(4);
+    expect(sheet.getInkBounds()).toMatchObject({ left: 24, top: 37 });
 });
 
 test('defaults to Letter in the United States', async () => {
@@ -64,7 +81,7 @@ test('defaults to Letter in the United States', async () => {
 
     await openLibraryJob(services);
 
-    expect(await printJob(services)).toMatchObject({ width: 612, height: 792 });
+    expect((await printJob(services)).sheetSizes[0]).toEqual([612, 792]);
 });
 
 test('remembers the paper after a restart', async () => {
@@ -78,31 +95,125 @@ test('remembers the paper after a restart', async () => {
 });
 
 test('exports the job as a PDF file', async () => {
-    const { printer } = await openLibraryJob();
+    const { sharing } = await openLibraryJob();
 
     await pressControl('Save PDF');
 
-    await waitFor(() => expect(printer.exportPdf).toHaveBeenCalledWith(expect.anything(), 'Coloring pages.pdf'));
+    const { fileName, bytes } = await waitForFile(sharing.shareFile);
+    expect(fileName).toBe('Coloring pages.pdf');
+    expect((await readPdf(bytes)).sheetSizes).toHaveLength(5);
 });
 
 test('explains a printer failure', async () => {
     const { printer } = await openLibraryJob();
-    printer.print.mockRejectedValue(new Error('ERR_PDF_NOT_RENDERED'));
+    printer.print.mockRejectedValue(new Error('ERR_PRINTING_JOB_FAILED'));
 
     await pressControl('Print 5 sheets');
 
     expect(await screen.findByText('We couldn’t prepare your pages')).toBeOnTheScreen();
 });
 
-test('embeds the color layer for the Colored style', async () => {
-    const services = createFakeServices();
-    await seedPage(services, { title: 'Square', color: 'red' });
-    await renderApp(services);
-    await choosePageAction('Square', 'Print');
+test('prints the color layer in the Colored style', async () => {
+    const services = await openPageJob({ color: 'red' });
 
     await pressControl('Colored', 'radio');
 
-    expect((await printJob(services)).html).toContain('href="data:image/jpeg;base64,/9j/');
+    expect(await printCenterPixel(services)).toEqual([254, 0, 0]);
+});
+
+describe('an inverted page', () => {
+    const filter = { ...DEFAULT_FILTER, invert: true };
+
+    test('prints on white by default', async () => {
+        const services = await openPageJob({ filter });
+
+        expect(await printCenterPixel(services)).toEqual([255, 255, 255]);
+    });
+
+    test('prints on black when chosen', async () => {
+        const services = await openPageJob({ filter });
+
+        await pressControl('White lines on black', 'switch');
+
+        expect(await printCenterPixel(services)).toEqual([0, 0, 0]);
+    });
+});
+
+describe('while a job is prepared', () => {
+    async function startJob() {
+        const services = await openLibraryJob();
+        fireEvent.press(screen.getByRole('button', { name: 'Print 5 sheets' }));
+        await screen.findByRole('progressbar', { name: 'Preparing 5 sheets…' }, { interval: 1 });
+        return services;
+    }
+
+    test('Cancel sends nothing', async () => {
+        const { printer } = await startJob();
+
+        fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+        await screen.findByRole('button', { name: 'Print 5 sheets' });
+        expect(printer.print).not.toHaveBeenCalled();
+    });
+
+    test('Back sends nothing', async () => {
+        const services = await startJob();
+
+        fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+        // A second, identical job ends after the first would have.
+        await pressControl('Print 5 pages');
+        await pressControl('Save PDF');
+        await waitForFile(services.sharing.shareFile);
+        expect(services.printer.print).not.toHaveBeenCalled();
+    });
+});
+
+test('ends the selection in Library after printing', async () => {
+    await printJob(await openLibraryJob());
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: 'Select' })).toBeOnTheScreen();
+});
+
+test('prints 5 pages on 3 sheets with two pages per sheet', async () => {
+    const services = await openLibraryJob();
+
+    await pressControl('More options');
+    await pressControl('Two pages per sheet', 'switch');
+
+    expect((await printJob(services)).sheetSizes).toHaveLength(3);
+});
+
+test.each([
+    ['Set per child', false],
+    ['Stack per page', true],
+])('with "%s", the second sheet repeats the first: %s', async (orderLabel, isRepeatExpected) => {
+    const services = await openLibraryJob();
+    typeCopyCount('2');
+
+    await pressControl(orderLabel, 'radio');
+
+    const pdf = await printJob(services);
+    const [first, second] = [await pdf.renderSheet(0), await pdf.renderSheet(1)];
+    expect(first.getPixelShare(isInk) === second.getPixelShare(isInk)).toBe(isRepeatExpected);
+});
+
+test('offers no Worksheet switch without a letter page', async () => {
+    await openLibraryJob();
+
+    expect(screen.queryByRole('switch', { name: 'Worksheet' })).toBeNull();
+});
+
+test('Worksheet moves a letter page to the upper right of the sheet', async () => {
+    const services = await openPageJob({ source: 'library', libraryItemId: 'letter-a', color: 'red' });
+    await pressControl('Colored', 'radio');
+
+    await pressControl('Worksheet', 'switch');
+
+    const sheet = await (await printJob(services)).renderSheet(0);
+    expect(sheet.getBounds(([red, green]) => red - green > 128)).toMatchObject({ top: 60, right: 571, bottom: 476 });
 });
 
 test('prints the pages selected in My Pages', async () => {
@@ -115,5 +226,5 @@ test('prints the pages selected in My Pages', async () => {
     await pressControl('Third', 'checkbox');
     await pressControl('Print 2 pages');
 
-    expect(countSheets(await printJob(services))).toBe(2);
+    expect((await printJob(services)).sheetSizes).toHaveLength(2);
 });

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { ActionSheetIOS } from 'react-native';
+import { readPdf } from './readPdf';
 import { pressControl } from './renderApp';
 
 /** Answers the next action sheets with `labels`, in order. */
@@ -21,13 +22,15 @@ export function getGridTitles() {
     return screen.getByTestId('page-grid').props.data.map(({ title }) => title);
 }
 
-/** On Print, starts the job and returns the document that reaches the printer. */
-export async function printJob({ printer }) {
-    await pressControl(/^Print \d+ sheet/);
-    await waitFor(() => expect(printer.print).toHaveBeenCalledTimes(1));
-    return printer.print.mock.calls[0][0];
+/** Waits for the one file that reaches the mock `sendFile(fileName, bytes)`. */
+export async function waitForFile(sendFile) {
+    await waitFor(() => expect(sendFile).toHaveBeenCalledTimes(1));
+    const [fileName, bytes] = sendFile.mock.calls[0];
+    return { fileName, bytes };
 }
 
-export function countSheets({ html }) {
-    return html.match(/<section>/g).length;
+/** On Print, starts the job and opens the PDF that reaches the printer. */
+export async function printJob({ printer }) {
+    await pressControl(/^Print \d+ sheet/);
+    return readPdf((await waitForFile(printer.print)).bytes);
 }

@@ -7,15 +7,16 @@ import SelectionBar from './SelectionBar';
 
 const MIN_TILE_WIDTH = 210;
 const CELL_PADDING = spacing.md / 2;
+const NO_SELECTION = { isSelecting: false, selectedIds: [] };
 
 /**
  * A grid of `items` (`{ id, title, status }`) that mounts only the rows near the viewport. `selection` is the result
- * of useSelection; `onPrint` receives the selected ids.
+ * of useSelection; `onPrint` receives the selected ids. Both are optional.
  */
 export default function PageGrid({
     items,
     renderImage,
-    selection,
+    selection = NO_SELECTION,
     onOpen,
     onShowActions,
     onPrint,
@@ -38,7 +39,7 @@ export default function PageGrid({
                 isSelecting={isSelecting}
                 isSelected={selectedIds.includes(item.id)}
                 onPress={() => (isSelecting ? toggleId(item.id) : onOpen(item))}
-                onLongPress={() => selectIds([item.id])}
+                onLongPress={selectIds && (() => selectIds([item.id]))}
                 onShowActions={onShowActions && (() => onShowActions(item))}
             />
         </View>
@@ -60,7 +61,7 @@ export default function PageGrid({
                 ListEmptyComponent={emptyState}
                 contentContainerStyle={styles.content}
             />
-            {isSelecting && (
+            {isSelecting && onPrint && (
                 <SelectionBar
                     selectedCount={selectedIds.length}
                     areAllSelected={areAllSelected}

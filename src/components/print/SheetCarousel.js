@@ -1,32 +1,37 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, sizes, spacing } from '../../styles/theme';
+import { clamp } from '../../utilities/clamp';
 import AppText from '../AppText';
 import SheetPreview from './SheetPreview';
 
 // With several sheets, the neighbors show at the edges.
 const SLIDE_WIDTH_FRACTION = 0.76;
 
-export default function SheetCarousel({ sources, options }) {
+/** Shows each different one of `sheets`, which list indexes of `sources`. */
+export default function SheetCarousel({ sources, sheets, pagesPerSheet, loadPreview }) {
+    const slides = [...new Map(sheets.map((sheet) => [String(sheet), sheet])).values()];
+    const fitLabel = pagesPerSheet === 1 ? 'Full page' : 'Two per sheet';
     const windowSize = useWindowDimensions();
     const [{ width, height }, setSize] = useState(windowSize);
     const [visibleIndex, setVisibleIndex] = useState(0);
-    const slideWidth = sources.length > 1 ? Math.min(width, height) * SLIDE_WIDTH_FRACTION : width - spacing.lg;
-
-    function handleScroll({ nativeEvent }) {
-        const index = Math.round(nativeEvent.contentOffset.x / slideWidth);
-        setVisibleIndex(Math.min(sources.length - 1, Math.max(0, index)));
-    }
+    const slideWidth = slides.length > 1 ? Math.min(width, height) * SLIDE_WIDTH_FRACTION : width - spacing.lg;
+    const sheetNumber = clamp(visibleIndex + 1, 1, slides.length);
 
     return (
         <>
             <FlatList
                 horizontal
-                scrollEnabled={sources.length > 1}
-                data={sources}
+                scrollEnabled={slides.length > 1}
+                data={slides}
+                keyExtractor={String}
                 renderItem={({ item }) => (
                     <View style={[styles.slide, { width: slideWidth, height }]}>
-                        <SheetPreview source={item} options={options} />
+                        <SheetPreview
+                            firstSource={sources[item[0]]}
+                            secondSource={sources[item[1]]}
+                            loadPreview={loadPreview}
+                        />
                     </View>
                 )}
                 initialNumToRender={2}
@@ -35,7 +40,7 @@ export default function SheetCarousel({ sources, options }) {
                 decelerationRate="fast"
                 showsHorizontalScrollIndicator={false}
                 onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-                onScroll={handleScroll}
+                onScroll={({ nativeEvent }) => setVisibleIndex(Math.round(nativeEvent.contentOffset.x / slideWidth))}
                 style={styles.carousel}
                 contentContainerStyle={{ paddingHorizontal: (width - slideWidth) / 2 }}
             />
@@ -46,7 +51,7 @@ export default function SheetCarousel({ sources, options }) {
                 maxFontSizeMultiplier={sizes.maxBarFontScale}
                 style={styles.caption}
             >
-                {sources.length > 1 ? `Page ${visibleIndex + 1} of ${sources.length} · Full page` : 'Full page'}
+                {slides.length > 1 ? `Sheet ${sheetNumber} of ${slides.length} · ${fitLabel}` : fitLabel}
             </AppText>
         </>
     );

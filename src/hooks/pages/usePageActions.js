@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSharePage } from '../print/useSharePage';
+import { getBookWarning } from '../../utilities/books/bookMessages';
 import { useAction } from '../useAction';
 import { useChoiceSheet } from '../useChoiceSheet';
 import { useDialog } from '../useDialog';
@@ -9,8 +9,8 @@ import { useStoreState } from '../useStoreState';
 export function usePageActions({ onRename }) {
     const navigation = useNavigation();
     const showChoices = useChoiceSheet();
-    const sharePage = useSharePage();
     const { confirm } = useDialog();
+    const books = useStoreState('books', (state) => state.books);
     const [deletePage] = useAction(
         useStoreState('pages', (state) => state.deletePage),
         { failureMessage: { title: 'We couldn’t delete this page', message: 'Please try again.' } },
@@ -19,7 +19,7 @@ export function usePageActions({ onRename }) {
     async function confirmDeletion(page) {
         const isConfirmed = await confirm({
             title: 'Delete this page?',
-            message: `“${page.title}” and its coloring will be gone for good.`,
+            message: `“${page.title}” and its coloring will be gone for good. ${getBookWarning(books, page.id)}`.trim(),
             confirmLabel: 'Delete page',
             isDestructive: true,
         });
@@ -32,11 +32,29 @@ export function usePageActions({ onRename }) {
         showChoices(page.title, [
             { label: 'Rename', icon: 'pencil-outline', onSelect: () => onRename(page) },
             {
+                label: 'Edit lines',
+                icon: 'draw',
+                onSelect: () => navigation.navigate('EditLines', { pageId: page.id }),
+            },
+            ...(page.photoPath && page.recipePath
+                ? [
+                      {
+                          label: 'Adjust a copy',
+                          icon: 'tune-variant',
+                          onSelect: () => navigation.navigate('Adjust', { pageId: page.id }),
+                      },
+                  ]
+                : []),
+            {
                 label: 'Print',
                 icon: 'printer-outline',
                 onSelect: () => navigation.navigate('Print', { pageIds: [page.id] }),
             },
-            { label: 'Share', icon: 'export-variant', onSelect: () => sharePage(page.id) },
+            {
+                label: 'Share',
+                icon: 'export-variant',
+                onSelect: () => navigation.navigate('Share', { pageId: page.id }),
+            },
             { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onSelect: () => confirmDeletion(page) },
         ]);
 }

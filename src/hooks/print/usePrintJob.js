@@ -1,60 +1,63 @@
-import { useMemo, useState } from 'react';
-import { buildPrintDocument } from '../../graphics/print/printDocument';
+import * as skia from '@shopify/react-native-skia';
+import { useCallback, useState } from 'react';
+import { createJobPdf, createSheetPreview } from '../../graphics/print/printOutput';
 import { getFileName } from '../../utilities/print/fileName';
-import { getLimitMessage } from '../../utilities/print/printJob';
-import { useAction } from '../useAction';
+import { listSheets } from '../../utilities/print/listSheets';
+import { DEFAULT_COPY_OPTIONS, DEFAULT_SHEET_OPTIONS, getLimitMessage } from '../../utilities/print/printJob';
+import { useCancellableAction } from '../useCancellableAction';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 import { useStoreState } from '../useStoreState';
-import { createLibrarySource, createPageSource } from './printSources';
+import { getJobContents } from './printSources';
 
-const waitForRender = () => new Promise((resolve) => setTimeout(resolve));
+const FAILURE_MESSAGE = { title: 'We couldn’t prepare your pages', message: 'Nothing was printed. Please try again.' };
 
-/** The options and actions of one print job, for either `pageIds` or `libraryItemIds`. `isColored` is the initial style. */
-export function usePrintJob({ pageIds, libraryItemIds, isColored = false }) {
-    const { printer } = useServices();
-    const { pages } = useStores();
-    const { paper, setPaper } = useStoreState('printSettings');
-    const [jobOptions, setJobOptions] = useState({ isColored, copyCount: 1, hasNameLine: false });
-    const [preparedCount, setPreparedCount] = useState(0);
-    const sources = useMemo(
-        () => libraryItemIds?.map(createLibrarySource) ?? pageIds.map((id) => createPageSource(pages.getState(), id)),
-        [libraryItemIds, pageIds, pages],
+/**
+ * The options and actions of one print job. `params` holds `pageIds`, `libraryItemIds` or `bookId`, and may
+ * preset `isColored`.
+ */
+export function usePrintJob(params) {
+    const { printer, sharing } = useServices();
+    const stores = useStores();
+    const { paper, setPaper, countSentJob } = useStoreState('printSettings');
+    const [{ title, sources }] = useState(() => getJobContents(stores, params));
+    const [sheetOptions, setSheetOptions] = useState({
+        ...DEFAULT_SHEET_OPTIONS,
+        isColored: Boolean(params.isColored),
+        isPortraitOnly: 'bookId' in params,
+    });
+    const [copyOptions, setCopyOptions] = useState(DEFAULT_COPY_OPTIONS);
+
+    const options = { ...sheetOptions, ...copyOptions, paper };
+    const sheets = listSheets(sources.length, options);
+    const coloredPageCount = sources.filter(({ hasColor }) => options.isColored && hasColor).length;
+
+    const loadPreview = useCallback(
+        (sheetSources) => createSheetPreview(skia, sheetSources, { ...sheetOptions, paper }),
+        [sheetOptions, paper],
     );
 
-    const options = { ...jobOptions, paper };
-    const title = sources.length === 1 ? sources[0].title : 'Coloring pages';
-    const sheetCount = sources.length * options.copyCount;
-    const coloredPageCount = sources.filter(({ hasColor }) => hasColor).length;
-
-    const [runJob, { isPending: isPreparing }] = useAction(
-        async (sendDocument) => {
-            const printPages = [];
-            for (const source of sources) {
-                setPreparedCount(printPages.length);
-                await waitForRender();
-                printPages.push(await source.load(options));
-            }
-            await sendDocument(buildPrintDocument(printPages, { ...options, title }));
+    const [runJob, preparation] = useCancellableAction(
+        async (sendFile, { reportProgress }) => {
+            const bytes = await createJobPdf(skia, { title, sources, options }, reportProgress);
+            await reportProgress(1);
+            await sendFile(getFileName(title, 'pdf'), bytes);
+            countSentJob();
         },
-        {
-            failureMessage: {
-                title: 'We couldn’t prepare your pages',
-                message: 'Nothing was printed. Please try again.',
-            },
-        },
+        { failureMessage: FAILURE_MESSAGE },
     );
 
     return {
         sources,
+        sheets,
         options,
         setPaper,
-        changeOptions: (changes) => setJobOptions((currentOptions) => ({ ...currentOptions, ...changes })),
-        sheetCount,
-        limitMessage: getLimitMessage({ sheetCount, coloredPageCount: options.isColored ? coloredPageCount : 0 }),
-        isPreparing,
-        preparedCount,
-        print: () => runJob((document) => printer.print(document)),
-        savePdf: () => runJob((document) => printer.exportPdf(document, getFileName(title, 'pdf'))),
+        changeSheetOptions: (changes) => setSheetOptions((currentOptions) => ({ ...currentOptions, ...changes })),
+        changeCopyOptions: (changes) => setCopyOptions((currentOptions) => ({ ...currentOptions, ...changes })),
+        limitMessage: getLimitMessage({ sheetCount: sheets.length, coloredPageCount }),
+        loadPreview,
+        preparation,
+        print: () => runJob(printer.print),
+        savePdf: () => runJob(sharing.shareFile),
     };
 }

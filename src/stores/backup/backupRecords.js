@@ -1,3 +1,4 @@
+import { booksRecordType, mergeBooks } from '../../utilities/books/book';
 import { mergeStreaks, streakRecordType } from '../../utilities/habit/streak';
 
 /**
@@ -5,5 +6,6 @@ import { mergeStreaks, streakRecordType } from '../../utilities/habit/streak';
  * `merge(localValues, backupValues)` returns the values to keep, and must give the same result when repeated.
  */
 export const BACKUP_RECORDS = {
+    books: { recordType: booksRecordType, merge: mergeBooks },
     streak: { recordType: streakRecordType, merge: mergeStreaks },
 };
