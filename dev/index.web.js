@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createBrowserArchivePicker } from './browser/archivePicker';
 import { createBrowserFileCache } from './browser/fileCache';
+import { createBrowserInference } from './browser/inference';
 import { loadBrowserMediaStore } from './browser/mediaStore';
 import { createBrowserPhotoDecoder } from './browser/photoDecoder';
 import { createBrowserPrinter } from './browser/printer';
@@ -22,6 +23,7 @@ async function startPreview() {
             archivePicker: createBrowserArchivePicker(),
             fileCache: createBrowserFileCache(),
             imageEncoder: createInlineImageEncoder(),
+            inference: createBrowserInference(),
             mediaStore: await loadBrowserMediaStore(),
             photoDecoder: createBrowserPhotoDecoder(),
             printer: createBrowserPrinter(),

@@ -10,6 +10,7 @@ import { encodeSamplePhoto, SAMPLE_PHOTO } from '../support/samplePhoto';
 import { createFakeApi } from './fakeApi';
 import { createFakeSharing } from './fakeArchives';
 import { createFakeAuth } from './fakeAuth';
+import { createFakeInference } from './fakeInference';
 import { createFakeMediaStore } from './fakeMediaStore';
 import { createFakeSecrets } from './fakeSecrets';
 import { createFakeStorage } from './fakeStorage';
@@ -28,6 +29,7 @@ export function createFakeServices({ api: apiOverrides, ...overrides } = {}) {
         fileCache: { removeOldFiles: jest.fn(async () => {}), removeAllFiles: jest.fn(async () => {}) },
         haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
         imageEncoder: createInlineImageEncoder(),
+        inference: createFakeInference(),
         lifecycle: createFakeLifecycle(),
         mediaStore: createFakeMediaStore(),
         network: createFakeNetwork(),
