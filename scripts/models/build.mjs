@@ -1,11 +1,13 @@
 // npm run build:models. It also runs after each install.
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { buildMaskRefiner } from './maskRefiner.mjs';
 import { buildFaceDetector, buildFaceLandmarker, buildPersonSegmenter, buildSubjectSegmenter } from './modelGraphs.mjs';
 
 const OUTPUT_URL = new URL('../../assets/models/', import.meta.url);
 const MODEL_BUILDERS = {
     faceDetector: buildFaceDetector,
     faceLandmarker: buildFaceLandmarker,
+    maskRefiner: buildMaskRefiner,
     personSegmenter: buildPersonSegmenter,
     subjectSegmenter: buildSubjectSegmenter,
 };

@@ -7,6 +7,7 @@ import { addColorInput, addMaskOutput } from './pixelNodes.mjs';
 const U2NET_OPSET_VERSION = 11;
 const IMAGENET_MEAN = [0.485, 0.456, 0.406];
 const IMAGENET_DEVIATION = [0.229, 0.224, 0.225];
+const PERSON_MASK_EXPONENT = 3;
 const LANDMARK_OUTPUTS = ['mesh', 'lips', 'leftEye', 'rightEye', 'leftIris', 'rightIris', 'presenceLogit'];
 
 export function buildSubjectSegmenter() {
@@ -24,7 +25,8 @@ export function buildPersonSegmenter() {
     const graph = createGraph();
     const input = addColorInput(graph, [1, 256, 256, 4]);
     const [probability] = addTfliteModel(graph, readModelSource(MODEL_SOURCES.personSegmenter), input);
-    addMaskOutput(graph, probability);
+    // The model's haze around a person is mostly background, so only what it is sure of stays bright.
+    addMaskOutput(graph, graph.addNode('Pow', [probability, graph.addFloats([PERSON_MASK_EXPONENT])]));
     return graph.encodeModel();
 }
 

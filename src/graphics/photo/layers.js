@@ -22,17 +22,13 @@ export function renderView({ Skia }, { rect, size, angle = 0 }, draw) {
     return image;
 }
 
-export function drawLayer(skia, canvas, { image, rect }, blendMode = skia.BlendMode.SrcOver) {
-    const { Skia, FilterMode, MipmapMode } = skia;
-    const paint = Skia.Paint();
-    paint.setAntiAlias(false);
-    paint.setBlendMode(blendMode);
+/** `paint` defaults to null, because native Skia throws on an undefined one. */
+export function drawLayer({ FilterMode, MipmapMode }, canvas, { image, rect }, paint = null) {
     canvas.save();
     canvas.translate(rect.x, rect.y);
     canvas.scale(rect.width / image.width(), rect.height / image.height());
     canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint);
     canvas.restore();
-    paint.dispose();
 }
 
 /** Returns the pixel map `{ width, height, data }`, in RGBA bytes, of what `renderView` renders. */

@@ -27,7 +27,17 @@ export function intersectRects(first, second) {
     return { x, y, width: Math.max(0, right - x), height: Math.max(0, bottom - y) };
 }
 
+/** Allows for one unit of rounding error on each side. */
 export function containsRect(outer, inner) {
-    const ROUNDING_TOLERANCE = 1e-9;
-    return getArea(intersectRects(outer, inner)) >= (1 - ROUNDING_TOLERANCE) * getArea(inner);
+    const { x, y, width, height } = expandRect(outer, 1);
+    return inner.x >= x && inner.y >= y && inner.x + inner.width <= x + width && inner.y + inner.height <= y + height;
+}
+
+export function getCorners({ x, y, width, height }) {
+    return [
+        { x, y },
+        { x: x + width, y },
+        { x: x + width, y: y + height },
+        { x, y: y + height },
+    ];
 }

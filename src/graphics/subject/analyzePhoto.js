@@ -2,24 +2,54 @@ import { DEFAULT_FRAMING } from '../../utilities/create/framing';
 import { getRasterSize } from '../page/pageSize';
 import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
 import { flattenLayer } from '../photo/layers';
-import { findSubject } from './findSubject';
+import { findCutoutSubject, traceCutout } from './cutout';
+import { findSubject, NO_SUBJECT } from './findSubject';
+import { isLineDrawing } from './isLineDrawing';
 import { createModelRunner } from './modelRunner';
 
-const NO_SUBJECT = { silhouette: null, faces: [], isDistinct: false };
-
-export async function analyzePhoto(skia, photo, { inference, framing = DEFAULT_FRAMING }) {
+/**
+ * Runs all inference for what `framing` shows of `photo`, and resolves to the analysis that `createPicture` takes. If
+ * inference fails or `signal` aborts, the analysis has no subject and holds the `error`. The caller disposes of it.
+ */
+export async function analyzePhoto(skia, photo, { inference, framing = DEFAULT_FRAMING, signal }) {
+    const runner = createModelRunner(skia, inference, signal);
     const framedImage = await cropPhoto(skia, photo, framing);
     const rect = { x: 0, y: 0, ...getRasterSize({ width: framedImage.width(), height: framedImage.height() }) };
+    const cutout = traceCutout(runner, { image: framedImage, rect });
+
+    // The whole photo, then the close-up of its subject.
     const layers = [];
     function addLayer(image, layerRect) {
-        layers.push({ image: flattenLayer(skia, { image, rect: layerRect }), rect: layerRect });
+        const layer = { image: flattenLayer(skia, { image, rect: layerRect }), rect: layerRect };
         image.dispose();
-        return layers.at(-1);
+        layers.push(layer);
+        return layer;
     }
-    const loadCloseUp = async (r) => addLayer(await cropPhoto(skia, photo, narrowFraming(framing, rect, r)), r);
-    const runner = createModelRunner(skia, inference);
-    const subject = await findSubject(runner, addLayer(framedImage, rect), loadCloseUp)
-        .catch((error) => ({ ...NO_SUBJECT, error }))
-        .finally(runner.releaseMasks);
-    return { ...subject, framing, rect, layers, dispose: () => layers.forEach(({ image }) => image.dispose()) };
+
+    async function loadCloseUp(closeUpRect) {
+        return addLayer(await cropPhoto(skia, photo, narrowFraming(framing, rect, closeUpRect)), closeUpRect);
+    }
+
+    const wholePhoto = addLayer(framedImage, rect);
+    const analysis = {
+        ...NO_SUBJECT,
+        framing,
+        rect,
+        layers,
+        isDrawing: isLineDrawing(runner, wholePhoto),
+        dispose: () => layers.forEach(({ image }) => image.dispose()),
+    };
+    if (analysis.isDrawing) {
+        return analysis;
+    }
+    try {
+        const subject = cutout
+            ? await findCutoutSubject(runner, wholePhoto, cutout)
+            : await findSubject(runner, wholePhoto, loadCloseUp);
+        return { ...analysis, ...subject };
+    } catch (error) {
+        return { ...analysis, silhouette: cutout, isDistinct: cutout !== null, error };
+    } finally {
+        runner.releaseMasks();
+    }
 }

@@ -1,63 +1,103 @@
+import { isCropped as hasManualCrop } from '../../utilities/create/framing';
 import { transformPoints } from '../drawing/drawing';
 import { formatContours } from '../drawing/formatLineArt';
 import { createEvenOddPath } from '../page/evenOddPath';
 import { getRasterSize, RASTER_LONG_EDGE } from '../page/pageSize';
 import { narrowFraming } from '../photo/cropPhoto';
 import { flattenLayer, renderView } from '../photo/layers';
-import { containsRect, expandRect, getBoundingRect, getLongEdge, intersectRects } from '../photo/rects';
+import { containsRect, expandRect, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
+import { applyMaskStrokes } from './applyMaskStrokes';
+import { containsFace } from './removeSpecks';
 
-export function createPicture(skia, analysis, { background = 'auto', isCropped = true } = {}) {
-    const { silhouette } = analysis;
-    const hasBackground = !silhouette || background === 'photo' || (background === 'auto' && !analysis.isDistinct);
-    const bounds = silhouette && getBoundingRect(silhouette.flat());
-    const rect =
-        !hasBackground && isCropped
-            ? intersectRects(analysis.rect, expandRect(bounds, 0.04 * getLongEdge(bounds)))
-            : analysis.rect;
-    const scale = RASTER_LONG_EDGE / getLongEdge(rect);
-    const placement = { scale, x: -rect.x * scale, y: -rect.y * scale };
-    const image = flattenLayer(
-        skia,
-        analysis.layers.findLast((layer) => containsRect(layer.rect, rect)),
-        rect,
-    );
-    const mask =
-        silhouette &&
-        renderView(skia, { rect, size: getRasterSize(rect, 960) }, (canvas) => {
-            const paint = skia.Skia.Paint();
-            paint.setColor(skia.Skia.Color('white'));
-            canvas.clear(skia.Skia.Color('black'));
-            canvas.drawPath(createEvenOddPath(skia, formatContours(silhouette)), paint);
-        });
+/** The space around a cropped subject, as a share of its long edge. */
+const SUBJECT_MARGIN = 0.04;
+const MASK_IMAGE_LONG_EDGE = 960;
+/** A point this close to the picture's edge, in picture units, missed it only by rounding. */
+const EDGE_TOLERANCE = 1.5;
+
+const findSharpestLayer = (layers, rect) => layers.filter((layer) => containsRect(layer.rect, rect)).pop();
+
+function getSubjectRect(silhouette, layers) {
+    const bounds = getBoundingRect(silhouette.flat());
+    const { rect } = findSharpestLayer(layers, bounds);
+    return intersectRects(rect, expandRect(bounds, SUBJECT_MARGIN * getLongEdge(bounds)));
+}
+
+function snapToEdges(points, { width, height }) {
+    const snap = (value, length) => [0, length].find((edge) => Math.abs(value - edge) < EDGE_TOLERANCE) ?? value;
+    return points.map(({ x, y }) => ({ x: snap(x, width), y: snap(y, height) }));
+}
+
+function findCutEdges(points, { width, height }) {
     return {
-        ...getRasterSize(rect),
-        image,
-        mask,
-        hasBackground,
-        framing: narrowFraming(analysis.framing, analysis.rect, rect),
-        silhouette: silhouette && silhouette.map((c) => transformPoints(c, placement)),
-        faces: analysis.faces.map((face) => ({
-            ...face,
-            bounds: {
-                ...transformPoints([face.bounds], placement)[0],
-                width: face.bounds.width * scale,
-                height: face.bounds.height * scale,
-            },
-            keypoints: transformPoints(face.keypoints, placement),
-            landmarks: face.landmarks.map(({ x, y, z }) => ({
-                x: x * scale + placement.x,
-                y: y * scale + placement.y,
-                z: z * scale,
-            })),
+        left: points.some(({ x }) => x === 0),
+        top: points.some(({ y }) => y === 0),
+        right: points.some(({ x }) => x === width),
+        bottom: points.some(({ y }) => y === height),
+    };
+}
+
+function transformFace(face, placement) {
+    const { scale } = placement;
+    return {
+        ...face,
+        bounds: getBoundingRect(transformPoints(getCorners(face.bounds), placement)),
+        keypoints: transformPoints(face.keypoints, placement),
+        landmarks: face.landmarks.map(({ x, y, z }) => ({
+            x: x * scale + placement.x,
+            y: y * scale + placement.y,
+            z: z * scale,
         })),
-        cutEdges: bounds
-            ? {
-                  left: bounds.x < rect.x + 2,
-                  top: bounds.y < rect.y + 2,
-                  right: bounds.x + bounds.width > rect.x + rect.width - 2,
-                  bottom: bounds.y + bounds.height > rect.y + rect.height - 2,
-              }
-            : { left: true, top: true, right: true, bottom: true },
+    };
+}
+
+function renderMask(skia, silhouette, rect) {
+    return renderView(skia, { rect, size: getRasterSize(rect, MASK_IMAGE_LONG_EDGE) }, (canvas) => {
+        const path = createEvenOddPath(skia, formatContours(silhouette));
+        const paint = skia.Skia.Paint();
+        paint.setColor(skia.Skia.Color('white'));
+        canvas.clear(skia.Skia.Color('black'));
+        canvas.drawPath(path, paint);
+        [path, paint].forEach((resource) => resource.dispose());
+    });
+}
+
+/**
+ * Returns the Picture that the converter draws, without any inference. `background` is 'auto', 'subject' or 'photo'.
+ * Its coordinates are picture units, in which its long edge is the page's. The caller disposes of it.
+ *
+ * - `image`: the opaque SkImage of the part of the photo that `framing` names.
+ * - `silhouette`, `mask`: the subject as even-odd contours and as a white-on-black SkImage, or null if there is none.
+ * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
+ */
+export function createPicture(skia, analysis, { background = 'auto', isCropped = true, maskStrokes = [] } = {}) {
+    const subject = applyMaskStrokes(analysis, maskStrokes);
+    const prefersSubject =
+        background === 'auto' ? analysis.isDistinct || maskStrokes.length > 0 : background === 'subject';
+    const hasBackground = !subject || !prefersSubject;
+    const keepsFraming = hasBackground || !isCropped || hasManualCrop(analysis.framing);
+    const sourceRect = keepsFraming ? analysis.rect : getSubjectRect(subject, analysis.layers);
+
+    const size = getRasterSize(sourceRect);
+    const pictureRect = { x: 0, y: 0, ...size };
+    const scale = RASTER_LONG_EDGE / getLongEdge(sourceRect);
+    const placement = { scale, x: -sourceRect.x * scale, y: -sourceRect.y * scale };
+    const silhouette = subject && subject.map((contour) => snapToEdges(transformPoints(contour, placement), size));
+    const image = flattenLayer(skia, findSharpestLayer(analysis.layers, sourceRect), sourceRect);
+    const mask = silhouette && renderMask(skia, silhouette, pictureRect);
+
+    return {
+        ...size,
+        image,
+        framing: narrowFraming(analysis.framing, analysis.rect, sourceRect),
+        mask,
+        silhouette,
+        faces: analysis.faces
+            .map((face) => transformFace(face, placement))
+            .filter((face) => hasBackground || containsFace(silhouette, face)),
+        cutEdges: findCutEdges(silhouette?.flat() ?? getCorners(pictureRect), size),
+        hasBackground,
+        isDrawing: analysis.isDrawing,
         dispose: () => [image, mask].forEach((resource) => resource?.dispose()),
     };
 }

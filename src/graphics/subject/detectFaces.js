@@ -8,7 +8,9 @@ const ANCHORS_PER_ROW = INPUT_SIZE.width / ANCHOR_STRIDE;
 const VALUES_PER_ANCHOR = 16;
 const KEYPOINT_OFFSETS = [4, 6, 8, 10, 12, 14];
 
-const MIN_SCORE = 0.4;
+const VIEW_ANGLES = [0, 45, -45, 100, -100, 180];
+const TILE_SHARE = 0.56;
+const MIN_SCORE = 0.6;
 /** Two detections are of one face when this share of the smaller one lies inside the other. */
 const MIN_DUPLICATE_OVERLAP = 0.5;
 
@@ -18,7 +20,7 @@ export function isSameFace(first, second) {
 }
 
 /** Keeps the detection with the highest score of each face, in descending order of score. */
-export function removeDuplicates(detections) {
+function removeDuplicates(detections) {
     const uniqueDetections = [];
     for (const detection of [...detections].sort((first, second) => second.score - first.score)) {
         if (!uniqueDetections.some((other) => isSameFace(other, detection))) {
@@ -28,13 +30,8 @@ export function removeDuplicates(detections) {
     return uniqueDetections;
 }
 
-/**
- * Resolves to `{ score, bounds, keypoints }` of each face that is about upright in `rect` of `layer`, once that is
- * tilted by `angle` degrees. The keypoints are the right and left eye, the nose, the mouth, and the right and left ear.
- */
-export async function detectFaces(runner, layer, rect, angle = 0) {
-    const view = { rect: createSquare(getCenter(rect), getLongEdge(rect)), size: INPUT_SIZE, angle };
-    const { regressors, scores } = await runner.runModel('faceDetector', layer, view);
+async function detectInView(runner, layer, view) {
+    const { regressors, scores } = await runner.runModel('faceDetector', runner.readLayer(layer, view));
     const { scale, mapPoint } = createViewMapper(view);
 
     function decodeAnchor(index) {
@@ -54,6 +51,32 @@ export async function detectFaces(runner, layer, rect, angle = 0) {
         if (scores[index] >= MIN_SCORE) {
             detections.push(decodeAnchor(index));
         }
+    }
+    return detections;
+}
+
+/** The model finds only faces that are about upright and at least a twentieth of its view, so it gets several views. */
+function listViews(rect) {
+    const center = getCenter(rect);
+    const tileSize = TILE_SHARE * getLongEdge(rect);
+    const listOffsets = (length) => (length > tileSize ? [(tileSize - length) / 2, (length - tileSize) / 2] : [0]);
+    const tiles = listOffsets(rect.width).flatMap((dx) =>
+        listOffsets(rect.height).map((dy) => createSquare({ x: center.x + dx, y: center.y + dy }, tileSize)),
+    );
+    return [
+        ...VIEW_ANGLES.map((angle) => ({ rect: createSquare(center, getLongEdge(rect)), size: INPUT_SIZE, angle })),
+        ...tiles.map((tile) => ({ rect: tile, size: INPUT_SIZE })),
+    ];
+}
+
+/**
+ * Resolves to `{ score, bounds, keypoints }` of each likely face in `layer`, best first. The keypoints are the two
+ * eyes, the nose, the mouth and the two ears.
+ */
+export async function detectFaces(runner, layer) {
+    const detections = [];
+    for (const view of listViews(layer.rect)) {
+        detections.push(...(await detectInView(runner, layer, view)));
     }
     return removeDuplicates(detections);
 }

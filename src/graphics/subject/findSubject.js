@@ -1,47 +1,93 @@
-import { getSignedArea } from '../drawing/curves';
 import { getRasterSize } from '../page/pageSize';
-import {
-    createSquare,
-    expandRect,
-    getArea,
-    getBoundingRect,
-    getCenter,
-    getLongEdge,
-    intersectRects,
-} from '../photo/rects';
-import { detectFaces, removeDuplicates } from './detectFaces';
+import { expandRect, getBoundingRect, getLongEdge, intersectRects } from '../photo/rects';
+import { findFaces, isPasserBy, segmentPeople } from './findPeople';
 import { fitLandmarks } from './fitLandmarks';
-import { traceMask } from './traceSilhouette';
+import { isDistinctSubject } from './isDistinctSubject';
+import { containsFace, removeSpecks } from './removeSpecks';
+import { MASK_LONG_EDGE, traceMask, traceSilhouette } from './traceSilhouette';
 
-export async function findSubject(runner, photo, loadCloseUp) {
-    const sq = (n) => ({ width: n, height: n });
-    let detections = (await detectFaces(runner, photo, photo.rect)).filter((d) => d.score > 0.55);
-    const segment = async (layer, n) => {
-        const masks = [await runner.runSegmenter('subjectSegmenter', layer, { rect: layer.rect, size: sq(n) })];
-        for (const { bounds } of detections) {
-            const c = getCenter(bounds);
-            const rect = intersectRects(
-                photo.rect,
-                createSquare({ x: c.x, y: c.y + 2 * bounds.width }, 8 * bounds.width),
-            );
-            masks.push(await runner.runSegmenter('personSegmenter', photo, { rect, size: sq(256) }));
-        }
-        return runner.uniteMasks(masks, { rect: layer.rect, size: getRasterSize(layer.rect, 512) });
-    };
-    const coarse = traceMask(runner, await segment(photo, 256), 128);
-    const area = coarse.reduce((s, c) => s + getSignedArea(c), 0);
-    if (area < 0.02 * getArea(photo.rect)) {
-        return { silhouette: null, faces: [], isDistinct: false };
+export const NO_SUBJECT = { silhouette: null, faces: [], isDistinct: false };
+
+// At the smaller size the segmenter sees a subject more completely, and at its native size more sharply.
+const COARSE_INPUT_SIZE = 256;
+const FINE_INPUT_SIZE = 320;
+const LOCATING_SIZE = { width: 96, height: 96 };
+/** The surroundings that the close-up includes, as a share of the subject's long edge. */
+const CLOSE_UP_MARGIN = 0.12;
+/** The coarse mask can miss the head of a tiny subject, so a close-up spans at least this share of the photo. */
+const MIN_CLOSE_UP_SHARE = 0.22;
+/** The refiner averages cells of up to this size, which must divide its input. */
+const REFINER_CELL_SIZE = 8;
+
+/** Returns the rect of the close-up around all that the masks mark, or null. */
+function locateSubject(runner, { coarseMask, personMasks, faces }) {
+    const { rect } = coarseMask;
+    const masks = [coarseMask, ...personMasks.map((mask) => ({ ...mask, tint: [mask.weight, 0, 0] }))];
+    const contours = removeSpecks(traceMask(runner.readMasks(masks, { rect, size: LOCATING_SIZE }), rect), faces);
+    if (contours.length === 0) {
+        return null;
     }
-    const bounds = getBoundingRect(coarse.flat());
-    const closeUp = await loadCloseUp(intersectRects(photo.rect, expandRect(bounds, 0.12 * getLongEdge(bounds))));
-    detections = removeDuplicates([...detections, ...(await detectFaces(runner, closeUp, closeUp.rect))]).filter(
-        (d) => d.score > 0.55,
+    const bounds = getBoundingRect(contours.flat());
+    const minMargin = (MIN_CLOSE_UP_SHARE * getLongEdge(rect) - getLongEdge(bounds)) / 2;
+    return intersectRects(rect, expandRect(bounds, Math.max(minMargin, CLOSE_UP_MARGIN * getLongEdge(bounds))));
+}
+
+/** Resolves to the pixel map of the three masks, merged and snapped to the edges of `closeUp`. */
+async function refineMasks(runner, closeUp, { fineMask, coarseMask, personMasks }) {
+    const { width, height } = getRasterSize(closeUp.rect, MASK_LONG_EDGE);
+    const roundUp = (length) => REFINER_CELL_SIZE * Math.ceil(length / REFINER_CELL_SIZE);
+    const view = { rect: closeUp.rect, size: { width: roundUp(width), height: roundUp(height) } };
+    const masks = [
+        { ...fineMask, tint: [1, 0, 0] },
+        { ...coarseMask, tint: [0, 1, 0] },
+        ...personMasks.map((mask) => ({ ...mask, tint: [0, 0, mask.weight] })),
+    ];
+    const { mask } = await runner.runModel(
+        'maskRefiner',
+        runner.readLayer(closeUp, view),
+        runner.readMasks(masks, view),
     );
-    const faces = [];
-    for (const detection of detections) {
-        faces.push(await fitLandmarks(runner, closeUp, detection));
+    return { ...view.size, data: mask };
+}
+
+/**
+ * Resolves to `{ silhouette, faces, isDistinct }` of the layer `photo`. It looks at the whole photo to locate the
+ * subject, then at the layer that `loadCloseUp(rect)` resolves to, for its outline and for faces too small at first.
+ */
+export async function findSubject(runner, photo, loadCloseUp) {
+    const coarseMask = await runner.runSegmenter('subjectSegmenter', photo, photo.rect, COARSE_INPUT_SIZE);
+    const allFaces = [];
+    const personMasks = [];
+    const excludePassersBy = (faces) => faces.filter((face) => !isPasserBy(face, allFaces));
+
+    async function addPeople(layer) {
+        const newFaces = await findFaces(runner, layer, allFaces);
+        allFaces.push(...newFaces);
+        personMasks.push(...(await segmentPeople(runner, photo, excludePassersBy(newFaces), coarseMask)));
     }
-    const silhouette = traceMask(runner, await segment(closeUp, 320));
-    return { silhouette: silhouette.length ? silhouette : null, faces, isDistinct: true };
+
+    await addPeople(photo);
+    const closeUpRect = locateSubject(runner, { coarseMask, personMasks, faces: excludePassersBy(allFaces) });
+    if (!closeUpRect) {
+        return NO_SUBJECT;
+    }
+
+    const closeUp = await loadCloseUp(closeUpRect);
+    await addPeople(closeUp);
+    const fineMask = await runner.runSegmenter('subjectSegmenter', closeUp, closeUpRect, FINE_INPUT_SIZE);
+    const refinedMap = await refineMasks(runner, closeUp, { fineMask, coarseMask, personMasks });
+    const silhouette = removeSpecks(
+        traceSilhouette(refinedMap, closeUpRect, { faces: allFaces }),
+        excludePassersBy(allFaces),
+    );
+    if (silhouette.length === 0) {
+        return NO_SUBJECT;
+    }
+
+    const subjectFaces = allFaces.filter((face) => containsFace(silhouette, face));
+    return {
+        silhouette,
+        faces: await Promise.all(subjectFaces.map((face) => fitLandmarks(runner, closeUp, face))),
+        isDistinct: subjectFaces.length > 0 || isDistinctSubject(runner, silhouette, coarseMask),
+    };
 }

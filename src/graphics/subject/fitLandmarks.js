@@ -7,6 +7,7 @@ const INPUT_SIZE = { width: 192, height: 192 };
 const CROP_SCALE = 1.5;
 
 const getAngle = (dx, dy) => (Math.atan2(dy, dx) * 180) / Math.PI;
+const getEyeCorners = (landmarks) => [landmarks[LEFT_EYE_CORNER], landmarks[RIGHT_EYE_CORNER]];
 
 function decodeLandmarks(outputs, view) {
     const { scale, mapPoint } = createViewMapper(view);
@@ -28,33 +29,21 @@ function decodeLandmarks(outputs, view) {
     return landmarks;
 }
 
-async function runLandmarker(runner, layer, bounds, [leftEye, rightEye]) {
+/**
+ * Resolves to `face` with its 478 `landmarks`, its `yaw` in degrees, and `presenceLogit`: the model's confidence that
+ * they lie on a face. A second fit is more exact, because its crop follows the landmarks instead of the detection.
+ */
+export async function fitLandmarks(runner, layer, face) {
+    const bounds = face.landmarks ? getBoundingRect(face.landmarks) : face.bounds;
+    const [leftEye, rightEye] = face.landmarks ? getEyeCorners(face.landmarks) : face.keypoints;
     const view = {
         rect: createSquare(getCenter(bounds), CROP_SCALE * getLongEdge(bounds)),
         size: INPUT_SIZE,
         angle: getAngle(rightEye.x - leftEye.x, rightEye.y - leftEye.y),
     };
-    const outputs = await runner.runModel('faceLandmarker', layer, view);
+    const outputs = await runner.runModel('faceLandmarker', runner.readLayer(layer, view));
     const landmarks = decodeLandmarks(outputs, view);
-    return {
-        landmarks,
-        eyeCorners: [landmarks[LEFT_EYE_CORNER], landmarks[RIGHT_EYE_CORNER]],
-        presenceLogit: outputs.presenceLogit[0],
-    };
-}
-
-/**
- * Resolves to `detection` with its 478 `landmarks`, its `yaw` in degrees, and `presenceLogit`: the model's confidence
- * that they lie on a face. The second run is centered on the first run's mesh, which is more exact than the detection.
- */
-export async function fitLandmarks(runner, layer, detection) {
-    const firstFit = await runLandmarker(runner, layer, detection.bounds, detection.keypoints);
-    const fit = await runLandmarker(runner, layer, getBoundingRect(firstFit.landmarks), firstFit.eyeCorners);
-    const [left, right] = fit.eyeCorners;
-    return {
-        ...detection,
-        landmarks: fit.landmarks,
-        yaw: getAngle(Math.hypot(right.x - left.x, right.y - left.y), right.z - left.z),
-        presenceLogit: fit.presenceLogit,
-    };
+    const [left, right] = getEyeCorners(landmarks);
+    const yaw = getAngle(Math.hypot(right.x - left.x, right.y - left.y), right.z - left.z);
+    return { ...face, landmarks, yaw, presenceLogit: outputs.presenceLogit[0] };
 }

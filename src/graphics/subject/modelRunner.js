@@ -1,44 +1,59 @@
-import { createGrayImage, drawLayer, readView, renderView } from '../photo/layers';
+// A mask is a gray layer that is white where a model is sure of its subject.
+import { createGrayImage, drawLayer, readView } from '../photo/layers';
 
-/** Runs the models on views of a layer. The runner owns the mask layers that it returns, until `releaseMasks()`. */
-export function createModelRunner(skia, inference) {
+/** The gray level at which a mask's subject ends. */
+export const MASK_LEVEL = 120;
+
+/**
+ * Runs the models on views of a layer, until `signal` aborts. The runner owns the masks that it returns, until
+ * `releaseMasks()`.
+ */
+export function createModelRunner(skia, inference, signal) {
     const { Skia, BlendMode } = skia;
     const maskImages = [];
 
-    function createMask(image, rect) {
+    const readLayer = (layer, view) => readView(skia, view, (canvas) => drawLayer(skia, canvas, layer));
+
+    /** Returns the pixel map of the maximum of `masks`, each multiplied by its `tint` of `[red, green, blue]`. */
+    function readMasks(masks, view) {
+        return readView(skia, view, (canvas) => {
+            canvas.clear(Skia.Color('black'));
+            for (const { tint = [1, 1, 1], ...mask } of masks) {
+                const paint = Skia.Paint();
+                const colorFilter = Skia.ColorFilter.MakeBlend(Float32Array.of(...tint, 1), BlendMode.Modulate);
+                paint.setBlendMode(BlendMode.Lighten);
+                paint.setColorFilter(colorFilter);
+                drawLayer(skia, canvas, mask, paint);
+                [paint, colorFilter].forEach((resource) => resource.dispose());
+            }
+        });
+    }
+
+    /** `pixelMaps` are the model's input images, of one size. */
+    async function runModel(modelName, ...pixelMaps) {
+        if (signal?.aborted) {
+            throw new Error(`The analysis was aborted before modelName=${modelName}`);
+        }
+        const [{ width, height }] = pixelMaps;
+        const data = new Uint8Array(pixelMaps.length * width * height * 4);
+        pixelMaps.forEach((pixelMap, index) => data.set(pixelMap.data, index * pixelMap.data.length));
+        return inference.runModel(modelName, { data, dims: [pixelMaps.length, height, width, 4] });
+    }
+
+    /** Resolves to the mask of `rect` of `layer`, which is stretched to the model's square of `inputSize`. */
+    async function runSegmenter(modelName, layer, rect, inputSize) {
+        const size = { width: inputSize, height: inputSize };
+        const { mask } = await runModel(modelName, readLayer(layer, { rect, size }));
+        const image = createGrayImage(skia, { ...size, data: mask });
         maskImages.push(image);
         return { image, rect };
     }
 
-    function readLayer(layer, view) {
-        return readView(skia, view, (canvas) => drawLayer(skia, canvas, layer));
-    }
-
-    function runModel(modelName, layer, view) {
-        const { width, height, data } = readLayer(layer, view);
-        return inference.runModel(modelName, { data, dims: [1, height, width, 4] });
-    }
-
-    /** Resolves to a mask: a gray layer over `view.rect` that is white where the model is sure of its subject. */
-    async function runSegmenter(modelName, layer, view) {
-        const { mask } = await runModel(modelName, layer, view);
-        return createMask(createGrayImage(skia, { ...view.size, data: mask }), view.rect);
-    }
-
-    /** Returns the mask that holds the maximum of `masks` at each pixel of `view`. */
-    function uniteMasks(masks, view) {
-        const image = renderView(skia, view, (canvas) => {
-            canvas.clear(Skia.Color('black'));
-            masks.forEach((mask) => drawLayer(skia, canvas, mask, BlendMode.Lighten));
-        });
-        return createMask(image, view.rect);
-    }
-
     return {
         readLayer,
+        readMasks,
         runModel,
         runSegmenter,
-        uniteMasks,
         releaseMasks: () => maskImages.splice(0).forEach((image) => image.dispose()),
     };
 }

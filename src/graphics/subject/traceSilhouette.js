@@ -1,23 +1,82 @@
-import { getSignedArea, resampleCurve, simplifyCurve, smoothCurve } from '../drawing/curves';
+import { clamp } from '../../utilities/clamp';
+import {
+    getDistance,
+    getSignedArea,
+    interpolatePoints,
+    resampleCurve,
+    simplifyCurve,
+    smoothCurve,
+} from '../drawing/curves';
 import { traceContours } from '../drawing/traceContours';
-import { getRasterSize } from '../page/pageSize';
+import { getCenter } from '../photo/rects';
+import { MASK_LEVEL } from './modelRunner';
 
-export function traceMask(runner, mask, longEdge = 512) {
-    const { rect } = mask;
-    const size = getRasterSize(rect, longEdge);
-    const contours = traceContours(runner.readLayer(mask, { rect, size }), 115);
-    const largest = Math.max(0, ...contours.map(getSignedArea));
-    return contours
-        .filter((c) => getSignedArea(c) > 0.05 * largest || getSignedArea(c) < -0.004 * largest)
-        .map((c) => {
-            const points = resampleCurve(c, 1.5, true);
-            const smoothed = smoothCurve(points, 1.5, true).map((p, i) => ({
-                x: points[i].x < 0.01 || points[i].x > size.width - 0.01 ? points[i].x : p.x,
-                y: points[i].y < 0.01 || points[i].y > size.height - 0.01 ? points[i].y : p.y,
-            }));
-            return simplifyCurve(smoothed, 0.05).map(({ x, y }) => ({
-                x: rect.x + (x * rect.width) / size.width,
-                y: rect.y + (y * rect.height) / size.height,
-            }));
-        });
+// Lengths are in pixels of the mask.
+export const MASK_LONG_EDGE = 512;
+const POINT_SPACING = 2;
+const SIMPLIFY_TOLERANCE = 0.05;
+/** Follows a nose and lips. */
+export const CRISP_SIGMA = 1.5;
+/** Calms fur, grass and folds. */
+const CALM_SIGMA = 5;
+/** The outline is crisp within this many face sizes of a face's center. */
+const FACE_RADIUS = 0.6;
+const MIN_CONTOUR_AREA = 16;
+
+/** Smoothing shrinks ear tips and fingers. What it removed is smoothed too and put back, where wiggles cancel out. */
+function smoothWithoutShrinking(points, sigma) {
+    const smoothedPoints = smoothCurve(points, sigma / POINT_SPACING, true);
+    const twiceSmoothedPoints = smoothCurve(smoothedPoints, sigma / POINT_SPACING, true);
+    return smoothedPoints.map((point, index) => interpolatePoints(twiceSmoothedPoints[index], point, 2));
+}
+
+/** 1 on a face, falling to 0 at twice the face's radius. */
+function getFaceNearness(point, faceCircles) {
+    let nearness = 0;
+    for (const { center, radius } of faceCircles) {
+        nearness = Math.max(nearness, 2 - getDistance(point, center) / radius);
+    }
+    return Math.min(1, nearness);
+}
+
+/** Points on the map's border stay on it, which marks where the subject is cut off. */
+function smoothContour(contour, { width, height }, sigma, faceCircles) {
+    const points = resampleCurve(contour, POINT_SPACING, true);
+    const calmPoints = smoothWithoutShrinking(points, sigma);
+    const crispPoints = smoothCurve(points, CRISP_SIGMA / POINT_SPACING, true);
+    return points.map((point, index) => {
+        const { x, y } = interpolatePoints(calmPoints[index], crispPoints[index], getFaceNearness(point, faceCircles));
+        return {
+            x: point.x % width === 0 ? point.x : clamp(x, 0, width),
+            y: point.y % height === 0 ? point.y : clamp(y, 0, height),
+        };
+    });
+}
+
+function stretchContour(contour, { width, height }, rect) {
+    return contour.map(({ x, y }) => ({
+        x: rect.x + (x / width) * rect.width,
+        y: rect.y + (y / height) * rect.height,
+    }));
+}
+
+/** Returns the contours of the mask's pixel `map`, which covers `rect`, without smoothing. */
+export function traceMask(map, rect) {
+    return traceContours(map, MASK_LEVEL).map((contour) => stretchContour(contour, map, rect));
+}
+
+/** Returns the smooth contours of the mask's pixel `map`, which covers `rect`. */
+export function traceSilhouette(map, rect, { channel = 0, sigma = CALM_SIGMA, faces = [] } = {}) {
+    const [scaleX, scaleY] = [map.width / rect.width, map.height / rect.height];
+    const faceCircles = faces.map(({ bounds }) => {
+        const { x, y } = getCenter(bounds);
+        return {
+            center: { x: (x - rect.x) * scaleX, y: (y - rect.y) * scaleY },
+            radius: FACE_RADIUS * bounds.width * scaleX,
+        };
+    });
+    return traceContours(map, MASK_LEVEL, channel)
+        .filter((contour) => Math.abs(getSignedArea(contour)) > MIN_CONTOUR_AREA)
+        .map((contour) => smoothContour(contour, map, sigma, faceCircles))
+        .map((contour) => stretchContour(simplifyCurve(contour, SIMPLIFY_TOLERANCE), map, rect));
 }

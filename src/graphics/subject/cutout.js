@@ -1,0 +1,33 @@
+// A cutout is a photo whose background is transparent, so its alpha channel is its mask.
+import { getRasterSize } from '../page/pageSize';
+import { findFaces } from './findPeople';
+import { fitLandmarks } from './fitLandmarks';
+import { MASK_LEVEL } from './modelRunner';
+import { CRISP_SIGMA, MASK_LONG_EDGE, traceSilhouette } from './traceSilhouette';
+
+const ALPHA_CHANNEL = 3;
+const SAMPLE_SIZE = { width: 32, height: 32 };
+/** Less than this is only the rounded corners of a screenshot. */
+const MIN_TRANSPARENT_SHARE = 0.05;
+
+/** Returns the silhouette of `layer` if it is a cutout, or null. */
+export function traceCutout(runner, layer) {
+    const { rect } = layer;
+    const { data } = runner.readLayer(layer, { rect, size: SAMPLE_SIZE });
+    const alphas = data.filter((_, offset) => offset % 4 === ALPHA_CHANNEL);
+    if (alphas.filter((alpha) => alpha < MASK_LEVEL).length < MIN_TRANSPARENT_SHARE * alphas.length) {
+        return null;
+    }
+    const map = runner.readLayer(layer, { rect, size: getRasterSize(rect, MASK_LONG_EDGE) });
+    const silhouette = traceSilhouette(map, rect, { channel: ALPHA_CHANNEL, sigma: CRISP_SIGMA });
+    return silhouette.length > 0 ? silhouette : null;
+}
+
+export async function findCutoutSubject(runner, layer, silhouette) {
+    const faces = await findFaces(runner, layer);
+    return {
+        silhouette,
+        faces: await Promise.all(faces.map((face) => fitLandmarks(runner, layer, face))),
+        isDistinct: true,
+    };
+}

@@ -1,0 +1,81 @@
+import { createSquare, getArea, getCenter, intersectRects } from '../photo/rects';
+import { detectFaces, isSameFace } from './detectFaces';
+import { fitLandmarks } from './fitLandmarks';
+import { MASK_LEVEL } from './modelRunner';
+
+/** Bounds the inference time in a crowd. */
+const MAX_FACE_COUNT = 16;
+// A face needs one of these. The detector gives some pets a middling score, and landmarks do not fit every profile.
+const MIN_PRESENCE_LOGIT = 12;
+const MIN_PROFILE_SCORE = 0.8;
+/** A face that is smaller than this share of the largest one belongs to a passer-by. */
+const MIN_RELATIVE_FACE_SIZE = 0.45;
+
+// Squares around a person, in face sizes: their size, and how far their center lies below the face.
+const BODY_SQUARE = { size: 10, drop: 3 };
+const BUST_SQUARE = { size: 3.5, drop: 0.5 };
+const PERSON_INPUT_SIZE = 256;
+const SAMPLE_SIZE = { width: 24, height: 24 };
+// The person model decides where a person is if the coarse mask misses more than these shares of two rects: around
+// their bust, and at the photo's bottom edge below it.
+const MAX_MISSED_BUST_SHARE = 0.06;
+const MAX_MISSED_BOTTOM_SHARE = 0.2;
+/** Otherwise it only settles what the other masks are unsure of, because it takes blankets and chairs for clothes. */
+const TIEBREAK_WEIGHT = 0.35;
+
+/** Resolves to the faces in `layer` that are not among `knownFaces`, with a first fit of their landmarks. */
+export async function findFaces(runner, layer, knownFaces = []) {
+    const detections = await detectFaces(runner, layer);
+    const newDetections = detections.filter((detection) => !knownFaces.some((face) => isSameFace(face, detection)));
+    const faces = [];
+    for (const detection of newDetections.slice(0, MAX_FACE_COUNT - knownFaces.length)) {
+        faces.push(await fitLandmarks(runner, layer, detection));
+    }
+    return faces.filter(
+        ({ presenceLogit, score }) => presenceLogit >= MIN_PRESENCE_LOGIT || score >= MIN_PROFILE_SCORE,
+    );
+}
+
+export function isPasserBy(face, allFaces) {
+    return allFaces.some(({ bounds }) => face.bounds.width < MIN_RELATIVE_FACE_SIZE * bounds.width);
+}
+
+function getSquareAround({ bounds }, { size, drop }, photoRect) {
+    const { x, y } = getCenter(bounds);
+    return intersectRects(photoRect, createSquare({ x, y: y + drop * bounds.width }, size * bounds.width));
+}
+
+/** The share of `rect` that is in `personMask` and not in `coarseMask`. */
+function measureMissedShare(runner, personMask, coarseMask, rect) {
+    const masks = [
+        { ...personMask, tint: [1, 0, 0] },
+        { ...coarseMask, tint: [0, 1, 0] },
+    ];
+    const { data } = runner.readMasks(masks, { rect, size: SAMPLE_SIZE });
+    let missedCount = 0;
+    for (let offset = 0; offset < data.length; offset += 4) {
+        missedCount += data[offset] >= MASK_LEVEL && data[offset + 1] < MASK_LEVEL ? 1 : 0;
+    }
+    return missedCount / getArea(SAMPLE_SIZE);
+}
+
+function isPersonMissed(runner, face, personMask, coarseMask) {
+    const bustRect = getSquareAround(face, BUST_SQUARE, coarseMask.rect);
+    const { height } = face.bounds;
+    const bottomRect = { ...bustRect, y: coarseMask.rect.height - height, height };
+    return (
+        measureMissedShare(runner, personMask, coarseMask, bustRect) > MAX_MISSED_BUST_SHARE ||
+        measureMissedShare(runner, personMask, coarseMask, bottomRect) > MAX_MISSED_BOTTOM_SHARE
+    );
+}
+
+/** Resolves to the mask of the person around each of `faces`, with the `weight` that it deserves. */
+export async function segmentPeople(runner, photo, faces, coarseMask) {
+    const masks = [];
+    for (const face of faces) {
+        const bodyRect = getSquareAround(face, BODY_SQUARE, photo.rect);
+        const mask = await runner.runSegmenter('personSegmenter', photo, bodyRect, PERSON_INPUT_SIZE);
+        masks.push({ ...mask, weight: isPersonMissed(runner, face, mask, coarseMask) ? 1 : TIEBREAK_WEIGHT });
+    }
+    return masks;
+}

@@ -1,0 +1,48 @@
+import { getDirection, getLength, getSignedArea, resampleCurve } from '../drawing/curves';
+import { getArea } from '../photo/rects';
+import { MASK_LEVEL } from './modelRunner';
+
+// Shares of the photo's area.
+const MIN_SUBJECT_SHARE = 0.02;
+const MAX_SUBJECT_SHARE = 0.85;
+const MAX_DETAIL_SHARE = 0.15;
+
+const OUTLINE_POINT_COUNT = 16;
+/** The turns of a convex outline add up to one full turn. Ears and legs add more. */
+const MAX_BLOB_TURNS = 1.15;
+
+const HAZE_SAMPLE_SIZE = { width: 64, height: 64 };
+/** Gray levels this far from both black and white are haze. */
+const HAZE_MARGIN = 30;
+const MAX_HAZE_PER_SUBJECT = 0.65;
+
+function isBlob(contour) {
+    const points = resampleCurve(contour, getLength(contour, true) / OUTLINE_POINT_COUNT, true);
+    const directions = points.map((point, index) => getDirection(point, points[(index + 1) % points.length]));
+    const angles = directions.map((from, index) => {
+        const to = directions[(index + 1) % directions.length];
+        return Math.abs(Math.atan2(from.x * to.y - from.y * to.x, from.x * to.x + from.y * to.y));
+    });
+    return angles.reduce((sum, angle) => sum + angle, 0) < MAX_BLOB_TURNS * 2 * Math.PI;
+}
+
+function isHazy(runner, mask) {
+    const { data } = runner.readLayer(mask, { rect: mask.rect, size: HAZE_SAMPLE_SIZE });
+    let subjectCount = 0;
+    let hazeCount = 0;
+    for (let offset = 0; offset < data.length; offset += 4) {
+        subjectCount += data[offset] >= MASK_LEVEL ? 1 : 0;
+        hazeCount += data[offset] > HAZE_MARGIN && data[offset] < 255 - HAZE_MARGIN ? 1 : 0;
+    }
+    return hazeCount > MAX_HAZE_PER_SUBJECT * subjectCount;
+}
+
+/**
+ * Whether a subject without a face makes a better page than the whole photo. The segmenter always marks something: in
+ * a close-up a small blob, such as an eye or a flower's center, and in a landscape a haze.
+ */
+export function isDistinctSubject(runner, silhouette, coarseMask) {
+    const share = silhouette.reduce((sum, contour) => sum + getSignedArea(contour), 0) / getArea(coarseMask.rect);
+    const isDetail = share < MAX_DETAIL_SHARE && silhouette.every(isBlob);
+    return share > MIN_SUBJECT_SHARE && share < MAX_SUBJECT_SHARE && !isDetail && !isHazy(runner, coarseMask);
+}
