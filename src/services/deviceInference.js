@@ -5,6 +5,7 @@ import { createInference } from './inference';
 const MODEL_ASSETS = {
     faceDetector: () => require('../../assets/models/faceDetector.onnx'),
     faceLandmarker: () => require('../../assets/models/faceLandmarker.onnx'),
+    maskRefiner: () => require('../../assets/models/maskRefiner.onnx'),
     personSegmenter: () => require('../../assets/models/personSegmenter.onnx'),
     subjectSegmenter: () => require('../../assets/models/subjectSegmenter.onnx'),
 };
