@@ -7,11 +7,17 @@ const { clickControl } = appSteps;
 const FILLS = JSON.parse(readFileSync(new URL('fills.json', import.meta.url)));
 const VIEW_BOX = { width: 840, height: 1188 };
 
-/** In portrait, opens the sheet. In landscape the picker is always on the screen. */
+/** Opens the sheet or expands the rail, unless the picker is already on the screen. */
 export async function openColorPicker(page) {
-    const { width, height } = page.viewportSize();
-    if (width < height) {
+    if (!(await page.getByRole('radio', { name: 'Palettes' }).isVisible())) {
         await clickControl(page, 'More colors');
+    }
+}
+
+/** Expanded options move the page, and positions on it are measured while they are collapsed. */
+export async function collapseOptions(page) {
+    if (await page.getByRole('button', { name: 'Fewer options' }).isVisible()) {
+        await clickControl(page, 'Fewer options');
     }
 }
 
@@ -19,6 +25,7 @@ export async function selectColor(page, colorName) {
     await openColorPicker(page);
     // The tray and the recent colors come before the palettes.
     await page.getByRole('radio', { name: colorName, exact: true }).last().click();
+    await collapseOptions(page);
 }
 
 /** Colors the open library page named `title` with the Fill tool. `canvas` is the result of openLibraryPage. */

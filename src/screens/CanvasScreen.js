@@ -1,21 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import BottomTray from '../components/canvas/BottomTray';
+import BrushSizePreview from '../components/canvas/BrushSizePreview';
 import CanvasNotices from '../components/canvas/CanvasNotices';
 import DrawingArea from '../components/canvas/DrawingArea';
 import PageBar from '../components/canvas/PageBar';
 import SideTray from '../components/canvas/SideTray';
+import ToolOptions from '../components/canvas/ToolOptions';
+import ToolRail from '../components/canvas/ToolRail';
 import TopBar from '../components/canvas/TopBar';
 import UnopenedPage from '../components/canvas/UnopenedPage';
 import { useCanvasActions } from '../hooks/canvas/useCanvasActions';
-import { useDrawGesture } from '../hooks/canvas/useDrawGesture';
+import { useDrawingArea } from '../hooks/canvas/useDrawingArea';
 import { useOpenPage } from '../hooks/canvas/useOpenPage';
-import { usePagePictures } from '../hooks/canvas/usePagePictures';
+import { usePhotoColors } from '../hooks/canvas/usePhotoColors';
 import { useTools } from '../hooks/canvas/useTools';
-import { useViewport } from '../hooks/canvas/useViewport';
+import { useBackHandler } from '../hooks/useBackHandler';
+import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { colors } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
 
@@ -37,53 +42,67 @@ export default function CanvasScreen({ navigation, route }) {
     );
 }
 
-function PageEditor({ pageId, painting, autosaver, hasSaveFailed, onBack }) {
-    const { isLandscape, isShort } = useWindowLayout();
+function PageEditor({ pageId, painting, autosaver, wasFinished, hasSaveFailed, onBack }) {
+    const { isLandscape, isPhoneLandscape, isShort } = useWindowLayout();
+    const hasRail = isLandscape && !isPhoneLandscape;
+    const isBarVertical = isShort || isLandscape;
+    const isKeyboardOpen = useIsKeyboardOpen();
+    const [isPickerOpen, setIsPickerOpen] = useState(false);
     const canUndo = useStore(painting.store, (state) => state.canUndo);
     const canRedo = useStore(painting.store, (state) => state.canRedo);
+    const isFinished = useStore(painting.store, (state) => wasFinished && state.revision === 0);
     const tools = useTools(painting);
-    const viewport = useViewport(painting.bounds);
-    const { pictures, redrawColor } = usePagePictures(painting);
-    const { gesture, shouldIgnoreBack } = useDrawGesture({
-        viewport,
-        beginAction: tools.beginAction,
-        onMove: redrawColor,
-    });
+    const photoColors = usePhotoColors(pageId, isPickerOpen || isPhoneLandscape);
+    const area = useDrawingArea(painting, { beginAction: tools.beginAction, onTwoFingerTap: painting.undo });
+    const { viewport, shouldIgnoreBack } = area;
     const actions = useCanvasActions({ pageId, painting, autosaver, shouldIgnoreBack });
-    const editor = { canUndo, canRedo, undo: painting.undo, redo: painting.redo, markFinished: actions.markFinished };
+    const { undo, redo } = painting;
+    const editor = { canUndo, canRedo, undo, redo, isFinished, markFinished: actions.markFinished };
+    const trayProps = { tools, photoColors, isPickerOpen, onPickerOpenChange: setIsPickerOpen };
+
+    useBackHandler(tools.isPickingColor || Boolean(tools.selection), () => {
+        const closeMode = tools.isPickingColor ? tools.toggleColorPicking : tools.clearSelection;
+        if (!shouldIgnoreBack()) {
+            closeMode();
+        }
+    });
 
     return (
         <View collapsable={false} style={[styles.screen, isLandscape && styles.row, actions.isSaving && styles.saving]}>
             <SafeAreaView edges={['top', 'left', isLandscape ? 'bottom' : 'right']} style={styles.screen}>
-                <TopBar onBack={onBack} editor={editor} />
-                <View style={[styles.screen, isShort && styles.row]}>
+                <TopBar onBack={onBack} editor={editor}>
+                    {hasRail && !isPickerOpen && <ToolOptions tools={tools} />}
+                </TopBar>
+                <View style={[styles.screen, isBarVertical && styles.row, hasRail && styles.reversedRow]}>
                     <DrawingArea
-                        painting={painting}
-                        pictures={pictures}
-                        viewport={viewport}
-                        tools={tools}
-                        gesture={gesture}
+                        area={area}
+                        selection={tools.selection}
+                        lassoPath={tools.tool === 'lasso' ? tools.lassoPath : null}
                     >
+                        <BrushSizePreview
+                            diameter={tools.previewDiameter}
+                            opacity={tools.previewOpacity}
+                            pageTransform={viewport.pageTransform}
+                        />
                         <CanvasNotices
                             isSaving={actions.isSaving}
                             hasSaveFailed={hasSaveFailed}
                             onRetrySave={actions.retrySave}
                             isZoomed={viewport.isZoomed}
                             onFitPage={viewport.fitPage}
-                            hasSelection={Boolean(tools.selection)}
-                            onClearSelection={tools.clearSelection}
                         />
                     </DrawingArea>
                     <PageBar
-                        isVertical={isShort}
-                        staysInLines={tools.staysInLines}
-                        onStaysInLinesChange={tools.setStaysInLines}
+                        isVertical={isBarVertical}
+                        tools={tools}
                         onPrint={actions.printPage}
                         onShare={actions.sharePage}
                     />
                 </View>
             </SafeAreaView>
-            {isLandscape ? <SideTray tools={tools} /> : <BottomTray tools={tools} />}
+            {!isLandscape && <BottomTray {...trayProps} />}
+            {hasRail && <ToolRail {...trayProps} />}
+            {isPhoneLandscape && <SideTray tools={tools} photoColors={photoColors} isKeyboardOpen={isKeyboardOpen} />}
         </View>
     );
 }
@@ -91,5 +110,6 @@ function PageEditor({ pageId, painting, autosaver, hasSaveFailed, onBack }) {
 const styles = StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.workspace },
     row: { flexDirection: 'row' },
+    reversedRow: { flexDirection: 'row-reverse' },
     saving: { pointerEvents: 'none' },
 });

@@ -1,18 +1,21 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
-import Backdrop from '../components/Backdrop';
 import Button from '../components/Button';
 import FinishedArtwork from '../components/habit/FinishedArtwork';
 import StreakCard from '../components/habit/StreakCard';
-import Panel from '../components/Panel';
+import { useFinishedPicture } from '../hooks/canvas/useFinishedPicture';
 import { useLockStatus } from '../hooks/habit/useLockStatus';
 import { useStreakSummary } from '../hooks/habit/useStreakSummary';
-import { useSharePage } from '../hooks/print/useSharePage';
 import { useServices } from '../hooks/useServices';
 import { useStoreState } from '../hooks/useStoreState';
-import { sizes, spacing } from '../styles/theme';
+import { colors, sizes, spacing } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
+
+// In a shorter window the text below the artwork scrolls.
+const MIN_ARTWORK_HEIGHT_FRACTION = 0.52;
 
 function getSubtitle(lockStatus, { dayCount, bestDayCount }) {
     if (lockStatus === 'unlocked') {
@@ -27,64 +30,84 @@ export default function CelebrationScreen({ navigation, route }) {
     const page = useStoreState('pages', ({ pages }) => pages.find(({ id }) => id === pageId));
     const streakSummary = useStreakSummary();
     const lockStatus = useLockStatus();
-    const sharePage = useSharePage();
-    const { isShort } = useWindowLayout();
+    const artwork = useFinishedPicture(pageId);
+    const isFocused = useIsFocused();
+    const { isLandscape, isNarrow } = useWindowLayout();
+    const minHeight = useWindowDimensions().height * MIN_ARTWORK_HEIGHT_FRACTION;
+    const artworkProps = { page, artwork, mediaStore };
 
     return (
-        <Backdrop>
-            <SafeAreaView edges={['top', 'left', 'right']} style={styles.body}>
-                <ScrollView contentContainerStyle={styles.content}>
-                    {page && <FinishedArtwork page={page} mediaStore={mediaStore} />}
+        <SafeAreaView style={[styles.screen, isLandscape && styles.row]}>
+            {isFocused && <StatusBar style="dark" />}
+            {page && isLandscape && <FinishedArtwork {...artworkProps} style={styles.sideArtwork} />}
+            <View style={isLandscape ? styles.sideColumn : styles.column}>
+                <ScrollView
+                    alwaysBounceVertical={false}
+                    style={isLandscape && styles.sideScroller}
+                    contentContainerStyle={styles.content}
+                >
+                    {page && !isLandscape && (
+                        <FinishedArtwork {...artworkProps} style={[styles.artwork, { minHeight }]} />
+                    )}
                     <View>
                         <AppText role="heading" variant="title" isCentered>
                             Page finished!
                         </AppText>
                         <AppText isCentered>{getSubtitle(lockStatus, streakSummary)}</AppText>
                     </View>
-                    <StreakCard {...streakSummary} />
+                    <StreakCard {...streakSummary} style={styles.limitedWidth} />
                 </ScrollView>
-            </SafeAreaView>
-            <Panel>
-                <View style={styles.actionRow}>
+                <View style={[styles.actionRow, styles.limitedWidth]}>
                     <Button
                         variant="secondary"
-                        isCompact={isShort}
-                        icon="printer-outline"
+                        isCompact
+                        icon={!isNarrow && 'printer-outline'}
                         label="Print"
                         onPress={() => navigation.navigate('Print', { pageIds: [pageId], isColored: true })}
                         style={styles.action}
                     />
                     <Button
                         variant="secondary"
-                        isCompact={isShort}
-                        icon="export-variant"
+                        isCompact
+                        icon={!isNarrow && 'export-variant'}
                         label="Share"
-                        onPress={() => sharePage(pageId)}
+                        onPress={() => navigation.navigate('Share', { pageId })}
                         style={styles.action}
                     />
                     <Button
-                        isCompact={isShort}
+                        isCompact
                         label="Done"
                         onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-                        style={isShort ? styles.action : styles.wideAction}
+                        style={styles.action}
                     />
                 </View>
-            </Panel>
-        </Backdrop>
+            </View>
+        </SafeAreaView>
     );
 }
 
 const styles = StyleSheet.create({
-    body: { flex: 1 },
+    screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.workspace },
+    row: { flexDirection: 'row' },
+    column: { flex: 1 },
+    sideColumn: { width: sizes.sidePanelWidth, maxWidth: '58%', justifyContent: 'center', marginRight: '3%' },
+    sideScroller: { flexGrow: 0 },
     content: {
         flexGrow: 1,
-        width: '100%',
-        maxWidth: sizes.contentWidth,
-        alignSelf: 'center',
         gap: spacing.md,
-        padding: spacing.lg,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.md,
+        paddingBottom: spacing.xs,
     },
-    actionRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
+    artwork: { marginHorizontal: spacing.sm },
+    sideArtwork: { margin: spacing.xl },
+    limitedWidth: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
+    actionRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.sm,
+    },
     action: { flexGrow: 1 },
-    wideAction: { width: '100%' },
 });

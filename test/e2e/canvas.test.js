@@ -92,3 +92,43 @@ test('a palm resting beside a pen leaves no mark', async () => {
     expect(await waitForColoredPixels(SKY)).toBeGreaterThan(0);
     expect(await countColoredPixels(BELLY)).toBe(0);
 });
+
+describe('a scribble', () => {
+    const SCRIBBLE = Array.from({ length: 6 }, (_, index) => SKY_LINE.at(-(index % 2)));
+
+    beforeEach(async () => {
+        await canvas.sendTouches('touchStart', [SKY]);
+        for (const position of SCRIBBLE) {
+            await canvas.sendTouches('touchMove', [position]);
+        }
+    });
+
+    test('survives a second finger', async () => {
+        await canvas.sendTouches('touchStart', [SCRIBBLE.at(-1), BELLY]);
+        await canvas.sendTouches('touchEnd', []);
+
+        await page.getByRole('button', { name: 'Undo', disabled: false }).waitFor();
+        expect(await waitForColoredPixels(SKY)).toBeGreaterThan(0);
+    });
+
+    test('survives a system cancellation', async () => {
+        await canvas.sendTouches('touchCancel', []);
+
+        await page.getByRole('button', { name: 'Undo', disabled: false }).waitFor();
+        expect(await waitForColoredPixels(SKY)).toBeGreaterThan(0);
+    });
+});
+
+test('a finger colors while a thumb rests beside the paper', async () => {
+    const thumb = [-0.04, 0.9];
+    await canvas.sendTouches('touchStart', [thumb]);
+
+    await canvas.sendTouches('touchStart', [thumb, SKY_LINE[0]]);
+    for (const position of SKY_LINE.slice(1)) {
+        await canvas.sendTouches('touchMove', [thumb, position]);
+    }
+    await canvas.sendTouches('touchEnd', []);
+
+    expect(await waitForColoredPixels(SKY)).toBeGreaterThan(0);
+    expect(await page.getByRole('button', { name: 'Show whole page' }).count()).toBe(0);
+});

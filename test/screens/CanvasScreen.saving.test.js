@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 import { createFakeServices } from '../fakes/fakeServices';
 import { openLink } from '../support/accountSteps';
+import { mockAndroidBack, pressAndroidBack } from '../support/androidBack';
 import { touchCanvas } from '../support/canvasGestures';
 import {
     fillRegion,
@@ -10,25 +10,15 @@ import {
     RASPBERRY_PIXEL,
     readSavedPixels,
     renderCanvas,
+    saveInBackground,
     waitForCanvasToClose,
 } from '../support/canvasSteps';
 import { pressControl, renderApp } from '../support/renderApp';
 import { loadStoredPages, seedPage } from '../support/seedPage';
 
 const readStoredPage = async (services) => (await loadStoredPages(services)).pages[0];
-let backListeners;
 
-beforeEach(() => {
-    backListeners = new Set();
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
-        backListeners.add(listener);
-        return { remove: () => backListeners.delete(listener) };
-    });
-});
-
-function pressAndroidBack() {
-    return act(async () => [...backListeners].reverse().some((listener) => listener()));
-}
+beforeEach(mockAndroidBack);
 
 /** Opens a blue page and fills its square while every file write fails. */
 async function renderWithFullDisk() {
@@ -64,6 +54,39 @@ describe('saving', () => {
         await leaveCanvas();
 
         expect((await readStoredPage(services)).status).toBe('finished');
+    });
+
+    test('Print from a colored page opens on Colored', async () => {
+        await renderCanvas({ color: '#0000FF' });
+
+        await pressControl('Print');
+
+        expect(await screen.findByRole('radio', { name: 'Colored' })).toBeChecked();
+    });
+
+    test.each([
+        ['before', async () => {}],
+        ['after', saveInBackground],
+    ])('a tap on a finished page that is undone %s a save keeps its status and date', async (_, saveTap) => {
+        const services = await renderCanvas({ isFinished: true });
+        const { finishedAt } = await readStoredPage(services);
+        await fillRegion(INSIDE_SQUARE);
+        await saveTap(services);
+
+        await pressControl('Undo');
+
+        expect(screen.queryByText('Mark finished')).toBeNull();
+        await leaveCanvas();
+        expect(await readStoredPage(services)).toMatchObject({ status: 'finished', finishedAt });
+    });
+
+    test('a lasting change makes a finished page a draft', async () => {
+        const services = await renderCanvas({ isFinished: true });
+        await fillRegion(INSIDE_SQUARE);
+
+        await leaveCanvas();
+
+        expect((await readStoredPage(services)).status).toBe('draft');
     });
 
     test('Try again saves the coloring after a failed save', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import App from '../../App';
 import { drawOnCanvas, tapCanvas, touchCanvas } from '../support/canvasGestures';
@@ -7,6 +7,7 @@ import {
     fillRegion,
     INSIDE_SQUARE,
     leaveCanvas,
+    MARKER_PIXEL,
     openSquarePage,
     OUTSIDE_SQUARE,
     RASPBERRY_PIXEL,
@@ -15,7 +16,6 @@ import {
 } from '../support/canvasSteps';
 import { pressControl } from '../support/renderApp';
 
-const MARKER_PIXEL = [228, 19, 102, 209];
 const SQUARE_CORNER = { x: 0.28, y: 0.33 };
 const TRIANGLE_IN_SQUARE = [
     { x: 0.5, y: 0.4 },
@@ -128,10 +128,10 @@ test('choosing a color in the tray keeps the order of the tray', async () => {
 test('a screen reader can mix a custom color', async () => {
     await renderCanvas();
     await pressControl('More colors');
-    await pressControl('Mix your own', 'radio');
+    await pressControl('Mix', 'radio');
 
     fireEvent(screen.getByLabelText('Shade'), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
-    await pressControl('Use this color');
+    await pressControl('Use color');
 
     expect(getRadio('Custom color #C9105A')).toBeChecked();
 });
@@ -144,4 +144,28 @@ test('choosing a color while erasing returns to the last coloring tool', async (
     await pressControl('Orange', 'radio');
 
     expect(getRadio('Crayon')).toBeChecked();
+});
+
+test('a lower opacity lightens the stroke', async () => {
+    const services = await renderCanvas();
+    await pressControl('Pen', 'radio');
+    await pressControl('More options');
+    const decrement = { nativeEvent: { actionName: 'decrement' } };
+
+    await act(async () => fireEvent(screen.getByLabelText('Pen opacity'), 'accessibilityAction', decrement));
+    await tapCanvas(INSIDE_SQUARE);
+
+    await leaveCanvas();
+    expect(await readSavedPixels(services, INSIDE_SQUARE)).toEqual([[228, 19, 102, 242]]);
+});
+
+test('the Radial style puts a highlight where Fill is tapped', async () => {
+    const services = await renderCanvas();
+    await pressControl('Fill', 'radio');
+
+    await pressControl('Radial', 'radio');
+    await tapCanvas(INSIDE_SQUARE);
+
+    await leaveCanvas();
+    expect(await readSavedPixels(services, INSIDE_SQUARE)).toEqual([[251, 140, 162, 255]]);
 });

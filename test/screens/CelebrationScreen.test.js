@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { ActionSheetIOS } from 'react-native';
 import { createFakeServices } from '../fakes/fakeServices';
 import { finishPage, seedAppLock } from '../support/habitSteps';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -34,13 +33,12 @@ test('Print opens the print preview in color', async () => {
     expect(await screen.findByRole('radio', { name: 'Colored' })).toBeChecked();
 });
 
-test('Share offers the export formats', async () => {
-    const showActionSheet = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation(() => {});
+test('Share offers the card', async () => {
     await openCelebration();
 
     await pressControl('Share');
 
-    expect(showActionSheet.mock.lastCall[0].options).toContain('Colored picture (PNG)');
+    expect(await screen.findByRole('radio', { name: 'Card' })).toBeOnTheScreen();
 });
 
 test('Done returns to Home', async () => {

@@ -1,8 +1,9 @@
 import { createPaletteStore } from '../../src/stores/paletteStore';
+import { createFakeServices } from '../fakes/fakeServices';
 import { createFakeStorage } from '../fakes/fakeStorage';
 
 async function loadPalette(storage = createFakeStorage(), uid = 'user-1') {
-    const store = createPaletteStore({ services: { storage, crashReporter: { reportError: jest.fn() } }, uid });
+    const store = createPaletteStore({ services: createFakeServices({ storage }), uid });
     await store.getState().load();
     return store;
 }
@@ -25,8 +26,15 @@ test('keeps 12 recent colors', async () => {
 
 test('restores the colors and tool settings after a restart', async () => {
     const storage = createFakeStorage();
-    const { selectColor, rememberTool, setToolSize, setStaysInLines } = (await loadPalette(storage)).getState();
-    await Promise.all([selectColor('#123456'), rememberTool('pen'), setToolSize('pen', 80), setStaysInLines(false)]);
+    const { selectColor, rememberTool, setToolOptions, setStaysInLines } = (await loadPalette(storage)).getState();
+    await Promise.all([
+        selectColor('#123456'),
+        rememberTool('pen'),
+        setToolOptions('pen', { size: 80 }),
+        setToolOptions('pen', { opacity: 40 }),
+        setToolOptions('fill', { variant: 'glitter' }),
+        setStaysInLines(false),
+    ]);
 
     const store = await loadPalette(storage);
 
@@ -34,7 +42,7 @@ test('restores the colors and tool settings after a restart', async () => {
         color: '#123456',
         recentColors: ['#123456'],
         coloringTool: 'pen',
-        sizesByTool: { pen: 80 },
+        optionsByTool: { pen: { size: 80, opacity: 40 }, fill: { variant: 'glitter' } },
         staysInLines: false,
     });
 });
@@ -54,4 +62,14 @@ test('keeps the colors of each uid apart', async () => {
     const store = await loadPalette(storage, 'user-2');
 
     expect(store.getState().recentColors).toEqual([]);
+});
+
+test('restores a saved palette after a restart', async () => {
+    const storage = createFakeStorage();
+    const { addPalette, updatePalette } = (await loadPalette(storage)).getState();
+    await updatePalette(addPalette({ name: 'Palette 1', colors: ['#123456'] }), { name: 'Night' });
+
+    const store = await loadPalette(storage);
+
+    expect(store.getState().savedPalettes).toMatchObject([{ name: 'Night', colors: ['#123456'] }]);
 });

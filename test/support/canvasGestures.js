@@ -1,40 +1,63 @@
-// Positions are `{ x, y }` in fractions of the page, from 0 to 1. Await each function.
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+// Positions are `{ x, y }` in fractions of the unzoomed square page, from 0 to 1. Await each function.
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import DrawingArea from '../../src/components/canvas/DrawingArea';
 
 const VIEW_SIZE = { width: 390, height: 480 };
+const PAGE_RECT = { x: 20, y: 21.25, width: 350, height: 437.5 };
 
-/** Waits for Canvas to open, lays it out and returns a function that converts a position to a point in the view. */
-async function layOutCanvas() {
-    fireEvent(await screen.findByTestId('coloring-canvas'), 'layout', { nativeEvent: { layout: VIEW_SIZE } });
-    const { painting, viewport } = screen.UNSAFE_getByType(DrawingArea).props;
-    const { width, height } = painting.bounds;
-    await waitFor(() => expect(viewport.pageTransform.get().scale * width).toBeGreaterThan(2));
-    const page = viewport.pageTransform.get();
-    return ({ x, y }) => ({ x: page.x + x * width * page.scale, y: page.y + y * height * page.scale });
+// The touches that are down, by id.
+const touches = new Map();
+beforeEach(() => touches.clear());
+
+function createTouch(id, position) {
+    const x = PAGE_RECT.x + position.x * PAGE_RECT.width;
+    return { id, x, y: PAGE_RECT.y + position.y * PAGE_RECT.height, absoluteX: x };
 }
 
-/** Puts a finger down and returns `{ move(position), lift(), interrupt() }`; `interrupt` is a system cancellation. */
-export async function touchCanvas(position) {
-    const getViewPoint = await layOutCanvas();
-    // fireGestureHandler sends no touch events, so the callbacks are called in the order that Android calls them.
-    const sendEvent = (name, ...args) => act(() => getByGestureTestId('canvas-draw').handlers[name](...args));
-    let touch = { id: 0, ...getViewPoint(position) };
+// fireGestureHandler sends no touch events, so the callbacks are called in the order that Android calls them.
+function sendEvent(name, ...args) {
+    act(() => ['canvas-pinch', 'canvas-draw'].forEach((id) => getByGestureTestId(id).handlers[name]?.(...args)));
+}
 
-    sendEvent('onBegin', { ...touch, absoluteX: touch.x });
-    sendEvent('onTouchesDown', { changedTouches: [touch] });
+function sendTouchEvent(name, touch) {
+    sendEvent(name, { changedTouches: [touch], allTouches: [...touches.values()] });
+}
+
+/** Lets Reanimated update the values that it derives. */
+export async function waitForFrames() {
+    await act(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+}
+
+/**
+ * Puts one more finger down and returns `{ move(position), lift(), interrupt() }`; `interrupt` is a system
+ * cancellation.
+ */
+export async function touchCanvas(position) {
+    if (touches.size === 0) {
+        fireEvent(await screen.findByTestId('coloring-canvas'), 'layout', { nativeEvent: { layout: VIEW_SIZE } });
+        await waitForFrames();
+        sendEvent('onBegin', createTouch(0, position));
+    }
+    const id = Math.max(-1, ...touches.keys()) + 1;
+    touches.set(id, createTouch(id, position));
+    sendTouchEvent('onTouchesDown', touches.get(id));
+
+    function endTouch(eventName) {
+        sendTouchEvent(eventName, touches.get(id));
+        touches.delete(id);
+        if (touches.size === 0) {
+            sendEvent('onFinalize', {}, eventName === 'onTouchesUp');
+        }
+    }
+
     return {
         move(nextPosition) {
-            touch = { id: 0, ...getViewPoint(nextPosition) };
-            sendEvent('onTouchesMove', { changedTouches: [touch] });
-            sendEvent('onUpdate', touch);
+            touches.set(id, createTouch(id, nextPosition));
+            sendTouchEvent('onTouchesMove', touches.get(id));
+            sendEvent('onUpdate', touches.get(id));
         },
-        lift() {
-            sendEvent('onTouchesUp', { changedTouches: [touch] });
-            sendEvent('onFinalize', touch, true);
-        },
-        interrupt: () => sendEvent('onFinalize', touch, false),
+        lift: () => endTouch('onTouchesUp'),
+        interrupt: () => endTouch('onTouchesCancelled'),
     };
 }
 

@@ -8,6 +8,7 @@ import { loadStoredPages, seedPage } from './seedPage';
 export const INSIDE_SQUARE = { x: 0.5, y: 0.5 };
 export const OUTSIDE_SQUARE = { x: 0.5, y: 0.15 };
 export const RASPBERRY_PIXEL = [228, 19, 102, 255];
+export const MARKER_PIXEL = [228, 19, 102, 209];
 export const BLANK_PIXEL = [0, 0, 0, 0];
 
 /** From Home, opens the page that seedPage stored. */

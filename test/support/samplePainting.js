@@ -1,7 +1,10 @@
 import * as skia from '@shopify/react-native-skia';
 import { createHash } from 'node:crypto';
+import { createMemorySwapFiles } from '../../dev/memorySwapFiles';
 import { createPainting } from '../../src/graphics/painting/painting';
 import { readRgba } from '../../src/graphics/painting/skiaHelpers';
+import { rasterizePicture } from '../../src/services/imageEncoder';
+import { formatColor } from '../../src/utilities/canvas/shades';
 
 export const RED = '#FF0000';
 export const BLUE = '#0000FF';
@@ -17,7 +20,20 @@ export function createLineArt(path = SQUARE_PATH) {
 }
 
 export function openPainting({ path, ...options } = {}) {
-    return createPainting(skia, { lineArt: createLineArt(path), longEdge: PAGE_SIZE, ...options });
+    const swapFile = createMemorySwapFiles().open();
+    return createPainting(skia, { lineArt: createLineArt(path), longEdge: PAGE_SIZE, swapFile, ...options });
+}
+
+function renderColorLayer(painting) {
+    return rasterizePicture(painting.createColorPicture(), skia.Skia.Surface.Make(PAGE_SIZE, PAGE_SIZE));
+}
+
+export function encodeColorLayer(painting) {
+    return renderColorLayer(painting).encodeToBytes();
+}
+
+export function reopenPainting(painting) {
+    return openPainting({ colorLayerBytes: encodeColorLayer(painting) });
 }
 
 /** Begins and extends a stroke without finishing it. `positions` is a list of `[x, y]`. */
@@ -42,7 +58,7 @@ export function drawLine(painting, y, options) {
 }
 
 export function fillAt(painting, x, y, settings) {
-    painting.fillAt({ ...DEFAULT_SETTINGS, ...settings }, { x, y });
+    drawStroke(painting, [[x, y]], { tool: 'fill', ...settings });
 }
 
 export function getColorAt(painting, x, y) {
@@ -51,11 +67,16 @@ export function getColorAt(painting, x, y) {
 
 /** Returns the premultiplied RGBA bytes of the color layer. */
 export function readColorLayer(painting) {
-    const { colorLayer, thumbnail } = painting.createSaveImages();
-    const pixels = readRgba(skia, colorLayer, painting.bounds);
-    colorLayer.dispose();
-    thumbnail.dispose();
-    return pixels;
+    return readRgba(skia, renderColorLayer(painting), painting.bounds);
+}
+
+/** Returns the distinct colors in `rect`. A translucent one has eight digits. */
+export function listColors(painting, rect) {
+    const pixels = new Uint32Array(readRgba(skia, renderColorLayer(painting), rect).buffer);
+    return Array.from(new Set(pixels), (pixel) => {
+        const [r, g, b, alpha] = new Uint8Array(Uint32Array.of(pixel).buffer);
+        return formatColor({ r, g, b, a: alpha / 255 });
+    });
 }
 
 /** Returns the alpha of each pixel of `rect` in the color layer. */

@@ -1,19 +1,44 @@
 import appSteps from '../../support/appSteps.js';
 import canvasInput from '../../support/canvasInput.js';
-import { createScribble, fillPage, openColorPicker, selectColor } from '../coloringSteps.mjs';
+import { collapseOptions, createScribble, fillPage, openColorPicker, selectColor } from '../coloringSteps.mjs';
 
 const { clickControl, dragFromCenter } = appSteps;
 
 async function shadeSongbird(page, canvas) {
+    await clickControl(page, 'Gradient', 'radio');
+    await selectColor(page, 'Ice blue');
+    await canvas.tap([0.4, 0.66]);
     await clickControl(page, 'Watercolor', 'radio');
-    await selectColor(page, 'Powder blue');
-    await canvas.drawWithFinger(createScribble([0.6, 0.035], { width: 1.2, height: 0.8, passCount: 50 }));
     await selectColor(page, 'Peach');
     await canvas.drawWithFinger(createScribble([0.55, 0.645], { width: 0.45, height: -0.04, passCount: 3 }));
     await clickControl(page, 'Crayon', 'radio');
     await selectColor(page, 'Pumpkin');
     await canvas.drawWithFinger(createScribble([0.49, 0.4], { width: 0.25, height: 0.09, passCount: 6 }));
     await selectColor(page, 'Raspberry');
+}
+
+async function captureColorPicker(page, capture) {
+    await openColorPicker(page);
+    await capture(page, 'canvas-palettes');
+    await clickControl(page, 'Saved', 'radio');
+    await capture(page, 'canvas-saved-palettes-empty');
+    await clickControl(page, 'New palette');
+    await page.getByRole('textbox', { name: 'Palette name' }).fill('Garden birds');
+    await capture(page, 'canvas-palette-editor');
+    await clickControl(page, 'Delete');
+    await capture(page, 'canvas-palette-delete');
+    await clickControl(page, 'Keep it');
+    await clickControl(page, 'Remove Raspberry');
+    await clickControl(page, 'Done');
+    await capture(page, 'canvas-saved-palettes');
+    await clickControl(page, 'Mix', 'radio');
+    await capture(page, 'canvas-custom-color');
+    await page.getByLabel('Hex color').fill('#12');
+    await clickControl(page, 'Use color');
+    await capture(page, 'canvas-hex-error');
+    await page.getByLabel('Hex color').fill('#12B886');
+    await clickControl(page, 'Use color');
+    await collapseOptions(page);
 }
 
 export async function captureScenes({ openApp, capture }) {
@@ -29,6 +54,17 @@ export async function captureScenes({ openApp, capture }) {
     await shadeSongbird(page, canvas);
     await capture(page, 'canvas-coloring');
 
+    await clickControl(page, 'Fill', 'radio');
+    await clickControl(page, 'Glitter', 'radio');
+    await canvas.tap([0.7, 0.48]);
+    await capture(page, 'canvas-fill-styles');
+
+    await clickControl(page, 'Watercolor', 'radio');
+    await clickControl(page, 'More options');
+    await capture(page, 'canvas-brush-options');
+    await collapseOptions(page);
+
+    await clickControl(page, 'Crayon', 'radio');
     await dragFromCenter(page.getByLabel('Crayon size'), { x: 90, y: 0 });
     await capture(page, 'canvas-brush-size');
 
@@ -43,11 +79,7 @@ export async function captureScenes({ openApp, capture }) {
     await capture(page, 'canvas-zoomed');
     await clickControl(page, 'Show whole page');
 
-    await openColorPicker(page);
-    await capture(page, 'canvas-palettes');
-    await clickControl(page, 'Mix your own', 'radio');
-    await capture(page, 'canvas-custom-color');
-    await clickControl(page, 'Use this color');
+    await captureColorPicker(page, capture);
 
     await page.evaluate(() => {
         globalThis.linnet.mediaStore.save = () => Promise.reject(new Error('Disk full'));

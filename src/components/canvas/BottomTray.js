@@ -1,38 +1,36 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
 import Panel from '../Panel';
 import ColorRow from './ColorRow';
 import ColorSheet from './ColorSheet';
-import ToolOptions from './ToolOptions';
+import ExpandableToolOptions from './ExpandableToolOptions';
 import ToolRack from './ToolRack';
 
 /** The tools and colors in portrait. `tools` is the result of useTools. */
-export default function BottomTray({ tools }) {
+export default function BottomTray({ tools, photoColors, isPickerOpen, onPickerOpenChange }) {
     const { color, recentColors, selectColor } = tools;
-    const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     function selectSheetColor(nextColor) {
         selectColor(nextColor);
-        setIsSheetOpen(false);
+        onPickerOpenChange(false);
     }
 
     return (
         <Panel style={styles.tray} contentStyle={styles.content}>
             <ToolRack tools={tools} />
-            <ToolOptions tools={tools} />
+            <ExpandableToolOptions tools={tools} hasShades />
             <ColorRow
                 color={color}
                 recentColors={recentColors}
                 onSelect={selectColor}
-                onOpenPicker={() => setIsSheetOpen(true)}
+                onOpenPicker={() => onPickerOpenChange(true)}
             />
-            {isSheetOpen && (
+            {isPickerOpen && (
                 <ColorSheet
-                    color={color}
-                    recentColors={recentColors}
+                    tools={tools}
+                    photoColors={photoColors}
                     onSelect={selectSheetColor}
-                    onClose={() => setIsSheetOpen(false)}
+                    onClose={() => onPickerOpenChange(false)}
                 />
             )}
         </Panel>

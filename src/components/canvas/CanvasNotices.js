@@ -2,19 +2,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, sizes, spacing } from '../../styles/theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
-import Button from '../Button';
 import FitButton from './FitButton';
 
-/** What floats over the page: the state of saving, and the ways out of a selection and a zoom. */
-export default function CanvasNotices({
-    isSaving,
-    hasSaveFailed,
-    onRetrySave,
-    isZoomed,
-    onFitPage,
-    hasSelection,
-    onClearSelection,
-}) {
+/** What floats over the page: the state of saving, and the way out of a zoom. */
+export default function CanvasNotices({ isSaving, hasSaveFailed, onRetrySave, isZoomed, onFitPage }) {
     return (
         <>
             {isSaving && (
@@ -35,17 +26,6 @@ export default function CanvasNotices({
                     style={styles.banner}
                 />
             )}
-            {hasSelection && (
-                <Button
-                    label="Clear selection"
-                    icon="selection-remove"
-                    variant="secondary"
-                    isCompact
-                    maxFontSizeMultiplier={sizes.maxBarFontScale}
-                    onPress={onClearSelection}
-                    style={styles.clearButton}
-                />
-            )}
             {isZoomed && <FitButton onPress={onFitPage} />}
         </>
     );
@@ -64,5 +44,4 @@ const styles = StyleSheet.create({
         backgroundColor: colors.text,
     },
     banner: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentWidth, ...shadows.control },
-    clearButton: { position: 'absolute', left: spacing.md, bottom: spacing.md, borderWidth: 0, ...shadows.control },
 });

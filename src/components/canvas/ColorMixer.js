@@ -1,11 +1,11 @@
 import { colord } from 'colord';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/theme';
+import { formatColor } from '../../utilities/canvas/shades';
 import { clamp } from '../../utilities/clamp';
-import AppText from '../AppText';
-import Button from '../Button';
 import ColorPad from './ColorPad';
+import HexField from './HexField';
 
 const SHADE_PAD_HEIGHT = 190;
 const MAX_HUE = 359;
@@ -27,10 +27,10 @@ const SHADE_ACTIONS = {
 };
 
 export default function ColorMixer({ initialColor, onSelect }) {
-    const [mixedHsv, setMixedHsv] = useState(null);
-    const hsv = mixedHsv ?? colord(initialColor).toHsv();
-    // `toHsv` rounds, so converting back would alter a color that the user has not touched.
-    const color = mixedHsv ? colord(mixedHsv).toHex().toUpperCase() : initialColor;
+    const [mix, setMix] = useState({});
+    // `toHsv` rounds, so converting back would alter a color that was typed or not touched.
+    const { color = initialColor, hsv = colord(color).toHsv() } = mix;
+    const setMixedHsv = (nextHsv) => setMix({ color: formatColor(nextHsv), hsv: nextHsv });
     const pureColor = getPureColor(hsv.h);
 
     const getActionProps = (actions) => ({
@@ -43,6 +43,7 @@ export default function ColorMixer({ initialColor, onSelect }) {
 
     return (
         <View style={styles.mixer}>
+            <HexField color={color} onChange={(typedColor) => setMix({ color: typedColor })} onSubmit={onSelect} />
             <ColorPad
                 aria-label="Shade"
                 aria-valuetext={`${Math.round(hsv.v)}% light, ${Math.round(hsv.s)}% vivid`}
@@ -63,33 +64,10 @@ export default function ColorMixer({ initialColor, onSelect }) {
                 thumbColor={pureColor}
                 onChange={({ x }) => setMixedHsv({ ...hsv, h: x * MAX_HUE })}
             />
-            <View style={styles.result}>
-                <View style={[styles.preview, { backgroundColor: color }]} />
-                <AppText variant="label" maxFontSizeMultiplier={sizes.maxBarFontScale} style={styles.hexCode}>
-                    {color}
-                </AppText>
-                <Button
-                    label="Use this color"
-                    isCompact
-                    maxFontSizeMultiplier={sizes.maxBarFontScale}
-                    onPress={() => onSelect(color)}
-                    style={styles.button}
-                />
-            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    mixer: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-    result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-    preview: {
-        width: sizes.touchTarget,
-        height: sizes.touchTarget,
-        borderRadius: radii.field,
-        borderWidth: 1,
-        borderColor: colors.pressedOverlay,
-    },
-    hexCode: { minWidth: 76 },
-    button: { flexGrow: 1 },
+    mixer: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

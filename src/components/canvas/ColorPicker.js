@@ -5,14 +5,16 @@ import IconButton from '../IconButton';
 import SegmentedControl from '../SegmentedControl';
 import ColorMixer from './ColorMixer';
 import PaletteList from './PaletteList';
+import SavedPalettes from './SavedPalettes';
 
 const MODES = [
     { value: 'palettes', label: 'Palettes' },
-    { value: 'custom', label: 'Mix your own' },
+    { value: 'saved', label: 'Saved' },
+    { value: 'mixer', label: 'Mix' },
 ];
 
-/** `onClose` is optional and adds a close button. */
-export default function ColorPicker({ color, recentColors, onSelect, onClose }) {
+/** `tools` is the result of useTools. `onClose` is optional and adds a close button. */
+export default function ColorPicker({ tools, photoColors, onSelect, onClose }) {
     const [mode, setMode] = useState('palettes');
 
     return (
@@ -27,12 +29,15 @@ export default function ColorPicker({ color, recentColors, onSelect, onClose }) 
                 />
                 {onClose && <IconButton icon="close" label="Close colors" onPress={onClose} />}
             </View>
-            <ScrollView key={mode} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-                {mode === 'palettes' ? (
-                    <PaletteList color={color} recentColors={recentColors} onSelect={onSelect} />
-                ) : (
-                    <ColorMixer initialColor={color} onSelect={onSelect} />
-                )}
+            <ScrollView
+                key={mode}
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+            >
+                {mode === 'palettes' && <PaletteList tools={tools} photoColors={photoColors} onSelect={onSelect} />}
+                {mode === 'saved' && <SavedPalettes tools={tools} onSelect={onSelect} />}
+                {mode === 'mixer' && <ColorMixer initialColor={tools.color} onSelect={onSelect} />}
             </ScrollView>
         </View>
     );
@@ -48,5 +53,5 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.xs,
     },
     modes: { flexShrink: 1 },
-    content: { gap: spacing.md, paddingVertical: spacing.md },
+    content: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

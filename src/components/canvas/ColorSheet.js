@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { colors, spacing } from '../../styles/theme';
 import AppModal from '../AppModal';
 import Panel from '../Panel';
@@ -15,9 +15,11 @@ export default function ColorSheet(pickerProps) {
                 onPress={onClose}
                 style={[StyleSheet.absoluteFill, styles.scrim]}
             />
-            <Panel style={styles.sheet} contentStyle={styles.content}>
-                <ColorPicker {...pickerProps} />
-            </Panel>
+            <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+                <Panel style={styles.sheet} contentStyle={styles.content}>
+                    <ColorPicker {...pickerProps} />
+                </Panel>
+            </KeyboardAvoidingView>
         </AppModal>
     );
 }
@@ -25,6 +27,7 @@ export default function ColorSheet(pickerProps) {
 const styles = StyleSheet.create({
     // Lighter than a dialog's scrim, so that colors can be compared with the page.
     scrim: { backgroundColor: colors.pressedOverlay },
+    keyboardArea: { flex: 1, pointerEvents: 'box-none' },
     sheet: { height: 470, maxHeight: '85%', marginTop: 'auto', paddingHorizontal: spacing.sm },
     content: { flex: 1 },
 });

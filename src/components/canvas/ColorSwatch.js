@@ -1,33 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes } from '../../styles/theme';
+import { colors, radii } from '../../styles/theme';
 import { getColorName } from '../../utilities/canvas/palettes';
-import AppPressable from '../AppPressable';
-
-const RING_WIDTH = 2;
+import SwatchButton from './SwatchButton';
 
 export default function ColorSwatch({ color, isSelected, onSelect }) {
     return (
-        <AppPressable
-            role="radio"
-            aria-label={getColorName(color)}
-            aria-checked={isSelected}
-            onPress={() => onSelect(color)}
-            style={[styles.ring, isSelected && styles.selected]}
-        >
+        <SwatchButton label={getColorName(color)} isSelected={isSelected} onPress={() => onSelect(color)}>
             <View style={[styles.swatch, { backgroundColor: color }]} />
-        </AppPressable>
+        </SwatchButton>
     );
 }
 
 const styles = StyleSheet.create({
-    ring: {
-        width: sizes.touchTarget,
-        height: sizes.touchTarget,
-        padding: RING_WIDTH,
-        borderRadius: radii.pill,
-        borderWidth: RING_WIDTH,
-        borderColor: colors.surface,
-    },
-    selected: { borderColor: colors.text },
     swatch: { flex: 1, borderRadius: radii.pill, borderWidth: 1, borderColor: colors.pressedOverlay },
 });

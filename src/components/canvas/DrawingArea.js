@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { spacing } from '../../styles/theme';
-import BrushSizePreview from './BrushSizePreview';
 import PageLayers from './PageLayers';
 import SelectionLayer from './SelectionLayer';
 
-/** The page under `gesture`. The children float over it. */
-export default function DrawingArea({ painting, pictures, viewport, tools, gesture, children }) {
-    const { tool, selection, lassoPath } = tools;
+/** The page of `area`, the result of useDrawingArea. The children float over it; the other props are optional. */
+export default function DrawingArea({ area, selection, lassoPath, children }) {
+    const { painting, pictures, viewport, gesture } = area;
     const layerProps = { pageRect: painting.bounds, pageTransform: viewport.pageTransform };
 
     return (
@@ -28,19 +27,12 @@ export default function DrawingArea({ painting, pictures, viewport, tools, gestu
                         pictures={pictures}
                         isMoving={viewport.isMoving}
                     />
-                    {(tool === 'lasso' || selection) && (
+                    {(lassoPath || selection) && (
                         <SelectionLayer {...layerProps} selection={selection} lassoPath={lassoPath} />
                     )}
                 </View>
             </GestureDetector>
-            <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-                <BrushSizePreview
-                    diameter={tools.previewDiameter}
-                    opacity={tools.previewOpacity}
-                    pageTransform={viewport.pageTransform}
-                />
-                {children}
-            </View>
+            <View style={[StyleSheet.absoluteFill, styles.overlay]}>{children}</View>
         </View>
     );
 }

@@ -2,29 +2,33 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
+import Button from '../Button';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import LabeledIconButton from '../LabeledIconButton';
 
 const TOGGLE_LABEL = 'Stay in the lines';
 
-/** A row below the page, or with `isVertical` a column beside it. */
-export default function PageBar({ isVertical, staysInLines, onStaysInLinesChange, onPrint, onShare }) {
+/** A row below the page, or with `isVertical` a column beside it. "Clear selection" replaces Print and Share. */
+export default function PageBar({ isVertical, tools, onPrint, onShare }) {
+    const { staysInLines, selection } = tools;
     const toggleIcon = staysInLines ? 'check-circle' : 'circle-outline';
     const toggleProps = {
         role: 'switch',
         'aria-checked': staysInLines,
-        onPress: () => onStaysInLinesChange(!staysInLines),
+        onPress: () => tools.setStaysInLines(!staysInLines),
     };
     const printProps = { icon: 'printer-outline', label: 'Print', onPress: onPrint };
     const shareProps = { icon: 'export-variant', label: 'Share', onPress: onShare };
+    const clearProps = { icon: 'selection-remove', label: 'Clear selection', onPress: tools.clearSelection };
 
     if (isVertical) {
         return (
             <View style={styles.column}>
                 <LabeledIconButton icon={toggleIcon} label={TOGGLE_LABEL} isActive={staysInLines} {...toggleProps} />
-                <LabeledIconButton {...printProps} />
-                <LabeledIconButton {...shareProps} />
+                {(selection ? [clearProps] : [printProps, shareProps]).map((buttonProps) => (
+                    <LabeledIconButton key={buttonProps.label} {...buttonProps} />
+                ))}
             </View>
         );
     }
@@ -40,14 +44,26 @@ export default function PageBar({ isVertical, staysInLines, onStaysInLinesChange
                     {TOGGLE_LABEL}
                 </AppText>
             </AppPressable>
-            <IconButton isFilled {...printProps} />
-            <IconButton isFilled {...shareProps} />
+            {selection ? (
+                <Button
+                    variant="secondary"
+                    isCompact
+                    maxFontSizeMultiplier={sizes.maxBarFontScale}
+                    style={styles.clearButton}
+                    {...clearProps}
+                />
+            ) : (
+                <>
+                    <IconButton isFilled {...printProps} />
+                    <IconButton isFilled {...shareProps} />
+                </>
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    column: { width: 68, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
+    column: { width: 68, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
     bar: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -67,6 +83,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.pill,
         backgroundColor: colors.surface,
     },
+    clearButton: { flexShrink: 1, borderWidth: 0 },
     checked: { backgroundColor: colors.accent },
     label: { flexShrink: 1 },
 });

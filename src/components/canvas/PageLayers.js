@@ -7,7 +7,7 @@ import PagePaper from './PagePaper';
 const EMPTY_RECT = { x: 0, y: 0, width: 0, height: 0 };
 
 /**
- * Paper and color on one canvas, and the vector lines on a second one, which a stroke does not redraw.
+ * Paper, color and shading on one canvas, and the vector lines on a second one, which a stroke does not redraw.
  * Vectors stay sharp at any zoom but are slow to draw, so a raster copy replaces them while the page moves.
  */
 function PageLayers({ pageRect, paperColor, pictures, pageTransform, isMoving }) {
@@ -19,6 +19,7 @@ function PageLayers({ pageRect, paperColor, pictures, pageTransform, isMoving })
             <PageCanvas pageTransform={pageTransform}>
                 <PagePaper pageRect={pageRect} color={paperColor} />
                 <Picture picture={pictures.color} />
+                <Picture picture={pictures.shading} />
                 <Group clip={rasterLinesClip}>
                     <Picture picture={pictures.rasterLines} />
                 </Group>

@@ -9,7 +9,7 @@ const UNSELECTED_AREA_OPACITY = 0.55;
 const OUTLINE_WIDTH = 2;
 const DASH_LENGTH = 6;
 
-/** Fades the page outside `selection`, which may be null, and outlines it and the lasso being drawn. */
+/** Fades the page outside `selection`, and outlines it and the lasso being drawn. Either may be null. */
 export default function SelectionLayer({ pageRect, pageTransform, selection, lassoPath }) {
     const selectionPath = selection && getPolygonPath(selection);
 
@@ -23,7 +23,7 @@ export default function SelectionLayer({ pageRect, pageTransform, selection, las
                     <DashedOutline path={selectionPath} pageTransform={pageTransform} />
                 </>
             )}
-            <DashedOutline path={lassoPath} pageTransform={pageTransform} />
+            {lassoPath && <DashedOutline path={lassoPath} pageTransform={pageTransform} />}
         </PageCanvas>
     );
 }

@@ -2,16 +2,16 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, spacing } from '../../styles/theme';
 import ColorPicker from './ColorPicker';
-import ToolOptions from './ToolOptions';
+import ExpandableToolOptions from './ExpandableToolOptions';
 import ToolRack from './ToolRack';
 
-/** The tools and colors in landscape. `tools` is the result of useTools. */
-export default function SideTray({ tools }) {
+/** The tools and colors on a phone in landscape. While the keyboard is open, there is room only for the colors. */
+export default function SideTray({ tools, photoColors, isKeyboardOpen }) {
     return (
         <SafeAreaView edges={['top', 'right', 'bottom']} style={styles.tray}>
-            <ToolRack tools={tools} />
-            <ToolOptions tools={tools} />
-            <ColorPicker color={tools.color} recentColors={tools.recentColors} onSelect={tools.selectColor} />
+            {!isKeyboardOpen && <ToolRack tools={tools} />}
+            {!isKeyboardOpen && <ExpandableToolOptions tools={tools} />}
+            <ColorPicker tools={tools} photoColors={photoColors} onSelect={tools.selectColor} />
         </SafeAreaView>
     );
 }
@@ -19,8 +19,8 @@ export default function SideTray({ tools }) {
 const styles = StyleSheet.create({
     tray: {
         width: sizes.sidePanelWidth,
+        minWidth: 324,
         maxWidth: '50%',
-        gap: spacing.xs,
         paddingTop: spacing.sm,
         paddingHorizontal: spacing.sm,
         borderTopLeftRadius: radii.panel,

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { sizes } from '../../styles/theme';
 import { TOOLS } from '../../utilities/canvas/canvasTools';
@@ -8,7 +8,8 @@ import ToolIllustration, { ILLUSTRATION_SIZE } from './ToolIllustration';
 const RISE_DISTANCE = 18;
 const RISE_TIMING = { duration: 160 };
 
-export default function ToolButton({ tool, color, isSelected, onPress }) {
+/** `isSideways` lays the tool down with its tip to the left. */
+export default function ToolButton({ tool, color, isSelected, isSideways, onPress }) {
     const riseStyle = useAnimatedStyle(() => ({
         transform: [{ translateY: withTiming(isSelected ? 0 : RISE_DISTANCE, RISE_TIMING) }],
     }));
@@ -19,21 +20,20 @@ export default function ToolButton({ tool, color, isSelected, onPress }) {
             aria-label={TOOLS[tool].label}
             aria-checked={isSelected}
             onPress={onPress}
-            style={styles.button}
+            style={[styles.button, isSideways ? styles.sidewaysButton : styles.uprightButton]}
         >
-            <Animated.View style={riseStyle}>
-                <ToolIllustration tool={tool} color={color} />
-            </Animated.View>
+            <View style={isSideways && styles.sideways}>
+                <Animated.View style={riseStyle}>
+                    <ToolIllustration tool={tool} color={color} />
+                </Animated.View>
+            </View>
         </AppPressable>
     );
 }
 
 const styles = StyleSheet.create({
-    button: {
-        flexGrow: 1,
-        minWidth: sizes.touchTarget,
-        height: ILLUSTRATION_SIZE.height,
-        alignItems: 'center',
-        overflow: 'hidden',
-    },
+    button: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+    uprightButton: { flexGrow: 1, minWidth: sizes.touchTarget, height: ILLUSTRATION_SIZE.height },
+    sidewaysButton: { width: ILLUSTRATION_SIZE.height, height: sizes.button },
+    sideways: { transform: [{ rotate: '-90deg' }] },
 });

@@ -6,23 +6,26 @@ import ToolButton from './ToolButton';
 // On a narrower screen the rack scrolls.
 const MIN_FITTING_WIDTH = 360;
 
-export default function ToolRack({ tools }) {
+export default function ToolRack({ tools, isVertical }) {
     const isNarrow = useWindowDimensions().width < MIN_FITTING_WIDTH;
 
     return (
         <ScrollView
             role="radiogroup"
             aria-label="Tools"
-            horizontal
+            horizontal={!isVertical}
+            alwaysBounceVertical={false}
+            showsVerticalScrollIndicator={false}
             alwaysBounceHorizontal={false}
             showsHorizontalScrollIndicator={false}
-            style={styles.rack}
+            style={isVertical ? styles.verticalRack : styles.rack}
             contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
         >
             {Object.keys(TOOLS).map((tool) => (
                 <ToolButton
                     key={tool}
                     tool={tool}
+                    isSideways={isVertical}
                     color={tools.color}
                     isSelected={tool === tools.tool && !tools.isPickingColor}
                     onPress={() => tools.selectTool(tool)}
@@ -40,6 +43,7 @@ const styles = StyleSheet.create({
         borderBottomWidth: 1,
         borderBottomColor: colors.border,
     },
+    verticalRack: { marginTop: spacing.sm },
     content: { flexGrow: 1 },
     // The gap cuts the last visible tool in half, which shows that there are more.
     narrowContent: { gap: spacing.xs },

@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../styles/theme';
+import { colors, radii, sizes, spacing } from '../../styles/theme';
+import Badge from '../Badge';
 import Button from '../Button';
 import IconButton from '../IconButton';
 
-/** Without `editor`, which is `{ canUndo, canRedo, undo, redo, markFinished }`, the bar has only Back. */
-export default function TopBar({ onBack, editor }) {
+/**
+ * Without `editor`, which is `{ canUndo, canRedo, undo, redo, isFinished, markFinished }`, the bar has only Back.
+ * Any `children` go in a pill at its center.
+ */
+export default function TopBar({ onBack, editor, children }) {
     return (
         <View style={styles.bar}>
             <IconButton icon="arrow-left" label="Back" isFilled onPress={onBack} />
@@ -12,14 +16,21 @@ export default function TopBar({ onBack, editor }) {
                 <>
                     <IconButton icon="undo" label="Undo" isFilled isDisabled={!editor.canUndo} onPress={editor.undo} />
                     <IconButton icon="redo" label="Redo" isFilled isDisabled={!editor.canRedo} onPress={editor.redo} />
-                    <Button
-                        label="Mark finished"
-                        icon="check-bold"
-                        isCompact
-                        maxFontSizeMultiplier={sizes.maxBarFontScale}
-                        onPress={editor.markFinished}
-                        style={styles.finishButton}
-                    />
+                    <View style={styles.center}>{children && <View style={styles.pill}>{children}</View>}</View>
+                    {editor.isFinished ? (
+                        <View>
+                            <Badge icon="check-bold" label="Finished" />
+                        </View>
+                    ) : (
+                        <Button
+                            label="Mark finished"
+                            icon="check-bold"
+                            isCompact
+                            maxFontSizeMultiplier={sizes.maxBarFontScale}
+                            onPress={editor.markFinished}
+                            style={styles.finishButton}
+                        />
+                    )}
                 </>
             )}
         </View>
@@ -35,5 +46,13 @@ const styles = StyleSheet.create({
         paddingTop: spacing.xs,
         paddingBottom: spacing.sm,
     },
-    finishButton: { flexShrink: 1, marginLeft: 'auto', paddingLeft: spacing.md },
+    center: { flex: 1, alignItems: 'center', marginRight: -spacing.xs },
+    pill: {
+        width: '94%',
+        maxWidth: 360,
+        paddingHorizontal: spacing.sm,
+        borderRadius: radii.pill,
+        backgroundColor: colors.surface,
+    },
+    finishButton: { flexShrink: 1, paddingLeft: spacing.md },
 });

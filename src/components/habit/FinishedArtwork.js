@@ -1,17 +1,18 @@
+import { Canvas, Group, Picture } from '@shopify/react-native-skia';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, spacing } from '../../styles/theme';
+import { colors, shadows } from '../../styles/theme';
 import AspectFitView from '../AspectFitView';
 import StoredThumbnail from '../pages/StoredThumbnail';
 import Confetti from './Confetti';
 
 const A4_SIZE = { width: 210, height: 297 };
 
-/** The page as a tilted sheet of paper, as large as the free space allows. */
-export default function FinishedArtwork({ page, mediaStore }) {
-    const [imageSize, setImageSize] = useState(A4_SIZE);
+/** The page as large as the free space allows: its thumbnail, until `artwork` from useFinishedPicture covers that. */
+export default function FinishedArtwork({ page, artwork, mediaStore, style }) {
+    const [thumbnailSize, setThumbnailSize] = useState(A4_SIZE);
     return (
-        <AspectFitView contentSize={imageSize} style={styles.area}>
+        <AspectFitView contentSize={artwork?.size ?? thumbnailSize} style={style}>
             {(size) => (
                 <>
                     <Confetti {...size} />
@@ -21,13 +22,18 @@ export default function FinishedArtwork({ page, mediaStore }) {
                         aria-label={`Your finished page, ${page.title}`}
                         style={[styles.paper, size]}
                     >
-                        <View style={styles.image}>
-                            <StoredThumbnail
-                                mediaStore={mediaStore}
-                                path={page.thumbPath}
-                                onLoad={({ source }) => setImageSize(source)}
-                            />
-                        </View>
+                        <StoredThumbnail
+                            mediaStore={mediaStore}
+                            path={page.thumbPath}
+                            onLoad={({ source }) => setThumbnailSize(source)}
+                        />
+                        {artwork && (
+                            <Canvas colorSpace="srgb" style={size}>
+                                <Group transform={[{ scale: size.width / artwork.size.width }]}>
+                                    <Picture picture={artwork.picture} />
+                                </Group>
+                            </Canvas>
+                        )}
                     </View>
                 </>
             )}
@@ -36,12 +42,5 @@ export default function FinishedArtwork({ page, mediaStore }) {
 }
 
 const styles = StyleSheet.create({
-    area: { minHeight: 130, marginHorizontal: spacing.xxl, marginVertical: spacing.sm },
-    paper: {
-        borderRadius: radii.paper,
-        backgroundColor: colors.surface,
-        transform: [{ rotate: '-3deg' }],
-        ...shadows.paper,
-    },
-    image: { flex: 1, overflow: 'hidden', borderRadius: radii.paper },
+    paper: { backgroundColor: colors.surface, ...shadows.paper },
 });

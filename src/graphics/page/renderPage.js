@@ -6,18 +6,13 @@ import { getRasterSize, RASTER_LONG_EDGE } from './pageSize';
 export const THUMBNAIL_LONG_EDGE = 720;
 
 /**
- * Composes paper, color layer, shading and lines into an image that the caller disposes of. `isTransparent` omits the
- * paper and the shading.
- * `artwork` is `{ lineArt, colorLayer, isInverted }`; `colorLayer` is an SkImage or absent. `lineImage` is an earlier,
- * transparent result of the same size, which saves drawing the paths again.
+ * Draws paper, color layer, shading and lines at `width` by `height`. `isTransparent` omits the paper and the shading.
+ * `artwork` is `{ lineArt, colorLayer, isInverted }`; `colorLayer` is an SkImage or absent.
  */
-export function renderPage(skia, artwork, { longEdge = RASTER_LONG_EDGE, isTransparent = false, lineImage } = {}) {
+export function drawPage(skia, canvas, artwork, { width, height, isTransparent = false }) {
     const { Skia, FilterMode, MipmapMode } = skia;
     const { lineArt, colorLayer, isInverted } = artwork;
-    const { width, height } = getRasterSize(lineArt, longEdge);
     const { paper, ink } = getPageColors(isInverted);
-    const surface = Skia.Surface.Make(width, height);
-    const canvas = surface.getCanvas();
 
     canvas.clear(Skia.Color(isTransparent ? 'transparent' : paper));
     if (colorLayer) {
@@ -30,13 +25,15 @@ export function renderPage(skia, artwork, { longEdge = RASTER_LONG_EDGE, isTrans
     if (!isTransparent) {
         drawShading(skia, canvas, lineArt);
     }
-    if (lineImage) {
-        canvas.restore();
-        canvas.drawImage(lineImage, 0, 0);
-    } else {
-        drawLineArt(skia, canvas, lineArt, ink);
-    }
+    drawLineArt(skia, canvas, lineArt, ink);
+    canvas.restore();
+}
 
+/** Returns the result of `drawPage` as an image that the caller disposes of. */
+export function renderPage(skia, artwork, { longEdge = RASTER_LONG_EDGE, isTransparent } = {}) {
+    const { width, height } = getRasterSize(artwork.lineArt, longEdge);
+    const surface = skia.Skia.Surface.Make(width, height);
+    drawPage(skia, surface.getCanvas(), artwork, { width, height, isTransparent });
     const image = surface.makeImageSnapshot();
     surface.dispose();
     return image;

@@ -1,5 +1,6 @@
 import { createRandom } from '../../utilities/createRandom';
 import { getNoiseTexture, PAPER_GRAIN, PIGMENT_NOISE } from './noiseTextures';
+import { createPixelShader } from './skiaHelpers';
 
 // The narrowest edge of a dab, in pixels, which anti-aliases the hard brushes.
 const MIN_EDGE_WIDTH = 1.6;
@@ -17,6 +18,13 @@ const TIP_SOURCES = {
     smooth: `
         half4 main(float2 position) {
             return half4(half3(saturate((1 - length(position)) / edgeFraction)), 1);
+        }`,
+
+    // The flow fades to 0 at the rim, so overlapping dabs and passes blend without a crease.
+    feathered: `
+        half4 main(float2 position) {
+            float flow = saturate(1 - dot(position, position));
+            return half4(flow * flow);
         }`,
 
     // Ridges on a worn tip leave streaks. Fewer dabs overlap at the sides of a stroke, so the flow rises there.
@@ -56,7 +64,16 @@ const COLOR_SOURCES = {
             return half4(color, 1) * (opacity * deposit * (1 - 0.4 * grain.g * (1 - coverage)));
         }`,
 
-    // Wet pigment dries unevenly, settles into the grain and collects at an irregular edge.
+    // Pigment on wet paper has no edge, and settles a little into the grain.
+    glaze: `
+        uniform shader paperGrain;
+
+        half4 main(float2 position) {
+            float density = 0.9 + 0.14 * paperGrain.eval(position).r;
+            return half4(color, 1) * (opacity * density * mask.eval(position - maskOrigin).r);
+        }`,
+
+    // Pigment on dry paper dries unevenly, settles into the grain and collects at an irregular edge.
     wash: `
         uniform shader paperGrain;
         uniform shader pigmentNoise;
@@ -75,7 +92,7 @@ const COLOR_SOURCES = {
 
 /** Compiles the brush shaders. */
 export function createBrushShaders(skia) {
-    const { Skia, TileMode, FilterMode, MipmapMode } = skia;
+    const { Skia } = skia;
     const compileSources = (uniforms, sources) =>
         Object.entries(sources).map(([name, source]) => [name, Skia.RuntimeEffect.Make(uniforms + source)]);
     const effects = Object.fromEntries([
@@ -97,12 +114,7 @@ export function createBrushShaders(skia) {
                 Math.floor(fraction * PIGMENT_NOISE.size * PIGMENT_SCALE),
             );
             const brushUniforms = [brush.opacity, brush.grainSoftness, brush.grainDepth];
-            const mask = maskImage.makeShaderOptions(
-                TileMode.Clamp,
-                TileMode.Clamp,
-                FilterMode.Nearest,
-                MipmapMode.None,
-            );
+            const mask = createPixelShader(skia, maskImage);
             const shader = effects[brush.texture].makeShaderWithChildren(
                 [maskOrigin.x, maskOrigin.y, red, green, blue, ...brushUniforms, ...noiseOffset],
                 [mask, ...getTextures(skia, brush)],

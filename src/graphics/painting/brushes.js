@@ -1,3 +1,4 @@
+import { getDefaultOptions, OPACITY_RANGE, TOOLS } from '../../utilities/canvas/canvasTools';
 import { clamp } from '../../utilities/clamp';
 
 const MIN_PRESSURE_SCALE = 0.3;
@@ -5,6 +6,8 @@ const MIN_PRESSURE_SCALE = 0.3;
 const UPRIGHT_TILT = 0.5;
 
 const DEFAULT_BRUSH = {
+    // In page pixels, at sizes 1 and 100.
+    diameterRange: [12, 220],
     // The shaders that draw a dab and that turn coverage into color; see brushShaders.js.
     tip: 'smooth',
     texture: 'flat',
@@ -29,52 +32,11 @@ const DEFAULT_BRUSH = {
     grainDepth: 1,
 };
 
-export const BRUSHES = {
-    marker: { ...DEFAULT_BRUSH, diameterRange: [12, 220], opacity: 0.82 },
-    crayon: {
-        ...DEFAULT_BRUSH,
-        diameterRange: [20, 220],
-        tip: 'worn',
-        texture: 'grain',
-        opacity: 0.97,
-        softness: 0.12,
-        spacing: 0.3,
-        flowRange: [0.32, 0.8],
-        jitter: 0.03,
-        tiltGain: 1,
-        grainScale: 1.25,
-        grainSoftness: 0.4,
-        grainDepth: 0.76,
-    },
-    watercolor: {
-        ...DEFAULT_BRUSH,
-        diameterRange: [36, 340],
-        texture: 'wash',
-        blendMode: 'Multiply',
-        opacity: 0.4,
-        softness: 0.6,
-        spacing: 0.25,
-        jitter: 0.03,
-        grainScale: 2,
-    },
-    pencil: {
-        ...DEFAULT_BRUSH,
-        diameterRange: [6, 70],
-        tip: 'worn',
-        texture: 'grain',
-        opacity: 0.92,
-        softness: 0.25,
-        spacing: 0.3,
-        flowRange: [0.2, 0.58],
-        jitter: 0.05,
-        tiltGain: 3,
-        grainScale: 0.6,
-        grainSoftness: 1.4,
-        grainDepth: 0.8,
-    },
-    pen: { ...DEFAULT_BRUSH, diameterRange: [6, 60], spacing: 0.25, taperLength: 6 },
-    eraser: { ...DEFAULT_BRUSH, diameterRange: [12, 300], blendMode: 'DstOut' },
-};
+/** The brush of `tool` in the given `variant`, at `opacity` percent. */
+export function getBrush({ tool, variant = getDefaultOptions(tool).variant, opacity = OPACITY_RANGE.maximum }) {
+    const brush = { ...DEFAULT_BRUSH, ...TOOLS[tool].brush, ...TOOLS[tool].variants?.[variant].brush };
+    return { ...brush, opacity: (brush.opacity * opacity) / OPACITY_RANGE.maximum };
+}
 
 /** Maps the size setting, 1 to 100, to page pixels. The curve gives the small diameters most of the slider. */
 export function getBrushDiameter(brush, size) {

@@ -1,48 +1,39 @@
 import { intersectRects } from './rects';
 import { drawFilteredImage, readRgba, recordPicture } from './skiaHelpers';
-
-const TILE_SIZE = 256;
+import { TILE_SIZE } from './tileStore';
 
 /**
- * The color of one page: a CPU surface, mirrored in a grid of immutable, reference-counted tile images.
- * The screen and the history share the tiles, so a change copies and uploads only the tiles that it touches.
- * A snapshot is an array with a tile, or null for a blank one, for each cell of the grid.
+ * The color of one page, as a grid of tiles from `tileStore`. The screen, saves and the history share the tiles, so a
+ * change copies and uploads only those that it touches. A snapshot is an array with a tile, or null for a blank one,
+ * for each cell of the grid.
+ *
+ * To change a cell, call `prepareCell`, draw on `canvas` and call `updateTile`. Opening and undo never touch `canvas`.
  */
-export function createColorLayer(skia, bounds) {
+export function createColorLayer(skia, bounds, tileStore) {
     const { Skia, BlendMode, ClipOp } = skia;
     const surface = Skia.Surface.Make(bounds.width, bounds.height);
     const canvas = surface.getCanvas();
-    const transparent = Skia.Color('transparent');
     const copyPaint = Skia.Paint();
     copyPaint.setBlendMode(BlendMode.Src);
-    canvas.clear(transparent);
 
     const cells = createCells(bounds);
     const tiles = cells.map(() => null);
-    let tileByteCount = 0;
+    // The tile whose pixels the surface holds in each cell.
+    const surfaceTiles = [...tiles];
 
-    function retainTile(tile) {
+    const findCells = (rect) => cells.filter((cell) => intersectRects(cell.rect, rect));
+    const readTile = ({ index, rect }) => readRgba(skia, tiles[index].image, { ...rect, x: 0, y: 0 });
+
+    function replaceTile({ index }, tile) {
         if (tile) {
-            tile.referenceCount += 1;
+            tileStore.activateTile(tile);
+            tileStore.retainTile(tile);
         }
-        return tile;
-    }
-
-    function releaseTile(tile) {
-        if (!tile) {
-            return;
+        if (tiles[index]) {
+            tileStore.deactivateTile(tiles[index]);
+            tileStore.releaseTile(tiles[index]);
         }
-        tile.referenceCount -= 1;
-        if (tile.referenceCount === 0) {
-            tile.image.dispose();
-            tileByteCount -= tile.byteCount;
-        }
-    }
-
-    function replaceTile(cell, tile) {
-        retainTile(tile);
-        releaseTile(tiles[cell.index]);
-        tiles[cell.index] = tile;
+        tiles[index] = tile;
     }
 
     /** Resets `rect`, a part of `cell`, on the surface to its pixels in `snapshot`. */
@@ -53,49 +44,68 @@ export function createColorLayer(skia, bounds) {
         if (tile) {
             canvas.drawImage(tile.image, cell.rect.x, cell.rect.y, copyPaint);
         } else {
-            canvas.clear(transparent);
+            canvas.clear(Skia.Color('transparent'));
         }
         canvas.restore();
     }
 
-    const findCells = (rect) => cells.filter((cell) => intersectRects(cell.rect, rect));
-    const readPixels = (rect) => new Uint32Array(readRgba(skia, canvas, rect).buffer);
+    /** Copies the tile of `cell` to the surface, unless it is there. `canvas` must have no clip. */
+    function prepareCell(cell) {
+        if (surfaceTiles[cell.index] !== tiles[cell.index]) {
+            revertRect(tiles, cell, cell.rect);
+            surfaceTiles[cell.index] = tiles[cell.index];
+        }
+    }
 
     return {
         bounds,
         canvas,
         findCells,
+        prepareCell,
         revertRect,
-        readPixels,
-        readPixel: ({ x, y }) => Array.from(readRgba(skia, canvas, { x, y, width: 1, height: 1 })),
 
-        /**
-         * Copies `cell` from the surface into a new tile; call it after drawing on `canvas`.
-         * `isWholeRegionFill` tells that the drawing left every region that had one color with one color.
-         */
+        /** `isWholeRegionFill` tells that the drawing covered one whole region and nothing else. */
         updateTile(cell, { isWholeRegionFill = false } = {}) {
-            const byteCount = cell.rect.width * cell.rect.height * 4;
-            const hasUniformRegions = isWholeRegionFill && (tiles[cell.index]?.hasUniformRegions ?? true);
-            const image = surface.makeImageSnapshot(cell.rect);
-            tileByteCount += byteCount;
-            replaceTile(cell, { image, byteCount, hasUniformRegions, referenceCount: 0 });
+            const hasOnlyFills = isWholeRegionFill && (tiles[cell.index]?.hasOnlyFills ?? true);
+            replaceTile(cell, tileStore.createTile(surface.makeImageSnapshot(cell.rect), { hasOnlyFills }));
+            surfaceTiles[cell.index] = tiles[cell.index];
+        },
+        /** Takes ownership of `image`, which has the size of `cell`. */
+        setTileImage: (cell, image) => replaceTile(cell, tileStore.createTile(image, { hasOnlyFills: false })),
+        /** Copies prepared cells into an SkImage that the caller disposes of. */
+        createImage: (rect) => surface.makeImageSnapshot(rect),
+        /** Native Skia premultiplies the pixels of a surface, and CanvasKit does not. */
+        getAlphaType() {
+            const image = surface.makeImageSnapshot({ x: 0, y: 0, width: 1, height: 1 });
+            const { alphaType } = image.getImageInfo();
+            image.dispose();
+            return alphaType;
         },
 
-        hasUniformRegions: (rect) => findCells(rect).every((cell) => tiles[cell.index]?.hasUniformRegions ?? true),
-        hasColor: () => cells.some((cell) => tiles[cell.index] && readPixels(cell.rect).some((pixel) => pixel !== 0)),
+        /** Returns one premultiplied 32-bit value for each pixel of `rect`. */
+        readPixels(rect) {
+            findCells(rect).forEach(prepareCell);
+            return new Uint32Array(readRgba(skia, canvas, rect).buffer);
+        },
+        readPixel({ x, y }) {
+            const [{ index, rect }] = findCells({ x, y, width: 1, height: 1 });
+            const pixelRect = { x: x - rect.x, y: y - rect.y, width: 1, height: 1 };
+            return tiles[index] ? Array.from(readRgba(skia, tiles[index].image, pixelRect)) : [0, 0, 0, 0];
+        },
+        hasOnlyFills: (rect) => findCells(rect).every((cell) => tiles[cell.index]?.hasOnlyFills ?? true),
+        hasColor: () => cells.some((cell) => tiles[cell.index] && hasVisiblePixel(readTile(cell))),
 
-        takeSnapshot: () => tiles.map(retainTile),
-        releaseSnapshot: (snapshot) => snapshot.forEach(releaseTile),
+        takeSnapshot() {
+            tiles.filter(Boolean).forEach(tileStore.retainTile);
+            return [...tiles];
+        },
+        releaseSnapshot: (snapshot) => snapshot.filter(Boolean).forEach(tileStore.releaseTile),
         restoreSnapshot(snapshot) {
             for (const cell of cells.filter(({ index }) => tiles[index] !== snapshot[index])) {
-                revertRect(snapshot, cell, cell.rect);
                 replaceTile(cell, snapshot[cell.index]);
             }
         },
-        /** The bytes of the current tiles and of every snapshot that has not been released. */
-        getTileByteCount: () => tileByteCount,
 
-        createImage: () => surface.makeImageSnapshot(),
         createPicture: () =>
             recordPicture(skia, (pictureCanvas) => {
                 for (const { index, rect } of cells.filter((cell) => tiles[cell.index])) {
@@ -109,6 +119,10 @@ export function createColorLayer(skia, bounds) {
             surface.dispose();
         },
     };
+}
+
+function hasVisiblePixel(bytes) {
+    return new Uint32Array(bytes.buffer).some((pixel) => pixel !== 0);
 }
 
 function createCells(bounds) {

@@ -1,20 +1,84 @@
-import { appendRun, containsPixel, forEachRun } from './runSet';
+import { clamp } from '../../utilities/clamp';
+import {
+    appendRun,
+    containsPixel,
+    countPixels,
+    dilateRunSet,
+    forEachRun,
+    intersectRunSets,
+    subtractRunSet,
+    uniteRunSets,
+} from './runSet';
+import { sampleGradation, sampleGrain } from './sampleTappedColor';
+import { getColorDifference, getSeenColor } from './seenColors';
 import { splitComponents } from './splitComponents';
 
-const MAX_CHANNEL_DIFFERENCE = 0.1 * 255;
+const MAX_COLOR_DIFFERENCE = 0.1 * 255;
+// A patch of fewer pixels is a speck of grain rather than a shape.
+const MIN_PATCH_AREA = 300;
+// The width of a stroke's anti-aliased edge.
+const EDGE_WIDTH = 2;
+
+const isPatch = (component) => countPixels(component) >= MIN_PATCH_AREA;
 
 /**
- * Returns the run set of the pixels of `region` that are connected to `seed` and within 10% of its color.
- * `pixels` holds one premultiplied 32-bit value for each pixel of `region.bounds`.
+ * Finds what a tap at `seed` fills. `pixels` holds one premultiplied 32-bit value for each pixel of `region.bounds`.
+ * - `area` is the run set that is connected to `seed` and within 10% of the color seen there.
+ * - `strokes` is the run set of the other colors that adjoin `area`.
+ * - `tappedPixels` lists the values that make up the tapped color, starting with that of `seed`.
  */
-export function findMatchingArea(region, seed, pixels) {
-    const { bounds } = region;
-    const getRowOffset = (y) => (y - bounds.y) * bounds.width - bounds.x;
-    const seedPixel = pixels[getRowOffset(seed.y) + seed.x];
-    const rows = region.rows.map(() => []);
+export function findMatchingArea(region, seed, { pixels, isInverted }) {
+    const { x: left, y: top, width, height } = region.bounds;
+    const getPixel = (x, y) => pixels[clamp(y - top, 0, height - 1) * width + clamp(x - left, 0, width - 1)];
+    const grainPixels = sampleGrain({ getPixel, isInverted }, region, seed);
+    const tappedPixels = [...sampleGradation({ getPixel, isInverted }, region, seed), ...grainPixels];
 
+    let matches = findMatchingRuns(region, pixels, createMatcher(tappedPixels, isInverted));
+    if (grainPixels.length > 0) {
+        const specks = splitComponents(subtractRunSet(region, matches)).filter((component) => !isPatch(component));
+        matches = uniteRunSets([matches, ...specks]);
+    }
+    const reach = findReach(region, seed, matches);
+    // Specks of the tapped color that show through an adjoining crayon stroke are part of the area.
+    return { area: intersectRunSets(matches, reach), strokes: subtractRunSet(reach, matches), tappedPixels };
+}
+
+/** The part of `region` around `seed`, up to the patches of `matches` that strokes cut off from it. */
+function findReach(region, seed, matches) {
+    const containsSeed = (component) => containsPixel(component, seed);
+    const components = splitComponents(matches);
+    const otherPatches = components.filter((component) => isPatch(component) && !containsSeed(component));
+    if (otherPatches.length === 0) {
+        return region;
+    }
+    const openPart = subtractRunSet(region, dilateRunSet(uniteRunSets(otherPatches), EDGE_WIDTH));
+    return splitComponents(uniteRunSets([openPart, components.find(containsSeed)])).find(containsSeed);
+}
+
+/** The seed's color is compared exactly. The rest of `tappedPixels` is compared once for each 15-bit color. */
+function createMatcher(tappedPixels, isInverted) {
+    const getBucket = (color) => ((color >> 3) & 0x1f) | ((color >> 6) & 0x3e0) | ((color >> 9) & 0x7c00);
+    const [seedColor, ...otherColors] = tappedPixels.map((pixel) => getSeenColor(pixel, isInverted));
+    const distinctColors = [...new Map(otherColors.map((color) => [getBucket(color), color])).values()];
+    const resultsByBucket = new Array(2 ** 15).fill(null);
+
+    return function isMatch(pixel) {
+        const color = getSeenColor(pixel, isInverted);
+        const bucket = getBucket(color);
+        resultsByBucket[bucket] ??= isNearAny(color, distinctColors);
+        return resultsByBucket[bucket] || getColorDifference(color, seedColor) <= MAX_COLOR_DIFFERENCE;
+    };
+}
+
+function isNearAny(color, otherColors) {
+    return otherColors.some((otherColor) => getColorDifference(color, otherColor) <= MAX_COLOR_DIFFERENCE);
+}
+
+function findMatchingRuns(region, pixels, isMatch) {
+    const { bounds } = region;
+    const rows = region.rows.map(() => []);
     forEachRun(region, (y, start, end) => {
-        const rowOffset = getRowOffset(y);
+        const rowOffset = (y - bounds.y) * bounds.width - bounds.x;
         const endOffset = rowOffset + end;
         let offset = rowOffset + start;
         while (offset < endOffset) {
@@ -23,19 +87,10 @@ export function findMatchingArea(region, seed, pixels) {
             do {
                 offset += 1;
             } while (offset < endOffset && pixels[offset] === pixel);
-            if (isWithinTolerance(pixel, seedPixel)) {
+            if (isMatch(pixel)) {
                 appendRun(rows[y - region.top], startOffset - rowOffset, offset - rowOffset);
             }
         }
     });
-    return splitComponents({ top: region.top, rows }).find((component) => containsPixel(component, seed));
-}
-
-function isWithinTolerance(first, second) {
-    for (let shift = 24; shift >= 0; shift -= 8) {
-        if (Math.abs(((first >>> shift) & 255) - ((second >>> shift) & 255)) > MAX_CHANNEL_DIFFERENCE) {
-            return false;
-        }
-    }
-    return true;
+    return { top: region.top, rows };
 }

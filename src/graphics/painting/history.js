@@ -1,65 +1,48 @@
 const MAX_UNDO_COUNT = 50;
-// Eight snapshots of an A4 page that share no tile.
-const DEFAULT_BYTE_BUDGET = 140e6;
-const CHECKPOINT_INTERVAL = 10;
 
 /**
- * Undo and redo for `colorLayer`. Each step keeps a snapshot while the tiles fit in `byteBudget`. Beyond that, only
- * every tenth step is sure to keep one, and the steps in between are rebuilt by replaying their operations.
+ * Undo and redo for `colorLayer`. Each step is a snapshot, and nothing is replayed: whatever the history holds, a move
+ * costs at most reading one page of tiles back from the swap file of `tileStore`.
  */
-export function createHistory(colorLayer, byteBudget = DEFAULT_BYTE_BUDGET) {
-    // steps[0] is always a checkpoint, because old steps are removed one interval at a time.
-    const steps = [{ replay: null, snapshot: colorLayer.takeSnapshot() }];
+export function createHistory(colorLayer, tileStore) {
+    const steps = [{ id: 0, snapshot: colorLayer.takeSnapshot() }];
     let currentIndex = 0;
 
-    function releaseStep(step) {
-        if (step.snapshot) {
-            colorLayer.releaseSnapshot(step.snapshot);
-            step.snapshot = null;
+    const releaseStep = (step) => colorLayer.releaseSnapshot(step.snapshot);
+
+    function limitMemory() {
+        try {
+            tileStore.swapOut();
+        } catch {
+            // On a full device, coloring goes on with fewer undo steps.
+            while (tileStore.isOverBudget() && steps.length > 2) {
+                releaseStep(steps.shift());
+            }
         }
     }
 
-    function evictSnapshots() {
-        const getDistance = (index) => Math.abs(index - currentIndex);
-        const isEvictable = (index) =>
-            steps[index].snapshot && index !== currentIndex && index % CHECKPOINT_INTERVAL > 0;
-        const indexes = steps.map((_, index) => index).filter(isEvictable);
-        indexes.sort((first, second) => getDistance(first) - getDistance(second));
-        while (indexes.length > 0 && colorLayer.getTileByteCount() > byteBudget) {
-            releaseStep(steps[indexes.pop()]);
-        }
+    function restoreStep(index) {
+        colorLayer.restoreSnapshot(steps[index].snapshot);
+        currentIndex = index;
+        tileStore.unloadWrittenTiles();
     }
-
-    function restoreStep(targetIndex) {
-        currentIndex = targetIndex;
-        while (!steps[currentIndex].snapshot) {
-            currentIndex -= 1;
-        }
-        colorLayer.restoreSnapshot(steps[currentIndex].snapshot);
-        while (currentIndex < targetIndex) {
-            currentIndex += 1;
-            steps[currentIndex].replay();
-            steps[currentIndex].snapshot = colorLayer.takeSnapshot();
-            evictSnapshots();
-        }
-    }
-
-    const canUndo = () => currentIndex > Math.max(0, steps.length - 1 - MAX_UNDO_COUNT);
-    const canRedo = () => currentIndex < steps.length - 1;
 
     return {
-        canUndo,
-        canRedo,
+        canUndo: () => currentIndex > 0,
+        canRedo: () => currentIndex < steps.length - 1,
+        /** Identifies the current pixels. It is 0 for the layer as it was opened. */
+        getStepId: () => steps[currentIndex].id,
 
-        /** Records the operation that just changed the layer. `replay()` must reproduce its pixels exactly. */
-        addStep(replay) {
+        /** Records the change that was just made to the layer. */
+        addStep() {
+            const id = steps.at(-1).id + 1;
             steps.splice(currentIndex + 1).forEach(releaseStep);
-            steps.push({ replay, snapshot: colorLayer.takeSnapshot() });
-            if (steps.length > MAX_UNDO_COUNT + CHECKPOINT_INTERVAL) {
-                steps.splice(0, CHECKPOINT_INTERVAL).forEach(releaseStep);
+            steps.push({ id, snapshot: colorLayer.takeSnapshot() });
+            if (steps.length > MAX_UNDO_COUNT + 1) {
+                releaseStep(steps.shift());
             }
+            limitMemory();
             currentIndex = steps.length - 1;
-            evictSnapshots();
         },
 
         undo: () => restoreStep(currentIndex - 1),

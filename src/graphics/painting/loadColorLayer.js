@@ -1,18 +1,18 @@
 import { decodeImage } from '../page/decodeImage';
+import { createRgbaImage, readRgba, resizeImage } from './skiaHelpers';
 
-// The type of a PNG file's last chunk, which a 4-byte checksum follows.
-const PNG_END_CHUNK_TYPE = 'IEND';
-
-/** Draws the saved PNG `bytes` on `colorLayer`. Throws when they are damaged. */
+/** Cuts the saved PNG `bytes` into the tiles of `colorLayer`. Throws when they cannot be decoded. */
 export function loadColorLayer(skia, colorLayer, bytes) {
-    const { FilterMode, MipmapMode } = skia;
-    // Skia decodes the rows of a truncated file without an error, and the next save would make the loss permanent.
-    if (String.fromCharCode(...bytes.slice(-8, -4)) !== PNG_END_CHUNK_TYPE) {
-        throw new Error(`The color layer has no ${PNG_END_CHUNK_TYPE} chunk at the end of its ${bytes.length} bytes`);
+    const { bounds } = colorLayer;
+    const savedImage = decodeImage(skia, bytes);
+    const hasLayerSize = savedImage.width() === bounds.width && savedImage.height() === bounds.height;
+    const alphaType = colorLayer.getAlphaType();
+    const copyRect = (source, rect) =>
+        createRgbaImage(skia, readRgba(skia, source, rect, alphaType), { ...rect, alphaType });
+    // Skia decodes lazily, and may decode again for each read, so the pixels are read once.
+    const image = hasLayerSize ? copyRect(savedImage, bounds) : resizeImage(skia, savedImage, bounds);
+    for (const cell of colorLayer.findCells(bounds)) {
+        colorLayer.setTileImage(cell, copyRect(image, cell.rect));
     }
-    const image = decodeImage(skia, bytes);
-    const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-    colorLayer.canvas.drawImageRectOptions(image, source, colorLayer.bounds, FilterMode.Nearest, MipmapMode.None);
-    colorLayer.findCells(colorLayer.bounds).forEach((cell) => colorLayer.updateTile(cell));
-    image.dispose();
+    [savedImage, image].forEach((resource) => resource.dispose());
 }

@@ -25,3 +25,7 @@ export function uniteRects(first, second) {
 export function inflateRect({ x, y, width, height }, distance) {
     return createRect(x - distance, y - distance, x + width + distance, y + height + distance);
 }
+
+export function isInsideRect(rect, { x, y }) {
+    return x >= rect.x && y >= rect.y && x < rect.x + rect.width && y < rect.y + rect.height;
+}

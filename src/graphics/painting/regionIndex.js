@@ -1,7 +1,9 @@
 import { clamp } from '../../utilities/clamp';
 import { mapInSteps } from './incrementalTask';
+import { isInsideRect } from './rects';
 import {
     addRunSet,
+    containsPixel,
     countPixels,
     createEmptyRunSet,
     dilateRunSet,
@@ -22,6 +24,8 @@ const GAP_RADIUS = 2;
 const MIN_CORE_THICKNESS = 3;
 // A tap on ink selects the nearest region within this many pixels.
 const MAX_SNAP_DISTANCE = 48;
+// The distance between the pixels that are tested along a pointer's path.
+const CROSSING_STEP = 3;
 
 /**
  * The steps of an incremental task whose result is the regions that the lines enclose, each as a run set with `bounds`.
@@ -75,6 +79,26 @@ export function findRegion(regions, point) {
         }
     }
     return nearest;
+}
+
+/** Returns a `{ region, seed }` for each stretch of the segment from `start` to `end` that lies in a region. */
+export function findCrossedRegions(regions, start, end) {
+    const stepCount = Math.max(1, Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / CROSSING_STEP));
+    const stretches = [];
+    for (let step = 1; step <= stepCount; step += 1) {
+        const x = Math.floor(start.x + ((end.x - start.x) * step) / stepCount);
+        const y = Math.floor(start.y + ((end.y - start.y) * step) / stepCount);
+        const containsPoint = (region) => isInsideRect(region.bounds, { x, y }) && containsPixel(region, { x, y });
+        if (stretches.length > 0 && containsPoint(stretches.at(-1).region)) {
+            stretches.at(-1).pixels.push({ x, y });
+            continue;
+        }
+        const region = regions.find(containsPoint);
+        if (region) {
+            stretches.push({ region, pixels: [{ x, y }] });
+        }
+    }
+    return stretches.map(({ region, pixels }) => ({ region, seed: pixels[Math.floor(pixels.length / 2)] }));
 }
 
 function scanPaperRow(pixels, width, y, scanStep) {

@@ -37,7 +37,8 @@ export function getBounds({ top, rows }) {
             right = Math.max(right, row[row.length - 1]);
         }
     });
-    return createRect(left, top, right, top + rows.length);
+    const hasRuns = (row) => row.length > 0;
+    return createRect(left, top + rows.findIndex(hasRuns), right, top + rows.findLastIndex(hasRuns) + 1);
 }
 
 /** Appends a run that starts at or after the last run of `row`, merging the two when they touch. */
@@ -120,6 +121,10 @@ export function uniteRunSets(runSets) {
     const union = createEmptyRunSet(top, bottom - top);
     runSets.forEach((runSet) => addRunSet(union, runSet));
     return union;
+}
+
+export function intersectRunSets({ top, rows }, other) {
+    return { top, rows: rows.map((row, rowIndex) => intersectRows(row, getRow(other, top + rowIndex))) };
 }
 
 export function subtractRunSet({ top, rows }, subtrahend) {

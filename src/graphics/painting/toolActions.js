@@ -1,11 +1,9 @@
 // Each function starts what one kind of tool does with a pointer, and returns `{ move(point), finish(), cancel() }`.
 // Nothing is final before `finish`, because a pointer may still turn out to be part of a pinch.
-import { getSweptArea } from '../../utilities/canvas/polygon';
+import { isUsableSelection } from '../../utilities/canvas/polygon';
 
-// A lasso around fewer page pixels than this is a stray tap.
-const MIN_SELECTION_AREA = 400;
-
-export function beginBrushAction(painting, settings, point) {
+/** For a brush or Fill. `settings` is that of `painting.beginStroke`. */
+export function beginPaintAction(painting, settings, point) {
     painting.beginStroke(settings, point);
     return { move: painting.extendStroke, finish: painting.finishStroke, cancel: painting.cancelStroke };
 }
@@ -22,7 +20,7 @@ export function beginTapAction(point, onLift) {
     };
 }
 
-export function beginLassoAction(point, { onOutlineChange, onSelect }) {
+export function beginLassoAction(point, { pageSize, onOutlineChange, onSelect }) {
     const points = [point];
     return {
         move(nextPoint) {
@@ -31,7 +29,7 @@ export function beginLassoAction(point, { onOutlineChange, onSelect }) {
         },
         finish() {
             onOutlineChange([]);
-            if (getSweptArea(points) >= MIN_SELECTION_AREA) {
+            if (isUsableSelection(points, pageSize)) {
                 onSelect(points);
             }
         },

@@ -1,46 +1,51 @@
-import { clamp } from '../../utilities/clamp';
+import { createStrokePoint, createTrackedTouch, hasDrawnStroke, moveTouch, setTouchRole } from './trackedTouch';
 
-const FINGER_PRESSURE = 0.7;
 // A finger that lands this soon after a stylus lifted is the palm of the same hand.
 const PALM_TIMEOUT_MS = 700;
+const MAX_TAP_DURATION_MS = 400;
 
 /**
- * Picks the one pointer that draws from the events of a pan gesture. A second finger cancels a finger's action,
- * a stylus takes over from a finger, and no touch interrupts a stylus.
- *
- * The action factory takes `(point, { isStylus })` and returns `{ move(point), finish(), cancel() }`.
- * A point is `{ x, y, pressure, tilt }`.
+ * Gives each touch of a pan gesture a role, and drives an action with the one that draws. docs/canvas.md has the rules.
+ * `setCallbacks` takes `onTouchesDown()`, `isOnPaper(position)`, `beginAction(point)`, `onTwoFingerTap()` and
+ * `onReserveTouches(touchIds)`, which names the touches that must not zoom or pan the page.
  */
 export function createPointerTracker() {
-    let createAction = null;
-    let drawing = null;
-    // The touches of the current gesture, in the order in which they landed.
+    let callbacks = null;
+    let hasBegun = false;
+    // Every touch of the current gesture, in the order in which they landed, and those that are still down.
+    let gestureTouches = [];
     let touches = [];
-    // A later touch that is either a stylus or the second finger of a pinch.
-    let unidentifiedTouchIndex = null;
+    let drawing = null;
+    let hasFinishedAction = false;
+    // A later touch that an update event may yet reveal to be a stylus.
+    let unidentifiedTouch = null;
     let stylusData = null;
     let stylusLiftTime = -Infinity;
     let interruption = null;
 
-    function createPoint({ x, y }) {
-        const { pressure, altitudeAngle } = stylusData ?? {};
-        return {
-            x,
-            y,
-            pressure: Number.isFinite(pressure) ? clamp(pressure, 0, 1) : FINGER_PRESSURE,
-            tilt: Number.isFinite(altitudeAngle) ? clamp(Math.PI / 2 - altitudeAngle, 0, Math.PI / 2) : 0,
-        };
+    const findTouch = (id) => touches.find((touch) => touch.id === id);
+    const findTouches = (role) => touches.filter((touch) => touch.role === role);
+    const isStylusNear = () => Boolean(stylusData) || Date.now() - stylusLiftTime < PALM_TIMEOUT_MS;
+
+    function reserveTouches() {
+        callbacks.onReserveTouches(touches.filter(({ role }) => role !== 'pinching').map(({ id }) => id));
     }
 
-    function beginDrawing(touchIndex, position) {
-        const isStylus = Boolean(stylusData);
-        const action = createAction(createPoint(position), { isStylus });
-        drawing = { action, touchIndex, isStylus, startX: position.absoluteX };
+    function setRole(role, ...targets) {
+        targets.forEach((touch) => setTouchRole(touch, role));
+        reserveTouches();
+    }
+
+    function beginDrawing(touch) {
+        setRole('resting', ...findTouches('resting'));
+        setRole('drawing', touch);
+        drawing = { touch, action: callbacks.beginAction(createStrokePoint(touch, stylusData)) };
     }
 
     function finishDrawing() {
         drawing.action.finish();
-        stylusLiftTime = drawing.isStylus ? Date.now() : -Infinity;
+        hasFinishedAction ||= drawing.touch.hasTouchedPaper;
+        stylusLiftTime = stylusData ? Date.now() : -Infinity;
         drawing = null;
     }
 
@@ -49,67 +54,122 @@ export function createPointerTracker() {
         drawing = null;
     }
 
-    function findDrawingTouch({ changedTouches }) {
-        return drawing && changedTouches.find(({ id }) => id === touches[drawing.touchIndex]?.id);
+    function interruptDrawing() {
+        interruption = { startX: drawing.touch.startX, time: Date.now() };
+        if (hasDrawnStroke(drawing.touch)) {
+            finishDrawing();
+        } else {
+            cancelDrawing();
+        }
+    }
+
+    function beginPinch(secondTouch) {
+        setRole('pinching', drawing.touch, secondTouch);
+        cancelDrawing();
+    }
+
+    function assignRole(touch) {
+        if (!drawing) {
+            const isStylus = Boolean(stylusData) && touch === gestureTouches[0];
+            if (isStylus || (!isStylusNear() && findTouches('pinching').length === 0)) {
+                beginDrawing(touch);
+            } else {
+                setRole('pinching', touch);
+            }
+        } else if (stylusData || hasDrawnStroke(drawing.touch)) {
+            setRole('ignored', touch);
+        } else if (!drawing.touch.hasTouchedPaper) {
+            setRole('resting', drawing.touch);
+            cancelDrawing();
+            beginDrawing(touch);
+        } else if (!touch.hasTouchedPaper) {
+            setRole('resting', touch);
+        } else {
+            beginPinch(touch);
+        }
+    }
+
+    function isTwoFingerTap() {
+        const isStill = gestureTouches.length === 2 && gestureTouches.every((touch) => !touch.hasMoved);
+        const isBrief = isStill && Date.now() - gestureTouches[0].startTime <= MAX_TAP_DURATION_MS;
+        return isBrief && touches.length === 0 && !hasFinishedAction && !isStylusNear();
+    }
+
+    function removeTouches(changedTouches, endDrawing) {
+        touches = touches.filter((touch) => !changedTouches.some(({ id }) => id === touch.id));
+        reserveTouches();
+        if (drawing && !touches.includes(drawing.touch)) {
+            endDrawing();
+        }
     }
 
     return {
-        setActionFactory(factory) {
-            createAction = factory;
+        setCallbacks(nextCallbacks) {
+            callbacks = nextCallbacks;
         },
 
         // iOS reports the first touch before this event; Android and the web report it after.
         handleBegin(event) {
+            hasBegun = true;
             stylusData = event.stylusData;
-            const isPalm = !stylusData && Date.now() - stylusLiftTime < PALM_TIMEOUT_MS;
-            if (touches.length <= 1 && !isPalm) {
-                beginDrawing(0, event);
-            }
+            touches.forEach(assignRole);
         },
 
         // Touch events tell the pointers apart, but only begin and update events carry stylus data.
         handleUpdate(event) {
             stylusData = event.stylusData ?? stylusData;
-            if (event.stylusData && unidentifiedTouchIndex !== null) {
-                beginDrawing(unidentifiedTouchIndex, touches[unidentifiedTouchIndex]);
-                unidentifiedTouchIndex = null;
+            if (event.stylusData && touches.includes(unidentifiedTouch)) {
+                cancelDrawing();
+                setRole('ignored', ...touches);
+                beginDrawing(unidentifiedTouch);
+                unidentifiedTouch = null;
             }
         },
 
         handleTouchesDown({ changedTouches }) {
-            touches.push(...changedTouches);
-            if (touches.length > 1 && !drawing?.isStylus) {
-                cancelDrawing();
-                unidentifiedTouchIndex = touches.length - 1;
+            callbacks.onTouchesDown();
+            for (const eventTouch of changedTouches) {
+                const touch = createTrackedTouch(eventTouch, callbacks.isOnPaper(eventTouch));
+                unidentifiedTouch = touches.length > 0 && !(drawing && stylusData) ? touch : null;
+                touches.push(touch);
+                gestureTouches.push(touch);
+                if (hasBegun) {
+                    assignRole(touch);
+                }
             }
         },
 
-        handleTouchesMove(event) {
-            const touch = findDrawingTouch(event);
-            if (touch) {
-                drawing.action.move(createPoint(touch));
+        handleTouchesMove({ changedTouches }) {
+            for (const eventTouch of changedTouches.filter(({ id }) => findTouch(id))) {
+                const touch = findTouch(eventTouch.id);
+                moveTouch(touch, eventTouch);
+                touch.hasTouchedPaper ||= callbacks.isOnPaper(eventTouch);
+                if (touch === drawing?.touch) {
+                    drawing.action.move(createStrokePoint(touch, stylusData));
+                } else if (touch.role === 'resting' && touch.hasMoved && drawing && !hasDrawnStroke(drawing.touch)) {
+                    beginPinch(touch);
+                }
             }
         },
 
-        handleTouchesUp(event) {
-            if (findDrawingTouch(event)) {
-                finishDrawing();
+        handleTouchesUp({ changedTouches }) {
+            removeTouches(changedTouches, finishDrawing);
+            if (isTwoFingerTap()) {
+                callbacks.onTwoFingerTap();
             }
         },
+
+        handleTouchesCancelled: ({ changedTouches }) => removeTouches(changedTouches, interruptDrawing),
 
         handleFinalize(isSuccessful) {
-            if (drawing && isSuccessful) {
-                finishDrawing();
-            } else if (drawing) {
-                interruption = { startX: drawing.startX, time: Date.now() };
-                cancelDrawing();
-            }
-            touches = [];
+            removeTouches(touches, isSuccessful ? finishDrawing : interruptDrawing);
+            hasBegun = false;
+            hasFinishedAction = false;
+            gestureTouches = [];
             stylusData = null;
-            unidentifiedTouchIndex = null;
         },
 
-        /** Returns `{ startX, time }` of the last action that the system cancelled, once; otherwise null. */
+        /** Returns `{ startX, time }` of the last action that the system interrupted, once; otherwise null. */
         takeInterruption() {
             const lastInterruption = interruption;
             interruption = null;

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useFinishPage } from '../habit/useFinishPage';
-import { useSharePage } from '../print/useSharePage';
+import { useAction } from '../useAction';
 import { useDialog } from '../useDialog';
 import { useLifecycle } from '../useLifecycle';
-import { useServices } from '../useServices';
 
 const PAPER_QUESTION = {
     title: 'Did you color it on paper?',
@@ -30,69 +29,53 @@ const SAVE_FAILED_MESSAGE = {
  */
 export function useCanvasActions({ pageId, painting, autosaver, shouldIgnoreBack }) {
     const navigation = useNavigation();
-    const { crashReporter } = useServices();
     const { confirm, showMessage } = useDialog();
     const finishPage = useFinishPage();
-    const sharePage = useSharePage();
-    const [isSaving, setIsSaving] = useState(false);
 
-    /** Resolves to whether the page was saved and `onSaved` succeeded. */
-    async function saveNow(onSaved) {
+    function saveChanges() {
         painting.finishStroke();
-        setIsSaving(true);
-        try {
-            const isSaved = await autosaver.flush();
-            if (isSaved) {
+        return autosaver.flush();
+    }
+
+    const [savePage, { isPending: isSaving }] = useAction(
+        async ({ onSaved, onUnsaved }) => {
+            if (await saveChanges()) {
                 await onSaved?.();
+            } else {
+                // Not awaited: the page is no longer saving while a dialog is open.
+                onUnsaved?.();
             }
-            return isSaved;
-        } catch (error) {
-            crashReporter.reportError(error);
-            return false;
-        } finally {
-            setIsSaving(false);
-        }
-    }
+        },
+        { failureMessage: SAVE_FAILED_MESSAGE },
+    );
+    const runAfterSaving = (onSaved) => savePage({ onSaved, onUnsaved: () => showMessage(SAVE_FAILED_MESSAGE) });
 
-    async function saveOrExplain(onSaved) {
-        const isSaved = await saveNow(onSaved);
-        if (!isSaved) {
-            showMessage(SAVE_FAILED_MESSAGE);
-        }
-        return isSaved;
-    }
-
-    const handleBeforeRemove = useEffectEvent(async (event) => {
+    const handleBeforeRemove = useEffectEvent((event) => {
+        const leavePage = () => navigation.dispatch(event.data.action);
         if (event.data.action.type === 'GO_BACK' && shouldIgnoreBack()) {
             event.preventDefault();
         } else if (autosaver.hasUnsavedChanges()) {
             event.preventDefault();
-            if (!isSaving && ((await saveNow()) || (await confirm(LEAVE_QUESTION)))) {
-                navigation.dispatch(event.data.action);
-            }
+            savePage({ onSaved: leavePage, onUnsaved: async () => (await confirm(LEAVE_QUESTION)) && leavePage() });
         }
     });
     useEffect(() => navigation.addListener('beforeRemove', (event) => handleBeforeRemove(event)), [navigation]);
 
     useLifecycle((isForeground) => {
         if (!isForeground) {
-            painting.finishStroke();
-            autosaver.flush();
+            saveChanges();
         }
     });
 
     return {
         isSaving,
-        retrySave: () => saveNow(),
-        printPage: () => saveOrExplain(() => navigation.navigate('Print', { pageIds: [pageId] })),
-        async sharePage() {
-            if (await saveOrExplain()) {
-                sharePage(pageId);
-            }
-        },
+        retrySave: () => savePage({}),
+        printPage: () =>
+            runAfterSaving(() => navigation.navigate('Print', { pageIds: [pageId], isColored: painting.hasColor() })),
+        sharePage: () => runAfterSaving(() => navigation.navigate('Share', { pageId })),
         async markFinished() {
             if (painting.hasColor() || (await confirm(PAPER_QUESTION))) {
-                await saveOrExplain(() => finishPage(pageId));
+                runAfterSaving(() => finishPage(pageId));
             }
         },
     };

@@ -1,36 +1,47 @@
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { isInsideRect } from '../../graphics/painting/rects';
 import { getPagePoint } from '../../utilities/canvas/viewport';
 import { createPointerTracker } from './pointerTracker';
+import { TOUCH_SLOP } from './trackedTouch';
 
 // Android takes over a swipe that starts this near a side of the screen, and sends Back when the finger lifts.
 const BACK_GESTURE_EDGE_WIDTH = 48;
 const BACK_GESTURE_TIMEOUT_MS = 2000;
 
 /**
- * The one-pointer gesture that drives the current tool. It runs on the JavaScript thread, which owns the pixels.
- * The optional `onMove` is called after each move of the action that `beginAction` returns.
+ * The gesture that drives the current tool, together with that of `viewport`. It runs on the JavaScript thread, which
+ * owns the pixels. `beginAction(point, { tapSlop })` takes page pixels and returns `{ move(point), finish(), cancel() }`.
+ * `onMove`, called after each move of the action, and `onTwoFingerTap` are optional.
  */
-export function useDrawGesture({ viewport, beginAction, onMove }) {
+export function useDrawGesture({ viewport, beginAction, onMove, onTwoFingerTap }) {
     const windowWidth = useWindowDimensions().width;
     const [tracker] = useState(createPointerTracker);
+    // Reading a shared value waits for the UI thread, so the transform is read only when a touch lands.
+    const transformRef = useRef(null);
 
     useLayoutEffect(() => {
-        tracker.setActionFactory((firstPoint, { isStylus }) => {
-            // Reading a shared value waits for the UI thread, so it is read once for each stroke.
-            const pageTransform = viewport.pageTransform.get();
-            const convertPoint = (point) => ({ ...point, ...getPagePoint(pageTransform, point) });
-            const action = beginAction(convertPoint(firstPoint));
-            // A palm beside the stylus would otherwise count as the second finger of a pinch.
-            viewport.isLocked.set(isStylus);
-            return {
-                ...action,
-                move(point) {
-                    action.move(convertPoint(point));
-                    onMove?.();
-                },
-            };
+        const convertPoint = (point) => ({ ...point, ...getPagePoint(transformRef.current, point) });
+        tracker.setCallbacks({
+            onTouchesDown() {
+                transformRef.current = viewport.pageTransform.get();
+            },
+            isOnPaper: (position) => isInsideRect({ ...viewport.pageSize, x: 0, y: 0 }, convertPoint(position)),
+            beginAction(firstPoint) {
+                const action = beginAction(convertPoint(firstPoint), {
+                    tapSlop: TOUCH_SLOP / transformRef.current.scale,
+                });
+                return {
+                    ...action,
+                    move(point) {
+                        action.move(convertPoint(point));
+                        onMove?.();
+                    },
+                };
+            },
+            onReserveTouches: (touchIds) => viewport.reservedTouchIds.set(touchIds),
+            onTwoFingerTap: () => onTwoFingerTap?.(),
         });
     });
 
@@ -43,10 +54,8 @@ export function useDrawGesture({ viewport, beginAction, onMove }) {
         .onTouchesDown(tracker.handleTouchesDown)
         .onTouchesMove(tracker.handleTouchesMove)
         .onTouchesUp(tracker.handleTouchesUp)
-        .onFinalize((event, isSuccessful) => {
-            tracker.handleFinalize(isSuccessful);
-            viewport.isLocked.set(false);
-        });
+        .onTouchesCancelled(tracker.handleTouchesCancelled)
+        .onFinalize((event, isSuccessful) => tracker.handleFinalize(isSuccessful));
 
     function shouldIgnoreBack() {
         const interruption = tracker.takeInterruption();

@@ -1,6 +1,7 @@
 import * as skia from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 import { createPainting } from '../../graphics/painting/painting';
+import { encodeSaveFiles } from '../../graphics/painting/saveFiles';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 import { useStoreState } from '../useStoreState';
@@ -8,10 +9,10 @@ import { createAutosaver } from './autosaver';
 
 /**
  * Opens a page and keeps it saved. `status` is 'loading', 'missing', 'damaged' or 'ready'; a ready page has a
- * `painting` and its `autosaver`.
+ * `painting`, its `autosaver` and `wasFinished`, its status on opening.
  */
 export function useOpenPage(pageId) {
-    const { crashReporter, imageEncoder } = useServices();
+    const { crashReporter, imageEncoder, swapFiles } = useServices();
     const { pages } = useStores();
     const isInverted = useStoreState('pages', (state) => state.pages.find(({ id }) => id === pageId)?.filter.invert);
     const isMissing = isInverted === undefined;
@@ -39,14 +40,23 @@ export function useOpenPage(pageId) {
             if (isClosed) {
                 return;
             }
-            const painting = createPainting(skia, { lineArt, isInverted, colorLayerBytes });
-            const save = async () => saveColorLayer(pageId, await encodeSaveImages(painting, imageEncoder));
+            const { finishedAt } = pages.getState().pages.find(({ id }) => id === pageId);
+            const swapFile = swapFiles.open();
+            const painting = createPainting(skia, { lineArt, isInverted, colorLayerBytes, swapFile });
+
+            // A finished page whose changes were all undone is finished again, with its date.
+            async function save() {
+                const isUnchanged = painting.store.getState().revision === 0;
+                const files = await encodeSaveFiles(skia, painting, imageEncoder);
+                await saveColorLayer(pageId, { ...files, finishedAt: isUnchanged ? finishedAt : null });
+            }
+
             const autosaver = createAutosaver({ store: painting.store, save, onResult: handleSaveResult });
             closePainting = () => {
                 painting.finishStroke();
-                autosaver.stop().then(painting.dispose);
+                autosaver.stop().then(painting.dispose).then(swapFile.close);
             };
-            setOpenedPage({ status: 'ready', painting, autosaver });
+            setOpenedPage({ status: 'ready', painting, autosaver, wasFinished: finishedAt !== null });
         }
 
         openPainting().catch((error) => {
@@ -58,21 +68,8 @@ export function useOpenPage(pageId) {
             closePainting?.();
             setOpenedPage({ status: 'loading' });
         };
-    }, [attemptCount, crashReporter, imageEncoder, isInverted, isMissing, pageId, pages]);
+    }, [attemptCount, crashReporter, imageEncoder, isInverted, isMissing, pageId, pages, swapFiles]);
 
     const retry = () => setAttemptCount(attemptCount + 1);
     return isMissing ? { status: 'missing' } : { ...openedPage, hasSaveFailed, retry };
-}
-
-async function encodeSaveImages(painting, imageEncoder) {
-    const { colorLayer, thumbnail } = painting.createSaveImages();
-    try {
-        return {
-            colorLayer: await imageEncoder.encodePng(colorLayer),
-            thumbnail: await imageEncoder.encodePng(thumbnail),
-        };
-    } finally {
-        colorLayer.dispose();
-        thumbnail.dispose();
-    }
 }

@@ -1,14 +1,11 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { runOnUIAsync } from 'react-native-worklets';
+import { disposeAfterFrame } from './disposeAfterFrame';
 
 function setSharedValue(sharedValue, value) {
     'worklet';
     sharedValue.set(value);
-}
-
-function doNothing() {
-    'worklet';
 }
 
 /**
@@ -16,9 +13,12 @@ function doNothing() {
  * `redrawColor()` shows the stroke in progress without a React render.
  */
 export function usePagePictures(painting) {
-    const [{ rasterLines, vectorLines, initialColor }] = useState(() => ({
-        rasterLines: painting.lineLayer.createRasterPicture(),
-        vectorLines: painting.lineLayer.createVectorPicture(),
+    const [{ initialColor, fixedPictures }] = useState(() => ({
+        fixedPictures: {
+            shading: painting.lineLayer.createShadingPicture(),
+            rasterLines: painting.lineLayer.createRasterPicture(),
+            vectorLines: painting.lineLayer.createVectorPicture(),
+        },
         initialColor: painting.createColorPicture(),
     }));
     const color = useSharedValue(initialColor);
@@ -52,12 +52,10 @@ export function usePagePictures(painting) {
             isStale = false;
             unsubscribe();
             stopIndexing();
-            runOnUIAsync(doNothing).then(() => {
-                [shownPicture, rasterLines, vectorLines].forEach((picture) => picture.dispose());
-            });
+            disposeAfterFrame(() => [shownPicture, ...Object.values(fixedPictures)]);
         };
-    }, [color, initialColor, painting, rasterLines, vectorLines]);
+    }, [color, fixedPictures, initialColor, painting]);
 
-    const pictures = useMemo(() => ({ color, rasterLines, vectorLines }), [color, rasterLines, vectorLines]);
+    const pictures = useMemo(() => ({ color, ...fixedPictures }), [color, fixedPictures]);
     return { pictures, redrawColor: () => redrawRef.current?.() };
 }

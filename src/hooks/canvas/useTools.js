@@ -1,25 +1,32 @@
 import { useState } from 'react';
 import { ReduceMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
-import { BRUSHES, getBrushDiameter } from '../../graphics/painting/brushes';
-import { beginBrushAction, beginLassoAction, beginTapAction } from '../../graphics/painting/toolActions';
-import { TOOLS } from '../../utilities/canvas/canvasTools';
+import { getBrush, getBrushDiameter } from '../../graphics/painting/brushes';
+import { beginLassoAction, beginPaintAction, beginTapAction } from '../../graphics/painting/toolActions';
+import { getDefaultOptions, TOOLS } from '../../utilities/canvas/canvasTools';
 import { getPolygonPath } from '../../utilities/canvas/polygon';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
 
 const SIZE_PREVIEW_DURATION_MS = 1200;
 
-/** The state of the tools. `beginAction(point)` starts what the current tool does with a pointer. */
+/** The user's tools and colors. `beginAction` starts what the current tool does with a pointer. */
 export function useTools(painting) {
     const { haptics } = useServices();
     const palette = useStoreState('palette');
-    const { color, recentColors, staysInLines, setStaysInLines } = palette;
+    const { color, staysInLines } = palette;
     const [tool, setTool] = useState(palette.coloringTool);
     const [selection, setSelection] = useState(null);
     const [isPickingColor, setIsPickingColor] = useState(false);
     const lassoPath = useSharedValue(getPolygonPath([]));
     const previewOpacity = useSharedValue(0);
-    const size = palette.sizesByTool[tool] ?? TOOLS[tool].defaultSize;
+    const settings = {
+        tool,
+        color,
+        staysInLines,
+        selection,
+        ...getDefaultOptions(tool),
+        ...palette.optionsByTool[tool],
+    };
 
     function selectTool(nextTool) {
         haptics.playSelection();
@@ -34,42 +41,40 @@ export function useTools(painting) {
         palette.selectColor(nextColor);
     }
 
-    function setSize(nextSize) {
-        palette.setToolSize(tool, nextSize);
+    function setSize(size) {
+        palette.setToolOptions(tool, { size });
         previewOpacity.set(1);
         previewOpacity.set(withDelay(SIZE_PREVIEW_DURATION_MS, withTiming(0), ReduceMotion.Never));
     }
 
-    function beginAction(point) {
-        const settings = { tool, color, size, staysInLines, selection };
+    function beginAction(point, { tapSlop }) {
         if (isPickingColor) {
             return beginTapAction(point, (lastPoint) => selectColor(painting.pickColor(lastPoint) ?? color));
         }
-        if (tool === 'fill') {
-            return beginTapAction(point, (lastPoint) => painting.fillAt(settings, lastPoint));
-        }
         if (tool === 'lasso') {
             const onOutlineChange = (points) => lassoPath.set(getPolygonPath(points));
-            return beginLassoAction(point, { onOutlineChange, onSelect: setSelection });
+            return beginLassoAction(point, { pageSize: painting.bounds, onOutlineChange, onSelect: setSelection });
         }
-        return beginBrushAction(painting, settings, point);
+        return beginPaintAction(painting, { ...settings, tapSlop }, point);
     }
 
     return {
-        tool,
-        size,
-        color,
-        recentColors,
-        staysInLines,
-        selection,
+        ...settings,
+        recentColors: palette.recentColors,
+        savedPalettes: palette.savedPalettes,
+        addPalette: palette.addPalette,
+        updatePalette: palette.updatePalette,
+        deletePalette: palette.deletePalette,
         lassoPath,
-        previewDiameter: tool in BRUSHES ? getBrushDiameter(BRUSHES[tool], size) : 0,
+        previewDiameter: TOOLS[tool].brush ? getBrushDiameter(getBrush(settings), settings.size) : 0,
         previewOpacity,
         isPickingColor,
         selectTool,
         selectColor,
-        setStaysInLines,
+        setStaysInLines: palette.setStaysInLines,
         setSize,
+        setOpacity: (opacity) => palette.setToolOptions(tool, { opacity }),
+        setVariant: (variant) => palette.setToolOptions(tool, { variant }),
         toggleColorPicking: () => setIsPickingColor(!isPickingColor),
         clearSelection: () => setSelection(null),
         beginAction,

@@ -2,11 +2,18 @@ import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { applyPinch, getFitViewport, getPageTransform, measurePinch, MIN_ZOOM } from '../../utilities/canvas/viewport';
+import {
+    applyPinch,
+    getFitViewport,
+    getPageTransform,
+    hasPinchMoved,
+    measurePinch,
+    MIN_ZOOM,
+} from '../../utilities/canvas/viewport';
 
 const FIT_TIMING = { duration: 220 };
 
-/** Pinch zoom and two-finger pan, entirely on the UI thread. Setting `isLocked` suspends both. */
+/** Pinch zoom and two-finger pan, entirely on the UI thread. Touches in `reservedTouchIds` take no part. */
 export function useViewport(pageSize) {
     const fitViewport = getFitViewport(pageSize);
     const layout = useSharedValue({ viewSize: { width: 0, height: 0 }, pageSize });
@@ -15,7 +22,7 @@ export function useViewport(pageSize) {
     const centerY = useSharedValue(fitViewport.centerY);
     const lastPinch = useSharedValue(null);
     const isMoving = useSharedValue(false);
-    const isLocked = useSharedValue(false);
+    const reservedTouchIds = useSharedValue([]);
     const [isZoomed, setIsZoomed] = useState(false);
 
     const pageTransform = useDerivedValue(() =>
@@ -32,12 +39,18 @@ export function useViewport(pageSize) {
 
     const movePinch = ({ allTouches }) => {
         'worklet';
-        if (allTouches.length !== 2 || isLocked.get()) {
+        const touches = allTouches.filter(({ id }) => !reservedTouchIds.get().includes(id));
+        if (touches.length !== 2) {
             return;
         }
-        const pinch = measurePinch(allTouches);
+        const pinch = measurePinch(touches);
+        const previousPinch = lastPinch.get() ?? pinch;
+        if (!isMoving.get() && !hasPinchMoved(previousPinch, pinch)) {
+            lastPinch.set(previousPinch);
+            return;
+        }
         const viewport = { zoom: zoom.get(), centerX: centerX.get(), centerY: centerY.get() };
-        const nextViewport = applyPinch(layout.get(), viewport, lastPinch.get() ?? pinch, pinch);
+        const nextViewport = applyPinch(layout.get(), viewport, previousPinch, pinch);
         lastPinch.set(pinch);
         isMoving.set(true);
         zoom.set(nextViewport.zoom);
@@ -50,13 +63,18 @@ export function useViewport(pageSize) {
         isMoving.set(false);
     };
 
-    // Raw touches give zoom and pan in one step, with no distance to cover before the page follows the fingers.
-    const gesture = Gesture.Pan().onTouchesMove(movePinch).onTouchesUp(stopMoving).onFinalize(stopMoving);
+    // Raw touches give zoom and pan in one step.
+    const gesture = Gesture.Pan()
+        .withTestId('canvas-pinch')
+        .onTouchesMove(movePinch)
+        .onTouchesUp(stopMoving)
+        .onFinalize(stopMoving);
 
     return {
+        pageSize,
         pageTransform,
         isMoving,
-        isLocked,
+        reservedTouchIds,
         isZoomed,
         gesture,
         setViewSize: ({ width, height }) => layout.set({ viewSize: { width, height }, pageSize }),

@@ -92,7 +92,12 @@ export function getColorName(color) {
     return NAMES_BY_COLOR[color] ?? `Custom color ${color}`;
 }
 
-/** The colors of the tray: the recent ones, then the classic palette. */
+/** The colors of the tray: the recent ones, then every palette. */
 export function getTrayColors(recentColors) {
-    return [...new Set([...recentColors, ...Object.keys(PALETTES.Classic)])];
+    return [...new Set([...recentColors, ...Object.keys(NAMES_BY_COLOR)])];
+}
+
+export function getNewPaletteName(savedPalettes) {
+    const names = Array.from({ length: savedPalettes.length + 1 }, (_, index) => `Palette ${index + 1}`);
+    return names.find((name) => savedPalettes.every((palette) => palette.name !== name));
 }

@@ -7,6 +7,8 @@ const MAX_ZOOM = 8;
 const FIT_MARGIN = { x: 20, y: 12 };
 // The edge of a zoomed page can be pulled this far into the view, so that a finger reaches it.
 const MAX_OVERSCROLL = 72;
+// The fingers of a two-finger tap wobble by less than this.
+const PINCH_SLOP = 6;
 
 // The Babel plugin turns each worklet into a constant, so one must be defined above the worklets that call it.
 
@@ -58,6 +60,11 @@ export function measurePinch([first, second]) {
     'worklet';
     const span = Math.max(1, Math.hypot(second.x - first.x, second.y - first.y));
     return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, span };
+}
+
+export function hasPinchMoved(start, pinch) {
+    'worklet';
+    return Math.hypot(pinch.x - start.x, pinch.y - start.y, pinch.span - start.span) > PINCH_SLOP;
 }
 
 /** Zooms by the change in span, and moves the page pixel under `lastPinch` to `pinch`. */

@@ -1,10 +1,12 @@
 import * as skia from '@shopify/react-native-skia';
+import { decodeImage } from '../../../src/graphics/page/decodeImage';
 import { renderPage } from '../../../src/graphics/page/renderPage';
 import { readRgba } from '../../../src/graphics/painting/skiaHelpers';
 import {
     BLUE,
     createLineArt,
     drawLine,
+    encodeColorLayer,
     fillAt,
     getColorAt,
     openPainting,
@@ -36,7 +38,8 @@ test('leaves no pale halo along an anti-aliased line', () => {
     fillAt(painting, 150, 150);
     fillAt(painting, 5, 5);
 
-    const page = renderPage(skia, { ...painting.createSaveImages(), lineArt: createLineArt(path) }, { longEdge: 300 });
+    const colorLayer = decodeImage(skia, encodeColorLayer(painting));
+    const page = renderPage(skia, { colorLayer, lineArt: createLineArt(path) }, { longEdge: 300 });
     const greenLevels = readRgba(skia, page, painting.bounds).filter((_, index) => index % 4 === 1);
     expect(new Set(greenLevels)).toEqual(new Set([0]));
 });

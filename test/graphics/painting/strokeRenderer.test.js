@@ -1,4 +1,4 @@
-import { BRUSHES } from '../../../src/graphics/painting/brushes';
+import { BRUSH_TOOLS } from '../../../src/utilities/canvas/canvasTools';
 import {
     beginStroke,
     BLUE,
@@ -13,7 +13,7 @@ import {
     WHITE,
 } from '../../support/samplePainting';
 
-const COLOR_BRUSHES = Object.keys(BRUSHES).filter((tool) => tool !== 'eraser');
+const COLOR_BRUSHES = BRUSH_TOOLS.filter((tool) => tool !== 'eraser');
 const CENTER_LINE = { x: 20, y: 50, width: 260 };
 const CROSS_SECTION = { x: 150, y: 0, height: 100 };
 
@@ -63,10 +63,18 @@ test.each(['pencil', 'watercolor'])('a second %s stroke deepens the first', (too
     expect(sumValues(readAlphas(painting, CENTER_LINE))).toBeGreaterThan(firstTotal * 1.2);
 });
 
-test('watercolor is darker at its edge than at its center', () => {
-    const alphas = readLineAlphas(CROSS_SECTION, { tool: 'watercolor', size: 35 });
+test('crisp watercolor is darker at its edge than at its center', () => {
+    const alphas = readLineAlphas(CROSS_SECTION, { tool: 'watercolor', variant: 'crisp', size: 35 });
 
     expect(Math.max(...alphas.slice(0, 35))).toBeGreaterThan(alphas[50] * 1.2);
+});
+
+test('soft watercolor fades from its center without an edge', () => {
+    const alphas = readLineAlphas(CROSS_SECTION, { tool: 'watercolor', variant: 'soft', size: 35 });
+
+    const steps = alphas.slice(1).map((alpha, index) => Math.abs(alpha - alphas[index]));
+    expect(alphas[50]).toBeGreaterThan(90);
+    expect(Math.max(...steps)).toBeLessThan(10);
 });
 
 test('the pen is opaque', () => {
@@ -95,16 +103,6 @@ test('the eraser removes color where it passes', () => {
     expect([150, 110].map((y) => getColorAt(painting, 150, y))).toEqual([WHITE, RED]);
 });
 
-test('the eraser leaves the lines in the saved picture', () => {
-    const blankThumbnail = openPainting().createSaveImages().thumbnail.encodeToBase64();
-    const painting = openPainting();
-    drawLine(painting, 100, { size: 1 });
-
-    drawLine(painting, 100, { tool: 'eraser' });
-
-    expect(painting.createSaveImages().thumbnail.encodeToBase64()).toBe(blankThumbnail);
-});
-
 test('staysInLines clips a stroke to the region where it starts', () => {
     const painting = openPainting();
 
@@ -130,7 +128,7 @@ test.each([true, false])(
     },
 );
 
-test.each(Object.keys(BRUSHES))('the selection restricts the %s', (tool) => {
+test.each(BRUSH_TOOLS)('the selection restricts the %s', (tool) => {
     const selection = [
         { x: 0, y: 0 },
         { x: 150, y: 0 },
@@ -173,7 +171,7 @@ test('a cancelled stroke does not show through the next stroke', () => {
 test.each([
     ['erasing blank paper', 50, { tool: 'eraser' }],
     ['a stroke beside the page', -100, {}],
-    ['a stroke that starts far from any region', -100, { staysInLines: true }],
+    ['a stroke that enters no region', -100, { staysInLines: true }],
 ])('%s adds no history step', (_, y, options) => {
     const painting = openPainting();
 
@@ -182,17 +180,36 @@ test.each([
     expect(painting.store.getState()).toEqual({ revision: 0, canUndo: false, canRedo: false, isDrawing: false });
 });
 
-test.each(COLOR_BRUSHES)('the %s gives the same pixels frame by frame as all at once', (tool) => {
-    const positions = [30, 80, 130, 180, 230, 280].map((x, index) => [x, 230 + (index % 2) * 50]);
-    const [livePainting, replayedPainting] = [openPainting(), openPainting()];
-    drawStroke(replayedPainting, positions, { tool });
+test.each([...COLOR_BRUSHES.map((tool) => ({ tool, size: 50 })), { tool: 'watercolor', variant: 'crisp', size: 50 }])(
+    '%j gives the same pixels frame by frame as all at once',
+    (settings) => {
+        const positions = [30, 80, 130, 180, 230, 280].map((x, index) => [x, 230 + (index % 2) * 50]);
+        const [livePainting, replayedPainting] = [openPainting(), openPainting()];
+        drawStroke(replayedPainting, positions, settings);
 
-    beginStroke(livePainting, positions.slice(0, 1), { tool });
-    for (const [x, y] of positions.slice(1)) {
-        livePainting.createColorPicture();
-        livePainting.extendStroke({ x, y, pressure: 0.7, tilt: 0 });
-    }
-    livePainting.finishStroke();
+        beginStroke(livePainting, positions.slice(0, 1), settings);
+        for (const [x, y] of positions.slice(1)) {
+            livePainting.createColorPicture();
+            livePainting.extendStroke({ x, y, pressure: 0.7, tilt: 0 });
+        }
+        livePainting.finishStroke();
 
-    expect(hashColorLayer(livePainting)).toBe(hashColorLayer(replayedPainting));
+        expect(hashColorLayer(livePainting)).toBe(hashColorLayer(replayedPainting));
+    },
+);
+
+test('a wide marker has no gaps as its pressure and direction change', () => {
+    const painting = openPainting();
+    beginStroke(painting, [[60, 150]], { size: 60, pressure: 0 });
+
+    [
+        [120, 0.2],
+        [150, 1],
+        [150, 1],
+        [140, 0.1],
+        [260, 0.1],
+    ].forEach(([x, pressure]) => painting.extendStroke({ x, y: 150, pressure, tilt: 0 }));
+    painting.finishStroke();
+
+    expect(new Set(readAlphas(painting, { x: 118, y: 118, width: 60, height: 64 }))).toEqual(new Set([209]));
 });

@@ -101,3 +101,40 @@ test('stop saves the last change', async () => {
 
     expect(save).toHaveBeenCalledTimes(1);
 });
+
+test('retries a failed save on its own, after 5, 10 and 20 seconds', async () => {
+    const { save, makeChange } = startAutosaver();
+    const startTime = Date.now();
+    const saveSeconds = [];
+    save.mockImplementation(async () => {
+        if (saveSeconds.push((Date.now() - startTime) / 1000) < 4) {
+            throw new Error('Disk full');
+        }
+    });
+
+    makeChange();
+    await jest.advanceTimersByTimeAsync(300_000);
+
+    expect(saveSeconds).toEqual([5, 10, 20, 40]);
+});
+
+test('does not retry after it has stopped', async () => {
+    const { autosaver, save, makeChange } = startAutosaver();
+    save.mockRejectedValue(new Error('Disk full'));
+    makeChange();
+
+    await autosaver.stop();
+    await jest.advanceTimersByTimeAsync(300_000);
+
+    expect(save).toHaveBeenCalledTimes(1);
+});
+
+test('saves again after an undo during a save', async () => {
+    const { store, save, makeChange } = startAutosaver();
+    save.mockImplementationOnce(async () => store.setState({ revision: 0 }));
+
+    makeChange();
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(save).toHaveBeenCalledTimes(2);
+});

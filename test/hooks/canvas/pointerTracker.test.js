@@ -11,13 +11,19 @@ function createRecordingTracker() {
         calls.push(`${name} ${point.x}`);
         points.push(point);
     };
-    tracker.setActionFactory((firstPoint) => {
-        recordPoint('begin', firstPoint);
-        return {
-            move: (point) => recordPoint('move', point),
-            finish: () => calls.push('finish'),
-            cancel: () => calls.push('cancel'),
-        };
+    tracker.setCallbacks({
+        isOnPaper: ({ x }) => x >= 0,
+        beginAction(firstPoint) {
+            recordPoint('begin', firstPoint);
+            return {
+                move: (point) => recordPoint('move', point),
+                finish: () => calls.push('finish'),
+                cancel: () => calls.push('cancel'),
+            };
+        },
+        onTwoFingerTap: () => calls.push('tap'),
+        onTouchesDown() {},
+        onReserveTouches() {},
     });
     return { tracker, calls, points };
 }
@@ -32,6 +38,7 @@ function liftFirstPointer(tracker) {
     tracker.handleFinalize(true);
 }
 
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('follows one finger from down to up', () => {
@@ -55,16 +62,80 @@ test('finishes a tap on iOS, where the touch precedes begin and the pan fails', 
     expect(calls).toEqual(['begin 10', 'finish']);
 });
 
-test('a second finger cancels the stroke for the rest of the gesture', () => {
+test('a second finger cancels a stroke that has just begun, for the rest of the gesture', () => {
     const { tracker, calls } = createRecordingTracker();
     putFirstPointerDown(tracker, 10);
 
     tracker.handleTouchesDown(createTouchEvent(1));
     tracker.handleTouchesUp(createTouchEvent(1));
-    tracker.handleTouchesMove(createTouchEvent(0, 20));
+    tracker.handleTouchesMove(createTouchEvent(0, 40));
     liftFirstPointer(tracker);
 
     expect(calls).toEqual(['begin 10', 'cancel']);
+});
+
+test.each([
+    ['rested', { distance: 20, delayMs: 3000 }, 'cancel'],
+    ['slid briefly', { distance: 90, delayMs: 200 }, 'cancel'],
+    ['drawn slowly', { distance: 30, delayMs: 300 }, 'finish'],
+    ['drawn quickly', { distance: 110, delayMs: 100 }, 'finish'],
+])('when a finger has %s (%j), a second one leads to %s', (_, { distance, delayMs }, expectedCall) => {
+    const { tracker, calls } = createRecordingTracker();
+    putFirstPointerDown(tracker, 0);
+    tracker.handleTouchesMove(createTouchEvent(0, distance));
+    jest.advanceTimersByTime(delayMs);
+
+    tracker.handleTouchesDown(createTouchEvent(1, 300));
+    liftFirstPointer(tracker);
+
+    expect(calls.slice(2)).toEqual([expectedCall]);
+});
+
+test('a finger draws stroke after stroke while a thumb rests beside the paper', () => {
+    const { tracker, calls } = createRecordingTracker();
+    putFirstPointerDown(tracker, -10);
+
+    for (const x of [50, 70]) {
+        tracker.handleTouchesDown(createTouchEvent(1, x));
+        tracker.handleTouchesUp(createTouchEvent(1, x));
+    }
+
+    expect(calls).toEqual(['begin -10', 'cancel', 'begin 50', 'finish', 'begin 70', 'finish']);
+});
+
+test('a thumb that lands beside the paper does not cancel a stroke that has just begun', () => {
+    const { tracker, calls } = createRecordingTracker();
+    putFirstPointerDown(tracker, 50);
+
+    tracker.handleTouchesDown(createTouchEvent(1, -10));
+    liftFirstPointer(tracker);
+
+    expect(calls).toEqual(['begin 50', 'finish']);
+});
+
+test('a thumb beside the paper that moves at once is part of a pinch', () => {
+    const { tracker, calls } = createRecordingTracker();
+    putFirstPointerDown(tracker, -5);
+    tracker.handleTouchesDown(createTouchEvent(1, 50));
+
+    tracker.handleTouchesMove(createTouchEvent(0, -20));
+
+    expect(calls.slice(2)).toEqual(['begin 50', 'cancel']);
+});
+
+test.each([
+    [400, ['begin 10', 'cancel', 'tap']],
+    [401, ['begin 10', 'cancel']],
+])('two fingers that land in one iOS event and lift after %i ms give %j', (delayMs, expectedCalls) => {
+    const { tracker, calls } = createRecordingTracker();
+    const event = { changedTouches: [10, 60].map((x, id) => ({ id, x, y: 0 })) };
+    tracker.handleTouchesDown(event);
+    tracker.handleBegin({});
+
+    jest.advanceTimersByTime(delayMs);
+    tracker.handleTouchesUp(event);
+
+    expect(calls).toEqual(expectedCalls);
 });
 
 test('ignores a palm that lands beside a stylus', () => {
@@ -110,7 +181,6 @@ test.each([
     [699, []],
     [700, ['begin 300']],
 ])('a finger %i ms after a stylus lifts gives the calls %j', (delayMs, expectedCalls) => {
-    jest.useFakeTimers();
     const { tracker, calls } = createRecordingTracker();
     putFirstPointerDown(tracker, 10, STYLUS_DATA);
     liftFirstPointer(tracker);
@@ -121,7 +191,7 @@ test.each([
     expect(calls.slice(2)).toEqual(expectedCalls);
 });
 
-test('cancels a stroke that the system takes over', () => {
+test('cancels a stroke that the system takes over as it begins', () => {
     const { tracker, calls } = createRecordingTracker();
     putFirstPointerDown(tracker, 4);
 

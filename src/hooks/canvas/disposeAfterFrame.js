@@ -1,0 +1,11 @@
+import { runOnUIAsync } from 'react-native-worklets';
+
+function doNothing() {
+    'worklet';
+}
+
+/** Disposes of the Skia objects from `getResources()` once the UI thread, which may still draw them, has caught up. */
+export async function disposeAfterFrame(getResources) {
+    await runOnUIAsync(doNothing);
+    getResources().forEach((resource) => resource.dispose());
+}

@@ -1,0 +1,31 @@
+export default {
+    label: 'Crayon',
+    usesColor: true,
+    defaultSize: 45,
+    brush: {
+        diameterRange: [20, 220],
+        tip: 'worn',
+        texture: 'grain',
+        opacity: 0.97,
+        softness: 0.12,
+        spacing: 0.3,
+        flowRange: [0.32, 0.8],
+        jitter: 0.03,
+        tiltGain: 1,
+        grainScale: 1.25,
+        grainSoftness: 0.4,
+        grainDepth: 0.76,
+    },
+    shapes: [
+        { fill: 'color', path: 'M10.5 22l5-17q2.5-2.5 5 0l5 17z' },
+        { fill: 'color', path: 'M7.5 80V24l2-2h17l2 2v56z' },
+        { fill: 'tint', path: 'M7 30h22v50H7z' },
+        {
+            fill: 'dark',
+            path: 'M7 37q2.75-3 5.5 0t5.5 0t5.5 0t5.5 0v3q-2.75 3-5.5 0t-5.5 0t-5.5 0t-5.5 0z',
+            isFlat: true,
+        },
+        { fill: 'color', path: 'M18 47a5 13 0 0 1 0 26a5 13 0 0 1 0-26z' },
+        { fill: 'shadow', path: 'M24.5 23h4v57h-4z', isFlat: true },
+    ],
+};

@@ -1,0 +1,26 @@
+export default {
+    label: 'Pencil',
+    usesColor: true,
+    defaultSize: 45,
+    brush: {
+        diameterRange: [6, 70],
+        tip: 'worn',
+        texture: 'grain',
+        opacity: 0.92,
+        softness: 0.25,
+        spacing: 0.3,
+        flowRange: [0.2, 0.58],
+        jitter: 0.05,
+        tiltGain: 3,
+        grainScale: 0.6,
+        grainSoftness: 1.4,
+        grainDepth: 0.8,
+    },
+    shapes: [
+        { fill: 'color', path: 'M9 80V27h18v53zM15 28v52M21 28v52' },
+        { fill: 'highlight', path: 'M9.7 28h4.6v52H9.7z', isFlat: true },
+        { fill: 'shadow', path: 'M21 28h6v52h-6z', isFlat: true },
+        { fill: 'cream', path: 'M18 3l9 24q-3 5-6 1q-3 5-6 0q-3 4-6-1z' },
+        { fill: 'color', path: 'M18 3l3.8 10q-3.8 2-7.6 0z' },
+    ],
+};
