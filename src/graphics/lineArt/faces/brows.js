@@ -1,65 +1,72 @@
 import { clamp } from '../../../utilities/clamp';
-import { resampleCurve, smoothCurve } from '../../drawing/curves';
+import { interpolatePoints, interpolateSpline, resampleCurve } from '../../drawing/curves';
 import { findCheapestPath } from './cheapestPath';
 import { selectPoints } from './landmarks';
 import { getDepth } from './rays';
 import { createRange, getMean, getRamp, interpolateValues, smoothSeries } from './series';
-import { bendCurve, blendCurves, getSag, movePoint } from './shapes';
+import { blendCurves, createArch, getCurveY, getSag, movePoint } from './shapes';
 
-const OFFSETS = createRange(-4, 4, 0.8);
-const FLANK = 5;
+const SEARCH_OFFSETS = createRange(-4, 4, 1);
+const PROFILE_OFFSETS = createRange(-6, 6, 0.6);
+/** From the middle of a brow to the skin above and below it. */
+const SKIN_DISTANCE = 5;
+/** The least distance from a brow to the upper lid or the rim of a lens. */
+const MIN_CLEARANCE = { lid: 9.5, lens: 4.5 };
 
-function measureBrow(side, { landmarks, patch: { getLightness } }) {
-    const guide = smoothCurve(
-        resampleCurve(
-            blendCurves(selectPoints(landmarks, side.browTop), selectPoints(landmarks, side.browBottom), 0.5),
-            3,
-        ),
-        0.8,
-    );
-    const getContrast = (x, y) => Math.min(getLightness(x, y - FLANK), getLightness(x, y + FLANK)) - getLightness(x, y);
+/** Follows the dark band near the mesh's brow. */
+function traceBrow(side, { landmarks, patch: { getLightness } }) {
+    const [top, bottom] = [side.browTop, side.browBottom].map((indexes) => selectPoints(landmarks, indexes));
+    const guide = resampleCurve(blendCurves(top, bottom, 0.5), 3);
+    const getContrast = (x, y) =>
+        Math.min(getLightness(x, y - SKIN_DISTANCE), getLightness(x, y + SKIN_DISTANCE)) - getLightness(x, y);
     const costs = guide.map(({ x, y }) =>
-        OFFSETS.map((offset) => 0.001 * offset * offset - getContrast(x, y + offset)),
+        SEARCH_OFFSETS.map((offset) => 0.001 * offset * offset - getContrast(x, y + offset)),
     );
     const offsets = smoothSeries(
-        findCheapestPath(costs, () => 0.015).map((column) => OFFSETS[column]),
+        findCheapestPath(costs, () => 0.02).map((column) => SEARCH_OFFSETS[column]),
         4,
     );
-    const points = guide.map((point, index) => movePoint(point, 0, offsets[index]));
-    const body = points.slice(1, Math.ceil(0.7 * points.length) + 1);
-    const profile = createRange(-6, 6, 0.6).map((offset) =>
-        getMean(body.map(({ x, y }) => getLightness(x, y + offset))),
-    );
-    const darkest = Math.min(...profile.slice(7, 14));
-    const contrast = (Math.max(...profile.slice(0, 10)) + Math.max(...profile.slice(11))) / 2 - darkest;
-    return {
-        points: relaxBrow(smoothCurve(points, 1), landmarks[side.upperLid[4]].y),
-        contrast,
-        thickness: 0.6 * profile.filter((value) => value < darkest + contrast / 2).length,
-    };
+    return guide.map((point, index) => movePoint(point, 0, offsets[index]));
 }
 
-/** A brow that falls toward the nose or crowds the enlarged eye reads as anger in a line drawing. */
-function relaxBrow(points, lidY) {
-    const lastIndex = points.length - 1;
-    const frown = Math.max(0, points[0].y - points[lastIndex].y + 1);
-    const leveled = points.map((point, index) => movePoint(point, 0, 0.7 * frown * (index / lastIndex - 0.7)));
-    const arched = bendCurve(leveled, -0.7 * Math.max(0, getSag(leveled) + 2.8));
-    const lift = 0.7 * Math.max(0, arched[lastIndex >> 1].y - (lidY - 12));
-    return arched.map((point) => movePoint(point, 0, -lift));
+/** Returns the brow's `contrast` with the skin, and its `thickness` at half that contrast. */
+function measureWeight(points, { getLightness }) {
+    const body = points.slice(0, Math.ceil(0.7 * points.length));
+    const profile = PROFILE_OFFSETS.map((offset) => getMean(body.map(({ x, y }) => getLightness(x, y + offset))));
+    const middle = profile.length >> 1;
+    const darkest = Math.min(...profile.slice(middle - 3, middle + 4));
+    const contrast = (Math.max(...profile.slice(0, middle)) + Math.max(...profile.slice(middle))) / 2 - darkest;
+    return { contrast, thickness: 0.6 * profile.filter((value) => value < darkest + contrast / 2).length };
 }
 
-export function measureBrows(face, outline) {
-    const brows = face.visibleSides.map((side) => measureBrow(side, face));
-    const contrast = getMean(brows.map((brow) => brow.contrast));
+/** Returns one clean arch. A brow that falls toward the nose or crowds the eye reads as anger, so both are eased. */
+function shapeBrow(points, strength, eye, lens) {
+    const [inner, outer] = [points[0], points[points.length - 1]];
+    const frown = Math.max(0, inner.y - outer.y + 1.5);
+    const start = movePoint(interpolatePoints(inner, outer, 0.12 * (1 - strength)), 0, -0.55 * frown);
+    const end = movePoint(interpolatePoints(outer, inner, 0.1 * (1 - strength)), 0, 0.25 * frown);
+    const arch = createArch(start, end, { sag: clamp(getSag(points), -4.5, -2.2), skew: 0.3 * strength });
+    const { x, y } = arch[arch.length >> 1];
+    const lidLimit = getCurveY(eye.upperLid, x) - MIN_CLEARANCE.lid;
+    const lensLimit = lens ? Math.min(...lens.map((point) => point.y)) - MIN_CLEARANCE.lens : y;
+    return arch.map((point) => movePoint(point, 0, Math.min(0, 0.7 * (lidLimit - y), lensLimit - y)));
+}
+
+/** Both brows share one weight. What bangs or a hat cover is left out. */
+export function measureBrows(face, { skin, eyes, lenses }) {
+    const traces = face.visibleSides.map((side) => traceBrow(side, face));
+    const weights = traces.map((points) => measureWeight(points, face.patch));
+    const strength = getRamp(getMean(weights.map((weight) => weight.contrast)), 0.03, 0.24);
     const thickness =
-        clamp(getMean(brows.map((brow) => brow.thickness)), 2.5, 6) *
-        interpolateValues(0.3, 0.85, getRamp(contrast, 0.04, 0.3));
-    return brows
-        .map(({ points }) => ({ points: points.filter((point) => getDepth(outline, point) > -0.5), thickness }))
-        .filter(({ points }) => points.length > 2);
+        clamp(getMean(weights.map((weight) => weight.thickness)), 2.5, lenses.length > 0 ? 4 : 5.5) *
+        interpolateValues(0.3, 0.8, strength);
+    return traces.flatMap((trace, index) => {
+        const brow = interpolateSpline(shapeBrow(trace, strength, eyes[index], lenses[index]), 2.5);
+        const points = brow.filter((point) => getDepth(skin, point) > 2);
+        return points.length > 0.45 * brow.length ? [{ points, thickness }] : [];
+    });
 }
 
 export function drawBrow({ points, thickness }, pen) {
-    return [pen.drawLine(points, Math.max(1, thickness / pen.width), [0.65, 1, 1, 0.95, 0.8, 0.55, 0.15])];
+    return pen.drawLine(points, Math.max(0.85, thickness / pen.width), [0.6, 1, 1, 0.95, 0.8, 0.55, 0.18]);
 }

@@ -4,112 +4,139 @@ import { getDepth } from './rays';
 import { createRange, findBest, getMean } from './series';
 import { findNearestIndex, reverseCurve } from './shapes';
 
-// The shape of an ear as [depth, height]: depth runs from its outermost point (0) to its root (1), and height from its
-// top (-1) to its lobe (1).
-const RIM = [
-    [1.1, -0.45],
-    [0.8, -0.85],
-    [0.45, -1],
-    [0.13, -0.82],
-    [0, -0.38],
-    [0.12, 0.15],
-    [0.4, 0.6],
-    [0.68, 0.94],
-    [0.95, 1],
-    [1.3, 0.85],
-];
-const FOLD = [
-    [0.72, -0.5],
-    [0.48, -0.68],
-    [0.3, -0.42],
-    [0.38, 0.03],
-    [0.62, 0.42],
-];
-const MAX_WIDTH = 21;
+// The mesh has no ears, so this shape is fitted to the pixels beside it. In it, x runs from the ear's outermost point
+// (0) to its root (1), and y from its top (-1) to its lobe (1).
+const createShape = (pairs) => pairs.map(([x, y]) => ({ x, y }));
+// prettier-ignore
+const RIM = createShape([
+    [1.05, -0.35], [0.82, -0.82], [0.47, -1], [0.13, -0.82], [0, -0.35],
+    [0.1, 0.18], [0.36, 0.62], [0.64, 0.94], [0.92, 1], [1.15, 0.82],
+]);
+// prettier-ignore
+const FOLD = createShape([[0.7, -0.48], [0.48, -0.66], [0.28, -0.4], [0.35, 0.05], [0.6, 0.45]]);
+/** From each point of the rim to a pixel outside the ear, for an ear on the right. */
+const RIM_NORMALS = RIM.slice(1, -1).map((_, index) => {
+    const { x, y } = getDirection(RIM[index], RIM[index + 2]);
+    return { x: 1.6 * y, y: 1.6 * x };
+});
 
+const MAX_WIDTH = 20;
+/** A narrower ear would be filled by its own outline. */
+const MIN_DRAWN_REACH = 8.5;
+const TYPICAL_RADIUS = 15;
+const TYPICAL_SHIFT = 3;
+/** The confidence that an ear needs alone, and beside a sure one on the other side. */
+const MIN_CONFIDENCE = 0.92;
+const MIN_PAIRED_CONFIDENCE = 0.62;
+/** Degrees of yaw up to which the cheek passes in front of an ear. */
+const MAX_CHEEK_LINE_YAW = 17;
+
+/** `reach` is how far the ear stands out from the tragus, `shift` how far below it its middle is. */
 function placeShape(shape, { direction, tragus, reach, shift, radius }) {
-    const width = Math.min(MAX_WIDTH, reach + 4);
-    return shape.map((point) => ({
-        x: tragus.x + direction * (reach - width * point[0]),
-        y: tragus.y + shift + radius * point[1],
+    const width = Math.min(MAX_WIDTH, reach + 3);
+    return shape.map(({ x, y }) => ({
+        x: tragus.x + direction * (reach - width * x),
+        y: tragus.y + shift + radius * y,
     }));
 }
 
-function measureEar(side, { landmarks, patch, skinMap, yaw }) {
-    const { direction } = side;
-    const tragus = landmarks[side.tragus];
-    const [lightness, redness, yellowness] = patch.getMedianColor(selectPoints(landmarks, side.cheek));
-    // An ear is as red as the cheek or redder, and often in shade. Fair hair is yellower.
-    function getFlesh(x, y) {
-        const rednessGain = patch.getRedness(x, y) - redness;
+/** An ear is as red as the cheek or redder, and often in shade. Fair hair is yellower. */
+function createFleshSampler(cheekPoints, { patch, skinMap }) {
+    const [lightness, redness, yellowness] = patch.getMedianColor(cheekPoints);
+    return (x, y) => {
         const lightnessGain = patch.getLightness(x, y) - lightness;
+        const rednessGain = patch.getRedness(x, y) - redness;
         const hueGain = rednessGain - 1.3 * (patch.getYellowness(x, y) - yellowness);
         const flesh = Math.min(
             1,
-            (lightnessGain + 0.36) / 0.16,
-            (0.22 - lightnessGain) / 0.1,
-            (rednessGain + 0.07) / 0.05,
-            (hueGain + 0.06) / 0.05,
+            2.25 + 6 * lightnessGain,
+            2.2 - 10 * lightnessGain,
+            1.4 + 20 * rednessGain,
+            1.2 + 20 * hueGain,
         );
         return flesh > 0 ? flesh * skinMap.getMask(x, y) : 0;
-    }
-    function rateEar(ear) {
-        const rim = placeShape(RIM, ear);
-        let score = 0;
-        for (let index = 1; index < rim.length - 1; index += 1) {
-            const { x, y } = rim[index];
-            const tangent = getDirection(rim[index - 1], rim[index + 1]);
-            const dx = 1.6 * direction * tangent.y;
-            const dy = -1.6 * direction * tangent.x;
-            const inside = Math.min(getFlesh(x - dx, y - dy), 1);
-            score += inside * (0.5 * (1 - getFlesh(x + dx, y + dy)) + 2.5 * Math.min(0.2, patch.getEdge(x, y, dx, dy)));
-        }
-        return score / (rim.length - 2) - 0.0008 * (ear.reach - expectedReach) ** 2 - 0.0006 * (ear.shift - 3) ** 2;
-    }
-    const expectedReach = Math.min(26, 9 - 0.36 * direction * yaw);
-    if (expectedReach < 3) {
-        return null;
-    }
-    const candidates = createRange(Math.max(5, expectedReach - 6), expectedReach + 12, 2.5).flatMap((reach) =>
-        createRange(-6, 12, 4.5).map((shift) => ({ direction, tragus, reach, shift, radius: 15 })),
-    );
-    const coarse = findBest(candidates, rateEar).item;
-    const { item: ear, score } = findBest(
-        [-2, 0, 2].flatMap((dy) => [13, 15, 17.5].map((radius) => ({ ...coarse, radius, shift: coarse.shift + dy }))),
-        rateEar,
-    );
-    const fold = placeShape(FOLD, ear);
-    const flesh = getMean(fold.map(({ x, y }) => getFlesh(x, y)));
-    const exposure =
-        1 -
-        Math.max(
-            skinMap.getMask(tragus.x + direction * (ear.reach + 6), tragus.y - 3),
-            skinMap.getMask(tragus.x + direction * (ear.reach + 2), tragus.y + 24),
-        );
-    const confidence = score + 0.5 * flesh + 0.4 * exposure + 0.008 * (expectedReach - 10);
-    return confidence > 0.9 ? { direction, side, rim: placeShape(RIM, ear), fold, reach: ear.reach } : null;
+    };
 }
 
-export const measureEars = (face) => face.visibleSides.map((side) => measureEar(side, face)).filter(Boolean);
+function fitEar(side, expectedReach, face) {
+    const { landmarks, patch, skinMap } = face;
+    const { direction } = side;
+    const tragus = landmarks[side.tragus];
+    const getFlesh = createFleshSampler(selectPoints(landmarks, side.cheek), face);
 
-/** Returns the `contour` around the skin and the ears, and the `cheekLines` that pass in front of the ears. */
-export function attachEars(skin, ears) {
+    function rateEar(ear) {
+        const ratings = placeShape(RIM.slice(1, -1), ear).map(({ x, y }, index) => {
+            const dx = direction * RIM_NORMALS[index].x;
+            const dy = RIM_NORMALS[index].y;
+            const inside = getFlesh(x - dx, y - dy);
+            return (
+                inside &&
+                inside * (0.5 - 0.5 * getFlesh(x + dx, y + dy) + 2.5 * Math.min(0.2, patch.getEdge(x, y, dx, dy)))
+            );
+        });
+        return getMean(ratings) - 0.0008 * ((ear.reach - expectedReach) ** 2 + (ear.shift - TYPICAL_SHIFT) ** 2);
+    }
+
+    const candidates = createRange(Math.max(6, expectedReach - 6), expectedReach + 11, 2.5).flatMap((reach) =>
+        [-7, 0, 7].map((offset) => ({
+            direction,
+            tragus,
+            reach,
+            shift: TYPICAL_SHIFT + offset,
+            radius: TYPICAL_RADIUS,
+        })),
+    );
+    let best = findBest(candidates, rateEar);
+    for (const name of ['shift', 'radius', 'reach']) {
+        const ear = best.item;
+        best = findBest(
+            [0, -2, 2].map((offset) => ({ ...ear, [name]: ear[name] + offset })),
+            rateEar,
+        );
+    }
+
+    const { item: ear, score } = best;
+    const [rim, fold] = [RIM, FOLD].map((shape) =>
+        placeShape(shape, { ...ear, reach: Math.max(MIN_DRAWN_REACH, ear.reach) }),
+    );
+    const flesh = getMean(placeShape(FOLD, ear).map(({ x, y }) => getFlesh(x, y)));
+    // With background beside and below the ear, no long hair can hide it. A turned head shows its near ear more often.
+    const outsideX = tragus.x + direction * (ear.reach + 6);
+    const exposure = 1 - Math.max(skinMap.getMask(outsideX, tragus.y), skinMap.getMask(outsideX, tragus.y + 24));
+    const confidence = score + 0.5 * flesh + 0.35 * exposure + 0.008 * (expectedReach - 10);
+    return { side, rim, fold, root: [rim[0], rim[rim.length - 1]], confidence, expectedReach };
+}
+
+export function measureEars(face) {
+    const ears = face.visibleSides.flatMap((side) => {
+        const expectedReach = Math.min(25, 9 - 0.36 * side.direction * face.yaw);
+        return expectedReach > 4.5 ? [fitEar(side, expectedReach, face)] : [];
+    });
+    const hasSureEar = ears.some(({ confidence }) => confidence > MIN_CONFIDENCE + 0.1);
+    return ears.filter(({ confidence }) => confidence > (hasSureEar ? MIN_PAIRED_CONFIDENCE : MIN_CONFIDENCE));
+}
+
+/** Returns the `contour` around the skin and the ears, the `cheekLines` in front of the ears, and their `folds`. */
+export function attachEars(skin, ears, yaw) {
     const contour = [...skin.contour];
     const cheekLines = [];
     const folds = [];
-    for (const { direction, rim, fold, reach } of ears) {
-        const points = interpolateSpline(direction < 0 ? reverseCurve(rim) : rim, 1.5).filter(
-            (point) => getDepth(skin, point) < -0.5,
-        );
-        if (points.length > 8) {
+    const selectOutside = (points, margin) =>
+        interpolateSpline(points, 2).filter((point) => getDepth(skin, point) < -margin);
+    for (const { side, rim, fold } of ears) {
+        const points = selectOutside(side.direction < 0 ? reverseCurve(rim) : rim, 0.5);
+        if (points.some((point) => getDepth(skin, point) < -3.5)) {
             const [startIndex, endIndex] = [points[0], points[points.length - 1]].map((point) =>
                 findNearestIndex(contour, point),
             );
-            const root = contour.slice(startIndex, endIndex + 1);
+            cheekLines.push(contour.slice(startIndex, endIndex + 1));
             contour.splice(startIndex + 1, endIndex - startIndex - 1, ...points);
-            cheekLines.push(...(reach < 19 ? [root] : []));
-            folds.push(fold.filter((point) => getDepth(skin, point) < -1));
+            folds.push(selectOutside(fold, 2));
         }
     }
-    return { contour, cheekLines, folds: folds.filter((fold) => fold.length > 2) };
+    return {
+        contour,
+        cheekLines: Math.abs(yaw) < MAX_CHEEK_LINE_YAW ? cheekLines : [],
+        folds: folds.filter((fold) => fold.length > 4),
+    };
 }

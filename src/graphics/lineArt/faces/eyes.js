@@ -1,123 +1,139 @@
 import { clamp } from '../../../utilities/clamp';
 import { getDistance, interpolatePoints } from '../../drawing/curves';
 import { selectPoints } from './landmarks';
-import { getMean } from './series';
-import { bendCurve, blendCurves, createEllipse, getCentroid, getCurveY, getSag, movePoint } from './shapes';
+import { getMean, interpolateValues } from './series';
+import { bendCurve, createArch, createEllipse, getCurveY, getSag, movePoint } from './shapes';
 
-const ENLARGEMENT = 1.12;
+// Life-size eyes look small and stern as lines, so they are drawn larger, and narrow ones are opened most.
+const ENLARGEMENT = 1.1;
+const IRIS_ENLARGEMENT = 1.3;
+const getDrawnOpening = (opening) => 0.85 * opening + 2.9;
+/** The opening plus twice the arch of the upper lid, below which eyes are closed or cast down. A squint keeps its arch. */
+const MIN_OPENNESS = 4.25;
 
-export function measureEyes({ landmarks, visibleSides }) {
-    const eyes = visibleSides.map((side) => {
-        const [upperLid, lowerLid, iris] = [side.upperLid, side.lowerLid, side.iris].map((indexes) =>
-            selectPoints(landmarks, indexes),
-        );
-        return {
-            direction: side.direction,
-            upperLid,
-            lowerLid,
-            center: getCentroid([...upperLid, ...lowerLid]),
-            iris,
-            opening: lowerLid[4].y - upperLid[4].y,
-            width: getDistance(upperLid[0], upperLid[8]),
-        };
-    });
+/** The pen's detail from which each part is drawn. */
+const MIN_DETAIL = { lashes: -1, wholeLowerLid: -0.8, crease: -0.1, colorableIris: 0.15 };
+
+function readEye(side, landmarks) {
+    const [upperLid, lowerLid, iris] = [side.upperLid, side.lowerLid, side.iris].map((indexes) =>
+        selectPoints(landmarks, indexes),
+    );
+    const [innerCorner, outerCorner] = [upperLid[0], upperLid[upperLid.length - 1]];
+    const width = getDistance(innerCorner, outerCorner);
+    return {
+        direction: side.direction,
+        innerCorner,
+        outerCorner,
+        width,
+        arch: -getSag(upperLid),
+        opening: getSag(lowerLid) - getSag(upperLid),
+        gaze: (iris[0].x - (innerCorner.x + outerCorner.x) / 2) / width,
+        irisRadius: getDistance(iris[2], iris[4]) / 2,
+    };
+}
+
+/** Both eyes share their opening, iris size and most of their gaze, so that neither winks nor squints. */
+export function measureEyes({ landmarks, visibleSides }, { isLaughing }) {
+    const eyes = visibleSides.map((side) => readEye(side, landmarks));
     const opening = Math.max(...eyes.map((eye) => eye.opening));
-    const arch = Math.max(...eyes.map((eye) => -getSag(eye.upperLid)));
-    const gaze = getMean(eyes.map(({ iris, center, width }) => (iris[0].x - center.x) / width));
-    const irisRadius = getMean(eyes.map(({ iris }) => getDistance(iris[2], iris[4]) / 2));
-    const isOpen = opening + 2 * arch > 4.25;
-    return eyes.map((eye) => {
-        const { center, direction } = eye;
-        const enlarge = (points) => points.map((point) => interpolatePoints(center, point, ENLARGEMENT));
-        if (!isOpen) {
-            const lid = blendCurves(eye.upperLid, eye.lowerLid, 0.5);
-            return {
-                direction,
-                center,
-                isOpen,
-                upperLid: enlarge(bendCurve(lid, Math.max(0, 0.15 * eye.width - getSag(lid)))),
-            };
+    const arch = Math.max(...eyes.map((eye) => eye.arch));
+    const gaze = getMean(eyes.map((eye) => eye.gaze));
+    const irisRadius = IRIS_ENLARGEMENT * getMean(eyes.map((eye) => eye.irisRadius));
+
+    return eyes.map(({ direction, innerCorner, outerCorner, width, gaze: ownGaze }) => {
+        const [start, end] = [innerCorner, interpolatePoints(innerCorner, outerCorner, ENLARGEMENT)];
+        if (opening + 2 * arch < MIN_OPENNESS) {
+            const sag = (isLaughing ? -0.2 : 0.18) * width;
+            return { direction, isOpen: false, isLaughing, upperLid: createArch(start, end, { sag }) };
         }
-        const widening = 0.78 * opening + 2.4 - eye.opening;
+        const height = getDrawnOpening(opening);
+        const upperShare = clamp(arch / opening, 0.58, 0.74);
+        const radius = Math.max(irisRadius, 0.57 * height);
+        const aspect = clamp(width / (3.1 * radius), 0.6, 1);
         return {
             direction,
-            center,
-            isOpen,
-            upperLid: enlarge(bendCurve(eye.upperLid, -0.6 * widening)),
-            lowerLid: enlarge(bendCurve(eye.lowerLid, 0.4 * widening)),
-            irisX: center.x + 0.6 * gaze * eye.width + 0.4 * (eye.iris[0].x - center.x),
-            irisRadius: 1.3 * irisRadius,
-            irisAspect: clamp(eye.width / (4.4 * irisRadius), 0.6, 1),
+            isOpen: true,
+            upperLid: createArch(start, end, { sag: -upperShare * height, skew: -0.08, exponent: 0.8 }),
+            lowerLid: createArch(start, end, { sag: (1 - upperShare) * height, skew: 0.2, exponent: 0.8 }),
+            iris: {
+                x: (start.x + end.x) / 2 - 0.04 * direction * width + interpolateValues(gaze, ownGaze, 0.3) * width,
+                radius,
+                aspect,
+            },
         };
     });
 }
 
-function drawIris({ upperLid, lowerLid, irisX, irisRadius, irisAspect }, pen) {
-    const [top, bottom] = [getCurveY(upperLid, irisX), getCurveY(lowerLid, irisX)];
-    const radius = Math.max(irisRadius, 0.6 * (bottom - top));
-    const center = { x: irisX, y: top + 0.4 * (bottom - top) };
-    const createDisk = (diskRadius, y = center.y) =>
-        createEllipse({ x: irisX, y }, irisAspect * diskRadius, diskRadius, 28).map(({ x, y }) => ({
-            x,
-            y: clamp(y, getCurveY(upperLid, x) - 0.2, getCurveY(lowerLid, x) + 0.2),
+function drawIris({ upperLid, lowerLid, iris: { x, radius, aspect } }, pen) {
+    const [top, bottom] = [getCurveY(upperLid, x), getCurveY(lowerLid, x)];
+    // The upper lid covers the top of the iris. White above it would be a stare.
+    const y = interpolateValues(top, bottom, 0.43);
+    const pointCount = pen.detail > MIN_DETAIL.wholeLowerLid ? 28 : 14;
+    const createDisk = (diskRadius, dy) =>
+        createEllipse({ x, y: y + dy }, aspect * diskRadius, diskRadius, pointCount).map((point) => ({
+            x: point.x,
+            y: clamp(point.y, getCurveY(upperLid, point.x) - 0.3, getCurveY(lowerLid, point.x) + 0.2),
         }));
-    const isColorable = pen.detail > 0.1;
-    if (!isColorable) {
-        const highlightRadius = Math.min(0.3 * radius, 0.2 * (bottom - top));
-        const highlightCenter = {
-            x: irisX + 0.3 * radius * irisAspect,
-            y: Math.max(center.y - 0.25 * radius, top + 1.5 * highlightRadius),
-        };
-        return [
-            [createDisk(radius), createEllipse(highlightCenter, highlightRadius * irisAspect, highlightRadius, 12)],
-        ];
+    const size = Math.min(radius, 0.65 * (bottom - top));
+    const highlight = createEllipse(
+        { x: x + 0.27 * aspect * size, y: y - 0.25 * size },
+        0.27 * aspect * size,
+        0.27 * size,
+        pointCount / 2 + 2,
+    );
+    if (pen.detail < MIN_DETAIL.colorableIris) {
+        return [[createDisk(radius, 0), highlight]];
     }
-    const highlightRadius = 0.23 * radius;
-    const highlightCenter = movePoint(center, 0.28 * radius * irisAspect, -0.3 * radius);
     return [
-        [createDisk(radius), createDisk(radius - 0.8 * pen.width, center.y + 0.2 * pen.width)],
-        [
-            createDisk(0.63 * radius, center.y - 0.14 * radius),
-            createEllipse(highlightCenter, highlightRadius * irisAspect, highlightRadius, 12),
-        ],
+        [createDisk(radius, 0), createDisk(radius - 0.7 * pen.width, 0.15 * pen.width)],
+        [createDisk(0.64 * radius, -0.13 * radius), highlight],
     ];
 }
 
-export function drawEye(eye, pen) {
+/** Three lashes from the outer half of `lid`. `rise` is negative for lashes that point up. */
+const drawLashes = (lid, direction, rise, pen) =>
+    lid.slice(-4, -1).map((root, index) => {
+        const spread = (1.3 + 0.5 * index) * direction;
+        return pen.drawLine(
+            [root, movePoint(root, 0.6 * spread, 0.4 * rise), movePoint(root, spread, rise)],
+            0.7,
+            [1.2, 0.25],
+        );
+    });
+
+export function drawEye(eye, pen, { hasMakeup, hasBeard }) {
     const { upperLid, lowerLid, direction } = eye;
-    const lashWeight = Math.min(1.7, 2.6 / pen.width);
+    const lidWeight = Math.min(1.9, 2.6 / pen.width);
+    const hasRoomForLashes = pen.detail > MIN_DETAIL.lashes && !hasBeard;
     if (!eye.isOpen) {
         const lashes =
-            pen.detail > -1
-                ? [4, 5, 6].map((index) =>
-                      pen.drawLine(
-                          [upperLid[index], movePoint(upperLid[index], (index - 3.3) * 0.7 * direction, 2.7)],
-                          0.6,
-                          [1, 0.3],
-                      ),
-                  )
-                : [];
-        return [pen.drawLine(upperLid, 0.85 * lashWeight, [0.3, 0.9, 1, 1, 0.4]), ...lashes];
+            hasRoomForLashes && !eye.isLaughing ? drawLashes(upperLid.slice(0, -1), direction, 2.6, pen) : [];
+        return [pen.drawLine(upperLid, 0.8 * lidWeight, [0.3, 0.9, 1, 1, 0.4]), ...lashes];
     }
-    const lashLine = [
-        ...bendCurve(upperLid, -0.4 * lashWeight * pen.width),
-        movePoint(upperLid[8], 1.5 * direction, 0.5),
-    ];
-    return [
-        pen.drawLine(lashLine, lashWeight, [0.3, 0.7, 0.95, 1, 1, 0.95, 0.25]),
-        pen.detail > -0.8
-            ? pen.drawLine(bendCurve(lowerLid, 0.2 * pen.width), 0.5, [0.8, 0.8, 1, 1.1])
-            : pen.drawLine(bendCurve(lowerLid, 0.2 * pen.width).slice(2), 0.5, [0.3, 0.9, 1, 1]),
-        ...(pen.detail > -0.1
-            ? [
-                  pen.drawLine(
-                      bendCurve(upperLid, -1 - pen.width)
-                          .slice(1, 7)
-                          .map((point) => movePoint(point, 0.3 * direction, -1.4)),
-                      0.45,
-                  ),
-              ]
-            : []),
+
+    // The lids' ink lies outside the opening, so that a thick pen does not close the eye.
+    const upperLine = bendCurve(upperLid, -0.42 * lidWeight * pen.width);
+    const lowerLine = bendCurve(lowerLid, 0.2 * pen.width);
+    const tip = movePoint(upperLid[upperLid.length - 1], 1.2 * direction, 0.7);
+    const fills = [
+        pen.drawLine([...upperLine, tip], lidWeight, [0.28, 0.75, 1, 1, 1, 0.9, 0.25]),
         ...drawIris(eye, pen),
     ];
+    fills.push(
+        pen.detail > MIN_DETAIL.wholeLowerLid
+            ? pen.drawLine(lowerLine, 0.5, [0.8, 0.8, 1, 1.1])
+            : pen.drawLine(lowerLine.slice(2), 0.5, [0.3, 0.9, 1, 1]),
+    );
+    if (hasMakeup && hasRoomForLashes) {
+        fills.push(...drawLashes(upperLine, direction, -2.8, pen));
+    }
+    if (pen.detail > MIN_DETAIL.crease) {
+        fills.push(
+            pen.drawLine(
+                upperLine.slice(1, hasMakeup ? -3 : -2).map((point) => movePoint(point, 0, -1.3 - 1.1 * pen.width)),
+                0.45,
+            ),
+        );
+    }
+    return fills;
 }

@@ -3,7 +3,7 @@
 export const FOREHEAD_TOP = 10;
 export const NOSE_ROOT = 168;
 export const NOSE_TIP = 4;
-export const NOSE_BASE = 2;
+export const NOSE_BASE = 19;
 export const CHIN = 152;
 
 export const NOSE_RIDGE = [168, 6, 197, 195, 5, 4, 1, 19, 94];
@@ -17,7 +17,11 @@ export const LIPS = {
     outerLower: [61, 146, 91, 181, 84, 17, 314, 405, 321, 375, 291],
 };
 
-/** The two halves of the face. `direction` is the sign of x on that half. Lids and brows run from the nose outward. */
+/**
+ * The two halves of the face. `direction` is the sign of x on that half. Curves run from the nose outward or from the
+ * top down. `cheek` points are almost always bare skin, and hair may cover `skinEdge` points. The first of the
+ * `meridians` is the rim of the mesh, and each of the others lies closer to the MIDLINE.
+ */
 export const SIDES = [
     {
         direction: -1,
@@ -28,7 +32,14 @@ export const SIDES = [
         browBottom: [55, 65, 52, 53, 46],
         eyeSocket: [168, 222, 223, 224, 225, 113, 226, 31, 228, 229, 230],
         tragus: 234,
-        jawAngle: 172,
+        temple: 21,
+        lowerJaw: [172, 136, 150],
+        moustache: [167, 165, 92],
+        chinBeard: [171, 140, 175, 208, 170],
+        jawBeard: [135, 169, 138, 210, 214],
+        moustacheEdge: [164, 167, 165, 92, 186, 57],
+        beardEdge: [212, 214, 192, 213, 177, 93],
+        goateeEdge: [202, 210, 169, 150],
         noseWing: [102, 64],
         nostril: [166, 79, 60],
         noseRidge: [193, 122, 196, 3, 51, 45, 44, 125, 141],
@@ -51,7 +62,14 @@ export const SIDES = [
         browBottom: [285, 295, 282, 283, 276],
         eyeSocket: [168, 442, 443, 444, 445, 342, 446, 261, 448, 449, 450],
         tragus: 454,
-        jawAngle: 397,
+        temple: 251,
+        lowerJaw: [397, 365, 379],
+        moustache: [393, 391, 322],
+        chinBeard: [396, 369, 175, 428, 395],
+        jawBeard: [364, 394, 367, 430, 434],
+        moustacheEdge: [164, 393, 391, 322, 410, 287],
+        beardEdge: [432, 434, 416, 433, 401, 323],
+        goateeEdge: [422, 430, 394, 379],
         noseWing: [331, 294],
         nostril: [392, 309, 290],
         noseRidge: [417, 351, 419, 248, 281, 275, 274, 354, 370],

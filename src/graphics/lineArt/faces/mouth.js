@@ -1,104 +1,159 @@
 import { clamp } from '../../../utilities/clamp';
-import { getDistance, interpolatePoints, interpolateSpline, smoothCurve } from '../../drawing/curves';
-import { LIPS, selectPoints } from './landmarks';
-import { createRange, getMean, getRamp } from './series';
+import { getDistance, interpolatePoints, smoothCurve } from '../../drawing/curves';
+import { LIPS, selectPoints, SIDES } from './landmarks';
+import { getDepth, moveOutward } from './rays';
+import { createRange, getMean, getRamp, interpolateValues } from './series';
 import { bendCurve, blendCurves, getSag, movePoint, reverseCurve } from './shapes';
 
-export function measureMouth({ landmarks, patch, visibleSides }) {
+/** Indexes into each curve of the lips. */
+const MIDDLE = 5;
+const getCornerIndex = (direction) => MIDDLE + MIDDLE * direction;
+
+/** Lips that are this much redder than the skin are outlined in full. On others that would look like lipstick. */
+const MIN_LIP_COLOR = 0.15;
+/** The thickness of both lips together from which the upper one is part of the likeness. */
+const MIN_FULLNESS = 10.5;
+const MIN_OPENING = 2.4;
+const MAX_TEETH_HEIGHT = 8.5;
+/** Teeth are at most this much darker or redder than the skin, and the gap below them is that much darker again. */
+const MAX_TEETH_SHADE = 0.3;
+const MIN_DETAIL = { lowerLip: -1.3, upperLip: -0.9, closedLips: -0.2, thinUpperLip: 0.3, smileLines: 0.9 };
+
+// Shares of a height, from the middle of the mouth to a corner.
+const TEETH_SHAPE = [1, 1, 1, 0.95, 0.45, 0];
+const TONGUE_SHAPE = [0.38, 0.42, 0.6, 1, 1, 1];
+
+/** Returns the share of the opening's height that the upper teeth fill. */
+function measureTeethShare(upper, lower, { patch, skinColor }) {
+    const whiteness = createRange(0.1, 0.9, 0.1).map((share) => {
+        const points = [MIDDLE - 1, MIDDLE, MIDDLE + 1].map((index) =>
+            interpolatePoints(upper[index], lower[index], share),
+        );
+        return getMean(
+            points.map(
+                ({ x, y }) => patch.getLightness(x, y) - skinColor[0] - 1.5 * (patch.getRedness(x, y) - skinColor[1]),
+            ),
+        );
+    });
+    const peak = Math.max(...whiteness.slice(0, 6));
+    if (peak < -MAX_TEETH_SHADE) {
+        return 0;
+    }
+    const gapRow = whiteness.findIndex((value, row) => row > whiteness.indexOf(peak) && value < peak - MAX_TEETH_SHADE);
+    return Math.min(
+        gapRow < 0 ? 1 : 0.1 * (gapRow + 0.5),
+        MAX_TEETH_HEIGHT / getDistance(upper[MIDDLE], lower[MIDDLE]),
+    );
+}
+
+export function measureMouth(face, skin) {
+    const { landmarks, patch, skinColor, visibleSides, yaw } = face;
     const [outerUpper, innerUpper, innerLower, outerLower] = Object.values(LIPS).map((indexes) =>
         selectPoints(landmarks, indexes),
     );
-    const opening = getDistance(innerUpper[5], innerLower[5]);
-    const skin = patch.getMedianColor(visibleSides.flatMap(({ cheek }) => selectPoints(landmarks, cheek)));
-    const lip = patch.getMedianColor(blendCurves(innerLower, outerLower, 0.5).slice(3, 8));
-    const rows = createRange(0.1, 0.9, 0.1).map((share) => {
-        const points = blendCurves(innerUpper, innerLower, share).slice(4, 7);
-        return getMean(
-            points.map(({ x, y }) => patch.getLightness(x, y) - skin[0] - 1.5 * (patch.getRedness(x, y) - skin[1])),
-        );
-    });
-    const best = Math.max(...rows.slice(0, 6));
-    const end = rows.findIndex((value, index) => index > rows.indexOf(best) && value < best - 0.33);
-    const teethShare = best < -0.3 ? 0 : Math.min(7.5 / opening, end < 0 ? 1 : 0.1 * (end + 0.5));
+    const getGap = (first, second) => getDistance(first[MIDDLE], second[MIDDLE]);
+    const corners = SIDES.map(({ direction }) => innerUpper[getCornerIndex(direction)]);
+    const eyeCorners = SIDES.map(({ upperLid }) => landmarks[upperLid[upperLid.length - 1]]);
+
+    // A smile shows in the mouth's width even when a raised head hides its curve. Without the cheeks' shading, lines
+    // need more of that curve to show the same mood.
     const sag = getSag(blendCurves(innerUpper, innerLower, 0.5));
-    const width = getDistance(innerUpper[0], innerUpper[10]) / getDistance(landmarks[33], landmarks[263]);
-    const smile = Math.max(getRamp(width, 0.47, 0.6), getRamp(sag, 0.5, 3));
-    const lift = clamp(1.1 + 2.6 * smile - 0.55 * sag, 0.5, 4);
-    const getLift = (index) =>
-        lift *
-        ((getDistance(innerUpper[index], innerUpper[5]) /
-            Math.max(getDistance(innerUpper[index < 5 ? 0 : 10], innerUpper[5]), 11)) **
-            2 -
-            0.3);
-    const shape = (points) => smoothCurve(points, 0.55).map((point, index) => movePoint(point, 0, -getLift(index)));
+    const width = getDistance(...corners) / getDistance(...eyeCorners);
+    const smile = Math.max(getRamp(width - 0.002 * Math.abs(yaw), 0.46, 0.59), getRamp(sag, 0.5, 3));
+    const lift = clamp(1.3 + 2.3 * smile - 0.6 * sag, 0, 4);
+    const lifts = innerUpper.map((point, index) => {
+        const halfWidth = Math.max(11, getDistance(corners[index < MIDDLE ? 0 : 1], innerUpper[MIDDLE]));
+        return lift * ((getDistance(point, innerUpper[MIDDLE]) / halfWidth) ** 2 - 0.3);
+    });
+    const shapeLip = (points) =>
+        smoothCurve(points, 0.5)
+            .map((point, index) => movePoint(point, 0, -lifts[index]))
+            .map((point) => (visibleSides.length > 1 ? point : moveOutward(point, Math.min(0, getDepth(skin, point)))));
+
+    const opening = getGap(innerUpper, innerLower);
+    const lipColor = patch.getMedianColor(blendCurves(innerLower, outerLower, 0.5).slice(MIDDLE - 2, MIDDLE + 3));
     return {
-        outerUpper: shape(blendCurves(outerUpper, innerUpper, 0.12)),
-        innerUpper: shape(smoothCurve(innerUpper, 0.8)),
-        innerLower: shape(innerLower),
-        outerLower: shape(blendCurves(outerLower, innerLower, 0.1)),
+        outerUpper: shapeLip(blendCurves(outerUpper, innerUpper, 0.1)),
+        innerUpper: shapeLip(smoothCurve(innerUpper, smile)),
+        innerLower: shapeLip(innerLower),
+        outerLower: shapeLip(blendCurves(outerLower, innerLower, 0.1)),
         opening,
-        teethShare,
         smile,
-        fullness: getDistance(outerUpper[5], innerUpper[5]) + getDistance(outerLower[5], innerLower[5]),
-        hasLipColor: lip[1] - skin[1] > 0.16,
+        isLaughing: smile > 0.9 && opening > 8,
+        teethShare: measureTeethShare(innerUpper, innerLower, face),
+        isFull: getGap(outerUpper, innerUpper) + getGap(outerLower, innerLower) > MIN_FULLNESS,
+        hasLipColor: lipColor[1] - skinColor[1] > MIN_LIP_COLOR,
         directions: visibleSides.map(({ direction }) => direction),
+        smileLines:
+            sag > 3
+                ? visibleSides.map(({ smileLine, direction }) =>
+                      selectPoints(landmarks, smileLine)
+                          .slice(0, 3)
+                          .map((point, index) => movePoint(point, direction * [0, 1, 0.6][index], -1.5)),
+                  )
+                : [],
     };
 }
 
-export function drawMouth(
-    { outerUpper, innerUpper, innerLower, outerLower, opening, teethShare, smile, fullness, hasLipColor, directions },
-    pen,
-) {
-    const fills = [];
-    const fillBetween = (upper, lower) => [
-        [...interpolateSpline(upper, pen.spacing), ...reverseCurve(interpolateSpline(lower, pen.spacing))],
+/** The teeth are one white band. Behind them the mouth is dark, with a tongue to color where there is room. */
+function drawOpening({ innerUpper, innerLower, opening, teethShare }, widening, pen) {
+    const upper = bendCurve(innerUpper, -0.3 * widening);
+    const lower = bendCurve(innerLower, widening);
+    const createRow = (shares) =>
+        pen.createCurve(
+            upper.map((point, index) => interpolatePoints(point, lower[index], shares[Math.abs(index - MIDDLE)])),
+        );
+    const share = teethShare > 0 ? clamp((2.6 + pen.width / 2) / opening, teethShare, 1) : 0;
+    const hasTongue = (1 - share) * (opening + widening) > 2.2 * pen.width + 1;
+    const darkTop = createRow(TEETH_SHAPE.map((value) => value * share));
+    const darkBottom = createRow(TONGUE_SHAPE.map((value) => (hasTongue ? interpolateValues(share, 1, value) : 1)));
+    return [
+        pen.drawLine(upper, 1, [0.8, 1, 1, 0.8]),
+        pen.drawLine(lower, 0.65, [1, 1]),
+        [[...darkTop, ...reverseCurve(darkBottom)]],
     ];
-    const isOpen = opening > Math.max(2.4, 1.2 * pen.width);
-    if (isOpen) {
-        const gain = (0.2 + 0.8 * smile) * pen.width;
-        const upper = bendCurve(innerUpper, -0.3 * gain);
-        const lower = bendCurve(innerLower, gain);
-        const getRow = (shares) =>
-            upper.map((point, index) => interpolatePoints(point, lower[index], shares[Math.abs(index - 5)]));
-        fills.push(pen.drawLine(upper, 0.95, [0.8, 1, 1, 0.8]), pen.drawLine(lower, 0.65, [1, 1]));
-        const share = teethShare && Math.min(1, Math.max(teethShare, (2.6 + 0.5 * pen.width) / opening));
-        const teethEdge = getRow([1, 1, 1, 0.92, 0.3, 0].map((value) => value * share));
-        const hasTongue = (1 - share) * (opening + gain) > 2.2 * pen.width + 1;
-        fills.push(
-            fillBetween(
-                teethEdge,
-                hasTongue ? getRow([0.38, 0.42, 0.6, 1, 1, 1].map((value) => share + (1 - share) * value)) : lower,
-            ),
-        );
-        outerLower = bendCurve(outerLower, 0.8 * gain);
-    } else {
-        fills.push(pen.drawLine(blendCurves(innerUpper, innerLower, 0.5), 1.1, [0.7, 0.9, 1.1, 0.9, 0.7]));
+}
+
+function drawLips({ outerUpper, outerLower, isFull, hasLipColor }, widening, pen) {
+    const lower = bendCurve(outerLower, 0.8 * widening);
+    if (hasLipColor ? pen.detail > MIN_DETAIL.upperLip : isFull && pen.detail > MIN_DETAIL.closedLips) {
+        const weight = hasLipColor ? 0.65 : 0.5;
+        return [pen.drawLine(outerUpper, weight, [0.7, 1, 1, 0.7]), pen.drawLine(lower, weight, [0.7, 1, 1.4, 1, 0.7])];
     }
-    const isFull = fullness > 11.5;
-    if (hasLipColor ? pen.detail > -1 : isFull && pen.detail > -0.2) {
-        fills.push(
-            pen.drawLine(outerUpper, hasLipColor ? 0.6 : 0.48, [0.7, 1, 1, 0.7]),
-            pen.drawLine(outerLower, hasLipColor ? 0.7 : 0.62, [0.5, 0.8, 1.1, 0.8, 0.5]),
-        );
-    } else if (isFull && pen.detail > -1) {
-        fills.push(pen.drawLine(outerUpper.slice(2, 9), 0.5), pen.drawLine(outerLower.slice(2, 9), 0.7));
-    } else if (!isOpen || pen.detail > -1.3) {
-        fills.push(pen.drawLine(outerLower.slice(3, 8), 0.7));
+    if (pen.detail > (isFull ? MIN_DETAIL.upperLip : MIN_DETAIL.thinUpperLip)) {
+        return [pen.drawLine(outerUpper.slice(2, -2), 0.45), pen.drawLine(lower.slice(2, -2), 0.75)];
     }
-    if (smile > 0.5) {
-        for (const direction of directions) {
-            const corner = innerUpper[direction < 0 ? 0 : 10];
-            fills.push(
-                pen.drawLine(
-                    [
-                        movePoint(corner, -1.1 * direction, -1.7),
-                        movePoint(corner, 0.6 * direction, -0.6),
-                        movePoint(corner, 1.6 * direction, 1.3),
-                    ],
-                    0.65,
-                ),
-            );
-        }
+    return widening === 0 || pen.detail > MIN_DETAIL.lowerLip ? [pen.drawLine(lower.slice(3, -3), 0.7)] : [];
+}
+
+function drawDimple(corner, direction, pen) {
+    return pen.drawLine(
+        [
+            movePoint(corner, -1.1 * direction, -1.7),
+            movePoint(corner, 0.6 * direction, -0.6),
+            movePoint(corner, 1.6 * direction, 1.3),
+        ],
+        0.65,
+    );
+}
+
+export function drawMouth(mouth, pen, { hasBeard }) {
+    const { innerUpper, innerLower, opening, smile, directions, smileLines } = mouth;
+    const isOpen = opening > Math.max(MIN_OPENING, 1.2 * pen.width);
+    // Gives an open smile back the height that its own lines take from it.
+    const widening = isOpen ? interpolateValues(0.2, 1, smile) * pen.width : 0;
+    const innerFills = isOpen
+        ? drawOpening(mouth, widening, pen)
+        : [pen.drawLine(blendCurves(innerUpper, innerLower, 0.5), 1.15, [0.7, 0.9, 1.1, 0.9, 0.7])];
+    if (hasBeard) {
+        return [...innerFills, pen.drawLine(bendCurve(mouth.outerLower, widening), 0.7, [0.6, 1, 1, 0.6])];
     }
-    return fills;
+    return [
+        ...innerFills,
+        ...drawLips(mouth, widening, pen),
+        ...(smile > 0.5
+            ? directions.map((direction) => drawDimple(innerUpper[getCornerIndex(direction)], direction, pen))
+            : []),
+        ...(pen.detail > MIN_DETAIL.smileLines ? smileLines.map((line) => pen.drawLine(line, 0.5)) : []),
+    ];
 }

@@ -1,71 +1,65 @@
 import { interpolatePoints, smoothCurve } from '../../drawing/curves';
-import { NOSE_RIDGE, selectPoints, SIDES } from './landmarks';
+import { NOSE_BASE, NOSE_RIDGE, selectPoints, SIDES } from './landmarks';
 import { getDepth } from './rays';
-import { getCentroid, movePoint, reverseCurve } from './shapes';
+import { createArch, getCentroid, movePoint, reverseCurve } from './shapes';
 
-export function measureNose({ landmarks, yaw }, outline) {
+/** Degrees of yaw from which the nose hides its far wing. */
+const MIN_TURNED_YAW = 25;
+/** The curve of a wing as [inset, dy] from its outermost point. */
+const WING_SHAPE = [
+    [1.6, -3.4],
+    [0.2, -1.1],
+    [0.3, 1.2],
+    [2, 2.8],
+];
+const MIN_DETAIL = { wings: -1.1, ridge: 0.3 };
+
+/** Returns the far edge of the nose from its root to its base. */
+function findRidge(landmarks, { direction, noseRidge }) {
+    const points = NOSE_RIDGE.map((index, row) => {
+        const [middle, flank] = [landmarks[index], landmarks[noseRidge[row]]];
+        return movePoint(direction * (flank.x - middle.x) > 0 ? flank : middle, 1.2 * direction, 0);
+    });
+    return smoothCurve(points, 0.7);
+}
+
+export function measureNose({ landmarks, yaw }, skin) {
     const sides = yaw > 0 ? SIDES : reverseCurve(SIDES);
-    const farSide = sides[1];
-    const ridge = NOSE_RIDGE.map((index, row) => {
-        const [middle, side] = [landmarks[index], landmarks[farSide.noseRidge[row]]];
-        return farSide.direction * (side.x - middle.x) > 0 ? side : middle;
-    }).map((point) => movePoint(point, 1.2 * farSide.direction, 0));
     const nostrils = sides.map(({ nostril }) => getCentroid(selectPoints(landmarks, nostril)));
-    const base = { x: landmarks[94].x, y: Math.max(landmarks[19].y, getCentroid(nostrils).y + 1.9) };
+    // The base stays below the nostrils even on a raised head, where the true view would be a snout.
+    const base = { x: landmarks[NOSE_BASE].x, y: Math.max(landmarks[NOSE_BASE].y, getCentroid(nostrils).y + 1.9) };
     const [near, far] = sides.map(({ direction, noseWing }, index) => {
-        const nostril = nostrils[index];
-        const edge = interpolatePoints(getCentroid(selectPoints(landmarks, noseWing)), nostril, 0.1);
-        const wing = [
-            [1.7, -3.6],
-            [0.2, -1.2],
-            [0.2, 1.2],
-            [1.7, 2.8],
-        ].map(([inset, dy]) => movePoint(edge, -direction * inset, dy));
+        const center = nostrils[index];
+        const edge = interpolatePoints(getCentroid(selectPoints(landmarks, noseWing)), center, 0.1);
         return {
-            wing,
+            wing: WING_SHAPE.map(([inset, dy]) => movePoint(edge, -direction * inset, dy)),
             nostril: [
-                movePoint(nostril, 1.6 * direction, 0.3),
-                movePoint(nostril, 0, -0.2),
-                { x: (nostril.x + base.x) / 2, y: base.y - 0.6 },
+                movePoint(center, 1.6 * direction, 0.3),
+                movePoint(center, 0, -0.2),
+                { x: (center.x + base.x) / 2, y: base.y - 0.6 },
             ],
         };
     });
-    return {
-        turn: Math.abs(yaw),
-        isOnOutline: getDepth(outline, ridge[3]) < 2.5,
-        ridge: smoothCurve(ridge, 0.7),
-        near,
-        far,
-        base,
-    };
+    const ridge = findRidge(landmarks, sides[1]);
+    return { near, far, base, ridge, turn: Math.abs(yaw), isRidgeOnOutline: getDepth(skin, ridge[3]) < 2.5 };
 }
 
-export function drawNose({ turn, isOnOutline, ridge, near, far, base }, pen) {
-    if (turn > 25) {
-        return [
-            pen.drawLine(near.wing, 0.85),
-            pen.drawLine(near.nostril, 1.1),
-            ...(isOnOutline ? [] : [pen.drawLine([...ridge.slice(1, -2), base], 0.9, [0.2, 0.6, 0.9, 1, 1, 0.4])]),
-        ];
+export function drawNose({ near, far, base, ridge, turn, isRidgeOnOutline }, pen) {
+    if (turn > MIN_TURNED_YAW) {
+        const ridgeFills = isRidgeOnOutline
+            ? []
+            : [pen.drawLine([...ridge.slice(1, -2), base], 0.9, [0.2, 0.6, 0.9, 1, 1, 0.4])];
+        return [pen.drawLine(near.wing, 0.85), pen.drawLine(near.nostril, 1.1), ...ridgeFills];
     }
-    if (pen.detail < -1.1) {
-        return [
-            pen.drawLine(
-                [
-                    movePoint(near.nostril[0], 0, -1.8),
-                    near.nostril[2],
-                    base,
-                    far.nostril[2],
-                    movePoint(far.nostril[0], 0, -1.8),
-                ].filter((_, index) => index % 2 === 0),
-                0.9,
-            ),
-        ];
+    if (pen.detail < MIN_DETAIL.wings) {
+        const [start, end] = [near, far].map(({ nostril }) => ({ x: nostril[0].x, y: base.y - 2.8 }));
+        return [pen.drawLine(createArch(start, end, { sag: 3, exponent: 0.75 }), 0.9)];
     }
+    const hasRidge = pen.detail + turn / MIN_TURNED_YAW > MIN_DETAIL.ridge && base.y - ridge[0].y > 27;
     return [
-        pen.drawLine([...near.nostril, base, ...reverseCurve(far.nostril)], 0.9, [0.5, 1.3, 0.7, 0.7, 0.7, 1.3, 0.5]),
-        pen.drawLine(near.wing, 0.75),
-        pen.drawLine(far.wing, 0.75),
-        ...(turn > 13 && pen.detail > -0.4 ? [pen.drawLine(ridge.slice(0, 5), 0.55)] : []),
+        pen.drawLine([...near.nostril, base, ...reverseCurve(far.nostril)], 0.9, [0.5, 1.45, 0.7, 0.7, 0.7, 1.45, 0.5]),
+        pen.drawLine(near.wing, 0.8),
+        pen.drawLine(far.wing, 0.8),
+        ...(hasRidge ? [pen.drawLine(ridge.slice(0, 5), 0.55)] : []),
     ];
 }

@@ -1,120 +1,120 @@
 import { interpolateSpline, smoothCurve } from '../../drawing/curves';
-import { findCheapestPath } from './cheapestPath';
 import { shapeHairline } from './hairline';
-import { FOREHEAD_TOP, LIPS, MIDLINE, NOSE_RIDGE, selectPoints, SIDES } from './landmarks';
-import { createOutline, getEnvelope, getRayPoint } from './rays';
-import { createRange, getRamp, interpolateValues, smoothSeries } from './series';
+import { FOREHEAD_TOP, LIPS, MIDLINE, NOSE_RIDGE, NOSE_ROOT, selectPoints, SIDES } from './landmarks';
+import { createOutline, getEnvelope, getRayPoint, moveOutward } from './rays';
+import { filterMedian, getRamp, interpolateValues, smoothSeries } from './series';
+import { reverseCurve } from './shapes';
+import { findSkinEdge, MAX_INSET, MAX_OUTSET } from './skinEdge';
 
-const JAW = { skinWeight: 0.06, edgeWeight: 6, meshWeight: 0.014, stepCost: 0.5 };
-const HAIRLINE = { skinWeight: 0.35, edgeWeight: 6, meshWeight: 0.0008, stepCost: 0.3 };
-const FORBIDDEN = 1e3;
-
-function rateRay(ray, offsets, { patch, skinMap, step }) {
-    const { meshRadius, minRadius, maxRadius, featureRadius, freedom } = ray;
-    const skinWeight = interpolateValues(JAW.skinWeight, HAIRLINE.skinWeight, freedom);
-    const edgeWeight = interpolateValues(JAW.edgeWeight, HAIRLINE.edgeWeight, freedom);
-    const meshWeight = interpolateValues(JAW.meshWeight, HAIRLINE.meshWeight, freedom);
-    const smoothLimit = 1.7 * skinMap.skinRoughness + 0.025;
-    const costs = new Float32Array(offsets.length).fill(FORBIDDEN);
-    let insideCost = 0;
-    let barrier = 0;
-    for (let column = 0; column < offsets.length && meshRadius + offsets[column] <= maxRadius; column += 1) {
-        const offset = offsets[column];
-        const radius = meshRadius + offset;
-        if (radius < minRadius) {
-            continue;
-        }
-        const x = ray.x * radius;
-        const y = ray.y * radius;
-        let edge = 0;
-        if (radius > featureRadius) {
-            const mask = skinMap.getMask(x, y);
-            const roughness =
-                freedom *
-                getRamp(
-                    Math.min(skinMap.getRoughness(x, y), skinMap.getRoughness(x - 3 * ray.x, y - 3 * ray.y)),
-                    smoothLimit,
-                    2.2 * smoothLimit,
-                );
-            const hair = 0.65 - 2 * skinMap.getSkin(x, y) * mask + 1.1 * roughness + 1 - mask;
-            insideCost += step * skinWeight * (hair + barrier);
-            barrier = Math.min(1.6, barrier + step * (offset > 0 ? 0.2 : 0.1) * Math.max(roughness, hair - 0.15));
-            edge = Math.min(0.16, patch.getEdge(x, y, ray.x, ray.y));
-        } else {
-            insideCost += step * skinWeight * (0.1 - skinMap.getSkin(x, y));
-        }
-        costs[column] = insideCost - edgeWeight * edge + meshWeight * offset * offset;
-    }
-    return costs;
+/** The mesh ends in front of the ear, so the cheek is extended to the ear's root. */
+function createCheek({ side, root }, landmarks) {
+    const gap = Math.max(0, side.direction * (root[1].x - landmarks[side.tragus].x));
+    const jaw = selectPoints(landmarks, side.lowerJaw).map((point, index) =>
+        moveOutward(point, gap * (0.8 - 0.35 * index)),
+    );
+    return [landmarks[side.temple], ...interpolateSpline([...root, ...jaw], 4)];
 }
 
-export function measureOutline(face, ears, lenses) {
-    const { landmarks, visibleSides, yaw, step } = face;
-    const getRadii = (curves, others = []) =>
-        getEnvelope(face.rays, [...curves.map((indexes) => selectPoints(landmarks, indexes)), ...others]);
-    const earRoots = ears.map(({ rim }) => [rim[0], rim[rim.length - 1]]);
-    const cheeks = ears.map(({ side }, index) => [
-        landmarks[side.meridians[0][5]],
-        ...interpolateSpline([...earRoots[index], landmarks[side.jawAngle], landmarks[side.meridians[0][14]]], 4),
-    ]);
-    const meshRadii = getRadii([MIDLINE, ...SIDES.flatMap(({ meridians }) => meridians)], cheeks);
+/** Adds to each ray what the mesh knows about the edge of the skin on it: see findSkinEdge. */
+function constrainRays({ rays, landmarks, visibleSides, yaw }, ears, lenses) {
+    const getRadii = (indexLists, curves = []) =>
+        getEnvelope(rays, [...indexLists.map((indexes) => selectPoints(landmarks, indexes)), ...curves]);
+    const [nearSide, farSide] = yaw > 0 ? SIDES : reverseCurve(SIDES);
+    const meshRadii = getRadii(
+        [MIDLINE, nearSide.meridians[0], ...farSide.meridians],
+        ears.map((ear) => createCheek(ear, landmarks)),
+    );
     const coreRadii = getRadii(
-        [NOSE_RIDGE, LIPS.outerUpper, LIPS.outerLower, ...visibleSides.map(({ eyeSocket }) => eyeSocket)],
+        [NOSE_RIDGE, LIPS.outerLower, ...visibleSides.map(({ eyeSocket }) => eyeSocket)],
         lenses,
     );
-    const browRadii = getRadii(SIDES.map(({ browTop }) => browTop));
-    const rays = face.rays.map(({ x, y }, index) => {
+    const browRadii = getRadii([[...reverseCurve(SIDES[0].browTop), ...SIDES[1].browTop]]);
+
+    return rays.map(({ x, y }, index) => {
         const side = SIDES[x < 0 ? 0 : 1];
         const ear = ears.find((candidate) => candidate.side === side);
         const meshRadius = meshRadii[index];
         const meshY = y * meshRadius;
-        const profileShare = getRamp(side.direction * yaw, 25, 45);
         const tragusY = landmarks[side.tragus].y;
+        const profileShare = getRamp(side.direction * yaw, 25, 45);
         const templeY = ear
-            ? ear.rim[0].y
+            ? ear.root[0].y
             : interpolateValues(tragusY - 6, landmarks[FOREHEAD_TOP].y + 12, profileShare);
         const scalpShare = getRamp(meshY, templeY, templeY - 24);
-        const freedom =
+        // Hair that hides the ear may hang over the cheek too.
+        const hairShare =
             ear || profileShare > 0.5
                 ? getRamp(meshY, templeY + 2, templeY - 8)
                 : getRamp(meshY, tragusY + 38, tragusY - 5);
+        const inset = interpolateValues(8 - 5 * profileShare, MAX_INSET, hairShare);
         return {
             x,
             y,
             meshRadius,
-            freedom,
-            isHairline: scalpShare > 0,
-            minRadius: Math.max(
-                Math.min(coreRadii[index], meshRadius - 2),
-                meshRadius - interpolateValues(10 - 7 * profileShare, 30, freedom),
-            ),
+            hairShare,
+            scalpShare,
+            isProfile: profileShare > 0.5,
+            minRadius: Math.max(Math.min(coreRadii[index] + 1, meshRadius - 1), meshRadius - inset),
             maxRadius:
-                meshRadius + interpolateValues(ear && Math.abs(meshY - ear.rim[5].y) < 16 ? 2 : 6, 54, scalpShare ** 2),
+                meshRadius + interpolateValues(ear && meshY < ear.root[1].y ? 1.5 : 6, MAX_OUTSET, scalpShare ** 2),
             featureRadius: Math.min(meshRadius - 1, Math.max(coreRadii[index], browRadii[index]) + 3),
         };
     });
-    const offsets = createRange(-30, 54, step);
-    const costs = rays.map((ray) => rateRay(ray, offsets, face));
-    const path = findCheapestPath(
-        costs,
-        (index) => interpolateValues(JAW.stepCost, HAIRLINE.stepCost, rays[index].freedom) / step,
-    ).map((column) => offsets[column]);
-    const startIndex = rays.findIndex((ray) => ray.isHairline);
-    const endIndex = rays.map((ray) => ray.isHairline).lastIndexOf(true) + 1;
-    const jawIndexes = createRange(endIndex, rays.length + startIndex - 1).map((index) => index % rays.length);
-    const jawOffsets = smoothSeries(
-        jawIndexes.map((index) => path[index]),
-        30 / step ** 2,
+}
+
+/** Returns the points of a clockwise curve that lie on its convex hull. */
+function removeDents(points) {
+    const hull = [];
+    for (const point of points) {
+        while (hull.length > 1) {
+            const [first, second] = [hull[hull.length - 2], hull[hull.length - 1]];
+            if ((second.x - first.x) * (point.y - second.y) > (second.y - first.y) * (point.x - second.x)) {
+                break;
+            }
+            hull.pop();
+        }
+        hull.push(point);
+    }
+    return hull;
+}
+
+/** Returns the outline of the visible skin, and the `strands` of its bangs. */
+export function measureSkin(face, ears, lenses) {
+    const { step, landmarks } = face;
+    const rays = constrainRays(face, ears, lenses);
+    const offsets = filterMedian(findSkinEdge(rays, face), Math.round(5 / step));
+    const jawOffsets = smoothSeries(offsets, 30 / step ** 2, true);
+    const edgeRadii = rays.map(
+        (ray, index) => ray.meshRadius + interpolateValues(jawOffsets[index], offsets[index], ray.scalpShare),
     );
-    const getPoint = (index, offset) => getRayPoint(rays[index], rays[index].meshRadius + offset);
-    const jaw = smoothCurve(
-        jawIndexes.map((rayIndex, index) => getPoint(rayIndex, jawOffsets[index])),
-        (visibleSides.length > 1 ? 1.8 : 0.6) / step,
+
+    // Shadows and stray hair dent the cheeks and temples, which are round on every face.
+    const browY = landmarks[NOSE_ROOT].y - 14;
+    const cheeks = SIDES.map(({ direction }) =>
+        removeDents(
+            rays
+                .map((ray, index) => getRayPoint(ray, edgeRadii[index]))
+                .filter((point, index) => !rays[index].isProfile && direction * point.x > 15 && point.y > browY),
+        ),
     );
-    const hairline = createRange(startIndex, endIndex - 1).map((index) => getPoint(index, path[index]));
-    const { points, strands } = shapeHairline([jaw[jaw.length - 3], ...hairline, jaw[2]], face);
-    return {
-        ...createOutline(face.rays, [...jaw.slice(jaw.length >> 1, -3), ...points, ...jaw.slice(3, jaw.length >> 1)]),
-        strands,
-    };
+    const cheekRadii = getEnvelope(rays, cheeks);
+    const radii = edgeRadii.map((radius, index) => Math.max(radius, cheekRadii[index]));
+    const roundRadii = smoothSeries(radii, 16 / step ** 2, true);
+    const points = rays.map((ray, index) =>
+        getRayPoint(
+            ray,
+            ray.isProfile ? radii[index] : interpolateValues(roundRadii[index], radii[index], ray.scalpShare),
+        ),
+    );
+
+    const isScalp = rays.map((ray) => ray.scalpShare > 0);
+    const [startIndex, endIndex] = [isScalp.indexOf(true) - 2, isScalp.lastIndexOf(true) + 2];
+    const hairline = shapeHairline(points.slice(startIndex, endIndex + 1), face);
+    const smoothJaw = (part) => interpolateSpline(smoothCurve(part, 0.6), 1.6 * step);
+    const contour = [
+        ...smoothJaw(points.slice(0, startIndex + 1)).slice(0, -1),
+        ...hairline.points,
+        ...smoothJaw(points.slice(endIndex)).slice(1),
+    ];
+    return { ...createOutline(rays, contour), strands: hairline.strands };
 }

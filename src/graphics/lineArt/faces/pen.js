@@ -1,31 +1,36 @@
-import { getLength, interpolateSpline, resampleCurve } from '../../drawing/curves';
+import { getDistance, getLength, interpolateSpline } from '../../drawing/curves';
 import { outlineStroke } from '../../drawing/taperStroke';
 import { interpolateSeries } from './series';
 
-/** A face of this many picture units per unit is drawn with the page's detail width. */
+/** At this many picture units per unit of face space, a face is drawn with the page's own line widths. */
 const REFERENCE_SCALE = 6.5;
+/** The distance between the points of a curve, in picture units. */
+const POINT_SPACING = 9;
+const TAPERED_PROFILE = [0.25, 0.8, 1, 0.8, 0.25];
 
-export const TAPERED = [0.25, 0.8, 1, 0.8, 0.25];
-
+/** Returns the pen for a face of `scale` in the page's `style`. Its widths are in face space. */
 export function createPen(scale, { simplicity, widths }) {
+    // Lines grow more slowly than the face, so that a small face keeps printable ones.
     const sizeFactor = Math.sqrt(scale / REFERENCE_SCALE);
     const width = (widths.detail * sizeFactor) / scale;
-    const spacing = 0.7 * width;
+    const createCurve = (controlPoints) => interpolateSpline(controlPoints, Math.min(2.5, POINT_SPACING / scale));
     return {
         width,
-        spacing,
-        outlineWidth: (widths.outline * Math.min(1, sizeFactor)) / scale,
+        outlineWidth: (widths.outline * Math.min(1.15, sizeFactor)) / scale,
+        /** How much the face has room for: 0 at REFERENCE_SCALE in Standard, and 1 less for each halving of its size. */
         detail: Math.log2(scale / REFERENCE_SCALE) - 0.7 * simplicity,
-        drawLine(controlPoints, weight = 1, profile = TAPERED) {
-            const lineSpacing = Math.min(spacing, getLength(controlPoints) / 6 || spacing);
-            const points = resampleCurve(interpolateSpline(controlPoints, lineSpacing), lineSpacing);
-            const lastIndex = points.length - 1;
-            return [
-                outlineStroke(
-                    points,
-                    points.map((_, index) => weight * width * interpolateSeries(profile, index / lastIndex)),
-                ),
-            ];
+        createCurve,
+
+        /** Returns the fill of a line of `weight` pen widths. `profile` lists shares of that width from end to end. */
+        drawLine(controlPoints, weight, profile = TAPERED_PROFILE) {
+            const points = createCurve(controlPoints);
+            const length = getLength(points) || 1;
+            let position = 0;
+            const lineWidths = points.map((point, index) => {
+                position += index > 0 ? getDistance(points[index - 1], point) : 0;
+                return weight * width * interpolateSeries(profile, position / length);
+            });
+            return [outlineStroke(points, lineWidths)];
         },
     };
 }

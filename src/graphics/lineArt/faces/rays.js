@@ -9,6 +9,8 @@ export const getRadius = ({ x, y }) => Math.sqrt(x * x + y * y);
 
 export const getRayPoint = (ray, radius) => ({ x: ray.x * radius, y: ray.y * radius });
 
+export const moveOutward = (point, distance) => getRayPoint(point, 1 + distance / (getRadius(point) || 1));
+
 export function createRays(rayCount) {
     return Array.from({ length: rayCount }, (_, index) => {
         const angle = (2 * Math.PI * index) / rayCount;

@@ -50,3 +50,9 @@ export function findBest(items, getScore) {
     }
     return best;
 }
+
+/** Replaces each value of a cyclic series with the median of those within `radius` indexes of it. */
+export function filterMedian(values, radius) {
+    const padded = Float32Array.from([...values.slice(-radius), ...values, ...values.slice(0, radius)]);
+    return values.map((_, index) => padded.slice(index, index + 2 * radius + 1).sort()[radius]);
+}

@@ -1,6 +1,9 @@
 import { interpolatePoints } from '../../drawing/curves';
 import { getMean } from './series';
 
+/** Closer together at the ends, where an arch bends most. */
+const ARCH_SHARES = [0, 0.05, 0.16, 0.32, 0.5, 0.68, 0.84, 0.95, 1];
+
 export const movePoint = ({ x, y }, dx, dy) => ({ x: x + dx, y: y + dy });
 
 export const getCentroid = (points) => ({ x: getMean(points.map(({ x }) => x)), y: getMean(points.map(({ y }) => y)) });
@@ -50,4 +53,15 @@ export function findNearestIndex(points, { x, y }) {
         }
     }
     return nearestIndex;
+}
+
+/**
+ * Returns an arch from `start` to `end` whose middle hangs `sag` below the line between them. A positive `skew` (up to
+ * 1) moves its peak toward `end`, and an `exponent` below 1 makes its ends steeper than a parabola's.
+ */
+export function createArch(start, end, { sag, skew = 0, exponent = 1 }) {
+    return ARCH_SHARES.map((share) => {
+        const bulge = (4 * share * (1 - share)) ** exponent * (1 + skew * (2 * share - 1));
+        return movePoint(interpolatePoints(start, end, share), 0, sag * bulge);
+    });
 }

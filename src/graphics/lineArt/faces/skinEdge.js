@@ -1,0 +1,65 @@
+import { findCheapestPath } from './cheapestPath';
+import { interpolateValues } from './series';
+
+/** How far inside the rim of the mesh bangs may end, and how far outside it a bald head may. */
+export const MAX_INSET = 30;
+export const MAX_OUTSET = 54;
+
+// The mesh knows the jaw well, and the neck beyond it is skin too. It knows nothing about the hairline.
+const JAW_WEIGHTS = { skin: 0.06, mesh: 0.014, step: 0.5 };
+const HAIRLINE_WEIGHTS = { skin: 0.35, mesh: 0.0008, step: 0.3 };
+const EDGE_WEIGHT = 6;
+const MAX_EDGE = 0.16;
+/** Beyond a band of hair, even a hat of the skin's color costs this much more. */
+const MAX_BARRIER = 1.6;
+const FORBIDDEN_COST = 1000;
+
+const getWeight = (name, { hairShare }) => interpolateValues(JAW_WEIGHTS[name], HAIRLINE_WEIGHTS[name], hairShare);
+
+/** Returns the cost of ending the skin at each step along `ray`. */
+function rateRay(ray, { patch: { getEdge }, skinMap: { getSkin, getRoughness, getMask, skinRoughness }, step }) {
+    const { meshRadius, minRadius, maxRadius, featureRadius, hairShare } = ray;
+    const skinWeight = step * getWeight('skin', ray);
+    const meshWeight = getWeight('mesh', ray);
+    const maxSkinRoughness = 1.7 * skinRoughness + 0.025;
+    const costs = new Float32Array(Math.floor((MAX_INSET + MAX_OUTSET) / step) + 1).fill(FORBIDDEN_COST);
+    const firstColumn = Math.ceil((minRadius - meshRadius + MAX_INSET) / step);
+    const lastColumn = (maxRadius - meshRadius + MAX_INSET) / step;
+    let insideCost = 0;
+    let barrier = 0;
+    for (let column = firstColumn; column <= lastColumn; column += 1) {
+        const offset = column * step - MAX_INSET;
+        const x = ray.x * (meshRadius + offset);
+        const y = ray.y * (meshRadius + offset);
+        let edge = 0;
+        if (meshRadius + offset <= featureRadius) {
+            insideCost += skinWeight * (0.1 - getSkin(x, y));
+        } else if (barrier >= MAX_BARRIER) {
+            insideCost += skinWeight * barrier;
+        } else {
+            // An edge is rough on both of its sides, so the lesser of two samples keeps the skin before it smooth.
+            const excess =
+                Math.min(getRoughness(x, y), getRoughness(x - 3 * ray.x, y - 3 * ray.y)) / maxSkinRoughness - 1;
+            const roughness = hairShare * (excess < 0 ? 0 : excess > 1 ? 1 : excess);
+            const mask = getMask(x, y);
+            const hair = 1.65 + roughness - mask * (1 + 2 * getSkin(x, y));
+            insideCost += skinWeight * (hair + barrier);
+            barrier += step * (offset > 0 ? 0.2 : 0.1) * Math.max(roughness, hair - 0.15);
+            edge = Math.min(MAX_EDGE, getEdge(x, y, ray.x, ray.y));
+        }
+        costs[column] = insideCost - EDGE_WEIGHT * edge + meshWeight * offset * offset;
+    }
+    return costs;
+}
+
+/**
+ * Returns for each ray the distance from its `meshRadius` to the edge of the skin: the smoothest curve between
+ * `minRadius` and `maxRadius` that has skin inside it and lies on an edge. Up to `featureRadius`, dark pixels are
+ * brows or glasses. `hairShare` is 0 on the jaw and 1 where hair bounds the skin.
+ */
+export function findSkinEdge(rays, face) {
+    const costs = rays.map((ray) => rateRay(ray, face));
+    return findCheapestPath(costs, (index) => getWeight('step', rays[index])).map(
+        (column) => column * face.step - MAX_INSET,
+    );
+}
