@@ -6,6 +6,7 @@ import SourceOption from '../components/create/SourceOption';
 import SubjectTip from '../components/create/SubjectTip';
 import Screen from '../components/Screen';
 import StateView from '../components/StateView';
+import { useNewBook } from '../hooks/books/useNewBook';
 import { useAction } from '../hooks/useAction';
 import { useServices } from '../hooks/useServices';
 import { colors, spacing } from '../styles/theme';
@@ -14,6 +15,7 @@ import { useWindowLayout } from '../styles/useWindowLayout';
 export default function SourceScreen({ navigation }) {
     const { photoPicker, device } = useServices();
     const { isShort } = useWindowLayout();
+    const openNewBook = useNewBook();
     const [isDenied, setIsDenied] = useState(false);
 
     const [choosePhoto] = useAction(
@@ -59,6 +61,12 @@ export default function SourceScreen({ navigation }) {
                         />
                         <SourceOption icon="camera" label="Camera" description="Take a new one" onPress={openCamera} />
                     </View>
+                    <Button
+                        variant="text"
+                        icon="book-plus-outline"
+                        label="Make a book from several photos"
+                        onPress={openNewBook}
+                    />
                     <AppText variant="caption" color={colors.secondaryText} isCentered>
                         Your photo never leaves this device.
                     </AppText>
