@@ -1,19 +1,18 @@
-import { getFrameBounds, LIBRARY_UNIT, PAGE_SIZES } from '../../src/graphics/composition/pageStyle';
+import { createFrameRegion, getFrameBounds, LIBRARY_UNIT, PAGE_SIZES } from '../../src/graphics/composition/pageStyle';
 import { intersectInk, offsetContours, offsetPolyline, uniteContours } from '../../src/graphics/drawing/clipping';
 import { getLength, getSignedArea, simplifyCurve } from '../../src/graphics/drawing/curves';
 import { transformInk, transformPoints } from '../../src/graphics/drawing/drawing';
 import { packPoints } from '../../src/graphics/drawing/packedPoints';
-import { createRoundedRectangle, insetBounds } from '../../src/graphics/drawing/rectangles';
 
 const TO_PAGE_UNITS = { scale: LIBRARY_UNIT, x: 0, y: 0 };
 // Distances are in page units.
 const TOLERANCE = 0.3;
 const CLEARANCE = 26;
 const CLEARANCE_TOLERANCE = 4;
-/** A backdrop is stored up to this far outside the frame, which cuts it when a page is composed. */
-const BACKDROP_BLEED = 8;
 /** An enclosed patch of paper with less area is inked. */
-const MAX_SPECK_AREA = 90;
+const MAX_SPECK_AREA = 70;
+/** Lines that come within twice this distance close the gap between them once they are rasterized. */
+const INK_SPREAD = 1;
 
 const toPageUnits = (value) => Math.round(value * LIBRARY_UNIT);
 const mapValues = (object, mapValue) =>
@@ -29,10 +28,10 @@ function getInkedRegion({ strokes, fills }) {
 }
 
 function findSpecks(ink) {
-    const holes = getInkedRegion(ink).filter((points) => getSignedArea(points) < 0);
+    const holes = offsetContours(getInkedRegion(ink), INK_SPREAD).filter((points) => getSignedArea(points) < 0);
     return holes
         .filter((points) => -getSignedArea(points) < MAX_SPECK_AREA)
-        .map((points) => offsetContours([points], 2));
+        .map((points) => offsetContours([points], 3 * INK_SPREAD));
 }
 
 function packInk(ink) {
@@ -60,6 +59,29 @@ function packMotif(motif) {
     };
 }
 
+function packSlot({ motif, x, y, range, ...slot }, motifs) {
+    return {
+        ...slot,
+        motifIndex: motifs.indexOf(motif),
+        ...mapValues({ x, y }, toPageUnits),
+        range: mapValues(range, toPageUnits),
+    };
+}
+
+function packOrientation({ padding, titlePadding, isGrounded, haloWidth = 0, backdrop, slots }, pageSize, motifs) {
+    const frameRegion = createFrameRegion(getFrameBounds(pageSize));
+    return {
+        spacing: {
+            padding: mapValues(padding, toPageUnits),
+            titlePadding: titlePadding && mapValues(titlePadding, toPageUnits),
+            isGrounded,
+        },
+        haloWidth: toPageUnits(haloWidth),
+        backdrop: packInk(intersectInk(transformInk(backdrop.ink, TO_PAGE_UNITS), frameRegion)),
+        slots: slots.map((slot) => packSlot(slot, motifs)),
+    };
+}
+
 /** Returns the file that loadScene reads. `createScene({ width, height, isPortrait })` works in library units. */
 export function packScene(createScene) {
     const scenes = mapValues(PAGE_SIZES, ({ width, height }) =>
@@ -70,29 +92,8 @@ export function packScene(createScene) {
         }),
     );
     const motifs = [...new Set(Object.values(scenes).flatMap(({ slots }) => slots.map(({ motif }) => motif)))];
-    const packedScenes = mapValues(
-        scenes,
-        ({ padding, titlePadding, isGrounded, haloWidth = 0, backdrop, slots }, orientation) => {
-            const bounds = insetBounds(getFrameBounds(PAGE_SIZES[orientation]), -BACKDROP_BLEED);
-            const backdropInk = intersectInk(transformInk(backdrop.ink, TO_PAGE_UNITS), [
-                createRoundedRectangle(bounds, 1),
-            ]);
-            return {
-                spacing: {
-                    padding: mapValues(padding, toPageUnits),
-                    titlePadding: titlePadding && mapValues(titlePadding, toPageUnits),
-                    isGrounded,
-                },
-                haloWidth: toPageUnits(haloWidth),
-                backdrop: packInk(backdropInk),
-                slots: slots.map(({ motif, x, y, range, ...slot }) => ({
-                    ...slot,
-                    motifIndex: motifs.indexOf(motif),
-                    ...mapValues({ x, y }, toPageUnits),
-                    range: mapValues(range, toPageUnits),
-                })),
-            };
-        },
-    );
-    return { motifs: motifs.map(packMotif), ...packedScenes };
+    return {
+        motifs: motifs.map(packMotif),
+        ...mapValues(scenes, (scene, orientation) => packOrientation(scene, PAGE_SIZES[orientation], motifs)),
+    };
 }

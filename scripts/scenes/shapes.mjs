@@ -3,6 +3,7 @@ import { intersectInk, offsetContours, offsetPolyline, uniteContours } from '../
 import { mergeInk } from '../../src/graphics/drawing/drawing';
 import { parsePath } from '../../src/graphics/drawing/parseLineArt';
 import { createRoundedRectangle } from '../../src/graphics/drawing/rectangles';
+import { fixLayer, removeSlivers } from '../../src/graphics/drawing/removeSlivers';
 import { getVisibleInk, outlineRegion, stackLayers, transformLayer } from '../../src/graphics/drawing/stackLayers';
 
 // The library's line widths.
@@ -11,12 +12,22 @@ export const FINE = 4;
 export const DETAIL = 3.5;
 
 const TOLERANCE = 0.05;
+const MIN_AREA_RADIUS = 5.5;
 
 const tracePath = (pathData) => parsePath(pathData, TOLERANCE).map(({ points }) => points);
 export const mapRange = (count, createItem) => Array.from({ length: count }, (_, index) => createItem(index));
 
 /** Stacks layers, or nested lists of them, the first at the bottom. */
 export const stackShapes = (...layers) => stackLayers(layers.flat(Infinity));
+
+/** Stacks `layers` like stackShapes, and removes the slivers that each leaves of the ones beneath. */
+export function stackWithoutSlivers(layers) {
+    return layers.reduce((lower, upper) => {
+        const stack = stackLayers([lower, fixLayer(upper, 'upper')]);
+        return { ...stack, ink: removeSlivers(stack.ink, MIN_AREA_RADIUS) };
+    });
+}
+
 export const moveShape = (layer, x, y, options) => transformLayer(layer, { x, y, ...options });
 export const addMirrorImage = (layer) => [transformLayer(layer, { isMirrored: true }), layer];
 

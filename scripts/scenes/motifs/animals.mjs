@@ -58,10 +58,10 @@ export const SNAIL = stackShapes(
     drawLine('M44-58L38-80M58-58L66-80', FINE),
     drawDot(38, -80, 5),
     drawDot(66, -80, 5),
-    drawShape('M-68 0Q-40-22 26-22C24-72 76-72 74-36C72-12 62 0 40 0Z'),
-    drawCircle(-12, -48, 38),
-    drawLine('M-12-10C-46-26-38-70-8-68C16-66 16-34-6-34C-18-36-18-50-8-51', FINE),
-    drawFace(51, -42, 9),
+    drawShape('M-68 6Q-40-22 24-28C22-72 80-72 78-36C76-8 62 6 40 6Z'),
+    drawCircle(-6, -46, 38),
+    drawLine('M-6-8C-40-24-32-68-2-66C22-64 22-32 0-32C-12-34-12-48-2-49', FINE),
+    drawFace(54, -40, 9),
 );
 
 const fishFins = [

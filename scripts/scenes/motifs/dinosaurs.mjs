@@ -69,12 +69,12 @@ export const PTERODACTYL = moveShape(
     stackShapes(
         addMirrorImage(
             decorateShape(
-                drawShape('M8-6Q40-12 58-42Q100-28 122 14Q92 2 76 20Q52 8 40 30Q24 22 8 30Z'),
-                drawLine('M58-42L76 20M58-42L40 30'),
+                drawShape('M8 6Q48 6 70-18Q112-12 132 30Q102 18 86 36Q62 24 48 46Q28 36 8 44Z'),
+                drawLine('M70-18L86 36M70-18L48 46'),
             ),
         ),
         drawShape('M0-26C26-14 22 36 0 64C-22 36-26-14 0-26Z'),
-        drawShape('M-42-70L-4-60C14-64 22-54 26-48L60-30Q20-16-2-20C-18-24-22-36-20-44Z'),
+        drawShape('M-42-70L-4-60C14-64 22-54 26-48L58-40Q20-16-2-20C-18-24-22-36-20-44Z'),
         drawDot(5, -44, 4.5),
     ),
     0,

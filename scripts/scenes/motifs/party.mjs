@@ -89,7 +89,11 @@ export const GIFTS = stackShapes(
         drawGift(
             58,
             160,
-            mapRange(7, (index) => drawLine(`M-70 ${40 - index * 32}l140-70`)),
+            [
+                [-35, -110],
+                [-35, -68],
+                [-35, -26],
+            ].map(([x, y]) => moveShape(drawStar(15, DETAIL), x, y)),
         ),
         -30,
         -8,

@@ -56,8 +56,8 @@ export function drawDaisy(radius) {
 }
 
 export function drawDahlia(radius) {
-    const rings = [100, 80, 58].map((length, index) => repeatAround(10, drawPetal(length, length * 0.34), index / 2));
-    return moveShape(stackShapes(rings, drawRosette(24, 10), drawCircle(0, 0, 12, DETAIL)), 0, 0, {
+    const rings = [100, 74].map((length, index) => repeatAround(10, drawPetal(length, length * 0.34), index / 2));
+    return moveShape(stackShapes(rings, drawRosette(31, 10), drawCircle(0, 0, 16, DETAIL)), 0, 0, {
         scale: radius / 100,
     });
 }
@@ -99,9 +99,9 @@ export const TULIPS = stackShapes(
 );
 
 export const DAISIES = stackShapes(
-    addMirrorImage(drawLeaf(4, -84, 100, 56)),
+    addMirrorImage(drawLeaf(4, -104, 82, 66)),
     drawTube('M0-80V-180', 7),
-    moveShape(drawDaisy(62), 0, -208),
+    moveShape(drawDaisy(60), 0, -220),
     flowerpot,
 );
 

@@ -26,8 +26,8 @@ const blade = decorateShape(
 const boulders = [drawShape('M-62 4C-66-52 20-58 26 4Z'), drawShape('M6 6C6-32 62-32 64 6Z')];
 
 export const SEAWEED = stackShapes(
-    moveShape(blade, -24, -10, { angle: -13, scale: 0.85 }),
-    moveShape(blade, 26, -6, { angle: 14, scale: 0.75 }),
+    moveShape(blade, -34, -10, { angle: -15, scale: 0.85 }),
+    moveShape(blade, 36, -2, { angle: 15, scale: 0.75 }),
     moveShape(blade, 0, -10, { scale: 1.15 }),
     boulders,
 );
@@ -65,8 +65,8 @@ export const SHELL = stackShapes(
 export const TREASURE_CHEST = stackShapes(
     decorateShape(
         drawShape('M-80 0V-72C-80-138 80-138 80-72V0Z'),
-        drawLine('M-80-32H80M-80-98H80'),
-        addMirrorImage(drawBox(38, -140, 58, 10)),
+        drawLine('M-80-28H80'),
+        addMirrorImage(drawBox(36, -140, 54, 10)),
     ),
     drawBox(-86, -76, 86, -58, 6),
     drawBox(-19, -86, 19, -40, 10),

@@ -18,7 +18,7 @@ export function createScene(page) {
             placeInFront(BRONTOSAURUS, 185, height - 58),
             placeInFront(STEGOSAURUS, width - 180, height - 58, { isMirrored: true }),
             placeBehind(PALM, 130, horizon + 30, { up: 40, down: 120, maxHiddenShare: 0.45 }),
-            placeBehind(VOLCANO, width - 150, horizon + 10, { up: 20, down: 60, maxHiddenShare: 0.45 }),
+            placeBehind(VOLCANO, width - 150, horizon + 10, { up: 20, down: 60 }),
             placeInSky(PTERODACTYL, width * 0.34, 140, { sideways: 200, down: 240 }),
             placeInSky(SUN, width - 145, 140, { sideways: 240 }),
             placeInSky(CLOUD, width * 0.58, 230),

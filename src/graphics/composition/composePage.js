@@ -1,21 +1,23 @@
 import memoizeOne from 'memoize-one';
-import { intersectContours, intersectInk } from '../drawing/clipping';
+import { intersectContours, subtractContours, subtractFromInk } from '../drawing/clipping';
 import { getBounds } from '../drawing/curves';
 import { mergeInk, transformInk, transformPoints } from '../drawing/drawing';
 import { normalizeLettering } from '../lettering';
+import { clipToFrame } from './clipToFrame';
 import { drawSurroundings } from './drawSurroundings';
 import { layOutPage } from './layOutPage';
+import { createFrameRegion } from './pageStyle';
 
 const ALL_EDGES_CUT = { left: true, top: true, right: true, bottom: true };
 
 /** Returns what the layout depends on. A picture with its background counts as a subject that is cut on every side. */
-function describeSubject({ drawing, silhouette, faceBounds, cutEdges, hasBackground }, isWholePictureShown) {
+function describeSubject({ drawing, silhouette, faceBounds, cutEdges, hasBackground }, isUntrimmable) {
     const pictureBounds = { left: 0, top: 0, right: drawing.width, bottom: drawing.height };
     if (hasBackground || !silhouette?.length) {
         return { bounds: pictureBounds, silhouette: null, faceBounds, cutEdges: ALL_EDGES_CUT, hasBackground: true };
     }
-    const bounds = isWholePictureShown ? pictureBounds : getBounds(silhouette.flat());
-    return { bounds, silhouette, faceBounds, cutEdges, hasBackground: false };
+    const bounds = isUntrimmable ? pictureBounds : getBounds(silhouette.flat());
+    return { bounds, silhouette, faceBounds, cutEdges, hasBackground: false, isUntrimmable };
 }
 
 function hasSameSurroundings([figure, options], [lastFigure, lastOptions]) {
@@ -33,13 +35,13 @@ const preparePage = memoizeOne((figure, { sceneId, text, orientation, hasManualC
     return { layout, surroundings: drawSurroundings(layout) };
 }, hasSameSurroundings);
 
-const placeShading = memoizeOne(({ jpeg, rect, clipContours }, placement, visibleRegion) => {
+const placeShading = memoizeOne(({ jpeg, rect, clipContours }, { placement, viewport }, cover) => {
     const [origin] = transformPoints([rect], placement);
     const placedContours = clipContours.map((points) => transformPoints(points, placement));
     return {
         jpeg,
         rect: { ...origin, width: rect.width * placement.scale, height: rect.height * placement.scale },
-        clipContours: intersectContours(placedContours, visibleRegion),
+        clipContours: subtractContours(intersectContours(placedContours, createFrameRegion(viewport)), cover),
     };
 });
 
@@ -52,13 +54,14 @@ const placeShading = memoizeOne(({ jpeg, rect, clipContours }, placement, visibl
 export function composePage(figure, { sceneId, lettering, orientation, hasManualCrop } = {}) {
     const text = normalizeLettering(lettering ?? '');
     const { layout, surroundings } = preparePage(figure, { sceneId, text, orientation, hasManualCrop });
-    const { size, placement, frame } = layout;
+    const { size, placement, frame, viewport } = layout;
     const { shading } = figure.drawing;
-    const figureInk = intersectInk(transformInk(figure.drawing, placement), surroundings.visibleRegion);
+    const framedInk = clipToFrame(transformInk(figure.drawing, placement), viewport);
+    const figureInk = surroundings.cover.length > 0 ? subtractFromInk(framedInk, surroundings.cover) : framedInk;
     const drawing = {
         ...size,
         ...mergeInk([figureInk, surroundings.ink]),
-        ...(shading && { shading: placeShading(shading, placement, surroundings.visibleRegion) }),
+        ...(shading && { shading: placeShading(shading, layout, surroundings.cover) }),
     };
     return { drawing, placement, frame };
 }

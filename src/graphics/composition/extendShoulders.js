@@ -4,6 +4,8 @@ import { getCenter } from '../drawing/rectangles';
 
 // Distances are in picture units.
 const EDGE_TOLERANCE = 4;
+/** Tracing bevels the silhouette in a corner of the picture by less than this. */
+const CORNER_TOLERANCE = 24;
 const TANGENT_LENGTH = 80;
 /** How far an arm reaches past the picture's side, as a share of the cut's length. */
 const ARM_SPREAD = 0.3;
@@ -25,7 +27,7 @@ function drawArm({ silhouette, bounds, faceBounds }, side) {
     const cutPoints = silhouette.flat().filter(({ x }) => Math.abs(x - bounds[side]) < EDGE_TOLERANCE);
     const { top, bottom } = getBounds(cutPoints);
     const minShoulderY = Math.max(getCenter(bounds).y, ...faceBounds.map((face) => getCenter(face).y));
-    if (top < minShoulderY || bottom < bounds.bottom - EDGE_TOLERANCE) {
+    if (top < minShoulderY || bottom < bounds.bottom - CORNER_TOLERANCE) {
         return null;
     }
     const start = cutPoints.find(({ y }) => y === top);
@@ -44,13 +46,14 @@ function drawArm({ silhouette, bounds, faceBounds }, side) {
             share,
         );
     });
-    const innerX = start.x - outward * EDGE_TOLERANCE;
-    return [...curve, { x: innerX, y: end.y }, { x: innerX, y: start.y }];
+    const innerX = start.x - outward * CORNER_TOLERANCE;
+    return [...curve, { x: innerX, y: end.y }, { x: innerX, y: Math.min(start.y + CORNER_TOLERANCE, end.y) }];
 }
 
 /**
  * Continues shoulders that both sides of the picture cut down to its cut bottom edge, so that a bust can stand in a
- * page that is wider than it. Returns any other subject unchanged.
+ * page that is wider than it. `bounds` stay as they are, because the frame may cut the arms.
+ * Returns any other subject unchanged.
  */
 export function extendShoulders(subject) {
     const { left, top, right, bottom } = subject.cutEdges;
@@ -60,5 +63,5 @@ export function extendShoulders(subject) {
     }
     const silhouette = uniteContours([subject.silhouette, arms.filter(Boolean)]);
     const cutEdges = { ...subject.cutEdges, left: !arms[0], right: !arms[1] };
-    return { ...subject, silhouette, cutEdges, bounds: getBounds(silhouette.flat()) };
+    return { ...subject, silhouette, cutEdges, isExtended: true };
 }

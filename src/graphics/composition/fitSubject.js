@@ -1,18 +1,43 @@
-import { getHeight, getWidth, transformBounds } from '../drawing/rectangles';
+import { getBounds } from '../drawing/curves';
+import { getCenter, getHeight, getWidth, transformBounds } from '../drawing/rectangles';
 
 /** A cut edge extends this far past the frame, in page units, so that the silhouette crosses the frame. */
 export const BLEED = 16;
 /** Beyond this scale the subject's lines would be too heavy. */
 const MAX_SCALE = 1.5;
-/** The share of a body that may be trimmed at a cut bottom edge so that cut shoulders reach both sides. */
-const MAX_TRIMMED_SHARE = 0.2;
+/** The shares of a bust's height and width that may be trimmed at its cut edges so that it fills the page. */
+const MAX_TRIMMED_HEIGHT = 0.25;
+const MAX_TRIMMED_WIDTH = 0.3;
 /** The height that trimming leaves below a face, in face heights. */
 const NECK_HEIGHT = 0.5;
 
-function getUntrimmableHeight({ bounds, faceBounds }) {
-    const neckBottoms = faceBounds.map((face) => face.bottom + NECK_HEIGHT * getHeight(face));
-    const bottom = Math.max(bounds.bottom - MAX_TRIMMED_SHARE * getHeight(bounds), ...neckBottoms);
-    return Math.min(bottom, bounds.bottom) - bounds.top;
+/** Returns the smallest size to which a bust may be trimmed. Heads, with ears, hair and neck, stay whole. */
+function getTrimmedSize({ bounds, silhouette, faceBounds }) {
+    const chinY = Math.max(...faceBounds.map((face) => face.bottom));
+    const neckY = Math.max(...faceBounds.map((face) => face.bottom + NECK_HEIGHT * getHeight(face)));
+    const headBounds = getBounds(silhouette.flat().filter(({ y }) => y <= chinY));
+    const centerX = getCenter(bounds).x;
+    const headWidth = 2 * Math.max(centerX - headBounds.left, headBounds.right - centerX);
+    return {
+        width: Math.max((1 - MAX_TRIMMED_WIDTH) * getWidth(bounds), headWidth),
+        height: Math.max((1 - MAX_TRIMMED_HEIGHT) * getHeight(bounds), Math.min(neckY, bounds.bottom) - bounds.top),
+    };
+}
+
+function chooseScale(subject, target, area) {
+    const { bounds, cutEdges, faceBounds } = subject;
+    const widthScale = getWidth(target) / getWidth(bounds);
+    const heightScale = getHeight(target) / getHeight(bounds);
+    const isBust = cutEdges.left && cutEdges.right && cutEdges.bottom && !cutEdges.top && faceBounds.length > 0;
+    if (!isBust || subject.isUntrimmable) {
+        return Math.min(widthScale, heightScale);
+    }
+    const trimmedSize = getTrimmedSize(subject);
+    if (heightScale > widthScale) {
+        return Math.max(widthScale, Math.min(heightScale, getWidth(area) / trimmedSize.width));
+    }
+    // A tall bust is trimmed only if that lets its shoulders reach the frame.
+    return widthScale * trimmedSize.height <= getHeight(target) ? widthScale : heightScale;
 }
 
 /** Returns the share of the free space that precedes the subject on one axis. */
@@ -36,9 +61,7 @@ export function fitSubject(subject, { frame, area, isGrounded = false }) {
         right: cutEdges.right ? frame.right + BLEED : area.right,
         bottom: cutEdges.bottom ? frame.bottom + BLEED : area.bottom,
     };
-    const isTrimmable = cutEdges.left && cutEdges.right && cutEdges.bottom && !cutEdges.top;
-    const requiredHeight = isTrimmable ? getUntrimmableHeight(subject) : getHeight(bounds);
-    const scale = Math.min(getWidth(target) / getWidth(bounds), getHeight(target) / requiredHeight, MAX_SCALE);
+    const scale = Math.min(chooseScale(subject, target, area), MAX_SCALE);
 
     const freeWidth = getWidth(target) - scale * getWidth(bounds);
     const freeHeight = Math.max(0, getHeight(target) - scale * getHeight(bounds));
@@ -48,9 +71,9 @@ export function fitSubject(subject, { frame, area, isGrounded = false }) {
 
     const placed = transformBounds(bounds, placement);
     const viewport = {
-        left: cutEdges.left ? placed.left + BLEED : frame.left,
+        left: cutEdges.left ? Math.max(placed.left + BLEED, frame.left) : frame.left,
         top: cutEdges.top ? placed.top + BLEED : frame.top,
-        right: cutEdges.right ? placed.right - BLEED : frame.right,
+        right: cutEdges.right ? Math.min(placed.right - BLEED, frame.right) : frame.right,
         bottom: cutEdges.bottom ? Math.min(placed.bottom - BLEED, frame.bottom) : frame.bottom,
     };
     return { placement, viewport };

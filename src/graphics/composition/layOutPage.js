@@ -10,13 +10,13 @@ import { getFrameBounds, PAGE_MARGIN, PAGE_SIZES } from './pageStyle';
 const PLAIN_PADDING = 80;
 const PLAIN_SPACING = { padding: { side: PLAIN_PADDING, top: PLAIN_PADDING, bottom: PLAIN_PADDING } };
 const TITLE_PADDING = { side: 90, top: 90 };
-const TITLE_GAP = 110;
+const TITLE_GAP = 130;
 const TITLE_STYLES = {
     portrait: { height: 460, maxCapHeight: 290, maxLineCount: 3 },
     landscape: { height: 310, maxCapHeight: 230, maxLineCount: 2 },
 };
-/** A page turns to landscape only if that shows the subject larger by this factor. */
-const MIN_LANDSCAPE_GAIN = 1.1;
+/** A page turns to landscape only for a subject of at least this aspect ratio, and only if that enlarges it. */
+const MIN_LANDSCAPE_ASPECT = 1.12;
 
 function drawTitle(text, frame, { titlePadding = TITLE_PADDING }, orientation) {
     const { height, ...options } = TITLE_STYLES[orientation];
@@ -45,10 +45,14 @@ function fitUnderTitle(subject, frame, { padding, isGrounded }, title) {
     return { subject, viewport, placement, isInset };
 }
 
-function chooseOrientation(subject) {
-    const getScale = (size) => layOutPlainPage(subject, size).placement.scale;
-    const landscapeGain = getScale(PAGE_SIZES.landscape) / getScale(PAGE_SIZES.portrait);
-    return landscapeGain > MIN_LANDSCAPE_GAIN ? 'landscape' : 'portrait';
+function layOutDecoratedPage(subject, orientation, { sceneId, text }) {
+    const size = PAGE_SIZES[orientation];
+    const frame = getFrameBounds(size);
+    const spacing = sceneId ? loadSpacing(sceneId, orientation) : PLAIN_SPACING;
+    const title = drawTitle(text, frame, spacing, orientation);
+    const fit = fitUnderTitle(subject, frame, spacing, title);
+    const bestFit = fit.isInset ? fitUnderTitle(extendShoulders(subject), frame, spacing, title) : fit;
+    return { ...bestFit, size, frame, sceneId, orientation, title };
 }
 
 /** Returns the size of a page that holds `bounds` with an equal margin on every side. */
@@ -65,16 +69,15 @@ function getPhotoPageSize(bounds) {
  * `orientation` and `title`, the result of drawLettering.
  */
 export function layOutPage(subject, { sceneId, text, orientation }) {
-    const bestOrientation = orientation ?? chooseOrientation(subject);
-    if (!sceneId && !text) {
-        const hasOwnSize = subject.hasBackground && !orientation;
-        return layOutPlainPage(subject, hasOwnSize ? getPhotoPageSize(subject.bounds) : PAGE_SIZES[bestOrientation]);
+    const isPlain = !sceneId && !text;
+    if (isPlain && subject.hasBackground && !orientation) {
+        return layOutPlainPage(subject, getPhotoPageSize(subject.bounds));
     }
-    const size = PAGE_SIZES[bestOrientation];
-    const frame = getFrameBounds(size);
-    const spacing = sceneId ? loadSpacing(sceneId, bestOrientation) : PLAIN_SPACING;
-    const title = drawTitle(text, frame, spacing, bestOrientation);
-    const fit = fitUnderTitle(subject, frame, spacing, title);
-    const bestFit = fit.isInset && sceneId ? fitUnderTitle(extendShoulders(subject), frame, spacing, title) : fit;
-    return { ...bestFit, size, frame, sceneId, orientation: bestOrientation, title };
+    const layOut = (name) =>
+        isPlain ? layOutPlainPage(subject, PAGE_SIZES[name]) : layOutDecoratedPage(subject, name, { sceneId, text });
+    if (orientation || getWidth(subject.bounds) < MIN_LANDSCAPE_ASPECT * getHeight(subject.bounds)) {
+        return layOut(orientation ?? 'portrait');
+    }
+    const [portrait, landscape] = ['portrait', 'landscape'].map(layOut);
+    return landscape.placement.scale > portrait.placement.scale ? landscape : portrait;
 }

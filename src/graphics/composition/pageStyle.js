@@ -1,3 +1,4 @@
+import { createRoundedRectangle } from '../drawing/rectangles';
 import { RASTER_LONG_EDGE } from '../page/pageSize';
 
 /** Page units per unit of the library's 840 × 1188 drawings. */
@@ -13,6 +14,8 @@ export const PAGE_SIZES = {
 export const PAGE_MARGIN = 30 * LIBRARY_UNIT;
 export const FRAME_RADIUS = 36 * LIBRARY_UNIT;
 export const FRAME_WIDTH = 7 * LIBRARY_UNIT;
+
+export const createFrameRegion = (bounds) => [createRoundedRectangle(bounds, FRAME_RADIUS)];
 
 export function getFrameBounds({ width, height }) {
     return { left: PAGE_MARGIN, top: PAGE_MARGIN, right: width - PAGE_MARGIN, bottom: height - PAGE_MARGIN };

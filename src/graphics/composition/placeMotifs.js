@@ -48,6 +48,15 @@ function findNearestCell({ x, y, range }, isFree) {
     return nearestCell;
 }
 
+/** A shrunken motif gets somewhat thinner lines, so that its small areas stay open. */
+function thinLines({ ink, cover }, scale) {
+    const factor = Math.min(1, Math.sqrt(scale));
+    return {
+        ink: { ...ink, strokes: ink.strokes.map((stroke) => ({ ...stroke, width: factor * stroke.width })) },
+        cover,
+    };
+}
+
 /** Returns the Layer of a slot's motif, moved or shrunk until it fits, or null. Marks its cells in `grid`. */
 function placeMotif(grid, slot) {
     const { motif, isMirrored, maxHiddenShare = 0 } = slot;
@@ -66,7 +75,12 @@ function placeMotif(grid, slot) {
         );
         if (cell) {
             grid.markCells(footprint, flag, cell);
-            return transformLayer(motif, { x: cell.column * CELL_SIZE, y: cell.row * CELL_SIZE, scale, isMirrored });
+            return transformLayer(thinLines(motif, scale), {
+                x: cell.column * CELL_SIZE,
+                y: cell.row * CELL_SIZE,
+                scale,
+                isMirrored,
+            });
         }
     }
     return null;

@@ -1,4 +1,4 @@
-import { getDistance } from './curves';
+import { getDistance, getLength, getSignedArea } from './curves';
 
 /** A stroke's end that lies this close to another stroke, in drawing units, meets it. */
 const JOIN_DISTANCE = 1;
@@ -75,6 +75,17 @@ function splitAtNodes(points, [startNode, endNode], nodesByCell) {
     return [...parts, part];
 }
 
+/** Whether a part has no length, or retraces an edge, as the outlines of two abutting shapes do. */
+function isRedundant(points) {
+    const [startNode] = points;
+    const isRetraced = ({ twin }) =>
+        twin.points[0] === points[points.length - 1] &&
+        Math.abs(getSignedArea(points.concat(twin.points))) < (JOIN_DISTANCE / 2) * getLength(points);
+    return (
+        points.every((point) => getDistance(startNode, point) <= JOIN_DISTANCE) || startNode.halfEdges.some(isRetraced)
+    );
+}
+
 function addHalfEdge(edge, points) {
     const node = points[0];
     const ahead = points.find((point) => getDistance(node, point) > DIRECTION_DISTANCE) ?? points[points.length - 1];
@@ -104,18 +115,45 @@ function traceFace(firstHalfEdge) {
 export function buildPlanarGraph(strokes) {
     const polylines = strokes.map(({ points, isClosed }) => (isClosed ? points.concat(points[0]) : points));
     const { nodesByCell, endNodes } = indexNodes(polylines);
-    const edges = strokes.flatMap((stroke, index) =>
-        splitAtNodes(polylines[index], endNodes[index], nodesByCell)
-            .filter((points) => points.some((point) => getDistance(points[0], point) > JOIN_DISTANCE))
-            .map((points) => ({ stroke, points })),
-    );
-    const halfEdges = edges.flatMap((edge) => {
-        const forward = addHalfEdge(edge, edge.points);
-        const backward = addHalfEdge(edge, edge.points.slice().reverse());
-        forward.twin = backward;
-        backward.twin = forward;
-        return [forward, backward];
+    const edges = [];
+    const halfEdges = [];
+    strokes.forEach((stroke, index) => {
+        for (const points of splitAtNodes(polylines[index], endNodes[index], nodesByCell)) {
+            if (!isRedundant(points)) {
+                const edge = { stroke, points, isRemoved: false };
+                const forward = addHalfEdge(edge, points);
+                const backward = addHalfEdge(edge, points.slice().reverse());
+                forward.twin = backward;
+                backward.twin = forward;
+                edges.push(edge);
+                halfEdges.push(forward, backward);
+            }
+        }
     });
     new Set(endNodes.flat()).forEach((node) => node.halfEdges.sort((first, second) => first.angle - second.angle));
     return { edges, faces: halfEdges.map(traceFace).filter((face) => face.length > 0) };
+}
+
+/**
+ * Removes the edge of `halfEdge`, and then each edge that this leaves with a loose end and that passes `isRemovable`.
+ * Sets `isRemoved` on them. Returns the face that the two sides have become, which is empty if nothing bounds it.
+ */
+export function removeEdge(halfEdge, isRemovable) {
+    function detachEdge(first) {
+        const pair = [first, first.twin];
+        first.edge.isRemoved = true;
+        pair.forEach((item) => item.points[0].halfEdges.splice(item.points[0].halfEdges.indexOf(item), 1));
+        for (const { halfEdges } of pair.map(({ points }) => points[0])) {
+            if (halfEdges.length === 1 && isRemovable(halfEdges[0].edge)) {
+                detachEdge(halfEdges[0]);
+            }
+        }
+    }
+    const boundary = halfEdge.face.concat(halfEdge.twin.face);
+    detachEdge(halfEdge);
+    for (const item of boundary) {
+        item.face = null;
+    }
+    const remainingHalfEdge = boundary.find(({ edge }) => !edge.isRemoved);
+    return remainingHalfEdge ? traceFace(remainingHalfEdge) : [];
 }

@@ -1,15 +1,22 @@
 import { getLength, getSignedArea } from './curves';
-import { buildPlanarGraph } from './planarGraph';
+import { buildPlanarGraph, removeEdge } from './planarGraph';
 
 /** A sliver between fixed strokes is inked if its radius is below this share of `minRadius`, and otherwise stays. */
 const MAX_INKED_SHARE = 0.6;
 
+const getContour = (face) => [].concat(...face.map(({ points }) => points));
+const isRemovable = (edge) => !edge.stroke.fixedGroup;
 const isBetweenGroups = (face) => face.some(({ edge }) => edge.stroke.fixedGroup !== face[0].edge.stroke.fixedGroup);
 
-function findLongestEdge(halfEdges) {
+function findLongestHalfEdge(halfEdges) {
     return halfEdges.reduce((longest, halfEdge) =>
         getLength(halfEdge.points) > getLength(longest.points) ? halfEdge : longest,
-    ).edge;
+    );
+}
+
+/** Marks a Layer's lines as ones that removeSlivers must keep. */
+export function fixLayer({ ink, cover }, fixedGroup) {
+    return { ink: { ...ink, strokes: ink.strokes.map((stroke) => ({ ...stroke, fixedGroup })) }, cover };
 }
 
 /**
@@ -20,20 +27,25 @@ function findLongestEdge(halfEdges) {
  */
 export function removeSlivers({ strokes, fills }, minRadius) {
     const { edges, faces } = buildPlanarGraph(strokes);
-    const removedEdges = new Set();
+    // The largest comes first, so that it opens its own long side and does not depend on a neighbor's short one.
+    const pendingFaces = faces
+        .filter(isBetweenGroups)
+        .map((face) => ({ face, area: getSignedArea(getContour(face)) }))
+        .sort((first, second) => second.area - first.area)
+        .map(({ face }) => face);
     const inkedSlivers = [];
 
-    for (const face of faces.filter(isBetweenGroups)) {
-        const contour = [].concat(...face.map(({ points }) => points));
-        const radius = (2 * getSignedArea(contour)) / getLength(contour, true);
+    while (pendingFaces.length > 0) {
+        const face = pendingFaces.shift();
+        const contour = getContour(face);
+        // A face that has been merged since it was listed no longer owns its half-edges.
+        const radius = face[0]?.face === face ? (2 * getSignedArea(contour)) / getLength(contour, true) : 0;
         if (radius <= 0 || radius >= minRadius) {
             continue;
         }
-        const candidates = face.filter(
-            ({ edge, twin }) => !edge.stroke.fixedGroup && !removedEdges.has(edge) && twin.face !== face,
-        );
+        const candidates = face.filter(({ edge, twin }) => isRemovable(edge) && twin.face !== face);
         if (candidates.length > 0) {
-            removedEdges.add(findLongestEdge(candidates));
+            pendingFaces.push(removeEdge(findLongestHalfEdge(candidates), isRemovable));
         } else if (radius < MAX_INKED_SHARE * minRadius) {
             inkedSlivers.push([copyPoints(contour)]);
         }
@@ -41,7 +53,7 @@ export function removeSlivers({ strokes, fills }, minRadius) {
 
     return {
         strokes: edges
-            .filter((edge) => !removedEdges.has(edge))
+            .filter((edge) => !edge.isRemoved)
             .map(({ stroke, points }) => ({ points: copyPoints(points), width: stroke.width, isClosed: false })),
         fills: fills.concat(inkedSlivers),
     };
