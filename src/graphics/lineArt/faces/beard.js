@@ -75,7 +75,7 @@ function createHairRow(skin, { top, inset, length }) {
 
 /** Returns the `edges` around a beard and its moustache, and its `hairs`, or null. Stubble has hairs only. */
 export function measureBeard(face, skin, mouth) {
-    const beard = classifyBeard(face);
+    const beard = face.youth < 0.5 && classifyBeard(face);
     if (!beard) {
         return null;
     }

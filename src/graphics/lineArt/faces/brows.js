@@ -62,8 +62,8 @@ export function measureBrows(face, { skin, eyes, lenses }) {
         interpolateValues(0.3, 0.8, strength);
     return traces.flatMap((trace, index) => {
         const brow = interpolateSpline(shapeBrow(trace, strength, eyes[index], lenses[index]), 2.5);
-        const points = brow.filter((point) => getDepth(skin, point) > 2);
-        return points.length > 0.45 * brow.length ? [{ points, thickness }] : [];
+        const points = brow.filter((point) => getDepth(skin, point) > 2.5);
+        return points.length > 0.55 * brow.length ? [{ points, thickness }] : [];
     });
 }
 

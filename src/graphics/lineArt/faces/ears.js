@@ -1,12 +1,10 @@
-import { getDirection, interpolateSpline } from '../../drawing/curves';
+import { getDirection } from '../../drawing/curves';
 import { selectPoints } from './landmarks';
-import { getDepth } from './rays';
-import { createRange, findBest, getMean } from './series';
-import { findNearestIndex, reverseCurve } from './shapes';
+import { createRange, findBest, getMean, getRamp, interpolateValues } from './series';
+import { createShape } from './shapes';
 
 // The mesh has no ears, so this shape is fitted to the pixels beside it. In it, x runs from the ear's outermost point
 // (0) to its root (1), and y from its top (-1) to its lobe (1).
-const createShape = (pairs) => pairs.map(([x, y]) => ({ x, y }));
 // prettier-ignore
 const RIM = createShape([
     [1.05, -0.35], [0.82, -0.82], [0.47, -1], [0.13, -0.82], [0, -0.35],
@@ -26,10 +24,8 @@ const MIN_DRAWN_REACH = 8.5;
 const TYPICAL_RADIUS = 15;
 const TYPICAL_SHIFT = 3;
 /** The confidence that an ear needs alone, and beside a sure one on the other side. */
-const MIN_CONFIDENCE = 0.92;
-const MIN_PAIRED_CONFIDENCE = 0.62;
-/** Degrees of yaw up to which the cheek passes in front of an ear. */
-const MAX_CHEEK_LINE_YAW = 17;
+const MIN_CONFIDENCE = 0.88;
+const MIN_PAIRED_CONFIDENCE = 0.7;
 
 /** `reach` is how far the ear stands out from the tragus, `shift` how far below it its middle is. */
 function placeShape(shape, { direction, tragus, reach, shift, radius }) {
@@ -103,8 +99,13 @@ function fitEar(side, expectedReach, face) {
     // With background beside and below the ear, no long hair can hide it. A turned head shows its near ear more often.
     const outsideX = tragus.x + direction * (ear.reach + 6);
     const exposure = 1 - Math.max(skinMap.getMask(outsideX, tragus.y), skinMap.getMask(outsideX, tragus.y + 24));
-    const confidence = score + 0.5 * flesh + 0.35 * exposure + 0.008 * (expectedReach - 10);
-    return { side, rim, fold, root: [rim[0], rim[rim.length - 1]], confidence, expectedReach };
+    const confidence =
+        score +
+        0.5 * flesh +
+        0.35 * exposure +
+        interpolateValues(-0.15, 0, getRamp(expectedReach, 4.5, 8)) +
+        0.3 * getRamp(expectedReach, 15, 25);
+    return { side, rim, fold, root: [rim[0], rim[rim.length - 1]], confidence };
 }
 
 export function measureEars(face) {
@@ -114,29 +115,4 @@ export function measureEars(face) {
     });
     const hasSureEar = ears.some(({ confidence }) => confidence > MIN_CONFIDENCE + 0.1);
     return ears.filter(({ confidence }) => confidence > (hasSureEar ? MIN_PAIRED_CONFIDENCE : MIN_CONFIDENCE));
-}
-
-/** Returns the `contour` around the skin and the ears, the `cheekLines` in front of the ears, and their `folds`. */
-export function attachEars(skin, ears, yaw) {
-    const contour = [...skin.contour];
-    const cheekLines = [];
-    const folds = [];
-    const selectOutside = (points, margin) =>
-        interpolateSpline(points, 2).filter((point) => getDepth(skin, point) < -margin);
-    for (const { side, rim, fold } of ears) {
-        const points = selectOutside(side.direction < 0 ? reverseCurve(rim) : rim, 0.5);
-        if (points.some((point) => getDepth(skin, point) < -3.5)) {
-            const [startIndex, endIndex] = [points[0], points[points.length - 1]].map((point) =>
-                findNearestIndex(contour, point),
-            );
-            cheekLines.push(contour.slice(startIndex, endIndex + 1));
-            contour.splice(startIndex + 1, endIndex - startIndex - 1, ...points);
-            folds.push(selectOutside(fold, 2));
-        }
-    }
-    return {
-        contour,
-        cheekLines: Math.abs(yaw) < MAX_CHEEK_LINE_YAW ? cheekLines : [],
-        folds: folds.filter((fold) => fold.length > 4),
-    };
 }

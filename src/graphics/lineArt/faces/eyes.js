@@ -8,8 +8,9 @@ import { bendCurve, createArch, createEllipse, getCurveY, getSag, movePoint } fr
 const ENLARGEMENT = 1.1;
 const IRIS_ENLARGEMENT = 1.3;
 const getDrawnOpening = (opening) => 0.85 * opening + 2.9;
-/** The opening plus twice the arch of the upper lid, below which eyes are closed or cast down. A squint keeps its arch. */
-const MIN_OPENNESS = 4.25;
+/** The opening plus twice the arch of the upper lid. A squint keeps its arch, and closed or downcast eyes have none. */
+const MIN_OPENNESS = 5.3;
+const MIN_LAUGHING_OPENNESS = 7.5;
 
 /** The pen's detail from which each part is drawn. */
 const MIN_DETAIL = { lashes: -1, wholeLowerLid: -0.8, crease: -0.1, colorableIris: 0.15 };
@@ -33,28 +34,33 @@ function readEye(side, landmarks) {
 }
 
 /** Both eyes share their opening, iris size and most of their gaze, so that neither winks nor squints. */
-export function measureEyes({ landmarks, visibleSides }, { isLaughing }) {
+export function measureEyes({ landmarks, visibleSides, youth }, { isLaughing }) {
     const eyes = visibleSides.map((side) => readEye(side, landmarks));
     const opening = Math.max(...eyes.map((eye) => eye.opening));
     const arch = Math.max(...eyes.map((eye) => eye.arch));
     const gaze = getMean(eyes.map((eye) => eye.gaze));
     const irisRadius = IRIS_ENLARGEMENT * getMean(eyes.map((eye) => eye.irisRadius));
+    const isOpen = opening + 2 * arch > (isLaughing ? MIN_LAUGHING_OPENNESS : MIN_OPENNESS);
 
     return eyes.map(({ direction, innerCorner, outerCorner, width, gaze: ownGaze }) => {
-        const [start, end] = [innerCorner, interpolatePoints(innerCorner, outerCorner, ENLARGEMENT)];
-        if (opening + 2 * arch < MIN_OPENNESS) {
+        // A child's eyes are rounder.
+        const [start, end] = [0.04 * youth, ENLARGEMENT - 0.04 * youth].map((share) =>
+            interpolatePoints(innerCorner, outerCorner, share),
+        );
+        const exponent = interpolateValues(0.8, 0.62, youth);
+        if (!isOpen) {
             const sag = (isLaughing ? -0.2 : 0.18) * width;
             return { direction, isOpen: false, isLaughing, upperLid: createArch(start, end, { sag }) };
         }
-        const height = getDrawnOpening(opening);
+        const height = getDrawnOpening(opening) + 0.7 * youth;
         const upperShare = clamp(arch / opening, 0.58, 0.74);
         const radius = Math.max(irisRadius, 0.57 * height);
-        const aspect = clamp(width / (3.1 * radius), 0.6, 1);
+        const aspect = clamp(width / (2.8 * radius), 0.6, 1);
         return {
             direction,
             isOpen: true,
-            upperLid: createArch(start, end, { sag: -upperShare * height, skew: -0.08, exponent: 0.8 }),
-            lowerLid: createArch(start, end, { sag: (1 - upperShare) * height, skew: 0.2, exponent: 0.8 }),
+            upperLid: createArch(start, end, { sag: -upperShare * height, skew: -0.08, exponent }),
+            lowerLid: createArch(start, end, { sag: (1 - upperShare) * height, skew: 0.2, exponent }),
             iris: {
                 x: (start.x + end.x) / 2 - 0.04 * direction * width + interpolateValues(gaze, ownGaze, 0.3) * width,
                 radius,

@@ -1,14 +1,14 @@
-import { NOSE_ROOT, NOSE_TIP, selectPoints, SIDES } from './landmarks';
+import { NOSE_ROOT, selectPoints, SIDES } from './landmarks';
 import { getDepth } from './rays';
 import { createRange, findBest, getMedian, getRamp, interpolateValues } from './series';
 import { createArch, createEllipse, getCentroid, movePoint } from './shapes';
 
 const ORIGIN = { x: 0, y: 0 };
 const SEARCH_CIRCLE = createEllipse(ORIGIN, 1, 1, 16);
-const DRAWN_CIRCLE = createEllipse(ORIGIN, 1, 1, 40);
-/** Indexes into a drawn lens. */
-const BRIDGE_INDEX = 23;
-const HINGE_INDEX = 37;
+/** A drawn lens starts at the nose and runs over its top. */
+const DRAWN_CIRCLE = createEllipse(ORIGIN, -1, -1, 40);
+const BRIDGE_INDEX = 3;
+const HINGE_INDEX = 17;
 /** From the middle of a frontal face to the center of an eye. */
 const EYE_OFFSET = 18.5;
 
@@ -25,8 +25,8 @@ const SHAPE_VALUES = {
 /** Below these the bridge is a frown line. The frame is the bridge plus the lower rims; bangs can mimic a bridge. */
 const MIN_BRIDGE_CONTRAST = 0.06;
 const MIN_FRAME_CONTRAST = 0.15;
-/** How much darker than the nose the lenses of sunglasses are. */
-const MIN_TINT = 0.33;
+/** How much darker than the cheeks the lenses of sunglasses are. */
+const MIN_TINT = 0.28;
 
 function createLens(eye, { inner, outer, top, bottom, squareness, taper }, circle) {
     return circle.map(({ x, y }) => {
@@ -37,13 +37,15 @@ function createLens(eye, { inner, outer, top, bottom, squareness, taper }, circl
     });
 }
 
-/** Returns for each point of a lens how clearly a dark or a light line runs through it. */
-function rateRim(lens, { getLightness }, direction) {
+/** Returns for each point of a lens how clearly a frame or the edge of a tint runs through it. */
+function rateRim(lens, { getLightness }, direction, isTinted) {
     return lens.map(({ x, y }, index) => {
         const dx = 2 * direction * SEARCH_CIRCLE[index].x;
         const dy = 2 * SEARCH_CIRCLE[index].y;
-        const darkness = getLightness(x + dx, y + dy) + getLightness(x - dx, y - dy) - 2 * getLightness(x, y);
-        return Math.min(0.25, Math.max(darkness, -darkness / 2));
+        const outside = getLightness(x + dx, y + dy);
+        const inside = getLightness(x - dx, y - dy);
+        const darkness = outside + inside - 2 * getLightness(x, y);
+        return isTinted ? outside - inside : Math.min(0.5, Math.max(darkness, -darkness / 4));
     });
 }
 
@@ -56,7 +58,7 @@ function rateBridge({ x, y }, { getLightness }) {
 }
 
 /** Returns `{ lenses, weight, isTinted }`, with one lens per visible side, or null for a face without glasses. */
-export function measureGlasses({ landmarks, visibleSides, patch, skinMap }) {
+export function measureGlasses({ landmarks, visibleSides, patch, skinMap, skinColor }) {
     const root = landmarks[NOSE_ROOT];
     const bridgeContrast = rateBridge(root, patch);
     if (bridgeContrast < MIN_BRIDGE_CONTRAST) {
@@ -77,7 +79,12 @@ export function measureGlasses({ landmarks, visibleSides, patch, skinMap }) {
             slope: (y - middle.y) / EYE_OFFSET,
         };
     });
-    const rateRims = (shape) => eyes.map((eye) => rateRim(createLens(eye, shape, SEARCH_CIRCLE), patch, eye.direction));
+    const lensLightness = Math.max(
+        ...eyes.map(({ x, y }) => getMedian([-7, -3, 0, 3, 7].map((dx) => patch.getLightness(x + dx, y + 5.5)))),
+    );
+    const isTinted = skinColor[0] - lensLightness > MIN_TINT;
+    const rateRims = (shape) =>
+        eyes.map((eye) => rateRim(createLens(eye, shape, SEARCH_CIRCLE), patch, eye.direction, isTinted));
     let shape = TYPICAL_SHAPE;
     for (const [name, values] of Object.entries(SHAPE_VALUES)) {
         const candidates = values.map((value) => ({ ...shape, [name]: value }));
@@ -88,10 +95,6 @@ export function measureGlasses({ landmarks, visibleSides, patch, skinMap }) {
         ).item;
     }
     const rimContrast = getMedian(rateRims(shape).flatMap((contrasts) => contrasts.slice(2, 7)));
-    const lensLightness = Math.max(
-        ...eyes.map(({ x, y }) => getMedian([-7, -3, 0, 3, 7].map((dx) => patch.getLightness(x + dx, y + 6.5)))),
-    );
-    const isTinted = patch.getColor(movePoint(landmarks[NOSE_TIP], 0, -4))[0] - lensLightness > MIN_TINT;
     const isForeheadCovered = skinMap.getSkin(root.x, root.y - 13) < 0.4;
     if (rimContrast + (isForeheadCovered ? MIN_BRIDGE_CONTRAST / 2 : bridgeContrast) < MIN_FRAME_CONTRAST) {
         return null;

@@ -1,26 +1,71 @@
-import { intersectInk } from '../../drawing/clipping';
-import { getBounds } from '../../drawing/curves';
+import { intersectInk, subtractContours } from '../../drawing/clipping';
+import { getBounds, getDistance } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
+import { mapInkToPicture } from './faceSpace';
+import { createPen } from './pen';
 import { drawPortrait, measurePortrait } from './portrait';
+import { drawProfile, measureProfile } from './profile';
+import { getDepth } from './rays';
+import { createShape } from './shapes';
 
 export { fitSilhouette } from './silhouette';
 
 /** Below this the mesh lies beside the face, or on a dog's muzzle. */
 const MIN_PRESENCE_LOGIT = 5;
+/** In face space. No head reaches farther from its center. */
+const MAX_HEAD_RADIUS = 110;
 
-/** Reads a portrait from the pixels of each face of `picture`. Runs once per picture. */
+function isOverlapping(portrait, { space, head }) {
+    const isNear = (point) => getDistance(point, space.origin) < MAX_HEAD_RADIUS * space.scale;
+    const distance = getDistance(portrait.space.origin, space.origin);
+    return (
+        distance < (MAX_HEAD_RADIUS * (portrait.space.scale + space.scale)) / 1.5 &&
+        portrait.contour.some((point) => isNear(point) && getDepth(head, space.fromPicture(point)) > 0)
+    );
+}
+
+/** Returns the region in which `portrait` shows, or null if neither the picture's edge nor another head cuts it. */
+function findVisibleRegion(portrait, nearerPortraits, { width, height }) {
+    const covers = nearerPortraits.filter((other) => isOverlapping(portrait, other));
+    if (covers.length === 0 && portrait.contour.every(({ x, y }) => x >= 0 && y >= 0 && x <= width && y <= height)) {
+        return null;
+    }
+    // prettier-ignore
+    const frame = createShape([[0, 0], [width, 0], [width, height], [0, height]]);
+    return covers.reduce((region, { contour }) => subtractContours(region, [contour]), [frame]);
+}
+
+/**
+ * Returns a portrait for each face of `picture`: its shape, without pixels and independent of the sliders. Its
+ * `contour` is the closed outline of the skin, the ears and any glasses, in picture units.
+ */
 export function measureFaces(picture, renderer) {
-    return picture.faces
-        .filter((face) => face.presenceLogit > MIN_PRESENCE_LOGIT)
-        .map((face) => measurePortrait(picture, face, renderer));
+    const portraits = picture.faces
+        .map((face) =>
+            (face.presenceLogit > MIN_PRESENCE_LOGIT ? measurePortrait : measureProfile)(picture, face, renderer),
+        )
+        .filter(Boolean)
+        .map((portrait) => ({ ...portrait, contour: portrait.head.contour.map(portrait.space.toPicture) }));
+    return portraits.map((portrait) => {
+        // Of two heads that overlap, the lower one is usually in front, like a child on a lap.
+        const nearerPortraits = portraits.filter(({ space }) => space.origin.y > portrait.space.origin.y);
+        return { ...portrait, visibleRegion: findVisibleRegion(portrait, nearerPortraits, picture) };
+    });
+}
+
+function drawFace(portrait, style) {
+    const { space, isTemplate, visibleRegion } = portrait;
+    const pen = createPen(space.scale, style);
+    const ink = mapInkToPicture(isTemplate ? drawProfile(portrait, pen) : drawPortrait(portrait, pen), space);
+    return visibleRegion ? intersectInk(ink, visibleRegion) : ink;
 }
 
 /** Draws `portraits` in picture units. No other line belongs inside any of the `clearContours`. */
 export function drawFaces(portraits, style) {
-    const inks = portraits.map((portrait) => {
-        const ink = drawPortrait(portrait, style);
-        return portrait.clipRegion ? intersectInk(ink, portrait.clipRegion) : ink;
-    });
     const clearContours = portraits.map(({ contour }) => contour);
-    return { ink: mergeInk(inks), clearContours, faceBounds: clearContours.map(getBounds) };
+    return {
+        ink: mergeInk(portraits.map((portrait) => drawFace(portrait, style))),
+        clearContours,
+        faceBounds: clearContours.map(getBounds),
+    };
 }

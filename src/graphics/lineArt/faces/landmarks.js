@@ -4,6 +4,7 @@ export const FOREHEAD_TOP = 10;
 export const NOSE_ROOT = 168;
 export const NOSE_TIP = 4;
 export const NOSE_BASE = 19;
+export const PHILTRUM_TOP = 2;
 export const CHIN = 152;
 
 export const NOSE_RIDGE = [168, 6, 197, 195, 5, 4, 1, 19, 94];
@@ -27,6 +28,7 @@ export const SIDES = [
         direction: -1,
         upperLid: [133, 173, 157, 158, 159, 160, 161, 246, 33],
         lowerLid: [133, 155, 154, 153, 145, 144, 163, 7, 33],
+        eyeCorner: 33,
         iris: [468, 469, 470, 471, 472],
         browTop: [107, 66, 105, 63, 70],
         browBottom: [55, 65, 52, 53, 46],
@@ -44,7 +46,7 @@ export const SIDES = [
         nostril: [166, 79, 60],
         noseRidge: [193, 122, 196, 3, 51, 45, 44, 125, 141],
         smileLine: [203, 206, 216, 212],
-        cheek: [50, 101, 118, 205, 123, 187, 116, 174],
+        cheek: [50, 101, 36, 205, 123, 187, 203, 236],
         skinEdge: [108, 69, 104, 143, 137, 213, 214, 32],
         meridians: [
             [10, 109, 67, 103, 54, 21, 162, 127, 234, 93, 132, 58, 172, 136, 150, 149, 176, 148, 152],
@@ -57,6 +59,7 @@ export const SIDES = [
         direction: 1,
         upperLid: [362, 398, 384, 385, 386, 387, 388, 466, 263],
         lowerLid: [362, 382, 381, 380, 374, 373, 390, 249, 263],
+        eyeCorner: 263,
         iris: [473, 474, 475, 476, 477],
         browTop: [336, 296, 334, 293, 300],
         browBottom: [285, 295, 282, 283, 276],
@@ -74,7 +77,7 @@ export const SIDES = [
         nostril: [392, 309, 290],
         noseRidge: [417, 351, 419, 248, 281, 275, 274, 354, 370],
         smileLine: [423, 426, 436, 432],
-        cheek: [280, 330, 347, 425, 352, 411, 345, 399],
+        cheek: [280, 330, 266, 425, 352, 411, 423, 456],
         skinEdge: [337, 299, 333, 372, 366, 433, 434, 262],
         meridians: [
             [10, 338, 297, 332, 284, 251, 389, 356, 454, 323, 361, 288, 397, 365, 379, 378, 400, 377, 152],

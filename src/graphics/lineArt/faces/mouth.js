@@ -47,20 +47,20 @@ function measureTeethShare(upper, lower, { patch, skinColor }) {
 }
 
 export function measureMouth(face, skin) {
-    const { landmarks, patch, skinColor, visibleSides, yaw } = face;
+    const { landmarks, patch, skinColor, visibleSides, yaw, youth } = face;
     const [outerUpper, innerUpper, innerLower, outerLower] = Object.values(LIPS).map((indexes) =>
         selectPoints(landmarks, indexes),
     );
     const getGap = (first, second) => getDistance(first[MIDDLE], second[MIDDLE]);
     const corners = SIDES.map(({ direction }) => innerUpper[getCornerIndex(direction)]);
-    const eyeCorners = SIDES.map(({ upperLid }) => landmarks[upperLid[upperLid.length - 1]]);
+    const eyeCorners = SIDES.map(({ eyeCorner }) => landmarks[eyeCorner]);
 
     // A smile shows in the mouth's width even when a raised head hides its curve. Without the cheeks' shading, lines
     // need more of that curve to show the same mood.
     const sag = getSag(blendCurves(innerUpper, innerLower, 0.5));
     const width = getDistance(...corners) / getDistance(...eyeCorners);
     const smile = Math.max(getRamp(width - 0.002 * Math.abs(yaw), 0.46, 0.59), getRamp(sag, 0.5, 3));
-    const lift = clamp(1.3 + 2.3 * smile - 0.6 * sag, 0, 4);
+    const lift = clamp(1.3 + 0.9 * youth + 2.3 * smile - 0.6 * sag, 0, 4.5);
     const lifts = innerUpper.map((point, index) => {
         const halfWidth = Math.max(11, getDistance(corners[index < MIDDLE ? 0 : 1], innerUpper[MIDDLE]));
         return lift * ((getDistance(point, innerUpper[MIDDLE]) / halfWidth) ** 2 - 0.3);
@@ -78,14 +78,15 @@ export function measureMouth(face, skin) {
         innerLower: shapeLip(innerLower),
         outerLower: shapeLip(blendCurves(outerLower, innerLower, 0.1)),
         opening,
+        youth,
         smile,
         isLaughing: smile > 0.9 && opening > 8,
         teethShare: measureTeethShare(innerUpper, innerLower, face),
         isFull: getGap(outerUpper, innerUpper) + getGap(outerLower, innerLower) > MIN_FULLNESS,
-        hasLipColor: lipColor[1] - skinColor[1] > MIN_LIP_COLOR,
+        hasLipColor: youth < 0.4 && lipColor[1] - skinColor[1] > MIN_LIP_COLOR,
         directions: visibleSides.map(({ direction }) => direction),
         smileLines:
-            sag > 3
+            sag > 3 && youth < 0.5
                 ? visibleSides.map(({ smileLine, direction }) =>
                       selectPoints(landmarks, smileLine)
                           .slice(0, 3)
@@ -105,7 +106,8 @@ function drawOpening({ innerUpper, innerLower, opening, teethShare }, widening, 
         );
     const share = teethShare > 0 ? clamp((2.6 + pen.width / 2) / opening, teethShare, 1) : 0;
     const hasTongue = (1 - share) * (opening + widening) > 2.2 * pen.width + 1;
-    const darkTop = createRow(TEETH_SHAPE.map((value) => value * share));
+    // A mouth that is all dark would be a blot.
+    const darkTop = createRow(TEETH_SHAPE.map((value) => value * (hasTongue || share > 0 ? share : 1)));
     const darkBottom = createRow(TONGUE_SHAPE.map((value) => (hasTongue ? interpolateValues(share, 1, value) : 1)));
     return [
         pen.drawLine(upper, 1, [0.8, 1, 1, 0.8]),
@@ -138,10 +140,10 @@ function drawDimple(corner, direction, pen) {
 }
 
 export function drawMouth(mouth, pen, { hasBeard }) {
-    const { innerUpper, innerLower, opening, smile, directions, smileLines } = mouth;
+    const { innerUpper, innerLower, opening, smile, youth, directions, smileLines } = mouth;
     const isOpen = opening > Math.max(MIN_OPENING, 1.2 * pen.width);
     // Gives an open smile back the height that its own lines take from it.
-    const widening = isOpen ? interpolateValues(0.2, 1, smile) * pen.width : 0;
+    const widening = isOpen ? interpolateValues(0.2, 1, smile) * (pen.width + 1.5 * youth) : 0;
     const innerFills = isOpen
         ? drawOpening(mouth, widening, pen)
         : [pen.drawLine(blendCurves(innerUpper, innerLower, 0.5), 1.15, [0.7, 0.9, 1.1, 0.9, 0.7])];

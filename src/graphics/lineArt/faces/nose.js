@@ -23,16 +23,16 @@ function findRidge(landmarks, { direction, noseRidge }) {
     return smoothCurve(points, 0.7);
 }
 
-export function measureNose({ landmarks, yaw }, skin) {
+export function measureNose({ landmarks, yaw, youth }, skin) {
     const sides = yaw > 0 ? SIDES : reverseCurve(SIDES);
     const nostrils = sides.map(({ nostril }) => getCentroid(selectPoints(landmarks, nostril)));
     // The base stays below the nostrils even on a raised head, where the true view would be a snout.
     const base = { x: landmarks[NOSE_BASE].x, y: Math.max(landmarks[NOSE_BASE].y, getCentroid(nostrils).y + 1.9) };
     const [near, far] = sides.map(({ direction, noseWing }, index) => {
         const center = nostrils[index];
-        const edge = interpolatePoints(getCentroid(selectPoints(landmarks, noseWing)), center, 0.1);
+        const edge = interpolatePoints(getCentroid(selectPoints(landmarks, noseWing)), center, 0.1 + 0.1 * youth);
         return {
-            wing: WING_SHAPE.map(([inset, dy]) => movePoint(edge, -direction * inset, dy)),
+            wing: WING_SHAPE.map(([inset, dy]) => movePoint(edge, -direction * inset, (1 - 0.25 * youth) * dy)),
             nostril: [
                 movePoint(center, 1.6 * direction, 0.3),
                 movePoint(center, 0, -0.2),
@@ -41,21 +41,21 @@ export function measureNose({ landmarks, yaw }, skin) {
         };
     });
     const ridge = findRidge(landmarks, sides[1]);
-    return { near, far, base, ridge, turn: Math.abs(yaw), isRidgeOnOutline: getDepth(skin, ridge[3]) < 2.5 };
+    return { near, far, base, ridge, youth, turn: Math.abs(yaw), isRidgeOnOutline: getDepth(skin, ridge[3]) < 2.5 };
 }
 
-export function drawNose({ near, far, base, ridge, turn, isRidgeOnOutline }, pen) {
+export function drawNose({ near, far, base, ridge, youth, turn, isRidgeOnOutline }, pen) {
     if (turn > MIN_TURNED_YAW) {
         const ridgeFills = isRidgeOnOutline
             ? []
             : [pen.drawLine([...ridge.slice(1, -2), base], 0.9, [0.2, 0.6, 0.9, 1, 1, 0.4])];
         return [pen.drawLine(near.wing, 0.85), pen.drawLine(near.nostril, 1.1), ...ridgeFills];
     }
-    if (pen.detail < MIN_DETAIL.wings) {
+    if (pen.detail - 0.6 * youth < MIN_DETAIL.wings) {
         const [start, end] = [near, far].map(({ nostril }) => ({ x: nostril[0].x, y: base.y - 2.8 }));
         return [pen.drawLine(createArch(start, end, { sag: 3, exponent: 0.75 }), 0.9)];
     }
-    const hasRidge = pen.detail + turn / MIN_TURNED_YAW > MIN_DETAIL.ridge && base.y - ridge[0].y > 27;
+    const hasRidge = pen.detail + turn / MIN_TURNED_YAW > MIN_DETAIL.ridge && youth < 0.2;
     return [
         pen.drawLine([...near.nostril, base, ...reverseCurve(far.nostril)], 0.9, [0.5, 1.45, 0.7, 0.7, 0.7, 1.45, 0.5]),
         pen.drawLine(near.wing, 0.8),

@@ -1,10 +1,14 @@
 import { interpolateSpline, smoothCurve } from '../../drawing/curves';
-import { shapeHairline } from './hairline';
+import { smoothHairline } from './hairline';
 import { FOREHEAD_TOP, LIPS, MIDLINE, NOSE_RIDGE, NOSE_ROOT, selectPoints, SIDES } from './landmarks';
+import { cutLocks } from './locks';
 import { createOutline, getEnvelope, getRayPoint, moveOutward } from './rays';
-import { filterMedian, getRamp, interpolateValues, smoothSeries } from './series';
+import { createRange, filterMedian, getMedian, getRamp, interpolateValues, smoothSeries } from './series';
 import { reverseCurve } from './shapes';
 import { findSkinEdge, MAX_INSET, MAX_OUTSET } from './skinEdge';
+
+const SCALP_GAPS = createRange(0, 22, 2);
+const MAX_BALD_GAP = 9;
 
 /** The mesh ends in front of the ear, so the cheek is extended to the ear's root. */
 function createCheek({ side, root }, landmarks) {
@@ -62,6 +66,17 @@ function constrainRays({ rays, landmarks, visibleSides, yaw }, ears, lenses) {
     });
 }
 
+/** On a bald or shaved head the skin ends just short of the silhouette. This moves its edge onto the silhouette. */
+function extendOverScalp(offsets, rays, { getMask }) {
+    const gaps = rays.map(({ x, y, meshRadius, scalpShare }, index) => {
+        const radius = meshRadius + offsets[index];
+        const isOutside = (gap) => getMask(x * (radius + gap), y * (radius + gap)) < 0.5;
+        return (scalpShare === 1 ? SCALP_GAPS.find(isOutside) : null) ?? Infinity;
+    });
+    const isBald = getMedian(gaps.filter((_, index) => rays[index].y < -0.8)) < MAX_BALD_GAP;
+    return offsets.map((offset, index) => offset + (isBald && gaps[index] < Infinity ? gaps[index] : 0));
+}
+
 /** Returns the points of a clockwise curve that lie on its convex hull. */
 function removeDents(points) {
     const hull = [];
@@ -82,10 +97,11 @@ function removeDents(points) {
 export function measureSkin(face, ears, lenses) {
     const { step, landmarks } = face;
     const rays = constrainRays(face, ears, lenses);
-    const offsets = filterMedian(findSkinEdge(rays, face), Math.round(5 / step));
+    const offsets = filterMedian(extendOverScalp(findSkinEdge(rays, face), rays, face.skinMap), Math.round(5 / step));
     const jawOffsets = smoothSeries(offsets, 30 / step ** 2, true);
     const edgeRadii = rays.map(
-        (ray, index) => ray.meshRadius + interpolateValues(jawOffsets[index], offsets[index], ray.scalpShare),
+        (ray, index) =>
+            ray.meshRadius + interpolateValues(jawOffsets[index], offsets[index], ray.isProfile ? 0.3 : ray.scalpShare),
     );
 
     // Shadows and stray hair dent the cheeks and temples, which are round on every face.
@@ -109,7 +125,7 @@ export function measureSkin(face, ears, lenses) {
 
     const isScalp = rays.map((ray) => ray.scalpShare > 0);
     const [startIndex, endIndex] = [isScalp.indexOf(true) - 2, isScalp.lastIndexOf(true) + 2];
-    const hairline = shapeHairline(points.slice(startIndex, endIndex + 1), face);
+    const hairline = cutLocks(smoothHairline(points.slice(startIndex, endIndex + 1)), face);
     const smoothJaw = (part) => interpolateSpline(smoothCurve(part, 0.6), 1.6 * step);
     const contour = [
         ...smoothJaw(points.slice(0, startIndex + 1)).slice(0, -1),

@@ -4,6 +4,8 @@ import { getMean } from './series';
 /** Closer together at the ends, where an arch bends most. */
 const ARCH_SHARES = [0, 0.05, 0.16, 0.32, 0.5, 0.68, 0.84, 0.95, 1];
 
+export const createShape = (pairs) => pairs.map(([x, y]) => ({ x, y }));
+
 export const movePoint = ({ x, y }, dx, dy) => ({ x: x + dx, y: y + dy });
 
 export const getCentroid = (points) => ({ x: getMean(points.map(({ x }) => x)), y: getMean(points.map(({ y }) => y)) });

@@ -12,15 +12,20 @@ const EDGE_WEIGHT = 6;
 const MAX_EDGE = 0.16;
 /** Beyond a band of hair, even a hat of the skin's color costs this much more. */
 const MAX_BARRIER = 1.6;
+/** Most hairlines lie within this distance above the mesh, and few but a baby's lie far beyond it. */
+const TYPICAL_OUTSET = 12;
+const BALDNESS_WEIGHTS = { adult: 0.009, baby: 0.001 };
 const FORBIDDEN_COST = 1000;
 
 const getWeight = (name, { hairShare }) => interpolateValues(JAW_WEIGHTS[name], HAIRLINE_WEIGHTS[name], hairShare);
 
 /** Returns the cost of ending the skin at each step along `ray`. */
-function rateRay(ray, { patch: { getEdge }, skinMap: { getSkin, getRoughness, getMask, skinRoughness }, step }) {
-    const { meshRadius, minRadius, maxRadius, featureRadius, hairShare } = ray;
+function rateRay(ray, { patch: { getEdge }, skinMap: { getSkin, getRoughness, getMask, skinRoughness }, step, youth }) {
+    const { meshRadius, minRadius, maxRadius, featureRadius, hairShare, scalpShare } = ray;
     const skinWeight = step * getWeight('skin', ray);
     const meshWeight = getWeight('mesh', ray);
+    const baldnessWeight = interpolateValues(BALDNESS_WEIGHTS.adult, BALDNESS_WEIGHTS.baby, youth);
+    const typicalOffset = -ray.y * scalpShare * TYPICAL_OUTSET;
     const maxSkinRoughness = 1.7 * skinRoughness + 0.025;
     const costs = new Float32Array(Math.floor((MAX_INSET + MAX_OUTSET) / step) + 1).fill(FORBIDDEN_COST);
     const firstColumn = Math.ceil((minRadius - meshRadius + MAX_INSET) / step);
@@ -47,7 +52,9 @@ function rateRay(ray, { patch: { getEdge }, skinMap: { getSkin, getRoughness, ge
             barrier += step * (offset > 0 ? 0.2 : 0.1) * Math.max(roughness, hair - 0.15);
             edge = Math.min(MAX_EDGE, getEdge(x, y, ray.x, ray.y));
         }
-        costs[column] = insideCost - EDGE_WEIGHT * edge + meshWeight * offset * offset;
+        const baldness = offset > typicalOffset ? offset - typicalOffset : 0;
+        costs[column] =
+            insideCost - EDGE_WEIGHT * edge + meshWeight * offset * offset + baldnessWeight * baldness * baldness;
     }
     return costs;
 }
