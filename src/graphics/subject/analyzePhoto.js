@@ -4,8 +4,21 @@ import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
 import { flattenLayer } from '../photo/layers';
 import { findCutoutSubject, traceCutout } from './cutout';
 import { findSubject, NO_SUBJECT } from './findSubject';
-import { isLineDrawing } from './isLineDrawing';
+import { findSheetRect, isLineDrawing } from './isLineDrawing';
 import { createModelRunner } from './modelRunner';
+
+/** Resolves to the subject in the layer `photo`, or to `{ drawingRect }` if it shows a line drawing. */
+async function findContent(runner, photo, { cutout, loadCloseUp }) {
+    if (isLineDrawing(runner, photo)) {
+        return { drawingRect: photo.rect };
+    }
+    if (cutout) {
+        return findCutoutSubject(runner, photo, cutout);
+    }
+    const subject = await findSubject(runner, photo, loadCloseUp);
+    const drawingRect = subject.silhouette?.length === 1 && findSheetRect(runner, photo, subject.silhouette);
+    return drawingRect ? { drawingRect } : subject;
+}
 
 /**
  * Runs all inference for what `framing` shows of `photo`, and resolves to the analysis that `createPicture` takes. If
@@ -36,17 +49,11 @@ export async function analyzePhoto(skia, photo, { inference, framing = DEFAULT_F
         framing,
         rect,
         layers,
-        isDrawing: isLineDrawing(runner, wholePhoto),
+        drawingRect: null,
         dispose: () => layers.forEach(({ image }) => image.dispose()),
     };
-    if (analysis.isDrawing) {
-        return analysis;
-    }
     try {
-        const subject = cutout
-            ? await findCutoutSubject(runner, wholePhoto, cutout)
-            : await findSubject(runner, wholePhoto, loadCloseUp);
-        return { ...analysis, ...subject };
+        return { ...analysis, ...(await findContent(runner, wholePhoto, { cutout, loadCloseUp })) };
     } catch (error) {
         return { ...analysis, silhouette: cutout, isDistinct: cutout !== null, error };
     } finally {

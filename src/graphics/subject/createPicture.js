@@ -75,8 +75,9 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
     const prefersSubject =
         background === 'auto' ? analysis.isDistinct || maskStrokes.length > 0 : background === 'subject';
     const hasBackground = !subject || !prefersSubject;
-    const keepsFraming = hasBackground || !isCropped || hasManualCrop(analysis.framing);
-    const sourceRect = keepsFraming ? analysis.rect : getSubjectRect(subject, analysis.layers);
+    const canCrop = isCropped && background !== 'photo' && !hasManualCrop(analysis.framing);
+    const contentRect = hasBackground ? analysis.drawingRect : getSubjectRect(subject, analysis.layers);
+    const sourceRect = (canCrop && contentRect) || analysis.rect;
 
     const size = getRasterSize(sourceRect);
     const pictureRect = { x: 0, y: 0, ...size };
@@ -97,7 +98,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
             .filter((face) => hasBackground || containsFace(silhouette, face)),
         cutEdges: findCutEdges(silhouette?.flat() ?? getCorners(pictureRect), size),
         hasBackground,
-        isDrawing: analysis.isDrawing,
+        isDrawing: analysis.drawingRect !== null,
         dispose: () => [image, mask].forEach((resource) => resource?.dispose()),
     };
 }

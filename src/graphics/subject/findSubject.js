@@ -28,7 +28,7 @@ function locateSubject(runner, { coarseMask, personMasks, faces }) {
         return null;
     }
     const bounds = getBoundingRect(contours.flat());
-    const minMargin = (MIN_CLOSE_UP_SHARE * getLongEdge(rect) - getLongEdge(bounds)) / 2;
+    const minMargin = (MIN_CLOSE_UP_SHARE * getLongEdge(rect) - Math.min(bounds.width, bounds.height)) / 2;
     return intersectRects(rect, expandRect(bounds, Math.max(minMargin, CLOSE_UP_MARGIN * getLongEdge(bounds))));
 }
 

@@ -1,4 +1,4 @@
-import { getDirection, getLength, getSignedArea, resampleCurve } from '../drawing/curves';
+import { getDirection, getLength, getSignedArea, resampleCurve, smoothCurve } from '../drawing/curves';
 import { getArea } from '../photo/rects';
 import { MASK_LEVEL } from './modelRunner';
 
@@ -7,9 +7,10 @@ const MIN_SUBJECT_SHARE = 0.02;
 const MAX_SUBJECT_SHARE = 0.85;
 const MAX_DETAIL_SHARE = 0.15;
 
-const OUTLINE_POINT_COUNT = 16;
+const OUTLINE_POINT_COUNT = 48;
+const OUTLINE_SIGMA = 1.5;
 /** The turns of a convex outline add up to one full turn. Ears and legs add more. */
-const MAX_BLOB_TURNS = 1.15;
+const MAX_BLOB_TURNS = 1.08;
 
 const HAZE_SAMPLE_SIZE = { width: 64, height: 64 };
 /** Gray levels this far from both black and white are haze. */
@@ -17,7 +18,8 @@ const HAZE_MARGIN = 30;
 const MAX_HAZE_PER_SUBJECT = 0.65;
 
 function isBlob(contour) {
-    const points = resampleCurve(contour, getLength(contour, true) / OUTLINE_POINT_COUNT, true);
+    const spacing = getLength(contour, true) / OUTLINE_POINT_COUNT;
+    const points = smoothCurve(resampleCurve(contour, spacing, true), OUTLINE_SIGMA, true);
     const directions = points.map((point, index) => getDirection(point, points[(index + 1) % points.length]));
     const angles = directions.map((from, index) => {
         const to = directions[(index + 1) % directions.length];

@@ -1,4 +1,6 @@
+import { getSignedArea } from '../drawing/curves';
 import { getRasterSize } from '../page/pageSize';
+import { expandRect, getArea, getBoundingRect } from '../photo/rects';
 
 const COLOR_SAMPLE_SIZE = { width: 32, height: 32 };
 /** The distance from the image's median hue at which a pixel counts as colored, in 8-bit levels. */
@@ -15,6 +17,12 @@ const MIN_PAPER_LEVEL = 0.9;
 const MIN_PAPER_SHARE = 0.35;
 const MIN_LINE_CELL_SHARE = 0.05;
 const MAX_TONE_CELLS_PER_LINE_CELL = 0.25;
+
+/** A sheet of paper fills most of its bounding rect, also when it lies a little askew. */
+const MIN_SHEET_FILL = 0.82;
+// Shares of that rect's short edge: the table lies outside the first inset, and the sheet's rim outside the second.
+const SHEET_CENTER_INSET = 0.1;
+const SHEET_RIM_INSET = 0.015;
 
 function isColorful({ data }) {
     const hues = [];
@@ -58,9 +66,8 @@ function countCells(map) {
     return counts;
 }
 
-/** Whether `layer` shows thin dark lines on plain paper. */
-export function isLineDrawing(runner, layer) {
-    const { rect } = layer;
+/** Whether `rect` of `layer` shows thin dark lines on plain paper. */
+export function isLineDrawing(runner, layer, rect = layer.rect) {
     if (isColorful(runner.readLayer(layer, { rect, size: COLOR_SAMPLE_SIZE }))) {
         return false;
     }
@@ -68,4 +75,14 @@ export function isLineDrawing(runner, layer) {
         runner.readLayer(layer, { rect, size: getRasterSize(rect, SAMPLE_LONG_EDGE) }),
     );
     return line > MIN_LINE_CELL_SHARE * (blank + line + tone) && tone <= MAX_TONE_CELLS_PER_LINE_CELL * line;
+}
+
+/** Returns the rect of the drawing if `silhouette` is a sheet of paper with one, as on a table. Otherwise null. */
+export function findSheetRect(runner, layer, silhouette) {
+    const bounds = getBoundingRect(silhouette[0]);
+    const getInsetRect = (share) => expandRect(bounds, -share * Math.min(bounds.width, bounds.height));
+    const isRectangular = getSignedArea(silhouette[0]) >= MIN_SHEET_FILL * getArea(bounds);
+    return isRectangular && isLineDrawing(runner, layer, getInsetRect(SHEET_CENTER_INSET))
+        ? getInsetRect(SHEET_RIM_INSET)
+        : null;
 }

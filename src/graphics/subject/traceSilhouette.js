@@ -15,12 +15,14 @@ import { MASK_LEVEL } from './modelRunner';
 export const MASK_LONG_EDGE = 512;
 const POINT_SPACING = 2;
 const SIMPLIFY_TOLERANCE = 0.05;
-/** Follows a nose and lips. */
+/** Removes only the steps between pixels. */
 export const CRISP_SIGMA = 1.5;
 /** Calms fur, grass and folds. */
-const CALM_SIGMA = 5;
+const CALM_SIGMA = 6;
 /** The outline is crisp within this many face sizes of a face's center. */
 const FACE_RADIUS = 0.6;
+/** Follows a profile's nose and lips. */
+const SIGMA_PER_FACE_RADIUS = 0.035;
 const MIN_CONTOUR_AREA = 16;
 
 /** Smoothing shrinks ear tips and fingers. What it removed is smoothed too and put back, where wiggles cancel out. */
@@ -43,7 +45,9 @@ function getFaceNearness(point, faceCircles) {
 function smoothContour(contour, { width, height }, sigma, faceCircles) {
     const points = resampleCurve(contour, POINT_SPACING, true);
     const calmPoints = smoothWithoutShrinking(points, sigma);
-    const crispPoints = smoothCurve(points, CRISP_SIGMA / POINT_SPACING, true);
+    const faceSigma = Math.min(sigma, ...faceCircles.map(({ radius }) => SIGMA_PER_FACE_RADIUS * radius));
+    const crispPoints =
+        faceSigma < sigma ? smoothWithoutShrinking(points, Math.max(CRISP_SIGMA, faceSigma)) : calmPoints;
     return points.map((point, index) => {
         const { x, y } = interpolatePoints(calmPoints[index], crispPoints[index], getFaceNearness(point, faceCircles));
         return {

@@ -1,0 +1,114 @@
+// Soft gray tone, as in a grayscale coloring book. It shows form and not color: a pixel is shaded for being darker
+// than similar pixels nearby, so dark skin and black fur stay as light to color over as pale ones.
+import { getRasterSize } from '../../page/pageSize';
+import { getCorners } from '../../photo/rects';
+import { getImageSize, scaleSize } from '../pixels/renderer';
+
+const MAX_LONG_EDGE = 720;
+/** The base tone is smooth, so it is computed at this scale. */
+const BASE_SCALE = 0.5;
+const HISTOGRAM_LONG_EDGE = 96;
+// As shares of the long edge.
+const SOFTENING_SIGMA = 0.0018;
+const BASE_RADIUS = 0.09;
+
+// The shares of the shaded area that get the darkest gray, and any gray.
+const DARKEST_SHARE = 0.015;
+const SHADED_SHARE = 0.68;
+const DARKEST_GRAY = 0.5;
+/** Keeps the noise of a flat image from being stretched into shading, in 8-bit levels of relief. */
+const MIN_RELIEF_RANGE = 24;
+const JPEG_QUALITY = 80;
+
+/** Red is logarithmic lightness, in which a shadow is as deep on a dark surface as on a pale one. Green is the mask. */
+const TONE_SHADER = `
+uniform shader photo;
+uniform shader mask;
+uniform float hasBackground;
+
+half4 main(float2 point) {
+    float lightness = dot(photo.eval(point).rgb, float3(0.4, 0.5, 0.1));
+    return half4(log(1 + 24 * lightness) / log(25.0), max(hasBackground, mask.eval(point).r), 0, 1);
+}`;
+
+/** The mean of the similar tones in a disk, sampled along a golden-angle spiral. */
+const BASE_SHADER = `
+uniform shader tones;
+uniform float radius;
+const int SAMPLE_COUNT = 24;
+const float GOLDEN_ANGLE = 2.39996;
+const float SIMILAR_TONE_RANGE = 0.25;
+
+half4 main(float2 point) {
+    float tone = tones.eval(point).r;
+    float2 total = float2(tone, 1);
+    for (int index = 1; index <= SAMPLE_COUNT; index++) {
+        float angle = GOLDEN_ANGLE * float(index);
+        float reach = radius * sqrt(float(index) / float(SAMPLE_COUNT));
+        float2 neighbor = tones.eval(point + reach * float2(cos(angle), sin(angle))).rg;
+        float difference = (neighbor.r - tone) / SIMILAR_TONE_RANGE;
+        total += neighbor.g * exp(-difference * difference) * float2(neighbor.r, 1);
+    }
+    return half4(total.x / total.y, 0, 0, 1);
+}`;
+
+/** Relief is the tone without most of its base. The rest of the base keeps hair darker than a face. */
+const RELIEF_SHADER = `
+uniform shader tones;
+uniform shader bases;
+const float KEPT_BASE_SHARE = 0.18;
+
+half4 main(float2 point) {
+    float2 tone = tones.eval(point).rg;
+    float base = bases.eval(point).r;
+    return half4(0.5 + 1.5 * (tone.r - base + KEPT_BASE_SHARE * (base - 0.5)), tone.g, 0, 1);
+}`;
+
+const GRAY_SHADER = `
+uniform shader relief;
+uniform float darkestRelief;
+uniform float whiteRelief;
+
+half4 main(float2 point) {
+    float depth = saturate((whiteRelief - relief.eval(point).r) / (whiteRelief - darkestRelief));
+    return half4(half3(mix(1, ${DARKEST_GRAY}, depth)), 1);
+}`;
+
+/** Returns the levels of the red channel below which `shares` of the masked pixels lie. */
+function findPercentiles({ data }, shares) {
+    const levels = [];
+    for (let offset = 0; offset < data.length; offset += 4) {
+        if (data[offset + 1] === 255) {
+            levels.push(data[offset]);
+        }
+    }
+    const sortedLevels = Uint8Array.from(levels).sort();
+    return shares.map((share) => sortedLevels[Math.floor(share * levels.length)] ?? 0);
+}
+
+/** Returns the `shading` of a Drawing of `picture`: over its subject, or over all of it if it has a background. */
+export function createShading(skia, picture, renderer) {
+    const { image, mask, silhouette, hasBackground } = picture;
+    const imageSize = getImageSize(image);
+    const longEdge = Math.min(MAX_LONG_EDGE, Math.max(imageSize.width, imageSize.height));
+    const size = getRasterSize(imageSize, longEdge);
+
+    const toneOptions = { size, uniforms: [hasBackground ? 1 : 0], isInterpolated: true };
+    const sharpTones = renderer.runShader(TONE_SHADER, [image, mask ?? image], toneOptions);
+    const tones = renderer.blurImage(sharpTones, SOFTENING_SIGMA * longEdge);
+    const baseOptions = { size: scaleSize(size, BASE_SCALE), uniforms: [BASE_RADIUS * BASE_SCALE * longEdge] };
+    const bases = renderer.blurImage(renderer.runShader(BASE_SHADER, [tones], baseOptions), 1);
+    const relief = renderer.runShader(RELIEF_SHADER, [tones, bases], { isInterpolated: true });
+
+    const reliefMap = renderer.readPixelMap(renderer.resizeImage(relief, getRasterSize(size, HISTOGRAM_LONG_EDGE)));
+    const [darkest, white] = findPercentiles(reliefMap, [DARKEST_SHARE, SHADED_SHARE]);
+    const uniforms = [Math.min(darkest, white - MIN_RELIEF_RANGE) / 255, white / 255];
+    const grays = renderer.runShader(GRAY_SHADER, [relief], { uniforms });
+
+    const rect = { x: 0, y: 0, width: picture.width, height: picture.height };
+    return {
+        jpeg: grays.encodeToBase64(skia.ImageFormat.JPEG, JPEG_QUALITY),
+        rect,
+        clipContours: hasBackground ? [getCorners(rect)] : silhouette,
+    };
+}
