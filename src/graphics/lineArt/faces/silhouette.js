@@ -1,4 +1,5 @@
-import { getLength, resampleCurve } from '../../drawing/curves';
+import { getBounds, getLength, resampleCurve } from '../../drawing/curves';
+import { insetBounds } from '../../drawing/rectangles';
 import { getDepth, moveOutward } from './rays';
 import { getRamp } from './series';
 import { findNearestIndex } from './shapes';
@@ -13,48 +14,48 @@ function getTolerance({ x, y }, { space, profileDirection }) {
     return TOLERANCE[zone] + (2 * OUTSET) / space.scale;
 }
 
+/** Only where the picture's edge cuts the subject does its silhouette run exactly level or upright. */
+function isOnCutEdge(contour, index) {
+    const neighbors = [contour[(index || contour.length) - 1], contour[(index + 1) % contour.length]];
+    return neighbors.some(({ x, y }) => x === contour[index].x || y === contour[index].y);
+}
+
 /** Returns the points of `contour`, closer together near the head, each with the `pull` (0-1) of the head on it. */
 function sampleContour(contour, portrait) {
     const { space, head } = portrait;
-    const reach = (Math.max(...head.radii) + 2 * TOLERANCE.profile) * space.scale;
-    return contour.flatMap((start, index) => {
-        const end = contour[(index + 1) % contour.length];
-        const previous = contour[(index || contour.length) - 1];
-        const isOnEdge = (other) => start.x === other.x || start.y === other.y;
-        if (
-            Math.abs(start.x - space.origin.x) > reach ||
-            Math.abs(start.y - space.origin.y) > reach ||
-            isOnEdge(end) ||
-            isOnEdge(previous)
-        ) {
-            return { point: start, pull: 0 };
+    const { left, top, right, bottom } = insetBounds(getBounds(portrait.contour), -2 * TOLERANCE.profile * space.scale);
+    const samples = [];
+    for (let index = 0; index < contour.length; index += 1) {
+        const start = contour[index];
+        if (start.x < left || start.x > right || start.y < top || start.y > bottom || isOnCutEdge(contour, index)) {
+            samples.push({ point: start, pull: 0 });
+            continue;
         }
-        return resampleCurve([start, end], 3 * space.scale)
-            .slice(0, -1)
-            .map((point) => {
-                const local = space.fromPicture(point);
-                const gap = -getDepth(head, local);
-                const tolerance = getTolerance(local, portrait);
-                return {
-                    point,
-                    local,
-                    gap,
-                    pull: getRamp(gap, 1.6 * tolerance, tolerance),
-                    isTouching: gap < 0.6 * tolerance,
-                };
-            });
-    });
+        for (const point of resampleCurve([start, contour[(index + 1) % contour.length]], 3 * space.scale).slice(
+            0,
+            -1,
+        )) {
+            const local = space.fromPicture(point);
+            const gap = -getDepth(head, local);
+            const tolerance = getTolerance(local, portrait);
+            const pull = getRamp(gap, 1.6 * tolerance, tolerance);
+            samples.push({ point, local, gap, pull, isTouching: gap < 0.6 * tolerance });
+        }
+    }
+    return samples;
 }
 
 /** Splits `samples` wherever the result of `getKey` changes. */
 function splitIntoRuns(samples, getKey) {
     const runs = [];
-    samples.forEach((sample, index) => {
-        if (index === 0 || getKey(sample) !== getKey(samples[index - 1])) {
-            runs.push([]);
+    let startIndex = 0;
+    const keys = samples.map(getKey);
+    for (let index = 1; index <= samples.length; index += 1) {
+        if (keys[index] !== keys[startIndex]) {
+            runs.push(samples.slice(startIndex, index));
+            startIndex = index;
         }
-        runs[runs.length - 1].push(sample);
-    });
+    }
     return runs;
 }
 
