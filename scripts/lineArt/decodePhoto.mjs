@@ -2,7 +2,9 @@ import decodeHeic from 'heic-decode';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { RASTER_LONG_EDGE } from '../../src/graphics/page/pageSize.js';
+import { FULL_CROP } from '../../src/utilities/create/framing.js';
 import { isPhotoTooLarge, MAX_PHOTO_MEGAPIXELS } from '../../src/utilities/create/photoLimits.js';
+import { getPixelRect } from '../../src/utilities/photoDecoding.js';
 
 const INPUT_OPTIONS = { limitInputPixels: false, failOn: 'error' };
 
@@ -20,28 +22,33 @@ async function openHeic(bytes) {
     return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
-async function readPixels(bytes, compression) {
-    const photo = compression === 'hevc' ? await openHeic(bytes) : sharp(bytes, INPUT_OPTIONS).autoOrient();
-    return photo
-        .resize(RASTER_LONG_EDGE, RASTER_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
+async function decodeCrop({ Skia, AlphaType, ColorType }, photo, { x, y, width, height }, longEdge) {
+    const { data, info } = await photo
+        .clone()
+        .extract({ left: x, top: y, width, height })
+        .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
         .toColorspace('srgb')
         .ensureAlpha()
         .raw()
         .toBuffer({ resolveWithObject: true });
-}
-
-/**
- * Does what the platform's decoder does on a phone: returns the file at `filePath` as an upright SkImage of at most
- * the page size. The size limit is checked before any pixel is decoded.
- */
-export async function decodePhoto({ Skia, AlphaType, ColorType }, filePath) {
-    const bytes = await readFile(filePath);
-    const { width, height, compression } = await explainFailure(() => sharp(bytes, INPUT_OPTIONS).metadata());
-    if (isPhotoTooLarge({ width, height })) {
-        throw new Error(`${width}x${height} pixels exceed the limit of ${MAX_PHOTO_MEGAPIXELS} megapixels`);
-    }
-    const { data, info } = await explainFailure(() => readPixels(bytes, compression));
     const pixelFormat = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
     const imageInfo = { width: info.width, height: info.height, ...pixelFormat };
     return Skia.Image.MakeImage(imageInfo, Skia.Data.fromBytes(data), 4 * info.width);
+}
+
+/**
+ * Does what the platform's decoder does on a phone: returns the file at `filePath` as an upright photo,
+ * `{ image, decodeCrop }`. The size limit is checked before any pixel is decoded.
+ */
+export async function decodePhoto(skia, filePath) {
+    const bytes = await readFile(filePath);
+    const { autoOrient: size, compression } = await explainFailure(() => sharp(bytes, INPUT_OPTIONS).metadata());
+    if (isPhotoTooLarge(size)) {
+        throw new Error(`${size.width}x${size.height} pixels exceed the limit of ${MAX_PHOTO_MEGAPIXELS} megapixels`);
+    }
+    return explainFailure(async () => {
+        const source = compression === 'hevc' ? await openHeic(bytes) : sharp(bytes, INPUT_OPTIONS).autoOrient();
+        const decodeSourceCrop = (crop, longEdge) => decodeCrop(skia, source, getPixelRect(crop, size), longEdge);
+        return { image: await decodeSourceCrop(FULL_CROP, RASTER_LONG_EDGE), decodeCrop: decodeSourceCrop };
+    });
 }

@@ -1,44 +1,62 @@
-import { getRasterSize } from '../page/pageSize';
+import { fitSilhouette, measureFaces } from './faces';
+import { collectLines } from './lines/collectLines';
+import { weighLines } from './lines/weighLines';
 import { mergeRegions } from './outlines/mergeRegions';
 import { traceArcs } from './outlines/traceArcs';
-import { detectEdges } from './pixels/detectEdges';
-import { detectRidges } from './pixels/detectRidges';
+import { detectLines } from './pixels/detectLines';
 import { measureEdgeRatio } from './pixels/edgeRatio';
-import { computeFlowField } from './pixels/flowField';
 import { blurPlanes } from './pixels/gaussianBlur';
 import { convertToPlanes } from './pixels/grayscale';
-import { rateInk } from './pixels/rateInk';
+import { measureTexture } from './pixels/measureTexture';
+import { readRegionMaps } from './pixels/regionMaps';
 import { getImageSize } from './pixels/renderer';
+import { renderMask } from './pixels/renderMask';
 import { resizePhoto } from './pixels/resizePhoto';
-import { measureSurroundings } from './pixels/surroundings';
-import { findBasins } from './pixels/watershed';
+import { findHair } from './strands/findHair';
+import { measureDrawing } from './tracing';
 
-// A stage takes the results of all earlier stages and a renderer, and returns its own results by name.
+// A stage takes the results of all earlier stages and a renderer, and returns its own results by name. A result whose
+// name ends in `Map` is a pixel map, `{ width, height, data }`; the file that makes it names its channels.
 
-/** Run once per photo, starting from `{ image }`. */
-export const PHOTO_STAGES = [
-    ({ image }, renderer) => ({ photo: resizePhoto(renderer, image), pageSize: getRasterSize(getImageSize(image)) }),
-    ({ photo }, renderer) => ({ edgeRatio: measureEdgeRatio(renderer, photo) }),
-    ({ photo }, renderer) => ({ planes: convertToPlanes(renderer, photo) }),
-    ({ planes }, renderer) => ({ flowField: computeFlowField(renderer, planes.outline) }),
+/** At the coarse scale a shadow's edge looks sharp, so a step in lightness counts for less. */
+const COARSE_STEP_WEIGHT = 0.7;
+
+const FIRST_STAGES = [
+    ({ picture }, renderer) => resizePhoto(renderer, picture.image),
+    ({ largePhoto }, renderer) => ({ edgeRatio: measureEdgeRatio(renderer, largePhoto) }),
 ];
 
-/** Run once per value of `blur`. */
-export const BLUR_STAGES = [
-    ({ planes, blur }, renderer) => ({ blurred: blurPlanes(renderer, planes, blur) }),
-    ({ blurred, flowField }, renderer) => ({ edges: detectEdges(renderer, blurred.outline, flowField) }),
-    ({ edges, blurred, flowField }, renderer) => ({
-        cornerMap: findBasins(renderer, edges),
-        edgeMap: renderer.readPixelMap(edges),
-        colorMap: renderer.readPixelMap(blurred.outline),
-        textureMap: renderer.readPixelMap(flowField.texture),
+/** All that a photo of a line drawing needs. */
+const DRAWING_STAGES = [...FIRST_STAGES, ({ picture }, renderer) => ({ tracing: measureDrawing(picture, renderer) })];
+
+const PHOTO_STAGES = [
+    ...FIRST_STAGES,
+    ({ picture }, renderer) => ({ portraits: measureFaces(picture, renderer) }),
+    ({ picture, portraits }) => ({ silhouette: picture.silhouette && fitSilhouette(picture.silhouette, portraits) }),
+    (results, renderer) => ({ mask: renderMask(renderer, results, getImageSize(results.photo)) }),
+    ({ photo, mask }, renderer) => ({ planes: convertToPlanes(renderer, photo, mask) }),
+    ({ planes }, renderer) => ({ textureMap: measureTexture(renderer, planes) }),
+];
+
+const BLUR_STAGES = [
+    ({ planes, blur }, renderer) => blurPlanes(renderer, planes, blur),
+    ({ blurredPlanes, mask }, renderer) => ({ fine: detectLines(renderer, blurredPlanes, mask, 1) }),
+    ({ coarsePlanes, mask }, renderer) => ({ coarse: detectLines(renderer, coarsePlanes, mask, COARSE_STEP_WEIGHT) }),
+    (results, renderer) => ({
+        fineMap: renderer.readPixelMap(results.fine.lines),
+        coarseMap: renderer.readPixelMap(results.coarse.lines),
+        ...readRegionMaps(renderer, results),
     }),
     ({ cornerMap }) => ({ arcs: traceArcs(cornerMap) }),
-    ({ arcs, edgeMap, colorMap, textureMap }) => ({ merges: mergeRegions(arcs, { edgeMap, colorMap, textureMap }) }),
-    ({ blurred, flowField }, renderer) => ({ ridges: detectRidges(renderer, blurred, flowField.ridgeFlow) }),
-    ({ blurred }, renderer) => ({ surroundings: measureSurroundings(renderer, blurred) }),
-    ({ blurred, ridges, surroundings }, renderer) => ({
-        surroundingsMap: renderer.readPixelMap(surroundings),
-        inkRatings: rateInk(renderer, blurred.surround, ridges, surroundings),
-    }),
+    (results) => ({ merges: mergeRegions(results.arcs, results) }),
+    (results) => ({ tracedLines: collectLines(results) }),
+    (results) => ({ hair: findHair(results) }),
+    (results) => ({ candidates: weighLines(results) }),
 ];
+
+/** `pictureStages` run once, starting from `{ picture }`. `blurStages` follow them, once per value of `blur`. */
+export function getStages({ isDrawing }) {
+    return isDrawing
+        ? { pictureStages: DRAWING_STAGES, blurStages: [] }
+        : { pictureStages: PHOTO_STAGES, blurStages: BLUR_STAGES };
+}

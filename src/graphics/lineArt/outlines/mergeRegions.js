@@ -1,25 +1,40 @@
 import FlatQueue from 'flatqueue';
-import { computeCriterionCost, MERGE_CRITERIA } from './mergeCriteria';
-import { buildBoundaries, copyBoundaries, removeBoundary } from './regionGraph';
-import { computeVotedCost, getVote } from './votes';
+import { compareMaterials } from './materials';
+import { buildBoundaries, removeBoundary } from './regionGraph';
 
-/** A boundary is queued again when its cost has grown by more than this since it was queued. */
-const REQUEUE_MARGIN = 0.002;
-/** Merges below this level are plain under any criterion. They take thousands of basins down to hundreds. */
-const UNDISPUTED_LEVEL = 0.025;
+const { abs, min } = Math;
 
-/** Removes `boundaries`, cheapest first, until the cost passes `maxLevel`. Returns the merges as `{ level, boundary }`. */
-function mergeByCost(boundaries, computeCost, maxLevel = Infinity) {
+/** The difference that two regions of one material count as, so that a clear line between them still has a cost. */
+const BASE_DIFFERENCE = 0.25;
+/** The difference in grain, in bytes, of two plainly different materials. */
+const DISTINCT_GRAIN = 100;
+/** In pixels of the region maps. A larger region is no more likely to be a part, and a narrower one is hard to color. */
+const LARGE_AREA = 3500;
+const MIN_WIDTH = 5;
+/** Boundaries below this level are noise, even on a page that has no others. */
+export const NOISE_LEVEL = 0.02;
+
+/** Returns how much the picture would lose without `boundary`. */
+function computeCost({ first, second, length, strongLength }) {
+    const areaShare = min(first.area, second.area, LARGE_AREA) / LARGE_AREA;
+    const widthShare = min(1, (2 * min(first.area / first.perimeter, second.area / second.perimeter)) / MIN_WIDTH);
+    const difference = compareMaterials(first, second) + (areaShare * abs(first.grain - second.grain)) / DISTINCT_GRAIN;
+    return (
+        (strongLength / length) ** 1.5 * (BASE_DIFFERENCE + difference) * areaShare ** 0.45 * widthShare * widthShare
+    );
+}
+
+/**
+ * Merges the basins, cheapest boundary first, and returns the merges as `{ level, length, arcs }` from last to first.
+ * The arcs of all merges above any level form closed regions.
+ */
+export function mergeRegions(arcs, pixelMaps) {
     const queue = new FlatQueue();
-    function enqueueBoundary(boundary, cost = computeCost(boundary)) {
-        if (cost <= maxLevel) {
-            queue.push(boundary, cost);
-        }
-    }
-    boundaries.forEach((boundary) => enqueueBoundary(boundary));
+    const enqueueBoundary = (boundary) => queue.push(boundary, computeCost(boundary));
+    buildBoundaries(arcs, pixelMaps).forEach(enqueueBoundary);
 
     const merges = [];
-    let level = 0;
+    let level = NOISE_LEVEL;
     while (queue.length > 0) {
         const queuedCost = queue.peekValue();
         const boundary = queue.pop();
@@ -27,42 +42,17 @@ function mergeByCost(boundaries, computeCost, maxLevel = Infinity) {
             continue;
         }
         const cost = computeCost(boundary);
-        if (cost > queuedCost + REQUEUE_MARGIN) {
-            enqueueBoundary(boundary, cost);
+        if (cost > queuedCost + NOISE_LEVEL / 10) {
+            queue.push(boundary, cost);
             continue;
         }
         level = Math.max(level, cost);
-        merges.push({ level, boundary });
-        removeBoundary(boundary, enqueueBoundary);
+        const region = removeBoundary(boundary, enqueueBoundary);
+        if (level > NOISE_LEVEL) {
+            merges.push({ level, length: boundary.length, arcs: boundary.parts });
+            // The region's color has changed, which can make any of its boundaries cheaper than it is queued as.
+            region.boundaries.forEach(enqueueBoundary);
+        }
     }
-    return merges;
-}
-
-/** Each criterion merges a copy of `boundaries`, and votes for an original by the level at which it removed it. */
-function castVotes(boundaries, criteria) {
-    criteria.forEach((criterion) => {
-        const merges = mergeByCost(copyBoundaries(boundaries), (copy) => computeCriterionCost(copy, criterion));
-        merges.forEach(({ level, boundary }) => {
-            const vote = getVote(level) / criteria.length;
-            boundary.parts.forEach((original) => (original.voteSum += vote * original.length));
-        });
-    });
-}
-
-/**
- * Merges all basins into one region, and returns the disputed merges as `{ level, length, arcs }` from last to first.
- * The arcs of all merges above any level form closed regions.
- */
-export function mergeRegions(arcs, pixelMaps) {
-    const basinBoundaries = buildBoundaries(arcs, pixelMaps);
-    mergeByCost(
-        basinBoundaries,
-        (boundary) => computeCriterionCost(boundary, MERGE_CRITERIA.material),
-        UNDISPUTED_LEVEL,
-    );
-    const boundaries = basinBoundaries.filter((boundary) => !boundary.isRemoved);
-    castVotes(boundaries, Object.values(MERGE_CRITERIA));
-    return mergeByCost(boundaries, computeVotedCost)
-        .map(({ level, boundary }) => ({ level, length: boundary.length, arcs: boundary.parts }))
-        .reverse();
+    return merges.reverse();
 }

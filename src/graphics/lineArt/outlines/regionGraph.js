@@ -8,8 +8,6 @@ function createBoundary(first, second) {
         second,
         length: 0,
         strongLength: 0,
-        visibleLength: 0,
-        voteSum: 0,
         parts: [],
         isRemoved: false,
     };
@@ -21,19 +19,18 @@ function createBoundary(first, second) {
 function extendBoundary(boundary, addition, parts) {
     boundary.length += addition.length;
     boundary.strongLength += addition.strongLength;
-    boundary.visibleLength += addition.visibleLength;
-    boundary.voteSum += addition.voteSum;
     boundary.parts = boundary.parts.concat(parts);
     return boundary;
 }
 
 /** Returns one boundary per pair of adjacent basins, with arcs as its parts. */
-export function buildBoundaries(arcs, { edgeMap, colorMap, textureMap }) {
+export function buildBoundaries(arcs, pixelMaps) {
+    const { cornerMap, planeMap, grainMap, maskMap } = pixelMaps;
     const regionsByBasin = new Map();
     const boundaries = [];
 
     function addToRegion(basin, area, length) {
-        if (basin === OUTSIDE) {
+        if (basin === OUTSIDE || maskMap.data[4 * basin] < 128) {
             return null;
         }
         let region = regionsByBasin.get(basin);
@@ -41,11 +38,10 @@ export function buildBoundaries(arcs, { edgeMap, colorMap, textureMap }) {
             region = {
                 area: 0,
                 perimeter: 0,
-                frameLength: 0,
-                lightness: colorMap.data[4 * basin],
-                redness: colorMap.data[4 * basin + 1] - 128,
-                yellowness: colorMap.data[4 * basin + 2] - 128,
-                texture: textureMap.data[4 * basin + 2],
+                lightness: planeMap.data[4 * basin],
+                redness: planeMap.data[4 * basin + 1] - 128,
+                yellowness: planeMap.data[4 * basin + 2] - 128,
+                grain: grainMap.data[4 * basin + 1],
                 boundaries: new Map(),
             };
             regionsByBasin.set(basin, region);
@@ -60,7 +56,6 @@ export function buildBoundaries(arcs, { edgeMap, colorMap, textureMap }) {
         const first = addToRegion(arc.leftBasin, -arc.signedArea, length);
         const second = addToRegion(arc.rightBasin, arc.signedArea, length);
         if (!first || !second) {
-            (first ?? second).frameLength += length;
             return;
         }
         let boundary = first.boundaries.get(second);
@@ -68,28 +63,12 @@ export function buildBoundaries(arcs, { edgeMap, colorMap, textureMap }) {
             boundary = createBoundary(first, second);
             boundaries.push(boundary);
         }
-        const { strength, visibility } = measureArc(arc, edgeMap);
+        const strength = measureArc(arc, cornerMap.width, pixelMaps);
         boundary.length += length;
         boundary.strongLength += length * strength;
-        boundary.visibleLength += length * visibility;
         boundary.parts.push(arc);
     });
     return boundaries;
-}
-
-/** Copies `boundaries` and their regions. Each copy has its original as its only part. */
-export function copyBoundaries(boundaries) {
-    const copiesByRegion = new Map();
-    function copyRegion(region) {
-        if (!copiesByRegion.has(region)) {
-            copiesByRegion.set(region, { ...region, boundaries: new Map() });
-        }
-        return copiesByRegion.get(region);
-    }
-    return boundaries.map((original) => {
-        const copy = createBoundary(copyRegion(original.first), copyRegion(original.second));
-        return extendBoundary(copy, original, [original]);
-    });
 }
 
 /** Joins the two regions of `boundary` and calls `onChange` with each boundary that the joined region takes over. */
@@ -103,12 +82,11 @@ export function removeBoundary(boundary, onChange) {
 
     target.area += source.area;
     target.perimeter += source.perimeter - 2 * boundary.length;
-    target.frameLength += source.frameLength;
     const share = source.area / target.area;
     target.lightness += share * (source.lightness - target.lightness);
     target.redness += share * (source.redness - target.redness);
     target.yellowness += share * (source.yellowness - target.yellowness);
-    target.texture += share * (source.texture - target.texture);
+    target.grain += share * (source.grain - target.grain);
 
     source.boundaries.forEach((moved, neighbor) => {
         neighbor.boundaries.delete(source);
@@ -124,4 +102,5 @@ export function removeBoundary(boundary, onChange) {
         }
         onChange(existing ?? moved);
     });
+    return target;
 }

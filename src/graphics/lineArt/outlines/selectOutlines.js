@@ -1,35 +1,85 @@
-import { findIslandArcs } from './findIslandArcs';
+import { resampleCurve, smoothCurve } from '../../drawing/curves';
+import { getSidePoints, POINT_SPACING } from '../lines/line';
+import { linkLines } from '../lines/linkLines';
+import { sampleColor } from '../sampleMaps';
+import { compareMaterials } from './materials';
+import { NOISE_LEVEL } from './mergeRegions';
+import { removeDetours } from './removeDetours';
 
-/** The merge level above which a boundary is drawn at simplicity 0, and its growth per unit of simplicity. */
-const BASE_LEVEL = 0.16;
-const LEVEL_GROWTH = 1.4;
-/** The outline length of a typical page, in boundary steps, and its decline per unit of simplicity. */
-const BASE_LENGTH = 6000;
-const LENGTH_DECLINE = 1.5;
-/** How far the level moves toward the typical length: a busy photo loses lines and a faint one gains some. */
-const LENGTH_WEIGHT = 0.3;
-/** Boundaries below this level are noise, even on a page that has no others. */
-const MIN_LEVEL = 0.03;
-/** Outlines this far above the cut are major, and are drawn bolder. */
-const MAJOR_LEVEL_RATIO = 1.5;
+/**
+ * `level` is the merge level above which a boundary is drawn at Standard, and `contrast` is the difference of materials
+ * that a stretch of it needs where no traced line confirms it. A whole photo has no silhouette to hold its fills.
+ */
+const SUBJECT_LIMITS = { level: 0.3, contrast: 0.55 };
+const PHOTO_LIMITS = { level: 0.18, contrast: 0.15 };
+/** The outline length of a typical page, in boundary steps. The level moves toward it by LENGTH_WEIGHT. */
+const TYPICAL_LENGTH = 1400;
+const LENGTH_WEIGHT = 0.15;
+/** The summed lack of contrast that a stretch may have, so that short gaps always close. */
+const GAP_ALLOWANCE = 2.5;
 
-function findLevelForLength(merges, length) {
-    let remainingLength = length;
-    const lastMerge = merges.find((merge) => (remainingLength -= merge.length) < 0);
-    return Math.max(MIN_LEVEL, lastMerge?.level ?? 0);
+function selectArcs(merges, level) {
+    let remainingLength = TYPICAL_LENGTH;
+    const typicalLevel = merges.find(({ length }) => (remainingLength -= length) < 0)?.level ?? NOISE_LEVEL;
+    const cutLevel = level * (typicalLevel / level) ** LENGTH_WEIGHT;
+    return merges.filter((merge) => merge.level > cutLevel).flatMap(({ arcs }) => arcs);
 }
 
-/** Cuts the merge hierarchy and returns `{ majorArcs, minorArcs }`. A higher `simplicity` only ever removes arcs. */
-export function selectOutlines(merges, size, simplicity) {
-    const fixedLevel = BASE_LEVEL * LEVEL_GROWTH ** simplicity;
-    const lengthLevel = findLevelForLength(merges, BASE_LENGTH / LENGTH_DECLINE ** simplicity);
-    const cutLevel = fixedLevel * (lengthLevel / fixedLevel) ** LENGTH_WEIGHT;
+/** Returns a flag for each corner of the corner map that is on or next to one of `arcs`. */
+function markCorners(arcs, { width, height }) {
+    const isMarked = new Uint8Array(width * height);
+    arcs.forEach(({ corners }) =>
+        corners.forEach((center) => {
+            for (let corner = center - width; corner <= center + width; corner += width) {
+                isMarked[corner - 1] = isMarked[corner] = isMarked[corner + 1] = 1;
+            }
+        }),
+    );
+    return isMarked;
+}
 
-    const getArcsBetween = (lowLevel, highLevel) =>
-        merges.filter(({ level }) => level > lowLevel && level <= highLevel).flatMap((merge) => merge.arcs);
-    const majorArcs = getArcsBetween(MAJOR_LEVEL_RATIO * cutLevel, Infinity);
-    const minorArcs = getArcsBetween(cutLevel, MAJOR_LEVEL_RATIO * cutLevel);
-    const islandArcs = findIslandArcs(majorArcs.concat(minorArcs), size);
-    const isKept = (arc) => !islandArcs.has(arc);
-    return { majorArcs: majorArcs.filter(isKept), minorArcs: minorArcs.filter(isKept) };
+/** At a junction, the two arcs that turn least continue each other. */
+const getTurnCost = (first, second) =>
+    first.direction.x * second.direction.x + first.direction.y * second.direction.y - 1;
+
+/**
+ * Cuts the merge hierarchy. Returns the outlines between the remaining regions as `lines`, with two tests of any line:
+ * `getOverlap` is its share that lies on an outline, and `isVisible` tells whether it separates two materials.
+ */
+export function selectOutlines(results, { scoreFactor }) {
+    const { picture, merges, cornerMap, planeMap, fineMap: size } = results;
+    const limits = picture.hasBackground ? PHOTO_LIMITS : SUBJECT_LIMITS;
+    const arcs = selectArcs(merges, limits.level * Math.sqrt(scoreFactor));
+    const isMarked = markCorners(arcs, cornerMap);
+    const stride = cornerMap.width;
+    const [scaleX, scaleY] = [size.width / planeMap.width, size.height / planeMap.height];
+
+    const pieces = arcs.map(({ corners }) =>
+        corners
+            .filter((_, index) => index % 2 === 0 || index === corners.length - 1)
+            .map((corner) => ({ x: (corner % stride) * scaleX, y: Math.floor(corner / stride) * scaleY, salience: 1 })),
+    );
+    const lines = linkLines(pieces, { size, maxGap: 1, getCost: getTurnCost })
+        .sort((first, second) => second.length - first.length)
+        .map((line) => smoothCurve(resampleCurve(removeDetours(line), POINT_SPACING), 1.5))
+        .map((points) => points.map(({ x, y }) => ({ x, y, salience: 1 })));
+
+    function getOverlap(line) {
+        let markedCount = 0;
+        for (let index = 0; index < line.length; index += 1) {
+            const { x, y } = line[index];
+            markedCount += isMarked[((y / scaleY + 0.5) | 0) * stride + ((x / scaleX + 0.5) | 0)] ?? 0;
+        }
+        return markedCount / line.length;
+    }
+
+    function isVisible(line) {
+        const contrastSum = line.reduce((sum, _, index) => {
+            const [left, right] = getSidePoints(line, index, 6);
+            return sum + Math.min(1, compareMaterials(sampleColor(results, left), sampleColor(results, right)));
+        }, 0);
+        return contrastSum + GAP_ALLOWANCE > limits.contrast * line.length;
+    }
+
+    return { lines, getOverlap, isVisible };
 }

@@ -31,7 +31,6 @@ export function scaleSize({ width, height }, scale) {
 /** Runs image passes on the GPU. The renderer owns the images that it returns, until `releaseImages()`. */
 export function createRenderer(skia) {
     const { Skia, AlphaType, BlendMode, ClipOp, ColorType, FilterMode, MipmapMode, TileMode } = skia;
-    const { PaintStyle, StrokeCap, StrokeJoin } = skia;
     const images = [];
     const createRect = ({ width, height }) => Skia.XYWHRect(0, 0, width, height);
 
@@ -73,22 +72,6 @@ export function createRenderer(skia) {
         });
     }
 
-    /** Draws SVG `pathData` in white on black. `scale` applies to the path and to `strokeWidth`. */
-    function strokePath(pathData, { size, scale, strokeWidth }) {
-        return renderImage(size, (canvas, paint) => {
-            const path = Skia.Path.MakeFromSVGString(pathData);
-            paint.setColor(Skia.Color('white'));
-            paint.setStyle(PaintStyle.Stroke);
-            paint.setStrokeWidth(strokeWidth);
-            paint.setStrokeCap(StrokeCap.Round);
-            paint.setStrokeJoin(StrokeJoin.Round);
-            canvas.clear(Skia.Color('black'));
-            canvas.scale(scale, scale);
-            canvas.drawPath(path, paint);
-            path.dispose();
-        });
-    }
-
     function createInputShader(image, size, filterMode) {
         const matrix = Skia.Matrix().scale(size.width / image.width(), size.height / image.height());
         return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None, matrix);
@@ -108,6 +91,8 @@ export function createRenderer(skia) {
 
     /** Returns a pixel map: `{ width, height, data }` with four bytes (RGBA) per pixel. */
     function readPixelMap(image) {
+        // Submits the pending passes and makes their GPU context current; an on-screen canvas may have drawn since.
+        getSurface(skia).flush();
         const size = getImageSize(image);
         const data = image.readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul });
         // Every pass is opaque. A GPU that refused its work, as on iOS in the background, leaves transparent pixels.
@@ -125,7 +110,6 @@ export function createRenderer(skia) {
         runShader,
         readPixelMap,
         blurImage,
-        strokePath,
         releaseImages: () => images.splice(0).forEach((image) => image.dispose()),
     };
 }

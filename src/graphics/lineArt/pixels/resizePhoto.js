@@ -1,13 +1,17 @@
 import { getImageSize, scaleSize } from './renderer';
 
-/** The long edge at which details are found. Eyes in a half-length portrait need this much. */
-const DETAIL_LONG_EDGE = 960;
+/** Lengths in the later stages are working pixels, of which the picture's long edge has this many. */
+const WORKING_LONG_EDGE = 640;
 /** Enlarging a photo further only makes its edges look out of focus. */
 const MAX_ENLARGEMENT = 2;
+/** Bilinear sampling aliases below half size, so the photo is first reduced to this multiple of the working size. */
+const INTERMEDIATE_SCALE = 1.5;
 
-/** Returns the opaque photo at the detail size. `image` comes from framePhoto, so it is too small to alias. */
+/** Returns `photo` at the working size, and the `largePhoto` that it was reduced from. */
 export function resizePhoto(renderer, image) {
     const size = getImageSize(image);
-    const scale = Math.min(MAX_ENLARGEMENT, DETAIL_LONG_EDGE / Math.max(size.width, size.height));
-    return renderer.resizeImage(image, scaleSize(size, scale));
+    const scale = Math.min(MAX_ENLARGEMENT, WORKING_LONG_EDGE / Math.max(size.width, size.height));
+    const largeScale = Math.min(MAX_ENLARGEMENT, INTERMEDIATE_SCALE * scale);
+    const largePhoto = renderer.resizeImage(image, scaleSize(size, largeScale));
+    return { largePhoto, photo: renderer.resizeImage(largePhoto, scaleSize(size, scale)) };
 }

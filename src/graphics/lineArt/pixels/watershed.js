@@ -3,7 +3,7 @@ import { getImageSize } from './renderer';
 /** Each pass triples the distance followed: 81 pixels in all, which still fits the signed byte of a pointer. */
 const JUMP_PASS_COUNT = 4;
 /** More blur gives fewer basins, and so less work in JavaScript, but rounds their corners. */
-const RELIEF_SIGMA = 0.95;
+const RELIEF_SIGMA = 0.6;
 
 // The relief has 16 bits, split over red and green, because 8 bits leave plateaus that shatter into basins.
 const RELIEF_SHADER = `

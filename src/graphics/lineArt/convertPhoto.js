@@ -1,0 +1,39 @@
+import { FILTER_PRESETS } from '../../utilities/create/filterPresets';
+import { composePage } from '../composition';
+import { formatLineArt } from '../drawing/formatLineArt';
+import { analyzePhoto } from '../subject/analyzePhoto';
+import { createPicture } from '../subject/createPicture';
+import { createConverter } from './createConverter';
+
+async function convertAnalysis(
+    skia,
+    analysis,
+    { filter = FILTER_PRESETS.standard, background, isCropped, signal, onProgress },
+) {
+    const picture = createPicture(skia, analysis, { background, isCropped });
+    const converter = createConverter(skia, picture);
+    try {
+        return await converter.convert(filter, { signal, onProgress });
+    } finally {
+        converter.dispose();
+        picture.dispose();
+    }
+}
+
+/**
+ * Makes a page from a decoded `photo` in one call, with Adjust's defaults. Resolves to `{ lineArt, edgeRatio,
+ * inferenceError }`, or to null after an abort. If inference fails, the page shows the whole photo.
+ *
+ * `options` is `{ inference, filter, background, isCropped, page, signal, onProgress }`, of which only `inference` is
+ * required. `page` holds composePage's options. With `isCropped: false` the lines lie over the photo, without a frame.
+ */
+export async function convertPhoto(skia, photo, options) {
+    const { inference, signal, isCropped = true, page } = options;
+    const analysis = await analyzePhoto(skia, photo, { inference, signal });
+    const figure = await convertAnalysis(skia, analysis, options).finally(analysis.dispose);
+    if (!figure) {
+        return null;
+    }
+    const { drawing } = isCropped ? composePage(figure, page) : figure;
+    return { lineArt: formatLineArt(drawing), edgeRatio: figure.edgeRatio, inferenceError: analysis.error };
+}

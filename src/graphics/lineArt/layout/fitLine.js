@@ -1,0 +1,102 @@
+import { clamp } from '../../../utilities/clamp';
+import { getDirection, interpolatePoints, resampleCurve } from '../../drawing/curves';
+import { bendEnd, getMeanSalience, isLoop, POINT_SPACING } from '../lines/line';
+
+/** A corner turns by more than about 55 degrees between the chords over this many points on each side. */
+const CORNER_COSINE = 0.57;
+const CORNER_REACH = 4;
+/** Degree 1 is a straight line, 2 an arc and 3 an S. */
+const MAX_DEGREE = 7;
+/** How far a fitted curve may stray from a salient line and from a faint one, in working pixels. */
+const MIN_TOLERANCE = 0.7;
+const MAX_TOLERANCE = 2.2;
+/** Two fitted curves are bent over this many points to meet. */
+const JOINT_POINT_COUNT = 10;
+/** A smaller loop, such as a button, turns sharply everywhere without having corners. */
+const MAX_ROUND_POINT_COUNT = 30;
+
+/** Returns the sharpest corner of `points` as `{ index, cosine }`. */
+function findSharpestTurn(points, reach) {
+    let sharpest = { index: points.length >> 1, cosine: 1 };
+    for (let index = reach; index < points.length - reach; index += 1) {
+        const before = getDirection(points[index - reach], points[index]);
+        const after = getDirection(points[index], points[index + reach]);
+        const cosine = before.x * after.x + before.y * after.y;
+        if (cosine < sharpest.cosine) {
+            sharpest = { index, cosine };
+        }
+    }
+    return sharpest;
+}
+
+/** Returns the least-squares polynomial curve of the lowest degree that is within `tolerance` of `points`, or null. */
+function fitPolynomial(points, tolerance) {
+    const count = points.length;
+    const fitted = points.map(() => ({ x: 0, y: 0 }));
+    // Gram polynomials are orthogonal over evenly spaced points, so each degree adds one independent term.
+    let basis = new Array(count).fill(1);
+    let previousBasis = new Array(count).fill(0);
+    let norm = count;
+    let normRatio = 0;
+    for (let degree = 0; degree <= MAX_DEGREE; degree += 1) {
+        let x = 0;
+        let y = 0;
+        for (let index = 0; index < count; index += 1) {
+            x += basis[index] * points[index].x;
+            y += basis[index] * points[index].y;
+        }
+        let errorSum = 0;
+        let nextNorm = 0;
+        for (let index = 0; index < count; index += 1) {
+            const value = basis[index];
+            const dx = (fitted[index].x += (value * x) / norm) - points[index].x;
+            const dy = (fitted[index].y += (value * y) / norm) - points[index].y;
+            // The fourth power lets a long stretch hide a small bump, but not a real bend.
+            errorSum += (dx * dx + dy * dy) * (dx * dx + dy * dy);
+            const nextValue = (index - (count - 1) / 2) * value - normRatio * previousBasis[index];
+            previousBasis[index] = nextValue;
+            nextNorm += nextValue * nextValue;
+        }
+        if (degree > 0 && errorSum / count < (degree === 1 ? 0.6 * tolerance : tolerance) ** 4) {
+            return fitted;
+        }
+        [basis, previousBasis] = [previousBasis, basis];
+        normRatio = nextNorm / norm;
+        norm = nextNorm;
+    }
+    return null;
+}
+
+function fitPieces(points, tolerance) {
+    const corner = findSharpestTurn(points, Math.round(CORNER_REACH * Math.max(1, tolerance / 1.2)));
+    const isCorner = corner.cosine < CORNER_COSINE;
+    const fitted = isCorner ? null : fitPolynomial(points, tolerance);
+    if (fitted) {
+        return fitted;
+    }
+    const head = fitPieces(points.slice(0, corner.index + 1), tolerance);
+    const tail = fitPieces(points.slice(corner.index), tolerance).reverse();
+    const joint = interpolatePoints(head[head.length - 1], tail[tail.length - 1], 0.5);
+    return bendEnd(head, joint, JOINT_POINT_COUNT).concat(bendEnd(tail, joint, JOINT_POINT_COUNT).reverse().slice(1));
+}
+
+/**
+ * Redraws `line` as the simplest curves between its corners. A salient line is followed closely and a faint one
+ * loosely. A loop stays closed.
+ */
+export function fitLine(line) {
+    const points = resampleCurve(line, POINT_SPACING);
+    const tolerance = Math.min(
+        clamp(MAX_TOLERANCE / getMeanSalience(line), MIN_TOLERANCE, MAX_TOLERANCE),
+        0.2 + points.length / 25,
+    );
+    const isRound = isLoop(line) && points.length < MAX_ROUND_POINT_COUNT;
+    const fitted = ((isRound && fitPolynomial(points, tolerance / 2)) || fitPieces(points, tolerance)).map(
+        ({ x, y }, index) => ({
+            x,
+            y,
+            salience: line[Math.floor((index * line.length) / points.length)].salience,
+        }),
+    );
+    return isLoop(line) ? bendEnd(fitted, fitted[0], JOINT_POINT_COUNT).slice(0, -1).concat(fitted[0]) : fitted;
+}

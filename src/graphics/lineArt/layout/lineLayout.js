@@ -1,0 +1,102 @@
+import { bendEnd, fillGaps, findRuns, getEnd, getTangent, isLoop, locateFromEnd, POINT_SPACING } from '../lines/line';
+import { createPointGrid } from '../lines/pointGrid';
+
+/** Two lines double each other where the cosine between them is above this. */
+const PARALLEL_COSINE = 0.75;
+/** What is left of a line that doubles another must get this many clearances away from it. */
+const ESCAPE_FACTOR = 1.6;
+/** An end reaches for a line straight ahead. A pixel to the side costs as much as this many ahead. */
+const TURN_COST = 3;
+/** An end does not reach for its own line within this many points. */
+const OWN_POINT_COUNT = 12;
+
+/**
+ * The lines that are on the page so far, against which new lines are cut and joined. `isDrawable(point)` tells where
+ * lines may lie.
+ */
+export function createLineLayout(size, isDrawable, grid = createPointGrid(size)) {
+    /** `margin` is extra clearance for a bold line. */
+    function addLine(line, margin = 0) {
+        for (let index = 0; index < line.length; index += 1) {
+            const { x, y } = line[index];
+            grid.addPoint({ x, y, direction: getTangent(line, index), line, index, margin });
+        }
+    }
+
+    /** Returns the distance from a point of `line` to the nearest line that it doubles or touches, up to `radius`. */
+    function measureRoom(line, index, radius) {
+        const point = line[index];
+        const nodes = grid.findPoints(point, radius + POINT_SPACING);
+        const tangent = nodes.length > 0 ? getTangent(line, index) : null;
+        let room = radius;
+        for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex += 1) {
+            const { x, y, direction, margin } = nodes[nodeIndex];
+            const along = (point.x - x) * direction.x + (point.y - y) * direction.y;
+            if (along < POINT_SPACING && along > -POINT_SPACING) {
+                const distance = Math.abs((point.x - x) * direction.y - (point.y - y) * direction.x) - margin;
+                const isParallel = Math.abs(direction.x * tangent.x + direction.y * tangent.y) > PARALLEL_COSINE;
+                room = distance < room && (isParallel || distance < POINT_SPACING) ? distance : room;
+            }
+        }
+        return room;
+    }
+
+    /** Returns the parts of `line` that are drawable and keep `clearance` from the lines that run beside them. */
+    function cutLine(line, clearance) {
+        const radius = ESCAPE_FACTOR * clearance;
+        const rooms = line.map((point, index) => (isDrawable(point) ? measureRoom(line, index, radius) : 0));
+        const isMostOfLine = ({ start, end }) => end - start > 0.7 * line.length;
+        const doesEscape = ({ start, end }) =>
+            rooms.slice(start, end).filter((room) => room >= radius).length > (end - start) / 4;
+        return findRuns(line, (_, index) => rooms[index] >= clearance)
+            .filter((run) => isMostOfLine(run) || doesEscape(run))
+            .map(({ start, end }) => line.slice(start, end));
+    }
+
+    /** Returns the point on another line that an end of `line` meets within `reach`, or null. */
+    function findTarget(line, side, reach, turnCost = TURN_COST) {
+        if (isLoop(line)) {
+            return line[0];
+        }
+        const end = getEnd(line, side);
+        let target = null;
+        let lowestCost = reach;
+        grid.findPoints(end, reach).forEach((node) => {
+            if (node.line !== line || Math.abs(node.index - side * (line.length - 1)) > OWN_POINT_COUNT) {
+                const { ahead, aside } = locateFromEnd(end, node);
+                const cost = Math.max(ahead, -turnCost * ahead) + turnCost * aside;
+                if (cost < lowestCost) {
+                    target = node;
+                    lowestCost = cost;
+                }
+            }
+        });
+        return target;
+    }
+
+    return {
+        addLine,
+        cutLine,
+        findTarget,
+        createCopy: () => createLineLayout(size, isDrawable, grid.createCopy()),
+        hasLineNear: (point, radius) => grid.findPoints(point, radius).length > 0,
+    };
+}
+
+function extendEnd(line, target) {
+    if (!target) {
+        return line.slice();
+    }
+    const end = getEnd(line, 1);
+    const { ahead, aside } = locateFromEnd(end, target);
+    const tip = { x: end.x + ahead * end.direction.x, y: end.y + ahead * end.direction.y, salience: end.salience };
+    return bendEnd(ahead > 1 ? line.concat(fillGaps([end, tip]).slice(1)) : line, target, 4 + 2 * aside);
+}
+
+/** Returns the stroke `{ line, isJoined }` that continues both ends of `line` to their `targets`, each a point or null. */
+export function joinEnds(line, targets) {
+    return {
+        line: extendEnd(extendEnd(line, targets[1]).reverse(), targets[0]).reverse(),
+        isJoined: targets.map(Boolean),
+    };
+}

@@ -1,0 +1,81 @@
+import { getLineLength, locateFromEnd } from '../lines/line';
+import { linkLines } from '../lines/linkLines';
+import { scoreLine } from '../lines/weighLines';
+import { fitLine } from './fitLine';
+import { joinEnds } from './lineLayout';
+
+/** The score that a major line needs at Standard. */
+const MIN_SCORE = 3.6;
+/** What a line gains in weight by lying on an outline. */
+const OUTLINE_BONUS = 2.5;
+/** The distance that a line keeps from the lines beside it. A coarse line's position is less exact. */
+export const getClearance = ({ isCoarse }) => (isCoarse ? 9 : 4.5);
+const MIN_LENGTH = 22;
+/** Two ends this close can be a corner or one broken line. */
+const MAX_GAP = 16;
+
+function getCornerCost(first, second) {
+    const getCost = ({ ahead, aside }) => Math.max(ahead, -4 * ahead) + 2 * aside;
+    const turn = 1 + first.direction.x * second.direction.x + first.direction.y * second.direction.y;
+    return (getCost(locateFromEnd(first, second)) + getCost(locateFromEnd(second, first))) / (2 * MAX_GAP) + 0.3 * turn;
+}
+
+/** Fine lines are the most exact, so they come first. Coarse lines and then outlines supply only what is still missing. */
+function selectPieces(draft, { candidates, outlines }, { scoreFactor, spacingFactor }) {
+    const minScore = MIN_SCORE * Math.sqrt(scoreFactor);
+    const rateLine = (line, weight) => scoreLine(line) * (weight + OUTLINE_BONUS * outlines.getOverlap(line) ** 2);
+    const majorCandidates = candidates.filter(
+        ({ line, score, weight }) => score * (weight + OUTLINE_BONUS) > minScore && rateLine(line, weight) > minScore,
+    );
+    const pieces = [];
+    function addPiece(piece) {
+        pieces.push(piece);
+        draft.addLine(piece);
+    }
+    for (const isCoarse of [false, true]) {
+        for (const candidate of majorCandidates.filter((other) => other.isCoarse === isCoarse)) {
+            draft
+                .cutLine(candidate.line, spacingFactor * getClearance(candidate))
+                .filter(
+                    (piece) =>
+                        getLineLength(piece) > MIN_LENGTH / 2 && rateLine(piece, candidate.weight) > 0.65 * minScore,
+                )
+                .forEach(addPiece);
+        }
+    }
+    outlines.lines.forEach((line) => draft.cutLine(line, 6).filter(outlines.isVisible).forEach(addPiece));
+    return pieces;
+}
+
+/**
+ * Adds the lines between the parts of the picture to `layout`, with their gaps closed so that each part holds a fill.
+ * Returns them as strokes: `{ line, isJoined, isOutline }`.
+ */
+export function placeMajorLines(layout, sources, style) {
+    const { outlines, size } = sources;
+    const pieces = selectPieces(layout.createCopy(), sources, style);
+    const lines = linkLines(pieces, { size, maxGap: MAX_GAP, getCost: getCornerCost }).map(fitLine);
+    const isLong = (line) => getLineLength(line) > style.spacingFactor * MIN_LENGTH;
+    lines.filter(isLong).forEach((line) => layout.addLine(line));
+
+    // An outline must close, so its end also turns sideways.
+    function findTarget(line, side) {
+        const isOnOutline = outlines.getOverlap([line[side * (line.length - 1)]]) > 0;
+        const reach = Math.min(2 * MAX_GAP, 10 + 0.2 * getLineLength(line));
+        return (
+            layout.findTarget(line, side, reach) ?? (isOnOutline ? layout.findTarget(line, side, MAX_GAP, 1.2) : null)
+        );
+    }
+
+    return lines.flatMap((line) => {
+        const targets = [findTarget(line, 0), findTarget(line, 1)];
+        const isOutline = outlines.getOverlap(line) > 0.5;
+        if (!isLong(line)) {
+            if (!isOutline || !targets.every(Boolean)) {
+                return [];
+            }
+            layout.addLine(line);
+        }
+        return { ...joinEnds(line, targets), isOutline };
+    });
+}

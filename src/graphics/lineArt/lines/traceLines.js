@@ -1,0 +1,91 @@
+import { POINT_SPACING } from './line';
+import { CREST_OFFSETS, NORMAL_X, NORMAL_Y, SALIENCES } from './lineMap';
+
+/** A line starts at the first salience and continues down to the second. */
+const SEED_SALIENCE = 0.27;
+const MIN_SALIENCE = 0.14;
+/** A strong line ends where it falls below this share of its recent salience, instead of running on into texture. */
+const MIN_SALIENCE_SHARE = 0.27;
+/** A line continues where the map's direction is within this cosine of its own. */
+const MIN_ALIGNMENT = 0.75;
+/** A line goes straight on for at most this many steps where it fades or another line crosses it. */
+const MAX_GAP_STEP_COUNT = 2;
+
+/** Returns a sample of the pixels on the crests of lines, the most salient first. */
+function findSeeds({ width, height, data }) {
+    const minByte = SALIENCES.findIndex((salience) => salience >= SEED_SALIENCE);
+    const seedsBySalience = SALIENCES.map(() => []);
+    for (let y = 1; y < height; y += 2) {
+        for (let pixel = y * width + (y & 2), end = (y + 1) * width; pixel < end; pixel += 4) {
+            if (data[4 * pixel] >= minByte && Math.abs(CREST_OFFSETS[data[4 * pixel + 2]]) <= 1) {
+                seedsBySalience[data[4 * pixel]].push(pixel);
+            }
+        }
+    }
+    return seedsBySalience.reverse().flat();
+}
+
+function markTraced(isTraced, width, { x, y, salience }) {
+    const center = (y | 0) * width + (x | 0);
+    for (let pixel = center - width; salience > 0 && pixel <= center + width; pixel += width) {
+        isTraced[pixel - 1] = isTraced[pixel] = isTraced[pixel + 1] = 1;
+    }
+}
+
+/** Follows the crest from `seed` in the direction `sign`, until it fades or meets a traced line. */
+function followCrest({ width, height, data }, isTraced, seed, sign) {
+    const points = [];
+    let x = (seed % width) + 0.5;
+    let y = Math.floor(seed / width) + 0.5;
+    let directionX = -sign * NORMAL_Y[data[4 * seed + 1]];
+    let directionY = sign * NORMAL_X[data[4 * seed + 1]];
+    let gapStepCount = 0;
+    let recentSalience = SALIENCES[data[4 * seed]];
+    while (gapStepCount <= MAX_GAP_STEP_COUNT && x >= 0 && y >= 0 && x < width && y < height) {
+        const pixel = (y | 0) * width + (x | 0);
+        if (isTraced[pixel] && points.length > 1) {
+            break;
+        }
+        const salience = SALIENCES[data[4 * pixel]];
+        const normalX = NORMAL_X[data[4 * pixel + 1]];
+        const normalY = NORMAL_Y[data[4 * pixel + 1]];
+        const crestOffset = CREST_OFFSETS[data[4 * pixel + 2]];
+        const alignment = normalX * directionY - normalY * directionX;
+        const isOnLine =
+            salience > MIN_SALIENCE &&
+            salience > MIN_SALIENCE_SHARE * recentSalience &&
+            Math.abs(alignment) > MIN_ALIGNMENT &&
+            Math.abs(crestOffset) < 2;
+        gapStepCount = isOnLine ? 0 : gapStepCount + 1;
+        if (isOnLine) {
+            const shift = 0.7 * (crestOffset - ((x % 1) - 0.5) * normalX - ((y % 1) - 0.5) * normalY);
+            x += shift * normalX;
+            y += shift * normalY;
+            directionX = alignment > 0 ? -normalY : normalY;
+            directionY = alignment > 0 ? normalX : -normalX;
+            recentSalience += 0.1 * (salience - recentSalience);
+        }
+        points.push({ x, y, salience: isOnLine ? salience : 0 });
+        if (points.length > 2) {
+            markTraced(isTraced, width, points[points.length - 3]);
+        }
+        x += POINT_SPACING * directionX;
+        y += POINT_SPACING * directionY;
+    }
+    points.length -= gapStepCount;
+    points.slice(-2).forEach((point) => markTraced(isTraced, width, point));
+    return points;
+}
+
+/** Returns the center lines in a line map, as curves of `{ x, y, salience }`. */
+export function traceLines(lineMap) {
+    const isTraced = new Uint8Array(lineMap.width * lineMap.height);
+    const curves = [];
+    findSeeds(lineMap).forEach((seed) => {
+        if (!isTraced[seed]) {
+            const forward = followCrest(lineMap, isTraced, seed, 1);
+            curves.push(followCrest(lineMap, isTraced, seed, -1).slice(1).reverse().concat(forward));
+        }
+    });
+    return curves;
+}

@@ -1,0 +1,27 @@
+import { clamp } from '../../utilities/clamp';
+
+/** Per unit of simplicity, lines need this much more score and keep this much more distance. */
+const SCORE_GROWTH = 1.6;
+const SPACING_GROWTH = 1.3;
+/** A bold silhouette would swamp a face that is smaller than this, in picture units. */
+const LARGE_FACE_SIZE = 450;
+
+/**
+ * Translates the sliders. `simplicity` is 0 for Standard, about 1 for Simple and about -1 for Detailed, and `widths`
+ * are in picture units.
+ */
+export function getStyle({ threshold, thickness, blur }, { faces }) {
+    const simplicity = (threshold - 50) / 28 + (blur - 3) / 8;
+    const faceSize = Math.max(0, ...faces.map(({ bounds }) => bounds.width)) || LARGE_FACE_SIZE;
+    const outline = (4 + 3 * thickness) * clamp(faceSize / LARGE_FACE_SIZE, 0.85, 1);
+    return {
+        simplicity,
+        scoreFactor: SCORE_GROWTH ** simplicity,
+        spacingFactor: SPACING_GROWTH ** simplicity,
+        widths: {
+            silhouette: outline * clamp((1.55 * faceSize) / LARGE_FACE_SIZE, 1.35, 1.55),
+            outline,
+            detail: 0.7 * outline,
+        },
+    };
+}
