@@ -107,8 +107,9 @@ test('reports a damaged page record', async () => {
 test('loads the pages on retry after a failed read', async () => {
     const services = createFakeServices();
     await seedPage(services, { title: 'Square' });
-    jest.spyOn(services.storage, 'multiGet').mockRejectedValueOnce(new Error('EIO'));
+    const multiGet = jest.spyOn(services.storage, 'multiGet').mockRejectedValue(new Error('EIO'));
     await renderApp(services);
+    multiGet.mockRestore();
 
     await pressControl('Try again');
 

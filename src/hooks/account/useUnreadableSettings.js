@@ -8,6 +8,7 @@ const SETTING_LABELS = {
     appLock: 'app lock',
     palette: 'colors and tools',
     printSettings: 'printing',
+    books: 'saved books',
 };
 
 const selectHasLoadFailed = (state) => state.hasLoadFailed;
@@ -21,6 +22,7 @@ export function useUnreadableSettings() {
         useStoreState('appLock', selectHasLoadFailed),
         useStoreState('palette', selectHasLoadFailed),
         useStoreState('printSettings', selectHasLoadFailed),
+        useStoreState('books', selectHasLoadFailed),
     ];
     const listUnreadable = () => Object.keys(SETTING_LABELS).filter((name) => stores[name].getState().hasLoadFailed);
 

@@ -15,6 +15,18 @@ import { formatRecord } from '../storedRecord';
 import { BACKUP_RECORDS } from './backupRecords';
 import { forEachPage } from './forEachPage';
 
+/** Rejects while `store` holds only its defaults in place of a record that may still be read. */
+async function getLoadedState(store) {
+    if (store.getState().hasLoadFailed) {
+        await store.getState().load();
+    }
+    const state = store.getState();
+    if (state.hasLoadFailed && !state.isRecordDamaged) {
+        throw new Error('A stored record of the backup cannot be read');
+    }
+    return state;
+}
+
 /** Rejects for a page that a restore would refuse, so that one such page cannot spoil the backup. */
 async function readValidPage(pagesStore, pageId) {
     const { page, files } = await pagesStore.getState().exportPage(pageId);
@@ -50,7 +62,8 @@ export async function writeBackup({ services, stores }, write, task) {
 
     await zip.addEntry(MANIFEST_PATH, strToU8(JSON.stringify({ formatVersion: FORMAT_VERSION })));
     for (const [storeName, { recordType }] of Object.entries(BACKUP_RECORDS)) {
-        await zip.addEntry(getRecordPath(storeName), strToU8(formatRecord(stores[storeName].getState(), recordType)));
+        const state = await getLoadedState(stores[storeName]);
+        await zip.addEntry(getRecordPath(storeName), strToU8(formatRecord(state, recordType)));
     }
     await forEachPage(pages, { ...task, step: 'packing' }, async ({ id, title }) => {
         const validPage = await readValidPage(stores.pages, id).catch((error) => {

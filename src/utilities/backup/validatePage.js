@@ -23,12 +23,13 @@ const fieldsSchema = z.object({
     finishedAt: timestampSchema.nullable(),
 });
 
-const decodeJson = (bytes) => parseJson(strFromU8(bytes));
 const validatePng = (bytes) => imageSizeSchema.parse(readPngSize(bytes));
 const validateJpeg = (bytes) => imageSizeSchema.parse(readJpegSize(bytes));
 
 function validateLineArt(bytes) {
-    const { shading } = lineArtSchema.parse(decodeJson(bytes));
+    // Line art is ASCII, and decoding it as Latin-1 avoids Expo's TextDecoder, which is written in JavaScript.
+    const isLatin1 = true;
+    const { shading } = lineArtSchema.parse(parseJson(strFromU8(bytes, isLatin1)));
     if (shading) {
         validateJpeg(Uint8Array.from(atob(shading.jpeg), (character) => character.charCodeAt(0)));
     }
@@ -39,7 +40,7 @@ const FILE_VALIDATORS = {
     colorLayerPath: validatePng,
     thumbPath: validatePng,
     photoPath: validateJpeg,
-    recipePath: (bytes) => storedRecipeSchema.parse(decodeJson(bytes)),
+    recipePath: (bytes) => storedRecipeSchema.parse(parseJson(strFromU8(bytes))),
 };
 
 /** Throws a DamagedDataError unless the app can safely use `page` and its `files` (bytes by path field). */

@@ -207,6 +207,13 @@ describe('interruptions', () => {
         expect(source.services.sharing.exportNames.size).toBe(0);
     });
 
+    test('a backup fails while the streak cannot be read', async () => {
+        const services = createReleasedServices();
+        jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('EIO'));
+
+        await expect(exportArchive(await loadProfile(services))).rejects.toThrow('cannot be read');
+    });
+
     test('a damaged page does not spoil the backup of the others', async () => {
         const source = await loadProfile(createReleasedServices());
         const target = await loadProfile();
