@@ -3,6 +3,8 @@ import { createFakeApi, NO_ENTITLEMENT } from '../fakes/fakeApi';
 import { createPickedArchive } from '../fakes/fakeArchives';
 import { createFakeServices } from '../fakes/fakeServices';
 import { exportArchive, loadProfile } from '../support/backupSteps';
+import { leaveCanvas } from '../support/canvasSteps';
+import { openAdjust, saveAndColor } from '../support/createSteps';
 import { damageFiles, truncateFile } from '../support/damageFile';
 import { createReleasedServices } from '../support/releasedDevice';
 import { launchApp, pressControl, renderApp } from '../support/renderApp';
@@ -43,6 +45,18 @@ describe('Back up my pages', () => {
         await pressControl(/Back up my pages/);
 
         expect(await screen.findByText('Your backup is ready')).toBeOnTheScreen();
+    });
+
+    test('includes a page that Adjust has made from a photo', async () => {
+        await renderApp();
+        await openAdjust();
+        await saveAndColor();
+        await leaveCanvas();
+
+        await pressControl('Settings', 'tab');
+        await pressControl(/Back up my pages/);
+
+        expect(await screen.findByText(/^1 page, /)).toBeOnTheScreen();
     });
 
     test('names a page that it could not read', async () => {
