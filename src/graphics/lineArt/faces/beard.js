@@ -11,6 +11,7 @@ const MIN_STUBBLE_DARKNESS = 0.05;
 const MIN_BEARD_DARKNESS = 0.18;
 const MIN_GRAYNESS = 0.12;
 
+const MAX_YOUTH = 0.7;
 const GRAIN_OFFSETS = [-1.5, -0.7, 0, 0.7, 1.5];
 const HAIR_SPACING = 5;
 
@@ -75,7 +76,7 @@ function createHairRow(skin, { top, inset, length }) {
 
 /** Returns the `edges` around a beard and its moustache, and its `hairs`, or null. Stubble has hairs only. */
 export function measureBeard(face, skin, mouth) {
-    const beard = face.youth < 0.5 && classifyBeard(face);
+    const beard = face.youth < MAX_YOUTH && classifyBeard(face);
     if (!beard) {
         return null;
     }

@@ -9,6 +9,7 @@ import { filterMedian } from './series';
 const MIN_CHROMA_DISTANCE = 0.11;
 /** The hue of a darker pixel says little: it may be skin in shadow. */
 const MAX_DARKNESS = 0.2;
+const MIN_EDGE_ROUGHNESS = 0.1;
 const MIN_DEPTH = 10;
 const STEP = 2;
 
@@ -23,7 +24,9 @@ function measureDepth(point, { patch, skinMap, skinColor: [lightness, redness, y
     for (let distance = STEP; distance <= depth + 2 * STEP && distance < maxDepth; distance += STEP) {
         depth = isCover(moveOutward(point, -distance)) ? distance : depth;
     }
-    return depth;
+    // Colored light fades into the skin, and a cover ends at an edge.
+    const { x, y } = moveOutward(point, -depth - STEP / 2);
+    return skinMap.getRoughness(x, y) > skinMap.skinRoughness + MIN_EDGE_ROUGHNESS ? depth : 0;
 }
 
 /** Returns `contour` with what covers the face cut out of it, or null if nothing does. */

@@ -24,7 +24,7 @@ const MIN_DRAWN_REACH = 8.5;
 const TYPICAL_RADIUS = 15;
 const TYPICAL_SHIFT = 3;
 /** The confidence that an ear needs alone, and beside a sure one on the other side. */
-const MIN_CONFIDENCE = 0.88;
+const MIN_CONFIDENCE = 0.91;
 const MIN_PAIRED_CONFIDENCE = 0.7;
 
 /** `reach` is how far the ear stands out from the tragus, `shift` how far below it its middle is. */
@@ -54,6 +54,17 @@ function createFleshSampler(cheekPoints, { patch, skinMap }) {
     };
 }
 
+/** A fit can stop at a fold of an ear that sticks out. This widens it if flesh continues to a bulge of the silhouette. */
+function extendToSilhouette(ear, getFlesh, { getMask }) {
+    const { direction, tragus, shift, radius } = ear;
+    const getX = (reach) => tragus.x + direction * reach;
+    const y = tragus.y + shift - radius / 2;
+    const reach = createRange(ear.reach, ear.reach + 14).find((distance) => getMask(getX(distance), y) < 0.5);
+    const isBulge =
+        reach > ear.reach + 4 && [-1.2, 1.8].every((share) => getMask(getX(reach - 4), y + share * radius) < 0.5);
+    return isBulge && getFlesh(getX(reach - 3), y) > 0 ? { ...ear, reach } : ear;
+}
+
 function fitEar(side, expectedReach, face) {
     const { landmarks, patch, skinMap } = face;
     const { direction } = side;
@@ -70,11 +81,11 @@ function fitEar(side, expectedReach, face) {
                 inside * (0.5 - 0.5 * getFlesh(x + dx, y + dy) + 2.5 * Math.min(0.2, patch.getEdge(x, y, dx, dy)))
             );
         });
-        return getMean(ratings) - 0.0008 * ((ear.reach - expectedReach) ** 2 + (ear.shift - TYPICAL_SHIFT) ** 2);
+        return getMean(ratings) - 0.0008 * ((ear.reach - expectedReach) ** 2 + (ear.shift - TYPICAL_SHIFT) ** 2 / 2);
     }
 
-    const candidates = createRange(Math.max(6, expectedReach - 6), expectedReach + 11, 2.5).flatMap((reach) =>
-        [-7, 0, 7].map((offset) => ({
+    const candidates = createRange(Math.max(6, 0.85 * expectedReach - 1), expectedReach + 10, 2.7).flatMap((reach) =>
+        [-12, -6, 0, 6].map((offset) => ({
             direction,
             tragus,
             reach,
@@ -91,7 +102,8 @@ function fitEar(side, expectedReach, face) {
         );
     }
 
-    const { item: ear, score } = best;
+    const { score } = best;
+    const ear = extendToSilhouette(best.item, getFlesh, skinMap);
     const [rim, fold] = [RIM, FOLD].map((shape) =>
         placeShape(shape, { ...ear, reach: Math.max(MIN_DRAWN_REACH, ear.reach) }),
     );
@@ -104,7 +116,7 @@ function fitEar(side, expectedReach, face) {
         0.5 * flesh +
         0.35 * exposure +
         interpolateValues(-0.15, 0, getRamp(expectedReach, 4.5, 8)) +
-        0.3 * getRamp(expectedReach, 15, 25);
+        0.5 * getRamp(expectedReach, 16, 24);
     return { side, rim, fold, root: [rim[0], rim[rim.length - 1]], confidence };
 }
 

@@ -7,10 +7,13 @@ import { bendCurve, createArch, createEllipse, getCurveY, getSag, movePoint } fr
 // Life-size eyes look small and stern as lines, so they are drawn larger, and narrow ones are opened most.
 const ENLARGEMENT = 1.1;
 const IRIS_ENLARGEMENT = 1.3;
-const getDrawnOpening = (opening) => 0.85 * opening + 2.9;
-/** The opening plus twice the arch of the upper lid. A squint keeps its arch, and closed or downcast eyes have none. */
-const MIN_OPENNESS = 5.3;
-const MIN_LAUGHING_OPENNESS = 7.5;
+const MAX_IRIS_RADIUS = 5.8;
+const getDrawnOpening = (opening) => Math.min(9.3, 0.85 * opening + 2.9);
+/**
+ * The opening plus twice the arch of the upper lid, from which eyes are drawn open, by the mouth's expression. Narrow
+ * eyes are asleep above a resting mouth, squint above an open one, and are shut tight in a laugh.
+ */
+const MIN_OPENNESS = { resting: 5.5, open: 4, laughing: 7.5 };
 
 /** The pen's detail from which each part is drawn. */
 const MIN_DETAIL = { lashes: -1, wholeLowerLid: -0.8, crease: -0.1, colorableIris: 0.15 };
@@ -34,13 +37,14 @@ function readEye(side, landmarks) {
 }
 
 /** Both eyes share their opening, iris size and most of their gaze, so that neither winks nor squints. */
-export function measureEyes({ landmarks, visibleSides, youth }, { isLaughing }) {
+export function measureEyes({ landmarks, visibleSides, youth }, { expression }) {
     const eyes = visibleSides.map((side) => readEye(side, landmarks));
     const opening = Math.max(...eyes.map((eye) => eye.opening));
     const arch = Math.max(...eyes.map((eye) => eye.arch));
     const gaze = getMean(eyes.map((eye) => eye.gaze));
     const irisRadius = IRIS_ENLARGEMENT * getMean(eyes.map((eye) => eye.irisRadius));
-    const isOpen = opening + 2 * arch > (isLaughing ? MIN_LAUGHING_OPENNESS : MIN_OPENNESS);
+    const isOpen = opening + 2 * arch > MIN_OPENNESS[expression];
+    const isLaughing = expression === 'laughing';
 
     return eyes.map(({ direction, innerCorner, outerCorner, width, gaze: ownGaze }) => {
         // A child's eyes are rounder.
@@ -54,7 +58,7 @@ export function measureEyes({ landmarks, visibleSides, youth }, { isLaughing }) 
         }
         const height = getDrawnOpening(opening) + 0.7 * youth;
         const upperShare = clamp(arch / opening, 0.58, 0.74);
-        const radius = Math.max(irisRadius, 0.57 * height);
+        const radius = clamp(irisRadius, 0.57 * height, MAX_IRIS_RADIUS);
         const aspect = clamp(width / (2.8 * radius), 0.6, 1);
         return {
             direction,
@@ -109,7 +113,7 @@ const drawLashes = (lid, direction, rise, pen) =>
 
 export function drawEye(eye, pen, { hasMakeup, hasBeard }) {
     const { upperLid, lowerLid, direction } = eye;
-    const lidWeight = Math.min(1.9, 2.6 / pen.width);
+    const lidWeight = clamp(2.4 / pen.width, 0.8, 2.4);
     const hasRoomForLashes = pen.detail > MIN_DETAIL.lashes && !hasBeard;
     if (!eye.isOpen) {
         const lashes =

@@ -23,8 +23,8 @@ const SHAPE_VALUES = {
     taper: [0, 0.08, 0.16],
 };
 /** Below these the bridge is a frown line. The frame is the bridge plus the lower rims; bangs can mimic a bridge. */
-const MIN_BRIDGE_CONTRAST = 0.06;
-const MIN_FRAME_CONTRAST = 0.15;
+const MIN_BRIDGE_CONTRAST = 0.07;
+const MIN_FRAME_CONTRAST = 0.12;
 /** How much darker than the cheeks the lenses of sunglasses are. */
 const MIN_TINT = 0.28;
 

@@ -12,27 +12,29 @@ export { fitSilhouette } from './silhouette';
 
 /** Below this the mesh lies beside the face, or on a dog's muzzle. */
 const MIN_PRESENCE_LOGIT = 5;
-/** In face space. No head reaches farther from its center. */
-const MAX_HEAD_RADIUS = 110;
+/** In face space: how far a portrait's ink reaches beyond its contour, and how far apart two heads can still touch. */
+const MAX_STRAND_LENGTH = 18;
+const MAX_TOUCHING_DISTANCE = 150;
 
 function isOverlapping(portrait, { space, head }) {
-    const isNear = (point) => getDistance(point, space.origin) < MAX_HEAD_RADIUS * space.scale;
-    const distance = getDistance(portrait.space.origin, space.origin);
+    const distance = getDistance(portrait.space.origin, space.origin) / Math.max(portrait.space.scale, space.scale);
     return (
-        distance < (MAX_HEAD_RADIUS * (portrait.space.scale + space.scale)) / 1.5 &&
-        portrait.contour.some((point) => isNear(point) && getDepth(head, space.fromPicture(point)) > 0)
+        distance < MAX_TOUCHING_DISTANCE &&
+        portrait.contour.some((point) => getDepth(head, space.fromPicture(point)) > 0)
     );
 }
 
 /** Returns the region in which `portrait` shows, or null if neither the picture's edge nor another head cuts it. */
 function findVisibleRegion(portrait, nearerPortraits, { width, height }) {
-    const covers = nearerPortraits.filter((other) => isOverlapping(portrait, other));
-    if (covers.length === 0 && portrait.contour.every(({ x, y }) => x >= 0 && y >= 0 && x <= width && y <= height)) {
+    const overlappingPortraits = nearerPortraits.filter((other) => isOverlapping(portrait, other));
+    const { left, top, right, bottom } = getBounds(portrait.contour);
+    const edgeDistance = Math.min(left, top, width - right, height - bottom) / portrait.space.scale;
+    if (overlappingPortraits.length === 0 && edgeDistance > MAX_STRAND_LENGTH) {
         return null;
     }
     // prettier-ignore
     const frame = createShape([[0, 0], [width, 0], [width, height], [0, height]]);
-    return covers.reduce((region, { contour }) => subtractContours(region, [contour]), [frame]);
+    return overlappingPortraits.reduce((region, { contour }) => subtractContours(region, [contour]), [frame]);
 }
 
 /**

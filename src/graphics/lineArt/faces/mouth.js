@@ -14,6 +14,7 @@ const MIN_LIP_COLOR = 0.15;
 /** The thickness of both lips together from which the upper one is part of the likeness. */
 const MIN_FULLNESS = 10.5;
 const MIN_OPENING = 2.4;
+const MIN_LAUGHING_OPENING = 7.5;
 const MAX_TEETH_HEIGHT = 8.5;
 /** Teeth are at most this much darker or redder than the skin, and the gap below them is that much darker again. */
 const MAX_TEETH_SHADE = 0.3;
@@ -46,6 +47,13 @@ function measureTeethShare(upper, lower, { patch, skinColor }) {
     );
 }
 
+function classifyExpression(opening) {
+    if (opening < MIN_OPENING) {
+        return 'resting';
+    }
+    return opening > MIN_LAUGHING_OPENING ? 'laughing' : 'open';
+}
+
 export function measureMouth(face, skin) {
     const { landmarks, patch, skinColor, visibleSides, yaw, youth } = face;
     const [outerUpper, innerUpper, innerLower, outerLower] = Object.values(LIPS).map((indexes) =>
@@ -60,7 +68,7 @@ export function measureMouth(face, skin) {
     const sag = getSag(blendCurves(innerUpper, innerLower, 0.5));
     const width = getDistance(...corners) / getDistance(...eyeCorners);
     const smile = Math.max(getRamp(width - 0.002 * Math.abs(yaw), 0.46, 0.59), getRamp(sag, 0.5, 3));
-    const lift = clamp(1.3 + 0.9 * youth + 2.3 * smile - 0.6 * sag, 0, 4.5);
+    const lift = clamp(1.3 + Math.max(2 * youth, (2.3 + youth) * smile) - 0.6 * sag, 0, 4.5);
     const lifts = innerUpper.map((point, index) => {
         const halfWidth = Math.max(11, getDistance(corners[index < MIDDLE ? 0 : 1], innerUpper[MIDDLE]));
         return lift * ((getDistance(point, innerUpper[MIDDLE]) / halfWidth) ** 2 - 0.3);
@@ -74,13 +82,13 @@ export function measureMouth(face, skin) {
     const lipColor = patch.getMedianColor(blendCurves(innerLower, outerLower, 0.5).slice(MIDDLE - 2, MIDDLE + 3));
     return {
         outerUpper: shapeLip(blendCurves(outerUpper, innerUpper, 0.1)),
-        innerUpper: shapeLip(smoothCurve(innerUpper, smile)),
+        innerUpper: shapeLip(smoothCurve(innerUpper, Math.max(smile, youth))),
         innerLower: shapeLip(innerLower),
         outerLower: shapeLip(blendCurves(outerLower, innerLower, 0.1)),
         opening,
         youth,
         smile,
-        isLaughing: smile > 0.9 && opening > 8,
+        expression: classifyExpression(opening),
         teethShare: measureTeethShare(innerUpper, innerLower, face),
         isFull: getGap(outerUpper, innerUpper) + getGap(outerLower, innerLower) > MIN_FULLNESS,
         hasLipColor: youth < 0.4 && lipColor[1] - skinColor[1] > MIN_LIP_COLOR,
@@ -116,13 +124,13 @@ function drawOpening({ innerUpper, innerLower, opening, teethShare }, widening, 
     ];
 }
 
-function drawLips({ outerUpper, outerLower, isFull, hasLipColor }, widening, pen) {
+function drawLips({ outerUpper, outerLower, isFull, hasLipColor, youth }, widening, pen) {
     const lower = bendCurve(outerLower, 0.8 * widening);
     if (hasLipColor ? pen.detail > MIN_DETAIL.upperLip : isFull && pen.detail > MIN_DETAIL.closedLips) {
         const weight = hasLipColor ? 0.65 : 0.5;
         return [pen.drawLine(outerUpper, weight, [0.7, 1, 1, 0.7]), pen.drawLine(lower, weight, [0.7, 1, 1.4, 1, 0.7])];
     }
-    if (pen.detail > (isFull ? MIN_DETAIL.upperLip : MIN_DETAIL.thinUpperLip)) {
+    if (pen.detail > (isFull ? MIN_DETAIL.upperLip : MIN_DETAIL.thinUpperLip + youth)) {
         return [pen.drawLine(outerUpper.slice(2, -2), 0.45), pen.drawLine(lower.slice(2, -2), 0.75)];
     }
     return widening === 0 || pen.detail > MIN_DETAIL.lowerLip ? [pen.drawLine(lower.slice(3, -3), 0.7)] : [];

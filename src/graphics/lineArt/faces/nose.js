@@ -60,6 +60,6 @@ export function drawNose({ near, far, base, ridge, youth, turn, isRidgeOnOutline
         pen.drawLine([...near.nostril, base, ...reverseCurve(far.nostril)], 0.9, [0.5, 1.45, 0.7, 0.7, 0.7, 1.45, 0.5]),
         pen.drawLine(near.wing, 0.8),
         pen.drawLine(far.wing, 0.8),
-        ...(hasRidge ? [pen.drawLine(ridge.slice(0, 5), 0.55)] : []),
+        ...(hasRidge ? [pen.drawLine(ridge.slice(1, 5), 0.55)] : []),
     ];
 }

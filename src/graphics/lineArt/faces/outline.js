@@ -1,7 +1,7 @@
 import { interpolateSpline, smoothCurve } from '../../drawing/curves';
 import { smoothHairline } from './hairline';
+import { styleHairline } from './hairstyle';
 import { FOREHEAD_TOP, LIPS, MIDLINE, NOSE_RIDGE, NOSE_ROOT, selectPoints, SIDES } from './landmarks';
-import { cutLocks } from './locks';
 import { createOutline, getEnvelope, getRayPoint, moveOutward } from './rays';
 import { createRange, filterMedian, getMedian, getRamp, interpolateValues, smoothSeries } from './series';
 import { reverseCurve } from './shapes';
@@ -124,8 +124,11 @@ export function measureSkin(face, ears, lenses) {
     );
 
     const isScalp = rays.map((ray) => ray.scalpShare > 0);
-    const [startIndex, endIndex] = [isScalp.indexOf(true) - 2, isScalp.lastIndexOf(true) + 2];
-    const hairline = cutLocks(smoothHairline(points.slice(startIndex, endIndex + 1)), face);
+    // The hairline is smoothed together with the temples, which leaves no kink where it meets them.
+    const getOverlap = (index) => (rays[index].isProfile ? 1 : Math.round(6 / step));
+    const [first, last] = [isScalp.indexOf(true), isScalp.lastIndexOf(true)];
+    const [startIndex, endIndex] = [first - getOverlap(first), last + getOverlap(last)];
+    const hairline = styleHairline(smoothHairline(points.slice(startIndex, endIndex + 1)), face);
     const smoothJaw = (part) => interpolateSpline(smoothCurve(part, 0.6), 1.6 * step);
     const contour = [
         ...smoothJaw(points.slice(0, startIndex + 1)).slice(0, -1),

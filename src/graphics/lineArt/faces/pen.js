@@ -5,7 +5,7 @@ import { interpolateSeries } from './series';
 /** At this many picture units per unit of face space, a face is drawn with the page's own line widths. */
 const REFERENCE_SCALE = 6.5;
 /** The distance between the points of a curve, in picture units. */
-const POINT_SPACING = 9;
+const POINT_SPACING = 7;
 const TAPERED_PROFILE = [0.25, 0.8, 1, 0.8, 0.25];
 
 /** Returns the pen for a face of `scale` in the page's `style`. Its widths are in face space. */

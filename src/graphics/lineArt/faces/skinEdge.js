@@ -12,9 +12,10 @@ const EDGE_WEIGHT = 6;
 const MAX_EDGE = 0.16;
 /** Beyond a band of hair, even a hat of the skin's color costs this much more. */
 const MAX_BARRIER = 1.6;
-/** Most hairlines lie within this distance above the mesh, and few but a baby's lie far beyond it. */
+/** Most hairlines lie about this far above the mesh, and few but a baby's lie far beyond it. */
 const TYPICAL_OUTSET = 12;
 const BALDNESS_WEIGHTS = { adult: 0.009, baby: 0.001 };
+const BANGS_WEIGHT = 0.0025;
 const FORBIDDEN_COST = 1000;
 
 const getWeight = (name, { hairShare }) => interpolateValues(JAW_WEIGHTS[name], HAIRLINE_WEIGHTS[name], hairShare);
@@ -52,9 +53,10 @@ function rateRay(ray, { patch: { getEdge }, skinMap: { getSkin, getRoughness, ge
             barrier += step * (offset > 0 ? 0.2 : 0.1) * Math.max(roughness, hair - 0.15);
             edge = Math.min(MAX_EDGE, getEdge(x, y, ray.x, ray.y));
         }
-        const baldness = offset > typicalOffset ? offset - typicalOffset : 0;
+        const deviation = offset - typicalOffset;
+        const hairlineWeight = deviation > 0 ? baldnessWeight : hairShare * BANGS_WEIGHT;
         costs[column] =
-            insideCost - EDGE_WEIGHT * edge + meshWeight * offset * offset + baldnessWeight * baldness * baldness;
+            insideCost - EDGE_WEIGHT * edge + meshWeight * offset * offset + hairlineWeight * deviation * deviation;
     }
     return costs;
 }

@@ -1,24 +1,21 @@
-// A smooth hairline reads as a hood. Where the photo shows strands that cross it, it is cut into pointed locks, and
+// A smooth hairline reads as a hood. Where the photo shows bangs, it is cut into pointed locks, and
 // where it shows curls, into scallops.
 import { getDirection, getDistance, interpolatePoints, interpolateSpline } from '../../drawing/curves';
 import { FOREHEAD_TOP } from './landmarks';
 import { moveOutward } from './rays';
-import { createRange, findBest, getMedian, getRamp, interpolateValues } from './series';
-import { movePoint, reverseCurve } from './shapes';
+import { createRange, findBest, getMedian } from './series';
+import { getCentroid, movePoint, reverseCurve } from './shapes';
 
 const SAMPLE_OFFSETS = [-4.5, -1.5, 1.5, 4.5];
 /** Keeps the faint texture of smooth fabric from counting as strands. */
 const NOISE_ENERGY = 0.0015;
-const MIN_STRAND_COHERENCE = 0.42;
-/** The sine of the least angle between strands and the hairline. The edge of a hat or veil has none. */
-const MIN_CROSSING = 0.5;
-const MIN_LOCK_COUNT = 3;
-const CURLS = { minEnergy: 0.012, maxCoherence: 0.44, minDarkness: 0.15 };
-/** Hair is darker than skin, and less even than the edge of a hat. */
-const COMBED_HAIR = { minDarkness: 0.1, maxCoherence: 0.86 };
-const MIN_PARTING_TURN = 0.75;
+/** `crossing` is the sine of the angle between strands and the hairline. The edge of a hat or veil has none. */
+const BANGS = { minCoherence: 0.42, minCrossing: 0.5, minSteepness: 0.75, minDarkness: 0 };
+const CURLS = { minEnergy: 0.012, maxCoherence: 0.42, minDarkness: 0.3 };
+/** A small child's hair is too fine to show strands. It is darker than skin, and less even than the edge of a hat. */
+const WISPS = { minYouth: 0.8, minDarkness: 0.1, maxCoherence: 0.86 };
 /** Locks of equal length look cut by a machine. */
-const LENGTH_SHARES = [1, 0.7, 1.15, 0.8];
+const LOCK_LENGTHS = [8.5, 6, 10, 7];
 
 /** Returns the structure tensor of the hair around `center`, with its mean lightness. */
 function sampleHair(center, { getLightness }) {
@@ -44,7 +41,7 @@ function measureSection(points, { patch, skinMap, skinColor }) {
     const tangent = getDirection(points[0], points[points.length - 1]);
     const outward = { x: tangent.y, y: -tangent.x };
     const middle = points[points.length >> 1];
-    const { xx, xy, yy, lightness } = sampleHair(movePoint(middle, 7.5 * outward.x, 7.5 * outward.y), patch);
+    const { xx, xy, yy, lightness } = sampleHair(movePoint(middle, 9 * outward.x, 9 * outward.y), patch);
     const angle = Math.atan2(2 * xy, xx - yy) / 2;
     const crossing = Math.cos(angle) * outward.y - Math.sin(angle) * outward.x;
     return {
@@ -69,36 +66,29 @@ function createBow(start, end, direction, distance) {
 function cutLock({ points, middle, flow, outward }, index, { landmarks }) {
     const [start, end] = [points[0], points[points.length - 1]];
     const top = landmarks[FOREHEAD_TOP];
-    // Hair that hangs over the forehead ends in longer locks than hair that grows away from it.
-    const bangShare = getRamp(middle.y - top.y, -6, 6) * getRamp(outward.y, -0.3, -0.7);
-    const length = interpolateValues(4, 9, bangShare) * LENGTH_SHARES[index % LENGTH_SHARES.length];
+    const length = LOCK_LENGTHS[index % LOCK_LENGTHS.length];
     const notch = movePoint(middle, length * flow.x, length * flow.y);
     const bow = { x: Math.sign(middle.x - top.x), y: 0.3 };
-    const tip = movePoint(notch, 1.5 * length * flow.x - bangShare * bow.x, 1.5 * length * flow.y);
+    const tip = movePoint(notch, 1.5 * length * flow.x - bow.x, 1.5 * length * flow.y);
     return {
         points: [...createBow(start, notch, bow, 0.1 * length), ...createBow(notch, end, bow, 0.1 * length)],
         strand: [notch, movePoint(interpolatePoints(notch, tip, 0.5), 0.06 * length * bow.x, 0), tip],
     };
 }
 
-function cutCurl({ points, outward }) {
+/** The cusp between two curls lies in the middle of a section, so the curls take nothing from the forehead. */
+function cutCurl({ points, middle, outward }) {
     const [start, end] = [points[0], points[points.length - 1]];
-    const depth = 0.24 * getDistance(start, end);
-    const shoulders = [0.22, 0.78].map((share) =>
-        movePoint(interpolatePoints(start, end, share), -0.8 * depth * outward.x, -0.8 * depth * outward.y),
-    );
-    return { points: interpolateSpline([start, ...shoulders, end], 1.2).slice(1) };
+    const depth = 0.3 * getDistance(start, end);
+    const cusp = movePoint(middle, depth * outward.x, depth * outward.y);
+    return {
+        points: [...createBow(start, cusp, outward, -0.33 * depth), ...createBow(cusp, end, outward, -0.33 * depth)],
+    };
 }
 
-/** Returns a parting above a peak of the hairline, or else strands that branch off it and sweep to one side. */
-function combHair(sections) {
+/** Returns strands that branch off the top of the hairline and sweep toward its higher side. */
+function createWisps(sections) {
     const { item: peak } = findBest(sections, ({ middle }) => -middle.y);
-    const peakIndex = sections.indexOf(peak);
-    const [before, after] = [sections[peakIndex - 1] ?? peak, sections[peakIndex + 1] ?? peak];
-    if (after.outward.x - before.outward.x > MIN_PARTING_TURN) {
-        const { item: root } = findBest([...before.points, ...peak.points, ...after.points], ({ y }) => -y);
-        return peak.hasRoom ? [[root, movePoint(moveOutward(root, 6), 0.6, 0), moveOutward(root, 12)]] : [];
-    }
     const topSections = sections.filter(({ outward }) => outward.y < -0.55);
     return topSections.slice(1).flatMap((section, index) => {
         const previous = topSections[index];
@@ -113,40 +103,51 @@ function combHair(sections) {
     });
 }
 
-/** Returns the `points` of `hairline` with its locks, and the `strands` that continue from the notches between them. */
-export function cutLocks(hairline, face) {
+/** Returns the sections that bangs hang over, all with the bangs' mean flow, or none. */
+function findBangs(sections, { landmarks }) {
+    const foreheadTop = landmarks[FOREHEAD_TOP].y;
+    const lowSections = sections.filter(
+        ({ middle, outward, hasRoom }) => hasRoom && outward.y < -0.45 && middle.y > foreheadTop - 4,
+    );
+    const hanging = lowSections
+        .filter(
+            ({ coherence, flow, darkness }) =>
+                coherence > BANGS.minCoherence && flow.y < -BANGS.minSteepness && darkness > BANGS.minDarkness,
+        )
+        .filter(({ crossing }) => crossing > BANGS.minCrossing);
+    if (hanging.length < Math.max(2, 0.4 * lowSections.length)) {
+        return [];
+    }
+    const flow = getCentroid(hanging.map((section) => section.flow));
+    return lowSections.map((section) => ({ ...section, flow }));
+}
+
+/** Returns the `points` of `hairline` with its locks or curls, and the `strands` that leave it. */
+export function styleHairline(hairline, face) {
     const sectionSize = Math.round(3.5 + 1.5 * face.step);
     const sections = createRange(0, hairline.length - 2, sectionSize).map((index) =>
         measureSection(hairline.slice(index, index + sectionSize + 1), face),
     );
-    const getTypical = (name) => getMedian(sections.map((section) => section[name]));
-    const isCurly =
-        getTypical('energy') > CURLS.minEnergy &&
-        getTypical('coherence') < CURLS.maxCoherence &&
-        getTypical('darkness') > CURLS.minDarkness;
-    const hasStrands = sections.map(
-        ({ coherence, crossing, darkness, hasRoom }) =>
-            hasRoom && coherence > MIN_STRAND_COHERENCE && crossing > MIN_CROSSING && darkness > 0,
+    const [energy, coherence, darkness] = ['energy', 'coherence', 'darkness'].map((name) =>
+        getMedian(sections.map((section) => section[name])),
     );
-    const hasLocks =
-        sections.filter(({ outward }, index) => hasStrands[index] && outward.y < -0.4).length >= MIN_LOCK_COUNT;
+    const isCurly = energy > CURLS.minEnergy && coherence < CURLS.maxCoherence && darkness > CURLS.minDarkness;
+    const bangs = isCurly ? [] : findBangs(sections, face);
 
     const parts = sections.map((section, index) => {
-        const isInner = index > 0 && index < sections.length - 1;
-        if (isInner && isCurly && section.hasRoom) {
-            return cutCurl(section);
+        const bang = bangs.find(({ points }) => points === section.points);
+        if (bang) {
+            return cutLock(bang, index, face);
         }
-        const isLock = isInner && hasLocks && hasStrands[index];
-        return isLock ? cutLock(section, index, face) : { points: section.points.slice(1) };
+        const isInner = index > 0 && index < sections.length - 1;
+        return isCurly && isInner && section.hasRoom ? cutCurl(section) : { points: section.points.slice(1) };
     });
-    const lockStrands = parts.map(({ strand }) => strand).filter(Boolean);
-    const isCombed =
-        !isCurly &&
-        !hasLocks &&
-        getTypical('darkness') > COMBED_HAIR.minDarkness &&
-        getTypical('coherence') < COMBED_HAIR.maxCoherence;
+    const isFine = face.youth > WISPS.minYouth && darkness > WISPS.minDarkness && coherence < WISPS.maxCoherence;
     return {
         points: [hairline[0], ...parts.flatMap(({ points }) => points)],
-        strands: isCombed ? combHair(sections) : lockStrands,
+        strands:
+            isFine && !isCurly && bangs.length === 0
+                ? createWisps(sections)
+                : parts.map(({ strand }) => strand).filter(Boolean),
     };
 }
