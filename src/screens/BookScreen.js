@@ -7,8 +7,10 @@ import CoverEditor from '../components/books/CoverEditor';
 import PageSources from '../components/books/PageSources';
 import SaveFailureBanner from '../components/books/SaveFailureBanner';
 import Button from '../components/Button';
+import Card from '../components/Card';
 import Panel from '../components/Panel';
 import Screen from '../components/Screen';
+import ToggleRow from '../components/ToggleRow';
 import { useBook } from '../hooks/books/useBook';
 import { usePhotoQueue } from '../hooks/books/usePhotoQueue';
 import { useSelectedItem } from '../hooks/books/useSelectedItem';
@@ -31,6 +33,7 @@ export default function BookScreen({ navigation, route }) {
     const { book, items, freeCount, changeBook } = useBook(bookId);
     const queue = usePhotoQueue({
         freeCount,
+        hasScenes: book.hasPageScenes,
         onPageSaved: (pageId) => changeBook((current) => addItems(current, [pageId])),
     });
     const selection = useSelectedItem({ items, changeBook });
@@ -110,6 +113,14 @@ export default function BookScreen({ navigation, route }) {
                         Tap a page to move, adjust or remove it.
                     </AppText>
                 )}
+                <Card style={styles.sceneOption}>
+                    <ToggleRow
+                        label="Scenes around new photos"
+                        value={book.hasPageScenes}
+                        isDisabled={queue.isPending}
+                        onChange={(hasPageScenes) => changeBook(() => ({ hasPageScenes }))}
+                    />
+                </Card>
             </ScrollView>
             <Panel>
                 <BookFooter
@@ -125,6 +136,7 @@ export default function BookScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
     content: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, gap: spacing.md, padding: spacing.lg },
+    sceneOption: { paddingVertical: spacing.xs },
     sectionTitle: {
         minHeight: sizes.touchTarget,
         flexDirection: 'row',

@@ -87,7 +87,32 @@ describe('on the smallest phone, every control has a role, a label and a 44 pt t
         await recordAndPress('Select');
         await recordAndPress('Songbird', 'checkbox');
         await recordAndPress('Print 1 page');
+        await recordAndPress('More options');
         await recordAndPress('More copies');
+
+        expectAccessibleControls();
+    });
+
+    test('in Share', async () => {
+        page = await openApp(browser, { size: 'small' });
+
+        await openLibraryPage(page, 'Songbird');
+        await recordAndPress('Share');
+        await recordAndPress('Cut file', 'radio');
+        await recordAndPress('Silhouette', 'radio');
+
+        expectAccessibleControls();
+    });
+
+    test('in a book', async () => {
+        page = await openApp(browser, { size: 'small' });
+
+        await recordAndPress('Make a book');
+        await recordAndPress(/^Library/);
+        await recordAndPress('Songbird', 'checkbox');
+        await recordAndPress('Add 1 page');
+        await recordAndPress('Page 1, Songbird', 'radio');
+        await recordAndPress('Done');
 
         expectAccessibleControls();
     });

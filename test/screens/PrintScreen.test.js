@@ -140,32 +140,40 @@ describe('an inverted page', () => {
 });
 
 describe('while a job is prepared', () => {
+    /** Starts a job that waits for its page's file. Returns the services and the function that lets it continue. */
     async function startJob() {
-        const services = await openLibraryJob();
-        fireEvent.press(screen.getByRole('button', { name: 'Print 5 sheets' }));
-        await screen.findByRole('progressbar', { name: 'Preparing 5 sheets…' }, { interval: 1 });
-        return services;
+        const services = await openPageJob();
+        await screen.findByRole('img', { name: 'Preview of Square' });
+        const { read } = services.mediaStore;
+        let resumeJob;
+        const resumption = new Promise((resolve) => (resumeJob = resolve));
+        services.mediaStore.read = (path) => resumption.then(() => read(path));
+        await pressControl('Print 1 sheet');
+        await screen.findByRole('progressbar', { name: 'Preparing 1 sheet…' });
+        return { ...services, resumeJob };
     }
 
     test('Cancel sends nothing', async () => {
-        const { printer } = await startJob();
+        const { printer, resumeJob } = await startJob();
 
-        fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+        await pressControl('Cancel');
+        resumeJob();
 
-        await screen.findByRole('button', { name: 'Print 5 sheets' });
+        await screen.findByRole('button', { name: 'Print 1 sheet' });
         expect(printer.print).not.toHaveBeenCalled();
     });
 
     test('Back sends nothing', async () => {
-        const services = await startJob();
+        const { printer, sharing, resumeJob } = await startJob();
 
-        fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+        await pressControl('Back');
+        resumeJob();
 
         // A second, identical job ends after the first would have.
-        await pressControl('Print 5 pages');
+        await choosePageAction('Square', 'Print');
         await pressControl('Save PDF');
-        await waitForFile(services.sharing.shareFile);
-        expect(services.printer.print).not.toHaveBeenCalled();
+        await waitForFile(sharing.shareFile);
+        expect(printer.print).not.toHaveBeenCalled();
     });
 });
 
@@ -193,6 +201,7 @@ test.each([
     const services = await openLibraryJob();
     typeCopyCount('2');
 
+    await pressControl('More options');
     await pressControl(orderLabel, 'radio');
 
     const pdf = await printJob(services);

@@ -20,6 +20,22 @@ test('reports a cancelled picker', async () => {
     expect(await createPhotoPicker().pickFromGallery()).toEqual({ status: 'cancelled' });
 });
 
+test('picks several photos in order, with their names, up to a limit', async () => {
+    const photos = ['A.heic', 'B.heic'].map((fileName) => ({ ...PHOTO, fileName }));
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: photos });
+
+    expect(await createPhotoPicker().pickManyFromGallery(24)).toEqual(photos);
+    expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+        expect.objectContaining({ allowsMultipleSelection: true, orderedSelection: true, selectionLimit: 24 }),
+    );
+});
+
+test('picks no photos when the picker for several is cancelled', async () => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await createPhotoPicker().pickManyFromGallery(24)).toEqual([]);
+});
+
 test('reports a denied camera permission', async () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 

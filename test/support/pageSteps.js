@@ -4,7 +4,7 @@ import { readPdf } from './readPdf';
 import { pressControl } from './renderApp';
 
 /** Answers the next action sheets with `labels`, in order. */
-function answerActionSheets(labels) {
+export function answerActionSheets(labels) {
     const remainingLabels = [...labels];
     jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation(({ options }, onSelect) =>
         onSelect(options.indexOf(remainingLabels.shift())),

@@ -38,7 +38,7 @@ async function capturePageActions(page, capture) {
         await page.getByRole('button', { name: 'Rename' }).waitFor({ state: 'hidden' });
     }
 
-    for (const label of ['Rename', 'Share', 'Delete']) {
+    for (const label of ['Rename', 'Delete']) {
         await choosePageAction(label);
         await capture(page, `home-${label.toLowerCase()}`);
         await clickControl(page, 'Cancel');

@@ -22,14 +22,19 @@ export async function captureScenes({ openApp, capture }) {
     await page.getByLabel('Copies of each').fill('99');
     await capture(page, 'print-over-limit');
     await page.getByLabel('Copies of each').fill('28');
-    await clickControl(page, 'Add a name line', 'switch');
     await capture(page, 'print-batch');
+    await clickControl(page, 'Worksheet', 'switch');
+    await capture(page, 'print-worksheet');
+    await clickControl(page, 'More options');
+    await clickControl(page, 'Two pages per sheet', 'switch');
+    await capture(page, 'print-two-per-sheet');
 
     await page.evaluate(
         'void (linnet.printer.print = () => new Promise((_, reject) => (window.rejectPrint = reject)))',
     );
-    await clickControl(page, 'Print 84 sheets');
+    await clickControl(page, 'Print 42 sheets');
     await capture(page, 'print-progress');
+    await page.waitForFunction('window.rejectPrint !== undefined');
     await page.evaluate('rejectPrint(new Error("Simulated printer failure"))');
     await capture(page, 'print-failed');
 }

@@ -48,7 +48,7 @@ export default function CoverEditor({ book, onChange }) {
                     />
                     {book.coverSceneId && !error && (
                         <AppText variant="caption" color={colors.secondaryText}>
-                            It prints in big letters to color in.
+                            Big letters to color in
                         </AppText>
                     )}
                 </View>

@@ -48,11 +48,11 @@ export default function PrintOptions({
             <OptionRow label="Copies of each">
                 <CopyCountField {...bindOption('copyCount', onChangeCopies)} />
             </OptionRow>
-            {sources.length > 1 && options.copyCount > 1 && (
-                <SegmentedRow label="Order" options={ORDER_OPTIONS} {...bindOption('order', onChangeCopies)} />
-            )}
             {isExpanded ? (
                 <>
+                    {sources.length > 1 && (
+                        <SegmentedRow label="Order" options={ORDER_OPTIONS} {...bindOption('order', onChangeCopies)} />
+                    )}
                     <ToggleRow
                         label="Two pages per sheet"
                         value={options.pagesPerSheet === 2}

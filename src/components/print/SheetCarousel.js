@@ -51,7 +51,7 @@ export default function SheetCarousel({ sources, sheets, pagesPerSheet, loadPrev
                 maxFontSizeMultiplier={sizes.maxBarFontScale}
                 style={styles.caption}
             >
-                {slides.length > 1 ? `Sheet ${sheetNumber} of ${slides.length} · ${fitLabel}` : fitLabel}
+                {slides.length > 1 ? `${sheetNumber} of ${slides.length} · ${fitLabel}` : fitLabel}
             </AppText>
         </>
     );

@@ -41,6 +41,18 @@ export default function ShareOptions({ options, hasPhoto, onChange }) {
     const { format, style, hasFrame } = options;
     return (
         <View style={styles.options}>
+            {/* Above the formats, which then stay under the finger. */}
+            {format === 'cut' && (
+                <View>
+                    <SegmentedRow
+                        label="Shape"
+                        options={CUT_STYLE_OPTIONS}
+                        value={style}
+                        onChange={(value) => onChange({ style: value })}
+                    />
+                    <ToggleRow label="Frame" value={hasFrame} onChange={(value) => onChange({ hasFrame: value })} />
+                </View>
+            )}
             <View role="radiogroup" aria-label="Share as" style={styles.formats}>
                 {Object.entries(FORMATS).map(([name, { label, icon }]) => (
                     <FormatButton
@@ -55,17 +67,6 @@ export default function ShareOptions({ options, hasPhoto, onChange }) {
             <AppText variant="caption" color={colors.secondaryText} isCentered>
                 {format === 'card' && hasPhoto ? PHOTO_CARD_DESCRIPTION : FORMATS[format].description}
             </AppText>
-            {format === 'cut' && (
-                <View>
-                    <SegmentedRow
-                        label="Shape"
-                        options={CUT_STYLE_OPTIONS}
-                        value={style}
-                        onChange={(value) => onChange({ style: value })}
-                    />
-                    <ToggleRow label="Frame" value={hasFrame} onChange={(value) => onChange({ hasFrame: value })} />
-                </View>
-            )}
         </View>
     );
 }

@@ -35,43 +35,53 @@ const getArea = (points) => Math.abs(getSignedArea(points));
 const getMeanWidth = (points) => (2 * getArea(points)) / getLength(points, true);
 const simplifyRegion = (region) => region.map((points) => simplifyCurve(points, TOLERANCE));
 
-function createFrameContour(size, inset) {
-    return createRoundedRectangle(insetBounds(getFrameBounds(size), inset), FRAME_RADIUS - inset);
+function createFrameContour(frame, inset) {
+    return createRoundedRectangle(insetBounds(frame, inset), FRAME_RADIUS - inset);
 }
 
-/** Welds all ink inside the page's frame into one region. The result is the `weldedPage` of createCutShape. */
-export function weldLines(lineArt) {
+/**
+ * Welds all ink inside the page's frame into one region. `layout` is that of a photo page's stored recipe, or absent.
+ * The result is the `weldedPage` of createCutShape.
+ */
+export function weldLines(lineArt, layout) {
     const size = getRasterSize(lineArt);
+    const frame = layout?.frame ?? getFrameBounds(size);
     const { strokes, fills } = transformInk(parseLineArt(lineArt), { scale: size.width / lineArt.width, x: 0, y: 0 });
     const ink = uniteContours([
-        ...fills.map((contours) => offsetContours(simplifyRegion(contours), LINE_GROWTH)),
+        // Only a photo's fills taper to a point. A library page's are wide enough as they are.
+        ...fills.map(simplifyRegion).map((region) => (layout ? offsetContours(region, LINE_GROWTH) : region)),
         ...strokes.map(({ points, width, isClosed }) =>
             offsetPolyline(simplifyCurve(points, TOLERANCE), width / 2 + LINE_GROWTH, isClosed),
         ),
     ]);
-    return { size, lines: intersectContours(simplifyRegion(ink), [createFrameContour(size, OPENING_INSET)]) };
+    const opening = [createFrameContour(frame, OPENING_INSET)];
+    // The region of a photo with its background is the photo's rectangle.
+    const hasSubject = layout?.subjectRegion.flat().length > 4;
+    return {
+        frame,
+        opening,
+        lines: intersectContours(simplifyRegion(ink), opening),
+        subjectRegion: hasSubject ? layout.subjectRegion : null,
+    };
 }
 
-/**
- * Fills everything but the background: the blank areas that meet the frame. The frame may cut a photo's subject at the
- * head or the shoulders, so there the background is only what meets the upper half of a side.
- */
-function fillSilhouette({ size, lines }, isPhoto) {
-    const opening = [createFrameContour(size, OPENING_INSET)];
+/** Fills everything but the background, which is the wide blank areas that meet the frame. */
+function fillDrawing({ opening, lines }) {
     const edges = insetBounds(getBounds(opening[0]), 1);
-    function isBackgroundPoint({ x, y }) {
-        const isAtSide = x < edges.left || x > edges.right;
-        return isPhoto ? isAtSide && y < size.height / 2 : isAtSide || y < edges.top || y > edges.bottom;
-    }
-
+    const isAtFrame = ({ x, y }) => x < edges.left || x > edges.right || y < edges.top || y > edges.bottom;
     const background = subtractContours(opening, lines).filter(
-        (points) => isOuterContour(points) && getMeanWidth(points) > MAX_STEM_WIDTH && points.some(isBackgroundPoint),
+        (points) => isOuterContour(points) && getMeanWidth(points) > MAX_STEM_WIDTH && points.some(isAtFrame),
     );
     const closedShapes = lines.filter(isOuterContour).map((points) => [points]);
-    const solid = uniteContours([subtractContours(opening, background), ...closedShapes]);
+    return uniteContours([subtractContours(opening, background), ...closedShapes]);
+}
+
+function createSilhouette(weldedPage) {
+    const solid = weldedPage.subjectRegion ?? fillDrawing(weldedPage);
     // Shrinking and regrowing removes whiskers, rays and other loose lines.
     const core = simplifyRegion(offsetContours(solid, -MIN_SILHOUETTE_WIDTH / 2)).filter(isLargeEnough);
-    return intersectContours(simplifyRegion(offsetContours(core, MIN_SILHOUETTE_WIDTH / 2 + LINE_GROWTH)), opening);
+    const silhouette = offsetContours(core, MIN_SILHOUETTE_WIDTH / 2 + LINE_GROWTH);
+    return intersectContours(simplifyRegion(silhouette), weldedPage.opening);
 }
 
 // A contour inside a dropped one is smaller still, so holes and pieces keep their roles.
@@ -79,16 +89,16 @@ function isLargeEnough(points) {
     return getArea(points) >= MIN_PIECE_AREA && getMeanWidth(points) >= MIN_PIECE_WIDTH;
 }
 
-function addFrame(region, size) {
+function addFrame(region, frame) {
     const innerInset = OPENING_INSET + 2 * LINE_GROWTH;
-    const frame = [innerInset - CUT_FRAME_WIDTH, innerInset].map((inset) => createFrameContour(size, inset));
-    return uniteContours([region, frame]);
+    const band = [innerInset - CUT_FRAME_WIDTH, innerInset].map((inset) => createFrameContour(frame, inset));
+    return uniteContours([region, band]);
 }
 
 /** `style` is 'lines' or 'silhouette'. Returns a CutShape that is trimmed to its content, or null if nothing is left. */
-export function createCutShape(weldedPage, { style, hasFrame, isPhoto }) {
-    const region = style === 'lines' ? weldedPage.lines : fillSilhouette(weldedPage, isPhoto);
-    const contours = (hasFrame ? addFrame(region, weldedPage.size) : region).filter(isLargeEnough);
+export function createCutShape(weldedPage, { style, hasFrame }) {
+    const region = style === 'lines' ? weldedPage.lines : createSilhouette(weldedPage);
+    const contours = (hasFrame ? addFrame(region, weldedPage.frame) : region).filter(isLargeEnough);
     if (contours.length === 0) {
         return null;
     }

@@ -11,11 +11,11 @@ const SIGNATURE_AREA = { left: 0, top: 1492, right: CARD_SIZE, bottom: 1534 };
 const SLOTS_BY_COUNT = {
     1: [{ x: 50, y: 47, width: 78, height: 78, angle: -3 }],
     2: [
-        { x: 24.5, y: 41, width: 38, height: 54, angle: -6, arrow: { x: 41, y: 69, angle: 0 } },
+        { x: 24.5, y: 41, width: 38, height: 54, angle: -6, arrow: { x: 42, y: 44, angle: 0 } },
         { x: 68, y: 47, width: 52, height: 76, angle: 3 },
     ],
     3: [
-        { x: 21.5, y: 25.5, width: 32, height: 39, angle: -6, arrow: { x: 9, y: 47, angle: 90 } },
+        { x: 21.5, y: 25.5, width: 32, height: 39, angle: -6, arrow: { x: 23, y: 45.5, angle: 90 } },
         { x: 23, y: 67, width: 32, height: 41, angle: 4, arrow: { x: 39.5, y: 72, angle: 0 } },
         { x: 68, y: 47, width: 53, height: 76, angle: 2 },
     ],

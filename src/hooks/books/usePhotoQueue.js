@@ -10,6 +10,8 @@ import { useDialog } from '../useDialog';
 import { useServices } from '../useServices';
 
 const BOOK_RECIPE = { ...DEFAULT_RECIPE, orientation: 'portrait' };
+// Scenes that suit any occasion, used in turn.
+const PAGE_SCENE_IDS = ['garden', 'hearts', 'castle', 'blossoms', 'mandala', 'space'];
 const PICKER_FAILURE = { title: 'We couldn’t get those photos', message: 'Try again, or choose other photos.' };
 const LEAVE_QUESTION = {
     title: 'Stop making pages?',
@@ -20,9 +22,10 @@ const LEAVE_QUESTION = {
 
 /**
  * Turns up to `freeCount` picked photos into saved portrait pages, with one photo in memory at a time, and calls
- * `onPageSaved(pageId)` for each. A photo that fails joins `failedPhotos`, and the queue continues.
+ * `onPageSaved(pageId)` for each. With `hasScenes`, a cut-out subject gets a scene.
+ * A photo that fails joins `failedPhotos`, and the queue continues.
  */
-export function usePhotoQueue({ freeCount, onPageSaved }) {
+export function usePhotoQueue({ freeCount, hasScenes, onPageSaved }) {
     const navigation = useNavigation();
     const services = useServices();
     const saveDraft = useSaveDraft();
@@ -39,8 +42,11 @@ export function usePhotoQueue({ freeCount, onPageSaved }) {
     async function convertPhoto(photo, options) {
         const drafter = await openDrafter(services, photo);
         try {
-            if (await drafter.draftPage(BOOK_RECIPE, options)) {
-                const page = await saveDraft(drafter, BOOK_RECIPE);
+            const draft = await drafter.draftPage(BOOK_RECIPE, options);
+            if (draft) {
+                const hasScene = hasScenes && !draft.hasBackground;
+                const sceneId = hasScene ? PAGE_SCENE_IDS[(photo.number - 1) % PAGE_SCENE_IDS.length] : null;
+                const page = await saveDraft(drafter, { ...BOOK_RECIPE, sceneId });
                 await onPageSaved(page.id);
             }
         } finally {
@@ -50,7 +56,7 @@ export function usePhotoQueue({ freeCount, onPageSaved }) {
 
     async function convertPhotos(getPhotos, { reportProgress, setProgress, signal }) {
         const requestedPhotos = await getPhotos();
-        // Android's older pickers ignore the selection limit.
+        // The book may have filled up before a retry.
         const photos = requestedPhotos.slice(0, maxCount);
         if (photos.length < requestedPhotos.length) {
             showMessage({

@@ -1,5 +1,6 @@
 import * as skia from '@shopify/react-native-skia';
 import memoizeOne from 'memoize-one';
+import { transformInk } from '../../graphics/drawing/drawing';
 import { formatLineArt } from '../../graphics/drawing/formatLineArt';
 import { decodeImage } from '../../graphics/page/decodeImage';
 import { renderPage } from '../../graphics/page/renderPage';
@@ -14,6 +15,7 @@ import { getFileName } from '../../utilities/print/fileName';
 import { DEFAULT_PRINT_OPTIONS } from '../../utilities/print/printJob';
 import { createPageSource } from '../print/printSources';
 
+const CUT_PREVIEW_MARGIN = 8 * UNITS_PER_MM;
 const PREVIEW_OPTIONS = { longEdge: PREVIEW_LONG_EDGE };
 
 function createImageFormats({ page, pagesState, imageEncoder }) {
@@ -72,14 +74,12 @@ function createPdfFormat({ page, pagesState, paper }) {
     };
 }
 
-function createCutFormat({ page, pagesState }) {
+function createCutFormat({ page, pagesState: { readLineArt, readRecipe } }) {
     let weldedPage = null;
-    const getShape = memoizeOne((style, hasFrame) =>
-        createCutShape(weldedPage, { style, hasFrame, isPhoto: page.source === 'photo' }),
-    );
+    const getShape = memoizeOne((style, hasFrame) => createCutShape(weldedPage, { style, hasFrame }));
 
     async function loadShape({ style, hasFrame }) {
-        weldedPage ??= weldLines(await pagesState.readLineArt(page.id));
+        weldedPage ??= weldLines(await readLineArt(page.id), (await readRecipe(page.id))?.layout);
         return getShape(style, hasFrame);
     }
 
@@ -89,7 +89,15 @@ function createCutFormat({ page, pagesState }) {
             if (!shape) {
                 return null;
             }
-            const lineArt = formatLineArt({ ...shape, strokes: [], fills: [shape.contours] });
+            const ink = transformInk(
+                { strokes: [], fills: [shape.contours] },
+                { scale: 1, x: CUT_PREVIEW_MARGIN, y: CUT_PREVIEW_MARGIN },
+            );
+            const lineArt = formatLineArt({
+                ...ink,
+                width: shape.width + 2 * CUT_PREVIEW_MARGIN,
+                height: shape.height + 2 * CUT_PREVIEW_MARGIN,
+            });
             const size = [shape.width, shape.height].map((length) => Math.round(length / UNITS_PER_MM)).join(' × ');
             const caption = `${size} mm · ${formatCount(countPieces(shape), 'piece')}`;
             return { ...encodePreview(skia, renderPage(skia, { lineArt }, PREVIEW_OPTIONS)), caption };

@@ -6,11 +6,15 @@ import { MAX_BOOK_TITLE_LENGTH } from './bookTitle';
 export const MAX_BOOK_PAGE_COUNT = 40;
 export const MAX_PICKED_PHOTO_COUNT = 24;
 
+const EMPTY_BOOK = { title: '', coverSceneId: 'birthday', hasPageScenes: true, itemIds: [] };
+
 const bookSchema = z.object({
     id: z.string(),
     title: z.string().max(MAX_BOOK_TITLE_LENGTH),
     // Null for a book without a cover.
     coverSceneId: z.enum(Object.keys(SCENE_LOADERS)).nullable(),
+    // Whether photos that are added get a scene around their subject.
+    hasPageScenes: z.boolean(),
     // The ids of saved pages and of library items, in print order.
     itemIds: z.array(z.string()),
     updatedAt: z.iso.datetime(),
@@ -20,7 +24,7 @@ export const booksRecordType = { schema: z.object({ books: z.array(bookSchema) }
 
 /** Returns the book with `bookId`, or a new, empty one. */
 export function getBook(books, bookId) {
-    return books.find(({ id }) => id === bookId) ?? { id: bookId, title: '', coverSceneId: 'birthday', itemIds: [] };
+    return books.find(({ id }) => id === bookId) ?? { ...EMPTY_BOOK, id: bookId };
 }
 
 /**

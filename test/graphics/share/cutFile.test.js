@@ -11,7 +11,10 @@ const LINES = { style: 'lines', hasFrame: false };
 const SILHOUETTE = { style: 'silhouette', hasFrame: false };
 
 function cutStrokes(path, options) {
-    return createCutShape(weldLines({ width: 1754, height: 2480, strokes: [{ path, width: 10 }], fills: [] }), options);
+    return createCutShape(
+        weldLines({ width: 1754, height: 2480, strokes: [{ path, width: 10 }], fills: [] }, options.layout),
+        options,
+    );
 }
 
 /** Tells whether the shape's SVG is filled at a position given in fractions of its size. */
@@ -82,10 +85,29 @@ test('leaves a whisker off a silhouette', () => {
     expect(cutStrokes(`${SQUARE}M1300 1200H1600`, SILHOUETTE).width).toBeLessThan(840);
 });
 
-test('keeps the body of a photo whose shoulders meet the frame', () => {
-    const shape = cutStrokes('M0 1900L600 1500V500H1150V1500L1754 1900', { ...SILHOUETTE, isPhoto: true });
+describe('a photo page', () => {
+    const layout = {
+        frame: { left: 63, top: 600, right: 1691, bottom: 1800 },
+        subjectRegion: [
+            [
+                { x: 0, y: 1900 },
+                { x: 0, y: 1500 },
+                { x: 877, y: 700 },
+                { x: 1754, y: 1500 },
+                { x: 1754, y: 1900 },
+            ],
+        ],
+    };
 
-    expect([isFilledAt(shape, 0.5, 0.9), isFilledAt(shape, 0.1, 0.1)]).toEqual([true, false]);
+    test('has the silhouette of its subject, also where the frame cuts it', () => {
+        const shape = cutStrokes(SQUARE, { ...SILHOUETTE, layout });
+
+        expect([isFilledAt(shape, 0.05, 0.9), isFilledAt(shape, 0.1, 0.1)]).toEqual([true, false]);
+    });
+
+    test('loses a frame that is smaller than the page', () => {
+        expect(cutStrokes('M63 600H1691V1800H63Z', { ...LINES, layout })).toBeNull();
+    });
 });
 
 test('keeps any shape inside its view box', () => {

@@ -51,7 +51,7 @@ async function formatLayer({ lineArt, placement, inkColor, paperColor, colorImag
 /**
  * Adds a PrintLayout to `pdf` as a form XObject and resolves to its reference. Each `colorImage` must be a JPEG.
  * The operators are written as uncompressed text, because without a JIT pdf-lib's `drawSvgPath` and deflate are
- * ten times slower.
+ * too slow.
  */
 export async function embedLayout(pdf, { width, height, layers }) {
     const imageReferences = {};
