@@ -18,7 +18,7 @@ const BRUSH_TRAILS = {
 
 /** The zoomable page, or the photo and its mask for a mask tool. `surface` comes from useLineEditor. */
 export default function EditSurface({ artwork, tool, surface, isPhotoShown }) {
-    const { lineArt, isInverted, colorLayer, image, photoTransform, mask } = artwork;
+    const { lineArt, isInverted, colorLayer, image, layout, mask } = artwork;
     const { viewport, gesture, trailPath, trailWidth, setViewSize } = surface;
     const { isMaskTool } = EDIT_TOOLS[tool];
     const { paper, ink } = getPageColors(isInverted);
@@ -26,10 +26,10 @@ export default function EditSurface({ artwork, tool, surface, isPhotoShown }) {
 
     const drawPage = useCallback(
         (skia, canvas) => {
-            const faintPhoto = isPhotoShown && { image, transform: photoTransform };
+            const faintPhoto = isPhotoShown && { image, layout };
             drawPageView(skia, canvas, { lineArt, isInverted, colorLayer, faintPhoto });
         },
-        [lineArt, isInverted, colorLayer, image, photoTransform, isPhotoShown],
+        [lineArt, isInverted, colorLayer, image, layout, isPhotoShown],
     );
     const drawMask = useCallback(
         (skia, canvas) => {

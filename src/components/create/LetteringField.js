@@ -6,9 +6,7 @@ import TextField from '../TextField';
 
 function getErrorMessage(text) {
     const characters = findUnsupportedCharacters(text);
-    return characters.length > 0
-        ? `We can’t draw ${characters.join(' ')} in these letters, so the page leaves it out.`
-        : null;
+    return characters.length > 0 ? `We can’t draw ${characters.join(' ')}, so the page leaves it out.` : null;
 }
 
 export default function LetteringField({ recipe: { lettering }, onUpdateRecipe }) {

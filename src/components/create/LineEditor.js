@@ -12,7 +12,7 @@ import ProgressCard from './ProgressCard';
 import ToolbarButton from './ToolbarButton';
 
 /**
- * `artwork` is `{ lineArt, isInverted }`, optionally with a `colorLayer`, the photo's `image` and `photoTransform`, and
+ * `artwork` is `{ lineArt, isInverted }`, optionally with a `colorLayer`, the photo's `image` and `layout`, and
  * the subject's `mask`. `progress` is a number while the page is being drawn again.
  */
 export default function LineEditor({
@@ -26,7 +26,7 @@ export default function LineEditor({
     onDone,
     onBack,
 }) {
-    const [isPhotoShown, setIsPhotoShown] = useState(Boolean(artwork.image));
+    const [isPhotoShown, setIsPhotoShown] = useState(Boolean(artwork.image) && !artwork.colorLayer);
     const { viewport } = surface;
     const canTogglePhoto = Boolean(artwork.image) && !EDIT_TOOLS[tools.tool].isMaskTool;
 

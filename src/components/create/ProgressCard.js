@@ -8,7 +8,7 @@ import ProgressBar from '../ProgressBar';
 const FADE_DELAY_MS = 200;
 const FADE_TIMING = { duration: 120 };
 
-/** Floats in the middle of its parent. */
+/** Floats at the bottom of its parent, where it covers no face. */
 export default function ProgressCard({ label, progress }) {
     const opacity = useSharedValue(0);
     useEffect(() => opacity.set(withDelay(FADE_DELAY_MS, withTiming(1, FADE_TIMING))), [opacity]);
@@ -24,9 +24,14 @@ export default function ProgressCard({ label, progress }) {
 }
 
 const styles = StyleSheet.create({
-    overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+    overlay: {
+        position: 'absolute',
+        inset: spacing.xl,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        pointerEvents: 'none',
+    },
     card: {
-        maxWidth: '90%',
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.md,
@@ -36,5 +41,5 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface,
         ...shadows.paper,
     },
-    bar: { flexShrink: 1, minWidth: 156 },
+    bar: { flexShrink: 1, minWidth: 150 },
 });

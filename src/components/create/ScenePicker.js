@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { SCENES } from '../../graphics/composition/sceneCatalog';
 import { getBounds } from '../../graphics/drawing/curves';
 import { formatContours } from '../../graphics/drawing/formatLineArt';
-import { colors, spacing } from '../../styles/theme';
+import { colors, sizes, spacing } from '../../styles/theme';
 import { useWindowLayout } from '../../styles/useWindowLayout';
 import { applySceneChoice } from '../../utilities/create/recipe';
 import Icon from '../Icon';
@@ -13,7 +14,7 @@ import SegmentedControl from '../SegmentedControl';
 import PhotoView from './PhotoView';
 import SceneOption from './SceneOption';
 
-const PICTURE_SIZE = { width: 99, height: 140 };
+const PICTURE_SIZE = { width: 84, height: 119 };
 const SMALL_PICTURE_SIZE = { width: 66, height: 93 };
 const ORIENTATION_OPTIONS = [
     { value: 'portrait', label: 'Portrait' },
@@ -41,12 +42,18 @@ function getCoveringSize({ width, height }, bounds) {
 /** Chooses what surrounds the subject of a drafted `page`: nothing, the photo's own background or a scene. */
 export default function ScenePicker({ recipe, page, image, onUpdateRecipe }) {
     const { isShort, isLandscape } = useWindowLayout();
-    const size = isShort && !isLandscape ? SMALL_PICTURE_SIZE : PICTURE_SIZE;
+    const isCompact = isShort && !isLandscape;
+    const size = isCompact ? SMALL_PICTURE_SIZE : PICTURE_SIZE;
     const { lineArt, mask } = page;
     const hasSubject = mask.silhouette.length > 0;
     const hasBackground =
         recipe.background === 'auto' || !hasSubject ? page.hasBackground : recipe.background === 'photo';
     const selectedChoice = recipe.sceneId ?? (hasBackground ? 'photo' : 'none');
+    // The row opens with the selected scene in view.
+    const [initialOffset] = useState(() => {
+        const sceneIndex = SCENES.findIndex(({ id }) => id === recipe.sceneId);
+        return { x: (sceneIndex + 1) * (size.width + spacing.md), y: 0 };
+    });
     const getOptionProps = (choice) => ({
         size,
         isSelected: choice === selectedChoice,
@@ -54,8 +61,8 @@ export default function ScenePicker({ recipe, page, image, onUpdateRecipe }) {
     });
 
     return (
-        <View style={styles.picker}>
-            <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View style={!isCompact && styles.spaciousPicker}>
+            <ScrollView horizontal contentOffset={initialOffset} showsHorizontalScrollIndicator={false}>
                 <View role="radiogroup" aria-label="Scene" style={styles.options}>
                     <SceneOption label="None" isDisabled={!hasSubject} {...getOptionProps('none')}>
                         {hasSubject ? (
@@ -87,6 +94,7 @@ export default function ScenePicker({ recipe, page, image, onUpdateRecipe }) {
 }
 
 const styles = StyleSheet.create({
-    picker: { gap: spacing.sm, paddingTop: spacing.xs },
+    // As tall as the five rows of the Style panel, so the page keeps its size.
+    spaciousPicker: { minHeight: 5 * sizes.touchTarget, justifyContent: 'space-evenly' },
     options: { flexDirection: 'row', gap: spacing.sm },
 });

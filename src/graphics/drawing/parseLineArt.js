@@ -1,10 +1,11 @@
-import svgpath from 'svgpath';
+import { readSegments } from './readSegments';
 
 /** The maximum distance between a curve and its polyline, as a fraction of the page's long edge. */
 const RELATIVE_TOLERANCE = 1 / 10_000;
 
-/** Appends the points of a cubic Bézier curve after its start. Wang's formula gives their number. */
-function appendCubic(points, [x0, y0, x1, y1, x2, y2, x3, y3], tolerance) {
+/** Appends a cubic Bézier curve that starts at the last of `points`. Wang's formula gives its point count. */
+function appendCubic(points, [x1, y1, x2, y2, x3, y3], tolerance) {
+    const { x: x0, y: y0 } = points[points.length - 1];
     const secondDifference = Math.max(
         Math.hypot(x0 - 2 * x1 + x2, y0 - 2 * y1 + y2),
         Math.hypot(x1 - 2 * x2 + x3, y1 - 2 * y2 + y3),
@@ -20,38 +21,22 @@ function appendCubic(points, [x0, y0, x1, y1, x2, y2, x3, y3], tolerance) {
     }
 }
 
-function elevateQuadratic(x0, y0, x1, y1, x2, y2) {
-    return [x0, y0, (x0 + 2 * x1) / 3, (y0 + 2 * y1) / 3, (x2 + 2 * x1) / 3, (y2 + 2 * y1) / 3, x2, y2];
-}
-
 /** Flattens any SVG path data to `[{ points, isClosed }]`, one per subpath, within `tolerance` path units. */
 export function parsePath(pathData, tolerance) {
     const subpaths = [];
-
-    function appendSegment(segment, _index, x, y) {
-        const command = segment[0];
-        const values = segment.slice(1);
+    for (const { command, values } of readSegments(pathData)) {
         if (command === 'M') {
             subpaths.push({ points: [], isClosed: false });
         }
         const subpath = subpaths[subpaths.length - 1];
         if (command === 'C') {
-            appendCubic(subpath.points, [x, y].concat(values), tolerance);
-        } else if (command === 'Q') {
-            appendCubic(subpath.points, elevateQuadratic(x, y, ...values), tolerance);
+            appendCubic(subpath.points, values, tolerance);
         } else if (command === 'Z') {
             subpath.isClosed = true;
-        } else if (command === 'H') {
-            subpath.points.push({ x: values[0], y });
-        } else if (command === 'V') {
-            subpath.points.push({ x, y: values[0] });
         } else {
             subpath.points.push({ x: values[0], y: values[1] });
         }
     }
-
-    // `iterate` replaces a segment with what its callback returns, so `appendSegment` returns nothing.
-    svgpath(pathData).abs().unarc().unshort().iterate(appendSegment);
     return subpaths;
 }
 

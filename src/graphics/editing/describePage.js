@@ -2,8 +2,8 @@ import { simplifyCurve } from '../drawing/curves';
 import { normalizeLettering } from '../lettering';
 import { composeTransforms, getFramedView, invertTransform, mapPoints } from './photoTransform';
 
-/** The subject's region only decides what an edit is anchored to, so a coarse outline is enough. In picture units. */
-const REGION_TOLERANCE = 12;
+/** In picture units. The subject's region is stored with the page, so it is coarser than the silhouette. */
+const REGION_TOLERANCE = 6;
 
 function getSubjectContours({ width, height, silhouette, hasBackground }) {
     if (hasBackground) {

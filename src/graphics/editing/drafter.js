@@ -44,7 +44,7 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
 
     function preparePicture(analysis, { background, hasManualCrop }, maskEdits) {
         const picture = createPicture(skia, analysis, {
-            background: background === 'auto' && maskEdits.length > 0 ? 'subject' : background,
+            background,
             isCropped: !hasManualCrop,
             maskStrokes: maskEdits.map((edit) => toMaskStroke(edit, photoSize)),
         });

@@ -1,11 +1,14 @@
 // A placed photo is `{ image, transform }`, where `transform` maps photo units to the units of the canvas.
+import { FRAME_RADIUS } from '../composition/pageStyle';
 import { formatContours } from '../drawing/formatLineArt';
+import { createRoundedRectangle } from '../drawing/rectangles';
 import { drawLineArt } from '../page/drawLineArt';
 import { drawShading } from '../page/drawShading';
+import { createEvenOddPath } from '../page/evenOddPath';
 import { getPageColors } from '../page/pageColors';
 import { getPhotoSize } from './photoTransform';
 
-const FAINT_PHOTO_OPACITY = 0.3;
+const FAINT_PHOTO_OPACITY = 0.25;
 const REMOVED_AREA_COLOR = 'rgba(255, 255, 255, 0.72)';
 const MASK_OUTLINE_WIDTH = 14;
 
@@ -27,6 +30,23 @@ function drawPlacedPhoto(skia, canvas, { image, transform }, opacity) {
     canvas.restore();
 }
 
+function clipToRegion(skia, canvas, region) {
+    const path = createEvenOddPath(skia, formatContours(region));
+    canvas.clipPath(path, skia.ClipOp.Intersect, true);
+    path.dispose();
+}
+
+/** Stays inside the frame, and on a decorated page inside the subject. */
+function drawFaintPhoto(skia, canvas, { image, layout }) {
+    canvas.save();
+    clipToRegion(skia, canvas, [createRoundedRectangle(layout.frame, FRAME_RADIUS)]);
+    if (layout.decorationKey !== null) {
+        clipToRegion(skia, canvas, layout.subjectRegion);
+    }
+    drawPlacedPhoto(skia, canvas, { image, transform: layout.photoTransform }, FAINT_PHOTO_OPACITY);
+    canvas.restore();
+}
+
 function drawPaper({ Skia, ClipOp }, canvas, { width, height }, color) {
     canvas.clipRect(Skia.XYWHRect(0, 0, width, height), ClipOp.Intersect, true);
     canvas.drawColor(Skia.Color(color));
@@ -38,7 +58,7 @@ export function drawPhotoView(skia, canvas, { size, photo }) {
     drawPlacedPhoto(skia, canvas, photo);
 }
 
-/** Draws a page in the units of its `lineArt`. `colorLayer`, an SkImage, and the placed `faintPhoto` are optional. */
+/** Draws a page in its own units. `colorLayer`, an SkImage, and `faintPhoto`, an `{ image, layout }`, are optional. */
 export function drawPageView(skia, canvas, { lineArt, isInverted, colorLayer, faintPhoto }) {
     const { paper, ink } = getPageColors(isInverted);
     drawPaper(skia, canvas, lineArt, paper);
@@ -46,7 +66,7 @@ export function drawPageView(skia, canvas, { lineArt, isInverted, colorLayer, fa
         drawImage(skia, canvas, colorLayer, { size: lineArt });
     }
     if (faintPhoto) {
-        drawPlacedPhoto(skia, canvas, faintPhoto, FAINT_PHOTO_OPACITY);
+        drawFaintPhoto(skia, canvas, faintPhoto);
     }
     drawShading(skia, canvas, lineArt);
     drawLineArt(skia, canvas, lineArt, ink);

@@ -21,7 +21,7 @@ export function useDraftLineEditor({ page, recipe, image, updateRecipe }, onBack
         onUndo: history.undoEdit,
         onBack,
     });
-    const artwork = { lineArt, isInverted: recipe.filter.invert, image, photoTransform: layout.photoTransform, mask };
+    const artwork = { lineArt, isInverted: recipe.filter.invert, image, layout, mask };
 
     return { ...editor, history, artwork, onBack };
 }

@@ -11,6 +11,16 @@ const DEFAULT_PEN_THICKNESS = 3;
 const DEFAULT_BRUSH_SIZE = 24;
 const EMPTY_PATH = 'M0 0';
 
+/** A viewport that fits its content again when that changes size, as a page can after a mask edit. */
+function useResizableViewport({ width, height }, viewSize) {
+    const viewport = useViewport({ width, height });
+    const layOutViewport = useEffectEvent(() => viewport.setViewSize(viewSize));
+    const resetZoom = useEffectEvent(() => viewport.fitPage());
+    useEffect(() => layOutViewport(), [viewSize, width, height]);
+    useEffect(() => resetZoom(), [width, height]);
+    return viewport;
+}
+
 /**
  * The tools, zoom and gestures of Edit lines. `onEdit` receives each finished gesture in the units of `drawing`, or in
  * those of `maskSize` for a mask tool. A two-finger tap calls `onUndo`, and Android Back `onBack`.
@@ -20,21 +30,12 @@ export function useLineEditor({ drawing, maskSize, onEdit, onUndo, onBack }) {
     const [penThickness, setPenThickness] = useState(DEFAULT_PEN_THICKNESS);
     const [brushSize, setBrushSize] = useState(DEFAULT_BRUSH_SIZE);
     const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
-    const { width, height } = drawing;
-    const pageViewport = useViewport({ width, height });
-    const maskViewport = useViewport(maskSize ?? { width, height });
+    const pageViewport = useResizableViewport(drawing, viewSize);
+    const maskViewport = useResizableViewport(maskSize ?? drawing, viewSize);
     const viewport = EDIT_TOOLS[tool].isMaskTool ? maskViewport : pageViewport;
     const trailPath = useSharedValue(EMPTY_PATH);
     const trailWidth = useSharedValue(0);
 
-    const layOutViewports = useEffectEvent(() => {
-        pageViewport.setViewSize(viewSize);
-        maskViewport.setViewSize(viewSize);
-    });
-    const resetZoom = useEffectEvent(() => pageViewport.fitPage());
-    // A mask edit can change the page's orientation.
-    useEffect(() => layOutViewports(), [viewSize, width, height]);
-    useEffect(() => resetZoom(), [width, height]);
     // The trail stays until the page shows its edit.
     useEffect(() => trailPath.set(EMPTY_PATH), [drawing, trailPath]);
 

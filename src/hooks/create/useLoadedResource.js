@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 
+const LOADING_STATE = { status: 'loading' };
+
 /**
  * Returns `{ status, resource }` for the memoized `loadResource()`, and calls `resource.dispose()` when it is no longer
  * used. `status` is loading, ready or failed.
  */
 export function useLoadedResource(loadResource) {
-    const [state, setState] = useState(null);
+    const [state, setState] = useState(LOADING_STATE);
 
     useEffect(() => {
         let isCancelled = false;
@@ -13,12 +15,13 @@ export function useLoadedResource(loadResource) {
             (resource) => ({ status: 'ready', resource }),
             () => ({ status: 'failed' }),
         );
-        result.then((values) => !isCancelled && setState({ ...values, loadResource }));
+        result.then((loadedState) => !isCancelled && setState(loadedState));
         return () => {
             isCancelled = true;
+            setState(LOADING_STATE);
             result.then(({ resource }) => resource?.dispose());
         };
     }, [loadResource]);
 
-    return state?.loadResource === loadResource ? state : { status: 'loading' };
+    return state;
 }

@@ -18,7 +18,7 @@ export function useSavedLineEditor(page, onClose) {
     const [edits, setEdits] = useState([]);
     const drawing = page.getDrawing(edits);
     const lineArt = useMemo(() => formatLineArt(drawing), [drawing]);
-    const artwork = { lineArt, isInverted, colorLayer, image, photoTransform: layout?.photoTransform };
+    const artwork = { lineArt, isInverted, colorLayer, image, layout };
     const confirmDiscard = useConfirmDiscard(edits.length > 0 && 'Your changes to the lines will be lost.');
 
     async function writeEdits() {
