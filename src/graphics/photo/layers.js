@@ -1,7 +1,7 @@
 // A layer is `{ image, rect }`: an SkImage stretched over a rect of the photo. Layers of different resolutions, and
 // the masks made from them, thus share one coordinate system.
 import { getRasterSize } from '../page/pageSize';
-import { getCenter, getLongEdge } from './rects';
+import { containsRect, getCenter, getLongEdge, intersectRects } from './rects';
 
 /**
  * Returns an SkImage of `size` that shows `rect` of what `draw(canvas)` draws. `angle` is the clockwise tilt of `rect`
@@ -64,6 +64,18 @@ export function createViewMapper({ rect, size, angle = 0 }) {
     return { scale, mapPoint };
 }
 
+/** Grows `rect` to whole pixels of `layer`, which are then copied without blur. */
+export function snapToPixels(layer, rect) {
+    function snapRange(start, length, origin, pixelSize) {
+        const first = Math.floor((start - origin) / pixelSize);
+        const last = Math.ceil((start + length - origin) / pixelSize);
+        return [origin + first * pixelSize, (last - first) * pixelSize];
+    }
+    const [x, width] = snapRange(rect.x, rect.width, layer.rect.x, layer.rect.width / layer.image.width());
+    const [y, height] = snapRange(rect.y, rect.height, layer.rect.y, layer.rect.height / layer.image.height());
+    return intersectRects(layer.rect, { x, y, width, height });
+}
+
 /** Returns the opaque SkImage of `rect` of `layer` on white, at the layer's resolution. */
 export function flattenLayer(skia, layer, rect = layer.rect) {
     const longEdge =
@@ -72,4 +84,9 @@ export function flattenLayer(skia, layer, rect = layer.rect) {
         canvas.clear(skia.Skia.Color('white'));
         drawLayer(skia, canvas, layer);
     });
+}
+
+/** `layers` are in order of rising resolution, and the first one covers the whole photo. */
+export function findSharpestLayer(layers, rect) {
+    return layers.filter((layer, index) => index === 0 || containsRect(layer.rect, rect)).pop();
 }

@@ -1,7 +1,6 @@
 import { DEFAULT_FRAMING } from '../../utilities/create/framing';
 import { getRasterSize } from '../page/pageSize';
 import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
-import { flattenLayer } from '../photo/layers';
 import { findCutoutSubject, traceCutout } from './cutout';
 import { findSubject, NO_SUBJECT } from './findSubject';
 import { findSheetRect, isLineDrawing } from './isLineDrawing';
@@ -28,22 +27,19 @@ export async function analyzePhoto(skia, photo, { inference, framing = DEFAULT_F
     const runner = createModelRunner(skia, inference, signal);
     const framedImage = await cropPhoto(skia, photo, framing);
     const rect = { x: 0, y: 0, ...getRasterSize({ width: framedImage.width(), height: framedImage.height() }) };
-    const cutout = traceCutout(runner, { image: framedImage, rect });
-
-    // The whole photo, then the close-up of its subject.
-    const layers = [];
-    function addLayer(image, layerRect) {
-        const layer = { image: flattenLayer(skia, { image, rect: layerRect }), rect: layerRect };
-        image.dispose();
-        layers.push(layer);
-        return layer;
-    }
+    const wholePhoto = { image: framedImage, rect };
+    const cutout = traceCutout(skia, wholePhoto);
+    const layers = [wholePhoto];
 
     async function loadCloseUp(closeUpRect) {
-        return addLayer(await cropPhoto(skia, photo, narrowFraming(framing, rect, closeUpRect)), closeUpRect);
+        const closeUp = {
+            image: await cropPhoto(skia, photo, narrowFraming(framing, rect, closeUpRect)),
+            rect: closeUpRect,
+        };
+        layers.push(closeUp);
+        return closeUp;
     }
 
-    const wholePhoto = addLayer(framedImage, rect);
     const analysis = {
         ...NO_SUBJECT,
         framing,

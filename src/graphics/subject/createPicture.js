@@ -4,8 +4,8 @@ import { formatContours } from '../drawing/formatLineArt';
 import { createEvenOddPath } from '../page/evenOddPath';
 import { getRasterSize, RASTER_LONG_EDGE } from '../page/pageSize';
 import { narrowFraming } from '../photo/cropPhoto';
-import { flattenLayer, renderView } from '../photo/layers';
-import { containsRect, expandRect, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
+import { findSharpestLayer, flattenLayer, renderView, snapToPixels } from '../photo/layers';
+import { expandRect, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
 import { applyMaskStrokes } from './applyMaskStrokes';
 import { containsFace } from './removeSpecks';
 
@@ -14,8 +14,6 @@ const SUBJECT_MARGIN = 0.04;
 const MASK_IMAGE_LONG_EDGE = 960;
 /** A point this close to the picture's edge, in picture units, missed it only by rounding. */
 const EDGE_TOLERANCE = 1.5;
-
-const findSharpestLayer = (layers, rect) => layers.filter((layer) => containsRect(layer.rect, rect)).pop();
 
 function getSubjectRect(silhouette, layers) {
     const bounds = getBoundingRect(silhouette.flat());
@@ -71,20 +69,22 @@ function renderMask(skia, silhouette, rect) {
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
 export function createPicture(skia, analysis, { background = 'auto', isCropped = true, maskStrokes = [] } = {}) {
-    const subject = applyMaskStrokes(analysis, maskStrokes);
-    const prefersSubject =
-        background === 'auto' ? analysis.isDistinct || maskStrokes.length > 0 : background === 'subject';
-    const hasBackground = !subject || !prefersSubject;
+    // What the segmenter marks in a landscape or a close-up counts only if the user asks for it.
+    const hasSubject = analysis.isDistinct || background === 'subject' || maskStrokes.length > 0;
+    const subject = hasSubject ? applyMaskStrokes(analysis, maskStrokes) : null;
+    const hasBackground = !subject || background === 'photo';
     const canCrop = isCropped && background !== 'photo' && !hasManualCrop(analysis.framing);
     const contentRect = hasBackground ? analysis.drawingRect : getSubjectRect(subject, analysis.layers);
-    const sourceRect = (canCrop && contentRect) || analysis.rect;
+    const requestedRect = (canCrop && contentRect) || analysis.rect;
+    const layer = findSharpestLayer(analysis.layers, requestedRect);
+    const sourceRect = snapToPixels(layer, requestedRect);
 
     const size = getRasterSize(sourceRect);
     const pictureRect = { x: 0, y: 0, ...size };
     const scale = RASTER_LONG_EDGE / getLongEdge(sourceRect);
     const placement = { scale, x: -sourceRect.x * scale, y: -sourceRect.y * scale };
     const silhouette = subject && subject.map((contour) => snapToEdges(transformPoints(contour, placement), size));
-    const image = flattenLayer(skia, findSharpestLayer(analysis.layers, sourceRect), sourceRect);
+    const image = flattenLayer(skia, layer, sourceRect);
     const mask = silhouette && renderMask(skia, silhouette, pictureRect);
 
     return {

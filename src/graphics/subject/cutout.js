@@ -1,5 +1,6 @@
 // A cutout is a photo whose background is transparent, so its alpha channel is its mask.
 import { getRasterSize } from '../page/pageSize';
+import { drawLayer, readView } from '../photo/layers';
 import { findFaces } from './findPeople';
 import { fitLandmarks } from './fitLandmarks';
 import { MASK_LEVEL } from './modelRunner';
@@ -11,14 +12,15 @@ const SAMPLE_SIZE = { width: 32, height: 32 };
 const MIN_TRANSPARENT_SHARE = 0.05;
 
 /** Returns the silhouette of `layer` if it is a cutout, or null. */
-export function traceCutout(runner, layer) {
+export function traceCutout(skia, layer) {
     const { rect } = layer;
-    const { data } = runner.readLayer(layer, { rect, size: SAMPLE_SIZE });
+    const readPixelMap = (size) => readView(skia, { rect, size }, (canvas) => drawLayer(skia, canvas, layer));
+    const { data } = readPixelMap(SAMPLE_SIZE);
     const alphas = data.filter((_, offset) => offset % 4 === ALPHA_CHANNEL);
     if (alphas.filter((alpha) => alpha < MASK_LEVEL).length < MIN_TRANSPARENT_SHARE * alphas.length) {
         return null;
     }
-    const map = runner.readLayer(layer, { rect, size: getRasterSize(rect, MASK_LONG_EDGE) });
+    const map = readPixelMap(getRasterSize(rect, MASK_LONG_EDGE));
     const silhouette = traceSilhouette(map, rect, { channel: ALPHA_CHANNEL, sigma: CRISP_SIGMA });
     return silhouette.length > 0 ? silhouette : null;
 }

@@ -1,5 +1,6 @@
+import { clamp } from '../../utilities/clamp';
 import { createViewMapper } from '../photo/layers';
-import { createSquare, getArea, getCenter, getLongEdge, intersectRects } from '../photo/rects';
+import { createSquare, getArea, getLongEdge, intersectRects } from '../photo/rects';
 
 const INPUT_SIZE = { width: 192, height: 192 };
 // The model has one anchor per cell of a square grid. Each predicts a center, a size and six keypoints.
@@ -9,12 +10,17 @@ const VALUES_PER_ANCHOR = 16;
 const KEYPOINT_OFFSETS = [4, 6, 8, 10, 12, 14];
 
 const VIEW_ANGLES = [0, 45, -45, 100, -100, 180];
+// Tile sizes are shares of the long edge. Once a face is known, tiles are sized to find the rest of its group.
 const TILE_SHARE = 0.56;
+const MIN_GROUP_TILE_SHARE = 0.3;
+const FACES_PER_GROUP_TILE = 7;
+const MAX_TILE_STEP = 0.8;
+
 const MIN_SCORE = 0.6;
 /** Two detections are of one face when this share of the smaller one lies inside the other. */
 const MIN_DUPLICATE_OVERLAP = 0.5;
 
-export function isSameFace(first, second) {
+function isSameFace(first, second) {
     const overlap = getArea(intersectRects(first.bounds, second.bounds));
     return overlap > MIN_DUPLICATE_OVERLAP * Math.min(getArea(first.bounds), getArea(second.bounds));
 }
@@ -55,28 +61,37 @@ async function detectInView(runner, layer, view) {
     return detections;
 }
 
-/** The model finds only faces that are about upright and at least a twentieth of its view, so it gets several views. */
-function listViews(rect) {
-    const center = getCenter(rect);
-    const tileSize = TILE_SHARE * getLongEdge(rect);
-    const listOffsets = (length) => (length > tileSize ? [(tileSize - length) / 2, (length - tileSize) / 2] : [0]);
-    const tiles = listOffsets(rect.width).flatMap((dx) =>
-        listOffsets(rect.height).map((dy) => createSquare({ x: center.x + dx, y: center.y + dy }, tileSize)),
+/** Returns views of overlapping squares of `tileSize` that cover `rect`. */
+function listTiles(rect, tileSize) {
+    function listCenters(start, length) {
+        const count = Math.max(1, Math.ceil((length - tileSize) / (MAX_TILE_STEP * tileSize)) + 1);
+        const step = count > 1 ? (length - tileSize) / (count - 1) : 0;
+        return Array.from({ length: count }, (_, index) => start + length / 2 + (index - (count - 1) / 2) * step);
+    }
+    return listCenters(rect.x, rect.width).flatMap((x) =>
+        listCenters(rect.y, rect.height).map((y) => ({ rect: createSquare({ x, y }, tileSize), size: INPUT_SIZE })),
     );
-    return [
-        ...VIEW_ANGLES.map((angle) => ({ rect: createSquare(center, getLongEdge(rect)), size: INPUT_SIZE, angle })),
-        ...tiles.map((tile) => ({ rect: tile, size: INPUT_SIZE })),
-    ];
+}
+
+/** The model finds only faces that are about upright and not too small for its view, so it gets several views. */
+function listViews(rect, knownFaces) {
+    const longEdge = getLongEdge(rect);
+    if (knownFaces.length > 0) {
+        const faceSize = Math.min(...knownFaces.map(({ bounds }) => bounds.width));
+        return listTiles(rect, clamp(FACES_PER_GROUP_TILE * faceSize, MIN_GROUP_TILE_SHARE * longEdge, longEdge));
+    }
+    const [wholeView] = listTiles(rect, longEdge);
+    return [...VIEW_ANGLES.map((angle) => ({ ...wholeView, angle })), ...listTiles(rect, TILE_SHARE * longEdge)];
 }
 
 /**
- * Resolves to `{ score, bounds, keypoints }` of each likely face in `layer`, best first. The keypoints are the two
- * eyes, the nose, the mouth and the two ears.
+ * Resolves to `{ score, bounds, keypoints }` of each likely face in `layer` that is not among `knownFaces`, best first.
+ * The keypoints are the two eyes, the nose, the mouth and the two ears.
  */
-export async function detectFaces(runner, layer) {
+export async function detectFaces(runner, layer, knownFaces) {
     const detections = [];
-    for (const view of listViews(layer.rect)) {
+    for (const view of listViews(layer.rect, knownFaces)) {
         detections.push(...(await detectInView(runner, layer, view)));
     }
-    return removeDuplicates(detections);
+    return removeDuplicates(detections).filter((detection) => !knownFaces.some((face) => isSameFace(face, detection)));
 }

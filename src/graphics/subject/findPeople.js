@@ -1,5 +1,5 @@
-import { createSquare, getArea, getCenter, intersectRects } from '../photo/rects';
-import { detectFaces, isSameFace } from './detectFaces';
+import { containsRect, createSquare, getArea, getCenter, intersectRects } from '../photo/rects';
+import { detectFaces } from './detectFaces';
 import { fitLandmarks } from './fitLandmarks';
 import { MASK_LEVEL } from './modelRunner';
 
@@ -25,11 +25,12 @@ const TIEBREAK_WEIGHT = 0.35;
 
 /** Resolves to the faces in `layer` that are not among `knownFaces`, with a first fit of their landmarks. */
 export async function findFaces(runner, layer, knownFaces = []) {
-    const detections = await detectFaces(runner, layer);
-    const newDetections = detections.filter((detection) => !knownFaces.some((face) => isSameFace(face, detection)));
+    const detections = await detectFaces(runner, layer, knownFaces);
     const faces = [];
-    for (const detection of newDetections.slice(0, MAX_FACE_COUNT - knownFaces.length)) {
-        faces.push(await fitLandmarks(runner, layer, detection));
+    for (const detection of detections.slice(0, MAX_FACE_COUNT - knownFaces.length)) {
+        const face = await fitLandmarks(runner, layer, detection);
+        const isUnsure = face.presenceLogit > 0 && face.presenceLogit < MIN_PRESENCE_LOGIT;
+        faces.push(isUnsure ? await fitLandmarks(runner, layer, face) : face);
     }
     return faces.filter(
         ({ presenceLogit, score }) => presenceLogit >= MIN_PRESENCE_LOGIT || score >= MIN_PROFILE_SCORE,
@@ -69,13 +70,24 @@ function isPersonMissed(runner, face, personMask, coarseMask) {
     );
 }
 
-/** Resolves to the mask of the person around each of `faces`, with the `weight` that it deserves. */
+/** Resolves to the masks of the people around `faces`, each with the `weight` that it deserves. */
 export async function segmentPeople(runner, photo, faces, coarseMask) {
     const masks = [];
     for (const face of faces) {
         const bodyRect = getSquareAround(face, BODY_SQUARE, photo.rect);
-        const mask = await runner.runSegmenter('personSegmenter', photo, bodyRect, PERSON_INPUT_SIZE);
-        masks.push({ ...mask, weight: isPersonMissed(runner, face, mask, coarseMask) ? 1 : TIEBREAK_WEIGHT });
+        const bustRect = getSquareAround(face, BUST_SQUARE, photo.rect);
+        // Neighbors in a group share one run.
+        let mask = masks.find(({ rect }) => containsRect(rect, bustRect));
+        if (!mask) {
+            mask = {
+                ...(await runner.runSegmenter('personSegmenter', photo, bodyRect, PERSON_INPUT_SIZE)),
+                weight: TIEBREAK_WEIGHT,
+            };
+            masks.push(mask);
+        }
+        if (isPersonMissed(runner, face, mask, coarseMask)) {
+            mask.weight = 1;
+        }
     }
     return masks;
 }

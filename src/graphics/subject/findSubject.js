@@ -1,4 +1,5 @@
 import { getRasterSize } from '../page/pageSize';
+import { findSharpestLayer, snapToPixels } from '../photo/layers';
 import { expandRect, getBoundingRect, getLongEdge, intersectRects } from '../photo/rects';
 import { findFaces, isPasserBy, segmentPeople } from './findPeople';
 import { fitLandmarks } from './fitLandmarks';
@@ -16,6 +17,8 @@ const LOCATING_SIZE = { width: 96, height: 96 };
 const CLOSE_UP_MARGIN = 0.12;
 /** The coarse mask can miss the head of a tiny subject, so a close-up spans at least this share of the photo. */
 const MIN_CLOSE_UP_SHARE = 0.22;
+/** The coarse mask fills the gaps in a group, so there it counts only where a person's mask agrees. */
+const GROUP_COARSE_WEIGHT = 0.35;
 /** The refiner averages cells of up to this size, which must divide its input. */
 const REFINER_CELL_SIZE = 8;
 
@@ -33,13 +36,13 @@ function locateSubject(runner, { coarseMask, personMasks, faces }) {
 }
 
 /** Resolves to the pixel map of the three masks, merged and snapped to the edges of `closeUp`. */
-async function refineMasks(runner, closeUp, { fineMask, coarseMask, personMasks }) {
+async function refineMasks(runner, closeUp, { fineMask, coarseMask, personMasks, faces }) {
     const { width, height } = getRasterSize(closeUp.rect, MASK_LONG_EDGE);
     const roundUp = (length) => REFINER_CELL_SIZE * Math.ceil(length / REFINER_CELL_SIZE);
     const view = { rect: closeUp.rect, size: { width: roundUp(width), height: roundUp(height) } };
     const masks = [
         { ...fineMask, tint: [1, 0, 0] },
-        { ...coarseMask, tint: [0, 1, 0] },
+        { ...coarseMask, tint: [0, faces.length > 1 ? GROUP_COARSE_WEIGHT : 1, 0] },
         ...personMasks.map((mask) => ({ ...mask, tint: [0, 0, mask.weight] })),
     ];
     const { mask } = await runner.runModel(
@@ -72,22 +75,21 @@ export async function findSubject(runner, photo, loadCloseUp) {
         return NO_SUBJECT;
     }
 
-    const closeUp = await loadCloseUp(closeUpRect);
+    const closeUp = await loadCloseUp(snapToPixels(photo, closeUpRect));
     await addPeople(closeUp);
-    const fineMask = await runner.runSegmenter('subjectSegmenter', closeUp, closeUpRect, FINE_INPUT_SIZE);
-    const refinedMap = await refineMasks(runner, closeUp, { fineMask, coarseMask, personMasks });
-    const silhouette = removeSpecks(
-        traceSilhouette(refinedMap, closeUpRect, { faces: allFaces }),
-        excludePassersBy(allFaces),
-    );
+    const fineMask = await runner.runSegmenter('subjectSegmenter', closeUp, closeUp.rect, FINE_INPUT_SIZE);
+    const faces = excludePassersBy(allFaces);
+    const refinedMap = await refineMasks(runner, closeUp, { fineMask, coarseMask, personMasks, faces });
+    const silhouette = removeSpecks(traceSilhouette(refinedMap, closeUp.rect, { faces }), faces);
     if (silhouette.length === 0) {
         return NO_SUBJECT;
     }
 
-    const subjectFaces = allFaces.filter((face) => containsFace(silhouette, face));
+    const refitFace = (face) => fitLandmarks(runner, findSharpestLayer([photo, closeUp], face.bounds), face);
+    const hasFace = allFaces.some((face) => containsFace(silhouette, face));
     return {
         silhouette,
-        faces: await Promise.all(subjectFaces.map((face) => fitLandmarks(runner, closeUp, face))),
-        isDistinct: subjectFaces.length > 0 || isDistinctSubject(runner, silhouette, coarseMask),
+        faces: await Promise.all(allFaces.map(refitFace)),
+        isDistinct: hasFace || isDistinctSubject(runner, silhouette, coarseMask),
     };
 }

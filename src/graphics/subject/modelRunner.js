@@ -9,10 +9,17 @@ export const MASK_LEVEL = 120;
  * `releaseMasks()`.
  */
 export function createModelRunner(skia, inference, signal) {
-    const { Skia, BlendMode } = skia;
+    const { Skia, BlendMode, ClipOp } = skia;
     const maskImages = [];
 
-    const readLayer = (layer, view) => readView(skia, view, (canvas) => drawLayer(skia, canvas, layer));
+    /** Returns the pixel map of `layer` on white. What lies outside the layer is black, as the models expect. */
+    function readLayer(layer, view) {
+        return readView(skia, view, (canvas) => {
+            canvas.clipRect(layer.rect, ClipOp.Intersect, false);
+            canvas.clear(Skia.Color('white'));
+            drawLayer(skia, canvas, layer);
+        });
+    }
 
     /** Returns the pixel map of the maximum of `masks`, each multiplied by its `tint` of `[red, green, blue]`. */
     function readMasks(masks, view) {
