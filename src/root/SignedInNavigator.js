@@ -9,6 +9,7 @@ import BookScreen from '../screens/BookScreen';
 import BooksScreen from '../screens/BooksScreen';
 import CanvasScreen from '../screens/CanvasScreen';
 import CelebrationScreen from '../screens/CelebrationScreen';
+import CreditsScreen from '../screens/CreditsScreen';
 import EditLinesScreen from '../screens/EditLinesScreen';
 import HomeScreen from '../screens/HomeScreen';
 import LibraryScreen from '../screens/LibraryScreen';
@@ -73,6 +74,7 @@ export default function SignedInNavigator() {
                 </>
             )}
             <Stack.Group navigationKey={hasPremium ? 'premium' : 'free'}>
+                <Stack.Screen name="Credits" component={CreditsScreen} />
                 <Stack.Screen name="SupportChat" component={SupportChatScreen} />
                 <Stack.Screen name="Tour" component={TourScreen} options={NO_BACK_GESTURE} />
             </Stack.Group>

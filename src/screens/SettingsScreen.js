@@ -83,6 +83,12 @@ export default function SettingsScreen({ navigation }) {
                 />
                 <ListRow hasDivider icon="file-document-outline" title="Terms" onPress={openTerms} />
                 <ListRow hasDivider icon="shield-check-outline" title="Privacy" onPress={openPrivacy} />
+                <ListRow
+                    hasDivider
+                    icon="heart-outline"
+                    title="Credits"
+                    onPress={() => navigation.navigate('Credits')}
+                />
             </SettingsSection>
             <NoticeBanner notice={account.notice} onRetry={account.retryAction} />
             <SettingsSection title="Account">

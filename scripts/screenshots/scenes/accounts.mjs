@@ -77,6 +77,10 @@ async function captureSettings(page, captureState) {
     await page.getByRole('tab', { name: 'Settings' }).click();
     await captureState('settings', 'Linnet Premium');
 
+    await clickControl(page, 'Credits');
+    await captureState('settings-credits', 'ONNX Runtime');
+    await clickControl(page, 'Back');
+
     await clickControl(page, 'Sign out');
     await captureState('settings-sign-out', 'Sign out?');
     await clickControl(page, 'Cancel');

@@ -16,6 +16,7 @@ export function useExternalLinks() {
     }
 
     return {
+        openUrl,
         openTerms: () => openUrl(api.account.termsUrl),
         openPrivacy: () => openUrl(api.account.privacyUrl),
         openStoreSubscriptions: () => openUrl(subscription.manageUrl),
