@@ -2,14 +2,16 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { renderPage } from '../src/graphics/page/renderPage';
 import { createPainting } from '../src/graphics/painting/painting';
+import { BRUSH_TOOLS, TOOLS } from '../src/utilities/canvas/canvasTools';
 import { loadSkia } from './support/loadSkia.mjs';
+import { openSwapFile } from './support/openSwapFile.mjs';
 
 const OUTPUT_DIRECTORY = 'docs/images';
 const FONT_PATH = 'node_modules/@expo-google-fonts/dm-sans/700Bold/DMSans_700Bold.ttf';
-const SHEET_SIZE = { width: 2480, height: 2000 };
+const SHEET_SIZE = { width: 2480, height: 2320 };
 const OUTPUT_SCALE = 0.55;
 const ROW_HEIGHT = 320;
-const SIZES_BY_BRUSH = { marker: 50, crayon: 55, watercolor: 55, pencil: 50, pen: 60 };
+const BRUSH_SIZE = 55;
 const [RASPBERRY, GOLD, BLUE, GREEN] = ['#E41366', '#FFD23F', '#2F8FE8', '#2E9E5B'];
 
 const getRowCenter = (rowIndex) => 200 + rowIndex * ROW_HEIGHT;
@@ -37,9 +39,9 @@ function drawStroke(painting, settings, [firstPoint, ...otherPoints]) {
     painting.finishStroke();
 }
 
-function drawBrushRow(painting, tool, y) {
+function drawBrushRow(painting, { tool, variant }, y) {
     const draw = (color, wave, settings) =>
-        drawStroke(painting, { tool, color, size: SIZES_BY_BRUSH[tool], ...settings }, createWave({ y, ...wave }));
+        drawStroke(painting, { tool, variant, color, size: BRUSH_SIZE, ...settings }, createWave({ y, ...wave }));
     const slope = { amplitude: 50, cycleCount: 1 };
     draw(RASPBERRY, { ...slope, left: 420, width: 480, getStylus: (fraction) => ({ pressure: fraction }) });
     draw(BLUE, { ...slope, left: 1080, width: 260, getStylus: (fraction) => ({ tilt: fraction * 1.3 }) });
@@ -54,13 +56,13 @@ function drawFillRow(painting, y) {
         x: 1180 + Math.cos(fraction * 2 * Math.PI) * 760,
         y: y + Math.sin(fraction * 2 * Math.PI) * 130,
     }));
-    painting.fillAt({ color: GOLD, selection }, { x: 1180, y });
+    drawStroke(painting, { tool: 'fill', variant: 'glitter', color: GOLD, selection }, [{ x: 1180, y }]);
     drawStroke(
         painting,
         { tool: 'eraser', color: GOLD, size: 30 },
         createWave({ left: 700, width: 960, y, amplitude: 40, cycleCount: 3 }),
     );
-    painting.fillAt({ color: GREEN }, { x: 2260, y });
+    drawStroke(painting, { tool: 'fill', variant: 'radial', color: GREEN }, [{ x: 2220, y: y - 40 }]);
 }
 
 function encodeLabelledSheet(skia, image, labels) {
@@ -76,15 +78,19 @@ function encodeLabelledSheet(skia, image, labels) {
 }
 
 const skia = await loadSkia();
-const brushNames = Object.keys(SIZES_BY_BRUSH);
-const labels = [...brushNames, 'lasso, fill, eraser'];
+const brushes = BRUSH_TOOLS.filter((tool) => TOOLS[tool].usesColor).flatMap((tool) =>
+    TOOLS[tool].variants ? Object.keys(TOOLS[tool].variants).map((variant) => ({ tool, variant })) : [{ tool }],
+);
+const labels = [...brushes.map((brush) => Object.values(brush).join(', ')), 'lasso, fill, eraser'];
 const circles = labels.map((_, rowIndex) => createCirclePath(rowIndex)).join('');
 const lineArt = { ...SHEET_SIZE, strokes: [{ path: circles, width: 10 }], fills: [] };
-const painting = createPainting(skia, { lineArt });
-brushNames.forEach((tool, rowIndex) => drawBrushRow(painting, tool, getRowCenter(rowIndex)));
-drawFillRow(painting, getRowCenter(brushNames.length));
+const painting = createPainting(skia, { lineArt, swapFile: openSwapFile() });
+brushes.forEach((brush, rowIndex) => drawBrushRow(painting, brush, getRowCenter(rowIndex)));
+drawFillRow(painting, getRowCenter(brushes.length));
 
-const { colorLayer } = painting.createSaveImages();
+const colorSurface = skia.Skia.Surface.Make(SHEET_SIZE.width, SHEET_SIZE.height);
+colorSurface.getCanvas().drawPicture(painting.createColorPicture());
+const colorLayer = colorSurface.makeImageSnapshot();
 const sheet = renderPage(skia, { lineArt, colorLayer }, { longEdge: SHEET_SIZE.width * OUTPUT_SCALE });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 writeFileSync(`${OUTPUT_DIRECTORY}/brushes.png`, encodeLabelledSheet(skia, sheet, labels));

@@ -20,7 +20,6 @@ import { useOpenPage } from '../hooks/canvas/useOpenPage';
 import { usePhotoColors } from '../hooks/canvas/usePhotoColors';
 import { useTools } from '../hooks/canvas/useTools';
 import { useBackHandler } from '../hooks/useBackHandler';
-import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { colors } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
 
@@ -46,13 +45,12 @@ function PageEditor({ pageId, painting, autosaver, wasFinished, hasSaveFailed, o
     const { isLandscape, isPhoneLandscape, isShort } = useWindowLayout();
     const hasRail = isLandscape && !isPhoneLandscape;
     const isBarVertical = isShort || isLandscape;
-    const isKeyboardOpen = useIsKeyboardOpen();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const canUndo = useStore(painting.store, (state) => state.canUndo);
     const canRedo = useStore(painting.store, (state) => state.canRedo);
     const isFinished = useStore(painting.store, (state) => wasFinished && state.revision === 0);
     const tools = useTools(painting);
-    const photoColors = usePhotoColors(pageId, isPickerOpen || isPhoneLandscape);
+    const photoColors = usePhotoColors(pageId, isPickerOpen);
     const area = useDrawingArea(painting, { beginAction: tools.beginAction, onTwoFingerTap: painting.undo });
     const { viewport, shouldIgnoreBack } = area;
     const actions = useCanvasActions({ pageId, painting, autosaver, shouldIgnoreBack });
@@ -102,7 +100,7 @@ function PageEditor({ pageId, painting, autosaver, wasFinished, hasSaveFailed, o
             </SafeAreaView>
             {!isLandscape && <BottomTray {...trayProps} />}
             {hasRail && <ToolRail {...trayProps} />}
-            {isPhoneLandscape && <SideTray tools={tools} photoColors={photoColors} isKeyboardOpen={isKeyboardOpen} />}
+            {isPhoneLandscape && <SideTray {...trayProps} />}
         </View>
     );
 }

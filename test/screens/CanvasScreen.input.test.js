@@ -74,10 +74,12 @@ test('two fingers zoom while a thumb rests beside the paper', async () => {
 test('a two-finger tap undoes, and its wobble does not zoom', async () => {
     await renderCanvas();
     await fillRegion(INSIDE_SQUARE);
+    const frozenClock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
 
     const fingers = [await touchCanvas({ x: 0.4, y: 0.5 }), await touchCanvas({ x: 0.6, y: 0.5 })];
     [0.603, 0.61].forEach((x) => fingers[1].move({ x, y: 0.5 }));
     fingers.forEach((finger) => finger.lift());
+    frozenClock.mockRestore();
 
     expect(screen.getByLabelText('Redo')).toBeEnabled();
     expect(await isZoomed()).toBe(false);

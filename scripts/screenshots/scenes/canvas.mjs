@@ -2,7 +2,7 @@ import appSteps from '../../support/appSteps.js';
 import canvasInput from '../../support/canvasInput.js';
 import { collapseOptions, createScribble, fillPage, openColorPicker, selectColor } from '../coloringSteps.mjs';
 
-const { clickControl, dragFromCenter } = appSteps;
+const { clickControl, dragFromCenter, pickPhoto, waitForLineArt } = appSteps;
 
 async function shadeSongbird(page, canvas) {
     await clickControl(page, 'Gradient', 'radio');
@@ -39,6 +39,24 @@ async function captureColorPicker(page, capture) {
     await page.getByLabel('Hex color').fill('#12B886');
     await clickControl(page, 'Use color');
     await collapseOptions(page);
+}
+
+async function capturePhotoPage(page, capture) {
+    await clickControl(page, 'New from photo');
+    await pickPhoto(page);
+    await waitForLineArt(page);
+    await clickControl(page, 'Save and color');
+    await openColorPicker(page);
+    await page.getByText('Colors from the photo').waitFor();
+    await capture(page, 'canvas-photo-colors');
+
+    await selectColor(page, 'Raspberry');
+    await clickControl(page, 'Mark finished');
+    await clickControl(page, 'Yes, on paper');
+    await clickControl(page, 'Done');
+    await clickControl(page, /finished/i);
+    await page.getByTestId('coloring-canvas').waitFor();
+    await capture(page, 'canvas-finished');
 }
 
 export async function captureScenes({ openApp, capture }) {
@@ -107,4 +125,6 @@ export async function captureScenes({ openApp, capture }) {
     await page.goto(new URL('/canvas/deleted-page', page.url()).href);
     await page.getByText('This page isn’t here').waitFor();
     await capture(page, 'canvas-missing');
+
+    await capturePhotoPage(await openApp(), capture);
 }

@@ -35,7 +35,7 @@ export default function SavedPalettes({ tools, onSelect }) {
             <StateView
                 icon="palette-outline"
                 title="Keep colors together"
-                message="Save your recent colors to use on any page."
+                message="Save them to use on any page."
                 actionLabel="New palette"
                 onAction={createPalette}
             />

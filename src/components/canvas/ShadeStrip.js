@@ -40,11 +40,11 @@ export default function ShadeStrip({ color, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-    strip: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: spacing.xs },
+    strip: { flexDirection: 'row', justifyContent: 'center' },
     target: { flex: 1, minWidth: sizes.touchTarget, height: sizes.touchTarget, paddingVertical: spacing.sm },
     shade: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-    firstShade: { borderTopLeftRadius: radii.pill, borderBottomLeftRadius: radii.pill },
-    lastShade: { borderTopRightRadius: radii.pill, borderBottomRightRadius: radii.pill },
+    firstShade: { marginLeft: spacing.xs, borderTopLeftRadius: radii.pill, borderBottomLeftRadius: radii.pill },
+    lastShade: { marginRight: spacing.xs, borderTopRightRadius: radii.pill, borderBottomRightRadius: radii.pill },
     dot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.surface },
     darkDot: { backgroundColor: colors.text },
 });

@@ -34,6 +34,11 @@ export default function ToolButton({ tool, color, isSelected, isSideways, onPres
 const styles = StyleSheet.create({
     button: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
     uprightButton: { flexGrow: 1, minWidth: sizes.touchTarget, height: ILLUSTRATION_SIZE.height },
-    sidewaysButton: { width: ILLUSTRATION_SIZE.height, height: sizes.button },
+    sidewaysButton: {
+        flexGrow: 1,
+        width: ILLUSTRATION_SIZE.height,
+        height: sizes.button,
+        maxHeight: ILLUSTRATION_SIZE.height,
+    },
     sideways: { transform: [{ rotate: '-90deg' }] },
 });

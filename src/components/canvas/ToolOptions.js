@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes } from '../../styles/theme';
+import { colors, sizes, spacing } from '../../styles/theme';
 import { useWindowLayout } from '../../styles/useWindowLayout';
 import { SIZE_RANGE, TOOLS } from '../../utilities/canvas/canvasTools';
 import AppText from '../AppText';
@@ -17,19 +17,18 @@ export default function ToolOptions({ tools, children }) {
     const { label, hint, brush, variants } = isPickingColor ? EYEDROPPER : TOOLS[tool];
 
     return (
-        <ToolRow label={label} hasSlider={Boolean(brush)}>
-            {brush ? (
-                <Slider label={`${label} size`} value={size} {...SIZE_RANGE} onChange={tools.setSize} />
-            ) : (
+        <ToolRow label={label} caption={!isNarrow && variants?.[variant].label} hasSlider={Boolean(brush)}>
+            {brush && <Slider label={`${label} size`} value={size} {...SIZE_RANGE} onChange={tools.setSize} />}
+            {hint && (
                 <AppText
                     variant="caption"
                     color={colors.secondaryText}
-                    numberOfLines={hint ? 2 : 1}
+                    numberOfLines={2}
                     adjustsFontSizeToFit
                     maxFontSizeMultiplier={sizes.maxBarFontScale}
                     style={styles.hint}
                 >
-                    {hint ?? (isNarrow ? '' : variants[variant].label)}
+                    {hint}
                 </AppText>
             )}
             <View style={styles.buttons}>
@@ -46,6 +45,6 @@ export default function ToolOptions({ tools, children }) {
 }
 
 const styles = StyleSheet.create({
-    hint: { flex: 1 },
-    buttons: { flexDirection: 'row' },
+    hint: { flex: 1, marginLeft: spacing.xs },
+    buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -9,7 +9,7 @@ import ColorWheelButton from './ColorWheelButton';
 import ToolOptions from './ToolOptions';
 import ToolRack from './ToolRack';
 
-const PANEL_WIDTH = 360;
+const PANEL_WIDTH = 328;
 
 /** The tools and colors on a tablet in landscape: a slim rail, whose colors expand into a panel with every option. */
 export default function ToolRail({ tools, photoColors, isPickerOpen, onPickerOpenChange }) {

@@ -1,14 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../styles/theme';
+import { colors, sizes, spacing } from '../../styles/theme';
 import AppText from '../AppText';
 
-/** A label and its controls. With `hasSlider` the label has a fixed width, so that the sliders of all rows align. */
-export default function ToolRow({ label, hasSlider, children }) {
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: sizes.maxBarFontScale };
+
+/** A label with an optional `caption`, and its controls. `hasSlider` aligns the sliders of all rows. */
+export default function ToolRow({ label, caption, hasSlider, children }) {
     return (
         <View style={styles.row}>
-            <AppText variant="label" maxFontSizeMultiplier={sizes.maxBarFontScale} style={hasSlider && styles.label}>
-                {label}
-            </AppText>
+            <View style={[styles.text, hasSlider && styles.sliderText]}>
+                <AppText variant="label" {...TEXT_PROPS}>
+                    {label}
+                </AppText>
+                {Boolean(caption) && (
+                    <AppText variant="footnote" color={colors.secondaryText} {...TEXT_PROPS}>
+                        {caption}
+                    </AppText>
+                )}
+            </View>
             {children}
         </View>
     );
@@ -16,5 +25,6 @@ export default function ToolRow({ label, hasSlider, children }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.sm },
-    label: { minWidth: 80 },
+    text: { flexShrink: 1 },
+    sliderText: { minWidth: 80 },
 });

@@ -82,11 +82,10 @@ const COLOR_SOURCES = {
             float coverage = mask.eval(position - maskOrigin).r;
             float grain = paperGrain.eval(position).r;
             half4 noise = pigmentNoise.eval(position + noiseOffset);
-            float depth = coverage - 0.3 * noise.g - 0.05 * grain;
-            float edge = 1 - saturate(depth * 1.9);
-            edge *= edge * edge;
-            float density = opacity * (0.5 + 0.75 * noise.r + 0.2 * grain + edge * (0.7 + noise.b));
-            return half4(color * (1 - 0.14 * edge), 1) * (saturate(density) * saturate(depth * 14));
+            float depth = coverage - 0.3 * noise.g;
+            float edge = saturate(1 - depth * 2.6);
+            float density = 0.5 + dot(half3(noise.r, grain, edge * edge), half3(0.75, 0.2, 1.3));
+            return half4(color, 1) * (opacity * density * saturate(depth * 14));
         }`,
 };
 
