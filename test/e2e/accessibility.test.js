@@ -67,9 +67,13 @@ describe('on the smallest phone, every control has a role, a label and a 44 pt t
         page = await openApp(browser, { size: 'small' });
 
         await openLibraryPage(page, 'Songbird');
+        await recordAndPress('More options');
+        await recordAndPress('Fill', 'radio');
         await recordAndPress('More colors');
-        await recordAndPress('Mix your own', 'radio');
-        await recordAndPress('Use this color');
+        await recordAndPress('Saved', 'radio');
+        await recordAndPress('New palette');
+        await recordAndPress('Mix', 'radio');
+        await recordAndPress('Use color');
         await recordAndPress('Mark finished');
         await recordAndPress('Yes, on paper');
         await recordAndPress('Done');
