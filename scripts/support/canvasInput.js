@@ -59,7 +59,7 @@ async function createPageInput(locator, aspectRatio) {
         /** The first finger moves a little before the second one lands, as in a real pinch. */
         async pinchOpen([x, y], factor) {
             const getFingers = (scale) => [-1, 1].map((side) => [x + side * 0.1 * scale, y]);
-            await sendTouches('touchStart', getFingers(0.5).slice(0, 1));
+            await sendTouches('touchStart', getFingers(0.8).slice(0, 1));
             await sendTouches('touchMove', getFingers(1).slice(0, 1));
             await sendTouches('touchStart', getFingers(1));
             for (let step = 1; step <= PINCH_STEP_COUNT; step += 1) {
