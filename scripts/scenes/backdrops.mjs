@@ -1,11 +1,16 @@
 import { getDistance, interpolatePoints, interpolateSpline } from '../../src/graphics/drawing/curves';
 import { outlineRegion } from '../../src/graphics/drawing/stackLayers';
-import { mapRange, OUTLINE } from './shapes.mjs';
+import { drawShape, mapRange, OUTLINE } from './shapes.mjs';
 
 /** Opaque ground under a smooth line through `heights`, which are spread evenly across the page. */
 export function drawGround({ width, height }, heights) {
     const points = heights.map((y, index) => ({ x: (index * width) / (heights.length - 1), y }));
     return outlineRegion([[...interpolateSpline(points, 6), { x: width, y: height }, { x: 0, y: height }]], OUTLINE);
+}
+
+/** A low bank along the bottom of the page, on which the front motifs stand. */
+export function drawBank({ width, height }) {
+    return drawShape(`M0 ${height - 150}Q${width / 2} ${height - 14} ${width} ${height - 150}V${height}H0Z`);
 }
 
 /** Returns clockwise points about `spacing` apart on the rectangle `inset` from the page's edges, from a corner. */
@@ -30,6 +35,6 @@ export function listBorderPoints({ width, height }, inset, spacing) {
 
 /** The room for a subject that stands on a scene's ground. */
 export const getStandingRoom = ({ isPortrait }) => ({
-    padding: isPortrait ? { side: 56, top: 210, bottom: 70 } : { side: 150, top: 110, bottom: 50 },
+    padding: isPortrait ? { side: 56, top: 200, bottom: 105 } : { side: 150, top: 110, bottom: 50 },
     isGrounded: true,
 });

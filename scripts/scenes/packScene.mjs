@@ -3,6 +3,7 @@ import { intersectInk, offsetContours, offsetPolyline, uniteContours } from '../
 import { getLength, getSignedArea, simplifyCurve } from '../../src/graphics/drawing/curves';
 import { transformInk, transformPoints } from '../../src/graphics/drawing/drawing';
 import { packPoints } from '../../src/graphics/drawing/packedPoints';
+import { joinLayers } from '../../src/graphics/drawing/stackLayers';
 
 const TO_PAGE_UNITS = { scale: LIBRARY_UNIT, x: 0, y: 0 };
 // Distances are in page units.
@@ -68,7 +69,9 @@ function packSlot({ motif, x, y, range, ...slot }, motifs) {
     };
 }
 
-function packOrientation({ padding, titlePadding, isGrounded, haloWidth = 0, backdrop, slots }, pageSize, motifs) {
+function packOrientation(scene, pageSize, motifs) {
+    const { padding, titlePadding, isGrounded, haloWidth = 0, backdrop, foreground = joinLayers([]), slots } = scene;
+    const { ink, cover } = packMotif(foreground);
     const frameRegion = createFrameRegion(getFrameBounds(pageSize));
     return {
         spacing: {
@@ -78,6 +81,7 @@ function packOrientation({ padding, titlePadding, isGrounded, haloWidth = 0, bac
         },
         haloWidth: toPageUnits(haloWidth),
         backdrop: packInk(intersectInk(transformInk(backdrop.ink, TO_PAGE_UNITS), frameRegion)),
+        foreground: { ink, cover },
         slots: slots.map((slot) => packSlot(slot, motifs)),
     };
 }

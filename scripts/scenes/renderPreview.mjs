@@ -6,7 +6,7 @@ import { encodePage } from '../../src/graphics/page/renderPage';
 import { loadSkia } from '../support/loadSkia.mjs';
 
 const PREVIEW_LONG_EDGE = 480;
-const NO_SUBJECT = { silhouette: [], cutEdges: {} };
+const NO_SUBJECT = { silhouette: [], cutEdges: {}, faceBounds: [] };
 
 /** Returns the PNG bytes of a scene in portrait, without a subject. */
 export async function renderPreview(sceneId) {

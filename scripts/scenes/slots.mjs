@@ -10,7 +10,7 @@ function createSlot(
     motif,
     x,
     y,
-    { scale = 1, isMirrored, isResizable = true, maxHiddenShare, sideways, up = 0, down = 0 },
+    { scale = 1, isMirrored, isResizable = true, maxOverlapShare, sideways, up = 0, down = 0 },
 ) {
     const scales = (isResizable ? SHRINK_FACTORS : [1]).map((factor) => Number((factor * scale).toFixed(2)));
     return {
@@ -20,18 +20,18 @@ function createSlot(
         y,
         scales: scales.filter((value) => value >= MIN_SCALE),
         isMirrored,
-        maxHiddenShare,
+        maxOverlapShare,
         range: { left: -sideways, top: -up, right: sideways, bottom: down },
     };
 }
 
-/** In front of a body that the bottom edge cuts, and otherwise beside the subject. */
+/** In front of a body that the bottom edge cuts, and otherwise at the subject's side. */
 export const placeInFront = (motif, x, y, options) =>
-    createSlot('front', motif, x, y, { sideways: 60, up: 40, ...options });
+    createSlot('front', motif, x, y, { sideways: 60, up: 20, maxOverlapShare: 0.25, ...options });
 
 /** Behind the subject and the frame, which may hide a part of it. */
 export const placeBehind = (motif, x, y, options) =>
-    createSlot('back', motif, x, y, { sideways: 60, maxHiddenShare: 0.36, ...options });
+    createSlot('back', motif, x, y, { sideways: 60, maxOverlapShare: 0.36, ...options });
 
 /** In full view, anywhere near its position but little lower, so that it stays above the horizon. */
 export function placeInSky(motif, x, y, options) {

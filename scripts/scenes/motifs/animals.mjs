@@ -134,8 +134,8 @@ export const CRAB = stackShapes(
 export const ALIEN = stackShapes(
     addMirrorImage(
         stackShapes(
-            drawLine('M16-150L28-180', OUTLINE),
-            drawCircle(31, -187, 10, FINE),
+            drawTube('M16-150L28-180', 6),
+            drawCircle(32, -189, 12, FINE),
             drawShape('M6-40V0H42Q44-14 27-18V-40Z'),
         ),
     ),

@@ -28,7 +28,7 @@ export function drawPetal(length, bulge, width = FINE) {
 }
 
 export function drawLeaf(x, y, length, angle) {
-    const veins = length < 85 ? [] : [0.2, 0.4, 0.6].map((share) => `M-40 ${-share * length - 40}l40 40l40-40`);
+    const veins = length < 85 ? [] : [0.2, 0.4, 0.6].map((share) => `M-40 ${-share * length - 40}l40 40m0 0l40-40`);
     return moveShape(
         decorateShape(drawPetal(length, length * 0.32), drawLine(`M0 0V${-length}${veins.join('')}`)),
         x,

@@ -12,8 +12,16 @@ import {
     STRIPED_BALLOON,
 } from '../motifs/party.mjs';
 import { SMALL_STAR, SPOT, STAR } from '../motifs/sky.mjs';
-import { drawBox, drawLine, FINE, mapRange, stackShapes } from '../shapes.mjs';
+import { decorateShape, drawBox, drawLine, FINE, mapRange, stackShapes } from '../shapes.mjs';
 import { placeBehind, placeInFront, placeInSky, scatterMotifs } from '../slots.mjs';
+
+function drawTablecloth(page) {
+    const top = page.height - 118;
+    const count = Math.round(page.width / 60);
+    const length = page.width / count;
+    const hem = `M0 ${top + 22}${`q${length / 2} 36 ${length} 0`.repeat(count)}`;
+    return decorateShape(drawGround(page, [top, top]), drawLine(hem, FINE));
+}
 
 export function createScene(page) {
     const { width, height, isPortrait } = page;
@@ -29,6 +37,7 @@ export function createScene(page) {
             drawBox(0, floor - 104, width, floor - 82),
             drawGround(page, [floor, floor]),
         ),
+        foreground: drawTablecloth(page),
         slots: [
             placeInFront(CAKE, 155, height - 58),
             placeInFront(GIFTS, width - 160, height - 58),
@@ -36,7 +45,7 @@ export function createScene(page) {
                 sideways: 0,
                 down: 290,
                 isResizable: false,
-                maxHiddenShare: 0.55,
+                maxOverlapShare: 0.55,
             }),
             placeInSky(STAR_BALLOON, 115, balloonTop, { down: 260 }),
             placeInSky(STRIPED_BALLOON, width - 115, balloonTop, { down: 260 }),

@@ -37,7 +37,7 @@ export function createScene(page) {
         );
     return {
         padding: { side: 130, top: isPortrait ? 220 : 170, bottom: 150 },
-        titlePadding: isPortrait ? { side: 120, top: 178 } : { side: 196, top: 40 },
+        titlePadding: { side: isPortrait ? 120 : 190, top: 178 },
         backdrop: stackWithoutSlivers(['leaves', 'flowers'].map(placeParts)),
         slots: [
             placeInSky(BUTTERFLY, 300, 320, { sideways: 20, up: 20, down: 200, scale: 0.9 }),

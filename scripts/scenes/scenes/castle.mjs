@@ -1,4 +1,4 @@
-import { drawGround, getStandingRoom } from '../backdrops.mjs';
+import { drawBank, drawGround, getStandingRoom } from '../backdrops.mjs';
 import { CLOUD_CASTLE, CROWN, FROG_PRINCE, WAND } from '../motifs/landmarks.mjs';
 import { SMALL_HEART } from '../motifs/party.mjs';
 import { BLOSSOM, GRASS, MUSHROOMS } from '../motifs/plants.mjs';
@@ -20,10 +20,11 @@ export function createScene(page) {
             drawGround(page, [horizon + 10, horizon + 10, horizon - 40, horizon - 20]),
             drawGround(page, [horizon - 40, horizon - 20, horizon + 50, horizon + 70]),
         ),
+        foreground: drawBank(page),
         slots: [
             placeInFront(MUSHROOMS, 150, height - 60),
             placeInFront(FROG_PRINCE, width - 140, height - 60),
-            placeInSky(CLOUD_CASTLE, 175, 330, { scale: 0.9, down: 280 }),
+            placeInSky(CLOUD_CASTLE, 175, 330, { scale: 0.9, sideways: 560, down: 160 }),
             placeInSky(SMILING_STAR, width * 0.5, 115),
             placeInSky(CROWN, width - 145, 125, { down: 260 }),
             placeInSky(WAND, width - 110, 270, { down: 240 }),

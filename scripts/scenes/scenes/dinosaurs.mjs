@@ -1,4 +1,4 @@
-import { drawGround, getStandingRoom } from '../backdrops.mjs';
+import { drawBank, drawGround, getStandingRoom } from '../backdrops.mjs';
 import { BRONTOSAURUS, FOOTPRINT, HATCHLING, PTERODACTYL, ROCKS, STEGOSAURUS, VOLCANO } from '../motifs/dinosaurs.mjs';
 import { FERN, GRASS, LEAF, PALM } from '../motifs/plants.mjs';
 import { CLOUD, SUN } from '../motifs/sky.mjs';
@@ -14,10 +14,11 @@ export function createScene(page) {
             drawGround(page, [horizon - 20, horizon - 10, horizon - 50, horizon - 20, horizon - 30]),
             drawGround(page, [horizon + 90, horizon + 120, horizon + 90, horizon + 110]),
         ),
+        foreground: drawBank(page),
         slots: [
             placeInFront(BRONTOSAURUS, 185, height - 58),
             placeInFront(STEGOSAURUS, width - 180, height - 58, { isMirrored: true }),
-            placeBehind(PALM, 130, horizon + 30, { up: 40, down: 120, maxHiddenShare: 0.45 }),
+            placeBehind(PALM, 130, horizon + 30, { up: 40, down: 120, maxOverlapShare: 0.45 }),
             placeBehind(VOLCANO, width - 150, horizon + 10, { up: 20, down: 60 }),
             placeInSky(PTERODACTYL, width * 0.34, 140, { sideways: 200, down: 240 }),
             placeInSky(SUN, width - 145, 140, { sideways: 240 }),

@@ -1,4 +1,4 @@
-import { drawGround, getStandingRoom } from '../backdrops.mjs';
+import { drawBank, drawGround, getStandingRoom } from '../backdrops.mjs';
 import { BEE, BIRD, BUTTERFLY, SNAIL } from '../motifs/animals.mjs';
 import { BLOSSOM, BLOSSOM_BRANCH, DAISIES, GRASS, LEAF, MUSHROOMS, TULIPS } from '../motifs/plants.mjs';
 import { CLOUD, SUN } from '../motifs/sky.mjs';
@@ -23,6 +23,7 @@ export function createScene(page) {
             drawFence(width, horizon),
             drawGround(page, [horizon - 6, horizon + 8, horizon - 6, horizon + 6]),
         ),
+        foreground: drawBank(page),
         slots: [
             placeInFront(TULIPS, 145, height - 58),
             placeInFront(DAISIES, width - 145, height - 58),

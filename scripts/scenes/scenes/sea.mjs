@@ -1,4 +1,4 @@
-import { drawGround, getStandingRoom } from '../backdrops.mjs';
+import { drawBank, drawGround, getStandingRoom } from '../backdrops.mjs';
 import { CRAB, JELLYFISH, SCALED_FISH, STRIPED_FISH, TURTLE, WHALE } from '../motifs/animals.mjs';
 import { PIT } from '../motifs/landmarks.mjs';
 import { BUBBLE, CORAL, SEAWEED, SHELL, STARFISH, TREASURE_CHEST } from '../motifs/seabed.mjs';
@@ -22,14 +22,15 @@ export function createScene(page) {
             drawWaves(width),
             drawGround(page, [seabed - 30, seabed, seabed - 24, seabed + 10, seabed - 36]),
         ),
+        foreground: drawBank(page),
         slots: [
             placeInFront(CORAL, 155, height - 62),
             placeInFront(TREASURE_CHEST, width - 145, height - 58),
             placeBehind(SEAWEED, width - 115, seabed + 40, { sideways: 20 }),
-            placeBehind(SEAWEED, 105, seabed + 10, { sideways: 20, scale: 0.8, isMirrored: true }),
-            placeInSky(WHALE, 175, 210, { down: 240 }),
-            placeInSky(JELLYFISH, width - 125, 180, { down: 260 }),
-            placeInSky(TURTLE, width * 0.56, 165, { isMirrored: true, sideways: 260, down: 240 }),
+            placeBehind(SEAWEED, 105, seabed + 50, { sideways: 20, scale: 0.8, isMirrored: true }),
+            placeInSky(WHALE, 175, 210, { up: 20, down: 240 }),
+            placeInSky(JELLYFISH, width - 125, 180, { up: 20, down: 260 }),
+            placeInSky(TURTLE, width * 0.56, 165, { isMirrored: true, sideways: 260, up: 20, down: 240 }),
             placeInSky(STRIPED_FISH, 140, seabed * 0.52, { down: 140, sideways: 200 }),
             placeInSky(SCALED_FISH, width - 190, seabed * 0.5, { isMirrored: true, down: 140 }),
             placeInSky(STRIPED_FISH, width * 0.34, seabed - 130, { scale: 0.75 }),

@@ -1,4 +1,4 @@
-import { drawGround, getStandingRoom } from '../backdrops.mjs';
+import { drawBank, drawGround, getStandingRoom } from '../backdrops.mjs';
 import { PENGUIN } from '../motifs/animals.mjs';
 import { ROCKS } from '../motifs/dinosaurs.mjs';
 import { CABIN, PIT, SNOWMAN } from '../motifs/landmarks.mjs';
@@ -23,6 +23,7 @@ export function createScene(page) {
             drawGround(page, [horizon - 30, horizon - 10, horizon + 20, horizon - 30]),
             drawGround(page, [horizon + 130, horizon + 90, horizon + 110, horizon + 140]),
         ),
+        foreground: drawBank(page),
         slots: [
             placeInFront(SNOWMAN, 150, height - 58),
             placeInFront(PENGUIN, width - 135, height - 58),

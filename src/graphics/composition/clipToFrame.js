@@ -28,28 +28,31 @@ function clipToHalfPlane(contour, bounds, start, end) {
     return keptPoints;
 }
 
+const listSegments = (points) => points.slice(1).map((end, index) => ({ start: points[index], end }));
+
 /**
- * Keeps the ink inside the rounded frame with the bounds `frame`. This runs after every slider change, so fills take
- * advantage of the frame being convex, which is several times faster than intersectInk.
+ * Keeps the ink inside the rounded frame with the bounds `frame`, and above `floor`, a level or sagging line from right
+ * to left. This runs after every slider change, so fills take advantage of that region being convex, which is several
+ * times faster than intersectInk.
  */
-export function clipToFrame({ strokes, fills }, frame) {
+export function clipToFrame({ strokes, fills }, frame, floor = []) {
     const [framePoints] = createFrameRegion(frame);
-    const interiors = [insetBounds(frame, FRAME_RADIUS, 0), insetBounds(frame, 0, FRAME_RADIUS)];
+    const segments = [...listSegments(floor), ...listSegments([...framePoints, framePoints[0]])];
+    const clearBounds = { ...frame, bottom: Math.min(frame.bottom, getBounds(floor).top) };
+    const interiors = [insetBounds(clearBounds, FRAME_RADIUS, 0), insetBounds(clearBounds, 0, FRAME_RADIUS)];
 
     function clipContour(contour) {
         const bounds = getBounds(contour);
         if (interiors.some((interior) => containsBounds(interior, bounds))) {
             return contour;
         }
-        return framePoints.reduce(
-            (points, start, index) =>
-                clipToHalfPlane(points, bounds, start, framePoints[(index + 1) % framePoints.length]),
-            contour,
-        );
+        return segments.reduce((points, { start, end }) => clipToHalfPlane(points, bounds, start, end), contour);
     }
 
+    const framedInk = intersectInk({ strokes, fills: [] }, [framePoints]);
+    const ceiling = floor.map(({ x }) => ({ x, y: 0 })).reverse();
     return {
-        strokes: intersectInk({ strokes, fills: [] }, [framePoints]).strokes,
+        strokes: (floor.length > 0 ? intersectInk(framedInk, [floor.concat(ceiling)]) : framedInk).strokes,
         fills: fills
             .map((contours) => contours.map(clipContour).filter((points) => points.length > 2))
             .filter((contours) => contours.length > 0),

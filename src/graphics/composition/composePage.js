@@ -1,12 +1,11 @@
 import memoizeOne from 'memoize-one';
-import { intersectContours, subtractContours, subtractFromInk } from '../drawing/clipping';
+import { subtractFromInk } from '../drawing/clipping';
 import { getBounds } from '../drawing/curves';
 import { mergeInk, transformInk, transformPoints } from '../drawing/drawing';
 import { normalizeLettering } from '../lettering';
 import { clipToFrame } from './clipToFrame';
 import { drawSurroundings } from './drawSurroundings';
 import { layOutPage } from './layOutPage';
-import { createFrameRegion } from './pageStyle';
 
 const ALL_EDGES_CUT = { left: true, top: true, right: true, bottom: true };
 
@@ -35,13 +34,20 @@ const preparePage = memoizeOne((figure, { sceneId, text, orientation, hasManualC
     return { layout, surroundings: drawSurroundings(layout) };
 }, hasSameSurroundings);
 
-const placeShading = memoizeOne(({ jpeg, rect, clipContours }, { placement, viewport }, cover) => {
-    const [origin] = transformPoints([rect], placement);
-    const placedContours = clipContours.map((points) => transformPoints(points, placement));
+/** Moves ink from picture units to the page, and removes what the surroundings hide. */
+function placeInk(ink, { placement, viewport }, { cover, floor }) {
+    const framedInk = clipToFrame(transformInk(ink, placement), viewport, floor);
+    return cover.length > 0 ? subtractFromInk(framedInk, cover) : framedInk;
+}
+
+const placeShading = memoizeOne(({ jpeg, rect, clipContours }, layout, surroundings) => {
+    const { scale } = layout.placement;
+    const [origin] = transformPoints([rect], layout.placement);
+    const { fills } = placeInk({ strokes: [], fills: [clipContours] }, layout, surroundings);
     return {
         jpeg,
-        rect: { ...origin, width: rect.width * placement.scale, height: rect.height * placement.scale },
-        clipContours: subtractContours(intersectContours(placedContours, createFrameRegion(viewport)), cover),
+        rect: { ...origin, width: rect.width * scale, height: rect.height * scale },
+        clipContours: fills.flat(),
     };
 });
 
@@ -54,14 +60,12 @@ const placeShading = memoizeOne(({ jpeg, rect, clipContours }, { placement, view
 export function composePage(figure, { sceneId, lettering, orientation, hasManualCrop } = {}) {
     const text = normalizeLettering(lettering ?? '');
     const { layout, surroundings } = preparePage(figure, { sceneId, text, orientation, hasManualCrop });
-    const { size, placement, frame, viewport } = layout;
+    const { size, placement, frame } = layout;
     const { shading } = figure.drawing;
-    const framedInk = clipToFrame(transformInk(figure.drawing, placement), viewport);
-    const figureInk = surroundings.cover.length > 0 ? subtractFromInk(framedInk, surroundings.cover) : framedInk;
     const drawing = {
         ...size,
-        ...mergeInk([figureInk, surroundings.ink]),
-        ...(shading && { shading: placeShading(shading, layout, surroundings.cover) }),
+        ...mergeInk([placeInk(figure.drawing, layout, surroundings), surroundings.ink]),
+        ...(shading && { shading: placeShading(shading, layout, surroundings) }),
     };
     return { drawing, placement, frame };
 }

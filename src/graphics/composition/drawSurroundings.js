@@ -1,7 +1,7 @@
 import { intersectInk, offsetContours } from '../drawing/clipping';
-import { getSignedArea, simplifyCurve } from '../drawing/curves';
+import { getBounds, getSignedArea, simplifyCurve } from '../drawing/curves';
 import { mergeInk, transformPoints } from '../drawing/drawing';
-import { getHeight, insetBounds, transformBounds } from '../drawing/rectangles';
+import { insetBounds, transformBounds } from '../drawing/rectangles';
 import { fixLayer, removeSlivers } from '../drawing/removeSlivers';
 import { getVisibleInk, joinLayers, outlineRegion } from '../drawing/stackLayers';
 import { clipToFrame } from './clipToFrame';
@@ -17,7 +17,7 @@ const SILHOUETTE_TOLERANCE = 0.4;
 const COARSE_TOLERANCE = 2;
 const PLAQUE_PADDING = 52;
 const MIN_AREA_RADIUS = 16;
-/** Front motifs may cover this share of the height of a body that the bottom edge cuts. */
+/** The scene may reach over this share of the subject's height, from below. */
 const COVERABLE_SHARE = 0.32;
 
 const simplifyRegion = (region, tolerance) => region.map((points) => simplifyCurve(points, tolerance));
@@ -28,22 +28,34 @@ function getSubjectRegion({ subject, isInset, viewport, placement }) {
         : subject.silhouette.map((points) => simplifyCurve(transformPoints(points, placement), SILHOUETTE_TOLERANCE));
 }
 
-/** Returns the y below which front motifs may cover the subject. Faces and feet stay in view. */
-function getCoverableTop({ subject, viewport, placement }) {
-    const { bounds, cutEdges, faceBounds } = subject;
-    if (!cutEdges.bottom) {
-        return Infinity;
-    }
-    const visibleHeight = getHeight({ top: transformBounds(bounds, placement).top, bottom: viewport.bottom });
-    const faceBottoms = faceBounds.map((face) => transformBounds(face, placement).bottom);
-    return Math.max(viewport.bottom - COVERABLE_SHARE * visibleHeight, ...faceBottoms);
+/** Returns the y below which the scene may cover the subject. Faces stay in view. */
+function getCoverableTop({ subject, viewport, placement }, subjectRegion) {
+    const { top, bottom } = getBounds(subjectRegion.flat());
+    const visibleBottom = Math.min(bottom, viewport.bottom);
+    const faceBottoms = subject.faceBounds.map((face) => transformBounds(face, placement).bottom);
+    return Math.max(visibleBottom - COVERABLE_SHARE * Math.max(0, visibleBottom - top), ...faceBottoms);
 }
 
-/** A band of blank paper that sets the subject apart from a dense pattern. */
-function drawHalo(subjectRegion, haloWidth) {
-    const region = haloWidth ? offsetContours(simplifyRegion(subjectRegion, COARSE_TOLERANCE), haloWidth) : [];
+/** Surrounds a Layer with a band of blank paper, which sets it apart from a dense pattern. */
+function addHalo(layer, haloWidth) {
+    if (haloWidth === 0) {
+        return layer;
+    }
+    const region = offsetContours(simplifyRegion(layer.cover, COARSE_TOLERANCE), haloWidth);
     const outerContours = region.filter((points) => getSignedArea(points) > 0);
-    return outlineRegion(simplifyRegion(outerContours, SILHOUETTE_TOLERANCE), HALO_LINE_WIDTH);
+    const { ink, cover } = outlineRegion(simplifyRegion(outerContours, SILHOUETTE_TOLERANCE), HALO_LINE_WIDTH);
+    return { ink: mergeInk([ink, layer.ink]), cover };
+}
+
+/** Only a body that the bottom edge cuts ends behind the foreground, and only if the foreground is clear of its face. */
+function selectForeground({ foreground }, { subject, isInset }, coverableTop) {
+    const isShown = subject.cutEdges.bottom && !isInset && getBounds(foreground.cover.flat()).top >= coverableTop;
+    return isShown ? foreground : joinLayers([]);
+}
+
+function getUpperEdge(foreground, frame) {
+    const points = simplifyRegion(foreground.cover, COARSE_TOLERANCE).flat();
+    return points.filter(({ y }) => y < frame.bottom).sort((first, second) => second.x - first.x);
 }
 
 function drawScene(layout) {
@@ -52,32 +64,33 @@ function drawScene(layout) {
     const frameRegion = createFrameRegion(layout.frame);
     const subjectLayer = outlineRegion(getSubjectRegion(layout), OUTLINE_WIDTH);
     const titleRegion = title ? createFrameRegion(insetBounds(title.bounds, -PLAQUE_PADDING)) : [];
+    const coverableTop = getCoverableTop(layout, subjectLayer.cover);
+    const foreground = selectForeground(scene, layout, coverableTop);
     const { back, middle, filler, front } = placeMotifs(scene, {
         frameRegion,
         subject: subjectLayer,
-        coverableTop: getCoverableTop(layout),
+        isStanding: !layout.subject.cutEdges.bottom,
+        coverableTop,
         titleRegion,
+        foregroundRegion: foreground.cover,
     });
     // Letters float in an open sky, and stand on a plaque where lines would cross them.
     const hasPlaque = title && intersectInk(scene.backdrop, titleRegion).strokes.length > 0;
     const plaque = outlineRegion(hasPlaque ? titleRegion : [], OUTLINE_WIDTH);
-    const halo = drawHalo(subjectLayer.cover, scene.haloWidth);
     const clipLayer = ({ ink, cover }) => ({ ink: clipToFrame(ink, layout.frame), cover });
-    const subjectWithHalo = {
-        ink: mergeInk([halo.ink, subjectLayer.ink]),
-        cover: scene.haloWidth ? halo.cover : subjectLayer.cover,
-    };
 
     const stackedInk = getVisibleInk([
         { ink: scene.backdrop, cover: [] },
         joinLayers([clipLayer(back), fixLayer(middle, 'middle')]),
-        fixLayer(joinLayers([clipLayer(subjectWithHalo), plaque]), 'subject'),
+        fixLayer(joinLayers([clipLayer(addHalo(subjectLayer, scene.haloWidth)), plaque]), 'subject'),
+        fixLayer(clipLayer(foreground), 'foreground'),
         fixLayer(front, 'front'),
         fixLayer({ ...outlineRegion(frameRegion, FRAME_WIDTH), cover: [] }, 'frame'),
     ]);
     return {
         ink: mergeInk([removeSlivers(stackedInk, MIN_AREA_RADIUS), filler.ink]),
         cover: simplifyRegion(front.cover, COARSE_TOLERANCE),
+        floor: getUpperEdge(foreground, layout.frame),
     };
 }
 
@@ -89,8 +102,11 @@ function drawFrames(layout) {
     return { ink: mergeInk([intersectInk(outline.ink, region), outlineRegion(region, FRAME_WIDTH).ink]), cover: [] };
 }
 
-/** Returns the Layer of the frame, scene and lettering. Its cover is the part of the scene in front of the subject. */
+/**
+ * Returns `{ ink, cover, floor }` for the frame, scene and lettering. The subject is hidden in the region `cover`, and
+ * below the line `floor` if there is one.
+ */
 export function drawSurroundings(layout) {
-    const { ink, cover } = layout.sceneId ? drawScene(layout) : drawFrames(layout);
-    return { ink: layout.title ? mergeInk([ink, layout.title.ink]) : ink, cover };
+    const { ink, cover, floor } = layout.sceneId ? drawScene(layout) : drawFrames(layout);
+    return { ink: layout.title ? mergeInk([ink, layout.title.ink]) : ink, cover, floor };
 }

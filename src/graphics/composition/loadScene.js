@@ -10,6 +10,8 @@ function unpackInk({ strokes, fills }) {
     };
 }
 
+const unpackLayer = ({ ink, cover }) => ({ ink: unpackInk(ink), cover: unpackRegion(cover) });
+
 function loadSceneFile(sceneId) {
     if (!Object.keys(SCENE_LOADERS).includes(sceneId)) {
         throw new Error(`Unknown sceneId: ${sceneId}`);
@@ -23,20 +25,17 @@ export function loadSpacing(sceneId, orientation) {
 }
 
 /**
- * Returns a scene in one orientation: the ink `backdrop`, `haloWidth`, and `slots` of
- * `{ motif, depth, x, y, scales, isMirrored, range, maxHiddenShare }`. A motif is a Layer with the region `clearance`
+ * Returns a scene in one orientation: the ink `backdrop`, the Layer `foreground`, `haloWidth`, and `slots` of
+ * `{ motif, depth, x, y, scales, isMirrored, range, maxOverlapShare }`. A motif is a Layer with the region `clearance`
  * around it, and `range` bounds its offset from `x` and `y`.
  */
 export function loadScene(sceneId, orientation) {
     const file = loadSceneFile(sceneId);
-    const motifs = file.motifs.map(({ ink, cover, clearance }) => ({
-        ink: unpackInk(ink),
-        cover: unpackRegion(cover),
-        clearance: unpackRegion(clearance),
-    }));
-    const { backdrop, haloWidth, slots } = file[orientation];
+    const motifs = file.motifs.map((motif) => ({ ...unpackLayer(motif), clearance: unpackRegion(motif.clearance) }));
+    const { backdrop, foreground, haloWidth, slots } = file[orientation];
     return {
         backdrop: unpackInk(backdrop),
+        foreground: unpackLayer(foreground),
         haloWidth,
         slots: slots.map((slot) => ({ ...slot, motif: motifs[slot.motifIndex] })),
     };

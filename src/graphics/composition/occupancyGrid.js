@@ -46,7 +46,7 @@ export function createOccupancyGrid(frameRegion, outsideFlag) {
     const { right, bottom } = getBounds(frameRegion.flat());
     const columnCount = getCellIndex(right) + 1;
     const rowCount = getCellIndex(bottom) + 1;
-    const cells = new Uint8Array(columnCount * rowCount).fill(outsideFlag);
+    const cells = new Uint16Array(columnCount * rowCount).fill(outsideFlag);
     for (const { row, firstColumn, lastColumn } of rasterizeRegion(frameRegion)) {
         cells.fill(0, row * columnCount + firstColumn, row * columnCount + lastColumn + 1);
     }

@@ -10,13 +10,15 @@ const BACKDROP = 16;
 const FRONT = 32;
 const BACK = 64;
 const MIDDLE = 128;
+const STANDING_SUBJECT = 256;
+const FOREGROUND = 512;
 
-const ALL_BUT_BACKDROP = OUTSIDE | TITLE | SUBJECT | FRONT | BACK | MIDDLE;
+const ALL_BUT_BACKDROP = OUTSIDE | TITLE | SUBJECT | FOREGROUND | FRONT | BACK | MIDDLE;
 
-/** For each depth, in the order of placement: what a motif must not touch, and what may hide a part of it. */
+/** For each depth, in the order of placement: what a motif must not touch, and what only a share of it may overlap. */
 const DEPTH_RULES = {
-    front: { flag: FRONT, obstacles: OUTSIDE | TITLE | UNCOVERABLE | FRONT },
-    back: { flag: BACK, obstacles: TITLE | BACK, occluders: OUTSIDE | SUBJECT | FRONT },
+    front: { flag: FRONT, obstacles: OUTSIDE | TITLE | UNCOVERABLE | FRONT, softObstacles: STANDING_SUBJECT },
+    back: { flag: BACK, obstacles: TITLE | BACK, softObstacles: OUTSIDE | SUBJECT | FRONT },
     middle: { flag: MIDDLE, obstacles: ALL_BUT_BACKDROP },
     filler: { flag: MIDDLE, obstacles: ALL_BUT_BACKDROP | BACKDROP },
 };
@@ -59,19 +61,19 @@ function thinLines({ ink, cover }, scale) {
 
 /** Returns the Layer of a slot's motif, moved or shrunk until it fits, or null. Marks its cells in `grid`. */
 function placeMotif(grid, slot) {
-    const { motif, isMirrored, maxHiddenShare = 0 } = slot;
-    const { flag, obstacles, occluders } = DEPTH_RULES[slot.depth];
+    const { motif, isMirrored, maxOverlapShare = 0 } = slot;
+    const { flag, obstacles, softObstacles } = DEPTH_RULES[slot.depth];
     for (const scale of slot.scales) {
         const scaleX = isMirrored ? -scale : scale;
         const footprint = rasterizeRegion(
             motif.clearance.map((points) => points.map(({ x, y }) => ({ x: x * scaleX, y: y * scale }))),
         );
-        const maxHiddenCount = maxHiddenShare * countCells(footprint);
+        const maxOverlapCount = maxOverlapShare * countCells(footprint);
         const cell = findNearestCell(
             slot,
             (offset) =>
                 !grid.hasOverlap(footprint, obstacles, offset) &&
-                !(occluders && grid.hasOverlap(footprint, occluders, offset, maxHiddenCount)),
+                !(softObstacles && grid.hasOverlap(footprint, softObstacles, offset, maxOverlapCount)),
         );
         if (cell) {
             grid.markCells(footprint, flag, cell);
@@ -90,15 +92,17 @@ const rasterizeLayer = ({ ink, cover }) => rasterizeRegion(cover).concat(rasteri
 
 /**
  * Fits a scene's motifs around the Layer `subject` and the region `titleRegion`, and drops those that find no room.
- * Front motifs may cover the subject below `coverableTop`. Returns one Layer per depth.
+ * Front motifs may cover the subject below `coverableTop`, but only its edge if `isStanding`.
+ * Returns one Layer per depth.
  */
-export function placeMotifs(scene, { frameRegion, subject, coverableTop, titleRegion }) {
+export function placeMotifs(scene, { frameRegion, subject, isStanding, coverableTop, titleRegion, foregroundRegion }) {
     const grid = createOccupancyGrid(frameRegion, OUTSIDE);
     const subjectFootprint = rasterizeLayer(subject);
     const uncoverableFootprint = subjectFootprint.filter(({ row }) => row * CELL_SIZE < coverableTop);
-    grid.markCells(subjectFootprint, SUBJECT);
+    grid.markCells(subjectFootprint, isStanding ? SUBJECT | STANDING_SUBJECT : SUBJECT);
     grid.markCells(uncoverableFootprint, UNCOVERABLE);
     grid.markCells(rasterizeRegion(titleRegion), TITLE);
+    grid.markCells(rasterizeRegion(foregroundRegion), FOREGROUND);
     grid.markCells(rasterizeStrokes(scene.backdrop.strokes), BACKDROP);
 
     const placeDepth = (depth) => {

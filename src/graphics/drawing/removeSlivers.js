@@ -2,7 +2,7 @@ import { getLength, getSignedArea } from './curves';
 import { buildPlanarGraph, removeEdge } from './planarGraph';
 
 /** A sliver between fixed strokes is inked if its radius is below this share of `minRadius`, and otherwise stays. */
-const MAX_INKED_SHARE = 0.6;
+const MAX_INKED_SHARE = 0.55;
 
 const getContour = (face) => [].concat(...face.map(({ points }) => points));
 const isRemovable = (edge) => !edge.stroke.fixedGroup;

@@ -1,11 +1,11 @@
 import { composePage } from '../../../src/graphics/composition';
 import { SCENES } from '../../../src/graphics/composition/sceneCatalog';
 import { intersectInk, offsetContours } from '../../../src/graphics/drawing/clipping';
-import { containsPoint, resampleCurve } from '../../../src/graphics/drawing/curves';
+import { containsPoint, getBounds, resampleCurve } from '../../../src/graphics/drawing/curves';
 import { transformPoints } from '../../../src/graphics/drawing/drawing';
 import { createRoundedRectangle, getCenter, transformBounds } from '../../../src/graphics/drawing/rectangles';
 import { labelPaperAreas } from '../../support/paperAreas';
-import { BUST, COUPLE, createFigure, STANDING_CHILD } from '../../support/sampleFigures';
+import { BUST, COUPLE, createFigure, parseRegion, STANDING_CHILD } from '../../support/sampleFigures';
 
 // In square page units. A smaller area is a few pixels of antialiasing in a sharp corner, and 70 is 1 mm² on A4.
 const MIN_SLIVER_AREA = 20;
@@ -89,11 +89,23 @@ test('keeps shading off a motif in front of the subject', () => {
     const shading = { jpeg: 'gray', rect: { x: 0, y: 0, width: 1600, height: 2480 }, clipContours: BUST.silhouette };
     const { drawing } = composePage({ ...BUST, drawing: { ...BUST.drawing, shading } }, { sceneId: 'birthday' });
     const [onChest, onCake] = [
-        { x: 877, y: 2300 },
-        { x: 400, y: 2300 },
+        { x: 877, y: 2180 },
+        { x: 400, y: 2180 },
     ];
 
     expect([onChest, onCake].map((point) => containsPoint(drawing.shading.clipContours, point))).toEqual([true, false]);
+});
+
+test('ends the lines of a cut body behind the foreground', () => {
+    const seam = { points: parseRegion('M800 1800V2480')[0], width: 99, isClosed: false };
+    const { drawing } = composePage(
+        { ...BUST, drawing: { ...BUST.drawing, strokes: [seam] } },
+        { sceneId: 'birthday' },
+    );
+
+    const { bottom } = getBounds(drawing.strokes.find(({ width }) => width > 50).points);
+
+    expect(Math.round(bottom)).toBe(2234);
 });
 
 test('rejects an unknown sceneId', () => {
