@@ -1,0 +1,94 @@
+import { containsPoint, getDistance } from '../../drawing/curves';
+import { transformPoints } from '../../drawing/drawing';
+import { getRasterSize } from '../../page/pageSize';
+import { createSquare, getCenter } from '../../photo/rects';
+import { assemblePets } from './assemblePets';
+import { CELL_SIZE, measureEvidence, measureMirroredEvidence, MODEL_FACE_SIZE } from './partEvidence';
+
+/** Each long edge finds the faces that are within about a quarter of MODEL_FACE_SIZE at it. */
+const SEARCH_LONG_EDGES = [104, 156, 234, 350, 526];
+/** Bounds the inference time of a photo without a pet. */
+const MAX_REJECTION_COUNT = 2;
+/** A first look at a tilted or badly scaled head scores low, so a lower score earns a second look. */
+const MIN_CANDIDATE_SCORE = -8;
+const MIN_SCORE = -1;
+/** A weak match is believable as the subject's head. Beside a person or a clearer pet, it is usually a paw or a fold. */
+const MIN_SCORE_BESIDE_PEOPLE = 5;
+const MAX_SCORE_GAP = 10;
+const HEAD_VIEW_SIZE = { width: 18 * CELL_SIZE + 1, height: 18 * CELL_SIZE + 1 };
+const HEAD_VIEW_ZOOMS = [0.95, 1.15];
+/** As a share of a human face's width. */
+const HUMAN_HEAD_RADIUS = 0.7;
+/** The least distance between the centers of two heads, in face sizes. */
+const MIN_HEAD_DISTANCE = 1.4;
+
+function isSameHead(first, second) {
+    return getDistance(first.center, second.center) < MIN_HEAD_DISTANCE * Math.max(first.size, second.size);
+}
+
+/** Resolves to what may be pets at any size, likeliest first. */
+async function findCandidates(runner, layer, isOnSubject) {
+    const { rect } = layer;
+    const candidates = [];
+    for (const longEdge of SEARCH_LONG_EDGES) {
+        const evidenceMap = await measureEvidence(runner, layer, { rect, size: getRasterSize(rect, longEdge) });
+        candidates.push(...assemblePets(evidenceMap, isOnSubject));
+    }
+    return candidates
+        .filter(({ score }) => score > MIN_CANDIDATE_SCORE)
+        .sort((first, second) => second.score - first.score);
+}
+
+/** Looks again at a candidate, upright. Resolves to the best pet found there, with the mean score of all looks. */
+async function examineCandidate(runner, layer, candidate, isOnSubject) {
+    const estimates = [candidate];
+    for (const zoom of HEAD_VIEW_ZOOMS) {
+        const { center, size, angle } = estimates[estimates.length - 1];
+        const rect = createSquare(center, (size * HEAD_VIEW_SIZE.width) / (zoom * MODEL_FACE_SIZE));
+        const evidenceMap = await measureMirroredEvidence(runner, layer, { rect, size: HEAD_VIEW_SIZE, angle });
+        const estimate = assemblePets(evidenceMap, isOnSubject).find((pet) => isSameHead(pet, candidate));
+        if (!estimate) {
+            return null;
+        }
+        estimates.push(estimate);
+    }
+    const [bestPet] = estimates.slice(1).sort((first, second) => second.score - first.score);
+    return { ...bestPet, score: estimates.reduce((sum, { score }) => sum + score, 0) / estimates.length };
+}
+
+/**
+ * Resolves to the dogs and cats in `layer`, as `{ eyes, nose, tongue, center, size, angle, isCat }` (see
+ * arrangeParts.js); `tongue` is a point or null. A pet lies inside `silhouette`, if there is one, and on none of the
+ * human `faces`.
+ */
+export async function findPets(runner, layer, { silhouette, faces }) {
+    const isOnFace = (point) =>
+        faces.some(({ bounds }) => getDistance(point, getCenter(bounds)) < HUMAN_HEAD_RADIUS * bounds.width);
+    const isOnSubject = (point) => !isOnFace(point) && (!silhouette || containsPoint(silhouette, point));
+    const pets = [];
+    const isNewHead = (head) => !pets.some((pet) => isSameHead(pet, head));
+    let rejectionCount = 0;
+
+    for (const candidate of await findCandidates(runner, layer, isOnSubject)) {
+        if (rejectionCount < MAX_REJECTION_COUNT && isNewHead(candidate)) {
+            const minScore = Math.max(
+                faces.length > 0 ? MIN_SCORE_BESIDE_PEOPLE : MIN_SCORE,
+                ...pets.map(({ score }) => Math.min(MIN_SCORE_BESIDE_PEOPLE, score - MAX_SCORE_GAP)),
+            );
+            const pet = await examineCandidate(runner, layer, candidate, isOnSubject);
+            if (pet?.score > minScore && isNewHead(pet)) {
+                pets.push(pet);
+            } else {
+                rejectionCount += 1;
+            }
+        }
+    }
+    return pets;
+}
+
+/** `placement` is `{ scale, x, y }`. */
+export function transformPet(pet, placement) {
+    const [nose, center, ...eyes] = transformPoints([pet.nose, pet.center, ...pet.eyes], placement);
+    const tongue = pet.tongue && transformPoints([pet.tongue], placement)[0];
+    return { ...pet, eyes, nose, tongue, center, size: pet.size * placement.scale };
+}
