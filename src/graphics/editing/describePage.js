@@ -2,8 +2,8 @@ import { simplifyCurve } from '../drawing/curves';
 import { normalizeLettering } from '../lettering';
 import { composeTransforms, getFramedView, invertTransform, mapPoints } from './photoTransform';
 
-/** In picture units. The subject's region is stored with the page, so it is coarser than the silhouette. */
-const REGION_TOLERANCE = 6;
+/** In picture units. The subject's region is stored with the page, and becomes the outline of its cut file. */
+const REGION_TOLERANCE = 0.5;
 
 function getSubjectContours({ width, height, silhouette, hasBackground }) {
     if (hasBackground) {
