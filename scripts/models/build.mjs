@@ -2,6 +2,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { buildMaskRefiner } from './maskRefiner.mjs';
 import { buildFaceDetector, buildFaceLandmarker, buildPersonSegmenter, buildSubjectSegmenter } from './modelGraphs.mjs';
+import { buildPetPartDetector } from './petPartDetector.mjs';
 
 const OUTPUT_URL = new URL('../../assets/models/', import.meta.url);
 const MODEL_BUILDERS = {
@@ -9,10 +10,11 @@ const MODEL_BUILDERS = {
     faceLandmarker: buildFaceLandmarker,
     maskRefiner: buildMaskRefiner,
     personSegmenter: buildPersonSegmenter,
+    petPartDetector: buildPetPartDetector,
     subjectSegmenter: buildSubjectSegmenter,
 };
 
 mkdirSync(OUTPUT_URL, { recursive: true });
 for (const [modelName, buildModel] of Object.entries(MODEL_BUILDERS)) {
-    writeFileSync(new URL(`${modelName}.onnx`, OUTPUT_URL), buildModel());
+    writeFileSync(new URL(`${modelName}.onnx`, OUTPUT_URL), await buildModel());
 }

@@ -7,6 +7,7 @@ const MODEL_ASSETS = {
     faceLandmarker: () => require('../../assets/models/faceLandmarker.onnx'),
     maskRefiner: () => require('../../assets/models/maskRefiner.onnx'),
     personSegmenter: () => require('../../assets/models/personSegmenter.onnx'),
+    petPartDetector: () => require('../../assets/models/petPartDetector.onnx'),
     subjectSegmenter: () => require('../../assets/models/subjectSegmenter.onnx'),
 };
 

@@ -12,7 +12,7 @@ export function createInference({ loadRuntime, locateModel, sessionOptions }) {
     // onnxruntime-web refuses overlapping runs.
     const enqueue = createTaskQueue();
 
-    async function runModel(modelName, { data, dims }) {
+    async function runSession(modelName, { data, dims }) {
         const { InferenceSession, Tensor } = await loadRuntime();
         if (!sessionsByModelName.has(modelName)) {
             const options = { ...SESSION_OPTIONS, ...sessionOptions };
@@ -24,6 +24,13 @@ export function createInference({ loadRuntime, locateModel, sessionOptions }) {
 
     return {
         /** `input` is `{ data, dims }` of RGBA bytes. Resolves to the model's outputs as typed arrays, by name. */
-        runModel: (modelName, input) => enqueue(() => runModel(modelName, input)),
+        async runModel(modelName, input) {
+            try {
+                return await enqueue(() => runSession(modelName, input));
+            } catch (cause) {
+                // The phone's bindings reject with a bare string.
+                throw new Error(`Cannot run ${modelName}: ${cause}`, { cause });
+            }
+        },
     };
 }

@@ -1,11 +1,14 @@
+const PET_PART_NAMES = ['eye', 'dogNose', 'catNose', 'sideNose', 'tongue', 'frontFace', 'sideFace', 'cat', 'animal'];
+
 const isRed = (pixels, offset) => pixels[offset] > 2 * pixels[offset + 1] && pixels[offset] > 2 * pixels[offset + 2];
 
-/** Finds no face. With `hasSubject`, whatever is red is the subject, such as the disc of the sample photo. */
+/** Finds no face and no pet. With `hasSubject`, whatever is red is the subject, such as the disc of the sample photo. */
 export function createFakeInference({ hasSubject = false } = {}) {
     const models = {
         faceDetector: () => ({ regressors: new Float32Array(0), scores: new Float32Array(0) }),
         // Passes on the fine mask, which is the red channel of the second image.
         maskRefiner: (pixels) => ({ mask: pixels.subarray(pixels.length / 2).filter((_, offset) => offset % 4 === 0) }),
+        petPartDetector: () => Object.fromEntries(PET_PART_NAMES.map((name) => [name, new Float32Array(0)])),
         subjectSegmenter: (pixels) => ({
             mask: new Uint8Array(pixels.length / 4).map((_, index) =>
                 hasSubject && isRed(pixels, 4 * index) ? 255 : 0,

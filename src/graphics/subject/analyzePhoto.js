@@ -1,22 +1,24 @@
 import { DEFAULT_FRAMING } from '../../utilities/create/framing';
 import { getRasterSize } from '../page/pageSize';
 import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
+import { addPets } from './addPets';
 import { findCutoutSubject, traceCutout } from './cutout';
 import { findSubject, NO_SUBJECT } from './findSubject';
 import { findSheetRect, isLineDrawing } from './isLineDrawing';
 import { createModelRunner } from './modelRunner';
 
-/** Resolves to the subject in the layer `photo`, or to `{ drawingRect }` if it shows a line drawing. */
-async function findContent(runner, photo, { cutout, loadCloseUp }) {
+/** Resolves to the subject in the first of `layers`, or to `{ drawingRect }` if it shows a line drawing. */
+async function findContent(runner, layers, { cutout, loadCloseUp }) {
+    const [photo] = layers;
     if (isLineDrawing(runner, photo)) {
         return { drawingRect: photo.rect };
     }
     if (cutout) {
-        return findCutoutSubject(runner, photo, cutout);
+        return addPets(runner, layers, await findCutoutSubject(runner, photo, cutout));
     }
     const subject = await findSubject(runner, photo, loadCloseUp);
     const drawingRect = subject.silhouette?.length === 1 && findSheetRect(runner, photo, subject.silhouette);
-    return drawingRect ? { drawingRect } : subject;
+    return drawingRect ? { drawingRect } : addPets(runner, layers, subject);
 }
 
 /**
@@ -49,7 +51,7 @@ export async function analyzePhoto(skia, photo, { inference, framing = DEFAULT_F
         dispose: () => layers.forEach(({ image }) => image.dispose()),
     };
     try {
-        return { ...analysis, ...(await findContent(runner, wholePhoto, { cutout, loadCloseUp })) };
+        return { ...analysis, ...(await findContent(runner, layers, { cutout, loadCloseUp })) };
     } catch (error) {
         return { ...analysis, silhouette: cutout, isDistinct: cutout !== null, error };
     } finally {

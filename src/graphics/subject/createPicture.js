@@ -1,4 +1,5 @@
 import { isCropped as hasManualCrop } from '../../utilities/create/framing';
+import { containsPoint } from '../drawing/curves';
 import { transformPoints } from '../drawing/drawing';
 import { formatContours } from '../drawing/formatLineArt';
 import { createEvenOddPath } from '../page/evenOddPath';
@@ -7,6 +8,7 @@ import { narrowFraming } from '../photo/cropPhoto';
 import { findSharpestLayer, flattenLayer, renderView, snapToPixels } from '../photo/layers';
 import { expandRect, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
 import { applyMaskStrokes } from './applyMaskStrokes';
+import { transformPet } from './pets/findPets';
 import { containsFace } from './removeSpecks';
 
 /** The space around a cropped subject, as a share of its long edge. */
@@ -66,6 +68,7 @@ function renderMask(skia, silhouette, rect) {
  *
  * - `image`: the opaque SkImage of the part of the photo that `framing` names.
  * - `silhouette`, `mask`: the subject as even-odd contours and as a white-on-black SkImage, or null if there is none.
+ * - `faces`, `pets`: those that are drawn. See fitLandmarks.js and pets/findPets.js.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
 export function createPicture(skia, analysis, { background = 'auto', isCropped = true, maskStrokes = [] } = {}) {
@@ -96,6 +99,9 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
         faces: analysis.faces
             .map((face) => transformFace(face, placement))
             .filter((face) => hasBackground || containsFace(silhouette, face)),
+        pets: analysis.pets
+            .map((pet) => transformPet(pet, placement))
+            .filter((pet) => hasBackground || containsPoint(silhouette, pet.center)),
         cutEdges: findCutEdges(silhouette?.flat() ?? getCorners(pictureRect), size),
         hasBackground,
         isDrawing: analysis.drawingRect !== null,

@@ -7,7 +7,7 @@ import { isDistinctSubject } from './isDistinctSubject';
 import { containsFace, removeSpecks } from './removeSpecks';
 import { MASK_LONG_EDGE, traceMask, traceSilhouette } from './traceSilhouette';
 
-export const NO_SUBJECT = { silhouette: null, faces: [], isDistinct: false };
+export const NO_SUBJECT = { silhouette: null, faces: [], pets: [], isDistinct: false };
 
 // At the smaller size the segmenter sees a subject more completely, and at its native size more sharply.
 const COARSE_INPUT_SIZE = 256;

@@ -1,0 +1,35 @@
+import * as skia from '@shopify/react-native-skia';
+import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
+import { createShading } from '../../../../src/graphics/lineArt/shading';
+import { paintImage } from '../../../support/paintImage';
+import { readPixel } from '../../../support/readPixel';
+import { loadPicture } from '../../subject/pictureSteps';
+
+const FOLD = { color: 'rgba(0, 0, 0, 0.35)', rect: [58, 0, 4, 120] };
+
+const loadSurface = (background, shapes) => loadPicture(paintImage({ width: 120, height: 120, background }, shapes));
+const shadePicture = (picture) => createShading(skia, picture, createRenderer(skia));
+const readGray = ({ jpeg }, x) => readPixel(Buffer.from(jpeg, 'base64'), { x, y: 0.5 })[0];
+
+describe.each([
+    ['pale', '#F0D8C8'],
+    ['dark', '#38281F'],
+])('on a %s surface', (_, color) => {
+    test('a fold is middle gray', async () => {
+        expect(readGray(shadePicture(await loadSurface(color, [FOLD])), 0.5) / 255).toBeCloseTo(0.5, 1);
+    });
+
+    test('the rest stays white', async () => {
+        expect(readGray(shadePicture(await loadSurface(color, [FOLD])), 0.2)).toBeGreaterThan(240);
+    });
+});
+
+test('a flat photo gets no shading', async () => {
+    expect(readGray(shadePicture(await loadSurface('gray', [])), 0.5)).toBe(255);
+});
+
+test('ends at the silhouette', async () => {
+    const picture = await loadSurface('skyblue', [{ color: 'red', circle: [60, 60, 40] }]);
+
+    expect(shadePicture(picture).clipContours).toEqual(picture.silhouette);
+});

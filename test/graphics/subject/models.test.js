@@ -1,0 +1,67 @@
+// Runs the real models on dev/samples/photo.jpg. Positions are fractions of the photo.
+import * as skia from '@shopify/react-native-skia';
+import { readFileSync } from 'node:fs';
+import { getDistance } from '../../../src/graphics/drawing/curves';
+import { decodeImage } from '../../../src/graphics/page/decodeImage';
+import { FULL_CROP } from '../../../src/utilities/create/framing';
+import { createFakeInference } from '../../fakes/fakeInference';
+import { realInference } from '../../support/realInference';
+import { getPhotoPoint, isInSubject, loadPicture } from './pictureSteps';
+
+const LEFT_IRIS = 468;
+const portrait = decodeImage(skia, readFileSync('dev/samples/photo.jpg'));
+
+/** The subject segmenter misses everything, so only the face and person models find people. */
+const peopleInference = {
+    runModel: (modelName, input) =>
+        (modelName === 'subjectSegmenter' ? createFakeInference() : realInference).runModel(modelName, input),
+};
+
+describe('a portrait', () => {
+    let picture;
+    beforeAll(async () => {
+        picture = await loadPicture(portrait, { inference: realInference });
+    });
+
+    test.each([
+        ['hair', { x: 0.44, y: 0.07 }, true],
+        ['suit', { x: 0.35, y: 0.8 }, true],
+        ['shuttle', { x: 0.82, y: 0.3 }, false],
+        ['flag', { x: 0.05, y: 0.2 }, false],
+    ])('has the %s at %j in its subject: %s', (_, point, isExpected) => {
+        expect(isInSubject(picture, point)).toBe(isExpected);
+    });
+
+    test.each([
+        ['left iris', LEFT_IRIS, { x: 0.397, y: 0.198 }],
+        ['right iris', 473, { x: 0.482, y: 0.203 }],
+        ['tip of the nose', 1, { x: 0.438, y: 0.255 }],
+    ])('has a landmark on the %s', (_, index, expectedPoint) => {
+        expect(getDistance(getPhotoPoint(picture, picture.faces[0].landmarks[index]), expectedPoint)).toBeLessThan(
+            0.01,
+        );
+    });
+});
+
+test('finds the face of someone who is lying down', async () => {
+    const picture = await loadPicture(portrait, {
+        inference: peopleInference,
+        framing: { quarterTurns: 1, crop: FULL_CROP },
+    });
+
+    expect(
+        getDistance(getPhotoPoint(picture, picture.faces[0].landmarks[LEFT_IRIS]), { x: 0.802, y: 0.397 }),
+    ).toBeLessThan(0.01);
+});
+
+test('keeps all of a group of 12', async () => {
+    const surface = skia.Skia.Surface.Make(1500, 560);
+    for (let index = 0; index < 12; index += 1) {
+        const target = skia.Skia.XYWHRect(250 * (index % 6), 280 * Math.floor(index / 6), 250, 280);
+        surface.getCanvas().drawImageRect(portrait, skia.Skia.XYWHRect(100, 0, 250, 280), target, skia.Skia.Paint());
+    }
+
+    const { faces, hasBackground } = await loadPicture(surface.makeImageSnapshot(), { inference: peopleInference });
+
+    expect([faces.length, hasBackground]).toEqual([12, false]);
+});
