@@ -1,15 +1,21 @@
 import { mergeInk } from '../drawing/drawing';
 import { drawInnerLines } from './drawInnerLines';
+import { drawEyeSpots } from './eyeSpots';
 import { drawFaces } from './faces';
-import { strokeSilhouette } from './strokeSilhouette';
+import { drawPets } from './pets';
+import { strokeSilhouette } from './silhouette';
 import { drawTracing } from './tracing';
 
 function drawPhoto(results, style) {
-    const { picture, silhouette, portraits } = results;
-    const faces = drawFaces(portraits, style);
-    const fixedInk = mergeInk([strokeSilhouette(silhouette ?? [], picture, style.widths.silhouette), faces.ink]);
-    const innerInk = drawInnerLines(results, { fixedStrokes: fixedInk.strokes, clearContours: [] }, style);
-    return { ink: mergeInk([fixedInk, innerInk]), faceBounds: faces.faceBounds };
+    const faces = drawFaces(results.portraits, style);
+    const pets = drawPets(results.pets, style);
+    const spots = drawEyeSpots(results.eyeSpots);
+    const silhouetteInk = strokeSilhouette(results.silhouette ?? [], results.picture, style.widths.silhouette);
+    const fixedInk = mergeInk([silhouetteInk, faces.ink, pets.ink, spots.ink]);
+    // The mask already keeps lines out of the faces.
+    const clearContours = [...pets.clearContours, ...spots.clearContours];
+    const innerInk = drawInnerLines(results, { fixedStrokes: fixedInk.strokes, clearContours }, style);
+    return { ink: mergeInk([fixedInk, innerInk]), faceBounds: [...faces.faceBounds, ...pets.faceBounds] };
 }
 
 /**

@@ -1,18 +1,22 @@
-import { fitSilhouette, measureFaces } from './faces';
+import { findEyeSpots } from './eyeSpots';
+import { measureFaces } from './faces';
+import { measureCoat } from './fur/measureCoat';
+import { locatePetHeads } from './fur/petHeads';
+import { findHair } from './hair/findHair';
 import { collectLines } from './lines/collectLines';
 import { weighLines } from './lines/weighLines';
 import { mergeRegions } from './outlines/mergeRegions';
 import { traceArcs } from './outlines/traceArcs';
+import { measurePets } from './pets';
 import { detectLines } from './pixels/detectLines';
 import { measureEdgeRatio } from './pixels/edgeRatio';
 import { blurPlanes } from './pixels/gaussianBlur';
 import { convertToPlanes } from './pixels/grayscale';
 import { measureTexture } from './pixels/measureTexture';
 import { readRegionMaps } from './pixels/regionMaps';
-import { getImageSize } from './pixels/renderer';
 import { renderMask } from './pixels/renderMask';
 import { resizePhoto } from './pixels/resizePhoto';
-import { findHair } from './strands/findHair';
+import { finishSilhouette } from './silhouette';
 import { measureDrawing } from './tracing';
 
 // A stage takes the results of all earlier stages and a renderer, and returns its own results by name. A result whose
@@ -32,10 +36,13 @@ const DRAWING_STAGES = [...FIRST_STAGES, ({ picture }, renderer) => ({ tracing: 
 const PHOTO_STAGES = [
     ...FIRST_STAGES,
     ({ picture }, renderer) => ({ portraits: measureFaces(picture, renderer) }),
-    ({ picture, portraits }) => ({ silhouette: picture.silhouette && fitSilhouette(picture.silhouette, portraits) }),
-    (results, renderer) => ({ mask: renderMask(renderer, results, getImageSize(results.photo)) }),
+    ({ picture }, renderer) => ({ pets: measurePets(picture, renderer) }),
+    (results) => ({ petHeads: locatePetHeads(results) }),
+    (results, renderer) => ({ mask: renderMask(renderer, results) }),
     ({ photo, mask }, renderer) => ({ planes: convertToPlanes(renderer, photo, mask) }),
     ({ planes }, renderer) => ({ textureMap: measureTexture(renderer, planes) }),
+    (results) => ({ coat: measureCoat(results) }),
+    (results) => ({ silhouette: finishSilhouette(results) }),
 ];
 
 const BLUR_STAGES = [
@@ -50,6 +57,7 @@ const BLUR_STAGES = [
     ({ cornerMap }) => ({ arcs: traceArcs(cornerMap) }),
     (results) => ({ merges: mergeRegions(results.arcs, results) }),
     (results) => ({ tracedLines: collectLines(results) }),
+    (results) => ({ eyeSpots: findEyeSpots(results) }),
     (results) => ({ hair: findHair(results) }),
     (results) => ({ candidates: weighLines(results) }),
 ];

@@ -80,15 +80,23 @@ function fitPieces(points, tolerance) {
     return bendEnd(head, joint, JOINT_POINT_COUNT).concat(bendEnd(tail, joint, JOINT_POINT_COUNT).reverse().slice(1));
 }
 
+/** Returns the stretches of `line` between its corners. */
+export function splitAtCorners(line) {
+    const { index, cosine } = findSharpestTurn(line, CORNER_REACH);
+    return cosine < CORNER_COSINE + 0.1 && !isLoop(line)
+        ? [line.slice(0, index), line.slice(index + 1)].flatMap(splitAtCorners)
+        : [line];
+}
+
 /**
  * Redraws `line` as the simplest curves between its corners. A salient line is followed closely and a faint one
  * loosely. A loop stays closed.
  */
-export function fitLine(line) {
+export function fitLine(line, looseness = 1) {
     const points = resampleCurve(line, POINT_SPACING);
     const tolerance = Math.min(
-        clamp(MAX_TOLERANCE / getMeanSalience(line), MIN_TOLERANCE, MAX_TOLERANCE),
-        0.2 + points.length / 25,
+        looseness * clamp(MAX_TOLERANCE / getMeanSalience(line), MIN_TOLERANCE, MAX_TOLERANCE),
+        0.2 + (looseness * points.length) / 25,
     );
     const isRound = isLoop(line) && points.length < MAX_ROUND_POINT_COUNT;
     const fitted = ((isRound && fitPolynomial(points, tolerance / 2)) || fitPieces(points, tolerance)).map(

@@ -42,9 +42,9 @@ export function createLineLayout(size, isDrawable, grid = createPointGrid(size))
     }
 
     /** Returns the parts of `line` that are drawable and keep `clearance` from the lines that run beside them. */
-    function cutLine(line, clearance) {
+    function cutLine(line, clearance, isAllowed = isDrawable) {
         const radius = ESCAPE_FACTOR * clearance;
-        const rooms = line.map((point, index) => (isDrawable(point) ? measureRoom(line, index, radius) : 0));
+        const rooms = line.map((point, index) => (isAllowed(point) ? measureRoom(line, index, radius) : 0));
         const isMostOfLine = ({ start, end }) => end - start > 0.7 * line.length;
         const doesEscape = ({ start, end }) =>
             rooms.slice(start, end).filter((room) => room >= radius).length > (end - start) / 4;
@@ -75,6 +75,7 @@ export function createLineLayout(size, isDrawable, grid = createPointGrid(size))
     }
 
     return {
+        isDrawable,
         addLine,
         cutLine,
         findTarget,

@@ -5,9 +5,9 @@ import { fitLine } from './fitLine';
 import { joinEnds } from './lineLayout';
 
 /** The score that a major line needs at Standard. */
-const MIN_SCORE = 3.6;
+const MIN_SCORE = 4.2;
 /** What a line gains in weight by lying on an outline. */
-const OUTLINE_BONUS = 2.5;
+const OUTLINE_BONUS = 2;
 /** The distance that a line keeps from the lines beside it. A coarse line's position is less exact. */
 export const getClearance = ({ isCoarse }) => (isCoarse ? 9 : 4.5);
 const MIN_LENGTH = 22;
@@ -20,10 +20,11 @@ function getCornerCost(first, second) {
     return (getCost(locateFromEnd(first, second)) + getCost(locateFromEnd(second, first))) / (2 * MAX_GAP) + 0.3 * turn;
 }
 
-/** Fine lines are the most exact, so they come first. Coarse lines and then outlines supply only what is still missing. */
+/** Traced lines are more exact than outlines, so they come first, and outlines supply only what is still missing. */
 function selectPieces(draft, { candidates, outlines }, { scoreFactor, spacingFactor }) {
     const minScore = MIN_SCORE * Math.sqrt(scoreFactor);
-    const rateLine = (line, weight) => scoreLine(line) * (weight + OUTLINE_BONUS * outlines.getOverlap(line) ** 2);
+    const rateLine = (line, weight) =>
+        scoreLine(line) * (weight + OUTLINE_BONUS * Math.min(1, 1.5 * weight) * outlines.getOverlap(line) ** 2);
     const majorCandidates = candidates.filter(
         ({ line, score, weight }) => score * (weight + OUTLINE_BONUS) > minScore && rateLine(line, weight) > minScore,
     );
@@ -32,16 +33,13 @@ function selectPieces(draft, { candidates, outlines }, { scoreFactor, spacingFac
         pieces.push(piece);
         draft.addLine(piece);
     }
-    for (const isCoarse of [false, true]) {
-        for (const candidate of majorCandidates.filter((other) => other.isCoarse === isCoarse)) {
-            draft
-                .cutLine(candidate.line, spacingFactor * getClearance(candidate))
-                .filter(
-                    (piece) =>
-                        getLineLength(piece) > MIN_LENGTH / 2 && rateLine(piece, candidate.weight) > 0.65 * minScore,
-                )
-                .forEach(addPiece);
-        }
+    for (const candidate of majorCandidates) {
+        draft
+            .cutLine(candidate.line, spacingFactor * getClearance(candidate))
+            .filter(
+                (piece) => getLineLength(piece) > MIN_LENGTH / 2 && rateLine(piece, candidate.weight) > 0.65 * minScore,
+            )
+            .forEach(addPiece);
     }
     outlines.lines.forEach((line) => draft.cutLine(line, 6).filter(outlines.isVisible).forEach(addPiece));
     return pieces;
@@ -54,7 +52,9 @@ function selectPieces(draft, { candidates, outlines }, { scoreFactor, spacingFac
 export function placeMajorLines(layout, sources, style) {
     const { outlines, size } = sources;
     const pieces = selectPieces(layout.createCopy(), sources, style);
-    const lines = linkLines(pieces, { size, maxGap: MAX_GAP, getCost: getCornerCost }).map(fitLine);
+    const lines = linkLines(pieces, { size, maxGap: MAX_GAP, getCost: getCornerCost }).map((line) =>
+        fitLine(line, style.looseness),
+    );
     const isLong = (line) => getLineLength(line) > style.spacingFactor * MIN_LENGTH;
     lines.filter(isLong).forEach((line) => layout.addLine(line));
 

@@ -1,5 +1,5 @@
 // A line is a curve of `{ x, y, salience }` in working pixels. After collectLines, a salience of 1 is a faint line.
-import { getDirection, getDistance, interpolatePoints } from '../../drawing/curves';
+import { getDirection, getDistance, interpolatePoints, resampleCurve } from '../../drawing/curves';
 
 /** The approximate distance between the points of a line. */
 export const POINT_SPACING = 2.5;
@@ -36,6 +36,15 @@ export function locateFromEnd({ x, y, direction }, point) {
     const dx = point.x - x;
     const dy = point.y - y;
     return { ahead: dx * direction.x + dy * direction.y, aside: Math.abs(dx * direction.y - dy * direction.x) };
+}
+
+export function resampleLine(points) {
+    const samples = resampleCurve(points, POINT_SPACING);
+    return samples.map(({ x, y }, index) => ({
+        x,
+        y,
+        salience: points[((index * points.length) / samples.length) | 0].salience,
+    }));
 }
 
 /** Adds points wherever two are much more than POINT_SPACING apart. */

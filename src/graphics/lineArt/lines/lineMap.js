@@ -12,7 +12,10 @@ export const CREST_OFFSETS = mapBytes((byte) => (byte - 127.5) / 63.75);
 
 /** Returns the salience at `x`, `y` of a line that runs along the unit vector `directionX`, `directionY`. */
 export function sampleSalience({ width, height, data }, x, y, directionX, directionY) {
-    const offset = 4 * ((y < height ? y | 0 : height - 1) * width + (x < width ? x | 0 : width - 1));
+    if (x < 0 || y < 0 || x >= width || y >= height) {
+        return 0;
+    }
+    const offset = 4 * ((y | 0) * width + (x | 0));
     const alignment = NORMAL_X[data[offset + 1]] * directionY - NORMAL_Y[data[offset + 1]] * directionX;
     return SALIENCES[data[offset]] * alignment * alignment;
 }

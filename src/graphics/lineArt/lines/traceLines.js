@@ -1,4 +1,3 @@
-import { POINT_SPACING } from './line';
 import { CREST_OFFSETS, NORMAL_X, NORMAL_Y, SALIENCES } from './lineMap';
 
 /** A line starts at the first salience and continues down to the second. */
@@ -33,7 +32,7 @@ function markTraced(isTraced, width, { x, y, salience }) {
 }
 
 /** Follows the crest from `seed` in the direction `sign`, until it fades or meets a traced line. */
-function followCrest({ width, height, data }, isTraced, seed, sign) {
+function followCrest({ width, height, data }, isTraced, seed, sign, stepLength) {
     const points = [];
     let x = (seed % width) + 0.5;
     let y = Math.floor(seed / width) + 0.5;
@@ -69,8 +68,8 @@ function followCrest({ width, height, data }, isTraced, seed, sign) {
         if (points.length > 2) {
             markTraced(isTraced, width, points[points.length - 3]);
         }
-        x += POINT_SPACING * directionX;
-        y += POINT_SPACING * directionY;
+        x += stepLength * directionX;
+        y += stepLength * directionY;
     }
     points.length -= gapStepCount;
     points.slice(-2).forEach((point) => markTraced(isTraced, width, point));
@@ -78,13 +77,13 @@ function followCrest({ width, height, data }, isTraced, seed, sign) {
 }
 
 /** Returns the center lines in a line map, as curves of `{ x, y, salience }`. */
-export function traceLines(lineMap) {
+export function traceLines(lineMap, stepLength) {
     const isTraced = new Uint8Array(lineMap.width * lineMap.height);
     const curves = [];
     findSeeds(lineMap).forEach((seed) => {
         if (!isTraced[seed]) {
-            const forward = followCrest(lineMap, isTraced, seed, 1);
-            curves.push(followCrest(lineMap, isTraced, seed, -1).slice(1).reverse().concat(forward));
+            const forward = followCrest(lineMap, isTraced, seed, 1, stepLength);
+            curves.push(followCrest(lineMap, isTraced, seed, -1, stepLength).slice(1).reverse().concat(forward));
         }
     });
     return curves;

@@ -1,7 +1,7 @@
 import { resampleCurve, smoothCurve } from '../../drawing/curves';
 import { getSidePoints, POINT_SPACING } from '../lines/line';
 import { linkLines } from '../lines/linkLines';
-import { sampleColor } from '../sampleMaps';
+import { sampleColor } from '../workingPixels';
 import { compareMaterials } from './materials';
 import { NOISE_LEVEL } from './mergeRegions';
 import { removeDetours } from './removeDetours';
@@ -10,7 +10,8 @@ import { removeDetours } from './removeDetours';
  * `level` is the merge level above which a boundary is drawn at Standard, and `contrast` is the difference of materials
  * that a stretch of it needs where no traced line confirms it. A whole photo has no silhouette to hold its fills.
  */
-const SUBJECT_LIMITS = { level: 0.3, contrast: 0.55 };
+const SUBJECT_LIMITS = { level: 0.36, contrast: 0.55 };
+const FUR_LIMITS = { level: 0.42, contrast: 0.7 };
 const PHOTO_LIMITS = { level: 0.18, contrast: 0.15 };
 /** The outline length of a typical page, in boundary steps. The level moves toward it by LENGTH_WEIGHT. */
 const TYPICAL_LENGTH = 1400;
@@ -48,7 +49,7 @@ const getTurnCost = (first, second) =>
  */
 export function selectOutlines(results, { scoreFactor }) {
     const { picture, merges, cornerMap, planeMap, fineMap: size } = results;
-    const limits = picture.hasBackground ? PHOTO_LIMITS : SUBJECT_LIMITS;
+    const limits = results.coat ? FUR_LIMITS : picture.hasBackground ? PHOTO_LIMITS : SUBJECT_LIMITS;
     const arcs = selectArcs(merges, limits.level * Math.sqrt(scoreFactor));
     const isMarked = markCorners(arcs, cornerMap);
     const stride = cornerMap.width;
@@ -76,6 +77,9 @@ export function selectOutlines(results, { scoreFactor }) {
     function isVisible(line) {
         const contrastSum = line.reduce((sum, _, index) => {
             const [left, right] = getSidePoints(line, index, 6);
+            if (results.hair.containsPoint(left) && results.hair.containsPoint(right)) {
+                return sum - 1;
+            }
             return sum + Math.min(1, compareMaterials(sampleColor(results, left), sampleColor(results, right)));
         }, 0);
         return contrastSum + GAP_ALLOWANCE > limits.contrast * line.length;

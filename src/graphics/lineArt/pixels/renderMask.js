@@ -1,8 +1,8 @@
 import { formatContours } from '../../drawing/formatLineArt';
 import { createEvenOddPath } from '../../page/evenOddPath';
 
-/** Returns an image of `size` that is white where lines are searched for: the subject or whole photo, without faces. */
-export function renderMask(renderer, { picture, silhouette, portraits }, size) {
+/** Returns an image that is white where lines are searched for: the subject or whole photo, without faces. */
+export function renderMask(renderer, { picture, portraits, size }) {
     const { skia } = renderer;
     return renderer.renderImage(size, (canvas, paint) => {
         function fillContours(contours, color) {
@@ -15,7 +15,7 @@ export function renderMask(renderer, { picture, silhouette, portraits }, size) {
         canvas.clear(skia.Skia.Color(picture.hasBackground ? 'white' : 'black'));
         canvas.scale(size.width / picture.width, size.height / picture.height);
         if (!picture.hasBackground) {
-            fillContours(silhouette, 'white');
+            fillContours(picture.silhouette, 'white');
         }
         portraits.forEach(({ contour }) => fillContours([contour], 'black'));
     });

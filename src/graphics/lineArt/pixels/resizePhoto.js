@@ -7,11 +7,12 @@ const MAX_ENLARGEMENT = 2;
 /** Bilinear sampling aliases below half size, so the photo is first reduced to this multiple of the working size. */
 const INTERMEDIATE_SCALE = 1.5;
 
-/** Returns `photo` at the working size, and the `largePhoto` that it was reduced from. */
+/** Returns the working `size`, `photo` at that size, and the `largePhoto` that it was reduced from. */
 export function resizePhoto(renderer, image) {
-    const size = getImageSize(image);
-    const scale = Math.min(MAX_ENLARGEMENT, WORKING_LONG_EDGE / Math.max(size.width, size.height));
+    const imageSize = getImageSize(image);
+    const scale = Math.min(MAX_ENLARGEMENT, WORKING_LONG_EDGE / Math.max(imageSize.width, imageSize.height));
     const largeScale = Math.min(MAX_ENLARGEMENT, INTERMEDIATE_SCALE * scale);
-    const largePhoto = renderer.resizeImage(image, scaleSize(size, largeScale));
-    return { largePhoto, photo: renderer.resizeImage(largePhoto, scaleSize(size, scale)) };
+    const largePhoto = renderer.resizeImage(image, scaleSize(imageSize, largeScale));
+    const size = scaleSize(imageSize, scale);
+    return { size, largePhoto, photo: renderer.resizeImage(largePhoto, size) };
 }

@@ -1,4 +1,4 @@
-import { resampleCurve, smoothCurve } from '../../drawing/curves';
+import { getDirection, getDistance, resampleCurve, smoothCurve } from '../../drawing/curves';
 import { POINT_SPACING } from '../lines/line';
 import { TEXTURE_SCALE } from '../pixels/measureTexture';
 
@@ -26,14 +26,14 @@ export function sampleFibers({ width, height, data }, point) {
     return { x: -Math.sin(angle), y: Math.cos(angle), coherence, amplitude };
 }
 
-function followFibers(textureMap, start, sign, length, isInside) {
+function followFibers(getFibers, start, sign, length, isInside) {
     const points = [];
     let point = start;
-    let fibers = sampleFibers(textureMap, start);
+    let fibers = getFibers(start);
     let step = sign * STEP_LENGTH;
     while (points.length * STEP_LENGTH < length) {
         point = { x: point.x + step * fibers.x, y: point.y + step * fibers.y };
-        const next = sampleFibers(textureMap, point);
+        const next = getFibers(point);
         const alignment = next.x * fibers.x + next.y * fibers.y;
         if (next.coherence < MIN_COHERENCE || Math.abs(alignment) < MIN_ALIGNMENT || !isInside(point)) {
             break;
@@ -45,9 +45,9 @@ function followFibers(textureMap, start, sign, length, isInside) {
     return points;
 }
 
-/** Returns the smooth line of at most `length` that follows the fibers through `seed` while `isInside(point)`. */
-export function traceStrand(textureMap, seed, length, isInside) {
-    const [before, after] = [-1, 1].map((sign) => followFibers(textureMap, seed, sign, length / 2, isInside));
+/** Returns the smooth line of at most `length` that follows `getFibers(point)` through `seed` while `isInside(point)`. */
+export function traceStrand(getFibers, seed, length, isInside) {
+    const [before, after] = [-1, 1].map((sign) => followFibers(getFibers, seed, sign, length / 2, isInside));
     return resampleCurve(smoothCurve([...before.reverse(), seed, ...after], 2), POINT_SPACING);
 }
 
@@ -55,4 +55,18 @@ export function traceStrand(textureMap, seed, length, isInside) {
 export function isAlongFibers(textureMap, point, direction) {
     const { x, y, coherence } = sampleFibers(textureMap, point);
     return coherence > DISTINCT_COHERENCE && Math.abs(x * direction.x + y * direction.y) > MIN_ALIGNMENT;
+}
+
+/** Positive where an edge along the unit vector `direction` is hard, and about 0 or less where fur or leaves fray it. */
+export function measureCrispness(textureMap, point, direction) {
+    const { x, y, coherence } = sampleFibers(textureMap, point);
+    const alignment = x * direction.x + y * direction.y;
+    return coherence * (2 * alignment * alignment - 1);
+}
+
+/** Returns 1 if fur grows along `direction` at `point`, and -1 if against it: away from the nearest head, and down. */
+export function getGrowthSign(point, direction, petHeads) {
+    const [head] = petHeads.slice().sort((first, second) => getDistance(first, point) - getDistance(second, point));
+    const away = head ? getDirection(head, point) : { x: 0, y: 0 };
+    return away.x * direction.x + (away.y + 0.7) * direction.y > 0 ? 1 : -1;
 }

@@ -1,11 +1,11 @@
 import { getDirection, interpolatePoints } from '../../drawing/curves';
 import { compareMaterials } from '../outlines/materials';
-import { isInMask, sampleColor } from '../sampleMaps';
-import { sampleFibers } from './fibers';
+import { sampleFibers } from '../strands/fibers';
+import { isInMask, sampleColor } from '../workingPixels';
 
 const CELL_SIZE = 7;
 /** Hair reaches this many face sizes from the face's center. */
-const REACH = { x: 1.35, y: 1.9 };
+const REACH = { x: 1.35, y: 2.2 };
 const MAX_COLOR_DIFFERENCE = 0.4;
 /** Hair is never much bluer or greener than gray. A hat or a veil can be. */
 const MIN_CHROMA = -10;
@@ -62,6 +62,8 @@ export function findHair(results) {
         const isInReach = ({ x, y }) => Math.hypot((x - head.x) / REACH.x, (y - head.y) / REACH.y) < head.size;
         const hasHairColor = (color) =>
             hairColors.some((other) => compareMaterials(color, other) < MAX_COLOR_DIFFERENCE);
+        const skin = sampleColor(results, { x: head.x, y: head.y + 0.05 * head.size });
+        const own = [];
         while (queue.length > 0) {
             const point = queue.pop();
             const isCandidate = !isHair[getCell(point)] && isInMask(results, point) && isInReach(point);
@@ -69,14 +71,36 @@ export function findHair(results) {
                 const { x, y } = point;
                 const fibers = sampleFibers(textureMap, point);
                 // Below the face, only fibers tell hair from clothes of its color.
-                if (y > head.y + 0.5 * head.size && (fibers.coherence < 0.12 || fibers.amplitude < 0.2)) {
+                if (y > head.y + 0.5 * head.size && (fibers.coherence < 0.1 || fibers.amplitude < 0.12)) {
+                    continue;
+                }
+                const color = sampleColor(results, point);
+                if (
+                    y > head.y &&
+                    Math.abs(x - head.x) < 0.4 * head.size &&
+                    compareMaterials(color, skin) < 0.25 &&
+                    fibers.amplitude < 0.5
+                ) {
                     continue;
                 }
                 isHair[getCell(point)] = 1;
-                cells.push({ x, y, head, fibers });
+                own.push({ x, y, head, fibers });
                 queue.push({ x: x + CELL_SIZE, y }, { x: x - CELL_SIZE, y });
                 queue.push({ x, y: y + CELL_SIZE }, { x, y: y - CELL_SIZE });
             }
+        }
+        const top = own.filter(({ y }) => y < head.y);
+        const med = (f) => top.map(f).sort((a, b) => a - b)[top.length >> 1];
+        const [coherence, amplitude, lightness] = [
+            med((c) => c.fibers.coherence),
+            med((c) => c.fibers.amplitude),
+            med((c) => sampleColor(results, c).lightness),
+        ];
+        head.isCurly = coherence < 0.12 && amplitude > 0.5;
+        if (amplitude > 0.3 && (head.isCurly ? lightness < 150 : coherence > 0.1 + lightness / 1500)) {
+            cells.push(...own);
+        } else {
+            own.forEach((cell) => (isHair[getCell(cell)] = 0));
         }
     }
     return {

@@ -1,0 +1,110 @@
+// Eyes that no model found, as on a teddy bear or a parrot, are the darkest compact spots of their subject.
+import { getDistance } from '../drawing/curves';
+import { createEllipse } from './faces/shapes';
+import { getPixelLength, isInMask } from './workingPixels';
+
+/** Lengths are in pixels of the plane map. */
+const RAY_LENGTH = 15;
+/** In bytes of lightness. A spot is this much darker than its rim in most directions. */
+const MIN_DEPTH = 85;
+const MAX_LIGHTNESS = 70;
+const RAYS = createEllipse({ x: 0, y: 0 }, 1, 1, 12);
+
+const sortAscending = (values) => values.slice().sort((first, second) => first - second);
+
+/** Follows rays from a dark pixel to where they turn light. Returns `{ x, y, depth, radius, roundness }`. */
+function measureSpot({ width, data }, x, y) {
+    const getRise = (ray, distance) =>
+        data[4 * (Math.round(y + distance * ray.y) * width + Math.round(x + distance * ray.x))] -
+        data[4 * (y * width + x)];
+    const profiles = RAYS.map((ray) => Array.from({ length: RAY_LENGTH }, (_, distance) => getRise(ray, distance)));
+    const peaks = sortAscending(profiles.map((profile) => Math.max(...profile)));
+    const edgeLevel = Math.min(0.45 * peaks[RAYS.length / 4], 0.9 * peaks[0]);
+    const reaches = profiles.map((profile) => profile.findIndex((rise) => rise >= edgeLevel));
+    const rims = profiles.map((profile, index) => profile[Math.min(RAY_LENGTH - 1, reaches[index] + 2)]);
+    const diameters = reaches.slice(RAYS.length / 2).map((reach, index) => reach + reaches[index] - 1);
+    const getShift = (axis) =>
+        reaches.reduce((sum, reach, index) => sum + (2 * reach * RAYS[index][axis]) / RAYS.length, 0);
+    return {
+        x: x + 0.5 + getShift('x'),
+        y: y + 0.5 + getShift('y'),
+        depth: sortAscending(rims)[RAYS.length / 4],
+        radius: (Math.min(...diameters) + Math.max(...diameters)) / 4,
+        roundness: Math.min(...diameters) / Math.max(...diameters),
+    };
+}
+
+/** Returns the spots in the upper part of the subject, the plainest first. */
+function listSpots(results) {
+    const { width, height, data } = results.planeMap;
+    const scale = results.size.width / width;
+    const steps = [4, -4, 4 * width, -4 * width];
+    const isLighterToward = (offset, step) =>
+        Math.max(data[offset + 5 * step], data[offset + 9 * step], data[offset + 13 * step]) >
+        data[offset] + MIN_DEPTH / 2;
+    const spots = [];
+    for (let y = RAY_LENGTH; y < Math.min(0.6 * height, height - RAY_LENGTH); y += 1) {
+        for (let x = RAY_LENGTH, offset = 4 * (y * width + x); x < width - RAY_LENGTH; x += 1, offset += 4) {
+            const lightness = data[offset];
+            const isMinimum =
+                lightness < MAX_LIGHTNESS &&
+                lightness < data[offset - 4] &&
+                lightness <= data[offset + 4] &&
+                lightness < data[offset - 4 * width] &&
+                lightness <= data[offset + 4 * width];
+            if (
+                isMinimum &&
+                steps.every((step) => isLighterToward(offset, step)) &&
+                isInMask(results, { x: x * scale, y: y * scale })
+            ) {
+                spots.push(measureSpot(results.planeMap, x, y));
+            }
+        }
+    }
+    return spots
+        .filter(({ depth, radius, roundness }) => depth > MIN_DEPTH && radius > 2 && roundness > 0.35)
+        .sort((first, second) => second.depth * Math.sqrt(second.radius) - first.depth * Math.sqrt(first.radius));
+}
+
+function isPair([first, second]) {
+    const distance = getDistance(first, second);
+    const radius = (first.radius + second.radius) / 2;
+    const isLevel = Math.abs(first.y - second.y) < 0.25 * distance;
+    return (
+        isLevel &&
+        distance > 4 * radius &&
+        distance < 18 * radius &&
+        Math.abs(first.radius - second.radius) < radius / 2
+    );
+}
+
+/**
+ * Returns the eyes of a subject without a known face, as `{ x, y, radius }` in picture units: a level pair on a soft
+ * subject, or else one very round spot.
+ */
+export function findEyeSpots(results) {
+    const { picture, coat, planeMap } = results;
+    if (picture.faces.length > 0 || picture.pets.length > 0 || picture.hasBackground) {
+        return [];
+    }
+    const spots = listSpots(results);
+    const pair =
+        coat && spots.flatMap((first, index) => spots.slice(0, index).map((second) => [first, second])).find(isPair);
+    const eyes = pair || spots.slice(0, 1).filter(({ roundness }) => roundness > 0.7);
+    const scale = getPixelLength(planeMap);
+    const radius = Math.max(...eyes.map((eye) => eye.radius)) * scale;
+    return eyes.map(({ x, y }) => ({ x: x * scale, y: y * scale, radius }));
+}
+
+/** Returns `{ ink, clearContours }`: solid eyes with a highlight, and the space that other lines leave around them. */
+export function drawEyeSpots(eyes) {
+    const createCircle = (x, y, radius) => createEllipse({ x, y }, radius, radius);
+    const fills = eyes.map(({ x, y, radius }) => [
+        createCircle(x, y, radius),
+        createCircle(x + radius / 3, y - radius / 3, radius / 3),
+    ]);
+    return {
+        ink: { strokes: [], fills },
+        clearContours: eyes.map(({ x, y, radius }) => createCircle(x, y, 1.5 * radius)),
+    };
+}

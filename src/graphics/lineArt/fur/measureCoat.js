@@ -1,0 +1,58 @@
+import { indexRegion } from '../../drawing/clipRegion';
+import { resampleCurve } from '../../drawing/curves';
+import { getTangent } from '../lines/line';
+import { measureCrispness, sampleFibers } from '../strands/fibers';
+import { isOnEdge, toWorkingPixels } from '../workingPixels';
+
+const SAMPLE_SPACING = 12;
+/** Hard objects have a crisper silhouette than this. */
+const MAX_SOFT_CRISPNESS = 0.18;
+/** The fibers inside long fur are more distinct than its edge, by this much. */
+const LONG_FUR_MARGIN = 0.07;
+const MIN_SOFT_AMPLITUDE = 0.33;
+
+const getMedian = (values) => values.sort((first, second) => first - second)[values.length >> 1];
+
+function listGridPoints({ width, height }) {
+    const points = [];
+    for (let y = SAMPLE_SPACING; y < height; y += 2 * SAMPLE_SPACING) {
+        for (let x = SAMPLE_SPACING; x < width; x += 2 * SAMPLE_SPACING) {
+            points.push({ x, y });
+        }
+    }
+    return points;
+}
+
+/** Returns what covers the subject: 'long' or 'short' fur, 'plush', or null for people and hard objects. */
+export function measureCoat({ picture, textureMap, size }) {
+    const hasPet = picture.pets.length > 0;
+    if (picture.faces.length > 0) {
+        return null;
+    }
+    if (picture.hasBackground) {
+        return hasPet ? 'long' : null;
+    }
+    const contours = picture.silhouette.map((contour) =>
+        resampleCurve(toWorkingPixels(contour, size), SAMPLE_SPACING, true),
+    );
+    const crispness = getMedian(
+        contours.flatMap((line) =>
+            line.flatMap((point, index) =>
+                isOnEdge(point, size) ? [] : measureCrispness(textureMap, point, getTangent(line, index)),
+            ),
+        ),
+    );
+    const innerFibers = listGridPoints(size)
+        .filter(indexRegion(contours).containsPoint)
+        .map((point) => sampleFibers(textureMap, point));
+    const coherence = getMedian(innerFibers.map((fibers) => fibers.coherence));
+    const amplitude = getMedian(innerFibers.map((fibers) => fibers.amplitude));
+    if (crispness < MAX_SOFT_CRISPNESS && coherence > crispness + LONG_FUR_MARGIN) {
+        return 'long';
+    }
+    const isSoft = crispness < MAX_SOFT_CRISPNESS && amplitude > MIN_SOFT_AMPLITUDE;
+    if (isSoft && !hasPet && crispness < MAX_SOFT_CRISPNESS / 2) {
+        return 'plush';
+    }
+    return isSoft || hasPet ? 'short' : null;
+}

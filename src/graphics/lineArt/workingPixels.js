@@ -1,0 +1,30 @@
+// The stages measure in working pixels, and `size` is the picture's size in them. A Figure is in picture units.
+import { transformPoints } from '../drawing/drawing';
+import { RASTER_LONG_EDGE } from '../page/pageSize';
+import { readColor } from './outlines/materials';
+
+/** Returns the length of one working pixel in picture units. */
+export const getPixelLength = ({ width, height }) => RASTER_LONG_EDGE / Math.max(width, height);
+
+export const toWorkingPixels = (points, size) =>
+    transformPoints(points, { scale: 1 / getPixelLength(size), x: 0, y: 0 });
+
+export const toPictureUnits = (points, size) => transformPoints(points, { scale: getPixelLength(size), x: 0, y: 0 });
+
+export const isOnEdge = ({ x, y }, { width, height }) => x < 1 || y < 1 || x > width - 1 || y > height - 1;
+
+/** Returns the index of the pixel of `map` under a point in working pixels. */
+function getPixel({ width, height }, size, x, y) {
+    const column = x <= 0 ? 0 : x >= size.width ? width - 1 : ((x * width) / size.width) | 0;
+    const row = y <= 0 ? 0 : y >= size.height ? height - 1 : ((y * height) / size.height) | 0;
+    return row * width + column;
+}
+
+export function sampleColor({ planeMap, size }, { x, y }) {
+    return readColor(planeMap, getPixel(planeMap, size, x, y));
+}
+
+export function isInMask({ maskMap, size }, { x, y }) {
+    const isInPicture = x >= 0 && y >= 0 && x <= size.width && y <= size.height;
+    return isInPicture && maskMap.data[4 * getPixel(maskMap, size, x, y)] >= 128;
+}
