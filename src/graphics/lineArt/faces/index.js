@@ -8,7 +8,7 @@ import { drawProfile, measureProfile } from './profile';
 import { getDepth } from './rays';
 import { createShape } from './shapes';
 
-export { fitSilhouette } from './silhouette';
+export { fitSilhouette } from './outline/silhouette';
 
 /** Below this the mesh lies beside the face, or on a dog's muzzle. */
 const MIN_PRESENCE_LOGIT = 5;

@@ -36,6 +36,7 @@ export const SIDES = [
         tragus: 234,
         temple: 21,
         lowerJaw: [172, 136, 150],
+        lowerLip: [16, 85, 180],
         moustache: [167, 165, 92],
         chinBeard: [171, 140, 175, 208, 170],
         jawBeard: [135, 169, 138, 210, 214],
@@ -45,7 +46,7 @@ export const SIDES = [
         noseWing: [102, 64],
         nostril: [166, 79, 60],
         noseRidge: [193, 122, 196, 3, 51, 45, 44, 125, 141],
-        smileLine: [203, 206, 216, 212],
+        smileLine: [203, 206, 216],
         cheek: [50, 101, 36, 205, 123, 187, 116, 174, 118],
         skinEdge: [108, 69, 104, 143, 137, 213, 214, 32],
         meridians: [
@@ -67,6 +68,7 @@ export const SIDES = [
         tragus: 454,
         temple: 251,
         lowerJaw: [397, 365, 379],
+        lowerLip: [16, 315, 404],
         moustache: [393, 391, 322],
         chinBeard: [396, 369, 175, 428, 395],
         jawBeard: [364, 394, 367, 430, 434],
@@ -76,7 +78,7 @@ export const SIDES = [
         noseWing: [331, 294],
         nostril: [392, 309, 290],
         noseRidge: [417, 351, 419, 248, 281, 275, 274, 354, 370],
-        smileLine: [423, 426, 436, 432],
+        smileLine: [423, 426, 436],
         cheek: [280, 330, 266, 425, 352, 411, 345, 399, 347],
         skinEdge: [337, 299, 333, 372, 366, 433, 434, 262],
         meridians: [

@@ -1,21 +1,21 @@
 import { clamp } from '../../../utilities/clamp';
 import { intersectInk } from '../../drawing/clipping';
 import { mergeInk } from '../../drawing/drawing';
-import { drawBeard, measureBeard } from './beard';
-import { drawBrow, measureBrows } from './brows';
-import { cutCovers } from './covers';
-import { measureEars } from './ears';
-import { drawEye, measureEyes } from './eyes';
 import { createMeshSpace } from './faceSpace';
-import { drawGlasses, measureGlasses } from './glasses';
-import { assembleHead } from './head';
+import { drawBeard, measureBeard } from './features/beard';
+import { drawBrow, measureBrows } from './features/brows';
+import { drawEye, measureEyes } from './features/eyes';
+import { drawGlasses, measureGlasses } from './features/glasses';
+import { drawMouth, measureMouth } from './features/mouth';
+import { drawNose, measureNose } from './features/nose';
 import { selectPoints, SIDES } from './landmarks';
-import { drawMouth, measureMouth } from './mouth';
-import { drawNose, measureNose } from './nose';
-import { measureSkin } from './outline';
+import { cutCovers } from './outline/covers';
+import { measureEars } from './outline/ears';
+import { assembleHead } from './outline/head';
+import { measureSkin } from './outline/skin';
 import { readPatch } from './patch';
 import { correctYaw, estimateYouth, MIN_PROFILE_YAW } from './proportions';
-import { createOutline, createRays } from './rays';
+import { createRays } from './rays';
 import { readSkinMap } from './skinMap';
 
 /** The size of the patch in pixels and the number of rays, at a `step` of 1. */
@@ -54,10 +54,10 @@ export function measurePortrait(picture, detectedFace, renderer) {
     const eyes = measureEyes(face, mouth);
     const beard = measureBeard(face, skin, mouth);
     const head = assembleHead(face, skin, ears, lenses);
-    const uncoveredContour = beard || glasses ? null : cutCovers(head.contour, face);
     return {
         space: face.space,
-        head: uncoveredContour ? { ...head, ...createOutline(face.rays, uncoveredContour), isCovered: true } : head,
+        // A gray beard and a tinted lens are not the color of skin either.
+        head: beard || glasses ? head : cutCovers(head, face),
         profileDirection: face.visibleSides.length > 1 ? 0 : Math.sign(face.yaw),
         skin,
         glasses,

@@ -1,9 +1,9 @@
 // The mesh does not fit a head that is seen squarely from the side. Such a face is drawn from a template, which is
 // placed by the detector's keypoints and then fitted to the edge of the skin.
 import { getDirection, getDistance, interpolateSpline } from '../../drawing/curves';
-import { drawBrow } from './brows';
-import { drawEye } from './eyes';
 import { createFaceSpace } from './faceSpace';
+import { drawBrow } from './features/brows';
+import { drawEye } from './features/eyes';
 import { readPatch } from './patch';
 import { createOutline, createRays, moveOutward } from './rays';
 import { createRange, findBest, getMean, getMedian, getRamp } from './series';

@@ -1,8 +1,8 @@
-import { interpolateSpline, resampleCurve, smoothCurve } from '../../drawing/curves';
-import { selectPoints } from './landmarks';
-import { getDepth, moveOutward } from './rays';
-import { getMean, getMedian } from './series';
-import { blendCurves, getCentroid, movePoint, reverseCurve } from './shapes';
+import { interpolateSpline, resampleCurve, smoothCurve } from '../../../drawing/curves';
+import { selectPoints } from '../landmarks';
+import { getDepth, moveOutward } from '../rays';
+import { getMean, getMedian } from '../series';
+import { blendCurves, getCentroid, movePoint, reverseCurve } from '../shapes';
 
 // Differences from the cheek. Shadow alone also darkens a chin, so a beard needs grain and a moustache as well.
 const MIN_MOUSTACHE_DARKNESS = 0.08;
@@ -35,7 +35,9 @@ function classifyBeard({ landmarks, patch, visibleSides }) {
     const getGrayness = (zone) =>
         compareWithCheek(zone, (points) => getMedian(points.map(({ x, y }) => patch.getRedness(x, y))));
 
+    // A pale scarf is as gray as a beard, but hides the lips too.
     const isGray =
+        getGrayness('lowerLip') < MIN_GRAYNESS / 2 &&
         getGrayness('chinBeard') > MIN_GRAYNESS &&
         getGrayness('jawBeard') > MIN_GRAYNESS &&
         getGrayness('moustache') > MIN_GRAYNESS / 3;

@@ -1,9 +1,9 @@
-import { clamp } from '../../../utilities/clamp';
-import { getDistance, interpolatePoints, smoothCurve } from '../../drawing/curves';
-import { LIPS, selectPoints, SIDES } from './landmarks';
-import { getDepth, moveOutward } from './rays';
-import { createRange, getMean, getRamp, interpolateValues } from './series';
-import { bendCurve, blendCurves, getSag, movePoint, reverseCurve } from './shapes';
+import { clamp } from '../../../../utilities/clamp';
+import { getDistance, interpolatePoints, smoothCurve } from '../../../drawing/curves';
+import { LIPS, selectPoints, SIDES } from '../landmarks';
+import { getDepth, moveOutward } from '../rays';
+import { createRange, getMean, getRamp, interpolateValues } from '../series';
+import { bendCurve, blendCurves, getSag, movePoint, reverseCurve } from '../shapes';
 
 /** Indexes into each curve of the lips. */
 const MIDDLE = 5;
@@ -47,6 +47,10 @@ function measureTeethShare(upper, lower, { patch, skinColor }) {
     );
 }
 
+function createSmileLine({ smileLine, direction }, landmarks) {
+    return selectPoints(landmarks, smileLine).map((point, index) => movePoint(point, index > 0 ? direction : 0, -1.5));
+}
+
 function classifyExpression(opening) {
     if (opening < MIN_OPENING) {
         return 'resting';
@@ -78,6 +82,8 @@ export function measureMouth(face, skin) {
             .map((point, index) => movePoint(point, 0, -lifts[index]))
             .map((point) => (visibleSides.length > 1 ? point : moveOutward(point, Math.min(0, getDepth(skin, point)))));
 
+    const isChild = youth > 0.4;
+    const isBroadSmile = sag > 3;
     const opening = getGap(innerUpper, innerLower);
     const lipColor = patch.getMedianColor(blendCurves(innerLower, outerLower, 0.5).slice(MIDDLE - 2, MIDDLE + 3));
     return {
@@ -91,16 +97,9 @@ export function measureMouth(face, skin) {
         expression: classifyExpression(opening),
         teethShare: measureTeethShare(innerUpper, innerLower, face),
         isFull: getGap(outerUpper, innerUpper) + getGap(outerLower, innerLower) > MIN_FULLNESS,
-        hasLipColor: youth < 0.4 && lipColor[1] - skinColor[1] > MIN_LIP_COLOR,
+        hasLipColor: !isChild && lipColor[1] - skinColor[1] > MIN_LIP_COLOR,
         directions: visibleSides.map(({ direction }) => direction),
-        smileLines:
-            sag > 3 && youth < 0.5
-                ? visibleSides.map(({ smileLine, direction }) =>
-                      selectPoints(landmarks, smileLine)
-                          .slice(0, 3)
-                          .map((point, index) => movePoint(point, direction * [0, 1, 0.6][index], -1.5)),
-                  )
-                : [],
+        smileLines: isBroadSmile && !isChild ? visibleSides.map((side) => createSmileLine(side, landmarks)) : [],
     };
 }
 

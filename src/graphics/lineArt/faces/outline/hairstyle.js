@@ -1,16 +1,16 @@
 // A smooth hairline reads as a hood. Where the photo shows bangs, it is cut into pointed locks, and
 // where it shows curls, into scallops.
-import { getDirection, getDistance, interpolatePoints, interpolateSpline } from '../../drawing/curves';
-import { FOREHEAD_TOP } from './landmarks';
-import { moveOutward } from './rays';
-import { createRange, findBest, getMedian } from './series';
-import { getCentroid, movePoint, reverseCurve } from './shapes';
+import { getDirection, getDistance, interpolatePoints, interpolateSpline } from '../../../drawing/curves';
+import { FOREHEAD_TOP } from '../landmarks';
+import { moveOutward } from '../rays';
+import { createRange, findBest, getMedian } from '../series';
+import { getCentroid, movePoint, reverseCurve } from '../shapes';
 
 const SAMPLE_OFFSETS = [-4.5, -1.5, 1.5, 4.5];
 /** Keeps the faint texture of smooth fabric from counting as strands. */
 const NOISE_ENERGY = 0.0015;
 /** `crossing` is the sine of the angle between strands and the hairline. The edge of a hat or veil has none. */
-const BANGS = { minCoherence: 0.42, minCrossing: 0.5, minSteepness: 0.75, minDarkness: 0 };
+const BANGS = { minCoherence: 0.42, minCrossing: 0.5, minSteepness: 0.75 };
 const CURLS = { minEnergy: 0.012, maxCoherence: 0.42, minDarkness: 0.3 };
 /** A small child's hair is too fine to show strands. It is darker than skin, and less even than the edge of a hat. */
 const WISPS = { minYouth: 0.8, minDarkness: 0.1, maxCoherence: 0.86 };
@@ -63,7 +63,7 @@ function createBow(start, end, direction, distance) {
     return interpolateSpline([start, middle, end], 1.5).slice(1);
 }
 
-function cutLock({ points, middle, flow, outward }, index, { landmarks }) {
+function cutLock({ points, middle, flow }, index, { landmarks }) {
     const [start, end] = [points[0], points[points.length - 1]];
     const top = landmarks[FOREHEAD_TOP];
     const length = LOCK_LENGTHS[index % LOCK_LENGTHS.length];
@@ -103,18 +103,16 @@ function createWisps(sections) {
     });
 }
 
+const isHanging = ({ coherence, crossing, flow, darkness }) =>
+    coherence > BANGS.minCoherence && crossing > BANGS.minCrossing && -flow.y > BANGS.minSteepness && darkness > 0;
+
 /** Returns the sections that bangs hang over, all with the bangs' mean flow, or none. */
 function findBangs(sections, { landmarks }) {
     const foreheadTop = landmarks[FOREHEAD_TOP].y;
     const lowSections = sections.filter(
         ({ middle, outward, hasRoom }) => hasRoom && outward.y < -0.45 && middle.y > foreheadTop - 4,
     );
-    const hanging = lowSections
-        .filter(
-            ({ coherence, flow, darkness }) =>
-                coherence > BANGS.minCoherence && flow.y < -BANGS.minSteepness && darkness > BANGS.minDarkness,
-        )
-        .filter(({ crossing }) => crossing > BANGS.minCrossing);
+    const hanging = lowSections.filter(isHanging);
     if (hanging.length < Math.max(2, 0.4 * lowSections.length)) {
         return [];
     }

@@ -1,9 +1,9 @@
 // A cover is something in front of the face, such as a scarf, a cup or a flower. It is known by a color that no light
 // gives to skin, so a hand is not one.
-import { smoothCurve } from '../../drawing/curves';
-import { NOSE_ROOT } from './landmarks';
-import { getRadius, moveOutward } from './rays';
-import { filterMedian } from './series';
+import { smoothCurve } from '../../../drawing/curves';
+import { NOSE_ROOT } from '../landmarks';
+import { createOutline, getRadius, moveOutward } from '../rays';
+import { filterMedian } from '../series';
 
 /** How far redness and yellowness together are from the skin's, at least. */
 const MIN_CHROMA_DISTANCE = 0.11;
@@ -29,11 +29,12 @@ function measureDepth(point, { patch, skinMap, skinColor: [lightness, redness, y
     return skinMap.getRoughness(x, y) > skinMap.skinRoughness + MIN_EDGE_ROUGHNESS ? depth : 0;
 }
 
-/** Returns `contour` with what covers the face cut out of it, or null if nothing does. */
-export function cutCovers(contour, face) {
+/** Returns `head` with what covers the face cut out of it. */
+export function cutCovers(head, face) {
+    const { contour } = head;
     const depths = contour.map((point) => (point.y > face.landmarks[NOSE_ROOT].y - 15 ? measureDepth(point, face) : 0));
     if (depths.filter((depth) => depth >= MIN_DEPTH).length < 0.05 * contour.length) {
-        return null;
+        return head;
     }
     const medianDepths = filterMedian(depths, 4);
     const smoothed = smoothCurve(
@@ -41,5 +42,6 @@ export function cutCovers(contour, face) {
         1.5,
         true,
     );
-    return contour.map((point, index) => (medianDepths[index] > 0 ? smoothed[index] : point));
+    const uncoveredContour = contour.map((point, index) => (medianDepths[index] > 0 ? smoothed[index] : point));
+    return { ...head, ...createOutline(face.rays, uncoveredContour), isCovered: true };
 }

@@ -1,9 +1,6 @@
-import { findCheapestPath } from './cheapestPath';
-import { interpolateValues } from './series';
-
-/** How far inside the rim of the mesh bangs may end, and how far outside it a bald head may. */
-export const MAX_INSET = 30;
-export const MAX_OUTSET = 54;
+import { findCheapestPath } from '../cheapestPath';
+import { interpolateValues } from '../series';
+import { MAX_INSET, MAX_OUTSET } from './rayLimits';
 
 // The mesh knows the jaw well, and the neck beyond it is skin too. It knows nothing about the hairline.
 const JAW_WEIGHTS = { skin: 0.06, mesh: 0.014, step: 0.5 };
@@ -48,6 +45,7 @@ function rateRay(ray, { patch: { getEdge }, skinMap: { getSkin, getRoughness, ge
                 Math.min(getRoughness(x, y), getRoughness(x - 3 * ray.x, y - 3 * ray.y)) / maxSkinRoughness - 1;
             const roughness = hairShare * (excess < 0 ? 0 : excess > 1 ? 1 : excess);
             const mask = getMask(x, y);
+            // Negative on skin, and positive on hair, headwear and the background.
             const hair = 1.65 + roughness - mask * (1 + 2 * getSkin(x, y));
             insideCost += skinWeight * (hair + barrier);
             barrier += step * (offset > 0 ? 0.2 : 0.1) * Math.max(roughness, hair - 0.15);
@@ -62,9 +60,8 @@ function rateRay(ray, { patch: { getEdge }, skinMap: { getSkin, getRoughness, ge
 }
 
 /**
- * Returns for each ray the distance from its `meshRadius` to the edge of the skin: the smoothest curve between
- * `minRadius` and `maxRadius` that has skin inside it and lies on an edge. Up to `featureRadius`, dark pixels are
- * brows or glasses. `hairShare` is 0 on the jaw and 1 where hair bounds the skin.
+ * Returns for each of the `rays` from limitRays the distance from its `meshRadius` to the edge of the skin: the
+ * smoothest curve that has skin inside it and lies on an edge of the photo.
  */
 export function findSkinEdge(rays, face) {
     const costs = rays.map((ray) => rateRay(ray, face));

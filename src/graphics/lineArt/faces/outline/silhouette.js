@@ -1,8 +1,8 @@
-import { getBounds, getLength, resampleCurve } from '../../drawing/curves';
-import { insetBounds } from '../../drawing/rectangles';
-import { getDepth, moveOutward } from './rays';
-import { getRamp } from './series';
-import { findNearestIndex } from './shapes';
+import { getBounds, getLength, resampleCurve } from '../../../drawing/curves';
+import { insetBounds } from '../../../drawing/rectangles';
+import { getDepth, moveOutward } from '../rays';
+import { getRamp } from '../series';
+import { findNearestIndex } from '../shapes';
 
 /** In picture units. The silhouette is the wider line, and this keeps its excess off the face. */
 const OUTSET = 3;
@@ -95,5 +95,7 @@ function fitContour(contour, portrait) {
 }
 
 /** Moves the parts of `silhouette` that run along a jaw, an ear or a profile onto it, so that it is drawn once. */
-export const fitSilhouette = (silhouette, portraits) =>
-    silhouette.map((contour) => portraits.reduce(fitContour, contour));
+export function fitSilhouette(silhouette, portraits) {
+    // A small hole beside a face can collapse onto its outline.
+    return silhouette.map((contour) => portraits.reduce(fitContour, contour)).filter((contour) => contour.length > 2);
+}

@@ -1,0 +1,88 @@
+// Positions are pixels of dev/samples/photo.jpg, a 512 x 512 portrait of a smiling woman with bangs.
+import * as skia from '@shopify/react-native-skia';
+import { readFileSync } from 'node:fs';
+import { transformInk } from '../../../../src/graphics/drawing/drawing';
+import { drawFaces, measureFaces } from '../../../../src/graphics/lineArt/faces';
+import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
+import { analyzePhoto } from '../../../../src/graphics/subject/analyzePhoto';
+import { createPicture } from '../../../../src/graphics/subject/createPicture';
+import { labelPaperAreas } from '../../../support/paperAreas';
+import { realInference } from '../../../support/realInference';
+
+const { PaintStyle, Skia } = skia;
+
+export const PHOTO_SIZE = 512;
+/** The square of the photo that is rendered, and its size as a Drawing. */
+const VIEW = { x: 140, y: 20, size: 200, drawingSize: 1200 };
+
+export const STANDARD = { simplicity: 0, widths: { outline: 13, detail: 9 } };
+
+export async function loadSamplePicture() {
+    const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(readFileSync('dev/samples/photo.jpg')));
+    const analysis = await analyzePhoto(skia, { image }, { inference: realInference });
+    if (analysis.error) {
+        throw analysis.error;
+    }
+    return createPicture(skia, analysis, { background: 'photo' });
+}
+
+/** Paints `shapes`, each `{ path, color, strokeWidth? }`, over the picture. Its landmarks stay. */
+export function paintOver(picture, shapes) {
+    const surface = Skia.Surface.Make(PHOTO_SIZE, PHOTO_SIZE);
+    surface.getCanvas().drawImage(picture.image, 0, 0);
+    for (const { path, color, strokeWidth = 0 } of shapes) {
+        const paint = Skia.Paint();
+        paint.setColor(Skia.Color(color));
+        paint.setStyle(strokeWidth > 0 ? PaintStyle.Stroke : PaintStyle.Fill);
+        paint.setStrokeWidth(strokeWidth);
+        surface.getCanvas().drawPath(Skia.Path.MakeFromSVGString(path), paint);
+    }
+    return { ...picture, image: surface.makeImageSnapshot() };
+}
+
+export function mapLandmarks(picture, mapLandmark) {
+    const [face] = picture.faces;
+    return { ...picture, faces: [{ ...face, landmarks: face.landmarks.map(mapLandmark) }] };
+}
+
+/** Makes the face `factor` times as large on the page. */
+export function scalePicture(picture, factor) {
+    const scaled = mapLandmarks(picture, ({ x, y, z }) => ({ x: factor * x, y: factor * y, z: factor * z }));
+    return { ...scaled, width: factor * picture.width, height: factor * picture.height };
+}
+
+/** Draws the faces of `picture`, and returns queries about the areas that a fill would color. */
+export function renderFaces(picture, style = STANDARD) {
+    const renderer = createRenderer(skia);
+    const { ink } = drawFaces(measureFaces(picture, renderer), style);
+    renderer.releaseImages();
+
+    const zoom = VIEW.drawingSize / VIEW.size;
+    const placement = { scale: (zoom * PHOTO_SIZE) / picture.width, x: -zoom * VIEW.x, y: -zoom * VIEW.y };
+    const drawing = { width: VIEW.drawingSize, height: VIEW.drawingSize, ...transformInk(ink, placement) };
+    const { areas, getLabel } = labelPaperAreas(drawing);
+
+    /** Returns the label of the area at a position, or 0 on ink. */
+    const getArea = ([x, y]) => getLabel({ x: zoom * (x - VIEW.x), y: zoom * (y - VIEW.y) });
+
+    function listLabels([left, top, right, bottom]) {
+        const labels = [];
+        for (let y = top; y <= bottom; y += 0.25) {
+            for (let x = left; x <= right; x += 0.25) {
+                labels.push(getArea([x, y]));
+            }
+        }
+        return labels;
+    }
+
+    return {
+        ink,
+        getArea,
+        /** Counts the areas in a box, without specks that no finger could hit. */
+        countAreas: (box) => new Set(listLabels(box).filter((label) => areas[label - 1] > 40)).size,
+        getInkShare(box) {
+            const labels = listLabels(box);
+            return labels.filter((label) => label === 0).length / labels.length;
+        },
+    };
+}

@@ -1,0 +1,232 @@
+import * as skia from '@shopify/react-native-skia';
+import { containsPoint, getBounds } from '../../../../src/graphics/drawing/curves';
+import { fitSilhouette, measureFaces } from '../../../../src/graphics/lineArt/faces';
+import { SIDES } from '../../../../src/graphics/lineArt/faces/landmarks';
+import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
+import {
+    loadSamplePicture,
+    mapLandmarks,
+    paintOver,
+    PHOTO_SIZE,
+    renderFaces,
+    scalePicture,
+    STANDARD,
+} from './faceSteps';
+
+const LEFT_CHEEK = [194, 128];
+const RIGHT_CHEEK = [254, 130];
+const FOREHEAD = [225, 90];
+const CHIN = [222, 167];
+const HAIR = [230, 60];
+const NECK = [222, 187];
+const TEETH = [223, 146];
+// Boxes are [left, top, right, bottom].
+const LEFT_EYE = [191, 96, 215, 108];
+const RIGHT_EYE = [235, 98, 259, 110];
+const MOUTH = [208, 142, 238, 154];
+const FEATURES = [190, 92, 258, 160];
+
+let picture;
+let page;
+
+beforeAll(async () => {
+    picture = await loadSamplePicture();
+    page = renderFaces(picture);
+});
+
+const toPicture = ([x, y]) => ({ x: (x * picture.width) / PHOTO_SIZE, y: (y * picture.width) / PHOTO_SIZE });
+
+function closeEyes(sides) {
+    const upperLids = sides.flatMap(({ upperLid }) => upperLid);
+    const lowerLids = sides.flatMap(({ lowerLid }) => lowerLid);
+    return mapLandmarks(picture, (point, index, landmarks) => landmarks[lowerLids[upperLids.indexOf(index)]] ?? point);
+}
+
+describe('the skin', () => {
+    test('takes one fill from the forehead to the chin', () => {
+        expect(new Set([FOREHEAD, LEFT_CHEEK, RIGHT_CHEEK, CHIN].map(page.getArea)).size).toBe(1);
+    });
+
+    test.each([
+        ['hair', HAIR],
+        ['neck', NECK],
+    ])('keeps its fill out of the %s', (_, position) => {
+        expect(page.getArea(position)).not.toBe(page.getArea(FOREHEAD));
+    });
+
+    test('has the same hairline in a dark photo', () => {
+        const darkPage = renderFaces(paintOver(picture, [{ path: 'M0 0H512V512H0Z', color: '#000000B8' }]));
+
+        expect(darkPage.getArea(FOREHEAD)).toBe(darkPage.getArea(CHIN));
+        expect(darkPage.getArea(HAIR)).not.toBe(darkPage.getArea(CHIN));
+    });
+
+    test('has no line at the edge of a shadow', () => {
+        const shadedPage = renderFaces(paintOver(picture, [{ path: 'M0 0H200V512H0Z', color: '#00000070' }]));
+
+        expect(shadedPage.getInkShare([192, 113, 206, 130])).toBe(0);
+    });
+});
+
+describe('the eyes', () => {
+    test('each have a highlight and two whites', () => {
+        expect([LEFT_EYE, RIGHT_EYE].map(page.countAreas)).toEqual([4, 4]);
+    });
+
+    test('stay open together when only one squints', () => {
+        const squintPage = renderFaces(closeEyes(SIDES.slice(1)));
+
+        expect([LEFT_EYE, RIGHT_EYE].map(squintPage.countAreas)).toEqual([4, 4]);
+    });
+
+    test('are single lines on a sleeping face', () => {
+        const sleepPage = renderFaces(closeEyes(SIDES));
+
+        expect([LEFT_EYE, RIGHT_EYE].map(sleepPage.countAreas)).toEqual([1, 1]);
+        expect(sleepPage.getInkShare(LEFT_EYE)).toBeGreaterThan(0.05);
+    });
+
+    test('gain an iris to color on a large face', () => {
+        expect(renderFaces(scalePicture(picture, 2)).countAreas(LEFT_EYE)).toBe(5);
+    });
+
+    test('keep a solid iris on a large face in Simple', () => {
+        expect(renderFaces(scalePicture(picture, 2), { ...STANDARD, simplicity: 1 }).countAreas(LEFT_EYE)).toBe(4);
+    });
+});
+
+test('draws the teeth as one band', () => {
+    expect(
+        [
+            [214, 145],
+            [232, 146],
+        ].map(page.getArea),
+    ).toEqual([page.getArea(TEETH), page.getArea(TEETH)]);
+    expect([0, page.getArea(CHIN)]).not.toContain(page.getArea(TEETH));
+});
+
+test('draws thicker features with thicker lines', () => {
+    const thickPage = renderFaces(picture, { ...STANDARD, widths: { outline: 19, detail: 13 } });
+
+    expect(thickPage.getInkShare(MOUTH)).toBeGreaterThan(1.2 * page.getInkShare(MOUTH));
+});
+
+test('leaves most of a tiny face white', () => {
+    const inkShare = renderFaces(scalePicture(picture, 0.25)).getInkShare(FEATURES);
+
+    expect(inkShare).toBeGreaterThan(0.08);
+    expect(inkShare).toBeLessThan(0.22);
+});
+
+describe('what a face wears', () => {
+    const LENSES = 'M188 91H219V116H188ZM231 93H263V118H231Z';
+    const FRAME = { path: `${LENSES}M219 99L231 100`, color: '#201010', strokeWidth: 2.5 };
+    const BELOW_LEFT_EYE = [203, 111];
+
+    test('draws no lenses on a bare face', () => {
+        expect(page.getArea(BELOW_LEFT_EYE)).toBe(page.getArea(LEFT_CHEEK));
+    });
+
+    test('closes the lenses of glasses', () => {
+        const glassesPage = renderFaces(paintOver(picture, [FRAME]));
+
+        expect([0, glassesPage.getArea(LEFT_CHEEK)]).not.toContain(glassesPage.getArea(BELOW_LEFT_EYE));
+    });
+
+    test('draws no eyes behind sunglasses', () => {
+        const sunglassesPage = renderFaces(paintOver(picture, [FRAME, { path: LENSES, color: '#101010' }]));
+
+        expect(sunglassesPage.countAreas([195, 98, 211, 106])).toBe(1);
+    });
+
+    test('gives a beard its own fill', () => {
+        const hairs = Array.from({ length: 28 }, (_, index) => `M${184 + 3 * index} 134v46`).join('');
+        const beardPage = renderFaces(paintOver(picture, [{ path: hairs, color: '#20140C', strokeWidth: 2.2 }]));
+
+        expect([0, beardPage.getArea(FOREHEAD)]).not.toContain(beardPage.getArea([222, 160]));
+    });
+
+    test('draws no mouth on a scarf', () => {
+        const scarfPage = renderFaces(paintOver(picture, [{ path: 'M160 136H290V200H160Z', color: '#60A0F0' }]));
+
+        expect(scarfPage.getInkShare(MOUTH)).toBe(0);
+    });
+});
+
+test('hides the part of a face that is behind another', () => {
+    const shift = toPicture([30, 25]);
+    const { faces } = mapLandmarks(picture, ({ x, y, z }) => ({ x: x - shift.x, y: y - shift.y, z }));
+    const pairPage = renderFaces({ ...picture, faces: [...faces, ...picture.faces] });
+
+    expect(pairPage.getInkShare([196, 92, 250, 150])).toBe(page.getInkShare([196, 92, 250, 150]));
+});
+
+test("draws nothing beyond the picture's edge", () => {
+    const shift = toPicture([210, 0]);
+    const { ink } = renderFaces(mapLandmarks(picture, (point) => ({ ...point, x: point.x - shift.x })));
+
+    expect(getBounds([...ink.strokes.flatMap(({ points }) => points), ...ink.fills.flat(2)]).left).toBeCloseTo(0);
+});
+
+describe('a face that the mesh does not fit', () => {
+    const createUnfitted = (source, keypoints) => ({
+        ...source,
+        faces: [{ presenceLogit: -6, keypoints: keypoints.map(toPicture) }],
+    });
+
+    test('gets closed skin and an eye if it is a profile', () => {
+        const profile = paintOver(picture, [
+            { path: 'M0 0H512V512H0Z', color: '#4070C0' },
+            { path: 'M180 50H255L263 82L262 91L273 113L265 121L266 135L262 152L256 160H180Z', color: '#D8A080' },
+        ]);
+        const keypoints = [
+            [250, 95],
+            [260, 95],
+            [274, 113],
+            [262, 133],
+            [190, 113],
+            [245, 110],
+        ];
+        const profilePage = renderFaces(createUnfitted(profile, keypoints));
+
+        expect(profilePage.getArea([230, 120])).not.toBe(profilePage.getArea([300, 120]));
+        expect(profilePage.getInkShare([242, 88, 255, 98])).toBeGreaterThan(0.15);
+    });
+
+    test('is not drawn if it looks straight ahead, as a pet does', () => {
+        const keypoints = [
+            [203, 101],
+            [247, 103],
+            [224, 125],
+            [223, 146],
+            [178, 112],
+            [272, 116],
+        ];
+
+        expect(renderFaces(createUnfitted(picture, keypoints)).ink).toEqual({ strokes: [], fills: [] });
+    });
+});
+
+describe('fitSilhouette', () => {
+    /** Fits a silhouette whose right side is a slightly slanted line through `x` at the height of the cheek. */
+    function fitSideAt(x) {
+        const side = Array.from({ length: 70 }, (_, index) => [x - 0.4 * (index - 45), 3 * index + 5]);
+        const contour = [[100, 0], ...side, [101, 220]].map(toPicture);
+        return fitSilhouette([contour], measureFaces(picture, createRenderer(skia)));
+    }
+
+    test('moves a silhouette that crosses the cheek onto the jaw', () => {
+        const silhouette = fitSideAt(250);
+
+        expect(
+            [
+                [258, 140],
+                [270, 140],
+            ].map((position) => containsPoint(silhouette, toPicture(position))),
+        ).toEqual([true, false]);
+    });
+
+    test('keeps the hair beside the face', () => {
+        expect(containsPoint(fitSideAt(282), toPicture([280, 140]))).toBe(true);
+    });
+});
