@@ -1,5 +1,6 @@
 import { isCropped as hasManualCrop } from '../../utilities/create/framing';
-import { containsPoint } from '../drawing/curves';
+import { intersectContours } from '../drawing/clipping';
+import { containsPoint, getBounds } from '../drawing/curves';
 import { transformPoints } from '../drawing/drawing';
 import { formatContours } from '../drawing/formatLineArt';
 import { createEvenOddPath } from '../page/evenOddPath';
@@ -13,14 +14,33 @@ import { containsFace } from './removeSpecks';
 
 /** The space around a cropped subject, as a share of its long edge. */
 const SUBJECT_MARGIN = 0.04;
+/** How far a chest lies below a head, in face sizes. */
+const CHEST_DEPTH = 1.8;
 const MASK_IMAGE_LONG_EDGE = 960;
 /** A point this close to the picture's edge, in picture units, missed it only by rounding. */
 const EDGE_TOLERANCE = 1.5;
 
-function getSubjectRect(silhouette, layers) {
-    const bounds = getBoundingRect(silhouette.flat());
-    const { rect } = findSharpestLayer(layers, bounds);
-    return intersectRects(rect, expandRect(bounds, SUBJECT_MARGIN * getLongEdge(bounds)));
+/** The cut line applies to people and pets, well below their heads, unless a stroke has extended the body past it. */
+function shouldCut({ cutLine, silhouette, faces, pets }, subject) {
+    const chestLines = [
+        ...faces.map(({ bounds }) => bounds.y + CHEST_DEPTH * bounds.height),
+        ...pets.map(({ center, size }) => center.y + CHEST_DEPTH * size),
+    ];
+    return (
+        cutLine !== null &&
+        chestLines.length > 0 &&
+        cutLine > Math.max(...chestLines) &&
+        getBounds(subject.flat()).bottom < getBounds(silhouette.flat()).bottom + EDGE_TOLERANCE
+    );
+}
+
+function getSubjectRect(analysis, subject) {
+    const bounds = getBoundingRect(subject.flat());
+    const layer = findSharpestLayer(analysis.layers, bounds);
+    const rect = intersectRects(layer.rect, expandRect(bounds, SUBJECT_MARGIN * getLongEdge(bounds)));
+    return shouldCut(analysis, subject) && analysis.cutLine > bounds.y
+        ? { ...rect, height: analysis.cutLine - rect.y }
+        : rect;
 }
 
 function snapToEdges(points, { width, height }) {
@@ -77,7 +97,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
     const subject = hasSubject ? applyMaskStrokes(analysis, maskStrokes) : null;
     const hasBackground = !subject || background === 'photo';
     const canCrop = isCropped && background !== 'photo' && !hasManualCrop(analysis.framing);
-    const contentRect = hasBackground ? analysis.drawingRect : getSubjectRect(subject, analysis.layers);
+    const contentRect = hasBackground ? analysis.drawingRect : getSubjectRect(analysis, subject);
     const requestedRect = (canCrop && contentRect) || analysis.rect;
     const layer = findSharpestLayer(analysis.layers, requestedRect);
     const sourceRect = snapToPixels(layer, requestedRect);
@@ -86,7 +106,11 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
     const pictureRect = { x: 0, y: 0, ...size };
     const scale = RASTER_LONG_EDGE / getLongEdge(sourceRect);
     const placement = { scale, x: -sourceRect.x * scale, y: -sourceRect.y * scale };
-    const silhouette = subject && subject.map((contour) => snapToEdges(transformPoints(contour, placement), size));
+    const silhouette =
+        subject &&
+        intersectContours(subject, [getCorners(sourceRect)]).map((contour) =>
+            snapToEdges(transformPoints(contour, placement), size),
+        );
     const image = flattenLayer(skia, layer, sourceRect);
     const mask = silhouette && renderMask(skia, silhouette, pictureRect);
 

@@ -1,13 +1,14 @@
 import { getRasterSize } from '../page/pageSize';
 import { findSharpestLayer, snapToPixels } from '../photo/layers';
 import { expandRect, getBoundingRect, getLongEdge, intersectRects } from '../photo/rects';
+import { findCutLine } from './findCutLine';
 import { findFaces, isPasserBy, segmentPeople } from './findPeople';
 import { fitLandmarks } from './fitLandmarks';
 import { isDistinctSubject } from './isDistinctSubject';
 import { containsFace, removeSpecks } from './removeSpecks';
 import { MASK_LONG_EDGE, traceMask, traceSilhouette } from './traceSilhouette';
 
-export const NO_SUBJECT = { silhouette: null, faces: [], pets: [], isDistinct: false };
+export const NO_SUBJECT = { silhouette: null, cutLine: null, faces: [], pets: [], isDistinct: false };
 
 // At the smaller size the segmenter sees a subject more completely, and at its native size more sharply.
 const COARSE_INPUT_SIZE = 256;
@@ -89,6 +90,7 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const hasFace = allFaces.some((face) => containsFace(silhouette, face));
     return {
         silhouette,
+        cutLine: findCutLine(silhouette, refinedMap, closeUp.rect),
         faces: await Promise.all(allFaces.map(refitFace)),
         isDistinct: hasFace || isDistinctSubject(runner, silhouette, coarseMask),
     };

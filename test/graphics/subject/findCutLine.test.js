@@ -1,0 +1,24 @@
+import { findCutLine } from '../../../src/graphics/subject/findCutLine';
+import { traceMask } from '../../../src/graphics/subject/traceSilhouette';
+
+const SIZE = 100;
+const RECT = { x: 0, y: 0, width: SIZE, height: SIZE };
+
+/** The subject is a disc from y = 10 to 90, whose edge falls by `slope` gray levels per pixel. */
+function findDiscCutLine(slope) {
+    const getDepth = (index) => 40 - Math.hypot((index % SIZE) - 49.5, Math.floor(index / SIZE) - 49.5);
+    const data = Uint8ClampedArray.from({ length: SIZE * SIZE }, (_, index) => 120 + slope * getDepth(index));
+    const maskMap = { width: SIZE, height: SIZE, data };
+    return findCutLine(traceMask(maskMap, RECT), maskMap, RECT);
+}
+
+test('cuts a body with a vague underside where it is still wide', () => {
+    const cutLine = findDiscCutLine(10);
+
+    expect(cutLine).toBeGreaterThan(72);
+    expect(cutLine).toBeLessThan(76);
+});
+
+test('leaves a crisp underside whole', () => {
+    expect(findDiscCutLine(80)).toBeNull();
+});
