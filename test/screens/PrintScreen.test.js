@@ -144,10 +144,10 @@ describe('while a job is prepared', () => {
     async function startJob() {
         const services = await openPageJob();
         await screen.findByRole('img', { name: 'Preview of Square' });
-        const { read } = services.mediaStore;
+        const { readText } = services.mediaStore;
         let resumeJob;
         const resumption = new Promise((resolve) => (resumeJob = resolve));
-        services.mediaStore.read = (path) => resumption.then(() => read(path));
+        services.mediaStore.readText = (path) => resumption.then(() => readText(path));
         await pressControl('Print 1 sheet');
         await screen.findByRole('progressbar', { name: 'Preparing 1 sheet…' });
         return { ...services, resumeJob };
