@@ -50,11 +50,12 @@ async function capturePhotoPage(page, capture) {
     await page.getByText('Colors from the photo').waitFor();
     await capture(page, 'canvas-photo-colors');
 
+    const canvasUrl = page.url();
     await selectColor(page, 'Raspberry');
     await clickControl(page, 'Mark finished');
     await clickControl(page, 'Yes, on paper');
     await clickControl(page, 'Done');
-    await clickControl(page, /finished/i);
+    await page.goto(canvasUrl);
     await page.getByTestId('coloring-canvas').waitFor();
     await capture(page, 'canvas-finished');
 }
