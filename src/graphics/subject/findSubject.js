@@ -18,6 +18,8 @@ const LOCATING_SIZE = { width: 96, height: 96 };
 const CLOSE_UP_MARGIN = 0.12;
 /** The coarse mask can miss the head of a tiny subject, so a close-up spans at least this share of the photo. */
 const MIN_CLOSE_UP_SHARE = 0.22;
+/** In a photo without a face, a close-up that spans more of it than this shows none either. */
+const MAX_SEARCHED_SHARE = 0.75;
 /** The coarse mask fills the gaps in a group, so there it counts only where a person's mask agrees. */
 const GROUP_COARSE_WEIGHT = 0.35;
 /** The refiner averages cells of up to this size, which must divide its input. */
@@ -77,7 +79,9 @@ export async function findSubject(runner, photo, loadCloseUp) {
     }
 
     const closeUp = await loadCloseUp(snapToPixels(photo, closeUpRect));
-    await addPeople(closeUp);
+    if (allFaces.length > 0 || getLongEdge(closeUp.rect) < MAX_SEARCHED_SHARE * getLongEdge(photo.rect)) {
+        await addPeople(closeUp);
+    }
     const fineMask = await runner.runSegmenter('subjectSegmenter', closeUp, closeUp.rect, FINE_INPUT_SIZE);
     const faces = excludePassersBy(allFaces);
     const refinedMap = await refineMasks(runner, closeUp, { fineMask, coarseMask, personMasks, faces });

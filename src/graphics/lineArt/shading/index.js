@@ -7,7 +7,7 @@ import { getImageSize, scaleSize } from '../pixels/renderer';
 const MAX_LONG_EDGE = 720;
 /** The base tone is smooth, so it is computed at this scale. */
 const BASE_SCALE = 0.5;
-const HISTOGRAM_LONG_EDGE = 96;
+const HISTOGRAM_LONG_EDGE = 64;
 // As shares of the long edge.
 const SOFTENING_SIGMA = 0.0018;
 const BASE_RADIUS = 0.09;
@@ -19,6 +19,7 @@ const DARKEST_GRAY = 0.5;
 /** Keeps the noise of a flat image from being stretched into shading, in 8-bit levels of relief. */
 const MIN_RELIEF_RANGE = 24;
 const JPEG_QUALITY = 80;
+const [RELIEF_CHANNEL, MASK_CHANNEL, BASE_CHANNEL] = [0, 1, 2];
 
 /** Red is logarithmic lightness, in which a shadow is as deep on a dark surface as on a pale one. Green is the mask. */
 const TONE_SHADER = `
@@ -52,34 +53,39 @@ half4 main(float2 point) {
     return half4(total.x / total.y, 0, 0, 1);
 }`;
 
-/** Relief is the tone without most of its base. The rest of the base keeps hair darker than a face. */
+/** Red is the relief: the tone without its base. Green is the mask, and blue is the base. */
 const RELIEF_SHADER = `
 uniform shader tones;
 uniform shader bases;
-const float KEPT_BASE_SHARE = 0.18;
 
 half4 main(float2 point) {
     float2 tone = tones.eval(point).rg;
     float base = bases.eval(point).r;
-    return half4(0.5 + 1.5 * (tone.r - base + KEPT_BASE_SHARE * (base - 0.5)), tone.g, 0, 1);
+    return half4(0.5 + 1.5 * (tone.r - base), tone.g, base, 1);
 }`;
 
 const GRAY_SHADER = `
 uniform shader relief;
 uniform float darkestRelief;
 uniform float whiteRelief;
+uniform float whiteBase;
+// A light wash over dark surfaces keeps hair darker than a face.
+const float WASH_DEPTH = 0.25;
+const float WASH_TONE_RANGE = 0.4;
 
 half4 main(float2 point) {
-    float depth = saturate((whiteRelief - relief.eval(point).r) / (whiteRelief - darkestRelief));
-    return half4(half3(mix(1, ${DARKEST_GRAY}, depth)), 1);
+    float3 pixel = relief.eval(point).rgb;
+    float depth = (whiteRelief - pixel.r) / (whiteRelief - darkestRelief);
+    float wash = WASH_DEPTH * saturate((whiteBase - pixel.b) / WASH_TONE_RANGE);
+    return half4(half3(mix(1, ${DARKEST_GRAY}, saturate(mix(depth, 1, wash)))), 1);
 }`;
 
-/** Returns the levels of the red channel below which `shares` of the masked pixels lie. */
-function findPercentiles({ data }, shares) {
+/** Returns the levels of `channel` below which `shares` of the masked pixels lie. */
+function findPercentiles({ data }, channel, shares) {
     const levels = [];
     for (let offset = 0; offset < data.length; offset += 4) {
-        if (data[offset + 1] === 255) {
-            levels.push(data[offset]);
+        if (data[offset + MASK_CHANNEL] === 255) {
+            levels.push(data[offset + channel]);
         }
     }
     const sortedLevels = Uint8Array.from(levels).sort();
@@ -101,8 +107,9 @@ export function createShading(skia, picture, renderer) {
     const relief = renderer.runShader(RELIEF_SHADER, [tones, bases], { isInterpolated: true });
 
     const reliefMap = renderer.readPixelMap(renderer.resizeImage(relief, getRasterSize(size, HISTOGRAM_LONG_EDGE)));
-    const [darkest, white] = findPercentiles(reliefMap, [DARKEST_SHARE, SHADED_SHARE]);
-    const uniforms = [Math.min(darkest, white - MIN_RELIEF_RANGE) / 255, white / 255];
+    const [darkest, white] = findPercentiles(reliefMap, RELIEF_CHANNEL, [DARKEST_SHARE, SHADED_SHARE]);
+    const [whiteBase] = findPercentiles(reliefMap, BASE_CHANNEL, [SHADED_SHARE]);
+    const uniforms = [Math.min(darkest, white - MIN_RELIEF_RANGE), white, whiteBase].map((level) => level / 255);
     const grays = renderer.runShader(GRAY_SHADER, [relief], { uniforms });
 
     const rect = { x: 0, y: 0, width: picture.width, height: picture.height };
