@@ -107,25 +107,6 @@ export const PET_PART_CHANNELS = {
             block_13_expand: [236],
         },
     },
-    tongue: {
-        threshold: 12.0,
-        added: {
-            block_5_expand: [44],
-            block_5_depthwise: [5],
-            block_6_expand: [95],
-            block_7_expand: [231],
-            block_7_depthwise: [202],
-            block_8_expand: [102],
-            block_10_expand: [294],
-            block_12_expand: [473],
-        },
-        subtracted: {
-            block_5_expand: [163],
-            block_6_depthwise: [115],
-            block_7_depthwise: [83],
-            block_10_depthwise: [218],
-        },
-    },
     frontFace: {
         threshold: 7.2,
         added: {

@@ -1,4 +1,4 @@
-const PET_PART_NAMES = ['eye', 'dogNose', 'catNose', 'sideNose', 'tongue', 'frontFace', 'sideFace', 'cat', 'animal'];
+const PET_PART_NAMES = ['eye', 'dogNose', 'catNose', 'sideNose', 'frontFace', 'sideFace', 'cat', 'animal'];
 
 const isRed = (pixels, offset) => pixels[offset] > 2 * pixels[offset + 1] && pixels[offset] > 2 * pixels[offset + 2];
 

@@ -61,7 +61,7 @@ export function measureEyes(patch, { eyes, isCat, isProfile, turn }) {
     const sides = isProfile ? [-Math.sign(turn)] : [-1, 1];
     const widthShares = sides.map((side) => Math.max(0.5, 1 - (side * turn > 0 ? 0.7 : 0.1) * Math.abs(turn)));
     const ellipses = eyes.map((center, index) =>
-        fitEllipse(patch, { center, radiusX: radiusX * widthShares[index], radiusY }, { maxShift: 3, maxGrowth: 0.14 }),
+        fitEllipse(patch, { center, radiusX: radiusX * widthShares[index], radiusY }, { maxShift: 4, maxGrowth: 0.14 }),
     );
     const scale = getMean(ellipses.map((ellipse) => ellipse.radiusY)) / radiusY;
     return ellipses.map(({ center }, index) => ({

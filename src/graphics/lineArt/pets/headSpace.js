@@ -18,16 +18,12 @@ export function locateHead(pet) {
     const size = Math.max(0.95 * pet.size, isProfile ? 0 : getDistance(...pet.eyes));
     const space = createFaceSpace({ origin: pet.nose, down, scale: size / EYE_DISTANCE });
     const eyes = pet.eyes.map(space.fromPicture);
-    const turn = -getCentroid(eyes).x / EYE_DISTANCE;
-    const tongue = pet.tongue && !pet.isCat ? space.fromPicture(pet.tongue) : null;
-    const isUnderNose = ({ x, y }) => Math.abs(x + 0.5 * turn * y) < 0.7 * y;
     return {
         space,
         eyes,
         isProfile,
         isCat: pet.isCat,
-        tongue: tongue && isUnderNose(tongue) ? tongue : null,
-        turn,
+        turn: -getCentroid(eyes).x / EYE_DISTANCE,
     };
 }
 

@@ -1,33 +1,37 @@
-import { intersectInk, offsetContours } from '../../drawing/clipping';
+import { intersectInk, offsetContours, offsetPolyline } from '../../drawing/clipping';
 import { getBounds } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
 import { getCorners } from '../../photo/rects';
 import { mapInkToPicture } from '../faces/faceSpace';
 import { readPatch } from '../faces/patch';
 import { createPen } from '../faces/pen';
-import { createEllipse, movePoint } from '../faces/shapes';
+import { createEllipse, getCentroid, movePoint } from '../faces/shapes';
 import { drawEyes, measureEyes } from './eyes';
 import { locateHead } from './headSpace';
 import { drawChin, drawLipLines, measureLips } from './lips';
 import { measureOpenMouth } from './measureOpenMouth';
+import { drawMuzzle } from './muzzle';
 import { drawNose, measureNose } from './nose';
 import { drawOpenMouth } from './openMouth';
 import { drawWhiskers } from './whiskers';
 
 const PATCH_SIZE = 200;
+const MUZZLE_RADIUS = 21;
 
 /** Returns the contours around the drawn features, inside which a traced line would only double them. */
 function surroundFeatures({ eyeEllipses, nose, lips, openMouth, isCat, turn }) {
     const contours = eyeEllipses.map(({ center, radiusX, radiusY }) =>
         createEllipse(movePoint(center, 0, -1.5), Math.abs(radiusX) + 6, radiusY + 8),
     );
-    contours.push(createEllipse(nose.center, nose.radiusX + 5, nose.radiusY + 6));
+    contours.push(
+        ...offsetPolyline([nose.center, getCentroid(eyeEllipses.map(({ center }) => center))], MUZZLE_RADIUS),
+    );
     if (lips) {
         const { left, right, bottom } = getBounds(lips.flat());
         contours.push(createEllipse({ x: (left + right) / 2, y: bottom - 2 }, (right - left) / 2 + 2, 14));
     }
     if (openMouth) {
-        contours.push(...offsetContours([openMouth.opening ?? openMouth.tongue], 3));
+        contours.push(...offsetContours([openMouth.opening ?? openMouth.tongue], 8));
     }
     if (isCat) {
         contours.push(createEllipse(movePoint(nose.center, -24 * turn, 7), 50, 16));
@@ -40,7 +44,7 @@ function measurePet(pet, picture, renderer) {
     const patch = readPatch(renderer, picture, head.space, PATCH_SIZE);
     head.eyeEllipses = measureEyes(patch, head);
     head.nose = measureNose(patch, head);
-    head.openMouth = head.tongue && measureOpenMouth(patch, head);
+    head.openMouth = head.isCat ? null : measureOpenMouth(patch, head);
     head.lips = head.openMouth || head.isProfile ? null : measureLips(patch, head);
     head.clearContours = surroundFeatures(head).map((contour) => contour.map(head.space.toPicture));
     head.pictureRegion = [getCorners({ x: 0, y: 0, width: picture.width, height: picture.height })];
@@ -58,6 +62,7 @@ function drawPet(head, style) {
     const features = [
         drawEyes(head, pen),
         drawNose(head, pen),
+        !head.isCat && drawMuzzle(head, pen),
         head.lips && drawLipLines(head, pen),
         head.lips && drawChin(head, pen),
         head.openMouth && drawOpenMouth(head, pen),

@@ -2,14 +2,20 @@ import { offsetContours } from '../../drawing/clipping';
 import { containsPoint, getSignedArea, resampleCurve, smoothCurve } from '../../drawing/curves';
 import { transformPoints } from '../../drawing/drawing';
 import { traceContours } from '../../drawing/traceContours';
-import { findBest, getQuantile } from '../faces/series';
+import { createRange, findBest, getQuantile } from '../faces/series';
 import { createEllipse, movePoint } from '../faces/shapes';
 
 /** The cells below the nose in which the mouth is traced. */
 const GRID = { x: -60, y: 0, scale: 2, width: 60, height: 42 };
-const TONGUE_AREA = { least: 60, most: 1800 };
-const MAX_OPENING_AREA = 3000;
-const MIN_PINKNESS_STEP = 0.04;
+const MAX_AREA = 3200;
+const MIN_PINKNESS_STEP = 0.1;
+const MAX_TONGUE_SHADOW = 0.2;
+const MIN_OPENING_DARKNESS = 0.27;
+/** In nose radii. */
+const NOSE_CLEARANCE = 1.5;
+/** Gaps such as teeth close up to this radius, and parts thinner than MIN_RADIUS are dropped. */
+const GAP_RADIUS = 3;
+const MIN_RADIUS = 1.2;
 
 /** Returns the smoothed contour around `seed` of the area where `getLevel(x, y)` is positive, or null. */
 function traceArea(seed, getLevel) {
@@ -22,43 +28,56 @@ function traceArea(seed, getLevel) {
     const contours = traceContours({ ...GRID, data }, 0)
         .filter((points) => getSignedArea(points) > 3)
         .map((points) => transformPoints(points, GRID));
-    const solidContours = offsetContours(offsetContours(offsetContours(contours, 2.5), -4), 1.5);
+    const solidContours = offsetContours(
+        offsetContours(offsetContours(contours, GAP_RADIUS), -GAP_RADIUS - MIN_RADIUS),
+        MIN_RADIUS,
+    );
     const contour = solidContours.find((points) => getSignedArea(points) > 0 && containsPoint([points], seed));
-    return contour ? smoothCurve(resampleCurve(contour, 1.5, true), 1.8, true) : null;
+    return contour && getSignedArea(contour) < MAX_AREA
+        ? smoothCurve(resampleCurve(contour, 1.5, true), 2.4, true)
+        : null;
+}
+
+/** Returns the points below the nose at which a tongue could be. */
+function listTonguePoints({ nose, turn }) {
+    return createRange(5, 35, 2).flatMap((depth) =>
+        createRange(-6, 6, 6).map((offset) =>
+            movePoint(nose.center, offset - turn * (6 + 0.3 * depth), nose.radiusY + depth),
+        ),
+    );
 }
 
 /** Returns `{ tongue, opening }` as contours, or null if the photo shows no tongue. `opening` can be null. */
-export function measureOpenMouth({ getLightness, getRedness, getYellowness }, { tongue: tonguePoint, nose }) {
+export function measureOpenMouth({ getLightness, getRedness, getYellowness }, head) {
+    const { nose, turn } = head;
     // Brown fur is as red as a tongue, but more yellow.
     const getPinkness = (x, y) => getRedness(x, y) - getYellowness(x, y);
-    const { item: seed, score: seedPinkness } = findBest(
-        [tonguePoint, ...createEllipse(tonguePoint, 4, 4, 8)],
-        ({ x, y }) => getPinkness(x, y),
+    const measureAround = (points, getValue, share) =>
+        getQuantile(
+            points.map(({ x, y }) => getValue(x, y)),
+            share,
+        );
+    const { item: seed, score: seedPinkness } = findBest(listTonguePoints(head), (point) =>
+        measureAround(createEllipse(point, 3.5, 1.2, 6), getPinkness, 0.2),
     );
-    const furPoints = createEllipse(movePoint(nose.center, (tonguePoint.x - nose.center.x) / 2, 0), 22, 20);
-    const furPinkness = getQuantile(
-        furPoints.map(({ x, y }) => getPinkness(x, y)),
-        0.5,
-    );
-    const furLightness = getQuantile(
-        furPoints.map(({ x, y }) => getLightness(x, y)),
-        0.7,
-    );
+    const furPoints = createEllipse(movePoint(nose.center, -22 * turn, 0), 20, 18);
+    const furPinkness = measureAround(furPoints, getPinkness, 0.5);
+    if (seedPinkness - furPinkness < MIN_PINKNESS_STEP) {
+        return null;
+    }
+
+    const minTongueLightness = getLightness(seed.x, seed.y) - MAX_TONGUE_SHADOW;
+    const maxOpeningLightness = measureAround(furPoints, getLightness, 0.7) - MIN_OPENING_DARKNESS;
     const getNoseClearance = (x, y) =>
-        (Math.hypot((x - nose.center.x) / nose.radiusX / 1.3, (y - nose.center.y) / nose.radiusY) - 1.4) / 10;
+        Math.hypot((x - nose.center.x) / nose.radiusX, (y - nose.center.y) / nose.radiusY) - NOSE_CLEARANCE;
     const getTongueLevel = (x, y) =>
         Math.min(
             getNoseClearance(x, y),
             getPinkness(x, y) - (seedPinkness + furPinkness) / 2,
-            getLightness(x, y) - getLightness(seed.x, seed.y) + 0.2,
+            getLightness(x, y) - minTongueLightness,
         );
+    const getDarkLevel = (x, y) => Math.min(getNoseClearance(x, y), maxOpeningLightness - getLightness(x, y));
 
-    const tongue = seedPinkness - furPinkness > MIN_PINKNESS_STEP && traceArea(seed, getTongueLevel);
-    if (!tongue || getSignedArea(tongue) < TONGUE_AREA.least || getSignedArea(tongue) > TONGUE_AREA.most) {
-        return null;
-    }
-    const opening = traceArea(seed, (x, y) =>
-        Math.max(getTongueLevel(x, y), Math.min(getNoseClearance(x, y), furLightness - 0.27 - getLightness(x, y))),
-    );
-    return { tongue, opening: opening && getSignedArea(opening) < MAX_OPENING_AREA ? opening : null };
+    const tongue = traceArea(seed, getTongueLevel);
+    return tongue && { tongue, opening: traceArea(seed, (x, y) => Math.max(getTongueLevel(x, y), getDarkLevel(x, y))) };
 }

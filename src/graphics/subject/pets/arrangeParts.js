@@ -11,8 +11,8 @@ const PROFILE_SIZE_PER_MUZZLE_LENGTH = 0.87;
 // The mean and the standard deviation of each proportion. Lengths are in face sizes.
 const PROPORTIONS = {
     tiltDegrees: [0, 18],
-    eyeDistance: [1.05, 0.18],
-    noseDepth: [0.72, 0.25],
+    eyeDistance: [1.15, 0.25],
+    noseDepth: [0.68, 0.3],
     frontViewNoseOffset: [0, 0.3],
     sideViewNoseOffset: [0.5, 0.2],
     profileNoseDepth: [0.3, 0.35],

@@ -8,14 +8,13 @@ const HEAD_KINDS = [
     { facePart: 'sideFace', nosePart: 'sideNose', isCat: false, isSideView: true },
     { facePart: 'sideFace', nosePart: 'catNose', isCat: true, isSideView: true },
 ];
-const PART_NAMES = ['frontFace', 'sideFace', 'eye', 'dogNose', 'catNose', 'sideNose', 'tongue'];
+const PART_NAMES = ['frontFace', 'sideFace', 'eye', 'dogNose', 'catNose', 'sideNose'];
 const MAX_FACE_COUNT = 5;
 const MAX_PEAKS_PER_PART = 4;
 /** How far a part can be from the center of its face, in face sizes. */
-const MAX_PART_DISTANCE = { eye: 1, nose: 1.1, tongue: 1.8 };
+const MAX_PART_DISTANCE = { eye: 1, nose: 1.1 };
 /** Evidence that is averaged over a head varies less than a part's, and this puts it on the same scale. */
 const HEAD_WIDE_WEIGHT = 3.5;
-const MIN_TONGUE_EVIDENCE = -2.5;
 
 /**
  * Returns every pet that the peaks of `evidenceMap` may form, best `score` first. Its face and its eyes pass
@@ -35,15 +34,12 @@ export function assemblePets(evidenceMap, isOnSubject) {
         if (!pet) {
             return [];
         }
-        const tongue = selectNearby(peaksByPart.tongue, face, MAX_PART_DISTANCE.tongue).find(
-            ({ y, evidence }) => y > pet.nose.y && evidence > MIN_TONGUE_EVIDENCE,
-        );
         const speciesEvidence = (isCat ? 1 : -1) * valuesByPart.cat[face.cellIndex];
         const score =
             pet.score +
             face.evidence +
             HEAD_WIDE_WEIGHT * (valuesByPart.animal[face.cellIndex] + Math.min(0, speciesEvidence));
-        return [{ ...pet, isCat, tongue: tongue ?? null, score }];
+        return [{ ...pet, isCat, score }];
     }
 
     const pets = HEAD_KINDS.flatMap((kind) =>

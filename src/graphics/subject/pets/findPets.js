@@ -1,7 +1,7 @@
 import { containsPoint, getDistance } from '../../drawing/curves';
 import { transformPoints } from '../../drawing/drawing';
 import { getRasterSize } from '../../page/pageSize';
-import { createSquare, getCenter } from '../../photo/rects';
+import { createSquare, getBoundingRect, getCenter } from '../../photo/rects';
 import { assemblePets } from './assemblePets';
 import { CELL_SIZE, measureEvidence, measureMirroredEvidence, MODEL_FACE_SIZE } from './partEvidence';
 
@@ -11,7 +11,7 @@ const SEARCH_LONG_EDGES = [104, 156, 234, 350, 526];
 const MAX_REJECTION_COUNT = 2;
 /** A first look at a tilted or badly scaled head scores low, so a lower score earns a second look. */
 const MIN_CANDIDATE_SCORE = -8;
-const MIN_SCORE = -1;
+const MIN_SCORE = 0;
 /** A weak match is believable as the subject's head. Beside a person or a clearer pet, it is usually a paw or a fold. */
 const MIN_SCORE_BESIDE_PEOPLE = 5;
 const MAX_SCORE_GAP = 10;
@@ -21,6 +21,7 @@ const HEAD_VIEW_ZOOMS = [0.95, 1.15];
 const HUMAN_HEAD_RADIUS = 0.7;
 /** The least distance between the centers of two heads, in face sizes. */
 const MIN_HEAD_DISTANCE = 1.4;
+const MAX_PART_SPREAD = 0.2;
 
 function isSameHead(first, second) {
     return getDistance(first.center, second.center) < MIN_HEAD_DISTANCE * Math.max(first.size, second.size);
@@ -39,7 +40,21 @@ async function findCandidates(runner, layer, isOnSubject) {
         .sort((first, second) => second.score - first.score);
 }
 
-/** Looks again at a candidate, upright. Resolves to the best pet found there, with the mean score of all looks. */
+/** Returns the best of several estimates of one pet, with their mean score, and each part averaged where they agree. */
+function averageEstimates(estimates) {
+    const [best] = [...estimates].sort((first, second) => second.score - first.score);
+    const points = estimates.flatMap(({ eyes, nose }) => [...eyes, nose]);
+    const averagePart = (part) =>
+        getCenter(getBoundingRect(points.filter((point) => getDistance(point, part) < MAX_PART_SPREAD * best.size)));
+    return {
+        ...best,
+        eyes: best.eyes.map(averagePart),
+        nose: averagePart(best.nose),
+        score: estimates.reduce((sum, { score }) => sum + score, 0) / estimates.length,
+    };
+}
+
+/** Looks at a candidate again, upright and at the model's best size. Resolves to its pet, or to null. */
 async function examineCandidate(runner, layer, candidate, isOnSubject) {
     const estimates = [candidate];
     for (const zoom of HEAD_VIEW_ZOOMS) {
@@ -52,14 +67,12 @@ async function examineCandidate(runner, layer, candidate, isOnSubject) {
         }
         estimates.push(estimate);
     }
-    const [bestPet] = estimates.slice(1).sort((first, second) => second.score - first.score);
-    return { ...bestPet, score: estimates.reduce((sum, { score }) => sum + score, 0) / estimates.length };
+    return averageEstimates(estimates);
 }
 
 /**
- * Resolves to the dogs and cats in `layer`, as `{ eyes, nose, tongue, center, size, angle, isCat }` (see
- * arrangeParts.js); `tongue` is a point or null. A pet lies inside `silhouette`, if there is one, and on none of the
- * human `faces`.
+ * Resolves to the dogs and cats in `layer`, as `{ eyes, nose, center, size, angle, isCat }` (see
+ * arrangeParts.js). A pet lies inside `silhouette`, if there is one, and on none of the human `faces`.
  */
 export async function findPets(runner, layer, { silhouette, faces }) {
     const isOnFace = (point) =>
@@ -89,6 +102,5 @@ export async function findPets(runner, layer, { silhouette, faces }) {
 /** `placement` is `{ scale, x, y }`. */
 export function transformPet(pet, placement) {
     const [nose, center, ...eyes] = transformPoints([pet.nose, pet.center, ...pet.eyes], placement);
-    const tongue = pet.tongue && transformPoints([pet.tongue], placement)[0];
-    return { ...pet, eyes, nose, tongue, center, size: pet.size * placement.scale };
+    return { ...pet, eyes, nose, center, size: pet.size * placement.scale };
 }

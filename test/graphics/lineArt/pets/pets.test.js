@@ -1,0 +1,103 @@
+import * as skia from '@shopify/react-native-skia';
+import * as fc from 'fast-check';
+import { getBounds } from '../../../../src/graphics/drawing/curves';
+import { drawPets, measurePets } from '../../../../src/graphics/lineArt/pets';
+import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
+import { renderView } from '../../../../src/graphics/photo/layers';
+import { getCorners } from '../../../../src/graphics/photo/rects';
+import { labelPaperAreas } from '../../../support/paperAreas';
+
+const { Skia } = skia;
+const SIZE = { width: 1200, height: 1200 };
+const STYLE = { simplicity: 0, widths: { outline: 13, detail: 9 } };
+const DOG = {
+    eyes: [
+        { x: 400, y: 300 },
+        { x: 800, y: 300 },
+    ],
+    nose: { x: 600, y: 600 },
+    size: 374,
+    angle: 0,
+    isCat: false,
+};
+const CAT = { ...DOG, isCat: true };
+const TONGUE = { color: '#E0608C', x: 600, y: 860, radius: 90 };
+
+/** Returns a photo of tan fur with the given disks. */
+function createPhoto(disks) {
+    return renderView(skia, { rect: { x: 0, y: 0, ...SIZE }, size: { width: 300, height: 300 } }, (canvas) => {
+        canvas.clear(Skia.Color('#C8A06E'));
+        for (const { color, x, y, radius } of disks) {
+            const paint = Skia.Paint();
+            paint.setColor(Skia.Color(color));
+            canvas.drawCircle(x, y, radius, paint);
+        }
+    });
+}
+
+function drawPet(pet, { disks = [], silhouette = null } = {}) {
+    const picture = { ...SIZE, image: createPhoto(disks), pets: [pet], silhouette, hasBackground: !silhouette };
+    const renderer = createRenderer(skia);
+    const { ink } = drawPets(measurePets(picture, renderer), STYLE);
+    renderer.releaseImages();
+    return ink;
+}
+
+const listPoints = ({ strokes, fills }) => [...strokes.flatMap(({ points }) => points), ...fills.flat(2)];
+
+/** Returns what a tap with Fill would hit at a point: 'ink', 'fur' or a 'closed area' of its own. */
+function classifyPoint(ink, point) {
+    const { getLabel } = labelPaperAreas({ ...SIZE, ...ink });
+    return { 0: 'ink', [getLabel({ x: 600, y: 100 })]: 'fur' }[getLabel(point)] ?? 'closed area';
+}
+
+test.each([
+    ['pupil', { x: 390, y: 310 }, 'ink'],
+    ['highlight of the eye', { x: 417, y: 281 }, 'closed area'],
+    ['nose', { x: 600, y: 620 }, 'ink'],
+    ['highlight of the nose', { x: 600, y: 556 }, 'closed area'],
+])('draws a dog’s %s at %j as %s', (_, point, expected) => {
+    expect(classifyPoint(drawPet(DOG), point)).toBe(expected);
+});
+
+test('moves the nose onto the dark nose of the photo', () => {
+    const ink = drawPet(DOG, { disks: [{ color: 'black', x: 645, y: 600, radius: 100 }] });
+
+    expect(classifyPoint(ink, { x: 730, y: 580 })).toBe('ink');
+});
+
+test('leaves a cat’s nose open to be colored', () => {
+    expect(classifyPoint(drawPet(CAT), { x: 600, y: 595 })).toBe('closed area');
+});
+
+test('gives a panting dog a tongue that holds a fill', () => {
+    expect(classifyPoint(drawPet(DOG, { disks: [TONGUE] }), { x: 630, y: 880 })).toBe('closed area');
+});
+
+test('draws no tongue for a patch of brown fur', () => {
+    const ink = drawPet(DOG, { disks: [{ ...TONGUE, color: '#8A6238' }] });
+
+    expect(classifyPoint(ink, { x: 630, y: 820 })).toBe('fur');
+});
+
+test('keeps a dog’s mouth inside its silhouette', () => {
+    const silhouette = [getCorners({ x: 100, y: 100, width: 1000, height: 650 })];
+
+    expect(getBounds(listPoints(drawPet(DOG, { silhouette }))).bottom).toBeLessThanOrEqual(750);
+});
+
+test('keeps all ink inside the picture for any pose', () => {
+    const pose = fc.record({
+        nose: fc.record({ x: fc.integer({ min: 0, max: 1200 }), y: fc.integer({ min: 320, max: 800 }) }),
+        eyes: fc.constantFrom(DOG.eyes, DOG.eyes.slice(1)),
+        size: fc.integer({ min: 80, max: 700 }),
+        angle: fc.integer({ min: -45, max: 45 }),
+        isCat: fc.boolean(),
+    });
+    const isInside = ({ x, y }) => x >= 0 && x <= 1200 && y >= 0 && y <= 1200;
+
+    fc.assert(
+        fc.property(pose, (pet) => listPoints(drawPet(pet, { disks: [TONGUE] })).every(isInside)),
+        { seed: 12, numRuns: 40 },
+    );
+});
