@@ -11,11 +11,9 @@ const MIN_OVERFLOW = 4;
 export default function OverflowScrollView({ children }) {
     const [viewHeight, setViewHeight] = useState(Infinity);
     const [contentHeight, setContentHeight] = useState(0);
-    const [isAtEnd, setIsAtEnd] = useState(false);
-
-    function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        setIsAtEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < MIN_OVERFLOW);
-    }
+    const [offsetY, setOffsetY] = useState(0);
+    const overflow = contentHeight - viewHeight;
+    const isAtEnd = overflow - offsetY < MIN_OVERFLOW;
 
     return (
         <View onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)} style={styles.container}>
@@ -23,14 +21,14 @@ export default function OverflowScrollView({ children }) {
                 alwaysBounceVertical={false}
                 persistentScrollbar
                 keyboardShouldPersistTaps="handled"
-                scrollEventThrottle={100}
+                scrollEventThrottle={16}
                 onContentSizeChange={(_width, height) => setContentHeight(height)}
-                onScroll={handleScroll}
+                onScroll={({ nativeEvent }) => setOffsetY(nativeEvent.contentOffset.y)}
                 style={styles.scrollView}
             >
                 {children}
             </ScrollView>
-            {contentHeight - viewHeight >= MIN_OVERFLOW && (
+            {overflow >= MIN_OVERFLOW && (
                 <View aria-hidden style={styles.indicator}>
                     <AppText variant="badge" color={colors.secondaryText} maxFontSizeMultiplier={sizes.maxBarFontScale}>
                         {isAtEnd ? 'More above' : 'More below'}

@@ -30,7 +30,7 @@ describe('Style', () => {
     beforeEach(openAdjust);
 
     test('dragging a slider redraws the page', async () => {
-        const besideLine = { x: 0.5, y: 0.5045 };
+        const besideLine = { x: 0.5, y: 0.5085 };
         expect((await captureShownPage()).hasInk(besideLine)).toBe(false);
 
         await dragSlider('Line thickness', 100);
@@ -71,7 +71,7 @@ describe('Style', () => {
         await pressControl('Before', 'switch');
 
         const photo = captureView(screen.getByRole('img', { name: 'Your photo' }));
-        expect(photo.getColor({ x: 0.5, y: 0.6 })).toEqual([192, 24, 24, 255]);
+        expect(photo.getColor(RED_DISC)).toEqual([192, 24, 24, 255]);
     });
 });
 
@@ -81,11 +81,20 @@ describe('Scene', () => {
         await pressControl('Scene', 'tab');
     });
 
-    test('starts with the subject alone', () => {
-        expect(screen.getByRole('radio', { name: 'None' })).toBeChecked();
+    test('starts with the whole photo when the subject is only a detail', () => {
+        expect(screen.getByRole('radio', { name: 'Whole photo' })).toBeChecked();
     });
 
-    test('"Whole photo" gives a page in the shape of the photo', async () => {
+    test('None puts that subject alone on a portrait page', async () => {
+        await pressControl('None', 'radio');
+
+        expect(await captureShownPage()).toMatchObject({ width: 1756, height: 2480 });
+    });
+
+    test('"Whole photo" returns to a page in the shape of the photo', async () => {
+        await pressControl('None', 'radio');
+        await waitForPreview();
+
         await pressControl('Whole photo', 'radio');
 
         const { width, height } = await captureShownPage();
@@ -93,6 +102,7 @@ describe('Scene', () => {
     });
 
     test('a scene changes the page, and None restores it', async () => {
+        await pressControl('None', 'radio');
         const plainPage = await captureShownPage();
 
         await pressControl('Hearts', 'radio');

@@ -1,5 +1,7 @@
+import * as skia from '@shopify/react-native-skia';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createConverter } from '../../src/graphics/lineArt/createConverter';
+import { decodeImage } from '../../src/graphics/page/decodeImage';
 import { createFakeConverter } from '../fakes/fakeConverter';
 import { mockAndroidBack, pressAndroidBack } from '../support/androidBack';
 import { openAdjust, saveAndColor, waitForPreview } from '../support/createSteps';
@@ -39,6 +41,18 @@ test('saves an inverted page with a black thumbnail', async () => {
 
     const [{ thumbPath }] = await listPages();
     expect(readPixel(await services.mediaStore.read(thumbPath), { x: 0.3, y: 0.3 })).toEqual([0, 0, 0, 255]);
+});
+
+test('stores only the cropped part of the photo', async () => {
+    await pressControl('Crop');
+    await dragCrop('top-left', { x: 200, y: 0 });
+    await pressControl('Done');
+
+    await saveAndColor();
+
+    const [{ photoPath }] = await listPages();
+    const image = decodeImage(skia, await services.mediaStore.read(photoPath));
+    expect([image.width(), image.height()]).toEqual([64, 96]);
 });
 
 test('returns from the new page to Home', async () => {

@@ -5,6 +5,7 @@ import { mockAndroidBack, pressAndroidBack } from '../support/androidBack';
 import { dragTool } from '../support/editGestures';
 import { choosePageAction } from '../support/pageSteps';
 import { readPixel } from '../support/readPixel';
+import { createReleasedServices } from '../support/releasedDevice';
 import { pressControl, renderApp } from '../support/renderApp';
 import { loadStoredPages, seedPage } from '../support/seedPage';
 import { captureLineArt } from '../support/shownPage';
@@ -39,8 +40,11 @@ async function readThumbnailPixel(position) {
     return readPixel(await services.mediaStore.read(pages[0].thumbPath), position);
 }
 
-test('saves an erasure on a page that has no photo', async () => {
-    await openEditLines();
+test('saves an erasure on a photo page of version 1.0.0, which has no stored photo', async () => {
+    services = createReleasedServices();
+    pageId = (await loadStoredPages(services)).pages.find(({ source }) => source === 'photo').id;
+    await renderApp(services);
+    await choosePageAction('Zoë’s square', 'Edit lines');
     await dragTool('Eraser', [SQUARE_TOP_EDGE]);
 
     await saveEdits();

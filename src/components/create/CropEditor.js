@@ -60,7 +60,7 @@ export default function CropEditor({ image, sourceLongEdge, initialFraming, onAp
 
     return (
         <EditorLayout
-            title="Crop and rotate"
+            title="Crop"
             backIcon="close"
             backLabel="Cancel"
             onBack={onCancel}

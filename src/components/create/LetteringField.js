@@ -30,8 +30,8 @@ export default function LetteringField({ recipe: { lettering }, onUpdateRecipe }
             {!error && (
                 <AppText variant="caption" color={colors.secondaryText}>
                     {isFull
-                        ? `That’s all ${MAX_LETTERING_LENGTH} characters that fit.`
-                        : 'Big letters to color in. They name the page too.'}
+                        ? `A page has room for ${MAX_LETTERING_LENGTH} characters.`
+                        : 'Big letters to color, and your page’s title.'}
                 </AppText>
             )}
         </View>

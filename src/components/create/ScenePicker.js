@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { SCENES } from '../../graphics/composition/sceneCatalog';
 import { getBounds } from '../../graphics/drawing/curves';
@@ -12,6 +11,7 @@ import Icon from '../Icon';
 import OptionRow from '../OptionRow';
 import SegmentedControl from '../SegmentedControl';
 import PhotoView from './PhotoView';
+import SceneList from './SceneList';
 import SceneOption from './SceneOption';
 
 const PICTURE_SIZE = { width: 84, height: 119 };
@@ -49,11 +49,7 @@ export default function ScenePicker({ recipe, page, image, onUpdateRecipe }) {
     const hasBackground =
         recipe.background === 'auto' || !hasSubject ? page.hasBackground : recipe.background === 'photo';
     const selectedChoice = recipe.sceneId ?? (hasBackground ? 'photo' : 'none');
-    // The row opens with the selected scene in view.
-    const [initialOffset] = useState(() => {
-        const sceneIndex = SCENES.findIndex(({ id }) => id === recipe.sceneId);
-        return { x: (sceneIndex + 1) * (size.width + spacing.md), y: 0 };
-    });
+    const sceneIndex = SCENES.findIndex(({ id }) => id === recipe.sceneId);
     const getOptionProps = (choice) => ({
         size,
         isSelected: choice === selectedChoice,
@@ -62,25 +58,23 @@ export default function ScenePicker({ recipe, page, image, onUpdateRecipe }) {
 
     return (
         <View style={!isCompact && styles.spaciousPicker}>
-            <ScrollView horizontal contentOffset={initialOffset} showsHorizontalScrollIndicator={false}>
-                <View role="radiogroup" aria-label="Scene" style={styles.options}>
-                    <SceneOption label="None" isDisabled={!hasSubject} {...getOptionProps('none')}>
-                        {hasSubject ? (
-                            <SilhouettePicture silhouette={mask.silhouette} size={size} />
-                        ) : (
-                            <Icon name="account-off-outline" size={32} />
-                        )}
+            <SceneList initialOffsetX={(sceneIndex + 1) * (size.width + spacing.md)}>
+                <SceneOption label="None" isDisabled={!hasSubject} {...getOptionProps('none')}>
+                    {hasSubject ? (
+                        <SilhouettePicture silhouette={mask.silhouette} size={size} />
+                    ) : (
+                        <Icon name="account-off-outline" size={32} />
+                    )}
+                </SceneOption>
+                <SceneOption label="Whole photo" {...getOptionProps('photo')}>
+                    <PhotoView image={image} framing={recipe.framing} size={getCoveringSize(mask.size, size)} />
+                </SceneOption>
+                {SCENES.map((scene) => (
+                    <SceneOption key={scene.id} label={scene.title} {...getOptionProps(scene.id)}>
+                        <Image source={scene.image} style={size} />
                     </SceneOption>
-                    <SceneOption label="Whole photo" {...getOptionProps('photo')}>
-                        <PhotoView image={image} framing={recipe.framing} size={getCoveringSize(mask.size, size)} />
-                    </SceneOption>
-                    {SCENES.map((scene) => (
-                        <SceneOption key={scene.id} label={scene.title} {...getOptionProps(scene.id)}>
-                            <Image source={scene.image} style={size} />
-                        </SceneOption>
-                    ))}
-                </View>
-            </ScrollView>
+                ))}
+            </SceneList>
             <OptionRow label="Page" variant="caption">
                 <SegmentedControl
                     label="Page orientation"
@@ -96,5 +90,4 @@ export default function ScenePicker({ recipe, page, image, onUpdateRecipe }) {
 const styles = StyleSheet.create({
     // As tall as the five rows of the Style panel, so the page keeps its size.
     spaciousPicker: { minHeight: 5 * sizes.touchTarget, justifyContent: 'space-evenly' },
-    options: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -35,11 +35,12 @@ export function describeLayout({ photoSize, picture, page, recipe }) {
     };
 }
 
-/** Returns the subject's `silhouette` on the user's `framing` of the photo, with that view's size and transform. */
-export function describeMask({ photoSize, picture, framing }) {
-    const { size, transform } = getFramedView(photoSize, framing);
+/** Returns the subject's `silhouette` on the analyzed part of the photo, with that view's size and transform. */
+export function describeMask({ photoSize, picture, analysis }) {
+    const { size, transform } = getFramedView(photoSize, analysis.framing);
     const pictureToPhoto = invertTransform(getFramedView(photoSize, picture.framing).transform);
     const pictureToView = composeTransforms(pictureToPhoto, transform);
-    const silhouette = (picture.silhouette ?? []).map((points) => mapPoints(points, pictureToView));
-    return { size, photoTransform: transform, silhouette };
+    // A picture omits an indistinct subject, which the user can still choose or correct.
+    const silhouette = picture.silhouette?.map((points) => mapPoints(points, pictureToView)) ?? analysis.silhouette;
+    return { size, photoTransform: transform, silhouette: silhouette ?? [] };
 }

@@ -89,7 +89,7 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
                 drawing,
                 lineArt: formatLineArt(drawing),
                 layout: composition.layout,
-                mask: describeMask({ photoSize, picture, framing }),
+                mask: describeMask({ photoSize, picture, analysis }),
                 hasBackground: figure.hasBackground,
                 edgeRatio: figure.edgeRatio,
                 hasInferenceFailed: Boolean(analysis.error),

@@ -1,6 +1,6 @@
 /** A mask tool corrects the subject on the photo. The others change the lines of the page. */
 export const EDIT_TOOLS = {
-    pen: { label: 'Pen', icon: 'fountain-pen-tip', hint: 'Draw a missing line. Its ends join nearby lines.' },
+    pen: { label: 'Pen', icon: 'fountain-pen-tip', hint: 'Draw a line. Its ends join nearby lines.' },
     eraser: { label: 'Eraser', icon: 'eraser', hint: 'Rub out lines. Zoom in with two fingers.' },
     keep: {
         label: 'Keep',
