@@ -41,7 +41,7 @@ export function createFunctions({ getSettings, storeVerifiers }) {
     const mailer = createMailer(getSettings);
     const rateLimiter = createRateLimiter({ rateLimitRepository });
     const accountService = createAccountService({ accountRepository, entitlementRepository, rateLimiter });
-    const entitlementService = createEntitlementService({ entitlementRepository, storeVerifiers });
+    const entitlementService = createEntitlementService({ accountRepository, entitlementRepository, storeVerifiers });
     const quizService = createQuizService({ quizRepository });
     const signInService = createSignInService({ accountRepository, signInCodeRepository, rateLimiter, mailer });
     const supportService = createSupportService({ supportRepository, rateLimiter });

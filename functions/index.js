@@ -17,6 +17,7 @@ export const {
     getEntitlement,
     verifyPurchase,
     deleteAccount,
+    getAccountStatus,
     getQuizDay,
     submitQuiz,
     getQuizResult,

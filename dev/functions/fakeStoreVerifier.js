@@ -1,8 +1,17 @@
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+// How each simulated state differs from an active subscription.
+const STATES = {
+    cancelled: { willRenew: false },
+    expired: { expiresAt: null, willRenew: false },
+    'on-hold': { expiresAt: null, suspensionReason: 'on-hold' },
+    paused: { expiresAt: null, suspensionReason: 'paused' },
+    pending: { expiresAt: null, isPending: true },
+};
+
 /**
- * Stands in for both stores. It accepts receipts of the form fake:PLAN_ID:UNIQUE_ID and renews them on every query.
- * A UNIQUE_ID that starts with "pending", "expired" or "unreachable" simulates that state.
+ * Stands in for both stores. It accepts receipts of the form fake:PLAN_ID:UNIQUE_ID[:ACCOUNT_TOKEN] and renews them on
+ * every query. A UNIQUE_ID that starts with a key of STATES or with "unreachable" simulates that state.
  */
 const fakeStoreVerifier = {
     async getPurchaseId(receipt) {
@@ -10,14 +19,21 @@ const fakeStoreVerifier = {
     },
 
     async fetchSubscription(purchaseId) {
-        const [, productId, uniqueId] = purchaseId.split(':');
+        const [, productId, uniqueId, accountToken] = purchaseId.split(':');
         if (uniqueId.startsWith('unreachable')) {
             throw new Error(`Simulated store outage for purchaseId ${purchaseId}`);
         }
-        const isPending = uniqueId.startsWith('pending');
-        const isActive = !isPending && !uniqueId.startsWith('expired');
+        const stateName = Object.keys(STATES).find((name) => uniqueId.startsWith(name));
         const periodDays = productId.endsWith('yearly') ? 365 : 30;
-        return { productId, isPending, expiresAt: isActive ? new Date(Date.now() + periodDays * DAY_MS) : null };
+        return {
+            productId,
+            accountToken,
+            expiresAt: new Date(Date.now() + periodDays * DAY_MS),
+            willRenew: true,
+            suspensionReason: null,
+            isPending: false,
+            ...STATES[stateName],
+        };
     },
 };
 

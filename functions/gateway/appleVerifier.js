@@ -1,5 +1,6 @@
 import {
     AppStoreServerAPIClient,
+    AutoRenewStatus,
     Environment,
     SignedDataVerifier,
     Status,
@@ -43,9 +44,12 @@ export function createAppleVerifier({ getSettings }) {
             const signatureVerifier = createSignatureVerifier(environment);
             const transaction = await signatureVerifier.verifyAndDecodeTransaction(statusItem.signedTransactionInfo);
             const renewalInfo = await signatureVerifier.verifyAndDecodeRenewalInfo(statusItem.signedRenewalInfo);
+            const willRenew = renewalInfo.autoRenewStatus === AutoRenewStatus.ON;
             return {
                 productId: transaction.productId,
                 expiresAt: getExpiryDate(statusItem.status, transaction, renewalInfo),
+                willRenew,
+                suspensionReason: willRenew && statusItem.status === Status.BILLING_RETRY ? 'on-hold' : null,
                 accountToken: transaction.appAccountToken?.toLowerCase(),
                 // StoreKit creates no transaction until a pending purchase is approved.
                 isPending: false,

@@ -4,6 +4,7 @@ const ENTITLED_STATES = [
     'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
     'SUBSCRIPTION_STATE_CANCELED',
 ];
+const SUSPENSION_REASONS = { SUBSCRIPTION_STATE_ON_HOLD: 'on-hold', SUBSCRIPTION_STATE_PAUSED: 'paused' };
 // 410 is the answer for a subscription that expired more than 60 days ago.
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 // The token becomes one segment of a URL path.
@@ -43,11 +44,13 @@ export function createGoogleVerifier({ getSettings, authClient }) {
 }
 
 function parseSubscription({ subscriptionState, acknowledgementState, externalAccountIdentifiers, lineItems }) {
-    const [{ productId, expiryTime }] = lineItems;
+    const [{ productId, expiryTime, autoRenewingPlan }] = lineItems;
     const isEntitled = ENTITLED_STATES.includes(subscriptionState);
     return {
         productId,
         expiresAt: isEntitled ? new Date(expiryTime) : null,
+        willRenew: autoRenewingPlan?.autoRenewEnabled === true,
+        suspensionReason: SUSPENSION_REASONS[subscriptionState] ?? null,
         accountToken: externalAccountIdentifiers?.obfuscatedExternalAccountId,
         isPending: subscriptionState === 'SUBSCRIPTION_STATE_PENDING',
         needsAcknowledgement: isEntitled && acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',

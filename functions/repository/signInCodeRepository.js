@@ -7,23 +7,26 @@ export function createSignInCodeRepository(firestore) {
         },
 
         /**
-         * In one transaction, deletes the record if `verifyRecord(record)` returns true, and counts a failed attempt if
-         * it returns false. Returns whether the code was consumed.
+         * In one transaction, returns the record if `isMatch(record)` returns true, and otherwise counts a failed
+         * attempt and returns null.
          */
-        consumeCode(requestId, verifyRecord) {
+        matchCode(requestId, isMatch) {
             const reference = signInCodes.doc(requestId);
             return firestore.runTransaction(async (transaction) => {
                 const record = (await transaction.get(reference)).data();
                 if (!record) {
-                    return false;
+                    return null;
                 }
-                if (!verifyRecord({ ...record, expiresAt: record.expiresAt.toDate() })) {
+                if (!isMatch({ ...record, expiresAt: record.expiresAt.toDate() })) {
                     transaction.update(reference, { failedAttemptCount: record.failedAttemptCount + 1 });
-                    return false;
+                    return null;
                 }
-                transaction.delete(reference);
-                return true;
+                return record;
             });
+        },
+
+        async saveRedemption(requestId, redemption) {
+            await signInCodes.doc(requestId).update({ redemption });
         },
     };
 }

@@ -1,20 +1,22 @@
 import * as logger from 'firebase-functions/logger';
-import { v5 as createNameBasedUuid } from 'uuid';
 import { ApiError } from '../apiError.js';
-
-const PLAN_IDS = ['linnet_premium_yearly', 'linnet_premium_monthly'];
-const MAX_RECORD_AGE_MS = 24 * 60 * 60 * 1000;
-// The stores keep account tokens derived from this namespace, so it must never change.
-const ACCOUNT_TOKEN_NAMESPACE = '6f1d3c0a-52b7-4e19-9a64-c8e07b5d21f3';
+import {
+    getAccountToken,
+    getRecordStatus,
+    isPremiumPlan,
+    needsStoreCheck,
+    summarizeRecords,
+} from './entitlementRules.js';
 
 /**
  * `storeVerifiers` maps 'apple' and 'google' to an object with these async methods:
  * - `getPurchaseId(receipt)`: the store's stable id of the subscription, or null if `receipt` is invalid.
- * - `fetchSubscription(purchaseId)`: `{ productId, expiresAt, isPending, accountToken, needsAcknowledgement }`, or null
- *   if the store does not know it. `expiresAt` is the Date on which access ends, or null if it grants no access.
+ * - `fetchSubscription(purchaseId)`: `{ productId, expiresAt, willRenew, suspensionReason, isPending, accountToken,
+ *   needsAcknowledgement }`, or null if the store does not know it. `expiresAt` is the Date on which access ends, or
+ *   null if it grants no access. `suspensionReason` is 'on-hold' or 'paused' while billing can resume, otherwise null.
  * - `acknowledgePurchase(purchaseId, productId)`: called only when `needsAcknowledgement` is true.
  */
-export function createEntitlementService({ entitlementRepository, storeVerifiers }) {
+export function createEntitlementService({ accountRepository, entitlementRepository, storeVerifiers }) {
     async function callStore(store, operation) {
         try {
             return await operation(storeVerifiers[store]);
@@ -34,24 +36,23 @@ export function createEntitlementService({ entitlementRepository, storeVerifiers
         const subscription = await callStore(record.store, (verifier) => verifier.fetchSubscription(record.purchaseId));
         // A purchase that was pending may have been paid since.
         await acknowledgeIfNeeded(record, subscription);
-        const expiresAt = isPremiumPlan(subscription) ? subscription.expiresAt : null;
         // The account may have been deleted, or the purchase moved, during the store request.
         await entitlementRepository.saveRecordIf(
-            { ...record, expiresAt, checkedAt: new Date() },
+            { ...record, ...getRecordStatus(subscription) },
             (ownerUid) => ownerUid === record.uid,
         );
     }
 
     async function readEntitlement(uid) {
-        return summarizeRecords(uid, await entitlementRepository.listRecords(uid));
+        return summarizeRecords(await entitlementRepository.listRecords(uid));
     }
 
     /** During a store outage an unexpired record stays valid. Without one the answer is unknown, which is a 503. */
-    async function getEntitlement(uid) {
+    async function checkEntitlement(uid) {
         const records = await entitlementRepository.listRecords(uid);
-        const staleRecords = records.filter(isStale);
+        const staleRecords = records.filter(needsStoreCheck);
         if (staleRecords.length === 0) {
-            return summarizeRecords(uid, records);
+            return summarizeRecords(records);
         }
 
         const refreshes = await Promise.allSettled(staleRecords.map(refreshRecord));
@@ -63,13 +64,33 @@ export function createEntitlementService({ entitlementRepository, storeVerifiers
         return entitlement;
     }
 
+    async function getEntitlement(uid) {
+        const entitlement = await checkEntitlement(uid);
+        const accountToken = getAccountToken(uid);
+        // The app asks before each purchase. The token is a one-way hash, so findBuyerUid needs this index.
+        if (!entitlement.isPremium) {
+            await entitlementRepository.saveAccountToken(accountToken, uid);
+        }
+        return { ...entitlement, accountToken };
+    }
+
     async function requirePremium(uid) {
-        const { isPremium } = await getEntitlement(uid);
+        const { isPremium } = await checkEntitlement(uid);
         if (!isPremium) {
             throw new ApiError(403, 'premium-required', 'The account has no active subscription');
         }
     }
 
+    /** Returns the uid of the existing account that paid for `subscription`, or null. */
+    async function findBuyerUid({ accountToken }, callerUid) {
+        if (accountToken === getAccountToken(callerUid)) {
+            return callerUid;
+        }
+        const uid = accountToken && (await entitlementRepository.findUidByAccountToken(accountToken));
+        return uid && (await accountRepository.hasUser(uid)) ? uid : null;
+    }
+
+    /** Records the purchase for its buyer, whoever sends it. Without a buyer, it belongs to the first sender. */
     async function verifyPurchase(uid, { store, receipt }) {
         const purchaseId = await callStore(store, (verifier) => verifier.getPurchaseId(receipt));
         const subscription =
@@ -81,45 +102,19 @@ export function createEntitlementService({ entitlementRepository, storeVerifiers
         // Before the write: a client that already has premium would not retry a failed acknowledgement.
         await acknowledgeIfNeeded({ store, purchaseId }, subscription);
 
-        const { expiresAt, isPending, accountToken } = subscription;
-        // Apple reuses the purchase id when a lapsed subscriber pays again from another Linnet account.
-        const isBuyer = accountToken === getAccountToken(uid);
+        const buyerUid = await findBuyerUid(subscription, uid);
+        const record = { uid: buyerUid ?? uid, store, purchaseId, ...getRecordStatus(subscription) };
+        // A buyer replaces the owner: Apple reuses the purchase id when a lapsed subscriber pays from another account.
         const isSaved = await entitlementRepository.saveRecordIf(
-            { uid, store, purchaseId, expiresAt, checkedAt: new Date() },
-            (ownerUid) => ownerUid === undefined || ownerUid === uid || isBuyer,
+            record,
+            (ownerUid) => buyerUid !== null || ownerUid === undefined || ownerUid === uid,
         );
-        if (!isSaved) {
+        if (!isSaved || record.uid !== uid) {
             throw new ApiError(409, 'purchase-in-use', 'receipt belongs to another account');
         }
-        return { ...(await readEntitlement(uid)), isPending };
+        const entitlement = await readEntitlement(uid);
+        return { ...entitlement, accountToken: getAccountToken(uid), isPending: subscription.isPending };
     }
 
     return { getEntitlement, requirePremium, verifyPurchase };
-}
-
-function isPremiumPlan(subscription) {
-    return PLAN_IDS.includes(subscription?.productId);
-}
-
-function isActive({ expiresAt }) {
-    return expiresAt !== null && expiresAt > new Date();
-}
-
-function isStale(record) {
-    return !isActive(record) || Date.now() - record.checkedAt.getTime() >= MAX_RECORD_AGE_MS;
-}
-
-// StoreKit's appAccountToken must be a UUID, which a Firebase uid is not.
-function getAccountToken(uid) {
-    return createNameBasedUuid(uid, ACCOUNT_TOKEN_NAMESPACE);
-}
-
-function summarizeRecords(uid, records) {
-    const expiryTimes = records.filter(isActive).map(({ expiresAt }) => expiresAt.getTime());
-    const isPremium = expiryTimes.length > 0;
-    return {
-        isPremium,
-        expiresAt: isPremium ? new Date(Math.max(...expiryTimes)).toISOString() : null,
-        accountToken: getAccountToken(uid),
-    };
 }

@@ -3,7 +3,7 @@ import { hashText } from '../hash.js';
 import { generateCode, normalizeCode } from './signInCode.js';
 
 const MINUTE_MS = 60_000;
-const CODE_LIFETIME_MINUTES = 10;
+export const CODE_LIFETIME_MINUTES = 10;
 const MAX_FAILED_ATTEMPTS = 5;
 const EMAIL_RATE_LIMIT = { name: 'sign-in-per-email', limit: 5, windowMs: 15 * MINUTE_MS };
 // High enough for a classroom behind one IP address.
@@ -19,25 +19,37 @@ export function createSignInService({ accountRepository, signInCodeRepository, r
             await rateLimiter.consumeRequest(EMAIL_RATE_LIMIT, email);
 
             const code = generateCode();
+            // Sent first, so that a refused mail leaves the earlier code valid.
+            await mailer.sendSignInMail({ email, code, lifetimeMinutes: CODE_LIFETIME_MINUTES });
             await signInCodeRepository.saveCode(getRequestId(email, secretHash), {
                 codeHash: hashCode(code, secretHash),
                 expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * MINUTE_MS),
             });
-            await mailer.sendSignInMail({ email, code, lifetimeMinutes: CODE_LIFETIME_MINUTES });
         },
 
-        /** Consumes `code` and returns a custom token for the account of `email`, creating the account if needed. */
+        /**
+         * Returns a custom token for the account of `email`, creating the account if needed. The sign-in consumes
+         * `code`, not this call, so a device that lost the response can repeat it.
+         */
         async redeemCode({ email, code, secret }) {
             const secretHash = hashText(secret);
-            const isConsumed = await signInCodeRepository.consumeCode(getRequestId(email, secretHash), (record) => {
+            const requestId = getRequestId(email, secretHash);
+            const matchedRecord = await signInCodeRepository.matchCode(requestId, (record) => {
                 assertRedeemable(record);
                 return record.codeHash === hashCode(code, secretHash);
             });
-            if (!isConsumed) {
+            if (!matchedRecord) {
                 throw new ApiError(400, 'invalid-code', 'code does not match an open request for email and secret');
             }
 
             const user = await accountRepository.findOrCreateUser(email);
+            const { lastSignInTime } = user.metadata;
+            if (!matchedRecord.redemption) {
+                await signInCodeRepository.saveRedemption(requestId, { lastSignInTime });
+            } else if (matchedRecord.redemption.lastSignInTime !== lastSignInTime) {
+                throw new ApiError(400, 'expired-code', 'The account has signed in since code was redeemed');
+            }
+
             if (!user.emailVerified) {
                 // Someone who does not own the address may have registered it.
                 await accountRepository.removeCredentials(user);

@@ -1,7 +1,7 @@
 import { createAccountRepository } from '../../functions/repository/accountRepository';
 import { createAccountService } from '../../functions/service/accountService';
 import { auth, firestore } from '../support/admin';
-import { callFunction, createPremiumUser, createUser, grantPremium } from '../support/backend';
+import { callFunction, createPremiumUser, createUser, getEntitlement, grantPremium } from '../support/backend';
 
 async function createUserWithRecords() {
     const user = await createPremiumUser();
@@ -26,6 +26,15 @@ test('deletes every record of the user', async () => {
     await callFunction('deleteAccount', {}, user);
 
     expect(await inspectRecords(user)).toEqual({ hasProfile: false, collectionCount: 0, entitlementCount: 0 });
+});
+
+test('deletes the account token of the user', async () => {
+    const user = await createUser();
+    await getEntitlement(user);
+
+    await callFunction('deleteAccount', {}, user);
+
+    expect((await firestore.collection('accountTokens').where('uid', '==', user.uid).get()).size).toBe(0);
 });
 
 test('deletes the Auth user', async () => {

@@ -1,12 +1,16 @@
-import { callFunction, createPremiumUser, createReceipt, createUser, grantPremium } from '../support/backend';
+import { auth } from '../support/admin';
+import {
+    callFunction,
+    createPremiumUser,
+    createReceipt,
+    createUser,
+    getEntitlement,
+    grantPremium,
+} from '../support/backend';
 import { getError } from './support/getError';
 
 function verifyPurchase(user, receipt) {
     return callFunction('verifyPurchase', { store: 'apple', receipt }, user);
-}
-
-async function getEntitlement(user, body = {}) {
-    return (await callFunction('getEntitlement', body, user)).data;
 }
 
 describe('getEntitlement', () => {
@@ -14,6 +18,8 @@ describe('getEntitlement', () => {
         expect(await getEntitlement(await createUser())).toEqual({
             isPremium: false,
             expiresAt: null,
+            willRenew: false,
+            suspension: null,
             accountToken: expect.stringMatching(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/),
         });
     });
@@ -23,6 +29,19 @@ describe('getEntitlement', () => {
             isPremium: true,
             expiresAt: expect.stringMatching(/^\d{4}-\d\d-\d\dT[\d:.]+Z$/),
         });
+    });
+
+    test.each([
+        ['active', { isPremium: true, willRenew: true, suspension: null }],
+        ['cancelled', { isPremium: true, willRenew: false, suspension: null }],
+        ['on-hold', { isPremium: false, suspension: { store: 'apple', reason: 'on-hold' } }],
+        ['paused', { isPremium: false, suspension: { store: 'apple', reason: 'paused' } }],
+        ['expired', { isPremium: false, suspension: null }],
+    ])('describes a subscription that is %s', async (state, expected) => {
+        const user = await createUser();
+        await verifyPurchase(user, createReceipt({ state }));
+
+        expect(await getEntitlement(user)).toMatchObject(expected);
     });
 
     test('gives each account its own accountToken', async () => {
@@ -102,5 +121,37 @@ describe('verifyPurchase', () => {
         const response = await verifyPurchase(await createUser(), createReceipt({ state: 'unreachable' }));
 
         expect(getError(response)).toBe('503 store-unavailable');
+    });
+});
+
+describe('a purchase that its buyer has not verified', () => {
+    let buyer;
+    let receipt;
+
+    beforeEach(async () => {
+        buyer = await createUser();
+        receipt = createReceipt({ accountToken: (await getEntitlement(buyer)).accountToken });
+    });
+
+    test('grants nothing to another account', async () => {
+        const otherUser = await createUser();
+
+        expect(getError(await verifyPurchase(otherUser, receipt))).toBe('409 purchase-in-use');
+        expect((await getEntitlement(otherUser)).isPremium).toBe(false);
+    });
+
+    test('goes to the buyer when another account sends it', async () => {
+        await verifyPurchase(await createUser(), receipt);
+
+        expect((await getEntitlement(buyer)).isPremium).toBe(true);
+    });
+
+    test.each([
+        ['in the app', () => callFunction('deleteAccount', {}, buyer)],
+        ['in the Firebase console', () => auth.deleteUser(buyer.uid)],
+    ])('goes to a new account after the buyer was deleted %s', async (description, deleteBuyer) => {
+        await deleteBuyer();
+
+        expect((await verifyPurchase(await createUser(), receipt)).data.isPremium).toBe(true);
     });
 });

@@ -9,6 +9,13 @@ jest.mock('firebase-functions/logger');
 const HOUR_MS = 3_600_000;
 const PAST_DATE = new Date('2020-01-01T00:00:00Z');
 const FUTURE_DATE = new Date('2099-01-01T00:00:00Z');
+const ACTIVE_SUBSCRIPTION = {
+    productId: 'linnet_premium_yearly',
+    expiresAt: FUTURE_DATE,
+    willRenew: true,
+    suspensionReason: null,
+    isPending: false,
+};
 
 const entitlementRepository = createEntitlementRepository(firestore);
 let uid;
@@ -29,10 +36,10 @@ beforeEach(() => {
 });
 
 function setStoreSubscription(overrides) {
-    const subscription = { productId: 'linnet_premium_yearly', expiresAt: FUTURE_DATE, isPending: false };
-    verifier.fetchSubscription.mockResolvedValue({ ...subscription, ...overrides });
+    verifier.fetchSubscription.mockResolvedValue({ ...ACTIVE_SUBSCRIPTION, ...overrides });
 }
 
+/** Writes a record with only the fields of version 1.0.0. */
 function seedRecord({ expiresAt, ageHours }) {
     const checkedAt = new Date(Date.now() - ageHours * HOUR_MS);
     const record = { uid, store: 'google', purchaseId: purchase.receipt, expiresAt, checkedAt };
@@ -55,6 +62,27 @@ describe('getEntitlement', () => {
         await service.getEntitlement(uid);
 
         expect(verifier.fetchSubscription).toHaveBeenCalledTimes(1);
+    });
+
+    test('reports a record of version 1.0.0 as renewing', async () => {
+        await seedRecord({ expiresAt: FUTURE_DATE, ageHours: 1 });
+
+        expect(await service.getEntitlement(uid)).toMatchObject({ isPremium: true, willRenew: true });
+    });
+
+    test('reports a subscription that went on hold at its renewal', async () => {
+        await seedRecord({ expiresAt: PAST_DATE, ageHours: 1 });
+        setStoreSubscription({ expiresAt: null, suspensionReason: 'on-hold' });
+
+        expect((await service.getEntitlement(uid)).suspension).toEqual({ store: 'google', reason: 'on-hold' });
+    });
+
+    test('restores premium on the first check after the payment is fixed', async () => {
+        setStoreSubscription({ expiresAt: null, suspensionReason: 'on-hold' });
+        await service.verifyPurchase(uid, purchase);
+        setStoreSubscription({});
+
+        expect(await service.getEntitlement(uid)).toMatchObject({ isPremium: true, suspension: null });
     });
 
     test('ends premium after a refund', async () => {
@@ -97,7 +125,7 @@ describe('getEntitlement', () => {
         await seedRecord({ expiresAt: PAST_DATE, ageHours: 1 });
         verifier.fetchSubscription.mockImplementation(async () => {
             await entitlementRepository.deleteRecords(uid);
-            return { productId: 'linnet_premium_yearly', expiresAt: FUTURE_DATE };
+            return ACTIVE_SUBSCRIPTION;
         });
 
         await service.getEntitlement(uid);

@@ -1,6 +1,11 @@
 // functions/ is deployed without src/, so both declare these limits.
+import * as serverEntitlement from '../../functions/service/entitlementRules';
 import * as serverQuiz from '../../functions/service/quiz/scoreAnswers';
+import { generateCode, normalizeCode } from '../../functions/service/signInCode';
+import * as serverSignIn from '../../functions/service/signInService';
 import * as serverSupport from '../../functions/service/supportService';
+import { PLAN_IDS } from '../../src/utilities/account/plans';
+import { CODE_LIFETIME_MINUTES, codeFormSchema, formatCode } from '../../src/utilities/account/signInInput';
 import { QUESTION_COUNT, QUESTION_TIME_LIMIT_MS } from '../../src/utilities/quiz/quizAttempt';
 import { MAX_MESSAGE_LENGTH } from '../../src/utilities/support/supportMessages';
 
@@ -10,4 +15,24 @@ test('the app and the server have the same quiz limits', () => {
 
 test('the app and the server have the same message length limit', () => {
     expect(serverSupport.MAX_MESSAGE_LENGTH).toBe(MAX_MESSAGE_LENGTH);
+});
+
+test('the app and the server have the same plan ids', () => {
+    expect(serverEntitlement.PLAN_IDS).toEqual(PLAN_IDS);
+});
+
+test('the app and the server have the same sign-in code lifetime', () => {
+    expect(serverSignIn.CODE_LIFETIME_MINUTES).toBe(CODE_LIFETIME_MINUTES);
+});
+
+test('the app formats a sign-in code as the server mails it', () => {
+    const code = generateCode();
+
+    expect(formatCode(normalizeCode(code))).toBe(code);
+});
+
+test('the app and the server normalize a typed sign-in code alike', () => {
+    const typedCode = ` ${generateCode().toLowerCase().replace('-', ' – ')} `;
+
+    expect(codeFormSchema.parse({ code: typedCode }).code).toBe(normalizeCode(typedCode));
 });

@@ -10,6 +10,7 @@ const PROFILE = { supportReadAt: '2027-03-14T10:00:00.000Z' };
 
 const OTHER_CALLERS = ['another user', 'a support agent', 'a signed-out client'];
 const SERVER_DOCUMENT_PATHS = [
+    'accountTokens/token-1',
     'entitlements/purchase-1',
     'quizDays/2027-03-14',
     'rateLimits/counter-1',

@@ -49,9 +49,13 @@ export async function revokeTokens({ uid }) {
     await updateAccount(uid, { validSince: String(Math.floor(Date.now() / 1000) + 1) });
 }
 
-/** Returns a unique receipt for the fake store. `state` is 'active', 'pending', 'expired' or 'unreachable'. */
-export function createReceipt({ planId = 'linnet_premium_yearly', state = 'active' } = {}) {
-    return `fake:${planId}:${state}-${randomUUID()}`;
+/** Returns a unique receipt for dev/functions/fakeStoreVerifier.js, which lists the other values of `state`. */
+export function createReceipt({ planId = 'linnet_premium_yearly', state = 'active', accountToken = '' } = {}) {
+    return `fake:${planId}:${state}-${randomUUID()}:${accountToken}`;
+}
+
+export async function getEntitlement(user, body = {}) {
+    return (await callFunction('getEntitlement', body, user)).data;
 }
 
 /** Buys the yearly plan for `user` and returns the receipt. */

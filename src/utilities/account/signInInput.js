@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const CODE_LIFETIME_MINUTES = 10;
+
 const CODE_LENGTH = 8;
 const CODE_GROUP_LENGTH = 4;
 const MAX_EMAIL_LENGTH = 254;

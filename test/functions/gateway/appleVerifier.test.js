@@ -40,7 +40,7 @@ function setSubscriptionStatus(status, { renewalInfo, signer = apple } = {}) {
         status,
         originalTransactionId: '1000',
         signedTransactionInfo: signer.signPayload(TRANSACTION),
-        signedRenewalInfo: signer.signPayload({ environment: 'Production', ...renewalInfo }),
+        signedRenewalInfo: signer.signPayload({ environment: 'Production', autoRenewStatus: 1, ...renewalInfo }),
     };
     api.setResponse(200, { data: [{ lastTransactions: [statusItem] }] });
 }
@@ -81,6 +81,8 @@ describe('fetchSubscription', () => {
         expect(await verifier.fetchSubscription('Production:1000')).toEqual({
             productId: 'linnet_premium_yearly',
             expiresAt: new Date('2028-03-01T00:00:00Z'),
+            willRenew: true,
+            suspensionReason: null,
             accountToken: '7ce1afb8-7138-5a3f-8dd1-852eb6b370e6',
             isPending: false,
             needsAcknowledgement: false,
@@ -105,6 +107,16 @@ describe('fetchSubscription', () => {
         const { expiresAt } = await verifier.fetchSubscription('Production:1000');
 
         expect(expiresAt).toBeNull();
+    });
+
+    test.each([
+        ['active with auto-renew off', 1, 0, { willRenew: false, suspensionReason: null }],
+        ['in billing retry', 3, 1, { suspensionReason: 'on-hold' }],
+        ['cancelled during billing retry', 3, 0, { suspensionReason: null }],
+    ])('describes the renewal of a subscription that is %s', async (description, status, autoRenewStatus, expected) => {
+        setSubscriptionStatus(status, { renewalInfo: { autoRenewStatus } });
+
+        expect(await verifier.fetchSubscription('Production:1000')).toMatchObject(expected);
     });
 
     test('queries the API of the environment of the purchase', async () => {

@@ -19,11 +19,15 @@ beforeEach(async () => {
 afterEach(() => api.stop());
 
 function setSubscriptionState(state, acknowledgementState = 'ACKNOWLEDGED') {
+    // The API omits a field whose value is false.
+    const autoRenewingPlan = ['CANCELED', 'EXPIRED'].includes(state) ? {} : { autoRenewEnabled: true };
     api.setResponse(200, {
         subscriptionState: `SUBSCRIPTION_STATE_${state}`,
         acknowledgementState: `ACKNOWLEDGEMENT_STATE_${acknowledgementState}`,
         externalAccountIdentifiers: { obfuscatedExternalAccountId: 'account-token' },
-        lineItems: [{ productId: 'linnet_premium_monthly', expiryTime: '2028-03-01T00:00:00.123456789Z' }],
+        lineItems: [
+            { productId: 'linnet_premium_monthly', expiryTime: '2028-03-01T00:00:00.123456789Z', autoRenewingPlan },
+        ],
     });
 }
 
@@ -51,25 +55,33 @@ describe('fetchSubscription', () => {
         expect(api.requests).toEqual([{ method: 'GET', url, authorization: 'Bearer access-token' }]);
     });
 
-    test.each(['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'])(
-        'grants access until expiryTime in state %s',
-        async (state) => {
-            setSubscriptionState(state);
-
-            expect(await verifier.fetchSubscription('token-1')).toEqual({
-                productId: 'linnet_premium_monthly',
-                expiresAt: new Date('2028-03-01T00:00:00.123Z'),
-                accountToken: 'account-token',
-                isPending: false,
-                needsAcknowledgement: false,
-            });
-        },
-    );
-
-    test.each(['PENDING', 'PAUSED', 'ON_HOLD', 'EXPIRED'])('grants no access in state %s', async (state) => {
+    test.each([
+        ['ACTIVE', true],
+        ['IN_GRACE_PERIOD', true],
+        ['CANCELED', false],
+    ])('grants access until expiryTime in state %s', async (state, willRenew) => {
         setSubscriptionState(state);
 
-        expect(await verifier.fetchSubscription('token-1')).toMatchObject({ expiresAt: null });
+        expect(await verifier.fetchSubscription('token-1')).toEqual({
+            productId: 'linnet_premium_monthly',
+            expiresAt: new Date('2028-03-01T00:00:00.123Z'),
+            willRenew,
+            suspensionReason: null,
+            accountToken: 'account-token',
+            isPending: false,
+            needsAcknowledgement: false,
+        });
+    });
+
+    test.each([
+        ['PENDING', null],
+        ['PAUSED', 'paused'],
+        ['ON_HOLD', 'on-hold'],
+        ['EXPIRED', null],
+    ])('grants no access in state %s, with suspensionReason %s', async (state, suspensionReason) => {
+        setSubscriptionState(state);
+
+        expect(await verifier.fetchSubscription('token-1')).toMatchObject({ expiresAt: null, suspensionReason });
     });
 
     test('reports an unpaid purchase as pending, with nothing to acknowledge', async () => {
