@@ -1,16 +1,9 @@
-import { spawnSync } from 'node:child_process';
-import { projectId } from '../../dev/ports';
 import { auth } from '../support/admin';
 import { createEmail, createUser } from '../support/backend';
+import { runAdminScript } from '../support/runAdminScript';
 import { createAgent } from '../support/supportRequests';
 
-const SCRIPT_PATH = require.resolve('../../scripts/admin/setAgentRole.mjs');
-
-// process.env holds the emulator's address, which support/admin sets.
-function runScript(...scriptArguments) {
-    const options = { encoding: 'utf8', env: process.env };
-    return spawnSync(process.execPath, [SCRIPT_PATH, ...scriptArguments, '--project', projectId], options);
-}
+const runScript = (...scriptArguments) => runAdminScript('setAgentRole.mjs', scriptArguments);
 
 test('grant adds the claim and keeps other claims', async () => {
     const { uid, email } = await createUser({ claims: { team: 'blue' } });
