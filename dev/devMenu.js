@@ -8,6 +8,7 @@ export function addDevMenuItems({ appLock, subscription }) {
         'cancel purchases': { purchaseResult: 'cancelled' },
         'fail purchases': { purchaseResult: 'failed' },
         'offer a purchase to restore': { hasEarlierPurchase: true },
+        'offer a subscription on hold to restore': { hasEarlierPurchase: true, earlierPurchaseState: 'on-hold' },
         'be slow': { delayMs: 5000 },
         'be unreachable': { isReachable: false },
     };

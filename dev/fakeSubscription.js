@@ -1,15 +1,24 @@
 import { createSubscription } from '../src/services/subscription';
 
 const PRODUCTS = [
-    { id: 'linnet_premium_monthly', period: 'P1M', displayPrice: '$4.99', price: 4.99 },
-    { id: 'linnet_premium_yearly', period: 'P1Y', displayPrice: '$29.99', price: 29.99 },
+    { id: 'linnet_premium_monthly', period: 'P1M', displayPrice: '$4.99', price: 4.99, currencyCode: 'USD' },
+    { id: 'linnet_premium_yearly', period: 'P1Y', displayPrice: '$29.99', price: 29.99, currencyCode: 'USD' },
 ];
-const DEFAULT_BEHAVIOR = { purchaseResult: 'purchased', isReachable: true, delayMs: 0, hasEarlierPurchase: false };
+const DEFAULT_BEHAVIOR = {
+    purchaseResult: 'purchased',
+    isReachable: true,
+    delayMs: 0,
+    hasEarlierPurchase: false,
+    earlierPurchaseState: 'active',
+};
+
+function createTransactionId() {
+    return `${Date.now()}-${Math.random().toString(36).slice(2)}`;
+}
 
 /** Only the verifier in dev/functions accepts these receipts. */
-function createPurchase(productId) {
-    const transactionId = `${Date.now()}-${Math.random().toString(36).slice(2)}`;
-    return { transactionId, receipt: `fake:${productId}:${transactionId}` };
+function createPurchase(productId, { transactionId, accountToken = '' }) {
+    return { transactionId, receipt: `fake:${productId}:${transactionId}:${accountToken}` };
 }
 
 /**
@@ -18,10 +27,11 @@ function createPurchase(productId) {
  * - `isReachable`: false makes every store call reject
  * - `delayMs`: the duration of every store call
  * - `hasEarlierPurchase`: true gives Restore a purchase made on another device
+ * - `earlierPurchaseState`: the state of that purchase, such as 'on-hold', 'paused' or 'cancelled'
  */
 export function createFakeSubscription({ entitlementApi }) {
     let behavior = DEFAULT_BEHAVIOR;
-    const earlierPurchase = createPurchase('linnet_premium_yearly');
+    const earlierTransactionId = createTransactionId();
     const purchases = [];
     const pendingPurchases = [];
 
@@ -39,7 +49,7 @@ export function createFakeSubscription({ entitlementApi }) {
             await connectToStore();
             return PRODUCTS;
         },
-        async purchase(productId) {
+        async purchase(productId, accountToken) {
             await connectToStore();
             const status = behavior.purchaseResult;
             if (status === 'failed') {
@@ -48,7 +58,7 @@ export function createFakeSubscription({ entitlementApi }) {
             if (status === 'cancelled') {
                 return { status };
             }
-            const purchase = createPurchase(productId);
+            const purchase = createPurchase(productId, { transactionId: createTransactionId(), accountToken });
             (status === 'pending' ? pendingPurchases : purchases).push(purchase);
             return { status, ...purchase };
         },
@@ -58,6 +68,8 @@ export function createFakeSubscription({ entitlementApi }) {
         },
         async restorePurchases() {
             await connectToStore();
+            const transactionId = `${behavior.earlierPurchaseState}-${earlierTransactionId}`;
+            const earlierPurchase = createPurchase('linnet_premium_yearly', { transactionId });
             return behavior.hasEarlierPurchase ? [...purchases, earlierPurchase] : purchases;
         },
         async finishPurchase() {},

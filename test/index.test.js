@@ -20,7 +20,9 @@ const EXPECTED_BY_PLATFORM = {
 };
 
 const mockStoreBilling = {
-    getProducts: async () => [{ id: 'linnet_premium_yearly', period: 'P1Y', displayPrice: '€30.00', price: 30 }],
+    getProducts: async () => [
+        { id: 'linnet_premium_yearly', period: 'P1Y', displayPrice: '€30.00', price: 30, currencyCode: 'EUR' },
+    ],
     getPurchases: async () => [],
     purchase: async (planId) => ({ status: 'purchased', receipt: createReceipt({ planId }), transactionId: '1' }),
     finishPurchase: async () => {},

@@ -1,6 +1,6 @@
 export function createEntitlementApi(httpClient) {
     return {
-        /** Resolves to `{ isPremium, expiresAt, accountToken }`. */
+        /** Resolves to `{ isPremium, expiresAt, willRenew, suspension, accountToken }`. */
         async getEntitlement() {
             const { data } = await httpClient.post('getEntitlement', {});
             return data;

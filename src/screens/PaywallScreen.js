@@ -7,6 +7,7 @@ import NoticeBanner from '../components/account/NoticeBanner';
 import PlanList from '../components/account/PlanList';
 import PremiumBenefits from '../components/account/PremiumBenefits';
 import StoreUnreachable from '../components/account/StoreUnreachable';
+import SuspendedSubscription from '../components/account/SuspendedSubscription';
 import AppText from '../components/AppText';
 import Backdrop from '../components/Backdrop';
 import IconButton from '../components/IconButton';
@@ -18,6 +19,18 @@ import { colors, sizes, spacing } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
 
 const MIN_FAN_HEIGHT = 104;
+
+function RestoreButton({ paywall }) {
+    return (
+        <ActionButton
+            action="restore"
+            runningAction={paywall.runningAction}
+            variant="text"
+            label="Restore purchases"
+            onPress={paywall.restorePurchases}
+        />
+    );
+}
 
 function Offer({ paywall }) {
     const { openTerms, openPrivacy } = useExternalLinks();
@@ -48,13 +61,7 @@ function Offer({ paywall }) {
                     onPress={paywall.purchasePlan}
                 />
             )}
-            <ActionButton
-                action="restore"
-                runningAction={runningAction}
-                variant="text"
-                label="Restore purchases"
-                onPress={paywall.restorePurchases}
-            />
+            <RestoreButton paywall={paywall} />
             <AppText variant="footnote" color={colors.secondaryText} isCentered>
                 Renews automatically at the price shown, unless you cancel in {storeName} at least 24 hours before the
                 period ends.
@@ -62,6 +69,24 @@ function Offer({ paywall }) {
             <LegalLinks onOpenTerms={openTerms} onOpenPrivacy={openPrivacy} />
         </>
     );
+}
+
+function PanelContent({ paywall }) {
+    const { openUrl } = useExternalLinks();
+
+    if (paywall.isChecking) {
+        return <LoadingView message="Checking your subscription…" style={styles.checking} />;
+    }
+    if (paywall.suspension) {
+        return (
+            <>
+                <SuspendedSubscription suspension={paywall.suspension} onOpenUrl={openUrl} />
+                <NoticeBanner notice={paywall.notice} onRetry={paywall.retryAction} />
+                <RestoreButton paywall={paywall} />
+            </>
+        );
+    }
+    return <Offer paywall={paywall} />;
 }
 
 export default function PaywallScreen({ navigation }) {
@@ -82,11 +107,7 @@ export default function PaywallScreen({ navigation }) {
                         />
                     </View>
                     <Panel style={styles.panel}>
-                        {paywall.isChecking ? (
-                            <LoadingView message="Checking your subscription…" style={styles.checking} />
-                        ) : (
-                            <Offer paywall={paywall} />
-                        )}
+                        <PanelContent paywall={paywall} />
                     </Panel>
                 </ScrollView>
             </SafeAreaView>

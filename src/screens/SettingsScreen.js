@@ -52,6 +52,7 @@ export default function SettingsScreen({ navigation }) {
                 email={account.email}
                 hasPremium={hasPremium}
                 expiresAt={entitlement?.expiresAt}
+                suspension={entitlement?.suspension}
                 onManage={openStoreSubscriptions}
                 onSeePlans={returnToPaywall}
             />

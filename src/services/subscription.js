@@ -1,9 +1,10 @@
+import { APP_STORES } from '../utilities/account/appStores';
 import { PLAN_IDS } from '../utilities/account/plans';
+import { applyTimeout } from '../utilities/timeout';
 
-const STORES = {
-    apple: { storeName: 'the App Store', manageUrl: 'https://apps.apple.com/account/subscriptions' },
-    google: { storeName: 'Google Play', manageUrl: 'https://play.google.com/store/account/subscriptions' },
-};
+const QUERY_TIMEOUT_MS = 10_000;
+// A restore can wait for the user to sign in to the store. A purchase has no timeout, because its sheet stays open.
+const RESTORE_TIMEOUT_MS = 120_000;
 
 function createSubscriptionError(code, message, cause) {
     return Object.assign(new Error(message, { cause }), { code });
@@ -18,7 +19,8 @@ export function createSubscription({ store, storeBilling, entitlementApi }) {
     async function verifyPurchase({ receipt, transactionId }) {
         const entitlement = await entitlementApi.verifyPurchase({ store, receipt });
         if (!entitlement.isPending) {
-            await storeBilling.finishPurchase(transactionId);
+            // Premium does not wait for this: StoreKit delivers an unfinished transaction again at the next launch.
+            storeBilling.finishPurchase(transactionId).catch(() => {});
         }
         return entitlement;
     }
@@ -35,23 +37,27 @@ export function createSubscription({ store, storeBilling, entitlementApi }) {
     }
 
     return {
-        ...STORES[store],
+        ...APP_STORES[store],
 
-        /** Resolves to `[{ id, period, displayPrice, price }]`. */
+        /** Resolves to `[{ id, period, displayPrice, price, currencyCode }]`. */
         async getPlans() {
-            const products = await storeBilling.getProducts(PLAN_IDS);
+            const products = await applyTimeout(storeBilling.getProducts(PLAN_IDS), QUERY_TIMEOUT_MS);
             if (products.length === 0) {
                 throw new Error(`The ${store} store has none of the products ${PLAN_IDS.join(', ')}`);
             }
             return PLAN_IDS.flatMap((planId) => products.filter((product) => product.id === planId));
         },
 
-        /** Resolves to `{ status: 'purchased', entitlement }` or `{ status: 'pending' | 'cancelled' }`. */
+        /** Resolves to `{ status: 'purchased' | 'suspended', entitlement }` or `{ status: 'pending' | 'cancelled' }`. */
         async purchase(planId) {
             const currentEntitlement = await entitlementApi.getEntitlement();
             // The account may have subscribed on another device, whose store this one cannot see.
             if (currentEntitlement.isPremium) {
                 return { status: 'purchased', entitlement: currentEntitlement };
+            }
+            // Play's purchase query omits a suspended subscription, and Play would bill a second one beside it.
+            if (currentEntitlement.suspension) {
+                return { status: 'suspended', entitlement: currentEntitlement };
             }
 
             const purchase = await storeBilling.purchase(planId, currentEntitlement.accountToken);
@@ -73,15 +79,17 @@ export function createSubscription({ store, storeBilling, entitlementApi }) {
             return { status: 'purchased', entitlement };
         },
 
-        /** Resolves to `{ status: 'restored', entitlement }` or `{ status: 'nothing-to-restore' }`. */
+        /** Resolves to `{ status: 'restored' | 'suspended' | 'nothing-to-restore', entitlement }`. */
         async restore() {
-            const entitlement =
-                (await findPremiumEntitlement(await storeBilling.restorePurchases())) ??
-                (await entitlementApi.getEntitlement());
-            return entitlement.isPremium ? { status: 'restored', entitlement } : { status: 'nothing-to-restore' };
+            const purchases = await applyTimeout(storeBilling.restorePurchases(), RESTORE_TIMEOUT_MS);
+            const entitlement = (await findPremiumEntitlement(purchases)) ?? (await entitlementApi.getEntitlement());
+            if (entitlement.isPremium) {
+                return { status: 'restored', entitlement };
+            }
+            return { status: entitlement.suspension ? 'suspended' : 'nothing-to-restore', entitlement };
         },
 
-        /** Resolves to `{ isPremium, expiresAt }`. */
+        /** Resolves to `{ isPremium, expiresAt, willRenew, suspension }`. */
         async getEntitlement() {
             const entitlement = await entitlementApi.getEntitlement();
             if (entitlement.isPremium) {
@@ -89,8 +97,7 @@ export function createSubscription({ store, storeBilling, entitlementApi }) {
             }
             // The store may hold a purchase that was approved later or whose verification was interrupted.
             // If that lookup fails, the server's answer stands, and restore() shows the user the reason.
-            const recoveredEntitlement = await storeBilling
-                .getPurchases()
+            const recoveredEntitlement = await applyTimeout(storeBilling.getPurchases(), QUERY_TIMEOUT_MS)
                 .then(findPremiumEntitlement)
                 .catch(() => null);
             return recoveredEntitlement ?? entitlement;

@@ -7,7 +7,7 @@ import { getUserKey } from './storedRecord';
 
 const persistence = {
     schema: z.object({ entitlement: entitlementSchema.nullable() }),
-    migrations: [(entitlement) => ({ entitlement })],
+    migrations: [(entitlement) => ({ entitlement: { ...entitlement, willRenew: true, suspension: null } })],
     defaults: { entitlement: null },
 };
 
@@ -27,8 +27,8 @@ export function createEntitlementStore({ services, uid }) {
             set({ entitlement, hasPremium: isPremiumAt(entitlement, Date.now()) });
         }
 
-        async function saveEntitlement({ isPremium, expiresAt }) {
-            const entitlement = { isPremium, expiresAt, checkedAt: new Date().toISOString() };
+        async function saveEntitlement({ isPremium, expiresAt, willRenew, suspension }) {
+            const entitlement = { isPremium, expiresAt, willRenew, suspension, checkedAt: new Date().toISOString() };
             applyEntitlement(entitlement);
             await slice.replace({ entitlement }).catch(crashReporter.reportError);
         }
@@ -63,10 +63,10 @@ export function createEntitlementStore({ services, uid }) {
             /** Never rejects. */
             refresh: () => enqueue(refreshEntitlement),
 
-            /** Resolves to 'purchased', 'pending' or 'cancelled'. */
+            /** Resolves to 'purchased', 'suspended', 'pending' or 'cancelled'. */
             purchase: (planId) => enqueue(() => subscription.purchase(planId).then(saveResult)),
 
-            /** Resolves to 'restored' or 'nothing-to-restore'. */
+            /** Resolves to 'restored', 'suspended' or 'nothing-to-restore'. */
             restore: () => enqueue(() => subscription.restore().then(saveResult)),
         };
     });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
-import { createFakeApi } from '../fakes/fakeApi';
+import { createFakeApi, PREMIUM_ENTITLEMENT } from '../fakes/fakeApi';
 import { createFakeServices } from '../fakes/fakeServices';
 import { finishPage, getNextReminderTime, seedReminder, seedStreak, setClock } from '../support/habitSteps';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -36,7 +36,7 @@ test('check 8: finishing a page extends a 3-day streak to 4 and cancels the remi
 });
 
 test('check 9: the native module is told to lock the chosen app until a page is finished', async () => {
-    const entitlement = { isPremium: true, expiresAt: '2027-03-15T00:00:00.000Z' };
+    const entitlement = { ...PREMIUM_ENTITLEMENT, expiresAt: '2027-03-15T00:00:00.000Z', willRenew: false };
     const services = createFakeServices({ api: createFakeApi({ entitlement }) });
     await seedPage(services, { title: 'Square', color: '#FF0000' });
     await renderApp(services);

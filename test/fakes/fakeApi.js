@@ -1,8 +1,13 @@
 import { RequestError } from '../../src/utilities/requestError';
 
 export const OFFLINE_ERROR = new RequestError('Network Error', { kind: 'offline' });
-export const PREMIUM_ENTITLEMENT = { isPremium: true, expiresAt: new Date(2099, 5, 15).toISOString() };
-export const NO_ENTITLEMENT = { isPremium: false, expiresAt: null };
+export const PREMIUM_ENTITLEMENT = {
+    isPremium: true,
+    expiresAt: new Date(2099, 5, 15).toISOString(),
+    willRenew: true,
+    suspension: null,
+};
+export const NO_ENTITLEMENT = { isPremium: false, expiresAt: null, willRenew: false, suspension: null };
 
 /** The server as a new subscriber sees it. Every method is a Jest mock. */
 export function createFakeApi({ entitlement = PREMIUM_ENTITLEMENT } = {}) {

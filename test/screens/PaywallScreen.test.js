@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeApi, NO_ENTITLEMENT, OFFLINE_ERROR } from '../fakes/fakeApi';
 import { createFakeServices } from '../fakes/fakeServices';
 import { returnToForeground } from '../support/accountSteps';
@@ -9,6 +9,8 @@ function createFreeServices(storeBehavior) {
     services.subscription.setBehavior(storeBehavior);
     return services;
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('lists each plan with its period and billed price', async () => {
     launchApp(createFreeServices());
@@ -59,6 +61,19 @@ test.each([
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
+test('Try again buys the plan that was selected after the failure', async () => {
+    const { api, subscription } = launchApp(createFreeServices({ purchaseResult: 'failed' }));
+    await pressControl('Subscribe');
+    await screen.findByText(/didn’t go through/);
+    subscription.setBehavior({ purchaseResult: 'purchased' });
+    await pressControl(/Monthly/, 'radio');
+
+    await pressControl('Try again');
+    await screen.findByRole('tab', { name: 'Home' });
+
+    expect(api.entitlement.verifyPurchase.mock.lastCall[0].receipt).toMatch(/^fake:linnet_premium_monthly:/);
+});
+
 test('an approved pending purchase leads to Home on the next return to the app', async () => {
     const services = launchApp(createFreeServices({ purchaseResult: 'pending' }));
     await pressControl('Subscribe');
@@ -97,6 +112,16 @@ test('reloads the plans after the store was unreachable', async () => {
     await pressControl('Reload prices');
 
     expect(await screen.findAllByRole('radio')).toHaveLength(2);
+});
+
+test('offers a retry when the store does not answer', async () => {
+    jest.useFakeTimers();
+    launchApp(createFreeServices({ delayMs: 3_600_000 }));
+    await screen.findByText('Checking your subscription…');
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(await screen.findByRole('button', { name: 'Reload prices' })).toBeVisible();
 });
 
 test('offers no plan until the entitlement has been checked', async () => {

@@ -5,7 +5,7 @@ import { createSignedInServices } from '../support/backendServices';
 /** The real service and Functions, over a native module that has only `storeMethods`. */
 async function connectSubscription(storeMethods, user) {
     const { api } = await createSignedInServices(user ?? (await createUser()));
-    const storeBilling = { finishPurchase: jest.fn(), ...storeMethods };
+    const storeBilling = { finishPurchase: jest.fn(async () => {}), ...storeMethods };
     return {
         storeBilling,
         subscription: createSubscription({ store: 'apple', storeBilling, entitlementApi: api.entitlement }),
@@ -58,6 +58,15 @@ describe('purchase', () => {
 
         expect(result).toMatchObject({ status: 'purchased', entitlement: { isPremium: true } });
         expect(storeBilling.finishPurchase).toHaveBeenCalledWith('transaction-1');
+    });
+
+    test('grants premium when the store never finishes the transaction', async () => {
+        const { subscription } = await connectSubscription({
+            purchase: async () => createPurchase('active'),
+            finishPurchase: () => new Promise(() => {}),
+        });
+
+        expect(await subscription.purchase('linnet_premium_yearly')).toMatchObject({ status: 'purchased' });
     });
 
     test('leaves a purchase unfinished when its verification fails', async () => {
@@ -123,7 +132,10 @@ describe('restore', () => {
             restorePurchases: async () => [createPurchase('expired')],
         });
 
-        expect(await subscription.restore()).toEqual({ status: 'nothing-to-restore' });
+        expect(await subscription.restore()).toMatchObject({
+            status: 'nothing-to-restore',
+            entitlement: { isPremium: false },
+        });
     });
 });
 

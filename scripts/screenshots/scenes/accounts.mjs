@@ -104,4 +104,16 @@ export async function captureScenes({ openApp, capture }) {
     for (const captureScreen of [captureTour, captureSignIn, capturePaywall, captureSettings]) {
         await captureScreen(page, captureState);
     }
+
+    for (const earlierPurchaseState of ['on-hold', 'paused']) {
+        const suspendedPage = await openApp({ isSignedOut: true });
+        await clickControl(suspendedPage, 'Skip');
+        await signIn(suspendedPage);
+        await setStoreBehavior(suspendedPage, { hasEarlierPurchase: true, earlierPurchaseState });
+        await clickControl(suspendedPage, 'Restore purchases');
+        await suspendedPage.getByText('hasn’t restarted yet').waitFor();
+        await suspendedPage.reload();
+        await suspendedPage.getByText('Your subscription is').waitFor();
+        await capture(suspendedPage, `paywall-${earlierPurchaseState}`);
+    }
 }

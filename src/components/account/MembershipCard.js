@@ -6,7 +6,11 @@ import Card from '../Card';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 
-export default function MembershipCard({ email, hasPremium, expiresAt, onManage, onSeePlans }) {
+const SUSPENSION_TITLES = { 'on-hold': 'Premium on hold', paused: 'Premium paused' };
+
+export default function MembershipCard({ email, hasPremium, expiresAt, suspension, onManage, onSeePlans }) {
+    const inactiveTitle = suspension ? SUSPENSION_TITLES[suspension.reason] : 'No subscription';
+
     return (
         <Card isList>
             <View style={styles.summary}>
@@ -14,7 +18,7 @@ export default function MembershipCard({ email, hasPremium, expiresAt, onManage,
                     <Icon name={hasPremium ? 'crown' : 'account'} size={30} />
                 </View>
                 <View style={styles.labels}>
-                    <AppText variant="heading">{hasPremium ? 'Linnet Premium' : 'No subscription'}</AppText>
+                    <AppText variant="heading">{hasPremium ? 'Linnet Premium' : inactiveTitle}</AppText>
                     {Boolean(email) && (
                         <AppText
                             variant="caption"
@@ -27,7 +31,7 @@ export default function MembershipCard({ email, hasPremium, expiresAt, onManage,
                     )}
                 </View>
             </View>
-            {!hasPremium && (
+            {!hasPremium && !suspension && (
                 <ListRow
                     hasDivider
                     icon="crown-outline"

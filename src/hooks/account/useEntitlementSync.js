@@ -1,20 +1,7 @@
-import { useEffect } from 'react';
-import { useIsOnline } from '../useIsOnline';
-import { useLifecycle } from '../useLifecycle';
 import { useStoreState } from '../useStoreState';
+import { useSyncEffect } from '../useSyncEffect';
 
-/** Refreshes the entitlement at startup, when the connection changes and on each return to the foreground. */
 export function useEntitlementSync() {
-    const refresh = useStoreState('entitlement', (state) => state.refresh);
-    const isOnline = useIsOnline();
-
-    useEffect(() => {
-        refresh();
-    }, [refresh, isOnline]);
-
-    useLifecycle((isForeground) => {
-        if (isForeground) {
-            refresh();
-        }
-    });
+    const refreshEntitlement = useStoreState('entitlement', (state) => state.refresh);
+    useSyncEffect(refreshEntitlement);
 }

@@ -12,6 +12,7 @@ const NOTICES_BY_RESULT = {
         message: 'Your purchase is waiting for approval. Premium starts once it goes through.',
     },
     cancelled: { tone: 'info', message: 'Purchase cancelled. You haven’t been charged.' },
+    suspended: { tone: 'info', message: 'Your subscription hasn’t restarted yet.' },
     'nothing-to-restore': { tone: 'info', message: 'We found no subscription to restore on this store account.' },
 };
 
@@ -52,6 +53,7 @@ export function usePaywall() {
 
     return {
         isChecking: (isUnchecked && !hasRefreshed) || runningAction === 'refresh',
+        suspension: entitlement?.suspension,
         storeName: subscription.storeName,
         plans: plansQuery.data,
         isStoreUnreachable: plansQuery.isLoadingError,

@@ -1,23 +1,31 @@
 import { z } from 'zod';
 
-const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const CACHE_LIFETIME_MS = 7 * DAY_MS;
+const CLOCK_TOLERANCE_MS = DAY_MS;
 
 export const entitlementSchema = z.object({
     isPremium: z.boolean(),
     expiresAt: z.iso.datetime().nullable(),
+    willRenew: z.boolean(),
+    suspension: z.object({ store: z.enum(['apple', 'google']), reason: z.enum(['on-hold', 'paused']) }).nullable(),
     checkedAt: z.iso.datetime(),
 });
 
-/** Returns the epoch time at which a cached entitlement stops granting premium, or 0 if it grants none. */
-export function getPremiumEndMs(entitlement) {
-    if (!entitlement?.isPremium) {
-        return 0;
-    }
-    const cacheEndMs = Date.parse(entitlement.checkedAt) + CACHE_LIFETIME_MS;
-    return entitlement.expiresAt === null ? cacheEndMs : Math.min(cacheEndMs, Date.parse(entitlement.expiresAt));
+/** Returns the epoch time at which the subscription of a premium entitlement is known to end, or Infinity. */
+export function getSubscriptionEndMs({ willRenew, expiresAt }) {
+    return willRenew || expiresAt === null ? Infinity : Date.parse(expiresAt);
 }
 
-/** A `checkedAt` after `nowMs` means that the clock was set back, which invalidates the cache. */
+/** Returns the epoch time at which a cached premium entitlement stops granting premium. */
+export function getPremiumEndMs(entitlement) {
+    return Math.min(Date.parse(entitlement.checkedAt) + CACHE_LIFETIME_MS, getSubscriptionEndMs(entitlement));
+}
+
+/** A clock that was set back by more than CLOCK_TOLERANCE_MS invalidates the cache. */
 export function isPremiumAt(entitlement, nowMs) {
-    return entitlement !== null && Date.parse(entitlement.checkedAt) <= nowMs && nowMs < getPremiumEndMs(entitlement);
+    if (!entitlement?.isPremium) {
+        return false;
+    }
+    return nowMs >= Date.parse(entitlement.checkedAt) - CLOCK_TOLERANCE_MS && nowMs < getPremiumEndMs(entitlement);
 }
