@@ -58,6 +58,7 @@ export default function SignInScreen({ route }) {
                             {isAwaitingCode ? (
                                 <CodeForm
                                     runningAction={runningAction}
+                                    onEdit={signIn.clearNotice}
                                     onSubmit={signIn.redeemCode}
                                     onResend={signIn.resendLink}
                                     onChangeEmail={signIn.changeEmail}
@@ -66,9 +67,11 @@ export default function SignInScreen({ route }) {
                                 <>
                                     <EmailForm
                                         defaultEmail={email}
+                                        canEnterCode={signIn.canEnterCode}
                                         runningAction={runningAction}
                                         onEdit={signIn.clearNotice}
                                         onSubmit={signIn.requestLink}
+                                        onEnterCode={signIn.enterCode}
                                     />
                                     <ProviderButtons
                                         providers={signIn.providers}

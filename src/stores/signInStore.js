@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { CODE_LIFETIME_MINUTES } from '../utilities/account/signInInput';
 import { RequestError } from '../utilities/requestError';
 import { createPersistedSlice } from './persistedSlice';
 
-const CODE_LIFETIME_MS = 10 * 60 * 1000;
+const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * 60 * 1000;
 
 const linkRequestSchema = z.object({
     email: z.string(),
@@ -19,13 +20,17 @@ const persistence = {
     defaults: { request: null },
 };
 
+function hasValidCode({ sentAt }) {
+    return sentAt !== null && Date.now() - Date.parse(sentAt) < CODE_LIFETIME_MS;
+}
+
 /**
  * The steps of signing in. An emailed code works only together with the secret of the request, which
- * stays in this device's secure storage. `email` is the address of the latest request.
+ * stays in this device's secure storage. `email` is the address of the latest request, even one that failed.
  */
 export function createSignInStore({ services }) {
     const { api, auth, crashReporter, secrets, secureStorage, socialSignIn } = services;
-    // The server accepts a code once, so its token is kept for a retry of the Firebase sign-in.
+    // A Firebase sign-in consumes the code even when its response is lost, so a retry needs the same token.
     const customTokensByCode = new Map();
 
     return createStore((set, get) => {
@@ -49,23 +54,23 @@ export function createSignInStore({ services }) {
 
             async load() {
                 const request = await readRequest();
-                if (request?.sentAt && Date.now() - Date.parse(request.sentAt) < CODE_LIFETIME_MS) {
-                    set({ email: request.email, isAwaitingCode: true });
+                if (request) {
+                    set({ email: request.email, isAwaitingCode: hasValidCode(request) });
                 }
             },
 
             async requestLink(email) {
                 const previousRequest = await readRequest();
-                // A resend keeps the secret, so the earlier mail still works if the resend is refused.
-                const request =
-                    previousRequest?.email === email
-                        ? previousRequest
-                        : { email, ...(await secrets.generateSecret()), sentAt: null };
+                // The secret lasts until a sign-in, so an earlier mail still works if this request is refused.
+                const { secret, secretHash } = previousRequest ?? (await secrets.generateSecret());
+                const sentAt = previousRequest?.email === email ? previousRequest.sentAt : null;
+                const request = { email, secret, secretHash, sentAt };
                 // Stored first, because the mail can arrive even when the response is lost.
                 await slice.replace({ request });
-                await api.signIn.requestLink({ email, secretHash: request.secretHash });
+                set({ email });
+                await api.signIn.requestLink({ email, secretHash });
                 await slice.replace({ request: { ...request, sentAt: new Date().toISOString() } });
-                set({ email, isAwaitingCode: true });
+                set({ isAwaitingCode: true });
             },
 
             async redeemCode(code) {
@@ -91,6 +96,8 @@ export function createSignInStore({ services }) {
                     await clearRequest();
                 }
             },
+
+            enterCode: () => set({ isAwaitingCode: true }),
 
             changeEmail: () => set({ isAwaitingCode: false }),
         };

@@ -16,6 +16,15 @@ async function launchToCodeEntry() {
     return { services, email, code: (await readLatestMail(email)).code };
 }
 
+/** Lets the next call of `api[methodName]` reach the server, and then fail. */
+function dropNextResponse(api, methodName) {
+    const sendRequest = api[methodName];
+    jest.spyOn(api, methodName).mockImplementationOnce(async (body) => {
+        await sendRequest(body);
+        throw OFFLINE_ERROR;
+    });
+}
+
 function findHomeTab() {
     return screen.findByRole('tab', { name: 'Home' });
 }
@@ -113,6 +122,54 @@ describe('code entry', () => {
         expect(await findHomeTab()).toBeVisible();
     });
 
+    test('Try again signs in after the response to the right code was lost', async () => {
+        const { services, code } = await launchToCodeEntry();
+        dropNextResponse(services.api.signIn, 'redeemCode');
+        await submitCode(code);
+
+        await pressControl('Try again');
+
+        expect(await findHomeTab()).toBeVisible();
+    });
+
+    test('editing the code removes the retry for the previous code', async () => {
+        const { services, code } = await launchToCodeEntry();
+        jest.spyOn(services.api.signIn, 'redeemCode').mockRejectedValueOnce(OFFLINE_ERROR);
+        await submitCode('0000-0000');
+        await screen.findByText('Try again');
+
+        fireEvent.changeText(screen.getByLabelText('Or enter the email’s code'), code);
+
+        await waitFor(() => expect(screen.queryByText('Try again')).toBeNull());
+    });
+
+    test('the code of a request whose response was lost signs in', async () => {
+        const { email } = await createPremiumUser();
+        const { api } = await launchToSignIn(createBackendServices());
+        dropNextResponse(api.signIn, 'requestLink');
+        await requestLink(email);
+        await screen.findByText(/You’re offline/);
+
+        await pressControl('I already have a code');
+        await submitCode((await readLatestMail(email)).code);
+
+        expect(await findHomeTab()).toBeVisible();
+    });
+
+    test('the newest code signs in after the rate limit', async () => {
+        const { email } = await launchToCodeEntry();
+        for (let resendCount = 0; resendCount < 5; resendCount += 1) {
+            await pressControl('Change email');
+            await requestLink(email);
+        }
+        await screen.findByText(/wait 15 minutes/);
+
+        await pressControl('I already have a code');
+        await submitCode((await readLatestMail(email)).code);
+
+        expect(await findHomeTab()).toBeVisible();
+    });
+
     test('Change email returns to the form with the address filled in', async () => {
         const { email } = await launchToCodeEntry();
 
@@ -154,12 +211,22 @@ describe('sign-in link', () => {
         expect(readSecret).not.toHaveBeenCalled();
     });
 
+    test('explains a link that this device has already used', async () => {
+        const { code } = await launchToCodeEntry();
+        await submitCode(code);
+        await signOut();
+
+        await openLink(`linnet://sign-in?code=${code}`);
+
+        expect(await screen.findByRole('alert')).toHaveTextContent(/has been used already/);
+    });
+
     test('explains a link that another device requested', async () => {
         await launchToSignIn(createBackendServices());
 
         await openLink('linnet://sign-in?code=K7QM-2XWP');
 
-        expect(await screen.findByRole('alert')).toHaveTextContent(/only on the device that asked for it/);
+        expect(await screen.findByRole('alert')).toHaveTextContent(/wasn’t asked for here/);
     });
 });
 

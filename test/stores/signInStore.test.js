@@ -43,6 +43,16 @@ test('resends with the same secretHash', async () => {
     expect(secondCall).toEqual(firstCall);
 });
 
+test('keeps the secretHash of an address across a request for another address', async () => {
+    const { services, signIn } = await requestLink();
+    await signIn.requestLink('other@example.com');
+
+    await signIn.requestLink('tester@example.com');
+
+    const [firstCall, , thirdCall] = services.api.signIn.requestLink.mock.calls;
+    expect(thirdCall).toEqual(firstCall);
+});
+
 test('removes the secret after signing in', async () => {
     const { services, signIn } = await requestLink();
 

@@ -6,7 +6,7 @@ import { codeFormSchema, formatCode } from '../../utilities/account/signInInput'
 import TextField from '../TextField';
 import ActionButton from './ActionButton';
 
-export default function CodeForm({ runningAction, onSubmit, onResend, onChangeEmail }) {
+export default function CodeForm({ runningAction, onEdit, onSubmit, onResend, onChangeEmail }) {
     const { control, handleSubmit, reset } = useForm({
         resolver: zodResolver(codeFormSchema),
         defaultValues: { code: '' },
@@ -23,6 +23,7 @@ export default function CodeForm({ runningAction, onSubmit, onResend, onChangeEm
             <Controller
                 control={control}
                 name="code"
+                rules={{ onChange: onEdit }}
                 render={({ field, fieldState }) => (
                     <TextField
                         ref={field.ref}

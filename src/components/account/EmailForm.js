@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { emailFormSchema } from '../../utilities/account/signInInput';
+import Button from '../Button';
 import TextField from '../TextField';
 import ActionButton from './ActionButton';
 
-export default function EmailForm({ defaultEmail, runningAction, onEdit, onSubmit }) {
+export default function EmailForm({ defaultEmail, canEnterCode, runningAction, onEdit, onSubmit, onEnterCode }) {
     const { control, handleSubmit } = useForm({
         resolver: zodResolver(emailFormSchema),
         defaultValues: { email: defaultEmail },
@@ -42,6 +43,7 @@ export default function EmailForm({ defaultEmail, runningAction, onEdit, onSubmi
                 label="Email me a link"
                 onPress={submitForm}
             />
+            {canEnterCode && <Button variant="text" isCompact label="I already have a code" onPress={onEnterCode} />}
         </>
     );
 }

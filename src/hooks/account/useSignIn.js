@@ -10,13 +10,18 @@ const RESENT_NOTICE = { tone: 'info', icon: 'email-check-outline', message: 'A n
 export function useSignIn(linkParams) {
     const { socialSignIn } = useServices();
     const signIn = useStoreState('signIn');
-    const [runAction, { variables: lastAction, isPending, isSuccess, error, reset: resetAction }] = useAction(
-        ({ operation }) => operation(),
+    const actions = {
+        requestLink: signIn.requestLink,
+        resendLink: () => signIn.requestLink(signIn.email),
+        redeemCode: signIn.redeemCode,
+        apple: () => signIn.signInWithProvider('apple'),
+        google: () => signIn.signInWithProvider('google'),
+    };
+    const [runAction, { variables: lastAction, isPending, isSuccess, error, reset: clearNotice }] = useAction(
+        ({ name, input }) => actions[name](input),
         { isExpectedError: findErrorNotice },
     );
-    const startAction = (name, operation) => runAction({ name, operation });
-
-    const redeemCode = (code) => startAction('redeemCode', () => signIn.redeemCode(code));
+    const redeemCode = (code) => runAction({ name: 'redeemCode', input: code });
 
     const redeemLinkCode = useEffectEvent(redeemCode);
     useEffect(() => {
@@ -35,17 +40,24 @@ export function useSignIn(linkParams) {
     return {
         email: signIn.email,
         isAwaitingCode: signIn.isAwaitingCode,
+        // A mail may have arrived although its request failed, and an earlier mail outlasts a refused request.
+        canEnterCode: signIn.request !== null && !isPending,
         providers: socialSignIn.providers,
         runningAction: isPending ? lastAction.name : null,
         notice: getNotice(),
+        // A retry repeats the last input, so each form calls clearNotice when its field is edited.
         retryAction: () => runAction(lastAction),
-        clearNotice: resetAction,
+        clearNotice,
         redeemCode,
-        requestLink: (email) => startAction('requestLink', () => signIn.requestLink(email)),
-        resendLink: () => startAction('resendLink', () => signIn.requestLink(signIn.email)),
-        signInWithProvider: (provider) => startAction(provider, () => signIn.signInWithProvider(provider)),
+        requestLink: (email) => runAction({ name: 'requestLink', input: email }),
+        resendLink: () => runAction({ name: 'resendLink' }),
+        signInWithProvider: (provider) => runAction({ name: provider }),
+        enterCode() {
+            clearNotice();
+            signIn.enterCode();
+        },
         changeEmail() {
-            resetAction();
+            clearNotice();
             signIn.changeEmail();
         },
     };

@@ -7,11 +7,12 @@ const NOTICES_BY_ERROR_KIND = {
 };
 
 const NOTICES_BY_ERROR_CODE = {
-    'rate-limited': { message: 'That’s a lot of tries. Please wait 15 minutes, then ask for a new link.' },
+    'rate-limited': { message: 'That’s a lot of emails. Use the newest code, or wait 15 minutes for a new link.' },
+    'mail-unavailable': { message: 'We couldn’t send the email just now.', canRetry: true },
     'invalid-code': { message: 'That code doesn’t match. Use the one in our newest email.' },
     'expired-code': { message: 'That code has expired. Ask for a new link below.' },
     'too-many-attempts': { message: 'That code is locked after five wrong tries. Ask for a new link below.' },
-    'missing-secret': { message: 'A link works only on the device that asked for it. Ask for a new one below.' },
+    'missing-secret': { message: 'That link has been used already, or wasn’t asked for here. Get a new one below.' },
     'auth/user-disabled': { message: 'This account has been turned off.' },
     'auth/account-exists-with-different-credential': {
         message: 'You already have an account with that address. Sign in with your email.',
