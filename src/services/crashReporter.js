@@ -8,6 +8,9 @@ export function createCrashReporter(dsn) {
         Sentry.init({
             dsn,
             sendDefaultPii: false,
+            // The privacy policy allows only crash reports. These two would contact Sentry without a crash.
+            enableAutoSessionTracking: false,
+            sendClientReports: false,
             attachScreenshot: false,
             attachViewHierarchy: false,
             // Breadcrumbs hold console output and request URLs. The native SDKs read this limit too.

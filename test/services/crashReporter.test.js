@@ -38,6 +38,12 @@ test('installs no screenshot, view hierarchy or replay integration', () => {
     expect(integrations.filter(({ name }) => /screenshot|hierarchy|replay/i.test(name))).toEqual([]);
 });
 
+test('turns off session tracking, which the native SDKs enable by default', () => {
+    createCrashReporter(DSN);
+
+    expect(Sentry.getClient().getOptions().enableAutoSessionTracking).toBe(false);
+});
+
 test('sends an error without its file path', async () => {
     const crashReporter = createCrashReporter(DSN);
 
