@@ -12,10 +12,11 @@ const readLibraryFile = (name) => readFileSync(`${LIBRARY_DIRECTORY}/${name}`, '
 
 function formatIndex(items) {
     const entries = items.map(
-        ({ id, category, title }) => `    {
+        ({ id, category, title, isIntricate = false }) => `    {
         id: '${id}',
         category: '${category}',
         title: ${JSON.stringify(title)},
+        isIntricate: ${isIntricate},
         image: require('./thumbnails/${id}.png'),
         loadLineArt: () => require('./lines/${id}.json'),
     },`,

@@ -10,6 +10,7 @@ import BooksScreen from '../screens/BooksScreen';
 import CanvasScreen from '../screens/CanvasScreen';
 import CelebrationScreen from '../screens/CelebrationScreen';
 import CreditsScreen from '../screens/CreditsScreen';
+import DailyScreen from '../screens/DailyScreen';
 import EditLinesScreen from '../screens/EditLinesScreen';
 import HomeScreen from '../screens/HomeScreen';
 import LibraryScreen from '../screens/LibraryScreen';
@@ -49,6 +50,7 @@ export default function SignedInNavigator() {
             {hasPremium ? (
                 <>
                     <Stack.Screen name="Tabs" component={Tabs} />
+                    <Stack.Screen name="Daily" component={DailyScreen} />
                     <Stack.Screen name="Source" component={SourceScreen} />
                     <Stack.Screen name="Adjust" component={AdjustScreen} options={NO_BACK_GESTURE} />
                     <Stack.Screen name="EditLines" component={EditLinesScreen} options={NO_BACK_GESTURE} />

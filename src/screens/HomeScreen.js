@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import AppLockBanner from '../components/habit/AppLockBanner';
-import StreakCard from '../components/habit/StreakCard';
+import StreakNotices from '../components/habit/StreakNotices';
+import StreakTile from '../components/habit/StreakTile';
+import FeaturedPages from '../components/home/FeaturedPages';
 import PageGrid from '../components/pages/PageGrid';
 import PageNotices from '../components/pages/PageNotices';
 import RenameDialog from '../components/pages/RenameDialog';
@@ -13,9 +15,11 @@ import Screen from '../components/Screen';
 import StateView from '../components/StateView';
 import { useBooksEntry } from '../hooks/books/useBooksEntry';
 import { usePendingPhoto } from '../hooks/create/usePendingPhoto';
+import { useDailyItems } from '../hooks/daily/useDailyItems';
 import { useAppLockBanner } from '../hooks/habit/useAppLockBanner';
 import { useLockStatus } from '../hooks/habit/useLockStatus';
 import { useStreakSummary } from '../hooks/habit/useStreakSummary';
+import { useDeletePages } from '../hooks/pages/useDeletePages';
 import { usePageActions } from '../hooks/pages/usePageActions';
 import { usePageNotices } from '../hooks/pages/usePageNotices';
 import { useSelection } from '../hooks/pages/useSelection';
@@ -24,23 +28,42 @@ import { useServices } from '../hooks/useServices';
 import { useStoreState } from '../hooks/useStoreState';
 import { sizes, spacing } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
+import { findLatestDraft } from '../utilities/pages/progress';
 
-function DailyCards({ onNewPage }) {
+const MIN_SIDE_BY_SIDE_WIDTH = 1000;
+
+/** Everything above My Pages. */
+function Overview({ navigation, draft, onContinue }) {
+    const { mediaStore } = useServices();
+    const { todayItem } = useDailyItems();
     const appLockBanner = useAppLockBanner();
     const lockStatus = useLockStatus();
     const streakSummary = useStreakSummary();
     const quizCard = useQuizCard();
+    const isSideBySide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH;
 
     return (
         <>
             <AppLockBanner {...appLockBanner} />
-            <View style={styles.cards}>
-                <View style={styles.cardColumn}>
-                    <StreakCard {...streakSummary} areAppsLocked={lockStatus === 'locked'} style={styles.streakCard} />
+            <StreakNotices {...streakSummary} />
+            <View style={isSideBySide ? styles.row : styles.column}>
+                <View style={isSideBySide && styles.stretched}>
+                    <FeaturedPages
+                        draft={draft}
+                        todayItem={todayItem}
+                        mediaStore={mediaStore}
+                        onContinue={onContinue}
+                        onOpenToday={() => navigation.navigate('Daily')}
+                    />
                 </View>
-                <View style={styles.cardColumn}>
-                    <Button icon="camera-plus" label="New from photo" onPress={onNewPage} />
-                    <QuizCard {...quizCard} />
+                <View style={[styles.column, isSideBySide && styles.sideColumn]}>
+                    <Button icon="camera-plus" label="New from photo" onPress={() => navigation.navigate('Source')} />
+                    <View style={isSideBySide ? [styles.column, styles.grown] : styles.row}>
+                        <View style={isSideBySide ? styles.grown : styles.stretched}>
+                            <StreakTile {...streakSummary} areAppsLocked={lockStatus === 'locked'} />
+                        </View>
+                        <QuizCard {...quizCard} style={isSideBySide ? styles.grown : styles.stretched} />
+                    </View>
                 </View>
             </View>
         </>
@@ -56,11 +79,16 @@ export default function HomeScreen({ navigation }) {
     const selection = useSelection();
     const [pageToRename, setPageToRename] = useState(null);
     const showPageActions = usePageActions({ onRename: setPageToRename });
+    const confirmDeletion = useDeletePages(selection.stopSelecting);
     usePendingPhoto();
+
+    const openPage = (page) => navigation.navigate('Canvas', { pageId: page.id });
+    // After a deletion that failed partway, the selection still names pages that are gone.
+    const selectedIds = selection.selectedIds.filter((pageId) => pages.some(({ id }) => id === pageId));
 
     const header = (
         <View style={styles.header}>
-            <DailyCards onNewPage={() => navigation.navigate('Source')} />
+            <Overview navigation={navigation} draft={findLatestDraft(pages)} onContinue={openPage} />
             <View style={styles.sectionTitle}>
                 <AppText role="heading" variant="heading" style={styles.sectionHeading}>
                     My Pages
@@ -104,10 +132,11 @@ export default function HomeScreen({ navigation }) {
             <PageGrid
                 items={pages}
                 renderImage={(page) => <StoredThumbnail mediaStore={mediaStore} path={page.thumbPath} />}
-                selection={selection}
-                onOpen={(page) => navigation.navigate('Canvas', { pageId: page.id })}
+                selection={{ ...selection, selectedIds }}
+                onOpen={openPage}
                 onShowActions={showPageActions}
                 onPrint={(pageIds) => navigation.navigate('Print', { pageIds })}
+                onDelete={(pageIds) => confirmDeletion(pages.filter(({ id }) => pageIds.includes(id)))}
                 header={header}
                 emptyState={emptyState}
             />
@@ -124,9 +153,11 @@ export default function HomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
     header: { gap: spacing.sm, paddingTop: spacing.sm, marginBottom: -spacing.sm },
-    cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-    cardColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: spacing.md },
-    streakCard: { flexGrow: 1 },
+    row: { flexDirection: 'row', gap: spacing.md },
+    column: { gap: spacing.md },
+    sideColumn: { width: 280 },
+    stretched: { flex: 1 },
+    grown: { flexGrow: 1 },
     sectionHeading: { flexGrow: 1 },
     sectionTitle: {
         minHeight: sizes.touchTarget,

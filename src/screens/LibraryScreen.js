@@ -4,28 +4,41 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../components/Button';
 import Chip from '../components/Chip';
 import PageGrid from '../components/pages/PageGrid';
+import StoredThumbnail from '../components/pages/StoredThumbnail';
 import Screen from '../components/Screen';
-import { CREATE_PAGE_FAILURE, useCreatePage } from '../hooks/pages/useCreatePage';
+import { useOpenCopy } from '../hooks/pages/useOpenCopy';
 import { useSelection } from '../hooks/pages/useSelection';
-import { useAction } from '../hooks/useAction';
+import { useServices } from '../hooks/useServices';
+import { useStoreState } from '../hooks/useStoreState';
 import { spacing } from '../styles/theme';
 import { CATEGORY_LABELS, listLibraryItems } from '../utilities/pages/library';
+import { getProgress } from '../utilities/pages/progress';
+
+function addProgress(item, pages) {
+    const { startedPage, hasFinishedCopy } = getProgress(pages, item.id);
+    return { ...item, startedPage, status: hasFinishedCopy && !startedPage ? 'finished' : undefined };
+}
 
 export default function LibraryScreen({ navigation }) {
     const [category, setCategory] = useState('all');
     const selection = useSelection();
-    const createPage = useCreatePage();
+    const { mediaStore } = useServices();
+    const pages = useStoreState('pages', (state) => state.pages);
+    const [openCopy] = useOpenCopy(({ id, title, loadLineArt }) => ({
+        title,
+        source: 'library',
+        libraryItemId: id,
+        lineArt: loadLineArt(),
+    }));
 
-    const [openCopy] = useAction(
-        async ({ id, title, loadLineArt }) => {
-            // The second tap of a double tap can land while Canvas slides in.
-            if (navigation.isFocused()) {
-                const page = await createPage({ title, source: 'library', libraryItemId: id, lineArt: loadLineArt() });
-                navigation.navigate('Canvas', { pageId: page.id });
-            }
-        },
-        { failureMessage: CREATE_PAGE_FAILURE },
-    );
+    // Selected pages print blank, so they are shown blank.
+    const items = listLibraryItems(category).map((item) => (selection.isSelecting ? item : addProgress(item, pages)));
+    const renderImage = ({ image, startedPage }) =>
+        startedPage ? (
+            <StoredThumbnail mediaStore={mediaStore} path={startedPage.thumbPath} />
+        ) : (
+            <Image source={image} contentFit="contain" style={StyleSheet.absoluteFill} />
+        );
 
     const selectButton = selection.isSelecting ? (
         <Button variant="header" label="Cancel" onPress={selection.stopSelecting} />
@@ -49,12 +62,11 @@ export default function LibraryScreen({ navigation }) {
             </ScrollView>
             <PageGrid
                 key={category}
-                items={listLibraryItems(category)}
-                renderImage={(item) => (
-                    <Image source={item.image} contentFit="contain" style={StyleSheet.absoluteFill} />
-                )}
+                items={items}
+                renderImage={renderImage}
                 selection={selection}
                 onOpen={openCopy}
+                onContinue={(page) => navigation.navigate('Canvas', { pageId: page.id })}
                 onPrint={(libraryItemIds) => navigation.navigate('Print', { libraryItemIds })}
             />
         </Screen>

@@ -1,6 +1,7 @@
 import { createAppLockStore } from './appLockStore';
 import { createBackupStore } from './backup/backupStore';
 import { createBooksStore } from './booksStore';
+import { createDailySettingsStore } from './dailySettingsStore';
 import { createDamageNoticeStore } from './damageNoticeStore';
 import { createEntitlementStore } from './entitlementStore';
 import { createMessageQueueStore } from './messageQueueStore';
@@ -16,6 +17,7 @@ export function createUserStores(context) {
     const stores = {
         appLock: createAppLockStore(context),
         books: createBooksStore(context),
+        dailySettings: createDailySettingsStore(context),
         damageNotice: createDamageNoticeStore(context),
         entitlement: createEntitlementStore(context),
         messageQueue: createMessageQueueStore(context),

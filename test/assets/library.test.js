@@ -1,13 +1,18 @@
 import { Resvg } from '@resvg/resvg-js';
 import { readdirSync, readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
-import { formatLineArtSvg } from '../../src/graphics/print/pageSvg';
 import { listLibraryItems } from '../../src/utilities/pages/library';
 
 const WIDTH = 840;
 const HEIGHT = 1188;
 const MIN_COLORABLE_AREA = 100;
 const ALL_ITEMS = listLibraryItems('all');
+
+/** A library page's line art has only fills. */
+function formatSvg({ width, height, fills }) {
+    const paths = fills.map((path) => `<path fill-rule="evenodd" d="${path}"/>`);
+    return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${paths.join('')}</svg>`;
+}
 
 function renderPixels(svg, height) {
     const options = { background: 'white', fitTo: { mode: 'height', value: height }, font: { loadSystemFonts: false } };
@@ -44,7 +49,7 @@ function measureRegions(luminance) {
 }
 
 const pages = ALL_ITEMS.map((item) => {
-    const luminance = renderLuminance(formatLineArtSvg(item.loadLineArt(), item.title));
+    const luminance = renderLuminance(formatSvg(item.loadLineArt()));
     const [marginArea, ...areas] = measureRegions(luminance);
     const regionCount = areas.filter((area) => area >= MIN_COLORABLE_AREA).length;
     return { ...item, svg: readFileSync(`assets/library/${item.id}.svg`, 'utf8'), luminance, marginArea, regionCount };
@@ -70,6 +75,10 @@ test('at least 10 picture pages have 100 regions or more', () => {
 });
 
 const listIds = (predicate) => pages.filter(predicate).map(({ id }) => id);
+
+test('the Intricate filter lists the pages with 150 regions or more', () => {
+    expect(listLibraryItems('intricate').map(({ id }) => id)).toEqual(listIds(({ regionCount }) => regionCount >= 150));
+});
 
 test('no page has fewer than 15 colorable regions', () => {
     expect(listIds(({ regionCount }) => regionCount < 15)).toEqual([]);

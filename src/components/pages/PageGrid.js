@@ -10,8 +10,9 @@ const CELL_PADDING = spacing.md / 2;
 const NO_SELECTION = { isSelecting: false, selectedIds: [] };
 
 /**
- * A grid of `items` (`{ id, title, status }`) that mounts only the rows near the viewport. `selection` is the result
- * of useSelection; `onPrint` receives the selected ids. Both are optional.
+ * A grid of `items` (`{ id, title, caption, status, startedPage }`) that mounts only the rows near the viewport.
+ * `selection` is the result of useSelection, `onPrint` and `onDelete` receive the selected ids, and `onContinue` an
+ * item's `startedPage`. All four are optional.
  */
 export default function PageGrid({
     items,
@@ -19,7 +20,9 @@ export default function PageGrid({
     selection = NO_SELECTION,
     onOpen,
     onShowActions,
+    onContinue,
     onPrint,
+    onDelete,
     header,
     emptyState,
 }) {
@@ -34,12 +37,14 @@ export default function PageGrid({
         <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <PageTile
                 title={item.title}
+                caption={item.caption}
                 image={renderImage(item)}
                 isFinished={item.status === 'finished'}
                 isSelecting={isSelecting}
                 isSelected={selectedIds.includes(item.id)}
                 onPress={() => (isSelecting ? toggleId(item.id) : onOpen(item))}
                 onLongPress={selectIds && (() => selectIds([item.id]))}
+                onContinue={item.startedPage && (() => onContinue(item.startedPage))}
                 onShowActions={onShowActions && (() => onShowActions(item))}
             />
         </View>
@@ -67,6 +72,7 @@ export default function PageGrid({
                     areAllSelected={areAllSelected}
                     onToggleAll={() => (areAllSelected ? itemIds.forEach(toggleId) : selectIds(itemIds))}
                     onPrint={() => onPrint(selectedIds)}
+                    onDelete={onDelete && (() => onDelete(selectedIds))}
                 />
             )}
         </>

@@ -3,24 +3,29 @@ import { colors, radii, shadows, sizes, spacing } from '../../styles/theme';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Badge from '../Badge';
+import Button from '../Button';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 
+const IMAGE_ASPECT_RATIO = 840 / 1188;
+
 export default function PageTile({
     title,
+    caption,
     image,
     isFinished,
     isSelecting,
     isSelected,
     onPress,
     onLongPress,
+    onContinue,
     onShowActions,
 }) {
     return (
         <View style={[styles.tile, isSelected && styles.selectedTile]}>
             <AppPressable
                 role={isSelecting ? 'checkbox' : 'button'}
-                aria-label={title}
+                aria-label={caption ? `${title}, ${caption}` : title}
                 aria-checked={isSelecting ? isSelected : undefined}
                 accessibilityHint={isFinished ? 'Finished' : undefined}
                 onPress={onPress}
@@ -35,6 +40,15 @@ export default function PageTile({
                     <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={sizes.maxBarFontScale}>
                         {title}
                     </AppText>
+                    {Boolean(caption) && (
+                        <AppText
+                            variant="footnote"
+                            color={colors.secondaryText}
+                            maxFontSizeMultiplier={sizes.maxBarFontScale}
+                        >
+                            {caption}
+                        </AppText>
+                    )}
                 </View>
                 {isSelecting && (
                     <View style={[styles.checkbox, isSelected && styles.checkedBox]}>
@@ -42,6 +56,18 @@ export default function PageTile({
                     </View>
                 )}
             </AppPressable>
+            {onContinue && (
+                <View style={styles.imageOverlay}>
+                    <Button
+                        isCompact
+                        label="Continue"
+                        aria-label={`Continue ${title}`}
+                        maxFontSizeMultiplier={sizes.maxBarFontScale}
+                        onPress={onContinue}
+                        style={shadows.control}
+                    />
+                </View>
+            )}
             {onShowActions && !isSelecting && (
                 <IconButton
                     icon="dots-vertical"
@@ -66,7 +92,18 @@ const styles = StyleSheet.create({
     },
     selectedTile: { borderColor: colors.primary },
     content: { flexGrow: 1, paddingTop: spacing.sm, paddingHorizontal: spacing.sm },
-    image: { aspectRatio: 840 / 1188 },
+    image: { aspectRatio: IMAGE_ASPECT_RATIO },
+    imageOverlay: {
+        position: 'absolute',
+        top: spacing.sm,
+        left: spacing.sm,
+        right: spacing.sm,
+        aspectRatio: IMAGE_ASPECT_RATIO,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        paddingBottom: spacing.md,
+        pointerEvents: 'box-none',
+    },
     badge: { position: 'absolute', right: 0, bottom: 0 },
     caption: { minHeight: sizes.touchTarget, justifyContent: 'center', padding: spacing.xs },
     captionBesideActions: { paddingRight: spacing.xxl },

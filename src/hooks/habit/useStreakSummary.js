@@ -4,7 +4,7 @@ import { useStores } from '../useStores';
 import { useStoreState } from '../useStoreState';
 import { useToday } from '../useToday';
 
-/** Returns the props of StreakCard. */
+/** Returns the props of StreakCard, StreakTile and StreakNotices. */
 export function useStreakSummary() {
     const { confirm } = useDialog();
     const streakStore = useStores().streak;

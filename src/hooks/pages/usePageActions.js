@@ -1,35 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import { getBookWarning } from '../../utilities/books/bookMessages';
-import { useAction } from '../useAction';
 import { useChoiceSheet } from '../useChoiceSheet';
-import { useDialog } from '../useDialog';
 import { useStoreState } from '../useStoreState';
+import { useDeletePages } from './useDeletePages';
+import { useOpenCopy } from './useOpenCopy';
+
+const COPY_FAILURE = {
+    title: 'We couldn’t make a copy',
+    message: 'This page may be damaged, or your device may be low on storage.',
+};
 
 /** Returns `showPageActions(page)`, the action sheet of one saved page. */
 export function usePageActions({ onRename }) {
     const navigation = useNavigation();
     const showChoices = useChoiceSheet();
-    const { confirm } = useDialog();
-    const books = useStoreState('books', (state) => state.books);
-    const [deletePage] = useAction(
-        useStoreState('pages', (state) => state.deletePage),
-        { failureMessage: { title: 'We couldn’t delete this page', message: 'Please try again.' } },
+    const confirmDeletion = useDeletePages();
+    const { readLineArt, readPhoto, readRecipe } = useStoreState('pages');
+    const [openBlankCopy] = useOpenCopy(
+        async ({ id, title, source, libraryItemId, filter }) => ({
+            title,
+            source,
+            libraryItemId,
+            filter,
+            lineArt: await readLineArt(id),
+            photo: await readPhoto(id),
+            recipe: await readRecipe(id),
+        }),
+        COPY_FAILURE,
     );
-
-    async function confirmDeletion(page) {
-        const isConfirmed = await confirm({
-            title: 'Delete this page?',
-            message: `“${page.title}” and its coloring will be gone for good. ${getBookWarning(books, page.id)}`.trim(),
-            confirmLabel: 'Delete page',
-            isDestructive: true,
-        });
-        if (isConfirmed) {
-            await deletePage(page.id);
-        }
-    }
 
     return (page) =>
         showChoices(page.title, [
+            { label: 'Color again', icon: 'palette-outline', onSelect: () => openBlankCopy(page) },
             { label: 'Rename', icon: 'pencil-outline', onSelect: () => onRename(page) },
             {
                 label: 'Edit lines',
@@ -55,6 +56,11 @@ export function usePageActions({ onRename }) {
                 icon: 'export-variant',
                 onSelect: () => navigation.navigate('Share', { pageId: page.id }),
             },
-            { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onSelect: () => confirmDeletion(page) },
+            {
+                label: 'Delete',
+                icon: 'trash-can-outline',
+                isDestructive: true,
+                onSelect: () => confirmDeletion([page]),
+            },
         ]);
 }

@@ -1,12 +1,13 @@
 import { getBookTitle } from './bookTitle';
 
-/** The sentence that warns before deleting the page `pageId`, or '' when no book uses it. */
-export function getBookWarning(books, pageId) {
-    const titles = books.filter(({ itemIds }) => itemIds.includes(pageId)).map(getBookTitle);
+/** The sentence that warns before deleting the pages `pageIds`, or '' when no book uses any. */
+export function getBookWarning(books, pageIds) {
+    const titles = books.filter(({ itemIds }) => pageIds.some((id) => itemIds.includes(id))).map(getBookTitle);
     if (titles.length === 0) {
         return '';
     }
-    return `It will also leave ${titles.length === 1 ? `your book “${titles[0]}”` : `${titles.length} of your books`}.`;
+    const bookNames = titles.length === 1 ? `your book “${titles[0]}”` : `${titles.length} of your books`;
+    return pageIds.length === 1 ? `It will also leave ${bookNames}.` : `This also takes pages out of ${bookNames}.`;
 }
 
 /** Names picked photos by their `number` in the selection, and by `fileName` where the picker gave one. */

@@ -1,0 +1,39 @@
+import { createRandom } from '../../utilities/createRandom';
+import { MIN_CLEARANCE } from './partSizes';
+
+/** Spreads consecutive day numbers over the generator's states. */
+const SEED_MULTIPLIER = 0x9e3779b1;
+
+// `clearance` is the least radius of a region. `petalWidth` and `bandWidth` are the preferred widths of a frieze's cells.
+const LEVELS = {
+    simple: {
+        clearance: 6.5,
+        variantCount: 2,
+        minMotifRadius: 12,
+        minFigureRadius: 50,
+        petalWidth: 170,
+        bandWidth: 54,
+        plainBandWidth: 22,
+        hubRadius: 96,
+        plainShare: 0.3,
+        symmetries: [8, 10, 12],
+    },
+    intricate: {
+        clearance: MIN_CLEARANCE,
+        variantCount: 3,
+        minMotifRadius: 8,
+        minFigureRadius: 42,
+        petalWidth: 100,
+        bandWidth: 32,
+        plainBandWidth: 14,
+        hubRadius: 80,
+        plainShare: 0.5,
+        symmetries: [12, 14, 16],
+    },
+};
+
+/** Returns what every drawing step needs: the theme, the sizes of `level`, and the day's random choices. */
+export function createStyle({ dayNumber, theme }, level) {
+    const getRandom = createRandom(Math.imul(dayNumber, SEED_MULTIPLIER));
+    return { ...LEVELS[level], level, theme, pickItem: (items) => items[Math.floor(getRandom() * items.length)] };
+}
