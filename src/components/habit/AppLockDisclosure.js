@@ -22,7 +22,7 @@ export default function AppLockDisclosure({ hasPermission, onAccept, onDecline }
             <StateView
                 icon="lock-outline"
                 title="Color first, scroll later"
-                message="Keep the apps you choose locked each day until you finish a page."
+                message="Keep the apps you choose locked each day until you finish a page. Calls and alarms still get through."
                 style={styles.introduction}
             />
             <Card style={styles.card}>
