@@ -18,9 +18,9 @@ export function createFakeReminders() {
             return reminders.isPermissionGranted;
         },
 
-        async schedule(time, { skipToday = false } = {}) {
+        async schedule(time, { skipToday = false, endMs } = {}) {
             reminders.calls.push({ name: 'schedule', time, skipToday });
-            reminders.pendingReminders = getUpcomingReminders({ time, skipToday, now: new Date() });
+            reminders.pendingReminders = getUpcomingReminders({ time, skipToday, endMs, now: new Date() });
         },
 
         async cancelToday() {

@@ -90,7 +90,7 @@ function MasterSwitch() {
                     tone="error"
                     message="Your last change isn’t saved yet."
                     actionLabel="Try again"
-                    onAction={() => save().then(syncAppLock)}
+                    onAction={() => Promise.all([save(), syncAppLock()])}
                 />
             )}
         </>

@@ -17,15 +17,15 @@ import { useWindowLayout } from '../styles/useWindowLayout';
 // In a shorter window the text below the artwork scrolls.
 const MIN_ARTWORK_HEIGHT_FRACTION = 0.52;
 
-function getSubtitle(lockStatus, { dayCount, bestDayCount }) {
+function getSubtitle(lockStatus, isBestStreak) {
     if (lockStatus === 'unlocked') {
         return 'Your apps are open until midnight.';
     }
-    return dayCount > 1 && dayCount === bestDayCount ? 'That’s your best streak yet.' : 'It’s saved in My Pages.';
+    return isBestStreak ? 'That’s your best streak yet.' : 'It’s saved in My Pages.';
 }
 
 export default function CelebrationScreen({ navigation, route }) {
-    const { pageId } = route.params;
+    const { pageId, isBestStreak } = route.params;
     const { mediaStore } = useServices();
     const page = useStoreState('pages', ({ pages }) => pages.find(({ id }) => id === pageId));
     const streakSummary = useStreakSummary();
@@ -53,7 +53,7 @@ export default function CelebrationScreen({ navigation, route }) {
                         <AppText role="heading" variant="title" isCentered>
                             Page finished!
                         </AppText>
-                        <AppText isCentered>{getSubtitle(lockStatus, streakSummary)}</AppText>
+                        <AppText isCentered>{getSubtitle(lockStatus, isBestStreak)}</AppText>
                     </View>
                     <StreakCard {...streakSummary} style={styles.limitedWidth} />
                 </ScrollView>

@@ -39,17 +39,6 @@ function scheduleNotification(reminder) {
     });
 }
 
-async function replaceSchedule(time, skipToday) {
-    await createChannel();
-    const pendingIdentifiers = await getPendingIdentifiers();
-    const reminders = getUpcomingReminders({ time, skipToday, now: new Date() });
-    const requiredIdentifiers = reminders.map(getIdentifier);
-    const missingReminders = reminders.filter((reminder) => !pendingIdentifiers.includes(getIdentifier(reminder)));
-
-    await cancelNotifications(pendingIdentifiers.filter((identifier) => !requiredIdentifiers.includes(identifier)));
-    await Promise.all(missingReminders.map(scheduleNotification));
-}
-
 async function cancelToday() {
     const pendingIdentifiers = await getPendingIdentifiers();
     await cancelNotifications(pendingIdentifiers.filter((identifier) => identifier.startsWith(getLocalDate())));
@@ -60,6 +49,21 @@ async function cancelToday() {
 export function createReminders() {
     // Serialized, so that a schedule in progress cannot restore a reminder that a later call cancels.
     const enqueue = createTaskQueue();
+    // Android's force stop ends the process and removes its alarms, but expo-notifications still lists them.
+    let hasScheduledInProcess = false;
+
+    async function replaceSchedule(time, { skipToday, endMs }) {
+        await createChannel();
+        const pendingIdentifiers = await getPendingIdentifiers();
+        const reminders = getUpcomingReminders({ time, skipToday, endMs, now: new Date() });
+        const requiredIdentifiers = reminders.map(getIdentifier);
+        const needsAlarm = (reminder) =>
+            !hasScheduledInProcess || !pendingIdentifiers.includes(getIdentifier(reminder));
+
+        await cancelNotifications(pendingIdentifiers.filter((identifier) => !requiredIdentifiers.includes(identifier)));
+        await Promise.all(reminders.filter(needsAlarm).map(scheduleNotification));
+        hasScheduledInProcess = true;
+    }
 
     return {
         hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
@@ -71,8 +75,8 @@ export function createReminders() {
             return (await Notifications.requestPermissionsAsync()).granted;
         },
 
-        /** Replaces the pending reminders with one a day at `time` ('HH:mm'). Idempotent. */
-        schedule: (time, { skipToday = false } = {}) => enqueue(() => replaceSchedule(time, skipToday)),
+        /** Replaces the pending reminders with one a day at `time` ('HH:mm'), until `options.endMs`. Idempotent. */
+        schedule: (time, options = {}) => enqueue(() => replaceSchedule(time, options)),
 
         cancelToday: () => enqueue(cancelToday),
 

@@ -10,16 +10,25 @@ const schema = z.object({
     hasConsented: z.boolean(),
     // True from a revocation that turned the lock off until the banner is dismissed or the lock is turned on.
     wasRevoked: z.boolean(),
+    // Stored, because Android can end the app while the user is in the system settings.
+    isAwaitingPermission: z.boolean(),
 });
-const defaults = { enabled: false, lockedPackages: [], unlockedDate: null, hasConsented: false, wasRevoked: false };
+const migrations = [(settings) => ({ ...settings, isAwaitingPermission: false })];
+const defaults = {
+    enabled: false,
+    lockedPackages: [],
+    unlockedDate: null,
+    hasConsented: false,
+    wasRevoked: false,
+    isAwaitingPermission: false,
+};
 
 export function createAppLockStore({ services, uid }) {
     const { appLock, crashReporter } = services;
 
     return createStore((set, get) => ({
-        ...createPersistedSlice({ services, key: getUserKey(uid, 'appLock'), schema, defaults }, set, get),
+        ...createPersistedSlice({ services, key: getUserKey(uid, 'appLock'), schema, migrations, defaults }, set, get),
         hasPermission: false,
-        isAwaitingPermission: false,
         hasSyncFailed: false,
 
         /** Turns the lock on when the requested permission has been granted, and off when it has been revoked. */
@@ -27,8 +36,7 @@ export function createAppLockStore({ services, uid }) {
             const hasPermission = appLock.isSupported && (await appLock.hasPermission());
             set({ hasPermission });
             if (hasPermission && get().isAwaitingPermission) {
-                set({ isAwaitingPermission: false });
-                await get().setEnabled(true);
+                await get().save({ enabled: true, wasRevoked: false, isAwaitingPermission: false });
             } else if (!hasPermission && get().enabled) {
                 await get().save({ enabled: false, wasRevoked: true });
             }
@@ -36,11 +44,10 @@ export function createAppLockStore({ services, uid }) {
 
         /** Records consent to the disclosure, then opens the system settings unless the permission is granted. */
         async acceptDisclosure() {
-            await get().save({ hasConsented: true });
+            await get().save({ hasConsented: true, isAwaitingPermission: true });
             if (!get().hasPermission) {
                 await appLock.openPermissionSettings();
             }
-            set({ isAwaitingPermission: true });
             await get().refreshPermission();
         },
 
@@ -57,14 +64,13 @@ export function createAppLockStore({ services, uid }) {
 
         unlockApps: (today) => get().save({ unlockedDate: today }),
 
-        /** Copies this state to the native module, unless it is only the defaults of a failed read. Never rejects. */
-        async syncConfig({ premiumEndMs, draftPageId }) {
-            if (!appLock.isSupported || get().hasLoadFailed) {
+        /** Sends `config` to the native module. Never rejects. */
+        async syncConfig(config) {
+            if (!appLock.isSupported) {
                 return;
             }
-            const { enabled, lockedPackages, unlockedDate } = get();
             try {
-                await appLock.setConfig({ enabled, lockedPackages, unlockedDate, premiumEndMs, draftPageId });
+                await appLock.setConfig(config);
                 set({ hasSyncFailed: false });
             } catch (error) {
                 crashReporter.reportError(error);

@@ -29,14 +29,10 @@ export function createReminderStore({ services, uid }) {
 
         setTime: (time) => get().save({ time }),
 
-        /** Makes the pending notifications match this state, once it is known. Never rejects. */
-        async syncSchedule({ skipToday }) {
-            const { enabled, time, hasPermission, hasLoadFailed } = get();
-            if (hasPermission === null || hasLoadFailed) {
-                return;
-            }
+        /** Schedules the notifications if `isActive`, and otherwise cancels them. Never rejects. */
+        async syncSchedule({ isActive, time, skipToday, endMs }) {
             try {
-                await (enabled && hasPermission ? reminders.schedule(time, { skipToday }) : reminders.cancelAll());
+                await (isActive ? reminders.schedule(time, { skipToday, endMs }) : reminders.cancelAll());
                 set({ hasSyncFailed: false });
             } catch (error) {
                 crashReporter.reportError(error);

@@ -59,6 +59,18 @@ describe('consent', () => {
         expect(await screen.findByRole('switch', { name: 'App lock' })).toBeChecked();
     });
 
+    test('a restart while the permission is being granted turns the lock on', async () => {
+        const services = await openSetup();
+        jest.spyOn(services.appLock, 'openPermissionSettings').mockResolvedValue();
+        await pressControl('Agree and open settings');
+        screen.unmount();
+        services.appLock.grantPermission();
+
+        await renderApp(services);
+
+        await waitFor(() => expect(services.appLock.config.enabled).toBe(true));
+    });
+
     test('returning without the permission leaves the lock off', async () => {
         const services = await openSetup();
         jest.spyOn(services.appLock, 'openPermissionSettings').mockResolvedValue();

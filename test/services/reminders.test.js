@@ -57,6 +57,14 @@ describe.each([
         expect(getTriggers()[0]).toEqual(new Date('2027-03-11T19:00'));
     });
 
+    test('schedule stops at endMs', async () => {
+        const { reminders, getTriggers } = createSubject();
+
+        await reminders.schedule('19:00', { endMs: Date.parse('2027-03-11T12:00') });
+
+        expect(getTriggers()).toEqual([new Date('2027-03-10T19:00')]);
+    });
+
     test('cancelToday leaves tomorrow as the next reminder', async () => {
         const { reminders, getTriggers } = createSubject();
         await reminders.schedule('19:00');
@@ -86,6 +94,15 @@ test('a refill on the next day schedules only the missing date', async () => {
     expect(Notifications.scheduleNotificationAsync.mock.calls.map(([request]) => request.trigger)).toEqual([
         { type: 'date', date: new Date('2027-05-09T19:00'), channelId: 'daily-reminder' },
     ]);
+});
+
+test('a new process schedules every listed reminder again, as a force stop requires', async () => {
+    await createReminders().schedule('19:00');
+    Notifications.scheduleNotificationAsync.mockClear();
+
+    await createReminders().schedule('19:00');
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(60);
 });
 
 test('a refill after a time zone change moves every reminder to the new local time', async () => {

@@ -7,6 +7,7 @@ import ListRow from '../ListRow';
 import Toggle from '../Toggle';
 
 export default function ReminderRows({
+    hasPremium,
     isEnabled,
     time,
     timeLabel,
@@ -18,11 +19,14 @@ export default function ReminderRows({
     onOpenSettings,
     onRetry,
 }) {
+    const rowProps = { icon: 'bell-outline', title: 'Daily reminder' };
+    if (!hasPremium) {
+        return <ListRow {...rowProps} subtitle="Needs Premium" />;
+    }
     return (
         <>
             <ListRow
-                icon="bell-outline"
-                title="Daily reminder"
+                {...rowProps}
                 subtitle="Skipped once you’ve colored"
                 trailing={<Toggle label="Daily reminder" value={isEnabled} onChange={onChangeEnabled} />}
             />

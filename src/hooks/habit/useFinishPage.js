@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { willExceedBestStreak } from '../../utilities/habit/streak';
 import { getLocalDate } from '../../utilities/localDate';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
@@ -12,6 +13,7 @@ export function useFinishPage() {
     return async function finishPage(pageId) {
         const today = getLocalDate();
         await pages.getState().markFinished(pageId);
+        const isBestStreak = willExceedBestStreak(streak.getState(), today);
         await streak.getState().recordColoredDay(today);
         await appLock.getState().unlockApps(today);
         // Not awaited: a slow notification service must not delay the celebration.
@@ -19,7 +21,7 @@ export function useFinishPage() {
         haptics.playSuccess();
         // `replace` acts on the top route, which is not Canvas if the user has gone back in the meantime.
         if (navigation.isFocused()) {
-            navigation.dispatch(StackActions.replace('Celebration', { pageId }));
+            navigation.dispatch(StackActions.replace('Celebration', { pageId, isBestStreak }));
         }
     };
 }

@@ -1,8 +1,7 @@
-import { useCallback, useEffect } from 'react';
-import { useLifecycle } from '../useLifecycle';
+import { useCallback } from 'react';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
-import { useStoreState } from '../useStoreState';
+import { useSyncEffect } from '../useSyncEffect';
 import { useSyncAppLock } from './useSyncAppLock';
 import { useSyncReminders } from './useSyncReminders';
 
@@ -10,34 +9,13 @@ import { useSyncReminders } from './useSyncReminders';
 export function useHabitSync() {
     const { crashReporter } = useServices();
     const { appLock, reminder } = useStores();
-    const { enabled: isReminderEnabled, time, hasPermission } = useStoreState('reminder');
-    const { enabled: isLockEnabled, lockedPackages, unlockedDate } = useStoreState('appLock');
-    const syncReminders = useSyncReminders();
-    const syncAppLock = useSyncAppLock();
 
     const refreshPermissions = useCallback(() => {
         reminder.getState().refreshPermission().catch(crashReporter.reportError);
         appLock.getState().refreshPermission().catch(crashReporter.reportError);
     }, [appLock, crashReporter, reminder]);
 
-    useEffect(() => {
-        refreshPermissions();
-    }, [refreshPermissions]);
-
-    useEffect(() => {
-        syncReminders();
-    }, [syncReminders, isReminderEnabled, time, hasPermission]);
-
-    useEffect(() => {
-        syncAppLock();
-    }, [syncAppLock, isLockEnabled, lockedPackages, unlockedDate]);
-
-    // Refills the reminders and retries a failed sync.
-    useLifecycle((isForeground) => {
-        if (isForeground) {
-            refreshPermissions();
-            syncReminders();
-            syncAppLock();
-        }
-    });
+    useSyncEffect(refreshPermissions);
+    useSyncEffect(useSyncReminders());
+    useSyncEffect(useSyncAppLock());
 }

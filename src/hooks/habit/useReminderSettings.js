@@ -7,6 +7,7 @@ import { useSyncReminders } from './useSyncReminders';
 export function useReminderSettings() {
     const { device, timePicker } = useServices();
     const reminder = useStoreState('reminder');
+    const hasPremium = useStoreState('entitlement', (state) => state.hasPremium);
     const syncReminders = useSyncReminders();
     const [changeEnabled] = useAction(reminder.setEnabled, {
         failureMessage: {
@@ -16,6 +17,7 @@ export function useReminderSettings() {
     });
 
     return {
+        hasPremium,
         isEnabled: reminder.enabled,
         time: reminder.time,
         timeLabel: timePicker.formatTime(reminder.time),
@@ -25,6 +27,6 @@ export function useReminderSettings() {
         onChangeEnabled: changeEnabled,
         onChangeTime: reminder.setTime,
         onOpenSettings: () => device.openSettings(),
-        onRetry: () => reminder.save().then(syncReminders),
+        onRetry: () => Promise.all([reminder.save(), syncReminders()]),
     };
 }

@@ -3,19 +3,18 @@ import { getPremiumEndMs } from '../../utilities/account/entitlement';
 import { getLatestDraftId } from '../../utilities/habit/appLock';
 import { useStoreState } from '../useStoreState';
 
-/** Returns a function that sends the lock configuration to the native module. It never rejects. */
+/** Returns a function that configures the native lock. It never rejects, and does nothing while an input is unknown. */
 export function useSyncAppLock() {
-    const syncConfig = useStoreState('appLock', (state) => state.syncConfig);
+    const { enabled, lockedPackages, unlockedDate, hasLoadFailed, syncConfig } = useStoreState('appLock');
+    const { entitlement, hasPremium } = useStoreState('entitlement');
     const draftPageId = useStoreState('pages', ({ pages }) => getLatestDraftId(pages));
+    const isKnown = !hasLoadFailed && entitlement !== null;
     // Unlocking needs Canvas and Canvas needs premium, so the lock must end when premium does.
-    const premiumEndMs = useStoreState('entitlement', ({ entitlement, hasPremium }) =>
-        hasPremium ? getPremiumEndMs(entitlement) : 0,
-    );
-    const isPremiumUnknown = useStoreState('entitlement', (state) => state.hasLoadFailed && !state.entitlement);
+    const premiumEndMs = hasPremium ? getPremiumEndMs(entitlement) : 0;
 
     return useCallback(async () => {
-        if (!isPremiumUnknown) {
-            await syncConfig({ premiumEndMs, draftPageId });
+        if (isKnown) {
+            await syncConfig({ enabled, lockedPackages, unlockedDate, premiumEndMs, draftPageId });
         }
-    }, [syncConfig, isPremiumUnknown, premiumEndMs, draftPageId]);
+    }, [syncConfig, isKnown, enabled, lockedPackages, unlockedDate, premiumEndMs, draftPageId]);
 }

@@ -14,13 +14,15 @@ const MESSAGES = [
     { title: 'Something bright for Saturday', body: 'There’s a page waiting if you feel like it.' },
 ];
 
-/** Returns the reminders after `now`, one per local date at `time` ('HH:mm'). */
-export function getUpcomingReminders({ time, skipToday, now }) {
+/** Returns the reminders between `now` and the epoch time `endMs`, one per local date at `time` ('HH:mm'). */
+export function getUpcomingReminders({ time, skipToday, now, endMs = Infinity }) {
     const today = getLocalDate(now);
     const reminders = Array.from({ length: SCHEDULED_DAY_COUNT }, (_, dayIndex) => {
         const date = addDays(today, dayIndex);
         const triggerAt = getInstant(date, time);
         return { date, triggerAt, message: MESSAGES[triggerAt.getDay()] };
     });
-    return reminders.filter(({ date, triggerAt }) => triggerAt > now && !(skipToday && date === today));
+    return reminders.filter(
+        ({ date, triggerAt }) => triggerAt > now && triggerAt.getTime() < endMs && !(skipToday && date === today),
+    );
 }

@@ -16,12 +16,16 @@ export const streakRecordType = { schema: streakSchema };
 
 export const EMPTY_STREAK = { current: 0, best: 0, lastColoredDate: null, recentDates: [] };
 
-/** Westward travel can move `today` before lastColoredDate. That day counts as colored. */
-export function hasColoredToday({ lastColoredDate }, today) {
-    return lastColoredDate !== null && lastColoredDate >= today;
+/** Westward travel can put a colored date one day after `today`. A later one came from a wrong clock. */
+function isFromWrongClock(date, today) {
+    return date > addDays(today, 1);
 }
 
-/** Returns 0 once a whole calendar day has passed without a finished page. */
+export function hasColoredToday({ lastColoredDate }, today) {
+    return lastColoredDate !== null && lastColoredDate >= today && !isFromWrongClock(lastColoredDate, today);
+}
+
+/** Returns 0 once a whole calendar day has passed without a finished page. A wrong clock's date counts as yesterday. */
 export function getStreakDayCount({ current, lastColoredDate }, today) {
     return lastColoredDate !== null && lastColoredDate >= addDays(today, -1) ? current : 0;
 }
@@ -36,15 +40,21 @@ export function updateStreak(streak, today) {
         current,
         best: Math.max(streak.best, current),
         lastColoredDate: today,
-        recentDates: [...streak.recentDates, today].slice(-DAYS_PER_WEEK),
+        recentDates: [...streak.recentDates.filter((date) => date < today), today].slice(-DAYS_PER_WEEK),
     };
+}
+
+/** Returns whether a page finished on `today` exceeds an earlier best. A tie does not. */
+export function willExceedBestStreak(streak, today) {
+    return streak.best > 0 && updateStreak(streak, today).best > streak.best;
 }
 
 /** Combines the streaks of two devices. The days of the later one continue the earlier one when they follow it. */
 export function mergeStreaks(first, second) {
     const isFirstEarlier = (first.lastColoredDate ?? '') < (second.lastColoredDate ?? '');
     const [earlier, later] = isFirstEarlier ? [first, second] : [second, first];
-    const current = Math.max(later.current, later.recentDates.reduce(updateStreak, earlier).current);
+    const followingDates = later.recentDates.filter((date) => date > (earlier.lastColoredDate ?? ''));
+    const current = Math.max(later.current, followingDates.reduce(updateStreak, earlier).current);
     return {
         current,
         best: Math.max(first.best, second.best, current),
@@ -62,7 +72,7 @@ export function getWeekDays({ recentDates }, today) {
         return {
             date,
             name: dayjs(date).format('dddd'),
-            isColored: recentDates.includes(date),
+            isColored: recentDates.includes(date) && !isFromWrongClock(date, today),
             isToday: date === today,
         };
     });

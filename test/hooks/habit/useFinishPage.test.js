@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { createFakeServices } from '../../fakes/fakeServices';
-import { finishPage, seedAppLock, setClock } from '../../support/habitSteps';
+import { finishPage, seedAppLock, seedStreak, setClock } from '../../support/habitSteps';
 import { pressControl, renderApp, TEST_UID } from '../../support/renderApp';
 import { loadStoredPages, seedPage } from '../../support/seedPage';
 
@@ -12,6 +12,14 @@ async function renderWithLockAndDraft() {
     await seedPage(services, { title: 'Square', color: '#FF0000' });
     await seedAppLock(services, ['com.example.clips']);
     return renderApp(services);
+}
+
+async function finishPageWithStreak(streak) {
+    const services = createFakeServices();
+    await seedPage(services, { title: 'Square', color: '#FF0000' });
+    await seedStreak(services, streak);
+    await renderApp(services);
+    await finishPage('Square');
 }
 
 function rejectWrites({ storage }, keyPattern) {
@@ -62,6 +70,33 @@ test('records no streak when the page cannot be marked finished', async () => {
 
     await waitFor(() => expect(services.crashReporter.reportError).toHaveBeenCalledWith(new Error('Disk full')));
     expect(await services.storage.getItem(STREAK_KEY)).toBeNull();
+});
+
+test.each([
+    ['exceeds', 3, 'That’s your best streak yet.'],
+    ['ties', 4, 'It’s saved in My Pages.'],
+])('a 4-day streak that %s a best of %i shows "%s"', async (description, best, expectedText) => {
+    await finishPageWithStreak({ current: 3, best, lastColoredDate: '2027-03-09' });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('continues a streak whose last page was finished with the clock a month ahead', async () => {
+    await finishPageWithStreak({ current: 3, lastColoredDate: '2027-04-10' });
+
+    expect(screen.getByText('4-day streak')).toBeOnTheScreen();
+});
+
+test('an untouched finished page cannot be finished again on the next day', async () => {
+    await renderWithLockAndDraft();
+    await finishPage('Square');
+    await pressControl('Done');
+    setClock('2027-03-11T12:00');
+
+    await pressControl(/^Square/);
+    await screen.findByRole('button', { name: 'Undo' });
+
+    expect(screen.queryByRole('button', { name: 'Mark finished' })).toBeNull();
 });
 
 test('plays the success haptic', async () => {

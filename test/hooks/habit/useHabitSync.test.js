@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { NO_ENTITLEMENT } from '../../fakes/fakeApi';
+import { NO_ENTITLEMENT, PREMIUM_ENTITLEMENT } from '../../fakes/fakeApi';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { deleteAccount, signOut, returnToForeground } from '../../support/accountSteps';
-import { seedAppLock, seedReminder, setClock } from '../../support/habitSteps';
+import { seedAppLock, seedReminder, seedStreak, setClock } from '../../support/habitSteps';
 import { renderApp } from '../../support/renderApp';
 import { seedPage } from '../../support/seedPage';
 
@@ -48,6 +48,34 @@ test('ends the lock when the subscription lapses', async () => {
     await returnToForeground(services);
 
     await waitFor(() => expect(services.appLock.config.premiumEndMs).toBe(0));
+});
+
+test('cancels the reminders when the subscription lapses', async () => {
+    const services = await renderWithReminderAndLock();
+    services.api.entitlement.getEntitlement.mockResolvedValue(NO_ENTITLEMENT);
+
+    await returnToForeground(services);
+
+    await waitFor(() => expect(services.reminders.pendingReminders).toEqual([]));
+});
+
+test('schedules no reminder after the end of a cancelled subscription', async () => {
+    const services = await renderWithReminderAndLock();
+    const expiresAt = new Date('2027-03-30T12:00').toISOString();
+    services.api.entitlement.getEntitlement.mockResolvedValue({ ...PREMIUM_ENTITLEMENT, expiresAt, willRenew: false });
+
+    await returnToForeground(services);
+
+    await waitFor(() => expect(services.reminders.pendingReminders.at(-1).date).toBe('2027-03-29'));
+});
+
+test('reminds today after a page was finished with the clock a month ahead', async () => {
+    const services = createFakeServices();
+    await seedStreak(services, { current: 1, lastColoredDate: '2027-04-10' });
+
+    await renderWithReminderAndLock(services);
+
+    expect(services.reminders.pendingReminders[0].date).toBe('2027-03-10');
 });
 
 test('keeps the reminders and the lock when the app unmounts', async () => {

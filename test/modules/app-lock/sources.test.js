@@ -2,9 +2,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createAppLock } from '../../../src/services/appLock';
-import { createAppLockStore } from '../../../src/stores/appLockStore';
 import { colors } from '../../../src/styles/theme';
-import { createFakeServices } from '../../fakes/fakeServices';
+import { renderApp } from '../../support/renderApp';
 
 const SOURCE_DIRECTORY = 'modules/app-lock/android/src/main';
 const SOURCE_PATHS = readdirSync(SOURCE_DIRECTORY, { recursive: true });
@@ -68,12 +67,17 @@ test('the native module defines each function of the JavaScript service', () => 
     expect(nativeNames.sort()).toEqual(Object.keys(serviceFunctions).sort());
 });
 
-test('the native record declares each field that the store sends', async () => {
-    const services = createFakeServices();
-    const { syncConfig } = createAppLockStore({ services, uid: 'ada' }).getState();
-
-    await syncConfig({ premiumEndMs: 0, draftPageId: null });
+test('the native record declares each field that the app sends', async () => {
+    const services = await renderApp();
 
     const nativeNames = findMatches('AppLockModule.kt', /@Field var (\w+)/g).flat();
     expect(nativeNames.sort()).toEqual(Object.keys(services.appLock.config).sort());
+});
+
+test('the manifest declares a query for each intent action that InstalledApps looks up', () => {
+    const declaredActions = findMatches('AndroidManifest.xml', /<action android:name="[\w.]+\.(\w+)"/g).flat();
+
+    const queriedActions = findMatches('InstalledApps.kt', /\.ACTION_(\w+)/g).flat();
+
+    expect(declaredActions).toEqual(expect.arrayContaining(queriedActions));
 });

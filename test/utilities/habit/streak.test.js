@@ -63,6 +63,15 @@ describe('updateStreak', () => {
         expect(finishAt(streak, '2027-03-09T20:00-10:00', 'Pacific/Honolulu')).toEqual(streak);
     });
 
+    test('counts a lastColoredDate two days ahead as yesterday, and removes it', () => {
+        expect(updateStreak(STREAK, '2027-03-07')).toEqual({
+            current: 4,
+            best: 5,
+            lastColoredDate: '2027-03-07',
+            recentDates: ['2027-03-07'],
+        });
+    });
+
     test('increments when eastward travel reaches the next date early', () => {
         const streak = finishAt(EMPTY_STREAK, '2027-03-10T06:00-08:00', 'America/Los_Angeles');
 
@@ -100,6 +109,12 @@ describe('getWeekDays', () => {
         expect(getWeekDays(EMPTY_STREAK, today)[0]).toMatchObject({ date: '2027-03-08', name: 'Monday' });
     });
 
+    test('does not mark a date from a wrong clock', () => {
+        const weekDays = getWeekDays(finishOnDates(['2027-03-12']), '2027-03-10');
+
+        expect(weekDays.filter(({ isColored }) => isColored)).toEqual([]);
+    });
+
     test('marks colored days on both sides of a missed day', () => {
         const streak = finishOnDates(['2027-03-08', '2027-03-10']);
 
@@ -122,6 +137,12 @@ describe('mergeStreaks', () => {
         const newStreak = updateStreak(EMPTY_STREAK, '2027-03-15');
 
         expect(mergeStreaks(newStreak, oldStreak)).toMatchObject({ current: 1, best: 30 });
+    });
+
+    test('changes nothing when a streak is merged with itself', () => {
+        const streak = finishOnDates(['2027-03-10', '2027-03-11', '2027-03-12', '2027-03-13']);
+
+        expect(mergeStreaks(streak, streak)).toEqual(streak);
     });
 
     test('counts no day twice when it is repeated', () => {
