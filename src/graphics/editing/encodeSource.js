@@ -21,7 +21,8 @@ function encodeFramedImage(skia, image, framing) {
     return bytes;
 }
 
-async function encodePhoto(skia, photo, framing) {
+/** Resolves to the JPEG bytes of what `framing` shows of `photo`. */
+export async function encodePhoto(skia, photo, framing) {
     if (!isCropped(framing)) {
         return encodeFramedImage(skia, photo.image, framing);
     }
