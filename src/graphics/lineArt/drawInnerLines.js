@@ -16,7 +16,7 @@ import { isInMask, toPictureUnits, toWorkingPixels } from './workingPixels';
 /** The extra clearance of the silhouette and of features, whose edges in the photo lie a little beside them. */
 const FIXED_LINE_MARGIN = 2.5;
 /** Lines in fur are fitted this much more loosely, since their small bends are single hairs. */
-const FUR_LOOSENESS = 1.7;
+const FUR_LOOSENESS = 1.5;
 
 /** Returns a layout in working pixels that holds `fixedStrokes` and the picture's edge, and excludes `clearContours`. */
 function createPageLayout(results, { fixedStrokes, clearContours }) {
@@ -41,8 +41,12 @@ function createPageLayout(results, { fixedStrokes, clearContours }) {
     return layout;
 }
 
-function getWidth({ line, isOutline }, { outline, detail }) {
-    return isOutline ? outline : clamp(detail * (0.65 + 0.2 * getMeanSalience(line)), 0.9 * detail, outline);
+/** On a page without a silhouette, the outlines take some of its weight. */
+function getWidth({ line, isOutline }, { silhouette, outline, detail }, hasSilhouette) {
+    if (isOutline) {
+        return hasSilhouette ? outline : (outline + silhouette) / 2;
+    }
+    return clamp(detail * (0.65 + 0.2 * getMeanSalience(line)), 0.9 * detail, outline);
 }
 
 /**
@@ -55,19 +59,23 @@ export function drawInnerLines(results, fixedInk, style) {
     const lineStyle = { ...style, looseness: coat ? FUR_LOOSENESS : 1 };
     const layout = createPageLayout(results, fixedInk);
     const headStrokes = placeHeadLines(layout, results);
-    const majorStrokes = placeMajorLines(
+    const { strokes: majorStrokes, minorCandidates } = placeMajorLines(
         layout,
         { candidates, outlines: selectOutlines(results, style), size },
         lineStyle,
     );
-    const minorStrokes = placeMinorLines(layout, candidates, lineStyle);
+    const minorStrokes = placeMinorLines(layout, minorCandidates, lineStyle);
     const strands = [
         ...placeHair(layout, results, spacingFactor),
         ...(coat || results.eyeSpots.length > 0 ? placeFur(layout, results, spacingFactor) : []),
     ];
 
     const strokeInks = [...headStrokes, ...majorStrokes, ...minorStrokes].map((stroke) =>
-        inkLine(toPictureUnits(stroke.line, size), Math.round(getWidth(stroke, widths)), stroke.isJoined),
+        inkLine(
+            toPictureUnits(stroke.line, size),
+            Math.round(getWidth(stroke, widths, results.silhouette !== null)),
+            stroke.isJoined,
+        ),
     );
     const strandFills = strands.map((line) => [taperStroke(toPictureUnits(line, size), widths.detail)]);
     return mergeInk([...strokeInks, { strokes: [], fills: strandFills }]);

@@ -6,7 +6,7 @@ import { getPixelLength, isInMask } from './workingPixels';
 /** Lengths are in pixels of the plane map. */
 const RAY_LENGTH = 15;
 /** In bytes of lightness. A spot is this much darker than its rim in most directions. */
-const MIN_DEPTH = 85;
+const MIN_DEPTH = 80;
 const MAX_LIGHTNESS = 70;
 const RAYS = createEllipse({ x: 0, y: 0 }, 1, 1, 12);
 
@@ -42,6 +42,11 @@ function listSpots(results) {
     const isLighterToward = (offset, step) =>
         Math.max(data[offset + 5 * step], data[offset + 9 * step], data[offset + 13 * step]) >
         data[offset] + MIN_DEPTH / 2;
+    // The far eye of a turned head lies on the silhouette.
+    const touchesSubject = (x, y) =>
+        [-3, 3]
+            .map((offset) => ({ x: (x + offset) * scale, y: y * scale }))
+            .some((point) => isInMask(results, point) && results.isOnSubject(point));
     const spots = [];
     for (let y = RAY_LENGTH; y < Math.min(0.6 * height, height - RAY_LENGTH); y += 1) {
         for (let x = RAY_LENGTH, offset = 4 * (y * width + x); x < width - RAY_LENGTH; x += 1, offset += 4) {
@@ -52,18 +57,21 @@ function listSpots(results) {
                 lightness <= data[offset + 4] &&
                 lightness < data[offset - 4 * width] &&
                 lightness <= data[offset + 4 * width];
-            if (
-                isMinimum &&
-                steps.every((step) => isLighterToward(offset, step)) &&
-                isInMask(results, { x: x * scale, y: y * scale })
-            ) {
-                spots.push(measureSpot(results.planeMap, x, y));
+            if (isMinimum && steps.every((step) => isLighterToward(offset, step)) && touchesSubject(x, y)) {
+                // The darkest pixel can lie anywhere in a spot, so it is measured again from its center.
+                const center = measureSpot(results.planeMap, x, y);
+                spots.push(
+                    center.roundness > 0.7
+                        ? center
+                        : measureSpot(results.planeMap, Math.floor(center.x), Math.floor(center.y)),
+                );
             }
         }
     }
     return spots
         .filter(({ depth, radius, roundness }) => depth > MIN_DEPTH && radius > 2 && roundness > 0.35)
-        .sort((first, second) => second.depth * Math.sqrt(second.radius) - first.depth * Math.sqrt(first.radius));
+        .sort((first, second) => second.depth * Math.sqrt(second.radius) - first.depth * Math.sqrt(first.radius))
+        .filter((spot, index, all) => all.findIndex((other) => getDistance(other, spot) < 2 * other.radius) === index);
 }
 
 function isPair([first, second]) {
@@ -73,24 +81,28 @@ function isPair([first, second]) {
     return (
         isLevel &&
         distance > 4 * radius &&
-        distance < 18 * radius &&
+        distance < 22 * radius &&
         Math.abs(first.radius - second.radius) < radius / 2
     );
 }
 
 /**
- * Returns the eyes of a subject without a known face, as `{ x, y, radius }` in picture units: a level pair on a soft
- * subject, or else one very round spot.
+ * Returns the eyes of a subject without a known face, as `{ x, y, radius }` in picture units: a level pair, or else
+ * one round spot.
  */
 export function findEyeSpots(results) {
     const { picture, coat, planeMap } = results;
-    if (picture.faces.length > 0 || picture.pets.length > 0 || picture.hasBackground) {
+    if (picture.faces.length > 0 || picture.pets.length > 0) {
         return [];
     }
     const spots = listSpots(results);
-    const pair =
-        coat && spots.flatMap((first, index) => spots.slice(0, index).map((second) => [first, second])).find(isPair);
-    const eyes = pair || spots.slice(0, 1).filter(({ roundness }) => roundness > 0.7);
+    const isRound = ({ roundness }) => roundness > 0.7;
+    // Fur hides part of an eye, whereas on a hard object only the two plainest spots can be eyes.
+    const pairable = coat ? spots : spots.slice(0, 2).filter(isRound);
+    const pair = pairable
+        .flatMap((first, index) => pairable.slice(0, index).map((second) => [first, second]))
+        .find(isPair);
+    const eyes = pair ?? spots.slice(0, picture.hasBackground ? 0 : 1).filter(isRound);
     const scale = getPixelLength(planeMap);
     const radius = Math.max(...eyes.map((eye) => eye.radius)) * scale;
     return eyes.map(({ x, y }) => ({ x: x * scale, y: y * scale, radius }));

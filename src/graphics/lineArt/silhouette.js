@@ -1,24 +1,52 @@
-import { resampleCurve } from '../drawing/curves';
+import { getLength, resampleCurve, simplifyCurve, smoothCurve } from '../drawing/curves';
 import { fitSilhouette } from './faces';
 import { frayLine } from './fur/frayLine';
-import { POINT_SPACING } from './lines/line';
-import { toPictureUnits, toWorkingPixels } from './workingPixels';
+import { fitLine } from './layout/fitLine';
+import { findRuns, POINT_SPACING } from './lines/line';
+import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
 
-/** Returns the picture's silhouette, moved onto the jaws and ears of its portraits and frayed where it has long fur. */
+/** A mask's edge is fitted like a line of this salience. */
+const SALIENCE = 1.7;
+/** A shorter stroke, in picture units, only cuts a corner of the picture. */
+const MIN_STROKE_LENGTH = 70;
+
+/** Fits each stretch of a closed `line` that is not on the picture's edge. */
+function fitContour(line, size) {
+    const startIndex = line.findIndex((point) => isOnEdge(point, size));
+    if (startIndex < 0) {
+        return fitLine([...line, line[0]]).slice(1);
+    }
+    const points = [...line.slice(startIndex), ...line.slice(0, startIndex)];
+    findRuns(points, (point) => !isOnEdge(point, size))
+        .reverse()
+        .forEach(({ start, end }) => points.splice(start, end - start, ...fitLine(points.slice(start, end))));
+    return points;
+}
+
+function roundCorners(line, size) {
+    return smoothCurve(line, 1.6, true).map((point, index) => (isOnEdge(line[index], size) ? line[index] : point));
+}
+
+/** Returns the picture's silhouette with steady curves, frayed where it has fur, and moved onto the jaws of faces. */
 export function finishSilhouette(results) {
     const { picture, portraits, coat, size } = results;
-    if (!picture.silhouette || !coat || coat === 'short') {
-        return picture.silhouette && fitSilhouette(picture.silhouette, portraits);
-    }
-    // Scaling there and back must not move a point off the picture's edge, and no lock may cross it.
-    const snap = (value, limit) => (value < 0.5 ? 0 : value > limit - 0.5 ? limit : value);
-    return picture.silhouette.map((contour) => {
-        const line = resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true);
-        return toPictureUnits(frayLine(line, results), size).map(({ x, y }) => ({
-            x: snap(x, picture.width),
-            y: snap(y, picture.height),
-        }));
+    // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
+    const snap = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
+    const contours = picture.silhouette?.map((contour) => {
+        const points = resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true);
+        const fitted = fitContour(
+            points.map(({ x, y }) => ({ x, y, salience: SALIENCE })),
+            size,
+        );
+        // Only hard objects have sharp corners.
+        const line = coat || picture.faces.length > 0 ? roundCorners(fitted, size) : fitted;
+        const finishedPoints = toPictureUnits(
+            coat === 'long' || coat === 'plush' ? frayLine(line, results) : line,
+            size,
+        );
+        return finishedPoints.map(({ x, y }) => ({ x: snap(x, picture.width), y: snap(y, picture.height) }));
     });
+    return contours ? fitSilhouette(contours, portraits).map((contour) => simplifyCurve(contour, 0.2)) : null;
 }
 
 /** Splits a contour at the stretches that run along the picture's edge, where the page's frame closes it instead. */
@@ -37,7 +65,7 @@ function splitAtEdges(contour, { width, height }) {
         }
         runs[runs.length - 1].push(point);
     });
-    return runs.filter((run) => run.length > 1).map((run) => ({ points: run, isClosed: false }));
+    return runs.filter((run) => getLength(run) > MIN_STROKE_LENGTH).map((run) => ({ points: run, isClosed: false }));
 }
 
 /** Returns the ink of the `silhouette` of a picture of `size`. */

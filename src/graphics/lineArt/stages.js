@@ -18,6 +18,7 @@ import { renderMask } from './pixels/renderMask';
 import { resizePhoto } from './pixels/resizePhoto';
 import { finishSilhouette } from './silhouette';
 import { measureDrawing } from './tracing';
+import { createSubjectTest } from './workingPixels';
 
 // A stage takes the results of all earlier stages and a renderer, and returns its own results by name. A result whose
 // name ends in `Map` is a pixel map, `{ width, height, data }`; the file that makes it names its channels.
@@ -37,6 +38,7 @@ const PHOTO_STAGES = [
     ...FIRST_STAGES,
     ({ picture }, renderer) => ({ portraits: measureFaces(picture, renderer) }),
     ({ picture }, renderer) => ({ pets: measurePets(picture, renderer) }),
+    (results) => ({ isOnSubject: createSubjectTest(results) }),
     (results) => ({ petHeads: locatePetHeads(results) }),
     (results, renderer) => ({ mask: renderMask(renderer, results) }),
     ({ photo, mask }, renderer) => ({ planes: convertToPlanes(renderer, photo, mask) }),
@@ -54,11 +56,11 @@ const BLUR_STAGES = [
         coarseMap: renderer.readPixelMap(results.coarse.lines),
         ...readRegionMaps(renderer, results),
     }),
+    (results) => ({ hair: findHair(results) }),
     ({ cornerMap }) => ({ arcs: traceArcs(cornerMap) }),
     (results) => ({ merges: mergeRegions(results.arcs, results) }),
-    (results) => ({ tracedLines: collectLines(results) }),
+    (results) => collectLines(results),
     (results) => ({ eyeSpots: findEyeSpots(results) }),
-    (results) => ({ hair: findHair(results) }),
     (results) => ({ candidates: weighLines(results) }),
 ];
 

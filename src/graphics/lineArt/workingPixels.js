@@ -1,7 +1,10 @@
 // The stages measure in working pixels, and `size` is the picture's size in them. A Figure is in picture units.
+import { indexRegion } from '../drawing/clipRegion';
+import { simplifyCurve } from '../drawing/curves';
 import { transformPoints } from '../drawing/drawing';
 import { RASTER_LONG_EDGE } from '../page/pageSize';
-import { readColor } from './outlines/materials';
+import { getSidePoints } from './lines/line';
+import { compareMaterials, readColor } from './outlines/materials';
 
 /** Returns the length of one working pixel in picture units. */
 export const getPixelLength = ({ width, height }) => RASTER_LONG_EDGE / Math.max(width, height);
@@ -24,7 +27,21 @@ export function sampleColor({ planeMap, size }, { x, y }) {
     return readColor(planeMap, getPixel(planeMap, size, x, y));
 }
 
+/** Returns how surely (0-1) `line` separates two materials at one of its points. */
+export function measureContrast(results, line, index) {
+    const sides = getSidePoints(line, index, 5.5);
+    return Math.min(1, compareMaterials(sampleColor(results, sides[0]), sampleColor(results, sides[1])));
+}
+
 export function isInMask({ maskMap, size }, { x, y }) {
     const isInPicture = x >= 0 && y >= 0 && x <= size.width && y <= size.height;
     return isInPicture && maskMap.data[4 * getPixel(maskMap, size, x, y)] >= 128;
+}
+
+/** Returns a test of whether a point in the mask is on the subject. Without a known subject, every point is. */
+export function createSubjectTest({ picture: { hasBackground, silhouette }, size }) {
+    if (!hasBackground || !silhouette) {
+        return () => true;
+    }
+    return indexRegion(silhouette.map((contour) => simplifyCurve(toWorkingPixels(contour, size), 1))).containsPoint;
 }

@@ -1,5 +1,6 @@
 import { indexRegion } from '../../drawing/clipRegion';
 import { resampleCurve } from '../../drawing/curves';
+import { getMedian } from '../faces/series';
 import { getTangent } from '../lines/line';
 import { measureCrispness, sampleFibers } from '../strands/fibers';
 import { isOnEdge, toWorkingPixels } from '../workingPixels';
@@ -10,8 +11,6 @@ const MAX_SOFT_CRISPNESS = 0.18;
 /** The fibers inside long fur are more distinct than its edge, by this much. */
 const LONG_FUR_MARGIN = 0.07;
 const MIN_SOFT_AMPLITUDE = 0.33;
-
-const getMedian = (values) => values.sort((first, second) => first - second)[values.length >> 1];
 
 function listGridPoints({ width, height }) {
     const points = [];
@@ -29,7 +28,8 @@ export function measureCoat({ picture, textureMap, size }) {
     if (picture.faces.length > 0) {
         return null;
     }
-    if (picture.hasBackground) {
+    if (!picture.silhouette) {
+        // A close-up, in which fur is all there is.
         return hasPet ? 'long' : null;
     }
     const contours = picture.silhouette.map((contour) =>

@@ -34,14 +34,14 @@ function createTuft(strand, { length, strokes }, mirrorSign) {
 }
 
 /** Adds a few tufts or curls to `layout` where the photo shows the most distinct fur, and returns their strokes. */
-export function placeFur(layout, { coat, tracedLines, textureMap, petHeads }, spacingFactor) {
+export function placeFur(layout, { coat, tracedLines, textureMap, petHeads, isOnSubject }, spacingFactor) {
     const tuft = TUFTS[coat] ?? TUFTS.long;
 
     function createStrokes(center, direction) {
         if (coat === 'plush') {
-            return layout.hasLineNear(center, 1.6 * CLEARANCE)
+            return layout.hasLineNear(center, 2.2 * CLEARANCE)
                 ? []
-                : createCurl(center, Math.PI / 2 + sampleFibers(textureMap, center).x, 8);
+                : createCurl(center, Math.PI / 2 + sampleFibers(textureMap, center).x / 2, 9);
         }
         if (!isAlongFibers(textureMap, center, direction)) {
             return [];
@@ -61,8 +61,9 @@ export function placeFur(layout, { coat, tracedLines, textureMap, petHeads }, sp
         const center = line[line.length >> 1];
         const hasRoom =
             centers.every((other) => getDistance(other, center) > spacingFactor * tuft.spacing) &&
-            petHeads.every((head) => getDistance(head, center) > FACE_RADIUS * head.size) &&
-            !layout.hasLineNear(center, CLEARANCE);
+            petHeads.every((head) => getDistance(head, center) > Math.min(FACE_RADIUS * head.size, 120)) &&
+            !layout.hasLineNear(center, CLEARANCE) &&
+            isOnSubject(center);
         const strokes = hasRoom ? createStrokes(center, getTangent(line, line.length >> 1)) : [];
         if (strokes.length > 0) {
             centers.push(center);

@@ -29,11 +29,16 @@ function createJaw({ x, y, size, muzzle, across, isCat }) {
 function placeJaw(layout, head, results) {
     const { x, y } = getDirection(head, head.nose);
     const isFacingViewer = !head.isProfile && Math.abs(x * head.across.x + y * head.across.y) < MAX_TURN;
-    if (!isFacingViewer || !(head.isCat || results.coat === 'long')) {
+    const jaw = createJaw(head);
+    if (
+        !isFacingViewer ||
+        jaw.some(({ y: pointY }) => pointY > results.size.height - 2 * MARGIN) ||
+        !(head.isCat || results.coat === 'long')
+    ) {
         return [];
     }
     return layout
-        .cutLine(resampleLine(createJaw(head)), MARGIN, (point) => isInMask(results, point))
+        .cutLine(resampleLine(jaw), MARGIN, (point) => isInMask(results, point))
         .filter((line) => getLineLength(line) > head.size)
         .map((line) => {
             const stroke = joinEnds(

@@ -1,7 +1,8 @@
 import { getDirection, interpolatePoints } from '../../drawing/curves';
+import { getMedian } from '../faces/series';
 import { compareMaterials } from '../outlines/materials';
 import { sampleFibers } from '../strands/fibers';
-import { isInMask, sampleColor } from '../workingPixels';
+import { getPixelLength, isInMask, sampleColor } from '../workingPixels';
 
 const CELL_SIZE = 7;
 /** Hair reaches this many face sizes from the face's center. */
@@ -12,12 +13,14 @@ const MIN_CHROMA = -10;
 const CROWN_ANGLES = [-1.2, -0.9, -0.6, -0.3, 0, 0.3, 0.6, 0.9, 1.2];
 const CROWN_DISTANCES = [0.55, 0.62, 0.69, 0.76, 0.83, 0.9, 0.97, 1.04];
 
-function describeHead({ bounds, keypoints }, scale) {
+function describeHead({ bounds, keypoints }, results) {
+    const scale = 1 / getPixelLength(results.size);
+    const center = { x: (bounds.x + bounds.width / 2) * scale, y: (bounds.y + bounds.height / 2) * scale };
     const [rightEye, leftEye, , mouth] = keypoints;
     const up = getDirection(mouth, interpolatePoints(rightEye, leftEye, 0.5));
     return {
-        x: (bounds.x + bounds.width / 2) * scale,
-        y: (bounds.y + bounds.height / 2) * scale,
+        ...center,
+        skin: sampleColor(results, center),
         size: bounds.width * scale,
         upAngle: Math.atan2(up.y, up.x),
     };
@@ -44,67 +47,88 @@ function sampleHairColors(results, crown) {
     );
 }
 
-/**
- * Floods the hair of each face from its crown, by color. Returns `{ cells, containsPoint }`, where a cell is
- * `{ x, y, head, fibers }` and those with the most distinct fibers come first.
- */
-export function findHair(results) {
-    const { picture, textureMap, fineMap } = results;
-    const columnCount = Math.floor(fineMap.width / CELL_SIZE) + 1;
-    const isHair = new Uint8Array(columnCount * (Math.floor(fineMap.height / CELL_SIZE) + 1));
-    const getCell = ({ x, y }) => ((y / CELL_SIZE) | 0) * columnCount + ((x / CELL_SIZE) | 0);
-    const cells = [];
+/** Returns a test of whether the hair of `head` can extend to a cell. */
+function createHairTest(head, hairColors) {
+    const { skin } = head;
+    return (cell) => {
+        const { color, fibers } = cell;
+        const [right, down] = [(cell.x - head.x) / head.size, (cell.y - head.y) / head.size];
+        const matchesHair = (hairColor) =>
+            compareMaterials(color, hairColor) <
+            MAX_COLOR_DIFFERENCE * (color.lightness < hairColor.lightness ? 2.2 : 1);
+        const isNeck =
+            down > 0 &&
+            fibers.amplitude < 0.5 &&
+            (Math.abs(right) < 0.4 || fibers.coherence < 0.2) &&
+            compareMaterials(color, skin) < 0.4 &&
+            color.lightness > 0.4 * skin.lightness;
+        return Math.hypot(right / REACH.x, down / REACH.y) < 1 && !isNeck && hairColors.some(matchesHair);
+    };
+}
 
-    for (const face of picture.faces) {
-        const head = describeHead(face, fineMap.width / picture.width);
-        const queue = findCrown(results, head);
-        const hairColors = sampleHairColors(results, queue);
-        const isInReach = ({ x, y }) => Math.hypot((x - head.x) / REACH.x, (y - head.y) / REACH.y) < head.size;
-        const hasHairColor = (color) =>
-            hairColors.some((other) => compareMaterials(color, other) < MAX_COLOR_DIFFERENCE);
-        const skin = sampleColor(results, { x: head.x, y: head.y + 0.05 * head.size });
-        const own = [];
-        while (queue.length > 0) {
-            const point = queue.pop();
-            const isCandidate = !isHair[getCell(point)] && isInMask(results, point) && isInReach(point);
-            if (isCandidate && hasHairColor(sampleColor(results, point))) {
-                const { x, y } = point;
-                const fibers = sampleFibers(textureMap, point);
-                // Below the face, only fibers tell hair from clothes of its color.
-                if (y > head.y + 0.5 * head.size && (fibers.coherence < 0.1 || fibers.amplitude < 0.12)) {
-                    continue;
-                }
-                const color = sampleColor(results, point);
-                if (
-                    y > head.y &&
-                    Math.abs(x - head.x) < 0.4 * head.size &&
-                    compareMaterials(color, skin) < 0.25 &&
-                    fibers.amplitude < 0.5
-                ) {
-                    continue;
-                }
-                isHair[getCell(point)] = 1;
-                own.push({ x, y, head, fibers });
-                queue.push({ x: x + CELL_SIZE, y }, { x: x - CELL_SIZE, y });
-                queue.push({ x, y: y + CELL_SIZE }, { x, y: y - CELL_SIZE });
+/** Returns 'straight' or 'curly', or null for a hat or a bald head. The lighter they are, the more fibers it takes. */
+function classifyHair(cells) {
+    const coherence = getMedian(cells.map(({ fibers }) => fibers.coherence));
+    const amplitude = getMedian(cells.map(({ fibers }) => fibers.amplitude));
+    const lightness = getMedian(cells.map(({ color }) => color.lightness / 255));
+    const warmth = getMedian(cells.map(({ color }) => color.redness + color.yellowness));
+    if (lightness > 0.4 && warmth < -2) {
+        return null;
+    }
+    if (amplitude > 0.3 && coherence > 0.1 + lightness / 6) {
+        return 'straight';
+    }
+    return amplitude > 0.5 && coherence < 0.12 && lightness < 0.6 ? 'curly' : null;
+}
+
+function floodHair(results, head, getCellIndex) {
+    const queue = findCrown(results, head);
+    const isHair = createHairTest(head, sampleHairColors(results, queue));
+    const visitedIndexes = new Set();
+    const cells = [];
+    for (let queueIndex = 0; queueIndex < queue.length; queueIndex += 1) {
+        const point = queue[queueIndex];
+        const { x, y } = point;
+        if (!visitedIndexes.has(getCellIndex(point)) && isInMask(results, point) && results.isOnSubject(point)) {
+            visitedIndexes.add(getCellIndex(point));
+            const cell = {
+                x,
+                y,
+                head,
+                color: sampleColor(results, point),
+                fibers: sampleFibers(results.textureMap, point),
+            };
+            // Below the face, only fibers tell hair from clothes of its color, so the flood does not go far without them.
+            const isUnsure =
+                y > head.y + head.size / 2 && Math.min(cell.fibers.coherence, cell.fibers.amplitude) < 0.17;
+            const unsureLength = isUnsure ? (point.unsureLength ?? 0) + CELL_SIZE : 0;
+            if (unsureLength < head.size / 5 && isHair(cell)) {
+                cells.push(cell);
+                queue.push({ x: x + CELL_SIZE, y, unsureLength }, { x: x - CELL_SIZE, y, unsureLength });
+                queue.push({ x, y: y + CELL_SIZE, unsureLength }, { x, y: y - CELL_SIZE, unsureLength });
             }
         }
-        const top = own.filter(({ y }) => y < head.y);
-        const med = (f) => top.map(f).sort((a, b) => a - b)[top.length >> 1];
-        const [coherence, amplitude, lightness] = [
-            med((c) => c.fibers.coherence),
-            med((c) => c.fibers.amplitude),
-            med((c) => sampleColor(results, c).lightness),
-        ];
-        head.isCurly = coherence < 0.12 && amplitude > 0.5;
-        if (amplitude > 0.3 && (head.isCurly ? lightness < 150 : coherence > 0.1 + lightness / 1500)) {
-            cells.push(...own);
-        } else {
-            own.forEach((cell) => (isHair[getCell(cell)] = 0));
-        }
     }
+    return cells;
+}
+
+/**
+ * Floods the hair of each face from its crown. Returns `{ heads, cells, containsPoint }`, where a cell is
+ * `{ x, y, head, color, fibers }` and those with the most distinct fibers come first.
+ */
+export function findHair(results) {
+    const { picture, size } = results;
+    const heads = picture.faces.map((face) => describeHead(face, results));
+    const getCellIndex = ({ x, y }) => ((y / CELL_SIZE) | 0) * size.width + ((x / CELL_SIZE) | 0);
+    const cells = heads.flatMap((head) => {
+        const headCells = floodHair(results, head, getCellIndex);
+        head.hairType = classifyHair(headCells.filter(({ y }) => y < head.y));
+        return head.hairType ? headCells : [];
+    });
+    const cellIndexes = new Set(cells.map(getCellIndex));
     return {
+        heads,
         cells: cells.sort((first, second) => second.fibers.coherence - first.fibers.coherence),
-        containsPoint: (point) => isHair[getCell(point)] === 1,
+        containsPoint: (point) => cellIndexes.has(getCellIndex(point)),
     };
 }

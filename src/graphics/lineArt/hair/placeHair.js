@@ -27,7 +27,7 @@ function sampleHair(textureMap, point, head) {
 export function placeHair(layout, { hair, textureMap }, spacingFactor) {
     function createLines(cell, spacing) {
         const { head, fibers } = cell;
-        if (head.isCurly) {
+        if (head.hairType === 'curly') {
             const angle = Math.atan2(cell.y - head.y, cell.x - head.x) + 0.7 * fibers.x;
             return layout.hasLineNear(cell, 2.6 * spacing) ? [] : createCurl(cell, angle, spacing);
         }

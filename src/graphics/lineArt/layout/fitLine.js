@@ -1,5 +1,5 @@
 import { clamp } from '../../../utilities/clamp';
-import { getDirection, interpolatePoints, resampleCurve } from '../../drawing/curves';
+import { getDirection, interpolatePoints, resampleCurve, smoothCurve } from '../../drawing/curves';
 import { bendEnd, getMeanSalience, isLoop, POINT_SPACING } from '../lines/line';
 
 /** A corner turns by more than about 55 degrees between the chords over this many points on each side. */
@@ -77,7 +77,15 @@ function fitPieces(points, tolerance) {
     const head = fitPieces(points.slice(0, corner.index + 1), tolerance);
     const tail = fitPieces(points.slice(corner.index), tolerance).reverse();
     const joint = interpolatePoints(head[head.length - 1], tail[tail.length - 1], 0.5);
-    return bendEnd(head, joint, JOINT_POINT_COUNT).concat(bendEnd(tail, joint, JOINT_POINT_COUNT).reverse().slice(1));
+    const curve = bendEnd(head, joint, JOINT_POINT_COUNT).concat(
+        bendEnd(tail, joint, JOINT_POINT_COUNT).reverse().slice(1),
+    );
+    if (!isCorner) {
+        const startIndex = Math.max(0, corner.index - JOINT_POINT_COUNT);
+        const rounded = smoothCurve(curve.slice(startIndex, corner.index + JOINT_POINT_COUNT), 2.5);
+        curve.splice(startIndex, rounded.length, ...rounded);
+    }
+    return curve;
 }
 
 /** Returns the stretches of `line` between its corners. */

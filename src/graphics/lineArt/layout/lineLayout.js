@@ -35,7 +35,7 @@ export function createLineLayout(size, isDrawable, grid = createPointGrid(size))
             if (along < POINT_SPACING && along > -POINT_SPACING) {
                 const distance = Math.abs((point.x - x) * direction.y - (point.y - y) * direction.x) - margin;
                 const isParallel = Math.abs(direction.x * tangent.x + direction.y * tangent.y) > PARALLEL_COSINE;
-                room = distance < room && (isParallel || distance < POINT_SPACING) ? distance : room;
+                room = distance < room && (isParallel || distance < 1.2 * POINT_SPACING) ? distance : room;
             }
         }
         return room;
@@ -44,7 +44,12 @@ export function createLineLayout(size, isDrawable, grid = createPointGrid(size))
     /** Returns the parts of `line` that are drawable and keep `clearance` from the lines that run beside them. */
     function cutLine(line, clearance, isAllowed = isDrawable) {
         const radius = ESCAPE_FACTOR * clearance;
-        const rooms = line.map((point, index) => (isAllowed(point) ? measureRoom(line, index, radius) : 0));
+        const getRoom = (index) => (isAllowed(line[index]) ? measureRoom(line, index, radius) : 0);
+        // Room changes slowly, so it is measured at every other point.
+        const rooms = [];
+        for (let index = 0; index < line.length; index += 1) {
+            rooms.push(index % 2 === 0 ? getRoom(index) : rooms[index - 1]);
+        }
         const isMostOfLine = ({ start, end }) => end - start > 0.7 * line.length;
         const doesEscape = ({ start, end }) =>
             rooms.slice(start, end).filter((room) => room >= radius).length > (end - start) / 4;
@@ -61,7 +66,8 @@ export function createLineLayout(size, isDrawable, grid = createPointGrid(size))
         const end = getEnd(line, side);
         let target = null;
         let lowestCost = reach;
-        grid.findPoints(end, reach).forEach((node) => {
+        const searchCenter = { x: end.x + 0.3 * reach * end.direction.x, y: end.y + 0.3 * reach * end.direction.y };
+        grid.findPoints(searchCenter, 0.7 * reach).forEach((node) => {
             if (node.line !== line || Math.abs(node.index - side * (line.length - 1)) > OWN_POINT_COUNT) {
                 const { ahead, aside } = locateFromEnd(end, node);
                 const cost = Math.max(ahead, -turnCost * ahead) + turnCost * aside;

@@ -25,33 +25,37 @@ function selectPieces(draft, { candidates, outlines }, { scoreFactor, spacingFac
     const minScore = MIN_SCORE * Math.sqrt(scoreFactor);
     const rateLine = (line, weight) =>
         scoreLine(line) * (weight + OUTLINE_BONUS * Math.min(1, 1.5 * weight) * outlines.getOverlap(line) ** 2);
-    const majorCandidates = candidates.filter(
-        ({ line, score, weight }) => score * (weight + OUTLINE_BONUS) > minScore && rateLine(line, weight) > minScore,
-    );
     const pieces = [];
+    const minorCandidates = [];
     function addPiece(piece) {
         pieces.push(piece);
         draft.addLine(piece);
     }
-    for (const candidate of majorCandidates) {
-        draft
-            .cutLine(candidate.line, spacingFactor * getClearance(candidate))
-            .filter(
-                (piece) => getLineLength(piece) > MIN_LENGTH / 2 && rateLine(piece, candidate.weight) > 0.65 * minScore,
-            )
-            .forEach(addPiece);
-    }
+    candidates.forEach((candidate) => {
+        const { line, isCoarse, score, weight } = candidate;
+        if (score * (weight + OUTLINE_BONUS) < minScore || rateLine(line, weight) < minScore) {
+            minorCandidates.push(candidate);
+            return;
+        }
+        draft.cutLine(line, spacingFactor * getClearance(candidate)).forEach((piece) => {
+            if (getLineLength(piece) > MIN_LENGTH / 2 && rateLine(piece, weight) > 0.65 * minScore) {
+                addPiece(piece);
+            } else {
+                minorCandidates.push({ line: piece, isCoarse, score: scoreLine(piece), weight });
+            }
+        });
+    });
     outlines.lines.forEach((line) => draft.cutLine(line, 6).filter(outlines.isVisible).forEach(addPiece));
-    return pieces;
+    return { pieces, minorCandidates };
 }
 
 /**
  * Adds the lines between the parts of the picture to `layout`, with their gaps closed so that each part holds a fill.
- * Returns them as strokes: `{ line, isJoined, isOutline }`.
+ * Returns them as `strokes`, each `{ line, isJoined, isOutline }`, and the `minorCandidates` that are left.
  */
 export function placeMajorLines(layout, sources, style) {
     const { outlines, size } = sources;
-    const pieces = selectPieces(layout.createCopy(), sources, style);
+    const { pieces, minorCandidates } = selectPieces(layout.createCopy(), sources, style);
     const lines = linkLines(pieces, { size, maxGap: MAX_GAP, getCost: getCornerCost }).map((line) =>
         fitLine(line, style.looseness),
     );
@@ -67,7 +71,7 @@ export function placeMajorLines(layout, sources, style) {
         );
     }
 
-    return lines.flatMap((line) => {
+    const strokes = lines.flatMap((line) => {
         const targets = [findTarget(line, 0), findTarget(line, 1)];
         const isOutline = outlines.getOverlap(line) > 0.5;
         if (!isLong(line)) {
@@ -78,4 +82,5 @@ export function placeMajorLines(layout, sources, style) {
         }
         return { ...joinEnds(line, targets), isOutline };
     });
+    return { strokes, minorCandidates };
 }

@@ -4,30 +4,26 @@ import { fitLine, splitAtCorners } from './fitLine';
 import { joinEnds } from './lineLayout';
 import { getClearance } from './placeMajorLines';
 
-/** What a line that touches no other needs at Standard. */
-const MIN_SCORE = 1.5;
-const MIN_LENGTH = 26;
-/** A line that starts from another, as a finger or a fold does, needs this share of that score and length. */
-const JOINED_SHARE = 0.62;
+/** What a line needs at Standard if it touches no other, and if it starts from a longer one, as a finger or a fold does. */
+const FREE_LIMITS = { score: 1.5, length: 34 };
+const ANCHORED_LIMITS = { score: 0.93, length: 15 };
+
+const isAnchor = (target, line) =>
+    target !== null && (target === line[0] || target.line.length > Math.max(30, line.length));
 
 /** Adds folds, seams and other details to `layout` where there is room. Returns strokes: `{ line, isJoined }`. */
 export function placeMinorLines(layout, candidates, { scoreFactor, spacingFactor, looseness }) {
     function placePiece(piece, { weight, isCoarse }) {
-        const merit = Math.min(
-            (weight * scoreLine(piece)) / (scoreFactor * MIN_SCORE),
-            getLineLength(piece) / (spacingFactor * MIN_LENGTH * Math.max(isCoarse ? 1.8 : 1, looseness)),
-        );
-        if (merit < JOINED_SHARE) {
+        const score = (weight * scoreLine(piece)) / scoreFactor;
+        const length = getLineLength(piece) / spacingFactor / (isCoarse ? 1.7 : looseness);
+        const meetsLimits = (limits) => score > limits.score && length > limits.length;
+        if (!meetsLimits(ANCHORED_LIMITS)) {
             return [];
         }
         const line = fitLine(piece, 1.25 * looseness);
-        const targets = [0, 1].map((side) =>
-            layout.findTarget(line, side, Math.min(26, 7 + 0.16 * getLineLength(line)) / looseness),
-        );
-        if (
-            merit < 1 &&
-            !targets.some((target) => target && (!target.line || target.line.length > Math.max(30, line.length)))
-        ) {
+        const reach = Math.min(26, 7 + 0.16 * getLineLength(line)) / looseness;
+        const targets = [layout.findTarget(line, 0, reach), layout.findTarget(line, 1, reach)];
+        if (!meetsLimits(FREE_LIMITS) && !targets.some((target) => isAnchor(target, line))) {
             return [];
         }
         layout.addLine(line);
@@ -35,7 +31,7 @@ export function placeMinorLines(layout, candidates, { scoreFactor, spacingFactor
     }
 
     return candidates
-        .filter(({ score, weight }) => score * weight > JOINED_SHARE * scoreFactor * MIN_SCORE)
+        .filter(({ score, weight }) => score * weight > scoreFactor * ANCHORED_LIMITS.score)
         .flatMap((candidate) =>
             layout
                 .cutLine(candidate.line, spacingFactor * getClearance(candidate))

@@ -19,60 +19,63 @@ const TYPICAL_LENGTH = 5000;
 const isFragment = (points) => points.length > 3;
 
 function getContinuationCost(first, second) {
-    const forward = locateFromEnd(first, second);
-    const backward = locateFromEnd(second, first);
     if (first.direction.x * second.direction.x + first.direction.y * second.direction.y > -0.6) {
         return Infinity;
     }
+    const forward = locateFromEnd(first, second);
+    const backward = locateFromEnd(second, first);
     const reach = Math.min(MAX_GAP, GAP_SHARE * Math.min(getLineLength(first.line), getLineLength(second.line)));
     const cost = (Math.max(forward.ahead, -4 * forward.ahead) + 2 * (forward.aside + backward.aside)) / reach;
     const salienceRatio = cost < 1 ? getMeanSalience(first.line) / getMeanSalience(second.line) : 1;
     return salienceRatio > 0.4 && salienceRatio < 2.5 ? cost : Infinity;
 }
 
-/**
- * Traces both line maps and returns `[{ line, isCoarse }]`, the clearest first. Salience is scaled to
- * the photo, so that a soft photo gains lines and a busy one loses some.
- */
-export function collectLines({ fineMap, coarseMap }) {
-    const scale = fineMap.width / coarseMap.width;
-    const fineFragments = traceLines(fineMap, POINT_SPACING)
-        .filter(isFragment)
-        .map((points) =>
-            points.map(({ x, y, salience }, index) => {
-                const tangent = getTangent(points, index);
-                const support = sampleSalience(coarseMap, x / scale, y / scale, tangent.x, tangent.y);
-                return {
-                    x,
-                    y,
-                    salience: Math.sqrt(salience * (salience + COARSE_SUPPORT_SHARE * (support - salience))),
-                };
-            }),
-        );
-    const coarseFragments = traceLines(coarseMap, COARSE_STEP_LENGTH)
-        .filter(isFragment)
-        .map((points) =>
-            resampleLine(
-                points.map(({ x, y, salience }) => ({
-                    x: x * scale,
-                    y: y * scale,
-                    salience: COARSE_WEIGHT * salience,
-                })),
-            ),
-        );
-
-    const rule = { size: fineMap, maxGap: MAX_GAP, getCost: getContinuationCost };
-    const describeLine = (line, isCoarse) => ({ line, isCoarse, priority: getMeanSalience(line) * line.length ** 0.3 });
-    const tracedLines = [
-        ...linkLines(fineFragments, rule).map((line) => describeLine(line, false)),
-        ...linkLines(coarseFragments, rule).map((line) => describeLine(line, true)),
-    ].sort((first, second) => second.priority - first.priority);
-
-    let remainingLength = TYPICAL_LENGTH;
-    const bestPoints = tracedLines.flatMap(({ line }, index) =>
-        (remainingLength -= getLineLength(line)) > 0 || index === 0 ? line : [],
+function traceFineFragments({ fineMap, coarseMap }) {
+    const scale = coarseMap.width / fineMap.width;
+    const fragments = traceLines(fineMap, POINT_SPACING).filter(isFragment);
+    fragments.forEach((points) =>
+        points.forEach((point, index) => {
+            const { x, y, salience } = point;
+            const tangent = getTangent(points, index);
+            const support = sampleSalience(coarseMap, x * scale, y * scale, tangent.x, tangent.y);
+            point.salience = Math.sqrt(salience * (salience + COARSE_SUPPORT_SHARE * (support - salience)));
+        }),
     );
-    const gain = 1 / (FAINT_SALIENCE * Math.sqrt(getMeanSalience(bestPoints)));
-    tracedLines.forEach(({ line }) => line.forEach((point) => (point.salience *= gain)));
-    return tracedLines.map((l) => ({ ...l, gain }));
+    return fragments;
+}
+
+function traceCoarseFragments({ fineMap, coarseMap }) {
+    const scale = fineMap.width / coarseMap.width;
+    const toWorking = ({ x, y, salience }) => ({ x: x * scale, y: y * scale, salience: COARSE_WEIGHT * salience });
+    return traceLines(coarseMap, COARSE_STEP_LENGTH)
+        .filter(isFragment)
+        .map((points) => resampleLine(points.map(toWorking)));
+}
+
+/** Moves the salience of the best lines halfway to 1, so that a soft photo gains lines and a busy one loses some. */
+function computeGain(tracedLines) {
+    let length = 0;
+    let salienceSum = 0;
+    for (let index = 0; index < tracedLines.length && length < TYPICAL_LENGTH; index += 1) {
+        const { line } = tracedLines[index];
+        length += getLineLength(line);
+        salienceSum += getLineLength(line) * getMeanSalience(line);
+    }
+    return Math.sqrt(length / salienceSum) / FAINT_SALIENCE;
+}
+
+/**
+ * Traces both line maps. Returns `tracedLines`, a list of `{ line, isCoarse }` with the clearest first, and the
+ * `salienceGain` by which their salience exceeds that of the maps.
+ */
+export function collectLines(results) {
+    const rule = { size: results.size, maxGap: MAX_GAP, getCost: getContinuationCost };
+    const describeLine = (line, isCoarse) => ({ line, isCoarse, clarity: getMeanSalience(line) * line.length ** 0.3 });
+    const tracedLines = [
+        ...linkLines(traceFineFragments(results), rule).map((line) => describeLine(line, false)),
+        ...linkLines(traceCoarseFragments(results), rule).map((line) => describeLine(line, true)),
+    ].sort((first, second) => second.clarity - first.clarity);
+    const salienceGain = computeGain(tracedLines);
+    tracedLines.forEach(({ line }) => line.forEach((point) => (point.salience *= salienceGain)));
+    return { tracedLines, salienceGain };
 }

@@ -2,6 +2,7 @@ import { fillGaps, getEnd } from './line';
 import { createPointGrid } from './pointGrid';
 
 const NO_PARTNER = -1;
+const MIN_LOOP_POINT_COUNT = 9;
 
 /** Returns the partner of each end. End 2i is the start of line i, and 2i + 1 is its finish. */
 function pairEnds(lines, { size, maxGap, getCost }) {
@@ -12,7 +13,7 @@ function pairEnds(lines, { size, maxGap, getCost }) {
         end.id = id;
         grid.findPoints(end, maxGap).forEach((other) => {
             const cost = getCost(end, other);
-            if (cost < 1) {
+            if (cost < 1 && (end.line !== other.line || end.line.length >= MIN_LOOP_POINT_COUNT)) {
                 pairs.push({ firstId: end.id, secondId: other.id, cost });
             }
         });

@@ -9,19 +9,21 @@ const MIN_SALIENCE_SHARE = 0.27;
 const MIN_ALIGNMENT = 0.75;
 /** A line goes straight on for at most this many steps where it fades or another line crosses it. */
 const MAX_GAP_STEP_COUNT = 2;
+/** Bounds the work on a busy photo, whose page has no room for fainter lines anyway. */
+const MAX_LINE_COUNT = 750;
 
 /** Returns a sample of the pixels on the crests of lines, the most salient first. */
 function findSeeds({ width, height, data }) {
     const minByte = SALIENCES.findIndex((salience) => salience >= SEED_SALIENCE);
     const seedsBySalience = SALIENCES.map(() => []);
-    for (let y = 1; y < height; y += 2) {
-        for (let pixel = y * width + (y & 2), end = (y + 1) * width; pixel < end; pixel += 4) {
+    for (let y = 1; y < height; y += 3) {
+        for (let pixel = y * width + 2 * (y & 1), end = (y + 1) * width; pixel < end; pixel += 4) {
             if (data[4 * pixel] >= minByte && Math.abs(CREST_OFFSETS[data[4 * pixel + 2]]) <= 1) {
                 seedsBySalience[data[4 * pixel]].push(pixel);
             }
         }
     }
-    return seedsBySalience.reverse().flat();
+    return [].concat(...seedsBySalience.reverse());
 }
 
 function markTraced(isTraced, width, { x, y, salience }) {
@@ -53,8 +55,8 @@ function followCrest({ width, height, data }, isTraced, seed, sign, stepLength) 
         const isOnLine =
             salience > MIN_SALIENCE &&
             salience > MIN_SALIENCE_SHARE * recentSalience &&
-            Math.abs(alignment) > MIN_ALIGNMENT &&
-            Math.abs(crestOffset) < 2;
+            alignment * alignment > MIN_ALIGNMENT * MIN_ALIGNMENT &&
+            crestOffset * crestOffset < 4;
         gapStepCount = isOnLine ? 0 : gapStepCount + 1;
         if (isOnLine) {
             const shift = 0.7 * (crestOffset - ((x % 1) - 0.5) * normalX - ((y % 1) - 0.5) * normalY);
@@ -81,7 +83,7 @@ export function traceLines(lineMap, stepLength) {
     const isTraced = new Uint8Array(lineMap.width * lineMap.height);
     const curves = [];
     findSeeds(lineMap).forEach((seed) => {
-        if (!isTraced[seed]) {
+        if (!isTraced[seed] && curves.length < MAX_LINE_COUNT) {
             const forward = followCrest(lineMap, isTraced, seed, 1, stepLength);
             curves.push(followCrest(lineMap, isTraced, seed, -1, stepLength).slice(1).reverse().concat(forward));
         }

@@ -1,24 +1,41 @@
-import { indexRegion } from '../../drawing/clipRegion';
+import { clamp } from '../../../utilities/clamp';
 import { getDirection, getDistance } from '../../drawing/curves';
 import { compareMaterials } from '../outlines/materials';
-import { sampleColor } from '../workingPixels';
+import { measureContrast, sampleColor } from '../workingPixels';
 import { getLineLength, getMeanSalience, getSidePoints, getTangent } from './line';
 import { sampleSalience } from './lineMap';
 
 /** Beyond this length, a line is no more likely to be real. */
 const CONVINCING_LENGTH = 160;
-/** No slider value draws a line below this score. */
+/** Lines below this score are noise at every threshold. */
 const MIN_SCORE = 0.8;
-/** The turning to and fro, in radians per pixel, that halves the weight of a line within one material. */
+/** The crowding and the wobble that each halve the weight of a line within one material. */
+const HALVING_CROWDING = 0.36;
 const HALVING_WOBBLE = 0.025;
-const BACKGROUND_WEIGHT = 1;
+/** The weights of a line by what it lies in. Hair and fur get strands instead, and a pet's face gets its features. */
+const WEIGHTS = {
+    background: 0.55,
+    hair: 0.3,
+    underChin: 0.3,
+    finger: 1.15,
+    fur: 0.85,
+    petFace: 0.5,
+    aroundPetFace: 1.15,
+};
+/** A pet's face of this size, in working pixels, has room for its stripes. */
+const CLOSE_UP_HEAD_SIZE = 220;
 
-/** High for a line that is salient and long. A faint line of CONVINCING_LENGTH scores 1. */
+/** High for a line that is salient and long. A faint line of CONVINCING_LENGTH scores 2. */
 export function scoreLine(line) {
-    return 2 * getMeanSalience(line) * Math.min(1, getLineLength(line) / CONVINCING_LENGTH) ** 0.5;
+    return 2 * getMeanSalience(line) * Math.sqrt(Math.min(1, getLineLength(line) / CONVINCING_LENGTH));
 }
 
-/** A seam or a fold turns one way, whereas the edge of a patch of light meanders. */
+/** Returns the mean of `measure(index)` over three points of `line`. */
+function sampleLine({ length }, measure) {
+    return (measure(length >> 2) + measure(length >> 1) + measure((3 * length) >> 2)) / 3;
+}
+
+/** The turning to and fro, in radians per pixel. A fold turns one way, whereas the edge of a patch of light meanders. */
 function measureWobble(line) {
     let leftTurn = 0;
     let rightTurn = 0;
@@ -32,62 +49,97 @@ function measureWobble(line) {
     return Math.min(leftTurn, rightTurn) / getLineLength(line);
 }
 
-/** Returns the mean of `measure(index)` over three points of `line`. */
-function sampleLine(line, measure) {
-    const { length } = line;
-    return (measure(length >> 2) + measure(length >> 1) + measure((3 * length) >> 2)) / 3;
+/** The mean salience of the parallel lines beside `line`, mostly on its emptier side. It is high in knitting and fur. */
+function measureNeighbors(line, lineMap, scale) {
+    let leftSum = 0;
+    let rightSum = 0;
+    let count = 0;
+    for (let index = 1; index < line.length; index += Math.ceil(line.length / 10), count += 1) {
+        const x = line[index].x * scale;
+        const y = line[index].y * scale;
+        const tangent = getTangent(line, index);
+        // The distance varies, so that no spacing of stripes escapes.
+        const distance = (5 + ((3 * count) % 10)) * Math.sqrt(scale);
+        leftSum += sampleSalience(lineMap, x + distance * tangent.y, y - distance * tangent.x, tangent.x, tangent.y);
+        rightSum += sampleSalience(lineMap, x - distance * tangent.y, y + distance * tangent.x, tangent.x, tangent.y);
+    }
+    return (0.75 * Math.min(leftSum, rightSum) + 0.25 * Math.max(leftSum, rightSum)) / count;
 }
 
-const getPriority = ({ score, isCoarse }) => score * (isCoarse ? 0.7 : 1);
-
-/** Returns the candidates for the page: traced lines with a `score`, and a `weight` (0-1) for what lies around them. */
-export function weighLines(results) {
-    const { picture, silhouette, tracedLines, hair, coarseMap, fineMap } = results;
-    const scale = picture.width / fineMap.width;
-    const subject = picture.hasBackground ? indexRegion(silhouette ?? []) : null;
-    const isBackground = ({ x, y }) => subject && !subject.containsPoint({ x: x * scale, y: y * scale });
-
-    function getWeight(line, isCoarse, gain) {
-        const difference = sampleLine(line, (index) => {
-            const [left, right] = getSidePoints(line, index, 5);
-            return Math.min(1, compareMaterials(sampleColor(results, left), sampleColor(results, right)));
-        });
-        const lineMap = isCoarse ? coarseMap : fineMap;
-        const mapScale = lineMap.width / fineMap.width;
-        const sums = [0, 0];
-        let count = 0;
-        for (let index = 1; index < line.length; index += Math.ceil(line.length / 10)) {
-            const tangent = getTangent(line, index);
-            getSidePoints(line, index, (5 + ((count * 3) % 10)) / Math.sqrt(mapScale)).forEach(({ x, y }, side) => {
-                sums[side] += sampleSalience(lineMap, x * mapScale, y * mapScale, tangent.x, tangent.y);
-            });
-            count += 1;
-        }
-        const ratio = (gain * (0.75 * Math.min(...sums) + 0.25 * Math.max(...sums))) / count / getMeanSalience(line);
-        const wobble = ((1 - difference) * measureWobble(line)) / HALVING_WOBBLE;
-        const hairShare = sampleLine(line, (index) => getSidePoints(line, index, 9).every(hair.containsPoint));
-        const weight =
-            (1 - 0.7 * hairShare) / (1 + ((ratio * (1 - 0.5 * difference)) / 0.36) ** 3) / (1 + wobble * wobble);
-        const middle = line[line.length >> 1];
-        let petWeight = results.petHeads.length ? 0.72 : results.coat ? 0.85 : 1;
-        for (const head of results.petHeads) {
-            const distance = getDistance(head, middle) / head.size;
-            const around = sampleLine(line, (index) => {
-                const o = getDirection(head, line[index]),
-                    t = getTangent(line, index);
-                return (o.x * t.y - o.y * t.x) ** 2;
-            });
-            petWeight = distance < 0.75 ? 0.5 : distance < 2 ? 0.5 + 0.65 * around : petWeight;
-        }
-        return (
-            (petWeight + difference * Math.max(0, 1 - petWeight)) *
-            (isBackground(line[line.length >> 1]) ? BACKGROUND_WEIGHT * weight : weight)
-        );
+/** Lines that run around a pet's face are its ears, cheeks and chin. */
+function getFurWeight(line, { coat, petHeads }) {
+    const middle = line[line.length >> 1];
+    const head = petHeads.find((other) => getDistance(other, middle) < 2 * other.size);
+    if (!head) {
+        return coat ? WEIGHTS.fur : 1;
     }
+    const faceWeight = clamp(head.size / CLOSE_UP_HEAD_SIZE, WEIGHTS.petFace, WEIGHTS.aroundPetFace);
+    if (getDistance(head, middle) < 0.85 * head.size) {
+        return faceWeight;
+    }
+    const aroundShare = sampleLine(line, (index) => {
+        const outward = getDirection(head, line[index]);
+        const tangent = getTangent(line, index);
+        return (outward.x * tangent.y - outward.y * tangent.x) ** 2;
+    });
+    return faceWeight + aroundShare * (WEIGHTS.aroundPetFace - faceWeight);
+}
 
-    return tracedLines
-        .map(({ line, isCoarse, gain }) => ({ line, isCoarse, gain, score: scoreLine(line) }))
+/** Within skin, a line under the chin is the chin's shadow, and a short, fine line elsewhere parts two fingers. */
+function getSkinWeight({ line, isCoarse }, results) {
+    const middle = line[line.length >> 1];
+    const colors = getSidePoints(line, line.length >> 1, 3.5).map((point) => sampleColor(results, point));
+    const heads = results.hair.heads.filter(
+        ({ skin }) =>
+            skin.redness > 8 &&
+            colors.every((color) => color.redness > 0.6 * skin.redness && compareMaterials(color, skin) < 0.6),
+    );
+    if (heads.length === 0) {
+        return null;
+    }
+    const isUnderChin = ({ x, y, size }) => getDistance({ x, y: y + 0.6 * size }, middle) < 0.33 * size;
+    if (heads.some(isUnderChin)) {
+        return WEIGHTS.underChin;
+    }
+    return !isCoarse &&
+        heads.every((head) => getDistance(head, middle) > head.size) &&
+        getLineLength(line) < 0.6 * heads[0].size
+        ? WEIGHTS.finger
+        : null;
+}
+
+function getWeight({ line, isCoarse }, results) {
+    const { hair, salienceGain, isOnSubject, size } = results;
+    const lineMap = isCoarse ? results.coarseMap : results.fineMap;
+    // A line between two materials is real, whatever surrounds it.
+    const doubt = 1 - sampleLine(line, (index) => measureContrast(results, line, index));
+    const crowding =
+        (salienceGain * measureNeighbors(line, lineMap, lineMap.width / size.width)) / getMeanSalience(line);
+    const hairShare =
+        hair.cells.length && sampleLine(line, (index) => getSidePoints(line, index, 8).every(hair.containsPoint));
+    const skinWeight =
+        hair.heads.length > 0 && !hairShare && doubt > 0.5 ? getSkinWeight({ line, isCoarse }, results) : null;
+    if (skinWeight && isOnSubject(line[0])) {
+        return skinWeight;
+    }
+    const furWeight = getFurWeight(line, results);
+    return (
+        ((isOnSubject(line[line.length >> 1]) ? 1 : WEIGHTS.background) *
+            (1 - hairShare * (1 - WEIGHTS.hair)) *
+            Math.max(furWeight, 1 - doubt * (1 - furWeight))) /
+        (1 + ((crowding * (1 + doubt)) / 2 / HALVING_CROWDING) ** 3) /
+        (1 + ((measureWobble(line) * doubt) / HALVING_WOBBLE) ** 2)
+    );
+}
+
+/** Of two lines on one edge, the fine one is more exact, so a coarse one goes first only if it is much more complete. */
+const getPriority = ({ score, isCoarse }) => (isCoarse ? 0.7 * score : score);
+
+/** Returns the candidates for the page, best first: traced lines with a `score`, and a `weight` for their context. */
+export function weighLines(results) {
+    return results.tracedLines
+        .map(({ line, isCoarse }) => ({ line, isCoarse, score: scoreLine(line) }))
         .filter(({ score }) => score > MIN_SCORE)
-        .map(({ line, isCoarse, score, gain }) => ({ line, isCoarse, score, weight: getWeight(line, isCoarse, gain) }))
+        .map((candidate) => Object.assign(candidate, { weight: getWeight(candidate, results) }))
         .sort((first, second) => getPriority(second) - getPriority(first));
 }

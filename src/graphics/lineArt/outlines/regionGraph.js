@@ -24,8 +24,10 @@ function extendBoundary(boundary, addition, parts) {
 }
 
 /** Returns one boundary per pair of adjacent basins, with arcs as its parts. */
-export function buildBoundaries(arcs, pixelMaps) {
-    const { cornerMap, planeMap, grainMap, maskMap } = pixelMaps;
+export function buildBoundaries(arcs, results) {
+    const { cornerMap, planeMap, grainMap, maskMap, hair, size } = results;
+    const scale = size.width / planeMap.width;
+    const locateBasin = (basin) => ({ x: (basin % planeMap.width) * scale, y: (basin / planeMap.width) * scale });
     const regionsByBasin = new Map();
     const boundaries = [];
 
@@ -42,6 +44,7 @@ export function buildBoundaries(arcs, pixelMaps) {
                 redness: planeMap.data[4 * basin + 1] - 128,
                 yellowness: planeMap.data[4 * basin + 2] - 128,
                 grain: grainMap.data[4 * basin + 1],
+                hairShare: Number(hair.containsPoint(locateBasin(basin))),
                 boundaries: new Map(),
             };
             regionsByBasin.set(basin, region);
@@ -63,7 +66,7 @@ export function buildBoundaries(arcs, pixelMaps) {
             boundary = createBoundary(first, second);
             boundaries.push(boundary);
         }
-        const strength = measureArc(arc, cornerMap.width, pixelMaps);
+        const strength = measureArc(arc, cornerMap.width, results);
         boundary.length += length;
         boundary.strongLength += length * strength;
         boundary.parts.push(arc);
@@ -86,6 +89,7 @@ export function removeBoundary(boundary, onChange) {
     target.lightness += share * (source.lightness - target.lightness);
     target.redness += share * (source.redness - target.redness);
     target.yellowness += share * (source.yellowness - target.yellowness);
+    target.hairShare += share * (source.hairShare - target.hairShare);
     target.grain += share * (source.grain - target.grain);
 
     source.boundaries.forEach((moved, neighbor) => {

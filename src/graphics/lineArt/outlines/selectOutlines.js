@@ -1,18 +1,17 @@
 import { resampleCurve, smoothCurve } from '../../drawing/curves';
 import { getSidePoints, POINT_SPACING } from '../lines/line';
 import { linkLines } from '../lines/linkLines';
-import { sampleColor } from '../workingPixels';
-import { compareMaterials } from './materials';
+import { measureContrast } from '../workingPixels';
 import { NOISE_LEVEL } from './mergeRegions';
 import { removeDetours } from './removeDetours';
 
+/** The merge level above which a boundary is drawn at Standard. */
+const BASE_LEVEL = 0.46;
 /**
- * `level` is the merge level above which a boundary is drawn at Standard, and `contrast` is the difference of materials
- * that a stretch of it needs where no traced line confirms it. A whole photo has no silhouette to hold its fills.
+ * The contrast that a stretch of an outline needs where no traced line confirms it. In a background it needs none,
+ * since only outlines hold the fills there.
  */
-const SUBJECT_LIMITS = { level: 0.36, contrast: 0.55 };
-const FUR_LIMITS = { level: 0.42, contrast: 0.7 };
-const PHOTO_LIMITS = { level: 0.18, contrast: 0.15 };
+const MIN_CONTRAST = 0.55;
 /** The outline length of a typical page, in boundary steps. The level moves toward it by LENGTH_WEIGHT. */
 const TYPICAL_LENGTH = 1400;
 const LENGTH_WEIGHT = 0.15;
@@ -48,9 +47,8 @@ const getTurnCost = (first, second) =>
  * `getOverlap` is its share that lies on an outline, and `isVisible` tells whether it separates two materials.
  */
 export function selectOutlines(results, { scoreFactor }) {
-    const { picture, merges, cornerMap, planeMap, fineMap: size } = results;
-    const limits = results.coat ? FUR_LIMITS : picture.hasBackground ? PHOTO_LIMITS : SUBJECT_LIMITS;
-    const arcs = selectArcs(merges, limits.level * Math.sqrt(scoreFactor));
+    const { picture, coat, hair, isOnSubject, merges, cornerMap, planeMap, size } = results;
+    const arcs = selectArcs(merges, BASE_LEVEL * Math.sqrt(scoreFactor));
     const isMarked = markCorners(arcs, cornerMap);
     const stride = cornerMap.width;
     const [scaleX, scaleY] = [size.width / planeMap.width, size.height / planeMap.height];
@@ -75,14 +73,14 @@ export function selectOutlines(results, { scoreFactor }) {
     }
 
     function isVisible(line) {
-        const contrastSum = line.reduce((sum, _, index) => {
-            const [left, right] = getSidePoints(line, index, 6);
-            if (results.hair.containsPoint(left) && results.hair.containsPoint(right)) {
-                return sum - 1;
+        const contrastSum = line.reduce((sum, point, index) => {
+            if (picture.hasBackground && (picture.silhouette ? !isOnSubject(point) : !coat)) {
+                return sum + 1;
             }
-            return sum + Math.min(1, compareMaterials(sampleColor(results, left), sampleColor(results, right)));
+            const hairSideCount = getSidePoints(line, index, 9).filter(hair.containsPoint).length;
+            return sum + [measureContrast(results, line, index), 1, -1][hairSideCount];
         }, 0);
-        return contrastSum + GAP_ALLOWANCE > limits.contrast * line.length;
+        return contrastSum + GAP_ALLOWANCE > MIN_CONTRAST * line.length;
     }
 
     return { lines, getOverlap, isVisible };

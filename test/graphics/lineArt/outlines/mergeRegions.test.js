@@ -3,7 +3,7 @@ import { checkRandomScenes } from '../../../support/randomScenes';
 
 function countLooseEnds(merges) {
     const ends = merges.flatMap((merge) => merge.arcs).flatMap(({ corners }) => [corners[0], corners.at(-1)]);
-    const isInside = (corner) => corner % 161 > 0 && corner % 161 < 160 && corner > 161 && corner < 161 * 120;
+    const isInside = (corner) => corner % 121 > 0 && corner % 121 < 120 && corner > 121 && corner < 121 * 90;
     return ends.filter((corner) => isInside(corner) && ends.indexOf(corner) === ends.lastIndexOf(corner)).length;
 }
 

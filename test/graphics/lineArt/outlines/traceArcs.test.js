@@ -22,6 +22,6 @@ test('gives the basins positive areas that add up to the picture', () => {
         areasByBasin.delete(OUTSIDE);
 
         expect(Math.min(...areasByBasin.values())).toBeGreaterThan(0);
-        expect(sumValues([...areasByBasin.values()])).toBe(160 * 120);
+        expect(sumValues([...areasByBasin.values()])).toBe(120 * 90);
     });
 });

@@ -1,0 +1,106 @@
+import * as skia from '@shopify/react-native-skia';
+import { readFileSync } from 'node:fs';
+import { offsetContours } from '../../../src/graphics/drawing/clipping';
+import { containsPoint } from '../../../src/graphics/drawing/curves';
+import { createConverter } from '../../../src/graphics/lineArt/createConverter';
+import { decodeImage } from '../../../src/graphics/page/decodeImage';
+import { FILTER_PRESETS } from '../../../src/utilities/create/filterPresets';
+import { measureLineLength } from '../../support/lineArtSteps';
+import { labelPaperAreas } from '../../support/paperAreas';
+import { realInference } from '../../support/realInference';
+import { loadPicture } from '../subject/pictureSteps';
+
+/** In pixels of the 512x512 sample portrait. */
+const PARTS = { hair: [215, 45], face: [225, 85], neck: [222, 192], suit: [135, 310], background: [420, 60] };
+
+let picture;
+let converter;
+
+const convertPortrait = (filterChanges) => converter.convert({ ...FILTER_PRESETS.standard, ...filterChanges });
+
+function toPictureUnits([x, y]) {
+    const { left, top, right, bottom } = picture.framing.crop;
+    return {
+        x: ((x / 512 - left) / (right - left)) * picture.width,
+        y: ((y / 512 - top) / (bottom - top)) * picture.height,
+    };
+}
+
+function listGridPoints({ width, height }) {
+    return Array.from({ length: 40 * 40 }, (_, index) => ({
+        x: (((index % 40) + 0.5) / 40) * width,
+        y: ((Math.floor(index / 40) + 0.5) / 40) * height,
+    }));
+}
+
+/** The page's frame closes the lines that leave the picture. */
+function labelFramedAreas(drawing) {
+    const { width, height, strokes } = drawing;
+    const points = [
+        { x: 0, y: 0 },
+        { x: width, y: 0 },
+        { x: width, y: height },
+        { x: 0, y: height },
+    ];
+    return labelPaperAreas({ ...drawing, strokes: [...strokes, { points, width: 8, isClosed: true }] });
+}
+
+beforeAll(async () => {
+    picture = await loadPicture(decodeImage(skia, readFileSync('dev/samples/photo.jpg')), { inference: realInference });
+    converter = createConverter(skia, picture);
+});
+
+afterAll(() => converter.dispose());
+
+test('filling the background never enters the subject', async () => {
+    const { drawing, silhouette } = await convertPortrait();
+    const { getLabel } = labelFramedAreas(drawing);
+    const getLabels = (isInside) =>
+        listGridPoints(drawing)
+            .filter((point) => containsPoint(silhouette, point) === isInside)
+            .map(getLabel);
+    const backgroundLabels = new Set(getLabels(false).filter((label) => label > 0));
+
+    expect(backgroundLabels.size).toBeGreaterThan(0);
+    expect(getLabels(true).filter((label) => backgroundLabels.has(label))).toEqual([]);
+});
+
+test('draws nothing outside the subject', async () => {
+    const { drawing, silhouette } = await convertPortrait();
+    const subject = offsetContours(silhouette, 20);
+    const points = [...drawing.strokes.flatMap((stroke) => stroke.points), ...drawing.fills.flat(2)];
+
+    expect(points.filter((point) => !containsPoint(subject, point))).toEqual([]);
+});
+
+test('hair, face, neck, clothes and background each hold their own fill', async () => {
+    const { getLabel } = labelFramedAreas((await convertPortrait()).drawing);
+
+    const labels = Object.values(PARTS).map(toPictureUnits).map(getLabel);
+
+    expect(new Set(labels.filter((label) => label > 0)).size).toBe(5);
+});
+
+test('draws fewer lines as the threshold rises', async () => {
+    const figures = await Promise.all([0, 50, 100].map((threshold) => convertPortrait({ threshold })));
+
+    const [lowLength, middleLength, highLength] = figures.map(({ drawing }) => measureLineLength(drawing));
+
+    expect(middleLength).toBeLessThan(0.85 * lowLength);
+    expect(highLength).toBeLessThan(0.85 * middleLength);
+});
+
+test('draws a wider silhouette at each step of thickness', async () => {
+    const figures = await Promise.all([1, 2, 3, 4, 5].map((thickness) => convertPortrait({ thickness })));
+
+    const widths = figures.map(({ drawing }) => Math.round(Math.max(...drawing.strokes.map(({ width }) => width))));
+
+    expect(widths).toEqual([11, 16, 20, 25, 29]);
+});
+
+test('draws fewer lines at a high blur', async () => {
+    const standard = await convertPortrait();
+    const soft = await convertPortrait({ blur: 10 });
+
+    expect(measureLineLength(soft.drawing)).toBeLessThan(0.85 * measureLineLength(standard.drawing));
+});

@@ -1,0 +1,8 @@
+import { fillGaps } from '../../../src/graphics/lineArt/lines/line';
+
+export const SIZE = { width: 200, height: 200 };
+
+/** Returns a clear line through `corners`, each `[x, y]`. */
+export const createLine = (...corners) => fillGaps(corners.map(([x, y]) => ({ x, y, salience: 2 })));
+
+export const getEnds = (line) => [line[0], line.at(-1)].map(({ x, y }) => [Math.round(x), Math.round(y)]);
