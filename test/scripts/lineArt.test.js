@@ -29,13 +29,20 @@ function runCommand(bytesByFileName, commandArguments = ['photos', 'pages']) {
 
 const listPages = () => readdirSync(path.join(directory, 'pages'));
 
-test('writes a full-size page in black on white', () => {
-    const { status } = runCommand({ 'My Disc.PNG': DISC_PNG }, ['photos', 'pages', '--preset', 'simple']);
+test('writes a page of the shape of the photo, in black on white, with --no-crop', () => {
+    const { status } = runCommand({ 'My Disc.PNG': DISC_PNG }, ['photos', 'pages', '--preset', 'simple', '--no-crop']);
 
     const { width, height, data } = PNG.sync.read(readFileSync(path.join(directory, 'pages', 'My Disc.png')));
     expect({ status, width, height }).toEqual({ status: 0, width: 2480, height: 1240 });
     expect([...data.subarray(0, 4)]).toEqual([255, 255, 255, 255]);
     expect(data.includes(Buffer.from([0, 0, 0, 255]))).toBe(true);
+});
+
+test('writes a paper-shaped page by default', () => {
+    runCommand({ 'disc.png': DISC_PNG });
+
+    const { width, height } = PNG.sync.read(readFileSync(path.join(directory, 'pages', 'disc.png')));
+    expect({ width, height }).toEqual({ width: 1754, height: 2480 });
 });
 
 test('names each unreadable file, converts the rest and exits with 1', () => {
@@ -71,6 +78,6 @@ test('does not overwrite the photos when both directories are the same', () => {
     expect(readFileSync(path.join(directory, 'photos', 'disc.png')).equals(DISC_PNG)).toBe(true);
 });
 
-test('prints the usage for an unknown preset', () => {
-    expect(runCommand({}, ['photos', 'pages', '--preset', 'fancy']).stderr).toContain('Usage: npm run line-art');
+test.each(['--preset', '--background'])('prints the usage for an unknown value of %s', (option) => {
+    expect(runCommand({}, ['photos', 'pages', option, 'fancy']).stderr).toContain('Usage: npm run line-art');
 });

@@ -1,14 +1,17 @@
 import * as skia from '@shopify/react-native-skia';
-import { createConverter } from '../../src/graphics/lineArt/converter';
-import { createRenderer } from '../../src/graphics/lineArt/pixels/renderer';
-import { BLUR_STAGES, PHOTO_STAGES } from '../../src/graphics/lineArt/stages';
-import { renderPage } from '../../src/graphics/page/renderPage';
+import { getLength } from '../../src/graphics/drawing/curves';
+import { createConverter } from '../../src/graphics/lineArt/createConverter';
+import { createRenderer, getImageSize } from '../../src/graphics/lineArt/pixels/renderer';
+import { getStages } from '../../src/graphics/lineArt/stages';
+import { getRasterSize } from '../../src/graphics/page/pageSize';
 import { FILTER_PRESETS } from '../../src/utilities/create/filterPresets';
+import { labelPaperAreas } from './paperAreas';
 
 const { PaintStyle, Skia, TileMode } = skia;
 
-/** Small, because shaders run on the CPU in Jest. Details are found at 240x180 and outlines at 160x120. */
+/** Small, because shaders run on the CPU in Jest. Its working size is 240x180. */
 export const PHOTO_SIZE = { width: 120, height: 90 };
+const UNITS_PER_PIXEL = 2480 / PHOTO_SIZE.width;
 
 export const renderer = createRenderer(skia);
 
@@ -32,41 +35,56 @@ export function drawPhoto(background, shapes = [], size = PHOTO_SIZE) {
     return surface.makeImageSnapshot();
 }
 
+/** Returns the Picture of a photo in which inference found nothing. */
+export function createWholePicture(image) {
+    const size = getRasterSize(getImageSize(image));
+    return { ...size, image, mask: null, silhouette: null, faces: [], pets: [], hasBackground: true };
+}
+
 /** Runs the stages on `image` until one returns `resultName`, and returns all results so far. */
-export function runStagesUntil(resultName, image, blur = FILTER_PRESETS.standard.blur) {
-    const results = { image, blur };
-    [...PHOTO_STAGES, ...BLUR_STAGES].find(
+export function runStagesUntil(resultName, image) {
+    const results = { picture: createWholePicture(image), blur: FILTER_PRESETS.standard.blur };
+    const { pictureStages, blurStages } = getStages(results.picture);
+    [...pictureStages, ...blurStages].find(
         (runStage) => resultName in Object.assign(results, runStage(results, renderer)),
     );
     return results;
 }
 
-/** Returns the bytes of an SkImage or a pixel map of any size at `x`, `y` in the pixels of PHOTO_SIZE. */
-export function readChannels(source, x, y) {
-    const { width, data } = source.data ? source : renderer.readPixelMap(source);
+/** Returns the bytes of an SkImage of any size at `x`, `y` in the pixels of PHOTO_SIZE. */
+export function readChannels(image, x, y) {
+    const { width, data } = renderer.readPixelMap(image);
     const scale = width / PHOTO_SIZE.width;
     const [red, green, blue] = data.subarray(4 * (Math.floor(y * scale) * width + Math.floor(x * scale)));
     return { red, green, blue };
 }
 
-export async function convertPhoto(image, filterChanges = {}) {
-    const converter = createConverter(skia, image);
-    const result = await converter.convert({ ...FILTER_PRESETS.standard, ...filterChanges });
+export async function convertPicture(picture, filterChanges = {}) {
+    const converter = createConverter(skia, picture);
+    const figure = await converter.convert({ ...FILTER_PRESETS.standard, ...filterChanges });
     converter.dispose();
-    return result;
+    return figure;
 }
 
-/** Returns the page as rows of text, with `#` for ink, at four characters per pixel of PHOTO_SIZE. */
-export function renderInkRows(lineArt) {
-    const { width, height, data } = renderer.readPixelMap(renderPage(skia, { lineArt }, { longEdge: 480 }));
-    return Array.from({ length: height }, (_, y) =>
-        Array.from({ length: width }, (_, x) => (data[4 * (y * width + x)] < 128 ? '#' : '.')).join(''),
+/** Resolves to the Drawing of the whole of `image`. */
+export async function convertImage(image, filterChanges) {
+    return (await convertPicture(createWholePicture(image), filterChanges)).drawing;
+}
+
+/** Counts the lines that cross row `y` of the photo between `left` and `right`, in the pixels of PHOTO_SIZE. */
+export function countLinesInRow(drawing, y, [left, right] = [0, PHOTO_SIZE.width]) {
+    const { getLabel } = labelPaperAreas(drawing);
+    const row = Array.from({ length: 10 * (right - left) }, (_, index) =>
+        getLabel({ x: (left + index / 10) * UNITS_PER_PIXEL, y: y * UNITS_PER_PIXEL }) === 0 ? '#' : '.',
     );
+    return row.join('').match(/#+/g)?.length ?? 0;
 }
 
-export const countInkPixels = (lineArt) => renderInkRows(lineArt).join('').replaceAll('.', '').length;
-
-/** Draws an ink map in which `shapes` are ink. A shape's `color` holds its rating, saliency and nearness to an outline. */
-export function drawInkMap(shapes, size = { width: 240, height: 180 }) {
-    return renderer.readPixelMap(drawPhoto('black', shapes, size));
+/** The length of all lines. A tapered line is a fill, whose contour runs along it twice. */
+export function measureLineLength({ strokes, fills }) {
+    const lengths = [
+        ...strokes.map(({ points }) => getLength(points)),
+        ...fills.flat().map((contour) => getLength(contour) / 2),
+    ];
+    return lengths.reduce((sum, length) => sum + length, 0);
 }
