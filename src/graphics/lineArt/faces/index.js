@@ -10,8 +10,8 @@ import { createShape } from './shapes';
 
 export { fitSilhouette } from './outline/silhouette';
 
-/** Below this the mesh lies beside the face, or on a dog's muzzle. */
-const MIN_PRESENCE_LOGIT = 5;
+/** Below this the mesh lies beside the face. */
+const MIN_PRESENCE_LOGIT = 0;
 /** In face space: how far a portrait's ink reaches beyond its contour, and how far apart two heads can still touch. */
 const MAX_STRAND_LENGTH = 18;
 const MAX_TOUCHING_DISTANCE = 150;

@@ -22,12 +22,15 @@ import { readSkinMap } from './skinMap';
 const PATCH_SIZE = 280;
 const RAY_COUNT = 150;
 
-/** Returns what every feature is measured from. `step` is the distance between samples: small faces need fewer. */
+/** The distance between samples. A small face needs fewer, and the faces of a large group share their time. */
+const getStep = (scale, faceCount) => clamp(Math.max(6 / scale, 0.22 * faceCount), 1.1, 2.6);
+
+/** Returns what every feature is measured from. */
 function readFace(picture, { landmarks: pictureLandmarks, yaw: meshYaw }, renderer) {
     const space = createMeshSpace(pictureLandmarks);
     const landmarks = pictureLandmarks.map(space.fromPicture);
     const yaw = correctYaw(meshYaw, landmarks);
-    const step = clamp(6 / space.scale, 1.1, 2.5);
+    const step = getStep(space.scale, picture.faces.length);
     const visibleSides = SIDES.filter(({ direction }) => direction * yaw < MIN_PROFILE_YAW);
     const patch = readPatch(renderer, picture, space, Math.round(PATCH_SIZE / Math.sqrt(step)));
     return {

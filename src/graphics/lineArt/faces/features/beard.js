@@ -6,9 +6,12 @@ import { blendCurves, getCentroid, movePoint, reverseCurve } from '../shapes';
 
 // Differences from the cheek. Shadow alone also darkens a chin, so a beard needs grain and a moustache as well.
 const MIN_MOUSTACHE_DARKNESS = 0.08;
-const MIN_CHIN_GRAIN = 0.012;
-const MIN_STUBBLE_DARKNESS = 0.05;
-const MIN_BEARD_DARKNESS = 0.18;
+const MIN_TOTAL_GRAIN = 0.012;
+/** A density is a darkness plus this multiple of the grain. */
+const GRAIN_WEIGHT = 8;
+const MIN_TOTAL_DENSITY = 0.54;
+/** A chin of less density has only stubble. */
+const MIN_BEARD_DENSITY = 0.39;
 const MIN_GRAYNESS = 0.12;
 
 const MAX_YOUTH = 0.7;
@@ -41,14 +44,19 @@ function classifyBeard({ landmarks, patch, visibleSides }) {
         getGrayness('chinBeard') > MIN_GRAYNESS &&
         getGrayness('jawBeard') > MIN_GRAYNESS &&
         getGrayness('moustache') > MIN_GRAYNESS / 3;
+    const [moustache, chin] = ['moustache', 'chinBeard'].map((zone) => {
+        const darkness = getDarkness(zone);
+        const grain = -compareWithCheek(zone, (points) => measureGrain(points, patch));
+        return { darkness, grain, density: darkness + GRAIN_WEIGHT * grain };
+    });
     const isDark =
-        getDarkness('moustache') > MIN_MOUSTACHE_DARKNESS &&
-        getDarkness('chinBeard') > MIN_STUBBLE_DARKNESS &&
-        -compareWithCheek('chinBeard', (points) => measureGrain(points, patch)) > MIN_CHIN_GRAIN;
+        moustache.darkness > MIN_MOUSTACHE_DARKNESS &&
+        moustache.grain + chin.grain > MIN_TOTAL_GRAIN &&
+        moustache.density + chin.density > MIN_TOTAL_DENSITY;
     if (!isGray && !isDark) {
         return null;
     }
-    const isDense = isGray || getDarkness('chinBeard') > MIN_BEARD_DARKNESS;
+    const isDense = isGray || chin.density > MIN_BEARD_DENSITY;
     const coversJaw = isGray || getDarkness('jawBeard') > getDarkness('chinBeard') / 2;
     return { isDense, coversJaw };
 }

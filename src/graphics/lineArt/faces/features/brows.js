@@ -10,8 +10,8 @@ const SEARCH_OFFSETS = createRange(-4, 4, 1);
 const PROFILE_OFFSETS = createRange(-6, 6, 0.6);
 /** From the middle of a brow to the skin above and below it. */
 const SKIN_DISTANCE = 5;
-/** The least distance from a brow to the upper lid or the rim of a lens. */
-const MIN_CLEARANCE = { lid: 9.5, lens: 4.5 };
+/** The least distance from a brow to the upper lid, the rim of a lens and the hairline. */
+const MIN_CLEARANCE = { lid: 9.5, lens: 4.5, hairline: 5 };
 
 /** Follows the dark band near the mesh's brow. */
 function traceBrow(side, { landmarks, patch: { getLightness } }) {
@@ -42,10 +42,12 @@ function measureWeight(points, { getLightness }) {
 /** Returns one clean arch. A brow that falls toward the nose or crowds the eye reads as anger, so both are eased. */
 function shapeBrow(points, strength, eye, lens) {
     const [inner, outer] = [points[0], points[points.length - 1]];
-    const frown = Math.max(0, inner.y - outer.y + 1.5);
+    // On a turned head the far brow is foreshortened, and a full arch would make it a hook.
+    const lengthShare = getRamp(Math.abs(outer.x - inner.x), 4, 22);
+    const frown = lengthShare * Math.max(0, inner.y - outer.y + 1.5);
     const start = movePoint(interpolatePoints(inner, outer, 0.12 * (1 - strength)), 0, -0.55 * frown);
     const end = movePoint(interpolatePoints(outer, inner, 0.1 * (1 - strength)), 0, 0.25 * frown);
-    const arch = createArch(start, end, { sag: clamp(getSag(points), -4.5, -2.2), skew: 0.3 * strength });
+    const arch = createArch(start, end, { sag: lengthShare * clamp(getSag(points), -4.5, -2.2), skew: 0.3 * strength });
     const { x, y } = arch[arch.length >> 1];
     const lidLimit = getCurveY(eye.upperLid, x) - MIN_CLEARANCE.lid;
     const lensLimit = lens ? Math.min(...lens.map((point) => point.y)) - MIN_CLEARANCE.lens : y;
@@ -62,7 +64,11 @@ export function measureBrows(face, { skin, eyes, lenses }) {
         interpolateValues(0.3, 0.8, strength);
     return traces.flatMap((trace, index) => {
         const brow = interpolateSpline(shapeBrow(trace, strength, eyes[index], lenses[index]), 2.5);
-        const points = brow.filter((point) => getDepth(skin, point) > 2.5);
+        const depth = getDepth(skin, brow[brow.length >> 2]);
+        const drop = depth > 0 ? clamp(MIN_CLEARANCE.hairline - depth, 0, 3) : 0;
+        const points = brow
+            .map((point) => movePoint(point, 0, drop))
+            .filter((point) => getDepth(skin, movePoint(point, 0, -2.5)) > 0);
         return points.length > 0.55 * brow.length ? [{ points, thickness }] : [];
     });
 }

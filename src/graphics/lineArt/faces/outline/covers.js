@@ -9,7 +9,7 @@ import { filterMedian } from '../series';
 const MIN_CHROMA_DISTANCE = 0.11;
 /** The hue of a darker pixel says little: it may be skin in shadow. */
 const MAX_DARKNESS = 0.2;
-const MIN_EDGE_ROUGHNESS = 0.1;
+const MIN_EDGE = 0.15;
 const MIN_DEPTH = 10;
 const STEP = 2;
 
@@ -26,7 +26,7 @@ function measureDepth(point, { patch, skinMap, skinColor: [lightness, redness, y
     }
     // Colored light fades into the skin, and a cover ends at an edge.
     const { x, y } = moveOutward(point, -depth - STEP / 2);
-    return skinMap.getRoughness(x, y) > skinMap.skinRoughness + MIN_EDGE_ROUGHNESS ? depth : 0;
+    return patch.getEdge(x, y, 1.5, 0) + patch.getEdge(x, y, 0, 1.5) > MIN_EDGE ? depth : 0;
 }
 
 /** Returns `head` with what covers the face cut out of it. */
