@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import DailyImage from '../components/daily/DailyImage';
 import TodayCard from '../components/daily/TodayCard';
@@ -14,6 +14,7 @@ import { PAST_DAY_COUNT } from '../utilities/daily/dailyItems';
 
 export default function DailyScreen({ navigation }) {
     const { mediaStore } = useServices();
+    const { bottom } = useSafeAreaInsets();
     const setLevel = useStoreState('dailySettings', (state) => state.setLevel);
     const { todayItem, listPastItems } = useDailyItems();
     const { openItem, isOpening } = useOpenDailyItem();
@@ -35,19 +36,17 @@ export default function DailyScreen({ navigation }) {
 
     return (
         <Screen title="Today’s page" onBack={navigation.goBack}>
-            <SafeAreaView edges={['bottom']} style={styles.content}>
-                <PageGrid
-                    items={listPastItems()}
-                    renderImage={(item) => <DailyImage item={item} mediaStore={mediaStore} />}
-                    onOpen={openItem}
-                    header={header}
-                />
-            </SafeAreaView>
+            <PageGrid
+                items={listPastItems()}
+                renderImage={(item) => <DailyImage item={item} mediaStore={mediaStore} />}
+                onOpen={openItem}
+                header={header}
+                footer={<View style={{ height: bottom }} />}
+            />
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    content: { flex: 1 },
     header: { gap: spacing.lg, paddingTop: spacing.sm },
 });

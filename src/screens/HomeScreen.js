@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
+import HandToChildButton from '../components/child/HandToChildButton';
 import AppLockBanner from '../components/habit/AppLockBanner';
 import StreakNotices from '../components/habit/StreakNotices';
 import StreakTile from '../components/habit/StreakTile';
@@ -13,7 +14,9 @@ import StoredThumbnail from '../components/pages/StoredThumbnail';
 import QuizCard from '../components/quiz/QuizCard';
 import Screen from '../components/Screen';
 import StateView from '../components/StateView';
+import TrialOfferDialog from '../components/tour/TrialOfferDialog';
 import { useBooksEntry } from '../hooks/books/useBooksEntry';
+import { useHandToChild } from '../hooks/child/useHandToChild';
 import { usePendingPhoto } from '../hooks/create/usePendingPhoto';
 import { useDailyItems } from '../hooks/daily/useDailyItems';
 import { useAppLockBanner } from '../hooks/habit/useAppLockBanner';
@@ -24,13 +27,15 @@ import { usePageActions } from '../hooks/pages/usePageActions';
 import { usePageNotices } from '../hooks/pages/usePageNotices';
 import { useSelection } from '../hooks/pages/useSelection';
 import { useQuizCard } from '../hooks/quiz/useQuizCard';
+import { useTrialOffer } from '../hooks/tour/useTrialOffer';
 import { useServices } from '../hooks/useServices';
 import { useStoreState } from '../hooks/useStoreState';
 import { sizes, spacing } from '../styles/theme';
-import { useWindowLayout } from '../styles/useWindowLayout';
 import { findLatestDraft } from '../utilities/pages/progress';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 1000;
+/** In a shorter window the empty state's illustration would push its action off the screen. */
+const MIN_ILLUSTRATED_HEIGHT = 960;
 
 /** Everything above My Pages. */
 function Overview({ navigation, draft, onContinue }) {
@@ -73,9 +78,11 @@ function Overview({ navigation, draft, onContinue }) {
 export default function HomeScreen({ navigation }) {
     const { mediaStore } = useServices();
     const { status, pages, load, renamePage } = useStoreState('pages');
-    const { isShort } = useWindowLayout();
+    const { height } = useWindowDimensions();
     const pageNotices = usePageNotices();
     const booksEntry = useBooksEntry();
+    const handToChild = useHandToChild();
+    const trialOffer = useTrialOffer();
     const selection = useSelection();
     const [pageToRename, setPageToRename] = useState(null);
     const showPageActions = usePageActions({ onRename: setPageToRename });
@@ -113,8 +120,7 @@ export default function HomeScreen({ navigation }) {
             />
         ) : (
             <StateView
-                // In a short window the illustration would push the title off the screen.
-                icon={isShort ? undefined : 'flower-tulip-outline'}
+                icon={height >= MIN_ILLUSTRATED_HEIGHT ? 'flower-tulip-outline' : undefined}
                 title="Make your first page"
                 message="Start from a photo you love, or pick a ready-made page."
             >
@@ -126,7 +132,11 @@ export default function HomeScreen({ navigation }) {
         <Screen
             title="Linnet"
             action={
-                selection.isSelecting && <Button variant="header" label="Cancel" onPress={selection.stopSelecting} />
+                selection.isSelecting ? (
+                    <Button variant="header" label="Cancel" onPress={selection.stopSelecting} />
+                ) : (
+                    <HandToChildButton onPress={() => handToChild()} />
+                )
             }
         >
             <PageGrid
@@ -147,6 +157,7 @@ export default function HomeScreen({ navigation }) {
                     onClose={() => setPageToRename(null)}
                 />
             )}
+            {trialOffer && <TrialOfferDialog {...trialOffer} />}
         </Screen>
     );
 }

@@ -24,6 +24,7 @@ export default function PageGrid({
     onPrint,
     onDelete,
     header,
+    footer,
     emptyState,
 }) {
     const listRef = useRef(null);
@@ -63,6 +64,7 @@ export default function PageGrid({
                 windowSize={5}
                 ListHeaderComponent={header}
                 ListHeaderComponentStyle={styles.cell}
+                ListFooterComponent={footer}
                 ListEmptyComponent={emptyState}
                 contentContainerStyle={styles.content}
             />
