@@ -6,9 +6,11 @@ import { recordViewChange } from '../components/DoubleTapGuard';
 import { useLocalCleanup } from '../hooks/account/useLocalCleanup';
 import { useHabitShutdown } from '../hooks/habit/useHabitShutdown';
 import { useStoreState } from '../hooks/useStoreState';
+import { selectIsChildMode } from '../stores/childModeStore';
 import { createUserStores } from '../stores/userStores';
 import { colors } from '../styles/theme';
 import BackgroundSync from './BackgroundSync';
+import ChildNavigator, { PausedChildNavigator } from './ChildNavigator';
 import SignedInNavigator from './SignedInNavigator';
 import SignedOutNavigator from './SignedOutNavigator';
 import StoreScope from './StoreScope';
@@ -26,6 +28,7 @@ const LINKING = {
 
 export default function AppNavigator() {
     const { status, user, subscribeToAuth } = useStoreState('session');
+    const isChildMode = useStoreState('childMode', selectIsChildMode);
     useEffect(() => subscribeToAuth(), [subscribeToAuth]);
     useHabitShutdown(status === 'signedOut');
     useLocalCleanup();
@@ -33,21 +36,23 @@ export default function AppNavigator() {
     if (status === 'loading') {
         return null;
     }
+    const UserNavigator = isChildMode ? ChildNavigator : SignedInNavigator;
+    const GuestNavigator = isChildMode ? PausedChildNavigator : SignedOutNavigator;
     // One container serves every session, so the link that launched the app is handled only once.
     return (
         <NavigationContainer
             theme={NAVIGATION_THEME}
-            linking={LINKING}
+            linking={{ ...LINKING, enabled: !isChildMode }}
             onReady={SplashScreen.hide}
             onStateChange={recordViewChange}
         >
             {user ? (
                 <StoreScope key={user.uid} uid={user.uid} createStores={createUserStores}>
                     <BackgroundSync />
-                    <SignedInNavigator />
+                    <UserNavigator />
                 </StoreScope>
             ) : (
-                <SignedOutNavigator />
+                <GuestNavigator />
             )}
         </NavigationContainer>
     );

@@ -15,8 +15,9 @@ export default function DialogProvider({ children }) {
             new Promise((resolve) => setRequests((queue) => [...queue, { ...content, resolve }]));
         return {
             showMessage: ({ title, message }) => openDialog({ title, message, choices: [{ label: 'OK' }] }),
-            confirm: ({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive }) =>
+            confirm: ({ icon, title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive }) =>
                 openDialog({
+                    icon,
                     title,
                     message,
                     choices: [
@@ -44,6 +45,7 @@ export default function DialogProvider({ children }) {
             {children}
             {request && (
                 <Dialog
+                    icon={request.icon}
                     title={request.title}
                     message={request.message}
                     actions={request.choices.map(({ result, ...button }) => ({

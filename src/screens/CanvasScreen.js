@@ -95,6 +95,7 @@ function PageEditor({ pageId, painting, autosaver, wasFinished, hasSaveFailed, o
                         tools={tools}
                         onPrint={actions.printPage}
                         onShare={actions.sharePage}
+                        onHandToChild={actions.handPageToChild}
                     />
                 </View>
             </SafeAreaView>

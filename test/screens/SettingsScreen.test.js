@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { OFFLINE_ERROR } from '../fakes/fakeApi';
 import { createFakeAuth, TEST_USER } from '../fakes/fakeAuth';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -66,6 +66,24 @@ describe('Delete account', () => {
         await pressControl('Delete account');
 
         expect(await screen.findByText(/Billing continues until you cancel it in the App Store/)).toBeOnTheScreen();
+    });
+
+    test.each(['', 'DELET', 'yes'])('is disabled while the typed text is "%s"', async (text) => {
+        await openSettings();
+        await pressControl('Delete account');
+
+        fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), text);
+
+        expect(screen.getByRole('button', { name: 'Delete forever' })).toBeDisabled();
+    });
+
+    test('accepts the word in any case and with a trailing space', async () => {
+        await openSettings();
+        await pressControl('Delete account');
+
+        fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'Delete ');
+
+        expect(screen.getByRole('button', { name: 'Delete forever' })).toBeEnabled();
     });
 
     test('does nothing when the user keeps the account', async () => {

@@ -34,10 +34,16 @@ export async function signOut() {
     await screen.findByLabelText('Sign in with your email');
 }
 
+/** From Settings. */
+export async function confirmAccountDeletion() {
+    await pressControl('Delete account');
+    fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELETE');
+    await pressControl('Delete forever');
+}
+
 export async function deleteAccount() {
     await pressControl('Settings', 'tab');
-    await pressControl('Delete account');
-    await pressControl('Delete forever');
+    await confirmAccountDeletion();
 }
 
 export async function returnToForeground({ lifecycle }) {

@@ -87,6 +87,8 @@ async function captureSettings(page, captureState) {
 
     await clickControl(page, 'Delete account');
     await captureState('settings-delete-account', 'Delete your account?');
+    await page.getByRole('textbox').fill('DELETE');
+    await captureState('settings-delete-confirmed', 'Delete your account?');
 
     await page.context().setOffline(true);
     await clickControl(page, 'Delete forever');

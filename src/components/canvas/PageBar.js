@@ -9,8 +9,8 @@ import LabeledIconButton from '../LabeledIconButton';
 
 const TOGGLE_LABEL = 'Stay in the lines';
 
-/** A row below the page, or with `isVertical` a column beside it. "Clear selection" replaces Print and Share. */
-export default function PageBar({ isVertical, tools, onPrint, onShare }) {
+/** A row below the page, or with `isVertical` a column beside it. "Clear selection" replaces the page's actions. */
+export default function PageBar({ isVertical, tools, onPrint, onShare, onHandToChild }) {
     const { staysInLines, selection } = tools;
     const toggleIcon = staysInLines ? 'check-circle' : 'circle-outline';
     const toggleProps = {
@@ -20,13 +20,14 @@ export default function PageBar({ isVertical, tools, onPrint, onShare }) {
     };
     const printProps = { icon: 'printer-outline', label: 'Print', onPress: onPrint };
     const shareProps = { icon: 'export-variant', label: 'Share', onPress: onShare };
+    const childProps = { icon: 'teddy-bear', label: 'Hand to a child', onPress: onHandToChild };
     const clearProps = { icon: 'selection-remove', label: 'Clear selection', onPress: tools.clearSelection };
 
     if (isVertical) {
         return (
             <View style={styles.column}>
                 <LabeledIconButton icon={toggleIcon} label={TOGGLE_LABEL} isActive={staysInLines} {...toggleProps} />
-                {(selection ? [clearProps] : [printProps, shareProps]).map((buttonProps) => (
+                {(selection ? [clearProps] : [printProps, shareProps, childProps]).map((buttonProps) => (
                     <LabeledIconButton key={buttonProps.label} {...buttonProps} />
                 ))}
             </View>
@@ -54,6 +55,7 @@ export default function PageBar({ isVertical, tools, onPrint, onShare }) {
                 />
             ) : (
                 <>
+                    <IconButton isFilled {...childProps} />
                     <IconButton isFilled {...printProps} />
                     <IconButton isFilled {...shareProps} />
                 </>

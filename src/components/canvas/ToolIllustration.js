@@ -23,10 +23,11 @@ function getFills(color) {
     };
 }
 
-export default function ToolIllustration({ tool, color }) {
+export default function ToolIllustration({ tool, color, scale = 1 }) {
+    const { width, height } = ILLUSTRATION_SIZE;
     const fills = getFills(color);
     return (
-        <Svg {...ILLUSTRATION_SIZE} aria-hidden>
+        <Svg width={scale * width} height={scale * height} viewBox={`0 0 ${width} ${height}`} aria-hidden>
             <G strokeWidth={1.4} strokeLinejoin="round" strokeLinecap="round">
                 {TOOLS[tool].shapes.map(({ fill, path, isFlat, dashes }) => (
                     <Path

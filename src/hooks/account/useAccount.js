@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { findErrorNotice, getErrorNotice } from '../../utilities/account/accountNotices';
 import { useAction } from '../useAction';
 import { useDialog } from '../useDialog';
@@ -10,6 +11,7 @@ export function useAccount() {
     const { user, signOut } = useStoreState('session');
     const deleteAccount = useStoreState('accountDeletion', (state) => state.deleteAccount);
     const { confirm } = useDialog();
+    const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
     const actions = { signOut, deleteAccount };
     const [startAction, { variables: actionName, isPending, error }] = useAction((name) => actions[name](), {
         isExpectedError: findErrorNotice,
@@ -26,20 +28,14 @@ export function useAccount() {
         }
     }
 
-    async function confirmDeletion() {
-        const isConfirmed = await confirm({
-            title: 'Delete your account?',
-            message:
-                'Your pages, streak, quiz results and messages will be gone for good.\n\n' +
-                `This does not cancel a subscription. Billing continues until you cancel it in ${subscription.storeName}.`,
-            confirmLabel: 'Delete forever',
-            cancelLabel: 'Keep my account',
-            isDestructive: true,
-        });
-        if (isConfirmed) {
+    const deletionDialog = {
+        storeName: subscription.storeName,
+        onClose: () => setIsConfirmingDeletion(false),
+        onConfirm() {
+            setIsConfirmingDeletion(false);
             startAction('deleteAccount');
-        }
-    }
+        },
+    };
 
     return {
         email: user?.email,
@@ -47,6 +43,7 @@ export function useAccount() {
         notice: error && getErrorNotice(error, 'That didn’t work.'),
         retryAction: () => startAction(actionName),
         confirmSignOut,
-        confirmDeletion,
+        confirmDeletion: () => setIsConfirmingDeletion(true),
+        deletionDialog: isConfirmingDeletion ? deletionDialog : null,
     };
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useHandToChild } from '../child/useHandToChild';
 import { useFinishPage } from '../habit/useFinishPage';
 import { useAction } from '../useAction';
 import { useDialog } from '../useDialog';
-import { useLifecycle } from '../useLifecycle';
+import { useSaveChanges } from './useSaveChanges';
 
 const PAPER_QUESTION = {
     title: 'Did you color it on paper?',
@@ -11,7 +12,7 @@ const PAPER_QUESTION = {
     confirmLabel: 'Yes, on paper',
     cancelLabel: 'Keep coloring',
 };
-const LEAVE_QUESTION = {
+export const LEAVE_QUESTION = {
     title: 'Leave without saving?',
     message: 'Your latest coloring couldn’t be saved. If you leave now, this page goes back to its last save.',
     confirmLabel: 'Leave anyway',
@@ -24,18 +25,15 @@ const SAVE_FAILED_MESSAGE = {
 };
 
 /**
- * Everything that needs the page saved first: finishing, printing, sharing, backgrounding and leaving.
+ * Everything that needs the page saved first: finishing, printing, sharing, child mode, backgrounding and leaving.
  * `shouldIgnoreBack()` tells that a Back action was really the start of a stroke.
  */
 export function useCanvasActions({ pageId, painting, autosaver, shouldIgnoreBack }) {
     const navigation = useNavigation();
     const { confirm, showMessage } = useDialog();
     const finishPage = useFinishPage();
-
-    function saveChanges() {
-        painting.finishStroke();
-        return autosaver.flush();
-    }
+    const handToChild = useHandToChild();
+    const saveChanges = useSaveChanges(painting, autosaver);
 
     const [savePage, { isPending: isSaving }] = useAction(
         async ({ onSaved, onUnsaved }) => {
@@ -61,18 +59,17 @@ export function useCanvasActions({ pageId, painting, autosaver, shouldIgnoreBack
     });
     useEffect(() => navigation.addListener('beforeRemove', (event) => handleBeforeRemove(event)), [navigation]);
 
-    useLifecycle((isForeground) => {
-        if (!isForeground) {
-            saveChanges();
-        }
-    });
-
     return {
         isSaving,
         retrySave: () => savePage({}),
         printPage: () =>
             runAfterSaving(() => navigation.navigate('Print', { pageIds: [pageId], isColored: painting.hasColor() })),
         sharePage: () => runAfterSaving(() => navigation.navigate('Share', { pageId })),
+        handPageToChild: () =>
+            runAfterSaving(() => {
+                // Not awaited, as above.
+                handToChild(pageId);
+            }),
         async markFinished() {
             if (painting.hasColor() || (await confirm(PAPER_QUESTION))) {
                 runAfterSaving(() => finishPage(pageId));

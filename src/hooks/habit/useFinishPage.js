@@ -5,7 +5,7 @@ import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 
 /** Returns `finishPage(pageId)`, which rejects only when the page could not be marked finished. */
-export function useFinishPage() {
+export function useFinishPage(celebrationRoute = 'Celebration') {
     const navigation = useNavigation();
     const { crashReporter, haptics, reminders } = useServices();
     const { appLock, pages, streak } = useStores();
@@ -21,7 +21,7 @@ export function useFinishPage() {
         haptics.playSuccess();
         // `replace` acts on the top route, which is not Canvas if the user has gone back in the meantime.
         if (navigation.isFocused()) {
-            navigation.dispatch(StackActions.replace('Celebration', { pageId, isBestStreak }));
+            navigation.dispatch(StackActions.replace(celebrationRoute, { pageId, isBestStreak }));
         }
     };
 }
