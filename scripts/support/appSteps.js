@@ -7,9 +7,9 @@ function clickControl(page, name, role = 'button') {
     return page.getByRole(role, { name, exact: true }).click();
 }
 
-/** From the Source screen. `file` is a path or a Playwright file payload. */
-async function pickPhoto(page, file = SAMPLE_PHOTO_PATH) {
-    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickControl(page, 'Gallery')]);
+/** `file` is a path or a Playwright file payload. The default `buttonName` is that on the Source screen. */
+async function pickPhoto(page, file = SAMPLE_PHOTO_PATH, buttonName = 'Gallery') {
+    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickControl(page, buttonName)]);
     await fileChooser.setFiles(file);
 }
 

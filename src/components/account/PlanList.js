@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles/theme';
-import { getSavingsPercent, PLAN_IDS, PLAN_PERIODS } from '../../utilities/account/plans';
+import { formatMonthlyEquivalent, getSavingsPercent, PLAN_IDS, PLAN_PERIODS } from '../../utilities/account/plans';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Badge from '../Badge';
@@ -8,6 +8,7 @@ import Icon from '../Icon';
 
 function PlanOption({ plan, savingsPercent, isSelected, isDisabled, isCompact, onPress }) {
     const { title, unit } = PLAN_PERIODS[plan.period];
+    const monthlyEquivalent = formatMonthlyEquivalent(plan);
     return (
         <AppPressable
             role="radio"
@@ -26,7 +27,15 @@ function PlanOption({ plan, savingsPercent, isSelected, isDisabled, isCompact, o
                     <AppText variant="bodyBold">{title}</AppText>
                     {savingsPercent > 0 && <Badge label={`Save ${savingsPercent}%`} backgroundColor={colors.reward} />}
                 </View>
-                <AppText variant="bodyBold">{`${plan.displayPrice} / ${unit}`}</AppText>
+                <View style={!isCompact && styles.trailingPrice}>
+                    <AppText variant="bodyBold">{`${plan.displayPrice} / ${unit}`}</AppText>
+                    {monthlyEquivalent && (
+                        <AppText
+                            variant="footnote"
+                            color={colors.secondaryText}
+                        >{`That’s ${monthlyEquivalent} a month`}</AppText>
+                    )}
+                </View>
             </View>
         </AppPressable>
     );
@@ -86,6 +95,7 @@ const styles = StyleSheet.create({
         columnGap: spacing.sm,
     },
     name: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+    trailingPrice: { alignItems: 'flex-end' },
     placeholder: { justifyContent: 'space-between' },
     placeholderText: { width: '30%', height: spacing.lg, borderRadius: radii.pill, backgroundColor: colors.workspace },
 });

@@ -7,6 +7,7 @@ const BENEFITS = [
     { icon: 'camera', label: 'Unlimited pages from your photos' },
     { icon: 'book-open-page-variant', label: 'All 61 ready-made pages' },
     { icon: 'brush', label: 'Every filter and tool, and no ads' },
+    { icon: 'shield-lock', label: 'Photos never leave your device' },
 ];
 
 export default function PremiumBenefits({ isCompact }) {

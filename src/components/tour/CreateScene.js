@@ -1,28 +1,34 @@
-import { Circle, G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { colors } from '../../styles/theme';
-import CatSheet from './CatSheet';
+import Sheet from './Sheet';
 import Sparkle from './Sparkle';
 
-/** A photo with a camera badge, and an arrow to its coloring page. */
+/** A photo, and an arrow to the page that `npm run build:tour` made from it. */
 export default function CreateScene() {
     return (
         <>
-            <CatSheet isPhoto x={88} y={116} scale={0.6} angle={-8} lineWidth={2} />
-            <CatSheet x={226} y={184} scale={0.68} angle={6} />
-            <Path d="M174 36q48 -10 62 32M222 60l15 11l7 -17" fill="none" stroke={colors.primary} strokeWidth={5} />
-            <G transform="translate(52 210)">
-                <Circle r={27} fill={colors.primary} stroke={colors.surface} strokeWidth={4} />
-                <Path
-                    d="M-12 -7h5l3 -4h8l3 4h5v16h-24z"
-                    fill={colors.surface}
-                    stroke={colors.surface}
-                    strokeWidth={3}
-                />
-                <Circle cy={0.5} r={5} fill="none" stroke={colors.primary} strokeWidth={2.5} />
-            </G>
-            <Sparkle x={286} y={50} scale={1.4} color={colors.reward} />
-            <Sparkle x={264} y={22} scale={0.7} color={colors.primary} />
-            <Sparkle x={106} y={260} scale={1.1} color={colors.lavender} />
+            <Sheet
+                source={require('../../../assets/tour/photo.jpg')}
+                x={108}
+                y={74}
+                width={186}
+                height={124}
+                angle={-5}
+                margin={5}
+            />
+            <Sheet
+                source={require('../../../assets/tour/standard.png')}
+                x={202}
+                y={211}
+                width={214}
+                height={150}
+                angle={4}
+            />
+            <Path d="M220 58q46 0 50 54M256 103l14 13l12 -15" fill="none" stroke={colors.primary} strokeWidth={5} />
+            <Sparkle x={290} y={44} scale={1.4} color={colors.reward} />
+            <Sparkle x={264} y={20} scale={0.7} color={colors.primary} />
+            <Sparkle x={46} y={206} scale={1.3} color={colors.lavender} />
+            <Sparkle x={62} y={244} scale={0.7} color={colors.primary} />
         </>
     );
 }

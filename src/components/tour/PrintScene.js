@@ -1,6 +1,6 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../styles/theme';
-import CatSheet from './CatSheet';
+import Sheet from './Sheet';
 import Sparkle from './Sparkle';
 
 const STREAK_DAYS = [true, true, true, true, false];
@@ -9,8 +9,22 @@ const STREAK_DAYS = [true, true, true, true, false];
 export default function PrintScene() {
     return (
         <>
-            <CatSheet x={126} y={88} scale={0.48} angle={-11} />
-            <CatSheet x={184} y={82} scale={0.5} angle={5} coloredGroups={['scene', 'body', 'head']} />
+            <Sheet
+                source={require('../../../assets/library/thumbnails/kitten.png')}
+                x={116}
+                y={88}
+                width={100}
+                height={141}
+                angle={-11}
+            />
+            <Sheet
+                source={require('../../../assets/artwork/songbird.png')}
+                x={194}
+                y={82}
+                width={106}
+                height={150}
+                angle={5}
+            />
             <G stroke={colors.text} strokeWidth={2.5}>
                 <Rect x={58} y={146} width={204} height={62} rx={18} fill={colors.primary} />
                 <Circle cx={240} cy={164} r={5.5} fill={colors.accent} />

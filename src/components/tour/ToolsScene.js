@@ -1,6 +1,6 @@
 import { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../styles/theme';
-import CatSheet from './CatSheet';
+import Sheet from './Sheet';
 import Sparkle from './Sparkle';
 
 const SWATCH_COLORS = [colors.primary, colors.orange, colors.reward, colors.green, colors.sky, colors.lavender];
@@ -9,14 +9,15 @@ const SWATCH_COLORS = [colors.primary, colors.orange, colors.reward, colors.gree
 export default function ToolsScene() {
     return (
         <>
-            <CatSheet x={160} y={126} scale={0.78} angle={-3} coloredGroups={['head']} />
-            <Path
-                d="M180 144l7 -2l-9 12l13 -4l-17 16l7 -1l-13 13l18 -9l-8 12"
-                fill="none"
-                stroke={colors.orange}
-                strokeWidth={6}
+            <Sheet
+                source={require('../../../assets/artwork/cupcake.png')}
+                x={160}
+                y={124}
+                width={164}
+                height={232}
+                angle={-3}
             />
-            <G transform="translate(182 182) rotate(52)" stroke={colors.text} strokeWidth={2.5}>
+            <G transform="translate(188 186) rotate(52)" stroke={colors.text} strokeWidth={2.5}>
                 <Path d="M-3 0l-7 -26h20l-7 26z" fill={colors.orange} />
                 <Path d="M-13 -26v-108h26v108z" fill={colors.orange} />
                 <Path d="M-13 -40v-80h26v80z" fill={colors.cream} />

@@ -22,6 +22,16 @@ export const CREDIT_SECTIONS = [
         ],
     },
     {
+        title: 'Photo',
+        credits: [
+            {
+                name: 'Chelsea the cat',
+                author: 'Stefan van der Walt',
+                license: { name: 'CC0 1.0', url: 'https://creativecommons.org/publicdomain/zero/1.0/' },
+            },
+        ],
+    },
+    {
         title: 'Fonts',
         credits: [
             { name: 'DM Sans', author: '© 2014 The DM Sans Project Authors', license: OPEN_FONT },

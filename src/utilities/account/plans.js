@@ -11,6 +11,15 @@ function getMonthlyPrice({ price, period }) {
     return price / PLAN_PERIODS[period].monthCount;
 }
 
+/** Returns the price per month in the store's currency, or null for a plan that is billed monthly. */
+export function formatMonthlyEquivalent(plan, locale) {
+    if (PLAN_PERIODS[plan.period].monthCount === 1) {
+        return null;
+    }
+    const options = { style: 'currency', currency: plan.currencyCode, currencyDisplay: 'narrowSymbol' };
+    return new Intl.NumberFormat(locale, options).format(getMonthlyPrice(plan));
+}
+
 /** Returns how much less `plan` costs per month than the most expensive of `plans`, in whole percent. */
 export function getSavingsPercent(plan, plans) {
     const highestMonthlyPrice = Math.max(...plans.map(getMonthlyPrice));

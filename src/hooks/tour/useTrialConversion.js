@@ -1,0 +1,79 @@
+import * as skia from '@shopify/react-native-skia';
+import dayjs from 'dayjs';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { ANALYSIS_PROGRESS } from '../../graphics/editing/drafter';
+import { encodePhoto } from '../../graphics/editing/encodeSource';
+import { convertPhoto } from '../../graphics/lineArt/convertPhoto';
+import { encodeThumbnail } from '../../graphics/page/renderPage';
+import { loadPhoto } from '../../graphics/photo/loadPhoto';
+import { DEFAULT_FRAMING } from '../../utilities/create/framing';
+import { isPhotoTooLarge } from '../../utilities/create/photoLimits';
+import { useCancellableAction } from '../useCancellableAction';
+import { useServices } from '../useServices';
+import { useStoreState } from '../useStoreState';
+
+const CONVERTING_RESULT = { status: 'converting' };
+
+/**
+ * Converts `pickedPhoto` on mount, and stores the result as the trial page. `status` is converting, ready, tooLarge,
+ * unreadable or unconvertible. A ready result has `page`, from convertPhoto, and `isStored`.
+ */
+export function useTrialConversion(pickedPhoto) {
+    const { crashReporter, inference, photoDecoder } = useServices();
+    const savePage = useStoreState('trialPage', (state) => state.savePage);
+    const [result, setResult] = useState(CONVERTING_RESULT);
+    const isTooLarge = isPhotoTooLarge(pickedPhoto);
+
+    async function storePage(photo, { lineArt }) {
+        try {
+            await savePage({
+                title: `Photo, ${dayjs().format('MMM D')}`,
+                source: 'photo',
+                lineArt,
+                thumbnail: encodeThumbnail(skia, { lineArt }),
+                photo: await encodePhoto(skia, photo, DEFAULT_FRAMING),
+            });
+            return true;
+        } catch (error) {
+            crashReporter.reportError(error);
+            return false;
+        }
+    }
+
+    async function drawPage(photo, { signal, setProgress }) {
+        const onProgress = (share) => setProgress(ANALYSIS_PROGRESS + share * (1 - ANALYSIS_PROGRESS));
+        try {
+            const page = await convertPhoto(skia, photo, { inference, signal, onProgress });
+            if (signal.aborted) {
+                return;
+            }
+            if (page.inferenceError) {
+                crashReporter.reportError(page.inferenceError);
+            }
+            setResult({ status: 'ready', page, isStored: await storePage(photo, page) });
+        } catch (error) {
+            crashReporter.reportError(error);
+            setResult({ status: 'unconvertible' });
+        }
+    }
+
+    const [startConversion, { progress }] = useCancellableAction(async (_input, controls) => {
+        setResult(CONVERTING_RESULT);
+        const photo = await loadPhoto(skia, photoDecoder, pickedPhoto).catch(() => null);
+        if (photo) {
+            await drawPage(photo, controls);
+            photo.image.dispose();
+        } else {
+            setResult({ status: 'unreadable' });
+        }
+    });
+
+    const startOnMount = useEffectEvent(startConversion);
+    useEffect(() => {
+        if (!isTooLarge) {
+            startOnMount();
+        }
+    }, [isTooLarge]);
+
+    return isTooLarge ? { status: 'tooLarge' } : { ...result, progress, retry: () => startConversion() };
+}
