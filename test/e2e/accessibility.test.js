@@ -84,6 +84,19 @@ describe('on the smallest phone, every control has a role, a label and a 44 pt t
         expectAccessibleControls();
     });
 
+    test('in child mode', async () => {
+        page = await openApp(browser, { size: 'small' });
+
+        await clickControl(page, 'Hand to a child');
+        await recordAndPress('Start child mode');
+        await recordAndPress('Songbird');
+        await recordAndPress('Crayon', 'radio');
+        await clickControl(page, 'Leave child mode');
+        await recordAndPress('Stay in child mode');
+
+        expectAccessibleControls();
+    });
+
     test('in Library and Print', async () => {
         page = await openApp(browser, { size: 'small' });
 
