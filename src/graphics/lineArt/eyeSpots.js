@@ -1,6 +1,6 @@
 // Eyes that no model found, as on a teddy bear or a parrot, are the darkest compact spots of their subject.
 import { getDistance } from '../drawing/curves';
-import { createEllipse } from './faces/shapes';
+import { createEllipse } from '../drawing/shapes';
 import { getPixelLength, isInMask } from './workingPixels';
 
 /** Lengths are in pixels of the plane map. */

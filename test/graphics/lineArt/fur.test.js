@@ -1,5 +1,5 @@
 import { getDistance, getLength } from '../../../src/graphics/drawing/curves';
-import { createEllipse } from '../../../src/graphics/lineArt/faces/shapes';
+import { createEllipse } from '../../../src/graphics/drawing/shapes';
 import { convertPicture, createWholePicture, drawPhoto, formatDisc } from '../../support/lineArtSteps';
 import { labelPaperAreas } from '../../support/paperAreas';
 

@@ -1,6 +1,6 @@
+import { getMedian } from '../../../utilities/math/series';
 import { indexRegion } from '../../drawing/clipRegion';
 import { resampleCurve } from '../../drawing/curves';
-import { getMedian } from '../faces/series';
 import { getTangent } from '../lines/line';
 import { measureCrispness, sampleFibers } from '../strands/fibers';
 import { isOnEdge, toWorkingPixels } from '../workingPixels';

@@ -31,21 +31,19 @@ function findEar(outline, head, side) {
 }
 
 /**
- * Returns the point between each pet's eyes as `{ x, y, size, nose, muzzle, across, isCat, isProfile, ears }`, in working pixels.
+ * Returns the point between each pet's eyes as `{ x, y, size, nose, across, faceLine, ears }`, in working pixels.
  * `size` is about the distance between its eyes, and `across` is the unit vector to the right of its face.
  */
-export function locatePetHeads({ picture, size }) {
-    return picture.pets.map((pet) => {
+export function locatePetHeads({ picture, pets, size }) {
+    return picture.pets.map((pet, index) => {
         const [nose, firstEye, secondEye = firstEye] = toWorkingPixels([pet.nose, ...pet.eyes], size);
         const radians = (pet.angle * Math.PI) / 180;
         const head = {
             ...interpolatePoints(firstEye, secondEye, 0.5),
             size: Math.max(pet.size / getPixelLength(size), getDistance(firstEye, secondEye)),
             nose,
-            muzzle: interpolatePoints(nose, toWorkingPixels([pet.tongue ?? pet.nose], size)[0], 0.6),
             across: { x: Math.cos(radians), y: Math.sin(radians) },
-            isCat: pet.isCat,
-            isProfile: pet.eyes.length === 1,
+            faceLine: pets[index].faceLine && toWorkingPixels(pets[index].faceLine, size),
         };
         const ears = (picture.silhouette ?? [])
             .map((contour) => resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true))

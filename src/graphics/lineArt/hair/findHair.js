@@ -1,5 +1,5 @@
+import { getMedian } from '../../../utilities/math/series';
 import { getDirection, interpolatePoints } from '../../drawing/curves';
-import { getMedian } from '../faces/series';
 import { compareMaterials } from '../outlines/materials';
 import { sampleFibers } from '../strands/fibers';
 import { getPixelLength, isInMask, sampleColor } from '../workingPixels';
