@@ -31,14 +31,20 @@ export async function startEmulators({ listenHost, publicHost, onOutput }) {
     });
     const closed = new Promise((resolve) => child.once('close', resolve));
     process.once('exit', () => child.kill('SIGTERM'));
-    await waitUntilReady(child, onOutput);
 
-    return {
-        async stop() {
-            child.kill('SIGTERM');
-            await closed;
-        },
-    };
+    async function stopEmulators() {
+        child.kill('SIGTERM');
+        await closed;
+    }
+
+    try {
+        await waitUntilReady(child, onOutput);
+    } catch (error) {
+        // The CLI writes to this process while it stops Java, so this process must outlive it.
+        await stopEmulators();
+        throw error;
+    }
+    return { stop: stopEmulators };
 }
 
 // The CLI reads ports only from firebase.json, so each port offset needs its own file.

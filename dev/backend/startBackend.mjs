@@ -2,6 +2,7 @@ import { watch } from 'chokidar';
 import { utimesSync } from 'node:fs';
 import path from 'node:path';
 import { loopbackHost } from '../ports.js';
+import { assertPortsFree } from './assertPortsFree.mjs';
 import { startEmulators } from './emulators.mjs';
 import { startMailServer } from './mailServer.mjs';
 
@@ -13,6 +14,7 @@ const REQUEST_LOG_PATTERN = /Beginning execution of "|Finished ".+" in /;
  * A `host` other than loopback opens the emulators to the network. `log` receives each line of output.
  */
 export async function startBackend({ host = loopbackHost, log = console.log } = {}) {
+    await assertPortsFree();
     const mailServer = await startMailServer(({ to, link, code }) => log(`Mail to ${to}: code ${code}, link ${link}`));
     const emulators = await startEmulators({
         listenHost: host === loopbackHost ? loopbackHost : '0.0.0.0',
