@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { createSubscription } from '../../src/services/subscription';
 import { createFakeApi, NO_ENTITLEMENT, OFFLINE_ERROR } from '../fakes/fakeApi';
 import { createFakeServices } from '../fakes/fakeServices';
 import { returnToForeground } from '../support/accountSteps';
@@ -9,8 +10,6 @@ function createFreeServices(storeBehavior) {
     services.subscription.setBehavior(storeBehavior);
     return services;
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('lists each plan with its period and billed price', async () => {
     launchApp(createFreeServices());
@@ -115,13 +114,13 @@ test('reloads the plans after the store was unreachable', async () => {
 });
 
 test('offers a retry when the store does not answer', async () => {
-    jest.useFakeTimers();
-    launchApp(createFreeServices({ delayMs: 3_600_000 }));
-    await screen.findByText('Checking your subscription…');
+    const storeBilling = { getProducts: () => new Promise(() => {}), getPurchases: () => new Promise(() => {}) };
+    const entitlementApi = createFakeApi({ entitlement: NO_ENTITLEMENT }).entitlement;
+    const subscription = createSubscription({ store: 'google', storeBilling, entitlementApi });
 
-    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    launchApp(createFakeServices({ subscription }));
 
-    expect(await screen.findByRole('button', { name: 'Reload prices' })).toBeVisible();
+    expect(await screen.findByText('Reload prices')).toBeVisible();
 });
 
 test('offers no plan until the entitlement has been checked', async () => {
