@@ -1,7 +1,7 @@
+import { getMean } from '../../../utilities/math/series';
 import { intersectContours, subtractContours } from '../../drawing/clipping';
 import { mergeInk } from '../../drawing/drawing';
-import { getMean } from '../faces/series';
-import { createEllipse, movePoint } from '../faces/shapes';
+import { createEllipse, movePoint } from '../../drawing/shapes';
 import { fitEllipse } from './fitEllipse';
 import { fitTemplate } from './headSpace';
 

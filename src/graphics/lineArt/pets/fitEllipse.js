@@ -1,5 +1,5 @@
-import { createRange, findBest } from '../faces/series';
-import { createEllipse, movePoint } from '../faces/shapes';
+import { createRange, findBest } from '../../../utilities/math/series';
+import { createEllipse, movePoint } from '../../drawing/shapes';
 
 const RAYS = createEllipse({ x: 0, y: 0 }, 1, 1, 14);
 const CENTER_OFFSETS = [-1, -0.5, 0, 0.5, 1];

@@ -1,8 +1,8 @@
 // A pet's head has the same kind of space as a human face: its origin is the nose, y points to the chin, and the eyes of a front view are
 // EYE_DISTANCE apart. Every length in this directory is in these units.
 import { getDistance } from '../../drawing/curves';
-import { createFaceSpace } from '../faces/faceSpace';
-import { getCentroid, movePoint } from '../faces/shapes';
+import { getCentroid, movePoint } from '../../drawing/shapes';
+import { createFaceSpace } from '../featureKit/faceSpace';
 
 const EYE_DISTANCE = 40;
 

@@ -1,12 +1,13 @@
 import { intersectInk, offsetContours, offsetPolyline } from '../../drawing/clipping';
-import { getBounds } from '../../drawing/curves';
+import { containsPoint, getBounds } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
+import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
-import { mapInkToPicture } from '../faces/faceSpace';
-import { readPatch } from '../faces/patch';
-import { createPen } from '../faces/pen';
-import { createEllipse, getCentroid, movePoint } from '../faces/shapes';
+import { mapInkToPicture } from '../featureKit/faceSpace';
+import { readPatch } from '../featureKit/patch';
+import { createPen } from '../featureKit/pen';
 import { drawEyes, measureEyes } from './eyes';
+import { measureFaceOutline } from './faceOutline';
 import { locateHead } from './headSpace';
 import { drawChin, drawLipLines, measureLips } from './lips';
 import { measureOpenMouth } from './measureOpenMouth';
@@ -19,7 +20,7 @@ const PATCH_SIZE = 200;
 const MUZZLE_RADIUS = 21;
 
 /** Returns the contours around the drawn features, inside which a traced line would only double them. */
-function surroundFeatures({ eyeEllipses, nose, lips, openMouth, isCat, turn }) {
+function surroundFeatures({ eyeEllipses, nose, lips, openMouth, isCat, turn, outline }) {
     const contours = eyeEllipses.map(({ center, radiusX, radiusY }) =>
         createEllipse(movePoint(center, 0, -1.5), Math.abs(radiusX) + 6, radiusY + 8),
     );
@@ -32,6 +33,9 @@ function surroundFeatures({ eyeEllipses, nose, lips, openMouth, isCat, turn }) {
     }
     if (openMouth) {
         contours.push(...offsetContours([openMouth.opening ?? openMouth.tongue], 8));
+    }
+    if (outline) {
+        contours.push(...offsetContours([outline], -5));
     }
     if (isCat) {
         contours.push(createEllipse(movePoint(nose.center, -24 * turn, 7), 50, 16));
@@ -46,13 +50,18 @@ function measurePet(pet, picture, renderer) {
     head.nose = measureNose(patch, head);
     head.openMouth = head.isCat ? null : measureOpenMouth(patch, head);
     head.lips = head.openMouth || head.isProfile ? null : measureLips(patch, head);
-    head.clearContours = surroundFeatures(head).map((contour) => contour.map(head.space.toPicture));
+
     head.pictureRegion = [getCorners({ x: 0, y: 0, width: picture.width, height: picture.height })];
     head.subjectRegion = picture.hasBackground ? head.pictureRegion : picture.silhouette;
+    const isOnSubject = (point) =>
+        picture.hasBackground || containsPoint(picture.silhouette, head.space.toPicture(point));
+    head.outline = head.isProfile ? null : measureFaceOutline(patch, head, isOnSubject);
+    head.clearContours = surroundFeatures(head).map((contour) => contour.map(head.space.toPicture));
+    head.faceLine = head.outline?.map(head.space.toPicture) ?? null;
     return head;
 }
 
-/** Fits the features of each pet of `picture` to the photo. */
+/** Fits the features of each pet of `picture` to the photo. `faceLine` is the line around a face, or null. */
 export function measurePets(picture, renderer) {
     return picture.pets.map((pet) => measurePet(pet, picture, renderer));
 }
@@ -62,6 +71,7 @@ function drawPet(head, style) {
     const features = [
         drawEyes(head, pen),
         drawNose(head, pen),
+
         !head.isCat && drawMuzzle(head, pen),
         head.lips && drawLipLines(head, pen),
         head.lips && drawChin(head, pen),

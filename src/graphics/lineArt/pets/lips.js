@@ -1,7 +1,7 @@
 // The closed mouth: a line down from the nose, from whose end a lip curves away to each side.
+import { createRange, findBest, getMean } from '../../../utilities/math/series';
 import { interpolateSpline } from '../../drawing/curves';
-import { createRange, findBest, getMean } from '../faces/series';
-import { movePoint } from '../faces/shapes';
+import { movePoint } from '../../drawing/shapes';
 import { fitTemplate } from './headSpace';
 
 // Each range is `[least, most, step]`. Its middle is the usual value.

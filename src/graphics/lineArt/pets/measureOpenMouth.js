@@ -1,9 +1,9 @@
+import { createRange, findBest, getQuantile } from '../../../utilities/math/series';
 import { offsetContours } from '../../drawing/clipping';
 import { containsPoint, getSignedArea, resampleCurve, smoothCurve } from '../../drawing/curves';
 import { transformPoints } from '../../drawing/drawing';
+import { createEllipse, movePoint } from '../../drawing/shapes';
 import { traceContours } from '../../drawing/traceContours';
-import { createRange, findBest, getQuantile } from '../faces/series';
-import { createEllipse, movePoint } from '../faces/shapes';
 
 /** The cells below the nose in which the mouth is traced. */
 const GRID = { x: -60, y: 0, scale: 2, width: 60, height: 42 };

@@ -1,4 +1,4 @@
-import { getCentroid, movePoint } from '../faces/shapes';
+import { getCentroid, movePoint } from '../../drawing/shapes';
 import { fitTemplate } from './headSpace';
 
 /** A muzzle that is shorter than this is flat. */

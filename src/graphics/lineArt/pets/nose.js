@@ -1,5 +1,5 @@
 import { getDistance, interpolateSpline } from '../../drawing/curves';
-import { createEllipse, getCentroid, movePoint } from '../faces/shapes';
+import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
 import { fitEllipse } from './fitEllipse';
 import { fitTemplate, mirrorTemplate } from './headSpace';
 

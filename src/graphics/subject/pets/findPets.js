@@ -11,7 +11,7 @@ const SEARCH_LONG_EDGES = [104, 156, 234, 350, 526];
 const MAX_REJECTION_COUNT = 2;
 /** A first look at a tilted or badly scaled head scores low, so a lower score earns a second look. */
 const MIN_CANDIDATE_SCORE = -8;
-const MIN_SCORE = 0;
+const MIN_SCORE = 1;
 /** A weak match is believable as the subject's head. Beside a person or a clearer pet, it is usually a paw or a fold. */
 const MIN_SCORE_BESIDE_PEOPLE = 5;
 const MAX_SCORE_GAP = 10;
