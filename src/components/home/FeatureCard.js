@@ -14,7 +14,7 @@ export default function FeatureCard({ label, title, message, tints, paperHeight,
                 <PaperStage paperHeight={paperHeight} tints={tints} style={isWide && styles.wideStage}>
                     {children}
                 </PaperStage>
-                <View style={isWide ? styles.wideText : styles.text}>
+                <View aria-hidden style={isWide ? styles.wideText : styles.text}>
                     <AppText variant="label" color={colors.link} {...textProps}>
                         {label}
                     </AppText>
