@@ -1,18 +1,23 @@
-import { findFarthestFromChord, getBounds } from '../../src/graphics/drawing/curves';
+import { findFarthestFromChord, getDistance } from '../../src/graphics/drawing/curves';
+
+function listSegments({ points, width, isClosed }) {
+    const ends = isClosed ? [...points.slice(1), points[0]] : points.slice(1);
+    return ends.map((end, index) => {
+        const { x, y } = points[index];
+        return { x, y, end, halfWidth: width / 2, reach: getDistance({ x, y }, end) + width / 2 };
+    });
+}
 
 /** Returns `getClearance(point)`, the distance from a point to the edge of the nearest of `strokes`. */
 export function createClearanceField(strokes) {
-    const boundedStrokes = strokes.map((stroke) => ({ ...stroke, ...getBounds(stroke.points) }));
+    const segments = strokes.flatMap(listSegments);
 
-    return function getClearance(point) {
+    return function getClearance({ x, y }) {
         let clearance = Infinity;
-        for (const { points, width, isClosed, left, top, right, bottom } of boundedStrokes) {
-            if (Math.max(left - point.x, point.x - right, top - point.y, point.y - bottom) - width / 2 > clearance) {
-                continue;
-            }
-            for (let index = isClosed ? 0 : 1; index < points.length; index += 1) {
-                const { distance } = findFarthestFromChord([points.at(index - 1), point, points[index]], 0, 2);
-                clearance = Math.min(clearance, distance - width / 2);
+        for (const segment of segments) {
+            if (Math.max(Math.abs(segment.x - x), Math.abs(segment.y - y)) - segment.reach < clearance) {
+                const { distance } = findFarthestFromChord([segment, { x, y }, segment.end], 0, 2);
+                clearance = Math.min(clearance, distance - segment.halfWidth);
             }
         }
         return clearance;

@@ -1,6 +1,7 @@
 // A panel is a drawing of the whole page that is symmetric about the y axis: `{ layer, slots, hasScatter }`. Only its
 // right half has to be drawn. A slot `{ x, y, role }` is a spot that the generator fills, mirrored likewise.
 import { FRAME, FRAME_STROKE, PAGE_SIZE } from '../../src/graphics/daily/partSizes';
+import { unpackInk } from '../../src/graphics/daily/placeInk';
 import { intersectInk, offsetContours, uniteContours } from '../../src/graphics/drawing/clipping';
 import { containsPoint, getDistance, simplifyCurve } from '../../src/graphics/drawing/curves';
 import { outlineRegion } from '../../src/graphics/drawing/stackLayers';
@@ -34,9 +35,10 @@ function scatterSlots(getClearance, cover, fixedSlots) {
     const { gridStep, minRadius, maxRadius, gap } = SCATTER;
     const avoidSlot = (circles, slot) =>
         circles
-            .map((circle) => ({
-                ...circle,
-                radius: Math.min(circle.radius, getDistance(circle, slot) - slot.radius - gap),
+            .map(({ x, y, radius }) => ({
+                x,
+                y,
+                radius: Math.min(radius, getDistance({ x, y }, slot) - slot.radius - gap),
             }))
             .filter(({ radius }) => radius >= minRadius);
     const gridCircles = mapRange((2 * FRAME.bottom) / gridStep, (row) =>
@@ -46,8 +48,8 @@ function scatterSlots(getClearance, cover, fixedSlots) {
         })),
     )
         .flat()
-        .filter((point) => !containsPoint(cover, point))
-        .map((point) => ({ ...point, radius: Math.min(getClearance(point), point.x || Infinity) }));
+        .map(({ x, y }) => ({ x, y, radius: Math.min(getClearance({ x, y }), x || Infinity) }))
+        .filter((circle) => circle.radius >= minRadius && !containsPoint(cover, circle));
 
     const slots = [];
     let circles = fixedSlots.reduce(avoidSlot, gridCircles);
@@ -64,9 +66,10 @@ export function packPanel({ layer, slots, hasScatter }) {
     const strokes = framedInk.strokes
         .filter(({ width }) => width > 0)
         .map((stroke) => ({ ...stroke, points: simplifyCurve(stroke.points, TOLERANCE / 2) }));
-    const halfInk = intersectInk({ ...framedInk, strokes }, RIGHT_HALF);
+    const packedInk = packInk(intersectInk({ ...framedInk, strokes }, RIGHT_HALF), TOLERANCE);
+    // Packing moves lines slightly, so specks are measured afterwards.
     const { ink } = joinShapes(
-        addMirrorImage({ ink: halfInk, cover: [] }),
+        addMirrorImage({ ink: unpackInk(packedInk), cover: [] }),
         outlineRegion([FRAME_STROKE.points], FRAME_STROKE.width),
     );
     const specks = measureInk(ink, PAGE_SIZE).filter(
@@ -79,7 +82,10 @@ export function packPanel({ layer, slots, hasScatter }) {
     }));
 
     return {
-        ink: packInk({ ...halfInk, fills: halfInk.fills.concat(specks.map(inkSpeck)) }, TOLERANCE),
+        ink: {
+            ...packedInk,
+            fills: packedInk.fills.concat(packInk({ strokes: [], fills: specks.map(inkSpeck) }, TOLERANCE).fills),
+        },
         slots: fixedSlots.concat(hasScatter ? scatterSlots(getClearance, layer.cover, fixedSlots) : []).map((slot) => ({
             ...slot,
             x: roundToTenth(slot.x),

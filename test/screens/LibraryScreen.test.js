@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeServices } from '../fakes/fakeServices';
+import { getGridTitles } from '../support/pageSteps';
 import { pressControl, renderApp } from '../support/renderApp';
-import { loadStoredPages } from '../support/seedPage';
+import { loadStoredPages, seedPage } from '../support/seedPage';
 
-async function renderLibrary() {
-    const services = await renderApp();
+async function renderLibrary(services = createFakeServices()) {
+    await renderApp(services);
     await pressControl('Library', 'tab');
     return services;
 }
@@ -69,4 +71,39 @@ test('keeps the selection after returning from Print', async () => {
     await pressControl('Back');
 
     expect(screen.getByRole('checkbox', { name: 'Songbird' })).toBeChecked();
+});
+
+test('the Intricate filter lists 13 pages', async () => {
+    await renderLibrary();
+
+    await pressControl('Intricate', 'radio');
+
+    expect(getGridTitles()).toHaveLength(13);
+});
+
+async function renderLibraryWithCopy(fields) {
+    const services = createFakeServices();
+    await seedPage(services, { title: 'My bird', source: 'library', libraryItemId: 'songbird', ...fields });
+    return renderLibrary(services);
+}
+
+test.each([
+    ['Continue Songbird', ['My bird']],
+    ['Songbird', ['Songbird', 'My bird']],
+])('with a started copy, pressing "%s" leaves the pages %j', async (label, expectedTitles) => {
+    const services = await renderLibraryWithCopy({ color: 'red' });
+
+    await pressControl(label);
+
+    await screen.findByTestId('coloring-canvas');
+    expect((await loadStoredPages(services)).pages.map(({ title }) => title)).toEqual(expectedTitles);
+});
+
+test.each([
+    ['blank', {}],
+    ['finished', { color: 'red', isFinished: true }],
+])('offers no Continue for a %s copy', async (_, fields) => {
+    await renderLibraryWithCopy(fields);
+
+    expect(screen.queryByRole('button', { name: 'Continue Songbird' })).toBeNull();
 });

@@ -158,20 +158,21 @@ export const TILES = {
             ),
         ),
         knot: moveShape(drawFlower(0.42 * x), 0, -0.24 * y),
+        slotY: 0.05 * y,
     }),
     basketWeave: ({ x, y }) => {
         const drawStrap = (length, angle) =>
             moveShape(
                 stackShapes(
-                    drawShape(`M${-length} ${-0.18 * x}H${length}V${0.18 * x}H${-length}Z`),
-                    [-0.06, 0.06].map((share) => drawLine(`M${-length} ${share * x}H${length}`)),
+                    drawShape(`M${-length} -29H${length}V29H${-length}Z`),
+                    [-15, 15].map((offset) => drawLine(`M${-length} ${offset}H${length}`)),
                 ),
                 0,
                 0,
                 { angle },
             );
         return {
-            tile: drawRosette(0.66 * x, 12, OUTLINE),
+            tile: drawRosette(0.86 * (x - 44), 16, OUTLINE),
             knot: stackShapes(drawStrap(y, 90), drawStrap(x, 0), addInset(drawCircle(0, 0, 0.32 * x))),
         };
     },
@@ -183,7 +184,7 @@ export const TILES = {
         return {
             knot: stackShapes(
                 leaves,
-                drawShape(`M-11 ${-y}H11V${y}H-11Z`),
+                drawShape(`M-14 ${-y}H14V${y}H-14Z`),
                 repeatAt(drawMotif('blossom', 0.27 * x), [0, -y, 0, y]),
             ),
         };

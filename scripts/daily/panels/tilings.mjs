@@ -52,7 +52,10 @@ function createGridTiling(name, [columnCount, rowCount], drawFlower) {
     } = TILES[name]({ x: FRAME.right / columnCount, y: FRAME.bottom / rowCount, drawFlower });
     const [corners, centers] = [0, 0.5].map((offset) => listGridPoints({ columnCount, rowCount }, offset));
     return {
-        layer: stackAndMerge([placeAll(tile, centers), placeAll(knot, corners), CORNER_CAPS], MIN_AREA_RADIUS),
+        layer: stackAndMerge(
+            [placeAll(tile, centers), placeAll(knot, corners), knot.cover.length > 0 ? CORNER_CAPS : []],
+            MIN_AREA_RADIUS,
+        ),
         slots: createTileSlots(centers.map((center) => ({ ...center, y: center.y + slotY }))),
     };
 }

@@ -26,6 +26,8 @@ async function captureFullHome(page, capture) {
     await clickControl(page, 'Done');
     await colorLibraryPage(page, 'Animals', 'Woodland Fox');
     await clickControl(page, 'Back');
+    await page.getByRole('button', { name: 'Songbird', exact: true }).scrollIntoViewIfNeeded();
+    await capture(page, 'library-progress');
     await clickControl(page, 'Home', 'tab');
     await capture(page, 'home');
 }
@@ -55,6 +57,9 @@ async function captureSelection(page, capture) {
     await clickControl(page, 'Rocket', 'checkbox');
     await clickControl(page, 'Songbird', 'checkbox');
     await capture(page, 'home-selection');
+    await clickControl(page, 'Delete selected pages');
+    await capture(page, 'home-delete-several');
+    await page.getByRole('button', { name: 'Cancel' }).last().click();
 
     await page.evaluate(() => {
         globalThis.linnet.mediaStore.readText = () => Promise.reject(new Error('Simulated readText failure'));
@@ -81,6 +86,10 @@ async function captureStorageFailures(page, capture) {
 
 export async function captureScenes({ openApp, capture }) {
     const page = await openApp();
+    await page
+        .getByRole('button', { name: /^Today’s page/ })
+        .locator('img')
+        .waitFor();
     await capture(page, 'home-empty');
     await captureFullHome(page, capture);
     await capturePageActions(page, capture);

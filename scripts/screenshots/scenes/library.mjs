@@ -6,6 +6,8 @@ export async function captureScenes({ openApp, capture }) {
     const page = await openApp();
     await clickControl(page, 'Library', 'tab');
     await capture(page, 'library');
+    await clickControl(page, 'Intricate', 'radio');
+    await capture(page, 'library-intricate');
 
     await clickControl(page, 'Letters', 'radio');
     await clickControl(page, 'Select');

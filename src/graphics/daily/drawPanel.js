@@ -7,6 +7,7 @@ import { addMirrorImage, placeInk, unpackInk } from './placeInk';
 const HALF_RIM_WIDTH = 3;
 const TILE_KIND_COUNT = 4;
 const MIN_ROSETTE_RADIUS = 110;
+const MIN_CENTER_MANDALA_RADIUS = 120;
 const ROSETTE_PADDING = 12;
 /** Scattered motifs stay this much smaller than their slots, which touch each other. */
 const SCATTER_SHARE = 0.9;
@@ -24,15 +25,26 @@ function drawTile(style, { radius, index }) {
         : drawMotif(style, [flower, 'floret'], radius);
 }
 
-function drawScatter(style, { radius }, slotIndex) {
+function drawScatter(style, { radius }) {
     return radius < MIN_SCATTERED_FIGURE_RADIUS
-        ? drawMotif(style, [slotIndex % 3 ? style.theme.accent : 'floret', 'bead'], Math.min(radius, 40))
-        : drawThemeMotif(style, slotIndex, SCATTER_SHARE * radius);
+        ? drawMotif(
+              style,
+              [style.pickItem([style.theme.accent, style.theme.accent, 'floret']), 'bead'],
+              Math.min(radius, 40),
+          )
+        : drawThemeMotif(style, style.pickItem([1, 2]), SCATTER_SHARE * radius);
+}
+
+/** A theme's garland is always the same, so every third wreath sets its main motif in a mandala. */
+function drawCenterpiece(style, { radius, index }) {
+    return style.kindIndex % 3 > 0 || radius < MIN_CENTER_MANDALA_RADIUS
+        ? drawThemeMotif(style, index, radius)
+        : drawMandala(style, radius - ROSETTE_PADDING, { motifIndex: index });
 }
 
 const SLOT_DRAWERS = {
     mandala: (style, { radius }) => drawMandala(style, radius + HALF_RIM_WIDTH, { isEnclosed: true }),
-    centerpiece: (style, { radius, index }) => drawThemeMotif(style, index, radius),
+    centerpiece: drawCenterpiece,
     tile: drawTile,
     scatter: drawScatter,
 };
@@ -44,7 +56,7 @@ export function drawPanel(style, { ink, slots }) {
     const slotInks = slots.map((slot, slotIndex) => {
         const key = slot.role === 'tile' ? `${slot.index % TILE_KIND_COUNT} ${Math.floor(slot.radius / 2)}` : slotIndex;
         if (!inksByKey.has(key)) {
-            inksByKey.set(key, SLOT_DRAWERS[slot.role](style, slot, slotIndex));
+            inksByKey.set(key, SLOT_DRAWERS[slot.role](style, slot));
         }
         const slotInk = placeInk(inksByKey.get(key), slot);
         return slot.x === 0 ? slotInk : addMirrorImage(slotInk);

@@ -85,7 +85,7 @@ export function drawMandala(style, radius, { motifIndex = 0, isEnclosed = false 
         radius,
         sweep: 1,
         symmetry: style.pickItem(style.symmetries),
-        hubRadius: Math.min(style.hubRadius, 0.45 * radius),
+        hubRadius: Math.min(style.hubRadius, 0.55 * radius),
     };
     const { ink, innerRadius } = drawRings(style, rosette, kinds);
     return mergeInk([ink, drawThemeMotif(style, motifIndex, innerRadius - CIRCLE_WIDTH / 2)]);

@@ -1,10 +1,11 @@
 // Pages that need no panel. Their circles and rows are placed so that none touches another.
 import { mergeInk } from '../drawing/drawing';
+import { createRoundedRectangle, insetBounds } from '../drawing/rectangles';
 import { drawThemeMotif } from './drawMotif';
 import { drawFan, drawMandala, drawRosette } from './drawRosette';
 import { drawBorder, drawMotifRow, drawRule } from './drawRow';
 import { FRAME } from './partSizes';
-import { addHalfTurn, addMirrorImage, placeInk, repeatInk } from './placeInk';
+import { addHalfTurn, addMirrorImage, drawPolyline, placeInk, repeatInk } from './placeInk';
 
 /** The rounded corners of the frame begin this far from the center. */
 const BORDER_BASE = 526;
@@ -74,9 +75,14 @@ const drawTwinLayout = (style) => [
 function drawCheckerLayout(style) {
     const [columnCount, rowCount] = style.level === 'simple' ? [2, 3] : [3, 4];
     const [stepX, stepY] = [(2 * FRAME.right - 16) / columnCount, (2 * FRAME.bottom - 16) / rowCount];
-    const radius = Math.min(stepX, stepY) / 2 - 6;
+    const radius = Math.min(stepX, stepY) / 2 - 20;
+    const cell = { left: -stepX / 2, top: -stepY / 2, right: stepX / 2, bottom: stepY / 2 };
+    const corners = createRoundedRectangle(insetBounds(cell, 8), 28);
+    const outline = drawPolyline([...corners, corners[0]], 5);
     return Array.from({ length: rowCount }, (_, row) => {
-        const tiles = [drawRosette(style, radius), drawThemeMotif(style, row, radius)];
+        const tiles = [drawRosette(style, radius), drawThemeMotif(style, row, radius + 8)].map((ink) =>
+            mergeInk([ink, outline]),
+        );
         const y = (row + 0.5 - rowCount / 2) * stepY;
         return repeatInk(columnCount, (column) =>
             placeInk(tiles[(row + column) % 2], { x: (column + 0.5 - columnCount / 2) * stepX, y }),

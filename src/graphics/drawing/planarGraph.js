@@ -1,4 +1,5 @@
-import { getDistance, getLength, getSignedArea } from './curves';
+import { getBounds, getDistance, getLength, getSignedArea } from './curves';
+import { getCenter } from './rectangles';
 
 /** A stroke's end that lies this close to another stroke, in drawing units, meets it. */
 const JOIN_DISTANCE = 1;
@@ -80,6 +81,8 @@ function isRedundant(points) {
     const [startNode] = points;
     const isRetraced = ({ twin }) =>
         twin.points[0] === points[points.length - 1] &&
+        // The areas of two equal loops from one node cancel out too.
+        getDistance(getCenter(getBounds(points)), getCenter(getBounds(twin.points))) <= JOIN_DISTANCE &&
         Math.abs(getSignedArea(points.concat(twin.points))) < (JOIN_DISTANCE / 2) * getLength(points);
     return (
         points.every((point) => getDistance(startNode, point) <= JOIN_DISTANCE) || startNode.halfEdges.some(isRetraced)

@@ -46,3 +46,9 @@ test('removes a line across a corner exactly when the incircle of the corner is 
         { seed: 1 },
     );
 });
+
+test('keeps two mirrored loops that start at the same point', () => {
+    const { lineBounds } = removeSliversInFrame('M200 200L300 100V300L200 200M200 200L100 300V100L200 200');
+
+    expect(lineBounds).toHaveLength(2);
+});
