@@ -6,13 +6,15 @@ import { parsePath } from '../../src/graphics/drawing/parseLineArt';
 import { insetBounds } from '../../src/graphics/drawing/rectangles';
 import { fixLayer, removeSlivers } from '../../src/graphics/drawing/removeSlivers';
 import { getVisibleInk, joinLayers, outlineRegion } from '../../src/graphics/drawing/stackLayers';
-import { DETAIL, drawCircle, drawLine, mapRange, moveShape, OUTLINE } from '../scenes/shapes.mjs';
+import { DETAIL, drawCircle, drawLine, drawShape, mapRange, moveShape, OUTLINE } from '../scenes/shapes.mjs';
 
 export { drawPetal } from '../scenes/motifs/plants.mjs';
 export * from '../scenes/shapes.mjs';
 
 const MIN_STRAIGHT_LENGTH = 22;
 const MAX_SLIVER_LENGTH = 60;
+
+export const CLOUD = drawShape('M-62 50C-112 50-110-18-62-16C-62-70 14-80 30-32C60-48 84-26 78-4C112 6 104 50 68 50Z');
 
 export const traceCurve = (pathData) => parsePath(pathData, 0.05)[0].points;
 export const joinShapes = (...layers) => joinLayers(layers.flat(Infinity));

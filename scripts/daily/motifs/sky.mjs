@@ -1,5 +1,6 @@
 import {
     addMirrorImage,
+    CLOUD,
     decorateShape,
     DETAIL,
     drawCircle,
@@ -21,8 +22,6 @@ import {
     stackShapes,
     weldShapes,
 } from '../shapes.mjs';
-
-export const CLOUD = drawShape('M-62 50C-112 50-110-18-62-16C-62-70 14-80 30-32C60-48 84-26 78-4C112 6 104 50 68 50Z');
 
 export const cloud = (byDetail) => [CLOUD, byDetail([], drawFace(-4, 4, 20))];
 

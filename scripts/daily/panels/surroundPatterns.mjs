@@ -78,7 +78,7 @@ export function drawFlowerBed(isIntricate) {
     return {
         radius: 290,
         layers: [
-            drawRing(drawLeaf(230, isIntricate ? 3 : 0), 12, 300, 0.5),
+            drawRing(drawLeaf(270, 0), 12, 250, 0.5),
             drawRing(drawFlower('dahlia', 108), 12, 574, 0),
             drawRing(drawFlower('daisy', 88), 12, 356, 0),
         ],
@@ -142,7 +142,7 @@ export function drawPeacockFan(isIntricate) {
             ),
         );
     };
-    return { radius: 262, layers: (isIntricate ? [730, 610, 490, 374] : [690, 530, 374]).map(drawRing) };
+    return { radius: 262, layers: (isIntricate ? [780, 610, 490, 374] : [690, 530, 374]).map(drawRing) };
 }
 
 export function drawLeafBurst(isIntricate) {

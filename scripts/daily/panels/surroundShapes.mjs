@@ -1,5 +1,5 @@
-import { CLOUD } from '../motifs/sky.mjs';
 import {
+    CLOUD,
     decorateShape,
     drawLine,
     drawMirroredLine,

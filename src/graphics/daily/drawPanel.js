@@ -1,13 +1,14 @@
 import { mergeInk } from '../drawing/drawing';
 import { drawMotif, drawThemeMotif } from './drawMotif';
-import { drawMandala, drawRosette } from './drawRosette';
+import { drawMandala, drawRosette, drawRoundel } from './drawRosette';
 import { addMirrorImage, placeInk, unpackInk } from './placeInk';
 
 /** Half the width of the circle around a mandala's opening. */
 const HALF_RIM_WIDTH = 3;
 const TILE_KIND_COUNT = 4;
 const MIN_ROSETTE_RADIUS = 110;
-const MIN_CENTER_MANDALA_RADIUS = 120;
+const MIN_SETTING_RADIUS = 150;
+const SETTING_PADDING = 18;
 const ROSETTE_PADDING = 12;
 /** Scattered motifs stay this much smaller than their slots, which touch each other. */
 const SCATTER_SHARE = 0.9;
@@ -35,11 +36,12 @@ function drawScatter(style, { radius }) {
         : drawThemeMotif(style, style.pickItem([1, 2]), SCATTER_SHARE * radius);
 }
 
-/** A theme's garland is always the same, so every third wreath sets its main motif in a mandala. */
+/** A theme's garland is always the same, so its main motif stands in a mandala, alone and in a ring in turn. */
 function drawCenterpiece(style, { radius, index }) {
-    return style.kindIndex % 3 > 0 || radius < MIN_CENTER_MANDALA_RADIUS
-        ? drawThemeMotif(style, index, radius)
-        : drawMandala(style, radius - ROSETTE_PADDING, { motifIndex: index });
+    const drawSetting = radius >= MIN_SETTING_RADIUS && [drawMandala, null, drawRoundel][style.kindIndex % 3];
+    return drawSetting
+        ? drawSetting(style, radius - SETTING_PADDING, { motifIndex: index })
+        : drawThemeMotif(style, index, radius);
 }
 
 const SLOT_DRAWERS = {

@@ -91,6 +91,13 @@ export function drawMandala(style, radius, { motifIndex = 0, isEnclosed = false 
     return mergeInk([ink, drawThemeMotif(style, motifIndex, innerRadius - CIRCLE_WIDTH / 2)]);
 }
 
+/** Draws one narrow band around the theme's motif at `motifIndex`. */
+export function drawRoundel(style, radius, { motifIndex }) {
+    const rosette = { radius, sweep: 1, symmetry: style.pickItem(style.symmetries), hubRadius: 0.78 * radius };
+    const { ink, innerRadius } = drawRings(style, rosette, ['band', 'plain']);
+    return mergeInk([drawArc(radius, 1), ink, drawThemeMotif(style, motifIndex, innerRadius - CIRCLE_WIDTH / 2)]);
+}
+
 /** Draws a small mandala around the theme's flower. */
 export function drawRosette(style, radius) {
     const rosette = { radius, sweep: 1, symmetry: style.pickItem([8, 10, 12]), hubRadius: 0.36 * radius };
