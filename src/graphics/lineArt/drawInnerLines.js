@@ -6,9 +6,12 @@ import { placeFur } from './fur/placeFur';
 import { placeHeadLines } from './fur/placeHeadLines';
 import { placeHair } from './hair/placeHair';
 import { inkLine } from './inkLine';
+import { closeStrokes, placePartLines } from './layout/closeParts';
+import { fitLine } from './layout/fitLine';
+import { fitRigidLine } from './layout/fitRigidLine';
 import { createLineLayout } from './layout/lineLayout';
 import { placeMajorLines } from './layout/placeMajorLines';
-import { placeMinorLines } from './layout/placeMinorLines';
+import { placeMarks, placeMinorLines } from './layout/placeMinorLines';
 import { getMeanSalience, POINT_SPACING } from './lines/line';
 import { selectOutlines } from './outlines/selectOutlines';
 import { isInMask, toPictureUnits, toWorkingPixels } from './workingPixels';
@@ -25,9 +28,12 @@ function createPageLayout(results, { fixedStrokes, clearContours }) {
     const clearAreas = clearContours.map(toWorking).map((contour) => ({ contours: [contour], ...getBounds(contour) }));
     const isInArea = ({ contours, left, top, right, bottom }, point) =>
         point.x > left && point.x < right && point.y > top && point.y < bottom && containsPoint(contours, point);
-    const isDrawable = (point) => isInMask(results, point) && !clearAreas.some((area) => isInArea(area, point));
 
-    const layout = createLineLayout({ width, height }, isDrawable);
+    const layout = createLineLayout({
+        size: results.size,
+        isInMask: (point) => isInMask(results, point),
+        isCleared: (point) => clearAreas.some((area) => isInArea(area, point)),
+    });
     fixedStrokes.forEach(({ points, isClosed }) =>
         layout.addLine(resampleCurve(toWorking(points), POINT_SPACING, isClosed), FIXED_LINE_MARGIN),
     );
@@ -49,34 +55,45 @@ function getWidth({ line, isOutline }, { silhouette, outline, detail }, hasSilho
     return clamp(detail * (0.65 + 0.2 * getMeanSalience(line)), 0.9 * detail, outline);
 }
 
+/** Adds the lines that the photo shows to `layout`, the most important first, and returns them as strokes. */
+function placeStrokes(layout, results, style) {
+    const { picture, candidates, coat, eyeSpots, size } = results;
+    const isRigid = !coat && picture.faces.length === 0 && eyeSpots.length === 0;
+    const lineStyle = { ...style, looseness: coat ? FUR_LOOSENESS : 1, fitLine: isRigid ? fitRigidLine : fitLine };
+    const outlines = selectOutlines(results, style);
+
+    const headStrokes = placeHeadLines(layout, results);
+    const { strokes, minorCandidates } = placeMajorLines(layout, { candidates, outlines, size }, lineStyle);
+    const majorStrokes = closeStrokes(layout, results, strokes);
+    const partStrokes = placePartLines(layout, results);
+    const marks = placeMarks(layout, candidates);
+    const openStrokes = placeMinorLines(layout, minorCandidates, lineStyle);
+    // Folds and fur fade out, whereas the petals and leaves of a close-up do not.
+    const minorStrokes = isRigid && !picture.silhouette ? closeStrokes(layout, results, openStrokes) : openStrokes;
+    return [...headStrokes, ...majorStrokes, ...partStrokes, ...marks, ...minorStrokes];
+}
+
 /**
  * The threshold and dilate stages. Returns the ink of every line but the `fixedStrokes` of the silhouette and the
  * features, in picture units. No line enters `clearContours`.
  */
-export function drawInnerLines(results, fixedInk, style) {
-    const { candidates, coat, size } = results;
+export function drawInnerLines(results, { fixedStrokes, clearContours }, style) {
+    const { silhouette, coat, eyeSpots, size } = results;
     const { widths, spacingFactor } = style;
-    const lineStyle = { ...style, looseness: coat ? FUR_LOOSENESS : 1 };
-    const layout = createPageLayout(results, fixedInk);
-    const headStrokes = placeHeadLines(layout, results);
-    const { strokes: majorStrokes, minorCandidates } = placeMajorLines(
-        layout,
-        { candidates, outlines: selectOutlines(results, style), size },
-        lineStyle,
-    );
-    const minorStrokes = placeMinorLines(layout, minorCandidates, lineStyle);
-    const strands = [
-        ...placeHair(layout, results, spacingFactor),
-        ...(coat || results.eyeSpots.length > 0 ? placeFur(layout, results, spacingFactor) : []),
-    ];
+    const layout = createPageLayout(results, { fixedStrokes, clearContours });
+    const strokes = placeStrokes(layout, results, style);
+    const hairStrands = placeHair(layout, results, spacingFactor);
+    const furStrands = coat || eyeSpots.length > 0 ? placeFur(layout, results, spacingFactor) : [];
 
-    const strokeInks = [...headStrokes, ...majorStrokes, ...minorStrokes].map((stroke) =>
+    const strokeInks = strokes.map((stroke) =>
         inkLine(
             toPictureUnits(stroke.line, size),
-            Math.round(getWidth(stroke, widths, results.silhouette !== null)),
+            Math.round(getWidth(stroke, widths, silhouette !== null)),
             stroke.isJoined,
         ),
     );
-    const strandFills = strands.map((line) => [taperStroke(toPictureUnits(line, size), widths.detail)]);
-    return mergeInk([...strokeInks, { strokes: [], fills: strandFills }]);
+    const fills = [...hairStrands, ...furStrands].map((line) => [
+        taperStroke(toPictureUnits(line, size), widths.detail),
+    ]);
+    return mergeInk([...strokeInks, { strokes: [], fills }]);
 }

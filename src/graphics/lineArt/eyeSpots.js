@@ -117,6 +117,6 @@ export function drawEyeSpots(eyes) {
     ]);
     return {
         ink: { strokes: [], fills },
-        clearContours: eyes.map(({ x, y, radius }) => createCircle(x, y, 1.5 * radius)),
+        clearContours: eyes.map(({ x, y, radius }) => createCircle(x, y, (eyes.length === 2 ? 2.2 : 1.5) * radius)),
     };
 }

@@ -4,6 +4,7 @@ import { measureCoat } from './fur/measureCoat';
 import { locatePetHeads } from './fur/petHeads';
 import { findHair } from './hair/findHair';
 import { collectLines } from './lines/collectLines';
+import { findPartArcs } from './lines/partArcs';
 import { weighLines } from './lines/weighLines';
 import { mergeRegions } from './outlines/mergeRegions';
 import { traceArcs } from './outlines/traceArcs';
@@ -61,6 +62,7 @@ const BLUR_STAGES = [
     (results) => ({ merges: mergeRegions(results.arcs, results) }),
     (results) => collectLines(results),
     (results) => ({ eyeSpots: findEyeSpots(results) }),
+    (results) => ({ partArcs: findPartArcs(results) }),
     (results) => ({ candidates: weighLines(results) }),
 ];
 

@@ -4,7 +4,7 @@ import { simplifyCurve } from '../drawing/curves';
 import { transformPoints } from '../drawing/drawing';
 import { RASTER_LONG_EDGE } from '../page/pageSize';
 import { getSidePoints } from './lines/line';
-import { compareMaterials, readColor } from './outlines/materials';
+import { compareChroma, compareMaterials, readColor } from './outlines/materials';
 
 /** Returns the length of one working pixel in picture units. */
 export const getPixelLength = ({ width, height }) => RASTER_LONG_EDGE / Math.max(width, height);
@@ -27,10 +27,20 @@ export function sampleColor({ planeMap, size }, { x, y }) {
     return readColor(planeMap, getPixel(planeMap, size, x, y));
 }
 
+export function sampleGrain({ grainMap, size }, { x, y }) {
+    return grainMap.data[4 * getPixel(grainMap, size, x, y) + 1];
+}
+
 /** Returns how surely (0-1) `line` separates two materials at one of its points. */
 export function measureContrast(results, line, index) {
     const sides = getSidePoints(line, index, 5.5);
-    return Math.min(1, compareMaterials(sampleColor(results, sides[0]), sampleColor(results, sides[1])));
+    const left = sampleColor(results, sides[0]);
+    const right = sampleColor(results, sides[1]);
+    // In fur, what is merely darker is a gap or a shadow.
+    const difference = results.coat
+        ? compareChroma(left, right) * Math.min(1, 0.4 + Math.min(left.lightness, right.lightness) / 150)
+        : compareMaterials(left, right);
+    return Math.min(1, difference);
 }
 
 export function isInMask({ maskMap, size }, { x, y }) {

@@ -1,4 +1,4 @@
-import { getDirection, getDistance, interpolatePoints, resampleCurve } from '../../drawing/curves';
+import { getDirection, getDistance, interpolatePoints, resampleCurve, simplifyCurve } from '../../drawing/curves';
 import { POINT_SPACING } from '../lines/line';
 import { getPixelLength, isOnEdge, toWorkingPixels } from '../workingPixels';
 
@@ -43,7 +43,7 @@ export function locatePetHeads({ picture, pets, size }) {
             size: Math.max(pet.size / getPixelLength(size), getDistance(firstEye, secondEye)),
             nose,
             across: { x: Math.cos(radians), y: Math.sin(radians) },
-            faceLine: pets[index].faceLine && toWorkingPixels(pets[index].faceLine, size),
+            faceLine: pets[index].faceLine && simplifyCurve(toWorkingPixels(pets[index].faceLine, size), 0.1),
         };
         const ears = (picture.silhouette ?? [])
             .map((contour) => resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true))

@@ -7,17 +7,18 @@ import { getGrowthSign, isAlongFibers, sampleFibers, traceStrand } from '../stra
 // to the side there and in the middle, as shares of the tuft's length.
 // prettier-ignore
 const TUFTS = {
-    short: { length: 40, spacing: 105, strokes: [
+    short: { length: 40, spacing: 130, strokes: [
         { start: 0, end: 1, offsets: [0, 0.06, 0] },
         { start: 0.15, end: 0.8, offsets: [0.22, 0.25, 0.2] },
     ] },
-    long: { length: 70, spacing: 76, strokes: [
+    long: { length: 70, spacing: 84, strokes: [
         { start: 0, end: 1, offsets: [-0.13, -0.13, 0.04] },
         { start: 0.35, end: 1, offsets: [0.08, 0.03, 0.04] },
         { start: 0.1, end: 0.72, offsets: [0.24, 0.21, 0.25] },
     ] },
 };
 const CLEARANCE = 16;
+const MAX_SEED_COUNT = 300;
 /** No tuft lies within this many head sizes of the middle of a pet's face. */
 const FACE_RADIUS = 0.95;
 
@@ -57,7 +58,7 @@ export function placeFur(layout, { coat, tracedLines, textureMap, petHeads, isOn
     }
 
     const centers = [];
-    return tracedLines.flatMap(({ line }) => {
+    return tracedLines.slice(0, MAX_SEED_COUNT).flatMap(({ line }) => {
         const center = line[line.length >> 1];
         const hasRoom =
             centers.every((other) => getDistance(other, center) > spacingFactor * tuft.spacing) &&

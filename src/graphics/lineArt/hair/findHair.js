@@ -4,9 +4,9 @@ import { compareMaterials } from '../outlines/materials';
 import { sampleFibers } from '../strands/fibers';
 import { getPixelLength, isInMask, sampleColor } from '../workingPixels';
 
-const CELL_SIZE = 7;
+const CELL_SIZE = 8;
 /** Hair reaches this many face sizes from the face's center. */
-const REACH = { x: 1.35, y: 2.2 };
+const REACH = { x: 1.35, y: 1.75 };
 const MAX_COLOR_DIFFERENCE = 0.4;
 /** Hair is never much bluer or greener than gray. A hat or a veil can be. */
 const MIN_CHROMA = -10;
@@ -52,17 +52,27 @@ function createHairTest(head, hairColors) {
     const { skin } = head;
     return (cell) => {
         const { color, fibers } = cell;
-        const [right, down] = [(cell.x - head.x) / head.size, (cell.y - head.y) / head.size];
+        const right = (cell.x - head.x) / head.size;
+        const down = (cell.y - head.y) / head.size;
         const matchesHair = (hairColor) =>
             compareMaterials(color, hairColor) <
-            MAX_COLOR_DIFFERENCE * (color.lightness < hairColor.lightness ? 2.2 : 1);
+            MAX_COLOR_DIFFERENCE * (color.lightness < hairColor.lightness ? 1.7 : 1);
         const isNeck =
             down > 0 &&
             fibers.amplitude < 0.5 &&
             (Math.abs(right) < 0.4 || fibers.coherence < 0.2) &&
             compareMaterials(color, skin) < 0.4 &&
             color.lightness > 0.4 * skin.lightness;
-        return Math.hypot(right / REACH.x, down / REACH.y) < 1 && !isNeck && hairColors.some(matchesHair);
+        // Below a small face, hair in shadow cannot be told from a dark collar.
+        const canBeShadow = down < 0.3 || head.size > 120;
+        return (
+            Math.hypot(right / REACH.x, down / REACH.y) < 1 &&
+            !isNeck &&
+            hairColors.some(
+                (hairColor) =>
+                    matchesHair(hairColor) || (canBeShadow && color.lightness < Math.min(85, hairColor.lightness)),
+            )
+        );
     };
 }
 
@@ -101,7 +111,9 @@ function floodHair(results, head, getCellIndex) {
             // Below the face, only fibers tell hair from clothes of its color, so the flood does not go far without them.
             const isUnsure =
                 y > head.y + head.size / 2 && Math.min(cell.fibers.coherence, cell.fibers.amplitude) < 0.17;
-            const unsureLength = isUnsure ? (point.unsureLength ?? 0) + CELL_SIZE : 0;
+            const unsureLength = isUnsure
+                ? (point.unsureLength ?? 0) + (cell.color.lightness < 95 ? 1 : 4) * CELL_SIZE
+                : 0;
             if (unsureLength < head.size / 5 && isHair(cell)) {
                 cells.push(cell);
                 queue.push({ x: x + CELL_SIZE, y, unsureLength }, { x: x - CELL_SIZE, y, unsureLength });
@@ -113,7 +125,7 @@ function floodHair(results, head, getCellIndex) {
 }
 
 /**
- * Floods the hair of each face from its crown. Returns `{ heads, cells, containsPoint }`, where a cell is
+ * Floods the hair of each face from its crown. Returns `{ heads, cells, getCellIndex, containsPoint }`, where a cell is
  * `{ x, y, head, color, fibers }` and those with the most distinct fibers come first.
  */
 export function findHair(results) {
@@ -129,6 +141,7 @@ export function findHair(results) {
     return {
         heads,
         cells: cells.sort((first, second) => second.fibers.coherence - first.fibers.coherence),
+        getCellIndex,
         containsPoint: (point) => cellIndexes.has(getCellIndex(point)),
     };
 }

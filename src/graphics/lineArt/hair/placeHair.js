@@ -5,7 +5,7 @@ import { sampleFibers, traceStrand } from '../strands/fibers';
 
 /** The distance between strands is this many pixels plus this share of the face's size. */
 const BASE_SPACING = 4.5;
-const SPACING_PER_FACE_SIZE = 0.03;
+const SPACING_PER_FACE_SIZE = 0.036;
 /** In multiples of the spacing. Strands may draw closer than they start, as locks of hair do. */
 const STRAND_CLEARANCE = 0.5;
 const MIN_STRAND_LENGTH = 3.5;
@@ -25,23 +25,33 @@ function sampleHair(textureMap, point, head) {
 
 /** Adds evenly spaced strands or curls to `layout` wherever hair has no line yet, and returns them. */
 export function placeHair(layout, { hair, textureMap }, spacingFactor) {
+    // Every cell on a strand would give the same strand again.
+    const triedIndexes = new Set();
+
     function createLines(cell, spacing) {
         const { head, fibers } = cell;
         if (head.hairType === 'curly') {
             const angle = Math.atan2(cell.y - head.y, cell.x - head.x) + 0.7 * fibers.x;
             return layout.hasLineNear(cell, 2.6 * spacing) ? [] : createCurl(cell, angle, spacing);
         }
+        const strand = traceStrand(
+            (point) => sampleHair(textureMap, point, head),
+            cell,
+            1.8 * head.size,
+            hair.containsPoint,
+        );
+        strand.forEach((point) => triedIndexes.add(hair.getCellIndex(point)));
         return layout
-            .cutLine(
-                traceStrand((point) => sampleHair(textureMap, point, head), cell, 1.8 * head.size, hair.containsPoint),
-                STRAND_CLEARANCE * spacing,
-            )
+            .cutLine(strand, STRAND_CLEARANCE * spacing)
             .filter((piece) => getLineLength(piece) > MIN_STRAND_LENGTH * spacing);
     }
 
     return hair.cells.flatMap((cell) => {
         const spacing = spacingFactor * (BASE_SPACING + SPACING_PER_FACE_SIZE * cell.head.size);
-        const lines = layout.hasLineNear(cell, spacing) ? [] : createLines(cell, spacing);
+        const lines =
+            triedIndexes.has(hair.getCellIndex(cell)) || layout.hasLineNear(cell, spacing)
+                ? []
+                : createLines(cell, spacing);
         lines.forEach((line) => layout.addLine(line));
         return lines;
     });

@@ -1,6 +1,8 @@
 import { clamp } from '../../../utilities/clamp';
-import { getDirection, interpolatePoints, resampleCurve, smoothCurve } from '../../drawing/curves';
+import { interpolatePoints, resampleCurve, smoothCurve } from '../../drawing/curves';
 import { bendEnd, getMeanSalience, isLoop, POINT_SPACING } from '../lines/line';
+
+const { sqrt } = Math;
 
 /** A corner turns by more than about 55 degrees between the chords over this many points on each side. */
 const CORNER_COSINE = 0.57;
@@ -17,16 +19,23 @@ const MAX_ROUND_POINT_COUNT = 30;
 
 /** Returns the sharpest corner of `points` as `{ index, cosine }`. */
 function findSharpestTurn(points, reach) {
-    let sharpest = { index: points.length >> 1, cosine: 1 };
-    for (let index = reach; index < points.length - reach; index += 1) {
-        const before = getDirection(points[index - reach], points[index]);
-        const after = getDirection(points[index], points[index + reach]);
-        const cosine = before.x * after.x + before.y * after.y;
-        if (cosine < sharpest.cosine) {
-            sharpest = { index, cosine };
+    let sharpestIndex = points.length >> 1;
+    let lowestCosine = 1;
+    for (let index = reach, end = points.length - reach; index < end; index += 1) {
+        const { x, y } = points[index];
+        const before = points[index - reach];
+        const after = points[index + reach];
+        const inX = x - before.x;
+        const inY = y - before.y;
+        const outX = after.x - x;
+        const outY = after.y - y;
+        const cosine = (inX * outX + inY * outY) / sqrt((inX * inX + inY * inY) * (outX * outX + outY * outY));
+        if (cosine < lowestCosine) {
+            sharpestIndex = index;
+            lowestCosine = cosine;
         }
     }
-    return sharpest;
+    return { index: sharpestIndex, cosine: lowestCosine };
 }
 
 /** Returns the least-squares polynomial curve of the lowest degree that is within `tolerance` of `points`, or null. */
@@ -49,8 +58,12 @@ function fitPolynomial(points, tolerance) {
         let nextNorm = 0;
         for (let index = 0; index < count; index += 1) {
             const value = basis[index];
-            const dx = (fitted[index].x += (value * x) / norm) - points[index].x;
-            const dy = (fitted[index].y += (value * y) / norm) - points[index].y;
+            const point = points[index];
+            const fittedPoint = fitted[index];
+            fittedPoint.x += (value * x) / norm;
+            fittedPoint.y += (value * y) / norm;
+            const dx = fittedPoint.x - point.x;
+            const dy = fittedPoint.y - point.y;
             // The fourth power lets a long stretch hide a small bump, but not a real bend.
             errorSum += (dx * dx + dy * dy) * (dx * dx + dy * dy);
             const nextValue = (index - (count - 1) / 2) * value - normRatio * previousBasis[index];

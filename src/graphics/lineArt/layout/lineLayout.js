@@ -1,3 +1,4 @@
+import { getDistance } from '../../drawing/curves';
 import { bendEnd, fillGaps, findRuns, getEnd, getTangent, isLoop, locateFromEnd, POINT_SPACING } from '../lines/line';
 import { createPointGrid } from '../lines/pointGrid';
 
@@ -11,10 +12,13 @@ const TURN_COST = 3;
 const OWN_POINT_COUNT = 12;
 
 /**
- * The lines that are on the page so far, against which new lines are cut and joined. `isDrawable(point)` tells where
- * lines may lie.
+ * The lines that are on the page so far, against which new lines are cut and joined. `area` is
+ * `{ size, isInMask, isCleared }`: lines lie in the mask, and neither enter nor reach into the space around features.
  */
-export function createLineLayout(size, isDrawable, grid = createPointGrid(size)) {
+export function createLineLayout(area, grid = createPointGrid(area.size)) {
+    const { isInMask, isCleared } = area;
+    const isDrawable = (point) => isInMask(point) && !isCleared(point);
+
     /** `margin` is extra clearance for a bold line. */
     function addLine(line, margin = 0) {
         for (let index = 0; index < line.length; index += 1) {
@@ -26,7 +30,7 @@ export function createLineLayout(size, isDrawable, grid = createPointGrid(size))
     /** Returns the distance from a point of `line` to the nearest line that it doubles or touches, up to `radius`. */
     function measureRoom(line, index, radius) {
         const point = line[index];
-        const nodes = grid.findPoints(point, radius + POINT_SPACING);
+        const nodes = grid.findPoints(point, radius + 1);
         const tangent = nodes.length > 0 ? getTangent(line, index) : null;
         let room = radius;
         for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex += 1) {
@@ -71,7 +75,7 @@ export function createLineLayout(size, isDrawable, grid = createPointGrid(size))
             if (node.line !== line || Math.abs(node.index - side * (line.length - 1)) > OWN_POINT_COUNT) {
                 const { ahead, aside } = locateFromEnd(end, node);
                 const cost = Math.max(ahead, -turnCost * ahead) + turnCost * aside;
-                if (cost < lowestCost) {
+                if (cost < lowestCost && !isCleared(node)) {
                     target = node;
                     lowestCost = cost;
                 }
@@ -80,13 +84,23 @@ export function createLineLayout(size, isDrawable, grid = createPointGrid(size))
         return target;
     }
 
+    /** Returns the nearest point within `radius` on any line but `ignoredLine`, or null. */
+    function findNearest(point, radius, ignoredLine = null) {
+        const pickNearer = (nearest, node) =>
+            node.line !== ignoredLine && (!nearest || getDistance(node, point) < getDistance(nearest, point))
+                ? node
+                : nearest;
+        return grid.findPoints(point, radius).reduce(pickNearer, null);
+    }
+
     return {
+        findNearest,
         isDrawable,
         addLine,
         cutLine,
         findTarget,
-        createCopy: () => createLineLayout(size, isDrawable, grid.createCopy()),
-        hasLineNear: (point, radius) => grid.findPoints(point, radius).length > 0,
+        createCopy: () => createLineLayout(area, grid.createCopy()),
+        hasLineNear: (point, radius) => grid.findPoints(point, radius, 1).length > 0,
     };
 }
 
@@ -100,10 +114,11 @@ function extendEnd(line, target) {
     return bendEnd(ahead > 1 ? line.concat(fillGaps([end, tip]).slice(1)) : line, target, 4 + 2 * aside);
 }
 
-/** Returns the stroke `{ line, isJoined }` that continues both ends of `line` to their `targets`, each a point or null. */
+/** Returns the stroke `{ line, source, isJoined }` that continues both ends of `line` to their `targets`, each a point or null. */
 export function joinEnds(line, targets) {
     return {
         line: extendEnd(extendEnd(line, targets[1]).reverse(), targets[0]).reverse(),
+        source: line,
         isJoined: targets.map(Boolean),
     };
 }

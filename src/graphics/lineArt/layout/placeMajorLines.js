@@ -1,16 +1,14 @@
 import { getLineLength, locateFromEnd } from '../lines/line';
 import { linkLines } from '../lines/linkLines';
 import { scoreLine } from '../lines/weighLines';
-import { fitLine } from './fitLine';
+import { splitAtCorners } from './fitLine';
 import { joinEnds } from './lineLayout';
 
 /** The score that a major line needs at Standard. */
 const MIN_SCORE = 4.2;
 /** What a line gains in weight by lying on an outline. */
 const OUTLINE_BONUS = 2;
-/** The distance that a line keeps from the lines beside it. A coarse line's position is less exact. */
-export const getClearance = ({ isCoarse }) => (isCoarse ? 9 : 4.5);
-const MIN_LENGTH = 22;
+const MIN_LENGTH = 26;
 /** Two ends this close can be a corner or one broken line. */
 const MAX_GAP = 16;
 
@@ -23,8 +21,9 @@ function getCornerCost(first, second) {
 /** Traced lines are more exact than outlines, so they come first, and outlines supply only what is still missing. */
 function selectPieces(draft, { candidates, outlines }, { scoreFactor, spacingFactor }) {
     const minScore = MIN_SCORE * Math.sqrt(scoreFactor);
-    const rateLine = (line, weight) =>
-        scoreLine(line) * (weight + OUTLINE_BONUS * Math.min(1, 1.5 * weight) * outlines.getOverlap(line) ** 2);
+    const rateLine = (line, { weight, outlineTrust }) =>
+        scoreLine(line) *
+        (weight + OUTLINE_BONUS * outlineTrust * Math.min(1, 1.5 * weight) * outlines.getOverlap(line) ** 2);
     const pieces = [];
     const minorCandidates = [];
     function addPiece(piece) {
@@ -32,21 +31,33 @@ function selectPieces(draft, { candidates, outlines }, { scoreFactor, spacingFac
         draft.addLine(piece);
     }
     candidates.forEach((candidate) => {
-        const { line, isCoarse, score, weight } = candidate;
-        if (score * (weight + OUTLINE_BONUS) < minScore || rateLine(line, weight) < minScore) {
+        const { line, isMark, score, weight } = candidate;
+        if (isMark || score * (weight + OUTLINE_BONUS) < minScore || rateLine(line, candidate) < minScore) {
             minorCandidates.push(candidate);
             return;
         }
-        draft.cutLine(line, spacingFactor * getClearance(candidate)).forEach((piece) => {
-            if (getLineLength(piece) > MIN_LENGTH / 2 && rateLine(piece, weight) > 0.65 * minScore) {
+        draft.cutLine(line, spacingFactor * candidate.clearance).forEach((piece) => {
+            if (getLineLength(piece) > MIN_LENGTH / 2 && rateLine(piece, candidate) > 0.65 * minScore) {
                 addPiece(piece);
             } else {
-                minorCandidates.push({ line: piece, isCoarse, score: scoreLine(piece), weight });
+                minorCandidates.push({ ...candidate, line: piece, score: scoreLine(piece) });
             }
         });
     });
     outlines.lines.forEach((line) => draft.cutLine(line, 6).filter(outlines.isVisible).forEach(addPiece));
     return { pieces, minorCandidates };
+}
+
+/** Fits a line. A jagged outline is fitted more loosely, and any other line keeps only its long stretches. */
+function calmLine(line, outlines, { fitLine, looseness }) {
+    const stretches = splitAtCorners(line);
+    const isLong = (stretch) => getLineLength(stretch) > MIN_LENGTH;
+    if (outlines.getOverlap(line) > 0.35 || stretches.length === 1) {
+        const isJagged = stretches.length > 2 && getLineLength(line) < stretches.length * MIN_LENGTH;
+        return [fitLine(line, isJagged ? 1.6 * looseness : looseness)];
+    }
+    const kept = stretches.slice(stretches.findIndex(isLong), stretches.map(isLong).lastIndexOf(true) + 1);
+    return kept.length > 0 ? [fitLine(kept.flat(), looseness)] : [];
 }
 
 /**
@@ -56,8 +67,8 @@ function selectPieces(draft, { candidates, outlines }, { scoreFactor, spacingFac
 export function placeMajorLines(layout, sources, style) {
     const { outlines, size } = sources;
     const { pieces, minorCandidates } = selectPieces(layout.createCopy(), sources, style);
-    const lines = linkLines(pieces, { size, maxGap: MAX_GAP, getCost: getCornerCost }).map((line) =>
-        fitLine(line, style.looseness),
+    const lines = linkLines(pieces, { size, maxGap: MAX_GAP, getCost: getCornerCost }).flatMap((line) =>
+        calmLine(line, outlines, style),
     );
     const isLong = (line) => getLineLength(line) > style.spacingFactor * MIN_LENGTH;
     lines.filter(isLong).forEach((line) => layout.addLine(line));

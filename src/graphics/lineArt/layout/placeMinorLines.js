@@ -2,17 +2,16 @@ import { getLineLength } from '../lines/line';
 import { scoreLine } from '../lines/weighLines';
 import { fitLine, splitAtCorners } from './fitLine';
 import { joinEnds } from './lineLayout';
-import { getClearance } from './placeMajorLines';
 
 /** What a line needs at Standard if it touches no other, and if it starts from a longer one, as a finger or a fold does. */
-const FREE_LIMITS = { score: 1.5, length: 34 };
-const ANCHORED_LIMITS = { score: 0.93, length: 15 };
+const FREE_LIMITS = { score: 1.6, length: 42 };
+const ANCHORED_LIMITS = { score: 1.02, length: 15 };
 
 const isAnchor = (target, line) =>
     target !== null && (target === line[0] || target.line.length > Math.max(30, line.length));
 
 /** Adds folds, seams and other details to `layout` where there is room. Returns strokes: `{ line, isJoined }`. */
-export function placeMinorLines(layout, candidates, { scoreFactor, spacingFactor, looseness }) {
+export function placeMinorLines(layout, candidates, { scoreFactor, spacingFactor, looseness, fitLine: fitPiece }) {
     function placePiece(piece, { weight, isCoarse }) {
         const score = (weight * scoreLine(piece)) / scoreFactor;
         const length = getLineLength(piece) / spacingFactor / (isCoarse ? 1.7 : looseness);
@@ -20,7 +19,7 @@ export function placeMinorLines(layout, candidates, { scoreFactor, spacingFactor
         if (!meetsLimits(ANCHORED_LIMITS)) {
             return [];
         }
-        const line = fitLine(piece, 1.25 * looseness);
+        const line = fitPiece(piece, 1.25 * looseness);
         const reach = Math.min(26, 7 + 0.16 * getLineLength(line)) / looseness;
         const targets = [layout.findTarget(line, 0, reach), layout.findTarget(line, 1, reach)];
         if (!meetsLimits(FREE_LIMITS) && !targets.some((target) => isAnchor(target, line))) {
@@ -31,11 +30,31 @@ export function placeMinorLines(layout, candidates, { scoreFactor, spacingFactor
     }
 
     return candidates
-        .filter(({ score, weight }) => score * weight > scoreFactor * ANCHORED_LIMITS.score)
+        .filter(
+            ({ line, score, weight, isMark }) =>
+                !isMark &&
+                getLineLength(line) > ANCHORED_LIMITS.length &&
+                score * weight > scoreFactor * ANCHORED_LIMITS.score,
+        )
         .flatMap((candidate) =>
             layout
-                .cutLine(candidate.line, spacingFactor * getClearance(candidate))
+                .cutLine(candidate.line, spacingFactor * candidate.clearance)
                 .flatMap(splitAtCorners)
                 .flatMap((piece) => placePiece(piece, candidate)),
+        );
+}
+
+/** Adds the candidates that are marks to `layout`, however short they are, and returns them as strokes. */
+export function placeMarks(layout, candidates) {
+    return candidates
+        .filter(({ isMark }) => isMark)
+        .flatMap(({ line, clearance }) =>
+            layout
+                .cutLine(line, clearance / 2)
+                .filter((piece) => piece.length > 3)
+                .map((piece) => {
+                    layout.addLine(piece);
+                    return { line: fitLine(piece), isJoined: [false, false], isOutline: true };
+                }),
         );
 }

@@ -10,7 +10,9 @@ export function createPointGrid({ width, height }, initialCells = null) {
         (cells[getCell(point.y, height) * columnCount + getCell(point.x, width)] ??= []).push(point);
     }
 
-    function findPoints({ x, y }, radius) {
+    /** Returns up to `maxCount` of the points within `radius`. */
+    function findPoints({ x, y }, radius, maxCount = Infinity) {
+        const radiusSquare = radius * radius;
         const points = [];
         const firstColumn = getCell(x - radius, width);
         const lastColumn = getCell(x + radius, width);
@@ -21,8 +23,8 @@ export function createPointGrid({ width, height }, initialCells = null) {
                     const point = cell[index];
                     const dx = point.x - x;
                     const dy = point.y - y;
-                    if (dx * dx + dy * dy < radius * radius) {
-                        points.push(point);
+                    if (dx * dx + dy * dy < radiusSquare && points.push(point) === maxCount) {
+                        return points;
                     }
                 }
             }

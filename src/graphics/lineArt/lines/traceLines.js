@@ -10,7 +10,7 @@ const MIN_ALIGNMENT = 0.75;
 /** A line goes straight on for at most this many steps where it fades or another line crosses it. */
 const MAX_GAP_STEP_COUNT = 2;
 /** Bounds the work on a busy photo, whose page has no room for fainter lines anyway. */
-const MAX_LINE_COUNT = 750;
+const MAX_LINE_COUNT = 600;
 
 /** Returns a sample of the pixels on the crests of lines, the most salient first. */
 function findSeeds({ width, height, data }) {

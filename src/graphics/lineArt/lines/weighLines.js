@@ -1,69 +1,44 @@
 import { clamp } from '../../../utilities/clamp';
-import { getDirection, getDistance } from '../../drawing/curves';
+import { containsPoint, getDirection, getDistance } from '../../drawing/curves';
 import { compareMaterials } from '../outlines/materials';
 import { measureContrast, sampleColor } from '../workingPixels';
 import { getLineLength, getMeanSalience, getSidePoints, getTangent } from './line';
-import { sampleSalience } from './lineMap';
+import {
+    measureGrain,
+    measureMarkDepth,
+    measureNeighbors,
+    measureShadowShare,
+    measureWobble,
+    sampleLine,
+} from './measureLine';
 
 /** Beyond this length, a line is no more likely to be real. */
 const CONVINCING_LENGTH = 160;
 /** Lines below this score are noise at every threshold. */
-const MIN_SCORE = 0.8;
-/** The crowding and the wobble that each halve the weight of a line within one material. */
+const MIN_SCORE = 0.95;
+const SHORT_LENGTH = 60;
+const MIN_CLEARANCE = 4.5;
+/** Each of these halves the weight of a line. */
+const HALVING_CLUTTER = 76;
 const HALVING_CROWDING = 0.36;
 const HALVING_WOBBLE = 0.025;
 /** The weights of a line by what it lies in. Hair and fur get strands instead, and a pet's face gets its features. */
 const WEIGHTS = {
     background: 0.55,
+    shadow: 0.4,
     hair: 0.3,
     underChin: 0.3,
     finger: 1.15,
     fur: 0.85,
-    petFace: 0.5,
+    petFace: 0.35,
     aroundPetFace: 1.15,
 };
 /** A pet's face of this size, in working pixels, has room for its stripes. */
-const CLOSE_UP_HEAD_SIZE = 220;
+const CLOSE_UP_HEAD_SIZE = 320;
 
 /** High for a line that is salient and long. A faint line of CONVINCING_LENGTH scores 2. */
 export function scoreLine(line) {
     return 2 * getMeanSalience(line) * Math.sqrt(Math.min(1, getLineLength(line) / CONVINCING_LENGTH));
-}
-
-/** Returns the mean of `measure(index)` over three points of `line`. */
-function sampleLine({ length }, measure) {
-    return (measure(length >> 2) + measure(length >> 1) + measure((3 * length) >> 2)) / 3;
-}
-
-/** The turning to and fro, in radians per pixel. A fold turns one way, whereas the edge of a patch of light meanders. */
-function measureWobble(line) {
-    let leftTurn = 0;
-    let rightTurn = 0;
-    for (let index = 6; index < line.length; index += 3) {
-        const before = getDirection(line[index - 6], line[index - 3]);
-        const after = getDirection(line[index - 3], line[index]);
-        const turn = before.x * after.y - before.y * after.x;
-        leftTurn += turn < 0 ? -turn : 0;
-        rightTurn += turn > 0 ? turn : 0;
-    }
-    return Math.min(leftTurn, rightTurn) / getLineLength(line);
-}
-
-/** The mean salience of the parallel lines beside `line`, mostly on its emptier side. It is high in knitting and fur. */
-function measureNeighbors(line, lineMap, scale) {
-    let leftSum = 0;
-    let rightSum = 0;
-    let count = 0;
-    for (let index = 1; index < line.length; index += Math.ceil(line.length / 10), count += 1) {
-        const x = line[index].x * scale;
-        const y = line[index].y * scale;
-        const tangent = getTangent(line, index);
-        // The distance varies, so that no spacing of stripes escapes.
-        const distance = (5 + ((3 * count) % 10)) * Math.sqrt(scale);
-        leftSum += sampleSalience(lineMap, x + distance * tangent.y, y - distance * tangent.x, tangent.x, tangent.y);
-        rightSum += sampleSalience(lineMap, x - distance * tangent.y, y + distance * tangent.x, tangent.x, tangent.y);
-    }
-    return (0.75 * Math.min(leftSum, rightSum) + 0.25 * Math.max(leftSum, rightSum)) / count;
 }
 
 /** Lines that run around a pet's face are its ears, cheeks and chin. */
@@ -74,7 +49,7 @@ function getFurWeight(line, { coat, petHeads }) {
         return coat ? WEIGHTS.fur : 1;
     }
     const faceWeight = clamp(head.size / CLOSE_UP_HEAD_SIZE, WEIGHTS.petFace, WEIGHTS.aroundPetFace);
-    if (getDistance(head, middle) < 0.85 * head.size) {
+    if (head.faceLine ? containsPoint([head.faceLine], middle) : getDistance(head, middle) < 0.85 * head.size) {
         return faceWeight;
     }
     const aroundShare = sampleLine(line, (index) => {
@@ -108,38 +83,75 @@ function getSkinWeight({ line, isCoarse }, results) {
         : null;
 }
 
-function getWeight({ line, isCoarse }, results) {
-    const { hair, salienceGain, isOnSubject, size } = results;
-    const lineMap = isCoarse ? results.coarseMap : results.fineMap;
-    // A line between two materials is real, whatever surrounds it.
-    const doubt = 1 - sampleLine(line, (index) => measureContrast(results, line, index));
-    const crowding =
-        (salienceGain * measureNeighbors(line, lineMap, lineMap.width / size.width)) / getMeanSalience(line);
+/** Returns the factor by which hair, fur or the background around `line` makes it less worth drawing. */
+function getSurroundingWeight(line, doubt, results) {
+    const { hair, isOnSubject } = results;
     const hairShare =
         hair.cells.length && sampleLine(line, (index) => getSidePoints(line, index, 8).every(hair.containsPoint));
-    const skinWeight =
-        hair.heads.length > 0 && !hairShare && doubt > 0.5 ? getSkinWeight({ line, isCoarse }, results) : null;
-    if (skinWeight && isOnSubject(line[0])) {
-        return skinWeight;
-    }
     const furWeight = getFurWeight(line, results);
     return (
-        ((isOnSubject(line[line.length >> 1]) ? 1 : WEIGHTS.background) *
-            (1 - hairShare * (1 - WEIGHTS.hair)) *
-            Math.max(furWeight, 1 - doubt * (1 - furWeight))) /
-        (1 + ((crowding * (1 + doubt)) / 2 / HALVING_CROWDING) ** 3) /
-        (1 + ((measureWobble(line) * doubt) / HALVING_WOBBLE) ** 2)
+        (isOnSubject(line[line.length >> 1]) ? 1 : WEIGHTS.background) *
+        (1 - hairShare * (1 - WEIGHTS.hair)) *
+        Math.max(furWeight, 1 - doubt * (1 - furWeight))
     );
+}
+
+/** Returns the factor by which `line` itself looks like a shadow, a stitch, a reflection or lettering. */
+function getShapeWeight({ line, isCoarse }, doubt, results) {
+    const lineMap = isCoarse ? results.coarseMap : results.fineMap;
+    const neighborSalience = results.salienceGain * measureNeighbors(line, lineMap, lineMap.width / results.size.width);
+    const crowding = ((1 + doubt) / 2) * (neighborSalience / getMeanSalience(line));
+    const clutter = measureGrain(results, line) * Math.min(1, Math.sqrt(SHORT_LENGTH / getLineLength(line)));
+    return (
+        (1 - measureShadowShare(results, line) * (1 - WEIGHTS.shadow)) /
+        (1 + (crowding / HALVING_CROWDING) ** 3) /
+        (1 + ((doubt * measureWobble(line)) / HALVING_WOBBLE) ** 2) /
+        (1 + (clutter / HALVING_CLUTTER) ** 6)
+    );
+}
+
+/** A short, dark line on a smooth surface is an eye, a nostril or a mouth that no model found. */
+function isMark({ line, isCoarse }, results) {
+    const { faces, pets, silhouette } = results.picture;
+    const mayHaveUnknownFace = faces.length + pets.length === 0 && (results.coat !== null || !silhouette);
+    return (
+        !isCoarse &&
+        getLineLength(line) < SHORT_LENGTH &&
+        getMeanSalience(line) > 1.7 &&
+        mayHaveUnknownFace &&
+        results.isOnSubject(line[0]) &&
+        measureMarkDepth(results, line) > Math.max(38, measureGrain(results, line))
+    );
+}
+
+function weighLine(tracedLine, results) {
+    const { line, isCoarse } = tracedLine;
+    // A line between two materials is real, whatever surrounds it.
+    const doubt = 1 - sampleLine(line, (index) => measureContrast(results, line, index));
+    const skinWeight = results.hair.heads.length > 0 && doubt > 0.5 ? getSkinWeight(tracedLine, results) : null;
+    const fineClearance = skinWeight ? MIN_CLEARANCE : MIN_CLEARANCE * (1 + 0.8 * doubt);
+    return {
+        line,
+        isCoarse,
+        // In fur, only a change of color confirms an outline.
+        outlineTrust: results.coat ? 1 - 0.7 * doubt : 1,
+        isMark: isMark(tracedLine, results),
+        score: scoreLine(line),
+        weight: getSurroundingWeight(line, doubt, results) * (skinWeight ?? getShapeWeight(tracedLine, doubt, results)),
+        clearance: isCoarse ? 2.4 * MIN_CLEARANCE : fineClearance,
+    };
 }
 
 /** Of two lines on one edge, the fine one is more exact, so a coarse one goes first only if it is much more complete. */
 const getPriority = ({ score, isCoarse }) => (isCoarse ? 0.7 * score : score);
 
-/** Returns the candidates for the page, best first: traced lines with a `score`, and a `weight` for their context. */
+/**
+ * Returns the candidates for the page, best first: traced lines with a `score`, a `weight` for their context, and the
+ * `clearance` that they keep from other lines.
+ */
 export function weighLines(results) {
     return results.tracedLines
-        .map(({ line, isCoarse }) => ({ line, isCoarse, score: scoreLine(line) }))
-        .filter(({ score }) => score > MIN_SCORE)
-        .map((candidate) => Object.assign(candidate, { weight: getWeight(candidate, results) }))
+        .filter(({ line }) => scoreLine(line) > MIN_SCORE)
+        .map((tracedLine) => weighLine(tracedLine, results))
         .sort((first, second) => getPriority(second) - getPriority(first));
 }

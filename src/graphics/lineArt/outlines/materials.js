@@ -9,8 +9,8 @@ export function readColor({ data }, pixel) {
     return { lightness: data[4 * pixel], redness: data[4 * pixel + 1] - 128, yellowness: data[4 * pixel + 2] - 128 };
 }
 
-/** Returns how much two colors differ beyond what a shadow would explain: about 1 for plainly different materials. */
-export function compareMaterials(first, second) {
+/** Returns how much two colors differ in chroma beyond what a shadow would explain. */
+export function compareChroma(first, second) {
     const lighter = first.lightness > second.lightness ? first : second;
     const darker = lighter === first ? second : first;
     const darkening = (lighter.lightness - darker.lightness) / 255;
@@ -21,8 +21,11 @@ export function compareMaterials(first, second) {
     const factor = clamp(projection, 0.9 - 1.5 * darkening, 1.1 + darkening);
     const redness = darker.redness - factor * lighter.redness;
     const yellowness = darker.yellowness - factor * lighter.yellowness;
-    return (
-        Math.sqrt(redness * redness + yellowness * yellowness) / DISTINCT_CHROMA +
-        LIGHTNESS_WEIGHT * darkening * darkening
-    );
+    return Math.sqrt(redness * redness + yellowness * yellowness) / DISTINCT_CHROMA;
+}
+
+/** Returns how much two colors differ: about 1 for plainly different materials. */
+export function compareMaterials(first, second) {
+    const darkening = (first.lightness - second.lightness) / 255;
+    return compareChroma(first, second) + LIGHTNESS_WEIGHT * darkening * darkening;
 }

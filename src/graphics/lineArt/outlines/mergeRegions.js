@@ -12,7 +12,7 @@ const DISTINCT_GRAIN = 40;
 const LARGE_AREA = 3500;
 const MIN_WIDTH = 5;
 /** Boundaries below this level are noise, even on a page that has no others. */
-export const NOISE_LEVEL = 0.02;
+export const NOISE_LEVEL = 0.04;
 
 /** Returns how much the picture would lose without `boundary`. */
 function computeCost({ first, second, length, strongLength }) {
@@ -27,7 +27,8 @@ function computeCost({ first, second, length, strongLength }) {
         areaShare ** 0.45 *
         widthShare *
         widthShare *
-        hairFactor
+        hairFactor *
+        min(1, (areaShare * LARGE_AREA) / 200)
     );
 }
 

@@ -1,6 +1,7 @@
 import { resampleCurve, smoothCurve } from '../../drawing/curves';
 import { getSidePoints, POINT_SPACING } from '../lines/line';
 import { linkLines } from '../lines/linkLines';
+import { measureShadowShare } from '../lines/measureLine';
 import { measureContrast } from '../workingPixels';
 import { NOISE_LEVEL } from './mergeRegions';
 import { removeDetours } from './removeDetours';
@@ -73,14 +74,15 @@ export function selectOutlines(results, { scoreFactor }) {
     }
 
     function isVisible(line) {
-        const contrastSum = line.reduce((sum, point, index) => {
-            if (picture.hasBackground && (picture.silhouette ? !isOnSubject(point) : !coat)) {
-                return sum + 1;
-            }
+        const middle = line[line.length >> 1];
+        if (picture.hasBackground && (picture.silhouette ? !isOnSubject(middle) : !coat)) {
+            return true;
+        }
+        const contrastSum = line.reduce((sum, _, index) => {
             const hairSideCount = getSidePoints(line, index, 9).filter(hair.containsPoint).length;
             return sum + [measureContrast(results, line, index), 1, -1][hairSideCount];
         }, 0);
-        return contrastSum + GAP_ALLOWANCE > MIN_CONTRAST * line.length;
+        return contrastSum * (1 - measureShadowShare(results, line)) + GAP_ALLOWANCE > MIN_CONTRAST * line.length;
     }
 
     return { lines, getOverlap, isVisible };

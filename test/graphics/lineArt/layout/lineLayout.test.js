@@ -3,7 +3,7 @@ import { createLine, getEnds, SIZE } from '../lineSteps';
 
 /** A layout with one horizontal line at y = 100. */
 function createLayout() {
-    const layout = createLineLayout(SIZE, () => true);
+    const layout = createLineLayout({ size: SIZE, isInMask: () => true, isCleared: () => false });
     layout.addLine(createLine([0, 100], [200, 100]));
     return layout;
 }
