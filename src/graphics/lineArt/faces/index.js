@@ -1,12 +1,12 @@
 import { intersectInk, subtractContours } from '../../drawing/clipping';
 import { getBounds, getDistance } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
-import { mapInkToPicture } from './faceSpace';
-import { createPen } from './pen';
+import { createShape } from '../../drawing/shapes';
+import { mapInkToPicture } from '../featureKit/faceSpace';
+import { createPen } from '../featureKit/pen';
+import { getDepth } from '../featureKit/rays';
 import { drawPortrait, measurePortrait } from './portrait';
 import { drawProfile, measureProfile } from './profile';
-import { getDepth } from './rays';
-import { createShape } from './shapes';
 
 export { fitSilhouette } from './outline/silhouette';
 

@@ -1,7 +1,8 @@
 import { clamp } from '../../../utilities/clamp';
 import { intersectInk } from '../../drawing/clipping';
 import { mergeInk } from '../../drawing/drawing';
-import { createMeshSpace } from './faceSpace';
+import { readPatch } from '../featureKit/patch';
+import { createRays } from '../featureKit/rays';
 import { drawBeard, measureBeard } from './features/beard';
 import { drawBrow, measureBrows } from './features/brows';
 import { drawEye, measureEyes } from './features/eyes';
@@ -13,9 +14,7 @@ import { cutCovers } from './outline/covers';
 import { measureEars } from './outline/ears';
 import { assembleHead } from './outline/head';
 import { measureSkin } from './outline/skin';
-import { readPatch } from './patch';
-import { correctYaw, estimateYouth, MIN_PROFILE_YAW } from './proportions';
-import { createRays } from './rays';
+import { correctYaw, createMeshSpace, estimateYouth, MIN_PROFILE_YAW } from './proportions';
 import { readSkinMap } from './skinMap';
 
 /** The size of the patch in pixels and the number of rays, at a `step` of 1. */

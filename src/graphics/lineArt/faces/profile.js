@@ -1,13 +1,13 @@
 // The mesh does not fit a head that is seen squarely from the side. Such a face is drawn from a template, which is
 // placed by the detector's keypoints and then fitted to the edge of the skin.
+import { createRange, findBest, getMean, getMedian, getRamp } from '../../../utilities/math/series';
 import { getDirection, getDistance, interpolateSpline } from '../../drawing/curves';
-import { createFaceSpace } from './faceSpace';
+import { createArch, createEllipse, createShape, reverseCurve } from '../../drawing/shapes';
+import { createFaceSpace } from '../featureKit/faceSpace';
+import { readPatch } from '../featureKit/patch';
+import { createOutline, createRays, moveOutward } from '../featureKit/rays';
 import { drawBrow } from './features/brows';
 import { drawEye } from './features/eyes';
-import { readPatch } from './patch';
-import { createOutline, createRays, moveOutward } from './rays';
-import { createRange, findBest, getMean, getMedian, getRamp } from './series';
-import { createArch, createEllipse, createShape, reverseCurve } from './shapes';
 
 // The template looks toward positive x.
 // prettier-ignore

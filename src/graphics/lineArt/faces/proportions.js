@@ -1,11 +1,28 @@
-import { getDistance3d } from './faceSpace';
-import { CHIN, NOSE_ROOT, NOSE_TIP, PHILTRUM_TOP, SIDES } from './landmarks';
-import { getRamp } from './series';
+import { getRamp } from '../../../utilities/math/series';
+import { getDirection } from '../../drawing/curves';
+import { getCentroid } from '../../drawing/shapes';
+import { createFaceSpace } from '../featureKit/faceSpace';
+import { CHIN, FOREHEAD_TOP, NOSE_ROOT, NOSE_TIP, PHILTRUM_TOP, SIDES } from './landmarks';
 
+const FACE_HEIGHT = 100;
+const FACE_WIDTH = 84;
 /** Degrees of yaw from which the nose hides the far half of the face. */
 export const MIN_PROFILE_YAW = 42;
 /** The length of the nose over the span of the eyes, plus the length of the face below the eyes over its width. */
 const ELONGATION = { adult: 1.33, baby: 1.2 };
+
+const getDistance3d = (first, second) => Math.hypot(first.x - second.x, first.y - second.y, first.z - second.z);
+
+/** The scale comes from distances in three dimensions, so it does not change as the head turns. */
+export function createMeshSpace(landmarks) {
+    const [top, chin] = [landmarks[FOREHEAD_TOP], landmarks[CHIN]];
+    const [left, right] = SIDES.map(({ tragus }) => landmarks[tragus]);
+    return createFaceSpace({
+        origin: getCentroid([top, chin, landmarks[NOSE_TIP], left, right]),
+        down: getDirection(top, chin),
+        scale: (getDistance3d(top, chin) + getDistance3d(left, right)) / (FACE_HEIGHT + FACE_WIDTH),
+    });
+}
 
 /** The mesh underrates the yaw of a profile, which is known by a nose that stands out beyond the far eye. */
 export function correctYaw(yaw, landmarks) {

@@ -1,7 +1,7 @@
+import { createRange, getQuantile } from '../../../utilities/math/series';
+import { createSampler, PATCH_AREA, renderAlignedImage } from '../featureKit/patch';
+import { getRayPoint } from '../featureKit/rays';
 import { selectPoints, SIDES } from './landmarks';
-import { createSampler, PATCH_AREA, renderAlignedImage } from './patch';
-import { getRayPoint } from './rays';
-import { createRange, getQuantile } from './series';
 
 const COLOR_COUNT = 10;
 /** Weights of lightness, redness and yellowness in a color distance. Light varies over a face much more than hue. */

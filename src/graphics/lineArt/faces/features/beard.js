@@ -1,8 +1,8 @@
+import { getMean, getMedian } from '../../../../utilities/math/series';
 import { interpolateSpline, resampleCurve, smoothCurve } from '../../../drawing/curves';
+import { blendCurves, getCentroid, movePoint, reverseCurve } from '../../../drawing/shapes';
+import { getDepth, moveOutward } from '../../featureKit/rays';
 import { selectPoints } from '../landmarks';
-import { getDepth, moveOutward } from '../rays';
-import { getMean, getMedian } from '../series';
-import { blendCurves, getCentroid, movePoint, reverseCurve } from '../shapes';
 
 // Differences from the cheek. Shadow alone also darkens a chin, so a beard needs grain and a moustache as well.
 const MIN_MOUSTACHE_DARKNESS = 0.08;

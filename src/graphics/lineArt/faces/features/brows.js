@@ -1,10 +1,10 @@
 import { clamp } from '../../../../utilities/clamp';
+import { findCheapestPath } from '../../../../utilities/math/cheapestPath';
+import { createRange, getMean, getRamp, interpolateValues, smoothSeries } from '../../../../utilities/math/series';
 import { interpolatePoints, interpolateSpline, resampleCurve } from '../../../drawing/curves';
-import { findCheapestPath } from '../cheapestPath';
+import { blendCurves, createArch, getCurveY, getSag, movePoint } from '../../../drawing/shapes';
+import { getDepth } from '../../featureKit/rays';
 import { selectPoints } from '../landmarks';
-import { getDepth } from '../rays';
-import { createRange, getMean, getRamp, interpolateValues, smoothSeries } from '../series';
-import { blendCurves, createArch, getCurveY, getSag, movePoint } from '../shapes';
 
 const SEARCH_OFFSETS = createRange(-4, 4, 1);
 const PROFILE_OFFSETS = createRange(-6, 6, 0.6);

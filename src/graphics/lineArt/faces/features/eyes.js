@@ -1,8 +1,8 @@
 import { clamp } from '../../../../utilities/clamp';
+import { getMean, interpolateValues } from '../../../../utilities/math/series';
 import { getDistance, interpolatePoints } from '../../../drawing/curves';
+import { bendCurve, createArch, createEllipse, getCurveY, getSag, movePoint } from '../../../drawing/shapes';
 import { selectPoints } from '../landmarks';
-import { getMean, interpolateValues } from '../series';
-import { bendCurve, createArch, createEllipse, getCurveY, getSag, movePoint } from '../shapes';
 
 // Life-size eyes look small and stern as lines, so they are drawn larger, and narrow ones are opened most.
 const ENLARGEMENT = 1.1;

@@ -1,7 +1,7 @@
+import { createRange, findBest, getMedian, getRamp, interpolateValues } from '../../../../utilities/math/series';
+import { createArch, createEllipse, getCentroid, movePoint } from '../../../drawing/shapes';
+import { getDepth } from '../../featureKit/rays';
 import { NOSE_ROOT, selectPoints, SIDES } from '../landmarks';
-import { getDepth } from '../rays';
-import { createRange, findBest, getMedian, getRamp, interpolateValues } from '../series';
-import { createArch, createEllipse, getCentroid, movePoint } from '../shapes';
 
 const ORIGIN = { x: 0, y: 0 };
 const SEARCH_CIRCLE = createEllipse(ORIGIN, 1, 1, 16);

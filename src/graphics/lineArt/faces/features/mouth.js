@@ -1,9 +1,9 @@
 import { clamp } from '../../../../utilities/clamp';
+import { createRange, getMean, getRamp, interpolateValues } from '../../../../utilities/math/series';
 import { getDistance, interpolatePoints, smoothCurve } from '../../../drawing/curves';
+import { bendCurve, blendCurves, getSag, movePoint, reverseCurve } from '../../../drawing/shapes';
+import { getDepth, moveOutward } from '../../featureKit/rays';
 import { LIPS, selectPoints, SIDES } from '../landmarks';
-import { getDepth, moveOutward } from '../rays';
-import { createRange, getMean, getRamp, interpolateValues } from '../series';
-import { bendCurve, blendCurves, getSag, movePoint, reverseCurve } from '../shapes';
 
 /** Indexes into each curve of the lips. */
 const MIDDLE = 5;

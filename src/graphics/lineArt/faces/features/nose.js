@@ -1,7 +1,7 @@
 import { interpolatePoints, smoothCurve } from '../../../drawing/curves';
+import { createArch, getCentroid, movePoint, reverseCurve } from '../../../drawing/shapes';
+import { getDepth } from '../../featureKit/rays';
 import { NOSE_BASE, NOSE_RIDGE, selectPoints, SIDES } from '../landmarks';
-import { getDepth } from '../rays';
-import { createArch, getCentroid, movePoint, reverseCurve } from '../shapes';
 
 /** Degrees of yaw from which the nose hides its far wing. */
 const MIN_TURNED_YAW = 25;

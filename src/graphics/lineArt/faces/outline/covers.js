@@ -1,9 +1,9 @@
 // A cover is something in front of the face, such as a scarf, a cup or a flower. It is known by a color that no light
 // gives to skin, so a hand is not one.
+import { filterMedian } from '../../../../utilities/math/series';
 import { smoothCurve } from '../../../drawing/curves';
+import { createOutline, getRadius, moveOutward } from '../../featureKit/rays';
 import { NOSE_ROOT } from '../landmarks';
-import { createOutline, getRadius, moveOutward } from '../rays';
-import { filterMedian } from '../series';
 
 /** How far redness and yellowness together are from the skin's, at least. */
 const MIN_CHROMA_DISTANCE = 0.11;

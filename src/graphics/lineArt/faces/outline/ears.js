@@ -1,7 +1,7 @@
+import { createRange, findBest, getMean, getRamp, interpolateValues } from '../../../../utilities/math/series';
 import { getDirection } from '../../../drawing/curves';
+import { createShape } from '../../../drawing/shapes';
 import { selectPoints } from '../landmarks';
-import { createRange, findBest, getMean, getRamp, interpolateValues } from '../series';
-import { createShape } from '../shapes';
 
 // The mesh has no ears, so this shape is fitted to the pixels beside it. In it, x runs from the ear's outermost point
 // (0) to its root (1), and y from its top (-1) to its lobe (1).

@@ -1,5 +1,5 @@
 import { getDirection, resampleCurve, simplifyCurve, smoothCurve } from '../../../drawing/curves';
-import { blendCurves } from '../shapes';
+import { blendCurves } from '../../../drawing/shapes';
 
 const POINT_SPACING = 2;
 /** A corner turns toward the face by more than the angle of this cosine, over CORNER_SPAN points on each side. */

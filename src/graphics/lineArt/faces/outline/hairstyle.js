@@ -1,10 +1,10 @@
 // A smooth hairline reads as a hood. Where the photo shows bangs, it is cut into pointed locks, and
 // where it shows curls, into scallops.
+import { createRange, findBest, getMedian } from '../../../../utilities/math/series';
 import { getDirection, getDistance, interpolatePoints, interpolateSpline } from '../../../drawing/curves';
+import { getCentroid, movePoint, reverseCurve } from '../../../drawing/shapes';
+import { moveOutward } from '../../featureKit/rays';
 import { FOREHEAD_TOP } from '../landmarks';
-import { moveOutward } from '../rays';
-import { createRange, findBest, getMedian } from '../series';
-import { getCentroid, movePoint, reverseCurve } from '../shapes';
 
 const SAMPLE_OFFSETS = [-4.5, -1.5, 1.5, 4.5];
 /** Keeps the faint texture of smooth fabric from counting as strands. */

@@ -1,6 +1,6 @@
 import { interpolateSpline } from '../../../drawing/curves';
-import { createOutline, getDepth } from '../rays';
-import { findNearestIndex, reverseCurve } from '../shapes';
+import { findNearestIndex, reverseCurve } from '../../../drawing/shapes';
+import { createOutline, getDepth } from '../../featureKit/rays';
 
 /** An ear or a lens that stands out less from the skin is not part of the outline. */
 const MIN_PROTRUSION = { ear: 3.5, lens: 0.5 };

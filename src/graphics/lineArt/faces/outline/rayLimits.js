@@ -1,8 +1,8 @@
+import { getRamp, interpolateValues } from '../../../../utilities/math/series';
 import { interpolateSpline } from '../../../drawing/curves';
+import { reverseCurve } from '../../../drawing/shapes';
+import { getEnvelope, moveOutward } from '../../featureKit/rays';
 import { FOREHEAD_TOP, LIPS, MIDLINE, NOSE_RIDGE, selectPoints, SIDES } from '../landmarks';
-import { getEnvelope, moveOutward } from '../rays';
-import { getRamp, interpolateValues } from '../series';
-import { reverseCurve } from '../shapes';
 
 /** How far inside the rim of the mesh bangs may end, and how far outside it a bald head may. */
 export const MAX_INSET = 30;

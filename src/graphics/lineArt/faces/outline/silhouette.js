@@ -1,8 +1,8 @@
+import { getRamp } from '../../../../utilities/math/series';
 import { getBounds, getLength, resampleCurve } from '../../../drawing/curves';
 import { insetBounds } from '../../../drawing/rectangles';
-import { getDepth, moveOutward } from '../rays';
-import { getRamp } from '../series';
-import { findNearestIndex } from '../shapes';
+import { findNearestIndex } from '../../../drawing/shapes';
+import { getDepth, moveOutward } from '../../featureKit/rays';
 
 /** In picture units. The silhouette is the wider line, and this keeps its excess off the face. */
 const OUTSET = 3;

@@ -1,7 +1,13 @@
+import {
+    createRange,
+    filterMedian,
+    getMedian,
+    interpolateValues,
+    smoothSeries,
+} from '../../../../utilities/math/series';
 import { interpolateSpline, smoothCurve } from '../../../drawing/curves';
+import { createOutline, getEnvelope, getRayPoint } from '../../featureKit/rays';
 import { NOSE_ROOT, SIDES } from '../landmarks';
-import { createOutline, getEnvelope, getRayPoint } from '../rays';
-import { createRange, filterMedian, getMedian, interpolateValues, smoothSeries } from '../series';
 import { smoothHairline } from './hairline';
 import { styleHairline } from './hairstyle';
 import { limitRays } from './rayLimits';

@@ -1,5 +1,5 @@
-import { findCheapestPath } from '../cheapestPath';
-import { interpolateValues } from '../series';
+import { findCheapestPath } from '../../../../utilities/math/cheapestPath';
+import { interpolateValues } from '../../../../utilities/math/series';
 import { MAX_INSET, MAX_OUTSET } from './rayLimits';
 
 // The mesh knows the jaw well, and the neck beyond it is skin too. It knows nothing about the hairline.

@@ -1,5 +1,5 @@
-import { interpolatePoints } from '../../drawing/curves';
-import { getMean } from './series';
+import { getMean } from '../../utilities/math/series';
+import { interpolatePoints } from './curves';
 
 /** Closer together at the ends, where an arch bends most. */
 const ARCH_SHARES = [0, 0.05, 0.16, 0.32, 0.5, 0.68, 0.84, 0.95, 1];

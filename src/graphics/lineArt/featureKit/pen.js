@@ -1,6 +1,6 @@
+import { interpolateSeries } from '../../../utilities/math/series';
 import { getDistance, getLength, interpolateSpline } from '../../drawing/curves';
 import { outlineStroke } from '../../drawing/taperStroke';
-import { interpolateSeries } from './series';
 
 /** At this many picture units per unit of face space, a face is drawn with the page's own line widths. */
 const REFERENCE_SCALE = 6.5;

@@ -1,4 +1,4 @@
-import { interpolateValues } from './series';
+import { interpolateValues } from '../../../utilities/math/series';
 
 // Rays start at the center of the face, and follow each other clockwise from straight down.
 

@@ -1,4 +1,4 @@
-import { clamp } from '../../../utilities/clamp';
+import { clamp } from '../clamp';
 
 /** Returns the numbers from `start` to `end`, both included, that are `step` apart. */
 export function createRange(start, end, step = 1) {

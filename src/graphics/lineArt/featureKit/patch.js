@@ -1,5 +1,5 @@
+import { getMedian } from '../../../utilities/math/series';
 import { getImageSize } from '../pixels/renderer';
-import { getMedian } from './series';
 
 /** The square of face space that holds the head, with its ears and hairline. */
 export const PATCH_AREA = { left: -100, top: -115, size: 200 };

@@ -1,0 +1,29 @@
+// Face space has its origin in the middle of a person's or a pet's face, and y pointing to the chin.
+
+/** `origin` and the unit vector `down` are in picture units, and `scale` is picture units per unit. */
+export function createFaceSpace({ origin, down, scale }) {
+    return {
+        origin,
+        scale,
+        rollDegrees: (Math.atan2(-down.x, down.y) * 180) / Math.PI,
+        fromPicture: ({ x, y }) => ({
+            x: ((x - origin.x) * down.y - (y - origin.y) * down.x) / scale,
+            y: ((x - origin.x) * down.x + (y - origin.y) * down.y) / scale,
+        }),
+        toPicture: ({ x, y }) => ({
+            x: origin.x + scale * (x * down.y + y * down.x),
+            y: origin.y + scale * (y * down.y - x * down.x),
+        }),
+    };
+}
+
+export function mapInkToPicture({ strokes, fills }, { toPicture, scale }) {
+    return {
+        strokes: strokes.map(({ points, width, isClosed }) => ({
+            points: points.map(toPicture),
+            width: width * scale,
+            isClosed,
+        })),
+        fills: fills.map((contours) => contours.map((points) => points.map(toPicture))),
+    };
+}
