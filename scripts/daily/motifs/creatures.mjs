@@ -98,7 +98,7 @@ export const ladybug = (byDetail) => [
     ),
 ];
 
-export const owl = (byDetail) => [
+const drawDetailedOwl = (byDetail) => [
     decorateShape(
         drawSymmetric('M0-72Q30-74 58-94Q70-66 64-40C84 30 62 88 0 88'),
         byDetail(
@@ -119,6 +119,16 @@ export const owl = (byDetail) => [
     drawSymmetric('M0-22L17-6L0 20', FINE),
     addMirrorImage(drawEllipse(24, 89, 19, 14, FINE)),
 ];
+
+const plainOwl = stackShapes(
+    drawSymmetric('M0-70Q32-72 62-92Q76-64 72-40C88 36 62 90 0 90'),
+    drawMirroredLine('M76 0C40 10 34 52 44 80M14 90v10M26 88v12'),
+    drawSpots(25, [-32, -30, 32, -30]),
+    addMirrorImage(drawDot(31, -30, 8)),
+    drawMirroredLine('M11-2L0 18'),
+);
+
+export const owl = (byDetail) => byDetail([plainOwl], drawDetailedOwl(byDetail));
 
 export const fox = (byDetail) => {
     const ear = drawShape('M14-48Q40-88 76-96Q90-54 72-14Z');
