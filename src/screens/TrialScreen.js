@@ -28,7 +28,7 @@ export default function TrialScreen({ photo, onPickPhoto, onContinue, onBack }) 
     if (!['converting', 'ready'].includes(status)) {
         return (
             <Screen title={TITLE} onBack={onBack} isScrollable>
-                <DraftFailure status={status} onRetry={retry} onChoosePhoto={onPickPhoto} />
+                <DraftFailure status={status} hasChanges={false} onRetry={retry} onChoosePhoto={onPickPhoto} />
             </Screen>
         );
     }
