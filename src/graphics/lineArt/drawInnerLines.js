@@ -25,7 +25,10 @@ const FUR_LOOSENESS = 1.5;
 function createPageLayout(results, { fixedStrokes, clearContours }) {
     const { width, height } = results.size;
     const toWorking = (points) => toWorkingPixels(points, results.size);
-    const clearAreas = clearContours.map(toWorking).map((contour) => ({ contours: [contour], ...getBounds(contour) }));
+    const clearAreas = [
+        ...clearContours.map(toWorking),
+        ...results.petHeads.flatMap(({ ears }) => ears.map((ear) => ear.slice(ear.length / 10, -ear.length / 10))),
+    ].map((contour) => ({ contours: [contour], ...getBounds(contour) }));
     const isInArea = ({ contours, left, top, right, bottom }, point) =>
         point.x > left && point.x < right && point.y > top && point.y < bottom && containsPoint(contours, point);
 
@@ -57,13 +60,13 @@ function getWidth({ line, isOutline }, { silhouette, outline, detail }, hasSilho
 
 /** Adds the lines that the photo shows to `layout`, the most important first, and returns them as strokes. */
 function placeStrokes(layout, results, style) {
-    const { picture, candidates, coat, eyeSpots, size } = results;
+    const { picture, candidates, coat, eyeSpots } = results;
     const isRigid = !coat && picture.faces.length === 0 && eyeSpots.length === 0;
     const lineStyle = { ...style, looseness: coat ? FUR_LOOSENESS : 1, fitLine: isRigid ? fitRigidLine : fitLine };
     const outlines = selectOutlines(results, style);
 
     const headStrokes = placeHeadLines(layout, results);
-    const { strokes, minorCandidates } = placeMajorLines(layout, { candidates, outlines, size }, lineStyle);
+    const { strokes, minorCandidates } = placeMajorLines(layout, { results, outlines }, lineStyle);
     const majorStrokes = closeStrokes(layout, results, strokes);
     const partStrokes = placePartLines(layout, results);
     const marks = placeMarks(layout, candidates);

@@ -98,7 +98,7 @@ export function findEyeSpots(results) {
     const spots = listSpots(results);
     const isRound = ({ roundness }) => roundness > 0.7;
     // Fur hides part of an eye, whereas on a hard object only the two plainest spots can be eyes.
-    const pairable = coat ? spots : spots.slice(0, 2).filter(isRound);
+    const pairable = coat ? spots.slice(0, 4) : spots.slice(0, 2).filter(isRound);
     const pair = pairable
         .flatMap((first, index) => pairable.slice(0, index).map((second) => [first, second]))
         .find(isPair);

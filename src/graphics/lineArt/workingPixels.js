@@ -4,7 +4,7 @@ import { simplifyCurve } from '../drawing/curves';
 import { transformPoints } from '../drawing/drawing';
 import { RASTER_LONG_EDGE } from '../page/pageSize';
 import { getSidePoints } from './lines/line';
-import { compareChroma, compareMaterials, readColor } from './outlines/materials';
+import { compareLitChroma, compareMaterials, readColor } from './outlines/materials';
 
 /** Returns the length of one working pixel in picture units. */
 export const getPixelLength = ({ width, height }) => RASTER_LONG_EDGE / Math.max(width, height);
@@ -31,15 +31,15 @@ export function sampleGrain({ grainMap, size }, { x, y }) {
     return grainMap.data[4 * getPixel(grainMap, size, x, y) + 1];
 }
 
+export const isInFur = ({ coat, isOnSubject }, point) => coat !== null && isOnSubject(point);
+
 /** Returns how surely (0-1) `line` separates two materials at one of its points. */
 export function measureContrast(results, line, index) {
     const sides = getSidePoints(line, index, 5.5);
     const left = sampleColor(results, sides[0]);
     const right = sampleColor(results, sides[1]);
     // In fur, what is merely darker is a gap or a shadow.
-    const difference = results.coat
-        ? compareChroma(left, right) * Math.min(1, 0.4 + Math.min(left.lightness, right.lightness) / 150)
-        : compareMaterials(left, right);
+    const difference = isInFur(results, line[index]) ? compareLitChroma(left, right) : compareMaterials(left, right);
     return Math.min(1, difference);
 }
 

@@ -99,8 +99,8 @@ test('draws a wider silhouette at each step of thickness', async () => {
 });
 
 test('draws fewer lines at a high blur', async () => {
-    const standard = await convertPortrait();
+    const sharp = await convertPortrait({ blur: 0 });
     const soft = await convertPortrait({ blur: 10 });
 
-    expect(measureLineLength(soft.drawing)).toBeLessThan(0.9 * measureLineLength(standard.drawing));
+    expect(measureLineLength(soft.drawing)).toBeLessThan(0.8 * measureLineLength(sharp.drawing));
 });

@@ -25,12 +25,12 @@ function listGridPoints({ width, height }) {
 /** Returns what covers the subject: 'long' or 'short' fur, 'plush', or null for people and hard objects. */
 export function measureCoat({ picture, textureMap, size }) {
     const hasPet = picture.pets.length > 0;
-    if (picture.faces.length > 0) {
+    if (picture.faces.length > 0 || (picture.hasBackground && !hasPet)) {
         return null;
     }
     if (!picture.silhouette) {
         // A close-up, in which fur is all there is.
-        return hasPet ? 'long' : null;
+        return 'long';
     }
     const contours = picture.silhouette.map((contour) =>
         resampleCurve(toWorkingPixels(contour, size), SAMPLE_SPACING, true),

@@ -18,7 +18,7 @@ const TUFTS = {
     ] },
 };
 const CLEARANCE = 16;
-const MAX_SEED_COUNT = 300;
+const MAX_SEED_COUNT = 500;
 /** No tuft lies within this many head sizes of the middle of a pet's face. */
 const FACE_RADIUS = 0.95;
 

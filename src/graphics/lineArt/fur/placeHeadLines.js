@@ -31,7 +31,7 @@ function placeInnerEar(layout, ear) {
     const line = resampleLine(
         smoothCurve(ear, 2).map((point) => ({ ...interpolatePoints(center, point, 0.55), salience: 2 })),
     );
-    layout.addLine(line, MARGIN);
+    layout.addLine(line, 2 * MARGIN);
     return { line, isJoined: [false, false] };
 }
 

@@ -34,7 +34,9 @@ function extendLine(layout, results, line, ownLine) {
         const points = createArc({ start, angle, curvature }, Math.min(MAX_EXTENSION, length));
         return { points, rating: measureEvidence(results, points.slice(0, 10)) - 150 * Math.abs(curvature) };
     }).sort((first, second) => second.rating - first.rating);
-    const minEvidence = MIN_EVIDENCE_SHARE * measureEvidence(results, line);
+    // Fur and backgrounds show faint lines in every direction.
+    const minEvidence =
+        (results.coat || !results.isOnSubject(start) ? 1.5 : 1) * MIN_EVIDENCE_SHARE * measureEvidence(results, line);
     for (const arc of arcs.slice(0, 2)) {
         const run = runToLine(layout, arc.points, ownLine);
         if (

@@ -1,6 +1,8 @@
 import { getLineLength, locateFromEnd } from '../lines/line';
 import { linkLines } from '../lines/linkLines';
+import { sampleLine } from '../lines/measureLine';
 import { scoreLine } from '../lines/weighLines';
+import { isInFur, measureContrast } from '../workingPixels';
 import { splitAtCorners } from './fitLine';
 import { joinEnds } from './lineLayout';
 
@@ -9,6 +11,8 @@ const MIN_SCORE = 4.2;
 /** What a line gains in weight by lying on an outline. */
 const OUTLINE_BONUS = 2;
 const MIN_LENGTH = 26;
+/** In fur, a line with less contrast is no marking or collar, and its corners are those of shadows. */
+const MIN_MARKING_CONTRAST = 0.28;
 /** Two ends this close can be a corner or one broken line. */
 const MAX_GAP = 16;
 
@@ -19,7 +23,7 @@ function getCornerCost(first, second) {
 }
 
 /** Traced lines are more exact than outlines, so they come first, and outlines supply only what is still missing. */
-function selectPieces(draft, { candidates, outlines }, { scoreFactor, spacingFactor }) {
+function selectPieces(draft, { results, outlines }, { scoreFactor, spacingFactor }) {
     const minScore = MIN_SCORE * Math.sqrt(scoreFactor);
     const rateLine = (line, { weight, outlineTrust }) =>
         scoreLine(line) *
@@ -30,7 +34,7 @@ function selectPieces(draft, { candidates, outlines }, { scoreFactor, spacingFac
         pieces.push(piece);
         draft.addLine(piece);
     }
-    candidates.forEach((candidate) => {
+    results.candidates.forEach((candidate) => {
         const { line, isMark, score, weight } = candidate;
         if (isMark || score * (weight + OUTLINE_BONUS) < minScore || rateLine(line, candidate) < minScore) {
             minorCandidates.push(candidate);
@@ -49,8 +53,16 @@ function selectPieces(draft, { candidates, outlines }, { scoreFactor, spacingFac
 }
 
 /** Fits a line. A jagged outline is fitted more loosely, and any other line keeps only its long stretches. */
-function calmLine(line, outlines, { fitLine, looseness }) {
+function calmLine(line, { results, outlines }, { fitLine, looseness }) {
     const stretches = splitAtCorners(line);
+    if (
+        isInFur(results, line[line.length >> 1]) &&
+        sampleLine(line, (index) => measureContrast(results, line, index)) < MIN_MARKING_CONTRAST
+    ) {
+        return stretches
+            .filter((stretch) => getLineLength(stretch) > 2 * MIN_LENGTH)
+            .map((stretch) => fitLine(stretch, 1.6 * looseness));
+    }
     const isLong = (stretch) => getLineLength(stretch) > MIN_LENGTH;
     if (outlines.getOverlap(line) > 0.35 || stretches.length === 1) {
         const isJagged = stretches.length > 2 && getLineLength(line) < stretches.length * MIN_LENGTH;
@@ -65,10 +77,10 @@ function calmLine(line, outlines, { fitLine, looseness }) {
  * Returns them as `strokes`, each `{ line, isJoined, isOutline }`, and the `minorCandidates` that are left.
  */
 export function placeMajorLines(layout, sources, style) {
-    const { outlines, size } = sources;
+    const { results, outlines } = sources;
     const { pieces, minorCandidates } = selectPieces(layout.createCopy(), sources, style);
-    const lines = linkLines(pieces, { size, maxGap: MAX_GAP, getCost: getCornerCost }).flatMap((line) =>
-        calmLine(line, outlines, style),
+    const lines = linkLines(pieces, { size: results.size, maxGap: MAX_GAP, getCost: getCornerCost }).flatMap((line) =>
+        calmLine(line, sources, style),
     );
     const isLong = (line) => getLineLength(line) > style.spacingFactor * MIN_LENGTH;
     lines.filter(isLong).forEach((line) => layout.addLine(line));

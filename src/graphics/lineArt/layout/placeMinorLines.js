@@ -4,8 +4,10 @@ import { fitLine, splitAtCorners } from './fitLine';
 import { joinEnds } from './lineLayout';
 
 /** What a line needs at Standard if it touches no other, and if it starts from a longer one, as a finger or a fold does. */
-const FREE_LIMITS = { score: 1.6, length: 42 };
-const ANCHORED_LIMITS = { score: 1.02, length: 15 };
+const FREE_LIMITS = { score: 1.6, length: 38 };
+const ANCHORED_LIMITS = { score: 1.02, length: 16 };
+/** A face has no more marks than this. */
+const MAX_MARK_COUNT = 10;
 
 const isAnchor = (target, line) =>
     target !== null && (target === line[0] || target.line.length > Math.max(30, line.length));
@@ -14,7 +16,7 @@ const isAnchor = (target, line) =>
 export function placeMinorLines(layout, candidates, { scoreFactor, spacingFactor, looseness, fitLine: fitPiece }) {
     function placePiece(piece, { weight, isCoarse }) {
         const score = (weight * scoreLine(piece)) / scoreFactor;
-        const length = getLineLength(piece) / spacingFactor / (isCoarse ? 1.7 : looseness);
+        const length = getLineLength(piece) / spacingFactor / Math.max(isCoarse ? 1.7 : 1, looseness * looseness);
         const meetsLimits = (limits) => score > limits.score && length > limits.length;
         if (!meetsLimits(ANCHORED_LIMITS)) {
             return [];
@@ -48,6 +50,7 @@ export function placeMinorLines(layout, candidates, { scoreFactor, spacingFactor
 export function placeMarks(layout, candidates) {
     return candidates
         .filter(({ isMark }) => isMark)
+        .slice(0, MAX_MARK_COUNT)
         .flatMap(({ line, clearance }) =>
             layout
                 .cutLine(line, clearance / 2)

@@ -1,6 +1,6 @@
 import { clamp } from '../../../utilities/clamp';
 import { getDirection } from '../../drawing/curves';
-import { compareChroma } from '../outlines/materials';
+import { compareLitChroma } from '../outlines/materials';
 import { sampleColor, sampleGrain } from '../workingPixels';
 import { getEnd, getLineLength, getSidePoints, getTangent } from './line';
 import { sampleSalience } from './lineMap';
@@ -77,9 +77,9 @@ export function measureShadowShare(results, line) {
         return 0;
     }
     const chromaDifference = sampleLine(line, (index) =>
-        compareChroma(...getSidePoints(line, index, 7).map((point) => sampleColor(results, point))),
+        compareLitChroma(...getSidePoints(line, index, 7).map((point) => sampleColor(results, point))),
     );
-    return Math.min(1, 5 * (SHARP_SHARE - sharpness)) * clamp(1.5 - 4 * chromaDifference, 0, 1);
+    return Math.min(1, 5 * (SHARP_SHARE - sharpness)) * clamp(1.7 - 3 * chromaDifference, 0, 1);
 }
 
 /** Returns the grain, in bytes, on the smoother side of `line`. */

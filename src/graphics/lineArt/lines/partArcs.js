@@ -39,10 +39,12 @@ function findClearestArc(results, { start, inwardAngle }) {
     return arcs.reduce((best, arc) => (arc.evidence > best.evidence ? arc : best));
 }
 
-/** Returns the arcs, `{ start, angle, curvature }`, that part the ears, heads and limbs of a subject, clearest first. */
+/** Returns the arcs, `{ start, angle, curvature }`, that part the ears, heads and limbs of a soft toy, clearest first. */
 export function findPartArcs(results) {
-    const { picture, size } = results;
-    return (picture.faces.length > 0 ? [] : (picture.silhouette ?? []))
+    const { picture, coat, eyeSpots, size } = results;
+    // A soft toy is sewn from round parts. On a real animal these guesses would cut through the body.
+    const isToy = eyeSpots.length === 2 && (coat === 'short' || coat === 'plush');
+    return (isToy ? picture.silhouette : [])
         .flatMap((contour) => findNotches(resampleCurve(toWorkingPixels(contour, size), SAMPLE_SPACING, true), size))
         .map((notch) => findClearestArc(results, notch))
         .filter(({ evidence }) => evidence > MIN_EVIDENCE)

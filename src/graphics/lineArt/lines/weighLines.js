@@ -1,7 +1,7 @@
 import { clamp } from '../../../utilities/clamp';
 import { containsPoint, getDirection, getDistance } from '../../drawing/curves';
 import { compareMaterials } from '../outlines/materials';
-import { measureContrast, sampleColor } from '../workingPixels';
+import { isInFur, measureContrast, sampleColor } from '../workingPixels';
 import { getLineLength, getMeanSalience, getSidePoints, getTangent } from './line';
 import {
     measureGrain,
@@ -24,7 +24,7 @@ const HALVING_CROWDING = 0.36;
 const HALVING_WOBBLE = 0.025;
 /** The weights of a line by what it lies in. Hair and fur get strands instead, and a pet's face gets its features. */
 const WEIGHTS = {
-    background: 0.55,
+    background: 0.7,
     shadow: 0.4,
     hair: 0.3,
     underChin: 0.3,
@@ -120,7 +120,7 @@ function isMark({ line, isCoarse }, results) {
         getMeanSalience(line) > 1.7 &&
         mayHaveUnknownFace &&
         results.isOnSubject(line[0]) &&
-        measureMarkDepth(results, line) > Math.max(38, measureGrain(results, line))
+        measureMarkDepth(results, line) > Math.max(30, 0.75 * measureGrain(results, line))
     );
 }
 
@@ -134,7 +134,7 @@ function weighLine(tracedLine, results) {
         line,
         isCoarse,
         // In fur, only a change of color confirms an outline.
-        outlineTrust: results.coat ? 1 - 0.7 * doubt : 1,
+        outlineTrust: isInFur(results, line[line.length >> 1]) ? 1 - 0.7 * doubt : 1,
         isMark: isMark(tracedLine, results),
         score: scoreLine(line),
         weight: getSurroundingWeight(line, doubt, results) * (skinWeight ?? getShapeWeight(tracedLine, doubt, results)),

@@ -10,7 +10,7 @@ export function readColor({ data }, pixel) {
 }
 
 /** Returns how much two colors differ in chroma beyond what a shadow would explain. */
-export function compareChroma(first, second) {
+function compareChroma(first, second) {
     const lighter = first.lightness > second.lightness ? first : second;
     const darker = lighter === first ? second : first;
     const darkening = (lighter.lightness - darker.lightness) / 255;
@@ -22,6 +22,11 @@ export function compareChroma(first, second) {
     const redness = darker.redness - factor * lighter.redness;
     const yellowness = darker.yellowness - factor * lighter.yellowness;
     return Math.sqrt(redness * redness + yellowness * yellowness) / DISTINCT_CHROMA;
+}
+
+/** Like compareChroma, but lower beside a deep shadow, whose color cannot be seen. */
+export function compareLitChroma(first, second) {
+    return compareChroma(first, second) * Math.min(1, 0.2 + Math.min(first.lightness, second.lightness) / 110);
 }
 
 /** Returns how much two colors differ: about 1 for plainly different materials. */

@@ -7,7 +7,7 @@ import { NOISE_LEVEL } from './mergeRegions';
 import { removeDetours } from './removeDetours';
 
 /** The merge level above which a boundary is drawn at Standard. */
-const BASE_LEVEL = 0.46;
+const BASE_LEVEL = 0.42;
 /**
  * The contrast that a stretch of an outline needs where no traced line confirms it. In a background it needs none,
  * since only outlines hold the fills there.
