@@ -10,6 +10,13 @@ function getWindowAttributes({ isPadded, strides }) {
     return { auto_pad: isPadded ? 'SAME_UPPER' : 'VALID', strides };
 }
 
+function addConvolution(graph, inputs, options, group = 1) {
+    const output = addSpatialNode(graph, 'Conv', inputs, { ...getWindowAttributes(options), group });
+    return options.hasRelu6
+        ? graph.addNode('Clip', [output, graph.addFloats([0], []), graph.addFloats([6], [])])
+        : output;
+}
+
 const convertElementwise = (graph, { name, inputs }) => graph.addNode(name, inputs);
 
 const convertPool = (graph, { name, inputs, options }) =>
@@ -26,8 +33,15 @@ const CONVERTERS = {
     Sigmoid: convertElementwise,
     AveragePool: convertPool,
     MaxPool: convertPool,
+    Concat: (graph, { inputs, options }) => graph.addNode('Concat', inputs, options),
+    FullyConnected: (graph, { inputs }) => graph.addNode('Gemm', inputs, { transB: 1 }),
     Dequantize: (graph, { inputs }) => graph.addCast(inputs[0], 'FLOAT'),
     Reshape: (graph, { inputs, outputShape }) => graph.addNode('Reshape', [inputs[0], graph.addIntegers(outputShape)]),
+
+    Mean(graph, { inputs, inputTensors }) {
+        const axes = [...new Int32Array(inputTensors[1].bytes.buffer)];
+        return graph.addNode('ReduceMean', [inputs[0]], { axes, keepdims: 0 });
+    },
 
     Mul(graph, { inputs }) {
         const isTransform = Boolean(inputs[0].matrix);
@@ -53,13 +67,12 @@ const CONVERTERS = {
     },
 
     Conv(graph, { inputs: [image, weights, bias], options }) {
-        const inputs = [image, graph.addChannelsFirst(weights), bias];
-        return addSpatialNode(graph, 'Conv', inputs, getWindowAttributes(options));
+        return addConvolution(graph, [image, graph.addChannelsFirst(weights), bias], options);
     },
 
     DepthwiseConv(graph, { inputs: [image, weights, bias], inputTensors, options }) {
-        const attributes = { ...getWindowAttributes(options), group: inputTensors[0].shape[3] };
-        return addSpatialNode(graph, 'Conv', [image, moveLastAxisFirst(graph, weights), bias], attributes);
+        const channelCount = inputTensors[0].shape[3];
+        return addConvolution(graph, [image, moveLastAxisFirst(graph, weights), bias], options, channelCount);
     },
 
     Convolution2DTransposeBias(graph, { inputs: [image, weights, bias] }) {

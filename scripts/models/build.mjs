@@ -1,14 +1,23 @@
 // npm run build:models. It also runs after each install.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { buildMaskRefiner } from './maskRefiner.mjs';
-import { buildFaceDetector, buildFaceLandmarker, buildPersonSegmenter, buildSubjectSegmenter } from './modelGraphs.mjs';
+import {
+    buildFaceDetector,
+    buildFaceLandmarker,
+    buildHandLandmarker,
+    buildPalmDetector,
+    buildPersonSegmenter,
+    buildSubjectSegmenter,
+} from './modelGraphs.mjs';
 import { buildPetPartDetector } from './petPartDetector.mjs';
 
 const OUTPUT_URL = new URL('../../assets/models/', import.meta.url);
 const MODEL_BUILDERS = {
     faceDetector: buildFaceDetector,
     faceLandmarker: buildFaceLandmarker,
+    handLandmarker: buildHandLandmarker,
     maskRefiner: buildMaskRefiner,
+    palmDetector: buildPalmDetector,
     personSegmenter: buildPersonSegmenter,
     petPartDetector: buildPetPartDetector,
     subjectSegmenter: buildSubjectSegmenter,

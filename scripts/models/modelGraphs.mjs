@@ -30,14 +30,17 @@ export function buildPersonSegmenter() {
     return graph.encodeModel();
 }
 
+function addDetectorOutputs(graph, [regressors, logits]) {
+    graph.addOutput('regressors', 'FLOAT', regressors);
+    graph.addOutput('scores', 'FLOAT', graph.addNode('Sigmoid', [logits]));
+}
+
 export function buildFaceDetector() {
     const graph = createGraph();
     const { addNode, addFloats } = graph;
     const colors = addColorInput(graph, [1, 192, 192, 4]);
     const input = addNode('Sub', [addNode('Mul', [colors, addFloats([2])]), addFloats([1])]);
-    const [regressors, logits] = addTfliteModel(graph, readModelSource(MODEL_SOURCES.faceDetector), input);
-    graph.addOutput('regressors', 'FLOAT', regressors);
-    graph.addOutput('scores', 'FLOAT', addNode('Sigmoid', [logits]));
+    addDetectorOutputs(graph, addTfliteModel(graph, readModelSource(MODEL_SOURCES.faceDetector), input));
     return graph.encodeModel();
 }
 
@@ -46,5 +49,21 @@ export function buildFaceLandmarker() {
     const input = addColorInput(graph, [1, 192, 192, 4]);
     const outputs = addTfliteModel(graph, readModelSource(MODEL_SOURCES.faceLandmarker), input);
     outputs.forEach((value, index) => graph.addOutput(LANDMARK_OUTPUTS[index], 'FLOAT', value));
+    return graph.encodeModel();
+}
+
+export function buildPalmDetector() {
+    const graph = createGraph();
+    const input = addColorInput(graph, [1, 192, 192, 4]);
+    addDetectorOutputs(graph, addTfliteModel(graph, readModelSource(MODEL_SOURCES.palmDetector), input));
+    return graph.encodeModel();
+}
+
+export function buildHandLandmarker() {
+    const graph = createGraph();
+    const input = addColorInput(graph, [1, 224, 224, 4]);
+    const [joints, presence] = addTfliteModel(graph, readModelSource(MODEL_SOURCES.handLandmarker), input);
+    graph.addOutput('joints', 'FLOAT', joints);
+    graph.addOutput('presence', 'FLOAT', presence);
     return graph.encodeModel();
 }

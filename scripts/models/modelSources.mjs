@@ -20,15 +20,26 @@ export const MODEL_SOURCES = {
     faceLandmarker: {
         path: '@mediapipe/face_mesh/face_mesh_solution_packed_assets.data',
         sha256: 'dbe5905c582c0462cdaea17e7e6ecea92edaa8cccc515c5e2e7291f2cbb5fb99',
-        byteLength: 2495952,
+        endOffset: 2495952,
+    },
+    // The range of palm_detection_full.tflite in this archive.
+    palmDetector: {
+        path: '@mediapipe/hands/hands_solution_packed_assets.data',
+        sha256: 'bdce7b66bfc5b39ba86a47775c98e0b186fe73f8308c2279f852af4c89ffdf42',
+        startOffset: 11,
+        endOffset: 2341291,
+    },
+    handLandmarker: {
+        path: '@mediapipe/hands/hand_landmark_full.tflite',
+        sha256: '8c026882c9ec059ce0f8e75266bee5a9a23c341a40e0000df755374d3d1b9b68',
     },
 };
 
-export function readModelSource({ path, sha256, byteLength }) {
+export function readModelSource({ path, sha256, startOffset, endOffset }) {
     const bytes = readFileSync(new URL(path, PACKAGES_URL));
     const checksum = createHash('sha256').update(bytes).digest('hex');
     if (checksum !== sha256) {
         throw new Error(`Checksum mismatch in ${path}: expected=${sha256}, actual=${checksum}`);
     }
-    return bytes.subarray(0, byteLength);
+    return bytes.subarray(startOffset, endOffset);
 }

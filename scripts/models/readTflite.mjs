@@ -5,9 +5,11 @@ import flexbuffers from 'flatbuffers/js/flexbuffers.js';
 const OPERATOR_NAMES = {
     0: 'Add',
     1: 'AveragePool',
+    2: 'Concat',
     3: 'Conv',
     4: 'DepthwiseConv',
     6: 'Dequantize',
+    9: 'FullyConnected',
     14: 'Sigmoid',
     17: 'MaxPool',
     18: 'Mul',
@@ -15,11 +17,13 @@ const OPERATOR_NAMES = {
     22: 'Reshape',
     23: 'ResizeBilinear',
     34: 'Pad',
+    40: 'Mean',
     45: 'StridedSlice',
     54: 'PRelu',
     117: 'HardSwish',
 };
 const TENSOR_TYPES = ['FLOAT', 'FLOAT16', 'INT32'];
+const RELU6_ACTIVATION = 3;
 
 function openTable(buffer, position) {
     const getOffset = (field) => buffer.__offset(position, 4 + 2 * field);
@@ -48,9 +52,12 @@ function readWindow(options) {
 function readOptions(name, operator) {
     const options = operator.readTable(4);
     switch (name) {
+        case 'Concat':
+            return { axis: options.readInt32(0) };
         case 'Conv':
+            return { ...readWindow(options), hasRelu6: options.readInt8(3) === RELU6_ACTIVATION };
         case 'DepthwiseConv':
-            return readWindow(options);
+            return { ...readWindow(options), hasRelu6: options.readInt8(4) === RELU6_ACTIVATION };
         case 'AveragePool':
         case 'MaxPool':
             return { ...readWindow(options), kernelShape: [options.readInt32(4), options.readInt32(3)] };

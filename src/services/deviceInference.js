@@ -5,7 +5,9 @@ import { createInference } from './inference';
 const MODEL_ASSETS = {
     faceDetector: () => require('../../assets/models/faceDetector.onnx'),
     faceLandmarker: () => require('../../assets/models/faceLandmarker.onnx'),
+    handLandmarker: () => require('../../assets/models/handLandmarker.onnx'),
     maskRefiner: () => require('../../assets/models/maskRefiner.onnx'),
+    palmDetector: () => require('../../assets/models/palmDetector.onnx'),
     personSegmenter: () => require('../../assets/models/personSegmenter.onnx'),
     petPartDetector: () => require('../../assets/models/petPartDetector.onnx'),
     subjectSegmenter: () => require('../../assets/models/subjectSegmenter.onnx'),

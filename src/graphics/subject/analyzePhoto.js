@@ -4,8 +4,14 @@ import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
 import { addPets } from './addPets';
 import { findCutoutSubject, traceCutout } from './cutout';
 import { findSubject, NO_SUBJECT } from './findSubject';
+import { findHands } from './hands/findHands';
 import { findSheetRect, isLineDrawing } from './isLineDrawing';
 import { createModelRunner } from './modelRunner';
+
+async function addHandsAndPets(runner, layers, subject) {
+    const hands = await findHands(runner, layers[layers.length - 1], subject);
+    return addPets(runner, layers, { ...subject, hands });
+}
 
 /** Resolves to the subject in the first of `layers`, or to `{ drawingRect }` if it shows a line drawing. */
 async function findContent(runner, layers, { cutout, loadCloseUp }) {
@@ -14,11 +20,11 @@ async function findContent(runner, layers, { cutout, loadCloseUp }) {
         return { drawingRect: photo.rect };
     }
     if (cutout) {
-        return addPets(runner, layers, await findCutoutSubject(runner, photo, cutout));
+        return addHandsAndPets(runner, layers, await findCutoutSubject(runner, photo, cutout));
     }
     const subject = await findSubject(runner, photo, loadCloseUp);
     const drawingRect = subject.silhouette?.length === 1 && findSheetRect(runner, photo, subject.silhouette);
-    return drawingRect ? { drawingRect } : addPets(runner, layers, subject);
+    return drawingRect ? { drawingRect } : addHandsAndPets(runner, layers, subject);
 }
 
 /**

@@ -3,6 +3,7 @@ import { intersectContours } from '../drawing/clipping';
 import { containsPoint, getBounds } from '../drawing/curves';
 import { transformPoints } from '../drawing/drawing';
 import { formatContours } from '../drawing/formatLineArt';
+import { getCentroid } from '../drawing/shapes';
 import { createEvenOddPath } from '../page/evenOddPath';
 import { getRasterSize, RASTER_LONG_EDGE } from '../page/pageSize';
 import { narrowFraming } from '../photo/cropPhoto';
@@ -57,17 +58,16 @@ function findCutEdges(points, { width, height }) {
     };
 }
 
+function transformLandmarks(landmarks, { scale, ...offset }) {
+    return landmarks.map(({ x, y, z }) => ({ x: x * scale + offset.x, y: y * scale + offset.y, z: z * scale }));
+}
+
 function transformFace(face, placement) {
-    const { scale } = placement;
     return {
         ...face,
         bounds: getBoundingRect(transformPoints(getCorners(face.bounds), placement)),
         keypoints: transformPoints(face.keypoints, placement),
-        landmarks: face.landmarks.map(({ x, y, z }) => ({
-            x: x * scale + placement.x,
-            y: y * scale + placement.y,
-            z: z * scale,
-        })),
+        landmarks: transformLandmarks(face.landmarks, placement),
     };
 }
 
@@ -88,7 +88,7 @@ function renderMask(skia, silhouette, rect) {
  *
  * - `image`: the opaque SkImage of the part of the photo that `framing` names.
  * - `silhouette`, `mask`: the subject as even-odd contours and as a white-on-black SkImage, or null if there is none.
- * - `faces`, `pets`: those that are drawn. See fitLandmarks.js and pets/findPets.js.
+ * - `faces`, `hands`, `pets`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and pets/findPets.js.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
 export function createPicture(skia, analysis, { background = 'auto', isCropped = true, maskStrokes = [] } = {}) {
@@ -123,6 +123,9 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
         faces: analysis.faces
             .map((face) => transformFace(face, placement))
             .filter((face) => hasBackground || containsFace(silhouette, face)),
+        hands: analysis.hands
+            .map(({ joints }) => ({ joints: transformLandmarks(joints, placement) }))
+            .filter(({ joints }) => hasBackground || containsPoint(silhouette, getCentroid(joints))),
         pets: analysis.pets
             .map((pet) => transformPet(pet, placement))
             .filter((pet) => hasBackground || containsPoint(silhouette, pet.center)),

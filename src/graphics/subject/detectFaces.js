@@ -1,6 +1,7 @@
 import { clamp } from '../../utilities/clamp';
 import { createViewMapper } from '../photo/layers';
-import { createSquare, getArea, getLongEdge, intersectRects } from '../photo/rects';
+import { createSquare, getLongEdge } from '../photo/rects';
+import { isDuplicate, removeDuplicates } from './detections';
 
 const INPUT_SIZE = { width: 192, height: 192 };
 // The model has one anchor per cell of a square grid. Each predicts a center, a size and six keypoints.
@@ -17,24 +18,6 @@ const FACES_PER_GROUP_TILE = 7;
 const MAX_TILE_STEP = 0.8;
 
 const MIN_SCORE = 0.6;
-/** Two detections are of one face when this share of the smaller one lies inside the other. */
-const MIN_DUPLICATE_OVERLAP = 0.5;
-
-function isSameFace(first, second) {
-    const overlap = getArea(intersectRects(first.bounds, second.bounds));
-    return overlap > MIN_DUPLICATE_OVERLAP * Math.min(getArea(first.bounds), getArea(second.bounds));
-}
-
-/** Keeps the detection with the highest score of each face, in descending order of score. */
-function removeDuplicates(detections) {
-    const uniqueDetections = [];
-    for (const detection of [...detections].sort((first, second) => second.score - first.score)) {
-        if (!uniqueDetections.some((other) => isSameFace(other, detection))) {
-            uniqueDetections.push(detection);
-        }
-    }
-    return uniqueDetections;
-}
 
 async function detectInView(runner, layer, view) {
     const { regressors, scores } = await runner.runModel('faceDetector', runner.readLayer(layer, view));
@@ -93,5 +76,5 @@ export async function detectFaces(runner, layer, knownFaces) {
     for (const view of listViews(layer.rect, knownFaces)) {
         detections.push(...(await detectInView(runner, layer, view)));
     }
-    return removeDuplicates(detections).filter((detection) => !knownFaces.some((face) => isSameFace(face, detection)));
+    return removeDuplicates(detections).filter((detection) => !knownFaces.some((face) => isDuplicate(face, detection)));
 }

@@ -8,7 +8,7 @@ import { isDistinctSubject } from './isDistinctSubject';
 import { containsFace, removeSpecks } from './removeSpecks';
 import { MASK_LONG_EDGE, traceMask, traceSilhouette } from './traceSilhouette';
 
-export const NO_SUBJECT = { silhouette: null, cutLine: null, faces: [], pets: [], isDistinct: false };
+export const NO_SUBJECT = { silhouette: null, cutLine: null, faces: [], hands: [], pets: [], isDistinct: false };
 
 // At the smaller size the segmenter sees a subject more completely, and at its native size more sharply.
 const COARSE_INPUT_SIZE = 256;

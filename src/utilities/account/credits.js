@@ -7,7 +7,7 @@ export const CREDIT_SECTIONS = [
         title: 'Finding people and pets',
         credits: [
             { name: 'U²-Net', author: 'Xuebin Qin and others', license: APACHE },
-            { name: 'MediaPipe face and person models', author: 'Google', license: APACHE },
+            { name: 'MediaPipe face, hand and person models', author: 'Google', license: APACHE },
             { name: 'MobileNetV2', author: 'Google', license: APACHE },
             {
                 name: 'MobileNetV2 weights',
