@@ -21,7 +21,9 @@ const FIXED_LINE_MARGIN = 2.5;
 /** Lines in fur are fitted this much more loosely, since their small bends are single hairs. */
 const FUR_LOOSENESS = 1.5;
 
-/** Returns a layout in working pixels that holds `fixedStrokes` and the picture's edge, and excludes `clearContours`. */
+/**
+ * Returns a layout in working pixels that holds `fixedStrokes` and the picture's edge, and excludes `clearContours`.
+ */
 function createPageLayout(results, { fixedStrokes, clearContours }) {
     const { width, height } = results.size;
     const toWorking = (points) => toWorkingPixels(points, results.size);

@@ -39,8 +39,7 @@ const PHOTO_STAGES = [
     ...FIRST_STAGES,
     ({ picture }, renderer) => ({ portraits: measureFaces(picture, renderer) }),
     ({ picture }, renderer) => ({ pets: measurePets(picture, renderer) }),
-    (results) => ({ isOnSubject: createSubjectTest(results) }),
-    (results) => ({ petHeads: locatePetHeads(results) }),
+    (results) => ({ isOnSubject: createSubjectTest(results), petHeads: locatePetHeads(results) }),
     (results, renderer) => ({ mask: renderMask(renderer, results) }),
     ({ photo, mask }, renderer) => ({ planes: convertToPlanes(renderer, photo, mask) }),
     ({ planes }, renderer) => ({ textureMap: measureTexture(renderer, planes) }),
@@ -57,13 +56,11 @@ const BLUR_STAGES = [
         coarseMap: renderer.readPixelMap(results.coarse.lines),
         ...readRegionMaps(renderer, results),
     }),
-    (results) => ({ hair: findHair(results) }),
+    (results) => ({ hair: findHair(results), eyeSpots: findEyeSpots(results) }),
     ({ cornerMap }) => ({ arcs: traceArcs(cornerMap) }),
     (results) => ({ merges: mergeRegions(results.arcs, results) }),
     (results) => collectLines(results),
-    (results) => ({ eyeSpots: findEyeSpots(results) }),
-    (results) => ({ partArcs: findPartArcs(results) }),
-    (results) => ({ candidates: weighLines(results) }),
+    (results) => ({ partArcs: findPartArcs(results), candidates: weighLines(results) }),
 ];
 
 /** `pictureStages` run once, starting from `{ picture }`. `blurStages` follow them, once per value of `blur`. */

@@ -13,7 +13,7 @@ const MIN_STRAIGHTNESS = 0.9;
 const FRINGES = {
     long: {
         periods: [-5, 19, 13, 16, -16, 15, 20, -11, 14, 18, 12, -20],
-        shape: [[0.2, 0.04], [0.4, 0.09], [0.6, 0.14], [0.8, 0.195], [1, 0.25], [1.24, 0.3], [1.13, 0.22], [1.05, 0.11]],
+        shape: [[0.2, 0.04], [0.4, 0.09], [0.6, 0.14], [0.8, 0.2], [1, 0.25], [1.24, 0.3], [1.13, 0.22], [1.05, 0.11]],
     },
     plush: {
         periods: [15, 11, 17, 12, 14, 10, 16],
@@ -21,10 +21,12 @@ const FRINGES = {
     },
 };
 
-/** Redraws the stretches of `line` that fur frays as pointed locks or, for a plush `coat`, scallops on its left side. */
+/**
+ * Redraws the stretches of `line` that fur frays as pointed locks or, for a plush `coat`, scallops on its left side.
+ */
 export function frayLine(line, { coat, textureMap, petHeads, size }) {
     const smoothSpots = petHeads.flatMap((head) => [
-        { ...head.nose, radius: (head.isCat ? 0.8 : 1.1) * head.size },
+        { ...head.nose, radius: head.size },
         ...head.ears.map((ear) => ({ ...ear[ear.length >> 1], radius: 0.9 * head.size })),
     ]);
     const { periods, shape } = FRINGES[coat];

@@ -3,8 +3,8 @@ import { getTangent } from '../lines/line';
 import { createCurl } from '../strands/curl';
 import { getGrowthSign, isAlongFibers, sampleFibers, traceStrand } from '../strands/fibers';
 
-// A tuft's strokes run beside a strand. Each has the shares of the strand at which it starts and ends, and its distances
-// to the side there and in the middle, as shares of the tuft's length.
+// A tuft's strokes run beside a strand. Each has the shares of the strand at which it starts and ends, and its
+// distances to the side there and in the middle, as shares of the tuft's length.
 // prettier-ignore
 const TUFTS = {
     short: { length: 40, spacing: 130, strokes: [

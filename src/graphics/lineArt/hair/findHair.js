@@ -108,7 +108,8 @@ function floodHair(results, head, getCellIndex) {
                 color: sampleColor(results, point),
                 fibers: sampleFibers(results.textureMap, point),
             };
-            // Below the face, only fibers tell hair from clothes of its color, so the flood does not go far without them.
+            // Below the face, only fibers tell hair from clothes of its color, so the flood does not go far without
+            // them.
             const isUnsure =
                 y > head.y + head.size / 2 && Math.min(cell.fibers.coherence, cell.fibers.amplitude) < 0.17;
             const unsureLength = isUnsure

@@ -3,13 +3,15 @@ import { bendEnd, fillGaps, getEnd, getLineLength } from '../lines/line';
 
 /** Shorter strokes end where they end. */
 const MIN_LENGTH = 50;
-/** A stroke goes on for this share of its length on trust, and for up to MAX_EXTENSION along a faint line. */
-const TRUSTED_SHARE = 0.2;
+/** A stroke goes on for this share of its length without evidence, and for up to MAX_EXTENSION along a faint line. */
+const UNCHECKED_SHARE = 0.2;
 const MAX_EXTENSION = 110;
 /** That line has at least this share of the contrast of the stroke itself. */
 const MIN_EVIDENCE_SHARE = 0.35;
 const CURVATURES = [0, -0.005, 0.005, -0.012, 0.012, -0.022, 0.022];
+/** A part line that meets no other line within the first length ends freely at the second. */
 const MAX_PART_LINE_LENGTH = 190;
+const OPEN_PART_LINE_LENGTH = 70;
 
 /** Returns the start of `points` up to the first line other than `ownLine` that it meets, ending on that line. */
 function runToLine(layout, points, ownLine) {
@@ -41,7 +43,7 @@ function extendLine(layout, results, line, ownLine) {
         const run = runToLine(layout, arc.points, ownLine);
         if (
             run &&
-            (run.points.length * ARC_STEP_LENGTH < TRUSTED_SHARE * Math.min(length, 150) ||
+            (run.points.length * ARC_STEP_LENGTH < UNCHECKED_SHARE * Math.min(length, 150) ||
                 measureEvidence(results, run.points.slice(0, -1)) > minEvidence)
         ) {
             const extension = fillGaps([line[line.length - 1], ...run.points]);
@@ -77,12 +79,13 @@ export function placePartLines(layout, results) {
         if (!origin || [1, 4].some((index) => layout.findNearest(points[index], 13, origin.line))) {
             return [];
         }
-        const run = runToLine(layout, points.slice(2), origin.line);
-        const isClosed = run !== null && run.points.length > 4;
-        if (!isClosed && !points.slice(2, 16).every(layout.isDrawable)) {
+        const innerPoints = points.slice(2);
+        const run = runToLine(layout, innerPoints, origin.line);
+        const openPoints = innerPoints.slice(0, OPEN_PART_LINE_LENGTH / ARC_STEP_LENGTH);
+        if (run ? run.points.length < 5 : !openPoints.every(layout.isDrawable)) {
             return [];
         }
-        const course = fillGaps([arc.start, ...points.slice(0, run ? run.points.length + 2 : 16)]);
+        const course = fillGaps([arc.start, ...(run?.points ?? openPoints)]);
         const line = bendEnd((run ? bendEnd(course, run.target, 12) : course).reverse(), origin, 12);
         layout.addLine(line, 4);
         return { line, isJoined: [run !== null, true], isOutline: true };

@@ -70,7 +70,9 @@ function fitPolynomial(points, tolerance) {
             previousBasis[index] = nextValue;
             nextNorm += nextValue * nextValue;
         }
-        if (degree > 0 && errorSum / count < (degree === 1 ? 0.6 * tolerance : tolerance) ** 4) {
+        // A slight arc looks more natural than a straight line, so a straight line must fit better.
+        const maxError = degree === 1 ? 0.6 * tolerance : tolerance;
+        if (degree === count - 1 || (degree > 0 && errorSum / count < maxError ** 4)) {
             return fitted;
         }
         [basis, previousBasis] = [previousBasis, basis];

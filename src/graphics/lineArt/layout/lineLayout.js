@@ -5,7 +5,7 @@ import { createPointGrid } from '../lines/pointGrid';
 /** Two lines double each other where the cosine between them is above this. */
 const PARALLEL_COSINE = 0.75;
 /** What is left of a line that doubles another must get this many clearances away from it. */
-const ESCAPE_FACTOR = 1.6;
+const DIVERGENCE_FACTOR = 1.6;
 /** An end reaches for a line straight ahead. A pixel to the side costs as much as this many ahead. */
 const TURN_COST = 3;
 /** An end does not reach for its own line within this many points. */
@@ -28,37 +28,38 @@ export function createLineLayout(area, grid = createPointGrid(area.size)) {
     }
 
     /** Returns the distance from a point of `line` to the nearest line that it doubles or touches, up to `radius`. */
-    function measureRoom(line, index, radius) {
+    function measureSeparation(line, index, radius) {
         const point = line[index];
         const nodes = grid.findPoints(point, radius + 1);
         const tangent = nodes.length > 0 ? getTangent(line, index) : null;
-        let room = radius;
+        let separation = radius;
         for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex += 1) {
             const { x, y, direction, margin } = nodes[nodeIndex];
             const along = (point.x - x) * direction.x + (point.y - y) * direction.y;
             if (along < POINT_SPACING && along > -POINT_SPACING) {
                 const distance = Math.abs((point.x - x) * direction.y - (point.y - y) * direction.x) - margin;
                 const isParallel = Math.abs(direction.x * tangent.x + direction.y * tangent.y) > PARALLEL_COSINE;
-                room = distance < room && (isParallel || distance < 1.2 * POINT_SPACING) ? distance : room;
+                separation =
+                    distance < separation && (isParallel || distance < 1.2 * POINT_SPACING) ? distance : separation;
             }
         }
-        return room;
+        return separation;
     }
 
     /** Returns the parts of `line` that are drawable and keep `clearance` from the lines that run beside them. */
     function cutLine(line, clearance, isAllowed = isDrawable) {
-        const radius = ESCAPE_FACTOR * clearance;
-        const getRoom = (index) => (isAllowed(line[index]) ? measureRoom(line, index, radius) : 0);
-        // Room changes slowly, so it is measured at every other point.
-        const rooms = [];
+        const radius = DIVERGENCE_FACTOR * clearance;
+        const getSeparation = (index) => (isAllowed(line[index]) ? measureSeparation(line, index, radius) : 0);
+        // Separation changes slowly, so it is measured at every other point.
+        const separations = [];
         for (let index = 0; index < line.length; index += 1) {
-            rooms.push(index % 2 === 0 ? getRoom(index) : rooms[index - 1]);
+            separations.push(index % 2 === 0 ? getSeparation(index) : separations[index - 1]);
         }
         const isMostOfLine = ({ start, end }) => end - start > 0.7 * line.length;
-        const doesEscape = ({ start, end }) =>
-            rooms.slice(start, end).filter((room) => room >= radius).length > (end - start) / 4;
-        return findRuns(line, (_, index) => rooms[index] >= clearance)
-            .filter((run) => isMostOfLine(run) || doesEscape(run))
+        const doesDiverge = ({ start, end }) =>
+            separations.slice(start, end).filter((separation) => separation >= radius).length > (end - start) / 4;
+        return findRuns(line, (_, index) => separations[index] >= clearance)
+            .filter((run) => isMostOfLine(run) || doesDiverge(run))
             .map(({ start, end }) => line.slice(start, end));
     }
 
@@ -114,7 +115,10 @@ function extendEnd(line, target) {
     return bendEnd(ahead > 1 ? line.concat(fillGaps([end, tip]).slice(1)) : line, target, 4 + 2 * aside);
 }
 
-/** Returns the stroke `{ line, source, isJoined }` that continues both ends of `line` to their `targets`, each a point or null. */
+/**
+ * Returns the stroke `{ line, source, isJoined }` that continues both ends of `line` to their `targets`, each a point
+ * or null.
+ */
 export function joinEnds(line, targets) {
     return {
         line: extendEnd(extendEnd(line, targets[1]).reverse(), targets[0]).reverse(),

@@ -25,9 +25,9 @@ function getCornerCost(first, second) {
 /** Traced lines are more exact than outlines, so they come first, and outlines supply only what is still missing. */
 function selectPieces(draft, { results, outlines }, { scoreFactor, spacingFactor }) {
     const minScore = MIN_SCORE * Math.sqrt(scoreFactor);
-    const rateLine = (line, { weight, outlineTrust }) =>
+    const rateLine = (line, { weight, outlineWeight }) =>
         scoreLine(line) *
-        (weight + OUTLINE_BONUS * outlineTrust * Math.min(1, 1.5 * weight) * outlines.getOverlap(line) ** 2);
+        (weight + OUTLINE_BONUS * outlineWeight * Math.min(1, 1.5 * weight) * outlines.getOverlap(line) ** 2);
     const pieces = [];
     const minorCandidates = [];
     function addPiece(piece) {
@@ -53,7 +53,7 @@ function selectPieces(draft, { results, outlines }, { scoreFactor, spacingFactor
 }
 
 /** Fits a line. A jagged outline is fitted more loosely, and any other line keeps only its long stretches. */
-function calmLine(line, { results, outlines }, { fitLine, looseness }) {
+function fitMajorLine(line, { results, outlines }, { fitLine, looseness }) {
     const stretches = splitAtCorners(line);
     if (
         isInFur(results, line[line.length >> 1]) &&
@@ -80,7 +80,7 @@ export function placeMajorLines(layout, sources, style) {
     const { results, outlines } = sources;
     const { pieces, minorCandidates } = selectPieces(layout.createCopy(), sources, style);
     const lines = linkLines(pieces, { size: results.size, maxGap: MAX_GAP, getCost: getCornerCost }).flatMap((line) =>
-        calmLine(line, sources, style),
+        fitMajorLine(line, sources, style),
     );
     const isLong = (line) => getLineLength(line) > style.spacingFactor * MIN_LENGTH;
     lines.filter(isLong).forEach((line) => layout.addLine(line));

@@ -3,7 +3,9 @@ import { scoreLine } from '../lines/weighLines';
 import { fitLine, splitAtCorners } from './fitLine';
 import { joinEnds } from './lineLayout';
 
-/** What a line needs at Standard if it touches no other, and if it starts from a longer one, as a finger or a fold does. */
+/**
+ * What a line needs at Standard if it touches no other, and if it starts from a longer one, as a finger or a fold does.
+ */
 const FREE_LIMITS = { score: 1.6, length: 38 };
 const ANCHORED_LIMITS = { score: 1.02, length: 16 };
 /** A face has no more marks than this. */

@@ -22,7 +22,9 @@ export function getTangent(line, index) {
     return getDirection(line[index > 0 ? index - 1 : 0], line[index < line.length - 1 ? index + 1 : index]);
 }
 
-/** Returns the first (`side` 0) or last (`side` 1) point of `line`, with the `direction` in which the line leaves it. */
+/**
+ * Returns the first (`side` 0) or last (`side` 1) point of `line`, with the `direction` in which the line leaves it.
+ */
 export function getEnd(line, side) {
     const lastIndex = line.length - 1;
     const reach = Math.min(END_POINT_COUNT, lastIndex);

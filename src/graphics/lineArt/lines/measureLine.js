@@ -13,7 +13,9 @@ export function sampleLine({ length }, measure) {
     return (measure(length >> 2) + measure(length >> 1) + measure((3 * length) >> 2)) / 3;
 }
 
-/** The turning to and fro, in radians per pixel. A fold turns one way, whereas the edge of a patch of light meanders. */
+/**
+ * The turning to and fro, in radians per pixel. A fold turns one way, whereas the edge of a patch of light meanders.
+ */
 export function measureWobble(line) {
     let leftTurn = 0;
     let rightTurn = 0;
@@ -27,7 +29,9 @@ export function measureWobble(line) {
     return Math.min(leftTurn, rightTurn) / getLineLength(line);
 }
 
-/** The mean salience of the parallel lines beside `line`, mostly on its emptier side. It is high in knitting and fur. */
+/**
+ * The mean salience of the parallel lines beside `line`, mostly on its emptier side. It is high in knitting and fur.
+ */
 export function measureNeighbors(line, lineMap, scale) {
     let leftSum = 0;
     let rightSum = 0;

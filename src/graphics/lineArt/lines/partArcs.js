@@ -39,7 +39,9 @@ function findClearestArc(results, { start, inwardAngle }) {
     return arcs.reduce((best, arc) => (arc.evidence > best.evidence ? arc : best));
 }
 
-/** Returns the arcs, `{ start, angle, curvature }`, that part the ears, heads and limbs of a soft toy, clearest first. */
+/**
+ * Returns the arcs, `{ start, angle, curvature }`, that part the ears, heads and limbs of a soft toy, clearest first.
+ */
 export function findPartArcs(results) {
     const { picture, coat, eyeSpots, size } = results;
     // A soft toy is sewn from round parts. On a real animal these guesses would cut through the body.

@@ -13,7 +13,7 @@ import {
 } from './measureLine';
 
 /** Beyond this length, a line is no more likely to be real. */
-const CONVINCING_LENGTH = 160;
+const SATURATION_LENGTH = 160;
 /** Lines below this score are noise at every threshold. */
 const MIN_SCORE = 0.95;
 const SHORT_LENGTH = 60;
@@ -36,9 +36,9 @@ const WEIGHTS = {
 /** A pet's face of this size, in working pixels, has room for its stripes. */
 const CLOSE_UP_HEAD_SIZE = 320;
 
-/** High for a line that is salient and long. A faint line of CONVINCING_LENGTH scores 2. */
+/** High for a line that is salient and long. A faint line of SATURATION_LENGTH scores 2. */
 export function scoreLine(line) {
-    return 2 * getMeanSalience(line) * Math.sqrt(Math.min(1, getLineLength(line) / CONVINCING_LENGTH));
+    return 2 * getMeanSalience(line) * Math.sqrt(Math.min(1, getLineLength(line) / SATURATION_LENGTH));
 }
 
 /** Lines that run around a pet's face are its ears, cheeks and chin. */
@@ -84,7 +84,7 @@ function getSkinWeight({ line, isCoarse }, results) {
 }
 
 /** Returns the factor by which hair, fur or the background around `line` makes it less worth drawing. */
-function getSurroundingWeight(line, doubt, results) {
+function getSurroundingWeight(line, similarity, results) {
     const { hair, isOnSubject } = results;
     const hairShare =
         hair.cells.length && sampleLine(line, (index) => getSidePoints(line, index, 8).every(hair.containsPoint));
@@ -92,20 +92,20 @@ function getSurroundingWeight(line, doubt, results) {
     return (
         (isOnSubject(line[line.length >> 1]) ? 1 : WEIGHTS.background) *
         (1 - hairShare * (1 - WEIGHTS.hair)) *
-        Math.max(furWeight, 1 - doubt * (1 - furWeight))
+        Math.max(furWeight, 1 - similarity * (1 - furWeight))
     );
 }
 
 /** Returns the factor by which `line` itself looks like a shadow, a stitch, a reflection or lettering. */
-function getShapeWeight({ line, isCoarse }, doubt, results) {
+function getShapeWeight({ line, isCoarse }, similarity, results) {
     const lineMap = isCoarse ? results.coarseMap : results.fineMap;
     const neighborSalience = results.salienceGain * measureNeighbors(line, lineMap, lineMap.width / results.size.width);
-    const crowding = ((1 + doubt) / 2) * (neighborSalience / getMeanSalience(line));
+    const crowding = ((1 + similarity) / 2) * (neighborSalience / getMeanSalience(line));
     const clutter = measureGrain(results, line) * Math.min(1, Math.sqrt(SHORT_LENGTH / getLineLength(line)));
     return (
         (1 - measureShadowShare(results, line) * (1 - WEIGHTS.shadow)) /
         (1 + (crowding / HALVING_CROWDING) ** 3) /
-        (1 + ((doubt * measureWobble(line)) / HALVING_WOBBLE) ** 2) /
+        (1 + ((similarity * measureWobble(line)) / HALVING_WOBBLE) ** 2) /
         (1 + (clutter / HALVING_CLUTTER) ** 6)
     );
 }
@@ -127,22 +127,26 @@ function isMark({ line, isCoarse }, results) {
 function weighLine(tracedLine, results) {
     const { line, isCoarse } = tracedLine;
     // A line between two materials is real, whatever surrounds it.
-    const doubt = 1 - sampleLine(line, (index) => measureContrast(results, line, index));
-    const skinWeight = results.hair.heads.length > 0 && doubt > 0.5 ? getSkinWeight(tracedLine, results) : null;
-    const fineClearance = skinWeight ? MIN_CLEARANCE : MIN_CLEARANCE * (1 + 0.8 * doubt);
+    const similarity = 1 - sampleLine(line, (index) => measureContrast(results, line, index));
+    const skinWeight = results.hair.heads.length > 0 && similarity > 0.5 ? getSkinWeight(tracedLine, results) : null;
+    const fineClearance = skinWeight ? MIN_CLEARANCE : MIN_CLEARANCE * (1 + 0.8 * similarity);
     return {
         line,
         isCoarse,
         // In fur, only a change of color confirms an outline.
-        outlineTrust: isInFur(results, line[line.length >> 1]) ? 1 - 0.7 * doubt : 1,
+        outlineWeight: isInFur(results, line[line.length >> 1]) ? 1 - 0.7 * similarity : 1,
         isMark: isMark(tracedLine, results),
         score: scoreLine(line),
-        weight: getSurroundingWeight(line, doubt, results) * (skinWeight ?? getShapeWeight(tracedLine, doubt, results)),
+        weight:
+            getSurroundingWeight(line, similarity, results) *
+            (skinWeight ?? getShapeWeight(tracedLine, similarity, results)),
         clearance: isCoarse ? 2.4 * MIN_CLEARANCE : fineClearance,
     };
 }
 
-/** Of two lines on one edge, the fine one is more exact, so a coarse one goes first only if it is much more complete. */
+/**
+ * Of two lines on one edge, the fine one is more exact, so a coarse one goes first only if it is much more complete.
+ */
 const getPriority = ({ score, isCoarse }) => (isCoarse ? 0.7 * score : score);
 
 /**

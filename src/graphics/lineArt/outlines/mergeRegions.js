@@ -8,7 +8,9 @@ const { abs, min } = Math;
 const BASE_DIFFERENCE = 0.25;
 /** The difference in grain, in bytes, of two plainly different materials. */
 const DISTINCT_GRAIN = 40;
-/** In pixels of the region maps. A larger region is no more likely to be a part, and a narrower one is hard to color. */
+/**
+ * In pixels of the region maps. A larger region is no more likely to be a part, and a narrower one is hard to color.
+ */
 const LARGE_AREA = 3500;
 const MIN_WIDTH = 5;
 /** Boundaries below this level are noise, even on a page that has no others. */

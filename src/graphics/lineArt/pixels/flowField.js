@@ -2,8 +2,8 @@
 const SURROUND_SIGMA = 4;
 const FLOW_SIGMA = 2;
 
-// Writes (direction.x, direction.y, magnitude). The angle is doubled, so that the opposite gradients on the two sides of
-// a line add up when blurred. The magnitude is a square root, which keeps faint gradients apart in 8 bits.
+// Writes (direction.x, direction.y, magnitude). The angle is doubled, so that the opposite gradients on the two sides
+// of a line add up when blurred. The magnitude is a square root, which keeps faint gradients apart in 8 bits.
 const GRADIENT_SHADER = `
 uniform shader planes;
 

@@ -4,7 +4,9 @@ import { GET_LUMA } from './shaderFunctions';
 const HISTOGRAM_SCALE = 1 / 12;
 /** The tone curve is linear within each of this many bands of the square root of luma. */
 const BAND_COUNT = 8;
-/** Added to each band's share of the pixels, which limits the stretch: the noise of a blank wall must not become lines. */
+/**
+ * Added to each band's share of the pixels, which limits the stretch: the noise of a blank wall must not become lines.
+ */
 const BASE_BAND_SHARE = 0.02;
 
 const PLANES_SHADER = `

@@ -19,12 +19,15 @@ half4 main(float2 position) {
     float rising = getFiber(position + float2(0.5, -0.5)) - getFiber(position - float2(0.5, -0.5));
     float2 gradient = float2(falling + rising, falling - rising);
     float energy = dot(gradient, gradient);
-    float2 direction = float2(gradient.x * gradient.x - gradient.y * gradient.y, 2.0 * gradient.x * gradient.y) / (energy + 1e-9);
+    float2 squares = gradient * gradient;
+    float2 direction = float2(squares.x - squares.y, 2.0 * gradient.x * gradient.y) / (energy + 1e-9);
     float amplitude = min(1.0, 14.0 * sqrt(energy));
     return half4(128.0 / 255.0 + 0.498 * amplitude * direction, amplitude, 1.0);
 }`;
 
-/** Returns the texture map: a pixel map of (direction.x, direction.y, amplitude), with a doubled angle as in the flow. */
+/**
+ * Returns the texture map: a pixel map of (direction.x, direction.y, amplitude), with a doubled angle as in the flow.
+ */
 export function measureTexture(renderer, planes) {
     const size = getImageSize(planes);
     const fibers = renderer.runShader(FIBER_SHADER, [planes, renderer.blurImage(planes, SHADING_SIGMA)], {

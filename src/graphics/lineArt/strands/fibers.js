@@ -45,7 +45,9 @@ function followFibers(getFibers, start, sign, length, isInside) {
     return points;
 }
 
-/** Returns the smooth line of at most `length` that follows `getFibers(point)` through `seed` while `isInside(point)`. */
+/**
+ * Returns the smooth line of at most `length` that follows `getFibers(point)` through `seed` while `isInside(point)`.
+ */
 export function traceStrand(getFibers, seed, length, isInside) {
     const [before, after] = [-1, 1].map((sign) => followFibers(getFibers, seed, sign, length / 2, isInside));
     return resampleCurve(smoothCurve([...before.reverse(), seed, ...after], 2), POINT_SPACING);
@@ -57,7 +59,9 @@ export function isAlongFibers(textureMap, point, direction) {
     return coherence > DISTINCT_COHERENCE && Math.abs(x * direction.x + y * direction.y) > MIN_ALIGNMENT;
 }
 
-/** Positive where an edge along the unit vector `direction` is hard, and about 0 or less where fur or leaves fray it. */
+/**
+ * Positive where an edge along the unit vector `direction` is hard, and about 0 or less where fur or leaves fray it.
+ */
 export function measureCrispness(textureMap, point, direction) {
     const { x, y, coherence } = sampleFibers(textureMap, point);
     const alignment = x * direction.x + y * direction.y;
