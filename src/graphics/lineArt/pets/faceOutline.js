@@ -5,7 +5,7 @@ import { findCheapestPath } from '../../../utilities/math/cheapestPath';
 import { createRange, smoothSeries } from '../../../utilities/math/series';
 import { getBounds, interpolatePoints, interpolateSpline } from '../../drawing/curves';
 import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
-import { createRays, getEnvelope, getRayPoint } from '../faces/rays';
+import { createRays, getEnvelope, getRayPoint } from '../featureKit/rays';
 
 const RAYS = createRays(56);
 const DOG_HEAD = { radiusX: 38, radiusY: 40, centerDrop: 3, muzzleRadius: 23, chinDepth: 10 };
@@ -51,7 +51,8 @@ export function measureFaceOutline({ getEdge, getLightness }, head, isOnSubject)
     const furScale = crown ? clamp(crown / skull.radiusY, 1, MAX_FUR_SCALE) : USUAL_FUR_SCALE;
     const design = {
         ...skull,
-        radiusX: furScale * skull.radiusX,
+        // Hanging ears make up part of a furry head's width.
+        radiusX: (head.isCat ? furScale : Math.sqrt(furScale)) * skull.radiusX,
         radiusY: Math.max(furScale * skull.radiusY, 1.1 * (crown ?? 0)),
         chinDepth: furScale * skull.chinDepth,
     };

@@ -45,20 +45,23 @@ function surroundFeatures({ eyeEllipses, nose, lips, openMouth, isCat, turn, out
 
 function measurePet(pet, picture, renderer) {
     const head = locateHead(pet);
+    const { toPicture } = head.space;
     const patch = readPatch(renderer, picture, head.space, PATCH_SIZE);
+    const isOnSubject = (point) => picture.hasBackground || containsPoint(picture.silhouette, toPicture(point));
     head.eyeEllipses = measureEyes(patch, head);
     head.nose = measureNose(patch, head);
-    head.openMouth = head.isCat ? null : measureOpenMouth(patch, head);
+    head.openMouth = head.isCat ? null : measureOpenMouth(patch, head, isOnSubject);
     head.lips = head.openMouth || head.isProfile ? null : measureLips(patch, head);
-
-    head.pictureRegion = [getCorners({ x: 0, y: 0, width: picture.width, height: picture.height })];
-    head.subjectRegion = picture.hasBackground ? head.pictureRegion : picture.silhouette;
-    const isOnSubject = (point) =>
-        picture.hasBackground || containsPoint(picture.silhouette, head.space.toPicture(point));
     head.outline = head.isProfile ? null : measureFaceOutline(patch, head, isOnSubject);
-    head.clearContours = surroundFeatures(head).map((contour) => contour.map(head.space.toPicture));
-    head.faceLine = head.outline?.map(head.space.toPicture) ?? null;
-    return head;
+
+    const pictureRegion = [getCorners({ x: 0, y: 0, width: picture.width, height: picture.height })];
+    return {
+        ...head,
+        faceLine: head.outline && head.outline.map(toPicture),
+        clearContours: surroundFeatures(head).map((contour) => contour.map(toPicture)),
+        pictureRegion,
+        subjectRegion: picture.hasBackground ? pictureRegion : picture.silhouette,
+    };
 }
 
 /** Fits the features of each pet of `picture` to the photo. `faceLine` is the line around a face, or null. */

@@ -48,7 +48,7 @@ function listTonguePoints({ nose, turn }) {
 }
 
 /** Returns `{ tongue, opening }` as contours, or null if the photo shows no tongue. `opening` can be null. */
-export function measureOpenMouth({ getLightness, getRedness, getYellowness }, head) {
+export function measureOpenMouth({ getLightness, getRedness, getYellowness }, head, isOnSubject) {
     const { nose, turn } = head;
     // Brown fur is as red as a tongue, but more yellow.
     const getPinkness = (x, y) => getRedness(x, y) - getYellowness(x, y);
@@ -58,7 +58,7 @@ export function measureOpenMouth({ getLightness, getRedness, getYellowness }, he
             share,
         );
     const { item: seed, score: seedPinkness } = findBest(listTonguePoints(head), (point) =>
-        measureAround(createEllipse(point, 3.5, 1.2, 6), getPinkness, 0.2),
+        isOnSubject(point) ? measureAround(createEllipse(point, 3.5, 1.2, 6), getPinkness, 0.2) : -1,
     );
     const furPoints = createEllipse(movePoint(nose.center, -22 * turn, 0), 20, 18);
     const furPinkness = measureAround(furPoints, getPinkness, 0.5);
@@ -78,6 +78,10 @@ export function measureOpenMouth({ getLightness, getRedness, getYellowness }, he
         );
     const getDarkLevel = (x, y) => Math.min(getNoseClearance(x, y), maxOpeningLightness - getLightness(x, y));
 
-    const tongue = traceArea(seed, getTongueLevel);
-    return tongue && { tongue, opening: traceArea(seed, (x, y) => Math.max(getTongueLevel(x, y), getDarkLevel(x, y))) };
+    // A pink background can join the tongue at the edge of a profile.
+    const tongue = traceArea(seed, getTongueLevel)?.filter(isOnSubject);
+    if (!tongue?.length) {
+        return null;
+    }
+    return { tongue, opening: traceArea(seed, (x, y) => Math.max(getTongueLevel(x, y), getDarkLevel(x, y))) };
 }

@@ -77,12 +77,8 @@ function drawSideMouth({ openMouth, nose, turn, isProfile }, pen) {
     const farLip = createLip(lipStart, -9 * back, LIP_DROP);
 
     const tip = findBest(openMouth.tongue, ({ x, y }) => y - 0.5 * back * x).item;
-    const root = movePoint(getLipPoint(isProfile ? 0.5 : 0.3), 0, 1);
-    const ellipse = createTongueEllipse(
-        { x: (root.x + tip.x) / 2 + (isProfile ? 8 : 2) * back, y: root.y },
-        tip.y,
-        SIDE_TONGUE_RADIUS,
-    );
+    const root = movePoint(getLipPoint(isProfile ? 0.42 : 0.3), 0, 1);
+    const ellipse = createTongueEllipse({ x: (root.x + tip.x) / 2 + 2 * back, y: root.y }, tip.y, SIDE_TONGUE_RADIUS);
     // The tongue hangs forward.
     const slant = (points) => points.map(({ x, y }) => ({ x: x - 0.25 * back * (y - ellipse.center.y), y }));
     const tongue = slant(pen.createCurve(fitTemplate(TONGUE, ellipse)));

@@ -1,7 +1,9 @@
+import { findBest } from '../../../utilities/math/series';
 import { containsPoint, getDistance } from '../../drawing/curves';
 import { transformPoints } from '../../drawing/drawing';
+import { getCentroid } from '../../drawing/shapes';
 import { getRasterSize } from '../../page/pageSize';
-import { createSquare, getBoundingRect, getCenter } from '../../photo/rects';
+import { createSquare, getCenter } from '../../photo/rects';
 import { assemblePets } from './assemblePets';
 import { CELL_SIZE, measureEvidence, measureMirroredEvidence, MODEL_FACE_SIZE } from './partEvidence';
 
@@ -22,6 +24,8 @@ const HUMAN_HEAD_RADIUS = 0.7;
 /** The least distance between the centers of two heads, in face sizes. */
 const MIN_HEAD_DISTANCE = 1.4;
 const MAX_PART_SPREAD = 0.2;
+/** What an estimate gains for each part that another estimate confirms. */
+const AGREEMENT_SCORE = 4;
 
 function isSameHead(first, second) {
     return getDistance(first.center, second.center) < MIN_HEAD_DISTANCE * Math.max(first.size, second.size);
@@ -42,10 +46,12 @@ async function findCandidates(runner, layer, isOnSubject) {
 
 /** Returns the best of several estimates of one pet, with their mean score, and each part averaged where they agree. */
 function averageEstimates(estimates) {
-    const [best] = [...estimates].sort((first, second) => second.score - first.score);
     const points = estimates.flatMap(({ eyes, nose }) => [...eyes, nose]);
-    const averagePart = (part) =>
-        getCenter(getBoundingRect(points.filter((point) => getDistance(point, part) < MAX_PART_SPREAD * best.size)));
+    const listNearby = (part) =>
+        points.filter((point) => getDistance(point, part) < MAX_PART_SPREAD * estimates[0].size);
+    const getSupport = ({ eyes, nose, score }) => score + AGREEMENT_SCORE * [...eyes, nose].flatMap(listNearby).length;
+    const best = findBest(estimates, getSupport).item;
+    const averagePart = (part) => getCentroid(listNearby(part));
     return {
         ...best,
         eyes: best.eyes.map(averagePart),
