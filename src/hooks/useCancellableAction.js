@@ -4,15 +4,15 @@ import { useAction } from './useAction';
 
 /**
  * useAction for work in steps. `performAction(input, { reportProgress, setProgress, signal })` awaits
- * `reportProgress(fraction)` before each step. After `cancel()` or unmounting, that call ends the action without an
+ * `reportProgress(fraction)` before each step. After `cancelAction()` or unmounting, that call ends the action without an
  * error. `setProgress` and `signal` are for a step that has progress and cancellation of its own.
  */
 export function useCancellableAction(performAction, options) {
     const controllerRef = useRef(null);
     const [progress, setProgress] = useState(0);
 
-    const cancel = () => controllerRef.current?.abort();
-    useEffect(() => cancel, []);
+    const cancelAction = () => controllerRef.current?.abort();
+    useEffect(() => cancelAction, []);
 
     async function reportProgress(fraction) {
         setProgress(fraction);
@@ -35,5 +35,5 @@ export function useCancellableAction(performAction, options) {
         }
     }, options);
 
-    return [runAction, { isPending, progress, cancel }];
+    return [runAction, { isPending, progress, cancelAction }];
 }

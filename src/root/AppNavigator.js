@@ -18,7 +18,7 @@ import StoreScope from './StoreScope';
 const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } };
 const LINKING = {
     prefixes: ['linnet://'],
-    // The default gives up after 150 ms, which loses the link on a slow cold start.
+    // The default times out after 150 ms, which loses the link on a slow cold start.
     getInitialURL: () => Linking.getInitialURL(),
     config: {
         initialRouteName: 'Tabs',

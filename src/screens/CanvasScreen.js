@@ -26,7 +26,7 @@ import { useWindowLayout } from '../styles/useWindowLayout';
 export default function CanvasScreen({ navigation, route }) {
     const { pageId } = route.params;
     const isFocused = useIsFocused();
-    const { status, retry, ...openedPage } = useOpenPage(pageId);
+    const { status, reopenPage, ...openedPage } = useOpenPage(pageId);
     const goBack = () => navigation.goBack();
 
     return (
@@ -35,7 +35,7 @@ export default function CanvasScreen({ navigation, route }) {
             {status === 'ready' ? (
                 <PageEditor pageId={pageId} onBack={goBack} {...openedPage} />
             ) : (
-                <UnopenedPage status={status} onBack={goBack} onRetry={retry} />
+                <UnopenedPage status={status} onBack={goBack} onRetry={reopenPage} />
             )}
         </View>
     );

@@ -39,7 +39,7 @@ export default function PrintScreen({ navigation, route }) {
         <CancellableProgress
             label={`Preparing ${sheetCountLabel}…`}
             progress={preparation.progress}
-            onCancel={preparation.cancel}
+            onCancel={preparation.cancelAction}
         />
     ) : (
         <View style={styles.actions}>

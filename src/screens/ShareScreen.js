@@ -57,7 +57,7 @@ export default function ShareScreen({ navigation, route }) {
         <CancellableProgress
             label="Preparing your file…"
             progress={preparation.progress}
-            onCancel={preparation.cancel}
+            onCancel={preparation.cancelAction}
         />
     ) : (
         <Button

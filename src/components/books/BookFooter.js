@@ -26,7 +26,7 @@ export default function BookFooter({ pageActions, queue, isEmpty, onPrint }) {
     if (queue.isPending) {
         const waitingCount = queue.waitingPhotos.length;
         const label = waitingCount > 0 ? `${formatCount(waitingCount, 'page')} left to draw…` : 'Getting your photos…';
-        return <CancellableProgress label={label} progress={queue.progress} onCancel={queue.cancel} />;
+        return <CancellableProgress label={label} progress={queue.progress} onCancel={queue.cancelAction} />;
     }
     return <Button icon="printer" label="Print book" isDisabled={isEmpty} onPress={onPrint} />;
 }

@@ -4,7 +4,7 @@ import AppText from '../AppText';
 import Banner from '../Banner';
 import FitButton from './FitButton';
 
-/** What floats over the page: the state of saving, and the way out of a zoom. */
+/** The overlays of the page: the save status, and the button that resets the zoom. */
 export default function CanvasNotices({ isSaving, hasSaveFailed, onRetrySave, isZoomed, onFitPage }) {
     return (
         <>

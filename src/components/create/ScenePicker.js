@@ -57,7 +57,7 @@ export default function ScenePicker({ recipe, page, image, onUpdateRecipe }) {
     });
 
     return (
-        <View style={!isCompact && styles.spaciousPicker}>
+        <View style={!isCompact && styles.fullHeightPicker}>
             <SceneList initialOffsetX={(sceneIndex + 1) * (size.width + spacing.md)}>
                 <SceneOption label="None" isDisabled={!hasSubject} {...getOptionProps('none')}>
                     {hasSubject ? (
@@ -89,5 +89,5 @@ export default function ScenePicker({ recipe, page, image, onUpdateRecipe }) {
 
 const styles = StyleSheet.create({
     // As tall as the five rows of the Style panel, so the page keeps its size.
-    spaciousPicker: { minHeight: 5 * sizes.touchTarget, justifyContent: 'space-evenly' },
+    fullHeightPicker: { minHeight: 5 * sizes.touchTarget, justifyContent: 'space-evenly' },
 });

@@ -4,7 +4,7 @@ import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
-/** An icon above its label, in a row of equals. Other props go to the Pressable. */
+/** An icon above its label, in a row of equally wide buttons. Other props go to the Pressable. */
 export default function ToolbarButton({ icon, label, isSelected, isDisabled, ...pressableProps }) {
     const color = isSelected ? colors.link : colors.text;
     return (

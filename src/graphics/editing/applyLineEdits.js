@@ -4,7 +4,7 @@ import { mergeInk } from '../drawing/drawing';
 import { createRoundedRectangle, insetBounds } from '../drawing/rectangles';
 import { eraseInk } from './eraseInk';
 
-/** Ends just inside the center line of the frame, so the eraser spares the frame and the pen's cap still overlaps it. */
+/** Ends just inside the center line of the frame, so the eraser cannot cut the frame and the pen's cap still overlaps it. */
 function getEditableRegion({ width, height }, frame) {
     const inset = FRAME_WIDTH / 4;
     const bounds = insetBounds(frame ?? { left: 0, top: 0, right: width, bottom: height }, inset);

@@ -31,7 +31,7 @@ export function createDabGenerator(brush, diameter, seed) {
         const angle = Math.atan2(end.y - curveEnd.y, end.x - curveEnd.x);
         while (nextDabDistance <= strokeLength + length) {
             const fraction = length > 0 ? (nextDabDistance - strokeLength) / length : 0;
-            const dab = createDab(interpolatePoints(curveEnd, end, fraction), angle);
+            const dab = createDab(interpolateStrokePoints(curveEnd, end, fraction), angle);
             pendingDabs.push({ dab, distance: nextDabDistance });
             nextDabDistance += Math.max(MIN_DAB_SPACING, dab.radius * brush.spacing);
         }
@@ -44,8 +44,8 @@ export function createDabGenerator(brush, diameter, seed) {
         const segmentCount = Math.floor((getDistance(start, control) + getDistance(control, end)) / SEGMENT_LENGTH) + 1;
         for (let index = 1; index <= segmentCount; index += 1) {
             const fraction = index / segmentCount;
-            const first = interpolatePoints(start, control, fraction);
-            addSegment(interpolatePoints(first, interpolatePoints(control, end, fraction), fraction));
+            const first = interpolateStrokePoints(start, control, fraction);
+            addSegment(interpolateStrokePoints(first, interpolateStrokePoints(control, end, fraction), fraction));
         }
     }
 
@@ -63,7 +63,7 @@ export function createDabGenerator(brush, diameter, seed) {
         addPoint(point) {
             curveEnd ??= point;
             const control = lastPoint ?? point;
-            addQuadraticCurve(control, interpolatePoints(control, point, 0.5));
+            addQuadraticCurve(control, interpolateStrokePoints(control, point, 0.5));
             lastPoint = point;
             maxPressure = Math.max(maxPressure, point.pressure);
             return takeDabs();
@@ -93,7 +93,7 @@ function getDistance(first, second) {
     return Math.hypot(second.x - first.x, second.y - first.y);
 }
 
-function interpolatePoints(start, end, fraction) {
+function interpolateStrokePoints(start, end, fraction) {
     return {
         x: start.x + (end.x - start.x) * fraction,
         y: start.y + (end.y - start.y) * fraction,

@@ -2,9 +2,9 @@ import { colord } from 'colord';
 import { clipOutRuns, clipToRuns, clipToSelection } from './clipping';
 import { createFillShader } from './fillShaders';
 import { findMatchingArea } from './findMatchingArea';
+import { unpackPixel } from './pixelColors';
 import { inflateRect, intersectRects, uniteRects } from './rects';
 import { dilateRunSet, getBounds, intersectRunSets, subtractRunSet } from './runSet';
-import { unpackPixel } from './seenColors';
 import { createPixelShader } from './skiaHelpers';
 
 // How far into a stroke the replaced color can show, in pixels: through a crayon's grain, or an anti-aliased edge.

@@ -1,4 +1,5 @@
 import { clamp } from '../../utilities/clamp';
+import { getColorDifference, getCompositeColor } from './pixelColors';
 import {
     appendRun,
     containsPixel,
@@ -10,7 +11,6 @@ import {
     uniteRunSets,
 } from './runSet';
 import { sampleGradation, sampleGrain } from './sampleTappedColor';
-import { getColorDifference, getSeenColor } from './seenColors';
 import { splitComponents } from './splitComponents';
 
 const MAX_COLOR_DIFFERENCE = 0.1 * 255;
@@ -58,12 +58,12 @@ function findReach(region, seed, matches) {
 /** The seed's color is compared exactly. The rest of `tappedPixels` is compared once for each 15-bit color. */
 function createMatcher(tappedPixels, isInverted) {
     const getBucket = (color) => ((color >> 3) & 0x1f) | ((color >> 6) & 0x3e0) | ((color >> 9) & 0x7c00);
-    const [seedColor, ...otherColors] = tappedPixels.map((pixel) => getSeenColor(pixel, isInverted));
+    const [seedColor, ...otherColors] = tappedPixels.map((pixel) => getCompositeColor(pixel, isInverted));
     const distinctColors = [...new Map(otherColors.map((color) => [getBucket(color), color])).values()];
     const resultsByBucket = new Array(2 ** 15).fill(null);
 
     return function isMatch(pixel) {
-        const color = getSeenColor(pixel, isInverted);
+        const color = getCompositeColor(pixel, isInverted);
         const bucket = getBucket(color);
         resultsByBucket[bucket] ??= isNearAny(color, distinctColors);
         return resultsByBucket[bucket] || getColorDifference(color, seedColor) <= MAX_COLOR_DIFFERENCE;

@@ -24,7 +24,7 @@ const MAX_GLINT_RADIUS = 28;
 // Every page uses the same textures, 2 MB in all, so they are never disposed of.
 let textures = null;
 
-/** Returns `{ darkFlakes, brightFlakes }`: repeating shaders of white flakes on a transparent ground. */
+/** Returns `{ darkFlakes, brightFlakes }`: repeating shaders of white flakes on a transparent background. */
 export function getGlitterTextures(skia) {
     textures ??= { darkFlakes: createTexture(skia, DARK_FLAKES), brightFlakes: createTexture(skia, BRIGHT_FLAKES) };
     return textures;

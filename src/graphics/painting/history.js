@@ -14,7 +14,7 @@ export function createHistory(colorLayer, tileStore) {
         try {
             tileStore.swapOut();
         } catch {
-            // On a full device, coloring goes on with fewer undo steps.
+            // When the swap file cannot be written, coloring continues with fewer undo steps.
             while (tileStore.isOverBudget() && steps.length > 2) {
                 releaseStep(steps.shift());
             }

@@ -20,7 +20,7 @@ import { splitComponents } from './splitComponents';
 const MIN_INK_ALPHA = 128;
 // Erosion by this radius disconnects regions across any gap of up to 4 px.
 const GAP_RADIUS = 2;
-// Erosion breaks a narrowing corner into thin islands, which must not become regions of their own.
+// Erosion breaks a narrowing corner into thin components, which must not become regions of their own.
 const MIN_CORE_THICKNESS = 3;
 // A tap on ink selects the nearest region within this many pixels.
 const MAX_SNAP_DISTANCE = 48;
@@ -41,7 +41,7 @@ export function* buildRegionIndex({ pixels, width, height }, scanStep) {
 
     const interiorPaper = createEmptyRunSet(0, height);
     yield* mapInSteps(interiors, (interior) => addRunSet(interiorPaper, interior));
-    // The paper that erosion removed for good: narrow corners, the gaps themselves and very small regions.
+    // The paper that erosion removed and dilation did not restore: narrow corners, the gaps themselves and very small regions.
     const slivers = splitComponents(subtractRunSet(paper, interiorPaper)).map(addBounds);
 
     const isolatedSlivers = new Set(slivers);

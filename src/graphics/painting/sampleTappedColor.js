@@ -1,14 +1,14 @@
-// What the eye takes for one color is many pixel values in a crayon scribble, a wash, a gradient or glitter.
+// One perceived color is many pixel values in a crayon scribble, a wash, a gradient or glitter.
 // These functions list those values. `layer` is `{ getPixel(x, y), isInverted }`.
+import { getColorDifference, getCompositeColor, packPixel, unpackPixel } from './pixelColors';
 import { containsPixel } from './runSet';
-import { getColorDifference, getSeenColor, packPixel, unpackPixel } from './seenColors';
 
 const GRAIN_RADIUS = 12;
 // Beside the edge of a flat stroke, fewer pixels than this differ from their neighbor.
 const MIN_GRAIN_FRACTION = 0.3;
 // Neighbors differ by more than this in opaque grain, and by less in a gradient.
 const MIN_GRAIN_DIFFERENCE = 1;
-// Below the marker's alpha, so that a marker stroke counts as a ground for grain.
+// Below the marker's alpha, so that a marker stroke counts as a background for grain.
 const MIN_GROUND_ALPHA = 200;
 const DENSITY_STEP_COUNT = 16;
 // A larger change between pixels that are 2 * EDGE_RADIUS apart is a visible edge.
@@ -24,7 +24,7 @@ export function sampleGrain({ getPixel, isInverted }, region, seed) {
     const minDifference = isOnPaper ? 0 : MIN_GRAIN_DIFFERENCE;
     const isUneven = ([first, second]) =>
         Math.abs((first >>> 24) - (second >>> 24)) > minDifference ||
-        getColorDifference(getSeenColor(first, isInverted), getSeenColor(second, isInverted)) > minDifference;
+        getColorDifference(getCompositeColor(first, isInverted), getCompositeColor(second, isInverted)) > minDifference;
     if (pairs.filter(isUneven).length <= MIN_GRAIN_FRACTION * pairs.length) {
         return [];
     }
@@ -46,7 +46,8 @@ export function sampleGradation({ getPixel, isInverted }, region, seed) {
     const step = Math.max(EDGE_RADIUS, Math.ceil(Math.max(region.bounds.width, region.bounds.height) / MAX_GRID_SIZE));
     const isGradual = (first, second) =>
         first === second ||
-        getColorDifference(getSeenColor(first, isInverted), getSeenColor(second, isInverted)) <= MAX_GRADUAL_DIFFERENCE;
+        getColorDifference(getCompositeColor(first, isInverted), getCompositeColor(second, isInverted)) <=
+            MAX_GRADUAL_DIFFERENCE;
     const isOnEdge = ({ x, y }) =>
         !isGradual(getPixel(x - EDGE_RADIUS, y), getPixel(x + EDGE_RADIUS, y)) ||
         !isGradual(getPixel(x, y - EDGE_RADIUS), getPixel(x, y + EDGE_RADIUS));

@@ -4,7 +4,7 @@ function doNothing() {
     'worklet';
 }
 
-/** Disposes of the Skia objects from `getResources()` once the UI thread, which may still draw them, has caught up. */
+/** Disposes of the Skia objects from `getResources()` once the UI thread, which may still draw them, has run its queue. */
 export async function disposeAfterFrame(getResources) {
     await runOnUIAsync(doNothing);
     getResources().forEach((resource) => resource.dispose());

@@ -45,13 +45,17 @@ export function useOpenPage(pageId) {
             const painting = createPainting(skia, { lineArt, isInverted, colorLayerBytes, swapFile });
 
             // A finished page whose changes were all undone is finished again, with its date.
-            async function save() {
+            async function savePainting() {
                 const isUnchanged = painting.store.getState().revision === 0;
                 const files = await encodeSaveFiles(skia, painting, imageEncoder);
                 await saveColorLayer(pageId, { ...files, finishedAt: isUnchanged ? finishedAt : null });
             }
 
-            const autosaver = createAutosaver({ store: painting.store, save, onResult: handleSaveResult });
+            const autosaver = createAutosaver({
+                store: painting.store,
+                save: savePainting,
+                onResult: handleSaveResult,
+            });
             closePainting = () => {
                 painting.finishStroke();
                 autosaver.stop().then(painting.dispose).then(swapFile.close);
@@ -70,6 +74,6 @@ export function useOpenPage(pageId) {
         };
     }, [attemptCount, crashReporter, imageEncoder, isInverted, isMissing, pageId, pages, swapFiles]);
 
-    const retry = () => setAttemptCount(attemptCount + 1);
-    return isMissing ? { status: 'missing' } : { ...openedPage, hasSaveFailed, retry };
+    const reopenPage = () => setAttemptCount(attemptCount + 1);
+    return isMissing ? { status: 'missing' } : { ...openedPage, hasSaveFailed, reopenPage };
 }

@@ -29,8 +29,8 @@ export function usePagePictures(painting) {
         let isStale = false;
         let isSending = false;
 
-        // One picture is on its way at a time, so the points that arrive meanwhile are shaded together.
-        async function redraw() {
+        // At most one picture is pending, so the points that arrive meanwhile are shaded together.
+        async function redrawPicture() {
             isStale = true;
             while (isStale && !isSending) {
                 isStale = false;
@@ -44,8 +44,8 @@ export function usePagePictures(painting) {
             }
         }
 
-        redrawRef.current = redraw;
-        const unsubscribe = painting.store.subscribe(redraw);
+        redrawRef.current = redrawPicture;
+        const unsubscribe = painting.store.subscribe(redrawPicture);
         const stopIndexing = painting.lineLayer.indexInBackground();
         return () => {
             redrawRef.current = null;

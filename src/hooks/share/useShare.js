@@ -40,7 +40,7 @@ export function useShare(pageId) {
 
     function changeOptions(changes) {
         // Only the file that the preview shows may be shared.
-        preparation.cancel();
+        preparation.cancelAction();
         setOptions({ ...options, ...changes });
     }
 

@@ -1,8 +1,8 @@
-// A pixel is premultiplied RGBA, and a seen color is opaque RGB. Both are integers with red in the lowest byte.
+// A pixel is premultiplied RGBA, and a composite color is opaque RGB. Both are integers with red in the lowest byte.
 import { clamp } from '../../utilities/clamp';
 
 /** The color that `pixel` shows on white paper, or on black paper when `isInverted`. */
-export function getSeenColor(pixel, isInverted) {
+export function getCompositeColor(pixel, isInverted) {
     return (pixel & 0xffffff) + (isInverted ? 0 : (255 - (pixel >>> 24)) * 0x010101);
 }
 
