@@ -40,15 +40,15 @@ function drawStroke(painting, settings, [firstPoint, ...otherPoints]) {
 }
 
 function drawBrushRow(painting, { tool, variant }, y) {
-    const draw = (color, wave, settings) =>
+    const drawWave = (color, wave, settings) =>
         drawStroke(painting, { tool, variant, color, size: BRUSH_SIZE, ...settings }, createWave({ y, ...wave }));
     const slope = { amplitude: 50, cycleCount: 1 };
-    draw(RASPBERRY, { ...slope, left: 420, width: 480, getStylus: (fraction) => ({ pressure: fraction }) });
-    draw(BLUE, { ...slope, left: 1080, width: 260, getStylus: (fraction) => ({ tilt: fraction * 1.3 }) });
-    draw(GOLD, { left: 1540, width: 170, amplitude: 80, cycleCount: 4 });
-    draw(BLUE, { left: 1660, width: 170, amplitude: 60, cycleCount: 3 });
-    draw(RASPBERRY, { left: 2010, width: 0, amplitude: 0, cycleCount: 0 });
-    draw(GREEN, { left: 2145, width: 250, amplitude: 170, cycleCount: 3 }, { staysInLines: true, size: 22 });
+    drawWave(RASPBERRY, { ...slope, left: 420, width: 480, getStylus: (fraction) => ({ pressure: fraction }) });
+    drawWave(BLUE, { ...slope, left: 1080, width: 260, getStylus: (fraction) => ({ tilt: fraction * 1.3 }) });
+    drawWave(GOLD, { left: 1540, width: 170, amplitude: 80, cycleCount: 4 });
+    drawWave(BLUE, { left: 1660, width: 170, amplitude: 60, cycleCount: 3 });
+    drawWave(RASPBERRY, { left: 2010, width: 0, amplitude: 0, cycleCount: 0 });
+    drawWave(GREEN, { left: 2145, width: 250, amplitude: 170, cycleCount: 3 }, { staysInLines: true, size: 22 });
 }
 
 function drawFillRow(painting, y) {

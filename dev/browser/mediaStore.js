@@ -7,7 +7,7 @@ const createObjectUrl = (bytes) => URL.createObjectURL(new Blob([bytes]));
 export async function loadBrowserMediaStore() {
     const urlsByPath = new Map((await entries()).map(([path, bytes]) => [path, createObjectUrl(bytes)]));
 
-    async function read(path) {
+    async function readFile(path) {
         const bytes = await get(path);
         if (!bytes) {
             throw new Error(`No file at path ${path}`);
@@ -25,12 +25,12 @@ export async function loadBrowserMediaStore() {
 
     return {
         computeChecksum,
-        read,
+        read: readFile,
         async save(path, bytes) {
             await set(path, bytes);
             urlsByPath.set(path, createObjectUrl(bytes));
         },
-        readText: async (path) => new TextDecoder().decode(await read(path)),
+        readText: async (path) => new TextDecoder().decode(await readFile(path)),
         getUri: (path) => urlsByPath.get(path),
         remove: (path) => removeFiles([path]),
         removeDirectory: (directory) =>

@@ -8,8 +8,8 @@ export function drawGround({ width, height }, heights) {
     return outlineRegion([[...interpolateSpline(points, 6), { x: width, y: height }, { x: 0, y: height }]], OUTLINE);
 }
 
-/** A low bank along the bottom of the page, on which the front motifs stand. */
-export function drawBank({ width, height }) {
+/** A low strip of ground along the bottom of the page, on which the front motifs stand. */
+export function drawForegroundStrip({ width, height }) {
     return drawShape(`M0 ${height - 150}Q${width / 2} ${height - 14} ${width} ${height - 150}V${height}H0Z`);
 }
 
@@ -33,8 +33,8 @@ export function listBorderPoints({ width, height }, inset, spacing) {
     });
 }
 
-/** The room for a subject that stands on a scene's ground. */
-export const getStandingRoom = ({ isPortrait }) => ({
+/** The layout for a subject that stands on a scene's ground. */
+export const getGroundedLayout = ({ isPortrait }) => ({
     padding: isPortrait ? { side: 56, top: 200, bottom: 105 } : { side: 150, top: 110, bottom: 50 },
     isGrounded: true,
 });

@@ -51,7 +51,7 @@ function packMotif(motif) {
     const ink = transformInk(motif.ink, TO_PAGE_UNITS);
     const cover = motif.cover.map((points) => transformPoints(points, TO_PAGE_UNITS));
     const clearance = offsetContours(uniteContours([cover, getInkedRegion(ink)]), CLEARANCE);
-    // Nothing shows through the gaps inside a motif, where it would be cut into crumbs.
+    // Nothing shows through the gaps inside a motif, where it would be cut into slivers.
     const dropHoles = (region) => uniteContours(region.map((points) => [points]));
     return {
         ink: packInk(ink),

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 export function createFakeMediaStore() {
     const files = new Map();
 
-    async function read(path) {
+    async function readFile(path) {
         if (!files.has(path)) {
             throw new Error(`No file at path ${path}`);
         }
@@ -13,8 +13,8 @@ export function createFakeMediaStore() {
     return {
         files,
         computeChecksum: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
-        read,
-        readText: async (path) => Buffer.from(await read(path)).toString(),
+        read: readFile,
+        readText: async (path) => Buffer.from(await readFile(path)).toString(),
         getUri: (path) => `memory:///${path}`,
         async save(path, bytes) {
             files.set(path, bytes);

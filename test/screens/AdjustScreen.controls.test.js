@@ -172,7 +172,7 @@ describe('the mask brushes', () => {
         expect(await isInSubject(RED_DISC)).toBe(false);
     });
 
-    test('Undo takes back a stroke', async () => {
+    test('Undo reverts a stroke', async () => {
         await dragTool('Keep', [RED_DISC, BLUE_SQUARE]);
 
         await pressControl('Undo');

@@ -71,7 +71,7 @@ test('two fingers zoom while a thumb rests beside the paper', async () => {
     expect(screen.getByLabelText('Undo')).toBeDisabled();
 });
 
-test('a two-finger tap undoes, and its wobble does not zoom', async () => {
+test('a two-finger tap undoes, and its jitter does not zoom', async () => {
     await renderCanvas();
     await fillRegion(INSIDE_SQUARE);
     const frozenClock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
@@ -85,7 +85,7 @@ test('a two-finger tap undoes, and its wobble does not zoom', async () => {
     expect(await isZoomed()).toBe(false);
 });
 
-test('a Fill tap that wobbles across a line fills one shape', async () => {
+test('a Fill tap that jitters across a line fills one shape', async () => {
     const services = await renderCanvas();
     await pressControl('Fill', 'radio');
 

@@ -73,7 +73,7 @@ test('keeps the color and the status of the page', async () => {
     expect((await loadStoredPages(services)).pages).toMatchObject([{ status: 'finished' }]);
 });
 
-test('keeps the edits for another try when saving fails', async () => {
+test('keeps the edits for a retry when saving fails', async () => {
     await openEditLines();
     await dragTool('Eraser', [SQUARE_TOP_EDGE]);
     jest.spyOn(services.mediaStore, 'save').mockRejectedValueOnce(new Error('ENOSPC'));

@@ -24,7 +24,7 @@ function loadDeviceProfile(uid) {
 }
 
 /** Both native pickers copy the chosen file into this cache directory and return the copy's uri. */
-function answerPicker(bytes) {
+function mockPickerResult(bytes) {
     const copy = new File(Paths.cache, 'DocumentPicker', 'copy.zip');
     copy.create({ intermediates: true, overwrite: true });
     copy.write(bytes);
@@ -43,7 +43,7 @@ async function shareRedPage(uid) {
 test('a shared backup restores through the picker', async () => {
     const { pageId, archive } = await shareRedPage('ada');
     const { getState } = await loadDeviceProfile('grace');
-    answerPicker(archive);
+    mockPickerResult(archive);
 
     await getState('backup').restoreFromFile();
 
@@ -51,7 +51,7 @@ test('a shared backup restores through the picker', async () => {
 });
 
 test('removes the cached copy of a refused file', async () => {
-    const copy = answerPicker(truncateFile((await shareRedPage('ada')).archive));
+    const copy = mockPickerResult(truncateFile((await shareRedPage('ada')).archive));
     const { getState } = await loadDeviceProfile('grace');
 
     await expect(getState('backup').restoreFromFile()).rejects.toMatchObject({ code: 'damaged' });

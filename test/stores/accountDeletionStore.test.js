@@ -22,7 +22,7 @@ async function failDeletion() {
     return services;
 }
 
-async function settleAfterRestart(services) {
+async function settleRequestsAfterRestart(services) {
     await (await launchStore(services)).settleRequests();
 }
 
@@ -30,7 +30,7 @@ test('keeps the pages when the session ends while the outcome is unknown', async
     const services = await failDeletion();
 
     services.auth.setUser(null);
-    await settleAfterRestart(services);
+    await settleRequestsAfterRestart(services);
 
     expect(services.mediaStore.files.size).toBe(5);
 });
@@ -39,7 +39,7 @@ test('removes the pages after a restart when only the response was lost', async 
     const services = await failDeletion();
     services.api.account.isAccountDeleted.mockResolvedValue(true);
 
-    await settleAfterRestart(services);
+    await settleRequestsAfterRestart(services);
 
     expect(services.mediaStore.files.size).toBe(0);
 });
@@ -47,20 +47,20 @@ test('removes the pages after a restart when only the response was lost', async 
 test('removes the pages when a slow request deletes the account after the first check', async () => {
     const services = await failDeletion();
     services.api.account.isAccountDeleted.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
-    await settleAfterRestart(services);
+    await settleRequestsAfterRestart(services);
 
-    await settleAfterRestart(services);
+    await settleRequestsAfterRestart(services);
 
     expect(services.mediaStore.files.size).toBe(0);
 });
 
-test('forgets a request that the account has outlived by an hour', async () => {
+test('removes a request when the account still exists an hour later', async () => {
     const services = await failDeletion();
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 3_600_000);
     services.api.account.isAccountDeleted.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
-    await settleAfterRestart(services);
+    await settleRequestsAfterRestart(services);
 
-    await settleAfterRestart(services);
+    await settleRequestsAfterRestart(services);
 
     expect(services.mediaStore.files.size).toBe(5);
 });
@@ -71,7 +71,7 @@ test('repeats a failed removal of the files after a restart', async () => {
     jest.spyOn(services.mediaStore, 'removeDirectory').mockRejectedValueOnce(new Error('EIO'));
     await expect((await launchStore(services)).deleteAccount()).rejects.toThrow('EIO');
 
-    await settleAfterRestart(services);
+    await settleRequestsAfterRestart(services);
 
     expect(services.mediaStore.files.size).toBe(0);
 });

@@ -47,7 +47,7 @@ test('restores the colors and tool settings after a restart', async () => {
     });
 });
 
-test.each(['eraser', 'lasso'])('does not remember the %s', async (tool) => {
+test.each(['eraser', 'lasso'])('does not persist the %s', async (tool) => {
     const store = await loadPalette();
 
     await store.getState().rememberTool(tool);

@@ -1,4 +1,4 @@
-import { drawGround, getStandingRoom } from '../backdrops.mjs';
+import { drawGround, getGroundedLayout } from '../backdrops.mjs';
 import {
     CAKE,
     CANDY,
@@ -29,7 +29,7 @@ export function createScene(page) {
     const stripeCount = Math.round(width / 64);
     const balloonTop = isPortrait ? 300 : 260;
     return {
-        ...getStandingRoom(page),
+        ...getGroundedLayout(page),
         backdrop: stackShapes(
             mapRange(stripeCount, (index) =>
                 drawLine(`M${30 + (index * (width - 60)) / stripeCount} ${floor - 90}V${floor}`, FINE),

@@ -1,4 +1,4 @@
-import { drawBank, drawGround, getStandingRoom } from '../backdrops.mjs';
+import { drawForegroundStrip, drawGround, getGroundedLayout } from '../backdrops.mjs';
 import { CLOUD_CASTLE, CROWN, FROG_PRINCE, WAND } from '../motifs/landmarks.mjs';
 import { SMALL_HEART } from '../motifs/party.mjs';
 import { BLOSSOM, GRASS, MUSHROOMS } from '../motifs/plants.mjs';
@@ -14,13 +14,13 @@ export function createScene(page) {
     const [centerY, radius] = isPortrait ? [horizon + 10, 520] : [horizon + 230, 570];
     const cloudY = horizon - (isPortrait ? 290 : 150);
     return {
-        ...getStandingRoom(page),
+        ...getGroundedLayout(page),
         backdrop: stackShapes(
             mapRange(RAINBOW_BAND_COUNT + 1, (index) => drawCircle(width / 2, centerY, radius - index * 30, FINE)),
             drawGround(page, [horizon + 10, horizon + 10, horizon - 40, horizon - 20]),
             drawGround(page, [horizon - 40, horizon - 20, horizon + 50, horizon + 70]),
         ),
-        foreground: drawBank(page),
+        foreground: drawForegroundStrip(page),
         slots: [
             placeInFront(MUSHROOMS, 150, height - 60),
             placeInFront(FROG_PRINCE, width - 140, height - 60),

@@ -1,4 +1,4 @@
-import { drawBank, drawGround, getStandingRoom } from '../backdrops.mjs';
+import { drawForegroundStrip, drawGround, getGroundedLayout } from '../backdrops.mjs';
 import { BRONTOSAURUS, FOOTPRINT, HATCHLING, PTERODACTYL, ROCKS, STEGOSAURUS, VOLCANO } from '../motifs/dinosaurs.mjs';
 import { FERN, GRASS, LEAF, PALM } from '../motifs/plants.mjs';
 import { CLOUD, SUN } from '../motifs/sky.mjs';
@@ -9,12 +9,12 @@ export function createScene(page) {
     const { width, height } = page;
     const horizon = height * 0.55;
     return {
-        ...getStandingRoom(page),
+        ...getGroundedLayout(page),
         backdrop: stackShapes(
             drawGround(page, [horizon - 20, horizon - 10, horizon - 50, horizon - 20, horizon - 30]),
             drawGround(page, [horizon + 90, horizon + 120, horizon + 90, horizon + 110]),
         ),
-        foreground: drawBank(page),
+        foreground: drawForegroundStrip(page),
         slots: [
             placeInFront(BRONTOSAURUS, 185, height - 58),
             placeInFront(STEGOSAURUS, width - 180, height - 58, { isMirrored: true }),

@@ -1,4 +1,4 @@
-import { drawBank, drawGround, getStandingRoom } from '../backdrops.mjs';
+import { drawForegroundStrip, drawGround, getGroundedLayout } from '../backdrops.mjs';
 import { BEE, BIRD, BUTTERFLY, SNAIL } from '../motifs/animals.mjs';
 import { BLOSSOM, BLOSSOM_BRANCH, DAISIES, GRASS, LEAF, MUSHROOMS, TULIPS } from '../motifs/plants.mjs';
 import { CLOUD, SUN } from '../motifs/sky.mjs';
@@ -18,12 +18,12 @@ export function createScene(page) {
     const { width, height } = page;
     const horizon = height * 0.69;
     return {
-        ...getStandingRoom(page),
+        ...getGroundedLayout(page),
         backdrop: stackShapes(
             drawFence(width, horizon),
             drawGround(page, [horizon - 6, horizon + 8, horizon - 6, horizon + 6]),
         ),
-        foreground: drawBank(page),
+        foreground: drawForegroundStrip(page),
         slots: [
             placeInFront(TULIPS, 145, height - 58),
             placeInFront(DAISIES, width - 145, height - 58),

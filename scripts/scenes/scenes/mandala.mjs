@@ -15,12 +15,12 @@ import {
 function drawArch(innerRadius, outerRadius, count, width) {
     const halfWidth = innerRadius * Math.tan(Math.PI / count);
     const depth = outerRadius - innerRadius;
-    const side = (sign) => [
+    const createSide = (sign) => [
         `${sign * halfWidth * 1.25} ${-innerRadius - depth * 0.6}`,
         `${sign * halfWidth * 0.3} ${-innerRadius - depth * 0.75}`,
     ];
     return drawShape(
-        `M0 0L${-halfWidth} ${-innerRadius}C${side(-1)} 0 ${-outerRadius}C${side(1).reverse()} ${halfWidth} ${-innerRadius}Z`,
+        `M0 0L${-halfWidth} ${-innerRadius}C${createSide(-1)} 0 ${-outerRadius}C${createSide(1).reverse()} ${halfWidth} ${-innerRadius}Z`,
         width,
     );
 }

@@ -1,4 +1,4 @@
-import { drawBank, drawGround, getStandingRoom } from '../backdrops.mjs';
+import { drawForegroundStrip, drawGround, getGroundedLayout } from '../backdrops.mjs';
 import { CRAB, JELLYFISH, SCALED_FISH, STRIPED_FISH, TURTLE, WHALE } from '../motifs/animals.mjs';
 import { PIT } from '../motifs/landmarks.mjs';
 import { BUBBLE, CORAL, SEAWEED, SHELL, STARFISH, TREASURE_CHEST } from '../motifs/seabed.mjs';
@@ -16,13 +16,13 @@ export function createScene(page) {
     const { width, height } = page;
     const seabed = height * 0.76;
     return {
-        ...getStandingRoom(page),
+        ...getGroundedLayout(page),
         titlePadding: { side: 44, top: 78 },
         backdrop: stackShapes(
             drawWaves(width),
             drawGround(page, [seabed - 30, seabed, seabed - 24, seabed + 10, seabed - 36]),
         ),
-        foreground: drawBank(page),
+        foreground: drawForegroundStrip(page),
         slots: [
             placeInFront(CORAL, 155, height - 62),
             placeInFront(TREASURE_CHEST, width - 145, height - 58),

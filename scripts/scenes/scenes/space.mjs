@@ -1,4 +1,4 @@
-import { drawBank, getStandingRoom } from '../backdrops.mjs';
+import { drawForegroundStrip, getGroundedLayout } from '../backdrops.mjs';
 import { ALIEN } from '../motifs/animals.mjs';
 import { CRATER, FLAG, PIT } from '../motifs/landmarks.mjs';
 import {
@@ -21,9 +21,9 @@ export function createScene(page) {
     const { width, height, isPortrait } = page;
     const horizon = height * 0.76;
     return {
-        ...getStandingRoom(page),
+        ...getGroundedLayout(page),
         backdrop: drawShape(`M0 ${horizon + 50}Q${width / 2} ${horizon - 110} ${width} ${horizon + 50}V${height}H0Z`),
-        foreground: drawBank(page),
+        foreground: drawForegroundStrip(page),
         slots: [
             placeInFront(ALIEN, 130, height - 60, { scale: 1.1 }),
             placeInFront(FLAG, width - 135, height - 60),

@@ -1,4 +1,4 @@
-import { drawBank, drawGround, getStandingRoom } from '../backdrops.mjs';
+import { drawForegroundStrip, drawGround, getGroundedLayout } from '../backdrops.mjs';
 import { PENGUIN } from '../motifs/animals.mjs';
 import { ROCKS } from '../motifs/dinosaurs.mjs';
 import { CABIN, PIT, SNOWMAN } from '../motifs/landmarks.mjs';
@@ -16,14 +16,14 @@ export function createScene(page) {
     const { width, height } = page;
     const horizon = height * 0.64;
     return {
-        ...getStandingRoom(page),
+        ...getGroundedLayout(page),
         backdrop: stackShapes(
             moveShape(mountain, width * 0.64, horizon + 40),
             moveShape(mountain, width * 0.34, horizon + 70),
             drawGround(page, [horizon - 30, horizon - 10, horizon + 20, horizon - 30]),
             drawGround(page, [horizon + 130, horizon + 90, horizon + 110, horizon + 140]),
         ),
-        foreground: drawBank(page),
+        foreground: drawForegroundStrip(page),
         slots: [
             placeInFront(SNOWMAN, 150, height - 58),
             placeInFront(PENGUIN, width - 135, height - 58),

@@ -27,7 +27,7 @@ async function getLoadedState(store) {
     return state;
 }
 
-/** Rejects for a page that a restore would refuse, so that one such page cannot spoil the backup. */
+/** Rejects for a page that a restore would refuse, so that one such page cannot invalidate the backup. */
 async function readValidPage(pagesStore, pageId) {
     const { page, files } = await pagesStore.getState().exportPage(pageId);
     validatePage(page, files);

@@ -7,7 +7,7 @@ const MAX_ZOOM = 8;
 const FIT_MARGIN = { x: 20, y: 12 };
 // The edge of a zoomed page can be pulled this far into the view, so that a finger reaches it.
 const MAX_OVERSCROLL = 72;
-// The fingers of a two-finger tap wobble by less than this.
+// The fingers of a two-finger tap jitter by less than this.
 const PINCH_SLOP = 6;
 
 // The Babel plugin turns each worklet into a constant, so one must be defined above the worklets that call it.

@@ -12,9 +12,9 @@ import { containsPoint, getBounds, getLength, getSignedArea } from '../../../src
 
 const toPoints = (...pairs) => pairs.map(([x, y]) => ({ x, y }));
 const createSquare = (start, end) => toPoints([start, start], [end, start], [end, end], [start, end]);
-const sum = (values) => values.reduce((total, value) => total + value, 0);
-const getArea = (region) => Math.abs(sum(region.map(getSignedArea)));
-const getStrokeLength = ({ strokes }) => sum(strokes.map(({ points, isClosed }) => getLength(points, isClosed)));
+const sumValues = (values) => values.reduce((total, value) => total + value, 0);
+const getArea = (region) => Math.abs(sumValues(region.map(getSignedArea)));
+const getStrokeLength = ({ strokes }) => sumValues(strokes.map(({ points, isClosed }) => getLength(points, isClosed)));
 
 const LOWER_SQUARE = [createSquare(0, 100)];
 const UPPER_SQUARE = [createSquare(50, 150)];

@@ -40,7 +40,7 @@ test('the pen draws over an earlier erasure', () => {
     expect(listInkSpans(drawing)).toEqual([[195, 805]]);
 });
 
-test('the eraser spares the frame', () => {
+test('the eraser does not cut the frame', () => {
     const frame = { left: 60, top: 60, right: 940, bottom: 940 };
     const framedPage = createDrawing('M60 200V800');
 

@@ -105,7 +105,7 @@ test('the swap file stops growing once the history is full', () => {
     expect(longByteCount).toBe(shortByteCount);
 });
 
-test('on a full device, the latest steps that fit in memory can be undone', () => {
+test('when the swap file cannot be written, the latest steps that fit in memory can be undone', () => {
     const fullFile = {
         write() {
             throw new Error('No space left on device');

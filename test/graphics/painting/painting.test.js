@@ -139,7 +139,7 @@ test('refuses a color layer that is not an image', () => {
     expect(() => openPainting({ colorLayerBytes: Uint8Array.of(1, 2, 3) })).toThrow('cannot decode');
 });
 
-test('Redo brings back a stroke that was undone while in progress', () => {
+test('Redo restores a stroke that was undone while in progress', () => {
     const painting = openPainting();
     beginStroke(painting, [[50, 50]], { tool: 'pen', color: BLUE });
     painting.undo();

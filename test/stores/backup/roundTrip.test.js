@@ -214,7 +214,7 @@ describe('interruptions', () => {
         await expect(exportArchive(await loadProfile(services))).rejects.toThrow('cannot be read');
     });
 
-    test('a damaged page does not spoil the backup of the others', async () => {
+    test('a damaged page does not prevent the backup of the others', async () => {
         const source = await loadProfile(createReleasedServices());
         const target = await loadProfile();
         damageFiles(source.services, 'color.png');
