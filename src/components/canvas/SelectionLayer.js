@@ -1,7 +1,7 @@
 import { DashPathEffect, Group, Path, Rect } from '@shopify/react-native-skia';
 import { useDerivedValue } from 'react-native-reanimated';
+import { getPolygonPath } from '../../graphics/painting/polygon';
 import { colors } from '../../styles/theme';
-import { getPolygonPath } from '../../utilities/canvas/polygon';
 import PageCanvas from './PageCanvas';
 
 const UNSELECTED_AREA_OPACITY = 0.55;

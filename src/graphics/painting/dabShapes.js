@@ -1,5 +1,6 @@
 // A dab shape is a dab with `rear`: only the part of its disc beyond `rear` radii along `angle` is drawn.
 import { clamp } from '../../utilities/clamp';
+import { getDistance } from '../drawing/curves';
 import { createRect } from './rects';
 
 const MIN_DAB_RADIUS = 1;
@@ -13,7 +14,7 @@ const OUTLINE_MARGIN = 1.5;
  */
 export function getDabShape(brush, dab, previousShape) {
     const radius = Math.max(dab.radius, MIN_DAB_RADIUS);
-    const distance = previousShape ? Math.hypot(dab.x - previousShape.x, dab.y - previousShape.y) : 0;
+    const distance = previousShape ? getDistance(previousShape, dab) : 0;
     if (brush.tip !== 'smooth' || dab.flow < 1 || distance === 0) {
         return { ...dab, radius, rear: -1 };
     }

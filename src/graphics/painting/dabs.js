@@ -1,4 +1,5 @@
 import { createRandom } from '../../utilities/createRandom';
+import { getDistance } from '../drawing/curves';
 import { getDabFlow, getDabRadius } from './brushes';
 
 const MIN_DAB_SPACING = 0.75;
@@ -87,10 +88,6 @@ function getTaperScale(distanceFromTip, taperDistance) {
         return 1;
     }
     return TAPER_TIP_SCALE + (1 - TAPER_TIP_SCALE) * Math.sin(((distanceFromTip / taperDistance) * Math.PI) / 2);
-}
-
-function getDistance(first, second) {
-    return Math.hypot(second.x - first.x, second.y - first.y);
 }
 
 function interpolateStrokePoints(start, end, fraction) {

@@ -1,4 +1,5 @@
-import { isInsidePolygon } from '../../utilities/canvas/polygon';
+import { getDistance } from '../drawing/curves';
+import { isInsidePolygon } from './polygon';
 import { isInsideRect } from './rects';
 
 /**
@@ -25,7 +26,7 @@ export function beginFillOperation({ lineLayer, fillRenderer }, settings, firstP
 
     return {
         addPoint(point) {
-            if (!isDragging && Math.hypot(point.x - firstPoint.x, point.y - firstPoint.y) <= tapSlop) {
+            if (!isDragging && getDistance(firstPoint, point) <= tapSlop) {
                 return;
             }
             const targets = [!isDragging && findFirstTarget(), ...lineLayer.findCrossedRegions(lastPoint, point)];

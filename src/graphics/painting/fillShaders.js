@@ -1,4 +1,5 @@
 import { getGradientColors } from '../../utilities/canvas/shades';
+import { getDistance } from '../drawing/curves';
 import { getGlitterTextures } from './glitterTextures';
 
 // A tap within this fraction of a shape's size from its center gives a gradient no direction.
@@ -27,7 +28,7 @@ const SHADER_FACTORIES = {
 
     radial({ Skia, TileMode }, { color, bounds, highlight }) {
         const center = getCenter(bounds);
-        const offset = Math.hypot(center.x - highlight.x, center.y - highlight.y);
+        const offset = getDistance(highlight, center);
         const radius = offset + 0.56 * Math.max(bounds.width, bounds.height);
         const origin = Skia.Point(highlight.x, highlight.y);
         return Skia.Shader.MakeRadialGradient(origin, radius, getStops(Skia, color), [0.05, 0.6, 1], TileMode.Clamp);

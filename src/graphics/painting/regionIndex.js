@@ -1,4 +1,5 @@
 import { clamp } from '../../utilities/clamp';
+import { getDistance } from '../drawing/curves';
 import { mapInSteps } from './incrementalTask';
 import { isInsideRect } from './rects';
 import {
@@ -83,7 +84,7 @@ export function findRegion(regions, point) {
 
 /** Returns a `{ region, seed }` for each stretch of the segment from `start` to `end` that lies in a region. */
 export function findCrossedRegions(regions, start, end) {
-    const stepCount = Math.max(1, Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / CROSSING_STEP));
+    const stepCount = Math.max(1, Math.ceil(getDistance(start, end) / CROSSING_STEP));
     const stretches = [];
     for (let step = 1; step <= stepCount; step += 1) {
         const x = Math.floor(start.x + ((end.x - start.x) * step) / stepCount);

@@ -1,4 +1,5 @@
 import { TOOLS } from '../../utilities/canvas/canvasTools';
+import { getDistance } from '../drawing/curves';
 import { getBrush, getBrushDiameter } from './brushes';
 import { isInsideRect } from './rects';
 
@@ -35,7 +36,7 @@ export function beginStrokeOperation({ lineLayer, colorLayer, strokeRenderer, ba
         if (shape || (!rendering && regions.length > 0)) {
             restartRendering(shape ?? regions[0]);
         } else if (regions.length > 0) {
-            leadInLength += Math.hypot(point.x - lastPoint.x, point.y - lastPoint.y);
+            leadInLength += getDistance(lastPoint, point);
             isSeekingShape = leadInLength < MAX_LEAD_IN_LENGTH;
         }
     }

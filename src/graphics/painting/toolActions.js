@@ -1,6 +1,6 @@
 // Each function starts what one kind of tool does with a pointer, and returns `{ move(point), finish(), cancel() }`.
 // Nothing is final before `finish`, because a pointer may still turn out to be part of a pinch.
-import { isUsableSelection } from '../../utilities/canvas/polygon';
+import { isUsableSelection } from './polygon';
 
 /** For a brush or Fill. `settings` is that of `painting.beginStroke`. */
 export function beginPaintAction(painting, settings, point) {

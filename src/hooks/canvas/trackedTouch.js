@@ -1,4 +1,5 @@
 // Distances are in points on the screen.
+import { getDistance } from '../../graphics/drawing/curves';
 import { clamp } from '../../utilities/clamp';
 
 const FINGER_PRESSURE = 0.7;
@@ -7,8 +8,6 @@ export const TOUCH_SLOP = 10;
 // The first finger of a pinch can rest for any time or slide briefly before the second one lands.
 const RESTING_LEAD_DISTANCE = 24;
 const SLIDING_LEAD = { distance: 100, durationMs: 250 };
-
-const getDistance = (first, second) => Math.hypot(second.x - first.x, second.y - first.y);
 
 /** `role` becomes 'drawing', 'pinching', 'resting' (still, beside the paper) or 'ignored'. */
 export function createTrackedTouch({ id, x, y, absoluteX }, isOnPaper) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { ReduceMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { getBrush, getBrushDiameter } from '../../graphics/painting/brushes';
+import { getPolygonPath } from '../../graphics/painting/polygon';
 import { beginLassoAction, beginPaintAction, beginTapAction } from '../../graphics/painting/toolActions';
 import { getDefaultOptions, TOOLS } from '../../utilities/canvas/canvasTools';
-import { getPolygonPath } from '../../utilities/canvas/polygon';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
 

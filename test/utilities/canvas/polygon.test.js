@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { isUsableSelection } from '../../../src/utilities/canvas/polygon';
+import { isUsableSelection } from '../../../src/graphics/painting/polygon';
 
 const PAGE_SIZE = { width: 1000, height: 1000 };
 

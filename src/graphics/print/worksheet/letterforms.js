@@ -1,3 +1,5 @@
+import { getDistance } from '../../drawing/curves';
+
 // Ball-and-stick manuscript. A glyph lists its pencil strokes in the order and direction in which children learn them.
 // The top line is at y = 0, and a glyph's left edge at x = 0.
 export const MIDLINE = 50;
@@ -23,7 +25,7 @@ function createArc(centerX, centerY, radius, startAngle, endAngle) {
 
 /** One stroke through all `parts`, without the points that they share. */
 function joinParts(...parts) {
-    const isSamePoint = (first, second) => Math.hypot(first.x - second.x, first.y - second.y) < 0.5;
+    const isSamePoint = (first, second) => getDistance(second, first) < 0.5;
     return parts.flat().filter((point, index, points) => index === 0 || !isSamePoint(point, points[index - 1]));
 }
 

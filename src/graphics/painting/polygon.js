@@ -1,4 +1,5 @@
-import { clamp } from '../clamp';
+import { clamp } from '../../utilities/clamp';
+import { getDistance, getLength } from '../drawing/curves';
 
 // In page pixels.
 const MIN_SELECTION_AREA = 400;
@@ -6,8 +7,6 @@ const MIN_SELECTION_WIDTH = 12;
 // The ends of a swipe are almost as far apart as its path is long. Those of a half circle are at 0.64.
 const MAX_GAP_FRACTION = 0.8;
 const AREA_GRID_SIZE = 24;
-
-const getDistance = (first, second) => Math.hypot(second.x - first.x, second.y - first.y);
 
 /** Returns SVG path data for the closed polygon through `points`. */
 export function getPolygonPath(points) {
@@ -30,8 +29,7 @@ export function isInsidePolygon(points, { x, y }) {
 
 /** Whether the lasso through `points` is a loop around enough of the page to color in. */
 export function isUsableSelection(points, pageSize) {
-    const pathLength = points.slice(1).reduce((length, point, index) => length + getDistance(points[index], point), 0);
-    if (getDistance(points[0], points.at(-1)) >= MAX_GAP_FRACTION * pathLength) {
+    if (getDistance(points[0], points.at(-1)) >= MAX_GAP_FRACTION * getLength(points)) {
         return false;
     }
     const bounds = getBoundsOnPage(points, pageSize);
