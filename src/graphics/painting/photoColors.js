@@ -1,4 +1,5 @@
 import { formatColor } from '../../utilities/canvas/shades';
+import { getMean, sumValues } from '../../utilities/math/series';
 import { decodeImage } from '../page/decodeImage';
 import { readRgba, resizeImage } from './skiaHelpers';
 
@@ -7,8 +8,6 @@ const MAX_COLOR_COUNT = 12;
 // Samples that deviate from their mean by less than this in every channel are one color.
 const MIN_DEVIATION = 6;
 const CHANNELS = [0, 1, 2];
-
-const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
 /** Returns up to 12 colors that represent the encoded photo `bytes`, from light to dark. */
 export function findPhotoColors(skia, bytes) {
@@ -37,9 +36,10 @@ function clusterSamples(allSamples) {
 }
 
 function createCluster(samples) {
-    const getMean = (getValue) => sumValues(samples.map(getValue)) / samples.length;
-    const mean = CHANNELS.map((channel) => getMean((sample) => sample[channel]));
-    const variances = CHANNELS.map((channel) => getMean((sample) => (sample[channel] - mean[channel]) ** 2));
+    const mean = CHANNELS.map((channel) => getMean(samples.map((sample) => sample[channel])));
+    const variances = CHANNELS.map((channel) =>
+        getMean(samples.map((sample) => (sample[channel] - mean[channel]) ** 2)),
+    );
     const variance = Math.max(...variances);
     // The square root lets a small, vivid detail compete with a large background.
     const priority = variance < MIN_DEVIATION ** 2 ? 0 : variance * Math.sqrt(samples.length);

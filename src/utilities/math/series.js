@@ -5,7 +5,9 @@ export function createRange(start, end, step = 1) {
     return Array.from({ length: Math.floor((end - start) / step + 1e-6) + 1 }, (_, index) => start + index * step);
 }
 
-export const getMean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
+export const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
+
+export const getMean = (values) => sumValues(values) / values.length;
 
 export function getQuantile(values, share) {
     return [...values].sort((first, second) => first - second)[Math.round(share * (values.length - 1))];

@@ -9,10 +9,10 @@ import {
     uniteContours,
 } from '../../../src/graphics/drawing/clipping';
 import { containsPoint, getBounds, getLength, getSignedArea } from '../../../src/graphics/drawing/curves';
+import { sumValues } from '../../../src/utilities/math/series';
 
 const toPoints = (...pairs) => pairs.map(([x, y]) => ({ x, y }));
 const createSquare = (start, end) => toPoints([start, start], [end, start], [end, end], [start, end]);
-const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 const getArea = (region) => Math.abs(sumValues(region.map(getSignedArea)));
 const getStrokeLength = ({ strokes }) => sumValues(strokes.map(({ points, isClosed }) => getLength(points, isClosed)));
 

@@ -1,4 +1,5 @@
 import { BRUSH_TOOLS } from '../../../src/utilities/canvas/canvasTools';
+import { sumValues } from '../../../src/utilities/math/series';
 import {
     beginStroke,
     BLUE,
@@ -16,8 +17,6 @@ import {
 const COLOR_BRUSHES = BRUSH_TOOLS.filter((tool) => tool !== 'eraser');
 const CENTER_LINE = { x: 20, y: 50, width: 260 };
 const CROSS_SECTION = { x: 150, y: 0, height: 100 };
-
-const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
 function readLineAlphas(rect, options) {
     const painting = openPainting();
