@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../styles/theme';
+import { useWindowLayout } from '../../styles/useWindowLayout';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -7,6 +8,7 @@ import PaperStage from '../daily/PaperStage';
 
 /** A page at the top of Home. `isWide` puts the text beside the page, where `message` has room too. */
 export default function FeatureCard({ label, title, message, tints, paperHeight, isWide, onPress, children }) {
+    const { isNarrow } = useWindowLayout();
     const textProps = { maxFontSizeMultiplier: sizes.maxBarFontScale, numberOfLines: isWide ? 2 : 1 };
     return (
         <AppPressable role="button" aria-label={`${label}, ${title}`} onPress={onPress} style={styles.target}>
@@ -18,7 +20,7 @@ export default function FeatureCard({ label, title, message, tints, paperHeight,
                     <AppText variant="label" color={colors.link} {...textProps}>
                         {label}
                     </AppText>
-                    <AppText variant={isWide ? 'heading' : 'label'} {...textProps}>
+                    <AppText variant={isWide && !isNarrow ? 'heading' : 'label'} {...textProps}>
                         {title}
                     </AppText>
                     {isWide && (
