@@ -1,6 +1,6 @@
 import * as skia from '@shopify/react-native-skia';
 import { createWorkletRuntime } from 'react-native-worklets';
-import { recordPicture } from '../../src/graphics/painting/skiaHelpers';
+import { recordPicture } from '../../src/graphics/skiaHelpers';
 import { createImageEncoder } from '../../src/services/imageEncoder';
 import { createFakeServices } from '../fakes/fakeServices';
 import {

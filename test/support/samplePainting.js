@@ -2,7 +2,7 @@ import * as skia from '@shopify/react-native-skia';
 import { createHash } from 'node:crypto';
 import { createMemorySwapFiles } from '../../dev/memorySwapFiles';
 import { createPainting } from '../../src/graphics/painting/painting';
-import { readRgba } from '../../src/graphics/painting/skiaHelpers';
+import { readRgba } from '../../src/graphics/skiaHelpers';
 import { rasterizePicture } from '../../src/services/imageEncoder';
 import { formatColor } from '../../src/utilities/canvas/shades';
 

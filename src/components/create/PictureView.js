@@ -1,7 +1,7 @@
 import * as skia from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { recordPicture } from '../../graphics/painting/skiaHelpers';
+import { recordPicture } from '../../graphics/skiaHelpers';
 
 const { Canvas, Group, Picture } = skia;
 

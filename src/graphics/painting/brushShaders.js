@@ -1,6 +1,6 @@
 import { createRandom } from '../../utilities/createRandom';
+import { createPixelShader } from '../skiaHelpers';
 import { getNoiseTexture, PAPER_GRAIN, PIGMENT_NOISE } from './noiseTextures';
-import { createPixelShader } from './skiaHelpers';
 
 // The narrowest edge of a dab, in pixels, which anti-aliases the hard brushes.
 const MIN_EDGE_WIDTH = 1.6;

@@ -1,5 +1,5 @@
+import { drawFilteredImage, readRgba, recordPicture } from '../skiaHelpers';
 import { intersectRects } from './rects';
-import { drawFilteredImage, readRgba, recordPicture } from './skiaHelpers';
 import { TILE_SIZE } from './tileStore';
 
 /**

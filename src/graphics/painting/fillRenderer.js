@@ -1,11 +1,11 @@
 import { colord } from 'colord';
+import { createPixelShader } from '../skiaHelpers';
 import { clipOutRuns, clipToRuns, clipToSelection } from './clipping';
 import { createFillShader } from './fillShaders';
 import { findMatchingArea } from './findMatchingArea';
 import { unpackPixel } from './pixelColors';
 import { inflateRect, intersectRects, uniteRects } from './rects';
 import { dilateRunSet, getBounds, intersectRunSets, subtractRunSet } from './runSet';
-import { createPixelShader } from './skiaHelpers';
 
 // How far into a stroke the replaced color can show, in pixels: through a crayon's grain, or an anti-aliased edge.
 const RIM_WIDTH = 5;

@@ -1,5 +1,5 @@
 import { createRandom } from '../../utilities/createRandom';
-import { createPixelShader } from './skiaHelpers';
+import { createPixelShader } from '../skiaHelpers';
 
 // Flakes that face away from the light, and ever fewer that catch it. The two sizes differ to hide the repetition.
 const DARK_FLAKES = {

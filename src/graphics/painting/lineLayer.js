@@ -3,11 +3,11 @@ import { drawLineArt } from '../page/drawLineArt';
 import { drawShading } from '../page/drawShading';
 import { getPageColors } from '../page/pageColors';
 import { getRasterSize } from '../page/pageSize';
+import { drawFilteredImage, readRgba, recordPicture } from '../skiaHelpers';
 import { createIncrementalTask } from './incrementalTask';
 import { inflateRect } from './rects';
 import { buildRegionIndex, findCrossedRegions, findRegion } from './regionIndex';
 import { intersectRows } from './runSet';
-import { drawFilteredImage, readRgba, recordPicture } from './skiaHelpers';
 
 const MAX_LINE_OVERLAP = 3;
 // The paper outside a page's frame lies within this fraction of the short edge from the edges.

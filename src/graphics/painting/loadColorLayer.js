@@ -1,5 +1,5 @@
 import { decodeImage } from '../page/decodeImage';
-import { createRgbaImage, readRgba, resizeImage } from './skiaHelpers';
+import { createRgbaImage, readRgba, resizeImage } from '../skiaHelpers';
 
 /** Cuts the saved PNG `bytes` into the tiles of `colorLayer`. Throws when they cannot be decoded. */
 export function loadColorLayer(skia, colorLayer, bytes) {

@@ -1,7 +1,7 @@
 import { formatColor } from '../../utilities/canvas/shades';
 import { getMean, sumValues } from '../../utilities/math/series';
 import { decodeImage } from '../page/decodeImage';
-import { readRgba, resizeImage } from './skiaHelpers';
+import { readRgba, resizeImage } from '../skiaHelpers';
 
 const SAMPLE_RECT = { x: 0, y: 0, width: 48, height: 48 };
 const MAX_COLOR_COUNT = 12;

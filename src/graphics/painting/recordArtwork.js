@@ -1,6 +1,6 @@
 import { decodeImage } from '../page/decodeImage';
 import { drawPage } from '../page/renderPage';
-import { recordPicture } from './skiaHelpers';
+import { recordPicture } from '../skiaHelpers';
 
 /** Returns a saved page as `{ picture, size }`, with its lines as vectors. The caller disposes of `picture`. */
 export function recordArtwork(skia, { lineArt, colorLayerBytes, isInverted }) {

@@ -1,6 +1,6 @@
 import { getRasterSize } from '../page/pageSize';
 import { THUMBNAIL_LONG_EDGE } from '../page/renderPage';
-import { recordPicture } from './skiaHelpers';
+import { recordPicture } from '../skiaHelpers';
 
 /**
  * Resolves to the PNG bytes of `{ colorLayer, thumbnail }` for `painting` as it is at the call. This thread only

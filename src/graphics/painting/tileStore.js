@@ -1,4 +1,4 @@
-import { createRgbaImage, readRgba } from './skiaHelpers';
+import { createRgbaImage, readRgba } from '../skiaHelpers';
 
 export const TILE_SIZE = 256;
 const SLOT_BYTE_COUNT = TILE_SIZE * TILE_SIZE * 4;

@@ -1,6 +1,7 @@
 // A layer is `{ image, rect }`: an SkImage stretched over a rect of the photo. Layers of different resolutions, and
 // the masks made from them, thus share one coordinate system.
 import { getRasterSize } from '../page/pageSize';
+import { readRgba } from '../skiaHelpers';
 import { containsRect, getCenter, getLongEdge, intersectRects } from './rects';
 
 /**
@@ -34,8 +35,7 @@ export function drawLayer({ FilterMode, MipmapMode }, canvas, { image, rect }, p
 /** Returns the pixel map `{ width, height, data }`, in RGBA bytes, of what `renderView` renders. */
 export function readView(skia, view, draw) {
     const image = renderView(skia, view, draw);
-    const format = { colorType: skia.ColorType.RGBA_8888, alphaType: skia.AlphaType.Unpremul };
-    const data = image.readPixels(0, 0, { ...view.size, ...format });
+    const data = readRgba(skia, image, { x: 0, y: 0, ...view.size }, skia.AlphaType.Unpremul);
     image.dispose();
     return { ...view.size, data };
 }

@@ -1,7 +1,7 @@
 import * as skia from '@shopify/react-native-skia';
 import { decodeImage } from '../../../src/graphics/page/decodeImage';
 import { renderPage } from '../../../src/graphics/page/renderPage';
-import { readRgba } from '../../../src/graphics/painting/skiaHelpers';
+import { readRgba } from '../../../src/graphics/skiaHelpers';
 import {
     BLUE,
     createLineArt,

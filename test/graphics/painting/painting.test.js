@@ -5,7 +5,7 @@ import { measureHeapBytes } from '../../../scripts/support/skiaHeap';
 import { decodeImage } from '../../../src/graphics/page/decodeImage';
 import { renderPage, THUMBNAIL_LONG_EDGE } from '../../../src/graphics/page/renderPage';
 import { encodeSaveFiles } from '../../../src/graphics/painting/saveFiles';
-import { readRgba } from '../../../src/graphics/painting/skiaHelpers';
+import { readRgba } from '../../../src/graphics/skiaHelpers';
 import { BRUSH_TOOLS } from '../../../src/utilities/canvas/canvasTools';
 import { readPixel } from '../../support/readPixel';
 import {
