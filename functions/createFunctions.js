@@ -40,7 +40,12 @@ export function createFunctions({ getSettings, storeVerifiers }) {
 
     const mailer = createMailer(getSettings);
     const rateLimiter = createRateLimiter({ rateLimitRepository });
-    const accountService = createAccountService({ accountRepository, entitlementRepository, rateLimiter });
+    const accountService = createAccountService({
+        accountRepository,
+        entitlementRepository,
+        quizRepository,
+        rateLimiter,
+    });
     const entitlementService = createEntitlementService({ accountRepository, entitlementRepository, storeVerifiers });
     const quizService = createQuizService({ quizRepository });
     const signInService = createSignInService({ accountRepository, signInCodeRepository, rateLimiter, mailer });

@@ -6,14 +6,16 @@ const answerSchema = z.object({
     elapsedMs: z.int().min(0).max(QUESTION_TIME_LIMIT_MS),
 });
 
-const submissionSchema = z
-    .object({ date: z.iso.date(), answers: z.array(answerSchema).length(QUESTION_COUNT), durationMs: z.int() })
+const attemptSchema = z.object({ attemptId: z.uuid().toLowerCase().nullish() });
+
+const submissionSchema = attemptSchema
+    .extend({ date: z.iso.date(), answers: z.array(answerSchema).length(QUESTION_COUNT), durationMs: z.int() })
     .refine(({ answers, durationMs }) => durationMs === getDurationMs(answers), {
         path: ['durationMs'],
         error: `must be the sum of elapsedMs, with ${QUESTION_TIME_LIMIT_MS} for each unanswered question`,
     });
 
-const resultRequestSchema = z.object({ date: z.iso.date().optional() });
+const resultRequestSchema = attemptSchema.extend({ date: z.iso.date().optional() });
 
 export function createQuizController({ createEndpoint, entitlementService, quizService }) {
     function createPremiumEndpoint(bodySchema, handleRequest) {
@@ -24,12 +26,12 @@ export function createQuizController({ createEndpoint, entitlementService, quizS
     }
 
     return {
-        getQuizDay: createPremiumEndpoint(z.object({}), () => quizService.getQuizDay()),
+        getQuizDay: createPremiumEndpoint(attemptSchema, ({ uid, body }) => quizService.getQuizDay(uid, body)),
 
         submitQuiz: createPremiumEndpoint(submissionSchema, ({ uid, body }) => quizService.submitQuiz(uid, body)),
 
         getQuizResult: createPremiumEndpoint(resultRequestSchema, ({ uid, body }) =>
-            quizService.getQuizResult(uid, body.date),
+            quizService.getQuizResult(uid, body),
         ),
     };
 }

@@ -23,7 +23,13 @@ export function createAccountRepository({ auth, firestore }) {
 
         createCustomToken: (uid) => auth.createCustomToken(uid),
 
-        deleteUserRecords: (uid) => firestore.recursiveDelete(firestore.collection('users').doc(uid)),
+        /** Leaves quizResults to quizRepository.deleteResults, which also updates the rank counters. */
+        async deleteUserRecords(uid) {
+            const profile = firestore.collection('users').doc(uid);
+            const collections = (await profile.listCollections()).filter(({ id }) => id !== 'quizResults');
+            await Promise.all(collections.map((collection) => firestore.recursiveDelete(collection)));
+            await profile.delete();
+        },
 
         async hasUser(uid) {
             const { users } = await auth.getUsers([{ uid }]);

@@ -31,10 +31,8 @@ export function createQuizService({ quizRepository, getTime = Date.now }) {
     }
 
     async function rankResult({ userId, date, score, correct, durationMs, answers, rankValue }) {
-        const [{ betterCount, playerCount }, bestResults] = await Promise.all([
-            quizRepository.countPlayers(date, rankValue),
-            quizRepository.listBestResults(date, LEADER_COUNT),
-        ]);
+        const ranking = await quizRepository.getRanking({ date, rankValue }, LEADER_COUNT);
+        const { betterCount, playerCount, bestResults } = ranking;
         const rank = betterCount + 1;
         const leaders = bestResults.map((leader) => ({
             rank: 1 + bestResults.filter((other) => other.rankValue < leader.rankValue).length,
@@ -54,14 +52,41 @@ export function createQuizService({ quizRepository, getTime = Date.now }) {
         };
     }
 
+    async function assertNotSubmitted(uid, date) {
+        const result = await quizRepository.findResult(uid, date);
+        if (result) {
+            throw new ApiError(409, 'already-submitted', `A result for date ${date} already exists`, {
+                result: await rankResult(result),
+            });
+        }
+    }
+
+    async function hasOtherAttempt(uid, date, attemptId) {
+        const attempt = await quizRepository.findAttempt(uid, date);
+        return attempt !== undefined && attempt.attemptId !== attemptId;
+    }
+
+    async function assertOwnAttempt(uid, date, attemptId) {
+        if (await hasOtherAttempt(uid, date, attemptId)) {
+            throw new ApiError(409, 'started-elsewhere', `The attempt for date ${date} has another attemptId`);
+        }
+    }
+
     return {
-        async getQuizDay() {
+        /** Starts today's attempt. Until it is submitted, a call with the same `attemptId` can be repeated. */
+        async getQuizDay(uid, { attemptId = null } = {}) {
             const { date, questions } = await findOrCreateDay(getUtcDate(getTime()));
+            await assertNotSubmitted(uid, date);
+            // Of simultaneous starts one creates the attempt, and the others are refused.
+            await quizRepository.createAttempt(uid, { date, attemptId, startedAt: new Date(getTime()) });
+            await assertOwnAttempt(uid, date, attemptId);
             return { date, questions: questions.map(({ hex, options }) => ({ hex, options })) };
         },
 
-        async submitQuiz(uid, { date, answers }) {
+        async submitQuiz(uid, { date, answers, attemptId = null }) {
             const { questions } = await getOpenDay(date);
+            await assertNotSubmitted(uid, date);
+            await assertOwnAttempt(uid, date, attemptId);
             const scoredAttempt = scoreAnswers(questions, answers);
             const result = {
                 ...scoredAttempt,
@@ -70,21 +95,25 @@ export function createQuizService({ quizRepository, getTime = Date.now }) {
                 rankValue: getRankValue(scoredAttempt),
                 submittedAt: new Date(getTime()),
             };
-            const isCreated = await quizRepository.createResult(result);
+            const isCreated = await quizRepository.createResults([result]);
             if (!isCreated) {
-                throw new ApiError(409, 'already-submitted', `A result for date ${date} already exists`, {
-                    result: await rankResult(await quizRepository.findResult(uid, date)),
-                });
+                // A simultaneous submission was stored first.
+                await assertNotSubmitted(uid, date);
             }
             return rankResult(result);
         },
 
-        /** `requestedDate` defaults to today. */
-        async getQuizResult(uid, requestedDate) {
+        /** `date` defaults to today. */
+        async getQuizResult(uid, { date: requestedDate, attemptId = null } = {}) {
             const time = getTime();
             const date = requestedDate ?? getUtcDate(time);
             const result = await quizRepository.findResult(uid, date);
-            return { date, nextQuizInMs: DAY_MS - (time % DAY_MS), result: result ? await rankResult(result) : null };
+            return {
+                date,
+                nextQuizInMs: DAY_MS - (time % DAY_MS),
+                result: result ? await rankResult(result) : null,
+                isStartedElsewhere: !result && (await hasOtherAttempt(uid, date, attemptId)),
+            };
         },
     };
 }

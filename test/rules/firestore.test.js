@@ -13,8 +13,10 @@ const SERVER_DOCUMENT_PATHS = [
     'accountTokens/token-1',
     'entitlements/purchase-1',
     'quizDays/2027-03-14',
+    'quizDays/2027-03-14/rankCounters/0-0-0',
     'rateLimits/counter-1',
     'signInCodes/request-1',
+    `${PROFILE_PATH}/quizAttempts/2027-03-14`,
     `${PROFILE_PATH}/quizResults/2027-03-14`,
     `${PROFILE_PATH}/supportMessages/message-1`,
     `${PROFILE_PATH}/supportThreads/main`,
@@ -99,7 +101,7 @@ describe.each(SERVER_DOCUMENT_PATHS)('%s', (path) => {
     testEveryOperationIsDenied(path, ['the owner', ...OTHER_CALLERS]);
 });
 
-test.each(['quizResults', 'supportMessages', 'supportThreads'])(
+test.each(['quizAttempts', 'quizResults', 'rankCounters', 'supportMessages', 'supportThreads'])(
     'denies a collection group query on %s',
     async (name) => {
         await assertFails(databases['the owner'].collectionGroup(name).get());

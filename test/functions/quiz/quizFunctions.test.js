@@ -110,6 +110,7 @@ describe('malformed bodies', () => {
 
     test.each([
         ['getQuizDay', []],
+        ['getQuizDay', { attemptId: 'first' }],
         ['getQuizResult', { date: 'today' }],
     ])('%s returns 400 for %j', async (name, body) => {
         const { status } = await callFunction(name, body, user);
@@ -134,16 +135,17 @@ describe('getQuizResult', () => {
 
         const { data } = await callFunction('getQuizResult', { date, userId: otherUser.uid }, user);
 
-        expect(data).toEqual({ date, nextQuizInMs: expect.any(Number), result: null });
+        expect(data).toEqual({ date, nextQuizInMs: expect.any(Number), result: null, isStartedElsewhere: false });
     });
 });
 
-test('deleteAccount removes quiz results', async () => {
+test('deleteAccount removes quiz attempts and results', async () => {
     const user = await createPremiumUser();
     await submitTodayQuiz(user);
-    expect(await listStoredResults(user)).toHaveLength(1);
+    const listCollections = () => firestore.doc(`users/${user.uid}`).listCollections();
+    expect(await listCollections()).toMatchObject([{ id: 'quizAttempts' }, { id: 'quizResults' }]);
 
     await callFunction('deleteAccount', {}, user);
 
-    expect(await listStoredResults(user)).toEqual([]);
+    expect(await listCollections()).toEqual([]);
 });

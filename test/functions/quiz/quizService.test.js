@@ -16,7 +16,7 @@ beforeEach(() => {
 });
 
 async function createSubmission({ correctCount = 5, elapsedMs = 3000 } = {}) {
-    const { date } = await quizService.getQuizDay();
+    const { date } = await quizService.getQuizDay(randomUUID());
     const { questions } = await quizRepository.findDay(date);
     const answers = questions.map(({ answerIndex }, index) => ({
         choiceIndex: index < correctCount ? answerIndex : (answerIndex + 1) % 4,
@@ -107,7 +107,7 @@ describe('ranking', () => {
 
 describe('UTC days', () => {
     test('returns the same questions to simultaneous first requests', async () => {
-        const quizDays = await Promise.all(Array.from({ length: 8 }, () => quizService.getQuizDay()));
+        const quizDays = await Promise.all(Array.from({ length: 8 }, () => quizService.getQuizDay(randomUUID())));
 
         expect(new Set(quizDays.map((quizDay) => JSON.stringify(quizDay))).size).toBe(1);
     });
@@ -136,6 +136,16 @@ describe('UTC days', () => {
         const result = await quizService.submitQuiz(randomUUID(), submission);
 
         expect(result).toMatchObject({ date: submission.date, score: 700 });
+    });
+
+    test('allows a new attempt after midnight', async () => {
+        const uid = randomUUID();
+        await quizService.getQuizDay(uid, { attemptId: 'first' });
+        currentTime += DAY_MS;
+
+        const { questions } = await quizService.getQuizDay(uid, { attemptId: 'second' });
+
+        expect(questions).toHaveLength(5);
     });
 
     test('refuses an attempt from two days ago', async () => {
