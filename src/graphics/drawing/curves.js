@@ -120,11 +120,12 @@ export function interpolateSpline(points, spacing, isClosed = false) {
     const getPoint = (index) => points[isClosed ? (index + count) % count : Math.min(count - 1, Math.max(0, index))];
     const curve = [];
     for (let index = 0; index < (isClosed ? count : count - 1); index += 1) {
-        const [before, start, end, after] = [-1, 0, 1, 2].map((offset) => getPoint(index + offset));
+        const start = points[index];
+        const end = getPoint(index + 1);
         // Tangents have the length of their own segment, so unevenly spaced points cause no overshoot.
         const length = getDistance(start, end);
-        const startTangent = getDirection(before, end);
-        const endTangent = getDirection(start, after);
+        const startTangent = getDirection(getPoint(index - 1), end);
+        const endTangent = getDirection(start, getPoint(index + 2));
         const stepCount = Math.max(1, Math.round(length / spacing));
         for (let step = 0; step < stepCount; step += 1) {
             const t = step / stepCount;

@@ -8,7 +8,13 @@ export const createShape = (pairs) => pairs.map(([x, y]) => ({ x, y }));
 
 export const movePoint = ({ x, y }, dx, dy) => ({ x: x + dx, y: y + dy });
 
+/** Returns `shape`, scaled about its origin and then moved to `origin`. A negative scale mirrors it. */
+export const positionShape = (shape, origin, scaleX, scaleY = 1) =>
+    shape.map(({ x, y }) => ({ x: origin.x + scaleX * x, y: origin.y + scaleY * y }));
+
 export const getCentroid = (points) => ({ x: getMean(points.map(({ x }) => x)), y: getMean(points.map(({ y }) => y)) });
+
+export const getMiddlePoint = (points) => points[points.length >> 1];
 
 export const reverseCurve = (points) => [...points].reverse();
 
@@ -21,10 +27,12 @@ export const bendCurve = (points, distance) =>
     points.map((point, index) => movePoint(point, 0, distance * Math.sin((Math.PI * index) / (points.length - 1))));
 
 export function createEllipse(center, radiusX, radiusY, pointCount = 24) {
-    return Array.from({ length: pointCount }, (_, index) => {
+    const points = [];
+    for (let index = 0; index < pointCount; index += 1) {
         const angle = (2 * Math.PI * index) / pointCount;
-        return movePoint(center, radiusX * Math.cos(angle), radiusY * Math.sin(angle));
-    });
+        points.push(movePoint(center, radiusX * Math.cos(angle), radiusY * Math.sin(angle)));
+    }
+    return points;
 }
 
 /** Returns the y of a roughly horizontal curve at `x`, or that of its nearer end. */
@@ -41,7 +49,7 @@ export function getCurveY(points, x) {
 }
 
 /** Returns how far the middle of a curve hangs below the line between its ends. */
-export const getSag = (points) => points[points.length >> 1].y - (points[0].y + points[points.length - 1].y) / 2;
+export const getSag = (points) => getMiddlePoint(points).y - (points[0].y + points[points.length - 1].y) / 2;
 
 export function findNearestIndex(points, { x, y }) {
     let nearestIndex = 0;

@@ -1,8 +1,15 @@
 import { clamp } from '../clamp';
 
+const ROUNDING_TOLERANCE = 1e-6;
+
 /** Returns the numbers from `start` to `end`, both included, that are `step` apart. */
 export function createRange(start, end, step = 1) {
-    return Array.from({ length: Math.floor((end - start) / step + 1e-6) + 1 }, (_, index) => start + index * step);
+    const count = Math.floor((end - start) / step + ROUNDING_TOLERANCE) + 1;
+    const values = [];
+    for (let index = 0; index < count; index += 1) {
+        values.push(start + index * step);
+    }
+    return values;
 }
 
 export const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
@@ -10,7 +17,7 @@ export const sumValues = (values) => values.reduce((sum, value) => sum + value, 
 export const getMean = (values) => sumValues(values) / values.length;
 
 export function getQuantile(values, share) {
-    return [...values].sort((first, second) => first - second)[Math.round(share * (values.length - 1))];
+    return new Float64Array(values).sort()[Math.round(share * (values.length - 1))];
 }
 
 export const getMedian = (values) => getQuantile(values, 0.5);
