@@ -1,41 +1,21 @@
-import { intersectInk, subtractContours } from '../../drawing/clipping';
-import { getBounds, getDistance } from '../../drawing/curves';
+// People's faces are drawn from templates, which the face mesh and the photo position and shape:
+//   measuring/  reads the photo's pixels, and holds the thresholds that were tuned on photos
+//   outline/    shapes the closed outline of the head
+//   features/   shapes and draws what lies inside it
+// Start at portrait.js. Lengths in this directory are in face space, where a face is about 100 units tall.
+import { intersectInk } from '../../drawing/clipping';
+import { getBounds } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
-import { createShape } from '../../drawing/shapes';
 import { mapInkToPicture } from '../featureKit/faceSpace';
 import { createPen } from '../featureKit/pen';
-import { getDepth } from '../featureKit/rays';
+import { findVisibleRegion } from './outline/visibleRegion';
 import { drawPortrait, measurePortrait } from './portrait';
 import { drawProfile, measureProfile } from './profile';
 
 export { fitSilhouette } from './outline/silhouette';
 
-/** Below this the mesh lies beside the face. */
-const MIN_PRESENCE_LOGIT = 0;
-/** In face space: how far a portrait's ink reaches beyond its contour, and how far apart two heads can still touch. */
-const MAX_STRAND_LENGTH = 18;
-const MAX_TOUCHING_DISTANCE = 150;
-
-function isOverlapping(portrait, { space, head }) {
-    const distance = getDistance(portrait.space.origin, space.origin) / Math.max(portrait.space.scale, space.scale);
-    return (
-        distance < MAX_TOUCHING_DISTANCE &&
-        portrait.contour.some((point) => getDepth(head, space.fromPicture(point)) > 0)
-    );
-}
-
-/** Returns the region in which `portrait` shows, or null if neither the picture's edge nor another head cuts it. */
-function findVisibleRegion(portrait, nearerPortraits, { width, height }) {
-    const overlappingPortraits = nearerPortraits.filter((other) => isOverlapping(portrait, other));
-    const { left, top, right, bottom } = getBounds(portrait.contour);
-    const edgeDistance = Math.min(left, top, width - right, height - bottom) / portrait.space.scale;
-    if (overlappingPortraits.length === 0 && edgeDistance > MAX_STRAND_LENGTH) {
-        return null;
-    }
-    // prettier-ignore
-    const frame = createShape([[0, 0], [width, 0], [width, height], [0, height]]);
-    return overlappingPortraits.reduce((region, { contour }) => subtractContours(region, [contour]), [frame]);
-}
+/** With a negative logit the mesh lies beside the face, and only the detector's keypoints are usable. */
+const hasMesh = ({ presenceLogit }) => presenceLogit > 0;
 
 /**
  * Returns a portrait for each face of `picture`: its shape, without pixels and independent of the sliders. Its
@@ -43,16 +23,13 @@ function findVisibleRegion(portrait, nearerPortraits, { width, height }) {
  */
 export function measureFaces(picture, renderer) {
     const portraits = picture.faces
-        .map((face) =>
-            (face.presenceLogit > MIN_PRESENCE_LOGIT ? measurePortrait : measureProfile)(picture, face, renderer),
-        )
+        .map((face) => (hasMesh(face) ? measurePortrait : measureProfile)(picture, face, renderer))
         .filter(Boolean)
         .map((portrait) => ({ ...portrait, contour: portrait.head.contour.map(portrait.space.toPicture) }));
-    return portraits.map((portrait) => {
-        // Of two heads that overlap, the lower one is usually in front, like a child on a lap.
-        const nearerPortraits = portraits.filter(({ space }) => space.origin.y > portrait.space.origin.y);
-        return { ...portrait, visibleRegion: findVisibleRegion(portrait, nearerPortraits, picture) };
-    });
+    return portraits.map((portrait) => ({
+        ...portrait,
+        visibleRegion: findVisibleRegion(portrait, portraits, picture),
+    }));
 }
 
 function drawFace(portrait, style) {

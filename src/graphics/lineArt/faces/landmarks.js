@@ -17,6 +17,8 @@ export const LIPS = {
     innerLower: [61, 95, 88, 178, 87, 14, 317, 402, 318, 324, 291],
     outerLower: [61, 146, 91, 181, 84, 17, 314, 405, 321, 375, 291],
 };
+/** An index into each curve of the LIPS. */
+export const LIP_MIDDLE = 5;
 
 /**
  * The two halves of the face. `direction` is the sign of x on that half. Curves run from the nose outward or from the
@@ -38,8 +40,9 @@ export const SIDES = [
         lowerJaw: [172, 136, 150],
         lowerLip: [16, 85, 180],
         moustache: [167, 165, 92],
-        chinBeard: [171, 140, 175, 208, 170],
-        jawBeard: [135, 169, 138, 210, 214],
+        chinFront: [208, 199, 32],
+        chin: [171, 140, 175, 208, 170],
+        jaw: [135, 169, 138, 210, 214],
         moustacheEdge: [164, 167, 165, 92, 186, 57],
         beardEdge: [212, 214, 192, 213, 177, 93],
         goateeEdge: [202, 210, 169, 150],
@@ -70,8 +73,9 @@ export const SIDES = [
         lowerJaw: [397, 365, 379],
         lowerLip: [16, 315, 404],
         moustache: [393, 391, 322],
-        chinBeard: [396, 369, 175, 428, 395],
-        jawBeard: [364, 394, 367, 430, 434],
+        chinFront: [428, 199, 262],
+        chin: [396, 369, 175, 428, 395],
+        jaw: [364, 394, 367, 430, 434],
         moustacheEdge: [164, 393, 391, 322, 410, 287],
         beardEdge: [432, 434, 416, 433, 401, 323],
         goateeEdge: [422, 430, 394, 379],
@@ -91,3 +95,11 @@ export const SIDES = [
 ];
 
 export const selectPoints = (landmarks, indexes) => indexes.map((index) => landmarks[index]);
+
+/** Returns `[near, far]`: the side that faces the camera on a head that is turned by `yaw`, then the other. */
+export const orderSides = (yaw) => (yaw > 0 ? SIDES : [SIDES[1], SIDES[0]]);
+
+/** From the root of the nose up to the top of the brows, in face space. */
+const BROW_HEIGHT = 14;
+
+export const getBrowY = (landmarks) => landmarks[NOSE_ROOT].y - BROW_HEIGHT;

@@ -1,73 +1,58 @@
-import { clamp } from '../../../utilities/clamp';
 import { intersectInk } from '../../drawing/clipping';
 import { mergeInk } from '../../drawing/drawing';
-import { readPatch } from '../featureKit/patch';
-import { createRays } from '../featureKit/rays';
-import { drawBeard, measureBeard } from './features/beard';
-import { drawBrow, measureBrows } from './features/brows';
-import { drawEye, measureEyes } from './features/eyes';
-import { drawGlasses, measureGlasses } from './features/glasses';
-import { drawMouth, measureMouth } from './features/mouth';
-import { drawNose, measureNose } from './features/nose';
-import { selectPoints, SIDES } from './landmarks';
-import { cutCovers } from './outline/covers';
-import { measureEars } from './outline/ears';
-import { assembleHead } from './outline/head';
-import { measureSkin } from './outline/skin';
-import { correctYaw, createMeshSpace, estimateYouth, MIN_PROFILE_YAW } from './proportions';
-import { readSkinMap } from './skinMap';
+import { drawBeard, shapeBeard } from './features/beard';
+import { drawBrow, shapeBrows } from './features/brows';
+import { drawEye } from './features/drawEye';
+import { drawMouth } from './features/drawMouth';
+import { drawGlasses, shapeGlasses } from './features/glasses';
+import { drawNose, shapeNose } from './features/nose';
+import { shapeEyes } from './features/shapeEyes';
+import { shapeMouth } from './features/shapeMouth';
+import { TAPERS, WEIGHTS } from './lineStyle';
+import { detectBeard } from './measuring/detectBeard';
+import { detectEars } from './measuring/detectEars';
+import { detectGlasses } from './measuring/detectGlasses';
+import { detectOcclusion } from './measuring/detectOcclusion';
+import { measureBrows } from './measuring/measureBrows';
+import { measureHair } from './measuring/measureHair';
+import { measureMouthColors } from './measuring/measureMouthColors';
+import { readFace } from './measuring/readFace';
+import { traceSkinEdge } from './measuring/traceSkinEdge';
+import { shapeEar } from './outline/ears';
+import { styleHairline } from './outline/hairstyle';
+import { assembleHead, subtractOcclusion } from './outline/head';
+import { closeSkin, smoothSkinEdge } from './outline/skin';
 
-/** The size of the patch in pixels and the number of rays, at a `step` of 1. */
-const PATCH_SIZE = 280;
-const RAY_COUNT = 150;
-
-/** The distance between samples. A small face needs fewer, and the faces of a large group share their time. */
-const getStep = (scale, faceCount) => clamp(Math.max(6 / scale, 0.22 * faceCount), 1.1, 2.6);
-
-/** Returns what every feature is measured from. */
-function readFace(picture, { landmarks: pictureLandmarks, yaw: meshYaw }, renderer) {
-    const space = createMeshSpace(pictureLandmarks);
-    const landmarks = pictureLandmarks.map(space.fromPicture);
-    const yaw = correctYaw(meshYaw, landmarks);
-    const step = getStep(space.scale, picture.faces.length);
-    const visibleSides = SIDES.filter(({ direction }) => direction * yaw < MIN_PROFILE_YAW);
-    const patch = readPatch(renderer, picture, space, Math.round(PATCH_SIZE / Math.sqrt(step)));
-    return {
-        space,
-        landmarks,
-        yaw,
-        youth: estimateYouth(pictureLandmarks),
-        step,
-        visibleSides,
-        patch,
-        rays: createRays(Math.round(RAY_COUNT / step)),
-        skinColor: patch.getMedianColor(visibleSides.flatMap(({ cheek }) => selectPoints(landmarks, cheek))),
-        skinMap: readSkinMap(renderer, picture, { space, landmarks, patch, visibleSides }),
-    };
+function measureSkin(face, ears, lenses) {
+    const edge = smoothSkinEdge(traceSkinEdge(face, ears, lenses), face);
+    const hairstyle = styleHairline(measureHair(edge.hairline, face), face);
+    return closeSkin(edge, hairstyle, face);
 }
 
 export function measurePortrait(picture, detectedFace, renderer) {
     const face = readFace(picture, detectedFace, renderer);
-    const glasses = measureGlasses(face);
+    const detectedGlasses = detectGlasses(face);
+    const detectedBeard = detectBeard(face);
+    const glasses = detectedGlasses && shapeGlasses(detectedGlasses, face);
     const lenses = glasses?.lenses ?? [];
-    const ears = measureEars(face);
+    const ears = detectEars(face).map(shapeEar);
     const skin = measureSkin(face, ears, lenses);
-    const mouth = measureMouth(face, skin);
-    const eyes = measureEyes(face, mouth);
-    const beard = measureBeard(face, skin, mouth);
     const head = assembleHead(face, skin, ears, lenses);
+    const mouth = shapeMouth(measureMouthColors(face), face, skin);
+    const eyes = shapeEyes(face, mouth);
+    // A gray beard or a tinted lens would be mistaken for an occlusion.
+    const occlusionDepths = detectedGlasses || detectedBeard ? null : detectOcclusion(head.contour, face);
     return {
         space: face.space,
-        // A gray beard and a tinted lens are not the color of skin either.
-        head: beard || glasses ? head : cutCovers(head, face),
+        head: occlusionDepths ? subtractOcclusion(head, occlusionDepths, face) : head,
         profileDirection: face.visibleSides.length > 1 ? 0 : Math.sign(face.yaw),
         skin,
         glasses,
         mouth,
         eyes: glasses?.isTinted ? [] : eyes,
-        brows: measureBrows(face, { skin, eyes, lenses }),
-        nose: measureNose(face, skin),
-        beard,
+        brows: shapeBrows(measureBrows(face), { skin, eyes, lenses }),
+        nose: shapeNose(face, skin),
+        beard: detectedBeard && shapeBeard(detectedBeard, face, { skin, mouth }),
     };
 }
 
@@ -80,14 +65,14 @@ export function drawPortrait({ head, skin, eyes, brows, nose, mouth, glasses, be
             ...brows.map((brow) => drawBrow(brow, pen)),
             ...drawNose(nose, pen),
             ...drawMouth(mouth, pen, traits),
-            ...head.folds.map((fold) => pen.drawLine(fold, 0.75)),
-            ...skin.strands.map((strand) => pen.drawLine(strand, pen.outlineWidth / pen.width, [1, 0.7, 0.2])),
+            ...head.folds.map((fold) => pen.drawLine(fold, WEIGHTS.light)),
+            ...skin.strands.map((strand) => pen.drawLine(strand, pen.outlineWidth / pen.width, TAPERS.hair)),
         ],
     };
     return mergeInk(
         [
             { strokes: [{ points: head.contour, width: pen.outlineWidth, isClosed: true }], fills: [] },
-            head.isCovered ? intersectInk(features, [head.contour]) : features,
+            head.isOccluded ? intersectInk(features, [head.contour]) : features,
             glasses && drawGlasses(glasses, skin, pen),
             beard && drawBeard(beard, pen),
         ].filter(Boolean),

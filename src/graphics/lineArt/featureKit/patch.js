@@ -3,16 +3,27 @@ import { getImageSize } from '../pixels/renderer';
 
 /** The square of face space that holds the head, with its ears and hairline. */
 export const PATCH_AREA = { left: -100, top: -115, size: 200 };
+/** In pixels. */
+const DENOISE_SIGMA = 0.6;
+/** A color is the mean of the four pixels at this offset in both x and y. */
+const COLOR_TAP_DISTANCE = 1.2;
+/** In an edge, a step in redness counts this many times a step in lightness, which may be a shadow. */
+const EDGE_REDNESS_WEIGHT = 2;
 
 // The color of a patch pixel is its log lightness, redness and yellowness, each 0-1. A shadow shifts only the first,
 // and by the same amount on dark and on light skin.
 const COLOR_SHADER = `
 uniform shader photo;
+const float3 LUMA_WEIGHTS = float3(0.35, 0.53, 0.12);
+const float BLACK_LEVEL = 0.04;
+const float CHROMA_NOISE = 0.05;
+const float NEUTRAL_CHROMA = 0.4;
+const float CHROMA_GAIN = 1.2;
 half4 main(float2 position) {
-    float3 rgb = photo.eval(position).rgb + 0.04;
-    float lightness = 1.0 + log(dot(rgb, float3(0.35, 0.53, 0.12)) / 1.04) / 3.26;
-    float2 chroma = (rgb.rg - rgb.gb) / (rgb.r + rgb.g + rgb.b + 0.05);
-    return half4(lightness, 0.4 + 1.2 * chroma, 1.0);
+    float3 rgb = photo.eval(position).rgb + BLACK_LEVEL;
+    float lightness = log(dot(rgb, LUMA_WEIGHTS) / BLACK_LEVEL) / log((1.0 + BLACK_LEVEL) / BLACK_LEVEL);
+    float2 chroma = (rgb.rg - rgb.gb) / (rgb.r + rgb.g + rgb.b + CHROMA_NOISE);
+    return half4(lightness, NEUTRAL_CHROMA + CHROMA_GAIN * chroma, 1.0);
 }`;
 
 /** Renders the PATCH_AREA of `image`, which covers a picture of `pictureSize`, with the face upright. */
@@ -53,25 +64,30 @@ export function createSampler({ width, data }, channel) {
     };
 }
 
+function sampleMean(getValue, x, y) {
+    const tap = COLOR_TAP_DISTANCE;
+    return (
+        (getValue(x - tap, y - tap) +
+            getValue(x + tap, y - tap) +
+            getValue(x - tap, y + tap) +
+            getValue(x + tap, y + tap)) /
+        4
+    );
+}
+
 /** Reads the photo around one face. */
 export function readPatch(renderer, picture, space, pixelSize) {
     const photo = renderAlignedImage(renderer, picture.image, picture, space, pixelSize);
-    const image = renderer.runShader(COLOR_SHADER, [renderer.blurImage(photo, 0.6)]);
+    const image = renderer.runShader(COLOR_SHADER, [renderer.blurImage(photo, DENOISE_SIGMA)]);
     const pixelMap = renderer.readPixelMap(image);
     const [getLightness, getRedness, getYellowness] = [0, 1, 2].map((channel) => createSampler(pixelMap, channel));
 
     /** Returns `[lightness, redness, yellowness]` around a point. */
-    function getColor({ x, y }) {
-        const color = [0, 0, 0];
-        for (let corner = 0; corner < 4; corner += 1) {
-            const sampleX = x + (corner & 1 ? 1.2 : -1.2);
-            const sampleY = y + (corner & 2 ? 1.2 : -1.2);
-            color[0] += getLightness(sampleX, sampleY) / 4;
-            color[1] += getRedness(sampleX, sampleY) / 4;
-            color[2] += getYellowness(sampleX, sampleY) / 4;
-        }
-        return color;
-    }
+    const getColor = ({ x, y }) => [
+        sampleMean(getLightness, x, y),
+        sampleMean(getRedness, x, y),
+        sampleMean(getYellowness, x, y),
+    ];
 
     function getMedianColor(points) {
         const colors = points.map(getColor);
@@ -82,7 +98,7 @@ export function readPatch(renderer, picture, space, pixelSize) {
     function getEdge(x, y, dx, dy) {
         const lightnessStep = getLightness(x + dx, y + dy) - getLightness(x - dx, y - dy);
         const rednessStep = getRedness(x + dx, y + dy) - getRedness(x - dx, y - dy);
-        return Math.abs(lightnessStep) + 2 * Math.abs(rednessStep);
+        return Math.abs(lightnessStep) + EDGE_REDNESS_WEIGHT * Math.abs(rednessStep);
     }
     return { image, getLightness, getRedness, getYellowness, getColor, getMedianColor, getEdge };
 }

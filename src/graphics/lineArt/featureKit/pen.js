@@ -6,29 +6,34 @@ import { outlineStroke } from '../../drawing/taperStroke';
 const REFERENCE_SCALE = 6.5;
 /** The distance between the points of a curve, in picture units. */
 const POINT_SPACING = 7;
-const TAPERED_PROFILE = [0.25, 0.8, 1, 0.8, 0.25];
+/** The same in face space, which keeps the curves of a small face round. */
+const MAX_POINT_SPACING = 2.5;
+const MAX_OUTLINE_FACTOR = 1.15;
+const DETAIL_PER_SIMPLICITY = 0.7;
+const DEFAULT_TAPER = [0.25, 0.8, 1, 0.8, 0.25];
 
 /** Returns the pen for a face of `scale` in the page's `style`. Its widths are in face space. */
 export function createPen(scale, { simplicity, widths }) {
     // Lines grow more slowly than the face, so that a small face keeps printable ones.
     const sizeFactor = Math.sqrt(scale / REFERENCE_SCALE);
     const width = (widths.detail * sizeFactor) / scale;
-    const createCurve = (controlPoints) => interpolateSpline(controlPoints, Math.min(2.5, POINT_SPACING / scale));
+    const createCurve = (controlPoints) =>
+        interpolateSpline(controlPoints, Math.min(MAX_POINT_SPACING, POINT_SPACING / scale));
     return {
         width,
-        outlineWidth: (widths.outline * Math.min(1.15, sizeFactor)) / scale,
+        outlineWidth: (widths.outline * Math.min(MAX_OUTLINE_FACTOR, sizeFactor)) / scale,
         /** How much the face has room for: 0 at REFERENCE_SCALE in Standard, and 1 less for each halving of its size. */
-        detail: Math.log2(scale / REFERENCE_SCALE) - 0.7 * simplicity,
+        detail: Math.log2(scale / REFERENCE_SCALE) - DETAIL_PER_SIMPLICITY * simplicity,
         createCurve,
 
-        /** Returns the fill of a line of `weight` pen widths. `profile` lists shares of that width from end to end. */
-        drawLine(controlPoints, weight, profile = TAPERED_PROFILE) {
+        /** Returns the fill of a line of `weight` pen widths. `taper` lists shares of that width from end to end. */
+        drawLine(controlPoints, weight, taper = DEFAULT_TAPER) {
             const points = createCurve(controlPoints);
             const length = getLength(points) || 1;
             let position = 0;
             const lineWidths = points.map((point, index) => {
                 position += index > 0 ? getDistance(points[index - 1], point) : 0;
-                return weight * width * interpolateSeries(profile, position / length);
+                return weight * width * interpolateSeries(taper, position / length);
             });
             return [outlineStroke(points, lineWidths)];
         },

@@ -2,6 +2,10 @@ import { interpolateValues } from '../../../utilities/math/series';
 
 // Rays start at the center of the face, and follow each other clockwise from straight down.
 
+const MIN_UPWARD_COSINE = 0.8;
+
+export const isUpward = (ray) => -ray.y > MIN_UPWARD_COSINE;
+
 /** Returns the position of a point around the center: 0-1, clockwise from straight down. */
 const getTurn = ({ x, y }) => (Math.atan2(-x, y) / (2 * Math.PI) + 1) % 1;
 
@@ -25,6 +29,9 @@ export function getDepth({ radii }, point) {
     return interpolateValues(radii[index], radii[(index + 1) % radii.length], position - index) - getRadius(point);
 }
 
+/** Moves `point` onto `outline` if it lies outside. */
+export const moveInside = (outline, point) => moveOutward(point, Math.min(0, getDepth(outline, point)));
+
 /** Returns for each ray the radius of its last crossing with `curves`, or 0. */
 export function getEnvelope(rays, curves) {
     const radii = rays.map(() => 0);
@@ -36,12 +43,9 @@ export function getEnvelope(rays, curves) {
             const low = Math.min(turns[index - 1], turns[index]);
             const high = Math.max(turns[index - 1], turns[index]);
             const isWrapped = high - low > 0.5;
+            const startPosition = (isWrapped ? high : low) * rays.length;
             const endPosition = (isWrapped ? low + 1 : high) * rays.length;
-            for (
-                let position = Math.ceil((isWrapped ? high : low) * rays.length);
-                position < endPosition;
-                position += 1
-            ) {
+            for (let position = Math.ceil(startPosition); position < endPosition; position += 1) {
                 const rayIndex = position % rays.length;
                 const { x, y } = rays[rayIndex];
                 const radius = (start.x * end.y - start.y * end.x) / (x * (end.y - start.y) - y * (end.x - start.x));

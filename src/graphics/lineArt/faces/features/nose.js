@@ -1,65 +1,90 @@
+import { interpolateValues } from '../../../../utilities/math/series';
 import { interpolatePoints, smoothCurve } from '../../../drawing/curves';
-import { createArch, getCentroid, movePoint, reverseCurve } from '../../../drawing/shapes';
+import { createArch, createShape, getCentroid, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
 import { getDepth } from '../../featureKit/rays';
-import { NOSE_BASE, NOSE_RIDGE, selectPoints, SIDES } from '../landmarks';
+import { NOSE_BASE, NOSE_RIDGE, NOSE_TIP, orderSides, selectPoints } from '../landmarks';
+import { MIN_DETAIL, TAPERS, WEIGHTS } from '../lineStyle';
 
 /** Degrees of yaw from which the nose hides its far wing. */
 const MIN_TURNED_YAW = 25;
-/** The curve of a wing as [inset, dy] from its outermost point. */
-const WING_SHAPE = [
-    [1.6, -3.4],
-    [0.2, -1.1],
-    [0.3, 1.2],
-    [2, 2.8],
-];
-const MIN_DETAIL = { wings: -1.1, ridge: 0.3 };
 
-/** Returns the far edge of the nose from its root to its base. */
+// The right wing from its outermost point, and the outer half of the right nostril from its center.
+// prettier-ignore
+const WING = createShape([[-1.6, -3.4], [-0.2, -1.1], [-0.3, 1.2], [-2, 2.8]]);
+// prettier-ignore
+const NOSTRIL = createShape([[1.6, 0.3], [0, -0.2]]);
+/** How far the inner end of a nostril lies above the base. */
+const NOSTRIL_END_HEIGHT = 0.6;
+/** The share of the way to the nostril by which a wing moves inward. */
+const WING_INSETS = { adult: 0.1, baby: 0.2 };
+/** The base stays this far below the nostrils even on a raised head, where they would be seen from below. */
+const MIN_BASE_DROP = 1.9;
+
+/** A nose without wings is one arch. A baby's needs `babyDetail` more detail to get them. */
+const SIMPLE_NOSE = { height: 2.8, arch: { sag: 3, exponent: 0.75 }, babyDetail: 0.6 };
+
+const RIDGE = { outset: 1.2, sigma: 0.7, maxYouth: 0.2 };
+/** A ridge that is less deep inside the skin is the outline of a profile. */
+const MIN_RIDGE_DEPTH = 2.5;
+const [TIP_ROW, BASE_ROW] = [NOSE_TIP, NOSE_BASE].map((index) => NOSE_RIDGE.indexOf(index));
+const BRIDGE_ROW = 3;
+
+/** Returns the far edge of the nose, with one point for each row of NOSE_RIDGE. */
 function findRidge(landmarks, { direction, noseRidge }) {
     const points = NOSE_RIDGE.map((index, row) => {
-        const [middle, flank] = [landmarks[index], landmarks[noseRidge[row]]];
-        return movePoint(direction * (flank.x - middle.x) > 0 ? flank : middle, 1.2 * direction, 0);
+        const middle = landmarks[index];
+        const flank = landmarks[noseRidge[row]];
+        return movePoint(direction * (flank.x - middle.x) > 0 ? flank : middle, RIDGE.outset * direction, 0);
     });
-    return smoothCurve(points, 0.7);
+    return smoothCurve(points, RIDGE.sigma);
 }
 
-export function measureNose({ landmarks, yaw, youth }, skin) {
-    const sides = yaw > 0 ? SIDES : reverseCurve(SIDES);
+export function shapeNose({ landmarks, yaw, youth }, skin) {
+    const sides = orderSides(yaw);
     const nostrils = sides.map(({ nostril }) => getCentroid(selectPoints(landmarks, nostril)));
-    // The base stays below the nostrils even on a raised head, where the true view would be a snout.
-    const base = { x: landmarks[NOSE_BASE].x, y: Math.max(landmarks[NOSE_BASE].y, getCentroid(nostrils).y + 1.9) };
+    const base = {
+        x: landmarks[NOSE_BASE].x,
+        y: Math.max(landmarks[NOSE_BASE].y, getCentroid(nostrils).y + MIN_BASE_DROP),
+    };
+    const wingInset = interpolateValues(WING_INSETS.adult, WING_INSETS.baby, youth);
     const [near, far] = sides.map(({ direction, noseWing }, index) => {
         const center = nostrils[index];
-        const edge = interpolatePoints(getCentroid(selectPoints(landmarks, noseWing)), center, 0.1 + 0.1 * youth);
+        const edge = interpolatePoints(getCentroid(selectPoints(landmarks, noseWing)), center, wingInset);
+        const nostrilEnd = { x: (center.x + base.x) / 2, y: base.y - NOSTRIL_END_HEIGHT };
         return {
-            wing: WING_SHAPE.map(([inset, dy]) => movePoint(edge, -direction * inset, (1 - 0.25 * youth) * dy)),
-            nostril: [
-                movePoint(center, 1.6 * direction, 0.3),
-                movePoint(center, 0, -0.2),
-                { x: (center.x + base.x) / 2, y: base.y - 0.6 },
-            ],
+            wing: positionShape(WING, edge, direction),
+            nostril: [...positionShape(NOSTRIL, center, direction), nostrilEnd],
         };
     });
     const ridge = findRidge(landmarks, sides[1]);
-    return { near, far, base, ridge, youth, turn: Math.abs(yaw), isRidgeOnOutline: getDepth(skin, ridge[3]) < 2.5 };
+    const isRidgeOnOutline = getDepth(skin, ridge[BRIDGE_ROW]) < MIN_RIDGE_DEPTH;
+    return { near, far, base, ridge, youth, turn: Math.abs(yaw), isRidgeOnOutline };
 }
 
-export function drawNose({ near, far, base, ridge, youth, turn, isRidgeOnOutline }, pen) {
-    if (turn > MIN_TURNED_YAW) {
-        const ridgeFills = isRidgeOnOutline
-            ? []
-            : [pen.drawLine([...ridge.slice(1, -2), base], 0.9, [0.2, 0.6, 0.9, 1, 1, 0.4])];
-        return [pen.drawLine(near.wing, 0.85), pen.drawLine(near.nostril, 1.1), ...ridgeFills];
-    }
-    if (pen.detail - 0.6 * youth < MIN_DETAIL.wings) {
-        const [start, end] = [near, far].map(({ nostril }) => ({ x: nostril[0].x, y: base.y - 2.8 }));
-        return [pen.drawLine(createArch(start, end, { sag: 3, exponent: 0.75 }), 0.9)];
-    }
-    const hasRidge = pen.detail + turn / MIN_TURNED_YAW > MIN_DETAIL.ridge && youth < 0.2;
+function drawTurnedNose({ near, base, ridge, isRidgeOnOutline }, pen) {
     return [
-        pen.drawLine([...near.nostril, base, ...reverseCurve(far.nostril)], 0.9, [0.5, 1.45, 0.7, 0.7, 0.7, 1.45, 0.5]),
-        pen.drawLine(near.wing, 0.8),
-        pen.drawLine(far.wing, 0.8),
-        ...(hasRidge ? [pen.drawLine(ridge.slice(1, 5), 0.55)] : []),
+        pen.drawLine(near.wing, WEIGHTS.medium),
+        pen.drawLine(near.nostril, WEIGHTS.bold),
+        ...(isRidgeOnOutline
+            ? []
+            : [pen.drawLine([...ridge.slice(1, BASE_ROW), base], WEIGHTS.medium, TAPERS.noseRidge)]),
+    ];
+}
+
+export function drawNose(nose, pen) {
+    const { near, far, base, ridge, youth, turn } = nose;
+    if (turn > MIN_TURNED_YAW) {
+        return drawTurnedNose(nose, pen);
+    }
+    if (pen.detail < MIN_DETAIL.noseWings + SIMPLE_NOSE.babyDetail * youth) {
+        const [start, end] = [near, far].map(({ nostril }) => ({ x: nostril[0].x, y: base.y - SIMPLE_NOSE.height }));
+        return [pen.drawLine(createArch(start, end, SIMPLE_NOSE.arch), WEIGHTS.medium)];
+    }
+    const hasRidge = pen.detail + turn / MIN_TURNED_YAW > MIN_DETAIL.noseRidge && youth < RIDGE.maxYouth;
+    return [
+        pen.drawLine([...near.nostril, base, ...reverseCurve(far.nostril)], WEIGHTS.medium, TAPERS.nostrils),
+        pen.drawLine(near.wing, WEIGHTS.medium),
+        pen.drawLine(far.wing, WEIGHTS.medium),
+        ...(hasRidge ? [pen.drawLine(ridge.slice(1, TIP_ROW), WEIGHTS.fine)] : []),
     ];
 }

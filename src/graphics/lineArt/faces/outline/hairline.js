@@ -5,7 +5,12 @@ const POINT_SPACING = 2;
 /** A corner turns toward the face by more than the angle of this cosine, over CORNER_SPAN points on each side. */
 const MAX_CORNER_COSINE = 0.5;
 const CORNER_SPAN = 6;
-const SMOOTHING_SIGMA = 4;
+/** A corner lies at least this far from the chord between its neighbors. */
+const MIN_CORNER_DEPTH = 3;
+const DENOISE_SIGMA = 0.8;
+const ARC_SIGMA = 4;
+/** The share of the curvature lost to smoothing that an arc gets back. */
+const CURVATURE_RECOVERY = 0.9;
 
 function isCorner(points, index) {
     const incoming = getDirection(points[Math.max(0, index - CORNER_SPAN)], points[index]);
@@ -14,16 +19,15 @@ function isCorner(points, index) {
     return isConvex && incoming.x * outgoing.x + incoming.y * outgoing.y < MAX_CORNER_COSINE;
 }
 
-/** Smooths a curve, and gives back the bulge that smoothing takes from it. */
 function smoothArc(points) {
-    const smoothed = smoothCurve(points, SMOOTHING_SIGMA);
-    return blendCurves(smoothCurve(smoothed, SMOOTHING_SIGMA), smoothed, 1.9);
+    const smoothed = smoothCurve(points, ARC_SIGMA);
+    return blendCurves(smoothCurve(smoothed, ARC_SIGMA), smoothed, 1 + CURVATURE_RECOVERY);
 }
 
 /** Turns a traced hairline into a few long arcs that meet at corners, such as a parting or the end of a hat's brim. */
 export function smoothHairline(tracedPoints) {
-    const points = smoothCurve(resampleCurve(tracedPoints, POINT_SPACING), 0.8);
-    const vertexIndexes = simplifyCurve(points, 3).map((vertex) => points.indexOf(vertex));
+    const points = smoothCurve(resampleCurve(tracedPoints, POINT_SPACING), DENOISE_SIGMA);
+    const vertexIndexes = simplifyCurve(points, MIN_CORNER_DEPTH).map((vertex) => points.indexOf(vertex));
     const endIndexes = [...vertexIndexes.slice(1, -1).filter((index) => isCorner(points, index)), points.length - 1];
     const arcs = endIndexes.map((endIndex, index) => smoothArc(points.slice(endIndexes[index - 1] ?? 0, endIndex + 1)));
     return [points[0], ...arcs.flatMap((arc) => arc.slice(1))];

@@ -1,151 +1,73 @@
-// A smooth hairline reads as a hood. Where the photo shows bangs, it is cut into pointed locks, and
-// where it shows curls, into scallops.
-import { createRange, findBest, getMedian } from '../../../../utilities/math/series';
-import { getDirection, getDistance, interpolatePoints, interpolateSpline } from '../../../drawing/curves';
-import { getCentroid, movePoint, reverseCurve } from '../../../drawing/shapes';
+// A smooth hairline looks like the edge of a hood, so it is shaped by the texture that measureHair found.
+import { findBest } from '../../../../utilities/math/series';
+import { getDistance, interpolatePoints, interpolateSpline } from '../../../drawing/curves';
+import { movePoint, reverseCurve } from '../../../drawing/shapes';
 import { moveOutward } from '../../featureKit/rays';
 import { FOREHEAD_TOP } from '../landmarks';
 
-const SAMPLE_OFFSETS = [-4.5, -1.5, 1.5, 4.5];
-/** Keeps the faint texture of smooth fabric from counting as strands. */
-const NOISE_ENERGY = 0.0015;
-/** `crossing` is the sine of the angle between strands and the hairline. The edge of a hat or veil has none. */
-const BANGS = { minCoherence: 0.42, minCrossing: 0.5, minSteepness: 0.75 };
-const CURLS = { minEnergy: 0.012, maxCoherence: 0.42, minDarkness: 0.3 };
-/** A small child's hair is too fine to show strands. It is darker than skin, and less even than the edge of a hat. */
-const WISPS = { minYouth: 0.8, minDarkness: 0.1, maxCoherence: 0.86 };
-/** Locks of equal length look cut by a machine. */
+const POINT_SPACING = 1.5;
+/** Locks cycle through these lengths, since equal ones look artificial. */
 const LOCK_LENGTHS = [8.5, 6, 10, 7];
+/** Shares of a lock's length: how far its edges bend toward the temple and down, and the length of its strand. */
+const LOCK = { bendX: 0.1, bendY: 0.03, strandLength: 1.5 };
+/** `depth` is a share of the curl's width, and `bend` a share of its depth. */
+const CURL = { depth: 0.3, bend: 0.33 };
+/** How far the tip of a strand of fine hair rises above the hairline. */
+const FINE_STRAND_RISE = 11;
 
-/** Returns the structure tensor of the hair around `center`, with its mean lightness. */
-function sampleHair(center, { getLightness }) {
-    const hair = { xx: 0, xy: 0, yy: 0, lightness: 0 };
-    for (const dy of SAMPLE_OFFSETS) {
-        for (const dx of SAMPLE_OFFSETS) {
-            const x = center.x + dx;
-            const y = center.y + dy;
-            const left = getLightness(x - 0.7, y);
-            const gradientX = getLightness(x + 0.7, y) - left;
-            const gradientY = getLightness(x, y + 0.7) - getLightness(x, y - 0.7);
-            hair.xx += gradientX * gradientX;
-            hair.xy += gradientX * gradientY;
-            hair.yy += gradientY * gradientY;
-            hair.lightness += left / SAMPLE_OFFSETS.length ** 2;
-        }
-    }
-    return hair;
+/** Returns the control points of a curve from `start` to `end` whose middle is moved by `bend`. */
+const bendSegment = (start, end, bend) => [start, movePoint(interpolatePoints(start, end, 0.5), bend.x, bend.y), end];
+
+/** Returns two bent edges that join the ends of `points` to `apex`, without the first point. */
+function createNotch(points, apex, bend) {
+    const edges = [bendSegment(points[0], apex, bend), bendSegment(apex, points[points.length - 1], bend)];
+    return edges.flatMap((edge) => interpolateSpline(edge, POINT_SPACING).slice(1));
 }
 
-/** Describes the hair beyond one section of the hairline. `flow` points along the strands, away from the face. */
-function measureSection(points, { patch, skinMap, skinColor }) {
-    const tangent = getDirection(points[0], points[points.length - 1]);
-    const outward = { x: tangent.y, y: -tangent.x };
-    const middle = points[points.length >> 1];
-    const { xx, xy, yy, lightness } = sampleHair(movePoint(middle, 9 * outward.x, 9 * outward.y), patch);
-    const angle = Math.atan2(2 * xy, xx - yy) / 2;
-    const crossing = Math.cos(angle) * outward.y - Math.sin(angle) * outward.x;
-    return {
-        points,
-        middle,
-        outward,
-        flow: { x: -Math.sign(crossing) * Math.sin(angle), y: Math.sign(crossing) * Math.cos(angle) },
-        crossing: Math.abs(crossing),
-        energy: xx + yy,
-        coherence: Math.hypot(xx - yy, 2 * xy) / (xx + yy + NOISE_ENERGY),
-        darkness: skinColor[0] - lightness,
-        hasRoom: skinMap.getMask(middle.x + 13 * outward.x, middle.y + 13 * outward.y) > 0.5,
-    };
-}
-
-/** Returns the curve from after `start` to `end` whose middle is moved by `distance` along `direction`. */
-function createBow(start, end, direction, distance) {
-    const middle = movePoint(interpolatePoints(start, end, 0.5), distance * direction.x, distance * direction.y);
-    return interpolateSpline([start, middle, end], 1.5).slice(1);
-}
-
-function cutLock({ points, middle, flow }, index, { landmarks }) {
-    const [start, end] = [points[0], points[points.length - 1]];
-    const top = landmarks[FOREHEAD_TOP];
-    const length = LOCK_LENGTHS[index % LOCK_LENGTHS.length];
-    const notch = movePoint(middle, length * flow.x, length * flow.y);
-    const bow = { x: Math.sign(middle.x - top.x), y: 0.3 };
-    const tip = movePoint(notch, 1.5 * length * flow.x - bow.x, 1.5 * length * flow.y);
-    return {
-        points: [...createBow(start, notch, bow, 0.1 * length), ...createBow(notch, end, bow, 0.1 * length)],
-        strand: [notch, movePoint(interpolatePoints(notch, tip, 0.5), 0.06 * length * bow.x, 0), tip],
-    };
+function shapeLock({ points, middle }, length, flow, { landmarks }) {
+    const direction = Math.sign(middle.x - landmarks[FOREHEAD_TOP].x);
+    const bend = { x: direction * LOCK.bendX * length, y: LOCK.bendY * length };
+    const apex = movePoint(middle, length * flow.x, length * flow.y);
+    const tip = movePoint(interpolatePoints(middle, apex, 1 + LOCK.strandLength), -bend.x, 0);
+    return { points: createNotch(points, apex, bend), strand: bendSegment(apex, tip, bend) };
 }
 
 /** The cusp between two curls lies in the middle of a section, so the curls take nothing from the forehead. */
-function cutCurl({ points, middle, outward }) {
-    const [start, end] = [points[0], points[points.length - 1]];
-    const depth = 0.3 * getDistance(start, end);
-    const cusp = movePoint(middle, depth * outward.x, depth * outward.y);
-    return {
-        points: [...createBow(start, cusp, outward, -0.33 * depth), ...createBow(cusp, end, outward, -0.33 * depth)],
-    };
+function shapeCurl({ points, middle, outward }) {
+    const depth = CURL.depth * getDistance(points[0], points[points.length - 1]);
+    const bend = { x: -CURL.bend * depth * outward.x, y: -CURL.bend * depth * outward.y };
+    return { points: createNotch(points, movePoint(middle, depth * outward.x, depth * outward.y), bend) };
 }
 
 /** Returns strands that branch off the top of the hairline and sweep toward its higher side. */
-function createWisps(sections) {
+function shapeFineStrands(sections) {
     const { item: peak } = findBest(sections, ({ middle }) => -middle.y);
-    const topSections = sections.filter(({ outward }) => outward.y < -0.55);
-    return topSections.slice(1).flatMap((section, index) => {
-        const previous = topSections[index];
-        if (!section.hasRoom || !previous.hasRoom || !previous.points.includes(section.points[0])) {
+    return sections.slice(1).flatMap((section, index) => {
+        const previous = sections[index];
+        if (![previous, section].every(({ isOnTop, hasRoom }) => isOnTop && hasRoom)) {
             return [];
         }
         const points = [...previous.points, ...section.points.slice(1)];
-        const lift = (point, position) => moveOutward(point, 11 * (position / points.length) ** 2);
-        return [
-            (peak.middle.x > 0 ? points : reverseCurve(points)).map(lift).filter((_, position) => position % 2 === 0),
-        ];
+        const strand = (peak.middle.x > 0 ? points : reverseCurve(points)).map((point, pointIndex) =>
+            moveOutward(point, FINE_STRAND_RISE * (pointIndex / points.length) ** 2),
+        );
+        return [strand.filter((_, pointIndex) => pointIndex % 2 === 0)];
     });
 }
 
-const isHanging = ({ coherence, crossing, flow, darkness }) =>
-    coherence > BANGS.minCoherence && crossing > BANGS.minCrossing && -flow.y > BANGS.minSteepness && darkness > 0;
-
-/** Returns the sections that bangs hang over, all with the bangs' mean flow, or none. */
-function findBangs(sections, { landmarks }) {
-    const foreheadTop = landmarks[FOREHEAD_TOP].y;
-    const lowSections = sections.filter(
-        ({ middle, outward, hasRoom }) => hasRoom && outward.y < -0.45 && middle.y > foreheadTop - 4,
-    );
-    const hanging = lowSections.filter(isHanging);
-    if (hanging.length < Math.max(2, 0.4 * lowSections.length)) {
-        return [];
-    }
-    const flow = getCentroid(hanging.map((section) => section.flow));
-    return lowSections.map((section) => ({ ...section, flow }));
-}
-
-/** Returns the `points` of `hairline` with its locks or curls, and the `strands` that leave it. */
-export function styleHairline(hairline, face) {
-    const sectionSize = Math.round(3.5 + 1.5 * face.step);
-    const sections = createRange(0, hairline.length - 2, sectionSize).map((index) =>
-        measureSection(hairline.slice(index, index + sectionSize + 1), face),
-    );
-    const [energy, coherence, darkness] = ['energy', 'coherence', 'darkness'].map((name) =>
-        getMedian(sections.map((section) => section[name])),
-    );
-    const isCurly = energy > CURLS.minEnergy && coherence < CURLS.maxCoherence && darkness > CURLS.minDarkness;
-    const bangs = isCurly ? [] : findBangs(sections, face);
-
+/** Returns the `points` of the hairline after its first, with its locks or curls, and the `strands` that leave it. */
+export function styleHairline({ sections, texture, bangs }, face) {
     const parts = sections.map((section, index) => {
-        const bang = bangs.find(({ points }) => points === section.points);
-        if (bang) {
-            return cutLock(bang, index, face);
+        if (texture === 'bangs' && bangs.sections.includes(section)) {
+            return shapeLock(section, LOCK_LENGTHS[index % LOCK_LENGTHS.length], bangs.flow, face);
         }
         const isInner = index > 0 && index < sections.length - 1;
-        return isCurly && isInner && section.hasRoom ? cutCurl(section) : { points: section.points.slice(1) };
+        return texture === 'curls' && isInner && section.hasRoom
+            ? shapeCurl(section)
+            : { points: section.points.slice(1) };
     });
-    const isFine = face.youth > WISPS.minYouth && darkness > WISPS.minDarkness && coherence < WISPS.maxCoherence;
     return {
-        points: [hairline[0], ...parts.flatMap(({ points }) => points)],
-        strands:
-            isFine && !isCurly && bangs.length === 0
-                ? createWisps(sections)
-                : parts.map(({ strand }) => strand).filter(Boolean),
+        points: parts.flatMap(({ points }) => points),
+        strands: texture === 'fine' ? shapeFineStrands(sections) : parts.map(({ strand }) => strand).filter(Boolean),
     };
 }

@@ -1,11 +1,16 @@
-import { interpolateSpline } from '../../../drawing/curves';
+import { filterMedian } from '../../../../utilities/math/series';
+import { interpolateSpline, smoothCurve } from '../../../drawing/curves';
 import { findNearestIndex, reverseCurve } from '../../../drawing/shapes';
-import { createOutline, getDepth } from '../../featureKit/rays';
+import { createOutline, getDepth, moveOutward } from '../../featureKit/rays';
 
-/** An ear or a lens that stands out less from the skin is not part of the outline. */
-const MIN_PROTRUSION = { ear: 3.5, lens: 0.5 };
+const POINT_SPACING = 2;
+/** How far outside the skin each lies, at least: a point that joins the outline, an ear's fold, and the tip of an ear. */
+const MIN_PROTRUSION = { point: 0.3, fold: 2, ear: 3.5 };
+const MIN_FOLD_POINT_COUNT = 5;
 /** Degrees of yaw up to which the cheek passes in front of an ear. */
 const MAX_CHEEK_LINE_YAW = 17;
+/** Both count points of the contour. */
+const OCCLUSION_FILTER = { medianRadius: 4, sigma: 1.5 };
 
 const selectOutside = (skin, points, margin) => points.filter((point) => getDepth(skin, point) < -margin);
 
@@ -13,33 +18,40 @@ const selectOutside = (skin, points, margin) => points.filter((point) => getDept
 export function assembleHead({ rays, yaw, visibleSides }, skin, ears, lenses) {
     const contour = [...skin.contour];
 
-    /** Puts a curve that runs from the top down into the contour, and returns the part that it replaces. */
+    /** Splices the protruding part of `curve`, which runs from the top down, into `contour`. Returns what it replaces. */
     function attachCurve(curve, { direction }) {
-        const points = selectOutside(skin, direction < 0 ? reverseCurve(curve) : curve, 0.3);
-        const [startIndex, endIndex] = [points[0], points[points.length - 1]].map((point) =>
-            findNearestIndex(contour, point),
-        );
+        const points = selectOutside(skin, direction < 0 ? reverseCurve(curve) : curve, MIN_PROTRUSION.point);
+        if (points.length < 2) {
+            return [];
+        }
+        const startIndex = findNearestIndex(contour, points[0]);
+        const endIndex = findNearestIndex(contour, points[points.length - 1]);
         const replacedPoints = contour.slice(startIndex, endIndex + 1);
         contour.splice(startIndex + 1, endIndex - startIndex - 1, ...points);
         return replacedPoints;
     }
 
     const visibleEars = ears.filter(({ rim }) => selectOutside(skin, rim, MIN_PROTRUSION.ear).length > 0);
-    const cheekLines = visibleEars.map(({ rim, side }) => attachCurve(interpolateSpline(rim, 2), side));
+    const cheekLines = visibleEars.map(({ rim, side }) => attachCurve(interpolateSpline(rim, POINT_SPACING), side));
     lenses.forEach((lens, index) => {
-        const side = visibleSides[index];
-        if (
-            selectOutside(skin, lens, MIN_PROTRUSION.lens).length > 1 &&
-            !visibleEars.some((ear) => ear.side === side)
-        ) {
-            attachCurve(lens, side);
+        if (!visibleEars.some(({ side }) => side === visibleSides[index])) {
+            attachCurve(lens, visibleSides[index]);
         }
     });
     return {
         ...createOutline(rays, contour),
         cheekLines: Math.abs(yaw) < MAX_CHEEK_LINE_YAW ? cheekLines.filter((line) => line.length > 1) : [],
         folds: visibleEars
-            .map(({ fold }) => selectOutside(skin, interpolateSpline(fold, 2), 2))
-            .filter((fold) => fold.length > 4),
+            .map(({ fold }) => selectOutside(skin, interpolateSpline(fold, POINT_SPACING), MIN_PROTRUSION.fold))
+            .filter((fold) => fold.length >= MIN_FOLD_POINT_COUNT),
     };
+}
+
+/** Moves each point of the head's contour inward by its entry in `occlusionDepths`. */
+export function subtractOcclusion(head, occlusionDepths, { rays }) {
+    const depths = filterMedian(occlusionDepths, OCCLUSION_FILTER.medianRadius);
+    const movedPoints = head.contour.map((point, index) => moveOutward(point, -depths[index]));
+    const smoothedPoints = smoothCurve(movedPoints, OCCLUSION_FILTER.sigma, true);
+    const contour = head.contour.map((point, index) => (depths[index] > 0 ? smoothedPoints[index] : point));
+    return { ...head, ...createOutline(rays, contour), isOccluded: true };
 }

@@ -8,9 +8,15 @@ import { getDepth, moveOutward } from '../../featureKit/rays';
 const OUTSET = 3;
 /** How far the silhouette may miss a head. It misses most in front of a profile, where it rounds off nose and lips. */
 const TOLERANCE = { scalp: 1.5, cheek: 3.5, profile: 6.5 };
+const MAX_SCALP_Y = -32;
+/** Gaps as multiples of the tolerance: up to which the silhouette touches the head, and at which the head's pull ends. */
+const GAP_FACTORS = { touching: 0.6, noPull: 1.6 };
+const SAMPLE_SPACING = 3;
+/** An arc of the head that is this much longer than twice the run that it would replace goes the wrong way around. */
+const MAX_ARC_EXCESS = 10;
 
 function getTolerance({ x, y }, { space, profileDirection }) {
-    const zone = y < -32 ? 'scalp' : x * profileDirection > 0 ? 'profile' : 'cheek';
+    const zone = y < MAX_SCALP_Y ? 'scalp' : x * profileDirection > 0 ? 'profile' : 'cheek';
     return TOLERANCE[zone] + (2 * OUTSET) / space.scale;
 }
 
@@ -31,15 +37,13 @@ function sampleContour(contour, portrait) {
             samples.push({ point: start, pull: 0 });
             continue;
         }
-        for (const point of resampleCurve([start, contour[(index + 1) % contour.length]], 3 * space.scale).slice(
-            0,
-            -1,
-        )) {
+        const segment = resampleCurve([start, contour[(index + 1) % contour.length]], SAMPLE_SPACING * space.scale);
+        for (const point of segment.slice(0, -1)) {
             const local = space.fromPicture(point);
             const gap = -getDepth(head, local);
             const tolerance = getTolerance(local, portrait);
-            const pull = getRamp(gap, 1.6 * tolerance, tolerance);
-            samples.push({ point, local, gap, pull, isTouching: gap < 0.6 * tolerance });
+            const pull = getRamp(gap, GAP_FACTORS.noPull * tolerance, tolerance);
+            samples.push({ point, local, gap, pull, isTouching: gap < GAP_FACTORS.touching * tolerance });
         }
     }
     return samples;
@@ -71,20 +75,17 @@ function pullRun(run, { space, head }) {
         first <= last
             ? head.contour.slice(first, last + 1)
             : [...head.contour.slice(first), ...head.contour.slice(0, last + 1)];
-    const isDetour = getLength(arc) > 2 * getLength(pulled) + 10;
+    const isDetour = getLength(arc) > 2 * getLength(pulled) + MAX_ARC_EXCESS;
     return isDetour ? pulled : arc.map((point) => moveOutward(point, outset));
 }
 
 function fitContour(contour, portrait) {
     const samples = sampleContour(contour, portrait);
-    const startIndex = Math.max(
-        0,
-        samples.findIndex(({ pull }) => pull === 0),
-    );
-    return splitIntoRuns(
-        [...samples.slice(startIndex), ...samples.slice(0, startIndex)],
-        ({ pull }) => pull > 0,
-    ).flatMap((run) =>
+    // Starting at a sample without pull keeps each run in one piece.
+    const freeIndex = samples.findIndex(({ pull }) => pull === 0);
+    const startIndex = Math.max(0, freeIndex);
+    const rotatedSamples = [...samples.slice(startIndex), ...samples.slice(0, startIndex)];
+    return splitIntoRuns(rotatedSamples, ({ pull }) => pull > 0).flatMap((run) =>
         // A silhouette that only passes near the face is the outside of a thin band of hair.
         run.some(({ isTouching }) => isTouching)
             ? splitIntoRuns(run, ({ pull }) => pull === 1).flatMap((part) =>

@@ -1,41 +1,27 @@
-import {
-    createRange,
-    filterMedian,
-    getMedian,
-    interpolateValues,
-    smoothSeries,
-} from '../../../../utilities/math/series';
-import { interpolateSpline, smoothCurve } from '../../../drawing/curves';
-import { createOutline, getEnvelope, getRayPoint } from '../../featureKit/rays';
-import { NOSE_ROOT, SIDES } from '../landmarks';
+import { filterMedian, interpolateValues, smoothSeries } from '../../../../utilities/math/series';
+import { interpolateSpline } from '../../../drawing/curves';
+import { createOutline, getEnvelope, getRayPoint, isUpward } from '../../featureKit/rays';
+import { getBrowY, SIDES } from '../landmarks';
 import { smoothHairline } from './hairline';
-import { styleHairline } from './hairstyle';
-import { limitRays } from './rayLimits';
-import { findSkinEdge } from './skinEdge';
 
+// These hold at a `step` of 1. The first two count rays.
+const MEDIAN_RADIUS = 5;
+const TEMPLE_OVERLAP = 6;
 const JAW_SMOOTHING_PASSES = 30;
 const CHEEK_SMOOTHING_PASSES = 16;
-/** The distances from the skin's edge at which the silhouette is looked for. */
-const SCALP_GAPS = createRange(0, 22, 2);
-const MAX_BALD_GAP = 9;
+const JAW_POINT_SPACING = 1.6;
 
-/** On a bald or shaved head the skin ends just short of the silhouette. This moves its edge onto the silhouette. */
-function extendOverScalp(offsets, rays, { getMask }) {
-    const gaps = rays.map(({ x, y, meshRadius, scalpShare }, index) => {
-        const radius = meshRadius + offsets[index];
-        const isOutside = (gap) => getMask(x * (radius + gap), y * (radius + gap)) < 0.5;
-        return (scalpShare === 1 ? SCALP_GAPS.find(isOutside) : null) ?? Infinity;
-    });
-    const isBald = getMedian(gaps.filter((_, index) => rays[index].y < -0.8)) < MAX_BALD_GAP;
-    return offsets.map((offset, index) => offset + (isBald && gaps[index] < Infinity ? gaps[index] : 0));
-}
+const CHIN_HALF_WIDTH = 15;
+/** A ray within the angle of this cosine of straight down meets the jaw, however far the head is raised. */
+const MIN_JAW_COSINE = 0.5;
 
 /** Returns the points of a clockwise curve that lie on its convex hull. */
-function removeDents(points) {
+function getConvexHull(points) {
     const hull = [];
     for (const point of points) {
         while (hull.length > 1) {
-            const [first, second] = [hull[hull.length - 2], hull[hull.length - 1]];
+            const first = hull[hull.length - 2];
+            const second = hull[hull.length - 1];
             if ((second.x - first.x) * (point.y - second.y) > (second.y - first.y) * (point.x - second.x)) {
                 break;
             }
@@ -50,18 +36,20 @@ function removeDents(points) {
 function getEdgeRadii(rays, offsets, step) {
     const jawOffsets = smoothSeries(offsets, JAW_SMOOTHING_PASSES / step ** 2, true);
     return rays.map(
-        ({ meshRadius, isProfile, scalpShare }, index) =>
-            meshRadius + interpolateValues(jawOffsets[index], offsets[index], isProfile ? 0.3 : scalpShare),
+        ({ meshRadius, scalpShare }, index) =>
+            meshRadius + interpolateValues(jawOffsets[index], offsets[index], scalpShare),
     );
 }
 
-/** Shadows and stray hair dent the cheeks and temples, which are round on every face. */
+/** Shadows and stray hair make the cheeks and temples concave. They are convex on every face. */
 function roundCheeks(rays, edgeRadii, { landmarks, step }) {
-    const browY = landmarks[NOSE_ROOT].y - 14;
+    const browY = getBrowY(landmarks);
     const lowerPoints = rays
         .map((ray, index) => getRayPoint(ray, edgeRadii[index]))
         .filter(({ y }, index) => y > browY && !rays[index].isProfile);
-    const cheeks = SIDES.map(({ direction }) => removeDents(lowerPoints.filter(({ x }) => direction * x > 15)));
+    const cheeks = SIDES.map(({ direction }) =>
+        getConvexHull(lowerPoints.filter(({ x }) => direction * x > CHIN_HALF_WIDTH)),
+    );
     const radii = getEnvelope(rays, cheeks).map((radius, index) => Math.max(radius, edgeRadii[index]));
     const smoothedRadii = smoothSeries(radii, CHEEK_SMOOTHING_PASSES / step ** 2, true);
     return rays.map(({ isProfile, scalpShare }, index) =>
@@ -69,27 +57,28 @@ function roundCheeks(rays, edgeRadii, { landmarks, step }) {
     );
 }
 
-/** Returns the first and last ray index of the hairline. It includes the temples, which leaves no kink above them. */
+/** Returns the first and last ray index of the hairline. It includes the temples, which leaves no corner above them. */
 function findHairlineRange(rays, step) {
-    const isHairline = rays.map(({ y, scalpShare }) => y < -0.8 || (y < 0.5 && scalpShare > 0));
-    const getOverlap = (index) => (rays[index].isProfile ? 1 : Math.round(6 / step));
+    const isHairline = rays.map((ray) => isUpward(ray) || (ray.y < MIN_JAW_COSINE && ray.scalpShare > 0));
+    const getOverlap = (index) => (rays[index].isProfile ? 1 : Math.round(TEMPLE_OVERLAP / step));
     const [first, last] = [isHairline.indexOf(true), isHairline.lastIndexOf(true)];
     return [first - getOverlap(first), last + getOverlap(last)];
 }
 
-/** Returns the outline of the visible skin, and the `strands` of hair that leave it. */
-export function measureSkin(face, ears, lenses) {
-    const { step, skinMap } = face;
-    const rays = limitRays(face, ears, lenses);
-    const offsets = filterMedian(extendOverScalp(findSkinEdge(rays, face), rays, skinMap), Math.round(5 / step));
-    const radii = roundCheeks(rays, getEdgeRadii(rays, offsets, step), face);
-    const points = rays.map((ray, index) => getRayPoint(ray, radii[index]));
-
+/** Turns the result of traceSkinEdge into `{ leftJaw, hairline, rightJaw }`, clockwise curves that share their ends. */
+export function smoothSkinEdge({ rays, offsets }, face) {
+    const { step } = face;
+    const edgeRadii = getEdgeRadii(rays, filterMedian(offsets, Math.round(MEDIAN_RADIUS / step)), step);
+    const points = roundCheeks(rays, edgeRadii, face).map((radius, index) => getRayPoint(rays[index], radius));
     const [startIndex, endIndex] = findHairlineRange(rays, step);
-    const hairline = styleHairline(smoothHairline(points.slice(startIndex, endIndex + 1)), face);
-    const [leftJaw, rightJaw] = [points.slice(0, startIndex + 1), points.slice(endIndex)].map((jaw) =>
-        interpolateSpline(smoothCurve(jaw, 0.6), 1.6 * step),
-    );
-    const contour = [...leftJaw.slice(0, -1), ...hairline.points, ...rightJaw.slice(1)];
-    return { ...createOutline(rays, contour), strands: hairline.strands };
+    return {
+        leftJaw: interpolateSpline(points.slice(0, startIndex + 1), JAW_POINT_SPACING * step),
+        hairline: smoothHairline(points.slice(startIndex, endIndex + 1)),
+        rightJaw: interpolateSpline(points.slice(endIndex), JAW_POINT_SPACING * step),
+    };
+}
+
+/** Returns the outline of the visible skin, and the `strands` of hair that leave it. */
+export function closeSkin({ leftJaw, rightJaw }, { points, strands }, { rays }) {
+    return { ...createOutline(rays, [...leftJaw, ...points, ...rightJaw.slice(1)]), strands };
 }
