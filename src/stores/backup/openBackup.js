@@ -13,12 +13,12 @@ import {
     parsePageId,
 } from '../../utilities/backup/backupFormat';
 import { sanitizeTitle } from '../../utilities/backup/validatePage';
-import { isZipFile, listZipEntries, readZipEntry } from '../../utilities/backup/zipReader';
 import { computeCrc32 } from '../../utilities/crc32';
 import { DamagedDataError, parseJson } from '../../utilities/damagedDataError';
 import { listFileFields, PAGE_FILE_NAMES, pageRecordType } from '../../utilities/pages/pageSchema';
 import { getSchemaVersion, parseRecord } from '../storedRecord';
 import { BACKUP_RECORDS } from './backupRecords';
+import { isZipFile, listZipEntries, readZipEntry } from './zipReader';
 
 function checkLimit(name, value, limit) {
     if (value > limit) {

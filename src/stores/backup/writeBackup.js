@@ -9,11 +9,11 @@ import {
     PAGE_RECORD_NAME,
 } from '../../utilities/backup/backupFormat';
 import { validatePage } from '../../utilities/backup/validatePage';
-import { createZipWriter } from '../../utilities/backup/zipWriter';
 import { PAGE_FILE_NAMES, pageRecordType } from '../../utilities/pages/pageSchema';
 import { formatRecord } from '../storedRecord';
 import { BACKUP_RECORDS } from './backupRecords';
 import { forEachPage } from './forEachPage';
+import { createZipWriter } from './zipWriter';
 
 /** Rejects while `store` holds only its defaults in place of a record that may still be read. */
 async function getLoadedState(store) {

@@ -1,7 +1,7 @@
 // Locates entries through the central directory. fflate's streaming Unzip searches the data for ZIP signatures
 // instead, and compressed pixels contain one by chance about once in 1.4 GB.
 import { Inflate, strFromU8 } from 'fflate';
-import { DamagedDataError } from '../damagedDataError';
+import { DamagedDataError } from '../../utilities/damagedDataError';
 
 const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const CENTRAL_HEADER = { signature: 0x02014b50, length: 46 };
