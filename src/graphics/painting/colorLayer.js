@@ -1,5 +1,5 @@
+import { findOverlap } from '../photo/rects';
 import { drawFilteredImage, readRgba, recordPicture } from '../skiaHelpers';
-import { intersectRects } from './rects';
 import { TILE_SIZE } from './tileStore';
 
 /**
@@ -21,7 +21,7 @@ export function createColorLayer(skia, bounds, tileStore) {
     // The tile whose pixels the surface holds in each cell.
     const surfaceTiles = [...tiles];
 
-    const findCells = (rect) => cells.filter((cell) => intersectRects(cell.rect, rect));
+    const findCells = (rect) => cells.filter((cell) => findOverlap(cell.rect, rect));
     const readTile = ({ index, rect }) => readRgba(skia, tiles[index].image, { ...rect, x: 0, y: 0 });
 
     function replaceTile({ index }, tile) {
@@ -129,7 +129,7 @@ function createCells(bounds) {
     const cells = [];
     for (let y = 0; y < bounds.height; y += TILE_SIZE) {
         for (let x = 0; x < bounds.width; x += TILE_SIZE) {
-            const rect = intersectRects({ x, y, width: TILE_SIZE, height: TILE_SIZE }, bounds);
+            const rect = findOverlap({ x, y, width: TILE_SIZE, height: TILE_SIZE }, bounds);
             cells.push({ index: cells.length, rect });
         }
     }

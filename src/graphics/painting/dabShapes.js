@@ -1,7 +1,7 @@
 // A dab shape is a dab with `rear`: only the part of its disc beyond `rear` radii along `angle` is drawn.
 import { clamp } from '../../utilities/clamp';
 import { getDistance } from '../drawing/curves';
-import { createRect } from './rects';
+import { createRect } from '../photo/rects';
 
 const MIN_DAB_RADIUS = 1;
 const UNIT_CIRCLE_BOUNDS = { x: -1, y: -1, width: 2, height: 2 };

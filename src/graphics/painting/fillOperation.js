@@ -1,6 +1,6 @@
 import { getDistance } from '../drawing/curves';
+import { isInsideRect } from '../photo/rects';
 import { isInsidePolygon } from './polygon';
-import { isInsideRect } from './rects';
 
 /**
  * A use of Fill, as an operation of painting.js. A tap fills its shape when it ends. Once the pointer has moved

@@ -1,10 +1,10 @@
 import { colord } from 'colord';
+import { expandRect, findOverlap, uniteRects } from '../photo/rects';
 import { createPixelShader } from '../skiaHelpers';
 import { clipOutRuns, clipToRuns, clipToSelection } from './clipping';
 import { createFillShader } from './fillShaders';
 import { findMatchingArea } from './findMatchingArea';
 import { unpackPixel } from './pixelColors';
-import { inflateRect, intersectRects, uniteRects } from './rects';
 import { dilateRunSet, getBounds, intersectRunSets, subtractRunSet } from './runSet';
 
 // How far into a stroke the replaced color can show, in pixels: through a crayon's grain, or an anti-aliased edge.
@@ -56,7 +56,7 @@ export function createFillRenderer(skia, colorLayer, { lineOverlap, isInverted }
     }
 
     function drawRim(rim, fillShader, tappedPixels) {
-        const rect = intersectRects(inflateRect(getBounds(rim), PROBE_DISTANCE), colorLayer.bounds);
+        const rect = findOverlap(expandRect(getBounds(rim), PROBE_DISTANCE), colorLayer.bounds);
         const image = colorLayer.createImage(rect);
         const layerShader = createPixelShader(skia, image);
         const samples = tappedPixels.map(unpackPixel);
@@ -99,7 +99,7 @@ export function createFillRenderer(skia, colorLayer, { lineOverlap, isInverted }
         const isPartial = Boolean(remainder && getBounds(remainder));
         const strokeBounds = isPartial && getBounds(match.strokes);
         const bounds = strokeBounds ? uniteRects(getBounds(area), strokeBounds) : getBounds(area);
-        const cells = colorLayer.findCells(inflateRect(bounds, lineOverlap));
+        const cells = colorLayer.findCells(expandRect(bounds, lineOverlap));
         const fillShader = createFillShader(skia, { ...style, bounds: getBounds(area) });
 
         cells.forEach(colorLayer.prepareCell);

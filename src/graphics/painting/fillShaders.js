@@ -1,12 +1,12 @@
 import { getGradientColors } from '../../utilities/canvas/shades';
 import { getDistance } from '../drawing/curves';
+import { getCenter } from '../photo/rects';
 import { getGlitterTextures } from './glitterTextures';
 
 // A tap within this fraction of a shape's size from its center gives a gradient no direction.
 const CENTER_FRACTION = 0.12;
 const DOWNWARDS = Math.PI / 2;
 
-const getCenter = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 const getStops = (Skia, color) => getGradientColors(color).map((stopColor) => Skia.Color(stopColor));
 
 // By variant of the Fill tool.

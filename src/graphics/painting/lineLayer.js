@@ -3,9 +3,9 @@ import { drawLineArt } from '../page/drawLineArt';
 import { drawShading } from '../page/drawShading';
 import { getPageColors } from '../page/pageColors';
 import { getRasterSize } from '../page/pageSize';
+import { expandRect } from '../photo/rects';
 import { drawFilteredImage, readRgba, recordPicture } from '../skiaHelpers';
 import { createIncrementalTask } from './incrementalTask';
-import { inflateRect } from './rects';
 import { buildRegionIndex, findCrossedRegions, findRegion } from './regionIndex';
 import { intersectRows } from './runSet';
 
@@ -73,7 +73,7 @@ function isMargin({ top, rows, bounds }, page) {
         bounds.y === 0 ||
         bounds.x + bounds.width === page.width ||
         bounds.y + bounds.height === page.height;
-    const inner = inflateRect(page, -Math.round(MAX_MARGIN_FRACTION * Math.min(page.width, page.height)));
+    const inner = expandRect(page, -Math.round(MAX_MARGIN_FRACTION * Math.min(page.width, page.height)));
     const innerRows = rows.slice(Math.max(0, inner.y - top), Math.max(0, inner.y + inner.height - top));
     return touchesEdge && innerRows.every((row) => intersectRows(row, [inner.x, inner.x + inner.width]).length === 0);
 }

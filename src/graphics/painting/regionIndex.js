@@ -1,7 +1,7 @@
 import { clamp } from '../../utilities/clamp';
 import { getDistance } from '../drawing/curves';
+import { isInsideRect } from '../photo/rects';
 import { mapInSteps } from './incrementalTask';
-import { isInsideRect } from './rects';
 import {
     addRunSet,
     containsPixel,

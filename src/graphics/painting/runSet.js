@@ -1,6 +1,6 @@
 // A run set is a run-length encoded set of pixels: `{ top, rows }`. `rows[index]` describes y = top + index as
 // `[start, end, start, end, ...]`, ascending, with each `end` exclusive.
-import { createRect } from './rects';
+import { createRect } from '../photo/rects';
 
 const EMPTY_ROW = [];
 

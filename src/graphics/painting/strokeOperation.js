@@ -1,7 +1,7 @@
 import { TOOLS } from '../../utilities/canvas/canvasTools';
 import { getDistance } from '../drawing/curves';
+import { isInsideRect } from '../photo/rects';
 import { getBrush, getBrushDiameter } from './brushes';
-import { isInsideRect } from './rects';
 
 // A stroke that has run this many pixels in the margin is meant for the margin.
 const MAX_LEAD_IN_LENGTH = 500;

@@ -1,9 +1,9 @@
+import { expandRect, findOverlap, uniteRects } from '../photo/rects';
 import { createBrushShaders } from './brushShaders';
 import { clipToPath } from './clipping';
 import { createCoverageMask } from './coverageMask';
 import { createDabGenerator } from './dabs';
 import { drawDabShape, getDabBounds, getDabOutline, getDabShape } from './dabShapes';
-import { inflateRect, intersectRects, uniteRects } from './rects';
 
 // The many dabs of a thinner brush take longer to outline than their bounding rectangle takes to shade.
 const MIN_OUTLINED_DIAMETER = 64;
@@ -26,7 +26,7 @@ export function createStrokeRenderer(skia, colorLayer) {
     function beginStroke(stroke, baseSnapshot) {
         const { brush, diameter, seed, region, lineOverlap } = stroke;
         const dabGenerator = createDabGenerator(brush, diameter, seed);
-        const clipBounds = region ? inflateRect(region.bounds, lineOverlap) : colorLayer.bounds;
+        const clipBounds = region ? expandRect(region.bounds, lineOverlap) : colorLayer.bounds;
         const dabPaint = createDabPaint(skia, shaders, stroke);
         const colorPaint = Skia.Paint();
         colorPaint.setBlendMode(BlendMode[brush.blendMode]);
@@ -40,14 +40,14 @@ export function createStrokeRenderer(skia, colorLayer) {
 
         function drawDabs(dabs) {
             const shapes = dabs.map((dab) => (lastShape = getDabShape(brush, dab, lastShape)));
-            const bounds = dabs.length > 0 && intersectRects(shapes.map(getDabBounds).reduce(uniteRects), clipBounds);
+            const bounds = dabs.length > 0 && findOverlap(shapes.map(getDabBounds).reduce(uniteRects), clipBounds);
             if (!bounds) {
                 return;
             }
             shapes.forEach((shape) => drawDabShape(mask.canvas, shape, dabPaint));
             const outline = diameter >= MIN_OUTLINED_DIAMETER ? shapes.map(getDabOutline).join('') : '';
             for (const cell of colorLayer.findCells(bounds)) {
-                const rect = intersectRects(bounds, cell.rect);
+                const rect = findOverlap(bounds, cell.rect);
                 const area = dirtyAreas.get(cell) ?? { rect, outline: '' };
                 dirtyAreas.set(cell, { rect: uniteRects(rect, area.rect), outline: area.outline + outline });
                 touchedCells.add(cell);

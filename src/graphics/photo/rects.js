@@ -41,3 +41,27 @@ export function getCorners({ x, y, width, height }) {
         { x, y: y + height },
     ];
 }
+
+/** Returns null unless the rect between these edges has an area. */
+export function createRect(left, top, right, bottom) {
+    return left < right && top < bottom ? { x: left, y: top, width: right - left, height: bottom - top } : null;
+}
+
+/** Returns the intersection of two rects, or null if it has no area. */
+export function findOverlap(first, second) {
+    const overlap = intersectRects(first, second);
+    return getArea(overlap) > 0 ? overlap : null;
+}
+
+export function uniteRects(first, second) {
+    return createRect(
+        Math.min(first.x, second.x),
+        Math.min(first.y, second.y),
+        Math.max(first.x + first.width, second.x + second.width),
+        Math.max(first.y + first.height, second.y + second.height),
+    );
+}
+
+export function isInsideRect(rect, { x, y }) {
+    return x >= rect.x && y >= rect.y && x < rect.x + rect.width && y < rect.y + rect.height;
+}

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { isInsideRect } from '../../graphics/painting/rects';
+import { isInsideRect } from '../../graphics/photo/rects';
 import { getPagePoint } from '../../utilities/canvas/viewport';
 import { createPointerTracker } from './pointerTracker';
 import { TOUCH_SLOP } from './trackedTouch';
