@@ -1,19 +1,20 @@
 import { mergeInk } from '../drawing/drawing';
 import { drawInnerLines } from './drawInnerLines';
-import { drawEyeSpots } from './eyeSpots';
 import { drawFaces } from './faces';
 import { drawPets } from './pets';
 import { strokeSilhouette } from './silhouette';
+import { drawEyeSpots } from './toys/eyeSpots';
+import { drawToyFace } from './toys/toyFace';
 import { drawTracing } from './tracing';
 
 function drawPhoto(results, style) {
     const faces = drawFaces(results.portraits, style);
     const pets = drawPets(results.pets, style);
-    const spots = drawEyeSpots(results.eyeSpots);
+    const features = [pets, drawEyeSpots(results.eyeSpots), drawToyFace(results.toyFace, style)];
     const silhouetteInk = strokeSilhouette(results.silhouette ?? [], results.picture, style.widths.silhouette);
-    const fixedInk = mergeInk([silhouetteInk, faces.ink, pets.ink, spots.ink]);
+    const fixedInk = mergeInk([silhouetteInk, faces.ink, ...features.map(({ ink }) => ink)]);
     // The mask already keeps lines out of the faces.
-    const clearContours = [...pets.clearContours, ...spots.clearContours];
+    const clearContours = features.flatMap((feature) => feature.clearContours);
     const innerInk = drawInnerLines(results, { fixedStrokes: fixedInk.strokes, clearContours }, style);
     return { ink: mergeInk([fixedInk, innerInk]), faceBounds: [...faces.faceBounds, ...pets.faceBounds] };
 }

@@ -1,10 +1,8 @@
-import { findEyeSpots } from './eyeSpots';
 import { measureFaces } from './faces';
 import { measureCoat } from './fur/measureCoat';
 import { locatePetHeads } from './fur/petHeads';
 import { findHair } from './hair/findHair';
 import { collectLines } from './lines/collectLines';
-import { findPartArcs } from './lines/partArcs';
 import { weighLines } from './lines/weighLines';
 import { mergeRegions } from './outlines/mergeRegions';
 import { traceArcs } from './outlines/traceArcs';
@@ -18,6 +16,9 @@ import { readRegionMaps } from './pixels/regionMaps';
 import { renderMask } from './pixels/renderMask';
 import { resizePhoto } from './pixels/resizePhoto';
 import { finishSilhouette } from './silhouette';
+import { findEyeSpots } from './toys/eyeSpots';
+import { findPartArcs } from './toys/partArcs';
+import { measureToyFace } from './toys/toyFace';
 import { measureDrawing } from './tracing';
 import { createSubjectTest } from './workingPixels';
 
@@ -60,6 +61,7 @@ const BLUR_STAGES = [
     ({ cornerMap }) => ({ arcs: traceArcs(cornerMap) }),
     (results) => ({ merges: mergeRegions(results.arcs, results) }),
     (results) => collectLines(results),
+    (results) => ({ toyFace: measureToyFace(results) }),
     (results) => ({ partArcs: findPartArcs(results), candidates: weighLines(results) }),
 ];
 

@@ -40,9 +40,8 @@ export function placeFur(layout, { coat, tracedLines, textureMap, petHeads, isOn
 
     function createStrokes(center, direction) {
         if (coat === 'plush') {
-            return layout.hasLineNear(center, 2.2 * CLEARANCE)
-                ? []
-                : createCurl(center, Math.PI / 2 + sampleFibers(textureMap, center).x / 2, 9);
+            const curl = createCurl(center, Math.PI / 2 + sampleFibers(textureMap, center).x / 2, 9);
+            return layout.hasLineNear(center, 2.2 * CLEARANCE) || !curl.flat().every(layout.isDrawable) ? [] : curl;
         }
         if (!isAlongFibers(textureMap, center, direction)) {
             return [];
@@ -64,6 +63,7 @@ export function placeFur(layout, { coat, tracedLines, textureMap, petHeads, isOn
             centers.every((other) => getDistance(other, center) > spacingFactor * tuft.spacing) &&
             petHeads.every((head) => getDistance(head, center) > Math.min(FACE_RADIUS * head.size, 120)) &&
             !layout.hasLineNear(center, CLEARANCE) &&
+            layout.isDrawable(center) &&
             isOnSubject(center);
         const strokes = hasRoom ? createStrokes(center, getTangent(line, line.length >> 1)) : [];
         if (strokes.length > 0) {

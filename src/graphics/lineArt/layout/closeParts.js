@@ -1,5 +1,6 @@
 import { ARC_STEP_LENGTH, createArc, measureEvidence } from '../lines/arcs';
 import { bendEnd, fillGaps, getEnd, getLineLength } from '../lines/line';
+import { splitAtCorners } from './fitLine';
 
 /** Shorter strokes end where they end. */
 const MIN_LENGTH = 50;
@@ -11,7 +12,7 @@ const MIN_EVIDENCE_SHARE = 0.35;
 const CURVATURES = [0, -0.005, 0.005, -0.012, 0.012, -0.022, 0.022];
 /** A part line that meets no other line within the first length ends freely at the second. */
 const MAX_PART_LINE_LENGTH = 190;
-const OPEN_PART_LINE_LENGTH = 70;
+const OPEN_PART_LINE_LENGTH = 100;
 
 /** Returns the start of `points` up to the first line other than `ownLine` that it meets, ending on that line. */
 function runToLine(layout, points, ownLine) {
@@ -30,7 +31,10 @@ function runToLine(layout, points, ownLine) {
 /** Returns `line` continued from its last point to the line that closes its part, or null. */
 function extendLine(layout, results, line, ownLine) {
     const start = getEnd(line, 1);
-    const length = getLineLength(line);
+    const length = getLineLength(splitAtCorners(line).pop());
+    if (length < MIN_LENGTH / 2) {
+        return null;
+    }
     const angle = Math.atan2(start.direction.y, start.direction.x);
     const arcs = CURVATURES.map((curvature) => {
         const points = createArc({ start, angle, curvature }, Math.min(MAX_EXTENSION, length));

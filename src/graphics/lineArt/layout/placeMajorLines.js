@@ -55,9 +55,11 @@ function selectPieces(draft, { results, outlines }, { scoreFactor, spacingFactor
 /** Fits a line. A jagged outline is fitted more loosely, and any other line keeps only its long stretches. */
 function fitMajorLine(line, { results, outlines }, { fitLine, looseness }) {
     const stretches = splitAtCorners(line);
+    const isJagged = stretches.length > 2 && getLineLength(line) < 1.3 * stretches.length * MIN_LENGTH;
+    const minContrast = (isJagged ? 2.5 : 1) * MIN_MARKING_CONTRAST;
     if (
         isInFur(results, line[line.length >> 1]) &&
-        sampleLine(line, (index) => measureContrast(results, line, index)) < MIN_MARKING_CONTRAST
+        sampleLine(line, (index) => measureContrast(results, line, index)) < minContrast
     ) {
         return stretches
             .filter((stretch) => getLineLength(stretch) > 2 * MIN_LENGTH)
@@ -65,7 +67,6 @@ function fitMajorLine(line, { results, outlines }, { fitLine, looseness }) {
     }
     const isLong = (stretch) => getLineLength(stretch) > MIN_LENGTH;
     if (outlines.getOverlap(line) > 0.35 || stretches.length === 1) {
-        const isJagged = stretches.length > 2 && getLineLength(line) < stretches.length * MIN_LENGTH;
         return [fitLine(line, isJagged ? 1.6 * looseness : looseness)];
     }
     const kept = stretches.slice(stretches.findIndex(isLong), stretches.map(isLong).lastIndexOf(true) + 1);

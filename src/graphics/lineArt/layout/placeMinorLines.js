@@ -1,3 +1,4 @@
+import { getDistance } from '../../drawing/curves';
 import { getLineLength } from '../lines/line';
 import { scoreLine } from '../lines/weighLines';
 import { fitLine, splitAtCorners } from './fitLine';
@@ -20,7 +21,9 @@ export function placeMinorLines(layout, candidates, { scoreFactor, spacingFactor
         const score = (weight * scoreLine(piece)) / scoreFactor;
         const length = getLineLength(piece) / spacingFactor / Math.max(isCoarse ? 1.7 : 1, looseness * looseness);
         const meetsLimits = (limits) => score > limits.score && length > limits.length;
-        if (!meetsLimits(ANCHORED_LIMITS)) {
+        const isHookInFur =
+            looseness > 1 && getDistance(piece[0], piece[piece.length - 1]) < 0.82 * getLineLength(piece);
+        if (!meetsLimits(ANCHORED_LIMITS) || isHookInFur) {
             return [];
         }
         const line = fitPiece(piece, 1.25 * looseness);
@@ -56,7 +59,7 @@ export function placeMarks(layout, candidates) {
         .flatMap(({ line, clearance }) =>
             layout
                 .cutLine(line, clearance / 2)
-                .filter((piece) => piece.length > 3)
+                .filter((piece) => piece.length > 4)
                 .map((piece) => {
                     layout.addLine(piece);
                     return { line: fitLine(piece), isJoined: [false, false], isOutline: true };

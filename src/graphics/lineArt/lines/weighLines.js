@@ -113,7 +113,8 @@ function getShapeWeight({ line, isCoarse }, similarity, results) {
 /** A short, dark line on a smooth surface is an eye, a nostril or a mouth that no model found. */
 function isMark({ line, isCoarse }, results) {
     const { faces, pets, silhouette } = results.picture;
-    const mayHaveUnknownFace = faces.length + pets.length === 0 && (results.coat !== null || !silhouette);
+    const mayHaveUnknownFace =
+        faces.length + pets.length === 0 && !results.toyFace && (results.coat !== null || !silhouette);
     return (
         !isCoarse &&
         getLineLength(line) < SHORT_LENGTH &&

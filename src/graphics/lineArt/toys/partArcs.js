@@ -1,7 +1,7 @@
 // Where one part lies over another, their silhouette has a notch, and the edge of the upper part runs on from it.
 import { getDirection, resampleCurve } from '../../drawing/curves';
+import { createArc, measureEvidence } from '../lines/arcs';
 import { isInMask, isOnEdge, toWorkingPixels } from '../workingPixels';
-import { createArc, measureEvidence } from './arcs';
 
 const SAMPLE_SPACING = 5;
 /** A notch turns inward by this many radians between the chords over NOTCH_REACH samples on each side. */
@@ -43,10 +43,9 @@ function findClearestArc(results, { start, inwardAngle }) {
  * Returns the arcs, `{ start, angle, curvature }`, that part the ears, heads and limbs of a soft toy, clearest first.
  */
 export function findPartArcs(results) {
-    const { picture, coat, eyeSpots, size } = results;
+    const { picture, toyFace, size } = results;
     // A soft toy is sewn from round parts. On a real animal these guesses would cut through the body.
-    const isToy = eyeSpots.length === 2 && (coat === 'short' || coat === 'plush');
-    return (isToy ? picture.silhouette : [])
+    return (toyFace ? picture.silhouette : [])
         .flatMap((contour) => findNotches(resampleCurve(toWorkingPixels(contour, size), SAMPLE_SPACING, true), size))
         .map((notch) => findClearestArc(results, notch))
         .filter(({ evidence }) => evidence > MIN_EVIDENCE)

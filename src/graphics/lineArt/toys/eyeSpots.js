@@ -1,7 +1,7 @@
 // Eyes that no model found, as on a teddy bear or a parrot, are the darkest compact spots of their subject.
-import { getDistance } from '../drawing/curves';
-import { createEllipse } from '../drawing/shapes';
-import { getPixelLength, isInMask } from './workingPixels';
+import { getDistance } from '../../drawing/curves';
+import { createEllipse } from '../../drawing/shapes';
+import { getPixelLength, isInMask } from '../workingPixels';
 
 /** Lengths are in pixels of the plane map. */
 const RAY_LENGTH = 15;
@@ -88,7 +88,7 @@ function isPair([first, second]) {
 
 /**
  * Returns the eyes of a subject without a known face, as `{ x, y, radius }` in picture units: a level pair, or else
- * one round spot.
+ * a single one.
  */
 export function findEyeSpots(results) {
     const { picture, coat, planeMap } = results;
@@ -102,7 +102,12 @@ export function findEyeSpots(results) {
     const pair = pairable
         .flatMap((first, index) => pairable.slice(0, index).map((second) => [first, second]))
         .find(isPair);
-    const eyes = pair ?? spots.slice(0, picture.hasBackground ? 0 : 1).filter(isRound);
+    // An eye lies above the nose and the mouth.
+    const highest = pairable
+        .slice()
+        .sort((first, second) => first.y - second.y)
+        .slice(0, 1);
+    const eyes = pair ?? (picture.hasBackground || !pairable.includes(spots[0]) ? [] : highest);
     const scale = getPixelLength(planeMap);
     const radius = Math.max(...eyes.map((eye) => eye.radius)) * scale;
     return eyes.map(({ x, y }) => ({ x: x * scale, y: y * scale, radius }));
@@ -117,6 +122,6 @@ export function drawEyeSpots(eyes) {
     ]);
     return {
         ink: { strokes: [], fills },
-        clearContours: eyes.map(({ x, y, radius }) => createCircle(x, y, (eyes.length === 2 ? 2.2 : 1.5) * radius)),
+        clearContours: eyes.map(({ x, y, radius }) => createCircle(x, y, (eyes.length === 2 ? 3 : 1.5) * radius)),
     };
 }
