@@ -1,4 +1,5 @@
 // A curve is a polyline of `{ x, y }`. A closed curve does not repeat its first point.
+import { clamp } from '../../utilities/clamp';
 
 export function getDistance(first, second) {
     const dx = second.x - first.x;
@@ -14,6 +15,13 @@ export function interpolatePoints(first, second, share) {
 export function getDirection(first, second) {
     const distance = getDistance(first, second) || 1;
     return { x: (second.x - first.x) / distance, y: (second.y - first.y) / distance };
+}
+
+/** Returns the share (0-1) of the way from `start` to `end` at which that segment is nearest to `point`. */
+export function projectOntoSegment(point, start, end) {
+    const dx = end.x - start.x;
+    const dy = end.y - start.y;
+    return clamp(((point.x - start.x) * dx + (point.y - start.y) * dy) / (dx * dx + dy * dy || 1), 0, 1);
 }
 
 export function getLength(points, isClosed = false) {

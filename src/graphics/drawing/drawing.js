@@ -11,13 +11,18 @@ export function transformPoints(points, { scale, x, y }) {
     return points.map((point) => ({ x: point.x * scale + x, y: point.y * scale + y }));
 }
 
-export function transformInk({ strokes, fills }, placement) {
+/** Applies `mapCurve(points)` to each stroke and contour, and multiplies the strokes' widths by `widthFactor`. */
+export function mapInk({ strokes, fills }, mapCurve, widthFactor = 1) {
     return {
         strokes: strokes.map((stroke) => ({
             ...stroke,
-            points: transformPoints(stroke.points, placement),
-            width: stroke.width * placement.scale,
+            points: mapCurve(stroke.points),
+            width: stroke.width * widthFactor,
         })),
-        fills: fills.map((contours) => contours.map((points) => transformPoints(points, placement))),
+        fills: fills.map((contours) => contours.map((points) => mapCurve(points))),
     };
+}
+
+export function transformInk(ink, placement) {
+    return mapInk(ink, (points) => transformPoints(points, placement), placement.scale);
 }

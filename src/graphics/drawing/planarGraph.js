@@ -1,4 +1,4 @@
-import { getBounds, getDistance, getLength, getSignedArea } from './curves';
+import { getBounds, getDistance, getLength, getSignedArea, interpolatePoints, projectOntoSegment } from './curves';
 import { getCenter } from './rectangles';
 
 /** A stroke's end that lies this close to another stroke, in drawing units, meets it. */
@@ -43,14 +43,11 @@ function listCellKeys(start, end) {
 
 /** Returns the nodes on a segment as `{ node, share }`, ordered from `start` to `end`. */
 function findNodesOnSegment(nodesByCell, start, end) {
-    const dx = end.x - start.x;
-    const dy = end.y - start.y;
     const matches = [];
     for (const key of listCellKeys(start, end)) {
         nodesByCell.get(key)?.forEach((node) => {
-            const projection = ((node.x - start.x) * dx + (node.y - start.y) * dy) / (dx * dx + dy * dy || 1);
-            const share = Math.max(0, Math.min(1, projection));
-            if (getDistance(node, { x: start.x + share * dx, y: start.y + share * dy }) <= JOIN_DISTANCE) {
+            const share = projectOntoSegment(node, start, end);
+            if (getDistance(node, interpolatePoints(start, end, share)) <= JOIN_DISTANCE) {
                 matches.push({ node, share });
             }
         });

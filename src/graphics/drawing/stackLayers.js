@@ -1,5 +1,5 @@
 import { subtractFromInk, uniteContours } from './clipping';
-import { mergeInk } from './drawing';
+import { mapInk, mergeInk } from './drawing';
 
 // A Layer is `{ ink, cover }`: its lines, and the region in which it hides the layers beneath it.
 
@@ -38,10 +38,7 @@ export function transformLayer({ ink, cover }, { x = 0, y = 0, scale = 1, angle 
             y: y + signX * point.x * sine + point.y * cosine,
         }));
     return {
-        ink: {
-            strokes: ink.strokes.map((stroke) => ({ ...stroke, points: transformCurve(stroke.points) })),
-            fills: ink.fills.map((contours) => contours.map(transformCurve)),
-        },
+        ink: mapInk(ink, transformCurve),
         cover: cover.map(transformCurve),
     };
 }

@@ -1,8 +1,8 @@
-import { clamp } from '../../utilities/clamp';
 import {
     getDistance,
     getLength,
     interpolatePoints,
+    projectOntoSegment,
     resampleCurve,
     simplifyCurve,
     smoothCurve,
@@ -19,13 +19,6 @@ const SNAP_BLEND_LENGTH = 40;
 /** An end moves by at most this share of the stroke's length, so a short mark keeps its shape. */
 const MAX_SNAP_SHARE = 0.25;
 
-function projectOntoSegment(point, start, end) {
-    const dx = end.x - start.x;
-    const dy = end.y - start.y;
-    const share = ((point.x - start.x) * dx + (point.y - start.y) * dy) / (dx * dx + dy * dy || 1);
-    return interpolatePoints(start, end, clamp(share, 0, 1));
-}
-
 /** Returns the point of `curves` nearest to `point`, or `point` itself if none lies within `maxDistance`. */
 function snapPoint(point, curves, maxDistance) {
     let nearestPoint = point;
@@ -38,7 +31,7 @@ function snapPoint(point, curves, maxDistance) {
             if ((start.x < left && end.x < left) || (start.x > right && end.x > right)) {
                 continue;
             }
-            const candidate = projectOntoSegment(point, start, end);
+            const candidate = interpolatePoints(start, end, projectOntoSegment(point, start, end));
             const distance = getDistance(point, candidate);
             if (distance < nearestDistance) {
                 [nearestPoint, nearestDistance] = [candidate, distance];

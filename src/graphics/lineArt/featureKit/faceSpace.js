@@ -1,4 +1,5 @@
 // Face space has its origin in the middle of a person's or a pet's face, and y pointing to the chin.
+import { mapInk } from '../../drawing/drawing';
 
 /** `origin` and the unit vector `down` are in picture units, and `scale` is picture units per unit. */
 export function createFaceSpace({ origin, down, scale }) {
@@ -17,13 +18,6 @@ export function createFaceSpace({ origin, down, scale }) {
     };
 }
 
-export function mapInkToPicture({ strokes, fills }, { toPicture, scale }) {
-    return {
-        strokes: strokes.map(({ points, width, isClosed }) => ({
-            points: points.map(toPicture),
-            width: width * scale,
-            isClosed,
-        })),
-        fills: fills.map((contours) => contours.map((points) => points.map(toPicture))),
-    };
+export function mapInkToPicture(ink, { toPicture, scale }) {
+    return mapInk(ink, (points) => points.map(toPicture), scale);
 }
