@@ -14,7 +14,10 @@ import { getPhotoSize } from './photoTransform';
 import { createStageCache } from './stageCache';
 
 /** The share of the reported progress that the analysis takes. */
-export const ANALYSIS_PROGRESS = 0.5;
+const ANALYSIS_PROGRESS = 0.5;
+
+/** `share` is the converter's own progress, from 0 to 1. */
+export const getTotalProgress = (share) => ANALYSIS_PROGRESS + share * (1 - ANALYSIS_PROGRESS);
 
 function toMaskStroke({ tool, radius, points }, { width, height }) {
     return {
@@ -66,7 +69,7 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
             preparePicture(analysis, recipe, maskEdits),
         );
         const figure = await cache.getResult('figure', [picture, threshold, thickness, blur, hasShading], () => {
-            const reportProgress = (share) => onProgress?.(ANALYSIS_PROGRESS + share * (1 - ANALYSIS_PROGRESS));
+            const reportProgress = (share) => onProgress?.(getTotalProgress(share));
             reportProgress(0);
             return converter.convert(
                 { threshold, thickness, blur, hasShading },

@@ -1,7 +1,7 @@
 import * as skia from '@shopify/react-native-skia';
-import dayjs from 'dayjs';
 import { encodeSource } from '../../graphics/editing/encodeSource';
 import { normalizeLettering } from '../../graphics/lettering';
+import { formatPhotoTitle } from '../../utilities/create/photoTitle';
 import { useCreatePage } from '../pages/useCreatePage';
 
 /** Returns `saveDraft(drafter, recipe)`, which drafts the page if necessary and resolves to its new record. */
@@ -11,7 +11,7 @@ export function useSaveDraft() {
     return async function saveDraft(drafter, recipe) {
         const { lineArt, layout } = await drafter.draftPage(recipe);
         return createPage({
-            title: normalizeLettering(recipe.lettering) || `Photo, ${dayjs().format('MMM D')}`,
+            title: normalizeLettering(recipe.lettering) || formatPhotoTitle(new Date()),
             source: 'photo',
             filter: recipe.filter,
             lineArt,

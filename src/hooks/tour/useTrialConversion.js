@@ -1,13 +1,13 @@
 import * as skia from '@shopify/react-native-skia';
-import dayjs from 'dayjs';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ANALYSIS_PROGRESS } from '../../graphics/editing/drafter';
+import { getTotalProgress } from '../../graphics/editing/drafter';
 import { encodePhoto } from '../../graphics/editing/encodeSource';
 import { convertPhoto } from '../../graphics/lineArt/convertPhoto';
 import { encodeThumbnail } from '../../graphics/page/renderPage';
 import { loadPhoto } from '../../graphics/photo/loadPhoto';
 import { DEFAULT_FRAMING } from '../../utilities/create/framing';
 import { isPhotoTooLarge } from '../../utilities/create/photoLimits';
+import { formatPhotoTitle } from '../../utilities/create/photoTitle';
 import { useCancellableAction } from '../useCancellableAction';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
@@ -27,7 +27,7 @@ export function useTrialConversion(pickedPhoto) {
     async function storePage(photo, { lineArt }) {
         try {
             await savePage({
-                title: `Photo, ${dayjs().format('MMM D')}`,
+                title: formatPhotoTitle(new Date()),
                 source: 'photo',
                 lineArt,
                 thumbnail: encodeThumbnail(skia, { lineArt }),
@@ -41,7 +41,7 @@ export function useTrialConversion(pickedPhoto) {
     }
 
     async function drawPage(photo, { signal, setProgress }) {
-        const onProgress = (share) => setProgress(ANALYSIS_PROGRESS + share * (1 - ANALYSIS_PROGRESS));
+        const onProgress = (share) => setProgress(getTotalProgress(share));
         try {
             const page = await convertPhoto(skia, photo, { inference, signal, onProgress });
             if (signal.aborted) {
