@@ -1,6 +1,7 @@
-import { DamagedDataError, parseJson } from '../utilities/damagedDataError';
+import { DamagedDataError } from '../utilities/damagedDataError';
 import { listFileFields, PAGE_FILE_NAMES, pageRecordType } from '../utilities/pages/pageSchema';
 import { verifyPng } from '../utilities/pages/pngFile';
+import { parseJson } from '../utilities/parseJson';
 import { createRecordCollection, getUserKey } from './storedRecord';
 
 export const getUserDirectory = (uid) => `pages/${uid}`;

@@ -1,4 +1,5 @@
-import { DEFAULT_RECIPE, storedRecipeSchema } from '../../src/utilities/create/recipe';
+import { DEFAULT_RECIPE } from '../../src/utilities/create/recipe';
+import { storedRecipeSchema } from '../../src/utilities/create/storedRecipeSchema';
 
 export const STORED_RECIPE = storedRecipeSchema.parse({
     ...DEFAULT_RECIPE,

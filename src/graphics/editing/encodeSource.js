@@ -1,5 +1,5 @@
 import { DEFAULT_FRAMING, isCropped } from '../../utilities/create/framing';
-import { storedRecipeSchema } from '../../utilities/create/recipe';
+import { storedRecipeSchema } from '../../utilities/create/storedRecipeSchema';
 import { getRasterSize } from '../page/pageSize';
 import { cropPhoto } from '../photo/cropPhoto';
 import { renderView } from '../photo/layers';

@@ -4,7 +4,7 @@ import { parseLineArt } from '../../graphics/drawing/parseLineArt';
 import { applyLineEdits } from '../../graphics/editing/applyLineEdits';
 import { createEditCache } from '../../graphics/editing/editCache';
 import { decodeImage } from '../../graphics/page/decodeImage';
-import { storedRecipeSchema } from '../../utilities/create/recipe';
+import { storedRecipeSchema } from '../../utilities/create/storedRecipeSchema';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 import { useLoadedResource } from './useLoadedResource';

@@ -14,8 +14,9 @@ import {
 } from '../../utilities/backup/backupFormat';
 import { sanitizeTitle } from '../../utilities/backup/validatePage';
 import { computeCrc32 } from '../../utilities/crc32';
-import { DamagedDataError, parseJson } from '../../utilities/damagedDataError';
+import { DamagedDataError } from '../../utilities/damagedDataError';
 import { listFileFields, PAGE_FILE_NAMES, pageRecordType } from '../../utilities/pages/pageSchema';
+import { parseJson } from '../../utilities/parseJson';
 import { getSchemaVersion, parseRecord } from '../storedRecord';
 import { BACKUP_RECORDS } from './backupRecords';
 import { isZipFile, listZipEntries, readZipEntry } from './zipReader';

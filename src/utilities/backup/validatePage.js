@@ -1,11 +1,12 @@
 import { strFromU8 } from 'fflate';
 import { z } from 'zod';
-import { storedRecipeSchema } from '../create/recipe';
-import { DamagedDataError, parseJson } from '../damagedDataError';
+import { storedRecipeSchema } from '../create/storedRecipeSchema';
+import { DamagedDataError } from '../damagedDataError';
 import { readJpegSize } from '../pages/jpegFile';
 import { lineArtSchema } from '../pages/lineArtSchema';
 import { MAX_TITLE_LENGTH } from '../pages/pageSchema';
 import { readPngSize } from '../pages/pngFile';
+import { parseJson } from '../parseJson';
 
 // A small file can declare a bitmap that exhausts the memory when it is decoded.
 const MAX_IMAGE_EDGE = 4096;
