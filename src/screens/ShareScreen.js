@@ -51,7 +51,7 @@ function SharePreview({ title, preview }) {
 }
 
 export default function ShareScreen({ navigation, route }) {
-    const { page, options, changeOptions, preview, preparation, share } = useShare(route.params.pageId);
+    const { page, options, changeOptions, preview, preparation, shareFile } = useShare(route.params.pageId);
 
     const footer = preparation.isPending ? (
         <CancellableProgress
@@ -64,7 +64,7 @@ export default function ShareScreen({ navigation, route }) {
             icon="export-variant"
             label={options.format === 'cut' ? 'Save SVG' : 'Share'}
             isDisabled={!preview.data}
-            onPress={share}
+            onPress={shareFile}
         />
     );
 

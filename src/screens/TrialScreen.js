@@ -22,13 +22,18 @@ const READY_TEXT = {
 
 /** Previews the page of the picked `photo`. The Tour renders it in place of its cards, so it has no route. */
 export default function TrialScreen({ photo, onPickPhoto, onContinue, onBack }) {
-    const { status, page, isStored, progress, retry } = useTrialConversion(photo);
+    const { status, page, isStored, progress, retryConversion } = useTrialConversion(photo);
     useBackHandler(true, onBack);
 
     if (!['converting', 'ready'].includes(status)) {
         return (
             <Screen title={TITLE} onBack={onBack} isScrollable>
-                <DraftFailure status={status} hasChanges={false} onRetry={retry} onChoosePhoto={onPickPhoto} />
+                <DraftFailure
+                    status={status}
+                    hasChanges={false}
+                    onRetry={retryConversion}
+                    onChoosePhoto={onPickPhoto}
+                />
             </Screen>
         );
     }

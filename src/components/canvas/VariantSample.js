@@ -13,7 +13,7 @@ export default function VariantSample({ variant, color }) {
     const stops = getGradientColors(color).map((stopColor, index) => (
         <Stop key={index} offset={index / 2} stopColor={stopColor} />
     ));
-    const groundFills = {
+    const backgroundFills = {
         linear: `url(#${id}linear)`,
         radial: `url(#${id}radial)`,
         soft: colors.surface,
@@ -40,7 +40,7 @@ export default function VariantSample({ variant, color }) {
                 width={29}
                 height={29}
                 rx={7}
-                fill={groundFills[variant] ?? color}
+                fill={backgroundFills[variant] ?? color}
                 stroke={colors.pressedOverlay}
             />
             {variant === 'glitter' && <Path d={GLINTS_PATH} fill={colors.surface} />}

@@ -37,13 +37,13 @@ const SHADER_FACTORIES = {
     glitter(skia, { color }) {
         const { Skia, BlendMode } = skia;
         const { darkFlakes, brightFlakes } = getGlitterTextures(skia);
-        const [ground, shadow] = getStops(Skia, color)
+        const [background, shadow] = getStops(Skia, color)
             .slice(1)
             .map((stop) => Skia.Shader.MakeColor(stop));
         const shadowFlakes = Skia.Shader.MakeBlend(BlendMode.SrcIn, darkFlakes, shadow);
-        const flakedGround = Skia.Shader.MakeBlend(BlendMode.SrcOver, ground, shadowFlakes);
-        const shader = Skia.Shader.MakeBlend(BlendMode.SrcOver, flakedGround, brightFlakes);
-        [ground, shadow, shadowFlakes, flakedGround].forEach((resource) => resource.dispose());
+        const flakedBackground = Skia.Shader.MakeBlend(BlendMode.SrcOver, background, shadowFlakes);
+        const shader = Skia.Shader.MakeBlend(BlendMode.SrcOver, flakedBackground, brightFlakes);
+        [background, shadow, shadowFlakes, flakedBackground].forEach((resource) => resource.dispose());
         return shader;
     },
 };

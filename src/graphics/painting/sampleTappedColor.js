@@ -9,7 +9,7 @@ const MIN_GRAIN_FRACTION = 0.3;
 // Neighbors differ by more than this in opaque grain, and by less in a gradient.
 const MIN_GRAIN_DIFFERENCE = 1;
 // Below the marker's alpha, so that a marker stroke counts as a background for grain.
-const MIN_GROUND_ALPHA = 200;
+const MIN_BACKGROUND_ALPHA = 200;
 const DENSITY_STEP_COUNT = 16;
 // A larger change between pixels that are 2 * EDGE_RADIUS apart is a visible edge.
 const MAX_GRADUAL_DIFFERENCE = 16;
@@ -20,7 +20,7 @@ const MAX_GRID_SIZE = 72;
 export function sampleGrain({ getPixel, isInverted }, region, seed) {
     const pairs = listNeighborPairs(region, seed, GRAIN_RADIUS).map((pair) => pair.map(({ x, y }) => getPixel(x, y)));
     const pixels = pairs.map(([pixel]) => pixel);
-    const isOnPaper = pixels.some((pixel) => pixel >>> 24 < MIN_GROUND_ALPHA);
+    const isOnPaper = pixels.some((pixel) => pixel >>> 24 < MIN_BACKGROUND_ALPHA);
     const minDifference = isOnPaper ? 0 : MIN_GRAIN_DIFFERENCE;
     const isUneven = ([first, second]) =>
         Math.abs((first >>> 24) - (second >>> 24)) > minDifference ||

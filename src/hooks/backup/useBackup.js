@@ -4,7 +4,7 @@ import { useStoreState } from '../useStoreState';
 
 /** Returns `[startBackup, dialogProps]`, where `dialogProps` are those of BackupDialog. */
 export function useBackup() {
-    const { progress, createBackup, cancel } = useStoreState('backup');
+    const { progress, createBackup, cancelTask } = useStoreState('backup');
     const [startBackup, creation] = useAction(createBackup, { isExpectedError: isRefusal });
     const [shareBackup, sharing] = useAction(({ file }) => file.share());
 
@@ -23,7 +23,7 @@ export function useBackup() {
             backup: creation.data,
             error: creation.error,
             shareStatus: sharing.status,
-            onCancel: cancel,
+            onCancel: cancelTask,
             onRetry: startBackup,
             onShare: () => shareBackup(creation.data),
             onClose: closeDialog,

@@ -4,13 +4,13 @@ import { useStoreState } from '../useStoreState';
 
 /** Returns `[startRestore, dialogProps]`, where `dialogProps` are those of RestoreDialog. */
 export function useRestore() {
-    const { progress, restoreFromFile, cancel } = useStoreState('backup');
+    const { progress, restoreFromFile, cancelTask } = useStoreState('backup');
     const [startRestore, { isPending, data, error, reset }] = useAction(restoreFromFile, {
         isExpectedError: isRefusal,
     });
 
     return [
         startRestore,
-        { progress: isPending ? progress : null, result: data, error, onCancel: cancel, onClose: reset },
+        { progress: isPending ? progress : null, result: data, error, onCancel: cancelTask, onClose: reset },
     ];
 }

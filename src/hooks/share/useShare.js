@@ -28,7 +28,7 @@ export function useShare(pageId) {
         gcTime: 0,
     });
 
-    const [share, preparation] = useCancellableAction(
+    const [startSharing, preparation] = useCancellableAction(
         async (_input, { reportProgress }) => {
             await reportProgress(0);
             const { fileName, bytes } = await format.createFile(options, reportProgress);
@@ -44,5 +44,5 @@ export function useShare(pageId) {
         setOptions({ ...options, ...changes });
     }
 
-    return { page, options, changeOptions, preview, preparation, share: () => share() };
+    return { page, options, changeOptions, preview, preparation, shareFile: () => startSharing() };
 }

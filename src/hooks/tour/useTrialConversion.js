@@ -75,5 +75,5 @@ export function useTrialConversion(pickedPhoto) {
         }
     }, [isTooLarge]);
 
-    return isTooLarge ? { status: 'tooLarge' } : { ...result, progress, retry: () => startConversion() };
+    return isTooLarge ? { status: 'tooLarge' } : { ...result, progress, retryConversion: () => startConversion() };
 }

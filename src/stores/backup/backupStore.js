@@ -17,7 +17,7 @@ export function createBackupStore({ services }, stores) {
         return {
             progress: null,
 
-            /** Resolves to the result of writeBackup with the export's `file`, or to null after `cancel`. */
+            /** Resolves to the result of writeBackup with the export's `file`, or to null after `cancelTask`. */
             async createBackup() {
                 const task = startTask('packing');
                 const file = services.sharing.createExport(`Linnet backup ${getLocalDate()}.zip`);
@@ -39,7 +39,7 @@ export function createBackupStore({ services }, stores) {
                 return file && restoreBackup({ services, stores }, file, startTask('checking')).finally(file.close);
             },
 
-            cancel: () => abortController?.abort(),
+            cancelTask: () => abortController?.abort(),
         };
     });
 }

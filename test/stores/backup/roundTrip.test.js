@@ -41,9 +41,9 @@ const listTitles = ({ getState }) =>
         .sort();
 
 function cancelAt({ stores }, step, pageIndex) {
-    return stores.backup.subscribe(({ progress, cancel }) => {
+    return stores.backup.subscribe(({ progress, cancelTask }) => {
         if (progress?.step === step && progress.pageIndex === pageIndex) {
-            cancel();
+            cancelTask();
         }
     });
 }
