@@ -66,7 +66,7 @@ export function getColorAt(painting, x, y) {
 }
 
 /** Returns the premultiplied RGBA bytes of the color layer. */
-export function readColorLayer(painting) {
+function readColorLayer(painting) {
     return readRgba(skia, renderColorLayer(painting), painting.bounds);
 }
 
