@@ -26,6 +26,7 @@ export const {
     listSupportThreads,
     listThreadMessages,
     postSupportReply,
+    resolveSupportThread,
     openApp,
     terms,
     privacy,

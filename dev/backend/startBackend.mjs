@@ -15,7 +15,9 @@ const REQUEST_LOG_PATTERN = /Beginning execution of "|Finished ".+" in /;
  */
 export async function startBackend({ host = loopbackHost, log = console.log } = {}) {
     await assertPortsFree();
-    const mailServer = await startMailServer(({ to, link, code }) => log(`Mail to ${to}: code ${code}, link ${link}`));
+    const mailServer = await startMailServer(({ to, link, code }) =>
+        log(`Mail to ${to}: code ${code}${link ? `, link ${link}` : ''}`),
+    );
     const emulators = await startEmulators({
         listenHost: host === loopbackHost ? loopbackHost : '0.0.0.0',
         publicHost: host,

@@ -5,6 +5,7 @@ const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 const linkRequestSchema = z.object({
     email: emailSchema,
     secretHash: z.hash('sha256').toLowerCase(),
+    client: z.enum(['app', 'console']).default('app'),
 });
 
 const redemptionSchema = z.object({

@@ -2,7 +2,7 @@ import { onRequest } from 'firebase-functions/https';
 import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { createPage } from '../http/page.js';
-import { MAX_MESSAGE_LENGTH } from '../service/supportService.js';
+import { MAX_MESSAGE_LENGTH, VISIBLE_CHARACTER_PATTERN } from '../service/supportService.js';
 import { renderTemplate } from '../templates.js';
 
 const CONSOLE_DIRECTORY = fileURLToPath(new URL('../public/console', import.meta.url));
@@ -18,6 +18,7 @@ export function createSupportConsoleController({ getSettings }) {
             identityToolkitUrl,
             secureTokenUrl,
             maxMessageLength: MAX_MESSAGE_LENGTH,
+            visibleCharacterPattern: VISIBLE_CHARACTER_PATTERN.source,
         };
         return renderTemplate('console/page.mustache', {
             nonce,

@@ -1,24 +1,28 @@
 import { z } from 'zod';
 import { ApiError } from '../apiError.js';
-import { MAX_MESSAGE_LENGTH } from '../service/supportService.js';
+import { MAX_MESSAGE_LENGTH, VISIBLE_CHARACTER_PATTERN } from '../service/supportService.js';
 
 // userId becomes a segment of a document path.
 const userIdSchema = z.string().regex(/^[a-z\d][\w-]{0,127}$/i);
 
+// UTF-8 cannot encode a lone surrogate, so it becomes U+FFFD before it reaches Firestore.
+const textSchema = z.string().overwrite((text) => text.toWellFormed());
+
+const sequenceSchema = z.int().min(0);
+
 const messageSchema = z.object({
     id: z.uuid().toLowerCase(),
-    body: z
-        .string()
+    body: textSchema
         .trim()
-        .min(1)
+        .regex(VISIBLE_CHARACTER_PATTERN, 'must have a visible character')
         .refine((body) => [...body].length <= MAX_MESSAGE_LENGTH, `must have at most ${MAX_MESSAGE_LENGTH} characters`),
 });
 
 const pageSchema = z
-    .object({ before: z.int().min(1).optional(), after: z.int().min(0).optional() })
+    .object({ before: z.int().min(1).optional(), after: sequenceSchema.optional() })
     .refine(({ before, after }) => before === undefined || after === undefined, 'before and after are exclusive');
 
-const inboxPageSchema = z.object({ cursor: z.string().max(200).optional() });
+const inboxPageSchema = z.object({ cursor: textSchema.max(200).optional() });
 
 export function createSupportController({ createEndpoint, supportService }) {
     function createAgentEndpoint(bodySchema, handleRequest) {
@@ -46,10 +50,15 @@ export function createSupportController({ createEndpoint, supportService }) {
         })),
 
         postSupportReply: createAgentEndpoint(
-            messageSchema.extend({ userId: userIdSchema }),
+            messageSchema.extend({ userId: userIdSchema, lastSeenSequence: sequenceSchema.optional() }),
             async ({ uid, body }) => ({
                 message: await supportService.postReply(uid, body),
             }),
+        ),
+
+        resolveSupportThread: createAgentEndpoint(
+            z.object({ userId: userIdSchema, lastSeenSequence: sequenceSchema }),
+            ({ body }) => supportService.resolveThread(body),
         ),
     };
 }

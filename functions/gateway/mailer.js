@@ -3,10 +3,12 @@ import { ApiError } from '../apiError.js';
 import { renderTemplate } from '../templates.js';
 
 const SMTP_TIMEOUT_MS = 10_000;
+const UNREQUESTED_NOTE = 'If you didn’t ask to sign in, you can ignore this email.';
 
 export function createMailer(getSettings) {
     return {
-        async sendSignInMail({ email, code, lifetimeMinutes }) {
+        /** `client` is 'app' or 'console'. */
+        async sendSignInMail({ email, code, client, lifetimeMinutes }) {
             const { smtpUrl, mailFrom, functionsUrl } = getSettings();
             // Imported on demand, to keep it out of the other functions' cold start.
             const { createTransport } = await import('nodemailer');
@@ -16,7 +18,11 @@ export function createMailer(getSettings) {
                 socketTimeout: SMTP_TIMEOUT_MS,
             });
             // Mail clients strip linnet:// links, so the mail links to a page that opens the app.
-            const content = renderSignInMail({ link: `${functionsUrl}/openApp#code=${code}`, code, lifetimeMinutes });
+            const link = `${functionsUrl}/openApp#code=${code}`;
+            const content =
+                client === 'console'
+                    ? renderConsoleMail({ code, lifetimeMinutes })
+                    : renderAppMail({ link, code, lifetimeMinutes });
             try {
                 await transport.sendMail({ from: mailFrom, to: email, ...content });
             } catch (error) {
@@ -27,8 +33,8 @@ export function createMailer(getSettings) {
     };
 }
 
-function renderSignInMail({ link, code, lifetimeMinutes }) {
-    const footnote = `The link and code work once, for ${lifetimeMinutes} minutes. Don’t share them with anyone. If you didn’t ask to sign in, you can ignore this email.`;
+function renderAppMail({ link, code, lifetimeMinutes }) {
+    const footnote = `The link and code work once, for ${lifetimeMinutes} minutes. Don’t share them with anyone. ${UNREQUESTED_NOTE}`;
     return {
         subject: 'Sign in to Linnet',
         text: [
@@ -37,5 +43,14 @@ function renderSignInMail({ link, code, lifetimeMinutes }) {
             footnote,
         ].join('\n\n'),
         html: renderTemplate('signInMail.mustache', { link, code, footnote }),
+    };
+}
+
+function renderConsoleMail({ code, lifetimeMinutes }) {
+    const footnote = `The code works once, for ${lifetimeMinutes} minutes. Don’t share it with anyone. ${UNREQUESTED_NOTE}`;
+    return {
+        subject: 'Sign in to the Linnet support console',
+        text: `Type this code into the support console: ${code}\n\n${footnote}`,
+        html: renderTemplate('signInMail.mustache', { isConsole: true, code, footnote }),
     };
 }

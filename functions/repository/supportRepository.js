@@ -16,10 +16,16 @@ function parseThread(snapshot) {
     return (
         thread && {
             ...thread,
+            // Version 1.0.0 stored no lastUserSequence. Its waiting threads always end with a message from the user.
+            lastUserSequence: thread.lastUserSequence ?? thread.messageCount,
             updatedAt: thread.updatedAt.toDate(),
             waitingSince: thread.waitingSince?.toDate() ?? null,
         }
     );
+}
+
+function formatThread(thread) {
+    return { ...thread, inboxKey: createInboxKey(thread) };
 }
 
 /** Each user has one thread. Its document summarizes the messages for the agents' inbox. */
@@ -44,8 +50,17 @@ export function createSupportRepository(firestore) {
                 }
                 const { message, thread } = createRecords(parseThread(threadSnapshot));
                 transaction.create(messageReference, message);
-                transaction.set(threadReference, { ...thread, inboxKey: createInboxKey(thread) });
+                transaction.set(threadReference, formatThread(thread));
                 return message;
+            });
+        },
+
+        /** In one transaction, stores the thread returned by `changeThread(previousThread)`. */
+        updateThread(uid, changeThread) {
+            const reference = getThreadReference(uid);
+            return firestore.runTransaction(async (transaction) => {
+                const thread = changeThread(parseThread(await transaction.get(reference)));
+                transaction.set(reference, formatThread(thread));
             });
         },
 

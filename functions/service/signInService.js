@@ -12,7 +12,7 @@ const IP_RATE_LIMIT = { name: 'sign-in-per-ip', limit: 40, windowMs: 15 * MINUTE
 export function createSignInService({ accountRepository, signInCodeRepository, rateLimiter, mailer }) {
     return {
         /** Never reads the account, so known and unknown addresses get the same reply. */
-        async sendSignInLink({ email, secretHash, ipAddress }) {
+        async sendSignInLink({ email, secretHash, client, ipAddress }) {
             if (ipAddress) {
                 await rateLimiter.consumeRequest(IP_RATE_LIMIT, ipAddress);
             }
@@ -20,7 +20,7 @@ export function createSignInService({ accountRepository, signInCodeRepository, r
 
             const code = generateCode();
             // Sent first, so that a refused mail leaves the earlier code valid.
-            await mailer.sendSignInMail({ email, code, lifetimeMinutes: CODE_LIFETIME_MINUTES });
+            await mailer.sendSignInMail({ email, code, client, lifetimeMinutes: CODE_LIFETIME_MINUTES });
             await signInCodeRepository.saveCode(getRequestId(email, secretHash), {
                 codeHash: hashCode(code, secretHash),
                 expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * MINUTE_MS),

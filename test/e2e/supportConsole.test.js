@@ -8,6 +8,7 @@ import {
     signInToConsole,
     submitConsoleCode,
 } from '../../scripts/support/supportConsole';
+import { firestore } from '../support/admin';
 import { createUser, revokeTokens } from '../support/backend';
 import { seedThread } from '../support/seedThread';
 import { createAgent, createUserWithMessage, listMessageBodies, postMessage } from '../support/supportRequests';
@@ -33,6 +34,7 @@ async function signInAndOpenThread(user) {
     return openConsoleThread(page, user.email);
 }
 
+const readThread = async ({ uid }) => (await firestore.doc(`users/${uid}/supportThreads/main`).get()).data();
 const readSignInError = () => page.locator('#sign-in').getByRole('alert').textContent();
 
 describe('session', () => {
@@ -65,6 +67,18 @@ describe('session', () => {
         await page.reload();
 
         expect(await page.getByLabel('Work email').isVisible()).toBe(true);
+    });
+
+    test('shows no draft to the next agent', async () => {
+        const user = await createUserWithMessage();
+        await signInAndOpenThread(user);
+        await page.getByRole('textbox', { name: 'Reply' }).fill('Draft');
+        await page.getByRole('button', { name: 'Sign out' }).click();
+
+        agent = await createAgent();
+        await signInAndOpenThread(user);
+
+        expect(await page.getByRole('textbox', { name: 'Reply' }).inputValue()).toBe('');
     });
 
     test('contacts only the Functions and Auth servers when it is restored', async () => {
@@ -119,6 +133,43 @@ describe('thread', () => {
         await openConsoleThread(page, user.email);
 
         expect([otherDraft, await replyInput.inputValue()]).toEqual(['', 'Draft']);
+    });
+
+    test("keeps a failed reply's error with its own thread", async () => {
+        const [user, otherUser] = await Promise.all([createUserWithMessage(), createUserWithMessage()]);
+        const replyError = page.getByText('The reply wasn’t sent.');
+        const pendingRoute = new Promise((resolve) => page.route('**/postSupportReply', resolve));
+        await signInAndOpenThread(user);
+        await sendConsoleReply(page, 'Hi');
+        await openConsoleThread(page, otherUser.email);
+
+        await Promise.all([page.waitForEvent('requestfailed'), (await pendingRoute).abort()]);
+        const otherErrorCount = await replyError.count();
+        await openConsoleThread(page, user.email);
+
+        expect([otherErrorCount, await replyError.count()]).toEqual([0, 1]);
+    });
+
+    test('is resolved without a reply', async () => {
+        const user = await createUserWithMessage('Thanks');
+        await signInAndOpenThread(user);
+
+        await page.getByRole('button', { name: 'Resolve' }).click();
+
+        await page.getByText('Choose a conversation').waitFor();
+        expect(await readThread(user)).toMatchObject({ waitingSince: null, messageCount: 1 });
+    });
+
+    test('still needs a reply when a question arrives just before one is sent', async () => {
+        const user = await createUserWithMessage('Hello');
+        await signInAndOpenThread(user);
+        await page.getByRole('textbox', { name: 'Reply' }).fill('Hi');
+        await postMessage(user, 'How do I print?');
+
+        await page.getByRole('button', { name: 'Send reply' }).click();
+
+        await page.getByText('0 of 2000 characters').waitFor();
+        expect(await readThread(user)).toMatchObject({ waitingSince: expect.anything(), messageCount: 3 });
     });
 
     test('stores one reply when it is sent again after a lost response', async () => {

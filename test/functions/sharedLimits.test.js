@@ -7,14 +7,22 @@ import * as serverSupport from '../../functions/service/supportService';
 import { PLAN_IDS } from '../../src/utilities/account/plans';
 import { CODE_LIFETIME_MINUTES, codeFormSchema, formatCode } from '../../src/utilities/account/signInInput';
 import { QUESTION_COUNT, QUESTION_TIME_LIMIT_MS } from '../../src/utilities/quiz/quizAttempt';
-import { MAX_MESSAGE_LENGTH } from '../../src/utilities/support/supportMessages';
+import {
+    MAX_MESSAGE_LENGTH,
+    MESSAGE_PAGE_SIZE,
+    VISIBLE_CHARACTER_PATTERN,
+} from '../../src/utilities/support/supportMessages';
 
 test('the app and the server have the same quiz limits', () => {
     expect(serverQuiz).toMatchObject({ QUESTION_COUNT, QUESTION_TIME_LIMIT_MS });
 });
 
-test('the app and the server have the same message length limit', () => {
-    expect(serverSupport.MAX_MESSAGE_LENGTH).toBe(MAX_MESSAGE_LENGTH);
+test('the app and the server have the same message limits', () => {
+    expect(serverSupport).toMatchObject({ MAX_MESSAGE_LENGTH, PAGE_SIZE: MESSAGE_PAGE_SIZE });
+});
+
+test('the app and the server count the same characters as visible', () => {
+    expect(serverSupport.VISIBLE_CHARACTER_PATTERN).toEqual(VISIBLE_CHARACTER_PATTERN);
 });
 
 test('the app and the server have the same plan ids', () => {

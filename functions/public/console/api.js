@@ -65,7 +65,8 @@ export function hasSession() {
 /** Mails a code to `email`. Resolves to the request to pass to `signIn`. */
 export async function requestCode(email) {
     const secret = crypto.randomUUID();
-    await postJson(`${settings.functionsUrl}/requestSignInLink`, { email, secretHash: await hashText(secret) });
+    const secretHash = await hashText(secret);
+    await postJson(`${settings.functionsUrl}/requestSignInLink`, { email, secretHash, client: 'console' });
     return { email, secret };
 }
 
@@ -75,6 +76,8 @@ export async function signIn({ email, secret }, code) {
         `${settings.identityToolkitUrl}/v1/accounts:signInWithCustomToken?key=${settings.webApiKey}`,
         { token: customToken, returnSecureToken: true },
     );
+    // A token refresh that was pending at sign-out may have cached the previous agent's token.
+    cachedToken = null;
     sessionStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
 }
 

@@ -15,13 +15,16 @@ const inboxView = createInboxView({
         replyForm.openDraft(thread.userId);
     },
 });
-const threadView = createThreadView({ onClose: () => inboxView.selectThread(null) });
-const replyForm = createReplyForm({
-    onSent() {
+const threadView = createThreadView({ onClose: () => inboxView.selectThread(null), onResolve: refreshViews });
+const replyForm = createReplyForm({ getLastSeenSequence: threadView.getLastSequence, onSent: refreshViews });
+
+function refreshViews() {
+    // A request can complete after sign-out.
+    if (hasSession()) {
         threadView.refreshThread();
         inboxView.refreshInbox();
-    },
-});
+    }
+}
 
 /** Shows the inbox to a signed-in agent, and otherwise the sign-in form with `errorMessage`. */
 function showSession(errorMessage) {
@@ -34,6 +37,7 @@ function showSession(errorMessage) {
     } else {
         threadView.closeThread();
         inboxView.clearInbox();
+        replyForm.clearDrafts();
         signInView.showEmailForm(errorMessage);
     }
 }

@@ -1,45 +1,58 @@
 import { callFunction } from './api.js';
 import { getElement, settings } from './page.js';
 
-export function createReplyForm({ onSent }) {
+const VISIBLE_CHARACTER_PATTERN = new RegExp(settings.visibleCharacterPattern, 'u');
+
+function createDraft(userId) {
+    return { reply: { userId, body: '' }, isSending: false, errorMessage: '' };
+}
+
+export function createReplyForm({ getLastSeenSequence, onSent }) {
     const input = getElement('reply');
     const sendButton = getElement('send-reply');
-    const errorText = getElement('reply-error');
-    // `{ id, body }` by userId. Sending an unchanged draft again reuses its id, so a lost response makes no duplicate.
+    // Keyed by userId, so that text, progress and errors stay with their thread.
     const drafts = new Map();
-    let currentUserId = null;
-    let isSending = false;
+    let currentDraft = createDraft(null);
 
     function renderForm() {
-        input.value = drafts.get(currentUserId)?.body ?? '';
-        const length = [...input.value.trim()].length;
+        const { reply, isSending, errorMessage } = currentDraft;
+        const length = [...reply.body.trim()].length;
         const isTooLong = length > settings.maxMessageLength;
         getElement('reply-length').textContent = `${length} of ${settings.maxMessageLength} characters`;
         getElement('reply-length').classList.toggle('error', isTooLong);
+        getElement('reply-error').textContent = errorMessage;
+        input.value = reply.body;
         input.readOnly = isSending;
-        sendButton.disabled = isSending || length === 0 || isTooLong;
+        sendButton.disabled = isSending || isTooLong || !VISIBLE_CHARACTER_PATTERN.test(reply.body);
     }
 
-    async function sendReply(userId) {
-        isSending = true;
-        errorText.textContent = '';
+    async function sendDraft(draft) {
+        draft.isSending = true;
+        draft.errorMessage = '';
         renderForm();
         try {
-            await callFunction('postSupportReply', { userId, ...drafts.get(userId) });
-            drafts.delete(userId);
+            await callFunction('postSupportReply', draft.reply);
+            draft.reply.body = '';
             onSent();
         } catch (error) {
-            errorText.textContent =
+            draft.errorMessage =
                 error.code === 'thread-not-found'
                     ? 'This account has been deleted, so the reply wasn’t sent.'
                     : 'The reply wasn’t sent. Check your connection and try again.';
         }
-        isSending = false;
+        draft.isSending = false;
         renderForm();
     }
 
     input.addEventListener('input', () => {
-        drafts.set(currentUserId, { id: crypto.randomUUID(), body: input.value });
+        currentDraft.reply = {
+            userId: currentDraft.reply.userId,
+            // Sending an unchanged draft again reuses its id, so a lost response makes no duplicate.
+            id: crypto.randomUUID(),
+            body: input.value,
+            // The text cannot answer a message that appears after its last edit.
+            lastSeenSequence: getLastSeenSequence(),
+        };
         renderForm();
     });
     input.addEventListener('keydown', (event) => {
@@ -49,20 +62,26 @@ export function createReplyForm({ onSent }) {
     });
     getElement('reply-form').addEventListener('submit', (event) => {
         event.preventDefault();
-        sendReply(currentUserId);
+        sendDraft(currentDraft);
     });
     window.addEventListener('beforeunload', (event) => {
-        if ([...drafts.values()].some(({ body }) => body.trim() !== '')) {
+        if ([...drafts.values()].some(({ reply }) => reply.body.trim() !== '')) {
             event.preventDefault();
         }
     });
 
     return {
         openDraft(userId) {
-            currentUserId = userId;
-            errorText.textContent = '';
+            currentDraft = drafts.get(userId) ?? createDraft(userId);
+            drafts.set(userId, currentDraft);
             renderForm();
             input.focus();
+        },
+
+        clearDrafts() {
+            drafts.clear();
+            currentDraft = createDraft(null);
+            renderForm();
         },
     };
 }

@@ -5,7 +5,6 @@
     header {
         display: flex;
         align-items: center;
-        justify-content: space-between;
         gap: 12px;
         padding: 8px 20px;
         border-bottom: 1px solid var(--border);
@@ -13,6 +12,7 @@
     }
 
     h2 {
+        flex: 1;
         font-size: 1rem;
     }
 
@@ -33,6 +33,28 @@
     textarea {
         resize: vertical;
     }
+}
+
+#resolve-thread {
+    padding: 0 20px;
+    border-radius: 999px;
+    background: var(--accent);
+    color: inherit;
+
+    &:disabled {
+        opacity: 0.5;
+    }
+}
+
+/* Only a thread under "Needs a reply" can be resolved. */
+.workspace:not(:has(#unanswered-threads [aria-current='true'])) :is(#resolve-thread, #resolve-error) {
+    display: none;
+}
+
+#resolve-error {
+    padding: 8px 20px;
+    border-bottom: 1px solid var(--border);
+    background: var(--surface);
 }
 
 /* The reversed column starts scrolled to the newest message. */

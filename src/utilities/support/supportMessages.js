@@ -1,6 +1,11 @@
 import dayjs from 'dayjs';
 
 export const MAX_MESSAGE_LENGTH = 2000;
+export const MESSAGE_PAGE_SIZE = 30;
+// Up to this scroll offset, in points, the latest message is in view and the list follows new ones.
+export const MAX_LATEST_OFFSET = 32;
+// U+2800 is the blank Braille pattern.
+export const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 /** Counts as the server does: code points, without surrounding whitespace. */
 export function getMessageLength(text) {
@@ -8,23 +13,34 @@ export function getMessageLength(text) {
 }
 
 export function isValidMessage(text) {
-    const length = getMessageLength(text);
-    return length >= 1 && length <= MAX_MESSAGE_LENGTH;
+    return VISIBLE_CHARACTER_PATTERN.test(text) && getMessageLength(text) <= MAX_MESSAGE_LENGTH;
 }
 
-/** Returns the union of two lists of server messages, in sequence order. */
+/** Returns the union of two lists of server messages, in sequence order, without those before a gap. */
 export function mergeHistory(history, page) {
     const messagesById = new Map([...history, ...page].map((message) => [message.id, message]));
-    return [...messagesById.values()].sort((first, second) => first.sequence - second.sequence);
+    const messages = [...messagesById.values()].sort((first, second) => first.sequence - second.sequence);
+    // Pages load only at either end, so a gap would never be filled.
+    const startIndex = messages.findLastIndex(({ sequence }, index) => messages[index - 1]?.sequence !== sequence - 1);
+    return messages.slice(startIndex);
+}
+
+/** Whether the local `message` is in `history`, or on an earlier page of the thread. */
+export function isInHistory(message, history) {
+    return history.some(({ id, sequence }) => id === message.id || sequence > (message.sequence ?? Infinity));
 }
 
 /** Returns `history`, then the messages of the local queue that it does not contain. Each has a `localState`. */
 export function buildThread(history, localMessages) {
-    const storedIds = new Set(history.map(({ id }) => id));
     return [
         ...history.map((message) => ({ ...message, localState: 'sent' })),
-        ...localMessages.filter(({ id }) => !storedIds.has(id)),
+        ...localMessages.filter((message) => !isInHistory(message, history)),
     ];
+}
+
+/** Compares two ISO times in UTC. Null is earlier than any time. */
+export function isLaterTime(time, otherTime) {
+    return (time ?? '') > (otherTime ?? '');
 }
 
 /** Returns the `createdAt` of support's latest message in `history`, or null. */

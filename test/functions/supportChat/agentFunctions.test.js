@@ -13,22 +13,26 @@ async function listAllThreads(cursor) {
     return data.nextCursor ? [...data.threads, ...(await listAllThreads(data.nextCursor))] : data.threads;
 }
 
-describe.each(['listSupportThreads', 'listThreadMessages', 'postSupportReply'])('%s', (name) => {
-    test.each([undefined, { supportAgent: false }])('returns 403 for custom claims %j', async (claims) => {
-        const user = await createUser({ claims });
-        const body = { userId: agent.uid, id: randomUUID(), body: 'Hi', supportAgent: true };
+describe.each(['listSupportThreads', 'listThreadMessages', 'postSupportReply', 'resolveSupportThread'])(
+    '%s',
+    (name) => {
+        test.each([undefined, { supportAgent: false }])('returns 403 for custom claims %j', async (claims) => {
+            const user = await createUser({ claims });
+            const body = { userId: agent.uid, id: randomUUID(), body: 'Hi', lastSeenSequence: 1, supportAgent: true };
 
-        const response = await callFunction(name, body, user);
+            const response = await callFunction(name, body, user);
 
-        expect(response).toMatchObject({ status: 403, data: { error: { code: 'agent-required' } } });
-    });
-});
+            expect(response).toMatchObject({ status: 403, data: { error: { code: 'agent-required' } } });
+        });
+    },
+);
 
 test.each([
     ['listSupportThreads', { cursor: 5 }],
     ['listThreadMessages', {}],
     ['listThreadMessages', { userId: 'first/second' }],
     ['postSupportReply', { userId: 'user', id: '0b0e7c1e-8f43-4c57-9d53-2f4a5f0c9b11', body: '' }],
+    ['resolveSupportThread', { userId: 'user' }],
 ])('%s returns 400 for %j', async (name, body) => {
     const { status } = await callFunction(name, body, agent);
 
@@ -82,4 +86,10 @@ describe('postSupportReply', () => {
 
         expect(response).toMatchObject({ status: 404, data: { error: { code: 'thread-not-found' } } });
     });
+});
+
+test('resolveSupportThread returns 404 for a user without a thread', async () => {
+    const response = await callFunction('resolveSupportThread', { userId: randomUUID(), lastSeenSequence: 1 }, agent);
+
+    expect(response).toMatchObject({ status: 404, data: { error: { code: 'thread-not-found' } } });
 });

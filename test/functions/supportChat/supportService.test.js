@@ -1,6 +1,6 @@
 // The inbox includes every user's thread, so each test has its own project in the Firestore emulator.
 import { initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { createRateLimitRepository } from '../../../functions/repository/rateLimitRepository';
 import { createSupportRepository } from '../../../functions/repository/supportRepository';
@@ -8,11 +8,12 @@ import { createRateLimiter } from '../../../functions/service/rateLimiter';
 import { createSupportService } from '../../../functions/service/supportService';
 import '../../support/admin';
 
+let firestore;
 let supportService;
 
 beforeEach(() => {
     const projectId = `demo-${randomUUID().slice(0, 13)}`;
-    const firestore = getFirestore(initializeApp({ projectId }, projectId));
+    firestore = getFirestore(initializeApp({ projectId }, projectId));
     supportService = createSupportService({
         supportRepository: createSupportRepository(firestore),
         rateLimiter: createRateLimiter({ rateLimitRepository: createRateLimitRepository(firestore) }),
@@ -20,7 +21,10 @@ beforeEach(() => {
 });
 
 const postMessage = (uid, id = randomUUID()) => supportService.postMessage({ uid }, { id, body: 'Hello' });
-const postReply = (userId) => supportService.postReply('agent', { userId, id: randomUUID(), body: 'Hi' });
+const postReply = (userId, lastSeenSequence) =>
+    supportService.postReply('agent', { userId, id: randomUUID(), body: 'Hi', lastSeenSequence });
+const resolveThread = (userId, lastSeenSequence) => supportService.resolveThread({ userId, lastSeenSequence });
+const getFirstThread = async () => (await supportService.listThreads()).threads[0];
 
 async function listInboxUserIds() {
     const { threads } = await supportService.listThreads();
@@ -64,6 +68,53 @@ describe('inbox', () => {
         const secondPage = await supportService.listThreads(nextCursor);
 
         expect(secondPage).toMatchObject({ threads: [{ userId: 'user-last' }], nextCursor: null });
+    });
+});
+
+describe('a thread with two questions', () => {
+    let waitingSince;
+
+    beforeEach(async () => {
+        waitingSince = (await postMessage('user')).createdAt;
+        await postMessage('user');
+    });
+
+    test('is answered by a reply to both', async () => {
+        await postReply('user', 2);
+
+        expect(await getFirstThread()).toMatchObject({ waitingSince: null, preview: 'Hi' });
+    });
+
+    test('keeps waiting after a reply to the first', async () => {
+        await postReply('user', 1);
+
+        expect(await getFirstThread()).toMatchObject({ waitingSince, preview: 'Hello' });
+    });
+
+    test('keeps waiting after a reply to the first when version 1.0.0 stored it', async () => {
+        await firestore.doc('users/user/supportThreads/main').update({ lastUserSequence: FieldValue.delete() });
+
+        await postReply('user', 1);
+
+        expect(await getFirstThread()).toMatchObject({ waitingSince });
+    });
+
+    test("is answered by a reply to both that follows another agent's unseen reply", async () => {
+        await postReply('user', 1);
+
+        await postReply('user', 2);
+
+        expect(await getFirstThread()).toMatchObject({ waitingSince: null });
+    });
+
+    test('is resolved without a reply', async () => {
+        await resolveThread('user', 2);
+
+        expect(await getFirstThread()).toMatchObject({ waitingSince: null, messageCount: 2 });
+    });
+
+    test('is not resolved by an agent who saw only the first', async () => {
+        await expect(resolveThread('user', 1)).rejects.toMatchObject({ status: 409, code: 'unseen-message' });
     });
 });
 

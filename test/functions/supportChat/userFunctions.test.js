@@ -70,11 +70,20 @@ describe('postSupportMessage', () => {
         ['2,000 emoji', '🎨'.repeat(2000), 200],
         ['2,001 letters', 'a'.repeat(2001), 400],
         ['only whitespace', ' \n ', 400],
+        ['only a zero-width space', '\u200B', 400],
+        ['only invisible characters', '\u2060 \u3164\u0000\uFE0F\u2800', 400],
         ['a number', 5, 400],
     ])('validates a body of %s', async (_, body, expectedStatus) => {
         const { status } = await postMessage(await createUser(), body);
 
         expect(status).toBe(expectedStatus);
+    });
+
+    test.each([
+        ['replaces a lone surrogate', 'Hi \uD83C', 'Hi \uFFFD'],
+        ['keeps the joiner inside an emoji', '👩\u200D🎨', '👩\u200D🎨'],
+    ])('%s', async (_, body, expectedBody) => {
+        expect(await listMessageBodies(await createUserWithMessage(body))).toEqual([expectedBody]);
     });
 
     test('returns 400 for an id that is not a UUID', async () => {
