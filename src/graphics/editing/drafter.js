@@ -14,7 +14,7 @@ import { getPhotoSize } from './photoTransform';
 import { createStageCache } from './stageCache';
 
 /** The share of the reported progress that the analysis takes. */
-const ANALYSIS_PROGRESS = 0.5;
+export const ANALYSIS_PROGRESS = 0.5;
 
 /** `share` is the converter's own progress, from 0 to 1. */
 export const getTotalProgress = (share) => ANALYSIS_PROGRESS + share * (1 - ANALYSIS_PROGRESS);
