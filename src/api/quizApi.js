@@ -1,21 +1,21 @@
 export function createQuizApi(httpClient) {
     return {
-        /** Resolves to today's `{ date, questions }`. */
-        async getQuizDay() {
-            const { data } = await httpClient.post('getQuizDay', {});
+        /** Starts today's attempt under `attemptId`, and resolves to `{ date, questions }`. */
+        async getQuizDay({ attemptId }) {
+            const { data } = await httpClient.post('getQuizDay', { attemptId });
             return data;
         },
 
-        /** Resolves to today's `{ date, nextQuizInMs, result }`. `result` is null until the user has played. */
-        async getQuizResult() {
-            const { data } = await httpClient.post('getQuizResult', {});
+        /** Resolves to `{ date, nextQuizInMs, result, isStartedElsewhere }`. `date` defaults to today. */
+        async getQuizResult({ date, attemptId }) {
+            const { data } = await httpClient.post('getQuizResult', { date, attemptId });
             return data;
         },
 
         /** Resolves to the new result, or to the stored one when `date` was already submitted. */
-        async submitQuiz({ date, answers, durationMs }) {
+        async submitQuiz({ attemptId, date, answers, durationMs }) {
             try {
-                const { data } = await httpClient.post('submitQuiz', { date, answers, durationMs });
+                const { data } = await httpClient.post('submitQuiz', { attemptId, date, answers, durationMs });
                 return data;
             } catch (error) {
                 if (error.code === 'already-submitted') {

@@ -1,13 +1,13 @@
 import { useEntitlementSync } from '../hooks/account/useEntitlementSync';
 import { useHabitSync } from '../hooks/habit/useHabitSync';
-import { useQuizSync } from '../hooks/quiz/useQuizSync';
+import { useQuizSubmission } from '../hooks/quiz/useQuizSubmission';
 import { useSupportSync } from '../hooks/support/useSupportSync';
 
 /** The signed-in user's work that continues on every screen. */
 export default function BackgroundSync() {
     useEntitlementSync();
     useHabitSync();
-    useQuizSync();
+    useQuizSubmission();
     useSupportSync();
     return null;
 }

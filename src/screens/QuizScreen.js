@@ -5,62 +5,32 @@ import QuizFailure from '../components/quiz/QuizFailure';
 import QuizIntro from '../components/quiz/QuizIntro';
 import QuizResult from '../components/quiz/QuizResult';
 import Screen from '../components/Screen';
+import StateView from '../components/StateView';
+import { useQuizResult } from '../hooks/quiz/useQuizResult';
+import { useQuizSubmission } from '../hooks/quiz/useQuizSubmission';
 import { useStartQuiz } from '../hooks/quiz/useStartQuiz';
-import { useTodayQuiz } from '../hooks/quiz/useTodayQuiz';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useStoreState } from '../hooks/useStoreState';
+import { addDays } from '../utilities/localDate';
 import { formatRankWithPercentile } from '../utilities/quiz/quizFormat';
 
 const COUNTDOWN_INTERVAL_MS = 10_000;
-// Every fetch of a result counts the day's players on the server.
-const RANK_MAX_AGE_MS = 5 * 60_000;
 const OFFLINE_ERROR = { kind: 'offline' };
+const LOADING_MESSAGE = 'Mixing today’s colors…';
 
-function QuizContent({ onOpenLibrary }) {
-    const isOnline = useIsOnline();
-    const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS);
-    const { query, result, previousResult, nextQuizAt } = useTodayQuiz({ maxAgeMs: RANK_MAX_AGE_MS });
-    const { attempt, submitError, submitAttempt } = useStoreState('quizAttempt');
-    const start = useStartQuiz();
-    const hasUnsentAnswers = attempt?.status === 'finished';
+function UnplayedQuiz({ date }) {
+    const { query: previousQuery, result: previousResult } = useQuizResult({ date: addDays(date, -1) });
+    const hasExpiredAttempt = useStoreState('quizAttempt', (state) => state.attempt?.status === 'expired');
+    const [startQuiz, start] = useStartQuiz();
 
-    if (result && currentTime < nextQuizAt) {
-        return (
-            <>
-                {!isOnline && (
-                    <Banner icon="wifi-off" tone="warning" message="You’re offline. Your place may have changed." />
-                )}
-                <QuizResult result={result} nextQuizInMs={nextQuizAt - currentTime} />
-            </>
-        );
-    }
-    if (!isOnline) {
-        return (
-            <QuizFailure
-                error={OFFLINE_ERROR}
-                hasUnsentAnswers={hasUnsentAnswers}
-                actionLabel="Color a page"
-                onAction={onOpenLibrary}
-            />
-        );
-    }
-    if (hasUnsentAnswers) {
-        return submitError ? (
-            <QuizFailure error={submitError} hasUnsentAnswers onAction={submitAttempt} />
-        ) : (
-            <LoadingView message="Adding up your score…" />
-        );
-    }
-    if (query.isError && !query.isFetching) {
-        return <QuizFailure error={query.error} onAction={query.refetch} />;
-    }
-    if (!query.isSuccess || currentTime >= nextQuizAt) {
-        return <LoadingView message="Mixing today’s colors…" />;
+    // A banner that arrived later would move the Start button.
+    if (!previousQuery.isFetched) {
+        return <LoadingView message={LOADING_MESSAGE} />;
     }
     return (
         <>
-            {attempt?.status === 'expired' && (
+            {hasExpiredAttempt && (
                 <Banner message="Your last quiz closed before we could send your answers. Here’s a new one." />
             )}
             {previousResult && (
@@ -74,13 +44,68 @@ function QuizContent({ onOpenLibrary }) {
                     tone="error"
                     message={start.error.kind === 'offline' ? 'You’re offline.' : 'We couldn’t start the quiz.'}
                     actionLabel="Try again"
-                    onAction={() => start.mutate()}
+                    onAction={() => startQuiz()}
                 />
             )}
-            <QuizIntro isStarting={start.isPending} onStart={start.mutate} />
+            <QuizIntro isStarting={start.isPending} onStart={startQuiz} />
             {previousResult && <AnswerList title="Your last answers" answers={previousResult.answers} />}
         </>
     );
+}
+
+function QuizContent({ onOpenLibrary }) {
+    const isOnline = useIsOnline();
+    const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS);
+    const { query, result, isStartedElsewhere, nextQuizAt } = useQuizResult();
+    const submission = useQuizSubmission();
+    const isCurrent = nextQuizAt !== null && currentTime < nextQuizAt;
+    const libraryAction = { actionLabel: 'Color a page', onAction: onOpenLibrary };
+
+    if (result && isCurrent) {
+        return (
+            <>
+                {!isOnline && (
+                    <Banner icon="wifi-off" tone="warning" message="You’re offline. Your place may have changed." />
+                )}
+                <QuizResult
+                    result={result}
+                    nextQuizInMs={nextQuizAt - currentTime}
+                    canRefresh={isOnline}
+                    isRefreshing={query.isFetching}
+                    hasRefreshFailed={query.isError}
+                    onRefresh={query.refetch}
+                />
+            </>
+        );
+    }
+    if (!isOnline) {
+        return <QuizFailure error={OFFLINE_ERROR} hasUnsentAnswers={submission.hasUnsentAnswers} {...libraryAction} />;
+    }
+    if (submission.hasUnsentAnswers) {
+        return submission.error ? (
+            <QuizFailure error={submission.error} hasUnsentAnswers onAction={submission.retryNow} />
+        ) : (
+            <LoadingView message="Adding up your score…" />
+        );
+    }
+    if (!isCurrent) {
+        return query.isError && !query.isFetching ? (
+            <QuizFailure error={query.error} onAction={query.refetch} />
+        ) : (
+            <LoadingView message={LOADING_MESSAGE} />
+        );
+    }
+    if (isStartedElsewhere) {
+        return (
+            <StateView
+                icon="tablet-cellphone"
+                title="Started on another device"
+                message="You get one try a day. Open Linnet on the device where you started, and your score will appear here too."
+                {...libraryAction}
+            />
+        );
+    }
+    return <UnplayedQuiz date={query.data.date} />;
 }
 
 export default function QuizScreen({ navigation }) {

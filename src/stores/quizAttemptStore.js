@@ -4,17 +4,24 @@ import { createAnswer, createSubmission, getRemainingMs, QUESTION_TIME_LIMIT_MS 
 import { createPersistedSlice } from './persistedSlice';
 import { getUserKey } from './storedRecord';
 
+// The status that ends an attempt, by the error code with which the server refuses it for good.
+const REFUSED_STATUSES = { 'quiz-closed': 'expired', 'started-elsewhere': 'superseded' };
+
 const attemptSchema = z.object({
+    // Null for an attempt that version 1.0.0 started.
+    id: z.string().nullable(),
     date: z.iso.date(),
-    // 'expired' means that the quiz of `date` had closed before the attempt reached the server.
-    status: z.enum(['playing', 'finished', 'submitted', 'expired']),
+    status: z.enum(['playing', 'finished', 'submitted', 'expired', 'superseded']),
     answers: z.array(z.object({ choiceIndex: z.int().nullable(), elapsedMs: z.int() })),
 });
 
 const persistence = {
-    schema: z.object({ attempt: attemptSchema.nullable() }),
-    migrations: [(attempt) => ({ attempt })],
-    defaults: { attempt: null },
+    schema: z.object({ attempt: attemptSchema.nullable(), reservedAttemptId: z.string().nullable() }),
+    migrations: [
+        (attempt) => ({ attempt }),
+        ({ attempt }) => ({ attempt: attempt && { ...attempt, id: null }, reservedAttemptId: null }),
+    ],
+    defaults: { attempt: null, reservedAttemptId: null },
 };
 
 /** The user's latest quiz attempt. Every change is stored at once, so that an attempt cannot be replayed. */
@@ -30,13 +37,24 @@ export function createQuizAttemptStore({ services, uid }) {
             deadline: Date.now() + QUESTION_TIME_LIMIT_MS,
         });
 
+        /** Resolves to the status that ends `attempt`. */
+        async function sendAttempt(attempt) {
+            try {
+                set({ submittedResult: await services.api.quiz.submitQuiz(createSubmission(attempt)) });
+                return 'submitted';
+            } catch (error) {
+                if (error.code in REFUSED_STATUSES) {
+                    return REFUSED_STATUSES[error.code];
+                }
+                throw error;
+            }
+        }
+
         return {
             ...slice,
             questions: [],
             questionIndex: 0,
             deadline: null,
-            isSubmitting: false,
-            submitError: null,
             submittedResult: null,
 
             async load() {
@@ -48,20 +66,37 @@ export function createQuizAttemptStore({ services, uid }) {
                 }
             },
 
-            /** Rejects, and shows no question, when the attempt cannot be stored. */
-            async startAttempt({ date, questions }) {
+            /** The id under which the server may know an attempt of this device, or null. */
+            getAttemptId: () => get().reservedAttemptId ?? get().attempt?.id ?? null,
+
+            /**
+             * Stores the id of the next attempt and resolves to it. It stays the same until `startAttempt`, so that the
+             * server recognizes a repeated start, also after a restart.
+             */
+            async reserveAttemptId() {
                 if (get().hasLoadFailed) {
                     await get().load();
                 }
-                if (get().hasLoadFailed && !get().isRecordDamaged) {
+                const { attempt, hasLoadFailed, isRecordDamaged } = get();
+                if (hasLoadFailed && !isRecordDamaged) {
                     throw new Error('The stored attempt cannot be read, and may not have been submitted');
                 }
+                if (attempt?.status === 'finished') {
+                    throw new Error(`The attempt for date ${attempt.date} has not been submitted`);
+                }
+                const reservedAttemptId = get().reservedAttemptId ?? services.device.createUuid();
+                await slice.replace({ attempt, reservedAttemptId });
+                return reservedAttemptId;
+            },
+
+            /** Uses the reserved id. Rejects, and shows no question, when the attempt cannot be stored. */
+            async startAttempt({ date, questions }) {
                 if (get().attempt?.date === date) {
                     throw new Error(`An attempt for date ${date} already exists`);
                 }
-                const attempt = { date, status: 'playing', answers: [] };
+                const attempt = { id: get().reservedAttemptId, date, status: 'playing', answers: [] };
                 set({ questions, ...createQuestionState(0) });
-                await slice.replace({ attempt });
+                await slice.replace({ attempt, reservedAttemptId: null });
             },
 
             /** `choiceIndex` is null on timeout. Only the first answer to a question counts. */
@@ -89,24 +124,16 @@ export function createQuizAttemptStore({ services, uid }) {
                 }
             },
 
-            /** Submits a finished attempt. The outcome is stored in `submittedResult` or `submitError`. */
+            /** Submits a finished attempt and sets `submittedResult`. Rejects when it must be submitted again. */
             async submitAttempt() {
-                const { attempt, isSubmitting } = get();
-                if (attempt?.status !== 'finished' || isSubmitting) {
+                const { attempt } = get();
+                if (attempt?.status !== 'finished') {
                     return;
                 }
-                set({ isSubmitting: true, submitError: null });
-                try {
-                    set({ submittedResult: await services.api.quiz.submitQuiz(createSubmission(attempt)) });
-                    await updateAttempt({ status: 'submitted' });
-                } catch (error) {
-                    if (error.code === 'quiz-closed') {
-                        await updateAttempt({ status: 'expired' });
-                    } else {
-                        set({ submitError: error });
-                    }
-                } finally {
-                    set({ isSubmitting: false });
+                const status = await sendAttempt(attempt);
+                // An overlapping retry can finish first, after which the next attempt can start.
+                if (get().attempt === attempt) {
+                    await updateAttempt({ status });
                 }
             },
         };

@@ -1,12 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { RequestError } from '../../src/utilities/requestError';
 import { createFakeServices } from '../fakes/fakeServices';
+import { signOut } from '../support/accountSteps';
 import { chooseOptions, quitQuiz, startQuiz } from '../support/quizSteps';
 import { pressControl, renderApp } from '../support/renderApp';
 import { SAMPLE_QUIZ_DAY, SAMPLE_RESULT } from '../support/sampleQuiz';
 
 const PLAYED_TODAY = { date: '2027-03-14', nextQuizInMs: 120_000, result: SAMPLE_RESULT };
 const NEXT_DAY = { date: '2027-03-15', nextQuizInMs: 86_400_000, result: null };
+const OVERTAKEN = { ...PLAYED_TODAY, result: { ...SAMPLE_RESULT, rank: 8, playerCount: 125 } };
 
 let services;
 let quizApi;
@@ -76,6 +78,41 @@ describe('before playing', () => {
         await pressControl('Try again');
 
         expect(await screen.findByText('Question 1 of 5')).toBeOnTheScreen();
+    });
+});
+
+describe('during a slow start', () => {
+    beforeEach(async () => {
+        quizApi.getQuizDay.mockImplementationOnce(
+            () => new Promise((resolve) => setTimeout(resolve, 5000, SAMPLE_QUIZ_DAY)),
+        );
+        await openQuizTab();
+        await pressControl('Start quiz');
+    });
+
+    test('opens no question over another tab', async () => {
+        await pressControl('Home', 'tab');
+
+        await advanceTime(5000);
+
+        expect(screen.queryByText('Question 1 of 5')).not.toBeOnTheScreen();
+    });
+
+    test('opens no question in the background', async () => {
+        await act(async () => services.lifecycle.setIsForeground(false));
+
+        await advanceTime(5000);
+
+        expect(screen.queryByText('Question 1 of 5')).not.toBeOnTheScreen();
+    });
+
+    test('keeps the whole time limit for a user who left the tab', async () => {
+        await pressControl('Home', 'tab');
+        await advanceTime(10_000);
+
+        await startQuiz();
+
+        expect(screen.getByRole('timer', { name: '15 seconds left' })).toBeOnTheScreen();
     });
 });
 
@@ -162,12 +199,35 @@ describe('while playing', () => {
 
         await pressControl('Try again');
 
-        expect(await screen.findByText('413 points')).toBeOnTheScreen();
+        // The next automatic retry is due after 1,000 ms.
+        expect(await screen.findByText('413 points', {}, { timeout: 300 })).toBeOnTheScreen();
+    });
+
+    test.each(['offline', 'timeout', 'server'])('submits again by itself after %s errors', async (kind) => {
+        quizApi.submitQuiz.mockRejectedValue(new RequestError('Failed', { kind }));
+        await quitQuiz();
+        await advanceTime(20_000);
+
+        quizApi.submitQuiz.mockResolvedValue(SAMPLE_RESULT);
+        await advanceTime(30_000);
+
+        expect(screen.getByText('413 points')).toBeOnTheScreen();
+    });
+
+    test('stops submitting after sign-out', async () => {
+        quizApi.submitQuiz.mockRejectedValue(new RequestError('Failed', { kind: 'server' }));
+        await quitQuiz();
+        await signOut();
+        quizApi.submitQuiz.mockClear();
+
+        await advanceTime(60_000);
+
+        expect(quizApi.submitQuiz).not.toHaveBeenCalled();
     });
 
     test('shows the result of an attempt that crossed midnight beside the new quiz', async () => {
         jest.setSystemTime(new Date('2027-03-15T00:01:00Z'));
-        quizApi.getQuizResult.mockResolvedValue(NEXT_DAY);
+        quizApi.getQuizResult.mockImplementation(async ({ date = NEXT_DAY.date }) => ({ ...NEXT_DAY, date }));
 
         await quitQuiz();
 
@@ -192,6 +252,39 @@ describe('after playing', () => {
 
         expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
         expect(screen.getByText('413 points')).toBeOnTheScreen();
+    });
+
+    test('refreshes the rank on request', async () => {
+        quizApi.getQuizResult.mockResolvedValue(OVERTAKEN);
+
+        await pressControl('Refresh');
+
+        expect(await screen.findByText('8th of 125 · Top 7%')).toBeOnTheScreen();
+    });
+
+    test('keeps the result when a refresh fails', async () => {
+        quizApi.getQuizResult.mockRejectedValue(new RequestError('Failed', { kind: 'server' }));
+
+        await pressControl('Refresh');
+
+        expect(await screen.findByText('We couldn’t update your place.')).toBeOnTheScreen();
+        expect(screen.getByText('413 points')).toBeOnTheScreen();
+    });
+
+    test("Home's card shows the current rank", async () => {
+        quizApi.getQuizResult.mockResolvedValue(OVERTAKEN);
+
+        await pressControl('Home', 'tab');
+
+        expect(await screen.findByText('Played · 8th of 125')).toBeOnTheScreen();
+    });
+
+    test('shows the final rank on the next day', async () => {
+        quizApi.getQuizResult.mockImplementation(async ({ date }) => (date === '2027-03-14' ? OVERTAKEN : NEXT_DAY));
+
+        await advanceTime(120_000);
+
+        expect(await screen.findByText(/Your last quiz: 413 points · 8th of 125/)).toBeOnTheScreen();
     });
 
     test('offers the next quiz at midnight', async () => {

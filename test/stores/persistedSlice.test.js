@@ -1,8 +1,6 @@
 import { copyStoredData, loadProfile } from '../support/backupSteps';
 import { createReleasedServices } from '../support/releasedDevice';
 
-const QUIZ_DAY = { date: '2027-01-09', questions: [{}] };
-
 /** Every read fails until `restoreReads` is called. */
 async function loadWithFailingReads() {
     const services = createReleasedServices();
@@ -72,5 +70,5 @@ test('reports a change that it could not write after a failed read', async () =>
 test('a quiz does not start over an attempt that cannot be read', async () => {
     const { getState } = await loadWithFailingReads();
 
-    await expect(getState('quizAttempt').startAttempt(QUIZ_DAY)).rejects.toThrow('The stored attempt cannot be read');
+    await expect(getState('quizAttempt').reserveAttemptId()).rejects.toThrow('The stored attempt cannot be read');
 });

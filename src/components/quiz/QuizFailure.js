@@ -17,10 +17,17 @@ function describeFailure(error, hasUnsentAnswers) {
             message: 'We couldn’t find an active subscription. You can check yours in Settings.',
         };
     }
+    if (hasUnsentAnswers) {
+        return {
+            icon: 'cloud-alert-outline',
+            title: 'We couldn’t send your answers',
+            message: 'They’re saved on this device, and we’ll keep trying.',
+        };
+    }
     return {
         icon: 'cloud-alert-outline',
-        title: hasUnsentAnswers ? 'We couldn’t send your answers' : 'We couldn’t load the quiz',
-        message: hasUnsentAnswers ? 'They’re saved on this device.' : 'Please try again in a moment.',
+        title: 'We couldn’t load the quiz',
+        message: 'Please try again in a moment.',
     };
 }
 

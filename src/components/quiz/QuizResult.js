@@ -2,12 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
 import { formatCountdown, formatRankWithPercentile } from '../../utilities/quiz/quizFormat';
 import AppText from '../AppText';
+import Button from '../Button';
 import Card from '../Card';
 import IconText from '../IconText';
 import AnswerList from './AnswerList';
 import Podium from './Podium';
 
-export default function QuizResult({ result, nextQuizInMs }) {
+function getRankNote({ playerCount }, hasRefreshFailed) {
+    if (hasRefreshFailed) {
+        return 'We couldn’t update your place.';
+    }
+    return playerCount === 1 ? 'You’re the first to play today.' : 'Your place can change as more people play.';
+}
+
+export default function QuizResult({ result, nextQuizInMs, canRefresh, isRefreshing, hasRefreshFailed, onRefresh }) {
     return (
         <>
             <Card style={styles.summary}>
@@ -28,9 +36,24 @@ export default function QuizResult({ result, nextQuizInMs }) {
                         {formatRankWithPercentile(result)}
                     </AppText>
                 </View>
-                <AppText variant="footnote" color={colors.secondaryText} isCentered>
-                    Your place can change as more people play.
+                <AppText
+                    aria-live="polite"
+                    variant="footnote"
+                    color={hasRefreshFailed ? colors.danger : colors.secondaryText}
+                    isCentered
+                >
+                    {getRankNote(result, hasRefreshFailed)}
                 </AppText>
+                <Button
+                    variant="text"
+                    isCompact
+                    icon="refresh"
+                    label="Refresh"
+                    isDisabled={!canRefresh}
+                    isLoading={isRefreshing}
+                    onPress={() => onRefresh()}
+                    style={styles.refreshButton}
+                />
             </Card>
             <Card>
                 <IconText icon="clock-outline">
@@ -50,4 +73,5 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
         backgroundColor: colors.accent,
     },
+    refreshButton: { marginTop: -spacing.md, marginBottom: -spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCurrentTime } from '../useCurrentTime';
 import { useStoreState } from '../useStoreState';
-import { useTodayQuiz } from './useTodayQuiz';
+import { useQuizResult } from './useQuizResult';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -9,7 +9,7 @@ const CLOCK_INTERVAL_MS = 60_000;
 export function useQuizCard() {
     const navigation = useNavigation();
     const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
-    const todayQuiz = useTodayQuiz();
+    const todayQuiz = useQuizResult();
     const attemptDate = useStoreState('quizAttempt', (state) => state.attempt?.date);
 
     // Offline, the last server response may be missing or from an earlier day.
@@ -17,5 +17,10 @@ export function useQuizCard() {
     const date = isCurrent ? todayQuiz.query.data.date : new Date(currentTime).toISOString().slice(0, 10);
     const result = isCurrent ? todayQuiz.result : null;
 
-    return { hasPlayed: result !== null || attemptDate === date, result, onPress: () => navigation.navigate('Quiz') };
+    return {
+        hasPlayed: result !== null || attemptDate === date,
+        isStartedElsewhere: isCurrent && todayQuiz.isStartedElsewhere,
+        result,
+        onPress: () => navigation.navigate('Quiz'),
+    };
 }

@@ -1,15 +1,50 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
+import { RequestError } from '../../utilities/requestError';
+import { useAction } from '../useAction';
 import { useServices } from '../useServices';
-import { useStoreState } from '../useStoreState';
+import { useStores } from '../useStores';
+import { QUIZ_RESULT_KEY } from './useQuizResult';
 
-/** A mutation that fetches today's questions, stores a new attempt and opens the first question. */
+/** The useAction that records the start on the server, stores the attempt and opens the first question. */
 export function useStartQuiz() {
     const { api } = useServices();
+    const { quizAttempt } = useStores();
     const navigation = useNavigation();
-    const startAttempt = useStoreState('quizAttempt', (state) => state.startAttempt);
-    return useMutation({
-        mutationFn: async () => startAttempt(await api.quiz.getQuizDay()),
-        onSuccess: () => navigation.navigate('QuizPlay'),
-    });
+    const queryClient = useQueryClient();
+    const isFocusedRef = useRef(false);
+
+    useFocusEffect(
+        useCallback(() => {
+            isFocusedRef.current = true;
+            return () => {
+                isFocusedRef.current = false;
+            };
+        }, []),
+    );
+
+    async function fetchQuizDay(attemptId) {
+        try {
+            return await api.quiz.getQuizDay({ attemptId });
+        } catch (error) {
+            // Another device has started or submitted today's attempt, which the screen then shows.
+            if (error.status === 409) {
+                await queryClient.invalidateQueries({ queryKey: QUIZ_RESULT_KEY });
+            }
+            throw error;
+        }
+    }
+
+    async function startQuiz() {
+        const { reserveAttemptId, startAttempt } = quizAttempt.getState();
+        const quizDay = await fetchQuizDay(await reserveAttemptId());
+        // A user who has left sees no question, and can start again under the reserved id.
+        if (isFocusedRef.current && focusManager.isFocused()) {
+            await startAttempt(quizDay);
+            navigation.navigate('QuizPlay');
+        }
+    }
+
+    return useAction(startQuiz, { isExpectedError: (error) => error instanceof RequestError });
 }

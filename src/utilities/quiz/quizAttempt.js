@@ -20,5 +20,5 @@ export function createAnswer(choiceIndex, remainingMs) {
 export function createSubmission(attempt) {
     const answers = Array.from({ length: QUESTION_COUNT }, (_, index) => attempt.answers[index] ?? UNANSWERED);
     const durationMs = answers.reduce((total, { elapsedMs }) => total + elapsedMs, 0);
-    return { date: attempt.date, answers, durationMs };
+    return { attemptId: attempt.id, date: attempt.date, answers, durationMs };
 }

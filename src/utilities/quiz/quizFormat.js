@@ -16,9 +16,11 @@ export function formatRank({ rank, playerCount }) {
     return `${formatOrdinal(rank)} of ${formatNumber(playerCount)}`;
 }
 
-/** Uses the integers instead of the API's `percentile`, because 0.07 * 100 would round up to 8. */
+/** An only player has no percentile. */
 export function formatRankWithPercentile({ rank, playerCount }) {
-    return `${formatRank({ rank, playerCount })} · Top ${Math.ceil((100 * rank) / playerCount)}%`;
+    const rankText = formatRank({ rank, playerCount });
+    // Uses the integers instead of the API's `percentile`, because 0.07 * 100 would round up to 8.
+    return playerCount === 1 ? rankText : `${rankText} · Top ${Math.ceil((100 * rank) / playerCount)}%`;
 }
 
 export function formatCountdown(remainingMs) {

@@ -18,6 +18,7 @@ test.each([
     [3, 120, '3rd of 120 · Top 3%'],
     [7, 100, '7th of 100 · Top 7%'],
     [1, 10_000, '1st of 10,000 · Top 1%'],
+    [1, 1, '1st of 1'],
     [8, 8, '8th of 8 · Top 100%'],
 ])('formats rank %i of %i players', (rank, playerCount, expected) => {
     expect(formatRankWithPercentile({ rank, playerCount })).toBe(expected);
