@@ -1,3 +1,4 @@
+import { findBest } from '../../utilities/math/series';
 import { getLength, getSignedArea } from './curves';
 import { buildPlanarGraph, removeEdge } from './planarGraph';
 
@@ -8,11 +9,7 @@ const getContour = (face) => [].concat(...face.map(({ points }) => points));
 const isRemovable = (edge) => !edge.stroke.fixedGroup;
 const isBetweenGroups = (face) => face.some(({ edge }) => edge.stroke.fixedGroup !== face[0].edge.stroke.fixedGroup);
 
-function findLongestHalfEdge(halfEdges) {
-    return halfEdges.reduce((longest, halfEdge) =>
-        getLength(halfEdge.points) > getLength(longest.points) ? halfEdge : longest,
-    );
-}
+const findLongestHalfEdge = (halfEdges) => findBest(halfEdges, ({ points }) => getLength(points)).item;
 
 /** Marks a Layer's lines as ones that removeSlivers must keep. */
 export function fixLayer({ ink, cover }, fixedGroup) {

@@ -1,5 +1,6 @@
 import { simplifyCurve } from '../drawing/curves';
 import { normalizeLettering } from '../lettering';
+import { getCorners } from '../photo/rects';
 import { composeTransforms, getFramedView, invertTransform, mapPoints } from './photoTransform';
 
 /** In picture units. The subject's region is stored with the page, and becomes the outline of its cut file. */
@@ -7,14 +8,7 @@ const REGION_TOLERANCE = 0.5;
 
 function getSubjectContours({ width, height, silhouette, hasBackground }) {
     if (hasBackground) {
-        return [
-            [
-                [0, 0],
-                [width, 0],
-                [width, height],
-                [0, height],
-            ].map(([x, y]) => ({ x, y })),
-        ];
+        return [getCorners({ x: 0, y: 0, width, height })];
     }
     return silhouette.map((points) => simplifyCurve(points, REGION_TOLERANCE));
 }

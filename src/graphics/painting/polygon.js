@@ -1,5 +1,6 @@
 import { clamp } from '../../utilities/clamp';
 import { getDistance, getLength } from '../drawing/curves';
+import { formatPolyline } from '../drawing/formatLineArt';
 
 // In page pixels.
 const MIN_SELECTION_AREA = 400;
@@ -10,7 +11,7 @@ const AREA_GRID_SIZE = 24;
 
 /** Returns SVG path data for the closed polygon through `points`. */
 export function getPolygonPath(points) {
-    return points.length === 0 ? 'M0 0' : `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
+    return points.length === 0 ? 'M0 0' : formatPolyline(points, true);
 }
 
 /** Uses the nonzero winding rule, as Skia's clip does. */

@@ -65,3 +65,17 @@ export function filterMedian(values, radius) {
     const padded = Float32Array.from([...values.slice(-radius), ...values, ...values.slice(0, radius)]);
     return values.map((_, index) => padded.slice(index, index + 2 * radius + 1).sort()[radius]);
 }
+
+/** Splits `items` wherever the result of `getKey` changes. */
+export function splitIntoRuns(items, getKey) {
+    const runs = [];
+    let startIndex = 0;
+    const keys = items.map(getKey);
+    for (let index = 1; index <= items.length; index += 1) {
+        if (index === items.length || keys[index] !== keys[startIndex]) {
+            runs.push(items.slice(startIndex, index));
+            startIndex = index;
+        }
+    }
+    return runs;
+}

@@ -1,4 +1,5 @@
 // A mark is one stroke of a Drawing with a `color`: `{ points, width, color }`. Later marks cover earlier ones.
+import { splitIntoRuns } from '../../../utilities/math/series';
 import { transformInk } from '../../drawing/drawing';
 import { formatLineArt } from '../../drawing/formatLineArt';
 
@@ -34,13 +35,8 @@ export function transformMarks(marks, placement) {
 
 /** Converts `marks` in points to the layers of a PrintLayout of `pageSize`: one layer per run of one color. */
 export function createMarkLayers(marks, { width, height }) {
-    const runs = [];
-    for (const mark of transformMarks(marks, { scale: UNITS_PER_POINT, x: 0, y: 0 })) {
-        if (runs[runs.length - 1]?.[0].color !== mark.color) {
-            runs.push([]);
-        }
-        runs[runs.length - 1].push(mark);
-    }
+    const scaledMarks = transformMarks(marks, { scale: UNITS_PER_POINT, x: 0, y: 0 });
+    const runs = splitIntoRuns(scaledMarks, ({ color }) => color);
     const size = { width: width * UNITS_PER_POINT, height: height * UNITS_PER_POINT };
     return runs.map((strokes) => ({
         lineArt: formatLineArt({ ...size, strokes, fills: [] }),

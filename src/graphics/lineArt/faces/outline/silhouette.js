@@ -1,4 +1,4 @@
-import { getRamp } from '../../../../utilities/math/series';
+import { getRamp, splitIntoRuns } from '../../../../utilities/math/series';
 import { getBounds, getLength, resampleCurve } from '../../../drawing/curves';
 import { insetBounds } from '../../../drawing/rectangles';
 import { findNearestIndex } from '../../../drawing/shapes';
@@ -47,20 +47,6 @@ function sampleContour(contour, portrait) {
         }
     }
     return samples;
-}
-
-/** Splits `samples` wherever the result of `getKey` changes. */
-function splitIntoRuns(samples, getKey) {
-    const runs = [];
-    let startIndex = 0;
-    const keys = samples.map(getKey);
-    for (let index = 1; index <= samples.length; index += 1) {
-        if (keys[index] !== keys[startIndex]) {
-            runs.push(samples.slice(startIndex, index));
-            startIndex = index;
-        }
-    }
-    return runs;
 }
 
 /** Returns the part of the head's contour that replaces `run`, or `run` pulled toward the head. */
