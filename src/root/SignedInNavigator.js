@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import TabBar from '../components/TabBar';
+import { useSupportMarker } from '../hooks/support/useSupportMarker';
 import { useStoreState } from '../hooks/useStoreState';
 import AddBookPagesScreen from '../screens/AddBookPagesScreen';
 import AdjustScreen from '../screens/AdjustScreen';
@@ -31,12 +32,13 @@ const Tab = createBottomTabNavigator();
 const NO_BACK_GESTURE = { gestureEnabled: false };
 
 function Tabs() {
+    const supportMarker = useSupportMarker();
     return (
         <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
             <Tab.Screen name="Home" component={HomeScreen} />
             <Tab.Screen name="Library" component={LibraryScreen} />
             <Tab.Screen name="Quiz" component={QuizScreen} />
-            <Tab.Screen name="Settings" component={SettingsScreen} />
+            <Tab.Screen name="Settings" component={SettingsScreen} options={{ tabBarBadge: supportMarker }} />
         </Tab.Navigator>
     );
 }

@@ -13,12 +13,15 @@ import Backdrop from '../components/Backdrop';
 import IconButton from '../components/IconButton';
 import LoadingView from '../components/LoadingView';
 import Panel from '../components/Panel';
+import TrialArtwork from '../components/tour/TrialArtwork';
 import { useExternalLinks } from '../hooks/account/useExternalLinks';
 import { usePaywall } from '../hooks/account/usePaywall';
+import { useSupportMarker } from '../hooks/support/useSupportMarker';
+import { useTrialImages } from '../hooks/tour/useTrialImages';
 import { colors, sizes, spacing } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
 
-const MIN_FAN_HEIGHT = 104;
+const MIN_ARTWORK_HEIGHT = 104;
 
 function RestoreButton({ paywall }) {
     return (
@@ -91,16 +94,23 @@ function PanelContent({ paywall }) {
 
 export default function PaywallScreen({ navigation }) {
     const paywall = usePaywall();
+    const supportMarker = useSupportMarker();
+    const trialImages = useTrialImages();
 
     return (
         <Backdrop>
             <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
                 <ScrollView contentContainerStyle={styles.content} bounces={false}>
                     <View style={styles.artwork}>
-                        <FittedPageFan minHeight={MIN_FAN_HEIGHT} />
+                        {trialImages ? (
+                            <TrialArtwork {...trialImages} style={styles.trialArtwork} />
+                        ) : (
+                            <FittedPageFan minHeight={MIN_ARTWORK_HEIGHT} />
+                        )}
                         <IconButton
                             icon="cog"
                             label="Settings"
+                            marker={supportMarker}
                             color={colors.onPrimary}
                             onPress={() => navigation.navigate('Settings')}
                             style={styles.settingsButton}
@@ -119,6 +129,7 @@ const styles = StyleSheet.create({
     screen: { flex: 1 },
     content: { flexGrow: 1 },
     artwork: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xxl, paddingBottom: spacing.md },
+    trialArtwork: { minHeight: MIN_ARTWORK_HEIGHT + spacing.xl, marginTop: -spacing.xl, marginHorizontal: spacing.xxl },
     settingsButton: { position: 'absolute', top: spacing.xs, right: spacing.sm },
     panel: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
     checking: { minHeight: 240 },

@@ -1,3 +1,4 @@
+import DeleteAccountDialog from '../components/account/DeleteAccountDialog';
 import MembershipCard from '../components/account/MembershipCard';
 import NoticeBanner from '../components/account/NoticeBanner';
 import SessionRows from '../components/account/SessionRows';
@@ -18,7 +19,7 @@ import { useBackup } from '../hooks/backup/useBackup';
 import { useRestore } from '../hooks/backup/useRestore';
 import { useAppLockRow } from '../hooks/habit/useAppLockRow';
 import { useReminderSettings } from '../hooks/habit/useReminderSettings';
-import { useHasUnreadSupport } from '../hooks/support/useHasUnreadSupport';
+import { useSupportMarker } from '../hooks/support/useSupportMarker';
 import { useStoreState } from '../hooks/useStoreState';
 
 function BackupSection() {
@@ -41,7 +42,7 @@ export default function SettingsScreen({ navigation }) {
     const account = useAccount();
     const reminderSettings = useReminderSettings();
     const appLockRow = useAppLockRow();
-    const hasUnreadSupport = useHasUnreadSupport();
+    const supportMarker = useSupportMarker();
     const { openTerms, openPrivacy, openStoreSubscriptions } = useExternalLinks();
     const { hasUnreadableSettings, retryLoad } = useUnreadableSettings();
     const returnToPaywall = () => navigation.goBack();
@@ -73,7 +74,7 @@ export default function SettingsScreen({ navigation }) {
                 <ListRow
                     icon="chat-outline"
                     title="Chat with support"
-                    trailing={hasUnreadSupport && <Badge label="New reply" />}
+                    trailing={supportMarker && <Badge label={supportMarker} />}
                     onPress={() => navigation.navigate('SupportChat')}
                 />
                 <ListRow
@@ -99,6 +100,7 @@ export default function SettingsScreen({ navigation }) {
                     onDeleteAccount={account.confirmDeletion}
                 />
             </SettingsSection>
+            {account.deletionDialog && <DeleteAccountDialog {...account.deletionDialog} />}
         </Screen>
     );
 }

@@ -6,13 +6,14 @@ import EmptyThread from '../components/support/EmptyThread';
 import MessageComposer from '../components/support/MessageComposer';
 import MessageList from '../components/support/MessageList';
 import { useSupportChat } from '../hooks/support/useSupportChat';
+import { useThreadScroll } from '../hooks/support/useThreadScroll';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useStoreState } from '../hooks/useStoreState';
 import { colors, spacing } from '../styles/theme';
 
 // A separate component, so that typing does not render the thread again.
 function DraftComposer({ onSend }) {
-    const { draft, setDraft } = useStoreState('messageQueue');
+    const { draft, setDraft } = useStoreState('supportDraft');
     return <MessageComposer text={draft} onChangeText={setDraft} onSend={onSend} />;
 }
 
@@ -28,10 +29,22 @@ function getStatus(query, isOnline) {
 }
 
 export default function SupportChatScreen({ navigation }) {
-    const { query, messages, olderPage, hasOlderPage, sendDraft, retryMessage, discardMessage } = useSupportChat();
+    const { listRef, isAtLatest, handleScroll, scrollToLatest } = useThreadScroll();
+    const chat = useSupportChat({ isAtLatest });
+    const { query, messages } = chat;
     const status = getStatus(query, useIsOnline());
     // The keyboard covers the home bar, so it may also cover the composer's padding for it.
     const keyboardOffset = Math.min(0, spacing.lg - useSafeAreaInsets().bottom);
+
+    function sendDraft() {
+        scrollToLatest();
+        chat.sendDraft();
+    }
+
+    function retryMessage(message) {
+        scrollToLatest();
+        chat.retryMessage(message);
+    }
 
     return (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.screen}>
@@ -44,11 +57,15 @@ export default function SupportChatScreen({ navigation }) {
                     <>
                         <ConnectionBanner status={status} onRetry={query.refetch} />
                         <MessageList
+                            listRef={listRef}
                             messages={messages}
-                            olderPageStatus={hasOlderPage ? olderPage.status : 'none'}
-                            onLoadOlder={olderPage.mutate}
+                            hasUnseenReply={chat.hasUnreadReply && !isAtLatest}
+                            olderPageStatus={chat.olderPageStatus}
+                            onLoadOlder={chat.loadOlderPage}
+                            onScroll={handleScroll}
+                            onShowLatest={scrollToLatest}
                             onRetry={retryMessage}
-                            onDiscard={discardMessage}
+                            onDiscard={chat.discardMessage}
                         />
                     </>
                 )}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { isValidMessage, MAX_MESSAGE_LENGTH } from '../utilities/support/supportMessages';
+import { isInHistory, isValidMessage, MAX_MESSAGE_LENGTH } from '../utilities/support/supportMessages';
 import { createRecordCollection, getUserKey } from './storedRecord';
 
 const MAX_TRY_COUNT = 5;
@@ -13,7 +13,9 @@ const messageSchema = z.object({
     id: z.string(),
     body: z.string(),
     createdAt: z.iso.datetime(),
-    localState: z.enum(['queued', 'failed']),
+    localState: z.enum(['queued', 'sent', 'failed']),
+    // The server's sequence number of a sent message.
+    sequence: z.int().optional(),
     tryCount: z.int(),
     // Orders the queue. createdAt cannot, because the device clock can change.
     queueIndex: z.int(),
@@ -25,7 +27,7 @@ function sortByQueueIndex(messages) {
 
 /**
  * Outgoing support messages, posted one at a time in order between `resumeSending` and `pauseSending`.
- * Each has its own storage key, so a damaged record affects no other. A sent message stays in memory only.
+ * Each has its own storage key, so a damaged record affects no other. It stays until the loaded thread has it.
  */
 export function createMessageQueueStore({ services, uid }) {
     const { reportError } = services.crashReporter;
@@ -40,6 +42,11 @@ export function createMessageQueueStore({ services, uid }) {
     return createStore((set, get) => {
         const getOtherMessages = (messageId) => get().messages.filter(({ id }) => id !== messageId);
         const setMessage = (message) => set({ messages: sortByQueueIndex([...getOtherMessages(message.id), message]) });
+
+        async function updateMessage(message) {
+            setMessage(message);
+            await collection.write(message).catch(reportError);
+        }
 
         async function appendMessage(id, body) {
             lastQueueIndex += 1;
@@ -57,11 +64,13 @@ export function createMessageQueueStore({ services, uid }) {
             }
             isPosting = true;
             try {
-                const { createdAt } = await services.api.support.postMessage({ id: message.id, body: message.body });
-                setMessage({ ...message, createdAt, localState: 'sent' });
-                await collection.remove(message.id).catch(reportError);
+                const { createdAt, sequence } = await services.api.support.postMessage({
+                    id: message.id,
+                    body: message.body,
+                });
+                await updateMessage({ ...message, createdAt, sequence, localState: 'sent' });
             } catch (error) {
-                await handleFailure(message, error).catch(reportError);
+                await handleFailure(message, error);
             }
             isPosting = false;
             postNextMessage();
@@ -77,9 +86,7 @@ export function createMessageQueueStore({ services, uid }) {
             if (!hasFailed) {
                 scheduleRetry(INITIAL_BACKOFF_MS * 2 ** message.tryCount);
             }
-            const updatedMessage = { ...message, tryCount, localState: hasFailed ? 'failed' : 'queued' };
-            setMessage(updatedMessage);
-            await collection.write(updatedMessage);
+            await updateMessage({ ...message, tryCount, localState: hasFailed ? 'failed' : 'queued' });
         }
 
         function scheduleRetry(delayMs) {
@@ -96,10 +103,6 @@ export function createMessageQueueStore({ services, uid }) {
         return {
             messages: [],
             hasLoadFailed: false,
-            // Kept here so that unsent text survives leaving the chat.
-            draft: '',
-
-            setDraft: (draft) => set({ draft }),
 
             async load() {
                 try {
@@ -116,7 +119,9 @@ export function createMessageQueueStore({ services, uid }) {
             /** Resolves once the message is stored. Rejects, and queues nothing, when it cannot be stored. */
             async enqueueMessage(text) {
                 if (!isValidMessage(text)) {
-                    throw new RangeError(`text must have 1 to ${MAX_MESSAGE_LENGTH} characters`);
+                    throw new RangeError(
+                        `text must have 1 to ${MAX_MESSAGE_LENGTH} characters, at least one of them visible`,
+                    );
                 }
                 await appendMessage(services.device.createUuid(), text.trim());
             },
@@ -127,6 +132,14 @@ export function createMessageQueueStore({ services, uid }) {
             async discardMessage({ id }) {
                 await collection.remove(id);
                 set({ messages: getOtherMessages(id) });
+            },
+
+            /** Removes the messages that `history` has, including those whose response was lost. */
+            removeDeliveredMessages(history) {
+                for (const { id } of get().messages.filter((message) => isInHistory(message, history))) {
+                    set({ messages: getOtherMessages(id) });
+                    collection.remove(id).catch(reportError);
+                }
             },
 
             resumeSending() {

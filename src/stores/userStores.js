@@ -11,6 +11,8 @@ import { createPrintSettingsStore } from './printSettingsStore';
 import { createQuizAttemptStore } from './quizAttemptStore';
 import { createReminderStore } from './reminderStore';
 import { createStreakStore } from './streakStore';
+import { createSupportDraftStore, createSupportThreadStore } from './support/supportStores';
+import { createTrialPageStore } from './trialPageStore';
 
 /** `context` is `{ services, uid }`. */
 export function createUserStores(context) {
@@ -27,6 +29,9 @@ export function createUserStores(context) {
         quizAttempt: createQuizAttemptStore(context),
         reminder: createReminderStore(context),
         streak: createStreakStore(context),
+        supportDraft: createSupportDraftStore(context),
+        supportThread: createSupportThreadStore(context),
+        trialPage: createTrialPageStore(context),
     };
     return { ...stores, backup: createBackupStore(context, stores) };
 }

@@ -1,24 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RequestError } from '../../src/utilities/requestError';
 import { createFakeServices } from '../fakes/fakeServices';
 import { signOut } from '../support/accountSteps';
 import { pressControl, renderApp, TEST_UID } from '../support/renderApp';
+import { QUESTION, REPLY } from '../support/sampleThread';
 import { openSupportChat, sendMessage, typeMessage } from '../support/supportSteps';
 
-const QUESTION = {
-    id: 'a',
-    sequence: 1,
-    fromAgent: false,
-    body: 'How do I print?',
-    createdAt: '2027-03-13T12:00:00.000Z',
-};
-const REPLY = {
-    id: 'b',
-    sequence: 2,
-    fromAgent: true,
-    body: 'Tap the printer.',
-    createdAt: '2027-03-13T12:30:00.000Z',
-};
 const SERVER_ERROR = new RequestError('Unavailable', { kind: 'server', status: 503 });
 
 let services;
@@ -168,6 +155,12 @@ describe('failed message', () => {
         expect(await screen.findByText(/^Sent · /)).toBeOnTheScreen();
     });
 
+    test('marks the Settings tab', async () => {
+        await pressControl('Back');
+
+        expect(screen.getByRole('tab', { name: 'Settings, Not sent' })).toBeOnTheScreen();
+    });
+
     test('is deleted after a confirmation', async () => {
         await pressControl('Delete message');
         await pressControl('Delete');
@@ -176,31 +169,93 @@ describe('failed message', () => {
     });
 });
 
-describe('unread marker', () => {
-    beforeEach(() => supportApi.listMessages.mockResolvedValue([QUESTION, REPLY]));
-
-    test.each([
-        { readAt: null, expectedCount: 1 },
-        { readAt: '2027-03-13T12:29:00.000Z', expectedCount: 1 },
-        { readAt: '2027-03-13T12:30:00.000Z', expectedCount: 0 },
-    ])('appears $expectedCount times for supportReadAt $readAt', async ({ readAt, expectedCount }) => {
-        services.userProfile.getSupportReadAt.mockResolvedValue(readAt);
-        await renderApp(services);
-
-        await pressControl('Settings', 'tab');
-        await waitFor(() => expect(services.userProfile.getSupportReadAt).toHaveBeenCalled());
-        await act(() => jest.advanceTimersByTimeAsync(100));
-
-        expect(screen.queryAllByText('New reply')).toHaveLength(expectedCount);
+describe('scrolled up', () => {
+    beforeEach(async () => {
+        supportApi.listMessages.mockResolvedValue([QUESTION]);
+        await renderChat();
+        fireEvent.scroll(await screen.findByText('How do I print?'), {
+            nativeEvent: {
+                contentOffset: { y: 400 },
+                contentSize: { width: 390, height: 2000 },
+                layoutMeasurement: { width: 390, height: 600 },
+            },
+        });
+        supportApi.listMessages.mockResolvedValue([REPLY]);
+        await screen.findByRole('button', { name: 'New reply' });
     });
 
-    test('is cleared by opening the chat', async () => {
-        await renderChat();
-        await waitFor(() => expect(services.userProfile.setSupportReadAt).toHaveBeenCalled());
-
+    test('leaves a new reply unread', async () => {
         await pressControl('Back');
 
-        expect(screen.queryByText('New reply')).not.toBeOnTheScreen();
-        expect(services.userProfile.setSupportReadAt.mock.calls).toEqual([[TEST_UID, '2027-03-13T12:30:00.000Z']]);
+        expect(await screen.findByRole('tab', { name: 'Settings, New reply' })).toBeOnTheScreen();
+    });
+
+    test.each([
+        ['"New reply" is pressed', () => pressControl('New reply')],
+        ['a message is sent', () => sendMessage('Hello')],
+    ])('returns to the latest message when %s', async (_, performAction) => {
+        await performAction();
+
+        await waitFor(() => expect(services.userProfile.setSupportReadAt).toHaveBeenCalled());
+        expect(screen.queryByRole('button', { name: 'New reply' })).not.toBeOnTheScreen();
+    });
+});
+
+describe('offline after a restart', () => {
+    async function restartOffline() {
+        await screen.unmountAsync();
+        services.network.setIsOnline(false);
+        await renderChat();
+    }
+
+    test('shows the conversation', async () => {
+        supportApi.listMessages.mockResolvedValue([QUESTION, REPLY]);
+        await renderChat();
+
+        await restartOffline();
+
+        expect(screen.getByText('Tap the printer.')).toBeOnTheScreen();
+    });
+
+    test('shows the conversation that replaced a damaged record', async () => {
+        await services.storage.setItem(`users/${TEST_UID}/supportThread`, '{');
+        supportApi.listMessages.mockResolvedValue([QUESTION, REPLY]);
+        await renderChat();
+
+        await restartOffline();
+
+        expect(screen.getByText('Tap the printer.')).toBeOnTheScreen();
+    });
+
+    test('shows the unsent text', async () => {
+        await renderChat();
+        await typeMessage('How do I');
+
+        await restartOffline();
+
+        expect(screen.getByLabelText('Message')).toHaveDisplayValue('How do I');
+    });
+
+    test('shows a sent message that no poll had returned yet', async () => {
+        await renderChat();
+        await sendMessage('Hello');
+
+        await restartOffline();
+
+        expect(screen.getByText(/^Sent · /)).toBeOnTheScreen();
+    });
+
+    test('shows a delivered message as sent although every response was lost', async () => {
+        supportApi.postMessage.mockRejectedValue(SERVER_ERROR);
+        await renderChat();
+        await sendMessage('Hello');
+        await act(() => jest.advanceTimersByTimeAsync(15_000));
+        supportApi.listMessages.mockResolvedValue([{ ...QUESTION, ...supportApi.postMessage.mock.lastCall[0] }]);
+        await screen.findByText(/^Sent · /);
+
+        await restartOffline();
+
+        expect(screen.getByText(/^Sent · /)).toBeOnTheScreen();
+        expect(screen.queryByText(/Not sent/)).not.toBeOnTheScreen();
     });
 });

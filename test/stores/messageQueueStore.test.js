@@ -157,10 +157,19 @@ describe('after a restart', () => {
         expect(getPostedBodies()).toEqual(['One', 'Two', 'Three']);
     });
 
-    test('does not restore a sent message', async () => {
+    test('does not post a sent message again', async () => {
         await runQueue(await loadStore(['One']));
 
-        expect(getLocalStates(await loadStore())).toEqual([]);
+        await runQueue(await loadStore());
+
+        expect(getPostedBodies()).toEqual(['One']);
+    });
+
+    test('does not restore a message that the loaded thread had', async () => {
+        const { messages, removeDeliveredMessages } = (await loadStore(['One', 'Two'])).getState();
+        removeDeliveredMessages([{ id: messages[0].id, sequence: 1 }]);
+
+        expect((await loadStore()).getState().messages).toMatchObject([{ body: 'Two' }]);
     });
 
     test('restores a failed message as failed', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from './renderApp';
 
 export async function openSupportChat() {
-    await pressControl('Settings', 'tab');
+    await pressControl(/^Settings/, 'tab');
     await pressControl(/Chat with support/);
 }
 

@@ -1,13 +1,26 @@
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../styles/theme';
-import { getDayLabel } from '../../utilities/support/supportMessages';
+import { colors, shadows, sizes, spacing } from '../../styles/theme';
+import { getDayLabel, MAX_LATEST_OFFSET } from '../../utilities/support/supportMessages';
 import AppText from '../AppText';
 import Button from '../Button';
 import ChatIntro from './ChatIntro';
 import MessageBubble from './MessageBubble';
 
+// A new message scrolls into view only when the list is at its end.
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: MAX_LATEST_OFFSET };
+
 /** `messages` is oldest first. `olderPageStatus` is 'none', 'idle', 'pending', 'success' or 'error'. */
-export default function MessageList({ messages, olderPageStatus, onLoadOlder, onRetry, onDiscard }) {
+export default function MessageList({
+    listRef,
+    messages,
+    hasUnseenReply,
+    olderPageStatus,
+    onLoadOlder,
+    onScroll,
+    onShowLatest,
+    onRetry,
+    onDiscard,
+}) {
     // An inverted list starts at the bottom, and keeps its position when older messages are added.
     const newestFirst = [...messages].reverse();
 
@@ -48,17 +61,31 @@ export default function MessageList({ messages, olderPageStatus, onLoadOlder, on
     }
 
     return (
-        <FlatList
-            inverted
-            data={newestFirst}
-            renderItem={renderMessage}
-            ListFooterComponent={renderThreadStart()}
-            onEndReached={handleEndReached}
-            onEndReachedThreshold={0.5}
-            keyboardShouldPersistTaps="handled"
-            style={styles.list}
-            contentContainerStyle={styles.content}
-        />
+        <View style={styles.list}>
+            <FlatList
+                ref={listRef}
+                inverted
+                data={newestFirst}
+                renderItem={renderMessage}
+                ListFooterComponent={renderThreadStart()}
+                onEndReached={handleEndReached}
+                onEndReachedThreshold={0.5}
+                onScroll={onScroll}
+                maintainVisibleContentPosition={SCROLL_ANCHORING}
+                keyboardShouldPersistTaps="handled"
+                style={styles.list}
+                contentContainerStyle={styles.content}
+            />
+            {hasUnseenReply && (
+                <Button
+                    isCompact
+                    icon="arrow-down"
+                    label="New reply"
+                    onPress={onShowLatest}
+                    style={styles.replyButton}
+                />
+            )}
+        </View>
     );
 }
 
@@ -73,5 +100,6 @@ const styles = StyleSheet.create({
     },
     item: { paddingVertical: spacing.xs },
     day: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+    replyButton: { position: 'absolute', bottom: spacing.md, alignSelf: 'center', ...shadows.control },
     spinner: { height: sizes.touchTarget },
 });

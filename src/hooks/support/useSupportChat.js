@@ -1,6 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { RequestError } from '../../utilities/requestError';
 import { buildThread } from '../../utilities/support/supportMessages';
+import { useAction } from '../useAction';
 import { useDialog } from '../useDialog';
+import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 import { useStoreState } from '../useStoreState';
 import { useSupportHistory } from './useSupportHistory';
@@ -8,20 +12,27 @@ import { useUnreadReply } from './useUnreadReply';
 
 const POLL_INTERVAL_MS = 4000;
 
-/** The open chat: the server's thread followed by the local queue. Marks replies as read. */
-export function useSupportChat() {
+/** The open chat: the server's thread followed by the local queue. Marks replies as read while `isAtLatest`. */
+export function useSupportChat({ isAtLatest }) {
+    const { api } = useServices();
     const dialog = useDialog();
-    const { messageQueue } = useStores();
+    const { messageQueue, supportDraft } = useStores();
+    const { history, addMessages } = useStoreState('supportThread');
     const localMessages = useStoreState('messageQueue', (state) => state.messages);
-    const { query, history, olderPage, hasOlderPage } = useSupportHistory({ refetchInterval: POLL_INTERVAL_MS });
-    const { unreadReplyAt, markRead } = useUnreadReply(history);
+    const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+    const query = useSupportHistory({ refetchInterval: POLL_INTERVAL_MS });
+    const { unreadReplyAt, markRead } = useUnreadReply();
     const messages = useMemo(() => buildThread(history, localMessages), [history, localMessages]);
+    const [loadOlderPage, olderPage] = useAction(
+        async () => addMessages(await api.support.listMessages({ before: history[0].sequence })),
+        { isExpectedError: (error) => error instanceof RequestError },
+    );
 
     useEffect(() => {
-        if (unreadReplyAt !== null) {
+        if (unreadReplyAt !== null && isAtLatest && isForeground) {
             markRead(unreadReplyAt);
         }
-    }, [unreadReplyAt, markRead]);
+    }, [unreadReplyAt, isAtLatest, isForeground, markRead]);
 
     function showStorageError() {
         dialog.showMessage({
@@ -31,11 +42,14 @@ export function useSupportChat() {
     }
 
     async function sendDraft() {
-        const { draft, setDraft, enqueueMessage } = messageQueue.getState();
-        // Cleared first, so that a second tap cannot send the same text.
+        const { draft, setDraft } = supportDraft.getState();
+        // A second tap finds the draft cleared.
+        if (draft === '') {
+            return;
+        }
         setDraft('');
         try {
-            await enqueueMessage(draft);
+            await messageQueue.getState().enqueueMessage(draft);
         } catch {
             setDraft(draft);
             showStorageError();
@@ -58,5 +72,15 @@ export function useSupportChat() {
         }
     }
 
-    return { query, messages, olderPage, hasOlderPage, sendDraft, retryMessage, discardMessage };
+    return {
+        query,
+        messages,
+        hasUnreadReply: unreadReplyAt !== null,
+        // Sequence numbers start at 1 and have no gaps.
+        olderPageStatus: history[0]?.sequence > 1 ? olderPage.status : 'none',
+        loadOlderPage,
+        sendDraft,
+        retryMessage,
+        discardMessage,
+    };
 }

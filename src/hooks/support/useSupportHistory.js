@@ -1,30 +1,25 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { mergeHistory } from '../../utilities/support/supportMessages';
+import { useQuery } from '@tanstack/react-query';
+import { MESSAGE_PAGE_SIZE } from '../../utilities/support/supportMessages';
 import { useServices } from '../useServices';
+import { useStores } from '../useStores';
 
 export const SUPPORT_HISTORY_KEY = ['supportHistory'];
 
-/** The loaded part of the server's thread, oldest first. Each refetch requests only newer messages. */
+/** The query that adds the server's newer messages to the supportThread store. */
 export function useSupportHistory(queryOptions) {
     const { api } = useServices();
-    const queryClient = useQueryClient();
-    const getHistory = () => queryClient.getQueryData(SUPPORT_HISTORY_KEY) ?? [];
+    const { supportThread } = useStores();
 
-    const query = useQuery({
-        queryKey: SUPPORT_HISTORY_KEY,
-        async queryFn() {
-            const page = await api.support.listMessages({ after: getHistory().at(-1)?.sequence });
-            return mergeHistory(getHistory(), page);
-        },
-        ...queryOptions,
-    });
+    async function fetchNewerMessages({ signal }) {
+        const { history, addMessages } = supportThread.getState();
+        const page = await api.support.listMessages({ after: history.at(-1)?.sequence });
+        // A response that arrives after account deletion must not be stored.
+        if (signal.aborted) {
+            return null;
+        }
+        await addMessages(page);
+        return page.length === MESSAGE_PAGE_SIZE ? fetchNewerMessages({ signal }) : null;
+    }
 
-    const olderPage = useMutation({
-        mutationFn: () => api.support.listMessages({ before: getHistory()[0].sequence }),
-        onSuccess: (page) => queryClient.setQueryData(SUPPORT_HISTORY_KEY, mergeHistory(getHistory(), page)),
-    });
-
-    const history = query.data ?? [];
-    // Sequence numbers start at 1 and have no gaps.
-    return { query, history, olderPage, hasOlderPage: history.length > 0 && history[0].sequence > 1 };
+    return useQuery({ queryKey: SUPPORT_HISTORY_KEY, queryFn: fetchNewerMessages, ...queryOptions });
 }

@@ -5,16 +5,14 @@ import { useStores } from '../useStores';
 import { useStoreState } from '../useStoreState';
 import { SUPPORT_HISTORY_KEY } from './useSupportHistory';
 
-function countSentMessages({ messages }) {
-    return messages.filter(({ localState }) => localState === 'sent').length;
-}
-
 /** Sends queued support messages from any screen while the device is online. */
 export function useSupportSync() {
     const { network } = useServices();
     const { messageQueue } = useStores();
     const queryClient = useQueryClient();
-    const sentCount = useStoreState('messageQueue', countSentMessages);
+    const history = useStoreState('supportThread', (state) => state.history);
+    const localMessages = useStoreState('messageQueue', (state) => state.messages);
+    const lastSentId = localMessages.findLast(({ localState }) => localState === 'sent')?.id;
 
     useEffect(() => {
         const { resumeSending, pauseSending } = messageQueue.getState();
@@ -27,8 +25,12 @@ export function useSupportSync() {
     }, [network, messageQueue]);
 
     useEffect(() => {
-        if (sentCount > 0) {
+        if (lastSentId) {
             queryClient.invalidateQueries({ queryKey: SUPPORT_HISTORY_KEY });
         }
-    }, [sentCount, queryClient]);
+    }, [lastSentId, queryClient]);
+
+    useEffect(() => {
+        messageQueue.getState().removeDeliveredMessages(history);
+    }, [history, localMessages, messageQueue]);
 }

@@ -1,33 +1,47 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { getLastReplyAt } from '../../utilities/support/supportMessages';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { getLastReplyAt, isLaterTime } from '../../utilities/support/supportMessages';
+import { applyTimeout } from '../../utilities/timeout';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
 
-const READ_AT_KEY = ['supportReadAt'];
+const READ_TIMEOUT_MS = 10_000;
+const RETRY_COUNT = 2;
+const POLL_INTERVAL_MS = 30_000;
 
 /**
- * `unreadReplyAt` is the time of support's latest reply in `history` if it is unread, or null.
- * `markRead` takes that server time, so the device clock has no effect.
+ * `unreadReplyAt` is the time of support's latest reply if it is unread, or null. The device and the server each hold
+ * a read time, and the later one replaces the other. `isChecking` is true until the server's has been asked for.
  */
-export function useUnreadReply(history) {
+export function useUnreadReply() {
     const { userProfile } = useServices();
-    const queryClient = useQueryClient();
+    const isFocused = useIsFocused();
     const uid = useStoreState('session', (state) => state.user?.uid);
+    const { history, readAt, markRead } = useStoreState('supportThread');
     const lastReplyAt = getLastReplyAt(history);
+    const isUnread = isLaterTime(lastReplyAt, readAt);
 
-    const { data: readAt } = useQuery({
-        queryKey: READ_AT_KEY,
-        queryFn: () => userProfile.getSupportReadAt(uid),
-        enabled: lastReplyAt !== null,
-        staleTime: Infinity,
+    async function synchronizeReadAt({ signal }) {
+        const serverReadAt = await applyTimeout(userProfile.getSupportReadAt(uid), READ_TIMEOUT_MS);
+        // A write after account deletion would create its records again.
+        if (signal.aborted) {
+            return null;
+        }
+        if (isLaterTime(serverReadAt, readAt)) {
+            await markRead(serverReadAt);
+        } else if (isLaterTime(readAt, serverReadAt)) {
+            await userProfile.setSupportReadAt(uid, readAt);
+        }
+        return null;
+    }
+
+    const { isFetched, isPaused } = useQuery({
+        queryKey: ['supportReadAt', lastReplyAt, readAt],
+        queryFn: synchronizeReadAt,
+        enabled: isFocused && lastReplyAt !== null,
+        retry: RETRY_COUNT,
+        refetchInterval: ({ state }) => (isUnread || state.status === 'error') && POLL_INTERVAL_MS,
     });
 
-    // After a failed write the reply shows as unread again at the next launch.
-    const { mutate: markRead } = useMutation({
-        mutationFn: (replyAt) => userProfile.setSupportReadAt(uid, replyAt),
-        onMutate: (replyAt) => queryClient.setQueryData(READ_AT_KEY, replyAt),
-    });
-
-    const isUnread = readAt === null || (readAt !== undefined && readAt < lastReplyAt);
-    return { unreadReplyAt: isUnread ? lastReplyAt : null, markRead };
+    return { unreadReplyAt: isUnread ? lastReplyAt : null, isChecking: !isFetched && !isPaused, markRead };
 }

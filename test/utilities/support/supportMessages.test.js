@@ -8,6 +8,7 @@ test.each([
     ['2,000 letters and a trailing space', `${'a'.repeat(2000)} `, true],
     ['2,001 letters', 'a'.repeat(2001), false],
     ['only whitespace', ' \n', false],
+    ['only a zero-width space', '\u200B', false],
 ])('validates a message of %s', (_, text, expected) => {
     expect(isValidMessage(text)).toBe(expected);
 });
@@ -16,6 +17,18 @@ test('merges an overlapping page in sequence order', () => {
     const history = mergeHistory(createMessages(9, 10), createMessages(8, 9));
 
     expect(history.map(({ sequence }) => sequence)).toEqual([8, 9, 10]);
+});
+
+test('drops the messages before a gap', () => {
+    const history = mergeHistory(createMessages(1, 2), createMessages(8, 9));
+
+    expect(history.map(({ sequence }) => sequence)).toEqual([8, 9]);
+});
+
+test('does not append a sent message that belongs on an earlier page', () => {
+    const thread = buildThread(createMessages(9), [{ id: 'id-2', sequence: 2, localState: 'sent' }]);
+
+    expect(thread.map(({ sequence }) => sequence)).toEqual([9]);
 });
 
 test('shows a queued message once, as sent, when the history already has it', () => {
