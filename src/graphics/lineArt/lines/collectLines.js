@@ -15,6 +15,8 @@ const COARSE_WEIGHT = 0.9;
 /** The salience of a faint line in a photo whose best lines, up to TYPICAL_LENGTH, have a salience of 1. */
 const FAINT_SALIENCE = 0.4;
 const TYPICAL_LENGTH = 5000;
+/** Keeps the shading of a blank wall from becoming lines. */
+const MAX_GAIN = 3.6;
 
 const isFragment = (points) => points.length > 3;
 
@@ -61,7 +63,7 @@ function computeGain(tracedLines) {
         length += getLineLength(line);
         salienceSum += getLineLength(line) * getMeanSalience(line);
     }
-    return Math.sqrt(length / salienceSum) / FAINT_SALIENCE;
+    return Math.min(MAX_GAIN, Math.sqrt(length / salienceSum) / FAINT_SALIENCE);
 }
 
 /**

@@ -25,7 +25,7 @@ const HALVING_WOBBLE = 0.025;
 /** The weights of a line by what it lies in. Hair and fur get strands instead, and a pet's face gets its features. */
 const WEIGHTS = {
     background: 0.7,
-    shadow: 0.4,
+    shadow: 0.35,
     hair: 0.3,
     underChin: 0.3,
     finger: 1.15,

@@ -6,7 +6,7 @@ import { getPixelLength, isInMask } from '../workingPixels';
 /** Lengths are in pixels of the plane map. */
 const RAY_LENGTH = 15;
 /** In bytes of lightness. A spot is this much darker than its rim in most directions. */
-const MIN_DEPTH = 80;
+const MIN_DEPTH = 65;
 const MAX_LIGHTNESS = 70;
 const RAYS = createEllipse({ x: 0, y: 0 }, 1, 1, 12);
 
