@@ -1,5 +1,8 @@
 import { renderPage } from '../../src/graphics/page/renderPage';
 
+// In Jest's sandbox, looking up a global for each pixel takes minutes.
+const { min, SQRT2 } = Math;
+
 const PIXELS_PER_UNIT = 2;
 const MIN_PAPER_VALUE = 128;
 /** Where two lines converge, rasterizing leaves specks of paper up to this radius, which read as part of the line. */
@@ -9,9 +12,9 @@ const MAX_PINHOLE_RADIUS = 1;
 function measureDistances(pixels, width, height) {
     const distances = new Float32Array(width * height);
     const getNeighborDistance = (index, step) =>
-        Math.min(
-            Math.min(distances[index + step], distances[index + step * width]) + 1,
-            Math.min(distances[index + step * width - 1], distances[index + step * width + 1]) + Math.SQRT2,
+        min(
+            min(distances[index + step], distances[index + step * width]) + 1,
+            min(distances[index + step * width - 1], distances[index + step * width + 1]) + SQRT2,
         );
     for (let row = 1; row < height - 1; row += 1) {
         for (let index = row * width + 1; index < (row + 1) * width - 1; index += 1) {
@@ -20,7 +23,7 @@ function measureDistances(pixels, width, height) {
     }
     for (let index = distances.length - 1; index >= 0; index -= 1) {
         if (distances[index] > 0) {
-            distances[index] = Math.min(distances[index], getNeighborDistance(index, 1));
+            distances[index] = min(distances[index], getNeighborDistance(index, 1));
         }
     }
     return distances;
