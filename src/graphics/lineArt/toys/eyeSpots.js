@@ -6,7 +6,7 @@ import { getPixelLength, isInMask } from '../workingPixels';
 /** Lengths are in pixels of the plane map. */
 const RAY_LENGTH = 15;
 /** In bytes of lightness. A spot is this much darker than its rim in most directions. */
-const MIN_DEPTH = 65;
+const MIN_DEPTH = 80;
 const MAX_LIGHTNESS = 70;
 const RAYS = createEllipse({ x: 0, y: 0 }, 1, 1, 12);
 
@@ -30,7 +30,7 @@ function measureSpot({ width, data }, x, y) {
         y: y + 0.5 + getShift('y'),
         depth: sortAscending(rims)[RAYS.length / 4],
         radius: (Math.min(...diameters) + Math.max(...diameters)) / 4,
-        roundness: Math.min(...diameters) / Math.max(...diameters),
+        roundness: (Math.min(...diameters) + 1) / (Math.max(...diameters) + 1),
     };
 }
 
@@ -60,16 +60,12 @@ function listSpots(results) {
             if (isMinimum && steps.every((step) => isLighterToward(offset, step)) && touchesSubject(x, y)) {
                 // The darkest pixel can lie anywhere in a spot, so it is measured again from its center.
                 const center = measureSpot(results.planeMap, x, y);
-                spots.push(
-                    center.roundness > 0.7
-                        ? center
-                        : measureSpot(results.planeMap, Math.floor(center.x), Math.floor(center.y)),
-                );
+                spots.push(center, measureSpot(results.planeMap, Math.floor(center.x), Math.floor(center.y)));
             }
         }
     }
     return spots
-        .filter(({ depth, radius, roundness }) => depth > MIN_DEPTH && radius > 2 && roundness > 0.35)
+        .filter(({ depth, radius, roundness }) => depth > MIN_DEPTH && radius > 2 && roundness > 0.4)
         .sort((first, second) => second.depth * Math.sqrt(second.radius) - first.depth * Math.sqrt(first.radius))
         .filter((spot, index, all) => all.findIndex((other) => getDistance(other, spot) < 2 * other.radius) === index);
 }
