@@ -52,16 +52,16 @@ function drawPanel({ Skia, BlurStyle, FilterMode, MipmapMode }, canvas, image, m
     const createRect = (outset, offsetY = 0) =>
         Skia.XYWHRect(-width / 2 - outset, offsetY - height / 2 - outset, width + 2 * outset, height + 2 * outset);
     const [shadowPaint, paperPaint] = [Skia.Paint(), Skia.Paint()];
-    const blur = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, 1.2, true);
     shadowPaint.setColor(Skia.Color('rgba(52, 46, 55, 0.3)'));
-    shadowPaint.setMaskFilter(blur);
+    // A native mask filter has no `dispose`.
+    shadowPaint.setMaskFilter(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, 1.2, true));
     paperPaint.setColor(Skia.Color('white'));
 
     canvas.drawRect(createRect(BORDER, 1), shadowPaint);
     canvas.drawRRect(Skia.RRectXY(createRect(BORDER), CORNER_RADIUS, CORNER_RADIUS), paperPaint);
     const sourceRect = Skia.XYWHRect(0, 0, source.width, source.height);
     canvas.drawImageRectOptions(image, sourceRect, createRect(0), FilterMode.Linear, MipmapMode.Linear);
-    [blur, shadowPaint, paperPaint].forEach((resource) => resource.dispose());
+    [shadowPaint, paperPaint].forEach((resource) => resource.dispose());
 }
 
 /**
