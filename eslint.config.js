@@ -55,6 +55,17 @@ const SERVICE_PACKAGES = [
     '!expo-status-bar',
 ];
 
+// Jest or the browser preview has these, so their tests would pass.
+const UNAVAILABLE_MESSAGE = 'Hermes and React Native do not provide it.';
+const UNAVAILABLE_GLOBALS = ['Buffer', 'crypto', 'document', 'localStorage', 'WebAssembly', 'Worker'];
+const UNAVAILABLE_PROPERTIES = [
+    ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+        object: 'Intl',
+        property,
+    })),
+    { property: 'throwIfAborted' },
+];
+
 module.exports = defineConfig([
     globalIgnores(['android', 'ios', 'output', 'dev/public', '**/.expo']),
     expoConfig,
@@ -75,6 +86,19 @@ module.exports = defineConfig([
             'no-restricted-imports': [
                 'error',
                 { patterns: [{ group: SERVICE_PACKAGES, message: 'Only src/services imports this package.' }] },
+            ],
+        },
+    },
+    {
+        files: ['index.js', 'App.js', 'src/**'],
+        rules: {
+            'no-restricted-globals': [
+                'error',
+                ...UNAVAILABLE_GLOBALS.map((name) => ({ name, message: UNAVAILABLE_MESSAGE })),
+            ],
+            'no-restricted-properties': [
+                'error',
+                ...UNAVAILABLE_PROPERTIES.map((entry) => ({ ...entry, message: UNAVAILABLE_MESSAGE })),
             ],
         },
     },
