@@ -10,6 +10,7 @@ const MIN_DEPTH = 80;
 const MAX_LIGHTNESS = 70;
 const RAYS = createEllipse({ x: 0, y: 0 }, 1, 1, 12);
 
+const rateSpot = ({ depth, radius, roundness }) => depth * Math.sqrt(radius) * roundness;
 const sortAscending = (values) => values.slice().sort((first, second) => first - second);
 
 /** Follows rays from a dark pixel to where they turn light. Returns `{ x, y, depth, radius, roundness }`. */
@@ -66,9 +67,12 @@ function listSpots(results) {
     }
     return spots
         .filter(({ depth, radius, roundness }) => depth > MIN_DEPTH && radius > 2 && roundness > 0.4)
-        .sort((first, second) => second.depth * Math.sqrt(second.radius) - first.depth * Math.sqrt(first.radius))
+        .sort((first, second) => rateSpot(second) - rateSpot(first))
         .filter((spot, index, all) => all.findIndex((other) => getDistance(other, spot) < 2 * other.radius) === index);
 }
+
+/** Spots under an equally plain one are nostrils or the corners of a mouth. */
+const isRivalAbove = (spot, eye) => spot.y < eye.y - 5 * eye.radius && rateSpot(spot) > 0.8 * rateSpot(eye);
 
 function isPair([first, second]) {
     const distance = getDistance(first, second);
@@ -97,7 +101,7 @@ export function findEyeSpots(results) {
     const pairable = coat ? spots.slice(0, 4) : spots.slice(0, 2).filter(isRound);
     const pair = pairable
         .flatMap((first, index) => pairable.slice(0, index).map((second) => [first, second]))
-        .find(isPair);
+        .find((candidate) => isPair(candidate) && !pairable.some((spot) => isRivalAbove(spot, candidate[0])));
     // An eye lies above the nose and the mouth.
     const highest = pairable
         .slice()
