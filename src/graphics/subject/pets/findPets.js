@@ -14,8 +14,8 @@ const MAX_REJECTION_COUNT = 2;
 /** A first look at a tilted or badly scaled head scores low, so a lower score earns a second look. */
 const MIN_CANDIDATE_SCORE = -8;
 const MIN_SCORE = 1;
-/** A weak match is believable as the subject's head. Beside a person or a clearer pet, it is usually a paw or a fold. */
-const MIN_SCORE_BESIDE_PEOPLE = 5;
+const CONFIDENT_SCORE = 5;
+/** How far below an accepted pet a match that is not confident may score. */
 const MAX_SCORE_GAP = 10;
 const HEAD_VIEW_SIZE = { width: 18 * CELL_SIZE + 1, height: 18 * CELL_SIZE + 1 };
 const HEAD_VIEW_ZOOMS = [0.95, 1.15];
@@ -29,6 +29,14 @@ const AGREEMENT_SCORE = 4;
 
 function isSameHead(first, second) {
     return getDistance(first.center, second.center) < MIN_HEAD_DISTANCE * Math.max(first.size, second.size);
+}
+
+/** A weak match is plausible as the head of a distinct subject. Anywhere else it is usually a paw, a fold or a leaf. */
+function getMinScore({ silhouette, faces, pets }) {
+    if (!silhouette || faces.length > 0) {
+        return CONFIDENT_SCORE;
+    }
+    return Math.min(CONFIDENT_SCORE, Math.max(MIN_SCORE, ...pets.map(({ score }) => score - MAX_SCORE_GAP)));
 }
 
 /** Resolves to what may be pets at any size, likeliest first. */
@@ -90,12 +98,8 @@ export async function findPets(runner, layer, { silhouette, faces }) {
 
     for (const candidate of await findCandidates(runner, layer, isOnSubject)) {
         if (rejectionCount < MAX_REJECTION_COUNT && isNewHead(candidate)) {
-            const minScore = Math.max(
-                faces.length > 0 ? MIN_SCORE_BESIDE_PEOPLE : MIN_SCORE,
-                ...pets.map(({ score }) => Math.min(MIN_SCORE_BESIDE_PEOPLE, score - MAX_SCORE_GAP)),
-            );
             const pet = await examineCandidate(runner, layer, candidate, isOnSubject);
-            if (pet?.score > minScore && isNewHead(pet)) {
+            if (pet?.score > getMinScore({ silhouette, faces, pets }) && isNewHead(pet)) {
                 pets.push(pet);
             } else {
                 rejectionCount += 1;
