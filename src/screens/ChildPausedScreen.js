@@ -22,10 +22,10 @@ export default function ChildPausedScreen() {
                 <View style={styles.content}>
                     <Star isAsleep size={3 * controlSize} />
                     <AppText role="heading" variant="title" isCentered maxFontSizeMultiplier={sizes.maxBarFontScale}>
-                        Time to find a grown-up
+                        Let’s find a grown-up
                     </AppText>
                     <AppText isCentered maxFontSizeMultiplier={sizes.maxBarFontScale}>
-                        Child mode is paused. Tap the lock to go on.
+                        {'Child mode is paused.\nTap the lock to go on.'}
                     </AppText>
                 </View>
             </SafeAreaView>

@@ -21,7 +21,7 @@ import { useTrialImages } from '../hooks/tour/useTrialImages';
 import { colors, sizes, spacing } from '../styles/theme';
 import { useWindowLayout } from '../styles/useWindowLayout';
 
-const MIN_ARTWORK_HEIGHT = 104;
+const MIN_ARTWORK_HEIGHT = 92;
 
 function RestoreButton({ paywall }) {
     return (
@@ -129,7 +129,12 @@ const styles = StyleSheet.create({
     screen: { flex: 1 },
     content: { flexGrow: 1 },
     artwork: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xxl, paddingBottom: spacing.md },
-    trialArtwork: { minHeight: MIN_ARTWORK_HEIGHT + spacing.xl, marginTop: -spacing.xl, marginHorizontal: spacing.xxl },
+    trialArtwork: {
+        minHeight: MIN_ARTWORK_HEIGHT + spacing.lg,
+        marginTop: -spacing.xl,
+        marginBottom: spacing.xs,
+        marginHorizontal: sizes.touchTarget,
+    },
     settingsButton: { position: 'absolute', top: spacing.xs, right: spacing.sm },
     panel: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
     checking: { minHeight: 240 },

@@ -11,7 +11,7 @@ const WRONG_CODE = [1, 2, 3, 4];
 const LINKS = ['linnet://', 'linnet://library', 'linnet://canvas/page-1', 'linnet://sign-in?code=K7QM2XWP'];
 
 const findHome = () => screen.findByRole('tab', { name: 'Home' });
-const findPausedScreen = () => screen.findByText('Time to find a grown-up');
+const findPausedScreen = () => screen.findByText('Let’s find a grown-up');
 const listButtonLabels = () => screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
 
 function restartApp(services) {

@@ -18,6 +18,14 @@ test('lists each plan with its period and billed price', async () => {
     expect(screen.getByRole('radio', { checked: false })).toHaveTextContent(/Monthly\$4\.99 \/ month/);
 });
 
+test('gives the yearly plan’s monthly equivalent after its billed price', async () => {
+    launchApp(createFreeServices());
+
+    expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent(
+        /\$29\.99 \/ year.*2[.,]50.* a month/,
+    );
+});
+
 test('Subscribe buys the selected plan and leads to Home', async () => {
     const { api } = launchApp(createFreeServices());
     await pressControl(/Monthly/, 'radio');

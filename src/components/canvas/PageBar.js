@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
+import { useWindowLayout } from '../../styles/useWindowLayout';
 import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -11,6 +12,7 @@ const TOGGLE_LABEL = 'Stay in the lines';
 
 /** A row below the page, or with `isVertical` a column beside it. "Clear selection" replaces the page's actions. */
 export default function PageBar({ isVertical, tools, onPrint, onShare, onHandToChild }) {
+    const { isNarrow } = useWindowLayout();
     const { staysInLines, selection } = tools;
     const toggleIcon = staysInLines ? 'check-circle' : 'circle-outline';
     const toggleProps = {
@@ -25,12 +27,16 @@ export default function PageBar({ isVertical, tools, onPrint, onShare, onHandToC
 
     if (isVertical) {
         return (
-            <View style={styles.column}>
+            <ScrollView
+                alwaysBounceVertical={false}
+                style={styles.scroller}
+                contentContainerStyle={[styles.column, isNarrow && styles.tightColumn]}
+            >
                 <LabeledIconButton icon={toggleIcon} label={TOGGLE_LABEL} isActive={staysInLines} {...toggleProps} />
                 {(selection ? [clearProps] : [printProps, shareProps, childProps]).map((buttonProps) => (
                     <LabeledIconButton key={buttonProps.label} {...buttonProps} />
                 ))}
-            </View>
+            </ScrollView>
         );
     }
     return (
@@ -65,7 +71,9 @@ export default function PageBar({ isVertical, tools, onPrint, onShare, onHandToC
 }
 
 const styles = StyleSheet.create({
-    column: { width: 68, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+    scroller: { flexGrow: 0, width: 68 },
+    column: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+    tightColumn: { gap: spacing.xxs },
     bar: {
         flexDirection: 'row',
         alignItems: 'center',

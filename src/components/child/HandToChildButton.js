@@ -3,8 +3,14 @@ import Button from '../Button';
 
 /** For a Header's `action`. */
 export default function HandToChildButton({ onPress }) {
-    const { isNarrow } = useWindowLayout();
+    const { isLandscape } = useWindowLayout();
     return (
-        <Button variant="header" isCompact icon={!isNarrow && 'teddy-bear'} label="Hand to a child" onPress={onPress} />
+        <Button
+            variant="header"
+            isCompact
+            icon={isLandscape && 'teddy-bear'}
+            label="Hand to a child"
+            onPress={onPress}
+        />
     );
 }
