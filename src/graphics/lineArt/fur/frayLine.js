@@ -26,7 +26,7 @@ const FRINGES = {
  */
 export function frayLine(line, { coat, textureMap, petHeads, size }) {
     const smoothSpots = petHeads.flatMap((head) => [
-        { ...head.nose, radius: head.size },
+        { ...head.nose, radius: 1.15 * head.size },
         ...head.ears.map((ear) => ({ ...ear[ear.length >> 1], radius: 0.9 * head.size })),
     ]);
     const { periods, shape } = FRINGES[coat];

@@ -55,12 +55,9 @@ function selectPieces(draft, { results, outlines }, { scoreFactor, spacingFactor
 /** Fits a line. A jagged outline is fitted more loosely, and any other line keeps only its long stretches. */
 function fitMajorLine(line, { results, outlines }, { fitLine, looseness }) {
     const stretches = splitAtCorners(line);
-    const isJagged = stretches.length > 2 && getLineLength(line) < 1.3 * stretches.length * MIN_LENGTH;
-    const minContrast = (isJagged ? 2.5 : 1) * MIN_MARKING_CONTRAST;
-    if (
-        isInFur(results, line[line.length >> 1]) &&
-        sampleLine(line, (index) => measureContrast(results, line, index)) < minContrast
-    ) {
+    const isJagged = stretches.length > 2 && getLineLength(line) < 1.3 * looseness * stretches.length * MIN_LENGTH;
+    const isMarking = () => sampleLine(line, (index) => measureContrast(results, line, index)) > MIN_MARKING_CONTRAST;
+    if (isInFur(results, line[line.length >> 1]) && ((isJagged && !results.toyFace) || !isMarking())) {
         return stretches
             .filter((stretch) => getLineLength(stretch) > 2 * MIN_LENGTH)
             .map((stretch) => fitLine(stretch, 1.6 * looseness));
