@@ -23,7 +23,7 @@ export default function HabitTile({ icon, title, caption, children }) {
 }
 
 const styles = StyleSheet.create({
-    tile: { flexGrow: 1, alignItems: 'flex-start', gap: spacing.xs, padding: spacing.md },
+    tile: { flexGrow: 1, alignItems: 'flex-start', gap: spacing.xs, padding: spacing.md, paddingRight: spacing.xs },
     titleRow: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     title: { flexShrink: 1 },
 });
