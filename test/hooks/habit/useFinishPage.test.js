@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 import { createFakeServices } from '../../fakes/fakeServices';
+import { mockAndroidBack, pressAndroidBack } from '../../support/androidBack';
 import { finishPage, seedAppLock, seedStreak, setClock } from '../../support/habitSteps';
 import { pressControl, renderApp, TEST_UID } from '../../support/renderApp';
 import { loadStoredPages, seedPage } from '../../support/seedPage';
@@ -108,9 +108,8 @@ test('plays the success haptic', async () => {
 });
 
 test('stays on Home when Android Back is pressed before the streak is stored', async () => {
-    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    mockAndroidBack();
     const { storage } = await renderWithLockAndDraft();
-    const [, pressAndroidBack] = addBackListener.mock.calls[0];
     const { setItem } = storage;
     let resolveStreakWrite;
     storage.setItem = (key, value) =>
@@ -118,7 +117,7 @@ test('stays on Home when Android Back is pressed before the streak is stored', a
     await pressControl('Square');
     await pressControl('Mark finished');
     await waitFor(() => expect(resolveStreakWrite).toBeDefined());
-    await act(async () => pressAndroidBack());
+    await pressAndroidBack();
     await screen.findByText('My Pages');
 
     await act(async () => resolveStreakWrite());
