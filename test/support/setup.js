@@ -2,6 +2,7 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+import './nativeSkia';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
