@@ -25,7 +25,9 @@ export function createFakeReminders() {
 
         async cancelToday() {
             reminders.calls.push({ name: 'cancelToday' });
-            reminders.pendingReminders = reminders.pendingReminders.filter(({ date }) => date !== getLocalDate());
+            reminders.pendingReminders = reminders.pendingReminders.filter(
+                ({ date }) => date !== getLocalDate(new Date()),
+            );
         },
 
         async cancelAll() {

@@ -17,7 +17,7 @@ export async function restartWithRecord(page, name, fields) {
 
 /** The streak is three days long and ended yesterday. */
 export function restartWithStreak(page) {
-    const recentDates = [-3, -2, -1].map((dayCount) => addDays(getLocalDate(), dayCount));
+    const recentDates = [-3, -2, -1].map((dayCount) => addDays(getLocalDate(new Date()), dayCount));
     return restartWithRecord(page, 'streak', {
         current: 3,
         best: 12,

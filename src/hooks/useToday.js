@@ -3,13 +3,13 @@ import { getLocalDate, getMsUntilMidnight } from '../utilities/localDate';
 import { useServices } from './useServices';
 
 function subscribeToDateChanges(lifecycle, listener) {
-    let timerId = setTimeout(checkDate, getMsUntilMidnight());
+    let timerId = setTimeout(checkDate, getMsUntilMidnight(new Date()));
     // Timers pause in the background, and the time zone can change there.
     const unsubscribe = lifecycle.subscribe(checkDate);
 
     function checkDate() {
         clearTimeout(timerId);
-        timerId = setTimeout(checkDate, getMsUntilMidnight());
+        timerId = setTimeout(checkDate, getMsUntilMidnight(new Date()));
         listener();
     }
 
@@ -23,5 +23,5 @@ function subscribeToDateChanges(lifecycle, listener) {
 export function useToday() {
     const { lifecycle } = useServices();
     const subscribe = useCallback((listener) => subscribeToDateChanges(lifecycle, listener), [lifecycle]);
-    return useSyncExternalStore(subscribe, getLocalDate);
+    return useSyncExternalStore(subscribe, () => getLocalDate(new Date()));
 }

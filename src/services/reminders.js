@@ -41,7 +41,9 @@ function scheduleNotification(reminder) {
 
 async function cancelToday() {
     const pendingIdentifiers = await getPendingIdentifiers();
-    await cancelNotifications(pendingIdentifiers.filter((identifier) => identifier.startsWith(getLocalDate())));
+    await cancelNotifications(
+        pendingIdentifiers.filter((identifier) => identifier.startsWith(getLocalDate(new Date()))),
+    );
     await Notifications.dismissAllNotificationsAsync();
 }
 

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 // A local date is a 'YYYY-MM-DD' string in the device's time zone, so `<` and `===` compare calendar days.
 const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
-export function getLocalDate(instant = new Date()) {
+export function getLocalDate(instant) {
     return dayjs(instant).format(LOCAL_DATE_FORMAT);
 }
 
@@ -16,6 +16,6 @@ export function getInstant(localDate, time) {
     return dayjs(`${localDate}T${time}`).toDate();
 }
 
-export function getMsUntilMidnight(now = new Date()) {
+export function getMsUntilMidnight(now) {
     return getInstant(addDays(getLocalDate(now), 1), '00:00') - now;
 }

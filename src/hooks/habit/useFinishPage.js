@@ -11,7 +11,7 @@ export function useFinishPage(celebrationRoute = 'Celebration') {
     const { appLock, pages, streak } = useStores();
 
     return async function finishPage(pageId) {
-        const today = getLocalDate();
+        const today = getLocalDate(new Date());
         await pages.getState().markFinished(pageId);
         const isBestStreak = willExceedBestStreak(streak.getState(), today);
         await streak.getState().recordColoredDay(today);

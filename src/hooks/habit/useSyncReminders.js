@@ -16,7 +16,7 @@ export function useSyncReminders() {
 
     return useCallback(async () => {
         if (isKnown) {
-            const skipToday = hasColoredToday({ lastColoredDate }, getLocalDate());
+            const skipToday = hasColoredToday({ lastColoredDate }, getLocalDate(new Date()));
             await syncSchedule({ isActive, time, skipToday, endMs });
         }
     }, [syncSchedule, isKnown, isActive, time, lastColoredDate, endMs]);

@@ -20,7 +20,7 @@ export function createBackupStore({ services }, stores) {
             /** Resolves to the result of writeBackup with the export's `file`, or to null after `cancelTask`. */
             async createBackup() {
                 const task = startTask('packing');
-                const file = services.sharing.createExport(`Linnet backup ${getLocalDate()}.zip`);
+                const file = services.sharing.createExport(`Linnet backup ${getLocalDate(new Date())}.zip`);
                 const summary = await writeBackup({ services, stores }, file.append, task).catch((error) => {
                     file.remove();
                     throw error;
