@@ -1,12 +1,3 @@
-/** Returns the id of the draft that was edited last, which the lock overlay offers to open, or null. */
-export function getLatestDraftId(pages) {
-    const drafts = pages.filter(({ status }) => status === 'draft');
-    if (drafts.length === 0) {
-        return null;
-    }
-    return drafts.reduce((latest, draft) => (draft.updatedAt > latest.updatedAt ? draft : latest)).id;
-}
-
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 function normalizeLabel(label) {

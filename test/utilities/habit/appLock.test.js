@@ -1,18 +1,4 @@
-import { getLatestDraftId, getLockStatus, searchApps } from '../../../src/utilities/habit/appLock';
-
-test('getLatestDraftId returns the draft that was edited last', () => {
-    const pages = [
-        { id: 'finished', status: 'finished', updatedAt: '2027-03-10T12:00:00.000Z' },
-        { id: 'older-draft', status: 'draft', updatedAt: '2027-03-08T12:00:00.000Z' },
-        { id: 'newer-draft', status: 'draft', updatedAt: '2027-03-09T12:00:00.000Z' },
-    ];
-
-    expect(getLatestDraftId(pages)).toBe('newer-draft');
-});
-
-test('getLatestDraftId returns null when every page is finished', () => {
-    expect(getLatestDraftId([{ id: 'finished', status: 'finished' }])).toBeNull();
-});
+import { getLockStatus, searchApps } from '../../../src/utilities/habit/appLock';
 
 test.each(['cafe', 'CAFÉ', ' finder ', '(beta'])('searchApps matches the query "%s"', (query) => {
     const apps = [{ label: 'Café Finder (beta)' }, { label: 'Clips' }];
