@@ -2,10 +2,10 @@
 // `{ mapPoint(point), getScale(y), getTurn(x) }`, where y is 0 at the cell's tips and `frieze.height` at its base.
 import FRIEZES from '../../../assets/daily/friezes.json';
 import { simplifyCurve } from '../drawing/curves';
-import { mergeInk } from '../drawing/drawing';
+import { mapInk, mergeInk } from '../drawing/drawing';
 import { drawMotif, drawThemeMotif } from './drawMotif';
 import { CURVE_TOLERANCE, FRIEZE_CELL_WIDTH } from './partSizes';
-import { getExponential, getPolarPoint, mapCurves, placeInk, repeatInk, unpackInk } from './placeInk';
+import { getExponential, getPolarPoint, placeInk, repeatInk, unpackInk } from './placeInk';
 
 const HALF_LINE_WIDTH = 2.6;
 /** Bending a cell leaves a little less room in it than the scale at one point suggests. */
@@ -29,9 +29,9 @@ export function createRowProjection(cellWidth) {
 }
 
 /** Picks a frieze of `kind` whose regions can be colored under `projection`, or returns undefined. */
-export function pickFrieze(style, { kind, projection, isWalled, isHeightAllowed }) {
+export function pickFrieze(style, { kind, projection, isBounded, isHeightAllowed }) {
     const isColorable = ({ height, gaps, walledGaps }) =>
-        (isWalled ? walledGaps : gaps).every(
+        (isBounded ? walledGaps : gaps).every(
             (gap) => gap[1] * projection.getScale(height + gap[0]) - HALF_LINE_WIDTH >= style.clearance,
         );
     const friezes = FRIEZES.filter(
@@ -42,9 +42,9 @@ export function pickFrieze(style, { kind, projection, isWalled, isHeightAllowed 
 }
 
 /** Draws `cellCount` cells of `frieze` with motifs in their slots. `getPlacement(index)` positions each. */
-export function drawFrieze(style, frieze, { projection, cellCount, isWalled, getPlacement }) {
+export function drawFrieze(style, frieze, { projection, cellCount, isBounded, getPlacement }) {
     const mapPoint = ({ x, y }) => projection.mapPoint(x, y + frieze.height);
-    const lines = mapCurves(unpackInk(frieze.ink), (points) => simplifyCurve(points.map(mapPoint), CURVE_TOLERANCE));
+    const lines = mapInk(unpackInk(frieze.ink), (points) => simplifyCurve(points.map(mapPoint), CURVE_TOLERANCE));
     const accents = [style.pickItem([style.theme.accent, style.theme.accent, 'drop', 'bead']), 'bead'];
     const firstMotifIndex = style.pickItem([1, 2]);
 
@@ -60,9 +60,9 @@ export function drawFrieze(style, frieze, { projection, cellCount, isWalled, get
     const cells = [0, 1].map((parity) => drawCell(frieze.slots, parity));
 
     return repeatInk(cellCount, (index) => {
-        // The slot on the edge of the last cell would lie on the wall.
-        const isAtWall = isWalled && index === cellCount - 1;
-        const cell = isAtWall
+        // The slot on the edge of the last cell would lie on the boundary.
+        const isAtBoundary = isBounded && index === cellCount - 1;
+        const cell = isAtBoundary
             ? drawCell(
                   frieze.slots.filter(({ x }) => x === 0),
                   index % 2,

@@ -17,21 +17,21 @@ export const drawRule = (y) =>
     );
 
 /** Draws a frieze of `kind` across the page, standing on a rule at `bottom`. Returns `{ ink, top }`. */
-export function drawFriezeRow(style, { kind, bottom, cellCount, maxHeight = Infinity }) {
+function drawFriezeRow(style, { kind, bottom, cellCount, maxHeight = Infinity }) {
     const cellWidth = getWidth(FRAME) / cellCount;
     const projection = createRowProjection(cellWidth);
     const scale = projection.getScale();
     const frieze = pickFrieze(style, {
         kind,
         projection,
-        isWalled: true,
+        isBounded: true,
         isHeightAllowed: (height) => scale * height <= maxHeight,
     });
     const top = bottom - scale * frieze.height;
     const getPlacement = (index) => ({ x: FRAME.left + (index + 0.5) * cellWidth, y: top });
     return {
         ink: mergeInk([
-            drawFrieze(style, frieze, { projection, cellCount, isWalled: true, getPlacement }),
+            drawFrieze(style, frieze, { projection, cellCount, isBounded: true, getPlacement }),
             drawRule(bottom),
         ]),
         top,

@@ -1,29 +1,22 @@
-import { mergeInk, transformPoints } from '../drawing/drawing';
+import { mapInk, mergeInk, transformPoints } from '../drawing/drawing';
 import { unpackPoints } from '../drawing/packedPoints';
 import { STORAGE_SCALE } from './partSizes';
 
 // Engines differ in the last bits of these functions. At single precision they agree, so everyone gets the same page.
 // A `turn` is an angle in revolutions, clockwise from the top.
-export const getSine = (turn) => Math.fround(Math.sin(2 * Math.PI * turn) + 2) - 2;
-export const getCosine = (turn) => getSine(turn + 0.25);
+const getSine = (turn) => Math.fround(Math.sin(2 * Math.PI * turn) + 2) - 2;
+const getCosine = (turn) => getSine(turn + 0.25);
 export const getExponential = (value) => Math.fround(Math.exp(value));
 
 export const getPolarPoint = (radius, turn) => ({ x: radius * getSine(turn), y: -radius * getCosine(turn) });
 export const drawPolyline = (points, width) => ({ strokes: [{ points, width }], fills: [] });
 export const repeatInk = (count, drawCopy) => mergeInk(Array.from({ length: count }, (_, index) => drawCopy(index)));
 
-export function mapCurves({ strokes, fills }, mapCurve) {
-    return {
-        strokes: strokes.map(({ points, width }) => ({ points: mapCurve(points), width })),
-        fills: fills.map((contours) => contours.map(mapCurve)),
-    };
-}
-
 /** Reads the ink of a part in assets/daily. */
 export function unpackInk({ strokes, fills }, scale = 1) {
     const placement = { scale: scale / STORAGE_SCALE, x: 0, y: 0 };
     const packedInk = { strokes: strokes.map(([width, points]) => ({ width, points })), fills };
-    return mapCurves(packedInk, (packedPoints) => transformPoints(unpackPoints(packedPoints), placement));
+    return mapInk(packedInk, (packedPoints) => transformPoints(unpackPoints(packedPoints), placement));
 }
 
 /** Mirrors, rotates and then moves `ink`. */
@@ -33,7 +26,7 @@ export function placeInk(ink, { x = 0, y = 0, turn = 0, isMirrored = false }) {
         x: x + signX * point.x * cosine - point.y * sine,
         y: y + signX * point.x * sine + point.y * cosine,
     });
-    return mapCurves(ink, (points) => points.map(placePoint));
+    return mapInk(ink, (points) => points.map(placePoint));
 }
 
 export const addMirrorImage = (ink) => mergeInk([ink, placeInk(ink, { isMirrored: true })]);
