@@ -10,12 +10,16 @@ const IMAGENET_DEVIATION = [0.229, 0.224, 0.225];
 const PERSON_MASK_EXPONENT = 3;
 const LANDMARK_OUTPUTS = ['mesh', 'lips', 'leftEye', 'rightEye', 'leftIris', 'rightIris', 'presenceLogit'];
 
+/** Scales `colors` so that the brightest is 1. */
+function addBrightening({ addNode, addFloats }, colors) {
+    return addNode('Div', [colors, addNode('Max', [addNode('ReduceMax', [colors]), addFloats([1 / 255])])]);
+}
+
 export function buildSubjectSegmenter() {
     const graph = createGraph(U2NET_OPSET_VERSION);
     const { addNode, addFloats } = graph;
     const colors = addColorInput(graph, [1, 'height', 'width', 4]);
-    const brightest = addNode('Max', [addNode('ReduceMax', [colors]), addFloats([1 / 255])]);
-    const centered = addNode('Sub', [addNode('Div', [colors, brightest]), addFloats(IMAGENET_MEAN)]);
+    const centered = addNode('Sub', [addBrightening(graph, colors), addFloats(IMAGENET_MEAN)]);
     const input = graph.addChannelsFirst(addNode('Div', [centered, addFloats(IMAGENET_DEVIATION)]));
     addMaskOutput(graph, graph.addOnnxModel(readModelSource(MODEL_SOURCES.subjectSegmenter), input));
     return graph.encodeModel();
@@ -54,7 +58,7 @@ export function buildFaceLandmarker() {
 
 export function buildPalmDetector() {
     const graph = createGraph();
-    const input = addColorInput(graph, [1, 192, 192, 4]);
+    const input = addBrightening(graph, addColorInput(graph, [1, 192, 192, 4]));
     addDetectorOutputs(graph, addTfliteModel(graph, readModelSource(MODEL_SOURCES.palmDetector), input));
     return graph.encodeModel();
 }

@@ -3,7 +3,6 @@ import { intersectContours } from '../drawing/clipping';
 import { containsPoint, getBounds } from '../drawing/curves';
 import { transformPoints } from '../drawing/drawing';
 import { formatContours } from '../drawing/formatLineArt';
-import { getCentroid } from '../drawing/shapes';
 import { createEvenOddPath } from '../page/evenOddPath';
 import { getRasterSize, RASTER_LONG_EDGE } from '../page/pageSize';
 import { narrowFraming } from '../photo/cropPhoto';
@@ -125,7 +124,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
             .filter((face) => hasBackground || containsFace(silhouette, face)),
         hands: analysis.hands
             .map(({ joints }) => ({ joints: transformLandmarks(joints, placement) }))
-            .filter(({ joints }) => hasBackground || containsPoint(silhouette, getCentroid(joints))),
+            .filter(({ joints }) => hasBackground || joints.some((joint) => containsPoint(silhouette, joint))),
         pets: analysis.pets
             .map((pet) => transformPet(pet, placement))
             .filter((pet) => hasBackground || containsPoint(silhouette, pet.center)),

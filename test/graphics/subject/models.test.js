@@ -32,6 +32,10 @@ describe('a portrait', () => {
         expect(isInSubject(picture, point)).toBe(isExpected);
     });
 
+    test('has no hands, since the photo shows none', () => {
+        expect(picture.hands).toEqual([]);
+    });
+
     test.each([
         ['left iris', LEFT_IRIS, { x: 0.397, y: 0.198 }],
         ['right iris', 473, { x: 0.482, y: 0.203 }],

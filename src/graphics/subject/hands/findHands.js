@@ -1,31 +1,44 @@
 import { getMean } from '../../../utilities/math/series';
 import { containsPoint, getDistance } from '../../drawing/curves';
-import { createSquare, getBoundingRect, getCenter, getLongEdge } from '../../photo/rects';
+import { movePoint } from '../../drawing/shapes';
+import { createSquare, expandRect, getBoundingRect, getCenter, getLongEdge } from '../../photo/rects';
 import { removeDuplicates } from '../detections';
 import { detectPalms } from './detectPalms';
 import { fitJoints, refitJoints } from './fitJoints';
 
 // These bound the inference time in a group.
 const MAX_PALM_COUNT = 4;
-const MAX_FIT_COUNT = 6;
-// A hand needs the second score. One whose first fit has the first score gets another fit.
+const MAX_RUN_COUNT = 7;
+// In face sizes: how far from a chest most hands are, and the size above which a palm is really a head or a torso.
+const REACH = 2.5;
+const MAX_PALM_SIZE = 1.3;
+/** A first fit with this score may still reach MIN_SCORE in a second one. */
 const MIN_CANDIDATE_SCORE = 0.6;
 const MIN_SCORE = 0.9;
 /** The model guesses a pose that it cannot see. Two guesses differ by more than this share of the hand's size. */
 const MAX_JOINT_SHIFT = 0.1;
+
+const getFaceSize = (faces) => Math.max(...faces.map(({ bounds }) => bounds.width));
 
 function isStable(firstFit, secondFit) {
     const shifts = firstFit.joints.map((joint, index) => getDistance(joint, secondFit.joints[index]));
     return getMean(shifts) < MAX_JOINT_SHIFT * getLongEdge(secondFit.bounds);
 }
 
-async function findPalms(runner, layer, { silhouette, faces }) {
+/** The whole subject, and a closer look at its people if they are a small part of it. */
+function listSearchSquares({ silhouette, faces }) {
     const subjectRect = getBoundingRect(silhouette.flat());
-    const palms = await detectPalms(runner, layer, createSquare(getCenter(subjectRect), getLongEdge(subjectRect)));
-    // The detector takes some heads for fists.
-    const faceSize = Math.max(...faces.map(({ bounds }) => bounds.width));
-    return removeDuplicates(palms.filter(({ bounds }) => bounds.width < faceSize))
-        .filter(({ wrist }) => containsPoint(silhouette, wrist))
+    const chests = faces.map(({ bounds }) => movePoint(getCenter(bounds), 0, bounds.width));
+    const reachRect = expandRect(getBoundingRect(chests), REACH * getFaceSize(faces));
+    const rects = getLongEdge(reachRect) < getLongEdge(subjectRect) ? [subjectRect, reachRect] : [subjectRect];
+    return rects.map((rect) => createSquare(getCenter(rect), getLongEdge(rect)));
+}
+
+function selectPalms(palms, { silhouette, faces }) {
+    const maxSize = MAX_PALM_SIZE * getFaceSize(faces);
+    const isOnSubject = ({ wrist, knuckle }) => containsPoint(silhouette, wrist) || containsPoint(silhouette, knuckle);
+    return removeDuplicates(palms.filter(({ bounds }) => bounds.width < maxSize))
+        .filter(isOnSubject)
         .slice(0, MAX_PALM_COUNT);
 }
 
@@ -34,11 +47,13 @@ export async function findHands(runner, layer, subject) {
     if (subject.faces.length === 0) {
         return [];
     }
-    const palms = await findPalms(runner, layer, subject);
+    const squares = listSearchSquares(subject);
+    const detections = await Promise.all(squares.map((square) => detectPalms(runner, layer, square)));
+    const palms = selectPalms(detections.flat(), subject);
     const firstFits = await Promise.all(palms.map((palm) => fitJoints(runner, layer, palm)));
-    // The remaining fits check the least certain hands first.
+    // The remaining runs check the least certain hands first.
     const candidates = removeDuplicates(firstFits.filter(({ score }) => score >= MIN_CANDIDATE_SCORE)).reverse();
-    const refitCount = MAX_FIT_COUNT - palms.length;
+    const refitCount = MAX_RUN_COUNT - squares.length - palms.length;
     const hands = candidates.slice(refitCount);
     for (const candidate of candidates.slice(0, refitCount)) {
         const secondFit = await refitJoints(runner, layer, candidate);

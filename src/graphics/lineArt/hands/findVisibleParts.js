@@ -1,0 +1,63 @@
+// The model also guesses the joints behind a phone or a sleeve. The photo's colors tell which ones show.
+import { getDirection, getDistance, interpolatePoints } from '../../drawing/curves';
+import { movePoint } from '../../drawing/shapes';
+import { getBoundingRect, getCenter, getLongEdge } from '../../photo/rects';
+import { FINGERS, MIDDLE_KNUCKLE, WRIST } from '../../subject/hands/joints';
+import { createFaceSpace } from '../featureKit/faceSpace';
+import { PATCH_AREA, readPatch } from '../featureKit/patch';
+
+const PATCH_PIXEL_SIZE = 96;
+/** The distance of skin from the hand's median color in a patch. Lightness counts for less, because of shadows. */
+const MAX_SKIN_DISTANCE = 0.085;
+const LIGHTNESS_WEIGHT = 0.2;
+// An arm is looked for this many finger widths from the wrist, at these angles to the hand's axis, in radians.
+const ARM_DISTANCE = 1.9;
+const ARM_BENDS = [-1.1, -0.55, 0, 0.55, 1.1];
+
+function listArmPoints(joints, fingerWidth) {
+    const { x, y } = getDirection(joints[MIDDLE_KNUCKLE], joints[WRIST]);
+    const distance = ARM_DISTANCE * fingerWidth;
+    return ARM_BENDS.map((bend) => Math.atan2(y, x) + bend).map((angle) =>
+        movePoint(joints[WRIST], distance * Math.cos(angle), distance * Math.sin(angle)),
+    );
+}
+
+/** The end of a finger that curls away from the viewer is hidden by the finger itself. */
+function countUnfoldedBones(joints, finger) {
+    const [base, ...ends] = finger.map((index) => joints[index]);
+    const isFolded = (end, index) =>
+        index > 0 && end.z > ends[0].z && getDistance(base, end) < getDistance(base, ends[index - 1]);
+    return ends.some(isFolded) ? ends.findIndex(isFolded) : ends.length;
+}
+
+function createSkinTest(picture, joints, renderer) {
+    const bounds = getBoundingRect(joints);
+    const scale = (2 * getLongEdge(bounds)) / PATCH_AREA.size;
+    const space = createFaceSpace({ origin: getCenter(bounds), down: { x: 0, y: 1 }, scale });
+    const { getColor, getMedianColor } = readPatch(renderer, picture, space, PATCH_PIXEL_SIZE);
+    const skinColor = getMedianColor(joints.map(space.fromPicture));
+    return (point) => {
+        const [lightness, ...chroma] = getColor(space.fromPicture(point)).map(
+            (value, channel) => value - skinColor[channel],
+        );
+        return Math.hypot(LIGHTNESS_WEIGHT * lightness, ...chroma) < MAX_SKIN_DISTANCE;
+    };
+}
+
+/** `boneCounts` tells for each of FINGERS how many of its three bones, from the base, lead to the last that shows. */
+export function findVisibleParts(picture, { joints, fingerWidth }, renderer) {
+    const isSkin = createSkinTest(picture, joints, renderer);
+    const isSkinOnAxis = (share) => isSkin(interpolatePoints(joints[WRIST], joints[MIDDLE_KNUCKLE], share));
+
+    function countVisibleBones(finger) {
+        const boneCenters = finger
+            .slice(1, 1 + countUnfoldedBones(joints, finger))
+            .map((index) => interpolatePoints(joints[index - 1], joints[index], 0.5));
+        return boneCenters.map(isSkin).lastIndexOf(true) + 1;
+    }
+    return {
+        boneCounts: FINGERS.map(countVisibleBones),
+        hasPalm: [0.5, 0.8].some(isSkinOnAxis),
+        hasBareArm: listArmPoints(joints, fingerWidth).some(isSkin),
+    };
+}
