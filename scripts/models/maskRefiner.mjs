@@ -17,6 +17,8 @@ const VAGUE_UNCERTAINTY = 0.36;
 const MIN_FEATURE_WIDTH = 5;
 /** Subject and background colors whose squared distance is below this say nothing about the edge. */
 const COLOR_NOISE = 0.003;
+/** The coarse and person masks confirm a pixel of the fine mask when their sum reaches this. */
+const CONFIRMING_LEVEL = 0.3;
 const EPSILON = 1e-4;
 
 /** Returns operators on channels-first images. Their operands are values of `graph`, or numbers. */
@@ -39,6 +41,7 @@ function createImageOperators({ addNode, addFloats, addIntegers }) {
     return {
         ...{ add, subtract, multiply, divide, min, max, clip },
         dot: (first, second) => addNode('ReduceSum', [multiply(first, second), addIntegers([1])]),
+        findPeak: (image) => addNode('ReduceMax', [image]),
         sumDownward: (image) => addNode('CumSum', [image, addIntegers([2])]),
         blur: (image, width) => filterSquare('AveragePool', image, width),
         dilate: (image, width) => filterSquare('MaxPool', image, width),
@@ -48,6 +51,15 @@ function createImageOperators({ addNode, addFloats, addIntegers }) {
         enlarge: (image, factor) =>
             addNode('Resize', [image, '', addFloats([1, 1, factor, factor])], { mode: 'linear' }),
     };
+}
+
+/** Beside a person, a part that no other mask confirms is a rail or a car door, unless the fine mask is sure of it. */
+function fadeUnconfirmedParts({ add, subtract, multiply, divide, min, findPeak }, [fine, coarse, person]) {
+    const measureConfirmation = (level) => min(divide(level, CONFIRMING_LEVEL), 1);
+    const hasPerson = measureConfirmation(findPeak(person));
+    const doubt = multiply(hasPerson, subtract(1, measureConfirmation(add(coarse, person))));
+    const fadedMask = multiply(fine, multiply(fine, fine));
+    return add(fine, multiply(doubt, subtract(fadedMask, fine)));
 }
 
 /** The fine mask has the best edges, but can miss hair, a pale shirt or half a pet, which the other two restore. */
@@ -112,10 +124,9 @@ export function buildMaskRefiner() {
     const select = (value, axis, index) => graph.addNode('Gather', [value, graph.addIntegers([index])], { axis });
     const [colors, maskChannels] = [0, 1].map((index) => select(images, 0, index));
 
-    const modelMask = restoreMissedParts(
-        operators,
-        [0, 1, 2].map((channel) => select(maskChannels, 1, channel)),
-    );
+    const [fine, coarse, person] = [0, 1, 2].map((channel) => select(maskChannels, 1, channel));
+    const confirmedMask = fadeUnconfirmedParts(operators, [fine, coarse, person]);
+    const modelMask = restoreMissedParts(operators, [confirmedMask, coarse, person]);
     const snappedMask = SNAP_DISTANCES.reduce(
         (mask, distance) => snapToColors(operators, colors, mask, distance),
         modelMask,

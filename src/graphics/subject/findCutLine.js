@@ -32,8 +32,11 @@ function measureWidth(contour, y) {
     }, 0);
 }
 
-/** Returns the y at which to cut `silhouette`, or null. `maskMap` is the pixel map of its mask, which covers `rect`. */
-export function findCutLine(silhouette, maskMap, rect) {
+/**
+ * Returns the y at which to cut `silhouette`, or null. `maskMap` is the pixel map of its mask, which covers `rect`. A
+ * silhouette that `isTruncated` lacks the lower body, and is cut however crisp its underside is.
+ */
+export function findCutLine(silhouette, maskMap, rect, { isTruncated = false } = {}) {
     const spacing = silhouette.reduce((sum, contour) => sum + getLength(contour, true), 0) / SAMPLE_COUNT;
     const contours = silhouette.map((contour) => resampleCurve(contour, spacing, true));
     const { y: top, height } = getBoundingRect(contours.flat());
@@ -41,7 +44,7 @@ export function findCutLine(silhouette, maskMap, rect) {
 
     const underside = contours.flat().filter(({ y }) => y > getY(UNDERSIDE_SHARE));
     const vaguePoints = underside.filter((point) => measureSlope(maskMap, rect, point) < MAX_VAGUE_SLOPE);
-    if (vaguePoints.length <= MIN_VAGUE_SHARE * underside.length) {
+    if (!isTruncated && vaguePoints.length <= MIN_VAGUE_SHARE * underside.length) {
         return null;
     }
     const rows = Array.from({ length: MAX_CUT_SHARE / CUT_STEP_SHARE }, (_, index) => getY(index * CUT_STEP_SHARE));

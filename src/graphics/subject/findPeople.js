@@ -1,7 +1,7 @@
-import { containsRect, createSquare, getArea, getCenter, intersectRects } from '../photo/rects';
+import { containsRect, createSquare, getCenter, intersectRects } from '../photo/rects';
+import { measureMissedShare } from './compareMasks';
 import { detectFaces } from './detectFaces';
 import { fitLandmarks } from './fitLandmarks';
-import { MASK_LEVEL } from './modelRunner';
 
 /** Bounds the inference time in a crowd. */
 const MAX_FACE_COUNT = 16;
@@ -15,7 +15,6 @@ const MIN_RELATIVE_FACE_SIZE = 0.45;
 const BODY_SQUARE = { size: 10, drop: 3 };
 const BUST_SQUARE = { size: 3.5, drop: 0.5 };
 const PERSON_INPUT_SIZE = 256;
-const SAMPLE_SIZE = { width: 24, height: 24 };
 // The person model decides where a person is if the coarse mask misses more than these shares of two rects: around
 // their bust, and at the photo's bottom edge below it.
 const MAX_MISSED_BUST_SHARE = 0.06;
@@ -44,20 +43,6 @@ export function isPasserBy(face, allFaces) {
 function getSquareAround({ bounds }, { size, drop }, photoRect) {
     const { x, y } = getCenter(bounds);
     return intersectRects(photoRect, createSquare({ x, y: y + drop * bounds.width }, size * bounds.width));
-}
-
-/** The share of `rect` that is in `personMask` and not in `coarseMask`. */
-function measureMissedShare(runner, personMask, coarseMask, rect) {
-    const masks = [
-        { ...personMask, tint: [1, 0, 0] },
-        { ...coarseMask, tint: [0, 1, 0] },
-    ];
-    const { data } = runner.readMasks(masks, { rect, size: SAMPLE_SIZE });
-    let missedCount = 0;
-    for (let offset = 0; offset < data.length; offset += 4) {
-        missedCount += data[offset] >= MASK_LEVEL && data[offset + 1] < MASK_LEVEL ? 1 : 0;
-    }
-    return missedCount / getArea(SAMPLE_SIZE);
 }
 
 function isPersonMissed(runner, face, personMask, coarseMask) {

@@ -1,6 +1,7 @@
 import { getRasterSize } from '../page/pageSize';
 import { findSharpestLayer, snapToPixels } from '../photo/layers';
 import { expandRect, getBoundingRect, getLongEdge, intersectRects } from '../photo/rects';
+import { isBodyTruncated, isFineMaskComplete } from './compareMasks';
 import { findCutLine } from './findCutLine';
 import { findFaces, isPasserBy, segmentPeople } from './findPeople';
 import { fitLandmarks } from './fitLandmarks';
@@ -20,7 +21,7 @@ const CLOSE_UP_MARGIN = 0.12;
 const MIN_CLOSE_UP_SHARE = 0.22;
 /** In a photo without a face, a close-up that spans more of it than this shows none either. */
 const MAX_SEARCHED_SHARE = 0.75;
-/** The coarse mask fills the gaps in a group, so there it counts only where a person's mask agrees. */
+/** The coarse mask fills the gaps in a group, so there it counts at most where a person's mask agrees. */
 const GROUP_COARSE_WEIGHT = 0.35;
 /** The refiner averages cells of up to this size, which must divide its input. */
 const REFINER_CELL_SIZE = 8;
@@ -38,14 +39,22 @@ function locateSubject(runner, { coarseMask, personMasks, faces }) {
     return intersectRects(rect, expandRect(bounds, Math.max(minMargin, CLOSE_UP_MARGIN * getLongEdge(bounds))));
 }
 
+function getCoarseWeight(runner, segmentation) {
+    if (segmentation.faces.length < 2) {
+        return 1;
+    }
+    return isFineMaskComplete(runner, segmentation) ? 0 : GROUP_COARSE_WEIGHT;
+}
+
 /** Resolves to the pixel map of the three masks, merged and snapped to the edges of `closeUp`. */
-async function refineMasks(runner, closeUp, { fineMask, coarseMask, personMasks, faces }) {
+async function refineMasks(runner, closeUp, segmentation) {
+    const { fineMask, coarseMask, personMasks } = segmentation;
     const { width, height } = getRasterSize(closeUp.rect, MASK_LONG_EDGE);
     const roundUp = (length) => REFINER_CELL_SIZE * Math.ceil(length / REFINER_CELL_SIZE);
     const view = { rect: closeUp.rect, size: { width: roundUp(width), height: roundUp(height) } };
     const masks = [
         { ...fineMask, tint: [1, 0, 0] },
-        { ...coarseMask, tint: [0, faces.length > 1 ? GROUP_COARSE_WEIGHT : 1, 0] },
+        { ...coarseMask, tint: [0, getCoarseWeight(runner, segmentation), 0] },
         ...personMasks.map((mask) => ({ ...mask, tint: [0, 0, mask.weight] })),
     ];
     const { mask } = await runner.runModel(
@@ -84,7 +93,8 @@ export async function findSubject(runner, photo, loadCloseUp) {
     }
     const fineMask = await runner.runSegmenter('subjectSegmenter', closeUp, closeUp.rect, FINE_INPUT_SIZE);
     const faces = excludePassersBy(allFaces);
-    const refinedMap = await refineMasks(runner, closeUp, { fineMask, coarseMask, personMasks, faces });
+    const segmentation = { fineMask, coarseMask, personMasks, faces };
+    const refinedMap = await refineMasks(runner, closeUp, segmentation);
     const silhouette = removeSpecks(traceSilhouette(refinedMap, closeUp.rect, { faces }), faces);
     if (silhouette.length === 0) {
         return NO_SUBJECT;
@@ -92,9 +102,10 @@ export async function findSubject(runner, photo, loadCloseUp) {
 
     const refitFace = (face) => fitLandmarks(runner, findSharpestLayer([photo, closeUp], face.bounds), face);
     const hasFace = allFaces.some((face) => containsFace(silhouette, face));
+    const isTruncated = isBodyTruncated(runner, segmentation, silhouette);
     return {
         silhouette,
-        cutLine: findCutLine(silhouette, refinedMap, closeUp.rect),
+        cutLine: findCutLine(silhouette, refinedMap, closeUp.rect, { isTruncated }),
         faces: await Promise.all(allFaces.map(refitFace)),
         isDistinct: hasFace || isDistinctSubject(runner, silhouette, coarseMask),
     };
