@@ -13,7 +13,8 @@ import { colors, spacing } from '../styles/theme';
 
 // A separate component, so that typing does not render the thread again.
 function DraftComposer({ onSend }) {
-    const { draft, setDraft } = useStoreState('supportDraft');
+    const draft = useStoreState('supportDraft', (state) => state.draft);
+    const setDraft = useStoreState('supportDraft', (state) => state.setDraft);
     return <MessageComposer text={draft} onChangeText={setDraft} onSend={onSend} />;
 }
 

@@ -20,6 +20,38 @@ async function captureLoadingStates(page, capture) {
     await page.context().setOffline(false);
 }
 
+async function captureServerStates(page, date, capture) {
+    /** `getChanges(requestBody)` returns the fields in which getQuizResult differs from an unplayed day. */
+    async function openQuizTab(getChanges, expectedText) {
+        await page.route('**/getQuizResult', (route) => {
+            const changes = getChanges(route.request().postDataJSON());
+            return route.fulfill({ json: { date, nextQuizInMs: 7_200_000, result: null, ...changes } });
+        });
+        await page.getByRole('tab', { name: 'Home' }).click();
+        await page.getByRole('tab', { name: 'Quiz' }).click();
+        await page.getByText(expectedText).waitFor();
+    }
+
+    const leaders = [{ rank: 1, score: SAMPLE_RESULT.score, isOwn: true }];
+    await openQuizTab(() => ({ result: { ...SAMPLE_RESULT, rank: 1, playerCount: 1, leaders } }), 'first to play');
+    await capture(page, 'quiz-only-player');
+
+    await page.route('**/getQuizResult', respondWithServerError);
+    await page.getByRole('button', { name: 'Refresh' }).click();
+    await page.getByText('We couldn’t update your place').waitFor();
+    await capture(page, 'quiz-refresh-error');
+
+    const nextDay = { date: '2099-01-01' };
+    await openQuizTab((body) => (body.date ? { result: SAMPLE_RESULT } : nextDay), 'Your last quiz');
+    await capture(page, 'quiz-last-result');
+
+    await openQuizTab(() => ({ ...nextDay, isStartedElsewhere: true }), 'Started on another device');
+    await capture(page, 'quiz-started-elsewhere');
+
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await capture(page, 'home-quiz-started-elsewhere');
+}
+
 export async function captureScenes({ openApp, capture }) {
     const page = await openApp();
     const getButton = (name) => page.getByRole('button', { name });
@@ -45,7 +77,6 @@ export async function captureScenes({ openApp, capture }) {
     await capture(page, 'quiz-submit-error');
 
     await page.route('**/submitQuiz', (route) => route.fulfill({ json: { ...SAMPLE_RESULT, date } }));
-    await getButton('Try again').click();
     await page.getByText('Next quiz in').waitFor();
     await capture(page, 'quiz-result');
 
@@ -57,4 +88,7 @@ export async function captureScenes({ openApp, capture }) {
 
     await page.getByRole('tab', { name: 'Home' }).click();
     await capture(page, 'home-quiz-played');
+
+    await page.context().setOffline(false);
+    await captureServerStates(page, date, capture);
 }

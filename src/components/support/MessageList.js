@@ -79,6 +79,7 @@ export default function MessageList({
             {hasUnseenReply && (
                 <Button
                     isCompact
+                    variant="secondary"
                     icon="arrow-down"
                     label="New reply"
                     onPress={onShowLatest}
