@@ -1,5 +1,5 @@
 // A panel is a drawing of the whole page that is symmetric about the y axis: `{ layer, slots, hasScatter }`. Only its
-// right half has to be drawn. A slot `{ x, y, role }` is a spot that the generator fills, mirrored likewise.
+// right half has to be drawn. A slot `{ x, y, role }` is a position that the generator fills, mirrored likewise.
 import { FRAME, FRAME_STROKE, PAGE_SIZE } from '../../src/graphics/daily/partSizes';
 import { unpackInk } from '../../src/graphics/daily/placeInk';
 import { intersectInk, offsetContours, uniteContours } from '../../src/graphics/drawing/clipping';

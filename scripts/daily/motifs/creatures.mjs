@@ -27,7 +27,7 @@ const drawAntennae = (y) => addMirrorImage(stackShapes(drawLine(`M3 ${y}q3-22 17
 const drawScallopRow = (y, offset) => drawLine(`M${offset - 105} ${y}${'a15 15 0 0 0 30 0'.repeat(7)}`);
 const drawMuzzle = (y) => [drawDot(0, y, 6), drawMirroredLine(`M0 ${y}v8q6 12 17 4`)];
 
-export const butterfly = (byDetail) => {
+export const drawButterflyMotif = (byDetail) => {
     const upperWing = drawShape('M0-8C20-62 66-84 94-74C110-40 88 8 0 14Z');
     const lowerWing = drawShape('M0 0C60-8 92 28 76 64C54 100 10 72 0 20Z');
     const drawMark = (length, x, y, angle) => moveShape(drawPetal(length, length * 0.3, DETAIL), x, y, { angle });
@@ -50,7 +50,7 @@ export const butterfly = (byDetail) => {
     ];
 };
 
-export const bee = (byDetail) => {
+export const drawBeeMotif = (byDetail) => {
     const outline = drawSymmetric('M0 0C22-30 40-92 0-94');
     const wing = stackShapes(outline, byDetail([], [], insetShape(outline, 11)));
     return [
@@ -66,7 +66,7 @@ export const bee = (byDetail) => {
     ];
 };
 
-export const dragonfly = (byDetail) => {
+export const drawDragonflyMotif = (byDetail) => {
     const wing = decorateShape(
         drawSymmetric('M0 0C16-30 36-98 0-100'),
         byDetail([], drawLine('M-30-56Q0-72 30-56'), [
@@ -86,7 +86,7 @@ export const dragonfly = (byDetail) => {
     ];
 };
 
-export const ladybug = (byDetail) => [
+export const drawLadybugMotif = (byDetail) => [
     drawMirroredLine('M56-22l26-14M66 18h26M56 56l24 18'),
     drawAntennae(-72),
     drawEllipse(0, -50, 38, 32),
@@ -128,9 +128,9 @@ const plainOwl = stackShapes(
     drawMirroredLine('M11-2L0 18'),
 );
 
-export const owl = (byDetail) => byDetail([plainOwl], drawDetailedOwl(byDetail));
+export const drawOwlMotif = (byDetail) => byDetail([plainOwl], drawDetailedOwl(byDetail));
 
-export const fox = (byDetail) => {
+export const drawFoxMotif = (byDetail) => {
     const ear = drawShape('M14-48Q40-88 76-96Q90-54 72-14Z');
     return [
         addMirrorImage(stackShapes(ear, byDetail([], insetShape(ear, 14)))),
@@ -151,7 +151,7 @@ export const fox = (byDetail) => {
     ];
 };
 
-export const kitten = (byDetail) => {
+export const drawKittenMotif = (byDetail) => {
     const ear = drawShape('M16-56Q44-88 74-94Q88-58 76-20Z');
     return [
         addMirrorImage(stackShapes(ear, byDetail([], [], insetShape(ear, 11)))),
@@ -168,7 +168,7 @@ export const kitten = (byDetail) => {
     ];
 };
 
-export const rabbit = (byDetail) => {
+export const drawRabbitMotif = (byDetail) => {
     const ear = drawSymmetric('M0 10C34-20 32-76 0-96');
     return [
         addMirrorImage(moveShape(stackShapes(ear, byDetail([], insetShape(ear, 14))), 24, -10, { angle: 14 })),
@@ -179,7 +179,7 @@ export const rabbit = (byDetail) => {
     ];
 };
 
-export const songbird = (byDetail) => {
+export const drawSongbirdMotif = (byDetail) => {
     const drawPlume = (length, x, y, angle) =>
         moveShape(drawSymmetric(`M0 0C14-20 30 ${-length} 0 ${-length}`), x, y, { angle });
     return [
@@ -199,7 +199,7 @@ export const songbird = (byDetail) => {
     ];
 };
 
-export const fish = (byDetail) => [
+export const drawFishMotif = (byDetail) => [
     decorateShape(
         drawShape('M-40 0Q-64-48-100-48Q-84 0-100 48Q-64 48-40 0Z'),
         byDetail([], drawLine('M-40 0L-100-18M-40 0L-100 18')),
@@ -218,7 +218,7 @@ export const fish = (byDetail) => [
     drawDot(66, -10, 6),
 ];
 
-export const snail = (byDetail) => [
+export const drawSnailMotif = (byDetail) => [
     moveShape(stackShapes(drawAntennae(0)), 68, -26),
     drawShape('M-100 72Q-70 40 0 30L36-6C36-44 96-44 96-6C96 40 90 72 40 72Z'),
     moveShape(
@@ -234,7 +234,7 @@ export const snail = (byDetail) => [
     drawFace(70, -8, 11),
 ];
 
-export const snowman = (byDetail) => [
+export const drawSnowmanMotif = (byDetail) => [
     drawMirroredLine('M40 30L84 0M68 11l22 6'),
     drawCircle(0, 54, 52),
     byDetail([], drawBox(-40, -8, 40, 20, 12)),
@@ -248,7 +248,7 @@ export const snowman = (byDetail) => [
     ),
 ];
 
-export const hedgehog = (byDetail) => [
+export const drawHedgehogMotif = (byDetail) => [
     mapRange(2, (index) => drawEllipse(-40 + 66 * index, 58, 18, 13)),
     drawShape('M-78 50L-100 26L-84 14L-98-16L-74-20L-76-52L-48-46L-38-76L-14-58L8-78L20-52L48-58L48-30L66-20L40 50Z'),
     byDetail(

@@ -22,7 +22,7 @@ import {
 const drawDrop = (top, length) =>
     drawSymmetric(`M0 ${top}C${0.42 * length} ${top} ${0.3 * length} ${top + length / 2} 0 ${top + length}`, DETAIL);
 
-export const blossom = (byDetail) => [
+export const drawBlossomMotif = (byDetail) => [
     repeatAround(5, drawShape('M0 0L-41.4-57C-58-114 58-114 41.4-57Z')),
     byDetail(
         [],
@@ -32,14 +32,14 @@ export const blossom = (byDetail) => [
     byDetail(drawCircle(0, 0, 34), drawCircle(0, 0, 30), [drawRosette(36, 10), drawCircle(0, 0, 20, FINE)]),
 ];
 
-export const daisy = (byDetail) => [
+export const drawDaisyMotif = (byDetail) => [
     repeatAround(10, drawShape('M0 0L-24-73.9C-30-109 30-109 24-73.9Z')),
     byDetail([], [], repeatAround(10, drawDrop(-87, 36))),
     drawCircle(0, 0, 38),
     byDetail([], drawCircle(0, 0, 17, DETAIL), [drawRosette(23, 8, DETAIL), drawCircle(0, 0, 10, DETAIL)]),
 ];
 
-export const sunflower = (byDetail) => {
+export const drawSunflowerMotif = (byDetail) => {
     const petal = drawSymmetric('M0 0L16.1-60Q21-82 0-100');
     return [
         byDetail([], stackShapes(repeatAround(12, petal, 0.5))),
@@ -52,7 +52,7 @@ export const sunflower = (byDetail) => {
     ];
 };
 
-export const dahlia = (byDetail) => {
+export const drawDahliaMotif = (byDetail) => {
     const drawRing = (scale, phase) =>
         moveShape(stackShapes(repeatAround(8, drawSymmetric('M0 0L24.9-60Q28-84 0-100'), phase)), 0, 0, { scale });
     return byDetail(
@@ -62,7 +62,7 @@ export const dahlia = (byDetail) => {
     );
 };
 
-export const rose = (byDetail) => {
+export const drawRoseMotif = (byDetail) => {
     const drawRing = (scale, phase) =>
         moveShape(stackShapes(repeatAround(5, drawSymmetric('M0 0L47-64.7C44-92 16-90 0-100'), phase)), 0, 0, {
             scale,
@@ -78,7 +78,7 @@ export const rose = (byDetail) => {
     ];
 };
 
-export const tulip = (byDetail) => [
+export const drawTulipMotif = (byDetail) => [
     byDetail(drawLine('M0 0V98', 7), drawLine('M0 0V98', 7), drawTube('M0 0V88', 8)),
     addMirrorImage(
         decorateShape(drawShape('M0 100C4 50 34 22 76 16C76 66 48 98 0 100Z'), byDetail([], drawLine('M0 100L76 16'))),
@@ -89,7 +89,7 @@ export const tulip = (byDetail) => [
     byDetail([], [], moveShape(drawPetal(66, 19, DETAIL), 4, -6, { angle: 30 })),
 ];
 
-export const lotus = (byDetail) => {
+export const drawLotusMotif = (byDetail) => {
     const outline = drawSymmetric('M0 0C44-24 40-80 0-122');
     const petal = stackShapes(outline, byDetail([], [], insetShape(outline, 12)));
     return [
@@ -102,7 +102,7 @@ export const lotus = (byDetail) => {
     ];
 };
 
-export const clover = (byDetail) => {
+export const drawCloverMotif = (byDetail) => {
     const leaf = stackShapes(drawHeart(43), byDetail([], moveShape(drawHeart(20, DETAIL), 0, 3)));
     return [
         drawTube('M0 0Q-2 60 16 88', byDetail(11, 8)),
@@ -111,7 +111,7 @@ export const clover = (byDetail) => {
     ];
 };
 
-export const maple = (byDetail) => [
+export const drawMapleMotif = (byDetail) => [
     drawTube('M0 40V92', byDetail(11, 8)),
     decorateShape(
         drawSymmetric('M0-100L18-66L38-74L32-22L58-48L64-28L94-34L84 2L96 12L52 44L56 64L0 56'),
@@ -124,7 +124,7 @@ export const maple = (byDetail) => [
     ),
 ];
 
-export const feather = (byDetail) => [
+export const drawFeatherMotif = (byDetail) => [
     decorateShape(
         drawSymmetric('M0-100C44-60 52 20 0 72'),
         drawLine('M0-100V72'),
@@ -133,7 +133,7 @@ export const feather = (byDetail) => [
     drawLine('M0 72V100', OUTLINE),
 ];
 
-export const holly = () => [
+export const drawHollyMotif = () => [
     repeatAround(
         3,
         decorateShape(drawSymmetric('M0 0Q10-22 28-26Q20-44 34-58Q18-66 20-84Q6-86 0-104'), drawLine('M0 0V-104')),

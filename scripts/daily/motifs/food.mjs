@@ -23,7 +23,7 @@ import {
     repeatAt,
     stackShapes,
 } from '../shapes.mjs';
-import { blossom, daisy } from './flowers.mjs';
+import { drawBlossomMotif, drawDaisyMotif } from './flowers.mjs';
 
 const drawEmblem = (drawFlower, y, scale) =>
     moveShape(stackShapes(drawFlower((plainChoice) => plainChoice)), 0, y, { scale });
@@ -33,7 +33,7 @@ function drawStalk(y, byDetail) {
     return [drawLine(`M0 ${y + 26}q0-38-12-54`, 7), moveShape(leaf, -2, y - 4, { angle: 50 })];
 }
 
-export const strawberry = (byDetail) => {
+export const drawStrawberryMotif = (byDetail) => {
     const seedCoordinates = [-44, 0, 0, 6, 44, 0, -22, 36, 22, 36, 0, 68];
     return [
         drawLine('M0-60q0-24 10-36', 7),
@@ -46,25 +46,25 @@ export const strawberry = (byDetail) => {
     ];
 };
 
-export const cherries = (byDetail) => [
+export const drawCherriesMotif = (byDetail) => [
     drawLine('M-48 20Q-36-40 4-74Q16-20 48 26', 6),
     moveShape(stackShapes(drawPetal(80, 30, OUTLINE), byDetail([], drawLine('M0 0V-80'))), 4, -74, { angle: 100 }),
     repeatAt(stackShapes(drawCircle(0, 0, 41), byDetail([], drawSpots(11, [-11, -10]))), [-50, 44, 46, 54]),
 ];
 
-export const apple = (byDetail) => [
+export const drawAppleMotif = (byDetail) => [
     drawStalk(-70, byDetail),
     drawSymmetric('M0-48C40-74 88-50 86 6C84 60 44 104 0 86'),
-    byDetail([], drawEmblem(blossom, 18, 0.46), drawEmblem(daisy, 18, 0.54)),
+    byDetail([], drawEmblem(drawBlossomMotif, 18, 0.46), drawEmblem(drawDaisyMotif, 18, 0.54)),
 ];
 
-export const pear = (byDetail) => [
+export const drawPearMotif = (byDetail) => [
     drawStalk(-76, byDetail),
     drawSymmetric('M0-70C34-70 30-30 48-6C86 44 60 98 0 98'),
-    byDetail([], drawSymmetric('M0-6C30 30 44 72 0 72', DETAIL), drawEmblem(blossom, 42, 0.42)),
+    byDetail([], drawSymmetric('M0-6C30 30 44 72 0 72', DETAIL), drawEmblem(drawBlossomMotif, 42, 0.42)),
 ];
 
-export const citrus = (byDetail) => [
+export const drawCitrusMotif = (byDetail) => [
     drawCircle(0, 0, 100),
     byDetail(
         [drawCircle(0, 0, 70, FINE), repeatAround(6, drawLine('M0 0V-70'))],
@@ -73,7 +73,7 @@ export const citrus = (byDetail) => [
     ),
 ];
 
-export const watermelon = (byDetail) => [
+export const drawWatermelonMotif = (byDetail) => [
     decorateShape(
         drawSymmetric('M0-96L88 56Q48 88 0 88'),
         drawLine('M-90 20Q0 96 90 20', FINE),
@@ -87,7 +87,7 @@ export const watermelon = (byDetail) => [
 
 const lattice = [-50, -2].map((y) => drawMirroredLine(`M-60 ${y}l120 120`));
 
-export const pineapple = (byDetail) => [
+export const drawPineappleMotif = (byDetail) => [
     byDetail([44], [64, 32]).map((angle) => addMirrorImage(moveShape(drawPetal(70, 22, OUTLINE), 0, -22, { angle }))),
     moveShape(drawPetal(84, 24, OUTLINE), 0, -20),
     decorateShape(
@@ -100,7 +100,7 @@ export const pineapple = (byDetail) => [
     ),
 ];
 
-export const cupcake = (byDetail) => [
+export const drawCupcakeMotif = (byDetail) => [
     decorateShape(
         drawSymmetric('M0 10H66L48 94H0'),
         byDetail([], drawMirroredLine('M22 10L16 94'), drawMirroredLine('M13 10L9 94M40 10L29 94')),
@@ -111,7 +111,7 @@ export const cupcake = (byDetail) => [
     drawCircle(0, -78, 19),
 ];
 
-export const iceCream = (byDetail) => [
+export const drawIceCreamMotif = (byDetail) => [
     decorateShape(drawSymmetric('M0 0H46L0 108'), byDetail([], [], drawMirroredLine('M-40 4L40 84M-8 4L50 62'))),
     drawSymmetric('M0-46C40-46 56-26 54-6C70 14 42 30 26 18Q14 30 0 30'),
     drawSymmetric('M0-92C30-92 46-70 44-50C56-32 34-20 20-30Q10-20 0-20'),
@@ -119,7 +119,7 @@ export const iceCream = (byDetail) => [
     byDetail([], drawCircle(0, -98, 14)),
 ];
 
-export const donut = (byDetail) => [
+export const drawDonutMotif = (byDetail) => [
     drawCircle(0, 0, 100),
     drawRosette(byDetail(64, 72), 9),
     byDetail(
@@ -130,7 +130,7 @@ export const donut = (byDetail) => [
     drawCircle(0, 0, 28),
 ];
 
-export const teapot = (byDetail) => [
+export const drawTeapotMotif = (byDetail) => [
     drawTube('M-50-14C-124-44-124 50-50 46', byDetail(13, 11, 9), OUTLINE),
     drawShape('M50 4Q72 2 76-34H104Q96 56 46 58Z'),
     drawCircle(0, -74, 18),
@@ -140,10 +140,10 @@ export const teapot = (byDetail) => [
         drawSymmetric('M0-32H42C78-8 78 50 40 72H0'),
         byDetail([], [], drawLine(`M-72-26${'a13 13 0 0 0 24 0'.repeat(6)}`)),
     ),
-    byDetail([], moveShape(drawHeart(28, FINE), 0, 20), drawEmblem(blossom, 28, 0.33)),
+    byDetail([], moveShape(drawHeart(28, FINE), 0, 20), drawEmblem(drawBlossomMotif, 28, 0.33)),
 ];
 
-export const teacup = (byDetail) => [
+export const drawTeacupMotif = (byDetail) => [
     drawLine(`M-34-48${'q-12-12 0-22t0-22m30 44'.repeat(2)}q-12-12 0-22t0-22`, FINE),
     drawTube('M56-12C122-30 112 34 40 32', byDetail(12, 10), OUTLINE),
     drawSymmetric('M0 56H88Q76 82 40 82H0'),
@@ -154,7 +154,7 @@ export const teacup = (byDetail) => [
     byDetail([], moveShape(drawHeart(21, FINE), 0, 22)),
 ];
 
-export const mushroom = (byDetail) => [
+export const drawMushroomMotif = (byDetail) => [
     drawSymmetric('M0 0H24C26 40 52 92 0 92'),
     byDetail(
         [],
@@ -176,7 +176,7 @@ export const mushroom = (byDetail) => [
     ),
 ];
 
-export const acorn = (byDetail) => [
+export const drawAcornMotif = (byDetail) => [
     drawTube('M0-60Q0-80 12-90', byDetail(11, 8), OUTLINE),
     decorateShape(drawSymmetric('M0-20H58C64 40 40 78 0 98'), byDetail([], drawMirroredLine('M22-20Q32 50 0 98'))),
     decorateShape(
@@ -185,7 +185,7 @@ export const acorn = (byDetail) => [
     ),
 ];
 
-export const pumpkin = (byDetail) => [
+export const drawPumpkinMotif = (byDetail) => [
     drawShape('M-14-46Q-14-76-2-92L24-82Q12-68 14-46Z'),
     byDetail([], moveShape(drawPetal(62, 24, OUTLINE), -12, -52, { angle: -62 })),
     addMirrorImage(drawEllipse(52, 14, 48, 62)),
@@ -194,11 +194,11 @@ export const pumpkin = (byDetail) => [
     byDetail(
         [],
         [],
-        [drawEmblem(blossom, 14, 0.25), mapRange(2, (index) => drawCircle(0, -32 + 92 * index, 8, DETAIL))],
+        [drawEmblem(drawBlossomMotif, 14, 0.25), mapRange(2, (index) => drawCircle(0, -32 + 92 * index, 8, DETAIL))],
     ),
 ];
 
-export const egg = (byDetail) => [
+export const drawEggMotif = (byDetail) => [
     decorateShape(
         drawSymmetric('M0-100C44-100 76-20 76 24C76 72 40 100 0 100'),
         drawLine('M-80-22Q0-2 80-22M-80 30Q0 50 80 30', FINE),

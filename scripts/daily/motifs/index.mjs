@@ -16,7 +16,16 @@ const DETAIL_LEVEL_COUNT = 3;
 const MIN_AREA_RADIUS = 4;
 
 const sceneMotifs = { penguin: () => [PENGUIN], whale: () => [WHALE] };
-export const MOTIFS = { ...accents, ...creatures, ...flowers, ...food, ...objects, ...sky, ...sceneMotifs };
+const motifFunctions = { ...accents, ...creatures, ...flowers, ...food, ...objects, ...sky };
+
+/** Returns 'iceCream' for 'drawIceCreamMotif'. */
+const getMotifName = (functionName) =>
+    functionName.replace(/^draw(.)(.*)Motif$/, (_, initial, rest) => initial.toLowerCase() + rest);
+
+export const MOTIFS = {
+    ...Object.fromEntries(Object.entries(motifFunctions).map(([name, drawMotif]) => [getMotifName(name), drawMotif])),
+    ...sceneMotifs,
+};
 
 function fitToMotifRadius(layer) {
     const points = layer.ink.strokes.flatMap((stroke) => stroke.points).concat(layer.ink.fills.flat(2));

@@ -23,7 +23,7 @@ import {
     stackShapes,
 } from '../shapes.mjs';
 
-export const hive = (byDetail) => [
+export const drawHiveMotif = (byDetail) => [
     [
         [34, -92],
         [60, -62],
@@ -35,7 +35,7 @@ export const hive = (byDetail) => [
     drawSymmetric('M0 26C18 26 26 40 26 56V84H0'),
 ];
 
-export const birdhouse = (byDetail) => [
+export const drawBirdhouseMotif = (byDetail) => [
     decorateShape(drawSymmetric('M0-76L64-14L52 76H0'), byDetail([], [], drawMirroredLine('M14-80V80M40-80L36 80'))),
     drawBox(-70, 70, 70, 94, 10),
     drawSymmetric('M0-100L90-16L72 4L0-64'),
@@ -43,7 +43,7 @@ export const birdhouse = (byDetail) => [
     moveShape(drawHeart(byDetail(28, 28, 21)), 0, 13),
 ];
 
-export const sailboat = (byDetail) => [
+export const drawSailboatMotif = (byDetail) => [
     drawLine('M0-100V50', OUTLINE),
     decorateShape(
         drawShape('M0-92Q66-48 80 26H0Z'),
@@ -57,13 +57,13 @@ export const sailboat = (byDetail) => [
     byDetail([], [], drawSpots(10, [-40, 68, 0, 68, 40, 68])),
 ];
 
-export const lifebuoy = (byDetail) => [
+export const drawLifebuoyMotif = (byDetail) => [
     decorateShape(drawCircle(0, 0, 94), byDetail([], [], drawCircle(0, 0, 70, DETAIL))),
     drawCircle(0, 0, 46),
     repeatAround(4, drawBox(-21, -100, 21, -38, 9), 0.5),
 ];
 
-export const shell = (byDetail) => {
+export const drawShellMotif = (byDetail) => {
     const outline = drawSymmetric(byDetail('M0 0L32-112C34-140 16-150 0-150', 'M0 0L22-126C22-144 10-150 0-150'));
     const rib = stackShapes(outline, byDetail([], [], drawSpots(7, [0, -128])));
     return [
@@ -76,7 +76,7 @@ export const shell = (byDetail) => {
     ];
 };
 
-export const yarn = (byDetail) => [
+export const drawYarnMotif = (byDetail) => [
     drawLine('M30 70C70 100 100 80 92 54', OUTLINE),
     decorateShape(
         drawCircle(0, 0, 82),
@@ -85,7 +85,7 @@ export const yarn = (byDetail) => [
     ),
 ];
 
-export const cactus = (byDetail) => [
+export const drawCactusMotif = (byDetail) => [
     drawTube('M0 4H-36Q-58 4-58-18V-40', 16, OUTLINE),
     drawTube('M0-10H38Q58-10 58-32V-52', 16, OUTLINE),
     decorateShape(
@@ -97,7 +97,7 @@ export const cactus = (byDetail) => [
     drawBox(-54, 36, 54, 60, 7),
 ];
 
-export const umbrella = (byDetail) => [
+export const drawUmbrellaMotif = (byDetail) => [
     drawLine('M0-100V76C0 102 36 102 36 76', 7),
     decorateShape(
         drawSymmetric('M0-86C56-86 96-44 98 12Q68-10 36 12Q18 0 0 0'),
@@ -109,7 +109,7 @@ export const umbrella = (byDetail) => [
     ),
 ];
 
-export const balloon = (byDetail) => [
+export const drawBalloonMotif = (byDetail) => [
     drawMirroredLine('M24 44L19 76'),
     drawBox(-23, 74, 23, 104, 7),
     decorateShape(
@@ -124,7 +124,7 @@ export const balloon = (byDetail) => [
     ),
 ];
 
-export const kite = (byDetail) => [
+export const drawKiteMotif = (byDetail) => [
     drawLine('M-14 46Q-30 90 10 86T70 84', FINE),
     moveShape(
         stackShapes(
@@ -139,7 +139,7 @@ export const kite = (byDetail) => [
     byDetail([], moveShape(drawHeart(17, FINE), 66, 80)),
 ];
 
-export const bow = (byDetail) => {
+export const drawBowMotif = (byDetail) => {
     const loop = drawShape('M0-20C30-66 96-84 96-24C96 30 36 10 0-12Z');
     return [
         addMirrorImage(drawShape('M-4-14Q14 40 40 86L52 58L82 60Q48 24 20-22Z')),
@@ -153,7 +153,7 @@ export const bow = (byDetail) => {
     ];
 };
 
-export const bell = (byDetail) => [
+export const drawBellMotif = (byDetail) => [
     drawCircle(0, -82, 18),
     drawCircle(0, 76, 22),
     decorateShape(
@@ -164,7 +164,7 @@ export const bell = (byDetail) => [
     drawBox(-86, 46, 86, 72, 13),
 ];
 
-export const bauble = (byDetail) => [
+export const drawBaubleMotif = (byDetail) => [
     drawBox(-20, -96, 20, -56, 6),
     decorateShape(
         drawCircle(0, 14, 84),
@@ -174,7 +174,7 @@ export const bauble = (byDetail) => [
     ),
 ];
 
-export const fir = (byDetail) => [
+export const drawFirMotif = (byDetail) => [
     drawBox(-16, 60, 16, 102, 4),
     drawSymmetric('M0-20Q40 44 80 64Q40 78 0 78'),
     drawSymmetric('M0-56Q30 0 64 18Q30 32 0 32'),
@@ -182,7 +182,7 @@ export const fir = (byDetail) => [
     byDetail([], [], [drawSpots(8, [-32, 54, 0, 56, 32, 54, -18, 9, 18, 9, 0, -40]), moveShape(drawStar(20), 0, -88)]),
 ];
 
-export const mitten = (byDetail) => [
+export const drawMittenMotif = (byDetail) => [
     decorateShape(
         drawShape('M-46 60C-70-10-62-96-6-96C36-96 46-56 44-18C80-56 112-8 40 60Z'),
         byDetail([], moveShape(drawStar(27), -8, -36)),
@@ -191,7 +191,7 @@ export const mitten = (byDetail) => [
     decorateShape(drawBox(-56, 54, 50, 96, 10), byDetail([], drawLine('M-29 50v50M-3 50v50M23 50v50'))),
 ];
 
-export const heart = (byDetail) => [
+export const drawHeartMotif = (byDetail) => [
     drawHeart(100),
     byDetail(
         moveShape(drawHeart(48, FINE), 0, 4),

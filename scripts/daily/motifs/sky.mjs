@@ -23,9 +23,9 @@ import {
     weldShapes,
 } from '../shapes.mjs';
 
-export const cloud = (byDetail) => [CLOUD, byDetail([], drawFace(-4, 4, 20))];
+export const drawCloudMotif = (byDetail) => [CLOUD, byDetail([], drawFace(-4, 4, 20))];
 
-export const sun = (byDetail) => [
+export const drawSunMotif = (byDetail) => [
     byDetail([], drawPolygon(16, [50, 98])),
     stackShapes(repeatAround(8, drawSymmetric('M0 0L20.7-50C26-74 6-82 0-102'))),
     drawCircle(0, 0, 54),
@@ -33,7 +33,7 @@ export const sun = (byDetail) => [
     drawFace(0, -8, 17),
 ];
 
-export const moon = (byDetail) => [
+export const drawMoonMotif = (byDetail) => [
     decorateShape(
         drawShape('M30-96A100 100 0 1 0 92 40A76 76 0 0 1 30-96Z'),
         byDetail(
@@ -49,12 +49,12 @@ export const moon = (byDetail) => [
     byDetail([], moveShape(stackShapes(drawStar(36, OUTLINE), byDetail([], [], drawStar(16))), 48, -24)),
 ];
 
-export const star = (byDetail) => [
+export const drawStarMotif = (byDetail) => [
     decorateShape(drawPolygon(10, [100, 52]), byDetail([], repeatAround(10, drawLine('M0 0V-100')))),
     byDetail(drawStar(40), [], [drawCircle(0, 0, 34, FINE), drawStar(19)]),
 ];
 
-export const starfish = (byDetail) => [
+export const drawStarfishMotif = (byDetail) => [
     roundCorners(drawPolygon(10, [128, 48]), 13),
     byDetail(repeatAround(5, drawDot(0, -54, 5)), repeatAround(5, drawCircle(0, -50, 10, DETAIL)), [
         repeatAround(5, drawCircle(0, -42, 10, DETAIL)),
@@ -63,7 +63,7 @@ export const starfish = (byDetail) => [
     drawCircle(0, 0, 18, FINE),
 ];
 
-export const rainbow = (byDetail) => [
+export const drawRainbowMotif = (byDetail) => [
     decorateShape(
         drawShape('M-88 40V20A88 88 0 0 1 88 20V40H28V20A28 28 0 0 0-28 20V40Z'),
         byDetail([58], [68, 48], [73, 58, 43]).map((radius) =>
@@ -73,7 +73,7 @@ export const rainbow = (byDetail) => [
     addMirrorImage(moveShape(CLOUD, 58, 42, { scale: 0.48 })),
 ];
 
-export const snowflake = (byDetail) => [
+export const drawSnowflakeMotif = (byDetail) => [
     byDetail(drawPolygon(12, [100, 52]), weldShapes(repeatAround(6, drawTube('M0 0V-92M-21-78L0-58L21-78', 8.5)))),
     byDetail(drawPolygon(6, [28], FINE), drawPolygon(6, [36]), [
         drawPolygon(12, [28, 50]),
@@ -81,7 +81,7 @@ export const snowflake = (byDetail) => [
     ]),
 ];
 
-export const planet = (byDetail) => [
+export const drawPlanetMotif = (byDetail) => [
     moveShape(
         stackShapes(
             drawShape('M-106 0A106 38 0 0 1 106 0A106 38 0 0 1-106 0Z'),
@@ -103,7 +103,7 @@ export const planet = (byDetail) => [
     ),
 ];
 
-export const rocket = (byDetail) => {
+export const drawRocketMotif = (byDetail) => {
     const flame = drawSymmetric('M0 40H18Q34 76 0 106');
     return [
         stackShapes(flame, byDetail([], [], insetShape(flame, 11))),

@@ -125,7 +125,7 @@ export const TILES = {
         };
     },
     stamps: ({ x, y }) => {
-        const listBumps = (length, place) => mapRange(6, (index) => place((index / 3 - 1) * length));
+        const listBumps = (length, positionShape) => mapRange(6, (index) => positionShape((index / 3 - 1) * length));
         const [right, bottom] = [0.86 * x - 14, 0.87 * y - 14];
         const corners = [
             listBumps(right, (value) => [value, -bottom, -value, bottom]),

@@ -24,7 +24,7 @@ const GRIDS = [
     [4, 6],
 ];
 const FINE_TILINGS = ['quatrefoils', 'quilt'];
-/** Covers the center of a knot that a rounded corner of the frame would cut to a crumb. */
+/** Covers the center of a knot that a rounded corner of the frame would cut to a sliver. */
 const CORNER_CAPS = joinShapes(repeatAt(drawCircle(0, 0, 42), [FRAME.right, FRAME.top, FRAME.right, FRAME.bottom]));
 
 /** Lists the points of the right half of a grid whose corner is the frame's, moved by `offset` cells. */

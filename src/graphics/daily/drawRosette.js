@@ -35,19 +35,19 @@ function drawRing(style, rosette, { kind, radius, phase }) {
     };
     const count = getCellCount(rosette, radius, cellWidths[kind]);
     const projection = createRingProjection(radius, count);
-    const isWalled = sweep < 1;
+    const isBounded = sweep < 1;
     const frieze = pickFrieze(style, {
         kind,
         projection,
-        isWalled,
+        isBounded,
         isHeightAllowed: (height) => projection.getRadius(height) >= hubRadius,
     });
     if (!frieze) {
         return null;
     }
-    const getPlacement = (index) => ({ turn: (index + (isWalled ? 0.5 : phase)) / count });
+    const getPlacement = (index) => ({ turn: (index + (isBounded ? 0.5 : phase)) / count });
     return {
-        ink: drawFrieze(style, frieze, { projection, cellCount: count * sweep, isWalled, getPlacement }),
+        ink: drawFrieze(style, frieze, { projection, cellCount: count * sweep, isBounded, getPlacement }),
         innerRadius: projection.getRadius(frieze.height),
     };
 }
