@@ -1,6 +1,7 @@
 import { mergeInk } from '../drawing/drawing';
 import { drawInnerLines } from './drawInnerLines';
 import { drawFaces } from './faces';
+import { drawHands } from './hands';
 import { drawPets } from './pets';
 import { strokeSilhouette } from './silhouette';
 import { drawEyeSpots } from './toys/eyeSpots';
@@ -12,8 +13,12 @@ function drawPhoto(results, style) {
     const pets = drawPets(results.pets, style);
     const features = [pets, drawEyeSpots(results.eyeSpots), drawToyFace(results.toyFace, style)];
     const silhouetteInk = strokeSilhouette(results.silhouette ?? [], results.picture, style.widths.silhouette);
-    const fixedInk = mergeInk([silhouetteInk, faces.ink, ...features.map(({ ink }) => ink)]);
-    // The mask already keeps lines out of the faces.
+    const fixedInk = mergeInk([
+        silhouetteInk,
+        drawHands(results.hands, faces.ink, style),
+        ...features.map(({ ink }) => ink),
+    ]);
+    // The mask already keeps lines out of faces and hands.
     const clearContours = features.flatMap((feature) => feature.clearContours);
     const innerInk = drawInnerLines(results, { fixedStrokes: fixedInk.strokes, clearContours }, style);
     return { ink: mergeInk([fixedInk, innerInk]), faceBounds: [...faces.faceBounds, ...pets.faceBounds] };

@@ -1,6 +1,7 @@
 import { getLength, resampleCurve, simplifyCurve, smoothCurve } from '../drawing/curves';
 import { fitSilhouette } from './faces';
 import { frayLine } from './fur/frayLine';
+import { fitSilhouetteToHands } from './hands';
 import { fitLine } from './layout/fitLine';
 import { findRuns, POINT_SPACING } from './lines/line';
 import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
@@ -27,9 +28,9 @@ function roundCorners(line, size) {
     return smoothCurve(line, 1.6, true).map((point, index) => (isOnEdge(line[index], size) ? line[index] : point));
 }
 
-/** Returns the picture's silhouette with steady curves, frayed where it has fur, and moved onto the jaws of faces. */
+/** Returns the picture's silhouette with steady curves, frayed where it has fur, and moved onto jaws and hands. */
 export function finishSilhouette(results) {
-    const { picture, portraits, coat, size } = results;
+    const { picture, portraits, hands, coat, size } = results;
     // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
     const snap = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
     const contours = picture.silhouette?.map((contour) => {
@@ -46,7 +47,11 @@ export function finishSilhouette(results) {
         );
         return finishedPoints.map(({ x, y }) => ({ x: snap(x, picture.width), y: snap(y, picture.height) }));
     });
-    return contours ? fitSilhouette(contours, portraits).map((contour) => simplifyCurve(contour, 0.2)) : null;
+    return contours
+        ? fitSilhouetteToHands(fitSilhouette(contours, portraits), hands, picture).map((contour) =>
+              simplifyCurve(contour, 0.2),
+          )
+        : null;
 }
 
 /** Splits a contour at the stretches that run along the picture's edge, where the page's frame closes it instead. */

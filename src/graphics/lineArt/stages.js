@@ -2,6 +2,7 @@ import { measureFaces } from './faces';
 import { measureCoat } from './fur/measureCoat';
 import { locatePetHeads } from './fur/petHeads';
 import { findHair } from './hair/findHair';
+import { measureHands } from './hands';
 import { collectLines } from './lines/collectLines';
 import { weighLines } from './lines/weighLines';
 import { mergeRegions } from './outlines/mergeRegions';
@@ -39,6 +40,7 @@ const DRAWING_STAGES = [...FIRST_STAGES, ({ picture }, renderer) => ({ tracing: 
 const PHOTO_STAGES = [
     ...FIRST_STAGES,
     ({ picture }, renderer) => ({ portraits: measureFaces(picture, renderer) }),
+    ({ picture }, renderer) => ({ hands: measureHands(picture, renderer) }),
     ({ picture }, renderer) => ({ pets: measurePets(picture, renderer) }),
     (results) => ({ isOnSubject: createSubjectTest(results), petHeads: locatePetHeads(results) }),
     (results, renderer) => ({ mask: renderMask(renderer, results) }),

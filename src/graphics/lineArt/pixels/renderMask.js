@@ -1,8 +1,8 @@
 import { formatContours } from '../../drawing/formatLineArt';
 import { createEvenOddPath } from '../../page/evenOddPath';
 
-/** Returns an image that is white where lines are searched for: the subject or whole photo, without faces. */
-export function renderMask(renderer, { picture, portraits, size }) {
+/** Returns an image that is white where lines are searched for: the subject or whole photo, but no face or hand. */
+export function renderMask(renderer, { picture, portraits, hands, size }) {
     const { skia } = renderer;
     return renderer.renderImage(size, (canvas, paint) => {
         function fillContours(contours, color) {
@@ -17,6 +17,6 @@ export function renderMask(renderer, { picture, portraits, size }) {
         if (!picture.hasBackground) {
             fillContours(picture.silhouette, 'white');
         }
-        portraits.forEach(({ contour }) => fillContours([contour], 'black'));
+        [...portraits, ...hands].forEach(({ contour }) => fillContours([contour], 'black'));
     });
 }
