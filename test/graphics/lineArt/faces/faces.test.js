@@ -121,6 +121,7 @@ test('leaves most of a tiny face white', () => {
 describe('what a face wears', () => {
     const LENSES = 'M188 91H219V116H188ZM231 93H263V118H231Z';
     const FRAME = { path: `${LENSES}M219 99L231 100`, color: '#201010', strokeWidth: 2.5 };
+    const HAIRS = Array.from({ length: 28 }, (_, index) => `M${184 + 3 * index} 134v46`).join('');
     const BELOW_LEFT_EYE = [203, 111];
 
     test('draws no lenses on a bare face', () => {
@@ -140,10 +141,27 @@ describe('what a face wears', () => {
     });
 
     test('gives a beard its own fill', () => {
-        const hairs = Array.from({ length: 28 }, (_, index) => `M${184 + 3 * index} 134v46`).join('');
-        const beardPage = renderFaces(paintOver(picture, [{ path: hairs, color: '#20140C', strokeWidth: 2.2 }]));
+        const beardPage = renderFaces(paintOver(picture, [{ path: HAIRS, color: '#20140C', strokeWidth: 2.2 }]));
 
         expect([0, beardPage.getArea(FOREHEAD)]).not.toContain(beardPage.getArea([222, 160]));
+    });
+
+    describe('stubble that leaves the front of the chin light', () => {
+        let stubblePage;
+
+        beforeAll(() => {
+            const hairs = { path: HAIRS, color: '#20140C', strokeWidth: 2.2 };
+            const lightChin = { path: 'M204 156H240V171H204Z', color: '#D8B49C' };
+            stubblePage = renderFaces(paintOver(picture, [hairs, lightChin]));
+        });
+
+        test('gets hairs', () => {
+            expect(stubblePage.getInkShare([212, 164, 232, 172])).toBeGreaterThan(0);
+        });
+
+        test('shares the fill of the skin', () => {
+            expect(stubblePage.getArea([222, 161])).toBe(stubblePage.getArea(FOREHEAD));
+        });
     });
 
     test('draws no mouth on a scarf', () => {
