@@ -33,7 +33,7 @@ function Keypad({ onPress }) {
  * it is complete, and is never asked twice. The second wrong code closes the gate.
  */
 export default function AdultGate({ onPass, onClose }) {
-    const [code, setCode] = useState(createGateCode);
+    const [code, setCode] = useState(() => createGateCode(Math.random));
     const [enteredDigits, setEnteredDigits] = useState([]);
     const [hasFailed, setHasFailed] = useState(false);
 
@@ -46,7 +46,7 @@ export default function AdultGate({ onPass, onClose }) {
         } else if (hasFailed) {
             onClose();
         } else {
-            setCode(createGateCode());
+            setCode(createGateCode(Math.random));
             setEnteredDigits([]);
             setHasFailed(true);
         }

@@ -1,10 +1,10 @@
 export const GATE_DIGITS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
-export const GATE_CODE_LENGTH = 4;
+const GATE_CODE_LENGTH = 4;
 
 const DIGIT_WORDS = ['zero', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
 
 /** Returns distinct digits of which no neighbors are consecutive, so neither counting nor repeating a key passes. */
-export function createGateCode(getRandom = Math.random) {
+export function createGateCode(getRandom) {
     const code = [];
     while (code.length < GATE_CODE_LENGTH) {
         const candidates = GATE_DIGITS.filter(
