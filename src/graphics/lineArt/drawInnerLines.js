@@ -26,9 +26,9 @@ const FUR_LOOSENESS = 1.5;
  */
 function createPageLayout(results, { fixedStrokes, clearContours }) {
     const { width, height } = results.size;
-    const toWorking = (points) => toWorkingPixels(points, results.size);
+    const convertToWorking = (points) => toWorkingPixels(points, results.size);
     const clearAreas = [
-        ...clearContours.map(toWorking),
+        ...clearContours.map(convertToWorking),
         ...results.petHeads.flatMap(({ ears }) => ears.map((ear) => ear.slice(ear.length / 10, -ear.length / 10))),
     ].map((contour) => ({ contours: [contour], ...getBounds(contour) }));
     const isInArea = ({ contours, left, top, right, bottom }, point) =>
@@ -40,7 +40,7 @@ function createPageLayout(results, { fixedStrokes, clearContours }) {
         isCleared: (point) => clearAreas.some((area) => isInArea(area, point)),
     });
     fixedStrokes.forEach(({ points, isClosed }) =>
-        layout.addLine(resampleCurve(toWorking(points), POINT_SPACING, isClosed), FIXED_LINE_MARGIN),
+        layout.addLine(resampleCurve(convertToWorking(points), POINT_SPACING, isClosed), FIXED_LINE_MARGIN),
     );
     const corners = [
         { x: 0, y: 0 },

@@ -32,7 +32,7 @@ function roundCorners(line, size) {
 export function finishSilhouette(results) {
     const { picture, portraits, hands, coat, size } = results;
     // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
-    const snap = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
+    const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
     const contours = picture.silhouette?.map((contour) => {
         const points = resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true);
         const fitted = fitContour(
@@ -45,7 +45,10 @@ export function finishSilhouette(results) {
             coat === 'long' || coat === 'plush' ? frayLine(line, results) : line,
             size,
         );
-        return finishedPoints.map(({ x, y }) => ({ x: snap(x, picture.width), y: snap(y, picture.height) }));
+        return finishedPoints.map(({ x, y }) => ({
+            x: snapToEdge(x, picture.width),
+            y: snapToEdge(y, picture.height),
+        }));
     });
     return contours
         ? fitSilhouetteToHands(fitSilhouette(contours, portraits), hands, picture).map((contour) =>

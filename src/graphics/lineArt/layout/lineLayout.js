@@ -63,6 +63,16 @@ export function createLineLayout(area, grid = createPointGrid(area.size)) {
             .map(({ start, end }) => line.slice(start, end));
     }
 
+    /** A quick test for the many lines of which cutLine would leave nothing but scraps. */
+    function isDuplicate(line, clearance) {
+        for (let index = 2; index < line.length; index += 7) {
+            if (measureSeparation(line, index, clearance) >= clearance) {
+                return false;
+            }
+        }
+        return true;
+    }
+
     /** Returns the point on another line that an end of `line` meets within `reach`, or null. */
     function findTarget(line, side, reach, turnCost = TURN_COST) {
         if (isLoop(line)) {
@@ -95,6 +105,7 @@ export function createLineLayout(area, grid = createPointGrid(area.size)) {
     }
 
     return {
+        isDuplicate,
         findNearest,
         isDrawable,
         addLine,

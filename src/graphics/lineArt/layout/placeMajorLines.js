@@ -40,7 +40,11 @@ function selectPieces(draft, { results, outlines }, { scoreFactor, spacingFactor
             minorCandidates.push(candidate);
             return;
         }
-        draft.cutLine(line, spacingFactor * candidate.clearance).forEach((piece) => {
+        const clearance = spacingFactor * candidate.clearance;
+        if (draft.isDuplicate(line, clearance)) {
+            return;
+        }
+        draft.cutLine(line, clearance).forEach((piece) => {
             if (getLineLength(piece) > MIN_LENGTH / 2 && rateLine(piece, candidate) > 0.65 * minScore) {
                 addPiece(piece);
             } else {

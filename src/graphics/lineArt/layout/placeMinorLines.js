@@ -43,12 +43,13 @@ export function placeMinorLines(layout, candidates, { scoreFactor, spacingFactor
                 getLineLength(line) > ANCHORED_LIMITS.length &&
                 score * weight > scoreFactor * ANCHORED_LIMITS.score,
         )
-        .flatMap((candidate) =>
-            layout
-                .cutLine(candidate.line, spacingFactor * candidate.clearance)
-                .flatMap(splitAtCorners)
-                .flatMap((piece) => placePiece(piece, candidate)),
-        );
+        .flatMap((candidate) => {
+            const clearance = spacingFactor * candidate.clearance;
+            const pieces = layout.isDuplicate(candidate.line, clearance)
+                ? []
+                : layout.cutLine(candidate.line, clearance);
+            return pieces.flatMap(splitAtCorners).flatMap((piece) => placePiece(piece, candidate));
+        });
 }
 
 /** Adds the candidates that are marks to `layout`, however short they are, and returns them as strokes. */

@@ -48,10 +48,10 @@ function traceFineFragments({ fineMap, coarseMap }) {
 
 function traceCoarseFragments({ fineMap, coarseMap }) {
     const scale = fineMap.width / coarseMap.width;
-    const toWorking = ({ x, y, salience }) => ({ x: x * scale, y: y * scale, salience: COARSE_WEIGHT * salience });
+    const scalePoint = ({ x, y, salience }) => ({ x: x * scale, y: y * scale, salience: COARSE_WEIGHT * salience });
     return traceLines(coarseMap, COARSE_STEP_LENGTH)
         .filter(isFragment)
-        .map((points) => resampleLine(points.map(toWorking)));
+        .map((points) => resampleLine(points.map(scalePoint)));
 }
 
 /** Moves the salience of the best lines halfway to 1, so that a soft photo gains lines and a busy one loses some. */

@@ -9,7 +9,7 @@ const RELIEF_SIGMA = 0.6;
 const RELIEF_SHADER = `
 uniform shader edges;
 
-// Edge heights below this are flat ground, where a shallow dimple per cell gives few, large basins.
+// Edge heights below this are flat ground, where a shallow minimum per cell gives few, large basins.
 const float RELIEF_FLOOR = 0.085;
 const float CELL_SIZE = 40.0;
 
@@ -18,8 +18,8 @@ half4 main(float2 position) {
     height += edges.eval(position + float2(0.7, -0.7)).r;
     height += edges.eval(position + float2(-0.7, 0.7)).r;
     height += edges.eval(position + float2(-0.7, -0.7)).r;
-    float2 dimple = abs(mod(floor(position), CELL_SIZE) - 0.5 * CELL_SIZE);
-    float relief = floor(max(0.25 * height, RELIEF_FLOOR) * 64000.0 + 4.0 * (dimple.x + dimple.y));
+    float2 cellOffset = abs(mod(floor(position), CELL_SIZE) - 0.5 * CELL_SIZE);
+    float relief = floor(max(0.25 * height, RELIEF_FLOOR) * 64000.0 + 4.0 * (cellOffset.x + cellOffset.y));
     return half4(floor(relief / 256.0) / 255.0, mod(relief, 256.0) / 255.0, 0.0, 1.0);
 }`;
 
