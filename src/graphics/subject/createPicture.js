@@ -57,6 +57,10 @@ function findCutEdges(points, { width, height }) {
     };
 }
 
+function containsMostPoints(contours, points) {
+    return points.filter((point) => containsPoint(contours, point)).length > points.length / 2;
+}
+
 function transformLandmarks(landmarks, { scale, ...offset }) {
     return landmarks.map(({ x, y, z }) => ({ x: x * scale + offset.x, y: y * scale + offset.y, z: z * scale }));
 }
@@ -124,7 +128,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
             .filter((face) => hasBackground || containsFace(silhouette, face)),
         hands: analysis.hands
             .map(({ joints }) => ({ joints: transformLandmarks(joints, placement) }))
-            .filter(({ joints }) => hasBackground || joints.some((joint) => containsPoint(silhouette, joint))),
+            .filter(({ joints }) => hasBackground || containsMostPoints(silhouette, joints)),
         pets: analysis.pets
             .map((pet) => transformPet(pet, placement))
             .filter((pet) => hasBackground || containsPoint(silhouette, pet.center)),

@@ -10,6 +10,8 @@ const PATCH_PIXEL_SIZE = 96;
 /** The distance of skin from the hand's median color in a patch. Lightness counts for less, because of shadows. */
 const MAX_SKIN_DISTANCE = 0.085;
 const LIGHTNESS_WEIGHT = 0.2;
+/** Stricter, because a pale sleeve is close to pale skin, and an open wrist there would let a fill run out. */
+const MAX_ARM_SKIN_DISTANCE = 0.05;
 // An arm is looked for this many finger widths from the wrist, at these angles to the hand's axis, in radians.
 const ARM_DISTANCE = 1.9;
 const ARM_BENDS = [-1.1, -0.55, 0, 0.55, 1.1];
@@ -36,11 +38,11 @@ function createSkinTest(picture, joints, renderer) {
     const space = createFaceSpace({ origin: getCenter(bounds), down: { x: 0, y: 1 }, scale });
     const { getColor, getMedianColor } = readPatch(renderer, picture, space, PATCH_PIXEL_SIZE);
     const skinColor = getMedianColor(joints.map(space.fromPicture));
-    return (point) => {
+    return (point, maxDistance = MAX_SKIN_DISTANCE) => {
         const [lightness, ...chroma] = getColor(space.fromPicture(point)).map(
             (value, channel) => value - skinColor[channel],
         );
-        return Math.hypot(LIGHTNESS_WEIGHT * lightness, ...chroma) < MAX_SKIN_DISTANCE;
+        return Math.hypot(LIGHTNESS_WEIGHT * lightness, ...chroma) < maxDistance;
     };
 }
 
@@ -53,11 +55,11 @@ export function findVisibleParts(picture, { joints, fingerWidth }, renderer) {
         const boneCenters = finger
             .slice(1, 1 + countUnfoldedBones(joints, finger))
             .map((index) => interpolatePoints(joints[index - 1], joints[index], 0.5));
-        return boneCenters.map(isSkin).lastIndexOf(true) + 1;
+        return boneCenters.map((point) => isSkin(point)).lastIndexOf(true) + 1;
     }
     return {
         boneCounts: FINGERS.map(countVisibleBones),
         hasPalm: [0.5, 0.8].some(isSkinOnAxis),
-        hasBareArm: listArmPoints(joints, fingerWidth).some(isSkin),
+        hasBareArm: listArmPoints(joints, fingerWidth).some((point) => isSkin(point, MAX_ARM_SKIN_DISTANCE)),
     };
 }
