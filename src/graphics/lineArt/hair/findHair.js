@@ -136,7 +136,9 @@ export function findHair(results) {
     const cells = heads.flatMap((head) => {
         const headCells = floodHair(results, head, getCellIndex);
         head.hairType = classifyHair(headCells.filter(({ y }) => y < head.y));
-        return head.hairType ? headCells : [];
+        // Curls show even in shadow, so what is smooth below them is the neck.
+        const isNeck = ({ y, fibers }) => head.hairType === 'curly' && y > head.y && fibers.amplitude < 0.45;
+        return head.hairType ? headCells.filter((cell) => !isNeck(cell)) : [];
     });
     const cellIndexes = new Set(cells.map(getCellIndex));
     return {
