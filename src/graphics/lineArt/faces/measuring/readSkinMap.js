@@ -52,9 +52,15 @@ half4 main(float2 position) {
 }`;
 
 function isNearAny(color, colors, maxDistance) {
-    return colors.some(
-        (other) => Math.hypot(color[0] - other[0], color[1] - other[1], color[2] - other[2]) < maxDistance,
-    );
+    for (let index = 0; index < colors.length; index += 1) {
+        const lightness = color[0] - colors[index][0];
+        const redness = color[1] - colors[index][1];
+        const yellowness = color[2] - colors[index][2];
+        if (lightness * lightness + redness * redness + yellowness * yellowness < maxDistance * maxDistance) {
+            return true;
+        }
+    }
+    return false;
 }
 
 const weighColor = (color) => color.map((value, channel) => value * CHANNEL_WEIGHTS[channel]);

@@ -26,25 +26,44 @@ function isOnCutEdge(contour, index) {
     return neighbors.some(({ x, y }) => x === contour[index].x || y === contour[index].y);
 }
 
-/** Returns the points of `contour`, closer together near the head, each with the `pull` (0-1) of the head on it. */
-function sampleContour(contour, portrait) {
+/** Returns points from `start` to just before `end`, each with the `pull` (0-1) of the head on it. */
+function sampleSegment(start, end, portrait) {
     const { space, head } = portrait;
-    const { left, top, right, bottom } = insetBounds(getBounds(portrait.contour), -2 * TOLERANCE.profile * space.scale);
-    const samples = [];
+    const points = resampleCurve([start, end], SAMPLE_SPACING * space.scale).slice(0, -1);
+    return points.map((point) => {
+        const local = space.fromPicture(point);
+        const gap = -getDepth(head, local);
+        const tolerance = getTolerance(local, portrait);
+        const pull = getRamp(gap, GAP_FACTORS.noPull * tolerance, tolerance);
+        return { points: [point], local, gap, pull, isTouching: gap < GAP_FACTORS.touching * tolerance };
+    });
+}
+
+/** Returns the indexes of the points of `contour` at which a segment starts near the head. */
+function listNearIndexes(contour, { space, contour: headContour }) {
+    const { left, top, right, bottom } = insetBounds(getBounds(headContour), -2 * TOLERANCE.profile * space.scale);
+    const indexes = [];
     for (let index = 0; index < contour.length; index += 1) {
-        const start = contour[index];
-        if (start.x < left || start.x > right || start.y < top || start.y > bottom || isOnCutEdge(contour, index)) {
-            samples.push({ point: start, pull: 0 });
-            continue;
+        const { x, y } = contour[index];
+        if (x >= left && x <= right && y >= top && y <= bottom && !isOnCutEdge(contour, index)) {
+            indexes.push(index);
         }
-        const segment = resampleCurve([start, contour[(index + 1) % contour.length]], SAMPLE_SPACING * space.scale);
-        for (const point of segment.slice(0, -1)) {
-            const local = space.fromPicture(point);
-            const gap = -getDepth(head, local);
-            const tolerance = getTolerance(local, portrait);
-            const pull = getRamp(gap, GAP_FACTORS.noPull * tolerance, tolerance);
-            samples.push({ point, local, gap, pull, isTouching: gap < GAP_FACTORS.touching * tolerance });
+    }
+    return indexes;
+}
+
+/** Samples the segments near the head. Each stretch between them becomes one sample that holds all its `points`. */
+function sampleContour(contour, portrait) {
+    const samples = [];
+    let nextIndex = 0;
+    for (const index of [...listNearIndexes(contour, portrait), contour.length]) {
+        if (index > nextIndex) {
+            samples.push({ points: contour.slice(nextIndex, index), pull: 0 });
         }
+        if (index < contour.length) {
+            samples.push(...sampleSegment(contour[index], contour[(index + 1) % contour.length], portrait));
+        }
+        nextIndex = index + 1;
     }
     return samples;
 }
@@ -77,7 +96,7 @@ function fitContour(contour, portrait) {
             ? splitIntoRuns(run, ({ pull }) => pull === 1).flatMap((part) =>
                   pullRun(part, portrait).map(portrait.space.toPicture),
               )
-            : run.map(({ point }) => point),
+            : run.flatMap(({ points }) => points),
     );
 }
 
