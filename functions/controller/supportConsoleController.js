@@ -1,7 +1,7 @@
 import { onRequest } from 'firebase-functions/https';
 import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { createPage } from '../http/page.js';
+import { createHtmlEndpoint } from '../http/htmlEndpoint.js';
 import { MAX_MESSAGE_LENGTH, VISIBLE_CHARACTER_PATTERN } from '../service/supportService.js';
 import { renderTemplate } from '../templates.js';
 
@@ -32,7 +32,7 @@ export function createSupportConsoleController({ getSettings }) {
         return [functionsUrl, identityToolkitUrl, secureTokenUrl];
     }
 
-    const sendPage = createPage(renderPage, { getConnectUrls });
+    const sendPage = createHtmlEndpoint(renderPage, { getConnectUrls });
 
     return {
         // A function has more than one URL, and a module script from another origin needs CORS.

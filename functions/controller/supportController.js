@@ -18,11 +18,11 @@ const messageSchema = z.object({
         .refine((body) => [...body].length <= MAX_MESSAGE_LENGTH, `must have at most ${MAX_MESSAGE_LENGTH} characters`),
 });
 
-const pageSchema = z
+const messageCursorSchema = z
     .object({ before: z.int().min(1).optional(), after: sequenceSchema.optional() })
     .refine(({ before, after }) => before === undefined || after === undefined, 'before and after are exclusive');
 
-const inboxPageSchema = z.object({ cursor: textSchema.max(200).optional() });
+const inboxCursorSchema = z.object({ cursor: textSchema.max(200).optional() });
 
 export function createSupportController({ createEndpoint, supportService }) {
     function createAgentEndpoint(bodySchema, handleRequest) {
@@ -39,15 +39,20 @@ export function createSupportController({ createEndpoint, supportService }) {
             message: await supportService.postMessage(claims, body),
         })),
 
-        listSupportMessages: createEndpoint({ bodySchema: pageSchema }, async ({ uid, body }) => ({
+        listSupportMessages: createEndpoint({ bodySchema: messageCursorSchema }, async ({ uid, body }) => ({
             messages: await supportService.listMessages(uid, body),
         })),
 
-        listSupportThreads: createAgentEndpoint(inboxPageSchema, ({ body }) => supportService.listThreads(body.cursor)),
+        listSupportThreads: createAgentEndpoint(inboxCursorSchema, ({ body }) =>
+            supportService.listThreads(body.cursor),
+        ),
 
-        listThreadMessages: createAgentEndpoint(pageSchema.safeExtend({ userId: userIdSchema }), async ({ body }) => ({
-            messages: await supportService.listMessages(body.userId, body),
-        })),
+        listThreadMessages: createAgentEndpoint(
+            messageCursorSchema.safeExtend({ userId: userIdSchema }),
+            async ({ body }) => ({
+                messages: await supportService.listMessages(body.userId, body),
+            }),
+        ),
 
         postSupportReply: createAgentEndpoint(
             messageSchema.extend({ userId: userIdSchema, lastSeenSequence: sequenceSchema.optional() }),

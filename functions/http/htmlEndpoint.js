@@ -5,7 +5,7 @@ import { randomBytes } from 'node:crypto';
  * Defines a GET function that serves the HTML returned by `renderHtml({ nonce })`.
  * Only <script> and <style> elements with that nonce run. `getConnectUrls()` lists other servers the page may call.
  */
-export function createPage(renderHtml, { getConnectUrls = () => [] } = {}) {
+export function createHtmlEndpoint(renderHtml, { getConnectUrls = () => [] } = {}) {
     return onRequest((request, response) => {
         if (!['GET', 'HEAD'].includes(request.method)) {
             response.set('Allow', 'GET, HEAD').sendStatus(405);
