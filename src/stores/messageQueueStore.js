@@ -3,10 +3,10 @@ import { createStore } from 'zustand/vanilla';
 import { isInHistory, isValidMessage, MAX_MESSAGE_LENGTH } from '../utilities/support/supportMessages';
 import { createRecordCollection, getUserKey } from './storedRecord';
 
-const MAX_TRY_COUNT = 5;
-// Doubles after each failed try.
+const MAX_ATTEMPT_COUNT = 5;
+// Doubles after each failed attempt.
 const INITIAL_BACKOFF_MS = 1000;
-// The delay after a failure that is not counted as a try: no connection, or the rate limit.
+// The delay after a failure that is not counted as an attempt: no connection, or the rate limit.
 const UNCOUNTED_RETRY_DELAY_MS = 10_000;
 
 const messageSchema = z.object({
@@ -16,10 +16,15 @@ const messageSchema = z.object({
     localState: z.enum(['queued', 'sent', 'failed']),
     // The server's sequence number of a sent message.
     sequence: z.int().optional(),
-    tryCount: z.int(),
+    attemptCount: z.int(),
     // Orders the queue. createdAt cannot, because the device clock can change.
     queueIndex: z.int(),
 });
+
+const messageRecordType = {
+    schema: messageSchema,
+    migrations: [({ tryCount, ...message }) => ({ ...message, attemptCount: tryCount })],
+};
 
 function sortByQueueIndex(messages) {
     return [...messages].sort((first, second) => first.queueIndex - second.queueIndex);
@@ -32,7 +37,7 @@ function sortByQueueIndex(messages) {
 export function createMessageQueueStore({ services, uid }) {
     const { reportError } = services.crashReporter;
     const keyPrefix = getUserKey(uid, 'messageQueue/');
-    const collection = createRecordCollection(services.storage, keyPrefix, { schema: messageSchema });
+    const collection = createRecordCollection(services.storage, keyPrefix, messageRecordType);
 
     let lastQueueIndex = 0;
     let isPaused = true;
@@ -51,7 +56,7 @@ export function createMessageQueueStore({ services, uid }) {
         async function appendMessage(id, body) {
             lastQueueIndex += 1;
             const createdAt = new Date().toISOString();
-            const message = { id, body, createdAt, localState: 'queued', tryCount: 0, queueIndex: lastQueueIndex };
+            const message = { id, body, createdAt, localState: 'queued', attemptCount: 0, queueIndex: lastQueueIndex };
             await collection.write(message);
             setMessage(message);
             postNextMessage();
@@ -81,12 +86,12 @@ export function createMessageQueueStore({ services, uid }) {
                 scheduleRetry(UNCOUNTED_RETRY_DELAY_MS);
                 return;
             }
-            const tryCount = message.tryCount + 1;
-            const hasFailed = tryCount >= MAX_TRY_COUNT;
+            const attemptCount = message.attemptCount + 1;
+            const hasFailed = attemptCount >= MAX_ATTEMPT_COUNT;
             if (!hasFailed) {
-                scheduleRetry(INITIAL_BACKOFF_MS * 2 ** message.tryCount);
+                scheduleRetry(INITIAL_BACKOFF_MS * 2 ** message.attemptCount);
             }
-            await updateMessage({ ...message, tryCount, localState: hasFailed ? 'failed' : 'queued' });
+            await updateMessage({ ...message, attemptCount, localState: hasFailed ? 'failed' : 'queued' });
         }
 
         function scheduleRetry(delayMs) {
@@ -126,7 +131,7 @@ export function createMessageQueueStore({ services, uid }) {
                 await appendMessage(services.device.createUuid(), text.trim());
             },
 
-            /** Moves a failed message to the end of the queue. It keeps its id, in case an earlier try was stored. */
+            /** Moves a failed message to the end of the queue. It keeps its id, in case an earlier attempt was stored. */
             retryMessage: ({ id, body }) => appendMessage(id, body),
 
             async discardMessage({ id }) {

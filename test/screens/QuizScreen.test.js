@@ -8,7 +8,7 @@ import { SAMPLE_QUIZ_DAY, SAMPLE_RESULT } from '../support/sampleQuiz';
 
 const PLAYED_TODAY = { date: '2027-03-14', nextQuizInMs: 120_000, result: SAMPLE_RESULT };
 const NEXT_DAY = { date: '2027-03-15', nextQuizInMs: 86_400_000, result: null };
-const OVERTAKEN = { ...PLAYED_TODAY, result: { ...SAMPLE_RESULT, rank: 8, playerCount: 125 } };
+const LOWER_RANK_RESPONSE = { ...PLAYED_TODAY, result: { ...SAMPLE_RESULT, rank: 8, playerCount: 125 } };
 
 let services;
 let quizApi;
@@ -255,7 +255,7 @@ describe('after playing', () => {
     });
 
     test('refreshes the rank on request', async () => {
-        quizApi.getQuizResult.mockResolvedValue(OVERTAKEN);
+        quizApi.getQuizResult.mockResolvedValue(LOWER_RANK_RESPONSE);
 
         await pressControl('Refresh');
 
@@ -272,7 +272,7 @@ describe('after playing', () => {
     });
 
     test("Home's card shows the current rank", async () => {
-        quizApi.getQuizResult.mockResolvedValue(OVERTAKEN);
+        quizApi.getQuizResult.mockResolvedValue(LOWER_RANK_RESPONSE);
 
         await pressControl('Home', 'tab');
 
@@ -280,7 +280,9 @@ describe('after playing', () => {
     });
 
     test('shows the final rank on the next day', async () => {
-        quizApi.getQuizResult.mockImplementation(async ({ date }) => (date === '2027-03-14' ? OVERTAKEN : NEXT_DAY));
+        quizApi.getQuizResult.mockImplementation(async ({ date }) =>
+            date === '2027-03-14' ? LOWER_RANK_RESPONSE : NEXT_DAY,
+        );
 
         await advanceTime(120_000);
 

@@ -4,7 +4,7 @@ import { RequestError } from '../../src/utilities/requestError';
 import { createFakeStorage } from '../fakes/fakeStorage';
 
 const SERVER_ERROR = new RequestError('Unavailable', { kind: 'server', status: 503 });
-// The sum of the four delays between five tries.
+// The sum of the four delays between five attempts.
 const TOTAL_BACKOFF_MS = 15_000;
 
 let services;
@@ -90,7 +90,7 @@ describe('sending', () => {
 });
 
 describe('failures', () => {
-    test('marks a message failed after 5 tries', async () => {
+    test('marks a message failed after 5 attempts', async () => {
         postMessage.mockRejectedValue(SERVER_ERROR);
         const store = await loadStore(['One']);
 
@@ -101,7 +101,7 @@ describe('failures', () => {
     });
 
     test.each([{ kind: 'offline' }, { kind: 'refused', code: 'rate-limited' }])(
-        'counts no try for %j',
+        'counts no attempt for %j',
         async (details) => {
             rejectNextPosts(8, new RequestError('Failed', details));
             const store = await loadStore(['One']);
