@@ -1,6 +1,6 @@
 import { AxiosError, create as createAxios, isAxiosError } from 'axios';
+import { applyTimeout } from '../scheduling/timeout';
 import { RequestError } from '../utilities/requestError';
-import { applyTimeout } from '../utilities/timeout';
 
 const DEFAULT_TIMEOUT_MS = 20000;
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { yieldToEventLoop } from '../utilities/yieldToEventLoop';
+import { yieldToEventLoop } from '../scheduling/yieldToEventLoop';
 import { useAction } from './useAction';
 
 /**

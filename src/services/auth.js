@@ -7,8 +7,8 @@ import {
     signInWithCustomToken,
     signOut,
 } from 'firebase/auth';
+import { applyTimeout } from '../scheduling/timeout';
 import { RequestError } from '../utilities/requestError';
-import { applyTimeout } from '../utilities/timeout';
 
 // Firebase itself waits 60 seconds on a phone.
 const SIGN_IN_TIMEOUT_MS = 20000;

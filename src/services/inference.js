@@ -1,4 +1,4 @@
-import { createTaskQueue } from '../utilities/taskQueue';
+import { createTaskQueue } from '../scheduling/taskQueue';
 
 // The arena would keep the segmenter's working memory for as long as the app runs.
 const SESSION_OPTIONS = { enableCpuMemArena: false };

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
+import { createTaskQueue } from '../scheduling/taskQueue';
 import { getUpcomingReminders } from '../utilities/habit/reminderSchedule';
 import { getLocalDate } from '../utilities/localDate';
-import { createTaskQueue } from '../utilities/taskQueue';
 
 const CHANNEL_ID = 'daily-reminder';
 

@@ -1,6 +1,6 @@
+import { applyTimeout } from '../scheduling/timeout';
 import { APP_STORES } from '../utilities/account/appStores';
 import { PLAN_IDS } from '../utilities/account/plans';
-import { applyTimeout } from '../utilities/timeout';
 
 const QUERY_TIMEOUT_MS = 10_000;
 // A restore can wait for the user to sign in to the store. A purchase has no timeout, because its sheet stays open.

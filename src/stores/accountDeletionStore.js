@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { createTaskQueue } from '../scheduling/taskQueue';
 import { RequestError } from '../utilities/requestError';
-import { createTaskQueue } from '../utilities/taskQueue';
 import { getUserDirectory } from './pageRepository';
 import { createPersistedSlice } from './persistedSlice';
 import { getUserKey } from './storedRecord';

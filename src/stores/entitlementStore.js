@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { createTaskQueue } from '../scheduling/taskQueue';
 import { entitlementSchema, isPremiumAt } from '../utilities/account/entitlement';
-import { createTaskQueue } from '../utilities/taskQueue';
 import { createPersistedSlice } from './persistedSlice';
 import { getUserKey } from './storedRecord';
 

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import { createTaskQueue } from '../scheduling/taskQueue';
 import { DEFAULT_FILTER } from '../utilities/create/filterPresets';
 import { sortNewestFirst } from '../utilities/pages/pageSchema';
-import { createTaskQueue } from '../utilities/taskQueue';
 import { createPageRepository } from './pageRepository';
 
 const encodeJson = (value) => value && new TextEncoder().encode(JSON.stringify(value));

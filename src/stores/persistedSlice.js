@@ -1,5 +1,5 @@
+import { createTaskQueue } from '../scheduling/taskQueue';
 import { DamagedDataError } from '../utilities/damagedDataError';
-import { createTaskQueue } from '../utilities/taskQueue';
 import { createStoredRecord } from './storedRecord';
 
 const LOADED = { hasLoadFailed: false, isRecordDamaged: false };

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { createTaskQueue } from '../utilities/taskQueue';
+import { createTaskQueue } from '../scheduling/taskQueue';
 import { createPagesStore } from './pagesStore';
 
 const GUEST_UID = 'guest';

@@ -5,9 +5,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { drawDailyPage } from '../../graphics/daily/drawDailyPage';
 import { renderPage, THUMBNAIL_LONG_EDGE } from '../../graphics/page/renderPage';
 import { encodePreview, PREVIEW_LONG_EDGE } from '../../graphics/print/previewImage';
+import { createTaskQueue } from '../../scheduling/taskQueue';
+import { yieldToEventLoop } from '../../scheduling/yieldToEventLoop';
 import { colors } from '../../styles/theme';
-import { createTaskQueue } from '../../utilities/taskQueue';
-import { yieldToEventLoop } from '../../utilities/yieldToEventLoop';
 import StoredThumbnail from '../pages/StoredThumbnail';
 
 const FADE_DURATION_MS = 150;

@@ -1,6 +1,6 @@
+import { createTaskQueue } from '../../scheduling/taskQueue';
+import { yieldToEventLoop } from '../../scheduling/yieldToEventLoop';
 import { isMaskEdit } from '../../utilities/create/editTools';
-import { createTaskQueue } from '../../utilities/taskQueue';
-import { yieldToEventLoop } from '../../utilities/yieldToEventLoop';
 import { composePage } from '../composition';
 import { formatLineArt } from '../drawing/formatLineArt';
 import { createConverter } from '../lineArt/createConverter';

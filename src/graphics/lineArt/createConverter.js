@@ -1,5 +1,5 @@
-import { createTaskQueue } from '../../utilities/taskQueue';
-import { yieldToEventLoop } from '../../utilities/yieldToEventLoop';
+import { createTaskQueue } from '../../scheduling/taskQueue';
+import { yieldToEventLoop } from '../../scheduling/yieldToEventLoop';
 import { drawFigure } from './drawFigure';
 import { createRenderer } from './pixels/renderer';
 import { createShading } from './shading';

@@ -1,4 +1,4 @@
-import { createTaskQueue } from '../../utilities/taskQueue';
+import { createTaskQueue } from '../../scheduling/taskQueue';
 
 const AUTOSAVE_INTERVAL_MS = 5000;
 const MAX_RETRY_DELAY_MS = 60_000;

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
-import { yieldToEventLoop } from '../../utilities/yieldToEventLoop';
+import { yieldToEventLoop } from '../../scheduling/yieldToEventLoop';
 import { useCancellableAction } from '../useCancellableAction';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { applyTimeout } from '../../scheduling/timeout';
 import { getLastReplyAt, isLaterTime } from '../../utilities/support/supportMessages';
-import { applyTimeout } from '../../utilities/timeout';
 import { useServices } from '../useServices';
 import { useStoreState } from '../useStoreState';
 

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../../utilities/yieldToEventLoop';
+import { yieldToEventLoop } from '../../scheduling/yieldToEventLoop';
 
 /** Awaits `processPage(item)` for each of `items` until `signal` aborts. Progress can render between two calls. */
 export async function forEachPage(items, { step, signal, onProgress }, processPage) {

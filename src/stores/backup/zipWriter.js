@@ -1,5 +1,5 @@
 import { Zip, ZipPassThrough } from 'fflate';
-import { yieldToEventLoop } from '../../utilities/yieldToEventLoop';
+import { yieldToEventLoop } from '../../scheduling/yieldToEventLoop';
 
 // The CRC is computed in JavaScript, so a larger chunk would delay touches and frames.
 const CHUNK_BYTES = 256 * 1024;

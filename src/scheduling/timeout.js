@@ -1,4 +1,4 @@
-import { RequestError } from './requestError';
+import { RequestError } from '../utilities/requestError';
 
 /** Settles like `promise`, or rejects with a 'timeout' RequestError after `timeoutMs`. */
 export function applyTimeout(promise, timeoutMs) {
