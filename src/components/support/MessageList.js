@@ -25,7 +25,7 @@ export default function MessageList({
     const newestFirst = [...messages].reverse();
 
     function renderMessage({ item, index }) {
-        const dayLabel = getDayLabel(item, newestFirst[index + 1]);
+        const dayLabel = getDayLabel(item, newestFirst[index + 1], new Date());
         return (
             <View style={styles.item}>
                 {dayLabel && (

@@ -49,7 +49,7 @@ export function getLastReplyAt(history) {
 }
 
 /** Returns the label to show above `message`, or null when `previousMessage` has the same local date. */
-export function getDayLabel(message, previousMessage, now = Date.now()) {
+export function getDayLabel(message, previousMessage, now) {
     const createdAt = dayjs(message.createdAt);
     if (previousMessage && createdAt.isSame(previousMessage.createdAt, 'day')) {
         return null;
