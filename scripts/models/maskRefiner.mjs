@@ -9,10 +9,10 @@ const MIN_MISSED_DEPTH = 8;
 /** Each round of snapping moves the edge by about this much. */
 const SNAP_DISTANCES = [4, 2];
 /** The mask's uncertainty is averaged over this width, and an uncertain edge is blurred by it. */
-const CALMING_WIDTH = 21;
-// The mean uncertainty around an edge that is left alone, and around one that is calmed fully.
+const SMOOTHING_WIDTH = 21;
+// The mean uncertainty around an edge that is left alone, and around one that is smoothed fully.
 const CRISP_UNCERTAINTY = 0.2;
-const VAGUE_UNCERTAINTY = 0.36;
+const HIGH_UNCERTAINTY = 0.36;
 /** Whiskers, stray hairs and blades of grass are narrower than this. */
 const MIN_FEATURE_WIDTH = 5;
 /** Subject and background colors whose squared distance is below this say nothing about the edge. */
@@ -57,9 +57,9 @@ function createImageOperators({ addNode, addFloats, addIntegers }) {
 function fadeUnconfirmedParts({ add, subtract, multiply, divide, min, findPeak }, [fine, coarse, person]) {
     const measureConfirmation = (level) => min(divide(level, CONFIRMING_LEVEL), 1);
     const hasPerson = measureConfirmation(findPeak(person));
-    const doubt = multiply(hasPerson, subtract(1, measureConfirmation(add(coarse, person))));
+    const fadeWeight = multiply(hasPerson, subtract(1, measureConfirmation(add(coarse, person))));
     const fadedMask = multiply(fine, multiply(fine, fine));
-    return add(fine, multiply(doubt, subtract(fadedMask, fine)));
+    return add(fine, multiply(fadeWeight, subtract(fadedMask, fine)));
 }
 
 /** The fine mask has the best edges, but can miss hair, a pale shirt or half a pet, which the other two restore. */
@@ -91,46 +91,49 @@ function snapToColors(operators, colors, mask, distance) {
     const contrast = add(dot(difference, difference), EPSILON);
     const noise = add(multiply(add(subject.variance, background.variance), 2), COLOR_NOISE);
     const coverage = blur(cellMask, 3);
-    const edgeNearness = multiply(multiply(coverage, subtract(1, coverage)), 4);
-    const trust = enlarge(multiply(edgeNearness, divide(contrast, add(contrast, noise))), distance);
+    const edgeProximity = multiply(multiply(coverage, subtract(1, coverage)), 4);
+    const colorConfidence = enlarge(multiply(edgeProximity, divide(contrast, add(contrast, noise))), distance);
 
     // A pixel's position on the line from the background's color (0) to the subject's (1).
     const axis = divide(difference, contrast);
     const share = subtract(dot(colors, enlarge(axis, distance)), enlarge(dot(background.mean, axis), distance));
     const colorMask = clip(subtract(multiply(share, 2), 0.5), 0, 1);
-    return add(mask, multiply(trust, subtract(colorMask, mask)));
+    return add(mask, multiply(colorConfidence, subtract(colorMask, mask)));
 }
 
-/** Where the models were unsure, as of paws in grass, a simple edge looks better than a ragged guess. */
-function calmVagueEdges(operators, snappedMask, modelMask) {
+/** Where the models were uncertain, as of paws in grass, a simple edge looks better than a ragged guess. */
+function smoothUncertainEdges(operators, snappedMask, modelMask) {
     const { add, subtract, multiply, divide, min, clip, blur, dilate, erode, sumDownward } = operators;
-    const uncertainty = blur(multiply(multiply(modelMask, subtract(1, modelMask)), 4), CALMING_WIDTH);
-    const vagueness = clip(
-        divide(subtract(uncertainty, CRISP_UNCERTAINTY), VAGUE_UNCERTAINTY - CRISP_UNCERTAINTY),
+    const uncertainty = blur(multiply(multiply(modelMask, subtract(1, modelMask)), 4), SMOOTHING_WIDTH);
+    const smoothingWeight = clip(
+        divide(subtract(uncertainty, CRISP_UNCERTAINTY), HIGH_UNCERTAINTY - CRISP_UNCERTAINTY),
         0,
         1,
     );
     const crispMask = dilate(erode(snappedMask, MIN_FEATURE_WIDTH), MIN_FEATURE_WIDTH);
-    const calmMask = blur(blur(crispMask, CALMING_WIDTH), CALMING_WIDTH);
+    const smoothedMask = blur(blur(crispMask, SMOOTHING_WIDTH), SMOOTHING_WIDTH);
     // An edge with no subject above it is a head or an ear, whose shape matters more.
-    const isBelowSubject = min(divide(sumDownward(calmMask), 2 * CALMING_WIDTH), 1);
-    return blur(add(crispMask, multiply(multiply(vagueness, isBelowSubject), subtract(calmMask, crispMask))), 3);
+    const isBelowSubject = min(divide(sumDownward(smoothedMask), 2 * SMOOTHING_WIDTH), 1);
+    return blur(
+        add(crispMask, multiply(multiply(smoothingWeight, isBelowSubject), subtract(smoothedMask, crispMask))),
+        3,
+    );
 }
 
 export function buildMaskRefiner() {
     const graph = createGraph();
     const operators = createImageOperators(graph);
     const images = graph.addChannelsFirst(addColorInput(graph, [2, 'height', 'width', 4]));
-    const select = (value, axis, index) => graph.addNode('Gather', [value, graph.addIntegers([index])], { axis });
-    const [colors, maskChannels] = [0, 1].map((index) => select(images, 0, index));
+    const selectIndex = (value, axis, index) => graph.addNode('Gather', [value, graph.addIntegers([index])], { axis });
+    const [colors, maskChannels] = [0, 1].map((index) => selectIndex(images, 0, index));
 
-    const [fine, coarse, person] = [0, 1, 2].map((channel) => select(maskChannels, 1, channel));
+    const [fine, coarse, person] = [0, 1, 2].map((channel) => selectIndex(maskChannels, 1, channel));
     const confirmedMask = fadeUnconfirmedParts(operators, [fine, coarse, person]);
     const modelMask = restoreMissedParts(operators, [confirmedMask, coarse, person]);
     const snappedMask = SNAP_DISTANCES.reduce(
         (mask, distance) => snapToColors(operators, colors, mask, distance),
         modelMask,
     );
-    addMaskOutput(graph, calmVagueEdges(operators, snappedMask, modelMask));
+    addMaskOutput(graph, smoothUncertainEdges(operators, snappedMask, modelMask));
     return graph.encodeModel();
 }

@@ -44,8 +44,8 @@ function getSubjectRect(analysis, subject) {
 }
 
 function snapToEdges(points, { width, height }) {
-    const snap = (value, length) => [0, length].find((edge) => Math.abs(value - edge) < EDGE_TOLERANCE) ?? value;
-    return points.map(({ x, y }) => ({ x: snap(x, width), y: snap(y, height) }));
+    const snapToEdge = (value, length) => [0, length].find((edge) => Math.abs(value - edge) < EDGE_TOLERANCE) ?? value;
+    return points.map(({ x, y }) => ({ x: snapToEdge(x, width), y: snapToEdge(y, height) }));
 }
 
 function findCutEdges(points, { width, height }) {

@@ -8,9 +8,9 @@ const SAMPLE_COUNT = 300;
 const UNDERSIDE_SHARE = 0.2;
 const MAX_CUT_SHARE = 0.33;
 const CUT_STEP_SHARE = 0.01;
-/** The mask's slope across a vague edge is below this, in gray levels per pixel. */
-const MAX_VAGUE_SLOPE = 22;
-const MIN_VAGUE_SHARE = 0.6;
+/** The mask's slope across a soft edge is below this, in gray levels per pixel. */
+const MAX_SOFT_EDGE_SLOPE = 22;
+const MIN_SOFT_EDGE_SHARE = 0.6;
 /** At the cut, the body has this share of its greatest width in the part that may be cut. */
 const MIN_WIDTH_SHARE = 0.8;
 
@@ -43,8 +43,8 @@ export function findCutLine(silhouette, maskMap, rect, { isTruncated = false } =
     const getY = (share) => top + (1 - share) * height;
 
     const underside = contours.flat().filter(({ y }) => y > getY(UNDERSIDE_SHARE));
-    const vaguePoints = underside.filter((point) => measureSlope(maskMap, rect, point) < MAX_VAGUE_SLOPE);
-    if (!isTruncated && vaguePoints.length <= MIN_VAGUE_SHARE * underside.length) {
+    const softEdgePoints = underside.filter((point) => measureSlope(maskMap, rect, point) < MAX_SOFT_EDGE_SLOPE);
+    if (!isTruncated && softEdgePoints.length <= MIN_SOFT_EDGE_SHARE * underside.length) {
         return null;
     }
     const rows = Array.from({ length: MAX_CUT_SHARE / CUT_STEP_SHARE }, (_, index) => getY(index * CUT_STEP_SHARE));

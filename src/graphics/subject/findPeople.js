@@ -8,7 +8,7 @@ const MAX_FACE_COUNT = 16;
 // A face needs one of these. The detector gives some pets a middling score, and landmarks do not fit every profile.
 const MIN_PRESENCE_LOGIT = 12;
 const MIN_PROFILE_SCORE = 0.8;
-/** A face that is smaller than this share of the largest one belongs to a passer-by. */
+/** A face that is smaller than this share of the largest one belongs to the background. */
 const MIN_RELATIVE_FACE_SIZE = 0.45;
 
 // Squares around a person, in face sizes: their size, and how far their center lies below the face.
@@ -28,15 +28,15 @@ export async function findFaces(runner, layer, knownFaces = []) {
     const faces = [];
     for (const detection of detections.slice(0, MAX_FACE_COUNT - knownFaces.length)) {
         const face = await fitLandmarks(runner, layer, detection);
-        const isUnsure = face.presenceLogit > 0 && face.presenceLogit < MIN_PRESENCE_LOGIT;
-        faces.push(isUnsure ? await fitLandmarks(runner, layer, face) : face);
+        const isUncertain = face.presenceLogit > 0 && face.presenceLogit < MIN_PRESENCE_LOGIT;
+        faces.push(isUncertain ? await fitLandmarks(runner, layer, face) : face);
     }
     return faces.filter(
         ({ presenceLogit, score }) => presenceLogit >= MIN_PRESENCE_LOGIT || score >= MIN_PROFILE_SCORE,
     );
 }
 
-export function isPasserBy(face, allFaces) {
+export function isBackgroundFace(face, allFaces) {
     return allFaces.some(({ bounds }) => face.bounds.width < MIN_RELATIVE_FACE_SIZE * bounds.width);
 }
 

@@ -3,7 +3,7 @@ import { findSharpestLayer, snapToPixels } from '../photo/layers';
 import { expandRect, getBoundingRect, getLongEdge, intersectRects } from '../photo/rects';
 import { isBodyTruncated, isFineMaskComplete } from './compareMasks';
 import { findCutLine } from './findCutLine';
-import { findFaces, isPasserBy, segmentPeople } from './findPeople';
+import { findFaces, isBackgroundFace, segmentPeople } from './findPeople';
 import { fitLandmarks } from './fitLandmarks';
 import { isDistinctSubject } from './isDistinctSubject';
 import { containsFace, removeSpecks } from './removeSpecks';
@@ -73,16 +73,16 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const coarseMask = await runner.runSegmenter('subjectSegmenter', photo, photo.rect, COARSE_INPUT_SIZE);
     const allFaces = [];
     const personMasks = [];
-    const excludePassersBy = (faces) => faces.filter((face) => !isPasserBy(face, allFaces));
+    const excludeBackgroundFaces = (faces) => faces.filter((face) => !isBackgroundFace(face, allFaces));
 
     async function addPeople(layer) {
         const newFaces = await findFaces(runner, layer, allFaces);
         allFaces.push(...newFaces);
-        personMasks.push(...(await segmentPeople(runner, photo, excludePassersBy(newFaces), coarseMask)));
+        personMasks.push(...(await segmentPeople(runner, photo, excludeBackgroundFaces(newFaces), coarseMask)));
     }
 
     await addPeople(photo);
-    const closeUpRect = locateSubject(runner, { coarseMask, personMasks, faces: excludePassersBy(allFaces) });
+    const closeUpRect = locateSubject(runner, { coarseMask, personMasks, faces: excludeBackgroundFaces(allFaces) });
     if (!closeUpRect) {
         return NO_SUBJECT;
     }
@@ -92,7 +92,7 @@ export async function findSubject(runner, photo, loadCloseUp) {
         await addPeople(closeUp);
     }
     const fineMask = await runner.runSegmenter('subjectSegmenter', closeUp, closeUp.rect, FINE_INPUT_SIZE);
-    const faces = excludePassersBy(allFaces);
+    const faces = excludeBackgroundFaces(allFaces);
     const segmentation = { fineMask, coarseMask, personMasks, faces };
     const refinedMap = await refineMasks(runner, closeUp, segmentation);
     const silhouette = removeSpecks(traceSilhouette(refinedMap, closeUp.rect, { faces }), faces);

@@ -12,10 +12,10 @@ const OUTLINE_SIGMA = 1.5;
 /** The turns of a convex outline add up to one full turn. Ears and legs add more. */
 const MAX_BLOB_TURNS = 1.08;
 
-const HAZE_SAMPLE_SIZE = { width: 64, height: 64 };
-/** Gray levels this far from both black and white are haze. */
-const HAZE_MARGIN = 30;
-const MAX_HAZE_PER_SUBJECT = 0.65;
+const UNCERTAINTY_SAMPLE_SIZE = { width: 64, height: 64 };
+/** Gray levels this far from both black and white are uncertain. */
+const UNCERTAINTY_MARGIN = 30;
+const MAX_UNCERTAIN_SHARE = 0.65;
 
 function isBlob(contour) {
     const spacing = getLength(contour, true) / OUTLINE_POINT_COUNT;
@@ -29,19 +29,19 @@ function isBlob(contour) {
 }
 
 function isHazy(runner, mask) {
-    const { data } = runner.readLayer(mask, { rect: mask.rect, size: HAZE_SAMPLE_SIZE });
+    const { data } = runner.readLayer(mask, { rect: mask.rect, size: UNCERTAINTY_SAMPLE_SIZE });
     let subjectCount = 0;
-    let hazeCount = 0;
+    let uncertainPixelCount = 0;
     for (let offset = 0; offset < data.length; offset += 4) {
         subjectCount += data[offset] >= MASK_LEVEL ? 1 : 0;
-        hazeCount += data[offset] > HAZE_MARGIN && data[offset] < 255 - HAZE_MARGIN ? 1 : 0;
+        uncertainPixelCount += data[offset] > UNCERTAINTY_MARGIN && data[offset] < 255 - UNCERTAINTY_MARGIN ? 1 : 0;
     }
-    return hazeCount > MAX_HAZE_PER_SUBJECT * subjectCount;
+    return uncertainPixelCount > MAX_UNCERTAIN_SHARE * subjectCount;
 }
 
 /**
  * Whether a subject without a face makes a better page than the whole photo. The segmenter always marks something: in
- * a close-up a small blob, such as an eye or a flower's center, and in a landscape a haze.
+ * a close-up a small blob, such as an eye or a flower's center, and in a landscape an uncertain area.
  */
 export function isDistinctSubject(runner, silhouette, coarseMask) {
     const share = silhouette.reduce((sum, contour) => sum + getSignedArea(contour), 0) / getArea(coarseMask.rect);

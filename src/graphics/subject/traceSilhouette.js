@@ -17,8 +17,8 @@ const POINT_SPACING = 2;
 const SIMPLIFY_TOLERANCE = 0.05;
 /** Removes only the steps between pixels. */
 export const CRISP_SIGMA = 1.5;
-/** Calms fur, grass and folds. */
-const CALM_SIGMA = 6;
+/** Smooths fur, grass and folds. */
+const BODY_SIGMA = 6;
 /** The outline is crisp within this many face sizes of a face's center. */
 const FACE_RADIUS = 0.6;
 /** Follows a profile's nose and lips. */
@@ -33,23 +33,23 @@ function smoothWithoutShrinking(points, sigma) {
 }
 
 /** 1 on a face, falling to 0 at twice the face's radius. */
-function getFaceNearness(point, faceCircles) {
-    let nearness = 0;
+function getFaceProximity(point, faceCircles) {
+    let proximity = 0;
     for (const { center, radius } of faceCircles) {
-        nearness = Math.max(nearness, 2 - getDistance(point, center) / radius);
+        proximity = Math.max(proximity, 2 - getDistance(point, center) / radius);
     }
-    return Math.min(1, nearness);
+    return Math.min(1, proximity);
 }
 
 /** Points on the map's border stay on it, which marks where the subject is cut off. */
 function smoothContour(contour, { width, height }, sigma, faceCircles) {
     const points = resampleCurve(contour, POINT_SPACING, true);
-    const calmPoints = smoothWithoutShrinking(points, sigma);
+    const bodyPoints = smoothWithoutShrinking(points, sigma);
     const faceSigma = Math.min(sigma, ...faceCircles.map(({ radius }) => SIGMA_PER_FACE_RADIUS * radius));
     const crispPoints =
-        faceSigma < sigma ? smoothWithoutShrinking(points, Math.max(CRISP_SIGMA, faceSigma)) : calmPoints;
+        faceSigma < sigma ? smoothWithoutShrinking(points, Math.max(CRISP_SIGMA, faceSigma)) : bodyPoints;
     return points.map((point, index) => {
-        const { x, y } = interpolatePoints(calmPoints[index], crispPoints[index], getFaceNearness(point, faceCircles));
+        const { x, y } = interpolatePoints(bodyPoints[index], crispPoints[index], getFaceProximity(point, faceCircles));
         return {
             x: point.x % width === 0 ? point.x : clamp(x, 0, width),
             y: point.y % height === 0 ? point.y : clamp(y, 0, height),
@@ -70,7 +70,7 @@ export function traceMask(map, rect) {
 }
 
 /** Returns the smooth contours of the mask's pixel `map`, which covers `rect`. */
-export function traceSilhouette(map, rect, { channel = 0, sigma = CALM_SIGMA, faces = [] } = {}) {
+export function traceSilhouette(map, rect, { channel = 0, sigma = BODY_SIGMA, faces = [] } = {}) {
     const [scaleX, scaleY] = [map.width / rect.width, map.height / rect.height];
     const faceCircles = faces.map(({ bounds }) => {
         const { x, y } = getCenter(bounds);

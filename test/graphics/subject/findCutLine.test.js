@@ -12,7 +12,7 @@ function findDiscCutLine(slope, options) {
     return findCutLine(traceMask(maskMap, RECT), maskMap, RECT, options);
 }
 
-test('cuts a body with a vague underside where it is still wide', () => {
+test('cuts a body with a soft lower edge where it is still wide', () => {
     // The disc's lowest third is up to 74.6 wide, and 80% of that is its width at y = 76.6.
     expect(findDiscCutLine(10)).toBeCloseTo(76.6, 0);
 });
