@@ -80,8 +80,8 @@ function drawSideMouth({ openMouth, nose, turn, isProfile }, pen) {
     const root = movePoint(getLipPoint(isProfile ? 0.42 : 0.3), 0, 1);
     const ellipse = createTongueEllipse({ x: (root.x + tip.x) / 2 + 2 * back, y: root.y }, tip.y, SIDE_TONGUE_RADIUS);
     // The tongue hangs forward.
-    const slant = (points) => points.map(({ x, y }) => ({ x: x - 0.25 * back * (y - ellipse.center.y), y }));
-    const tongue = slant(pen.createCurve(fitTemplate(TONGUE, ellipse)));
+    const slantForward = (points) => points.map(({ x, y }) => ({ x: x - 0.25 * back * (y - ellipse.center.y), y }));
+    const tongue = slantForward(pen.createCurve(fitTemplate(TONGUE, ellipse)));
 
     const jawEnd = movePoint(ellipse.center, 0, 0.4 * ellipse.radiusY);
     const jawMiddle = movePoint(interpolatePoints(corner, jawEnd, 0.5), 3 * back, 4);
@@ -89,7 +89,7 @@ function drawSideMouth({ openMouth, nose, turn, isProfile }, pen) {
     const chin = [movePoint(corner, back, 12), movePoint(jawMiddle, 2 * back, 8), movePoint(jawEnd, 0, 9)];
     return mergeInk([
         drawLipLines({ lips: [nearLip, farLip], nose }, pen),
-        drawTongue({ tongue, opening, groove: slant(fitTemplate(TONGUE_GROOVE, ellipse)) }, pen),
+        drawTongue({ tongue, opening, groove: slantForward(fitTemplate(TONGUE_GROOVE, ellipse)) }, pen),
         subtractFromInk({ strokes: [], fills: [pen.drawLine(chin, 1.3)] }, [tongue]),
     ]);
 }
