@@ -1,13 +1,16 @@
 import { createRange, findBest, getQuantile } from '../../../utilities/math/series';
 import { offsetContours } from '../../drawing/clipping';
-import { containsPoint, getSignedArea, resampleCurve, smoothCurve } from '../../drawing/curves';
+import { containsPoint, getBounds, getSignedArea, resampleCurve, smoothCurve } from '../../drawing/curves';
 import { transformPoints } from '../../drawing/drawing';
+import { getHeight } from '../../drawing/rectangles';
 import { createEllipse, movePoint } from '../../drawing/shapes';
 import { traceContours } from '../../drawing/traceContours';
 
 /** The cells below the nose in which the mouth is traced. */
 const GRID = { x: -60, y: 0, scale: 2, width: 60, height: 42 };
 const MAX_AREA = 3200;
+/** A taller pink area is reddish fur on the throat. */
+const MAX_TONGUE_HEIGHT = 52;
 const MIN_PINKNESS_STEP = 0.1;
 const MAX_TONGUE_SHADOW = 0.2;
 const MIN_OPENING_DARKNESS = 0.27;
@@ -80,7 +83,7 @@ export function measureOpenMouth({ getLightness, getRedness, getYellowness }, he
 
     // A pink background can join the tongue at the edge of a profile.
     const tongue = traceArea(seed, getTongueLevel)?.filter(isOnSubject);
-    if (!tongue?.length) {
+    if (!tongue?.length || getHeight(getBounds(tongue)) > MAX_TONGUE_HEIGHT) {
         return null;
     }
     return { tongue, opening: traceArea(seed, (x, y) => Math.max(getTongueLevel(x, y), getDarkLevel(x, y))) };

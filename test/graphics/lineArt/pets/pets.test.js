@@ -80,6 +80,22 @@ test('draws no tongue for a patch of brown fur', () => {
     expect(classifyPoint(ink, { x: 630, y: 820 })).toBe('fur');
 });
 
+test('draws no tongue down a reddish throat', () => {
+    const smallDog = {
+        ...DOG,
+        eyes: [
+            { x: 500, y: 300 },
+            { x: 700, y: 300 },
+        ],
+        nose: { x: 600, y: 450 },
+        size: 187,
+    };
+
+    const ink = drawPet(smallDog, { disks: [{ ...TONGUE, y: 700, radius: 150 }] });
+
+    expect(classifyPoint(ink, { x: 620, y: 720 })).toBe('fur');
+});
+
 test('keeps a dog’s mouth inside its silhouette', () => {
     const silhouette = [getCorners({ x: 100, y: 100, width: 1000, height: 650 })];
 
