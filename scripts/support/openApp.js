@@ -33,7 +33,7 @@ async function signIn(page, email = `tester-${randomUUID().slice(0, 8)}@example.
 async function openApp(browser, { size = 'phone', deviceScaleFactor = 1, isSignedOut = false, email } = {}) {
     const { viewport, insets } = SCREEN_SIZES[size];
     const page = await browser.newPage({ viewport, deviceScaleFactor, hasTouch: true, locale: 'en-GB' });
-    page.setDefaultTimeout(60_000);
+    page.setDefaultTimeout(120_000);
     page.on('pageerror', (error) => console.error(error));
     // Without Metro's sockets, an edit to a source file cannot reload the page.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});

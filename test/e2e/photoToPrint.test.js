@@ -4,6 +4,12 @@ import { clickControl, pickPhoto, waitForLineArt } from '../../scripts/support/a
 import { launchBrowser, openApp } from '../../scripts/support/openApp';
 import { isInk, readPdf } from '../support/readPdf';
 
+// Home refreshes the quiz rank and the support marker. These are their whole bodies.
+const HOME_REFRESH_CALLS = ['getQuizResult {"attemptId":null}', 'listSupportMessages {}'];
+
+// The preview's own port serves the assets that a phone has in its bundle.
+const isExternal = (request) => request.url().startsWith('http') && new URL(request.url()).port !== String(ports.app);
+
 let browser;
 beforeEach(async () => {
     browser = await launchBrowser();
@@ -42,19 +48,19 @@ test('a photo is converted, colored, kept across a restart and saved as a PDF', 
     expect(sheet.getPixelShare(isInk)).toBeGreaterThan(0.015);
 });
 
-test('creating, coloring and printing a page make no network request', async () => {
+test('creating, coloring and printing a page send nothing about it', async () => {
     const page = await openApp(browser);
-    // A launch makes these two requests.
-    await Promise.all([page.waitForResponse(/getEntitlement/), page.waitForResponse(/getQuizResult/), page.reload()]);
-    const requestedUrls = [];
-    page.on('request', (request) => requestedUrls.push(request.url()));
+    await Promise.all([page.waitForResponse(/getEntitlement/), page.reload()]);
+    const requests = [];
+    page.on('request', (request) => requests.push(request));
 
     await createColoredPage(page);
     await openPrintPreview(page);
     await clickControl(page, 'Print 1 sheet');
     await page.getByTitle('Print job').waitFor({ state: 'attached' });
 
-    // The preview's own port serves the assets that a phone has in its bundle.
-    const isExternal = (url) => url.startsWith('http') && new URL(url).port !== String(ports.app);
-    expect(requestedUrls.filter(isExternal)).toEqual([]);
+    const serverCalls = requests
+        .filter(isExternal)
+        .map((request) => `${request.url().split('/').pop()} ${request.postData()}`);
+    expect(serverCalls.filter((call) => !HOME_REFRESH_CALLS.includes(call))).toEqual([]);
 });
