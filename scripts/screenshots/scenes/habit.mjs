@@ -4,9 +4,15 @@ import { restartWithRecord, restartWithStreak } from '../storageSteps.mjs';
 
 const { clickControl } = appSteps;
 
-/** Sends the event that makes the app read its permissions again. */
-function enterForeground(page) {
-    return page.evaluate(() => globalThis.document.dispatchEvent(new Event('visibilitychange')));
+/** Leaves the app and returns to it, which makes it read its permissions again. */
+function reenterForeground(page) {
+    return page.evaluate(() => {
+        const { document } = globalThis;
+        for (const value of ['hidden', 'visible']) {
+            Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+            document.dispatchEvent(new Event('visibilitychange'));
+        }
+    });
 }
 
 async function captureStreak(page, capture) {
@@ -25,7 +31,7 @@ async function captureReminder(page, capture) {
     await clickControl(page, 'Daily reminder', 'switch');
     await capture(page, 'reminder-denied');
     await setPermission(true);
-    await enterForeground(page);
+    await reenterForeground(page);
     await clickControl(page, /Reminder time/);
     await page.getByLabel('Time', { exact: true }).fill('20:30');
     await capture(page, 'reminder-time');
@@ -70,7 +76,7 @@ async function captureCelebration(page, capture) {
 
 async function captureRevocation(page, capture) {
     await page.evaluate(() => globalThis.linnet.appLock.revokePermission());
-    await enterForeground(page);
+    await reenterForeground(page);
     await capture(page, 'app-lock-revoked-home');
     await clickControl(page, 'Turn it back on');
     await capture(page, 'app-lock-revoked');
