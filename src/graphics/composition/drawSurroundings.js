@@ -1,5 +1,5 @@
 import { intersectInk, offsetContours } from '../drawing/clipping';
-import { getBounds, getSignedArea, simplifyCurve } from '../drawing/curves';
+import { getBounds, getSignedArea, simplifyCurve, simplifyRegion } from '../drawing/curves';
 import { mergeInk, transformPoints } from '../drawing/drawing';
 import { insetBounds, transformBounds } from '../drawing/rectangles';
 import { fixLayer, removeSlivers } from '../drawing/removeSlivers';
@@ -19,8 +19,6 @@ const PLAQUE_PADDING = 52;
 const MIN_AREA_RADIUS = 16;
 /** The scene may reach over this share of the subject's height, from below. */
 const COVERABLE_SHARE = 0.32;
-
-const simplifyRegion = (region, tolerance) => region.map((points) => simplifyCurve(points, tolerance));
 
 function getSubjectRegion({ subject, isInset, viewport, placement }) {
     return isInset

@@ -187,3 +187,7 @@ export function simplifyCurve(points, tolerance) {
     keepRange(0, points.length - 1);
     return keptPoints;
 }
+
+export function simplifyRegion(region, tolerance) {
+    return region.map((points) => simplifyCurve(points, tolerance));
+}

@@ -8,7 +8,7 @@ import {
     subtractContours,
     uniteContours,
 } from '../drawing/clipping';
-import { getBounds, getLength, getSignedArea, simplifyCurve } from '../drawing/curves';
+import { getBounds, getLength, getSignedArea, simplifyCurve, simplifyRegion } from '../drawing/curves';
 import { transformInk, transformPoints } from '../drawing/drawing';
 import { parseLineArt } from '../drawing/parseLineArt';
 import { createRoundedRectangle, getHeight, getWidth, insetBounds } from '../drawing/rectangles';
@@ -33,7 +33,6 @@ const OPENING_INSET = FRAME_WIDTH / 2 + 0.5 * UNITS_PER_MM;
 const isOuterContour = (points) => getSignedArea(points) > 0;
 const getArea = (points) => Math.abs(getSignedArea(points));
 const getMeanWidth = (points) => (2 * getArea(points)) / getLength(points, true);
-const simplifyRegion = (region) => region.map((points) => simplifyCurve(points, TOLERANCE));
 
 function createFrameContour(frame, inset) {
     return createRoundedRectangle(insetBounds(frame, inset), FRAME_RADIUS - inset);
@@ -49,7 +48,9 @@ export function weldLines(lineArt, layout) {
     const { strokes, fills } = transformInk(parseLineArt(lineArt), { scale: size.width / lineArt.width, x: 0, y: 0 });
     const ink = uniteContours([
         // Only a photo's fills taper to a point. A library page's are wide enough as they are.
-        ...fills.map(simplifyRegion).map((region) => (layout ? offsetContours(region, LINE_GROWTH) : region)),
+        ...fills
+            .map((region) => simplifyRegion(region, TOLERANCE))
+            .map((region) => (layout ? offsetContours(region, LINE_GROWTH) : region)),
         ...strokes.map(({ points, width, isClosed }) =>
             offsetPolyline(simplifyCurve(points, TOLERANCE), width / 2 + LINE_GROWTH, isClosed),
         ),
@@ -60,7 +61,7 @@ export function weldLines(lineArt, layout) {
     return {
         frame,
         opening,
-        lines: intersectContours(simplifyRegion(ink), opening),
+        lines: intersectContours(simplifyRegion(ink, TOLERANCE), opening),
         subjectRegion: hasSubject ? layout.subjectRegion : null,
     };
 }
@@ -79,9 +80,9 @@ function fillDrawing({ opening, lines }) {
 function createSilhouette(weldedPage) {
     const solid = weldedPage.subjectRegion ?? fillDrawing(weldedPage);
     // Shrinking and regrowing removes whiskers, rays and other loose lines.
-    const core = simplifyRegion(offsetContours(solid, -MIN_SILHOUETTE_WIDTH / 2)).filter(isLargeEnough);
+    const core = simplifyRegion(offsetContours(solid, -MIN_SILHOUETTE_WIDTH / 2), TOLERANCE).filter(isLargeEnough);
     const silhouette = offsetContours(core, MIN_SILHOUETTE_WIDTH / 2 + LINE_GROWTH);
-    return intersectContours(simplifyRegion(silhouette), weldedPage.opening);
+    return intersectContours(simplifyRegion(silhouette, TOLERANCE), weldedPage.opening);
 }
 
 // A contour inside a dropped one is smaller still, so holes and pieces keep their roles.
