@@ -3,7 +3,7 @@ import { POINT_SPACING } from '../lines/line';
 import { TEXTURE_SCALE } from '../pixels/measureTexture';
 
 /** Fibers that agree this well are hair or fur with a direction. */
-export const DISTINCT_COHERENCE = 0.19;
+const DISTINCT_COHERENCE = 0.19;
 const STEP_LENGTH = 5;
 /** A strand ends where the fibers agree less than this, or turn more sharply than this cosine in one step. */
 const MIN_COHERENCE = 0.07;
