@@ -7,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
     '@sentry/react-native',
     '@shopify/react-native-skia',
     'clipper2-ts',
-    'flatqueue',
     'standard-navigation',
 ];
 

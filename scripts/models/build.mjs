@@ -1,5 +1,6 @@
 // npm run build:models. It also runs after each install.
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { buildBoundaryDetector } from './boundaries/boundaryDetector.mjs';
 import { buildMaskRefiner } from './maskRefiner.mjs';
 import {
     buildFaceDetector,
@@ -13,6 +14,7 @@ import { buildPetPartDetector } from './petPartDetector.mjs';
 
 const OUTPUT_URL = new URL('../../assets/models/', import.meta.url);
 const MODEL_BUILDERS = {
+    boundaryDetector: buildBoundaryDetector,
     faceDetector: buildFaceDetector,
     faceLandmarker: buildFaceLandmarker,
     handLandmarker: buildHandLandmarker,

@@ -2,11 +2,9 @@
 import { addTfliteModel } from './addTfliteModel.mjs';
 import { MODEL_SOURCES, readModelSource } from './modelSources.mjs';
 import { createGraph } from './onnxGraph.mjs';
-import { addColorInput, addMaskOutput } from './pixelNodes.mjs';
+import { addColorInput, addImageNetScaling, addMaskOutput } from './pixelNodes.mjs';
 
 const U2NET_OPSET_VERSION = 11;
-const IMAGENET_MEAN = [0.485, 0.456, 0.406];
-const IMAGENET_DEVIATION = [0.229, 0.224, 0.225];
 const PERSON_MASK_EXPONENT = 3;
 const LANDMARK_OUTPUTS = ['mesh', 'lips', 'leftEye', 'rightEye', 'leftIris', 'rightIris', 'presenceLogit'];
 
@@ -17,10 +15,8 @@ function addBrightening({ addNode, addFloats }, colors) {
 
 export function buildSubjectSegmenter() {
     const graph = createGraph(U2NET_OPSET_VERSION);
-    const { addNode, addFloats } = graph;
     const colors = addColorInput(graph, [1, 'height', 'width', 4]);
-    const centered = addNode('Sub', [addBrightening(graph, colors), addFloats(IMAGENET_MEAN)]);
-    const input = graph.addChannelsFirst(addNode('Div', [centered, addFloats(IMAGENET_DEVIATION)]));
+    const input = addImageNetScaling(graph, addBrightening(graph, colors));
     addMaskOutput(graph, graph.addOnnxModel(readModelSource(MODEL_SOURCES.subjectSegmenter), input));
     return graph.encodeModel();
 }

@@ -1,3 +1,6 @@
+const IMAGENET_MEAN = [0.485, 0.456, 0.406];
+const IMAGENET_DEVIATION = [0.229, 0.224, 0.225];
+
 /** Adds the input `pixels`, RGBA bytes of `shape`. Returns their RGB values from 0 to 1, channels last. */
 export function addColorInput(graph, shape) {
     const pixels = graph.addCast(graph.addInput('pixels', 'UINT8', shape), 'FLOAT');
@@ -5,8 +8,14 @@ export function addColorInput(graph, shape) {
     return graph.addNode('Div', [graph.addNode('Slice', [pixels, start, end, axis]), graph.addFloats([255])]);
 }
 
-/** Adds the output `mask`: `probability` as one byte per pixel. */
-export function addMaskOutput(graph, probability) {
+/** Returns `colors` channels first, scaled as the models that were trained on ImageNet expect. */
+export function addImageNetScaling({ addNode, addFloats, addChannelsFirst }, colors) {
+    const centered = addNode('Sub', [addChannelsFirst(colors), addFloats(IMAGENET_MEAN, [3, 1, 1])]);
+    return addNode('Div', [centered, addFloats(IMAGENET_DEVIATION, [3, 1, 1])]);
+}
+
+/** Adds an output of `probability` as one byte per pixel. */
+export function addMaskOutput(graph, probability, name = 'mask') {
     const levels = graph.addNode('Round', [graph.addNode('Mul', [probability, graph.addFloats([255])])]);
-    graph.addOutput('mask', 'UINT8', graph.addCast(levels, 'UINT8'));
+    graph.addOutput(name, 'UINT8', graph.addCast(levels, 'UINT8'));
 }

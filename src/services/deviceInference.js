@@ -3,6 +3,7 @@ import { NativeModules } from 'react-native';
 import { createInference } from './inference';
 
 const MODEL_ASSETS = {
+    boundaryDetector: () => require('../../assets/models/boundaryDetector.onnx'),
     faceDetector: () => require('../../assets/models/faceDetector.onnx'),
     faceLandmarker: () => require('../../assets/models/faceLandmarker.onnx'),
     handLandmarker: () => require('../../assets/models/handLandmarker.onnx'),

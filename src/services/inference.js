@@ -12,21 +12,28 @@ export function createInference({ loadRuntime, locateModel, sessionOptions }) {
     // onnxruntime-web refuses overlapping runs.
     const enqueue = createTaskQueue();
 
-    async function runSession(modelName, { data, dims }) {
+    async function runSession(modelName, inputs) {
         const { InferenceSession, Tensor } = await loadRuntime();
         if (!sessionsByModelName.has(modelName)) {
             const options = { ...SESSION_OPTIONS, ...sessionOptions };
             sessionsByModelName.set(modelName, await InferenceSession.create(await locateModel(modelName), options));
         }
-        const outputs = await sessionsByModelName.get(modelName).run({ pixels: new Tensor('uint8', data, dims) });
+        const tensors = Object.entries(inputs).map(([name, { data, dims }]) => [
+            name,
+            new Tensor(name === 'pixels' ? 'uint8' : 'float32', data, dims),
+        ]);
+        const outputs = await sessionsByModelName.get(modelName).run(Object.fromEntries(tensors));
         return Object.fromEntries(Object.entries(outputs).map(([name, tensor]) => [name, tensor.data]));
     }
 
     return {
-        /** `input` is `{ data, dims }` of RGBA bytes. Resolves to the model's outputs as typed arrays, by name. */
-        async runModel(modelName, input) {
+        /**
+         * `inputs` are `{ data, dims }` by name: `pixels` holds RGBA bytes, and any other a list of numbers. Resolves to
+         * the model's outputs as typed arrays, by name.
+         */
+        async runModel(modelName, inputs) {
             try {
-                return await enqueue(() => runSession(modelName, input));
+                return await enqueue(() => runSession(modelName, inputs));
             } catch (cause) {
                 // The phone's bindings reject with a bare string.
                 throw new Error(`Cannot run ${modelName}: ${cause}`, { cause });

@@ -5,8 +5,13 @@ const isRed = (pixels, offset) => pixels[offset] > 2 * pixels[offset + 1] && pix
 /** Finds no face and no pet. With `hasSubject`, whatever is red is the subject, such as the disc of the sample photo. */
 export function createFakeInference({ hasSubject = false } = {}) {
     const models = {
+        // Finds no boundaries, and has no opinion on the subject.
+        boundaryDetector: (pixels) => ({
+            boundaries: new Uint8Array(pixels.length / 16),
+            subject: new Uint8Array(pixels.length / 64).fill(128),
+        }),
         faceDetector: () => ({ regressors: new Float32Array(0), scores: new Float32Array(0) }),
-        // Passes on the fine mask, which is the red channel of the second image.
+        // Passes on the mask, which is the second image.
         maskRefiner: (pixels) => ({ mask: pixels.subarray(pixels.length / 2).filter((_, offset) => offset % 4 === 0) }),
         petPartDetector: () => Object.fromEntries(PET_PART_NAMES.map((name) => [name, new Float32Array(0)])),
         subjectSegmenter: (pixels) => ({
@@ -15,5 +20,5 @@ export function createFakeInference({ hasSubject = false } = {}) {
             ),
         }),
     };
-    return { runModel: jest.fn(async (modelName, { data }) => models[modelName](data)) };
+    return { runModel: jest.fn(async (modelName, { pixels }) => models[modelName](pixels.data)) };
 }

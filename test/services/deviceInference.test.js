@@ -1,6 +1,6 @@
 // Runs the real onnxruntime-react-native against a stand-in for its C++ bindings, written from its cpp directory.
 const MODEL_PATH = '/data/My App/faceDetector.onnx';
-const INPUT = { data: Uint8Array.of(1, 2, 3, 4), dims: [1, 1, 1, 4] };
+const INPUT = { pixels: { data: Uint8Array.of(1, 2, 3, 4), dims: [1, 1, 1, 4] } };
 
 jest.mock('../../assets/models/faceDetector.onnx', () => 1);
 jest.mock('expo-asset', () => ({

@@ -38,7 +38,17 @@ export function drawPhoto(background, shapes = [], size = PHOTO_SIZE) {
 /** Returns the Picture of a photo in which inference found nothing. */
 export function createWholePicture(image) {
     const size = getRasterSize(getImageSize(image));
-    return { ...size, image, mask: null, silhouette: null, faces: [], hands: [], pets: [], hasBackground: true };
+    return {
+        ...size,
+        image,
+        mask: null,
+        boundaries: drawPhoto('black'),
+        silhouette: null,
+        faces: [],
+        hands: [],
+        pets: [],
+        hasBackground: true,
+    };
 }
 
 /** Runs the stages on `image` until one returns `resultName`, and returns all results so far. */

@@ -4,7 +4,7 @@ import { isMaskEdit } from '../../utilities/create/editTools';
 import { composePage } from '../composition';
 import { formatLineArt } from '../drawing/formatLineArt';
 import { createConverter } from '../lineArt/createConverter';
-import { analyzePhoto } from '../subject/analyzePhoto';
+import { analyzeBackground, analyzePhoto } from '../subject/analyzePhoto';
 import { createPicture } from '../subject/createPicture';
 import { applyLineEdits } from './applyLineEdits';
 import { describeLayout, describeMask } from './describePage';
@@ -29,7 +29,7 @@ function toMaskStroke({ tool, radius, points }, { width, height }) {
 
 /**
  * Turns one photo into a page for any number of recipes. Each stage runs again only when its own inputs change, so
- * only a new framing repeats the inference. The drafter takes ownership of `photo.image`.
+ * only a new framing repeats the inference, and the first choice of the whole photo adds to it. The drafter takes ownership of `photo.image`.
  */
 export function createDrafter(skia, photo, { inference, onInferenceError }) {
     const photoSize = getPhotoSize(photo.image);
@@ -43,6 +43,15 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
             onInferenceError(analysis.error);
         }
         return analysis;
+    }
+
+    async function addBackground(analysis) {
+        const { boundaries, error } = await analyzeBackground(skia, analysis, { inference });
+        if (error !== analysis.error) {
+            onInferenceError(error);
+        }
+        // The layers belong to the first analysis.
+        return { ...analysis, boundaries, error, dispose: null };
     }
 
     function preparePicture(analysis, { background, hasManualCrop }, maskEdits) {
@@ -60,10 +69,14 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
         const { threshold, thickness, blur } = recipe.filter;
         const maskEdits = edits.filter(isMaskEdit);
 
-        const analysis = await cache.getResult('analysis', [framing], () => {
+        const subjectAnalysis = await cache.getResult('analysis', [framing], () => {
             onProgress?.(0);
             return analyzeFraming(framing);
         });
+        const analysis =
+            background === 'photo'
+                ? await cache.getResult('background', [subjectAnalysis], () => addBackground(subjectAnalysis))
+                : subjectAnalysis;
         const pictureInputs = [analysis, background, hasManualCrop, ...maskEdits];
         const { picture, converter } = await cache.getResult('picture', pictureInputs, () =>
             preparePicture(analysis, recipe, maskEdits),

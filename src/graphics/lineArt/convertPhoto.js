@@ -1,16 +1,18 @@
 import { FILTER_PRESETS } from '../../utilities/create/filterPresets';
 import { composePage } from '../composition';
 import { formatLineArt } from '../drawing/formatLineArt';
-import { analyzePhoto } from '../subject/analyzePhoto';
+import { analyzeBackground, analyzePhoto } from '../subject/analyzePhoto';
 import { createPicture } from '../subject/createPicture';
 import { createConverter } from './createConverter';
 
 async function convertAnalysis(
     skia,
     analysis,
-    { filter = FILTER_PRESETS.standard, background, isCropped, signal, onProgress },
+    { filter = FILTER_PRESETS.standard, background, isCropped, inference, signal, onProgress },
 ) {
-    const picture = createPicture(skia, analysis, { background, isCropped });
+    const fullAnalysis =
+        background === 'photo' ? await analyzeBackground(skia, analysis, { inference, signal }) : analysis;
+    const picture = createPicture(skia, fullAnalysis, { background, isCropped });
     const converter = createConverter(skia, picture);
     try {
         return await converter.convert(filter, { signal, onProgress });

@@ -1,18 +1,28 @@
-import { taperStroke } from '../drawing/taperStroke';
+import { getRamp, interpolateValues } from '../../utilities/math/series';
+import { getMeanSalience } from './lines/line';
 
-/** A free end narrows over at most this many points. */
-const TAPER_POINT_COUNT = 12;
+/** The saliences at which a line has the width of a crease and of an outline. */
+const SALIENCE_RANGE = [0.2, 0.75];
+/** A free end narrows over this many points, to this share of its width. */
+const TAPER = { pointCount: 10, tipShare: 0.3 };
 
-/** Returns the ink of a line whose free ends taper. `isJoined` tells, for its start and its end, which meet a line. */
-export function inkLine(points, width, isJoined) {
-    const lastIndex = points.length - 1;
-    const taperCount = Math.min(TAPER_POINT_COUNT, lastIndex >> 1);
-    const startIndex = isJoined[0] ? 0 : taperCount;
-    const endIndex = isJoined[1] ? lastIndex : lastIndex - taperCount;
-    const tips = [points.slice(0, startIndex + 1).reverse(), points.slice(endIndex)].filter((tip) => tip.length > 1);
-    return {
-        strokes:
-            endIndex > startIndex ? [{ points: points.slice(startIndex, endIndex + 1), width, isClosed: false }] : [],
-        fills: tips.map((tip) => [taperStroke(tip, width, { startTaper: 0, endTaper: 1 })]),
-    };
+/**
+ * Returns the strokes of a line that swells where it is salient, like a brush line. `isJoined` tells, for its start and
+ * its end, which meet another line. The others taper.
+ */
+export function inkLine({ line, isJoined }, points, { crease, outline }) {
+    const meanSalience = getMeanSalience(line);
+    const lastIndex = line.length - 1;
+    const strokes = [];
+    for (let index = 1; index <= lastIndex; index += 1) {
+        const weight = getRamp((line[index].salience + meanSalience) / 2, ...SALIENCE_RANGE);
+        const endDistance = Math.min(isJoined[0] ? Infinity : index - 1, isJoined[1] ? Infinity : lastIndex - index);
+        const taper = Math.min(1, TAPER.tipShare + endDistance / TAPER.pointCount);
+        const width = Math.ceil(taper * interpolateValues(crease, outline, weight));
+        if (width !== strokes[strokes.length - 1]?.width) {
+            strokes.push({ points: [points[index - 1]], width, isClosed: false });
+        }
+        strokes[strokes.length - 1].points.push(points[index]);
+    }
+    return strokes;
 }

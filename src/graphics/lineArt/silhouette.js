@@ -7,7 +7,7 @@ import { findRuns, POINT_SPACING } from './lines/line';
 import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
 
 /** A mask's edge is fitted like a line of this salience. */
-const SALIENCE = 1.7;
+const SALIENCE = 0.8;
 /** A shorter stroke, in picture units, only cuts a corner of the picture. */
 const MIN_STROKE_LENGTH = 70;
 
@@ -25,7 +25,7 @@ function fitContour(line, size) {
 }
 
 function roundCorners(line, size) {
-    return smoothCurve(line, 1.6, true).map((point, index) => (isOnEdge(line[index], size) ? line[index] : point));
+    return smoothCurve(line, 1, true).map((point, index) => (isOnEdge(line[index], size) ? line[index] : point));
 }
 
 /** Returns the picture's silhouette with steady curves, frayed where it has fur, and moved onto jaws and hands. */

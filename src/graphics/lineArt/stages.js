@@ -1,33 +1,29 @@
+import { collectCreases } from './creases/collectCreases';
+import { detectCreases } from './creases/detectCreases';
 import { measureFaces } from './faces';
 import { measureCoat } from './fur/measureCoat';
 import { locatePetHeads } from './fur/petHeads';
 import { findHair } from './hair/findHair';
 import { measureHands } from './hands';
-import { collectLines } from './lines/collectLines';
-import { weighLines } from './lines/weighLines';
-import { mergeRegions } from './outlines/mergeRegions';
-import { traceArcs } from './outlines/traceArcs';
+import { collectOutlines } from './outlines/collectOutlines';
+import { detectOutlines } from './outlines/detectOutlines';
 import { measurePets } from './pets';
-import { detectLines } from './pixels/detectLines';
 import { measureEdgeRatio } from './pixels/edgeRatio';
+import { computeFlow } from './pixels/flowField';
 import { blurPlanes } from './pixels/gaussianBlur';
 import { convertToPlanes } from './pixels/grayscale';
 import { measureTexture } from './pixels/measureTexture';
-import { readRegionMaps } from './pixels/regionMaps';
+import { readSmallMaps } from './pixels/readSmallMaps';
 import { renderMask } from './pixels/renderMask';
 import { resizePhoto } from './pixels/resizePhoto';
 import { finishSilhouette } from './silhouette';
 import { findEyeSpots } from './toys/eyeSpots';
-import { findPartArcs } from './toys/partArcs';
 import { measureToyFace } from './toys/toyFace';
 import { measureDrawing } from './tracing';
 import { createSubjectTest } from './workingPixels';
 
 // A stage takes the results of all earlier stages and a renderer, and returns its own results by name. A result whose
 // name ends in `Map` is a pixel map, `{ width, height, data }`; the file that makes it names its channels.
-
-/** At the coarse scale a shadow's edge looks sharp, so a step in lightness counts for less. */
-const COARSE_STEP_WEIGHT = 0.7;
 
 const FIRST_STAGES = [
     ({ picture }, renderer) => resizePhoto(renderer, picture.image),
@@ -45,26 +41,21 @@ const PHOTO_STAGES = [
     (results) => ({ isOnSubject: createSubjectTest(results), petHeads: locatePetHeads(results) }),
     (results, renderer) => ({ mask: renderMask(renderer, results) }),
     ({ photo, mask }, renderer) => ({ planes: convertToPlanes(renderer, photo, mask) }),
+    (results, renderer) => readSmallMaps(results, renderer),
     ({ planes }, renderer) => ({ textureMap: measureTexture(renderer, planes) }),
     (results) => ({ coat: measureCoat(results) }),
     (results) => ({ silhouette: finishSilhouette(results) }),
+    (results) => ({ hair: findHair(results), eyeSpots: findEyeSpots(results) }),
+    (results) => ({ toyFace: measureToyFace(results) }),
 ];
 
 const BLUR_STAGES = [
-    ({ planes, blur }, renderer) => blurPlanes(renderer, planes, blur),
-    ({ blurredPlanes, mask }, renderer) => ({ fine: detectLines(renderer, blurredPlanes, mask, 1) }),
-    ({ coarsePlanes, mask }, renderer) => ({ coarse: detectLines(renderer, coarsePlanes, mask, COARSE_STEP_WEIGHT) }),
-    (results, renderer) => ({
-        fineMap: renderer.readPixelMap(results.fine.lines),
-        coarseMap: renderer.readPixelMap(results.coarse.lines),
-        ...readRegionMaps(renderer, results),
-    }),
-    (results) => ({ hair: findHair(results), eyeSpots: findEyeSpots(results) }),
-    ({ cornerMap }) => ({ arcs: traceArcs(cornerMap) }),
-    (results) => ({ merges: mergeRegions(results.arcs, results) }),
-    (results) => collectLines(results),
-    (results) => ({ toyFace: measureToyFace(results) }),
-    (results) => ({ partArcs: findPartArcs(results), candidates: weighLines(results) }),
+    ({ planes, blur }, renderer) => ({ blurredPlanes: blurPlanes(renderer, planes, blur) }),
+    ({ blurredPlanes }, renderer) => ({ flow: computeFlow(renderer, blurredPlanes) }),
+    (results, renderer) => ({ outlineMap: detectOutlines(results, renderer) }),
+    (results) => ({ outlines: collectOutlines(results) }),
+    (results, renderer) => ({ creaseMap: detectCreases(results, renderer) }),
+    (results) => ({ creases: collectCreases(results) }),
 ];
 
 /** `pictureStages` run once, starting from `{ picture }`. `blurStages` follow them, once per value of `blur`. */

@@ -22,6 +22,7 @@ export function getStyle({ threshold, thickness, blur }, { faces }) {
             silhouette: outline * clamp((1.55 * faceSize) / LARGE_FACE_SIZE, 1.35, 1.55),
             outline,
             detail: 0.7 * outline,
+            crease: 0.5 * outline,
         },
     };
 }

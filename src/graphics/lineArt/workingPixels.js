@@ -3,8 +3,7 @@ import { indexRegion } from '../drawing/clipRegion';
 import { simplifyCurve } from '../drawing/curves';
 import { transformPoints } from '../drawing/drawing';
 import { RASTER_LONG_EDGE } from '../page/pageSize';
-import { getSidePoints } from './lines/line';
-import { compareLitChroma, compareMaterials, readColor } from './outlines/materials';
+import { readColor } from './materials';
 
 /** Returns the length of one working pixel in picture units. */
 export const getPixelLength = ({ width, height }) => RASTER_LONG_EDGE / Math.max(width, height);
@@ -27,20 +26,9 @@ export function sampleColor({ planeMap, size }, { x, y }) {
     return readColor(planeMap, getPixel(planeMap, size, x, y));
 }
 
-export function sampleGrain({ grainMap, size }, { x, y }) {
-    return grainMap.data[4 * getPixel(grainMap, size, x, y) + 1];
-}
-
-export const isInFur = ({ coat, isOnSubject }, point) => coat !== null && isOnSubject(point);
-
-/** Returns how surely (0-1) `line` separates two materials at one of its points. */
-export function measureContrast(results, line, index) {
-    const sides = getSidePoints(line, index, 5.5);
-    const left = sampleColor(results, sides[0]);
-    const right = sampleColor(results, sides[1]);
-    // In fur, what is merely darker is a gap or a shadow.
-    const difference = isInFur(results, line[index]) ? compareLitChroma(left, right) : compareMaterials(left, right);
-    return Math.min(1, difference);
+/** Returns the strength (0-1) of the model's boundaries at a point. */
+export function sampleBoundary({ boundaryMap, size }, { x, y }) {
+    return boundaryMap.data[4 * getPixel(boundaryMap, size, x, y)] / 255;
 }
 
 export function isInMask({ maskMap, size }, { x, y }) {

@@ -1,8 +1,13 @@
-import { containsPoint } from '../drawing/curves';
+import { createSquare, getBoundingRect, getCorners, intersectRects, isInsideRect } from '../photo/rects';
 import { findPets } from './pets/findPets';
 
 /** Beside more people than this, a pet is too small to draw its face, and the people use up the inference time. */
 const MAX_FACES_BESIDE_PETS = 6;
+/** In face sizes. */
+const BODY_SIZE = 8;
+
+/** The face models take some dogs, such as huskies, for people, but never with confidence. */
+const isSurelyHuman = ({ score, presenceLogit }) => score > 0.8 || presenceLogit > 17;
 
 /** Resolves to `subject` with its `pets`. `layers` are the whole photo, then the close-up if there is one. */
 export async function addPets(runner, [photo, closeUp = photo], subject) {
@@ -11,10 +16,23 @@ export async function addPets(runner, [photo, closeUp = photo], subject) {
         return { ...subject, pets: [] };
     }
     if (isDistinct) {
-        return { ...subject, pets: await findPets(runner, closeUp, { silhouette, faces }) };
+        const pets = await findPets(runner, closeUp, { silhouette, faces: faces.filter(isSurelyHuman) });
+        const isOnPet = ({ bounds }) => pets.some(({ center }) => isInsideRect(bounds, center));
+        return { ...subject, pets, faces: faces.filter((face) => !isOnPet(face)) };
     }
-    // A doubtful silhouette is a subject after all if it holds a pet's whole face, as that of a curled-up cat does.
     const pets = await findPets(runner, photo, { silhouette: null, faces });
-    const isInSilhouette = ({ nose, eyes }) => [nose, ...eyes].every((point) => containsPoint(silhouette ?? [], point));
-    return { ...subject, pets, isDistinct: pets.some(isInSilhouette) };
+    if (pets.length === 0) {
+        return { ...subject, pets };
+    }
+    // The segmenter has missed the pets, or marked only their eyes, so the boundary detector alone will outline them.
+    const bodyRect = getBoundingRect(
+        pets.flatMap(({ center, size }) => getCorners(createSquare(center, BODY_SIZE * size))),
+    );
+    return {
+        ...subject,
+        pets,
+        isDistinct: true,
+        masks: [],
+        silhouette: [getCorners(intersectRects(photo.rect, bodyRect))],
+    };
 }

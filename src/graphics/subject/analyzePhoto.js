@@ -3,14 +3,29 @@ import { getRasterSize } from '../page/pageSize';
 import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
 import { addPets } from './addPets';
 import { findCutoutSubject, traceCutout } from './cutout';
-import { findSubject, NO_SUBJECT } from './findSubject';
+import { findSceneBoundaries, findSubjectBoundaries } from './findBoundaries';
+import { findSubject, NO_SUBJECT, VOTES } from './findSubject';
 import { findHands } from './hands/findHands';
 import { findSheetRect, isLineDrawing } from './isLineDrawing';
 import { createModelRunner } from './modelRunner';
+import { refineSilhouette } from './refineSilhouette';
 
-async function addHandsAndPets(runner, layers, subject) {
-    const hands = await findHands(runner, layers[layers.length - 1], subject);
-    return addPets(runner, layers, { ...subject, hands });
+/** Resolves to `roughSubject` with its pets, boundaries, exact silhouette and hands. */
+async function addParts(runner, layers, roughSubject) {
+    const [photo, closeUp = photo] = layers;
+    const { masks, ...subject } = await addPets(runner, layers, roughSubject);
+    const { boundaries, objectMask } = await (subject.isDistinct
+        ? findSubjectBoundaries(runner, layers, subject)
+        : findSceneBoundaries(runner, photo, subject));
+    const allMasks =
+        masks &&
+        (subject.isDistinct ? [...masks, { ...objectMask, weight: masks.length > 0 ? VOTES.object : 1 }] : masks);
+    return {
+        ...subject,
+        ...(masks && (await refineSilhouette(runner, { ...subject, masks: allMasks, boundaries }))),
+        boundaries: [boundaries],
+        hands: await findHands(runner, closeUp, subject),
+    };
 }
 
 /** Resolves to the subject in the first of `layers`, or to `{ drawingRect }` if it shows a line drawing. */
@@ -20,11 +35,11 @@ async function findContent(runner, layers, { cutout, loadCloseUp }) {
         return { drawingRect: photo.rect };
     }
     if (cutout) {
-        return addHandsAndPets(runner, layers, await findCutoutSubject(runner, photo, cutout));
+        return addParts(runner, layers, await findCutoutSubject(runner, photo, cutout));
     }
     const subject = await findSubject(runner, photo, loadCloseUp);
     const drawingRect = subject.silhouette?.length === 1 && findSheetRect(runner, photo, subject.silhouette);
-    return drawingRect ? { drawingRect } : addHandsAndPets(runner, layers, subject);
+    return drawingRect ? { drawingRect } : addParts(runner, layers, subject);
 }
 
 /**
@@ -60,6 +75,22 @@ export async function analyzePhoto(skia, photo, { inference, framing = DEFAULT_F
         return { ...analysis, ...(await findContent(runner, layers, { cutout, loadCloseUp })) };
     } catch (error) {
         return { ...analysis, silhouette: cutout, isDistinct: cutout !== null, error };
+    } finally {
+        runner.releaseMasks();
+    }
+}
+
+/** Resolves to `analysis` with the boundaries around its subject too, which a page of the whole photo needs. */
+export async function analyzeBackground(skia, analysis, { inference, signal }) {
+    if (!analysis.isDistinct || analysis.error) {
+        return analysis;
+    }
+    const runner = createModelRunner(skia, inference, signal);
+    try {
+        const { boundaries } = await findSceneBoundaries(runner, analysis.layers[0], analysis);
+        return { ...analysis, boundaries: [boundaries, ...analysis.boundaries] };
+    } catch (error) {
+        return { ...analysis, error };
     } finally {
         runner.releaseMasks();
     }

@@ -6,7 +6,7 @@ import { formatContours } from '../drawing/formatLineArt';
 import { createEvenOddPath } from '../page/evenOddPath';
 import { getRasterSize, RASTER_LONG_EDGE } from '../page/pageSize';
 import { narrowFraming } from '../photo/cropPhoto';
-import { findSharpestLayer, flattenLayer, renderView, snapToPixels } from '../photo/layers';
+import { createGrayImage, drawLayer, findSharpestLayer, flattenLayer, renderView, snapToPixels } from '../photo/layers';
 import { expandRect, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
 import { applyMaskStrokes } from './applyMaskStrokes';
 import { transformPet } from './pets/findPets';
@@ -17,6 +17,7 @@ const SUBJECT_MARGIN = 0.04;
 /** How far a chest lies below a head, in face sizes. */
 const CHEST_DEPTH = 1.8;
 const MASK_IMAGE_LONG_EDGE = 960;
+const BOUNDARY_IMAGE_LONG_EDGE = 640;
 /** A point this close to the picture's edge, in picture units, missed it only by rounding. */
 const EDGE_TOLERANCE = 1.5;
 
@@ -36,7 +37,8 @@ function shouldCut({ cutLine, silhouette, faces, pets }, subject) {
 
 function getSubjectRect(analysis, subject) {
     const bounds = getBoundingRect(subject.flat());
-    const layer = findSharpestLayer(analysis.layers, bounds);
+    // The subject is cut off where the last model's view of it ends.
+    const layer = findSharpestLayer([...analysis.layers, ...analysis.boundaries], bounds);
     const rect = intersectRects(layer.rect, expandRect(bounds, SUBJECT_MARGIN * getLongEdge(bounds)));
     return shouldCut(analysis, subject) && analysis.cutLine > bounds.y
         ? { ...rect, height: analysis.cutLine - rect.y }
@@ -85,12 +87,27 @@ function renderMask(skia, silhouette, rect) {
     });
 }
 
+function renderBoundaries(skia, boundaries, rect) {
+    return renderView(skia, { rect, size: getRasterSize(rect, BOUNDARY_IMAGE_LONG_EDGE) }, (canvas) => {
+        const paint = skia.Skia.Paint();
+        paint.setBlendMode(skia.BlendMode.Lighten);
+        canvas.clear(skia.Skia.Color('black'));
+        for (const grayMap of boundaries) {
+            const image = createGrayImage(skia, grayMap);
+            drawLayer(skia, canvas, { image, rect: grayMap.rect }, paint);
+            image.dispose();
+        }
+        paint.dispose();
+    });
+}
+
 /**
  * Returns the Picture that the converter draws, without any inference. `background` is 'auto', 'subject' or 'photo'.
  * Its coordinates are picture units, in which its long edge is the page's. The caller disposes of it.
  *
  * - `image`: the opaque SkImage of the part of the photo that `framing` names.
  * - `silhouette`, `mask`: the subject as even-odd contours and as a white-on-black SkImage, or null if there is none.
+ * - `boundaries`: a gray SkImage, see findBoundaries.js. It is black where the model did not look.
  * - `faces`, `hands`, `pets`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and pets/findPets.js.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
@@ -116,12 +133,14 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
         );
     const image = flattenLayer(skia, layer, sourceRect);
     const mask = silhouette && renderMask(skia, silhouette, pictureRect);
+    const boundaries = renderBoundaries(skia, analysis.boundaries, sourceRect);
 
     return {
         ...size,
         image,
         framing: narrowFraming(analysis.framing, analysis.rect, sourceRect),
         mask,
+        boundaries,
         silhouette,
         faces: analysis.faces
             .map((face) => transformFace(face, placement))
@@ -135,6 +154,6 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
         cutEdges: findCutEdges(silhouette?.flat() ?? getCorners(pictureRect), size),
         hasBackground,
         isDrawing: analysis.drawingRect !== null,
-        dispose: () => [image, mask].forEach((resource) => resource?.dispose()),
+        dispose: () => [image, mask, boundaries].forEach((resource) => resource?.dispose()),
     };
 }

@@ -4,9 +4,10 @@ import { drawLayer, readView } from '../photo/layers';
 import { findFaces } from './findPeople';
 import { fitLandmarks } from './fitLandmarks';
 import { MASK_LEVEL } from './modelRunner';
-import { CRISP_SIGMA, MASK_LONG_EDGE, traceSilhouette } from './traceSilhouette';
+import { traceSilhouette } from './traceSilhouette';
 
 const ALPHA_CHANNEL = 3;
+const MASK_LONG_EDGE = 512;
 const SAMPLE_SIZE = { width: 32, height: 32 };
 /** Less than this is only the rounded corners of a screenshot. */
 const MIN_TRANSPARENT_SHARE = 0.05;
@@ -21,7 +22,7 @@ export function traceCutout(skia, layer) {
         return null;
     }
     const map = readPixelMap(getRasterSize(rect, MASK_LONG_EDGE));
-    const silhouette = traceSilhouette(map, rect, { channel: ALPHA_CHANNEL, sigma: CRISP_SIGMA });
+    const silhouette = traceSilhouette(map, rect, ALPHA_CHANNEL);
     return silhouette.length > 0 ? silhouette : null;
 }
 

@@ -17,10 +17,10 @@ const MIN_GROUP_TILE_SHARE = 0.3;
 const FACES_PER_GROUP_TILE = 7;
 const MAX_TILE_STEP = 0.8;
 
-const MIN_SCORE = 0.6;
+const MIN_SCORE = 0.5;
 
 async function detectInView(runner, layer, view) {
-    const { regressors, scores } = await runner.runModel('faceDetector', runner.readLayer(layer, view));
+    const { regressors, scores } = await runner.runModel('faceDetector', [runner.readLayer(layer, view)]);
     const { scale, mapPoint } = createViewMapper(view);
 
     function decodeAnchor(index) {

@@ -2,26 +2,26 @@
 // above that part, where the body is still wide.
 import { getLength, resampleCurve } from '../drawing/curves';
 import { getBoundingRect } from '../photo/rects';
+import { MASK_LEVEL } from './modelRunner';
 
 const SAMPLE_COUNT = 300;
 // Shares of the subject's height, from its bottom: the part that is judged, and the most that is cut.
 const UNDERSIDE_SHARE = 0.2;
 const MAX_CUT_SHARE = 0.33;
 const CUT_STEP_SHARE = 0.01;
-/** The mask's slope across a soft edge is below this, in gray levels per pixel. */
-const MAX_SOFT_EDGE_SLOPE = 22;
-const MIN_SOFT_EDGE_SHARE = 0.6;
+/** A body goes on if a mask marks it this far below its edge. */
+const PROBE_SHARE = 0.035;
+/** In gray levels. The boundary along a soft edge is fainter than this. */
+const MAX_SOFT_STRENGTH = 80;
+const MIN_SOFT_EDGE_SHARE = 0.42;
 /** At the cut, the body has this share of its greatest width in the part that may be cut. */
 const MIN_WIDTH_SHARE = 0.8;
 
-function measureSlope({ width, height, data }, rect, point) {
-    const x = Math.floor(((point.x - rect.x) / rect.width) * width);
+/** Returns the gray level of a pixel map of `rect` at `point`. Below the map, it is white. */
+function sampleMap({ width, height, data }, rect, point) {
+    const x = Math.floor(((point.x - rect.x) / rect.width) * (width - 1));
     const y = Math.floor(((point.y - rect.y) / rect.height) * height);
-    if (x < 1 || y < 1 || x > width - 2 || y > height - 2) {
-        return Infinity;
-    }
-    const index = y * width + x;
-    return Math.hypot(data[index + 1] - data[index - 1], data[index + width] - data[index - width]) / 2;
+    return data[4 * (y * width + x)] ?? 255;
 }
 
 /** The length of the horizontal line at `y` that lies inside the clockwise `contour`. */
@@ -33,18 +33,23 @@ function measureWidth(contour, y) {
 }
 
 /**
- * Returns the y at which to cut `silhouette`, or null. `maskMap` is the pixel map of its mask, which covers `rect`. A
- * silhouette that `isTruncated` lacks the lower body, and is cut however crisp its underside is.
+ * Returns the y at which to cut `silhouette`, or null. The pixel maps cover `rect`: `boundaryMap` has the boundaries,
+ * and `unionMap` all that any of the masks marks.
  */
-export function findCutLine(silhouette, maskMap, rect, { isTruncated = false } = {}) {
+export function findCutLine(silhouette, { boundaryMap, unionMap, rect }) {
     const spacing = silhouette.reduce((sum, contour) => sum + getLength(contour, true), 0) / SAMPLE_COUNT;
     const contours = silhouette.map((contour) => resampleCurve(contour, spacing, true));
     const { y: top, height } = getBoundingRect(contours.flat());
     const getY = (share) => top + (1 - share) * height;
 
     const underside = contours.flat().filter(({ y }) => y > getY(UNDERSIDE_SHARE));
-    const softEdgePoints = underside.filter((point) => measureSlope(maskMap, rect, point) < MAX_SOFT_EDGE_SLOPE);
-    if (!isTruncated && softEdgePoints.length <= MIN_SOFT_EDGE_SHARE * underside.length) {
+    const isContinued = ({ x, y }) => sampleMap(unionMap, rect, { x, y: y + PROBE_SHARE * height }) > MASK_LEVEL;
+    const isOnBorder = ({ x, y }) => x === rect.x || x >= rect.x + rect.width || y >= rect.y + rect.height;
+    const softEdgePoints = underside.filter(
+        (point) =>
+            !isOnBorder(point) && (sampleMap(boundaryMap, rect, point) < MAX_SOFT_STRENGTH || isContinued(point)),
+    );
+    if (softEdgePoints.length <= MIN_SOFT_EDGE_SHARE * underside.length) {
         return null;
     }
     const rows = Array.from({ length: MAX_CUT_SHARE / CUT_STEP_SHARE }, (_, index) => getY(index * CUT_STEP_SHARE));

@@ -1,7 +1,8 @@
-import { containsRect, createSquare, getCenter, intersectRects } from '../photo/rects';
-import { measureMissedShare } from './compareMasks';
+import { getDistance } from '../drawing/curves';
+import { containsRect, createSquare, getArea, getCenter, intersectRects } from '../photo/rects';
 import { detectFaces } from './detectFaces';
 import { fitLandmarks } from './fitLandmarks';
+import { MASK_LEVEL } from './modelRunner';
 
 /** Bounds the inference time in a crowd. */
 const MAX_FACE_COUNT = 16;
@@ -15,12 +16,23 @@ const MIN_RELATIVE_FACE_SIZE = 0.45;
 const BODY_SQUARE = { size: 10, drop: 3 };
 const BUST_SQUARE = { size: 3.5, drop: 0.5 };
 const PERSON_INPUT_SIZE = 256;
+const SAMPLE_SIZE = { width: 24, height: 24 };
 // The person model decides where a person is if the coarse mask misses more than these shares of two rects: around
 // their bust, and at the photo's bottom edge below it.
 const MAX_MISSED_BUST_SHARE = 0.06;
 const MAX_MISSED_BOTTOM_SHARE = 0.2;
 /** Otherwise it only settles what the other masks are unsure of, because it takes blankets and chairs for clothes. */
-const TIEBREAK_WEIGHT = 0.35;
+const WEIGHTS = { deciding: 0.6, tiebreak: 0.2 };
+
+/** A doubtful face is likely real if it has the size of a certain one, and stands apart from all of them. */
+function isCompanion({ bounds, presenceLogit }, certainFaces) {
+    const others = certainFaces.map((face) => face.bounds);
+    return (
+        presenceLogit > -MIN_PRESENCE_LOGIT &&
+        others.some(({ width }) => Math.abs(width - bounds.width) < width / 4) &&
+        others.every((other) => getDistance(getCenter(other), getCenter(bounds)) > other.width)
+    );
+}
 
 /** Resolves to the faces in `layer` that are not among `knownFaces`, with a first fit of their landmarks. */
 export async function findFaces(runner, layer, knownFaces = []) {
@@ -31,9 +43,9 @@ export async function findFaces(runner, layer, knownFaces = []) {
         const isUncertain = face.presenceLogit > 0 && face.presenceLogit < MIN_PRESENCE_LOGIT;
         faces.push(isUncertain ? await fitLandmarks(runner, layer, face) : face);
     }
-    return faces.filter(
-        ({ presenceLogit, score }) => presenceLogit >= MIN_PRESENCE_LOGIT || score >= MIN_PROFILE_SCORE,
-    );
+    const isCertain = ({ presenceLogit, score }) => presenceLogit >= MIN_PRESENCE_LOGIT || score >= MIN_PROFILE_SCORE;
+    const certainFaces = [...knownFaces, ...faces].filter(isCertain);
+    return faces.filter((face) => isCertain(face) || isCompanion(face, certainFaces));
 }
 
 export function isBackgroundFace(face, allFaces) {
@@ -43,6 +55,18 @@ export function isBackgroundFace(face, allFaces) {
 function getSquareAround({ bounds }, { size, drop }, photoRect) {
     const { x, y } = getCenter(bounds);
     return intersectRects(photoRect, createSquare({ x, y: y + drop * bounds.width }, size * bounds.width));
+}
+
+/** The share of `rect` that is in `referenceMask` and not in `mask`. */
+function measureMissedShare(runner, referenceMask, mask, rect) {
+    const [expected, actual] = [referenceMask, mask].map(
+        (layer) => runner.readLayer(layer, { rect, size: SAMPLE_SIZE }).data,
+    );
+    let missedCount = 0;
+    for (let offset = 0; offset < actual.length; offset += 4) {
+        missedCount += expected[offset] >= MASK_LEVEL && actual[offset] < MASK_LEVEL ? 1 : 0;
+    }
+    return missedCount / getArea(SAMPLE_SIZE);
 }
 
 function isPersonMissed(runner, face, personMask, coarseMask) {
@@ -66,12 +90,12 @@ export async function segmentPeople(runner, photo, faces, coarseMask) {
         if (!mask) {
             mask = {
                 ...(await runner.runSegmenter('personSegmenter', photo, bodyRect, PERSON_INPUT_SIZE)),
-                weight: TIEBREAK_WEIGHT,
+                weight: WEIGHTS.tiebreak,
             };
             masks.push(mask);
         }
         if (isPersonMissed(runner, face, mask, coarseMask)) {
-            mask.weight = 1;
+            mask.weight = WEIGHTS.deciding;
         }
     }
     return masks;

@@ -41,7 +41,7 @@ export async function fitLandmarks(runner, layer, face) {
         size: INPUT_SIZE,
         angle: getAngle(rightEye.x - leftEye.x, rightEye.y - leftEye.y),
     };
-    const outputs = await runner.runModel('faceLandmarker', runner.readLayer(layer, view));
+    const outputs = await runner.runModel('faceLandmarker', [runner.readLayer(layer, view)]);
     const landmarks = decodeLandmarks(outputs, view);
     const [left, right] = getEyeCorners(landmarks);
     const yaw = getAngle(Math.hypot(right.x - left.x, right.y - left.y), right.z - left.z);

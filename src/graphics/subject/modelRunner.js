@@ -21,14 +21,17 @@ export function createModelRunner(skia, inference, signal) {
         });
     }
 
-    /** Returns the pixel map of the maximum of `masks`, each multiplied by its `tint` of `[red, green, blue]`. */
+    /** Returns the pixel map of the sum of `masks`, each multiplied by its `weight`. */
     function readMasks(masks, view) {
         return readView(skia, view, (canvas) => {
             canvas.clear(Skia.Color('black'));
-            for (const { tint = [1, 1, 1], ...mask } of masks) {
+            for (const { weight = 1, ...mask } of masks) {
                 const paint = Skia.Paint();
-                const colorFilter = Skia.ColorFilter.MakeBlend(Float32Array.of(...tint, 1), BlendMode.Modulate);
-                paint.setBlendMode(BlendMode.Lighten);
+                const colorFilter = Skia.ColorFilter.MakeBlend(
+                    Float32Array.of(weight, weight, weight, 1),
+                    BlendMode.Modulate,
+                );
+                paint.setBlendMode(BlendMode.Plus);
                 paint.setColorFilter(colorFilter);
                 drawLayer(skia, canvas, mask, paint);
                 [paint, colorFilter].forEach((resource) => resource.dispose());
@@ -37,26 +40,35 @@ export function createModelRunner(skia, inference, signal) {
     }
 
     /** `pixelMaps` are the model's input images, of one size. */
-    async function runModel(modelName, ...pixelMaps) {
+    async function runModel(modelName, pixelMaps, otherInputs) {
         if (signal?.aborted) {
             throw new Error(`The analysis was aborted before modelName=${modelName}`);
         }
         const [{ width, height }] = pixelMaps;
         const data = new Uint8Array(pixelMaps.length * width * height * 4);
         pixelMaps.forEach((pixelMap, index) => data.set(pixelMap.data, index * pixelMap.data.length));
-        return inference.runModel(modelName, { data, dims: [pixelMaps.length, height, width, 4] });
+        return inference.runModel(modelName, {
+            pixels: { data, dims: [pixelMaps.length, height, width, 4] },
+            ...otherInputs,
+        });
+    }
+
+    /** `grayMap` has one byte per pixel. */
+    function createMask({ rect, ...grayMap }) {
+        const image = createGrayImage(skia, grayMap);
+        maskImages.push(image);
+        return { image, rect };
     }
 
     /** Resolves to the mask of `rect` of `layer`, which is stretched to the model's square of `inputSize`. */
     async function runSegmenter(modelName, layer, rect, inputSize) {
         const size = { width: inputSize, height: inputSize };
-        const { mask } = await runModel(modelName, readLayer(layer, { rect, size }));
-        const image = createGrayImage(skia, { ...size, data: mask });
-        maskImages.push(image);
-        return { image, rect };
+        const { mask } = await runModel(modelName, [readLayer(layer, { rect, size })]);
+        return createMask({ ...size, data: mask, rect });
     }
 
     return {
+        createMask,
         readLayer,
         readMasks,
         runModel,

@@ -7,6 +7,8 @@ export const CREDIT_SECTIONS = [
         title: 'Finding people and pets',
         credits: [
             { name: 'U²-Net', author: 'Xuebin Qin and others', license: APACHE },
+            { name: 'MobileSAM', author: 'Chaoning Zhang and others', license: APACHE },
+            { name: 'Segment Anything', author: 'Meta', license: APACHE },
             { name: 'MediaPipe face, hand and person models', author: 'Google', license: APACHE },
             { name: 'MobileNetV2', author: 'Google', license: APACHE },
             {

@@ -19,8 +19,10 @@ function placeFaceLine(layout, head, results) {
             layout.addLine(stroke.line, MARGIN);
             return {
                 ...stroke,
-                line: results.coat === 'long' ? frayLine(stroke.line, results) : stroke.line,
-                isOutline: true,
+                line: (results.coat === 'long' ? frayLine(stroke.line, results) : stroke.line).map((point) => ({
+                    ...point,
+                    salience: 0.7,
+                })),
             };
         });
 }
@@ -29,7 +31,7 @@ function placeInnerEar(layout, ear) {
     const base = interpolatePoints(ear[0], ear[ear.length - 1], 0.5);
     const center = interpolatePoints(base, ear[ear.length >> 1], 0.2);
     const line = resampleLine(
-        smoothCurve(ear, 2).map((point) => ({ ...interpolatePoints(center, point, 0.55), salience: 2 })),
+        smoothCurve(ear, 2).map((point) => ({ ...interpolatePoints(center, point, 0.55), salience: 0.45 })),
     );
     layout.addLine(line, 2 * MARGIN);
     return { line, isJoined: [false, false] };

@@ -1,10 +1,10 @@
 import { getMedian } from '../../../utilities/math/series';
 import { getDirection, interpolatePoints } from '../../drawing/curves';
-import { compareMaterials } from '../outlines/materials';
+import { compareMaterials } from '../materials';
 import { sampleFibers } from '../strands/fibers';
 import { getPixelLength, isInMask, sampleColor } from '../workingPixels';
 
-const CELL_SIZE = 8;
+const CELL_SIZE = 10;
 /** Hair reaches this many face sizes from the face's center. */
 const REACH = { x: 1.35, y: 1.75 };
 const MAX_COLOR_DIFFERENCE = 0.4;
@@ -64,7 +64,7 @@ function createHairTest(head, hairColors) {
             compareMaterials(color, skin) < 0.4 &&
             color.lightness > 0.4 * skin.lightness;
         // Below a small face, hair in shadow cannot be told from a dark collar.
-        const canBeShadow = down < 0.3 || head.size > 120;
+        const canBeShadow = down < 0.3 || head.size > 150;
         return (
             Math.hypot(right / REACH.x, down / REACH.y) < 1 &&
             !isNeck &&

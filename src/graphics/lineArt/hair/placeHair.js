@@ -4,7 +4,7 @@ import { createCurl } from '../strands/curl';
 import { sampleFibers, traceStrand } from '../strands/fibers';
 
 /** The distance between strands is this many pixels plus this share of the face's size. */
-const BASE_SPACING = 4.5;
+const BASE_SPACING = 5.5;
 const SPACING_PER_FACE_SIZE = 0.036;
 /** In multiples of the spacing. Strands may draw closer than they start, as locks of hair do. */
 const STRAND_CLEARANCE = 0.5;

@@ -10,7 +10,7 @@ const CORNER_REACH = 4;
 /** Degree 1 is a straight line, 2 an arc and 3 an S. */
 const MAX_DEGREE = 7;
 /** How far a fitted curve may stray from a salient line and from a faint one, in working pixels. */
-const MIN_TOLERANCE = 0.7;
+const MIN_TOLERANCE = 0.9;
 const MAX_TOLERANCE = 2.2;
 /** Two fitted curves are bent over this many points to meet. */
 const JOINT_POINT_COUNT = 10;
@@ -118,7 +118,7 @@ export function splitAtCorners(line) {
 export function fitLine(line, looseness = 1) {
     const points = resampleCurve(line, POINT_SPACING);
     const tolerance = Math.min(
-        looseness * clamp(MAX_TOLERANCE / getMeanSalience(line), MIN_TOLERANCE, MAX_TOLERANCE),
+        looseness * clamp(MIN_TOLERANCE / getMeanSalience(line), MIN_TOLERANCE, MAX_TOLERANCE),
         0.2 + (looseness * points.length) / 25,
     );
     const isRound = isLoop(line) && points.length < MAX_ROUND_POINT_COUNT;

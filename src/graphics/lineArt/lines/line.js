@@ -1,8 +1,8 @@
-// A line is a curve of `{ x, y, salience }` in working pixels. After collectLines, a salience of 1 is a faint line.
+// A line is a curve of `{ x, y, salience }` in working pixels.
 import { getDirection, getDistance, interpolatePoints, resampleCurve } from '../../drawing/curves';
 
 /** The approximate distance between the points of a line. */
-export const POINT_SPACING = 2.5;
+export const POINT_SPACING = 3;
 /** The direction of an end is measured over this many points. */
 const END_POINT_COUNT = 3;
 

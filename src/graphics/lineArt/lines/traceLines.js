@@ -78,12 +78,12 @@ function followCrest({ width, height, data }, isTraced, seed, sign, stepLength) 
     return points;
 }
 
-/** Returns the center lines in a line map, as curves of `{ x, y, salience }`. */
-export function traceLines(lineMap, stepLength) {
+/** Returns the center lines in a line map, as curves of `{ x, y, salience }`. Each starts where `canStart(x, y)`. */
+export function traceLines(lineMap, stepLength, canStart) {
     const isTraced = new Uint8Array(lineMap.width * lineMap.height);
     const curves = [];
     findSeeds(lineMap).forEach((seed) => {
-        if (!isTraced[seed] && curves.length < MAX_LINE_COUNT) {
+        if (!isTraced[seed] && curves.length < MAX_LINE_COUNT && canStart(seed % lineMap.width, seed / lineMap.width)) {
             const forward = followCrest(lineMap, isTraced, seed, 1, stepLength);
             curves.push(followCrest(lineMap, isTraced, seed, -1, stepLength).slice(1).reverse().concat(forward));
         }

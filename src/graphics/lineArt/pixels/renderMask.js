@@ -1,8 +1,8 @@
 import { formatContours } from '../../drawing/formatLineArt';
 import { createEvenOddPath } from '../../page/evenOddPath';
 
-/** Returns an image that is white where lines are searched for: the subject or whole photo, but no face or hand. */
-export function renderMask(renderer, { picture, portraits, hands, size }) {
+/** Returns an image that is white where lines are searched for: the subject or whole photo, without `holes`. */
+export function renderMask(renderer, { picture, size }, holes = []) {
     const { skia } = renderer;
     return renderer.renderImage(size, (canvas, paint) => {
         function fillContours(contours, color) {
@@ -17,6 +17,6 @@ export function renderMask(renderer, { picture, portraits, hands, size }) {
         if (!picture.hasBackground) {
             fillContours(picture.silhouette, 'white');
         }
-        [...portraits, ...hands].forEach(({ contour }) => fillContours([contour], 'black'));
+        holes.forEach((contour) => fillContours([contour], 'black'));
     });
 }

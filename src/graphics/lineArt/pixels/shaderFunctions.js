@@ -14,3 +14,11 @@ float2 getNormal(float4 flow) {
 float getCoherence(float4 flow) {
     return min(1.0, 2.0 * length(flow.rg - 128.0 / 255.0) / (flow.b + 0.004));
 }`;
+
+/** Writes a pixel of a line map. `profile` is three values across the line, `tapDistance` apart along `normal`. */
+export const ENCODE_LINE = `
+half4 encodeLine(float salience, float2 normal, float3 profile, float tapDistance) {
+    // The vertex of the parabola through the three values.
+    float crestOffset = 0.5 * tapDistance * (profile.z - profile.x) / max(2.0 * profile.y - profile.x - profile.z, 0.002);
+    return half4(salience / (1.0 + salience), atan(normal.y, normal.x) / 3.14159 + 0.5, 0.5 + crestOffset / 4.0, 1.0);
+}`;

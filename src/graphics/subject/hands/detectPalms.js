@@ -22,7 +22,7 @@ function getAnchor(index) {
 /** Resolves to `{ score, bounds, wrist, knuckle }` of each likely palm in `square` of `layer`, with duplicates. */
 export async function detectPalms(runner, layer, square) {
     const view = { rect: square, size: INPUT_SIZE };
-    const { regressors, scores } = await runner.runModel('palmDetector', runner.readLayer(layer, view));
+    const { regressors, scores } = await runner.runModel('palmDetector', [runner.readLayer(layer, view)]);
     const { scale, mapPoint } = createViewMapper(view);
     const palms = [];
     for (let index = 0; index < scores.length; index += 1) {

@@ -10,7 +10,7 @@ const HAND_CROP_SCALE = 1.9;
 
 async function fitInSquare(runner, layer, square, up) {
     const view = { rect: square, size: INPUT_SIZE, angle: (Math.atan2(up.x, -up.y) * 180) / Math.PI };
-    const outputs = await runner.runModel('handLandmarker', runner.readLayer(layer, view));
+    const outputs = await runner.runModel('handLandmarker', [runner.readLayer(layer, view)]);
     const { scale, mapPoint } = createViewMapper(view);
     const joints = Array.from({ length: outputs.joints.length / 3 }, (_, index) => {
         const [x, y, z] = outputs.joints.subarray(3 * index);

@@ -11,7 +11,7 @@ const MIN_PEAK_EVIDENCE = -5;
 const countColumns = (view) => Math.ceil(view.size.width / CELL_SIZE);
 
 export async function measureEvidence(runner, layer, view) {
-    return { view, valuesByPart: await runner.runModel('petPartDetector', runner.readLayer(layer, view)) };
+    return { view, valuesByPart: await runner.runModel('petPartDetector', [runner.readLayer(layer, view)]) };
 }
 
 /** The mean evidence of a view and its mirror image, which is less noisy. The view's last column starts a cell. */

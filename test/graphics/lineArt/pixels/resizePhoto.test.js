@@ -2,10 +2,10 @@ import { getImageSize } from '../../../../src/graphics/lineArt/pixels/renderer';
 import { resizePhoto } from '../../../../src/graphics/lineArt/pixels/resizePhoto';
 import { drawPhoto, readChannels, renderer } from '../../../support/lineArtSteps';
 
-test('reduces the long edge to 640 pixels', () => {
+test('reduces the long edge to 800 pixels', () => {
     const { photo } = resizePhoto(renderer, drawPhoto('gray', [], { width: 100, height: 2400 }));
 
-    expect(getImageSize(photo)).toEqual({ width: 27, height: 640 });
+    expect(getImageSize(photo)).toEqual({ width: 33, height: 800 });
 });
 
 test('enlarges a small photo by a factor of 2 at most', () => {

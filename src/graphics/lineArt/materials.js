@@ -1,4 +1,4 @@
-import { clamp } from '../../../utilities/clamp';
+import { clamp } from '../../utilities/clamp';
 
 /** The chroma difference, in bytes, of two plainly different materials. */
 const DISTINCT_CHROMA = 30;
@@ -22,11 +22,6 @@ function compareChroma(first, second) {
     const redness = darker.redness - factor * lighter.redness;
     const yellowness = darker.yellowness - factor * lighter.yellowness;
     return Math.sqrt(redness * redness + yellowness * yellowness) / DISTINCT_CHROMA;
-}
-
-/** Like compareChroma, but lower beside a deep shadow, whose color cannot be seen. */
-export function compareLitChroma(first, second) {
-    return compareChroma(first, second) * Math.min(1, 0.2 + Math.min(first.lightness, second.lightness) / 110);
 }
 
 /** Returns how much two colors differ: about 1 for plainly different materials. */

@@ -1,0 +1,24 @@
+import { getRasterSize } from '../page/pageSize';
+import { findCutLine } from './findCutLine';
+import { removeSpecks } from './removeSpecks';
+import { traceSilhouette } from './traceSilhouette';
+
+const MASK_LONG_EDGE = 352;
+const UNION_SIZE = { width: 64, height: 64 };
+
+/** Sums the weighted `masks`, and moves their edge onto `boundaries`. Resolves to `{ silhouette, cutLine }` or null. */
+export async function refineSilhouette(runner, { masks, boundaries, faces }) {
+    const { rect } = boundaries;
+    const view = { rect, size: getRasterSize(rect, MASK_LONG_EDGE) };
+    const boundaryMap = runner.readLayer(runner.createMask(boundaries), view);
+    const { mask } = await runner.runModel('maskRefiner', [boundaryMap, runner.readMasks(masks, view)]);
+    const silhouette = removeSpecks(traceSilhouette({ ...view.size, data: mask }, rect), faces);
+    if (silhouette.length === 0) {
+        return null;
+    }
+    const unionMap = runner.readMasks(
+        masks.map((layer) => ({ ...layer, weight: 1 })),
+        { rect, size: UNION_SIZE },
+    );
+    return { silhouette, cutLine: findCutLine(silhouette, { boundaryMap, unionMap, rect }) };
+}
