@@ -11,6 +11,8 @@ const IMAGE_AXES = [2, 3];
 const HALF_COST_STRENGTH = 0.17;
 /** The cost of a pixel that goes against the masks, relative to a pixel's length of edge. */
 const MASK_WEIGHT = 0.14;
+/** The level of the mask at which a pixel is as likely inside as outside. */
+const EDGE_LEVEL = 0.46;
 const STEP_COUNT = 80;
 /** The largest step at which the iteration is stable. */
 const STEP_SIZE = Math.sqrt(1 / 8);
@@ -23,8 +25,8 @@ function snapToBoundaries(graph, modelMask, boundaries) {
     const { add, subtract, multiply, divide, max, clip, sqrt, square, diffForward, diffBackward } =
         createImageOperators(graph);
     const inverseEdgeCost = add(1, square(divide(boundaries, HALF_COST_STRENGTH)));
-    const pull = multiply(subtract(modelMask, 0.5), 2 * MASK_WEIGHT);
-    const firstMask = clip(subtract(multiply(modelMask, 4), 1.5), 0, 1);
+    const pull = multiply(subtract(modelMask, EDGE_LEVEL), 2 * MASK_WEIGHT);
+    const firstMask = clip(add(multiply(subtract(modelMask, EDGE_LEVEL), 4), 0.5), 0, 1);
     const initialStates = [firstMask, firstMask, ...IMAGE_AXES.map(() => multiply(modelMask, 0))];
 
     return graph.addLoop(graph.addIntegers([STEP_COUNT], []), initialStates, (_, [mask, forecast, ...flows]) => {

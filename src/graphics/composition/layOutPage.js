@@ -15,8 +15,11 @@ const TITLE_STYLES = {
     portrait: { height: 460, maxCapHeight: 290, maxLineCount: 3 },
     landscape: { height: 310, maxCapHeight: 230, maxLineCount: 2 },
 };
-/** A page turns to landscape only for a subject of at least this aspect ratio, and only if that enlarges it. */
-const MIN_LANDSCAPE_ASPECT = 1.12;
+/**
+ * A page turns to landscape if that enlarges its subject by this factor. One that the photo's lower edge cuts stands on
+ * the frame, and looks better with space on both sides than with all of it above.
+ */
+const MIN_LANDSCAPE_GAINS = { standing: 0.97, other: 1.06 };
 
 function drawTitle(text, frame, { titlePadding = TITLE_PADDING }, orientation) {
     const { height, ...options } = TITLE_STYLES[orientation];
@@ -75,9 +78,13 @@ export function layOutPage(subject, { sceneId, text, orientation }) {
     }
     const layOut = (name) =>
         isPlain ? layOutPlainPage(subject, PAGE_SIZES[name]) : layOutDecoratedPage(subject, name, { sceneId, text });
-    if (orientation || getWidth(subject.bounds) < MIN_LANDSCAPE_ASPECT * getHeight(subject.bounds)) {
-        return layOut(orientation ?? 'portrait');
+    if (orientation) {
+        return layOut(orientation);
     }
     const [portrait, landscape] = ['portrait', 'landscape'].map(layOut);
-    return landscape.placement.scale > portrait.placement.scale ? landscape : portrait;
+    const { left, top, right, bottom } = subject.cutEdges;
+    const isStanding = isPlain && bottom && !top && !(left && right);
+    return landscape.placement.scale > MIN_LANDSCAPE_GAINS[isStanding ? 'standing' : 'other'] * portrait.placement.scale
+        ? landscape
+        : portrait;
 }

@@ -1,18 +1,16 @@
 import { containsPoint, getBounds, resampleCurve } from '../drawing/curves';
-import { taperStroke } from '../drawing/taperStroke';
 import { placeCreases } from './creases/placeCreases';
 import { placeHeadLines } from './fur/placeHeadLines';
 import { placeHair } from './hair/placeHair';
-import { inkLine } from './inkLine';
-import { fitLine } from './layout/fitLine';
-import { fitRigidLine } from './layout/fitRigidLine';
+import { inkFineLine, inkLine } from './inkLine';
 import { createLineLayout } from './layout/lineLayout';
 import { POINT_SPACING } from './lines/line';
+import { placeLeafCurls } from './outlines/foliage';
 import { placeOutlines } from './outlines/placeOutlines';
 import { isInMask, toPictureUnits, toWorkingPixels } from './workingPixels';
 
 /** The extra clearance of the silhouette and of features, whose edges in the photo lie a little beside them. */
-const FIXED_LINE_MARGIN = 3.5;
+const FIXED_LINE_MARGIN = 2.5;
 
 /**
  * Returns a layout in working pixels that holds `fixedStrokes` and the picture's edge, and excludes `clearContours`.
@@ -53,14 +51,21 @@ export function drawInnerLines(results, { fixedStrokes, clearContours }, style) 
     const { picture, coat, eyeSpots, size } = results;
     const { widths, spacingFactor } = style;
     const isRigid = !coat && picture.faces.length === 0 && eyeSpots.length === 0;
+    const hasPlants = picture.hasBackground;
     const layout = createPageLayout(results, { fixedStrokes, clearContours });
     const outlines = [
         ...placeHeadLines(layout, results),
-        ...placeOutlines(layout, results, { ...style, fitLine: isRigid ? fitRigidLine : fitLine }),
+        ...placeOutlines(layout, results, { ...style, isRigid, hasPlants }),
     ];
-    const fineLines = [...placeHair(layout, results, spacingFactor), ...placeCreases(layout, results, style)];
+    const fineStrokes = [
+        ...[
+            ...placeHair(layout, results, spacingFactor),
+            ...(picture.silhouette ? [] : placeLeafCurls(layout, results, spacingFactor)),
+        ].map((line) => ({ line, isJoined: [false, false] })),
+        ...placeCreases(layout, results, style),
+    ];
     return {
         strokes: outlines.flatMap((stroke) => inkLine(stroke, toPictureUnits(stroke.line, size), widths)),
-        fills: fineLines.map((line) => [taperStroke(toPictureUnits(line, size), widths.crease)]),
+        fills: fineStrokes.map((stroke) => inkFineLine(stroke, toPictureUnits(stroke.line, size), widths)),
     };
 }

@@ -1,8 +1,9 @@
 import { getRamp, interpolateValues } from '../../utilities/math/series';
+import { taperStroke } from '../drawing/taperStroke';
 import { getMeanSalience } from './lines/line';
 
 /** The saliences at which a line has the width of a crease and of an outline. */
-const SALIENCE_RANGE = [0.2, 0.75];
+const SALIENCE_RANGE = [0.28, 0.75];
 /** A free end narrows over this many points, to this share of its width. */
 const TAPER = { pointCount: 10, tipShare: 0.3 };
 
@@ -25,4 +26,10 @@ export function inkLine({ line, isJoined }, points, { crease, outline }) {
         strokes[strokes.length - 1].points.push(points[index]);
     }
     return strokes;
+}
+
+/** Returns the fill of a crease or a strand, which tapers from its middle or from the line that it starts at. */
+export function inkFineLine({ isJoined }, points, { crease }) {
+    const [startTaper, endTaper] = isJoined.map((isEndJoined) => (isEndJoined ? 0 : 0.45));
+    return [taperStroke(points, crease, { startTaper, endTaper })];
 }

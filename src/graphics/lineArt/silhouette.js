@@ -6,21 +6,19 @@ import { fitLine } from './layout/fitLine';
 import { findRuns, POINT_SPACING } from './lines/line';
 import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
 
-/** A mask's edge is fitted like a line of this salience. */
-const SALIENCE = 0.8;
 /** A shorter stroke, in picture units, only cuts a corner of the picture. */
 const MIN_STROKE_LENGTH = 70;
 
 /** Fits each stretch of a closed `line` that is not on the picture's edge. */
-function fitContour(line, size) {
+function fitContour(line, size, isRigid) {
     const startIndex = line.findIndex((point) => isOnEdge(point, size));
     if (startIndex < 0) {
-        return fitLine([...line, line[0]]).slice(1);
+        return fitLine([...line, line[0]], isRigid).slice(1);
     }
     const points = [...line.slice(startIndex), ...line.slice(0, startIndex)];
     findRuns(points, (point) => !isOnEdge(point, size))
         .reverse()
-        .forEach(({ start, end }) => points.splice(start, end - start, ...fitLine(points.slice(start, end))));
+        .forEach(({ start, end }) => points.splice(start, end - start, ...fitLine(points.slice(start, end), isRigid)));
     return points;
 }
 
@@ -35,12 +33,9 @@ export function finishSilhouette(results) {
     const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
     const contours = picture.silhouette?.map((contour) => {
         const points = resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true);
-        const fitted = fitContour(
-            points.map(({ x, y }) => ({ x, y, salience: SALIENCE })),
-            size,
-        );
-        // Only hard objects have sharp corners.
-        const line = coat || picture.faces.length > 0 ? roundCorners(fitted, size) : fitted;
+        const isRigid = !coat && picture.faces.length === 0;
+        const fitted = fitContour(points, size, isRigid);
+        const line = isRigid ? fitted : roundCorners(fitted, size);
         const finishedPoints = toPictureUnits(
             coat === 'long' || coat === 'plush' ? frayLine(line, results) : line,
             size,

@@ -10,10 +10,12 @@ const LARGE_FACE_SIZE = 450;
  * Translates the sliders. `simplicity` is 0 for Standard, about 1 for Simple and about -1 for Detailed, and `widths`
  * are in picture units.
  */
-export function getStyle({ threshold, thickness, blur }, { faces }) {
+export function getStyle({ threshold, thickness, blur }, { faces, width, height, hasBackground }) {
     const simplicity = (threshold - 50) / 28 + (blur - 3) / 8;
     const faceSize = Math.max(0, ...faces.map(({ bounds }) => bounds.width)) || LARGE_FACE_SIZE;
-    const outline = (4 + 3 * thickness) * clamp(faceSize / LARGE_FACE_SIZE, 0.85, 1);
+    // A subject that is wider than paper is reduced to fit, which would thin its lines.
+    const reduction = hasBackground ? 1 : Math.max(1, (Math.SQRT2 * Math.min(width, height)) / Math.max(width, height));
+    const outline = (4 + 3 * thickness) * reduction ** 0.7 * clamp(faceSize / LARGE_FACE_SIZE, 0.85, 1);
     return {
         simplicity,
         scoreFactor: SCORE_GROWTH ** simplicity,
@@ -22,7 +24,7 @@ export function getStyle({ threshold, thickness, blur }, { faces }) {
             silhouette: outline * clamp((1.55 * faceSize) / LARGE_FACE_SIZE, 1.35, 1.55),
             outline,
             detail: 0.7 * outline,
-            crease: 0.5 * outline,
+            crease: 0.56 * outline,
         },
     };
 }

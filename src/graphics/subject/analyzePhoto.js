@@ -6,6 +6,7 @@ import { findCutoutSubject, traceCutout } from './cutout';
 import { findSceneBoundaries, findSubjectBoundaries } from './findBoundaries';
 import { findSubject, NO_SUBJECT, VOTES } from './findSubject';
 import { findHands } from './hands/findHands';
+import { isPartOfScene } from './isDistinctSubject';
 import { findSheetRect, isLineDrawing } from './isLineDrawing';
 import { createModelRunner } from './modelRunner';
 import { refineSilhouette } from './refineSilhouette';
@@ -14,6 +15,7 @@ import { refineSilhouette } from './refineSilhouette';
 async function addParts(runner, layers, roughSubject) {
     const [photo, closeUp = photo] = layers;
     const { masks, ...subject } = await addPets(runner, layers, roughSubject);
+    subject.isDistinct &&= !(masks && isPartOfScene(subject, photo.rect));
     const { boundaries, objectMask } = await (subject.isDistinct
         ? findSubjectBoundaries(runner, layers, subject)
         : findSceneBoundaries(runner, photo, subject));

@@ -22,7 +22,7 @@ export function traceCutout(skia, layer) {
         return null;
     }
     const map = readPixelMap(getRasterSize(rect, MASK_LONG_EDGE));
-    const silhouette = traceSilhouette(map, rect, ALPHA_CHANNEL);
+    const silhouette = traceSilhouette(map, rect, { channel: ALPHA_CHANNEL });
     return silhouette.length > 0 ? silhouette : null;
 }
 

@@ -1,5 +1,6 @@
 // A body that fades into grass or leaves has no lower outline worth drawing. Like an illustrator, the picture then ends
-// above that part, where the body is still wide.
+// above that part, where the body is still wide. The same goes for a body that barely reaches the photo's lower edge.
+import { createRange } from '../../utilities/math/series';
 import { getLength, resampleCurve } from '../drawing/curves';
 import { getBoundingRect } from '../photo/rects';
 import { MASK_LEVEL } from './modelRunner';
@@ -13,9 +14,11 @@ const CUT_STEP_SHARE = 0.01;
 const PROBE_SHARE = 0.035;
 /** In gray levels. The boundary along a soft edge is fainter than this. */
 const MAX_SOFT_STRENGTH = 80;
-const MIN_SOFT_EDGE_SHARE = 0.42;
+const MIN_SOFT_EDGE_SHARE = 0.45;
 /** At the cut, the body has this share of its greatest width in the part that may be cut. */
 const MIN_WIDTH_SHARE = 0.8;
+/** A body with this share of that width at the photo's edge needs no cut. */
+const MIN_FOOTING_SHARE = 0.4;
 
 /** Returns the gray level of a pixel map of `rect` at `point`. Below the map, it is white. */
 function sampleMap({ width, height, data }, rect, point) {
@@ -49,10 +52,12 @@ export function findCutLine(silhouette, { boundaryMap, unionMap, rect }) {
         (point) =>
             !isOnBorder(point) && (sampleMap(boundaryMap, rect, point) < MAX_SOFT_STRENGTH || isContinued(point)),
     );
-    if (softEdgePoints.length <= MIN_SOFT_EDGE_SHARE * underside.length) {
+    const isGrounded = top + height > rect.y + rect.height - 1;
+    if (!isGrounded && softEdgePoints.length <= MIN_SOFT_EDGE_SHARE * underside.length) {
         return null;
     }
-    const rows = Array.from({ length: MAX_CUT_SHARE / CUT_STEP_SHARE }, (_, index) => getY(index * CUT_STEP_SHARE));
-    const widths = rows.map((y) => contours.reduce((sum, contour) => sum + measureWidth(contour, y), 0));
-    return rows[widths.findIndex((width) => width >= MIN_WIDTH_SHARE * Math.max(...widths))];
+    const rows = createRange(0, isGrounded ? MAX_CUT_SHARE / 2 : MAX_CUT_SHARE, CUT_STEP_SHARE).map(getY);
+    const widths = rows.map((y) => contours.reduce((sum, contour) => sum + measureWidth(contour, y - 1), 0));
+    const rowIndex = widths.findIndex((width) => width >= MIN_WIDTH_SHARE * Math.max(...widths));
+    return isGrounded && widths[0] > MIN_FOOTING_SHARE * Math.max(...widths) ? null : rows[rowIndex];
 }

@@ -1,4 +1,4 @@
-import { getDirection, getLength, getSignedArea, resampleCurve, smoothCurve } from '../drawing/curves';
+import { getBounds, getDirection, getLength, getSignedArea, resampleCurve, smoothCurve } from '../drawing/curves';
 import { getArea } from '../photo/rects';
 import { MASK_LEVEL } from './modelRunner';
 
@@ -6,6 +6,8 @@ import { MASK_LEVEL } from './modelRunner';
 const MIN_SUBJECT_SHARE = 0.02;
 const MAX_SUBJECT_SHARE = 0.85;
 const MAX_DETAIL_SHARE = 0.15;
+/** A wider object is what the photo was taken for, even if its side is cut off. */
+const MAX_HANGING_WIDTH_SHARE = 2 / 3;
 
 const OUTLINE_POINT_COUNT = 48;
 const OUTLINE_SIGMA = 1.5;
@@ -47,4 +49,16 @@ export function isDistinctSubject(runner, silhouette, coarseMask) {
     const share = silhouette.reduce((sum, contour) => sum + getSignedArea(contour), 0) / getArea(coarseMask.rect);
     const isDetail = share < MAX_DETAIL_SHARE && silhouette.every(isBlob);
     return share > MIN_SUBJECT_SHARE && share < MAX_SUBJECT_SHARE && !isDetail && !isHazy(runner, coarseMask);
+}
+
+/** Scattered objects need their surroundings, and so does one that would hang from the side of the page. */
+export function isPartOfScene({ silhouette, faces, pets }, { width, height }) {
+    const { left, top, right, bottom } = getBounds(silhouette.flat());
+    const sideCut = getBounds(silhouette.flat().filter(({ x }) => x < 1 || x > width - 1));
+    const isHanging =
+        right - left < MAX_HANGING_WIDTH_SHARE * width &&
+        bottom < height - 1 &&
+        sideCut.bottom - sideCut.top > (bottom - top) / 2;
+    const isScattered = silhouette.filter((contour) => getSignedArea(contour) > 0).length > 2;
+    return faces.length + pets.length === 0 && (isHanging || isScattered);
 }

@@ -3,6 +3,8 @@ import { createGrayImage, drawLayer, readView } from '../photo/layers';
 
 /** The gray level at which a mask's subject ends. */
 export const MASK_LEVEL = 120;
+/** Up to this probability a mask has no vote, so that the doubts of several do not add up to a subject. */
+const HAZE_LEVEL = 0.33;
 
 /**
  * Runs the models on views of a layer, until `signal` aborts. The runner owns the masks that it returns, until
@@ -27,10 +29,9 @@ export function createModelRunner(skia, inference, signal) {
             canvas.clear(Skia.Color('black'));
             for (const { weight = 1, ...mask } of masks) {
                 const paint = Skia.Paint();
-                const colorFilter = Skia.ColorFilter.MakeBlend(
-                    Float32Array.of(weight, weight, weight, 1),
-                    BlendMode.Modulate,
-                );
+                const gain = weight / (1 - HAZE_LEVEL);
+                const row = [gain, 0, 0, 0, -gain * HAZE_LEVEL];
+                const colorFilter = Skia.ColorFilter.MakeMatrix([...row, ...row, ...row, 0, 0, 0, 1, 0]);
                 paint.setBlendMode(BlendMode.Plus);
                 paint.setColorFilter(colorFilter);
                 drawLayer(skia, canvas, mask, paint);

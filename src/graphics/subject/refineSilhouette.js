@@ -12,7 +12,7 @@ export async function refineSilhouette(runner, { masks, boundaries, faces }) {
     const view = { rect, size: getRasterSize(rect, MASK_LONG_EDGE) };
     const boundaryMap = runner.readLayer(runner.createMask(boundaries), view);
     const { mask } = await runner.runModel('maskRefiner', [boundaryMap, runner.readMasks(masks, view)]);
-    const silhouette = removeSpecks(traceSilhouette({ ...view.size, data: mask }, rect), faces);
+    const silhouette = removeSpecks(traceSilhouette({ ...view.size, data: mask }, rect, { boundaryMap }), faces);
     if (silhouette.length === 0) {
         return null;
     }

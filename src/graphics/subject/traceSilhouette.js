@@ -1,19 +1,43 @@
-import { getSignedArea, resampleCurve, simplifyCurve, smoothCurve } from '../drawing/curves';
+import { clamp } from '../../utilities/clamp';
+import { getDirection, getSignedArea, resampleCurve, simplifyCurve, smoothCurve } from '../drawing/curves';
+import { movePoint } from '../drawing/shapes';
 import { traceContours } from '../drawing/traceContours';
 import { MASK_LEVEL } from './modelRunner';
 
 // In pixels of the mask.
+const POINT_SPACING = 1.5;
+const CREST_REACH = 4;
 const SIMPLIFY_TOLERANCE = 0.05;
 /** Removes only the steps between pixels. */
 const SMOOTHING_SIGMA = 1;
 const MIN_CONTOUR_AREA = 16;
+/** A fainter boundary barely moves the contour. */
+const MIN_CREST_LEVEL = 80;
+
+/** Moves each point along its normal toward the crest of a boundary beside it, which sharpens corners and notches. */
+function moveToCrest(points, { width, data }) {
+    const moves = points.map(({ x, y }, index) => {
+        const tangent = getDirection(points[(index || points.length) - 1], points[(index + 1) % points.length]);
+        let weightSum = MIN_CREST_LEVEL ** 4;
+        let moment = 0;
+        for (let offset = -CREST_REACH; offset <= CREST_REACH; offset += 1) {
+            const level = data[4 * (((y - offset * tangent.x) | 0) * width + ((x + offset * tangent.y) | 0))] ?? 0;
+            const weight = level * level * level * level;
+            weightSum += weight;
+            moment += weight * offset;
+        }
+        return { x: (moment / weightSum) * tangent.y, y: (-moment / weightSum) * tangent.x };
+    });
+    return smoothCurve(moves, 1, true).map(({ x, y }, index) => movePoint(points[index], x, y));
+}
 
 /** Points on the map's border stay on it, which marks where the subject is cut off. */
-function smoothContour(contour, { width, height }) {
-    const points = resampleCurve(contour, 1, true);
-    return smoothCurve(points, SMOOTHING_SIGMA, true).map(({ x, y }, index) => ({
-        x: points[index].x % width === 0 ? points[index].x : x,
-        y: points[index].y % height === 0 ? points[index].y : y,
+function refineContour(contour, { width, height }, boundaryMap) {
+    const points = resampleCurve(contour, POINT_SPACING, true);
+    const smoothedPoints = smoothCurve(points, SMOOTHING_SIGMA / POINT_SPACING, true);
+    return (boundaryMap ? moveToCrest(smoothedPoints, boundaryMap) : smoothedPoints).map(({ x, y }, index) => ({
+        x: points[index].x % width === 0 ? points[index].x : clamp(x, 0, width),
+        y: points[index].y % height === 0 ? points[index].y : clamp(y, 0, height),
     }));
 }
 
@@ -29,9 +53,11 @@ export function traceMask(map, rect) {
     return traceContours(map, MASK_LEVEL).map((contour) => stretchContour(contour, map, rect));
 }
 
-/** Returns the smooth contours of one `channel` of the mask's pixel `map`, which covers `rect`. */
-export function traceSilhouette(map, rect, channel = 0) {
+/** Returns the smooth contours of one `channel` of the mask's pixel `map`. It and the optional `boundaryMap` cover `rect`. */
+export function traceSilhouette(map, rect, { channel = 0, boundaryMap }) {
     return traceContours(map, MASK_LEVEL, channel)
         .filter((contour) => Math.abs(getSignedArea(contour)) > MIN_CONTOUR_AREA)
-        .map((contour) => stretchContour(simplifyCurve(smoothContour(contour, map), SIMPLIFY_TOLERANCE), map, rect));
+        .map((contour) =>
+            stretchContour(simplifyCurve(refineContour(contour, map, boundaryMap), SIMPLIFY_TOLERANCE), map, rect),
+        );
 }

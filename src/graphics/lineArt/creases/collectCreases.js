@@ -1,10 +1,10 @@
 import { getDistance } from '../../drawing/curves';
-import { getLineLength, getMeanSalience, POINT_SPACING } from '../lines/line';
+import { splitAtCorners } from '../layout/corners';
+import { getLineLength, getMeanSalience, POINT_SPACING, rateSteadiness } from '../lines/line';
 import { traceLines } from '../lines/traceLines';
 import { isInMask } from '../workingPixels';
 
-/** In working pixels. */
-export const MIN_CREASE_LENGTH = 17;
+const MIN_POINT_COUNT = 7;
 
 /** Returns the lines of the crease map as `{ line, score }`, best first. */
 export function collectCreases(results) {
@@ -14,11 +14,12 @@ export function collectCreases(results) {
         const isOnNeck = hair.heads.some(
             ({ x, y, size }) => getDistance({ x, y: y + 0.5 * size }, middle) < 0.45 * size,
         );
-        const weight = isOnNeck || hair.containsPoint(middle) ? 0 : isOnSubject(middle) ? 1 : 0.6;
-        return { line, score: weight * getMeanSalience(line) * Math.sqrt(getLineLength(line)) };
+        const weight = isOnNeck || hair.containsPoint(middle) ? 0 : isOnSubject(middle) ? 1 : 0.4;
+        return { line, score: weight * rateSteadiness(line) * getMeanSalience(line) * Math.sqrt(getLineLength(line)) };
     }
     return traceLines(creaseMap, POINT_SPACING, (x, y) => isInMask(results, { x, y }))
-        .filter((line) => getLineLength(line) > MIN_CREASE_LENGTH)
+        .flatMap(splitAtCorners)
+        .filter((line) => line.length >= MIN_POINT_COUNT)
         .map(rateCrease)
         .sort((first, second) => second.score - first.score);
 }

@@ -9,11 +9,14 @@ uniform shader planes;
 uniform shader flow;
 ${DECODE_FLOW}
 
+// Rounding leaves steps of this depth in a smooth gradient.
+const float NOISE_DEPTH = 0.005;
+
 half4 main(float2 position) {
     float2 toSide = 2.6 * getNormal(flow.eval(position));
     float2 rises = float2(planes.eval(position - toSide).r, planes.eval(position + toSide).r) - planes.eval(position).r;
     float depth = max(0.5 * (rises.x + rises.y), -max(rises.x, rises.y));
-    return half4(sqrt(4.0 * max(0.0, depth)), 0.0, 0.0, 1.0);
+    return half4(sqrt(4.0 * max(0.0, depth - NOISE_DEPTH)), 0.0, 0.0, 1.0);
 }`;
 
 // Averaging along the flow joins a broken line and cancels noise.

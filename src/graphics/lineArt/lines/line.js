@@ -5,6 +5,8 @@ import { getDirection, getDistance, interpolatePoints, resampleCurve } from '../
 export const POINT_SPACING = 3;
 /** The direction of an end is measured over this many points. */
 const END_POINT_COUNT = 3;
+/** Turning to and fro by this many radians per pixel halves a line's steadiness. */
+const HALVING_WOBBLE = 0.02;
 
 export const getLineLength = (line) => POINT_SPACING * (line.length - 1);
 
@@ -16,6 +18,20 @@ export function getMeanSalience(line) {
         sum += line[index].salience;
     }
     return sum / line.length;
+}
+
+/** Returns 1 for a line that turns one way, as a fold does, and less the more it meanders, as a patch of light does. */
+export function rateSteadiness(line) {
+    let leftTurn = 0;
+    let rightTurn = 0;
+    for (let index = 2 * END_POINT_COUNT; index < line.length; index += END_POINT_COUNT) {
+        const before = getDirection(line[index - 2 * END_POINT_COUNT], line[index - END_POINT_COUNT]);
+        const after = getDirection(line[index - END_POINT_COUNT], line[index]);
+        const turn = before.x * after.y - before.y * after.x;
+        leftTurn += turn < 0 ? -turn : 0;
+        rightTurn += turn > 0 ? turn : 0;
+    }
+    return 1 / (1 + (Math.min(leftTurn, rightTurn) / getLineLength(line) / HALVING_WOBBLE) ** 2);
 }
 
 export function getTangent(line, index) {

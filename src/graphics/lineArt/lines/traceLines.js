@@ -1,10 +1,10 @@
 import { CREST_OFFSETS, NORMAL_X, NORMAL_Y, SALIENCES } from './lineMap';
 
 /** A line starts at the first salience and continues down to the second. */
-const SEED_SALIENCE = 0.27;
-const MIN_SALIENCE = 0.14;
+const SEED_SALIENCE = 0.24;
+const MIN_SALIENCE = 0.12;
 /** A strong line ends where it falls below this share of its recent salience, instead of running on into texture. */
-const MIN_SALIENCE_SHARE = 0.27;
+const MIN_SALIENCE_SHARE = 0.22;
 /** A line continues where the map's direction is within this cosine of its own. */
 const MIN_ALIGNMENT = 0.75;
 /** A line goes straight on for at most this many steps where it fades or another line crosses it. */

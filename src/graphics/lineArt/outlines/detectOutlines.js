@@ -2,27 +2,30 @@ import { getImageSize, scaleSize } from '../pixels/renderer';
 import { ENCODE_LINE } from '../pixels/shaderFunctions';
 
 /** Blurs away fur and weave, and leaves the edges between colors. */
-const COLOR_SIGMA = 1.8;
-const RIDGE_SIGMA = 0.7;
+const COLOR_SIGMA = 0.8;
+const RIDGE_SIGMA = 0.9;
+/** As a share of the working size. */
+const MAP_SCALE = 0.65;
 
 const STRENGTH_SHADER = `
 uniform shader planes;
 uniform shader boundaries;
 uniform shader flow;
 
-const float3 PLANE_WEIGHTS = float3(2.4, 7.0, 7.0);
-// A change of color stands in for the model where that did not look. Elsewhere it only adds markings and prints.
-const float2 COLOR_WEIGHTS = float2(1.5, 0.2);
+const float3 PLANE_WEIGHTS = float3(1.8, 5.0, 5.0);
+// The photo's edges stand in for the model where that did not look. Elsewhere they add only markings and small parts.
+const float2 EDGE_WEIGHTS = float2(0.9, 0.14);
 
 half4 main(float2 position) {
     float3 dx = planes.eval(position + float2(1.0, 0.0)).rgb - planes.eval(position - float2(1.0, 0.0)).rgb;
     float3 dy = planes.eval(position + float2(0.0, 1.0)).rgb - planes.eval(position - float2(0.0, 1.0)).rgb;
     float colorChange = length(PLANE_WEIGHTS * sqrt(dx * dx + dy * dy));
     float boundary = boundaries.eval(position).r;
-    // The model's boundaries are blurry, so the photo's sharp edges pull their crests.
-    float sharpness = 2.0 * length(flow.eval(position).rg - 0.5);
-    float colorWeight = mix(COLOR_WEIGHTS.x, COLOR_WEIGHTS.y, saturate(50.0 * boundary));
-    float strength = boundary * (0.75 + 0.7 * sharpness) + colorWeight * colorChange;
+    // High where an edge stands out from the grain beside it.
+    float sharpness = saturate(3.0 * length(flow.eval(position).rg - 0.5));
+    float edge = sharpness * colorChange / (0.25 + colorChange);
+    // The model's boundaries are blurry, so the photo's edges pull their crests.
+    float strength = boundary * (0.85 + 0.6 * edge) + mix(EDGE_WEIGHTS.x, EDGE_WEIGHTS.y, saturate(50.0 * boundary)) * edge;
     return half4(strength / sqrt(1.0 + strength * strength), 0.0, 0.0, 1.0);
 }`;
 
@@ -31,7 +34,7 @@ uniform shader strength;
 uniform shader mask;
 ${ENCODE_LINE}
 
-const float TAP_DISTANCE = 1.7;
+const float TAP_DISTANCE = 2.0;
 const float NOISE_STRENGTH = 0.07;
 
 float getSides(float2 position, float2 direction) {
@@ -53,9 +56,9 @@ half4 main(float2 position) {
     return encodeLine(4.0 * sqrt(prominence) * mask.eval(position).r, normal, profile, TAP_DISTANCE);
 }`;
 
-/** Returns the line map of the boundaries between the parts of the picture, at half the working size. */
+/** Returns the line map of the boundaries between the parts of the picture. */
 export function detectOutlines({ picture, blurredPlanes, flow, mask }, renderer) {
-    const planes = renderer.resizeImage(blurredPlanes, scaleSize(getImageSize(blurredPlanes), 0.5));
+    const planes = renderer.resizeImage(blurredPlanes, scaleSize(getImageSize(blurredPlanes), MAP_SCALE));
     const runShader = (source, inputs) => renderer.runShader(source, inputs, { isInterpolated: true });
     const strength = runShader(STRENGTH_SHADER, [renderer.blurImage(planes, COLOR_SIGMA), picture.boundaries, flow]);
     return renderer.readPixelMap(runShader(RIDGE_SHADER, [renderer.blurImage(strength, RIDGE_SIGMA), mask]));
