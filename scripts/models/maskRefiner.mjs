@@ -13,7 +13,7 @@ const HALF_COST_STRENGTH = 0.17;
 const MASK_WEIGHT = 0.14;
 /** The level of the mask at which a pixel is as likely inside as outside. */
 const EDGE_LEVEL = 0.46;
-const STEP_COUNT = 80;
+const STEP_COUNT = 56;
 /** The largest step at which the iteration is stable. */
 const STEP_SIZE = Math.sqrt(1 / 8);
 

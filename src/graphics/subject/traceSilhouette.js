@@ -6,7 +6,7 @@ import { MASK_LEVEL } from './modelRunner';
 
 // In pixels of the mask.
 const POINT_SPACING = 1.5;
-const CREST_REACH = 4;
+const CREST_REACH = 3;
 const SIMPLIFY_TOLERANCE = 0.05;
 /** Removes only the steps between pixels. */
 const SMOOTHING_SIGMA = 1;

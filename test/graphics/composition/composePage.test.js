@@ -38,6 +38,15 @@ test('centers an uncut subject and fills the height with it', () => {
     });
 });
 
+test.each([
+    [['bottom'], 2480],
+    [[], 1754],
+])('a square subject that is cut at %j gets a page %d wide', (cutSides, expectedWidth) => {
+    const figure = createCross({ width: 2400, height: 2400 - 100 * cutSides.length, cutSides });
+
+    expect(composePage(figure).drawing.width).toBe(expectedWidth);
+});
+
 test('turns the page for a wide subject', () => {
     expect(composePage(COUPLE).drawing).toMatchObject({ width: 2480, height: 1754 });
 });

@@ -4,7 +4,9 @@ import { readFileSync } from 'node:fs';
 import { getDistance } from '../../../src/graphics/drawing/curves';
 import { decodeImage } from '../../../src/graphics/page/decodeImage';
 import { FULL_CROP } from '../../../src/utilities/create/framing';
+import { createRange } from '../../../src/utilities/math/series';
 import { createFakeInference } from '../../fakes/fakeInference';
+import { renderer } from '../../support/lineArtSteps';
 import { realInference } from '../../support/realInference';
 import { getPhotoPoint, isInSubject, loadPicture } from './pictureSteps';
 
@@ -16,6 +18,14 @@ const peopleInference = {
     runModel: (modelName, input) =>
         (modelName === 'subjectSegmenter' ? createFakeInference() : realInference).runModel(modelName, input),
 };
+
+/** Returns the gray level of the strongest boundary in column `x` of the photo, between `top` and `bottom`. */
+function measureBoundary({ boundaries, framing: { crop } }, x, [top, bottom]) {
+    const { width, height, data } = renderer.readPixelMap(boundaries);
+    const column = Math.round(((x - crop.left) / (crop.right - crop.left)) * width);
+    const getRow = (y) => Math.round(((y - crop.top) / (crop.bottom - crop.top)) * height);
+    return Math.max(...createRange(getRow(top), getRow(bottom)).map((row) => data[4 * (row * width + column)]));
+}
 
 describe('a portrait', () => {
     let picture;
@@ -30,6 +40,11 @@ describe('a portrait', () => {
         ['flag', { x: 0.05, y: 0.2 }, false],
     ])('has the %s at %j in its subject: %s', (_, point, isExpected) => {
         expect(isInSubject(picture, point)).toBe(isExpected);
+    });
+
+    test('has a clear boundary at the hairline, and none across the shaded sleeve', () => {
+        expect(measureBoundary(picture, 0.44, [0.1, 0.17])).toBeGreaterThan(90);
+        expect(measureBoundary(picture, 0.14, [0.58, 0.68])).toBeLessThan(60);
     });
 
     test('has no hands, since the photo shows none', () => {

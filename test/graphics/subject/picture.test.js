@@ -78,6 +78,8 @@ describe('the whole photo', () => {
     test.each([
         ['nothing stands out', []],
         ['only a small blob stands out, like an eye', [{ color: 'red', circle: [100, 100, 25] }]],
+        ['objects lie scattered', [40, 100, 160].map((x) => ({ color: 'red', rect: [x - 20, 40, 40, 100] }))],
+        ['a building stands half outside it', [{ color: 'red', rect: [0, 30, 90, 120] }]],
         ['the subject fills it', [{ color: 'red', circle: [100, 100, 125] }]],
     ])('is drawn when %s', async (_, shapes) => {
         const picture = await loadPicture(paintPhoto(shapes));

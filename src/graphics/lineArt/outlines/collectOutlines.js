@@ -16,7 +16,7 @@ import { compareMaterials } from '../materials';
 import { isInMask, sampleColor } from '../workingPixels';
 
 /** Two ends this close can be a corner or one broken line. */
-const MAX_GAP = 20;
+const MAX_GAP = 30;
 /** In working pixels: the least area per length of a loop. */
 const MIN_RADIUS = 3;
 /** A typical page has lines of this total `length` with at least TYPICAL_SALIENCE. */
@@ -29,7 +29,7 @@ const SMOOTHING_PASS_COUNT = 8;
 /** Low for two ends that point at each other and are equally salient. */
 function getLinkCost(first, second) {
     const getMiss = ({ ahead, aside }) => Math.max(ahead, -4 * ahead) + 2 * aside;
-    const miss = (getMiss(locateFromEnd(first, second)) + getMiss(locateFromEnd(second, first))) / (3 * MAX_GAP);
+    const miss = (getMiss(locateFromEnd(first, second)) + getMiss(locateFromEnd(second, first))) / (2 * MAX_GAP);
     const turn = 1 + first.direction.x * second.direction.x + first.direction.y * second.direction.y;
     const mismatch = miss < 1 ? Math.abs(Math.log(getMeanSalience(first.line) / getMeanSalience(second.line))) : 0;
     return miss + 0.4 * turn + 0.7 * mismatch;
@@ -39,7 +39,7 @@ function getLinkCost(first, second) {
 function isSliver(line) {
     const length = getLineLength(line);
     return (
-        length < 6 * MAX_GAP &&
+        length < 4 * MAX_GAP &&
         getDistance(line[0], line[line.length - 1]) < length / 2.5 &&
         Math.abs(getSignedArea(line)) < MIN_RADIUS * length
     );
