@@ -31,7 +31,11 @@ export function labelPaperAreas(drawing) {
         let pixelCount = 0;
         for (; pendingIndexes.length > 0; pixelCount += 1) {
             const index = pendingIndexes.pop();
-            [index - 1, index + 1, index - width, index + width].forEach(visitPixel);
+            const column = index % width;
+            visitPixel(column > 0 ? index - 1 : index);
+            visitPixel(column < width - 1 ? index + 1 : index);
+            visitPixel(index - width);
+            visitPixel(index + width);
         }
         if (pixelCount > 0) {
             areas.push(pixelCount * UNITS_PER_PIXEL ** 2);

@@ -1,5 +1,6 @@
 // A body that fades into grass or leaves has no lower outline worth drawing. Like an illustrator, the picture then ends
-// above that part, where the body is still wide. The same goes for a body that barely reaches the photo's lower edge.
+// above that part, where the body is still wide. The same goes for a body behind a table, and for one that
+// barely reaches the photo's lower edge.
 import { createRange } from '../../utilities/math/series';
 import { getLength, resampleCurve } from '../drawing/curves';
 import { getBoundingRect } from '../photo/rects';
@@ -19,6 +20,8 @@ const MIN_SOFT_EDGE_SHARE = 0.45;
 const MIN_WIDTH_SHARE = 0.8;
 /** A body with this share of that width at the photo's edge needs no cut. */
 const MIN_FOOTING_SHARE = 0.4;
+/** Behind a table, a body is about as wide as tall, and gains this share of that width within so many steps. */
+const FLAT_EDGE = { widthShare: 0.68, rowCount: 6 };
 
 /** Returns the gray level of a pixel map of `rect` at `point`. Below the map, it is white. */
 function sampleMap({ width, height, data }, rect, point) {
@@ -35,29 +38,36 @@ function measureWidth(contour, y) {
     }, 0);
 }
 
+function isFading(underside, subjectHeight, { boundaryMap, unionMap, rect }) {
+    const isSoft = ({ x, y }) =>
+        sampleMap(boundaryMap, rect, { x, y }) < MAX_SOFT_STRENGTH ||
+        sampleMap(unionMap, rect, { x, y: y + PROBE_SHARE * subjectHeight }) > MASK_LEVEL;
+    const isInside = ({ x }) => x > rect.x && x < rect.x + rect.width;
+    return underside.filter(isInside).filter(isSoft).length > MIN_SOFT_EDGE_SHARE * underside.length;
+}
+
 /**
  * Returns the y at which to cut `silhouette`, or null. The pixel maps cover `rect`: `boundaryMap` has the boundaries,
  * and `unionMap` all that any of the masks marks.
  */
-export function findCutLine(silhouette, { boundaryMap, unionMap, rect }) {
+export function findCutLine(silhouette, maps) {
     const spacing = silhouette.reduce((sum, contour) => sum + getLength(contour, true), 0) / SAMPLE_COUNT;
     const contours = silhouette.map((contour) => resampleCurve(contour, spacing, true));
     const { y: top, height } = getBoundingRect(contours.flat());
     const getY = (share) => top + (1 - share) * height;
 
-    const underside = contours.flat().filter(({ y }) => y > getY(UNDERSIDE_SHARE));
-    const isContinued = ({ x, y }) => sampleMap(unionMap, rect, { x, y: y + PROBE_SHARE * height }) > MASK_LEVEL;
-    const isOnBorder = ({ x, y }) => x === rect.x || x >= rect.x + rect.width || y >= rect.y + rect.height;
-    const softEdgePoints = underside.filter(
-        (point) =>
-            !isOnBorder(point) && (sampleMap(boundaryMap, rect, point) < MAX_SOFT_STRENGTH || isContinued(point)),
-    );
-    const isGrounded = top + height > rect.y + rect.height - 1;
-    if (!isGrounded && softEdgePoints.length <= MIN_SOFT_EDGE_SHARE * underside.length) {
-        return null;
-    }
-    const rows = createRange(0, isGrounded ? MAX_CUT_SHARE / 2 : MAX_CUT_SHARE, CUT_STEP_SHARE).map(getY);
+    const rows = createRange(0, MAX_CUT_SHARE, CUT_STEP_SHARE).map(getY);
     const widths = rows.map((y) => contours.reduce((sum, contour) => sum + measureWidth(contour, y - 1), 0));
-    const rowIndex = widths.findIndex((width) => width >= MIN_WIDTH_SHARE * Math.max(...widths));
-    return isGrounded && widths[0] > MIN_FOOTING_SHARE * Math.max(...widths) ? null : rows[rowIndex];
+    const findWideRow = (maxWidth) => rows[widths.findIndex((width) => width >= MIN_WIDTH_SHARE * maxWidth)];
+
+    if (top + height > maps.rect.y + maps.rect.height - 1) {
+        const nearWidth = Math.max(...widths.slice(0, widths.length / 2));
+        return widths[0] < MIN_FOOTING_SHARE * nearWidth ? findWideRow(nearWidth) : null;
+    }
+    const maxWidth = Math.max(...widths);
+    const underside = contours.flat().filter(({ y }) => y > getY(UNDERSIDE_SHARE));
+    const isFlat =
+        maxWidth > 0.9 * height &&
+        widths.some((width, index) => widths[index + FLAT_EDGE.rowCount] - width > FLAT_EDGE.widthShare * maxWidth);
+    return isFlat || isFading(underside, height, maps) ? findWideRow(maxWidth) : null;
 }

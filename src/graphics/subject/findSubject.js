@@ -28,10 +28,11 @@ const MAX_SEARCHED_SHARE = 0.75;
 /** The coarse mask fills the gaps in a group, so there it counts at most where a person's mask agrees. */
 const GROUP_COARSE_WEIGHT = 0.3;
 /** What each mask counts toward the exact silhouette. `object` is the boundary detector's. */
-export const VOTES = { coarse: 0.24, fine: 0.36, object: 0.4 };
+export const VOTES = { coarse: 0.3, fine: 0.33, object: 0.37 };
 
 /** Returns the rough contours of what any of `masks` marks in `rect`. */
-function traceUnion(runner, masks, rect, faces) {
+function traceUnion(runner, { subjectMasks, personMasks }, rect, faces) {
+    const masks = [...subjectMasks, ...personMasks.map((mask) => ({ ...mask, weight: 1.5 * mask.weight }))];
     return removeSpecks(traceMask(runner.readMasks(masks, { rect, size: LOCATING_SIZE }), rect), faces);
 }
 
@@ -59,7 +60,12 @@ export async function findSubject(runner, photo, loadCloseUp) {
     }
 
     await addPeople(photo);
-    const contours = traceUnion(runner, [coarseMask, ...personMasks], photo.rect, excludeBackgroundFaces(allFaces));
+    const contours = traceUnion(
+        runner,
+        { subjectMasks: [coarseMask], personMasks },
+        photo.rect,
+        excludeBackgroundFaces(allFaces),
+    );
     if (contours.length === 0) {
         return NO_SUBJECT;
     }
@@ -74,7 +80,7 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const coarseWeight = faces.length > 1 ? GROUP_COARSE_WEIGHT : 1;
     const silhouette = traceUnion(
         runner,
-        [fineMask, { ...coarseMask, weight: coarseWeight }, ...personMasks],
+        { subjectMasks: [fineMask, { ...coarseMask, weight: coarseWeight }], personMasks },
         closeUp.rect,
         faces,
     );

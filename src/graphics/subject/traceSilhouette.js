@@ -28,7 +28,7 @@ function moveToCrest(points, { width, data }) {
         }
         return { x: (moment / weightSum) * tangent.y, y: (-moment / weightSum) * tangent.x };
     });
-    return smoothCurve(moves, 1, true).map(({ x, y }, index) => movePoint(points[index], x, y));
+    return smoothCurve(moves, 1.6, true).map(({ x, y }, index) => movePoint(points[index], x, y));
 }
 
 /** Points on the map's border stay on it, which marks where the subject is cut off. */

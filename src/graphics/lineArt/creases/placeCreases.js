@@ -1,20 +1,23 @@
+import { interpolateValues } from '../../../utilities/math/series';
 import { fitLine } from '../layout/fitLine';
 import { joinEnds } from '../layout/lineLayout';
 import { getLineLength } from '../lines/line';
 
 // At Standard.
-const MIN_SCORE = 3.1;
+/** What the first crease and the last one need, so that a plain page gets fainter ones. */
+const MIN_SCORES = [2.7, 3.7];
 const MAX_COUNT = 70;
 const CLEARANCE = 9;
 const MIN_LENGTH = 20;
 
 /** Adds the best creases to `layout` where there is room. Returns them as strokes: `{ line, isJoined }`. */
 export function placeCreases(layout, { creases }, { scoreFactor, spacingFactor }) {
-    const minScore = MIN_SCORE * scoreFactor ** 0.7;
+    const maxCount = MAX_COUNT / scoreFactor ** 2;
     const clearance = CLEARANCE * spacingFactor;
     const strokes = [];
     for (const { line, score } of creases) {
-        if (score < minScore || strokes.length >= MAX_COUNT / scoreFactor ** 2) {
+        const minScore = interpolateValues(...MIN_SCORES, strokes.length / maxCount) * scoreFactor ** 0.7;
+        if (score < minScore || strokes.length >= maxCount) {
             break;
         }
         const minLength = Math.max(MIN_LENGTH * spacingFactor, 0.8 * getLineLength(line) * (minScore / score) ** 2);
