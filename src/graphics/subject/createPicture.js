@@ -15,7 +15,7 @@ import { containsFace } from './removeSpecks';
 /** The space around a cropped subject, as a share of its long edge. */
 const SUBJECT_MARGIN = 0.04;
 /** How far a chest lies below a head, in face sizes. */
-const CHEST_DEPTH = 1.8;
+const CHEST_DEPTH = 1.5;
 const MASK_IMAGE_LONG_EDGE = 960;
 const BOUNDARY_IMAGE_LONG_EDGE = 640;
 /** A point this close to the picture's edge, in picture units, missed it only by rounding. */

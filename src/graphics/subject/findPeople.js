@@ -22,7 +22,7 @@ const SAMPLE_SIZE = { width: 24, height: 24 };
 const MAX_MISSED_BUST_SHARE = 0.06;
 const MAX_MISSED_BOTTOM_SHARE = 0.2;
 /** Otherwise it only settles what the other masks are unsure of, because it takes blankets and chairs for clothes. */
-const WEIGHTS = { deciding: 0.4, tiebreak: 0.2 };
+const WEIGHTS = { deciding: 0.52, tiebreak: 0.2 };
 
 /** A doubtful face is likely real if it has the size of a certain one, and stands apart from all of them. */
 function isCompanion({ bounds, presenceLogit }, certainFaces) {

@@ -25,14 +25,14 @@ const CLOSE_UP_MARGIN = 0.12;
 const MIN_CLOSE_UP_SHARE = 0.22;
 /** In a photo without a face, a close-up that spans more of it than this shows none either. */
 const MAX_SEARCHED_SHARE = 0.75;
-/** The coarse mask fills the gaps in a group, so there it counts at most where a person's mask agrees. */
-const GROUP_COARSE_WEIGHT = 0.3;
-/** What each mask counts toward the exact silhouette. `object` is the boundary detector's. */
-export const VOTES = { coarse: 0.3, fine: 0.33, object: 0.37 };
+/**
+ * What each mask counts toward the exact silhouette, which needs about 0.5. The boundary detector's has the `object`
+ * vote. Only the coarse mask may have what one person holds, but it fills the gaps in a group.
+ */
+export const VOTES = { single: { coarse: 0.52, fine: 0.3 }, group: { coarse: 0.05, fine: 0.55 }, object: 0.36 };
 
 /** Returns the rough contours of what any of `masks` marks in `rect`. */
-function traceUnion(runner, { subjectMasks, personMasks }, rect, faces) {
-    const masks = [...subjectMasks, ...personMasks.map((mask) => ({ ...mask, weight: 1.5 * mask.weight }))];
+function traceUnion(runner, masks, rect, faces) {
     return removeSpecks(traceMask(runner.readMasks(masks, { rect, size: LOCATING_SIZE }), rect), faces);
 }
 
@@ -60,12 +60,7 @@ export async function findSubject(runner, photo, loadCloseUp) {
     }
 
     await addPeople(photo);
-    const contours = traceUnion(
-        runner,
-        { subjectMasks: [coarseMask], personMasks },
-        photo.rect,
-        excludeBackgroundFaces(allFaces),
-    );
+    const contours = traceUnion(runner, [coarseMask, ...personMasks], photo.rect, excludeBackgroundFaces(allFaces));
     if (contours.length === 0) {
         return NO_SUBJECT;
     }
@@ -77,10 +72,11 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const faces = excludeBackgroundFaces(allFaces);
     const fineSize = faces.length > 0 ? INPUT_SIZES.fineWithPeople : INPUT_SIZES.fine;
     const fineMask = await runner.runSegmenter('subjectSegmenter', closeUp, closeUp.rect, fineSize);
-    const coarseWeight = faces.length > 1 ? GROUP_COARSE_WEIGHT : 1;
+    const isGroup = faces.length > 1;
+    const votes = isGroup ? VOTES.group : VOTES.single;
     const silhouette = traceUnion(
         runner,
-        { subjectMasks: [fineMask, { ...coarseMask, weight: coarseWeight }], personMasks },
+        [fineMask, ...(isGroup ? [] : [coarseMask]), ...personMasks],
         closeUp.rect,
         faces,
     );
@@ -92,11 +88,7 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const hasFace = allFaces.some((face) => containsFace(silhouette, face));
     return {
         silhouette,
-        masks: [
-            { ...fineMask, weight: VOTES.fine + (1 - coarseWeight) * VOTES.coarse },
-            { ...coarseMask, weight: coarseWeight * VOTES.coarse },
-            ...personMasks,
-        ],
+        masks: [{ ...fineMask, weight: votes.fine }, { ...coarseMask, weight: votes.coarse }, ...personMasks],
         faces: await Promise.all(allFaces.map(refitFace)),
         isDistinct: hasFace || isDistinctSubject(runner, silhouette, coarseMask),
     };

@@ -4,7 +4,7 @@ import { createGrayImage, drawLayer, readView } from '../photo/layers';
 /** The gray level at which a mask's subject ends. */
 export const MASK_LEVEL = 120;
 /** Up to this probability a mask has no vote, so that the doubts of several do not add up to a subject. */
-const HAZE_LEVEL = 0.28;
+const HAZE_LEVEL = 0.33;
 
 /**
  * Runs the models on views of a layer, until `signal` aborts. The runner owns the masks that it returns, until

@@ -4,7 +4,6 @@ import { removeSpecks } from './removeSpecks';
 import { traceSilhouette } from './traceSilhouette';
 
 const MASK_LONG_EDGE = 352;
-const UNION_SIZE = { width: 64, height: 64 };
 
 /** Sums the weighted `masks`, and moves their edge onto `boundaries`. Resolves to `{ silhouette, cutLine }` or null. */
 export async function refineSilhouette(runner, { masks, boundaries, faces }) {
@@ -16,9 +15,5 @@ export async function refineSilhouette(runner, { masks, boundaries, faces }) {
     if (silhouette.length === 0) {
         return null;
     }
-    const unionMap = runner.readMasks(
-        masks.map((layer) => ({ ...layer, weight: 1 })),
-        { rect, size: UNION_SIZE },
-    );
-    return { silhouette, cutLine: findCutLine(silhouette, { boundaryMap, unionMap, rect }) };
+    return { silhouette, cutLine: findCutLine(silhouette, boundaryMap, rect) };
 }
