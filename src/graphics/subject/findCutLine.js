@@ -57,6 +57,8 @@ export function findCutLine(silhouette, boundaryMap, rect) {
     const isFlat =
         contours.length === 1 &&
         maxWidth > 0.9 * height &&
-        widths.some((width, index) => widths[index + FLAT_EDGE.rowCount] - width > FLAT_EDGE.widthShare * maxWidth);
+        widths.some(
+            (width, index) => width - (widths[index - FLAT_EDGE.rowCount] ?? 0) > FLAT_EDGE.widthShare * maxWidth,
+        );
     return isFlat || isFading(underside, boundaryMap, rect) ? findWideRow(maxWidth) : null;
 }

@@ -26,10 +26,10 @@ const MIN_CLOSE_UP_SHARE = 0.22;
 /** In a photo without a face, a close-up that spans more of it than this shows none either. */
 const MAX_SEARCHED_SHARE = 0.75;
 /**
- * What each mask counts toward the exact silhouette, which needs about 0.5. The boundary detector's has the `object`
- * vote. Only the coarse mask may have what one person holds, but it fills the gaps in a group.
+ * What each mask counts toward the silhouette, which needs about 0.5. The boundary detector's has the `object` vote.
+ * Only the coarse mask may have what one person holds, but it fills the gaps in a group.
  */
-export const VOTES = { single: { coarse: 0.52, fine: 0.3 }, group: { coarse: 0.05, fine: 0.55 }, object: 0.36 };
+export const VOTES = { single: { coarse: 0.75, fine: 0.33 }, group: { coarse: 0.15, fine: 0.55 }, object: 0.36 };
 
 /** Returns the rough contours of what any of `masks` marks in `rect`. */
 function traceUnion(runner, masks, rect, faces) {
@@ -72,23 +72,23 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const faces = excludeBackgroundFaces(allFaces);
     const fineSize = faces.length > 0 ? INPUT_SIZES.fineWithPeople : INPUT_SIZES.fine;
     const fineMask = await runner.runSegmenter('subjectSegmenter', closeUp, closeUp.rect, fineSize);
-    const isGroup = faces.length > 1;
-    const votes = isGroup ? VOTES.group : VOTES.single;
-    const silhouette = traceUnion(
-        runner,
-        [fineMask, ...(isGroup ? [] : [coarseMask]), ...personMasks],
-        closeUp.rect,
-        faces,
-    );
+    const votes = faces.length > 1 ? VOTES.group : VOTES.single;
+    const roughMasks = [fineMask, { ...coarseMask, weight: Math.min(1, 2 * votes.coarse) }, ...personMasks];
+    const silhouette = traceUnion(runner, roughMasks, closeUp.rect, faces);
     if (silhouette.length === 0) {
         return NO_SUBJECT;
     }
 
     const refitFace = (face) => fitLandmarks(runner, findSharpestLayer([photo, closeUp], face.bounds), face);
     const hasFace = allFaces.some((face) => containsFace(silhouette, face));
+    const coarseSharpness = getLongEdge(closeUp.rect) / getLongEdge(photo.rect);
     return {
         silhouette,
-        masks: [{ ...fineMask, weight: votes.fine }, { ...coarseMask, weight: votes.coarse }, ...personMasks],
+        masks: [
+            { ...fineMask, weight: votes.fine },
+            { ...coarseMask, weight: votes.coarse * coarseSharpness },
+            ...personMasks,
+        ],
         faces: await Promise.all(allFaces.map(refitFace)),
         isDistinct: hasFace || isDistinctSubject(runner, silhouette, coarseMask),
     };
