@@ -25,8 +25,8 @@ function snapToBoundaries(graph, modelMask, boundaries) {
     const { add, subtract, multiply, divide, max, clip, sqrt, square, diffForward, diffBackward } =
         createImageOperators(graph);
     const inverseEdgeCost = add(1, square(divide(boundaries, HALF_COST_STRENGTH)));
-    const pull = multiply(subtract(modelMask, EDGE_LEVEL), 2 * MASK_WEIGHT);
-    const firstMask = clip(add(multiply(subtract(modelMask, EDGE_LEVEL), 4), 0.5), 0, 1);
+    const firstMask = clip(add(multiply(subtract(modelMask, EDGE_LEVEL), 2), 0.5), 0, 1);
+    const pull = multiply(subtract(firstMask, 0.5), 2 * MASK_WEIGHT);
     const initialStates = [firstMask, firstMask, ...IMAGE_AXES.map(() => multiply(modelMask, 0))];
 
     return graph.addLoop(graph.addIntegers([STEP_COUNT], []), initialStates, (_, [mask, forecast, ...flows]) => {

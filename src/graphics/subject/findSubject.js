@@ -27,9 +27,14 @@ const MIN_CLOSE_UP_SHARE = 0.22;
 const MAX_SEARCHED_SHARE = 0.75;
 /**
  * What each mask counts toward the silhouette, which needs about 0.5. The boundary detector's has the `object` vote.
- * Only the coarse mask may have what one person holds, but it fills the gaps in a group.
+ * Only the coarse mask may have what one person holds, but it fills the gaps in a group. It counts as
+ * `roughCoarse` in the rough silhouette, where the fine mask counts fully.
  */
-export const VOTES = { single: { coarse: 0.75, fine: 0.33 }, group: { coarse: 0.15, fine: 0.55 }, object: 0.36 };
+export const VOTES = {
+    single: { coarse: 0.75, fine: 0.33, roughCoarse: 1 },
+    group: { coarse: 0.05, fine: 0.55, roughCoarse: 0.3 },
+    object: 0.36,
+};
 
 /** Returns the rough contours of what any of `masks` marks in `rect`. */
 function traceUnion(runner, masks, rect, faces) {
@@ -73,7 +78,7 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const fineSize = faces.length > 0 ? INPUT_SIZES.fineWithPeople : INPUT_SIZES.fine;
     const fineMask = await runner.runSegmenter('subjectSegmenter', closeUp, closeUp.rect, fineSize);
     const votes = faces.length > 1 ? VOTES.group : VOTES.single;
-    const roughMasks = [fineMask, { ...coarseMask, weight: Math.min(1, 2 * votes.coarse) }, ...personMasks];
+    const roughMasks = [fineMask, { ...coarseMask, weight: votes.roughCoarse }, ...personMasks];
     const silhouette = traceUnion(runner, roughMasks, closeUp.rect, faces);
     if (silhouette.length === 0) {
         return NO_SUBJECT;
