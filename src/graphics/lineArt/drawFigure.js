@@ -1,6 +1,7 @@
 import { mergeInk } from '../drawing/drawing';
 import { drawInnerLines } from './drawInnerLines';
 import { drawFaces } from './faces';
+import { sharpenTufts } from './fur/inkTufts';
 import { drawHands } from './hands';
 import { drawPets } from './pets';
 import { strokeSilhouette } from './silhouette';
@@ -14,7 +15,7 @@ function drawPhoto(results, style) {
     const features = [pets, drawEyeSpots(results.eyeSpots), drawToyFace(results.toyFace, style)];
     const silhouetteInk = strokeSilhouette(results.silhouette ?? [], results.picture, style.widths.silhouette);
     const fixedInk = mergeInk([
-        silhouetteInk,
+        sharpenTufts(silhouetteInk, results.coat),
         drawHands(results.hands, faces.ink, style),
         ...features.map(({ ink }) => ink),
     ]);

@@ -1,6 +1,10 @@
 import { containsPoint, getBounds, resampleCurve } from '../drawing/curves';
+import { mergeInk } from '../drawing/drawing';
 import { placeCreases } from './creases/placeCreases';
-import { placeHeadLines } from './fur/placeHeadLines';
+import { drawFur } from './fur/drawFur';
+import { inkFurLine } from './fur/inkTufts';
+import { placeEarLines, placeFaceLines } from './fur/placeHeadLines';
+import { placeMarkings } from './fur/placeMarkings';
 import { placeHair } from './hair/placeHair';
 import { inkFineLine, inkLine } from './inkLine';
 import { createLineLayout } from './layout/lineLayout';
@@ -20,7 +24,7 @@ function createPageLayout(results, { fixedStrokes, clearContours }) {
     const convertToWorking = (points) => toWorkingPixels(points, results.size);
     const clearAreas = [
         ...clearContours.map(convertToWorking),
-        ...results.petHeads.flatMap(({ ears }) => ears.map((ear) => ear.slice(ear.length / 10, -ear.length / 10))),
+        ...results.ears.map((ear) => ear.slice(ear.length / 10, -ear.length / 10)),
     ].map((contour) => ({ contours: [contour], ...getBounds(contour) }));
     const isInArea = ({ contours, left, top, right, bottom }, point) =>
         point.x > left && point.x < right && point.y > top && point.y < bottom && containsPoint(contours, point);
@@ -54,8 +58,10 @@ export function drawInnerLines(results, { fixedStrokes, clearContours }, style) 
     const hasPlants = picture.hasBackground;
     const layout = createPageLayout(results, { fixedStrokes, clearContours });
     const outlines = [
-        ...placeHeadLines(layout, results),
+        ...placeFaceLines(layout, results),
         ...placeOutlines(layout, results, { ...style, isRigid, hasPlants }),
+        ...placeEarLines(layout, results),
+        ...placeMarkings(layout, results, style),
     ];
     const fineStrokes = [
         ...[
@@ -64,8 +70,10 @@ export function drawInnerLines(results, { fixedStrokes, clearContours }, style) 
         ].map((line) => ({ line, isJoined: [false, false] })),
         ...placeCreases(layout, results, style),
     ];
-    return {
-        strokes: outlines.flatMap((stroke) => inkLine(stroke, toPictureUnits(stroke.line, size), widths)),
-        fills: fineStrokes.map((stroke) => inkFineLine(stroke, toPictureUnits(stroke.line, size), widths)),
-    };
+    const inkOutline = (stroke) => ({ strokes: inkLine(stroke, toPictureUnits(stroke.line, size), widths), fills: [] });
+    const fineFills = fineStrokes.map((stroke) => inkFineLine(stroke, toPictureUnits(stroke.line, size), widths));
+    return mergeInk([
+        ...outlines.map((stroke) => inkFurLine(stroke, results, widths) ?? inkOutline(stroke)),
+        { strokes: [], fills: [...fineFills, ...drawFur(layout, results, style)] },
+    ]);
 }

@@ -4,6 +4,7 @@ import { frayLine } from './fur/frayLine';
 import { fitSilhouetteToHands } from './hands';
 import { fitLine } from './layout/fitLine';
 import { findRuns, POINT_SPACING } from './lines/line';
+import { includeMuzzles } from './pets/includeMuzzles';
 import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
 
 /** A shorter stroke, in picture units, only cuts a corner of the picture. */
@@ -31,7 +32,8 @@ export function finishSilhouette(results) {
     const { picture, portraits, hands, coat, size } = results;
     // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
     const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
-    const contours = picture.silhouette?.map((contour) => {
+    const region = picture.silhouette && includeMuzzles(picture.silhouette, results.pets);
+    const contours = region?.map((contour) => {
         const points = resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true);
         const isRigid = !coat && picture.faces.length === 0;
         const fitted = fitContour(points, size, isRigid);

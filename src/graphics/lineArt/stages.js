@@ -1,6 +1,8 @@
 import { collectCreases } from './creases/collectCreases';
 import { detectCreases } from './creases/detectCreases';
 import { measureFaces } from './faces';
+import { measureFur } from './fur';
+import { fitOutlinesToPets } from './fur/fitOutlines';
 import { measureCoat } from './fur/measureCoat';
 import { locatePetHeads } from './fur/petHeads';
 import { findHair } from './hair/findHair';
@@ -44,6 +46,7 @@ const PHOTO_STAGES = [
     (results, renderer) => readSmallMaps(results, renderer),
     ({ planes }, renderer) => ({ textureMap: measureTexture(renderer, planes) }),
     (results) => ({ coat: measureCoat(results) }),
+    (results, renderer) => measureFur(results, renderer),
     (results) => ({ silhouette: finishSilhouette(results) }),
     (results) => ({ hair: findHair(results), eyeSpots: findEyeSpots(results) }),
     (results) => ({ toyFace: measureToyFace(results) }),
@@ -54,8 +57,9 @@ const BLUR_STAGES = [
     ({ blurredPlanes }, renderer) => ({ flow: computeFlow(renderer, blurredPlanes) }),
     (results, renderer) => ({ outlineMap: detectOutlines(results, renderer) }),
     (results) => ({ outlines: collectOutlines(results) }),
-    (results, renderer) => ({ creaseMap: detectCreases(results, renderer) }),
-    (results) => ({ creases: collectCreases(results) }),
+    (results) => fitOutlinesToPets(results),
+    (results, renderer) => ({ creaseMap: results.isAllFur ? null : detectCreases(results, renderer) }),
+    (results) => ({ creases: results.creaseMap ? collectCreases(results) : [] }),
 ];
 
 /** `pictureStages` run once, starting from `{ picture }`. `blurStages` follow them, once per value of `blur`. */

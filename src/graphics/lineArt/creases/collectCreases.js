@@ -14,7 +14,8 @@ export function collectCreases(results) {
         const isOnNeck = hair.heads.some(
             ({ x, y, size }) => getDistance({ x, y: y + 0.5 * size }, middle) < 0.45 * size,
         );
-        const weight = isOnNeck || hair.containsPoint(middle) ? 0 : isOnSubject(middle) ? 1 : 0.4;
+        const weight =
+            isOnNeck || results.isOnPet(middle) || hair.containsPoint(middle) ? 0 : isOnSubject(middle) ? 1 : 0.4;
         return { line, score: weight * rateSteadiness(line) * getMeanSalience(line) * Math.sqrt(getLineLength(line)) };
     }
     return traceLines(creaseMap, POINT_SPACING, (x, y) => isInMask(results, { x, y }))

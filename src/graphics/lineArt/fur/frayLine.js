@@ -1,63 +1,108 @@
-import { getDirection, getDistance, interpolatePoints } from '../../drawing/curves';
-import { getLineLength } from '../lines/line';
-import { getGrowthSign, measureCrispness } from '../strands/fibers';
-import { isOnEdge } from '../workingPixels';
+import { clamp } from '../../../utilities/clamp';
+import { getDirection, getDistance } from '../../drawing/curves';
+import { getMiddlePoint, movePoint } from '../../drawing/shapes';
+import { getLineLength, getSidePoints, POINT_SPACING } from '../lines/line';
+import { measureCrispness } from '../strands/fibers';
+import { isInMask, isOnEdge, sampleBoundary } from '../workingPixels';
+import { getAlignment, getUsualGrowth, getVariation, sampleGrowth } from './growth';
+import { compareTones, SIDE_DISTANCE } from './toneMap';
+import { createScallop, createTuft } from './tufts';
 
-const MAX_CRISPNESS = 0.3;
+const MAX_CRISPNESS = 0.35;
+/** An inner line on a stronger boundary is the edge of a collar or a limb. */
+const MAX_FUR_BOUNDARY = 0.4;
 /** A stretch whose chord is shorter than this share of it is a tip or a notch of the shape, and stays. */
-const MIN_STRAIGHTNESS = 0.9;
+const MIN_STRAIGHTNESS = 0.92;
+/** The length of a lock in head sizes, and its range in working pixels. */
+const LOCK_LENGTH = { share: 0.5, range: [48, 72] };
+const LOCKS_PER_TUFT = 2.6;
+const SCALLOP_LENGTH = 42;
+/** Long fur lies flat on the head and on the back, where the silhouette is within this cosine of level. */
+const MAX_LEVEL_COSINE = 0.88;
+/** The number of points that are skipped after a stretch that stays smooth. */
+const SKIPPED_POINT_COUNT = 4;
 
-// `periods` are the numbers of points that successive locks or scallops replace, and a negative one is a plain stretch.
-// `shape` is a list of [along, outward], in lengths of the replaced stretch.
-// prettier-ignore
-const FRINGES = {
-    long: {
-        periods: [-5, 19, 13, 16, -16, 15, 20, -11, 14, 18, 12, -20],
-        shape: [[0.2, 0.04], [0.4, 0.09], [0.6, 0.14], [0.8, 0.2], [1, 0.25], [1.24, 0.3], [1.13, 0.22], [1.05, 0.11]],
-    },
-    plush: {
-        periods: [15, 11, 17, 12, 14, 10, 16],
-        shape: [[0.05, 0.07], [0.14, 0.13], [0.3, 0.18], [0.5, 0.2], [0.7, 0.18], [0.86, 0.13], [0.95, 0.07]],
-    },
-};
+const getLockLength = ([head]) => clamp(LOCK_LENGTH.share * (head?.size ?? 0), ...LOCK_LENGTH.range);
+
+/** Returns a test for the short fur of ears, paws and faces. A muzzle has a radius of `muzzleRadius` head sizes. */
+function createShortFurTest({ petHeads, ears, paws, outlinedEars = [] }, muzzleRadius) {
+    const spots = [
+        ...petHeads.flatMap(({ x, y, nose, mouthLines, size }) => [
+            { x, y, radius: 0.85 * size },
+            { ...nose, radius: muzzleRadius * size },
+            ...mouthLines.map((line) => ({ ...line[line.length - 1], radius: size / 3 })),
+        ]),
+        ...[...ears, ...outlinedEars, ...paws].map((part) => ({
+            ...getMiddlePoint(part),
+            radius: 0.6 * getLineLength(part),
+        })),
+    ];
+    return (point) => spots.some((spot) => getDistance(spot, point) < spot.radius);
+}
 
 /**
- * Redraws the stretches of `line` that fur frays as pointed locks or, for a plush `coat`, scallops on its left side.
+ * Replaces the straight stretches of `line`, each of about `length`, with `frayStretch(stretch, direction)`. A
+ * stretch stays if that is null, or if `isSmooth(point)` holds at its middle or an end.
  */
-export function frayLine(line, { coat, textureMap, petHeads, size }) {
-    const smoothSpots = petHeads.flatMap((head) => [
-        { ...head.nose, radius: 1.15 * head.size },
-        ...head.ears.map((ear) => ({ ...ear[ear.length >> 1], radius: 0.9 * head.size })),
-    ]);
-    const { periods, shape } = FRINGES[coat];
-    const frayed = [line[0]];
-    for (let start = 0, count = 0; start < line.length - 1; count += 1) {
-        const isPlain = periods[count % periods.length] < 0;
-        const period = Math.abs(periods[count % periods.length]);
-        const stretch = line.slice(start, start + period + 1);
-        const [first, middle, last] = [stretch[0], stretch[stretch.length >> 1], stretch[stretch.length - 1]];
+function replaceStretches(line, { length, isSmooth }, frayStretch) {
+    const frayed = [];
+    let copiedCount = 0;
+    let start = 2;
+    while (start < line.length - SKIPPED_POINT_COUNT) {
+        const pointCount = Math.round(((0.7 + 0.6 * getVariation(line[start])) * length) / POINT_SPACING);
+        const stretch = line.slice(start, Math.min(start + pointCount, line.length - 2));
+        const [first, middle, last] = [stretch[0], getMiddlePoint(stretch), stretch[stretch.length - 1]];
         const direction = getDirection(first, last);
-        const isFrayed =
-            !isPlain &&
-            start > 0 &&
-            start + period + 6 < line.length &&
-            // Long fur lies flat on the head, on the back and under the paws.
-            (coat === 'plush' || Math.abs(direction.x) < 0.8) &&
+        const points =
+            stretch.length > pointCount / 2 &&
             getDistance(first, last) > MIN_STRAIGHTNESS * getLineLength(stretch) &&
-            measureCrispness(textureMap, middle, direction) < MAX_CRISPNESS &&
-            smoothSpots.every((spot) => getDistance(spot, middle) > spot.radius) &&
-            !stretch.some((point) => isOnEdge(point, size));
-        if (isFrayed) {
-            const isForward = getGrowthSign(middle, direction, petHeads) > 0;
-            const points = shape.map(([along, outward]) => {
-                const { x, y } = interpolatePoints(first, last, isForward ? along : 1 - along);
-                return { x: x + outward * (last.y - first.y), y: y - outward * (last.x - first.x) };
-            });
-            frayed.push(...(isForward ? points : points.reverse()), last);
-        } else {
-            frayed.push(...stretch.slice(1));
+            ![first, middle, last].some(isSmooth) &&
+            frayStretch(stretch, direction);
+        if (points) {
+            frayed.push(...line.slice(copiedCount, start), ...points);
+            copiedCount = start + stretch.length;
         }
-        start += period;
+        start = Math.max(copiedCount, start + SKIPPED_POINT_COUNT);
     }
-    return frayed;
+    return copiedCount > 0 ? frayed.concat(line.slice(copiedCount)) : line;
+}
+
+/** Redraws the soft stretches of a clockwise silhouette `line` as tufts or, for a plush `coat`, as scallops. */
+export function frayLine(line, results) {
+    const { coat, textureMap, petHeads, size } = results;
+    const hasShortFur = createShortFurTest(results, 1.05);
+    const isSmooth = (point) => isOnEdge(point, size) || hasShortFur(point);
+    const lockLength = getLockLength(petHeads);
+    const length = coat === 'plush' ? SCALLOP_LENGTH : LOCKS_PER_TUFT * lockLength;
+    return replaceStretches(line, { length, isSmooth }, (stretch, { x, y }) => {
+        const middle = getMiddlePoint(stretch);
+        if (measureCrispness(textureMap, middle, { x, y }) > MAX_CRISPNESS) {
+            return null;
+        }
+        if (coat === 'plush') {
+            return createScallop(stretch);
+        }
+        const isThin = [0.7, 1.4].some(
+            (depth) => !isInMask(results, movePoint(middle, -depth * lockLength * y, depth * lockLength * x)),
+        );
+        const isLeg = isThin && Math.abs(y) > Math.abs(x);
+        const sign = getAlignment(getUsualGrowth(petHeads, middle), { x, y }) > 0 ? 1 : -1;
+        const outwardGrowth = getDirection({ x: -y, y: x }, { x: sign * x, y: sign * y });
+        return isLeg || Math.abs(x) > MAX_LEVEL_COSINE ? null : createTuft(stretch, outwardGrowth, lockLength);
+    });
+}
+
+/** Redraws a `line` in a long coat as tufts along the fur: all of it if it `isSoft`, or else its soft stretches. */
+export function frayInnerLine({ line, isSoft }, results) {
+    const lockLength = 0.85 * getLockLength(results.petHeads);
+    return replaceStretches(
+        line,
+        { length: 1.7 * lockLength, isSmooth: createShortFurTest(results, 0.7) },
+        (stretch) => {
+            const middle = getMiddlePoint(stretch);
+            const contrast = compareTones(results.toneMap, getSidePoints(stretch, stretch.length >> 1, SIDE_DISTANCE));
+            const isHard = !isSoft && sampleBoundary(results, middle) + contrast / 2 > MAX_FUR_BOUNDARY;
+            return isHard ? null : createTuft(stretch, sampleGrowth(results, middle), lockLength);
+        },
+    );
 }

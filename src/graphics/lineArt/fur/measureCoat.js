@@ -10,6 +10,8 @@ const SAMPLE_SPACING = 12;
 const MAX_SOFT_CRISPNESS = 0.18;
 /** The fibers inside long fur are more distinct than its edge, by this much. */
 const LONG_FUR_MARGIN = 0.07;
+/** On a pet, that margin is this share of the fibers' contrast, because short hairs have the most. */
+const GRAIN_WEIGHT = 0.27;
 const MIN_SOFT_AMPLITUDE = 0.33;
 
 function listGridPoints({ width, height }) {
@@ -47,7 +49,10 @@ export function measureCoat({ picture, textureMap, size }) {
         .map((point) => sampleFibers(textureMap, point));
     const coherence = getMedian(innerFibers.map((fibers) => fibers.coherence));
     const amplitude = getMedian(innerFibers.map((fibers) => fibers.amplitude));
-    if (crispness < MAX_SOFT_CRISPNESS && coherence > crispness + LONG_FUR_MARGIN) {
+    if (
+        crispness < MAX_SOFT_CRISPNESS &&
+        coherence > crispness + (hasPet ? GRAIN_WEIGHT * amplitude : LONG_FUR_MARGIN)
+    ) {
         return 'long';
     }
     const isSoft = crispness < MAX_SOFT_CRISPNESS && amplitude > MIN_SOFT_AMPLITUDE;

@@ -1,53 +1,70 @@
-import { getDirection, getDistance, interpolatePoints, resampleCurve, simplifyCurve } from '../../drawing/curves';
-import { POINT_SPACING } from '../lines/line';
-import { getPixelLength, isOnEdge, toWorkingPixels } from '../workingPixels';
+import { containsPoint, getDistance, interpolatePoints, interpolateSpline } from '../../drawing/curves';
+import { movePoint, reverseCurve } from '../../drawing/shapes';
+import { POINT_SPACING, resampleLine } from '../lines/line';
+import { getPixelLength, toWorkingPixels } from '../workingPixels';
 
-/** In head sizes: how far an ear's tip can be from the eyes, and how long each of its sides is. */
-const MAX_EAR_DISTANCE = 2.6;
-const EAR_LENGTH = 0.9;
-/** The base of a pointed ear is at most this share of its two sides. */
-const MAX_EAR_BASE_SHARE = 0.56;
+/** The share of a side of the face that lies below the ears. */
+const CHEEK_SHARE = 0.7;
 
-/** Returns the stretch of `outline` around the pointed ear on one `side` (1 or -1) of a head, or nothing. */
-function findEar(outline, head, side) {
-    const { across, size } = head;
-    const reach = Math.round((EAR_LENGTH * size) / POINT_SPACING);
-    const getPoint = (index) => outline[(index + reach * outline.length) % outline.length];
-    let tipIndex = null;
-    let shortestBase = 2 * EAR_LENGTH * MAX_EAR_BASE_SHARE * size;
-    outline.forEach((tip, index) => {
-        const { x, y } = getDirection(head, tip);
-        const isAbove = x * across.y - y * across.x > 0.5 && side * (x * across.x + y * across.y) > 0;
-        const distance = getDistance(head, tip);
-        const isOutermost = () => [-3, 3].every((offset) => getDistance(head, getPoint(index + offset)) < distance);
-        if (isAbove && distance < MAX_EAR_DISTANCE * size && isOutermost()) {
-            const base = getDistance(getPoint(index - reach), getPoint(index + reach));
-            [tipIndex, shortestBase] = base < shortestBase ? [index, base] : [tipIndex, shortestBase];
-        }
-    });
-    return tipIndex === null
-        ? []
-        : [Array.from({ length: 2 * reach + 1 }, (_, offset) => getPoint(tipIndex - reach + offset))];
+function locateHead(
+    pet,
+    { space, mouth, muzzleFold, whiskers, faceSides, blaze, markings, hangingEars, formLines },
+    size,
+) {
+    const convertPoints = (points) => toWorkingPixels(points.map(space.toPicture), size);
+    const convertLine = (points) => resampleLine(interpolateSpline(convertPoints(points), POINT_SPACING));
+    const convertLines = (lines) => lines.filter((points) => points.length > 1).map(convertLine);
+    const [nose, firstEye, secondEye = firstEye] = toWorkingPixels([pet.nose, ...pet.eyes], size);
+    const radians = (pet.angle * Math.PI) / 180;
+    const [leftSide = [], rightSide = []] = faceSides.map(({ contour }) =>
+        contour.slice(0, CHEEK_SHARE * contour.length),
+    );
+    return {
+        ...interpolatePoints(firstEye, secondEye, 0.5),
+        size: Math.max(pet.size / getPixelLength(size), getDistance(firstEye, secondEye)),
+        nose,
+        isCat: pet.isCat,
+        across: { x: Math.cos(radians), y: Math.sin(radians) },
+        faceContour: convertPoints([...reverseCurve(leftSide), ...rightSide].filter((_, index) => index % 3 === 0)),
+        faceSides: convertLines(faceSides.map(({ line }) => line)),
+        hasPattern: blaze.length + markings.length > 0 || muzzleFold !== null,
+        blaze: blaze.map(convertLine),
+        hangingEars: hangingEars.map(convertLine),
+        eyes: [firstEye, secondEye],
+        formLines: formLines.map(convertLine),
+        mouthLines: convertLines([...mouth.lips, mouth.hasChin ? mouth.chin : [], muzzleFold ?? []]),
+        whiskers: whiskers.map(convertLine),
+    };
 }
 
 /**
- * Returns the point between each pet's eyes as `{ x, y, size, nose, across, faceLine, ears }`, in working pixels.
- * `size` is about the distance between its eyes, and `across` is the unit vector to the right of its face.
+ * Returns the heads of the pets in working pixels. `x` and `y` lie between the eyes, `size` is about the distance
+ * between them, and `across` is the unit vector to the right of the face.
  */
 export function locatePetHeads({ picture, pets, size }) {
-    return picture.pets.map((pet, index) => {
-        const [nose, firstEye, secondEye = firstEye] = toWorkingPixels([pet.nose, ...pet.eyes], size);
-        const radians = (pet.angle * Math.PI) / 180;
-        const head = {
-            ...interpolatePoints(firstEye, secondEye, 0.5),
-            size: Math.max(pet.size / getPixelLength(size), getDistance(firstEye, secondEye)),
-            nose,
-            across: { x: Math.cos(radians), y: Math.sin(radians) },
-            faceLine: pets[index].faceLine && simplifyCurve(toWorkingPixels(pets[index].faceLine, size), 0.1),
-        };
-        const ears = (picture.silhouette ?? [])
-            .map((contour) => resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true))
-            .flatMap((outline) => [...findEar(outline, head, 1), ...findEar(outline, head, -1)]);
-        return { ...head, ears: ears.filter((ear) => !ear.some((point) => isOnEdge(point, size))) };
-    });
+    return picture.pets.map((pet, index) => locateHead(pet, pets[index], size));
 }
+
+export const isOnFace = (head, point) =>
+    getDistance(head, point) < (head.faceContour.length > 0 ? 0.75 : 0.4) * head.size ||
+    getDistance(head.nose, point) < 0.5 * head.size ||
+    containsPoint([head.faceContour], point);
+
+/** True where stripes, spots, a blaze or a fold are drawn from their usual shapes, which a traced line would double. */
+export function isOnPattern(head, point) {
+    const isOnCheek = head.isCat && point.y > head.y - 0.3 * head.size && getDistance(head, point) < 1.9 * head.size;
+    return (
+        head.hasPattern &&
+        (isOnCheek ||
+            (head.isCat &&
+                getDistance(movePoint(head, 0.7 * head.size * head.across.y, -0.7 * head.size * head.across.x), point) <
+                    0.7 * head.size) ||
+            isOnFace(head, point))
+    );
+}
+
+export const findNearestHead = (petHeads, point) =>
+    petHeads.reduce(
+        (nearest, head) => (getDistance(head, point) < getDistance(nearest, point) ? head : nearest),
+        petHeads[0],
+    );

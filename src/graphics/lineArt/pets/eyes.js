@@ -1,99 +1,60 @@
-import { getMean } from '../../../utilities/math/series';
-import { intersectContours, subtractContours } from '../../drawing/clipping';
+import { getRamp, interpolateValues } from '../../../utilities/math/series';
+import { subtractContours } from '../../drawing/clipping';
 import { mergeInk } from '../../drawing/drawing';
-import { createEllipse, movePoint } from '../../drawing/shapes';
-import { fitEllipse } from './fitEllipse';
-import { fitTemplate } from './headSpace';
+import { bendCurve, createEllipse, createShape, movePoint } from '../../drawing/shapes';
+import { placeShape } from './headSpace';
 
-// Templates are of the eye on the right, from its inner corner outward. Sizes other than the radii are shares of them.
+// Shapes are of the eye on the right, from its inner corner outward. `iris` is in radii of the eye, and `pupil` in
+// radii of the iris.
+// prettier-ignore
 const DOG_EYE = {
-    radiusX: 6.8,
-    radiusY: 5.5,
-    upperLid: [
-        [-1.05, 0.5],
-        [-0.7, -0.55],
-        [0, -1],
-        [0.7, -0.62],
-        [1.08, 0.25],
-    ],
-    lowerLid: [
-        [-1.05, 0.5],
-        [-0.45, 0.85],
-        [0.15, 0.95],
-        [0.7, 0.7],
-        [1.08, 0.25],
-    ],
-    brow: [
-        [-1.05, -1.45],
-        [-0.45, -2.05],
-        [0.45, -2],
-    ],
-    iris: { radiusX: 0.78, radiusY: 1.05 },
-    pupil: { radiusX: 0.6, radiusY: 0.78 },
+    upperLid: createShape([[-1.06, 0.5], [-0.76, -0.52], [-0.05, -1], [0.68, -0.66], [1.08, 0.2]]),
+    lowerLid: createShape([[-1.06, 0.5], [-0.55, 0.78], [0.1, 0.95], [0.7, 0.7], [1.08, 0.2]]),
+    iris: { x: 0.86, y: 1.15 },
+    darkPupil: { x: 0.74, y: 0.7 },
+    lightPupil: { x: 0.64, y: 0.6 },
 };
+// prettier-ignore
 const CAT_EYE = {
-    radiusX: 9.2,
-    radiusY: 7.4,
-    upperLid: [
-        [-1.05, 0.65],
-        [-0.72, -0.42],
-        [0, -0.98],
-        [0.65, -0.85],
-        [1.1, -0.35],
-    ],
-    lowerLid: [
-        [-1.05, 0.65],
-        [-0.4, 0.88],
-        [0.3, 0.88],
-        [0.85, 0.42],
-        [1.1, -0.35],
-    ],
-    brow: null,
-    iris: { radiusX: 0.6, radiusY: 0.95 },
-    pupil: { radiusX: 0.47, radiusY: 0.78 },
+    upperLid: createShape([[-1.08, 0.66], [-0.78, -0.4], [-0.05, -0.97], [0.65, -0.76], [1.1, -0.2]]),
+    lowerLid: createShape([[-1.08, 0.66], [-0.55, 0.8], [0.15, 0.95], [0.8, 0.56], [1.1, -0.2]]),
+    iris: { x: 0.92, y: 1.35 },
+    darkPupil: { x: 0.6, y: 0.6 },
+    lightPupil: { x: 0.44, y: 0.57 },
 };
+const IRIS_LIGHTNESS_RANGE = [0.5, 0.8];
 /** An eye that is fewer pen widths tall than this has no room for an iris to color. */
-const MIN_OPEN_IRIS_HEIGHT = 8;
-
-/** Returns the ellipse of each eye. Both have one height, and `radiusX` is negative for an eye on the left. */
-export function measureEyes(patch, { eyes, isCat, isProfile, turn }) {
-    const { radiusX, radiusY } = isCat ? CAT_EYE : DOG_EYE;
-    const sides = isProfile ? [-Math.sign(turn)] : [-1, 1];
-    const widthShares = sides.map((side) => Math.max(0.5, 1 - (side * turn > 0 ? 0.7 : 0.1) * Math.abs(turn)));
-    const ellipses = eyes.map((center, index) =>
-        fitEllipse(patch, { center, radiusX: radiusX * widthShares[index], radiusY }, { maxShift: 4, maxGrowth: 0.14 }),
-    );
-    const scale = getMean(ellipses.map((ellipse) => ellipse.radiusY)) / radiusY;
-    return ellipses.map(({ center }, index) => ({
-        center,
-        radiusX: scale * radiusX * widthShares[index] * sides[index],
-        radiusY: scale * radiusY,
-    }));
-}
+const MIN_DETAILED_HEIGHT = 6.5;
+const DISK_POINT_COUNT = 32;
 
 function drawEye(eye, { isCat, turn }, pen) {
     const design = isCat ? CAT_EYE : DOG_EYE;
-    const [upperLid, lowerLid] = [design.upperLid, design.lowerLid].map((template) => fitTemplate(template, eye));
+    const [upperLid, lowerLid] = [design.upperLid, design.lowerLid].map((shape) => placeShape(shape, eye));
     const opening = [...pen.createCurve(upperLid), ...pen.createCurve(lowerLid).slice(1, -1).reverse()];
-    const radiusX = Math.abs(eye.radiusX);
-    const gaze = movePoint(eye.center, 0.2 * turn * radiusX - 0.05 * eye.radiusX, -0.1 * eye.radiusY);
-    const createDisk = (size) => createEllipse(gaze, size.radiusX * radiusX, size.radiusY * eye.radiusY);
+    const isDetailed = 2 * eye.radiusY > MIN_DETAILED_HEIGHT * pen.width;
+    const irisX = design.iris.x * Math.abs(eye.radiusX);
+    const irisY = design.iris.y * eye.radiusY;
+    const gaze = movePoint(eye, 0.12 * turn * irisX, -0.14 * eye.radiusY);
 
-    const hasOpenIris = 2 * eye.radiusY > MIN_OPEN_IRIS_HEIGHT * pen.width;
-    const darkPart = hasOpenIris ? design.pupil : design.iris;
-    const highlightRadius = Math.min((hasOpenIris ? 0.23 : 0.28) * eye.radiusY, 0.3 * radiusX);
+    const lightShare = getRamp(eye.irisLightness, ...IRIS_LIGHTNESS_RANGE);
+    const pupilX = irisX * interpolateValues(design.darkPupil.x, design.lightPupil.x, lightShare);
+    const pupilY = irisY * interpolateValues(design.darkPupil.y, design.lightPupil.y, lightShare);
+    const iris = isDetailed
+        ? [createEllipse(gaze, irisX, irisY, DISK_POINT_COUNT), createEllipse(gaze, pupilX, pupilY, DISK_POINT_COUNT)]
+        : [];
+    const highlightRadius = isDetailed ? Math.min(0.24 * eye.radiusY, 0.45 * pupilX) : 0.36 * eye.radiusY;
     const highlight = createEllipse(
-        movePoint(gaze, 0.35 * darkPart.radiusX * radiusX, -0.24 * eye.radiusY),
+        movePoint(gaze, 0.32 * pupilX, isDetailed ? -0.3 * pupilY : 0),
         highlightRadius,
         highlightRadius,
-        16,
     );
-    const fills = [
-        subtractContours(intersectContours([createDisk(darkPart)], [opening]), [highlight]),
-        pen.drawLine(upperLid, 2.1, [0.5, 0.85, 1, 1, 0.5]),
-        ...(design.brow ? [pen.drawLine(fitTemplate(design.brow, eye), 1)] : []),
-    ];
-    return { strokes: [{ points: opening, width: 1.1 * pen.width, isClosed: true }], fills };
+    return {
+        strokes: [{ points: opening, width: 1.1 * pen.width, isClosed: true }],
+        fills: [
+            [...subtractContours([opening], iris), highlight],
+            pen.drawLine(bendCurve(upperLid, -0.4 * pen.width), 2, [0.5, 0.85, 1, 1, 0.5]),
+        ],
+    };
 }
 
-export const drawEyes = (head, pen) => mergeInk(head.eyeEllipses.map((eye) => drawEye(eye, head, pen)));
+export const drawEyes = (head, pen) => mergeInk(head.eyes.map((eye) => drawEye(eye, head, pen)));

@@ -1,83 +1,123 @@
-// Fur hides the line between a pet's face and its ears and chest, so that line starts from the shape of a skull with a
-// muzzle, and moves onto the photo's creases and edges where there are any.
-import { clamp } from '../../../utilities/clamp';
-import { findCheapestPath } from '../../../utilities/math/cheapestPath';
-import { createRange, smoothSeries } from '../../../utilities/math/series';
-import { getBounds, interpolatePoints, interpolateSpline } from '../../drawing/curves';
-import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
-import { createRays, getEnvelope, getRayPoint } from '../featureKit/rays';
+// Fur hides parts of the line between a pet's face and its ears and neck. Each side of it starts from the shape of a
+// skull with a muzzle, and moves onto the model's boundaries and the photo's creases where there are any.
+import { getMean, smoothSeries } from '../../../utilities/math/series';
+import { getDistance, interpolatePoints, smoothCurve } from '../../drawing/curves';
+import { createShape, findNearestIndex, getCentroid, getMiddlePoint, movePoint } from '../../drawing/shapes';
+import { bendEnd } from '../lines/line';
+import { isFarSide, placeShape, SIDES } from './headSpace';
+import { getCorner } from './lips';
+import { traceEdge } from './traceEdge';
 
-const RAYS = createRays(56);
-const DOG_HEAD = { radiusX: 38, radiusY: 40, centerDrop: 3, muzzleRadius: 23, chinDepth: 10 };
-const CAT_HEAD = { radiusX: 49, radiusY: 46, centerDrop: 5, muzzleRadius: 20, chinDepth: 13 };
+const SKULL_HEIGHT = 44;
+const SKULL_RADII = { dog: 40, leanCat: 38, cat: 55 };
+/** The right side of the skull, from the cheek to the crown. */
+// prettier-ignore
+const SKULL_SIDE = createShape([[0.88, 0.6], [1, 0.1], [0.92, -0.43], [0.66, -0.88]]);
 /** How far behind the eyes the center of the skull appears, per unit of turn. */
-const SKULL_DEPTH = 22;
-/** The radii that are tried, as shares of the expected one. */
-const RADIUS_SHARES = createRange(0.86, 1.22, 0.03);
-const EDGE_WIDTH = 2.5;
-const MAX_CONTRAST = 0.12;
-const DEVIATION_COST = 0.6;
-const STEP_COST = 0.018;
-/** How much fur can enlarge a head, and how much it is assumed to where the silhouette does not show the crown. */
-const MAX_FUR_SCALE = 1.45;
-const USUAL_FUR_SCALE = 1.18;
-/** The y of the ray at which the line ends: at the cheeks below upright ears, and near the crown between hanging ones. */
-const END_Y = { cheek: -0.3, crown: -0.8 };
+const SKULL_DEPTH = 24;
+// A line can move by its `reach`. Its first `drawnShare` is always drawn, and the rest as far as it has MIN_SUPPORT.
+const DOG_SIDE = { reach: 18, drawnShare: 0.45 };
+const FAR_SIDE = { reach: 4, drawnShare: 0.8 };
+const CAT_SIDE = { reach: 11, drawnShare: 0.65 };
+const MIN_SUPPORT = 0.33;
+/** A cat is lean if the model sees its jaw this plainly. */
+const MIN_LEAN_SUPPORT = 0.5;
+/** The line keeps this far from an eye and from the corner of an open mouth. */
+const CLEARANCE = 9;
 
-/** Returns the distance from `center` up to the silhouette, or undefined if there is more than a head above it. */
-function measureCrown(center, isOnSubject) {
-    return createRange(20, 72, 2).find((height) => !isOnSubject(movePoint(center, 0, -height)));
+function placeSkull({ eyes, turn }, radiusX) {
+    const center = movePoint(getCentroid(eyes), -SKULL_DEPTH * turn, 0);
+    return placeShape(SKULL_SIDE, { ...center, radiusX, radiusY: SKULL_HEIGHT });
 }
 
-function getExpectedRadii({ nose, lips, openMouth, turn }, design, center) {
-    const mouthBottom = openMouth ? getBounds(openMouth.tongue).bottom : getBounds(lips.flat()).bottom;
-    const muzzle = { x: nose.center.x - 16 * turn, y: mouthBottom + design.chinDepth - design.muzzleRadius };
-    const hull = createRange(0, 1, 0.25).map((share) => {
-        const { x, y } = interpolatePoints(center, muzzle, share);
-        const [radiusX, radiusY] = [design.radiusX, design.radiusY].map(
-            (radius) => radius + share * (design.muzzleRadius - radius),
-        );
-        const points = createEllipse({ x: x - center.x, y: y - center.y }, radiusX, radiusY);
-        return [...points, points[0]];
-    });
-    return getEnvelope(RAYS, hull);
-}
-
-/** Returns the open line around the face, clockwise from its right side by way of the chin. */
-export function measureFaceOutline({ getEdge, getLightness }, head, isOnSubject) {
-    const skull = head.isCat ? CAT_HEAD : DOG_HEAD;
-    const center = movePoint(getCentroid(head.eyes), -SKULL_DEPTH * head.turn, skull.centerDrop);
-    const crown = measureCrown(center, isOnSubject);
-    const furScale = crown ? clamp(crown / skull.radiusY, 1, MAX_FUR_SCALE) : USUAL_FUR_SCALE;
-    const design = {
-        ...skull,
-        // Hanging ears make up part of a furry head's width.
-        radiusX: (head.isCat ? furScale : Math.sqrt(furScale)) * skull.radiusX,
-        radiusY: Math.max(furScale * skull.radiusY, 1.1 * (crown ?? 0)),
-        chinDepth: furScale * skull.chinDepth,
+function traceSide(controlPoints, { reach, drawnShare }, getSupport) {
+    const path = traceEdge(controlPoints, reach, getSupport);
+    const contour = smoothCurve(path, 1.7);
+    const supports = smoothSeries(
+        path.map(({ support }) => support),
+        10,
+    );
+    const drawnCount = drawnShare * path.length;
+    const endIndex = supports.findIndex((support, index) => index > drawnCount && support < MIN_SUPPORT);
+    return {
+        contour,
+        line: endIndex < 0 ? contour : contour.slice(0, endIndex),
+        support: getMean(supports.slice(0, drawnCount)),
     };
-    const getPoint = (ray, radius) => movePoint(getRayPoint(ray, radius), center.x, center.y);
-    const expectedRadii = getExpectedRadii(head, design, center);
+}
 
-    function measureContrast(ray, radius) {
-        const { x, y } = getPoint(ray, radius);
-        const [dx, dy] = [EDGE_WIDTH * ray.x, EDGE_WIDTH * ray.y];
-        const crease = getLightness(x - dx, y - dy) + getLightness(x + dx, y + dy) - 2 * getLightness(x, y);
-        return Math.min(MAX_CONTRAST, Math.max(crease, 0.6 * getEdge(x, y, dx, dy)));
+/** Whiskers leave creases on a cat's cheeks, so only the boundaries count. */
+function measureCatSides({ getBoundary }, head) {
+    const start = getMiddlePoint(head.mouth.chin);
+    const traceSides = (radius) =>
+        SIDES.map((side) => {
+            const skull = placeSkull(head, side * radius);
+            const jaw = movePoint(interpolatePoints(start, skull[0], 0.6), 0, radius / 11);
+            return traceSide([start, movePoint(start, 8 * side, -0.5), jaw, ...skull], CAT_SIDE, getBoundary);
+        });
+    const leanSides = traceSides(SKULL_RADII.leanCat);
+    return leanSides.every(({ support }) => support > MIN_LEAN_SUPPORT) ? leanSides : traceSides(SKULL_RADII.cat);
+}
+
+/** The far side of a turned head runs up from behind the nose, close by the eye. */
+function measureFarSide(getSupport, head, index, isOnSubject) {
+    const { eyes, nose, mouth } = head;
+    const side = SIDES[index];
+    const brow = movePoint(eyes[index], eyes[index].radiusX + 3 * side, -2);
+    const muzzle = movePoint(nose, side * (0.95 * nose.radiusX + (mouth.tongue ? 0 : 3)), -0.3 * nose.radiusY);
+    const forehead = [movePoint(brow, -side, -15), movePoint(brow, -10 * side, -32)];
+    const start = mouth.tongue ? [] : [getCorner(mouth.lips[index])];
+    const faceSide = traceSide([...start, muzzle, brow, ...forehead], FAR_SIDE, getSupport);
+    const isBeforeBody = [brow, muzzle].some((point) => isOnSubject(movePoint(point, side * 0.8 * CLEARANCE, 0)));
+    return isBeforeBody ? faceSide : { ...faceSide, line: [] };
+}
+
+function measurePantingSide(getSupport, head, index) {
+    const { lips, chin } = head.mouth;
+    const side = SIDES[index];
+    const corner = getCorner(lips[index]);
+    const [cheek, ...temple] = placeSkull(head, side * SKULL_RADII.dog);
+    const wideCheek = movePoint(corner, side * (CLEARANCE + 2), 5);
+    const controlPoints = [
+        chin[index * (chin.length - 1)],
+        side * wideCheek.x > side * cheek.x ? wideCheek : cheek,
+        ...temple.filter(({ y }) => y < corner.y - CLEARANCE),
+    ];
+    return traceSide(controlPoints, DOG_SIDE, (x, y) =>
+        getDistance({ x, y }, corner) < CLEARANCE ? 0 : getSupport(x, y),
+    );
+}
+
+function measureDogSide({ getCrease, getContrast, getBoundary }, head, index, isOnSubject) {
+    const { eyes, mouth, turn } = head;
+    const getSupport = (x, y) =>
+        getDistance({ x, y }, eyes[index]) < CLEARANCE
+            ? 0
+            : getBoundary(x, y) + 0.5 * getCrease(x, y) + 0.3 * getContrast(x, y);
+    if (isFarSide(SIDES[index], turn)) {
+        return measureFarSide(getSupport, head, index, isOnSubject);
     }
+    if (mouth.tongue) {
+        return measurePantingSide(getSupport, head, index);
+    }
+    const lip = mouth.lips[index];
+    const { contour, line } = traceSide(
+        [lip[4], ...placeSkull(head, SIDES[index] * SKULL_RADII.dog)],
+        DOG_SIDE,
+        getSupport,
+    );
+    // A jaw that runs along a hanging lip starts where that lip ends.
+    const jaw = line.slice(findNearestIndex(line.slice(0, -1), getCorner(lip)));
+    const isAlongLip = getDistance(jaw[0], getCorner(lip)) < 3;
+    return { contour, line: isAlongLip ? bendEnd(jaw.reverse(), getCorner(lip), 4).reverse() : line };
+}
 
-    const costs = RAYS.map((ray, index) =>
-        RADIUS_SHARES.map(
-            (share) => DEVIATION_COST * (share - 1) ** 2 - measureContrast(ray, share * expectedRadii[index]),
-        ),
-    );
-    const shares = findCheapestPath(costs, () => STEP_COST).map((column) => RADIUS_SHARES[column]);
-    // The chin must not rise into the mouth.
-    const radii = smoothSeries(shares, 3, true).map(
-        (share, index) => (RAYS[index].y > 0.7 ? Math.max(1, share) : share) * expectedRadii[index],
-    );
-    const points = smoothSeries(radii, 2, true).map((radius, index) => getPoint(RAYS[index], radius));
-    const endY = crown && !head.isCat ? END_Y.crown : END_Y.cheek;
-    const selectSide = (isRight) => points.filter((_, index) => RAYS[index].y > endY && RAYS[index].x > 0 === isRight);
-    return interpolateSpline([...selectSide(true), ...selectSide(false)], 2);
+/** Returns both sides of the face from the mouth up, each as its whole `contour` and the `line` that is drawn of it. */
+export function measureFaceSides(patch, head, isOnSubject) {
+    if (head.isProfile) {
+        return [];
+    }
+    return head.isCat
+        ? measureCatSides(patch, head)
+        : SIDES.map((_, index) => measureDogSide(patch, head, index, isOnSubject));
 }

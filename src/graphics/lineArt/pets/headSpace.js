@@ -1,10 +1,14 @@
-// A pet's head has the same kind of space as a human face: its origin is the nose, y points to the chin, and the eyes of a front view are
-// EYE_DISTANCE apart. Every length in this directory is in these units.
+// A pet's head has the same kind of space as a human face: its origin is the nose, y points to the chin, and the eyes of
+// a front view are EYE_DISTANCE apart. Every length in this directory is in these units.
 import { getDistance } from '../../drawing/curves';
-import { getCentroid, movePoint } from '../../drawing/shapes';
+import { createEllipse, getCentroid, reverseCurve } from '../../drawing/shapes';
 import { createFaceSpace } from '../featureKit/faceSpace';
 
-const EYE_DISTANCE = 40;
+export const EYE_DISTANCE = 40;
+/** Beyond this turn, the muzzle hides the cheek on the far side. */
+const MAX_FRONT_TURN = 0.3;
+export const SIDES = [-1, 1];
+export const CIRCLE = createEllipse({ x: 0, y: 0 }, 1, 1, 14);
 
 /**
  * Returns the `space` of a pet of the Picture, and its parts in that space. `turn` is how far the nose points to the
@@ -17,28 +21,34 @@ export function locateHead(pet) {
     // A turn shortens the distance between the eyes, and a flat face shortens their distance from the nose.
     const size = Math.max(0.95 * pet.size, isProfile ? 0 : getDistance(...pet.eyes));
     const space = createFaceSpace({ origin: pet.nose, down, scale: size / EYE_DISTANCE });
-    const eyes = pet.eyes.map(space.fromPicture);
+    const eyePoints = pet.eyes.map(space.fromPicture);
     return {
         space,
-        eyes,
+        eyePoints,
         isProfile,
         isCat: pet.isCat,
-        turn: -getCentroid(eyes).x / EYE_DISTANCE,
+        turn: -getCentroid(eyePoints).x / EYE_DISTANCE,
     };
 }
 
-/** Returns the points of `template`, a list of `[x, y]`, stretched by the radii of `ellipse` and moved to its center. */
-export function fitTemplate(template, { center, radiusX, radiusY }) {
-    return template.map(([x, y]) => movePoint(center, x * radiusX, y * radiusY));
+export const isFarSide = (side, turn) => side * turn > MAX_FRONT_TURN;
+
+export const listVisibleSides = ({ isProfile, turn }) => (isProfile ? [turn > 0 ? -1 : 1] : SIDES);
+
+export const isFrontView = (turn) => Math.abs(turn) <= MAX_FRONT_TURN;
+
+/**
+ * Returns `shape`, whose points are within about 1 of its origin, placed in `frame`: `{ x, y, radiusX, radiusY }` and
+ * optionally `tilt`, the change of y per x, and `slant`, the change of x per y. A negative `radiusX` mirrors it.
+ */
+export function placeShape(shape, { x, y, radiusX, radiusY, tilt = 0, slant = 0 }, margin = 0) {
+    const scaleX = radiusX + Math.sign(radiusX) * margin;
+    const scaleY = radiusY + margin;
+    return shape.map((point) => ({
+        x: x + scaleX * point.x + slant * scaleY * point.y,
+        y: y + scaleY * point.y + tilt * scaleX * point.x,
+    }));
 }
 
-/** Completes the right half of a closed template, whose first and last points lie on its axis. */
-export function mirrorTemplate(half) {
-    return [
-        ...half,
-        ...half
-            .slice(1, -1)
-            .reverse()
-            .map(([x, y]) => [-x, y]),
-    ];
-}
+/** Completes the right `half` of a closed shape, whose first and last points lie on its axis. */
+export const mirrorShape = (half) => [...half, ...reverseCurve(half.slice(1, -1)).map(({ x, y }) => ({ x: -x, y }))];

@@ -1,80 +1,111 @@
-// The closed mouth: a line down from the nose, from whose end a lip curves away to each side.
-import { createRange, findBest, getMean } from '../../../utilities/math/series';
-import { interpolateSpline } from '../../drawing/curves';
-import { movePoint } from '../../drawing/shapes';
-import { fitTemplate } from './headSpace';
+// The closed mouth: a line down from the nose, from whose end a lip curves away to each side, above the chin.
+import { createRange, findBest } from '../../../utilities/math/series';
+import { createArch, createShape, movePoint } from '../../drawing/shapes';
+import { fitBestParameters, fitParameters } from './fitParameters';
+import { placeShape, SIDES } from './headSpace';
+import { getNoseBottom } from './nose';
+import { sampleMean } from './readHead';
 
-// Each range is `[least, most, step]`. Its middle is the usual value.
-const DOG_LIPS = { length: [3, 13, 2], width: [14, 24, 2.5], drop: [2, 9, 1.75], chinDepth: 9 };
-const CAT_LIPS = { length: [2, 7, 1.25], width: [10, 16, 2], drop: [2.5, 5.5, 1.5], chinDepth: 8 };
+// Where the search starts: the `length` of the line under the nose, and how far a lip reaches out and down from it.
+const DOG_MOUTHS = [
+    { length: 4, width: 17, drop: 3 },
+    { length: 9, width: 21, drop: 6 },
+    { length: 10, width: 25, drop: 13 },
+    { length: 18, width: 23, drop: 7 },
+];
+const CAT_MOUTHS = [{ length: 4.5, width: 15, drop: 4.5 }];
+/** The points of a lip: a share of its width, a share of its drop, and how far they curl up, in widths. */
 const LIP = [
-    [0, 0],
-    [0.22, 0.68],
-    [0.52, 1],
-    [0.8, 0.72],
+    { out: 0, down: 0, curl: 0 },
+    { out: 0.16, down: 0.3, curl: -0.03 },
+    { out: 0.36, down: 0.7, curl: -0.03 },
+    { out: 0.6, down: 1, curl: 0 },
+    { out: 0.82, down: 1, curl: 0.09 },
+    { out: 0.97, down: 0.85, curl: 0.24 },
+    { out: 1.03, down: 0.35, curl: 0.34 },
 ];
-const CHIN = [
-    [-1.15, 0.4],
-    [-0.65, 0.85],
-    [0, 1],
-    [0.65, 0.85],
-    [1.15, 0.4],
-];
-/** How far a corner of the mouth rises from the lip's lowest point, as a share of the lip's width. */
-const SMILE_SHARE = 0.24;
-const DEVIATION_COST = 0.012;
-const CREASE_WIDTH = 3;
+// prettier-ignore
+const PROFILE_LIP = createShape([[-0.15, -1.2], [0, 0], [0.12, 0.6], [0.3, 0.95], [0.5, 1], [0.7, 0.85], [0.88, 0.5], [1, -0.1]]);
+const LOWEST_INDEX = 3;
+const MIN_LENGTH = 2.5;
+/** Lips that hang more steeply look sad. */
+const MAX_DROP = 8;
+/** How far the chin can lie below the point where the lips meet. */
+const CHIN_DEPTHS = createRange(8, 16);
 
-const getDeviation = (value, [least, most]) => ((2 * value - least - most) / (most - least)) ** 2;
+export const getCorner = (lip) => lip[lip.length - 1];
 
-export function createLip(start, width, drop) {
-    const corner = movePoint(start, width, drop - SMILE_SHARE * Math.abs(width) - 0.25 * drop);
-    return [...fitTemplate(LIP, { center: start, radiusX: width, radiusY: drop }), corner];
-}
-
-function measureCrease({ getLightness }, lip) {
-    const depths = interpolateSpline(lip.slice(0, -1), 3).map(
-        ({ x, y }) => (getLightness(x, y - CREASE_WIDTH) + getLightness(x, y + CREASE_WIDTH)) / 2 - getLightness(x, y),
-    );
-    return getMean(depths);
-}
-
-/** Returns the control points of the left and the right lip that follow the darkest crease below the nose. */
-export function measureLips(patch, { nose, isCat, turn }) {
-    const design = isCat ? CAT_LIPS : DOG_LIPS;
-    const candidates = createRange(...design.length).flatMap((length) =>
-        createRange(...design.width).flatMap((width) =>
-            createRange(...design.drop).map((drop) => {
-                const start = movePoint(nose.center, -0.3 * turn * length, nose.radiusY + length);
-                return {
-                    lips: [-1, 1].map((side) => createLip(start, side * width * Math.max(0.3, 1 - side * turn), drop)),
-                    deviation:
-                        getDeviation(length, design.length) +
-                        getDeviation(width, design.width) +
-                        getDeviation(drop, design.drop),
-                };
-            }),
-        ),
-    );
-    const getScore = ({ lips, deviation }) =>
-        getMean(lips.map((lip) => measureCrease(patch, lip))) - DEVIATION_COST * deviation;
-    return findBest(candidates, getScore).item.lips;
-}
-
-export function drawLipLines({ lips, nose }, pen) {
-    return {
-        strokes: [{ points: [movePoint(nose.center, 0, nose.radiusY), lips[0][0]], width: 1.3 * pen.width }],
-        fills: lips.map((lip) => pen.drawLine(lip, 1.4, [0.9, 1, 1, 0.85, 0.35])),
-    };
-}
-
-export function drawChin({ lips, isCat }, pen) {
-    const [left, right] = lips.map((lip) => lip[2]);
-    const center = { x: (left.x + right.x) / 2, y: left.y };
-    const chin = fitTemplate(CHIN, {
-        center,
-        radiusX: right.x - center.x,
-        radiusY: (isCat ? CAT_LIPS : DOG_LIPS).chinDepth,
+function createLips(noseBottom, turn, { length, width, drop, offset, skew, tilt }) {
+    const start = movePoint(noseBottom, offset - 0.3 * turn * length, Math.max(MIN_LENGTH, length));
+    return SIDES.map((side) => {
+        const sideWidth = width * Math.max(0.45, 1 - side * skew);
+        const sideDrop = Math.max(MIN_LENGTH, drop + side * tilt);
+        return LIP.map(({ out, down, curl }) =>
+            movePoint(start, side * out * sideWidth, down * sideDrop - curl * sideWidth),
+        );
     });
-    return { strokes: [], fills: [pen.drawLine(chin, 1.1)] };
+}
+
+function fitChin({ getOutline }, lips) {
+    const [left, right] = lips.map((lip) => lip[LOWEST_INDEX]);
+    const drop = (left.y + right.y) / 2 - lips[0][0].y;
+    const chins = CHIN_DEPTHS.map((depth) =>
+        createArch(left, right, {
+            sag: Math.max(3.5, Math.min(depth - drop, 0.36 * (right.x - left.x))),
+            exponent: 0.75,
+        }),
+    );
+    return findBest(chins, (chin) => sampleMean(chin, getOutline)).item;
+}
+
+/** In profile, one lip runs from the front of the muzzle back to below the eye. */
+function fitProfileMouth({ getCrease }, { nose, eyes: [eye] }) {
+    const radiusX = 0.8 * (eye.x - nose.x);
+    const priors = {
+        y: [nose.y + nose.radiusY + 7, 2],
+        tilt: [(0.5 * (eye.y - nose.y)) / radiusX + 0.2 * Math.sign(radiusX), 0.08],
+        radiusY: [5, 1],
+    };
+    const createLip = (parameters) => placeShape(PROFILE_LIP, { ...parameters, x: nose.x, radiusX });
+    const lip = createLip(fitParameters(priors, (parameters) => sampleMean(createLip(parameters), getCrease)));
+    return { lips: [lip], chin: [] };
+}
+
+/** Returns `{ lips, chin }`: the control points of the left and the right lip, from where they meet, and of the chin. */
+export function measureClosedMouth(patch, head) {
+    const { nose, isCat, isProfile, turn } = head;
+    if (isProfile) {
+        return fitProfileMouth(patch, head);
+    }
+    const { getCrease, getContrast, getBoundary } = patch;
+    const noseBottom = getNoseBottom(nose);
+    const getLipScore = (x, y) => getCrease(x, y) + 0.4 * getContrast(x, y) + 0.6 * getBoundary(x, y);
+    const priorsList = (isCat ? CAT_MOUTHS : DOG_MOUTHS).map(({ length, width, drop }) => ({
+        length: [length, 2],
+        drop: [drop, 0.3 * drop],
+        width: [width, 0.12 * width],
+        offset: [0, 1.2],
+        skew: [turn, 0.12],
+        tilt: [0, 1],
+    }));
+    const fit = fitBestParameters(priorsList, (parameters) => {
+        const [left, right] = createLips(noseBottom, turn, parameters);
+        return (sampleMean(left, getLipScore) + sampleMean(right, getLipScore)) / 2;
+    });
+    const excessDrop = Math.max(0, fit.drop - MAX_DROP);
+    const lips = createLips(noseBottom, turn, {
+        ...fit,
+        length: fit.length + 0.7 * excessDrop,
+        drop: fit.drop - excessDrop,
+    });
+    return { lips: isCat ? lips.map((lip) => lip.slice(0, -1)) : lips, chin: fitChin(patch, lips) };
+}
+
+export function drawLips({ mouth: { lips, chin, hasChin }, nose, muzzleFold, isCat, isProfile }, pen) {
+    const lipFills = lips.map((lip) => pen.drawLine(lip, 1.5, [0.9, 1, 1, 0.85, muzzleFold ? 0.75 : 0.45]));
+    return {
+        strokes: isProfile ? [] : [{ points: [getNoseBottom(nose), lips[0][0]], width: 1.2 * pen.width }],
+        // A cat's chin is a part of the line around its face.
+        fills: hasChin && !isCat ? [...lipFills, pen.drawLine(chin, 1.15, [0.7, 1, 1, 0.7])] : lipFills,
+    };
 }

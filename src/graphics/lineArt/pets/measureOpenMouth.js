@@ -1,90 +1,119 @@
+import { clamp } from '../../../utilities/clamp';
 import { createRange, findBest, getQuantile } from '../../../utilities/math/series';
-import { offsetContours } from '../../drawing/clipping';
-import { containsPoint, getBounds, getSignedArea, resampleCurve, smoothCurve } from '../../drawing/curves';
-import { transformPoints } from '../../drawing/drawing';
-import { getHeight } from '../../drawing/rectangles';
-import { createEllipse, movePoint } from '../../drawing/shapes';
-import { traceContours } from '../../drawing/traceContours';
+import { interpolatePoints } from '../../drawing/curves';
+import { movePoint, reverseCurve } from '../../drawing/shapes';
+import { fitParameters } from './fitParameters';
+import { floodMouth } from './floodMouth';
+import { CIRCLE, isFarSide, isFrontView, placeShape, SIDES } from './headSpace';
+import { listMuzzlePoints, measureTongue } from './measureTongue';
+import { getNoseBottom } from './nose';
+import { sampleMean, samplePoints } from './readHead';
 
-/** The cells below the nose in which the mouth is traced. */
-const GRID = { x: -60, y: 0, scale: 2, width: 60, height: 42 };
-const MAX_AREA = 3200;
-/** A taller pink area is reddish fur on the throat. */
-const MAX_TONGUE_HEIGHT = 52;
-const MIN_PINKNESS_STEP = 0.1;
-const MAX_TONGUE_SHADOW = 0.2;
-const MIN_OPENING_DARKNESS = 0.27;
-/** In nose radii. */
-const NOSE_CLEARANCE = 1.5;
-/** Gaps such as teeth close up to this radius, and parts thinner than MIN_RADIUS are dropped. */
-const GAP_RADIUS = 3;
-const MIN_RADIUS = 1.2;
+const MIN_OPENING_DARKNESS = 0.25;
+/** How far a smile that is seen from the front reaches beyond its tongue. */
+const SMILE_WIDTH_RANGE = [8, 17];
+const CHIN_DEPTH = 8;
+const USUAL_BULGE = 0.17;
+const BOW_SHARES = createRange(0, 1, 1 / 6);
 
-/** Returns the smoothed contour around `seed` of the area where `getLevel(x, y)` is positive, or null. */
-function traceArea(seed, getLevel) {
-    const data = new Float32Array(GRID.width * GRID.height).map((_, index) =>
-        getLevel(
-            GRID.x + ((index % GRID.width) + 0.5) * GRID.scale,
-            GRID.y + (Math.floor(index / GRID.width) + 0.5) * GRID.scale,
-        ),
-    );
-    const contours = traceContours({ ...GRID, data }, 0)
-        .filter((points) => getSignedArea(points) > 3)
-        .map((points) => transformPoints(points, GRID));
-    const solidContours = offsetContours(
-        offsetContours(offsetContours(contours, GAP_RADIUS), -GAP_RADIUS - MIN_RADIUS),
-        MIN_RADIUS,
-    );
-    const contour = solidContours.find((points) => getSignedArea(points) > 0 && containsPoint([points], seed));
-    return contour && getSignedArea(contour) < MAX_AREA
-        ? smoothCurve(resampleCurve(contour, 1.5, true), 2.4, true)
-        : null;
+/** Returns a curve from `start` to `end` whose middle lies `bulge` of their distance to the right of that direction. */
+function createBow(start, end, bulge) {
+    return BOW_SHARES.map((share) => {
+        const offset = 4 * share * (1 - share) * bulge;
+        return movePoint(interpolatePoints(start, end, share), offset * (start.y - end.y), offset * (end.x - start.x));
+    });
 }
 
-/** Returns the points below the nose at which a tongue could be. */
-function listTonguePoints({ nose, turn }) {
-    return createRange(5, 35, 2).flatMap((depth) =>
-        createRange(-6, 6, 6).map((offset) =>
-            movePoint(nose.center, offset - turn * (6 + 0.3 * depth), nose.radiusY + depth),
-        ),
+/** Returns a test of whether a position is as dark or as pink as the inside of the mouth. */
+function createMouthTest({ getLightness }, head, tongue, isOnSubject) {
+    const maxLightness = getQuantile(samplePoints(listMuzzlePoints(head), getLightness), 0.7) - MIN_OPENING_DARKNESS;
+    return (x, y) => (tongue.isPink(x, y) || getLightness(x, y) < maxLightness) && isOnSubject({ x, y });
+}
+
+/** Returns the left and the right end of the opening around the `tongue`. */
+function findCorners(head, tongue, isMouth) {
+    const points = [
+        ...placeShape(CIRCLE, tongue),
+        ...floodMouth(head, movePoint(tongue, 0, -0.3 * tongue.radiusY), isMouth),
+    ];
+    return SIDES.map((side) => findBest(points, ({ x, y }) => side * x - 0.6 * y).item);
+}
+
+/** From the front, a symmetric smile looks friendlier than a traced one. */
+function balanceCorners(corners, tongue, lipStart) {
+    const { item, score } = findBest(corners, ({ x }) => Math.abs(x - tongue.x) - tongue.radiusX);
+    const radius = tongue.radiusX + clamp(score, ...SMILE_WIDTH_RANGE);
+    return SIDES.map((side) => ({ x: tongue.x + side * radius, y: clamp(item.y, lipStart.y - 3, lipStart.y + 1) }));
+}
+
+/** Returns the upper `lip` and the `jaw` on one `side`, which run from `lipStart` and `jawStart` to the corner. */
+function fitSide({ getOutline }, { lipStart, jawStart, corner, isMouth }, side) {
+    const createSide = ({ x, y, lipBulge, jawBulge }) => ({
+        lip: createBow(lipStart, { x, y }, side * lipBulge),
+        jaw: createBow(jawStart, { x, y }, side * jawBulge),
+    });
+    const priors = {
+        lipBulge: [USUAL_BULGE, 0.035],
+        jawBulge: [USUAL_BULGE, 0.035],
+        x: [corner.x, 1],
+        y: [corner.y, 1],
+    };
+    return createSide(
+        fitParameters(priors, (parameters) => {
+            const { lip, jaw } = createSide(parameters);
+            return (
+                sampleMean(lip, getOutline) +
+                sampleMean(jaw, (x, y) => getOutline(x, y) - 0.7 * isMouth(x + side, y + 3))
+            );
+        }),
     );
 }
 
-/** Returns `{ tongue, opening }` as contours, or null if the photo shows no tongue. `opening` can be null. */
-export function measureOpenMouth({ getLightness, getRedness, getYellowness }, head, isOnSubject) {
-    const { nose, turn } = head;
-    // Brown fur is as red as a tongue, but more yellow.
-    const getPinkness = (x, y) => getRedness(x, y) - getYellowness(x, y);
-    const measureAround = (points, getValue, share) =>
-        getQuantile(
-            points.map(({ x, y }) => getValue(x, y)),
-            share,
-        );
-    const { item: seed, score: seedPinkness } = findBest(listTonguePoints(head), (point) =>
-        isOnSubject(point) ? measureAround(createEllipse(point, 3.5, 1.2, 6), getPinkness, 0.2) : -1,
+/**
+ * Returns `{ lips, jaw, chin, tongue, hasFarLip }`, or null if the photo shows no tongue. `jaw` is the lower edge of the
+ * opening from left to right, and `tongue` is a frame. `hasFarLip` is true for a turned muzzle in front of the body.
+ */
+export function measureOpenMouth(patch, head, isOnSubject) {
+    const { nose, isProfile, turn } = head;
+    const fittedTongue = measureTongue(patch, head, isOnSubject);
+    if (!fittedTongue) {
+        return null;
+    }
+    const isMouth = createMouthTest(patch, head, fittedTongue, isOnSubject);
+    const tracedCorners = findCorners(head, fittedTongue, isMouth);
+    // In profile, teeth hide parts of the tongue, so it is drawn at the front of the mouth.
+    const tongue = isProfile
+        ? { ...fittedTongue, x: tracedCorners[turn > 0 ? 1 : 0].x - Math.sign(turn) * 0.8 * fittedTongue.radiusX }
+        : fittedTongue;
+
+    const noseBottom = getNoseBottom(nose);
+    const rootY = tongue.y - tongue.radiusY;
+    const lipStart = {
+        x: noseBottom.x - 4 * turn,
+        y: Math.max(noseBottom.y + 3, rootY - (isFrontView(turn) ? 3.5 : 5.5)),
+    };
+    const jawStart = { x: tongue.x, y: rootY + Math.min(1.6 * tongue.radiusY, 12 + 0.75 * tongue.radiusY) };
+    const corners = isFrontView(turn)
+        ? balanceCorners(tracedCorners, tongue, lipStart)
+        : SIDES.map((side, index) =>
+              isFarSide(side, turn)
+                  ? interpolatePoints(lipStart, jawStart, 0.2)
+                  : interpolatePoints(tracedCorners[index], tongue, 0.06),
+          );
+    const [left, right] = SIDES.map((side, index) =>
+        isFrontView(turn)
+            ? {
+                  lip: createBow(lipStart, corners[index], side * USUAL_BULGE),
+                  jaw: createBow(jawStart, corners[index], side * USUAL_BULGE),
+              }
+            : fitSide(patch, { lipStart, jawStart, corner: corners[index], isMouth }, side),
     );
-    const furPoints = createEllipse(movePoint(nose.center, -22 * turn, 0), 20, 18);
-    const furPinkness = measureAround(furPoints, getPinkness, 0.5);
-    if (seedPinkness - furPinkness < MIN_PINKNESS_STEP) {
-        return null;
+    const jaw = [...reverseCurve(left.jaw), ...right.jaw.slice(1)].filter((_, index) => index % 2 === 0);
+    const chin = [-2, -1, 0, 1, 2].map((offset) => movePoint(jaw[3 + offset], 2.2 * offset, CHIN_DEPTH - offset ** 2));
+    if (!isFrontView(turn)) {
+        chin[turn > 0 ? 4 : 0] = jaw[turn > 0 ? 5 : 1];
     }
-
-    const minTongueLightness = getLightness(seed.x, seed.y) - MAX_TONGUE_SHADOW;
-    const maxOpeningLightness = measureAround(furPoints, getLightness, 0.7) - MIN_OPENING_DARKNESS;
-    const getNoseClearance = (x, y) =>
-        Math.hypot((x - nose.center.x) / nose.radiusX, (y - nose.center.y) / nose.radiusY) - NOSE_CLEARANCE;
-    const getTongueLevel = (x, y) =>
-        Math.min(
-            getNoseClearance(x, y),
-            getPinkness(x, y) - (seedPinkness + furPinkness) / 2,
-            getLightness(x, y) - minTongueLightness,
-        );
-    const getDarkLevel = (x, y) => Math.min(getNoseClearance(x, y), maxOpeningLightness - getLightness(x, y));
-
-    // A pink background can join the tongue at the edge of a profile.
-    const tongue = traceArea(seed, getTongueLevel)?.filter(isOnSubject);
-    if (!tongue?.length || getHeight(getBounds(tongue)) > MAX_TONGUE_HEIGHT) {
-        return null;
-    }
-    return { tongue, opening: traceArea(seed, (x, y) => Math.max(getTongueLevel(x, y), getDarkLevel(x, y))) };
+    const hasFarLip =
+        !isFrontView(turn) && isOnSubject(movePoint(nose, Math.sign(turn) * (nose.radiusX + 4), nose.radiusY));
+    return { lips: [left.lip, right.lip], jaw, chin, tongue, hasFarLip };
 }

@@ -1,48 +1,61 @@
-import { getCentroid, movePoint } from '../../drawing/shapes';
-import { fitTemplate } from './headSpace';
+// The fine lines that give a face its form. Fur hides them in a photo, but every drawing of a pet has them.
+import { interpolatePoints } from '../../drawing/curves';
+import { createShape, getCentroid, movePoint } from '../../drawing/shapes';
+import { isFarSide, placeShape, SIDES } from './headSpace';
+import { getCorner } from './lips';
 
-/** A muzzle that is shorter than this is flat. */
-const MIN_BRIDGE_LENGTH = 19;
-/** Beyond this turn, the far side of the muzzle is the silhouette. */
-const MAX_FAR_SIDE_TURN = 0.35;
-/** The lip of a profile that faces right, from the nose's center. */
-const PROFILE_LIP = [
-    [3, 13],
-    [-7, 18],
-    [-19, 19.5],
-    [-29, 18],
-    [-34, 14],
-];
+/** A muzzle that is shorter than this, from the eyes to the top of the nose, is flat. */
+const MIN_BRIDGE_LENGTH = 7;
+// prettier-ignore
+const BROW = createShape([[-1.3, -0.9], [-0.95, -1.75], [-0.25, -2.15], [0.55, -1.9]]);
+// prettier-ignore
+const CHEEK_FOLD = createShape([[-0.1, 1.9], [0.6, 1.85], [1.25, 1.35], [1.6, 0.6]]);
+// prettier-ignore
+const FOREHEAD_GROOVE = createShape([[-3, -9], [-3, -16], [0, -24]]);
 
-const FLAT_MUZZLE_SIDE = [
-    [11, 1],
-    [16, 4.5],
-    [19.5, 10],
-];
-
-function createBridgeLine({ center, radiusX, radiusY }, nose) {
-    const side = Math.sign(radiusX);
-    const start = movePoint(center, -1.25 * radiusX, 1.2 * radiusY);
-    const cheek = movePoint(nose.center, side * (nose.radiusX + 7), 0);
-    const waist = { x: (start.x + cheek.x) / 2 - 1.6 * side, y: (start.y + cheek.y) / 2 };
-    return [start, waist, cheek];
+function createBridgeLine(eye, { nose, mouth, isCat, turn }) {
+    const side = Math.sign(eye.radiusX);
+    const start = movePoint(eye, -1.2 * eye.radiusX, (isCat ? 0.9 : 1.2) * eye.radiusY);
+    const isOnNose = isCat || isFarSide(side, turn);
+    const end = isOnNose
+        ? movePoint(nose, side * (isCat ? 0.9 : 0.4) * nose.radiusX, -nose.radiusY - (isCat ? 3 : 0))
+        : movePoint(nose, side * (nose.radiusX + 7), -0.2 * nose.radiusY);
+    const corner = getCorner(mouth.lips[SIDES.indexOf(side)]);
+    const jowl =
+        !isOnNose && corner.y - end.y > 2 * Math.abs(corner.x - end.x) + 6
+            ? [movePoint(interpolatePoints(end, corner, 0.65), side, 0)]
+            : [];
+    return [start, movePoint(interpolatePoints(start, end, 0.5), (isCat ? -0.8 : -1.8) * side, 0), end, ...jowl];
 }
 
-function listMuzzleLines({ eyeEllipses, nose, turn, isProfile, openMouth }) {
-    if (isProfile) {
-        const slope = (nose.center.y - eyeEllipses[0].center.y) / Math.abs(nose.center.x - eyeEllipses[0].center.x);
-        const template = PROFILE_LIP.map(([x, y]) => [x, y + 0.5 * x * (slope - 0.3)]);
-        return openMouth ? [] : [fitTemplate(template, { center: nose.center, radiusX: Math.sign(turn), radiusY: 1 })];
+/** Returns the fold of a flat face, which runs from one corner of the mouth over the nose to the other, or null. */
+export function createMuzzleFold({ eyes, nose, mouth, isCat, isProfile }) {
+    if (isCat || isProfile || nose.y - nose.radiusY - getCentroid(eyes).y > MIN_BRIDGE_LENGTH) {
+        return null;
     }
-    if (nose.center.y - getCentroid(eyeEllipses.map(({ center }) => center)).y < MIN_BRIDGE_LENGTH) {
-        return [-1, 1].map((side) => fitTemplate(FLAT_MUZZLE_SIDE, { center: nose.center, radiusX: side, radiusY: 1 }));
-    }
-    return eyeEllipses
-        .filter(({ radiusX }) => Math.sign(radiusX) * turn < MAX_FAR_SIDE_TURN)
-        .map((eye) => createBridgeLine(eye, nose, nose.center.y + nose.radiusY + 4));
+    const [left, right] = mouth.lips.map((lip, index) => {
+        const corner = getCorner(lip);
+        const shoulder = movePoint(nose, SIDES[index] * (nose.radiusX + 2), -0.75 * nose.radiusY);
+        return [corner, { x: interpolatePoints(corner, shoulder, 0.25).x, y: (corner.y + shoulder.y) / 2 }, shoulder];
+    });
+    return [...left, movePoint(nose, 0, -nose.radiusY - 3.5), ...right.reverse()];
 }
 
-/** Draws the lines that set a dog's muzzle off from its face. */
-export function drawMuzzle(head, pen) {
-    return { strokes: [], fills: listMuzzleLines(head).map((points) => pen.drawLine(points, 1.05)) };
+export const drawMuzzleFold = ({ muzzleFold }, pen) => ({
+    strokes: muzzleFold ? [{ points: pen.createCurve(muzzleFold), width: 1.1 * pen.width }] : [],
+    fills: [],
+});
+
+/** Returns the control points of the brows, the bridge of the nose, and the folds of the cheeks and the forehead. */
+export function listFormLines(head) {
+    const { eyes, blaze, muzzleFold, isCat, isProfile } = head;
+    const bridgeLines =
+        muzzleFold || isProfile || blaze.length > 0 ? [] : eyes.map((eye) => createBridgeLine(eye, head));
+    const brows = isCat ? [] : eyes.map((eye) => placeShape(BROW, eye));
+    const cheekFolds = muzzleFold ? eyes.map((eye) => placeShape(CHEEK_FOLD, eye)) : [];
+    const groove =
+        isCat || isProfile || blaze.length > 0
+            ? []
+            : [placeShape(FOREHEAD_GROOVE, { ...getCentroid(eyes), radiusX: -head.turn, radiusY: 1 })];
+    return [...brows, ...bridgeLines, ...cheekFolds, ...groove];
 }

@@ -1,73 +1,105 @@
-import { getDistance, interpolateSpline } from '../../drawing/curves';
-import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
-import { fitEllipse } from './fitEllipse';
-import { fitTemplate, mirrorTemplate } from './headSpace';
+import { clamp } from '../../../utilities/clamp';
+import { getMedian } from '../../../utilities/math/series';
+import { interpolateSpline } from '../../drawing/curves';
+import { createShape, getCentroid } from '../../drawing/shapes';
+import { fitBestParameters } from './fitParameters';
+import { listVisibleSides, mirrorShape, placeShape } from './headSpace';
+import { sampleMean, samplePoints } from './readHead';
 
-const ORIGIN = { x: 0, y: 0 };
+// prettier-ignore
 const DOG_NOSE = {
     radiusX: 10.5,
-    radiusY: 8.2,
-    outline: mirrorTemplate([
-        [0, -0.95],
-        [0.62, -0.82],
-        [1, -0.28],
-        [0.84, 0.36],
-        [0.4, 0.8],
-        [0, 1],
-    ]),
+    aspect: 0.82,
+    outline: mirrorShape(createShape([[0, -0.96], [0.55, -0.88], [0.93, -0.5], [0.97, 0.1], [0.7, 0.62], [0.32, 0.9], [0, 1.02]])),
 };
+// prettier-ignore
 const CAT_NOSE = {
     radiusX: 6.4,
-    radiusY: 4.6,
-    outline: mirrorTemplate([
-        [0, -0.8],
-        [0.7, -0.82],
-        [1, -0.45],
-        [0.6, 0.25],
-        [0.2, 0.85],
-        [0, 1],
-    ]),
+    aspect: 0.75,
+    outline: mirrorShape(createShape([[0, -0.84], [0.6, -0.86], [1.02, -0.58], [0.82, 0], [0.34, 0.66], [0, 1]])),
 };
-const DOG_HIGHLIGHT = [
-    [-0.5, -0.42],
-    [-0.3, -0.63],
-    [0.1, -0.68],
-    [0.45, -0.52],
-    [0.3, -0.36],
-    [-0.1, -0.36],
-];
-const POINT_SPACING = 1.2;
-/** A cat's nose that is at least this many pen widths tall is left open, to be colored. */
-const MIN_OPEN_NOSE_HEIGHT = 7;
+// prettier-ignore
+const HIGHLIGHT = createShape([[-0.48, -0.52], [-0.26, -0.7], [0.12, -0.73], [0.44, -0.58], [0.26, -0.47], [-0.1, -0.47]]);
+// prettier-ignore
+const NOSTRIL = createShape([[0.22, 0.05], [0.36, -0.2], [0.62, -0.16], [0.72, 0.06], [0.93, 0.02], [0.7, 0.3], [0.38, 0.32]]);
+// prettier-ignore
+const NOSTRIL_RIM = createShape([[0.2, 0.08], [0.36, 0.3], [0.6, 0.27], [0.8, 0.06], [0.62, 0.4], [0.32, 0.42]]);
+// prettier-ignore
+const SEPTUM = createShape([[0, 0.15], [0, 0.6], [0, 1]]);
+/** The points of a nose that lie in its nostrils, and those that lie beside them. */
+// prettier-ignore
+const PROBES = { dark: createShape([[-0.47, 0.1], [0.47, 0.1]]), light: createShape([[-0.4, -0.55], [0, 0], [0.4, -0.55]]) };
+/** The detector often marks the shadow under a nose, so the search also starts this far above its point. */
+const START_HEIGHTS = [0, 5, 11];
+const POINT_SPACING = 0.8;
+/** A dog's nose that is at least this red is left open to be colored, like a cat's. */
+const MIN_OPEN_REDNESS = 0.46;
+/** The heights of a nose, in pen widths, that give room for each detail. */
+const MIN_HEIGHTS = { openDogNose: 13.5, openCatNose: 5, nostrilRims: 9.5 };
 
-/** Returns the nose's ellipse. */
-export function measureNose(patch, { eyes, isCat, isProfile }) {
+/** Places a shape that lies on the rounded front of the nose, which a turn of the head moves sideways. */
+const placeOnNose = (shape, nose) =>
+    placeShape(
+        shape.map(({ x, y }) => ({ x: x + nose.shift * (1 - x * x) * (1 - 0.6 * y * y), y })),
+        nose,
+    );
+
+export const getNoseBottom = (nose) => placeOnNose(SEPTUM, nose)[2];
+
+/** Returns the frame of the nose, with its `redness` and the sideways `shift` of its front. */
+export function measureNose({ getLightness, getRedness, getPinkness, getOutline }, { eyes, isCat, isProfile, turn }) {
     const design = isCat ? CAT_NOSE : DOG_NOSE;
+    const bridge = getCentroid(eyes);
     // A long muzzle ends in a large nose.
-    const scale = (isProfile ? 0.5 : 0.7) + 0.011 * getDistance(getCentroid(eyes), ORIGIN);
-    const expected = {
-        center: ORIGIN,
-        radiusX: (isProfile ? 0.8 : 1) * scale * design.radiusX,
-        radiusY: scale * design.radiusY,
-    };
-    return fitEllipse(patch, expected, isCat ? { maxShift: 3.5, maxGrowth: 0.1 } : { maxShift: 4.5, maxGrowth: 0.18 });
+    const getRadius = (height) =>
+        design.radiusX * ((isProfile ? 0.15 : 0.66) + 0.013 * Math.hypot(bridge.x, bridge.y + height));
+    const shift = isCat ? 0 : clamp(0.8 * turn, -0.45, 0.45);
+    const createNose = ({ x, y, radiusX, aspect }) => ({ x, y, radiusX, radiusY: aspect * radiusX, shift });
+
+    function rateNose(parameters) {
+        const nose = createNose(parameters);
+        const [dark, light] = [PROBES.dark, PROBES.light].map((shape) =>
+            sampleMean(placeOnNose(shape, nose), getLightness),
+        );
+        return (
+            sampleMean(placeShape(design.outline, nose, isProfile ? 2 : 0.9), getOutline) +
+            0.6 * (light - dark) +
+            (isCat ? 2 * getPinkness(nose.x, nose.y) : 0)
+        );
+    }
+
+    const starts = [
+        ...START_HEIGHTS.slice(0, isCat ? 2 : 3).map((height) => ({ x: 0, height })),
+        ...(isProfile ? [] : [{ x: bridge.x / 2, height: 4 }]),
+    ];
+    const priorsList = starts.map(({ x, height }) => ({
+        y: [-height, 2.5],
+        x: [x, 2.5],
+        radiusX: [getRadius(height), 0.1 * getRadius(height)],
+        aspect: [isProfile ? 1 : design.aspect, 0.06],
+    }));
+    const nose = createNose(fitBestParameters(priorsList, rateNose));
+    const innerPoints = placeShape(design.outline, nose, -0.3 * nose.radiusY);
+    return { ...nose, redness: getMedian(samplePoints(innerPoints, getRedness)) };
 }
 
-export function drawNose({ nose, isCat }, pen) {
-    const createContour = (template) => interpolateSpline(fitTemplate(template, nose), POINT_SPACING, true);
-    if (!isCat) {
-        return { strokes: [], fills: [[createContour(DOG_NOSE.outline), createContour(DOG_HIGHLIGHT)]] };
+export function drawNose({ nose, isCat, isProfile, turn }, pen) {
+    const createContour = (shape) => interpolateSpline(placeOnNose(shape, nose), POINT_SPACING, true);
+    const createPair = (shape) =>
+        listVisibleSides({ isProfile, turn }).map((side) =>
+            createContour(shape.map(({ x, y }) => ({ x: side * x, y }))),
+        );
+    const outline = interpolateSpline(placeShape((isCat ? CAT_NOSE : DOG_NOSE).outline, nose), POINT_SPACING, true);
+    const height = (2 * nose.radiusY) / pen.width;
+    const isOpen = isCat
+        ? height > MIN_HEIGHTS.openCatNose
+        : height > MIN_HEIGHTS.openDogNose && nose.redness > MIN_OPEN_REDNESS;
+    const strokes = [{ points: outline, width: 1.3 * pen.width, isClosed: true }];
+    if (!isOpen) {
+        const rims = height > MIN_HEIGHTS.nostrilRims ? createPair(NOSTRIL_RIM) : [];
+        return { strokes, fills: [[outline, createContour(HIGHLIGHT), ...rims]] };
     }
-    const points = createContour(CAT_NOSE.outline);
-    const highlight = createEllipse(
-        movePoint(nose.center, 0, -0.35 * nose.radiusY),
-        0.36 * nose.radiusX,
-        0.2 * nose.radiusY,
-        12,
-    );
-    const isOpen = 2 * nose.radiusY > MIN_OPEN_NOSE_HEIGHT * pen.width;
-    return {
-        strokes: [{ points, width: 1.2 * pen.width, isClosed: true }],
-        fills: isOpen ? [] : [[points, highlight]],
-    };
+    const septum = pen.drawLine(placeOnNose(SEPTUM, nose), 1, [0.3, 1]);
+    const gleam = pen.drawLine(placeOnNose(HIGHLIGHT.slice(0, 4), nose), 0.7);
+    return { strokes, fills: isCat ? [] : [createPair(NOSTRIL), septum, gleam] };
 }

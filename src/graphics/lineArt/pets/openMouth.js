@@ -1,99 +1,94 @@
 // A panting dog's mouth: a dark opening, and a tongue to color.
-import { clamp } from '../../../utilities/clamp';
-import { findBest } from '../../../utilities/math/series';
-import { subtractContours, subtractFromInk } from '../../drawing/clipping';
-import { getBounds, getDistance, interpolatePoints } from '../../drawing/curves';
+import { subtractFromInk } from '../../drawing/clipping';
+import {
+    getDirection,
+    getDistance,
+    getLength,
+    interpolatePoints,
+    interpolateSpline,
+    resampleCurve,
+} from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
-import { movePoint, reverseCurve } from '../../drawing/shapes';
-import { fitTemplate } from './headSpace';
-import { createLip, drawLipLines } from './lips';
+import { createShape, findNearestIndex, movePoint, reverseCurve } from '../../drawing/shapes';
+import { getSidePoints } from '../lines/line';
+import { isFrontView, placeShape } from './headSpace';
+import { drawLips, getCorner } from './lips';
+import { TONGUE } from './measureTongue';
 
-/** A head that is turned less than this gets a symmetric mouth, which looks friendlier than a traced one. */
-const MAX_FRONT_TURN = 0.3;
-const TONGUE = [
-    [-0.85, -0.6],
-    [-1, 0.1],
-    [-0.7, 0.76],
-    [0, 1],
-    [0.7, 0.76],
-    [1, 0.1],
-    [0.85, -0.6],
-    [0, -0.72],
-    [-0.85, -0.6],
-];
-const TONGUE_GROOVE = [
-    [0, -0.7],
-    [0, -0.2],
-    [0, 0.4],
-];
-const SIDE_TONGUE_RADIUS = 9;
-const LIP_SAG = 6;
-const MAX_LIP_LENGTH = 44;
-const LIP_DROP = 3.5;
-const MIN_TONGUE_HEIGHT = 12;
+// prettier-ignore
+const TONGUE_GROOVE = createShape([[0, -0.72], [0.03, -0.25], [0, 0.45]]);
+/** The index in TONGUE of its top right corner. */
+const ROOT_INDEX = 2;
+/** A shorter lip is turned away. */
+const MIN_FOLDED_LIP_LENGTH = 16;
+const MIN_TEETH_GAP = 11;
+const TOOTH_WIDTH = 4.5;
 
-function drawTongue({ tongue, opening, groove }, pen) {
-    return {
-        strokes: [{ points: tongue, width: 1.3 * pen.width, isClosed: true }],
-        fills: [subtractContours([opening], [tongue]), pen.drawLine(groove, 1)],
-    };
-}
-
-function createTongueEllipse(root, bottom, radiusX) {
-    const radiusY = Math.max(bottom - root.y, MIN_TONGUE_HEIGHT) / 2;
-    return { center: movePoint(root, 0, radiusY), radiusX, radiusY };
-}
-
-function drawFrontMouth({ openMouth, nose, turn }, pen) {
-    const { left, top, right, bottom } = getBounds(openMouth.tongue);
-    const lipStart = movePoint(nose.center, -4 * turn, Math.max(top - LIP_DROP - nose.center.y, nose.radiusY + 3));
-    const ellipse = createTongueEllipse(movePoint(lipStart, 0, LIP_DROP), bottom, clamp((right - left) / 2, 7, 13));
-    const lips = [-1, 1].map((side) => createLip(lipStart, side * (ellipse.radiusX + 12), LIP_DROP));
-
-    const [leftLip, rightLip] = lips.map((lip) => pen.createCurve(lip.slice(0, -1)));
-    const jawDepth = LIP_DROP + 1.7 * ellipse.radiusY;
-    const jawSides = [1, -1].map((side) => movePoint(lipStart, side * (ellipse.radiusX + 1), 0.72 * jawDepth));
-    const jaw = pen.createCurve([lips[1][3], jawSides[0], movePoint(lipStart, 0, jawDepth), jawSides[1], lips[0][3]]);
-    const tongue = pen.createCurve(fitTemplate(TONGUE, ellipse));
-    const opening = [...reverseCurve(leftLip), ...rightLip, ...jaw];
-    return mergeInk([
-        drawLipLines({ lips, nose }, pen),
-        drawTongue({ tongue, opening, groove: fitTemplate(TONGUE_GROOVE, ellipse) }, pen),
-    ]);
-}
-
-/** Seen from the side, the opening is a crescent from below the nose back to the corner of the mouth. */
-function drawSideMouth({ openMouth, nose, turn, isProfile }, pen) {
+/** Returns the control points of the tongue's `outline` and `groove`. Seen from the side, both reach into the mouth. */
+function shapeTongue({ mouth: { lips, tongue }, turn }) {
+    const [outline, groove] = [TONGUE, TONGUE_GROOVE].map((shape) => placeShape(shape, tongue));
     const back = -Math.sign(turn);
-    const lipStart = movePoint(nose.center, 2 * back, nose.radiusY + 5);
-    const rearPoint = findBest(openMouth.opening ?? openMouth.tongue, ({ x, y }) => back * x - 0.4 * y).item;
-    const corner = interpolatePoints(
-        lipStart,
-        rearPoint,
-        Math.min(1, MAX_LIP_LENGTH / getDistance(lipStart, rearPoint)),
-    );
-    const getLipPoint = (share) => movePoint(interpolatePoints(lipStart, corner, share), 0, LIP_SAG);
-    const nearLip = [lipStart, getLipPoint(0.3), getLipPoint(0.68), corner];
-    const farLip = createLip(lipStart, -9 * back, LIP_DROP);
+    const rootIndex = back > 0 ? ROOT_INDEX : outline.length - ROOT_INDEX;
+    const root = movePoint(lips[back > 0 ? 1 : 0][4], 0, 3);
+    if (!isFrontView(turn) && back * root.x > back * outline[rootIndex].x) {
+        outline[rootIndex] = root;
+        outline[rootIndex + back] = interpolatePoints(outline[rootIndex + back], root, 0.25);
+        groove[0] = interpolatePoints(groove[0], root, 0.25);
+    }
+    return { outline, groove };
+}
 
-    const tip = findBest(openMouth.tongue, ({ x, y }) => y - 0.5 * back * x).item;
-    const root = movePoint(getLipPoint(isProfile ? 0.42 : 0.3), 0, 1);
-    const ellipse = createTongueEllipse({ x: (root.x + tip.x) / 2 + 2 * back, y: root.y }, tip.y, SIDE_TONGUE_RADIUS);
-    // The tongue hangs forward.
-    const slantForward = (points) => points.map(({ x, y }) => ({ x: x - 0.25 * back * (y - ellipse.center.y), y }));
-    const tongue = slantForward(pen.createCurve(fitTemplate(TONGUE, ellipse)));
+/** The fold of the cheek that crosses the corner of a smile. */
+function createCheekFold(lip) {
+    const { x, y } = getDirection(lip[lip.length - 2], getCorner(lip));
+    const getPoint = (ahead, aside) => movePoint(getCorner(lip), ahead * x + aside * y, ahead * y - aside * x);
+    return [getPoint(-1.2, -4), getPoint(0.6, 0), getPoint(-1.2, 4)];
+}
 
-    const jawEnd = movePoint(ellipse.center, 0, 0.4 * ellipse.radiusY);
-    const jawMiddle = movePoint(interpolatePoints(corner, jawEnd, 0.5), 3 * back, 4);
-    const opening = [...pen.createCurve(nearLip), ...pen.createCurve([corner, jawMiddle, jawEnd]), farLip[1]];
-    const chin = [movePoint(corner, back, 12), movePoint(jawMiddle, 2 * back, 8), movePoint(jawEnd, 0, 9)];
-    return mergeInk([
-        drawLipLines({ lips: [nearLip, farLip], nose }, pen),
-        drawTongue({ tongue, opening, groove: slantForward(fitTemplate(TONGUE_GROOVE, ellipse)) }, pen),
-        subtractFromInk({ strokes: [], fills: [pen.drawLine(chin, 1.3)] }, [tongue]),
-    ]);
+/** Returns the contours of the back teeth, which show where a mouth that is seen from the side is open wide. */
+function createTeeth({ mouth: { lips, jaw }, turn }, pen) {
+    const [lip, nearJaw] = turn > 0 ? [lips[0], jaw] : [lips[1], reverseCurve(jaw)];
+    if (isFrontView(turn) || getDistance(lip[4], nearJaw[1]) < MIN_TEETH_GAP) {
+        return [];
+    }
+    const gum = resampleCurve(pen.createCurve(nearJaw), TOOTH_WIDTH / 2);
+    const lastIndex = findNearestIndex(gum, nearJaw[1]) + 2;
+    return [lastIndex - 2, lastIndex].map((index) => {
+        const raisePoint = (offset, height) => getSidePoints(gum, index + offset, height)[turn > 0 ? 0 : 1];
+        return interpolateSpline(
+            [raisePoint(-1, pen.width), raisePoint(0, TOOTH_WIDTH), raisePoint(1, pen.width)],
+            0.5,
+        );
+    });
+}
+
+/** The far lip of a turned head, which curves up behind the nose. */
+function createFarLip({ mouth: { lips }, nose, turn }) {
+    const start = lips[0][0];
+    const end = movePoint(nose, Math.sign(turn) * 0.97 * nose.radiusX, 0.1 * nose.radiusY);
+    return [
+        start,
+        movePoint(interpolatePoints(start, end, 0.3), 4 * Math.sign(turn), 1.5),
+        movePoint(interpolatePoints(start, end, 0.7), 3.5 * Math.sign(turn), 1),
+        end,
+    ];
 }
 
 export function drawOpenMouth(head, pen) {
-    return Math.abs(head.turn) < MAX_FRONT_TURN ? drawFrontMouth(head, pen) : drawSideMouth(head, pen);
+    const {
+        mouth: { lips, jaw, hasFarLip },
+        muzzleFold,
+    } = head;
+    const opening = [reverseCurve(lips[0]), lips[1], reverseCurve(jaw)].flatMap(pen.createCurve);
+    const folds = muzzleFold ? [] : lips.filter((lip) => getLength(lip) > MIN_FOLDED_LIP_LENGTH).map(createCheekFold);
+    const mouthInk = {
+        strokes: hasFarLip ? [{ points: pen.createCurve(createFarLip(head)), width: 1.2 * pen.width }] : [],
+        fills: [[opening, ...createTeeth(head, pen)], ...folds.map((fold) => pen.drawLine(fold, 1.2))],
+    };
+    const { outline, groove } = shapeTongue(head);
+    const tongue = interpolateSpline(outline, 1, true);
+    return mergeInk([
+        subtractFromInk(mergeInk([drawLips(head, pen), mouthInk]), [tongue]),
+        { strokes: [{ points: tongue, width: 1.3 * pen.width, isClosed: true }], fills: [pen.drawLine(groove, 1)] },
+    ]);
 }

@@ -1,0 +1,66 @@
+// A blaze is white fur that covers the muzzle, narrows between the eyes, and can go on over the forehead.
+import { createRange } from '../../../utilities/math/series';
+import { interpolatePoints } from '../../drawing/curves';
+import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
+import { isFarSide, SIDES } from './headSpace';
+import { sampleMean } from './readHead';
+
+/** The bridge of the nose is this much whiter than the fur under each eye. */
+const MIN_CONTRAST = 0.205;
+/** The rows in which the blaze is measured: their height above the eyes, and its greatest half width there. */
+const FOREHEAD_ROWS = [
+    { height: 2, maxRadius: 9 },
+    { height: 17, maxRadius: 11 },
+    { height: 32, maxRadius: 19 },
+];
+const MAX_MUZZLE_RADIUS = 17;
+const MIN_RADIUS = 2;
+
+/** Returns the control points of the edges of a blaze, from the corners of the mouth up, or none. */
+export function findBlaze(
+    { getLightness, getRedness, getYellowness },
+    { eyes, nose, mouth, muzzleFold, isProfile, turn },
+) {
+    const getWhiteness = (x, y) => 0.5 * getLightness(x, y) - getRedness(x, y) - getYellowness(x, y);
+    const measureWhiteness = (point, radius) => sampleMean(createEllipse(point, radius, 3, 6), getWhiteness);
+    const bridge = getCentroid(eyes);
+    const muzzle = interpolatePoints(bridge, movePoint(nose, 0, -nose.radiusY), 0.72);
+    const white = Math.max(measureWhiteness(muzzle, 2), measureWhiteness(interpolatePoints(muzzle, bridge, 0.4), 2));
+    const colored = Math.max(
+        ...eyes
+            .filter((eye) => !isFarSide(Math.sign(eye.radiusX), turn))
+            .map((eye) => measureWhiteness(movePoint(eye, 0.3 * eye.radiusX, eye.radiusY + 5), 4)),
+    );
+    if (isProfile || muzzleFold || white - colored < MIN_CONTRAST) {
+        return [];
+    }
+
+    const isWhite = (point) => measureWhiteness(point, 0.5) > (white + colored) / 2;
+    function findEdges(expectedCenter, maxRadius) {
+        const center = [0, -2, 2, -4, 4].map((offset) => movePoint(expectedCenter, offset, 0)).find(isWhite);
+        const findEdge = (side) =>
+            createRange(MIN_RADIUS, maxRadius)
+                .map((radius) => movePoint(center, side * radius, 0))
+                .find((point, index, points) => !isWhite(point) || index === points.length - 1);
+        return center && SIDES.map(findEdge);
+    }
+
+    const rows = [findEdges(muzzle, MAX_MUZZLE_RADIUS) ?? [muzzle, muzzle]];
+    for (const { height, maxRadius } of FOREHEAD_ROWS) {
+        const center = movePoint(bridge, turn * (8 - 0.3 * height), -height);
+        const edges = findEdges(center, maxRadius);
+        rows.push(edges ?? [center, center]);
+        if (!edges) {
+            break;
+        }
+    }
+    return SIDES.map((side, index) => {
+        const lip = mouth.lips[index];
+        const edge = rows.map((row) => row[index]);
+        if (isFarSide(side, turn)) {
+            return [movePoint(nose, 0.6 * side * nose.radiusX, -0.85 * nose.radiusY), ...edge.slice(1)];
+        }
+        const corner = lip[lip.length - (mouth.tongue ? 3 : 1)];
+        return [corner, movePoint(interpolatePoints(corner, edge[0], 0.5), 2.5 * side, 0), ...edge];
+    });
+}

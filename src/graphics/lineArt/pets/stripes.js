@@ -1,0 +1,80 @@
+// Tabbies share one pattern: a fan of stripes on the forehead, one behind each eye and one on each cheek.
+import { createRange, getMedian } from '../../../utilities/math/series';
+import { getLength, interpolateSpline, resampleCurve } from '../../drawing/curves';
+import { createShape, getCentroid, movePoint } from '../../drawing/shapes';
+import { getSidePoints } from '../lines/line';
+import { fitParameters } from './fitParameters';
+import { EYE_DISTANCE, SIDES } from './headSpace';
+import { sampleMean } from './readHead';
+
+/** The stripes from the point between the eyes, and how far each moves along y to fit. All but the first are mirrored. */
+// prettier-ignore
+const STRIPES = [
+    { spine: createShape([[0, -18], [0.6, -28], [-0.5, -40], [0.3, -54]]), play: 0 },
+    { spine: createShape([[8, -7], [6.2, -18], [8.4, -32], [8.6, -50]]), play: 0 },
+    { spine: createShape([[14.5, -13], [14.6, -21], [17.5, -30], [18, -40]]), play: 0 },
+    { spine: createShape([[30, -3], [37, -3], [45, 1], [53, 9]]), play: 1.5 },
+    { spine: createShape([[18, 13], [27, 15], [36, 16], [45, 20]]), play: 1.5 },
+];
+/** The half widths of a stripe, from end to end. */
+const RADII = [0, 0.9, 1.3, 2, 2.1, 1.9, 1.2, 0];
+const POINT_SPACING = 2;
+const MIN_POINT_COUNT = 8;
+/** Across a tabby's forehead, the pigment differs this much from that at this distance to both sides. */
+const RIPPLE = { contrast: 0.043, distance: 3 };
+
+function hasStripedForehead({ getLightness, getYellowness }, bridge) {
+    const getPigment = (x, y) => getYellowness(x, y) - getLightness(x, y) ** 2;
+    const ripples = [-17, -27].flatMap((y) => {
+        const profile = createRange(-18, 18).map((x) =>
+            sampleMean(
+                createRange(-4, 4, 2).map((offset) => movePoint(bridge, x, y + offset)),
+                getPigment,
+            ),
+        );
+        const { distance } = RIPPLE;
+        return profile
+            .slice(distance, -distance)
+            .map((value, index) => Math.abs(value - (profile[index] + profile[index + 2 * distance]) / 2));
+    });
+    return getMedian(ripples) > RIPPLE.contrast;
+}
+
+function fitSpine({ getCrease, getBoundary }, expected, play) {
+    const moveSpine = ({ shift, drop }) =>
+        expected.map((point, index) => movePoint(point, 0, shift + (drop * index) / expected.length));
+    const rateSpine = (offsets) => sampleMean(moveSpine(offsets), (x, y) => getCrease(x, y) + getBoundary(x, y));
+    return play === 0 ? expected : moveSpine(fitParameters({ shift: [0, play], drop: [0, play / 2] }, rateSpine));
+}
+
+function outlineStripe(spine) {
+    const points = resampleCurve(spine, getLength(spine) / (RADII.length - 1));
+    const [left, right] = [0, 1].map((side) =>
+        interpolateSpline(
+            RADII.map((radius, index) => getSidePoints(points, index, radius)[side]),
+            POINT_SPACING / 2,
+        ),
+    );
+    return [...left, ...right.reverse().slice(1, -1)];
+}
+
+/** Returns the contours of the stripes on a cat's face, as far as `isOnFace(point)`, or none if its coat is plain. */
+export function findStripes(patch, { eyes, turn }, isOnFace) {
+    const bridge = getCentroid(eyes);
+    if (eyes.length < 2 || !hasStripedForehead(patch, bridge)) {
+        return [];
+    }
+    const scaleX = (eyes[1].x - eyes[0].x) / EYE_DISTANCE;
+    // The forehead and the cheeks curve away from the viewer, so a turn moves them against the nose.
+    const placeSpine = (spine, side) =>
+        spine.map(({ x, y }) => movePoint(bridge, side * scaleX * x - (turn * (x * x + y * y)) / 110, y));
+    return STRIPES.flatMap(({ spine, play }, index) =>
+        (index === 0 ? [1] : SIDES).map((side) =>
+            fitSpine(patch, interpolateSpline(placeSpine(spine, side), POINT_SPACING), play).filter(
+                (point) => play === 0 || isOnFace(point),
+            ),
+        ),
+    )
+        .filter((spine) => spine.length >= MIN_POINT_COUNT)
+        .map(outlineStripe);
+}
