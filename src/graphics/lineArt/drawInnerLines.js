@@ -3,7 +3,7 @@ import { mergeInk } from '../drawing/drawing';
 import { placeCreases } from './creases/placeCreases';
 import { drawFur } from './fur/drawFur';
 import { inkFurLine } from './fur/inkTufts';
-import { placeEarLines, placeFaceLines } from './fur/placeHeadLines';
+import { placeFaceLines, placeInnerEars } from './fur/placeHeadLines';
 import { placeMarkings } from './fur/placeMarkings';
 import { placeHair } from './hair/placeHair';
 import { inkFineLine, inkLine } from './inkLine';
@@ -60,7 +60,7 @@ export function drawInnerLines(results, { fixedStrokes, clearContours }, style) 
     const outlines = [
         ...placeFaceLines(layout, results),
         ...placeOutlines(layout, results, { ...style, isRigid, hasPlants }),
-        ...placeEarLines(layout, results),
+        ...placeInnerEars(layout, results),
         ...placeMarkings(layout, results, style),
     ];
     const fineStrokes = [

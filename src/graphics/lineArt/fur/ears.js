@@ -79,6 +79,13 @@ export function createInnerEar(ear, isFree) {
     });
 }
 
+/** Closes the `arch` of an inner ear along the curve of the skull. */
+export function closeInnerEar(arch) {
+    const [first, last] = [arch[0], arch[arch.length - 1]];
+    const crest = interpolatePoints(interpolatePoints(first, last, 0.5), getMiddlePoint(arch), 0.08);
+    return [...arch, ...interpolateSpline([last, crest, first], POINT_SPACING).slice(1)];
+}
+
 export const isOnEar = (ear, point) => getDistance(getMiddlePoint(ear), point) < 0.6 * getLineLength(ear);
 
 export function createEarHairs(ear, head) {

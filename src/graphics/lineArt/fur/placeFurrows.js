@@ -6,7 +6,7 @@ const BLUNT_ENDS = { startTaper: 0, endTaper: 0 };
 // `minScore` and `clearance` are at Standard, lengths are in working pixels, and `weight` is in widths of a crease.
 const KINDS = {
     lock: { minScore: 1.7, clearance: 19, minLength: 42, weight: 1.35, createLines: createLock },
-    looseLock: { minScore: 0, clearance: 30, minLength: 45, weight: 1.15, createLines: createLock },
+    looseLock: { minScore: 0.8, clearance: 30, minLength: 45, weight: 1.15, createLines: createLock },
     hatching: { minScore: 2.9, clearance: 17, minLength: 20, weight: 1, createLines: createHatching },
     stripe: { minScore: 3, clearance: 14, minLength: 45, weight: 1, createLines: createStripe, taper: BLUNT_ENDS },
     fold: { minScore: 4.2, clearance: 12, minLength: 40, weight: 1.35, createLines: (line) => [line] },
@@ -20,8 +20,8 @@ const TEST_INTERVAL = 3;
 export function placeFurrows(layout, results, { scoreFactor, spacingFactor }) {
     return results.furrows.flatMap((furrow) => {
         const { minScore, clearance, minLength, weight, taper, createLines } = KINDS[furrow.kind];
-        const isFree = (point) => !layout.hasLineNear(point, clearance * spacingFactor) && layout.isDrawable(point);
-        if (furrow.score < minScore * scoreFactor || !isFree(getMiddlePoint(furrow.line))) {
+        const isFree = (point) => !layout.hasLineNear(point, clearance * spacingFactor ** 1.6) && layout.isDrawable(point);
+        if (furrow.score < minScore * scoreFactor ** 1.4 || !isFree(getMiddlePoint(furrow.line))) {
             return [];
         }
         const freeFlags = furrow.line.filter((_, index) => index % TEST_INTERVAL === 0).map(isFree);

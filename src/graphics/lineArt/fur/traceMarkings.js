@@ -17,7 +17,7 @@ const POINT_INTERVAL = 3;
 const MIN_POINT_COUNT = 13;
 const MIN_CONTRAST = 0.085;
 /** The sheen of a short coat looks like a marking, so there a marking counts more over this range of boundaries. */
-const BOUNDARY_RANGE = [0.09, 0.18];
+const BOUNDARY_RANGE = [0.1, 0.22];
 
 function rateContour(points, channel, results) {
     const { toneMap, petHeads, coat, isOnPet } = results;

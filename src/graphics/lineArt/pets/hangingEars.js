@@ -2,6 +2,7 @@ import { findBest, getMean } from '../../../utilities/math/series';
 import { smoothCurve } from '../../drawing/curves';
 import { createShape, findNearestIndex, movePoint } from '../../drawing/shapes';
 import { isFarSide, placeShape, SIDES } from './headSpace';
+import { sampleMean } from './readHead';
 import { traceEdge } from './traceEdge';
 
 /** The free edge of the ear on the right: from the side of the face, around its tip, and up its back. */
@@ -10,10 +11,12 @@ const EAR_EDGE = createShape([[0, 0], [0.12, 0.6], [0.42, 1], [0.8, 0.72], [1, 0
 const EAR_WIDTH = 32;
 const EAR_LENGTHS = [20, 32, 44];
 const REACH = 10;
+/** A tip on this strong a boundary is among the outlines. */
+const MIN_OUTLINE_BOUNDARY = 0.5;
 /** An ear needs less support if the side of the face goes on above it, as its front edge. */
 const MIN_SUPPORTS = { withFrontEdge: 0.25, alone: 0.4 };
 
-/** Returns the edges of a dog's hanging ears, where the photo hints at them. */
+/** Returns the edges of a dog's hanging ears, where the photo only hints at them. */
 export function traceHangingEars({ getCrease, getBoundary }, { eyes, faceSides, isCat, turn }, isOnSubject) {
     const getSupport = (x, y) => Math.min(0.5, getBoundary(x, y)) + 0.5 * getCrease(x, y);
     return faceSides.flatMap(({ contour, line }, index) => {
@@ -27,6 +30,7 @@ export function traceHangingEars({ getCrease, getBoundary }, { eyes, faceSides, 
         );
         const { item, score } = findBest(paths, (path) => getMean(path.map(({ support }) => support)));
         const minSupport = line.length > 0.75 * contour.length ? MIN_SUPPORTS.withFrontEdge : MIN_SUPPORTS.alone;
-        return score > minSupport ? [smoothCurve(item, 1.3)] : [];
+        const isOutlined = sampleMean(item.slice(item.length / 5, item.length / 2), getBoundary) > MIN_OUTLINE_BOUNDARY;
+        return score > minSupport && !isOutlined ? [smoothCurve(item, 1.3)] : [];
     });
 }

@@ -31,7 +31,7 @@ const MIN_LENGTH = 2.5;
 /** Lips that hang more steeply look sad. */
 const MAX_DROP = 8;
 /** How far the chin can lie below the point where the lips meet. */
-const CHIN_DEPTHS = createRange(8, 16);
+const CHIN_DEPTHS = createRange(8, 14);
 
 export const getCorner = (lip) => lip[lip.length - 1];
 
@@ -51,7 +51,7 @@ function fitChin({ getOutline }, lips) {
     const drop = (left.y + right.y) / 2 - lips[0][0].y;
     const chins = CHIN_DEPTHS.map((depth) =>
         createArch(left, right, {
-            sag: Math.max(3.5, Math.min(depth - drop, 0.36 * (right.x - left.x))),
+            sag: Math.max(3.5, Math.min(depth - drop, 0.3 * (right.x - left.x))),
             exponent: 0.75,
         }),
     );

@@ -1,6 +1,6 @@
 import { offsetContours } from '../../drawing/clipping';
 import { indexRegion } from '../../drawing/clipRegion';
-import { findNearestIndex, getCentroid, getMiddlePoint, movePoint } from '../../drawing/shapes';
+import { findNearestIndex, getCentroid, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
 import { findBlaze } from './blaze';
 import { findBrowSpots } from './browSpots';
@@ -54,8 +54,8 @@ function measurePet(pet, picture, renderer) {
     head.turn = (head.nose.x - getCentroid(head.eyes).x) / EYE_DISTANCE;
     head.mouth = (!head.isCat && measureOpenMouth(patch, head, isOnSubject)) || measureClosedMouth(patch, head);
     // Where nothing lies under the chin, the silhouette draws it.
-    head.mouth.hasChin =
-        head.mouth.chin.length > 0 && isOnSubject(movePoint(getMiddlePoint(head.mouth.chin), 0, 2 * MARGIN));
+    const { chin } = head.mouth;
+    head.mouth.hasChin = chin.filter((point) => isOnSubject(movePoint(point, 0, 2 * MARGIN))).length > chin.length / 3;
     head.muzzleFold = createMuzzleFold(head);
     head.faceSides = measureFaceSides(patch, head, isOnSubject);
     head.markings = findMarkings(patch, head, isOnSubject);

@@ -10,7 +10,7 @@ import { sampleMean, samplePoints } from './readHead';
 const DOG_NOSE = {
     radiusX: 10.5,
     aspect: 0.82,
-    outline: mirrorShape(createShape([[0, -0.96], [0.55, -0.88], [0.93, -0.5], [0.97, 0.1], [0.7, 0.62], [0.32, 0.9], [0, 1.02]])),
+    outline: mirrorShape(createShape([[0, -0.96], [0.55, -0.88], [0.93, -0.5], [0.97, 0.08], [0.66, 0.58], [0.28, 0.9], [0, 1.06]])),
 };
 // prettier-ignore
 const CAT_NOSE = {
@@ -62,7 +62,7 @@ export function measureNose({ getLightness, getRedness, getPinkness, getOutline 
             sampleMean(placeOnNose(shape, nose), getLightness),
         );
         return (
-            sampleMean(placeShape(design.outline, nose, isProfile ? 2 : 0.9), getOutline) +
+            sampleMean(placeShape(design.outline, nose, isProfile ? 2.5 : 1.3), getOutline) +
             0.6 * (light - dark) +
             (isCat ? 2 * getPinkness(nose.x, nose.y) : 0)
         );

@@ -5,7 +5,7 @@ import { getTangent } from '../lines/line';
 
 /** The shares of the reach that are tried to each side. They narrow over the first points, so that the start stays. */
 const OFFSETS = createRange(-1, 1, 1 / 12);
-const ANCHOR_POINT_COUNT = 4;
+const ANCHOR_POINT_COUNT = 6;
 const POINT_SPACING = 4;
 /** The support that a point loses at the full reach, and the path per offset that it moves. */
 const DEVIATION_COST = 0.36;
@@ -19,7 +19,7 @@ export function traceEdge(controlPoints, reach, getSupport) {
     const expected = resampleCurve(interpolateSpline(controlPoints, POINT_SPACING), POINT_SPACING);
     const candidates = expected.map((point, index) => {
         const tangent = getTangent(expected, index);
-        const scale = reach * Math.min(1, index / ANCHOR_POINT_COUNT);
+        const scale = reach * Math.min(1, (index / ANCHOR_POINT_COUNT) ** 2);
         return OFFSETS.map((offset) => {
             const x = point.x - scale * offset * tangent.y;
             const y = point.y + scale * offset * tangent.x;
