@@ -73,7 +73,7 @@ export function drawInnerLines(results, { fixedStrokes, clearContours }, style) 
     const inkOutline = (stroke) => ({ strokes: inkLine(stroke, toPictureUnits(stroke.line, size), widths), fills: [] });
     const fineFills = fineStrokes.map((stroke) => inkFineLine(stroke, toPictureUnits(stroke.line, size), widths));
     return mergeInk([
-        ...outlines.map((stroke) => inkFurLine(stroke, results, widths) ?? inkOutline(stroke)),
+        ...outlines.map((stroke) => inkFurLine(stroke, outlines, results, widths) ?? inkOutline(stroke)),
         { strokes: [], fills: [...fineFills, ...drawFur(layout, results, style)] },
     ]);
 }

@@ -52,7 +52,7 @@ function isStripe(line, toneMap) {
     return getMean(line.map(getDepth)) > MIN_STRIPE_DEPTH;
 }
 
-function classifyFurrow(line, head, { coat, textureMap, toneMap }) {
+function classifyFurrow(line, head, { coat, textureMap, growthMap, toneMap }) {
     const middle = getMiddlePoint(line);
     const isLong = getLineLength(line) > LONG_LENGTH;
     if (coat !== 'long' && sampleFibers(textureMap, middle).coherence < MIN_FUR_COHERENCE) {
@@ -65,7 +65,8 @@ function classifyFurrow(line, head, { coat, textureMap, toneMap }) {
         return 'stripe';
     }
     if (coat === 'long') {
-        return 'lock';
+        // A cat's short hair has as soft an edge as long hair, but does not flow.
+        return head.isCat && sampleFibers(growthMap, middle).coherence < MIN_FLOWING_COHERENCE ? 'hatching' : 'lock';
     }
     return isLong ? 'fold' : 'hatching';
 }

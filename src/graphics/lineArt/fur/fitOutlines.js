@@ -8,8 +8,11 @@ import { compareTones, SIDE_DISTANCE } from './toneMap';
 
 /** A line on a face is a marking if it has this contrast, and this length in head sizes. */
 const MARKING = { contrast: 0.27, length: 0.4 };
-/** Fur blurs the edges of ears, so lines within `radius` head sizes of the eyes count `gain` times. */
-const EAR_ZONE = { radius: 2.2, gain: 1.1 };
+/** Long fur blurs the edges of ears, within EAR_RADIUS head sizes of the eyes, and gives a body false ones. */
+const WEIGHTS = { ears: 1.05, body: 0.85 };
+const EAR_RADIUS = 2.2;
+/** In working pixels. */
+const EDGE_DISTANCE = 10;
 
 function isMarking(line, head, toneMap) {
     const getContrast = (_, index) => compareTones(toneMap, getSidePoints(line, index, SIDE_DISTANCE));
@@ -21,11 +24,19 @@ function isMarking(line, head, toneMap) {
     );
 }
 
-function weighOutline(line, { petHeads, toneMap }) {
+function weighOutline(line, { petHeads, toneMap, coat, isOnPet }) {
     const head = findNearestHead(petHeads, getMiddlePoint(line));
-    const isInEarZone = (point) =>
-        point.y < head.nose.y + 0.6 * head.size && getDistance(head, point) < EAR_ZONE.radius * head.size;
-    const weights = line.map((point) => (isInEarZone(point) ? EAR_ZONE.gain : 1));
+    const weights = line.map((point, index) => {
+        if (coat !== 'long' || !isOnPet(point)) {
+            return 1;
+        }
+        // Tufts move the silhouette off its own boundary, which must not be drawn beside it.
+        if (!getSidePoints(line, index, EDGE_DISTANCE).every(isOnPet)) {
+            return 0;
+        }
+        const isNearEars = point.y < head.nose.y + 0.6 * head.size && getDistance(head, point) < EAR_RADIUS * head.size;
+        return isNearEars ? WEIGHTS.ears : WEIGHTS.body;
+    });
     for (const { start, end } of findRuns(line, (point) => isOnFace(head, point) || isOnPattern(head, point))) {
         weights.fill(isMarking(line.slice(start, end), head, toneMap) ? 1 : 0, start, end);
     }

@@ -1,6 +1,6 @@
 import { clamp } from '../../../utilities/clamp';
 import { getDirection, getDistance } from '../../drawing/curves';
-import { getMiddlePoint, movePoint } from '../../drawing/shapes';
+import { findNearestIndex, getMiddlePoint, movePoint } from '../../drawing/shapes';
 import { getLineLength, getSidePoints, POINT_SPACING } from '../lines/line';
 import { measureCrispness } from '../strands/fibers';
 import { isInMask, isOnEdge, sampleBoundary } from '../workingPixels';
@@ -92,17 +92,31 @@ export function frayLine(line, results) {
     });
 }
 
-/** Redraws a `line` in a long coat as tufts along the fur: all of it if it `isSoft`, or else its soft stretches. */
-export function frayInnerLine({ line, isSoft }, results) {
+/** Splits `line` where other lines end on it, at one of `junctions`. */
+function splitAtJunctions(line, junctions) {
+    const indexes = junctions
+        .map((junction) => findNearestIndex(line, junction))
+        .filter((index, order) => getDistance(line[index], junctions[order]) < POINT_SPACING)
+        .sort((first, second) => first - second);
+    return [0, ...indexes].map((start, order) => line.slice(start, indexes[order]));
+}
+
+/**
+ * Redraws a `line` in a long coat as tufts along the fur: all of it if it `isSoft`, or else its soft stretches. It stays
+ * in place at `junctions`, so that areas stay closed. Returns null if nothing frays.
+ */
+export function frayInnerLine({ line, isSoft }, junctions, results) {
     const lockLength = 0.85 * getLockLength(results.petHeads);
-    return replaceStretches(
-        line,
-        { length: 1.7 * lockLength, isSmooth: createShortFurTest(results, 0.7) },
-        (stretch) => {
-            const middle = getMiddlePoint(stretch);
-            const contrast = compareTones(results.toneMap, getSidePoints(stretch, stretch.length >> 1, SIDE_DISTANCE));
-            const isHard = !isSoft && sampleBoundary(results, middle) + contrast / 2 > MAX_FUR_BOUNDARY;
-            return isHard ? null : createTuft(stretch, sampleGrowth(results, middle), lockLength);
-        },
-    );
+    const options = { length: 1.7 * lockLength, isSmooth: createShortFurTest(results, 0.7) };
+
+    function frayStretch(stretch) {
+        const middle = getMiddlePoint(stretch);
+        const contrast = compareTones(results.toneMap, getSidePoints(stretch, stretch.length >> 1, SIDE_DISTANCE));
+        const isHard = !isSoft && sampleBoundary(results, middle) + contrast / 2 > MAX_FUR_BOUNDARY;
+        return isHard ? null : createTuft(stretch, sampleGrowth(results, middle), lockLength);
+    }
+
+    const pieces = splitAtJunctions(line, junctions);
+    const frayedPieces = pieces.map((piece) => replaceStretches(piece, options, frayStretch));
+    return frayedPieces.some((piece, index) => piece !== pieces[index]) ? frayedPieces.flat() : null;
 }

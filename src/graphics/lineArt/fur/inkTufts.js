@@ -66,12 +66,13 @@ function inkTufts(points, width, isJoined = [true, true]) {
     });
 }
 
-/** Returns the ink of a `stroke` that a pet's long coat frays, or null for any other stroke. */
-export function inkFurLine(stroke, results, { crease, outline }) {
+/** Returns the ink of a `stroke` among `strokes` if a pet's long coat frays it, or else null. */
+export function inkFurLine(stroke, strokes, results, { crease, outline }) {
     const { line, isJoined } = stroke;
+    const listEnds = () => strokes.flatMap((other) => [other.line[0], other.line[other.line.length - 1]]);
     const isInLongFur = results.coat === 'long' && results.isOnPet(getMiddlePoint(line));
-    const frayed = isInLongFur ? frayInnerLine(stroke, results) : line;
-    if (frayed === line) {
+    const frayed = isInLongFur && frayInnerLine(stroke, listEnds(), results);
+    if (!frayed) {
         return null;
     }
     const points = toPictureUnits(frayed, results.size);

@@ -20,7 +20,8 @@ const TEST_INTERVAL = 3;
 export function placeFurrows(layout, results, { scoreFactor, spacingFactor }) {
     return results.furrows.flatMap((furrow) => {
         const { minScore, clearance, minLength, weight, taper, createLines } = KINDS[furrow.kind];
-        const isFree = (point) => !layout.hasLineNear(point, clearance * spacingFactor ** 1.6) && layout.isDrawable(point);
+        const isFree = (point) =>
+            !layout.hasLineNear(point, clearance * spacingFactor ** 1.6) && layout.isDrawable(point);
         if (furrow.score < minScore * scoreFactor ** 1.4 || !isFree(getMiddlePoint(furrow.line))) {
             return [];
         }

@@ -42,11 +42,11 @@ function placeLines(layout, head, name, results) {
 
 /** Adds the sides, the blaze and the hanging ears of each face to `layout`, and returns them as strokes. */
 export function placeFaceLines(layout, results) {
-    const { petHeads, ears, outlinedEars } = results;
+    const { petHeads, ears, outlinedEars, coat } = results;
     return petHeads.flatMap((head) => {
         const hasPointedEar = [...ears, ...outlinedEars].some((ear) => findNearestHead(petHeads, ear[0]) === head);
         const strokes = Object.keys(SALIENCES)
-            .filter((name) => name !== 'hangingEars' || !hasPointedEar)
+            .filter((name) => name !== 'hangingEars' || (coat === 'long' && !hasPointedEar))
             .flatMap((name) => placeLines(layout, head, name, results));
         // The mouth is drawn with the features, but later lines must end at it too.
         head.mouthLines.forEach((line) => layout.addLine(line, MARGIN));

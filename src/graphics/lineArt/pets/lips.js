@@ -39,7 +39,7 @@ function createLips(noseBottom, turn, { length, width, drop, offset, skew, tilt 
     const start = movePoint(noseBottom, offset - 0.3 * turn * length, Math.max(MIN_LENGTH, length));
     return SIDES.map((side) => {
         const sideWidth = width * Math.max(0.45, 1 - side * skew);
-        const sideDrop = Math.max(MIN_LENGTH, drop + side * tilt);
+        const sideDrop = Math.max(MIN_LENGTH, drop * Math.min(1, Math.sqrt(sideWidth / width)) + side * tilt);
         return LIP.map(({ out, down, curl }) =>
             movePoint(start, side * out * sideWidth, down * sideDrop - curl * sideWidth),
         );
@@ -79,14 +79,15 @@ export function measureClosedMouth(patch, head) {
     }
     const { getCrease, getContrast, getBoundary } = patch;
     const noseBottom = getNoseBottom(nose);
-    const getLipScore = (x, y) => getCrease(x, y) + 0.4 * getContrast(x, y) + 0.6 * getBoundary(x, y);
+    const isOnNose = (x, y) => ((x - nose.x) / nose.radiusX) ** 2 + ((y - nose.y) / nose.radiusY) ** 2 < 1.8;
+    const getLipScore = (x, y) => isOnNose(x, y) ? 0 : getCrease(x, y) + 0.4 * getContrast(x, y) + 0.6 * getBoundary(x, y);
     const priorsList = (isCat ? CAT_MOUTHS : DOG_MOUTHS).map(({ length, width, drop }) => ({
         length: [length, 2],
         drop: [drop, 0.3 * drop],
         width: [width, 0.12 * width],
-        offset: [0, 1.2],
-        skew: [turn, 0.12],
-        tilt: [0, 1],
+        offset: [0, 0.7],
+        skew: [turn, 0.06],
+        tilt: [0, 0.6],
     }));
     const fit = fitBestParameters(priorsList, (parameters) => {
         const [left, right] = createLips(noseBottom, turn, parameters);

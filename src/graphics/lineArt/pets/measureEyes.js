@@ -5,10 +5,9 @@ import { CIRCLE, listVisibleSides, placeShape } from './headSpace';
 import { sampleMean, samplePoints } from './readHead';
 
 // `tilt` is that of the eye on the right. A drawn eye is at least `minRadiusX` wide, which keeps it friendly.
-const DOG_EYE = { radiusX: 5.4, radiusY: 4, tilt: 0, minRadiusX: 6.3 };
-const CAT_EYE = { radiusX: 7.6, radiusY: 6, tilt: -0.15, minRadiusX: 8.4 };
+const DOG_EYE = { radiusX: 5.4, radiusY: 4, tilt: 0, minRadiusX: 6.4, aspectRange: [0.7, 0.78] };
+const CAT_EYE = { radiusX: 7.6, radiusY: 6, tilt: -0.15, minRadiusX: 8.4, aspectRange: [0.72, 0.92] };
 const ENLARGEMENT = 1.14;
-const ASPECT_RANGE = [0.7, 0.95];
 
 /** An eye has dark lids, with lighter fur and the model's boundary just outside them. */
 function fitEye({ getLightness, getContrast, getCrease, getBoundary }, expected) {
@@ -54,7 +53,7 @@ export function measureEyes(patch, { eyePoints, isCat, isProfile, turn }) {
         x,
         y,
         radiusX: side * widthShare * radiusX,
-        radiusY: clamp(aspect, ...ASPECT_RANGE) * radiusX,
+        radiusY: clamp(aspect, ...design.aspectRange) * radiusX * widthShare ** 0.3,
         tilt: side * averageFits((fit) => fit.side * fit.tilt),
         irisLightness: averageFits((fit) => measureIris(patch, fit)),
     }));

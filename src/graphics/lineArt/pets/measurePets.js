@@ -1,6 +1,6 @@
 import { offsetContours } from '../../drawing/clipping';
 import { indexRegion } from '../../drawing/clipRegion';
-import { findNearestIndex, getCentroid, movePoint } from '../../drawing/shapes';
+import { createEllipse, findNearestIndex, getCentroid, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
 import { findBlaze } from './blaze';
 import { findBrowSpots } from './browSpots';
@@ -27,6 +27,7 @@ function surroundFeatures({ eyes, nose, markings, muzzleFold, mouth: { lips, chi
     return [
         [noseLeft, left, ...chin.map((point) => movePoint(point, 0, 2 * MARGIN)), right, noseRight],
         ...[...eyesWithLids, nose, tongue].filter(Boolean).map((frame) => placeShape(CIRCLE, frame, MARGIN)),
+        ...(tongue ? [left, right].map((corner) => createEllipse(corner, 3 * MARGIN, 3 * MARGIN, 8)) : []),
         ...(muzzleFold ? [muzzleFold] : []),
         ...offsetContours(markings, MARGIN / 2),
     ];

@@ -1,7 +1,7 @@
 // The fine lines that give a face its form. Fur hides them in a photo, but every drawing of a pet has them.
 import { interpolatePoints } from '../../drawing/curves';
 import { createShape, getCentroid, movePoint } from '../../drawing/shapes';
-import { isFarSide, placeShape, SIDES } from './headSpace';
+import { isFarSide, isFrontView, placeShape, SIDES } from './headSpace';
 import { getCorner } from './lips';
 
 /** A muzzle that is shorter than this, from the eyes to the top of the nose, is flat. */
@@ -10,27 +10,32 @@ const MIN_BRIDGE_LENGTH = 7;
 const BROW = createShape([[-1.3, -0.9], [-0.95, -1.75], [-0.25, -2.15], [0.55, -1.9]]);
 // prettier-ignore
 const CHEEK_FOLD = createShape([[-0.1, 1.9], [0.6, 1.85], [1.25, 1.35], [1.6, 0.6]]);
-// prettier-ignore
-const FOREHEAD_GROOVE = createShape([[-3, -9], [-3, -16], [0, -24]]);
 
+/** Returns the line from an eye down the side of the muzzle. */
 function createBridgeLine(eye, { nose, mouth, isCat, turn }) {
     const side = Math.sign(eye.radiusX);
-    const start = movePoint(eye, -1.2 * eye.radiusX, (isCat ? 0.9 : 1.2) * eye.radiusY);
-    const isOnNose = isCat || isFarSide(side, turn);
-    const end = isOnNose
-        ? movePoint(nose, side * (isCat ? 0.9 : 0.4) * nose.radiusX, -nose.radiusY - (isCat ? 3 : 0))
-        : movePoint(nose, side * (nose.radiusX + 7), -0.2 * nose.radiusY);
+    const start = movePoint(eye, -1.2 * eye.radiusX, 1.2 * eye.radiusY);
+    const curveTo = (end, waist) => [start, movePoint(interpolatePoints(start, end, 0.5), -waist * side, 0), end];
+    if (isCat) {
+        return curveTo(movePoint(nose, 0.9 * side * nose.radiusX, -nose.radiusY - 3), 0.8);
+    }
+    if (isFarSide(side, turn)) {
+        return curveTo(movePoint(nose, 0.4 * side * nose.radiusX, -nose.radiusY), 1.8);
+    }
+    const end = movePoint(nose, side * (nose.radiusX + 7), -0.2 * nose.radiusY);
     const corner = getCorner(mouth.lips[SIDES.indexOf(side)]);
-    const jowl =
-        !isOnNose && corner.y - end.y > 2 * Math.abs(corner.x - end.x) + 6
-            ? [movePoint(interpolatePoints(end, corner, 0.65), side, 0)]
-            : [];
-    return [start, movePoint(interpolatePoints(start, end, 0.5), (isCat ? -0.8 : -1.8) * side, 0), end, ...jowl];
+    const hasJowl = corner.y - end.y > 2 * Math.abs(corner.x - end.x) + 6;
+    return [...curveTo(end, 1.8), ...(hasJowl ? [movePoint(interpolatePoints(end, corner, 0.65), side, 0)] : [])];
 }
 
 /** Returns the fold of a flat face, which runs from one corner of the mouth over the nose to the other, or null. */
-export function createMuzzleFold({ eyes, nose, mouth, isCat, isProfile }) {
-    if (isCat || isProfile || nose.y - nose.radiusY - getCentroid(eyes).y > MIN_BRIDGE_LENGTH) {
+export function createMuzzleFold({ eyes, nose, mouth, isCat, turn }) {
+    if (
+        isCat ||
+        mouth.lips.length < 2 ||
+        !isFrontView(turn) ||
+        nose.y - nose.radiusY - getCentroid(eyes).y > MIN_BRIDGE_LENGTH
+    ) {
         return null;
     }
     const [left, right] = mouth.lips.map((lip, index) => {
@@ -46,16 +51,12 @@ export const drawMuzzleFold = ({ muzzleFold }, pen) => ({
     fills: [],
 });
 
-/** Returns the control points of the brows, the bridge of the nose, and the folds of the cheeks and the forehead. */
+/** Returns the control points of the brows, and of the bridge of the nose or the folds of a flat face's cheeks. */
 export function listFormLines(head) {
     const { eyes, blaze, muzzleFold, isCat, isProfile } = head;
-    const bridgeLines =
-        muzzleFold || isProfile || blaze.length > 0 ? [] : eyes.map((eye) => createBridgeLine(eye, head));
     const brows = isCat ? [] : eyes.map((eye) => placeShape(BROW, eye));
-    const cheekFolds = muzzleFold ? eyes.map((eye) => placeShape(CHEEK_FOLD, eye)) : [];
-    const groove =
-        isCat || isProfile || blaze.length > 0
-            ? []
-            : [placeShape(FOREHEAD_GROOVE, { ...getCentroid(eyes), radiusX: -head.turn, radiusY: 1 })];
-    return [...brows, ...bridgeLines, ...cheekFolds, ...groove];
+    if (isProfile || blaze.length > 0) {
+        return brows;
+    }
+    return [...brows, ...eyes.map((eye) => (muzzleFold ? placeShape(CHEEK_FOLD, eye) : createBridgeLine(eye, head)))];
 }

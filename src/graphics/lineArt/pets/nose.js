@@ -1,6 +1,6 @@
 import { clamp } from '../../../utilities/clamp';
 import { getMedian } from '../../../utilities/math/series';
-import { interpolateSpline } from '../../drawing/curves';
+import { getDistance, interpolateSpline } from '../../drawing/curves';
 import { createShape, getCentroid } from '../../drawing/shapes';
 import { fitBestParameters } from './fitParameters';
 import { listVisibleSides, mirrorShape, placeShape } from './headSpace';
@@ -29,8 +29,14 @@ const SEPTUM = createShape([[0, 0.15], [0, 0.6], [0, 1]]);
 /** The points of a nose that lie in its nostrils, and those that lie beside them. */
 // prettier-ignore
 const PROBES = { dark: createShape([[-0.47, 0.1], [0.47, 0.1]]), light: createShape([[-0.4, -0.55], [0, 0], [0.4, -0.55]]) };
-/** The detector often marks the shadow under a nose, so the search also starts this far above its point. */
-const START_HEIGHTS = [0, 5, 11];
+/** The detector often marks the shadow under a nose, so the search also starts above its point. */
+const STARTS = [0, -5, -11].map((y) => ({ x: 0, y }));
+/** The score that a nose loses per unit of distance from that point. */
+const DISTANCE_COST = 0.004;
+/** More than this comes from light fur under a probe. */
+const MAX_NOSTRIL_DEPTH = 0.15;
+/** The outline's own width enlarges a nose. */
+const INSET_SCALE = 0.95;
 const POINT_SPACING = 0.8;
 /** A dog's nose that is at least this red is left open to be colored, like a cat's. */
 const MIN_OPEN_REDNESS = 0.46;
@@ -46,41 +52,38 @@ const placeOnNose = (shape, nose) =>
 
 export const getNoseBottom = (nose) => placeOnNose(SEPTUM, nose)[2];
 
+/** A nose has an outline, two dark nostrils and, on a cat, more pink than the fur. */
+function rateNose({ getLightness, getPinkness, getOutline }, nose, { isCat, isProfile }) {
+    const rim = placeShape((isCat ? CAT_NOSE : DOG_NOSE).outline, nose, isProfile ? 2 : 0.5);
+    const [dark, light] = [PROBES.dark, PROBES.light].map((shape) =>
+        sampleMean(placeOnNose(shape, nose), getLightness),
+    );
+    const colorScore = 0.6 * Math.min(MAX_NOSTRIL_DEPTH, light - dark) + (isCat ? 2 * getPinkness(nose.x, nose.y) : 0);
+    return sampleMean(rim, getOutline) + colorScore - DISTANCE_COST * Math.hypot(nose.x, nose.y);
+}
+
 /** Returns the frame of the nose, with its `redness` and the sideways `shift` of its front. */
-export function measureNose({ getLightness, getRedness, getPinkness, getOutline }, { eyes, isCat, isProfile, turn }) {
+export function measureNose(patch, head) {
+    const { eyes, isCat, isProfile, turn } = head;
     const design = isCat ? CAT_NOSE : DOG_NOSE;
     const bridge = getCentroid(eyes);
-    // A long muzzle ends in a large nose.
-    const getRadius = (height) =>
-        design.radiusX * ((isProfile ? 0.15 : 0.66) + 0.013 * Math.hypot(bridge.x, bridge.y + height));
     const shift = isCat ? 0 : clamp(0.8 * turn, -0.45, 0.45);
     const createNose = ({ x, y, radiusX, aspect }) => ({ x, y, radiusX, radiusY: aspect * radiusX, shift });
 
-    function rateNose(parameters) {
-        const nose = createNose(parameters);
-        const [dark, light] = [PROBES.dark, PROBES.light].map((shape) =>
-            sampleMean(placeOnNose(shape, nose), getLightness),
-        );
-        return (
-            sampleMean(placeShape(design.outline, nose, isProfile ? 2.5 : 1.3), getOutline) +
-            0.6 * (light - dark) +
-            (isCat ? 2 * getPinkness(nose.x, nose.y) : 0)
-        );
+    function createPriors(start) {
+        // A long muzzle ends in a large nose.
+        const radiusX = design.radiusX * ((isProfile ? 0.1 : 0.66) + 0.013 * getDistance(bridge, start));
+        const aspect = isProfile ? 1 : design.aspect;
+        return { y: [start.y, 2.5], x: [start.x, 2.5], radiusX: [radiusX, 0.1 * radiusX], aspect: [aspect, 0.06] };
     }
 
-    const starts = [
-        ...START_HEIGHTS.slice(0, isCat ? 2 : 3).map((height) => ({ x: 0, height })),
-        ...(isProfile ? [] : [{ x: bridge.x / 2, height: 4 }]),
-    ];
-    const priorsList = starts.map(({ x, height }) => ({
-        y: [-height, 2.5],
-        x: [x, 2.5],
-        radiusX: [getRadius(height), 0.1 * getRadius(height)],
-        aspect: [isProfile ? 1 : design.aspect, 0.06],
-    }));
-    const nose = createNose(fitBestParameters(priorsList, rateNose));
+    const starts = isProfile ? STARTS : [...STARTS, { x: bridge.x / 2, y: -4 }];
+    const fit = fitBestParameters(starts.map(createPriors), (parameters) =>
+        rateNose(patch, createNose(parameters), head),
+    );
+    const nose = createNose({ ...fit, radiusX: INSET_SCALE * fit.radiusX });
     const innerPoints = placeShape(design.outline, nose, -0.3 * nose.radiusY);
-    return { ...nose, redness: getMedian(samplePoints(innerPoints, getRedness)) };
+    return { ...nose, redness: getMedian(samplePoints(innerPoints, patch.getRedness)) };
 }
 
 export function drawNose({ nose, isCat, isProfile, turn }, pen) {
