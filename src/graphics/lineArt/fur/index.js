@@ -21,12 +21,14 @@ export function measureFur(earlierResults, renderer) {
     if (petHeads.length === 0) {
         return NO_FUR;
     }
-    const isPetSubject = picture.faces.length === 0 && picture.silhouette !== null;
-    const isNearHead = (point) => petHeads.some((head) => getDistance(head, point) < HEAD_RADIUS * head.size);
+    const isPetSubject = picture.faces.length === 0 && picture.silhouette !== null && isOnSubject(petHeads[0]);
+    const isNearHead = (point) =>
+        petHeads.some(
+            (head) => getDistance(head, point) < HEAD_RADIUS * head.size && isOnSubject(head) === isOnSubject(point),
+        );
     const fur = {
         isAllFur: isPetSubject && !picture.hasBackground,
-        isOnPet: (point) =>
-            isInMask(earlierResults, point) && (isPetSubject || isNearHead(point)) && isOnSubject(point),
+        isOnPet: (point) => isInMask(earlierResults, point) && (isPetSubject ? isOnSubject(point) : isNearHead(point)),
         toneMap: readToneMap(earlierResults, renderer),
         ...readFurMaps(earlierResults, renderer),
     };

@@ -1,7 +1,6 @@
 import { getDistance } from '../../drawing/curves';
 import { joinEnds } from '../layout/lineLayout';
 import { findRuns, getLineLength, getSidePoints, resampleLine } from '../lines/line';
-import { isInMask } from '../workingPixels';
 import { closeInnerEar, createInnerEar } from './ears';
 import { findNearestHead } from './petHeads';
 
@@ -20,7 +19,7 @@ function placeLines(layout, head, name, results) {
     const lines = head[name];
     const isStart = (point) => lines.some((line) => line[0] === point);
     const isSharedEnd = (point) => lines.filter((line) => getDistance(line[line.length - 1], point) < 1).length > 1;
-    const isInside = (line, index) => getSidePoints(line, index, 2 * MARGIN).every((point) => isInMask(results, point));
+    const isInside = (line, index) => getSidePoints(line, index, 2 * MARGIN).every(results.isOnPet);
 
     function findTarget(piece, end) {
         const point = piece[end * (piece.length - 1)];

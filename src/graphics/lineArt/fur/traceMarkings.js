@@ -21,13 +21,16 @@ const BOUNDARY_RANGE = [0.1, 0.22];
 
 function rateContour(points, channel, results) {
     const { toneMap, petHeads, coat, isOnPet } = results;
-    const isNearPattern = (point) =>
+    // A face that has a pattern, or is small, has no room for more.
+    const isOnFullFace = (point) =>
         petHeads.some(
-            (head) => head.hasPattern && (getDistance(head, point) < 1.2 * head.size || isOnPattern(head, point)),
+            (head) =>
+                (head.hasPattern || head.size < MIN_MARKING_LENGTH) &&
+                (getDistance(head, point) < 1.2 * head.size || isOnPattern(head, point)),
         );
     const contrasts = points.map((point, index) => {
         const [left, right] = getSidePoints(points, index, SIDE_DISTANCE);
-        if (!isOnPet(left) || !isOnPet(right) || isNearPattern(point)) {
+        if (!isOnPet(left) || !isOnPet(right) || isOnFullFace(point)) {
             return 0;
         }
         const weight = coat === 'long' ? 1 : getRamp(sampleBoundary(results, point), ...BOUNDARY_RANGE);

@@ -9,7 +9,7 @@ import { getCorner } from './lips';
 import { traceEdge } from './traceEdge';
 
 const SKULL_HEIGHT = 44;
-const SKULL_RADII = { dog: 40, leanCat: 38, cat: 55 };
+const SKULL_RADII = { dog: 40, leanCat: 38, cat: 56 };
 /** The right side of the skull, from the cheek to the crown. */
 // prettier-ignore
 const SKULL_SIDE = createShape([[0.88, 0.6], [1, 0.1], [0.92, -0.43], [0.66, -0.88]]);
@@ -18,10 +18,11 @@ const SKULL_DEPTH = 24;
 // A line can move by its `reach`. Its first `drawnShare` is always drawn, and the rest as far as it has MIN_SUPPORT.
 const DOG_SIDE = { reach: 18, drawnShare: 0.45 };
 const FAR_SIDE = { reach: 4, drawnShare: 0.8 };
-const CAT_SIDE = { reach: 11, drawnShare: 0.65 };
+const CAT_SIDE = { reach: 8, drawnShare: 0.78 };
+const LEAN_CAT_SIDE = { reach: 11, drawnShare: 0.65 };
 const MIN_SUPPORT = 0.33;
 /** A cat is lean if the model sees its jaw this plainly. */
-const MIN_LEAN_SUPPORT = 0.5;
+const MIN_LEAN_SUPPORT = 0.47;
 /** The line keeps this far from an eye and from the corner of an open mouth. */
 const CLEARANCE = 9;
 
@@ -49,25 +50,26 @@ function traceSide(controlPoints, { reach, drawnShare }, getSupport) {
 /** Whiskers leave creases on a cat's cheeks, so only the boundaries count. */
 function measureCatSides({ getBoundary }, head) {
     const start = getMiddlePoint(head.mouth.chin);
-    const traceSides = (radius) =>
+    const traceSides = (radius, design) =>
         SIDES.map((side) => {
             const skull = placeSkull(head, side * radius);
             const jaw = movePoint(interpolatePoints(start, skull[0], 0.6), 0, radius / 11);
-            return traceSide([start, movePoint(start, 8 * side, -0.5), jaw, ...skull], CAT_SIDE, getBoundary);
+            return traceSide([start, movePoint(start, 8 * side, -0.5), jaw, ...skull], design, getBoundary);
         });
-    const leanSides = traceSides(SKULL_RADII.leanCat);
-    return leanSides.every(({ support }) => support > MIN_LEAN_SUPPORT) ? leanSides : traceSides(SKULL_RADII.cat);
+    const leanSides = traceSides(SKULL_RADII.leanCat, LEAN_CAT_SIDE);
+    return leanSides.every(({ support }) => support > MIN_LEAN_SUPPORT)
+        ? leanSides
+        : traceSides(SKULL_RADII.cat, CAT_SIDE);
 }
 
-/** The far side of a turned head runs up from behind the nose, close by the eye. */
+/** The far side of a panting dog's turned head runs up from behind the nose, close by the eye. */
 function measureFarSide(getSupport, head, index, isOnSubject) {
-    const { eyes, nose, mouth } = head;
+    const { eyes, nose } = head;
     const side = SIDES[index];
     const brow = movePoint(eyes[index], eyes[index].radiusX + 3 * side, -2);
-    const muzzle = movePoint(nose, side * (0.95 * nose.radiusX + (mouth.tongue ? 0 : 3)), -0.3 * nose.radiusY);
+    const muzzle = movePoint(nose, 0.95 * side * nose.radiusX, -0.3 * nose.radiusY);
     const forehead = [movePoint(brow, -side, -15), movePoint(brow, -10 * side, -32)];
-    const start = mouth.tongue ? [] : [getCorner(mouth.lips[index])];
-    const faceSide = traceSide([...start, muzzle, brow, ...forehead], FAR_SIDE, getSupport);
+    const faceSide = traceSide([muzzle, brow, ...forehead], FAR_SIDE, getSupport);
     const isBeforeBody = [brow, muzzle].some((point) => isOnSubject(movePoint(point, side * 0.8 * CLEARANCE, 0)));
     return isBeforeBody ? faceSide : { ...faceSide, line: [] };
 }
@@ -89,23 +91,21 @@ function measurePantingSide(getSupport, head, index) {
 }
 
 function measureDogSide({ getCrease, getContrast, getBoundary }, head, index, isOnSubject) {
-    const { eyes, mouth, turn } = head;
+    const { eyes, nose, mouth, turn } = head;
+    const isOnFeature = (point) =>
+        getDistance(point, eyes[index]) < CLEARANCE || getDistance(point, nose) < nose.radiusX;
     const getSupport = (x, y) =>
-        getDistance({ x, y }, eyes[index]) < CLEARANCE
-            ? 0
-            : getBoundary(x, y) + 0.5 * getCrease(x, y) + 0.3 * getContrast(x, y);
-    if (isFarSide(SIDES[index], turn)) {
-        return measureFarSide(getSupport, head, index, isOnSubject);
-    }
+        isOnFeature({ x, y }) ? -1 : getBoundary(x, y) + 0.5 * getCrease(x, y) + 0.3 * getContrast(x, y);
     if (mouth.tongue) {
-        return measurePantingSide(getSupport, head, index);
+        return isFarSide(SIDES[index], turn)
+            ? measureFarSide(getSupport, head, index, isOnSubject)
+            : measurePantingSide(getSupport, head, index);
     }
     const lip = mouth.lips[index];
-    const { contour, line } = traceSide(
-        [lip[4], ...placeSkull(head, SIDES[index] * SKULL_RADII.dog)],
-        DOG_SIDE,
-        getSupport,
-    );
+    const [cheek, ...temple] = placeSkull(head, SIDES[index] * SKULL_RADII.dog);
+    const muzzle = movePoint(nose, SIDES[index] * (nose.radiusX + 3), 0);
+    const outerPoint = SIDES[index] * (muzzle.x - cheek.x) > 0 ? muzzle : cheek;
+    const { contour, line } = traceSide([lip[4], outerPoint, ...temple], DOG_SIDE, getSupport);
     // A jaw that runs along a hanging lip starts where that lip ends.
     const jaw = line.slice(findNearestIndex(line.slice(0, -1), getCorner(lip)));
     const isAlongLip = getDistance(jaw[0], getCorner(lip)) < 3;

@@ -29,7 +29,7 @@ const PROFILE_LIP = createShape([[-0.15, -1.2], [0, 0], [0.12, 0.6], [0.3, 0.95]
 const LOWEST_INDEX = 3;
 const MIN_LENGTH = 2.5;
 /** Lips that hang more steeply look sad. */
-const MAX_DROP = 8;
+const MAX_DROP_PER_WIDTH = 0.34;
 /** How far the chin can lie below the point where the lips meet. */
 const CHIN_DEPTHS = createRange(8, 14);
 
@@ -80,7 +80,8 @@ export function measureClosedMouth(patch, head) {
     const { getCrease, getContrast, getBoundary } = patch;
     const noseBottom = getNoseBottom(nose);
     const isOnNose = (x, y) => ((x - nose.x) / nose.radiusX) ** 2 + ((y - nose.y) / nose.radiusY) ** 2 < 1.8;
-    const getLipScore = (x, y) => isOnNose(x, y) ? 0 : getCrease(x, y) + 0.4 * getContrast(x, y) + 0.6 * getBoundary(x, y);
+    const getLipScore = (x, y) =>
+        isOnNose(x, y) ? 0 : getCrease(x, y) + 0.4 * getContrast(x, y) + 0.6 * getBoundary(x, y);
     const priorsList = (isCat ? CAT_MOUTHS : DOG_MOUTHS).map(({ length, width, drop }) => ({
         length: [length, 2],
         drop: [drop, 0.3 * drop],
@@ -93,7 +94,7 @@ export function measureClosedMouth(patch, head) {
         const [left, right] = createLips(noseBottom, turn, parameters);
         return (sampleMean(left, getLipScore) + sampleMean(right, getLipScore)) / 2;
     });
-    const excessDrop = Math.max(0, fit.drop - MAX_DROP);
+    const excessDrop = Math.max(0, fit.drop - MAX_DROP_PER_WIDTH * fit.width);
     const lips = createLips(noseBottom, turn, {
         ...fit,
         length: fit.length + 0.7 * excessDrop,

@@ -1,5 +1,6 @@
 import { offsetContours } from '../../drawing/clipping';
 import { indexRegion } from '../../drawing/clipRegion';
+import { containsPoint } from '../../drawing/curves';
 import { createEllipse, findNearestIndex, getCentroid, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
 import { findBlaze } from './blaze';
@@ -47,9 +48,10 @@ function measurePet(pet, picture, renderer) {
     const { toPicture } = head.space;
     const patch = readHead(renderer, picture, head.space);
     const pictureRegion = [getCorners({ x: 0, y: 0, width: picture.width, height: picture.height })];
-    const subjectRegion = picture.hasBackground ? pictureRegion : picture.silhouette;
-    const { containsPoint } = indexRegion(subjectRegion);
-    const isOnSubject = (point) => containsPoint(toPicture(point));
+    const isInSilhouette = !picture.hasBackground || containsPoint(picture.silhouette ?? [], pet.eyes[0]);
+    const subjectRegion = isInSilhouette ? picture.silhouette : pictureRegion;
+    const subjectIndex = indexRegion(subjectRegion);
+    const isOnSubject = (point) => subjectIndex.containsPoint(toPicture(point));
     head.eyes = measureEyes(patch, head);
     head.nose = measureNose(patch, head);
     head.turn = (head.nose.x - getCentroid(head.eyes).x) / EYE_DISTANCE;

@@ -31,6 +31,7 @@ const SEPTUM = createShape([[0, 0.15], [0, 0.6], [0, 1]]);
 const PROBES = { dark: createShape([[-0.47, 0.1], [0.47, 0.1]]), light: createShape([[-0.4, -0.55], [0, 0], [0.4, -0.55]]) };
 /** The detector often marks the shadow under a nose, so the search also starts above its point. */
 const STARTS = [0, -5, -11].map((y) => ({ x: 0, y }));
+const MIN_CAT_BRIDGE_LENGTH = 18;
 /** The score that a nose loses per unit of distance from that point. */
 const DISTANCE_COST = 0.004;
 /** More than this comes from light fur under a probe. */
@@ -77,8 +78,9 @@ export function measureNose(patch, head) {
         return { y: [start.y, 2.5], x: [start.x, 2.5], radiusX: [radiusX, 0.1 * radiusX], aspect: [aspect, 0.06] };
     }
 
+    const isPlausible = ({ y }) => !isCat || y === 0 || y - bridge.y > MIN_CAT_BRIDGE_LENGTH;
     const starts = isProfile ? STARTS : [...STARTS, { x: bridge.x / 2, y: -4 }];
-    const fit = fitBestParameters(starts.map(createPriors), (parameters) =>
+    const fit = fitBestParameters(starts.filter(isPlausible).map(createPriors), (parameters) =>
         rateNose(patch, createNose(parameters), head),
     );
     const nose = createNose({ ...fit, radiusX: INSET_SCALE * fit.radiusX });

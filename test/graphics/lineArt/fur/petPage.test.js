@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 import { createEllipse } from '../../../../src/graphics/drawing/shapes';
 import { FILTER_PRESETS } from '../../../../src/utilities/create/filterPresets';
 import { createRange } from '../../../../src/utilities/math/series';
-import { convertPicture, createWholePicture, drawPhoto } from '../../../support/lineArtSteps';
+import { convertPicture, createWholePicture, drawPhoto, formatDisc } from '../../../support/lineArtSteps';
+import { labelPaperAreas } from '../../../support/paperAreas';
 
 const SIZE = { width: 160, height: 160 };
 const FURROWS = createRange(15, 145, 13).map((x) => ({
@@ -11,6 +12,7 @@ const FURROWS = createRange(15, 145, 13).map((x) => ({
     strokeWidth: 3,
     blur: 1,
 }));
+const HAIRS = createRange(0, 160, 3).map((x) => ({ path: `M${x} 0v160`, color: '#B87838', strokeWidth: 1 }));
 const DOG = {
     eyes: [
         { x: 1090, y: 500 },
@@ -34,6 +36,15 @@ const countBodyStrokes = ({ drawing }) => drawing.fills.filter(([contour]) => is
 
 test('draws no fur on an even coat', async () => {
     expect(countBodyStrokes(await convertPicture(createPicture(DOG, [])))).toBe(0);
+});
+
+test('outlines a white bib in a long coat so that it holds a fill', async () => {
+    const bib = { path: formatDisc(80, 112, 24), color: 'white', blur: 1 };
+
+    const { drawing } = await convertPicture(createPicture(DOG, [...HAIRS, bib]));
+
+    const { getLabel } = labelPaperAreas(drawing);
+    expect(getLabel({ x: 1240, y: 1730 })).not.toBe(getLabel({ x: 400, y: 1240 }));
 });
 
 test('draws more of a coat’s furrows at Detailed than at Simple', async () => {

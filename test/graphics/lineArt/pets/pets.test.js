@@ -92,8 +92,8 @@ test('leaves a dog’s pink nose open to be colored', () => {
 });
 
 test('draws large eyes larger than small ones', () => {
-    const [small, large] = [40, 58].map((radius) =>
-        measurePet(DOG, { disks: DOG.eyes.map((eye) => ({ ...eye, color: 'black', radius })) }),
+    const [small, large] = [55, 95].map((radius) =>
+        measurePet(CAT, { disks: CAT.eyes.map((eye) => ({ ...eye, color: 'black', radius })) }),
     );
 
     expect(large.eyes[0].radiusY).toBeGreaterThan(1.1 * small.eyes[0].radiusY);
