@@ -61,7 +61,9 @@ export function findEars(lines, { petHeads, size }) {
     });
 }
 
-/** Returns the arch around the inside of an ear: a narrower copy of it, which reaches down as far as `isFree(point)`. */
+/**
+ * Returns the arch around the inside of an ear: a narrower copy of it, which reaches down as far as `isFree(point)`.
+ */
 export function createInnerEar(ear, isFree) {
     const tip = getMiddlePoint(ear);
     const base = interpolatePoints(ear[0], ear[ear.length - 1], 0.5);

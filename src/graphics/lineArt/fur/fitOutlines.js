@@ -45,8 +45,8 @@ function weighOutline(line, { petHeads, toneMap, coat, isOnPet }) {
 }
 
 /**
- * Returns the `outlines` without the stains and highlights on the pets' faces, and the `outlinedEars`: pointed ears that
- * stand in front of the body, and so are no part of the silhouette.
+ * Returns the `outlines` without the stains and highlights on the pets' faces, and the `outlinedEars`: pointed ears
+ * that stand in front of the body, and so are no part of the silhouette.
  */
 export function fitOutlinesToPets(results) {
     const { outlines, petHeads, ears } = results;

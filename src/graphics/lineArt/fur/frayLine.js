@@ -102,8 +102,8 @@ function splitAtJunctions(line, junctions) {
 }
 
 /**
- * Redraws a `line` in a long coat as tufts along the fur: all of it if it `isSoft`, or else its soft stretches. It stays
- * in place at `junctions`, so that areas stay closed. Returns null if nothing frays.
+ * Redraws a `line` in a long coat as tufts along the fur: all of it if it `isSoft`, or else its soft stretches. It
+ * stays in place at `junctions`, so that areas stay closed. Returns null if nothing frays.
  */
 export function frayInnerLine({ line, isSoft }, junctions, results) {
     const lockLength = 0.85 * getLockLength(results.petHeads);

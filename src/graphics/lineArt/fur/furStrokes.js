@@ -8,7 +8,6 @@ import { getAlignment, getVariation, sampleGrowth, traceHair } from './growth';
 
 // Lengths are in working pixels.
 const HATCHING = { lengthRange: [20, 40], spacing: 8, maxCount: 4 };
-const STRIPE_RADIUS_RANGE = [4.5, 9];
 
 /** Returns the part of `line` between two shares of its length, moved to its right by `getOffset(share)`. */
 function offsetPart(line, [startShare, endShare], getOffset) {
@@ -69,10 +68,4 @@ export function createHatching(line, head, results) {
             );
             return points.map((point) => movePoint(point, line[index].x - center.x, line[index].y - center.y));
         });
-}
-
-/** A stripe to color: two sides that meet at both ends. */
-export function createStripe(line, head) {
-    const radius = clamp(0.05 * head.size, ...STRIPE_RADIUS_RANGE);
-    return [-1, 1].map((side) => offsetPart(line, [0, 1], (share) => side * radius * (4 * share * (1 - share)) ** 0.8));
 }

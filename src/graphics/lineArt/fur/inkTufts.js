@@ -80,7 +80,9 @@ export function inkFurLine(stroke, strokes, results, { crease, outline }) {
     return { strokes: [], fills: inkTufts(points, width, isJoined) };
 }
 
-/** Returns the silhouette's `ink` with pointed locks, if the `coat` is long. A thin stroke under them keeps it closed. */
+/**
+ * Returns the silhouette's `ink` with pointed locks, if the `coat` is long. A thin stroke under them keeps it closed.
+ */
 export function sharpenTufts(ink, coat) {
     if (coat !== 'long') {
         return ink;

@@ -6,11 +6,8 @@ import { getPixelLength, toWorkingPixels } from '../workingPixels';
 /** The share of a side of the face that lies below the ears. */
 const CHEEK_SHARE = 0.7;
 
-function locateHead(
-    pet,
-    { space, mouth, muzzleFold, whiskers, faceSides, blaze, markings, hangingEars, formLines },
-    size,
-) {
+function locateHead(pet, features, size) {
+    const { space, mouth, muzzleFold, whiskers, faceSides, blaze, markings, hangingEars, formLines } = features;
     const convertPoints = (points) => toWorkingPixels(points.map(space.toPicture), size);
     const convertLine = (points) => resampleLine(interpolateSpline(convertPoints(points), POINT_SPACING));
     const convertLines = (lines) => lines.filter((points) => points.length > 1).map(convertLine);
@@ -27,6 +24,7 @@ function locateHead(
         across: { x: Math.cos(radians), y: Math.sin(radians) },
         faceContour: convertPoints([...reverseCurve(leftSide), ...rightSide].filter((_, index) => index % 3 === 0)),
         faceSides: convertLines(faceSides.map(({ line }) => line)),
+        hasStripes: pet.isCat && markings.length > 0,
         hasPattern: blaze.length + markings.length > 0 || muzzleFold !== null,
         blaze: blaze.map(convertLine),
         hangingEars: hangingEars.map(convertLine),
@@ -52,15 +50,14 @@ export const isOnFace = (head, point) =>
 
 /** True where stripes, spots, a blaze or a fold are drawn from their usual shapes, which a traced line would double. */
 export function isOnPattern(head, point) {
-    const isOnCheek = head.isCat && point.y > head.y - 0.3 * head.size && getDistance(head, point) < 1.9 * head.size;
-    return (
-        head.hasPattern &&
-        (isOnCheek ||
-            (head.isCat &&
-                getDistance(movePoint(head, 0.7 * head.size * head.across.y, -0.7 * head.size * head.across.x), point) <
-                    0.7 * head.size) ||
-            isOnFace(head, point))
-    );
+    if (!head.hasStripes) {
+        return head.hasPattern && isOnFace(head, point);
+    }
+    const { across, nose, size } = head;
+    const forehead = movePoint(head, 0.7 * size * across.y, -0.7 * size * across.x);
+    const isAtCheekHeight = point.y > head.y - 0.3 * size && point.y < nose.y + 0.5 * size;
+    const isOnCheek = isAtCheekHeight && getDistance(head, point) < 1.9 * size;
+    return isOnCheek || getDistance(forehead, point) < 0.7 * size || isOnFace(head, point);
 }
 
 export const findNearestHead = (petHeads, point) =>

@@ -1,25 +1,21 @@
 import { getMiddlePoint } from '../../drawing/shapes';
 import { findRuns, getLineLength } from '../lines/line';
-import { createHatching, createLock, createStripe } from './furStrokes';
+import { createHatching, createLock } from './furStrokes';
 
-const BLUNT_ENDS = { startTaper: 0, endTaper: 0 };
 // `minScore` and `clearance` are at Standard, lengths are in working pixels, and `weight` is in widths of a crease.
 const KINDS = {
     lock: { minScore: 1.7, clearance: 19, minLength: 42, weight: 1.35, createLines: createLock },
-    looseLock: { minScore: 0.8, clearance: 30, minLength: 45, weight: 1.15, createLines: createLock },
     hatching: { minScore: 2.9, clearance: 17, minLength: 20, weight: 1, createLines: createHatching },
-    stripe: { minScore: 3, clearance: 14, minLength: 45, weight: 1, createLines: createStripe, taper: BLUNT_ENDS },
     fold: { minScore: 4.2, clearance: 12, minLength: 40, weight: 1.35, createLines: (line) => [line] },
-    wrinkle: { minScore: 2.8, clearance: 9, minLength: 23, weight: 1.1, createLines: (line) => [line] },
 };
 const MIN_END_CLEARANCE = 7;
 /** Whether a line is free is tested once in this many points. */
 const TEST_INTERVAL = 3;
 
-/** Adds the best furrows to `layout` where there is room, and returns their strokes as `{ line, weight, taper }`. */
+/** Adds the best furrows to `layout` where there is room, and returns their strokes as `{ line, weight }`. */
 export function placeFurrows(layout, results, { scoreFactor, spacingFactor }) {
     return results.furrows.flatMap((furrow) => {
-        const { minScore, clearance, minLength, weight, taper, createLines } = KINDS[furrow.kind];
+        const { minScore, clearance, minLength, weight, createLines } = KINDS[furrow.kind];
         const isFree = (point) =>
             !layout.hasLineNear(point, clearance * spacingFactor ** 1.6) && layout.isDrawable(point);
         if (furrow.score < minScore * scoreFactor ** 1.4 || !isFree(getMiddlePoint(furrow.line))) {
@@ -36,6 +32,6 @@ export function placeFurrows(layout, results, { scoreFactor, spacingFactor }) {
                     !layout.hasLineNear(line[line.length - 1], MIN_END_CLEARANCE),
             );
         lines.forEach((line) => layout.addLine(line));
-        return lines.map((line) => ({ line, weight, taper }));
+        return lines.map((line) => ({ line, weight }));
     });
 }

@@ -4,7 +4,7 @@ import { scaleSize } from '../pixels/renderer';
 /** The size of the tone map, as a share of the working size. */
 export const TONE_SCALE = 1 / 5;
 /** The channels of the tone map. */
-export const LIGHTNESS = 0;
+const LIGHTNESS = 0;
 const WARMTH = 1;
 /** The distance from a line, in working pixels, at which the map has the tones of its two sides. */
 export const SIDE_DISTANCE = 13;
@@ -19,7 +19,7 @@ half4 main(float2 position) {
     return half4(sqrt(dot(color, float3(1.0 / 3.0))), saturate((color.r - color.b) / (color.r + 0.1)), 0.0, 1.0);
 }`;
 
-/** Returns the tone map: (lightness, warmth). Black fur differs from brown in the first, and white fur in the second. */
+/** Returns the tone map: (lightness, warmth). Black differs from brown in the first, and white in the second. */
 export function readToneMap({ photo, size }, renderer) {
     const fur = renderer.blurImage(renderer.resizeImage(photo, scaleSize(size, 0.5)), HAIR_SIGMA);
     return renderer.readPixelMap(

@@ -25,7 +25,9 @@ export function createScallop(stretch) {
 const getLockRise = (share) => share * (2.3 + share * (0.6 * share - 1.9));
 const getReturnRise = (share) => share * (2 - share);
 
-/** Returns a few curved locks of about `lockLength` that replace `stretch`, and point along the unit vector `growth`. */
+/**
+ * Returns a few curved locks of about `lockLength` that replace `stretch`, and point along the unit vector `growth`.
+ */
 export function createTuft(stretch, growth, lockLength) {
     const lastIndex = stretch.length - 1;
     const along = getDirection(stretch[0], stretch[lastIndex]);

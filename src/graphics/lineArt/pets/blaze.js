@@ -6,7 +6,7 @@ import { isFarSide, SIDES } from './headSpace';
 import { sampleMean } from './readHead';
 
 /** The bridge of the nose is this much whiter than the fur under each eye. */
-const MIN_CONTRAST = 0.205;
+const MIN_CONTRASTS = { dog: 0.205, cat: 0.26 };
 /** The rows in which the blaze is measured: their height above the eyes, and its greatest half width there. */
 const FOREHEAD_ROWS = [
     { height: 2, maxRadius: 9 },
@@ -19,7 +19,7 @@ const MIN_RADIUS = 2;
 /** Returns the control points of the edges of a blaze, from the corners of the mouth up, or none. */
 export function findBlaze(
     { getLightness, getRedness, getYellowness },
-    { eyes, nose, mouth, muzzleFold, isProfile, turn },
+    { eyes, nose, mouth, muzzleFold, isCat, isProfile, turn },
 ) {
     const getWhiteness = (x, y) => 0.5 * getLightness(x, y) - getRedness(x, y) - getYellowness(x, y);
     const measureWhiteness = (point, radius) => sampleMean(createEllipse(point, radius, 3, 6), getWhiteness);
@@ -31,7 +31,7 @@ export function findBlaze(
             .filter((eye) => !isFarSide(Math.sign(eye.radiusX), turn))
             .map((eye) => measureWhiteness(movePoint(eye, 0.3 * eye.radiusX, eye.radiusY + 5), 4)),
     );
-    if (isProfile || muzzleFold || white - colored < MIN_CONTRAST) {
+    if (isProfile || muzzleFold || white - colored < (isCat ? MIN_CONTRASTS.cat : MIN_CONTRASTS.dog)) {
         return [];
     }
 

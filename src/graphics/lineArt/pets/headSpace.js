@@ -1,5 +1,5 @@
-// A pet's head has the same kind of space as a human face: its origin is the nose, y points to the chin, and the eyes of
-// a front view are EYE_DISTANCE apart. Every length in this directory is in these units.
+// A pet's head has the same kind of space as a human face: its origin is the detected nose, y points to the chin, and
+// the eyes of a front view are EYE_DISTANCE apart. Every length in this directory is in these units.
 import { getDistance } from '../../drawing/curves';
 import { createEllipse, getCentroid, reverseCurve } from '../../drawing/shapes';
 import { createFaceSpace } from '../featureKit/faceSpace';

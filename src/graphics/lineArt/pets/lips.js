@@ -25,7 +25,9 @@ const LIP = [
     { out: 1.03, down: 0.35, curl: 0.34 },
 ];
 // prettier-ignore
-const PROFILE_LIP = createShape([[-0.15, -1.2], [0, 0], [0.12, 0.6], [0.3, 0.95], [0.5, 1], [0.7, 0.85], [0.88, 0.5], [1, -0.1]]);
+const PROFILE_LIP = createShape([
+    [-0.15, -1.2], [0, 0], [0.12, 0.6], [0.3, 0.95], [0.5, 1], [0.7, 0.85], [0.88, 0.5], [1, -0.1],
+]);
 const LOWEST_INDEX = 3;
 const MIN_LENGTH = 2.5;
 /** Lips that hang more steeply look sad. */
@@ -60,7 +62,7 @@ function fitChin({ getOutline }, lips) {
 
 /** In profile, one lip runs from the front of the muzzle back to below the eye. */
 function fitProfileMouth({ getCrease }, { nose, eyes: [eye] }) {
-    const radiusX = 0.8 * (eye.x - nose.x);
+    const radiusX = 0.8 * (eye.x - nose.x) || 1;
     const priors = {
         y: [nose.y + nose.radiusY + 7, 2],
         tilt: [(0.5 * (eye.y - nose.y)) / radiusX + 0.2 * Math.sign(radiusX), 0.08],
@@ -71,7 +73,7 @@ function fitProfileMouth({ getCrease }, { nose, eyes: [eye] }) {
     return { lips: [lip], chin: [] };
 }
 
-/** Returns `{ lips, chin }`: the control points of the left and the right lip, from where they meet, and of the chin. */
+/** Returns `{ lips, chin }`: the control points of both lips, from where they meet, and of the chin. */
 export function measureClosedMouth(patch, head) {
     const { nose, isCat, isProfile, turn } = head;
     if (isProfile) {

@@ -32,7 +32,9 @@ function fitEye({ getLightness, getContrast, getCrease, getBoundary }, expected)
 const measureIris = ({ getLightness }, eye) =>
     getQuantile(samplePoints(placeShape(CIRCLE, eye, -eye.radiusY / 2), getLightness), 0.6);
 
-/** Returns the frame of each eye, with its `irisLightness`. Both have one shape, and the one on the left is mirrored. */
+/**
+ * Returns the frame of each eye, with its `irisLightness`. Both have one shape, and the one on the left is mirrored.
+ */
 export function measureEyes(patch, { eyePoints, isCat, isProfile, turn }) {
     const design = isCat ? CAT_EYE : DOG_EYE;
     const fits = listVisibleSides({ isProfile, turn }).map((side, index) => {

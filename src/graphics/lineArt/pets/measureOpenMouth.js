@@ -70,8 +70,9 @@ function fitSide({ getOutline }, { lipStart, jawStart, corner, isMouth }, side) 
 }
 
 /**
- * Returns `{ lips, jaw, chin, tongue, hasFarLip }`, or null if the photo shows no tongue. `jaw` is the lower edge of the
- * opening from left to right, and `tongue` is a frame. `hasFarLip` is true for a turned muzzle in front of the body.
+ * Returns `{ lips, jaw, chin, tongue, hasFarLip }`, or null if the photo shows no tongue. `jaw` is the lower edge of
+ * the opening from left to right, and `tongue` is a frame. `hasFarLip` is true for a turned muzzle in front of the
+ * body.
  */
 export function measureOpenMouth(patch, head, isOnSubject) {
     const { nose, isProfile, turn } = head;

@@ -8,7 +8,9 @@ import { mirrorShape, placeShape } from './headSpace';
 import { sampleMean, samplePoints } from './readHead';
 
 // prettier-ignore
-export const TONGUE = mirrorShape(createShape([[0, -0.9], [0.5, -1], [0.92, -0.75], [1, -0.1], [0.84, 0.48], [0.48, 0.87], [0, 1]]));
+export const TONGUE = mirrorShape(createShape([
+    [0, -0.9], [0.5, -1], [0.92, -0.75], [1, -0.1], [0.84, 0.48], [0.48, 0.87], [0, 1],
+]));
 const MIN_PINKNESS_STEP = 0.1;
 const MAX_SHADOW = 0.2;
 /** A smaller pink area is a lip, and a taller one is reddish fur on the throat. */

@@ -10,7 +10,9 @@ import { sampleMean, samplePoints } from './readHead';
 const DOG_NOSE = {
     radiusX: 10.5,
     aspect: 0.82,
-    outline: mirrorShape(createShape([[0, -0.96], [0.55, -0.88], [0.93, -0.5], [0.97, 0.08], [0.66, 0.58], [0.28, 0.9], [0, 1.06]])),
+    outline: mirrorShape(createShape([
+        [0, -0.96], [0.55, -0.88], [0.93, -0.5], [0.97, 0.08], [0.66, 0.58], [0.28, 0.9], [0, 1.06],
+    ])),
 };
 // prettier-ignore
 const CAT_NOSE = {
@@ -19,16 +21,23 @@ const CAT_NOSE = {
     outline: mirrorShape(createShape([[0, -0.84], [0.6, -0.86], [1.02, -0.58], [0.82, 0], [0.34, 0.66], [0, 1]])),
 };
 // prettier-ignore
-const HIGHLIGHT = createShape([[-0.48, -0.52], [-0.26, -0.7], [0.12, -0.73], [0.44, -0.58], [0.26, -0.47], [-0.1, -0.47]]);
+const HIGHLIGHT = createShape([
+    [-0.48, -0.52], [-0.26, -0.7], [0.12, -0.73], [0.44, -0.58], [0.26, -0.47], [-0.1, -0.47],
+]);
 // prettier-ignore
-const NOSTRIL = createShape([[0.22, 0.05], [0.36, -0.2], [0.62, -0.16], [0.72, 0.06], [0.93, 0.02], [0.7, 0.3], [0.38, 0.32]]);
+const NOSTRIL = createShape([
+    [0.22, 0.05], [0.36, -0.2], [0.62, -0.16], [0.72, 0.06], [0.93, 0.02], [0.7, 0.3], [0.38, 0.32],
+]);
 // prettier-ignore
 const NOSTRIL_RIM = createShape([[0.2, 0.08], [0.36, 0.3], [0.6, 0.27], [0.8, 0.06], [0.62, 0.4], [0.32, 0.42]]);
 // prettier-ignore
 const SEPTUM = createShape([[0, 0.15], [0, 0.6], [0, 1]]);
 /** The points of a nose that lie in its nostrils, and those that lie beside them. */
 // prettier-ignore
-const PROBES = { dark: createShape([[-0.47, 0.1], [0.47, 0.1]]), light: createShape([[-0.4, -0.55], [0, 0], [0.4, -0.55]]) };
+const PROBES = {
+    dark: createShape([[-0.47, 0.1], [0.47, 0.1]]),
+    light: createShape([[-0.4, -0.55], [0, 0], [0.4, -0.55]]),
+};
 /** The detector often marks the shadow under a nose, so the search also starts above its point. */
 const STARTS = [0, -5, -11].map((y) => ({ x: 0, y }));
 const MIN_CAT_BRIDGE_LENGTH = 18;

@@ -7,7 +7,9 @@ import { fitParameters } from './fitParameters';
 import { EYE_DISTANCE, SIDES } from './headSpace';
 import { sampleMean } from './readHead';
 
-/** The stripes from the point between the eyes, and how far each moves along y to fit. All but the first are mirrored. */
+/**
+ * The stripes from the point between the eyes, and how far each moves along y to fit. All but the first are mirrored.
+ */
 // prettier-ignore
 const STRIPES = [
     { spine: createShape([[0, -18], [0.6, -28], [-0.5, -40], [0.3, -54]]), play: 0 },
