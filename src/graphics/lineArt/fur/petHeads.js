@@ -16,6 +16,7 @@ function locateHead(pet, features, size) {
     const [leftSide = [], rightSide = []] = faceSides.map(({ contour }) =>
         contour.slice(0, CHEEK_SHARE * contour.length),
     );
+    const hasStripes = pet.isCat && markings.length > 0;
     return {
         ...interpolatePoints(firstEye, secondEye, 0.5),
         size: Math.max(pet.size / getPixelLength(size), getDistance(firstEye, secondEye)),
@@ -24,8 +25,8 @@ function locateHead(pet, features, size) {
         across: { x: Math.cos(radians), y: Math.sin(radians) },
         faceContour: convertPoints([...reverseCurve(leftSide), ...rightSide].filter((_, index) => index % 3 === 0)),
         faceSides: convertLines(faceSides.map(({ line }) => line)),
-        hasStripes: pet.isCat && markings.length > 0,
-        hasPattern: blaze.length + markings.length > 0 || muzzleFold !== null,
+        hasStripes,
+        hasPattern: hasStripes || blaze.length > 0 || muzzleFold !== null,
         blaze: blaze.map(convertLine),
         hangingEars: hangingEars.map(convertLine),
         eyes: [firstEye, secondEye],
@@ -48,7 +49,7 @@ export const isOnFace = (head, point) =>
     getDistance(head.nose, point) < 0.5 * head.size ||
     containsPoint([head.faceContour], point);
 
-/** True where stripes, spots, a blaze or a fold are drawn from their usual shapes, which a traced line would double. */
+/** True where stripes, a blaze or a fold are drawn from their usual shapes, which a traced line would double. */
 export function isOnPattern(head, point) {
     if (!head.hasStripes) {
         return head.hasPattern && isOnFace(head, point);

@@ -9,6 +9,8 @@ const SPOT = { radiusX: 3.4, radiusY: 4.2 };
 const MARGINS = { inside: -1.5, outside: 4 };
 /** A spot is this much lighter and more yellow than nearly all the fur around it. */
 const MIN_CONTRAST = 0.1;
+/** A white spot is the top of a mask, as on a husky. */
+const MIN_YELLOWNESS = 0.41;
 
 function fitSpot({ getLightness, getYellowness }, eye) {
     const getTan = (x, y) => getLightness(x, y) + getYellowness(x, y);
@@ -21,12 +23,12 @@ function fitSpot({ getLightness, getYellowness }, eye) {
     });
 }
 
-/** Returns the contours of the light spots over the eyes, as on a Rottweiler, or none. */
+/** Returns the contours of the tan spots over the eyes, as on a Rottweiler, or none. */
 export function findBrowSpots(patch, { eyes }) {
     const contours = [];
     for (const eye of eyes) {
         const { x, y, score } = fitSpot(patch, eye);
-        if (score < MIN_CONTRAST) {
+        if (score < MIN_CONTRAST || patch.getYellowness(x, y) < MIN_YELLOWNESS) {
             return [];
         }
         // The eye is drawn larger than it is.

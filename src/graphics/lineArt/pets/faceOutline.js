@@ -3,7 +3,7 @@
 import { getMean, smoothSeries } from '../../../utilities/math/series';
 import { getDistance, interpolatePoints, smoothCurve } from '../../drawing/curves';
 import { createShape, findNearestIndex, getCentroid, getMiddlePoint, movePoint } from '../../drawing/shapes';
-import { bendEnd } from '../lines/line';
+import { bendEnd, getEnd } from '../lines/line';
 import { isFarSide, placeShape, SIDES } from './headSpace';
 import { getCorner } from './lips';
 import { traceEdge } from './traceEdge';
@@ -108,7 +108,7 @@ function measureDogSide({ getCrease, getContrast, getBoundary }, head, index, is
     const { contour, line } = traceSide([lip[4], outerPoint, ...temple], DOG_SIDE, getSupport);
     // A jaw that runs along a hanging lip starts where that lip ends.
     const jaw = line.slice(findNearestIndex(line.slice(0, -1), getCorner(lip)));
-    const isAlongLip = getDistance(jaw[0], getCorner(lip)) < 3;
+    const isAlongLip = getDistance(jaw[0], getCorner(lip)) < 3 && getEnd(jaw, 0).direction.y > 0.8;
     return { contour, line: isAlongLip ? bendEnd(jaw.reverse(), getCorner(lip), 4).reverse() : line };
 }
 

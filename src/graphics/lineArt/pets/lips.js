@@ -30,7 +30,8 @@ const PROFILE_LIP = createShape([
 ]);
 const LOWEST_INDEX = 3;
 const MIN_LENGTH = 2.5;
-/** Lips that hang more steeply look sad. */
+/** Flatter lips make a long muzzle look square, and steeper ones look sad. */
+const MIN_DROP_PER_LENGTH = 0.36;
 const MAX_DROP_PER_WIDTH = 0.34;
 /** How far the chin can lie below the point where the lips meet. */
 const CHIN_DEPTHS = createRange(8, 14);
@@ -61,8 +62,8 @@ function fitChin({ getOutline }, lips) {
 }
 
 /** In profile, one lip runs from the front of the muzzle back to below the eye. */
-function fitProfileMouth({ getCrease }, { nose, eyes: [eye] }) {
-    const radiusX = 0.8 * (eye.x - nose.x) || 1;
+function fitProfileMouth({ getCrease }, { nose, eyes: [eye], isCat }) {
+    const radiusX = (isCat ? 0.45 : 0.8) * (eye.x - nose.x) || 1;
     const priors = {
         y: [nose.y + nose.radiusY + 7, 2],
         tilt: [(0.5 * (eye.y - nose.y)) / radiusX + 0.2 * Math.sign(radiusX), 0.08],
@@ -96,11 +97,11 @@ export function measureClosedMouth(patch, head) {
         const [left, right] = createLips(noseBottom, turn, parameters);
         return (sampleMean(left, getLipScore) + sampleMean(right, getLipScore)) / 2;
     });
-    const excessDrop = Math.max(0, fit.drop - MAX_DROP_PER_WIDTH * fit.width);
+    const drop = Math.min(Math.max(fit.drop, MIN_DROP_PER_LENGTH * fit.length), MAX_DROP_PER_WIDTH * fit.width);
     const lips = createLips(noseBottom, turn, {
         ...fit,
-        length: fit.length + 0.7 * excessDrop,
-        drop: fit.drop - excessDrop,
+        length: fit.length + 0.7 * (fit.drop - drop),
+        drop,
     });
     return { lips: isCat ? lips.map((lip) => lip.slice(0, -1)) : lips, chin: fitChin(patch, lips) };
 }

@@ -53,7 +53,8 @@ export function measureEyes(patch, { eyePoints, isCat, isProfile, turn }) {
     const radiusX = Math.max(design.minRadiusX, ENLARGEMENT * realRadiusX);
     return fits.map(({ x, y, side, widthShare }) => ({
         x,
-        y,
+        // A dark patch can pull one eye off the level of the other.
+        y: (y + averageFits((fit) => fit.y)) / 2,
         radiusX: side * widthShare * radiusX,
         radiusY: clamp(aspect, ...design.aspectRange) * radiusX * widthShare ** 0.3,
         tilt: side * averageFits((fit) => fit.side * fit.tilt),

@@ -9,7 +9,10 @@ const MIN_BRIDGE_LENGTH = 7;
 // prettier-ignore
 const BROW = createShape([[-1.3, -0.9], [-0.95, -1.75], [-0.25, -2.15], [0.55, -1.9]]);
 // prettier-ignore
-const CHEEK_FOLD = createShape([[-0.1, 1.9], [0.6, 1.85], [1.25, 1.35], [1.6, 0.6]]);
+const FLAT_FACE_FOLDS = [
+    [[-0.1, 1.9], [0.6, 1.85], [1.25, 1.35], [1.6, 0.6]],
+    [[-2.3, -1.9], [-1.95, -3.1], [-1.1, -3.7], [-0.1, -3.55]],
+].map(createShape);
 
 /** Returns the line from an eye down the side of the muzzle. */
 function createBridgeLine(eye, { nose, mouth, isCat, turn }) {
@@ -51,12 +54,13 @@ export const drawMuzzleFold = ({ muzzleFold }, pen) => ({
     fills: [],
 });
 
-/** Returns the control points of the brows, and of the bridge of the nose or the folds of a flat face's cheeks. */
+/** Returns the control points of the brows, and of the bridge of the nose or the folds of a flat face. */
 export function listFormLines(head) {
     const { eyes, blaze, muzzleFold, isCat, isProfile } = head;
     const brows = isCat ? [] : eyes.map((eye) => placeShape(BROW, eye));
     if (isProfile || blaze.length > 0) {
         return brows;
     }
-    return [...brows, ...eyes.map((eye) => (muzzleFold ? placeShape(CHEEK_FOLD, eye) : createBridgeLine(eye, head)))];
+    const placeFolds = (eye) => FLAT_FACE_FOLDS.map((fold) => placeShape(fold, eye));
+    return [...brows, ...eyes.flatMap((eye) => (muzzleFold ? placeFolds(eye) : [createBridgeLine(eye, head)]))];
 }

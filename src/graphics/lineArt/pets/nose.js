@@ -82,7 +82,7 @@ export function measureNose(patch, head) {
 
     function createPriors(start) {
         // A long muzzle ends in a large nose.
-        const radiusX = design.radiusX * ((isProfile ? 0.1 : 0.66) + 0.013 * getDistance(bridge, start));
+        const radiusX = design.radiusX * ((isProfile && !isCat ? 0.1 : 0.66) + 0.013 * getDistance(bridge, start));
         const aspect = isProfile ? 1 : design.aspect;
         return { y: [start.y, 2.5], x: [start.x, 2.5], radiusX: [radiusX, 0.1 * radiusX], aspect: [aspect, 0.06] };
     }

@@ -25,7 +25,11 @@ export function listWhiskers({ nose, turn, isProfile, faceSides }) {
     const shortenWhisker = (shape) => shape.map((point) => interpolatePoints(shape[0], point, lengthShare));
     return listVisibleSides({ isProfile, turn }).flatMap((side) =>
         WHISKERS.map((shape) =>
-            placeShape(shortenWhisker(shape), { ...nose, radiusX: side * (1 - 0.5 * side * turn), radiusY: 1 }),
+            placeShape(shortenWhisker(shape), {
+                ...nose,
+                radiusX: side * (isProfile ? 0.8 : 1 - 0.5 * side * turn),
+                radiusY: 1,
+            }),
         ),
     );
 }
