@@ -4,7 +4,7 @@ import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
 import { addPets } from './addPets';
 import { findCutoutSubject, traceCutout } from './cutout';
 import { findSceneBoundaries, findSubjectBoundaries } from './findBoundaries';
-import { findSubject, NO_SUBJECT, VOTES } from './findSubject';
+import { findSubject, NO_SUBJECT } from './findSubject';
 import { findHands } from './hands/findHands';
 import { isPartOfScene } from './isDistinctSubject';
 import { findSheetRect, isLineDrawing } from './isLineDrawing';
@@ -19,12 +19,9 @@ async function addParts(runner, layers, roughSubject) {
     const { boundaries, objectMask } = await (subject.isDistinct
         ? findSubjectBoundaries(runner, layers, subject)
         : findSceneBoundaries(runner, photo, subject));
-    const allMasks =
-        masks &&
-        (subject.isDistinct ? [...masks, { ...objectMask, weight: masks.length > 0 ? VOTES.object : 1 }] : masks);
     return {
         ...subject,
-        ...(masks && (await refineSilhouette(runner, { ...subject, masks: allMasks, boundaries }))),
+        ...(masks && (await refineSilhouette(runner, subject, { masks, objectMask, boundaries }))),
         boundaries: [boundaries],
         hands: await findHands(runner, closeUp, subject),
     };

@@ -12,7 +12,7 @@ const MAX_CUT_SHARE = 0.33;
 const CUT_STEP_SHARE = 0.01;
 /** In gray levels. The boundary along a soft edge is fainter than this. */
 const MAX_SOFT_STRENGTH = 80;
-const MIN_SOFT_EDGE_SHARE = 0.45;
+const MIN_SOFT_EDGE_SHARE = 0.22;
 /** At the cut, the body has this share of its greatest width in the part that may be cut. */
 const MIN_WIDTH_SHARE = 0.8;
 /** A body with this share of that width at the photo's edge needs no cut. */
@@ -48,17 +48,17 @@ export function findCutLine(silhouette, boundaryMap, rect) {
     const widths = rows.map((y) => contours.reduce((sum, contour) => sum + measureWidth(contour, y), 0));
     const findWideRow = (maxWidth) => rows[widths.findIndex((width) => width >= MIN_WIDTH_SHARE * maxWidth)];
 
+    const maxWidth = Math.max(...widths);
+    const underside = contours.flat().filter(({ y }) => y > getY(UNDERSIDE_SHARE));
+    if (widths[0] < MIN_FOOTING_SHARE * maxWidth && isFading(underside, boundaryMap, rect)) {
+        return findWideRow(maxWidth);
+    }
     if (top + height > rect.y + rect.height - 1) {
         const nearWidth = Math.max(...widths.slice(0, widths.length / 2));
         return widths[0] < MIN_FOOTING_SHARE * nearWidth ? findWideRow(nearWidth) : null;
     }
-    const maxWidth = Math.max(...widths);
-    const underside = contours.flat().filter(({ y }) => y > getY(UNDERSIDE_SHARE));
-    const isFlat =
-        contours.length === 1 &&
-        maxWidth > 0.9 * height &&
-        widths.some(
-            (width, index) => width - (widths[index - FLAT_EDGE.rowCount] ?? 0) > FLAT_EDGE.widthShare * maxWidth,
-        );
-    return isFlat || isFading(underside, boundaryMap, rect) ? findWideRow(maxWidth) : null;
+    const isFlat = widths.some(
+        (width, index) => width - (widths[index - FLAT_EDGE.rowCount] ?? 0) > FLAT_EDGE.widthShare * maxWidth,
+    );
+    return isFlat && contours.length === 1 && maxWidth > 0.9 * height ? findWideRow(maxWidth) : null;
 }

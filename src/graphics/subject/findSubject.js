@@ -26,14 +26,13 @@ const MIN_CLOSE_UP_SHARE = 0.22;
 /** In a photo without a face, a close-up that spans more of it than this shows none either. */
 const MAX_SEARCHED_SHARE = 0.75;
 /**
- * What each mask counts toward the silhouette, which needs about 0.5. The boundary detector's has the `object` vote.
+ * What each mask counts toward the silhouette, which needs about 0.5.
  * Only the coarse mask may have what one person holds, but it fills the gaps in a group. It counts as
  * `roughCoarse` in the rough silhouette, where the fine mask counts fully.
  */
-export const VOTES = {
+const VOTES = {
     single: { coarse: 0.75, fine: 0.33, roughCoarse: 1 },
     group: { coarse: 0.05, fine: 0.55, roughCoarse: 0.3 },
-    object: 0.36,
 };
 
 /** Returns the rough contours of what any of `masks` marks in `rect`. */

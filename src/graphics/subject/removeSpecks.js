@@ -10,18 +10,22 @@ export function containsFace(contours, { bounds }) {
     return containsPoint(contours, getCenter(bounds));
 }
 
-/** The models fade toward an image's border, which leaves notches there. One at the top is the gap between two ears. */
+/** The models fade toward an image's border, which leaves notches there. All but a tiny one at the top part two ears. */
 function closeBorderNotches(contour, maxArea) {
-    const { left, right, bottom } = getBounds(contour);
+    const { left, top, right, bottom } = getBounds(contour);
     const closedContour = [];
     let borderIndex = -1;
     // Starts at the bottom, so that no notch wraps around the end.
     const startIndex = contour.findIndex(({ y }) => y === bottom);
     for (const point of [...contour.slice(startIndex), ...contour.slice(0, startIndex + 1)]) {
-        if (point.x === left || point.x === right || point.y === bottom) {
+        if (point.x === left || point.x === right || point.y === top || point.y === bottom) {
             const start = closedContour[borderIndex];
             const isSameBorder = start?.x === point.x || start?.y === point.y;
-            if (isSameBorder && Math.abs(getSignedArea([...closedContour.slice(borderIndex), point])) < maxArea) {
+            if (
+                isSameBorder &&
+                Math.abs(getSignedArea([...closedContour.slice(borderIndex), point])) <
+                    (point.y === top ? maxArea / 10 : maxArea)
+            ) {
                 closedContour.length = borderIndex + 1;
             }
             borderIndex = closedContour.length;
