@@ -63,17 +63,18 @@ export function drawInnerLines(results, { fixedStrokes, clearContours }, style) 
         ...placeInnerEars(layout, results),
         ...placeMarkings(layout, results, style),
     ];
+    const hairFills = placeHair(layout, results, style);
     const fineStrokes = [
-        ...[
-            ...placeHair(layout, results, spacingFactor),
-            ...(picture.silhouette ? [] : placeLeafCurls(layout, results, spacingFactor)),
-        ].map((line) => ({ line, isJoined: [false, false] })),
+        ...(picture.silhouette ? [] : placeLeafCurls(layout, results, spacingFactor)).map((line) => ({
+            line,
+            isJoined: [false, false],
+        })),
         ...placeCreases(layout, results, style),
     ];
     const inkOutline = (stroke) => ({ strokes: inkLine(stroke, toPictureUnits(stroke.line, size), widths), fills: [] });
     const fineFills = fineStrokes.map((stroke) => inkFineLine(stroke, toPictureUnits(stroke.line, size), widths));
     return mergeInk([
         ...outlines.map((stroke) => inkFurLine(stroke, outlines, results, widths) ?? inkOutline(stroke)),
-        { strokes: [], fills: [...fineFills, ...drawFur(layout, results, style)] },
+        { strokes: [], fills: [...hairFills, ...fineFills, ...drawFur(layout, results, style)] },
     ]);
 }

@@ -5,6 +5,7 @@ import { measureFur } from './fur';
 import { fitOutlinesToPets } from './fur/fitOutlines';
 import { measureCoat } from './fur/measureCoat';
 import { locatePetHeads } from './fur/petHeads';
+import { curlSilhouette } from './hair/curlSilhouette';
 import { findHair } from './hair/findHair';
 import { measureHands } from './hands';
 import { collectOutlines } from './outlines/collectOutlines';
@@ -49,6 +50,7 @@ const PHOTO_STAGES = [
     (results, renderer) => measureFur(results, renderer),
     (results) => ({ silhouette: finishSilhouette(results) }),
     (results) => ({ hair: findHair(results), eyeSpots: findEyeSpots(results) }),
+    (results) => ({ silhouette: curlSilhouette(results) }),
     (results) => ({ toyFace: measureToyFace(results) }),
 ];
 

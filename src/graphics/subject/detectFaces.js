@@ -1,6 +1,6 @@
 import { clamp } from '../../utilities/clamp';
 import { createViewMapper } from '../photo/layers';
-import { createSquare, getLongEdge } from '../photo/rects';
+import { createSquare, getCenter, getLongEdge } from '../photo/rects';
 import { isDuplicate, removeDuplicates } from './detections';
 
 const INPUT_SIZE = { width: 192, height: 192 };
@@ -16,6 +16,8 @@ const TILE_SHARE = 0.56;
 const MIN_GROUP_TILE_SHARE = 0.3;
 const FACES_PER_GROUP_TILE = 7;
 const MAX_TILE_STEP = 0.8;
+
+const FACES_PER_CLOSE_VIEW = 4;
 
 const MIN_SCORE = 0.5;
 
@@ -77,4 +79,11 @@ export async function detectFaces(runner, layer, knownFaces) {
         detections.push(...(await detectInView(runner, layer, view)));
     }
     return removeDuplicates(detections).filter((detection) => !knownFaces.some((face) => isDuplicate(face, detection)));
+}
+
+/** Resolves to the detection of `face` in a close, upright view of it, or to undefined if that shows none. */
+export async function redetectFace(runner, layer, face) {
+    const rect = createSquare(getCenter(face.bounds), FACES_PER_CLOSE_VIEW * face.bounds.width);
+    const detections = await detectInView(runner, layer, { rect, size: INPUT_SIZE });
+    return removeDuplicates(detections).find((detection) => isDuplicate(face, detection));
 }

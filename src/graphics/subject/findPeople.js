@@ -1,6 +1,8 @@
 import { getDistance } from '../drawing/curves';
 import { containsRect, createSquare, getArea, getCenter, intersectRects } from '../photo/rects';
-import { detectFaces } from './detectFaces';
+import { detectFaces, redetectFace } from './detectFaces';
+import { removeDuplicates } from './detections';
+import { getProfileDirection } from './faceKeypoints';
 import { fitLandmarks } from './fitLandmarks';
 import { MASK_LEVEL } from './modelRunner';
 
@@ -9,6 +11,8 @@ const MAX_FACE_COUNT = 16;
 // A face needs one of these. The detector gives some pets a middling score, and landmarks do not fit every profile.
 const MIN_PRESENCE_LOGIT = 12;
 const MIN_PROFILE_SCORE = 0.8;
+/** A pet or a thing that passed for a profile in one view scores less than this in a second one. */
+const MIN_CONFIRMING_SCORE = 0.65;
 /** A face that is smaller than this share of the largest one belongs to the background. */
 const MIN_RELATIVE_FACE_SIZE = 0.45;
 
@@ -23,6 +27,23 @@ const MAX_MISSED_BUST_SHARE = 0.06;
 const MAX_MISSED_BOTTOM_SHARE = 0.2;
 /** Otherwise it only settles what the other masks are unsure of, because it takes blankets and chairs for clothes. */
 const WEIGHTS = { deciding: 0.52, tiebreak: 0.2 };
+
+const isCertain = ({ presenceLogit, score, isConfirmed }) =>
+    presenceLogit >= MIN_PRESENCE_LOGIT || score >= MIN_PROFILE_SCORE || isConfirmed;
+
+/** Resolves to `detection` with its landmarks. Either model takes a second look at a doubtful face. */
+async function examineFace(runner, layer, detection) {
+    const firstFit = await fitLandmarks(runner, layer, detection);
+    const isUncertain = firstFit.presenceLogit > 0 && firstFit.presenceLogit < MIN_PRESENCE_LOGIT;
+    const face = isUncertain ? await fitLandmarks(runner, layer, firstFit) : firstFit;
+    if (isCertain(face) || getProfileDirection(face.keypoints) === 0) {
+        return face;
+    }
+    const closeDetection = await redetectFace(runner, layer, face);
+    return closeDetection?.score >= MIN_CONFIRMING_SCORE
+        ? fitLandmarks(runner, layer, { ...closeDetection, isConfirmed: true })
+        : face;
+}
 
 /** A doubtful face is likely real if it has the size of a certain one, and stands apart from all of them. */
 function isCompanion({ bounds, presenceLogit }, certainFaces) {
@@ -39,13 +60,10 @@ export async function findFaces(runner, layer, knownFaces = []) {
     const detections = await detectFaces(runner, layer, knownFaces);
     const faces = [];
     for (const detection of detections.slice(0, MAX_FACE_COUNT - knownFaces.length)) {
-        const face = await fitLandmarks(runner, layer, detection);
-        const isUncertain = face.presenceLogit > 0 && face.presenceLogit < MIN_PRESENCE_LOGIT;
-        faces.push(isUncertain ? await fitLandmarks(runner, layer, face) : face);
+        faces.push(await examineFace(runner, layer, detection));
     }
-    const isCertain = ({ presenceLogit, score }) => presenceLogit >= MIN_PRESENCE_LOGIT || score >= MIN_PROFILE_SCORE;
     const certainFaces = [...knownFaces, ...faces].filter(isCertain);
-    return faces.filter((face) => isCertain(face) || isCompanion(face, certainFaces));
+    return removeDuplicates(faces.filter((face) => isCertain(face) || isCompanion(face, certainFaces)));
 }
 
 export function isBackgroundFace(face, allFaces) {

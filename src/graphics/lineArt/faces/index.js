@@ -2,20 +2,19 @@
 //   measuring/  reads the photo's pixels, and holds the thresholds that were tuned on photos
 //   outline/    shapes the closed outline of the head
 //   features/   shapes and draws what lies inside it
-// Start at portrait.js. Lengths in this directory are in face space, where a face is about 100 units tall.
+// Start at measurePortrait.js. Lengths in this directory are in face space, where a face is about 100 units tall.
 import { intersectInk } from '../../drawing/clipping';
 import { getBounds } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
 import { mapInkToPicture } from '../featureKit/faceSpace';
 import { createPen } from '../featureKit/pen';
+import { drawPortrait } from './drawPortrait';
+import { PEN_GROWTH } from './lineStyle';
+import { measurePortrait } from './measurePortrait';
+import { estimatePose } from './measuring/estimatePose';
 import { findVisibleRegion } from './outline/visibleRegion';
-import { drawPortrait, measurePortrait } from './portrait';
-import { drawProfile, measureProfile } from './profile';
 
 export { fitSilhouette } from './outline/silhouette';
-
-/** With a negative logit the mesh lies beside the face, and only the detector's keypoints are usable. */
-const hasMesh = ({ presenceLogit }) => presenceLogit > 0;
 
 /**
  * Returns a portrait for each face of `picture`: its shape, without pixels and independent of the sliders. Its
@@ -23,8 +22,9 @@ const hasMesh = ({ presenceLogit }) => presenceLogit > 0;
  */
 export function measureFaces(picture, renderer) {
     const portraits = picture.faces
-        .map((face) => (hasMesh(face) ? measurePortrait : measureProfile)(picture, face, renderer))
+        .map((face) => estimatePose(picture, face, renderer))
         .filter(Boolean)
+        .map((pose) => measurePortrait(picture, pose, renderer))
         .map((portrait) => ({ ...portrait, contour: portrait.head.contour.map(portrait.space.toPicture) }));
     return portraits.map((portrait) => ({
         ...portrait,
@@ -33,9 +33,9 @@ export function measureFaces(picture, renderer) {
 }
 
 function drawFace(portrait, style) {
-    const { space, isTemplate, visibleRegion } = portrait;
-    const pen = createPen(space.scale, style);
-    const ink = mapInkToPicture(isTemplate ? drawProfile(portrait, pen) : drawPortrait(portrait, pen), space);
+    const { space, visibleRegion } = portrait;
+    const pen = createPen(space.scale, style, PEN_GROWTH);
+    const ink = mapInkToPicture(drawPortrait(portrait, pen), space);
     return visibleRegion ? intersectInk(ink, visibleRegion) : ink;
 }
 

@@ -1,5 +1,7 @@
 // Indexes into MediaPipe's 478-point face mesh. Left and right are the viewer's.
 
+export const LANDMARK_COUNT = 478;
+
 export const FOREHEAD_TOP = 10;
 export const NOSE_ROOT = 168;
 export const NOSE_TIP = 4;
@@ -9,6 +11,8 @@ export const CHIN = 152;
 
 export const NOSE_RIDGE = [168, 6, 197, 195, 5, 4, 1, 19, 94];
 export const MIDLINE = [10, 151, 9, 8, ...NOSE_RIDGE, 2, 164, 0, 11, 13, 14, 16, 17, 18, 200, 199, 175, 152];
+/** The points of the MIDLINE that shape a profile. */
+export const PROFILE_LINE = [10, 151, 9, 168, 197, 5, 4, 1, 2, 0, 13, 14, 16, 18, 199, 175, 152];
 
 /** Each curve runs from the left corner of the mouth to the right one. */
 export const LIPS = {

@@ -50,8 +50,13 @@ export function renderAlignedImage(renderer, image, pictureSize, space, pixelSiz
     });
 }
 
-/** Returns a function that gives one channel (0-1) of an aligned image at a position in face space. */
-export function createSampler({ width, data }, channel) {
+/** Returns the result of `mapValue` for each of the 256 levels of a channel, which it gets as 0-1. */
+export const createLevelTable = (mapValue) => Array.from({ length: 256 }, (_, level) => mapValue(level / 255));
+
+const LINEAR_LEVELS = createLevelTable((value) => value);
+
+/** Returns a function that gives one channel of an aligned image at a position in face space, through `levelTable`. */
+export function createSampler({ width, data }, channel, levelTable = LINEAR_LEVELS) {
     const { left, top, size } = PATCH_AREA;
     const density = width / size;
     const lastIndex = width - 1;
@@ -60,7 +65,7 @@ export function createSampler({ width, data }, channel) {
         let row = ((y - top) * density) | 0;
         column = column < 0 ? 0 : column > lastIndex ? lastIndex : column;
         row = row < 0 ? 0 : row > lastIndex ? lastIndex : row;
-        return data[4 * (row * width + column) + channel] / 255;
+        return levelTable[data[4 * (row * width + column) + channel]];
     };
 }
 

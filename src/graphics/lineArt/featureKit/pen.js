@@ -12,10 +12,12 @@ const MAX_OUTLINE_FACTOR = 1.15;
 const DETAIL_PER_SIMPLICITY = 0.7;
 const DEFAULT_TAPER = [0.25, 0.8, 1, 0.8, 0.25];
 
-/** Returns the pen for a face of `scale` in the page's `style`. Its widths are in face space. */
-export function createPen(scale, { simplicity, widths }) {
-    // Lines grow more slowly than the face, so that a small face keeps printable ones.
-    const sizeFactor = Math.sqrt(scale / REFERENCE_SCALE);
+/**
+ * Returns the pen for a face of `scale` in the page's `style`. Its widths are in face space. They grow with the face by
+ * the power `growth`, so that a small face keeps printable lines.
+ */
+export function createPen(scale, { simplicity, widths }, growth = 0.5) {
+    const sizeFactor = (scale / REFERENCE_SCALE) ** growth;
     const width = (widths.detail * sizeFactor) / scale;
     const createCurve = (controlPoints) =>
         interpolateSpline(controlPoints, Math.min(MAX_POINT_SPACING, POINT_SPACING / scale));

@@ -1,58 +1,75 @@
-import { getDirection } from '../../drawing/curves';
-import { getLineLength } from '../lines/line';
+import { getLength } from '../../drawing/curves';
+import { taperStroke } from '../../drawing/taperStroke';
 import { createCurl } from '../strands/curl';
-import { sampleFibers, traceStrand } from '../strands/fibers';
+import { toPictureUnits } from '../workingPixels';
+import { getHairFlow } from './hairFlow';
+import { getStrandDirection, traceStrand } from './traceStrand';
 
 /** The distance between strands is this many pixels plus this share of the face's size. */
-const BASE_SPACING = 5.5;
-const SPACING_PER_FACE_SIZE = 0.036;
+const BASE_SPACING = 6.3;
+const SPACING_PER_FACE_SIZE = 0.029;
 /** In multiples of the spacing. Strands may draw closer than they start, as locks of hair do. */
-const STRAND_CLEARANCE = 0.5;
-const MIN_STRAND_LENGTH = 3.5;
-/** The coherence that the usual fall of hair counts as. It decides where hair is too dark to show fibers. */
-const FALL_COHERENCE = 0.09;
+const STRAND_CLEARANCE = 0.4;
+const MIN_STRAND_LENGTH = 2.5;
+/** In face sizes. Strands cycle through these, since equal ones look artificial. */
+const STRAND_LENGTHS = [0.9, 0.45, 0.7, 0.35];
 
-/** Returns the fibers at `point`, drawn toward the usual fall of hair: around the top of the head, then down. */
-function sampleHair(textureMap, point, head) {
-    const fibers = sampleFibers(textureMap, point);
-    const outward = getDirection({ x: head.x, y: Math.max(head.y, point.y) }, point);
-    const fallWeight = fibers.y * outward.x > fibers.x * outward.y ? FALL_COHERENCE : -FALL_COHERENCE;
-    const x = fibers.coherence * fibers.x - fallWeight * outward.y;
-    const y = fibers.coherence * fibers.y + fallWeight * outward.x;
-    const coherence = Math.sqrt(x * x + y * y) || 1;
-    return { x: x / coherence, y: y / coherence, coherence };
+/** Returns a strand that starts on an outline, and ends before it meets another line. */
+function traceLock(layout, results, head, root, { spacing, maxLength }) {
+    let hasLeftOutline = false;
+    const line = traceStrand(results, head, root, (point, length) => {
+        const isClear = head.containsPoint(point) && !layout.hasLineNear(point, STRAND_CLEARANCE * spacing);
+        hasLeftOutline ||= isClear;
+        return hasLeftOutline
+            ? isClear && length < maxLength
+            : length < 1.5 * spacing && (length < spacing / 2 || head.containsPoint(point));
+    });
+    return hasLeftOutline && getLength(line) > spacing ? [line] : [];
 }
 
-/** Adds evenly spaced strands or curls to `layout` wherever hair has no line yet, and returns them. */
-export function placeHair(layout, { hair, textureMap }, spacingFactor) {
-    // Every cell on a strand would give the same strand again.
-    const triedIndexes = new Set();
+/** Returns a strand through `cell` that touches no line. */
+function traceFreeStrand(layout, results, head, cell, { spacing, maxLength }) {
+    const heading = cell.fibers.coherence > 2 * cell.boundary ? cell.fibers : getHairFlow(head, cell);
+    const { x, y } = getStrandDirection(results, head, cell, heading);
+    const canContinue = (point, length) =>
+        length < maxLength && head.containsPoint(point) && !layout.hasLineNear(point, STRAND_CLEARANCE * spacing);
+    const [before, after] = [-1, 1].map((sign) =>
+        traceStrand(results, head, { point: cell, direction: { x: sign * x, y: sign * y } }, canContinue),
+    );
+    const line = [...before.reverse(), ...after.slice(1)];
+    return getLength(line) > MIN_STRAND_LENGTH * spacing ? [line] : [];
+}
 
-    function createLines(cell, spacing) {
-        const { head, fibers } = cell;
-        if (head.hairType === 'curly') {
-            const angle = Math.atan2(cell.y - head.y, cell.x - head.x) + 0.7 * fibers.x;
-            return layout.hasLineNear(cell, 2.6 * spacing) ? [] : createCurl(cell, angle, spacing);
-        }
-        const strand = traceStrand(
-            (point) => sampleHair(textureMap, point, head),
-            cell,
-            1.8 * head.size,
-            hair.containsPoint,
-        );
-        strand.forEach((point) => triedIndexes.add(hair.getCellIndex(point)));
-        return layout
-            .cutLine(strand, STRAND_CLEARANCE * spacing)
-            .filter((piece) => getLineLength(piece) > MIN_STRAND_LENGTH * spacing);
+function placeHeadHair(layout, results, head, { spacingFactor, widths }) {
+    const spacing = spacingFactor * (BASE_SPACING + SPACING_PER_FACE_SIZE * head.size);
+    const getLimits = (index) => ({ spacing, maxLength: head.size * STRAND_LENGTHS[index % STRAND_LENGTHS.length] });
+
+    function addLines(lines, width, tapers) {
+        lines.forEach((line) => layout.addLine(line));
+        return lines.map((line) => [taperStroke(toPictureUnits(line, results.size), width, tapers)]);
     }
 
-    return hair.cells.flatMap((cell) => {
-        const spacing = spacingFactor * (BASE_SPACING + SPACING_PER_FACE_SIZE * cell.head.size);
-        const lines =
-            triedIndexes.has(hair.getCellIndex(cell)) || layout.hasLineNear(cell, spacing)
-                ? []
-                : createLines(cell, spacing);
-        lines.forEach((line) => layout.addLine(line));
-        return lines;
-    });
+    function createFineLines(cell, index) {
+        if (layout.hasLineNear(cell, (head.isCurly ? 2.3 : 0.9) * spacing)) {
+            return [];
+        }
+        return head.isCurly
+            ? createCurl(cell, Math.atan2(cell.y - head.y, cell.x - head.x) + 0.7 * cell.fibers.x, spacing)
+            : traceFreeStrand(layout, results, head, cell, getLimits(index));
+    }
+
+    return [
+        ...head.roots.flatMap((root, index) =>
+            addLines(traceLock(layout, results, head, root, getLimits(index)), widths.detail, {
+                startTaper: 0,
+                endTaper: 1,
+            }),
+        ),
+        ...head.cells.flatMap((cell, index) => addLines(createFineLines(cell, index), widths.crease)),
+    ];
+}
+
+/** Adds bold locks at the hair's roots to `layout`, then fine strands or curls between them. Returns their fills. */
+export function placeHair(layout, results, style) {
+    return results.hair.heads.flatMap((head) => placeHeadHair(layout, results, head, style));
 }

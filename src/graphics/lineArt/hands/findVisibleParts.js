@@ -24,12 +24,16 @@ function listArmPoints(joints, fingerWidth) {
     );
 }
 
-/** The end of a finger that curls away from the viewer is hidden by the finger itself. */
+/** The end of a finger that curls back is hidden by the finger itself, or would be a knot of lines in front of it. */
 function countUnfoldedBones(joints, finger) {
     const [base, ...ends] = finger.map((index) => joints[index]);
-    const isFolded = (end, index) =>
-        index > 0 && end.z > ends[0].z && getDistance(base, end) < getDistance(base, ends[index - 1]);
+    const isFolded = (end, index) => index > 0 && getDistance(base, end) < getDistance(base, ends[index - 1]);
     return ends.some(isFolded) ? ends.findIndex(isFolded) : ends.length;
+}
+
+/** A middle finger that is drawn longer than both its neighbors would be a rude gesture. */
+function limitMiddleFinger([thumb, index, middle, ring, little]) {
+    return [thumb, index, Math.min(middle, Math.max(index, ring)), ring, little];
 }
 
 function createSkinTest(picture, joints, renderer) {
@@ -58,7 +62,7 @@ export function findVisibleParts(picture, { joints, fingerWidth }, renderer) {
         return boneCenters.map((point) => isSkin(point)).lastIndexOf(true) + 1;
     }
     return {
-        boneCounts: FINGERS.map(countVisibleBones),
+        boneCounts: limitMiddleFinger(FINGERS.map(countVisibleBones)),
         hasPalm: [0.5, 0.8].some(isSkinOnAxis),
         hasBareArm: listArmPoints(joints, fingerWidth).some((point) => isSkin(point, MAX_ARM_SKIN_DISTANCE)),
     };

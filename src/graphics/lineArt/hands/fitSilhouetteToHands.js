@@ -1,6 +1,6 @@
-import { getRamp } from '../../../utilities/math/series';
+import { getRamp, splitIntoRuns } from '../../../utilities/math/series';
 import { uniteContours } from '../../drawing/clipping';
-import { getDistance, getSignedArea, interpolatePoints, simplifyCurve } from '../../drawing/curves';
+import { getDistance, getLength, getSignedArea, interpolatePoints, simplifyCurve } from '../../drawing/curves';
 import { findNearestIndex } from '../../drawing/shapes';
 import { expandRect, getBoundingRect } from '../../photo/rects';
 import { WRIST } from '../../subject/hands/joints';
@@ -12,6 +12,8 @@ const SNAP_DISTANCE = 0.75;
 const WRIST_BLEND_RANGE = [2, 4];
 /** A smaller gap between fingers and the body would be all ink. In square finger widths. */
 const MIN_HOLE_AREA = 4;
+/** In finger widths. */
+const THIN_OBJECT = { maxWidth: 2.2, maxPerimeter: 14 };
 
 /** Returns a quick test that only points near the hand's bounds pass. */
 function createNearnessTest({ contour, fingerWidth }) {
@@ -19,11 +21,19 @@ function createNearnessTest({ contour, fingerWidth }) {
     return (point) => point.x > x && point.x < x + width && point.y > y && point.y < y + height;
 }
 
+/** What sticks out of a hand, such as a spoon or a stem, would look like one raised finger. */
+function isThinObject(points, { fingerWidth }) {
+    return (
+        getDistance(points[0], points[points.length - 1]) < THIN_OBJECT.maxWidth * fingerWidth &&
+        getLength(points) < THIN_OBJECT.maxPerimeter * fingerWidth
+    );
+}
+
 /** Moves those of `points` that lie beside `hand` into it, so that only the hand's own outline is left. */
 function snapIntoHand(points, hand, pictureSize) {
     const { contour, joints, fingerWidth } = hand;
     const isNear = createNearnessTest(hand);
-    return points.map((point) => {
+    const snappedPoints = points.map((point) => {
         if (!isNear(point) || isOnEdge(point, pictureSize)) {
             return point;
         }
@@ -35,6 +45,13 @@ function snapIntoHand(points, hand, pictureSize) {
         const wristDistance = getDistance(point, joints[WRIST]) / fingerWidth;
         return interpolatePoints(point, innerPoint, getRamp(wristDistance, ...WRIST_BLEND_RANGE));
     });
+    const freePoints = new Set(points);
+    return splitIntoRuns(snappedPoints, (point) => freePoints.has(point))
+        .filter(
+            (run, index, runs) =>
+                index === 0 || index === runs.length - 1 || !freePoints.has(run[0]) || !isThinObject(run, hand),
+        )
+        .flat();
 }
 
 /** Returns `silhouette` with the outlines of `hands` in place of the mask's lumps around them. */

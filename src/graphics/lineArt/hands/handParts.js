@@ -15,10 +15,10 @@ import {
 } from '../../drawing/curves';
 import { findNearestIndex, getCentroid, movePoint } from '../../drawing/shapes';
 import { FINGERS, MIDDLE_KNUCKLE, THUMB, WRIST } from '../../subject/hands/joints';
-import { splitContour } from './splitContour';
+import { splitContour } from '../featureKit/splitContour';
 
 /** A finger's width as a share of the palm's length, and of the distance between the outer knuckles. */
-const FINGER_SHARES = { palmLength: 0.21, knuckleSpan: 0.36 };
+const FINGER_SHARES = { palmLength: 0.2, knuckleSpan: 0.345 };
 // From base to tip, in finger widths.
 const FINGER_PROFILE = [1.12, 1.08, 0.96, 0.84];
 const THUMB_PROFILE = [1.7, 1.35, 1.12, 0.95];

@@ -1,17 +1,17 @@
 import { clamp } from '../../../utilities/clamp';
-import { findBest } from '../../../utilities/math/series';
+import { findBest, getMean } from '../../../utilities/math/series';
 import { intersectInk, uniteContours } from '../../drawing/clipping';
-import { getDirection, getLength, getSignedArea, resampleCurve, smoothCurve } from '../../drawing/curves';
+import { getDirection, getDistance, getLength, getSignedArea, resampleCurve, smoothCurve } from '../../drawing/curves';
 import { getVisibleInk } from '../../drawing/stackLayers';
 import { getCorners } from '../../photo/rects';
 import { FINGERS, MIDDLE_KNUCKLE, WRIST } from '../../subject/hands/joints';
+import { splitContour } from '../featureKit/splitContour';
 import { isOnEdge } from '../workingPixels';
 import { findVisibleParts } from './findVisibleParts';
 import { createFinger, createPalm, measureFingerWidth } from './handParts';
-import { splitContour } from './splitContour';
 
 /** In picture units. Narrower fingers would be all ink. */
-const MIN_FINGER_WIDTH = 24;
+const MIN_FINGER_WIDTH = 19;
 /** Fewer fingers do not read as a hand. */
 const MIN_FINGER_COUNT = 3;
 const POINTS_PER_FINGER_WIDTH = 5;
@@ -29,15 +29,33 @@ function traceContour({ joints, fingerWidth }, parts, { width, height }) {
     }));
 }
 
+/** True for a finger that lies right behind another, beside which it would show only as a sliver. */
+function isOccluded({ joints, fingerWidth }, finger) {
+    const getMeanGap = (other) => getMean(finger.map((index, row) => getDistance(joints[index], joints[other[row]])));
+    return FINGERS.some((other) => joints[other[1]].z < joints[finger[1]].z && getMeanGap(other) < 0.4 * fingerWidth);
+}
+
+/** From the side, the fingers of a fist hide each other, and its traced outline reads better than the template. */
+function isSideOfFist({ joints, fingerWidth }) {
+    const [, index, middle, , little] = FINGERS.map((finger) => finger.map((jointIndex) => joints[jointIndex]));
+    const getReach = (joint) => getDistance(joints[WRIST], joint);
+    return (
+        getDistance(index[0], little[0]) < 1.5 * fingerWidth && getReach(middle[3]) < getReach(middle[0]) + fingerWidth
+    );
+}
+
 function measureHand(picture, { joints }, renderer) {
     const fingerWidth = measureFingerWidth(joints);
     const hand = { joints, fingerWidth };
+    if (fingerWidth < MIN_FINGER_WIDTH || isSideOfFist(hand)) {
+        return null;
+    }
     const { boneCounts, hasPalm, hasBareArm } = findVisibleParts(picture, hand, renderer);
-    if (fingerWidth < MIN_FINGER_WIDTH || !hasPalm || boneCounts.filter(Boolean).length < MIN_FINGER_COUNT) {
+    if (!hasPalm || boneCounts.filter(Boolean).length < MIN_FINGER_COUNT) {
         return null;
     }
     const fingers = FINGERS.flatMap((finger, index) =>
-        boneCounts[index] > 0 ? [createFinger(hand, finger, boneCounts[index])] : [],
+        boneCounts[index] > 0 && !isOccluded(hand, finger) ? [createFinger(hand, finger, boneCounts[index])] : [],
     );
     const parts = [createPalm(hand), ...fingers].sort((first, second) => second.depth - first.depth);
     const contour = traceContour(hand, parts, picture);

@@ -13,16 +13,25 @@ const MAX_RUN_COUNT = 7;
 const REACH = 2.5;
 const MAX_PALM_SIZE = 1.3;
 /** A first fit with this score may still reach MIN_SCORE in a second one. */
-const MIN_CANDIDATE_SCORE = 0.6;
-const MIN_SCORE = 0.9;
+const MIN_CANDIDATE_SCORE = 0.5;
+const MIN_SCORE = 0.82;
 /** The model guesses a pose that it cannot see. Two guesses differ by more than this share of the hand's size. */
-const MAX_JOINT_SHIFT = 0.1;
+const MAX_JOINT_SHIFT = 0.14;
 
 const getFaceSize = (faces) => Math.max(...faces.map(({ bounds }) => bounds.width));
 
 function isStable(firstFit, secondFit) {
     const shifts = firstFit.joints.map((joint, index) => getDistance(joint, secondFit.joints[index]));
     return getMean(shifts) < MAX_JOINT_SHIFT * getLongEdge(secondFit.bounds);
+}
+
+/** Resolves to the first of up to `runCount` further fits of `hand` that agrees with the one before it, or to null. */
+async function refitUntilStable(runner, layer, hand, runCount) {
+    const nextFit = await refitJoints(runner, layer, hand);
+    if (isStable(hand, nextFit)) {
+        return nextFit;
+    }
+    return runCount > 1 && nextFit.score >= MIN_SCORE ? refitUntilStable(runner, layer, nextFit, runCount - 1) : null;
 }
 
 /** The whole subject, and a closer look at its people if they are a small part of it. */
@@ -55,11 +64,9 @@ export async function findHands(runner, layer, subject) {
     const candidates = removeDuplicates(firstFits.filter(({ score }) => score >= MIN_CANDIDATE_SCORE)).reverse();
     const refitCount = MAX_RUN_COUNT - squares.length - palms.length;
     const hands = candidates.slice(refitCount);
+    const runsPerCandidate = refitCount >= 2 * candidates.length ? 2 : 1;
     for (const candidate of candidates.slice(0, refitCount)) {
-        const secondFit = await refitJoints(runner, layer, candidate);
-        if (isStable(candidate, secondFit)) {
-            hands.push(secondFit);
-        }
+        hands.push(await refitUntilStable(runner, layer, candidate, runsPerCandidate));
     }
-    return removeDuplicates(hands.filter(({ score }) => score >= MIN_SCORE));
+    return removeDuplicates(hands.filter((hand) => hand?.score >= MIN_SCORE));
 }

@@ -12,6 +12,7 @@ import { realInference } from '../../../support/realInference';
 const { PaintStyle, Skia } = skia;
 
 export const PHOTO_SIZE = 512;
+export const WHOLE_PHOTO = 'M0 0H512V512H0Z';
 /** The square of the photo that is rendered, and its size as a Drawing. */
 const VIEW = { x: 140, y: 20, size: 200, drawingSize: 1200 };
 
@@ -40,6 +41,22 @@ export function paintOver(picture, shapes) {
     return { ...picture, image: surface.makeImageSnapshot() };
 }
 
+/** Replaces the model's boundaries with one ridge along `path`. */
+export function replaceBoundaries(picture, path) {
+    const { image } = paintOver(picture, [
+        { path: WHOLE_PHOTO, color: '#141414' },
+        { path, color: '#A0A0A0', strokeWidth: 6 },
+    ]);
+    return { ...picture, boundaries: image };
+}
+
+export function measurePortraits(picture) {
+    const renderer = createRenderer(skia);
+    const portraits = measureFaces(picture, renderer);
+    renderer.releaseImages();
+    return portraits;
+}
+
 export function mapLandmarks(picture, mapLandmark) {
     const [face] = picture.faces;
     return { ...picture, faces: [{ ...face, landmarks: face.landmarks.map(mapLandmark) }] };
@@ -53,9 +70,7 @@ export function scalePicture(picture, factor) {
 
 /** Draws the faces of `picture`, and returns queries about the areas that a fill would color. */
 export function renderFaces(picture, style = STANDARD) {
-    const renderer = createRenderer(skia);
-    const { ink } = drawFaces(measureFaces(picture, renderer), style);
-    renderer.releaseImages();
+    const { ink } = drawFaces(measurePortraits(picture), style);
 
     const zoom = VIEW.drawingSize / VIEW.size;
     const placement = { scale: (zoom * PHOTO_SIZE) / picture.width, x: -zoom * VIEW.x, y: -zoom * VIEW.y };

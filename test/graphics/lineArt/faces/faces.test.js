@@ -1,14 +1,15 @@
-import * as skia from '@shopify/react-native-skia';
 import { containsPoint, getBounds } from '../../../../src/graphics/drawing/curves';
-import { fitSilhouette, measureFaces } from '../../../../src/graphics/lineArt/faces';
+import { getSag } from '../../../../src/graphics/drawing/shapes';
+import { fitSilhouette } from '../../../../src/graphics/lineArt/faces';
 import { SIDES } from '../../../../src/graphics/lineArt/faces/landmarks';
-import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
 import {
     loadSamplePicture,
     mapLandmarks,
+    measurePortraits,
     paintOver,
     PHOTO_SIZE,
     renderFaces,
+    replaceBoundaries,
     scalePicture,
     STANDARD,
 } from './faceSteps';
@@ -79,11 +80,17 @@ describe('the eyes', () => {
         expect([LEFT_EYE, RIGHT_EYE].map(squintPage.countAreas)).toEqual([4, 4]);
     });
 
-    test('are single lines on a sleeping face', () => {
+    test('are single lines when shut', () => {
         const sleepPage = renderFaces(closeEyes(SIDES));
 
         expect([LEFT_EYE, RIGHT_EYE].map(sleepPage.countAreas)).toEqual([1, 1]);
         expect(sleepPage.getInkShare(LEFT_EYE)).toBeGreaterThan(0.05);
+    });
+
+    test('arch upward when they are shut above a smile', () => {
+        const [{ eyes }] = measurePortraits(closeEyes(SIDES));
+
+        expect(eyes.map(({ upperLid }) => Math.sign(getSag(upperLid)))).toEqual([-1, -1]);
     });
 
     test('gain an iris to color on a large face', () => {
@@ -132,6 +139,18 @@ describe('what a face wears', () => {
         const glassesPage = renderFaces(paintOver(picture, [FRAME]));
 
         expect([0, glassesPage.getArea(LEFT_CHEEK)]).not.toContain(glassesPage.getArea(BELOW_LEFT_EYE));
+    });
+
+    test('closes the lenses of glasses that only the boundaries show', () => {
+        const glassesPage = renderFaces(replaceBoundaries(picture, FRAME.path));
+
+        expect([0, glassesPage.getArea(LEFT_CHEEK)]).not.toContain(glassesPage.getArea(BELOW_LEFT_EYE));
+    });
+
+    test('draws no beard on a chin in shadow', () => {
+        const [{ beard }] = measurePortraits(paintOver(picture, [{ path: 'M0 133H512V512H0Z', color: '#00000090' }]));
+
+        expect(beard).toBeNull();
     });
 
     test('draws no eyes behind sunglasses', () => {
@@ -230,7 +249,7 @@ describe('fitSilhouette', () => {
     function fitSideAt(x) {
         const side = Array.from({ length: 70 }, (_, index) => [x - 0.4 * (index - 45), 3 * index + 5]);
         const contour = [[100, 0], ...side, [101, 220]].map(toPicture);
-        return fitSilhouette([contour], measureFaces(picture, createRenderer(skia)));
+        return fitSilhouette([contour], measurePortraits(picture));
     }
 
     test('moves a silhouette that crosses the cheek onto the jaw', () => {

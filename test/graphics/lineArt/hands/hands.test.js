@@ -1,7 +1,8 @@
 import * as skia from '@shopify/react-native-skia';
 import * as fc from 'fast-check';
-import { containsPoint, getBounds } from '../../../../src/graphics/drawing/curves';
+import { containsPoint, getBounds, resampleCurve } from '../../../../src/graphics/drawing/curves';
 import { mergeInk } from '../../../../src/graphics/drawing/drawing';
+import { createShape } from '../../../../src/graphics/drawing/shapes';
 import { drawHands, fitSilhouetteToHands, measureHands } from '../../../../src/graphics/lineArt/hands';
 import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
 import { renderView } from '../../../../src/graphics/photo/layers';
@@ -39,6 +40,12 @@ function measureInPhoto({ joints = JOINTS, coverRect } = {}) {
     return hands;
 }
 
+/** Folds the last two joints of each finger that starts at one of `knuckleIndexes` back onto its knuckle. */
+function foldFingers(knuckleIndexes) {
+    const findKnuckle = (index) => knuckleIndexes.find((knuckleIndex) => [2, 3].includes(index - knuckleIndex));
+    return JOINTS.map((_, index) => JOINTS[findKnuckle(index) ?? index]);
+}
+
 function isPalmClosed(hands) {
     const { getLabel } = labelPaperAreas({ ...SIZE, ...drawHands(hands, mergeInk([]), STYLE) });
     return getLabel(PALM_CENTER) !== getLabel({ x: 400, y: 760 });
@@ -54,6 +61,30 @@ test('omits a finger that is behind something', () => {
     const hands = measureInPhoto({ coverRect: { x: 505, y: 200, width: 200, height: 210 } });
 
     expect(listDrawnFingertips(hands)).toEqual([true, true, true, true, false]);
+});
+
+test('never draws the middle finger alone', () => {
+    const joints = foldFingers([5, 13, 17]);
+
+    expect(listDrawnFingertips(measureInPhoto({ joints }))).toEqual([true, false, false, false, false]);
+});
+
+test('omits a fist that is seen from the side', () => {
+    const joints = foldFingers([5, 9, 13, 17]).map(({ x, y }) => ({ x: 400 + x / 20, y, z: x }));
+
+    expect(measureInPhoto({ joints })).toEqual([]);
+});
+
+test('removes a thin object that sticks out of a fist from the silhouette', () => {
+    // prettier-ignore
+    const armWithSpoon = createShape([
+        [320, 790], [290, 280], [360, 250], [360, 40], [400, 40], [400, 250], [540, 330], [480, 790],
+    ]);
+    const hands = measureInPhoto({ joints: foldFingers([5, 9, 13, 17]) });
+
+    const silhouette = fitSilhouetteToHands([resampleCurve(armWithSpoon, 9, true)], hands, SIZE);
+
+    expect(containsPoint(silhouette, { x: 380, y: 100 })).toBe(false);
 });
 
 test('omits a hand whose palm is behind something', () => {

@@ -38,10 +38,16 @@ test('places the joints in the photo', async () => {
 
 test.each([
     ['that the landmark model doubts', CELL, [{ score: 0.7 }, { score: 0.7 }]],
-    ['whose two fits disagree', CELL, [{ x: 112 }, { x: 140 }]],
+    ['whose fits keep disagreeing', CELL, [{ x: 112 }, { x: 140 }, { x: 140 }]],
     ['beside the subject', { column: 2, row: 15 }, []],
 ])('drops a hand %s', async (_, cell, fits) => {
     expect(await findHands(createRunner([cell], fits), null, SUBJECT)).toEqual([]);
+});
+
+test('keeps a hand whose third fit agrees with its second', async () => {
+    const runner = createRunner([CELL], [{ x: 112 }, { x: 140 }, { x: 112 }]);
+
+    expect(await findHands(runner, null, SUBJECT)).toHaveLength(1);
 });
 
 test('runs no model for a subject without a face', async () => {

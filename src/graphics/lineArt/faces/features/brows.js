@@ -23,9 +23,9 @@ const FROWN_CORRECTION = { neutralRise: 1.5, innerShare: -0.55, outerShare: 0.25
 const MIN_CLEARANCE = { lid: 9.5, lens: 4.5, hairline: 5 };
 /** A low brow is part of the likeness, so it rises by only this share of its missing clearance from the lid. */
 const LID_CORRECTION_SHARE = 0.7;
-const MAX_HAIRLINE_CORRECTION = 3;
+const MAX_HAIRLINE_CORRECTION = 4;
 /** A brow of which bangs or a hat leave less in view is left out. */
-const MIN_VISIBLE_SHARE = 0.55;
+const MIN_VISIBLE_SHARE = 0.35;
 
 const getStyle = (name, strength) => interpolateValues(FAINT_BROW[name], STRONG_BROW[name], strength);
 
@@ -52,7 +52,7 @@ function raiseAboveEye(arch, eye, lens) {
 /** Moves `brow` down from a hairline just above it, and returns its points that are then clear of the hairline. */
 function fitBelowHairline(brow, skin) {
     const depth = getDepth(skin, brow[Math.floor(brow.length / 4)]);
-    const shift = depth > 0 ? clamp(MIN_CLEARANCE.hairline - depth, 0, MAX_HAIRLINE_CORRECTION) : 0;
+    const shift = depth > -2 ? clamp(MIN_CLEARANCE.hairline - depth, 0, MAX_HAIRLINE_CORRECTION) : 0;
     return brow
         .map((point) => movePoint(point, 0, shift))
         .filter((point) => getDepth(skin, movePoint(point, 0, -MIN_CLEARANCE.hairline / 2)) > 0);
@@ -70,5 +70,5 @@ export function shapeBrows({ traces, thickness, strength }, { skin, eyes, lenses
 }
 
 export function drawBrow({ points, thickness }, pen) {
-    return pen.drawLine(points, Math.max(WEIGHTS.medium, thickness / pen.width), TAPERS.brow);
+    return pen.drawLine(points, Math.max(WEIGHTS.regular, thickness / pen.width), TAPERS.brow);
 }

@@ -4,7 +4,7 @@ import { bendCurve, createEllipse, createShape, getCurveY, movePoint, positionSh
 import { MIN_DETAIL, TAPERS, WEIGHTS } from '../lineStyle';
 
 /** The upper lid is this thick on any face, as far as the range of weights allows. */
-const LID = { thickness: 2.4, weightRange: [0.8, 2.4], closedFactor: 0.8 };
+const LID = { thickness: 2.4, weightRange: [0.8, 2.4] };
 /** A lid's line moves away from the opening by this share of its width, so that a thick pen does not close the eye. */
 const LID_OUTSET = 0.42;
 /** From the outer corner to the end of the upper lid's line. */
@@ -22,17 +22,14 @@ const IRIS_HEIGHT_SHARE = 0.43;
 const LID_OVERLAP = 0.25;
 /** A share of the opening. The highlight of a narrow eye is sized by it. */
 const MAX_VISIBLE_RADIUS_SHARE = 0.65;
-const IRIS_POINT_COUNTS = { small: 14, large: 28 };
 /** Shares of the iris's radius. */
-const PUPIL = { radius: 0.64, y: -0.13 };
-const HIGHLIGHT = { radius: 0.27, x: 0.27, y: -0.25 };
-/** In pen widths. The hole of a colorable iris lies this much lower, which thickens the top of its ring. */
-const RING_OFFSET = 0.15;
+const PUPIL = { radius: 0.68, y: -0.13 };
+const HIGHLIGHT = { radius: 0.3, x: 0.27, y: -0.25 };
 
 function drawIris({ upperLid, lowerLid, iris: { x, radius, aspect } }, pen) {
     const [top, bottom] = [getCurveY(upperLid, x), getCurveY(lowerLid, x)];
     const y = interpolateValues(top, bottom, IRIS_HEIGHT_SHARE);
-    const pointCount = pen.detail > MIN_DETAIL.wholeLowerLid ? IRIS_POINT_COUNTS.large : IRIS_POINT_COUNTS.small;
+    const pointCount = pen.detail > MIN_DETAIL.small ? 28 : 14;
     const createDisk = (diskRadius, dy) =>
         createEllipse({ x, y: y + dy }, aspect * diskRadius, diskRadius, pointCount).map((point) => ({
             x: point.x,
@@ -45,11 +42,11 @@ function drawIris({ upperLid, lowerLid, iris: { x, radius, aspect } }, pen) {
         aspect * visibleRadius,
         visibleRadius,
     );
-    if (pen.detail < MIN_DETAIL.colorableIris) {
+    if (pen.detail < MIN_DETAIL.closeUp) {
         return [[createDisk(radius, 0), highlight]];
     }
     return [
-        [createDisk(radius, 0), createDisk(radius - WEIGHTS.light * pen.width, RING_OFFSET * pen.width)],
+        [createDisk(radius, 0), createDisk(radius - WEIGHTS.light * pen.width, 0)],
         [createDisk(PUPIL.radius * radius, PUPIL.y * radius), highlight],
     ];
 }
@@ -64,9 +61,7 @@ function drawLashes(lid, direction, verticalSign, pen) {
 
 function drawLowerLid(lowerLid, pen) {
     const line = bendCurve(lowerLid, LID_OUTSET * WEIGHTS.fine * pen.width);
-    return pen.detail > MIN_DETAIL.wholeLowerLid
-        ? pen.drawLine(line, WEIGHTS.fine, TAPERS.lowerLid)
-        : pen.drawLine(line.slice(2), WEIGHTS.fine, TAPERS.shortLowerLid);
+    return pen.drawLine(pen.detail > MIN_DETAIL.small ? line : line.slice(2), WEIGHTS.fine, TAPERS.lowerLid);
 }
 
 /** With `hasMakeup` the crease ends earlier, before the lashes. */
@@ -76,13 +71,16 @@ function drawCrease(upperLine, hasMakeup, pen) {
     return pen.drawLine(crease, WEIGHTS.fine);
 }
 
-export function drawEye(eye, pen, { hasMakeup, hasBeard }) {
+export function drawEye(eye, pen, { hasMakeup, isBaby }) {
     const { upperLid, lowerLid, direction } = eye;
     const lidWeight = clamp(LID.thickness / pen.width, ...LID.weightRange);
-    const canHaveLashes = pen.detail > MIN_DETAIL.lashes && !hasBeard;
+    const canHaveLashes = pen.detail > MIN_DETAIL.small;
     if (!eye.isOpen) {
-        const lashes = canHaveLashes && !eye.isLaughing ? drawLashes(upperLid.slice(0, -1), direction, 1, pen) : [];
-        return [pen.drawLine(upperLid, LID.closedFactor * lidWeight, TAPERS.upperLid), ...lashes];
+        const lashes =
+            canHaveLashes && (hasMakeup || isBaby) && !eye.isLaughing
+                ? drawLashes(upperLid.slice(0, -1), direction, 1, pen)
+                : [];
+        return [pen.drawLine(upperLid, WEIGHTS.bold * lidWeight, TAPERS.upperLid), ...lashes];
     }
 
     const upperLine = bendCurve(upperLid, -LID_OUTSET * lidWeight * pen.width);
@@ -92,6 +90,6 @@ export function drawEye(eye, pen, { hasMakeup, hasBeard }) {
         ...drawIris(eye, pen),
         drawLowerLid(lowerLid, pen),
         ...(hasMakeup && canHaveLashes ? drawLashes(upperLine, direction, -1, pen) : []),
-        ...(pen.detail > MIN_DETAIL.lidCrease ? [drawCrease(upperLine, hasMakeup, pen)] : []),
+        ...(pen.detail > MIN_DETAIL.large && !isBaby ? [drawCrease(upperLine, hasMakeup, pen)] : []),
     ];
 }

@@ -47,32 +47,27 @@ function drawOpening({ innerUpper, innerLower, opening, teethShare }, widening, 
 }
 
 /** Only colored or full lips get a closed outline. On others it would look like lipstick. */
-function drawLips({ outerUpper, outerLower, isFull, hasLipColor, youth }, widening, pen) {
+function drawLips({ outerUpper, outerLower, isFull, hasLipColor }, widening, pen) {
     const lower = bendCurve(outerLower, WIDENING.outerLowerShare * widening);
-    if (hasLipColor ? pen.detail > MIN_DETAIL.upperLip : isFull && pen.detail > MIN_DETAIL.lipOutline) {
+    if (
+        (hasLipColor || isFull) &&
+        pen.detail > (hasLipColor && widening === 0 ? MIN_DETAIL.medium : MIN_DETAIL.large)
+    ) {
         const weight = hasLipColor ? WEIGHTS.light : WEIGHTS.fine;
         return [pen.drawLine(outerUpper, weight, TAPERS.bluntEnds), pen.drawLine(lower, weight, TAPERS.lowerLip)];
     }
-    if (pen.detail > (isFull ? MIN_DETAIL.upperLip : MIN_DETAIL.thinUpperLip + youth)) {
-        return [pen.drawLine(trimCurve(outerUpper, 2), WEIGHTS.fine), pen.drawLine(trimCurve(lower, 2), WEIGHTS.light)];
-    }
-    return widening === 0 || pen.detail > MIN_DETAIL.lowerLip ? [pen.drawLine(trimCurve(lower, 3), WEIGHTS.light)] : [];
+    return widening === 0 || pen.detail > MIN_DETAIL.medium ? [pen.drawLine(trimCurve(lower, 3), WEIGHTS.light)] : [];
 }
 
-function drawCreases({ smile, corners, smileLines }, pen) {
-    const creasedCorners = smile > MIN_CREASED_SMILE ? corners : [];
-    const drawnSmileLines = pen.detail > MIN_DETAIL.smileLines ? smileLines : [];
-    return [
-        ...creasedCorners.map(({ point, direction }) =>
-            pen.drawLine(positionShape(CORNER_CREASE, point, direction), WEIGHTS.light),
-        ),
-        ...drawnSmileLines.map((line) => pen.drawLine(line, WEIGHTS.fine)),
-    ];
+function drawCreases({ smile, corners }, pen) {
+    return (smile > MIN_CREASED_SMILE ? corners : []).map(({ point, direction }) =>
+        pen.drawLine(positionShape(CORNER_CREASE, point, direction), WEIGHTS.light),
+    );
 }
 
-export function drawMouth(mouth, pen, { hasBeard }) {
-    const { innerUpper, innerLower, outerLower, expression, opening, smile, youth } = mouth;
-    const isOpen = expression !== 'resting' && opening > MIN_DRAWN_OPENING * pen.width;
+export function drawMouth(mouth, pen, hasBeard) {
+    const { innerUpper, innerLower, outerLower, opening, smile, youth } = mouth;
+    const isOpen = mouth.isOpen && opening > MIN_DRAWN_OPENING * pen.width;
     const widening = isOpen
         ? interpolateValues(WIDENING.neutralShare, 1, smile) * (pen.width + WIDENING.baby * youth)
         : 0;
@@ -80,7 +75,8 @@ export function drawMouth(mouth, pen, { hasBeard }) {
         ? drawOpening(mouth, widening, pen)
         : [pen.drawLine(blendCurves(innerUpper, innerLower, 0.5), WEIGHTS.bold, TAPERS.bluntEnds)];
     if (hasBeard) {
-        return [...innerFills, pen.drawLine(bendCurve(outerLower, widening), WEIGHTS.light, TAPERS.bluntEnds)];
+        const lowerLip = pen.drawLine(bendCurve(outerLower, widening), WEIGHTS.light, TAPERS.bluntEnds);
+        return pen.detail > MIN_DETAIL.large ? [...innerFills, lowerLip] : innerFills;
     }
     return [...innerFills, ...drawLips(mouth, widening, pen), ...drawCreases(mouth, pen)];
 }

@@ -4,7 +4,6 @@ import { createRange, interpolateValues } from '../../../../utilities/math/serie
 import { interpolatePoints } from '../../../drawing/curves';
 import { createArch, createEllipse, createShape, getCentroid, movePoint, positionShape } from '../../../drawing/shapes';
 import { getDepth } from '../../featureKit/rays';
-import { NOSE_ROOT } from '../landmarks';
 import { WEIGHTS } from '../lineStyle';
 
 /** A drawn lens starts at the nose and runs over its top. */
@@ -55,7 +54,7 @@ function enlargeClearLens(shape) {
     };
 }
 
-/** Shapes the result of detectGlasses. There is one of the `lenses` and `earTops` per visible side. */
+/** Shapes the result of detectGlasses. There is one of the `lenses` and `earTops` per side. */
 export function shapeGlasses({ anchors, shape, thickness, isTinted }, { landmarks, visibleSides }) {
     const drawnShape = isTinted ? shape : enlargeClearLens(shape);
     const superellipse = createSuperellipse(RIM_DIRECTIONS, shape.squareness);
@@ -64,7 +63,6 @@ export function shapeGlasses({ anchors, shape, thickness, isTinted }, { landmark
         earTops: visibleSides.map(({ tragus, direction }) =>
             movePoint(landmarks[tragus], direction * EAR_TOP_OFFSET.x, EAR_TOP_OFFSET.y),
         ),
-        noseRoot: landmarks[NOSE_ROOT],
         weight: interpolateValues(WEIGHTS.medium, HEAVY_FRAME_WEIGHT, thickness),
         isTinted,
     };
@@ -76,9 +74,9 @@ function createArm(hinge, earTop, skin) {
     return [hinge, points.find((point) => getDepth(skin, point) < ARM_END_DEPTH) ?? earTop];
 }
 
-export function drawGlasses({ lenses, earTops, noseRoot, weight, isTinted }, skin, pen) {
+export function drawGlasses({ lenses, earTops, weight, isTinted }, skin, pen) {
     const width = weight * pen.width;
-    const bridge = createArch(lenses[0][BRIDGE_INDEX], lenses[1]?.[BRIDGE_INDEX] ?? noseRoot, { sag: BRIDGE_SAG });
+    const bridge = createArch(lenses[0][BRIDGE_INDEX], lenses[1][BRIDGE_INDEX], { sag: BRIDGE_SAG });
     const arms = lenses.map((lens, index) => createArm(lens[HINGE_INDEX], earTops[index], skin));
     const highlights = (isTinted ? lenses : []).flatMap((lens) =>
         HIGHLIGHTS.map((highlight) => positionShape(highlight, getCentroid(lens), 1)),

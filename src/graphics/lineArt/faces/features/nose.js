@@ -1,7 +1,6 @@
 import { interpolateValues } from '../../../../utilities/math/series';
 import { interpolatePoints, smoothCurve } from '../../../drawing/curves';
 import { createArch, createShape, getCentroid, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
-import { getDepth } from '../../featureKit/rays';
 import { NOSE_BASE, NOSE_RIDGE, NOSE_TIP, orderSides, selectPoints } from '../landmarks';
 import { MIN_DETAIL, TAPERS, WEIGHTS } from '../lineStyle';
 
@@ -24,10 +23,7 @@ const MIN_BASE_DROP = 1.9;
 const SIMPLE_NOSE = { height: 2.8, arch: { sag: 3, exponent: 0.75 }, babyDetail: 0.6 };
 
 const RIDGE = { outset: 1.2, sigma: 0.7, maxYouth: 0.2 };
-/** A ridge that is less deep inside the skin is the outline of a profile. */
-const MIN_RIDGE_DEPTH = 2.5;
 const [TIP_ROW, BASE_ROW] = [NOSE_TIP, NOSE_BASE].map((index) => NOSE_RIDGE.indexOf(index));
-const BRIDGE_ROW = 3;
 
 /** Returns the far edge of the nose, with one point for each row of NOSE_RIDGE. */
 function findRidge(landmarks, { direction, noseRidge }) {
@@ -39,7 +35,7 @@ function findRidge(landmarks, { direction, noseRidge }) {
     return smoothCurve(points, RIDGE.sigma);
 }
 
-export function shapeNose({ landmarks, yaw, youth }, skin) {
+export function shapeNose({ landmarks, yaw, youth }) {
     const sides = orderSides(yaw);
     const nostrils = sides.map(({ nostril }) => getCentroid(selectPoints(landmarks, nostril)));
     const base = {
@@ -57,17 +53,14 @@ export function shapeNose({ landmarks, yaw, youth }, skin) {
         };
     });
     const ridge = findRidge(landmarks, sides[1]);
-    const isRidgeOnOutline = getDepth(skin, ridge[BRIDGE_ROW]) < MIN_RIDGE_DEPTH;
-    return { near, far, base, ridge, youth, turn: Math.abs(yaw), isRidgeOnOutline };
+    return { near, far, base, ridge, youth, turn: Math.abs(yaw) };
 }
 
-function drawTurnedNose({ near, base, ridge, isRidgeOnOutline }, pen) {
+function drawTurnedNose({ near, base, ridge }, pen) {
     return [
         pen.drawLine(near.wing, WEIGHTS.medium),
         pen.drawLine(near.nostril, WEIGHTS.bold),
-        ...(isRidgeOnOutline
-            ? []
-            : [pen.drawLine([...ridge.slice(1, BASE_ROW), base], WEIGHTS.medium, TAPERS.noseRidge)]),
+        pen.drawLine([...ridge.slice(1, BASE_ROW), base], WEIGHTS.medium, TAPERS.noseRidge),
     ];
 }
 
@@ -76,11 +69,11 @@ export function drawNose(nose, pen) {
     if (turn > MIN_TURNED_YAW) {
         return drawTurnedNose(nose, pen);
     }
-    if (pen.detail < MIN_DETAIL.noseWings + SIMPLE_NOSE.babyDetail * youth) {
+    if (pen.detail < MIN_DETAIL.medium + SIMPLE_NOSE.babyDetail * youth) {
         const [start, end] = [near, far].map(({ nostril }) => ({ x: nostril[0].x, y: base.y - SIMPLE_NOSE.height }));
         return [pen.drawLine(createArch(start, end, SIMPLE_NOSE.arch), WEIGHTS.medium)];
     }
-    const hasRidge = pen.detail + turn / MIN_TURNED_YAW > MIN_DETAIL.noseRidge && youth < RIDGE.maxYouth;
+    const hasRidge = pen.detail + turn / MIN_TURNED_YAW > MIN_DETAIL.closeUp && youth < RIDGE.maxYouth;
     return [
         pen.drawLine([...near.nostril, base, ...reverseCurve(far.nostril)], WEIGHTS.medium, TAPERS.nostrils),
         pen.drawLine(near.wing, WEIGHTS.medium),

@@ -4,25 +4,21 @@ import { getDistance, interpolatePoints } from '../../../drawing/curves';
 import { createArch, getSag } from '../../../drawing/shapes';
 import { selectPoints } from '../landmarks';
 
-/**
- * The opening plus twice the arch of the upper lid, from which eyes are drawn open, by the mouth's expression. Narrow
- * eyes are asleep above a resting mouth, squint above an open one, and are shut tight in a laugh.
- */
-const MIN_OPENNESS = { resting: 5.5, open: 4, laughing: 7.5 };
+/** The opening plus twice the arch of the upper lid, from which eyes are drawn open. A smile narrows them. */
+const MIN_OPENNESS = { resting: 5.5, smiling: 4 };
 /** Shares of the eye's width. */
-const CLOSED_LID_SAGS = { laughing: -0.2, asleep: 0.18 };
+const CLOSED_LID_SAGS = { laughing: -0.26, asleep: 0.18 };
 
 // Life-size eyes look small and stern as lines, so they are drawn larger, and narrow ones are opened most.
 const WIDTH_FACTOR = 1.1;
 const OPENING = { factor: 0.85, margin: 2.9, max: 9.3 };
-/** A baby's eyes are rounder: shorter by `trim` of their width at each end, taller, and steeper at the corners. */
-const BABY_EYE = { trim: 0.04, extraHeight: 0.7 };
+const BABY_EXTRA_HEIGHT = 2;
 const LID_EXPONENTS = { adult: 0.8, baby: 0.62 };
 const LID_SKEWS = { upper: -0.08, lower: 0.2 };
 /** The share of the opening that lies above the corners. */
 const UPPER_SHARE_RANGE = [0.58, 0.74];
 
-const IRIS_RADIUS = { factor: 1.3, minPerHeight: 0.57, max: 5.8 };
+const IRIS_RADIUS = { factor: 1.3, minPerHeight: 0.57, max: 6.6 };
 /** The iris narrows with an eye that is less than `fullWidth` iris radii wide. */
 const IRIS_ASPECT = { fullWidth: 2.8, min: 0.6 };
 /** The share of the eye's width by which the iris moves toward the nose, since the eye is widened only outward. */
@@ -45,21 +41,21 @@ function readEye(side, landmarks) {
     };
 }
 
-function getDrawnCorners({ innerCorner, outerCorner }, youth) {
-    const trim = BABY_EYE.trim * youth;
-    return [trim, WIDTH_FACTOR - trim].map((share) => interpolatePoints(innerCorner, outerCorner, share));
-}
+const getDrawnCorners = ({ innerCorner, outerCorner }) => [
+    innerCorner,
+    interpolatePoints(innerCorner, outerCorner, WIDTH_FACTOR),
+];
 
-function shapeClosedEye(eye, youth, isLaughing) {
+function shapeClosedEye(eye, isLaughing) {
     const sag = eye.width * (isLaughing ? CLOSED_LID_SAGS.laughing : CLOSED_LID_SAGS.asleep);
-    const [start, end] = getDrawnCorners(eye, youth);
+    const [start, end] = getDrawnCorners(eye);
     return { direction: eye.direction, isOpen: false, isLaughing, upperLid: createArch(start, end, { sag }) };
 }
 
 function shapeOpenEye(eye, youth) {
     const { direction, width, opening, arch, gaze, irisRadius } = eye;
-    const [start, end] = getDrawnCorners(eye, youth);
-    const height = Math.min(OPENING.max, OPENING.factor * opening + OPENING.margin) + BABY_EYE.extraHeight * youth;
+    const [start, end] = getDrawnCorners(eye);
+    const height = Math.min(OPENING.max, OPENING.factor * opening + OPENING.margin) + BABY_EXTRA_HEIGHT * youth;
     const upperShare = clamp(arch / opening, ...UPPER_SHARE_RANGE);
     const exponent = interpolateValues(LID_EXPONENTS.adult, LID_EXPONENTS.baby, youth);
     const radius = clamp(IRIS_RADIUS.factor * irisRadius, IRIS_RADIUS.minPerHeight * height, IRIS_RADIUS.max);
@@ -77,12 +73,12 @@ function shapeOpenEye(eye, youth) {
 }
 
 /** Both eyes share their opening, iris size and gaze, so that neither winks nor squints. */
-export function shapeEyes({ landmarks, visibleSides, youth }, { expression }) {
+export function shapeEyes({ landmarks, visibleSides, youth }, isSmiling) {
     const eyes = visibleSides.map((side) => readEye(side, landmarks));
     const opening = Math.max(...eyes.map((eye) => eye.opening));
     const arch = Math.max(...eyes.map((eye) => eye.arch));
-    if (opening + 2 * arch <= MIN_OPENNESS[expression]) {
-        return eyes.map((eye) => shapeClosedEye(eye, youth, expression === 'laughing'));
+    if (opening + 2 * arch <= (isSmiling ? MIN_OPENNESS.smiling : MIN_OPENNESS.resting)) {
+        return eyes.map((eye) => shapeClosedEye(eye, isSmiling));
     }
     const gaze = getMean(eyes.map((eye) => eye.gaze));
     const irisRadius = getMean(eyes.map((eye) => eye.irisRadius));

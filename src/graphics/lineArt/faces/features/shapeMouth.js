@@ -2,22 +2,20 @@ import { clamp } from '../../../../utilities/clamp';
 import { getRamp } from '../../../../utilities/math/series';
 import { getDistance, smoothCurve } from '../../../drawing/curves';
 import { blendCurves, getSag, movePoint } from '../../../drawing/shapes';
-import { moveInside } from '../../featureKit/rays';
 import { LIP_MIDDLE, LIPS, selectPoints, SIDES } from '../landmarks';
 
-/** The gap between the lips from which the mouth has each expression. */
-const MIN_OPENINGS = { open: 2.4, laughing: 7.5 };
+/** The gap between the lips from which the mouth is drawn open. */
+const MIN_OPENING = 2.4;
 /** The thickness of both lips together from which the upper one is part of the likeness. */
 const MIN_FULLNESS = 10.5;
 const MAX_TEETH_HEIGHT = 8.5;
-/** A child gets neither lipstick nor smile lines. */
-const MIN_CHILD_YOUTH = 0.4;
+/** A child gets no outline around its lips. */
+const MIN_CHILD_YOUTH = 0.3;
 
 // A smile shows in the sag of the mouth, or in its width over the span of the eyes when a raised head hides the sag.
 const SMILE_SAG_RAMP = [0.5, 3];
 const SMILE_WIDTH_RAMP = [0.46, 0.59];
 const WIDTH_GAIN_PER_DEGREE = 0.002;
-const SMILE_LINE_OFFSET = { x: 1, y: -1.5 };
 
 // Without the cheeks' shading, lines need more curve than the photo to show the same mood, so the corners are raised.
 // `sagShare` of the mouth's own sag counts toward that lift, and its middle sinks by `middleShare` of the lift.
@@ -31,13 +29,6 @@ const LIP_INSET = 0.1;
 const getCorner = (lip, direction) => lip[LIP_MIDDLE + LIP_MIDDLE * direction];
 
 const getGap = (firstLip, secondLip) => getDistance(firstLip[LIP_MIDDLE], secondLip[LIP_MIDDLE]);
-
-function classifyExpression(opening) {
-    if (opening < MIN_OPENINGS.open) {
-        return 'resting';
-    }
-    return opening > MIN_OPENINGS.laughing ? 'laughing' : 'open';
-}
 
 /** Returns 0 for a mouth of neutral width, and 1 for one as wide as a full smile. */
 function rateSmileWidth(innerUpper, { landmarks, yaw }) {
@@ -58,26 +49,16 @@ function getLifts(innerUpper, { sag, smile, youth }) {
     });
 }
 
-/** The line starts at the wing of the nose, and its other points move away from the mouth. */
-function createSmileLine({ smileLine, direction }, landmarks) {
-    return selectPoints(landmarks, smileLine).map((point, index) =>
-        movePoint(point, index > 0 ? direction * SMILE_LINE_OFFSET.x : 0, SMILE_LINE_OFFSET.y),
-    );
-}
-
-export function shapeMouth({ teethShare, hasRedLips }, face, skin) {
+export function shapeMouth({ teethShare, hasRedLips }, face) {
     const { landmarks, visibleSides, youth } = face;
     const [outerUpper, innerUpper, innerLower, outerLower] = Object.values(LIPS).map((indexes) =>
         selectPoints(landmarks, indexes),
     );
     const sag = getSag(blendCurves(innerUpper, innerLower, 0.5));
-    const sagSmile = getRamp(sag, ...SMILE_SAG_RAMP);
-    const smile = Math.max(sagSmile, rateSmileWidth(innerUpper, face));
+    const smile = Math.max(getRamp(sag, ...SMILE_SAG_RAMP), rateSmileWidth(innerUpper, face));
     const lifts = getLifts(innerUpper, { sag, smile, youth });
     const shapeLip = (points) =>
-        smoothCurve(points, LIP_SIGMA)
-            .map((point, index) => movePoint(point, 0, -lifts[index]))
-            .map((point) => (visibleSides.length > 1 ? point : moveInside(skin, point)));
+        smoothCurve(points, LIP_SIGMA).map((point, index) => movePoint(point, 0, -lifts[index]));
 
     const isChild = youth > MIN_CHILD_YOUTH;
     const opening = getGap(innerUpper, innerLower);
@@ -90,11 +71,10 @@ export function shapeMouth({ teethShare, hasRedLips }, face, skin) {
         opening,
         youth,
         smile,
-        expression: classifyExpression(opening),
+        isOpen: opening > MIN_OPENING,
         teethShare: Math.min(teethShare, MAX_TEETH_HEIGHT / opening),
-        isFull: getGap(outerUpper, innerUpper) + getGap(outerLower, innerLower) > MIN_FULLNESS,
+        isFull: !isChild && getGap(outerUpper, innerUpper) + getGap(outerLower, innerLower) > MIN_FULLNESS,
         hasLipColor: hasRedLips && !isChild,
         corners: visibleSides.map(({ direction }) => ({ direction, point: getCorner(drawnInnerUpper, direction) })),
-        smileLines: sagSmile === 1 && !isChild ? visibleSides.map((side) => createSmileLine(side, landmarks)) : [],
     };
 }

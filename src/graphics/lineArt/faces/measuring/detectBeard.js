@@ -1,16 +1,15 @@
 // Each measure here is the difference between a zone of the mesh and the cheeks.
 import { getMean, getMedian } from '../../../../utilities/math/series';
 import { selectPoints } from '../landmarks';
+import { measureMouthColors } from './measureMouthColors';
 
-const MAX_YOUTH = 0.7;
+const MAX_YOUTH = 0.5;
 
-/** Shadow alone also darkens a chin, so facial hair needs grain and a moustache as well. */
-const MIN_MOUSTACHE_DARKNESS = 0.08;
+/** Shadow alone also darkens a chin, so facial hair needs grain too, both on the chin and in the moustache. */
+const MIN_DARKNESS = 0.08;
+const MIN_GRAIN = 0.014;
 /** A density is a darkness plus this multiple of the grain. */
 const GRAIN_WEIGHT = 8;
-/** Sums over the moustache and the chin. */
-const MIN_TOTAL_GRAIN = 0.012;
-const MIN_TOTAL_DENSITY = 0.54;
 /** The front of the chin is lit like the cheeks. Stubble gives it a density of up to 0.2, and a beard one from 0.3. */
 const MIN_BEARD_DENSITY = 0.26;
 /** A gray beard lacks redness. A pale scarf does too, but hides the lips as well. */
@@ -52,19 +51,12 @@ function hasGrayBeard({ getGrayness }) {
 }
 
 function hasDarkFacialHair({ getDarkness, getGrain }) {
-    const moustacheDarkness = getDarkness('moustache');
-    if (moustacheDarkness <= MIN_MOUSTACHE_DARKNESS) {
-        return false;
-    }
-    const grain = getGrain('moustache') + getGrain('chin');
-    return (
-        grain > MIN_TOTAL_GRAIN && moustacheDarkness + getDarkness('chin') + GRAIN_WEIGHT * grain > MIN_TOTAL_DENSITY
-    );
+    return ['moustache', 'chin'].every((zone) => getDarkness(zone) > MIN_DARKNESS && getGrain(zone) > MIN_GRAIN);
 }
 
 /** Returns `{ isStubble, coversJaw }`, or null for a face without facial hair. */
 export function detectBeard(face) {
-    if (face.youth >= MAX_YOUTH) {
+    if (face.youth >= MAX_YOUTH || measureMouthColors(face).hasRedLips) {
         return null;
     }
     const measures = createZoneMeasures(face);

@@ -14,119 +14,96 @@ const RIM_NORMALS = FREE_RIM.map((_, index) => {
 });
 
 /** The expected reach grows as the ear turns toward the camera. Below `min` the cheek hides the ear. */
-const EXPECTED_REACH = { frontal: 9, perDegree: 0.36, min: 4.5, max: 25 };
-const TYPICAL_RADIUS = 15;
-const TYPICAL_SHIFT = 3;
+const EXPECTED_REACH = { frontal: 9, perYouth: 0.3, perDegree: 0.36, min: 4.5, max: 19 };
+const TYPICAL_FIT = { radius: 15, shift: 1 };
 const SHIFTS = createRange(-9, 9, 6);
-const listReaches = (expectedReach) => createRange(Math.max(6, 0.85 * expectedReach - 1), expectedReach + 10, 2.7);
-const REFINEMENT_STEPS = { shift: 2, radius: 2, reach: 2 };
-const MAX_EDGE = 0.2;
+const REFINEMENT_STEPS = { shift: 2, radius: 2.5, reach: 1.5 };
 /** The penalty per squared distance from the expected reach and shift. */
 const DEVIATION_WEIGHT = 0.0008;
 
-// An ear is as red as the cheek or redder, and often in shade. Fair hair is yellower. The likelihood of ear skin is 0
-// at these differences from the cheek, and rises by these slopes toward it.
-const COLOR_LIMITS = { darker: 0.375, lighter: 0.22, paler: 0.07, yellower: 0.06 };
-const COLOR_SLOPES = { darker: 6, lighter: 10, chroma: 20 };
-const YELLOWNESS_WEIGHT = 1.3;
-
-/** A protruding ear bulges from the silhouette by `minDepth`, measured at `heights` ear radii from its widest point. */
-const BULGE = { maxDistance: 14, minDepth: 4, heights: [-1.2, 1.8], rimWidth: 3 };
-
-// The confidence in an ear is the score of its fit plus these terms, each 0-1. `exposure` is background beside and
-// below the ear, where no long hair can hide it. The last two are ramps over the expected reach.
-const CONFIDENCE_WEIGHTS = { innerSkin: 0.5, exposure: 0.35, turnedAway: -0.15, turnedToward: 0.5 };
-const EXPOSURE_OFFSET = { x: 6, y: 24 };
-const TURNED_AWAY_RAMP = [8, EXPECTED_REACH.min];
-const TURNED_TOWARD_RAMP = [16, 24];
-const MIN_CONFIDENCE = { certain: 1.01, alone: 0.91, oppositeCertain: 0.7 };
+/** An ear is as red as the cheek or redder, and often in shade. Fair hair is yellower. Both are gains over the cheek. */
+const LIGHTNESS_RAMP = [0.375, 0.2];
+const HUE_RAMP = [-0.065, -0.015];
+/** Where long hair or a hood would hang, from the ear's outermost point. */
+const COVER_OFFSET = { x: 6, y: 24 };
+/** The edge of the mask counts this much as skin, which finds the rim of an ear in deep shade. */
+const MASK_WEIGHT = 0.55;
+/** What an ear gains in confidence if nothing can hide it, and behind the bare cheek of a profile. */
+const PRIORS = { exposed: 0.85, profile: 0.5 };
+const MIN_CONFIDENCE = 0.95;
 
 /** Returns a function that gives the likelihood (0-1) of ear skin at a position. */
 function createEarSkinSampler(side, { landmarks, patch, skinMap: { getMask } }) {
     const { getLightness, getRedness, getYellowness } = patch;
     const [lightness, redness, yellowness] = patch.getMedianColor(selectPoints(landmarks, side.cheek));
     return (x, y) => {
-        const mask = getMask(x, y);
-        const lightnessGain = getLightness(x, y) - lightness;
-        if (mask === 0 || lightnessGain < -COLOR_LIMITS.darker) {
-            return 0;
-        }
+        const darkness = lightness - getLightness(x, y);
         const rednessGain = getRedness(x, y) - redness;
-        const hueGain = rednessGain - YELLOWNESS_WEIGHT * (getYellowness(x, y) - yellowness);
-        const likelihood = Math.min(
-            1,
-            COLOR_SLOPES.darker * (COLOR_LIMITS.darker + lightnessGain),
-            COLOR_SLOPES.lighter * (COLOR_LIMITS.lighter - lightnessGain),
-            COLOR_SLOPES.chroma * (COLOR_LIMITS.paler + rednessGain),
-            COLOR_SLOPES.chroma * (COLOR_LIMITS.yellower + hueGain),
+        const hueGain = rednessGain - Math.max(0, getYellowness(x, y) - yellowness);
+        return (
+            getMask(x, y) *
+            getRamp(Math.max(darkness, -2 * darkness), LIGHTNESS_RAMP[0], LIGHTNESS_RAMP[1]) *
+            getRamp(hueGain, HUE_RAMP[0], HUE_RAMP[1])
         );
-        return likelihood > 0 ? likelihood * mask : 0;
     };
 }
 
-/** Returns 1 for a rim that has ear skin inside it, none outside, and an edge of the photo along it. */
-function rateRim(fit, getEarSkin, { getEdge }) {
+/** High for a rim that has ear skin inside it, none outside, and a boundary along it. */
+function rateRim(fit, getEarSkin, { getBoundary, getMask }) {
     const { direction } = fit.side;
     const ratings = positionEarShape(FREE_RIM, fit).map(({ x, y }, index) => {
         const dx = direction * RIM_NORMALS[index].x;
         const dy = RIM_NORMALS[index].y;
-        const inside = getEarSkin(x - dx, y - dy);
-        if (inside === 0) {
-            return 0;
-        }
-        return (inside * (1 - getEarSkin(x + dx, y + dy) + Math.min(1, getEdge(x, y, dx, dy) / MAX_EDGE))) / 2;
+        const inside =
+            getEarSkin(x - dx, y - dy) + MASK_WEIGHT * Math.max(0, getMask(x - dx, y - dy) - getMask(x + dx, y + dy));
+        return inside && inside * ((1 - getEarSkin(x + dx, y + dy)) / 2 + getBoundary(x, y));
     });
     return getMean(ratings);
 }
 
-/** A fit can stop at a fold of a protruding ear. This widens it if ear skin continues to a bulge of the silhouette. */
-function extendToSilhouette(fit, getEarSkin, { isBackground }) {
-    const { side, tragus, shift, radius } = fit;
-    const getX = (reach) => tragus.x + side.direction * reach;
-    const y = tragus.y + shift - radius / 2;
-    const reach = createRange(fit.reach, fit.reach + BULGE.maxDistance).find((value) => isBackground(getX(value), y));
-    const isBulge =
-        reach > fit.reach + BULGE.minDepth &&
-        BULGE.heights.every((height) => isBackground(getX(reach - BULGE.minDepth), y + height * radius));
-    return isBulge && getEarSkin(getX(reach - BULGE.rimWidth), y) > 0 ? { ...fit, reach } : fit;
-}
-
+/** Returns 1 for an ear that has background beside and below it, so that nothing can hide it. */
 function measureExposure({ side, tragus, reach }, { getMask }) {
-    const x = tragus.x + side.direction * (reach + EXPOSURE_OFFSET.x);
-    return 1 - Math.max(getMask(x, tragus.y), getMask(x, tragus.y + EXPOSURE_OFFSET.y));
+    const x = tragus.x + side.direction * (reach + COVER_OFFSET.x);
+    return 1 - Math.max(getMask(x, tragus.y), getMask(x - side.direction * COVER_OFFSET.x, tragus.y + COVER_OFFSET.y));
 }
 
 function fitEar(side, expectedReach, face) {
-    const { landmarks, patch, skinMap } = face;
+    const { landmarks, skinMap } = face;
     const getEarSkin = createEarSkinSampler(side, face);
 
     function rateFit(fit) {
-        const deviation = (fit.reach - expectedReach) ** 2 + (fit.shift - TYPICAL_SHIFT) ** 2 / 2;
-        return rateRim(fit, getEarSkin, patch) - DEVIATION_WEIGHT * deviation;
+        const deviation = (fit.reach - expectedReach) ** 2 + (fit.shift - TYPICAL_FIT.shift) ** 2 / 2;
+        return rateRim(fit, getEarSkin, skinMap) - DEVIATION_WEIGHT * deviation;
     }
 
-    const candidates = listReaches(expectedReach).flatMap((reach) =>
-        SHIFTS.map((shift) => ({ side, tragus: landmarks[side.tragus], reach, shift, radius: TYPICAL_RADIUS })),
+    const candidates = createRange(Math.max(6, 0.6 * expectedReach), expectedReach + 12, 3.5).flatMap((reach) =>
+        SHIFTS.map((shift) => ({ ...TYPICAL_FIT, side, tragus: landmarks[side.tragus], reach, shift })),
     );
-    const best = refineFit(findBest(candidates, rateFit).item, REFINEMENT_STEPS, rateFit);
-    const fit = extendToSilhouette(best.item, getEarSkin, skinMap);
-    const confidence =
-        best.score +
-        CONFIDENCE_WEIGHTS.innerSkin * getMean(positionEarShape(EAR_FOLD, fit).map(({ x, y }) => getEarSkin(x, y))) +
-        CONFIDENCE_WEIGHTS.exposure * measureExposure(fit, skinMap) +
-        CONFIDENCE_WEIGHTS.turnedAway * getRamp(expectedReach, ...TURNED_AWAY_RAMP) +
-        CONFIDENCE_WEIGHTS.turnedToward * getRamp(expectedReach, ...TURNED_TOWARD_RAMP);
-    return { fit, confidence };
+    const { item: fit, score } = refineFit(findBest(candidates, rateFit).item, REFINEMENT_STEPS, rateFit);
+    const innerSkin = getMean(positionEarShape(EAR_FOLD, fit).map(({ x, y }) => getEarSkin(x, y)));
+    // A narrow fit only follows the edge of the cheek.
+    const evidence = (score + innerSkin / 2) * getRamp(fit.reach, 0, EXPECTED_REACH.frontal);
+    const exposure = measureExposure({ ...fit, reach: expectedReach }, skinMap);
+    const { x, y } = positionEarShape(EAR_RIM, fit).pop();
+    const bareCheek = face.profileDirection ? skinMap.getSkin(x - side.direction * COVER_OFFSET.x, y) : 0;
+    return { fit, innerSkin, confidence: evidence + PRIORS.exposed * exposure + PRIORS.profile * bareCheek };
 }
 
 /** Returns the fit of each visible ear. */
 export function detectEars(face) {
     const ears = face.visibleSides.flatMap((side) => {
-        const { frontal, perDegree, min, max } = EXPECTED_REACH;
-        const expectedReach = Math.min(max, frontal - perDegree * side.direction * face.yaw);
+        const { frontal, perYouth, perDegree, min, max } = EXPECTED_REACH;
+        const expectedReach = Math.min(
+            max,
+            (frontal - perDegree * side.direction * face.yaw) * (1 + perYouth * face.youth),
+        );
         return expectedReach > min ? [fitEar(side, expectedReach, face)] : [];
     });
-    const hasCertainEar = ears.some(({ confidence }) => confidence > MIN_CONFIDENCE.certain);
-    const minConfidence = hasCertainEar ? MIN_CONFIDENCE.oppositeCertain : MIN_CONFIDENCE.alone;
-    return ears.filter(({ confidence }) => confidence > minConfidence).map(({ fit }) => fit);
+    // Most hairstyles show both ears or neither.
+    const maxConfidence = Math.max(
+        ...ears.map(({ confidence, innerSkin }) =>
+            innerSkin > 1 / 4 || face.profileDirection ? confidence : -Infinity,
+        ),
+    );
+    return ears.filter(({ confidence }) => (2 * confidence + maxConfidence) / 3 > MIN_CONFIDENCE).map(({ fit }) => fit);
 }

@@ -27,6 +27,8 @@ const FOREHEAD_OFFSET = -13;
 /** Below these the bridge is a frown line. The frame is the bridge plus the lower rims. */
 const MIN_BRIDGE_CONTRAST = 0.07;
 const MIN_FRAME_CONTRAST = 0.12;
+/** A frame that is fainter than that must show this well in the model's boundaries. */
+const MIN_RIDGE = 0.6;
 const BRIDGE_CONTRASTS = { thinFrame: 0.1, thickFrame: 0.4 };
 
 /** Offsets from the center of an eye. */
@@ -82,7 +84,8 @@ function rateRim(anchor, shape, isTinted, { getLightness }) {
     });
 }
 
-function fitShape(rateShape) {
+function fitShape(rateRims) {
+    const rateShape = (candidate) => getMean(rateRims(candidate).map(getMean));
     let shape = TYPICAL_SHAPE;
     for (const [name, values] of Object.entries(SHAPE_VALUES)) {
         const candidates = values.map((value) => ({ ...shape, [name]: value }));
@@ -91,27 +94,45 @@ function fitShape(rateShape) {
     return shape;
 }
 
+/** Returns the shape of lenses whose frame or tint shows in the photo, or null. */
+function fitDarkFrame(anchors, bridgeContrast, isTinted, { landmarks, patch, skinMap }) {
+    if (bridgeContrast < MIN_BRIDGE_CONTRAST) {
+        return null;
+    }
+    const rateRims = (shape) => anchors.map((anchor) => rateRim(anchor, shape, isTinted, patch));
+    const shape = fitShape(rateRims);
+    const rimContrast = getMedian(rateRims(shape).flatMap((contrasts) => contrasts.slice(...LOWER_RIM_RANGE)));
+    // The edge of bangs can mimic a bridge.
+    const hasBangs = !skinMap.isSkin(landmarks[NOSE_ROOT].x, landmarks[NOSE_ROOT].y + FOREHEAD_OFFSET);
+    return rimContrast + (hasBangs ? MIN_BRIDGE_CONTRAST / 2 : bridgeContrast) < MIN_FRAME_CONTRAST ? null : shape;
+}
+
+/** Returns the shape of lenses that only the model's boundaries show, or null. */
+function fitFaintFrame(anchors, { landmarks, skinMap: { getRidge } }) {
+    const root = landmarks[NOSE_ROOT];
+    if (BRIDGE_OFFSETS.y.every((dy) => getRidge(root.x, root.y + dy / 2) < MIN_RIDGE)) {
+        return null;
+    }
+    const rateRims = (shape) =>
+        anchors.map((anchor) =>
+            createLens(anchor, shape, UNIT_RIMS.get(shape.squareness)).map(({ x, y }) => getRidge(x, y)),
+        );
+    const shape = fitShape(rateRims);
+    const hasRims = rateRims(shape).every((ridges) => getMean(ridges.slice(...LOWER_RIM_RANGE)) > MIN_RIDGE / 2);
+    // The rim of a small lens would fit the boundary of the eye itself.
+    return hasRims && shape.bottom >= TYPICAL_SHAPE.bottom ? shape : null;
+}
+
 /**
  * Returns `{ anchors, shape, thickness, isTinted }`, or null for a face without glasses. `thickness` runs from 0 for a
  * wire frame to 1 for a heavy one.
  */
 export function detectGlasses(face) {
-    const { landmarks, patch, skinMap } = face;
-    const root = landmarks[NOSE_ROOT];
-    const bridgeContrast = rateBridge(root, patch);
-    if (bridgeContrast < MIN_BRIDGE_CONTRAST) {
-        return null;
-    }
+    const root = face.landmarks[NOSE_ROOT];
+    const bridgeContrast = rateBridge(root, face.patch);
     const anchors = locateLenses(root, face);
     const isTinted = hasTint(anchors, face);
-    const rateRims = (shape) => anchors.map((anchor) => rateRim(anchor, shape, isTinted, patch));
-    const shape = fitShape((candidate) => getMean(rateRims(candidate).map(getMean)));
-    const rimContrast = getMedian(rateRims(shape).flatMap((contrasts) => contrasts.slice(...LOWER_RIM_RANGE)));
-    // The edge of bangs can mimic a bridge.
-    const hasBangs = !skinMap.isSkin(root.x, root.y + FOREHEAD_OFFSET);
-    if (rimContrast + (hasBangs ? MIN_BRIDGE_CONTRAST / 2 : bridgeContrast) < MIN_FRAME_CONTRAST) {
-        return null;
-    }
+    const shape = fitDarkFrame(anchors, bridgeContrast, isTinted, face) ?? fitFaintFrame(anchors, face);
     const thickness = getRamp(bridgeContrast, BRIDGE_CONTRASTS.thinFrame, BRIDGE_CONTRASTS.thickFrame);
-    return { anchors, shape, thickness, isTinted };
+    return shape && { anchors, shape, thickness, isTinted };
 }

@@ -1,16 +1,9 @@
-import { findCheapestPath } from '../../../../utilities/math/cheapestPath';
-import { createRange, getMean, getRamp, smoothSeries } from '../../../../utilities/math/series';
+import { createRange, getMean, getRamp } from '../../../../utilities/math/series';
 import { resampleCurve } from '../../../drawing/curves';
-import { blendCurves, movePoint } from '../../../drawing/shapes';
+import { blendCurves } from '../../../drawing/shapes';
 import { selectPoints } from '../landmarks';
 
 const POINT_SPACING = 3;
-const SEARCH_OFFSETS = createRange(-4, 4);
-/** From the middle of a brow to the skin above and below it. */
-const SKIN_DISTANCE = 5;
-/** The costs of a squared offset from the mesh, and of a step from one point to the next. */
-const PATH_WEIGHTS = { mesh: 0.001, step: 0.02 };
-const SMOOTHING_PASSES = 4;
 
 /** The cross-section of a brow is averaged over this share of its length, which leaves out its thin tail. */
 const BODY_SHARE = 0.7;
@@ -20,17 +13,9 @@ const SECTION_OFFSETS = createRange(-6, 6, SECTION_STEP);
 const CORE_STEP_COUNT = 3;
 const CONTRASTS = { faint: 0.03, strong: 0.24 };
 
-/** Follows the dark band near the mesh's brow. */
-function traceBrow(side, { landmarks, patch: { getLightness } }) {
+function traceBrow(side, { landmarks }) {
     const [top, bottom] = [side.browTop, side.browBottom].map((indexes) => selectPoints(landmarks, indexes));
-    const guide = resampleCurve(blendCurves(top, bottom, 0.5), POINT_SPACING);
-    const getContrast = (x, y) =>
-        Math.min(getLightness(x, y - SKIN_DISTANCE), getLightness(x, y + SKIN_DISTANCE)) - getLightness(x, y);
-    const costs = guide.map(({ x, y }) =>
-        SEARCH_OFFSETS.map((offset) => PATH_WEIGHTS.mesh * offset * offset - getContrast(x, y + offset)),
-    );
-    const offsets = findCheapestPath(costs, () => PATH_WEIGHTS.step).map((column) => SEARCH_OFFSETS[column]);
-    return smoothSeries(offsets, SMOOTHING_PASSES).map((offset, index) => movePoint(guide[index], 0, offset));
+    return resampleCurve(blendCurves(top, bottom, 0.5), POINT_SPACING);
 }
 
 /** Returns the brow's `contrast` with the skin, and its `thickness` at half that contrast. */

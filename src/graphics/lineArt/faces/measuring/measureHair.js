@@ -1,104 +1,155 @@
-import { createRange, getMedian } from '../../../../utilities/math/series';
+import { createRange, findBest, getMedian, getQuantile } from '../../../../utilities/math/series';
 import { getDirection } from '../../../drawing/curves';
-import { getCentroid, getMiddlePoint, movePoint } from '../../../drawing/shapes';
+import { createShape, getCentroid, getMiddlePoint, movePoint, positionShape } from '../../../drawing/shapes';
+import { getRadius } from '../../featureKit/rays';
 import { FOREHEAD_TOP } from '../landmarks';
+import { measureHairDarkness, measureTensor } from './sampleHair';
 
 /** The number of hairline points in a section. A small face, with its larger `step`, gets fewer and wider locks. */
-const SECTION_SIZE = { base: 3.5, perStep: 1.5 };
-/** From the hairline to the hair that is sampled, and to where it must still be hair to have room for a lock. */
-const SAMPLE_DISTANCE = 9;
-const MIN_HAIR_DEPTH = 13;
-const SAMPLE_OFFSETS = [-4.5, -1.5, 1.5, 4.5];
-const GRADIENT_TAP_DISTANCE = 0.7;
-/** Keeps the faint texture of smooth fabric from counting as strands. */
-const NOISE_ENERGY = 0.0015;
+const SECTION_SIZE = { base: 4, perStep: 1.3 };
+/** From the hairline to the hair that is sampled. */
+const SAMPLE_DISTANCES = { near: 8, far: 17.6 };
+const TENSOR_OFFSETS = { strands: createRange(-4.5, 4.5, 3), curls: createRange(-7, 7, 2) };
 /** A section is on top of the forehead if its normal is within the angle of this cosine of straight up. */
 const MIN_TOP_COSINE = 0.45;
+/** Hair that is this much darker than the skin cannot be a shadow on it or on a hat. */
+const CERTAIN_DARKNESS = 0.25;
+/** Fewer sections without the color of hair are a highlight. */
+const MIN_HAT_SECTION_COUNT = 4;
+/** The shares are of the sections with dark hair. Below `fullShare`, `maxCoherence` falls with that evidence. */
+const CURLS = { minShare: 0.4, fullShare: 0.7, minEnergy: 0.012, maxCoherence: 0.235 };
+/** Bangs end within `margin` of the top of the mesh or below it, across `halfWidth` to both sides. */
+const BANGS = { margin: 4, halfWidth: 24, minCoherence: 0.3, minShare: 0.4 };
+/** The flow of bangs that show no strands. */
+const SWEPT_FLOW = { x: -0.6, y: -0.8 };
+/** Long hair hangs here, from the tragus. */
+// prettier-ignore
+const LONG_HAIR_OFFSETS = createShape([[7, 23], [7, 35]]);
 
-/** `crossing` is the sine of the angle between strands and the hairline. The edge of a hat or veil has none. */
-const HANGING_HAIR = { minCoherence: 0.42, minCrossing: 0.5, minSteepness: 0.75 };
-/** Bangs end at most `maxHeight` above the mesh, and hang in this many and this share of the sections there. */
-const BANGS = { maxHeight: 4, minCount: 2, minShare: 0.4 };
-const CURLS = { minEnergy: 0.012, maxCoherence: HANGING_HAIR.minCoherence, minDarkness: 0.3 };
-/** A small child's hair is too fine to show strands. It is darker than skin, and less even than the edge of a hat. */
-const FINE_HAIR = { minYouth: 0.8, minDarkness: 0.1, maxCoherence: 0.86 };
-
-/** Returns the structure tensor of the hair around `center`, with its mean lightness. */
-function sampleHair(center, { getLightness }) {
-    const hair = { xx: 0, xy: 0, yy: 0, lightness: 0 };
-    const sampleCount = SAMPLE_OFFSETS.length ** 2;
-    for (const dy of SAMPLE_OFFSETS) {
-        for (const dx of SAMPLE_OFFSETS) {
-            const x = center.x + dx;
-            const y = center.y + dy;
-            const left = getLightness(x - GRADIENT_TAP_DISTANCE, y);
-            const gradientX = getLightness(x + GRADIENT_TAP_DISTANCE, y) - left;
-            const gradientY = getLightness(x, y + GRADIENT_TAP_DISTANCE) - getLightness(x, y - GRADIENT_TAP_DISTANCE);
-            hair.xx += gradientX * gradientX;
-            hair.xy += gradientX * gradientY;
-            hair.yy += gradientY * gradientY;
-            hair.lightness += left / sampleCount;
-        }
-    }
-    return hair;
-}
-
-/** Describes the hair beyond one section of the hairline. `flow` points along the strands, away from the face. */
-function measureSection(points, { patch, skinMap, skinColor }) {
+/** Describes what lies beyond one section of the hairline. */
+function measureSection(points, face) {
+    const { landmarks, skinMap } = face;
     const tangent = getDirection(points[0], points[points.length - 1]);
     const outward = { x: tangent.y, y: -tangent.x };
     const middle = getMiddlePoint(points);
-    const center = movePoint(middle, SAMPLE_DISTANCE * outward.x, SAMPLE_DISTANCE * outward.y);
-    const { xx, xy, yy, lightness } = sampleHair(center, patch);
-    const angle = Math.atan2(2 * xy, xx - yy) / 2;
-    const crossing = Math.cos(angle) * outward.y - Math.sin(angle) * outward.x;
+    const getSamplePoint = (distance) => movePoint(middle, distance * outward.x, distance * outward.y);
+    const [nearPoint, farPoint] = [getSamplePoint(SAMPLE_DISTANCES.near), getSamplePoint(SAMPLE_DISTANCES.far)];
+    const isThick = !skinMap.isBackground(farPoint.x, farPoint.y);
+    // A traced hairline can stop short of the hair.
+    const center = isThick && skinMap.isSkin(nearPoint.x, nearPoint.y) ? farPoint : nearPoint;
+    const darkness = measureHairDarkness(center, face);
     return {
         points,
         middle,
         outward,
-        flow: { x: -Math.sign(crossing) * Math.sin(angle), y: Math.sign(crossing) * Math.cos(angle) },
-        crossing: Math.abs(crossing),
-        energy: xx + yy,
-        coherence: Math.hypot(xx - yy, 2 * xy) / (xx + yy + NOISE_ENERGY),
-        darkness: skinColor[0] - lightness,
-        isOnTop: -outward.y > MIN_TOP_COSINE,
-        hasRoom: !skinMap.isBackground(middle.x + MIN_HAIR_DEPTH * outward.x, middle.y + MIN_HAIR_DEPTH * outward.y),
+        center,
+        darkness,
+        farPoint,
+        farDarkness: measureHairDarkness(farPoint, face),
+        mayBeHat:
+            isThick &&
+            (darkness === 0 || skinMap.getRidge((nearPoint.x + farPoint.x) / 2, (nearPoint.y + farPoint.y) / 2) > 0.5),
+        isHair: darkness > 0,
+        isOnTop: -outward.y > MIN_TOP_COSINE && !skinMap.isBackground(center.x, center.y),
+        isLow: middle.y > landmarks[FOREHEAD_TOP].y - BANGS.margin,
     };
 }
 
-function isHanging({ coherence, crossing, flow, darkness }) {
-    const { minCoherence, minCrossing, minSteepness } = HANGING_HAIR;
-    return coherence > minCoherence && crossing > minCrossing && -flow.y > minSteepness && darkness > 0;
+/** Returns the upward direction of the strands that hang across a section, or null. */
+function measureHangingFlow({ center, outward }, { patch }) {
+    const { angle, coherence } = measureTensor(center, TENSOR_OFFSETS.strands, patch);
+    const flow = { x: Math.sin(angle), y: -Math.cos(angle) };
+    const isAcross = flow.x * outward.x + flow.y * outward.y > MIN_TOP_COSINE;
+    return coherence > BANGS.minCoherence && isAcross && -flow.y > Math.abs(flow.x) ? flow : null;
 }
 
 /** Returns the `sections` that bangs hang over and their mean `flow`, or null. */
-function findBangs(sections, { landmarks }) {
-    const minY = landmarks[FOREHEAD_TOP].y - BANGS.maxHeight;
-    const lowSections = sections.filter(({ middle, isOnTop, hasRoom }) => hasRoom && isOnTop && middle.y > minY);
-    const hangingSections = lowSections.filter(isHanging);
-    if (hangingSections.length < Math.max(BANGS.minCount, BANGS.minShare * lowSections.length)) {
-        return null;
+function findBangs(topSections, face) {
+    const hairSections = topSections.filter(({ isHair }) => isHair);
+    // A baby's hair is too fine to show strands, and lies forward once it is long enough.
+    if (
+        face.youth === 1 &&
+        hairSections.filter(({ farDarkness }) => farDarkness > 0).length > hairSections.length / 2
+    ) {
+        return { sections: hairSections, flow: SWEPT_FLOW };
     }
-    return { sections: lowSections, flow: getCentroid(hangingSections.map(({ flow }) => flow)) };
+    const sections = hairSections.filter(({ isLow }) => isLow);
+    const flows = sections.map((section) => measureHangingFlow(section, face)).filter(Boolean);
+    if (flows.length > Math.max(2, BANGS.minShare * sections.length)) {
+        return { sections, flow: getCentroid(flows) };
+    }
+    const { x, y } = face.landmarks[FOREHEAD_TOP];
+    const frontSections = hairSections.filter(({ middle }) => Math.abs(middle.x - x) < BANGS.halfWidth);
+    // In profile, the sections at the top of the forehead run down its front.
+    const heights = frontSections.map(({ middle }) => y - middle.y);
+    const hidesForehead = heights.length > 1 && getQuantile(heights, face.profileDirection ? 0.5 : 1) < -BANGS.margin;
+    return hidesForehead ? { sections, flow: SWEPT_FLOW } : null;
 }
 
-/** Splits `hairline` into `sections`, and classifies the `texture` beyond them: 'curls', 'bangs', 'fine' or 'smooth'. */
+/** Curls agree on no direction. They are looked for deep in the hair, away from the hairline's own edge. */
+function hasCurls(sections, { patch }) {
+    const darkSections = sections.filter(({ farDarkness }) => farDarkness > CERTAIN_DARKNESS);
+    const share = darkSections.length / sections.length;
+    if (share < CURLS.minShare) {
+        return false;
+    }
+    const tensors = darkSections.map(({ farPoint }) => measureTensor(farPoint, TENSOR_OFFSETS.curls, patch));
+    return (
+        getMedian(tensors.map(({ energy }) => energy)) > CURLS.minEnergy &&
+        getMedian(tensors.map(({ coherence }) => coherence)) < Math.min(1, share / CURLS.fullShare) * CURLS.maxCoherence
+    );
+}
+
+/** Hair parts where the hairline is high and has a peak. Returns the index of that section. */
+function findParting(sections) {
+    function ratePeak(index) {
+        const [previous, point, next] = [-1, 0, 1].map((offset) => sections[index + offset].middle);
+        return getRadius(point) - getRadius(getCentroid([previous, next])) - point.y / 4;
+    }
+    return findBest(createRange(1, sections.length - 2), ratePeak).item ?? 0;
+}
+
+/** Returns the points beside the jaw at which hair hangs. */
+function findHangingPoints(face) {
+    const isHair = (point) => measureHairDarkness(point, face) > 0 && !face.skinMap.isSkin(point.x, point.y);
+    return face.visibleSides
+        .map(({ tragus, direction }) => positionShape(LONG_HAIR_OFFSETS, face.landmarks[tragus], direction))
+        .filter((points) => points.every(isHair))
+        .map(([point]) => point);
+}
+
+/** Returns the sections that most surely border hair, rather than a hat or its shadow. */
+function selectSeedSections(sections, { isCovered, hairDarkness }, { youth }) {
+    if (isCovered) {
+        return sections.filter(({ darkness, isOnTop }) => youth < 1 && !isOnTop && darkness > CERTAIN_DARKNESS);
+    }
+    return sections.filter(({ darkness }) => darkness > hairDarkness / 2);
+}
+
+/**
+ * Splits `hairline` into `sections`, and describes the hair beyond them. Under a hat or a veil, it `isCovered`. The
+ * `seeds` lie in the hair, and the `hatSections` have at most a thin band of it below a hat.
+ */
 export function measureHair(hairline, face) {
     const sectionSize = Math.round(SECTION_SIZE.base + SECTION_SIZE.perStep * face.step);
     const sections = createRange(0, hairline.length - 2, sectionSize).map((index) =>
         measureSection(hairline.slice(index, index + sectionSize + 1), face),
     );
-    const [energy, coherence, darkness] = ['energy', 'coherence', 'darkness'].map((name) =>
-        getMedian(sections.map((section) => section[name])),
-    );
-    if (energy > CURLS.minEnergy && coherence < CURLS.maxCoherence && darkness > CURLS.minDarkness) {
-        return { sections, texture: 'curls' };
-    }
-    const bangs = findBangs(sections, face);
-    if (bangs) {
-        return { sections, texture: 'bangs', bangs };
-    }
-    const isFine =
-        face.youth > FINE_HAIR.minYouth && darkness > FINE_HAIR.minDarkness && coherence < FINE_HAIR.maxCoherence;
-    return { sections, texture: isFine ? 'fine' : 'smooth' };
+    const topSections = sections.filter(({ isOnTop }) => isOnTop);
+    const isCovered = topSections.filter(({ isHair }) => isHair).length < topSections.length / 2;
+    const darknesses = sections.map(({ darkness }) => darkness);
+    const hairDarkness = getQuantile(darknesses, 0.8);
+    const hatSections = topSections.filter(({ mayBeHat, farDarkness }) => mayBeHat && farDarkness <= hairDarkness / 3);
+    const hangingPoints = findHangingPoints(face);
+    return {
+        sections,
+        partingIndex: findParting(sections),
+        bangs: isCovered ? null : findBangs(topSections, face),
+        isCovered,
+        isCurly: !isCovered && hasCurls(sections, face),
+        isLong: hangingPoints.length > 0,
+        seeds: selectSeedSections(sections, { isCovered, hairDarkness }, face).map(({ center }) => center),
+        hangingPoints,
+        hatSections: hatSections.length < MIN_HAT_SECTION_COUNT ? [] : hatSections,
+    };
 }

@@ -1,7 +1,7 @@
-import { createRange, getQuantile } from '../../../../utilities/math/series';
-import { createSampler, PATCH_AREA, renderAlignedImage } from '../../featureKit/patch';
+import { createRange, getMedian, getRamp } from '../../../../utilities/math/series';
+import { createLevelTable, createSampler, PATCH_AREA, renderAlignedImage } from '../../featureKit/patch';
 import { getRayPoint } from '../../featureKit/rays';
-import { selectPoints, SIDES } from '../landmarks';
+import { selectPoints } from '../landmarks';
 
 const COLOR_COUNT = 10;
 /** Weights of lightness, redness and yellowness in a color distance. Light varies over a face much more than hue. */
@@ -11,14 +11,13 @@ const MAX_CHEEK_DISTANCE = 1.5;
 const MAX_SKIN_DISTANCE = 0.8;
 const MIN_OTHER_DISTANCE = 0.55;
 /** Hair and headwear are sampled beyond the rim of the mesh above the ears, at these multiples of its radius. */
-const UPPER_RIM = SIDES.flatMap(({ meridians: [rim], tragus }) => rim.slice(1, rim.indexOf(tragus)));
 const HAIR_RADIUS_FACTORS = [1.25, 1.55];
-
 const BLUR_SIGMA = 1.8;
-const ROUGHNESS_TAP_DISTANCE = 1.2;
-/** Below the median, because glasses or hair may cross a cheek. */
-const SKIN_ROUGHNESS_QUANTILE = 0.3;
 const MIN_SKIN_LIKELIHOOD = 0.4;
+/** A ridge rises from the noise in the model's boundaries to a certain boundary. */
+const RIDGE_LEVELS = createLevelTable((boundary) => getRamp(boundary, 0.15, 0.5));
+/** Pixels that are this many times as rough as the cheeks are surely skin, and surely not. */
+const ROUGHNESS_RAMP = [1.5, 3];
 
 // Red: the likelihood of skin, by the nearest skin color and the nearest other color.
 // Green: roughness, the fine contrast that hair and fabric have and skin lacks, even in shadow.
@@ -31,7 +30,6 @@ uniform float tapDistance;
 uniform float3 skinColors[${COLOR_COUNT}];
 uniform float3 otherColors[${COLOR_COUNT}];
 const float COLOR_NOISE = 0.1;
-const float ROUGHNESS_GAIN = 4.5;
 float getContrast(float2 position) {
     return abs(colors.eval(position).r - blurredColors.eval(position).r);
 }
@@ -44,23 +42,17 @@ half4 main(float2 position) {
         skinDistance = min(skinDistance, distance(color, skinColors[index]));
         otherDistance = min(otherDistance, distance(color, otherColors[index]));
     }
+    float skin = (otherDistance + COLOR_NOISE) / (otherDistance + skinDistance + 2.0 * COLOR_NOISE);
     float2 tap = float2(tapDistance, 0.0);
     float roughness = getContrast(position + tap) + getContrast(position - tap)
         + getContrast(position + tap.yx) + getContrast(position - tap.yx);
-    float skin = (otherDistance + COLOR_NOISE) / (otherDistance + skinDistance + 2.0 * COLOR_NOISE);
-    return half4(skin, ROUGHNESS_GAIN * roughness, mask.eval(position).r, 1.0);
+    return half4(skin, 0.02 + 4.5 * roughness, mask.eval(position).r, 1.0);
 }`;
 
 function isNearAny(color, colors, maxDistance) {
-    for (let index = 0; index < colors.length; index += 1) {
-        const lightness = color[0] - colors[index][0];
-        const redness = color[1] - colors[index][1];
-        const yellowness = color[2] - colors[index][2];
-        if (lightness * lightness + redness * redness + yellowness * yellowness < maxDistance * maxDistance) {
-            return true;
-        }
-    }
-    return false;
+    return colors.some(
+        (other) => Math.hypot(color[0] - other[0], color[1] - other[1], color[2] - other[2]) < maxDistance,
+    );
 }
 
 const weighColor = (color) => color.map((value, channel) => value * CHANNEL_WEIGHTS[channel]);
@@ -82,44 +74,50 @@ function sampleSkinColors(side, { landmarks, patch }) {
     return [...cheekColors, ...sampleNear(side.skinEdge, cheekColors, MAX_SKIN_DISTANCE)];
 }
 
-function sampleOtherColors(skinColors, { landmarks, patch }) {
-    const colors = selectPoints(landmarks, UPPER_RIM)
+function sampleOtherColors(skinColors, { landmarks, patch, visibleSides }) {
+    const colors = visibleSides
+        .flatMap(({ meridians: [rim], tragus }) => selectPoints(landmarks, rim.slice(1, rim.indexOf(tragus))))
         .flatMap((point) => HAIR_RADIUS_FACTORS.map((factor) => weighColor(patch.getColor(getRayPoint(point, factor)))))
         .filter((color) => !isNearAny(color, skinColors, MIN_OTHER_DISTANCE));
     return colors.length > 0 ? colors : [[0, 0, 0]];
 }
 
-function renderSkinImage(renderer, picture, face) {
+/** Returns the results of the SKIN_SHADER and the model's boundaries, both aligned with the face. */
+function renderMaps(renderer, picture, face) {
     const { space, patch, visibleSides } = face;
     const skinColors = visibleSides.flatMap((side) => sampleSkinColors(side, face));
-    const otherColors = sampleOtherColors(skinColors, face);
+    const colorValues = [skinColors, sampleOtherColors(skinColors, face)].flatMap(spreadColors);
 
     const pixelSize = Math.round(patch.image.width() / 2);
     const size = { width: pixelSize, height: pixelSize };
-    const density = pixelSize / PATCH_AREA.size;
+    const alignImage = (image) => renderAlignedImage(renderer, image, picture, space, pixelSize);
+    const sigma = (BLUR_SIGMA * pixelSize) / PATCH_AREA.size;
     const mask = picture.mask
-        ? renderAlignedImage(renderer, picture.mask, picture, space, pixelSize)
+        ? alignImage(picture.mask)
         : renderer.renderImage(size, (canvas) => canvas.clear(renderer.skia.Skia.Color('white')));
-    const inputs = [patch.image, renderer.blurImage(patch.image, BLUR_SIGMA * density), mask];
-    const uniforms = [ROUGHNESS_TAP_DISTANCE * density, ...spreadColors(skinColors), ...spreadColors(otherColors)];
-    return renderer.runShader(SKIN_SHADER, inputs, { uniforms, size });
+    const inputs = [patch.image, renderer.blurImage(patch.image, sigma), mask];
+    const uniforms = [(2 * sigma) / 3, ...colorValues];
+    return [renderer.runShader(SKIN_SHADER, inputs, { uniforms, size }), alignImage(picture.boundaries)];
 }
 
-/** Rates each pixel of a face's patch with a skin model that is taken from that face alone. */
+/** Returns samplers (0-1) in face space. The likelihood of skin comes from a color model of this face alone. */
 export function readSkinMap(renderer, picture, face) {
-    const pixelMap = renderer.readPixelMap(renderSkinImage(renderer, picture, face));
-    const [getSkin, getRoughness, getSubjectMask] = [0, 1, 2].map((channel) => createSampler(pixelMap, channel));
+    const [pixelMap, boundaryMap] = renderMaps(renderer, picture, face).map(renderer.readPixelMap);
+    const [getSkin, getContrast, getSubjectMask] = [0, 1, 2].map((channel) => createSampler(pixelMap, channel));
+    const cheekPoints = face.visibleSides.flatMap(({ cheek }) => selectPoints(face.landmarks, cheek));
+    const cheekContrast = getMedian(cheekPoints.map(({ x, y }) => getContrast(x, y)));
+    const roughnessLevels = createLevelTable((contrast) =>
+        getRamp(contrast / cheekContrast, ROUGHNESS_RAMP[0], ROUGHNESS_RAMP[1]),
+    );
     // The mask says nothing about a bystander who is not part of the subject.
     const getMask = getSubjectMask(0, 0) > 0.5 ? getSubjectMask : () => 1;
-    const cheekRoughnesses = face.visibleSides
-        .flatMap(({ cheek }) => selectPoints(face.landmarks, cheek))
-        .map(({ x, y }) => getRoughness(x, y));
     return {
         getSkin,
-        getRoughness,
         getMask,
+        getBoundary: createSampler(boundaryMap, 0),
+        getRidge: createSampler(boundaryMap, 0, RIDGE_LEVELS),
+        getRoughness: createSampler(pixelMap, 1, roughnessLevels),
         isSkin: (x, y) => getSkin(x, y) >= MIN_SKIN_LIKELIHOOD,
         isBackground: (x, y) => getMask(x, y) < 0.5,
-        skinRoughness: getQuantile(cheekRoughnesses, SKIN_ROUGHNESS_QUANTILE),
     };
 }

@@ -19,10 +19,12 @@ function isCorner(points, index) {
     return isConvex && incoming.x * outgoing.x + incoming.y * outgoing.y < MAX_CORNER_COSINE;
 }
 
-function smoothArc(points) {
-    const smoothed = smoothCurve(points, ARC_SIGMA);
-    return blendCurves(smoothCurve(smoothed, ARC_SIGMA), smoothed, 1 + CURVATURE_RECOVERY);
+function smoothArc(points, sigma = ARC_SIGMA) {
+    const smoothed = smoothCurve(points, sigma);
+    return blendCurves(smoothCurve(smoothed, sigma), smoothed, 1 + CURVATURE_RECOVERY);
 }
+
+export const smoothScalp = (points) => smoothArc(resampleCurve(points, POINT_SPACING), 2.5 * ARC_SIGMA);
 
 /** Turns a traced hairline into a few long arcs that meet at corners, such as a parting or the end of a hat's brim. */
 export function smoothHairline(tracedPoints) {

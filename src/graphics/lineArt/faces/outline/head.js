@@ -1,7 +1,8 @@
 import { filterMedian } from '../../../../utilities/math/series';
 import { interpolateSpline, smoothCurve } from '../../../drawing/curves';
-import { findNearestIndex, reverseCurve } from '../../../drawing/shapes';
 import { createOutline, getDepth, moveOutward } from '../../featureKit/rays';
+import { splitContour } from '../../featureKit/splitContour';
+import { spliceCurve } from './spliceCurve';
 
 const POINT_SPACING = 2;
 /** How far outside the skin each lies, at least: a point that joins the outline, an ear's fold, and the tip of an ear. */
@@ -9,6 +10,7 @@ const MIN_PROTRUSION = { point: 0.3, fold: 2, ear: 3.5 };
 const MIN_FOLD_POINT_COUNT = 5;
 /** Degrees of yaw up to which the cheek passes in front of an ear. */
 const MAX_CHEEK_LINE_YAW = 17;
+const MAX_UNBOUNDED_SHARE = 0.2;
 /** Both count points of the contour. */
 const OCCLUSION_FILTER = { medianRadius: 4, sigma: 1.5 };
 
@@ -18,17 +20,9 @@ const selectOutside = (skin, points, margin) => points.filter((point) => getDept
 export function assembleHead({ rays, yaw, visibleSides }, skin, ears, lenses) {
     const contour = [...skin.contour];
 
-    /** Splices the protruding part of `curve`, which runs from the top down, into `contour`. Returns what it replaces. */
     function attachCurve(curve, { direction }) {
-        const points = selectOutside(skin, direction < 0 ? reverseCurve(curve) : curve, MIN_PROTRUSION.point);
-        if (points.length < 2) {
-            return [];
-        }
-        const startIndex = findNearestIndex(contour, points[0]);
-        const endIndex = findNearestIndex(contour, points[points.length - 1]);
-        const replacedPoints = contour.slice(startIndex, endIndex + 1);
-        contour.splice(startIndex + 1, endIndex - startIndex - 1, ...points);
-        return replacedPoints;
+        const points = selectOutside(skin, curve, MIN_PROTRUSION.point);
+        return points.length > 1 ? spliceCurve(contour, points, direction) : [];
     }
 
     const visibleEars = ears.filter(({ rim }) => selectOutside(skin, rim, MIN_PROTRUSION.ear).length > 0);
@@ -45,6 +39,18 @@ export function assembleHead({ rays, yaw, visibleSides }, skin, ears, lenses) {
             .map(({ fold }) => selectOutside(skin, interpolateSpline(fold, POINT_SPACING), MIN_PROTRUSION.fold))
             .filter((fold) => fold.length >= MIN_FOLD_POINT_COUNT),
     };
+}
+
+/**
+ * Returns the lines of the head's contour. The rays do not reach around a bald skull that is turned or bowed. Its
+ * `scalp` then lies on no boundary, and is left to the silhouette.
+ */
+export function listOutlines({ contour }, scalp, { skinMap }) {
+    if (scalp.filter(({ x, y }) => skinMap.getRidge(x, y) < 0.5).length <= MAX_UNBOUNDED_SHARE * scalp.length) {
+        return [{ points: contour, isClosed: true }];
+    }
+    const scalpPoints = new Set(scalp);
+    return splitContour(contour, (point) => !scalpPoints.has(point)).map((points) => ({ points, isClosed: false }));
 }
 
 /** Moves each point of the head's contour inward by its entry in `occlusionDepths`. */

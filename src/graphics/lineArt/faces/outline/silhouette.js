@@ -6,19 +6,32 @@ import { getDepth, moveOutward } from '../../featureKit/rays';
 
 /** In picture units. The silhouette is the wider line, and this keeps its excess off the face. */
 const OUTSET = 3;
-/** How far the silhouette may miss a head. It misses most in front of a profile, where it rounds off nose and lips. */
-const TOLERANCE = { scalp: 1.5, cheek: 3.5, profile: 6.5 };
+/** How far the silhouette may miss a head. It misses most where it rounds off an ear, a nose or lips. */
+const TOLERANCE = { scalp: 1.5, cheek: 3.5, ear: 9, profile: 12 };
+/** From the top of an ear's fold. */
+const EAR_SPAN = { above: 6, below: 18 };
 const MAX_SCALP_Y = -32;
+/** Farther behind the center of a profile, the silhouette knows the skull best. */
+const MAX_FACE_DEPTH = 30;
 /** Gaps as multiples of the tolerance: up to which the silhouette touches the head, and at which the head's pull ends. */
 const GAP_FACTORS = { touching: 0.6, noPull: 1.6 };
 const SAMPLE_SPACING = 3;
 /** An arc of the head that is this much longer than twice the run that it would replace goes the wrong way around. */
 const MAX_ARC_EXCESS = 10;
 
-function getTolerance({ x, y }, { space, profileDirection }) {
-    const zone = y < MAX_SCALP_Y ? 'scalp' : x * profileDirection > 0 ? 'profile' : 'cheek';
-    return TOLERANCE[zone] + (2 * OUTSET) / space.scale;
+function findZone({ x, y }, { hair, head, profileDirection }) {
+    const hasOverhang = hair?.isCovered || hair?.bangs;
+    if (x * profileDirection > Math.max(0, hasOverhang ? -y : -y / 2.2)) {
+        return 'profile';
+    }
+    const isBesideFold = ([top]) => x / top.x > 1 && y > top.y - EAR_SPAN.above && y < top.y + EAR_SPAN.below;
+    if (!hair?.isLong && head.folds.some(isBesideFold)) {
+        return 'ear';
+    }
+    return hair && y < (hair.isCovered ? 0 : MAX_SCALP_Y) ? 'scalp' : 'cheek';
 }
+
+const getTolerance = (point, portrait) => TOLERANCE[findZone(point, portrait)] + (2 * OUTSET) / portrait.space.scale;
 
 /** Only where the picture's edge cuts the subject does its silhouette run exactly level or upright. */
 function isOnCutEdge(contour, index) {
@@ -28,14 +41,15 @@ function isOnCutEdge(contour, index) {
 
 /** Returns points from `start` to just before `end`, each with the `pull` (0-1) of the head on it. */
 function sampleSegment(start, end, portrait) {
-    const { space, head } = portrait;
+    const { space, head, profileDirection } = portrait;
     const points = resampleCurve([start, end], SAMPLE_SPACING * space.scale).slice(0, -1);
     return points.map((point) => {
         const local = space.fromPicture(point);
         const gap = -getDepth(head, local);
         const tolerance = getTolerance(local, portrait);
-        const pull = getRamp(gap, GAP_FACTORS.noPull * tolerance, tolerance);
-        return { points: [point], local, gap, pull, isTouching: gap < GAP_FACTORS.touching * tolerance };
+        const isBehindEar = local.y < 0 && local.x * profileDirection < -MAX_FACE_DEPTH;
+        const pull = isBehindEar ? 0 : getRamp(gap, GAP_FACTORS.noPull * tolerance, tolerance);
+        return { points: [point], local, gap, pull, isTouching: pull > 0 && gap < GAP_FACTORS.touching * tolerance };
     });
 }
 

@@ -1,17 +1,20 @@
 import { filterMedian, interpolateValues, smoothSeries } from '../../../../utilities/math/series';
 import { interpolateSpline } from '../../../drawing/curves';
 import { createOutline, getEnvelope, getRayPoint, isUpward } from '../../featureKit/rays';
-import { getBrowY, SIDES } from '../landmarks';
-import { smoothHairline } from './hairline';
+import { getBrowY, NOSE_ROOT, PROFILE_LINE, selectPoints, SIDES } from '../landmarks';
+import { smoothHairline, smoothScalp } from './hairline';
+import { spliceCurve } from './spliceCurve';
 
 // These hold at a `step` of 1. The first two count rays.
-const MEDIAN_RADIUS = 5;
+const MEDIAN_RADIUS = 6;
 const TEMPLE_OVERLAP = 6;
 const JAW_SMOOTHING_PASSES = 30;
 const CHEEK_SMOOTHING_PASSES = 16;
 const JAW_POINT_SPACING = 1.6;
 
 const CHIN_HALF_WIDTH = 15;
+/** The mesh gives a baby an adult's tapered jaw, so its cheeks are drawn this much fuller. */
+const BABY_CHEEK_OUTSET = 2;
 /** A ray within the angle of this cosine of straight down meets the jaw, however far the head is raised. */
 const MIN_JAW_COSINE = 0.5;
 
@@ -42,7 +45,7 @@ function getEdgeRadii(rays, offsets, step) {
 }
 
 /** Shadows and stray hair make the cheeks and temples concave. They are convex on every face. */
-function roundCheeks(rays, edgeRadii, { landmarks, step }) {
+function roundCheeks(rays, edgeRadii, { landmarks, step, youth }) {
     const browY = getBrowY(landmarks);
     const lowerPoints = rays
         .map((ray, index) => getRayPoint(ray, edgeRadii[index]))
@@ -52,9 +55,10 @@ function roundCheeks(rays, edgeRadii, { landmarks, step }) {
     );
     const radii = getEnvelope(rays, cheeks).map((radius, index) => Math.max(radius, edgeRadii[index]));
     const smoothedRadii = smoothSeries(radii, CHEEK_SMOOTHING_PASSES / step ** 2, true);
-    return rays.map(({ isProfile, scalpShare }, index) =>
-        interpolateValues(smoothedRadii[index], radii[index], isProfile ? 1 : scalpShare),
-    );
+    return rays.map(({ x, y, isProfile, scalpShare }, index) => {
+        const outset = youth * BABY_CHEEK_OUTSET * 3.5 * x ** 4 * Math.max(0, y);
+        return interpolateValues(smoothedRadii[index] + outset, radii[index], isProfile ? 1 : scalpShare);
+    });
 }
 
 /** Returns the first and last ray index of the hairline. It includes the temples, which leaves no corner above them. */
@@ -65,20 +69,25 @@ function findHairlineRange(rays, step) {
     return [first - getOverlap(first), last + getOverlap(last)];
 }
 
-/** Turns the result of traceSkinEdge into `{ leftJaw, hairline, rightJaw }`, clockwise curves that share their ends. */
-export function smoothSkinEdge({ rays, offsets }, face) {
+/** Turns the `offsets` of traceSkinEdge into `{ leftJaw, hairline, rightJaw }`, clockwise curves that share their ends. */
+export function smoothSkinEdge(rays, offsets, isBald, face) {
     const { step } = face;
     const edgeRadii = getEdgeRadii(rays, filterMedian(offsets, Math.round(MEDIAN_RADIUS / step)), step);
     const points = roundCheeks(rays, edgeRadii, face).map((radius, index) => getRayPoint(rays[index], radius));
     const [startIndex, endIndex] = findHairlineRange(rays, step);
     return {
         leftJaw: interpolateSpline(points.slice(0, startIndex + 1), JAW_POINT_SPACING * step),
-        hairline: smoothHairline(points.slice(startIndex, endIndex + 1)),
+        hairline: (isBald ? smoothScalp : smoothHairline)(points.slice(startIndex, endIndex + 1)),
         rightJaw: interpolateSpline(points.slice(endIndex), JAW_POINT_SPACING * step),
     };
 }
 
-/** Returns the outline of the visible skin, and the `strands` of hair that leave it. */
-export function closeSkin({ leftJaw, rightJaw }, { points, strands }, { rays }) {
-    return { ...createOutline(rays, [...leftJaw, ...points, ...rightJaw.slice(1)]), strands };
+/** Returns the outline of the visible skin. The rays are too sparse for the nose and lips of a profile. */
+export function closeSkin({ leftJaw, rightJaw }, hairline, face) {
+    const contour = [...leftJaw, ...hairline, ...rightJaw.slice(1)];
+    if (face.profileDirection) {
+        const front = selectPoints(face.landmarks, PROFILE_LINE.slice(PROFILE_LINE.indexOf(NOSE_ROOT)));
+        spliceCurve(contour, interpolateSpline(front, JAW_POINT_SPACING), face.profileDirection);
+    }
+    return createOutline(face.rays, contour);
 }
