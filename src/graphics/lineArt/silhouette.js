@@ -48,7 +48,7 @@ export function finishSilhouette(results) {
         }));
     });
     return contours
-        ? fitSilhouetteToHands(fitSilhouette(contours, portraits), hands, picture).map((contour) =>
+        ? fitSilhouetteToHands(fitSilhouette(contours, portraits, picture), hands, picture).map((contour) =>
               simplifyCurve(contour, 0.2),
           )
         : null;

@@ -67,7 +67,7 @@ function measureSideView(face) {
         ...parts,
         eyes,
         brows: shapeBrows(describeProfileBrow(face, hasStubble), { skin: parts.skin, eyes, lenses: [] }),
-        profile: { lips, glassesArm: detectGlassesArm(face), hasStubble },
+        profile: { lips, armEnd: detectGlassesArm(face), hasStubble },
     };
 }
 

@@ -246,10 +246,10 @@ describe('a face that the mesh does not fit', () => {
 
 describe('fitSilhouette', () => {
     /** Fits a silhouette whose right side is a slightly slanted line through `x` at the height of the cheek. */
-    function fitSideAt(x) {
+    function fitSideAt(x, size = picture) {
         const side = Array.from({ length: 70 }, (_, index) => [x - 0.4 * (index - 45), 3 * index + 5]);
         const contour = [[100, 0], ...side, [101, 220]].map(toPicture);
-        return fitSilhouette([contour], measurePortraits(picture));
+        return fitSilhouette([contour], measurePortraits(picture), size);
     }
 
     test('moves a silhouette that crosses the cheek onto the jaw', () => {
@@ -261,6 +261,15 @@ describe('fitSilhouette', () => {
                 [270, 140],
             ].map((position) => containsPoint(silhouette, toPicture(position))),
         ).toEqual([true, false]);
+    });
+
+    test('stays inside the picture where its edge cuts the jaw', () => {
+        const width = toPicture([255, 0]).x;
+        const [top, bottom] = [140, 150].map((y) => toPicture([0, y]).y);
+
+        const [contour] = fitSideAt(250, { ...picture, width });
+
+        expect(getBounds(contour.filter(({ y }) => y > top && y < bottom)).right).toBe(width);
     });
 
     test('keeps the hair beside the face', () => {

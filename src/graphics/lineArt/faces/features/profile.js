@@ -15,7 +15,9 @@ const NOSE_WING = createShape([[29.5, 1.5], [27.5, 4], [28.2, 6.8], [30.5, 7.2],
 // prettier-ignore
 const SMILE_CREASE = createShape([[18.8, 14.8], [16.8, 16.4], [15.8, 19]]);
 const SMILE_SAG = 1.6;
-const LENS = createEllipse({ x: 28, y: -14 }, 3.5, 9);
+/** Seen edge-on, a lens would vanish in the outline, so it is drawn around the eye. */
+const LENS = createEllipse({ x: 17, y: -13.5 }, 12, 10);
+const HINGE = { x: 5.6, y: -16.5 };
 // prettier-ignore
 const STUBBLE = createShape([
     [29, 14], [25, 14.5], [24, 34], [24, 40], [19, 37], [18, 43], [13, 39], [10, 43], [7, 36], [2, 39], [0, 32], [-6, 34],
@@ -43,9 +45,10 @@ export function shapeProfileLips({ landmarks, profileDirection: direction }) {
     return isParted ? [upperLip, createArch(lower, corner, { sag: 2 * SMILE_SAG })] : [upperLip];
 }
 
-/** `glassesArm` is the result of detectGlassesArm. */
-export function drawProfile({ lips, glassesArm, hasStubble }, direction, pen) {
-    const glasses = glassesArm ? [glassesArm, orientShape([...LENS, LENS[0]], direction)] : [];
+/** `armEnd` is the result of detectGlassesArm. */
+export function drawProfile({ lips, armEnd, hasStubble }, direction, pen) {
+    const [hinge] = orientShape([HINGE], direction);
+    const glasses = armEnd ? [[hinge, armEnd], orientShape([...LENS, LENS[0]], direction)] : [];
     const lines = [NOSE_WING, SMILE_CREASE, ...(hasStubble ? STUBBLE : [])];
     return {
         strokes: glasses.map((points) => ({ points, width: pen.width, isClosed: false })),

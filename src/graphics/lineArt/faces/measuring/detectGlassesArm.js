@@ -11,7 +11,7 @@ const SAMPLE_SHARES = createRange(0.35, 0.85, 0.1);
 const TAP_DISTANCE = 2.5;
 const MIN_DARKNESS = 0.1;
 
-/** In profile, glasses show as a thin, dark line from the eye to the top of the ear. Returns its ends, or null. */
+/** In profile, glasses show as a thin, dark line from the eye to the top of the ear. Returns that end, or null. */
 export function detectGlassesArm({ landmarks, visibleSides: [side], patch: { getLightness } }) {
     const getDarkness = ({ x, y }) =>
         Math.min(getLightness(x, y - TAP_DISTANCE), getLightness(x, y + TAP_DISTANCE)) - getLightness(x, y);
@@ -27,6 +27,5 @@ export function detectGlassesArm({ landmarks, visibleSides: [side], patch: { get
         ]),
     );
     const { item: arm, score } = findBest(arms, rateArm);
-    // The drawn arm starts high enough to pass above the eye.
-    return score > MIN_DARKNESS ? [movePoint(landmarks[NOSE_ROOT], 0, -2.5 * TAP_DISTANCE), arm[1]] : null;
+    return score > MIN_DARKNESS ? arm[1] : null;
 }

@@ -39,7 +39,13 @@ function shapeSection(section, index, hair) {
     const { sections, partingIndex, bangs, isCovered, isCurly, isLong } = hair;
     const { points, middle, isHair, isLow, isOnTop } = section;
     const length = LOCK_LENGTHS[index % LOCK_LENGTHS.length];
-    if (!isHair || isCovered || hair.hatSections.includes(section) || index === 0 || index === sections.length - 1) {
+    if (
+        !isHair ||
+        isCovered ||
+        (isOnTop && hair.hatSections.length > 0) ||
+        index === 0 ||
+        index === sections.length - 1
+    ) {
         return { points };
     }
     if (isCurly) {

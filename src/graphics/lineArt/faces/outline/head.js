@@ -50,7 +50,9 @@ export function listOutlines({ contour }, scalp, { skinMap }) {
         return [{ points: contour, isClosed: true }];
     }
     const scalpPoints = new Set(scalp);
-    return splitContour(contour, (point) => !scalpPoints.has(point)).map((points) => ({ points, isClosed: false }));
+    // The first and the last of them close the tops of the ears.
+    const omittedPoints = new Set(contour.filter((point) => scalpPoints.has(point)).slice(1, -1));
+    return splitContour(contour, (point) => !omittedPoints.has(point)).map((points) => ({ points, isClosed: false }));
 }
 
 /** Moves each point of the head's contour inward by its entry in `occlusionDepths`. */

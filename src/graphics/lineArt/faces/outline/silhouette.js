@@ -1,3 +1,4 @@
+import { clamp } from '../../../../utilities/clamp';
 import { getRamp, splitIntoRuns } from '../../../../utilities/math/series';
 import { getBounds, getLength, resampleCurve } from '../../../drawing/curves';
 import { insetBounds } from '../../../drawing/rectangles';
@@ -98,7 +99,7 @@ function pullRun(run, { space, head }) {
     return isDetour ? pulled : arc.map((point) => moveOutward(point, outset));
 }
 
-function fitContour(contour, portrait) {
+function fitContour(contour, portrait, clampToPicture) {
     const samples = sampleContour(contour, portrait);
     // Starting at a sample without pull keeps each run in one piece.
     const freeIndex = samples.findIndex(({ pull }) => pull === 0);
@@ -108,14 +109,18 @@ function fitContour(contour, portrait) {
         // A silhouette that only passes near the face is the outside of a thin band of hair.
         run.some(({ isTouching }) => isTouching)
             ? splitIntoRuns(run, ({ pull }) => pull === 1).flatMap((part) =>
-                  pullRun(part, portrait).map(portrait.space.toPicture),
+                  pullRun(part, portrait).map(portrait.space.toPicture).map(clampToPicture),
               )
             : run.flatMap(({ points }) => points),
     );
 }
 
 /** Moves the parts of `silhouette` that run along a jaw, an ear or a profile onto it, so that it is drawn once. */
-export function fitSilhouette(silhouette, portraits) {
+export function fitSilhouette(silhouette, portraits, { width, height }) {
+    const clampToPicture = ({ x, y }) => ({ x: clamp(x, 0, width), y: clamp(y, 0, height) });
+    const fitToPortrait = (contour, portrait) => fitContour(contour, portrait, clampToPicture);
     // A small hole beside a face can collapse onto its outline.
-    return silhouette.map((contour) => portraits.reduce(fitContour, contour)).filter((contour) => contour.length > 2);
+    return silhouette
+        .map((contour) => portraits.reduce(fitToPortrait, contour))
+        .filter((contour) => contour.length > 2);
 }
