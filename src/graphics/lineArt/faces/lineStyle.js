@@ -18,7 +18,7 @@ export const TAPERS = {
 };
 
 /**
- * The pen's `detail` from which a face counts as each size. A small one gains lashes, a medium one the wings of its nose,
- * a large one the creases of its lids and the outline of its lips, and a close-up an iris to color and a ridge on its nose.
+ * The pen's `detail` from which a face counts as each size. A small one gains lashes, a medium one the wings of its
+ * nose, a large one the creases of its lids and the outline of its lips, and a close-up an iris to color.
  */
 export const MIN_DETAIL = { small: -1.1, medium: -0.9, large: -0.1, closeUp: 0.15 };

@@ -67,10 +67,14 @@ function findShoulderSeeds(results, head, compareWithHair) {
     const points = [-1, 1].flatMap((sign) => positionShape(SHOULDER_POINTS, head, sign * head.size, head.size));
     return points.filter((point) => {
         const color = sampleColor(results, point);
-        const { x, y, coherence } = sampleFibers(results.textureMap, point);
+        const { x, y, coherence, amplitude } = sampleFibers(results.textureMap, point);
         const hasHue = compareMaterials(color, { ...color, redness: 0, yellowness: 0 }) > MAX_COLOR_DIFFERENCE;
         const isHanging = coherence > MIN_FIBERS.coherence / 2 && Math.abs(y) > Math.abs(x);
-        return compareWithHair(color) < MAX_COLOR_DIFFERENCE / 3 && (hasHue || isHanging);
+        return (
+            compareWithHair(color) < MAX_COLOR_DIFFERENCE / 3 &&
+            (hasHue || isHanging) &&
+            amplitude > 1.5 * MIN_FIBERS.amplitude
+        );
     });
 }
 

@@ -17,6 +17,10 @@ const ARM_DISTANCE = 1.9;
 const ARM_BENDS = [-1.1, -0.55, 0, 0.55, 1.1];
 
 function listArmPoints(joints, fingerWidth) {
+    // A hand that points at the camera hides its arm.
+    if (getDistance(joints[MIDDLE_KNUCKLE], joints[WRIST]) < ARM_DISTANCE * fingerWidth) {
+        return [];
+    }
     const { x, y } = getDirection(joints[MIDDLE_KNUCKLE], joints[WRIST]);
     const distance = ARM_DISTANCE * fingerWidth;
     return ARM_BENDS.map((bend) => Math.atan2(y, x) + bend).map((angle) =>
@@ -63,7 +67,7 @@ export function findVisibleParts(picture, { joints, fingerWidth }, renderer) {
     }
     return {
         boneCounts: limitMiddleFinger(FINGERS.map(countVisibleBones)),
-        hasPalm: [0.5, 0.8].some(isSkinOnAxis),
+        hasPalm: [0.25, 0.5, 0.8].filter(isSkinOnAxis).length > 1,
         hasBareArm: listArmPoints(joints, fingerWidth).some((point) => isSkin(point, MAX_ARM_SKIN_DISTANCE)),
     };
 }

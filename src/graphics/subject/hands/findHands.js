@@ -16,7 +16,7 @@ const MAX_PALM_SIZE = 1.3;
 const MIN_CANDIDATE_SCORE = 0.5;
 const MIN_SCORE = 0.82;
 /** The model guesses a pose that it cannot see. Two guesses differ by more than this share of the hand's size. */
-const MAX_JOINT_SHIFT = 0.17;
+const MAX_JOINT_SHIFT = 0.14;
 
 const getFaceSize = (faces) => Math.max(...faces.map(({ bounds }) => bounds.width));
 

@@ -12,7 +12,7 @@ import { realInference } from '../../../support/realInference';
 const { PaintStyle, Skia } = skia;
 
 export const PHOTO_SIZE = 512;
-export const WHOLE_PHOTO = 'M0 0H512V512H0Z';
+const WHOLE_PHOTO = 'M0 0H512V512H0Z';
 /** The square of the photo that is rendered, and its size as a Drawing. */
 const VIEW = { x: 140, y: 20, size: 200, drawingSize: 1200 };
 

@@ -21,7 +21,7 @@ const REFINEMENT_STEPS = { shift: 2, radius: 2.5, reach: 1.5 };
 /** The penalty per squared distance from the expected reach and shift. */
 const DEVIATION_WEIGHT = 0.0008;
 
-/** An ear is as red as the cheek or redder, and often in shade. Fair hair is yellower. Both are gains over the cheek. */
+/** Differences from the cheek. An ear is as red or redder, and often in shade. Fair hair is yellower. */
 const LIGHTNESS_RAMP = [0.375, 0.2];
 const HUE_RAMP = [-0.065, -0.015];
 /** Where long hair or a hood would hang, from the ear's outermost point. */

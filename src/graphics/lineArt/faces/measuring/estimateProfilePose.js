@@ -44,8 +44,8 @@ function measureOpenings(landmarks, direction, { scale }) {
 }
 
 /**
- * Returns `{ space, landmarks, yaw }` of the template on a face that looks toward the sign of x that `direction` has, or
- * null. Its `meshLandmarks` are null unless the mesh lies on the face.
+ * Returns `{ space, landmarks, yaw }` of the template on a face that looks toward the sign of x that `direction` has,
+ * or null. Its `meshLandmarks` are null unless the mesh lies on the face.
  */
 export function estimateProfilePose(picture, { landmarks, keypoints, presenceLogit }, direction, renderer) {
     const [, , nose] = keypoints;

@@ -11,7 +11,7 @@ const HAIRLINE_WEIGHTS = { color: 0.3, boundary: 2.5, mesh: 0.005 };
 const PROFILE_WEIGHTS = { color: 0.13, boundary: 4, mesh: 0.003 };
 const SCALP_WEIGHTS = { color: 0, boundary: 5, mesh: 0.0006 };
 /** How far above the mesh the skin usually ends. */
-const TYPICAL_OUTSETS = { hairline: 8, scalp: 45 };
+const TYPICAL_OUTSETS = { adult: 8, baby: 16, bald: 45 };
 /** The boundaries are blurry, so the photo's own edges position the curve on them. */
 const EDGE_WEIGHT = 6;
 const MAX_EDGE = 0.16;
@@ -26,16 +26,17 @@ const MAX_OVERSHOOT = 3;
 const MIN_HAIR_DEPTH = 6;
 /** A boundary at these heights above the root of the nose is the brim of a hat, or bangs, in front of the brows. */
 const BRIM_HEIGHTS = [10, 14, 18];
-const MIN_BRIM_RIDGE = 0.35;
+const MIN_BRIM_RIDGE = 0.55;
 
 /** Returns the weights for `ray`, and the `typicalOffset` of the skin's edge on it. */
-function getWeights({ y, hairShare, scalpShare }, isBald, { profileDirection }) {
+function getWeights({ y, hairShare, scalpShare }, isBald, { profileDirection, youth }) {
+    const hairlineOutset = interpolateValues(TYPICAL_OUTSETS.adult, TYPICAL_OUTSETS.baby, youth);
     const upperWeights = isBald ? SCALP_WEIGHTS : profileDirection ? PROFILE_WEIGHTS : HAIRLINE_WEIGHTS;
     return {
         color: interpolateValues(JAW_WEIGHTS.color, upperWeights.color, hairShare),
         boundary: hairShare * upperWeights.boundary,
         mesh: interpolateValues(JAW_WEIGHTS.mesh, upperWeights.mesh, hairShare),
-        typicalOffset: -y * scalpShare * (isBald ? TYPICAL_OUTSETS.scalp : TYPICAL_OUTSETS.hairline),
+        typicalOffset: -y * scalpShare * (isBald ? TYPICAL_OUTSETS.bald : hairlineOutset),
     };
 }
 
@@ -62,7 +63,7 @@ function rateRay(ray, { isBald, hasBrim }, face) {
         let reward = 0;
         if (hasOvershot) {
             insideCost += backgroundCost;
-        } else if (meshRadius + offset <= featureRadius && !(hasBrim && peakHeight + ridge > MIN_BRIM_RIDGE)) {
+        } else if (meshRadius + offset <= featureRadius && !(hasBrim && peakHeight + ridge > MIN_BRIM_RIDGE / 2)) {
             insideCost -= step * weights.color * getSkin(x, y);
             minRidge = ridge;
         } else {

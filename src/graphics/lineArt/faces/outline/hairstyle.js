@@ -7,6 +7,7 @@ const POINT_SPACING = 1.5;
 /** How far behind the center of the face that of the skull lies. */
 const SKULL_DEPTH = 25;
 const CROWN_HEIGHT = 90;
+const PARTING_DEPTH = 3;
 /** See getHairFlow. */
 const LIFTS = { long: 0.75, short: 1 };
 /** Locks cycle through these lengths, since equal ones look artificial. */
@@ -35,17 +36,20 @@ function shapeCurl({ points, middle, outward }) {
     return { points: createNotch(points, movePoint(middle, depth * outward.x, depth * outward.y), bend) };
 }
 
+/** A parting runs straight over the skull, so it points beyond the crown. */
+function shapeParting(section, { center, crown }) {
+    const direction = getDirection(section.middle, interpolatePoints(center, crown, 1.5));
+    const { points, root } = shapeLock(section, PARTING_DEPTH, direction);
+    return { points, root: { ...root, isStraight: true } };
+}
+
 function shapeSection(section, index, hair) {
     const { sections, partingIndex, bangs, isCovered, isCurly, isLong } = hair;
     const { points, middle, isHair, isLow, isOnTop } = section;
     const length = LOCK_LENGTHS[index % LOCK_LENGTHS.length];
-    if (
-        !isHair ||
-        isCovered ||
-        (isOnTop && hair.hatSections.length > 0) ||
-        index === 0 ||
-        index === sections.length - 1
-    ) {
+    const isAtEnd = index === 0 || index === sections.length - 1;
+    const isUnderHat = isCovered || (isOnTop && hair.hatSections.length > 0);
+    if (!isHair || isAtEnd || isUnderHat) {
         return { points };
     }
     if (isCurly) {
@@ -58,12 +62,7 @@ function shapeSection(section, index, hair) {
             : { points };
     }
     if (index === partingIndex) {
-        const notch = shapeLock(
-            section,
-            LOCK_LENGTHS[1] / 2,
-            getDirection(middle, interpolatePoints(hair.center, hair.crown, 1.5)),
-        );
-        return { ...notch, root: { ...notch.root, isStraight: true } };
+        return shapeParting(section, hair);
     }
     const direction = getHairFlow(hair, middle);
     // Short hair sweeps from a side parting across the forehead.
@@ -91,6 +90,7 @@ export function styleHair(measuredHair, { yaw }) {
     return {
         ...hair,
         hairline: parts.flatMap(({ points }) => points.slice(1)),
+        // The parting comes first, so that the other strands end at it.
         roots: [parts[partingIndex], ...parts.filter((_, index) => index !== partingIndex)].flatMap(
             ({ root }) => root ?? [],
         ),

@@ -6,7 +6,7 @@ import { spliceCurve } from './spliceCurve';
 
 const POINT_SPACING = 2;
 /** How far outside the skin each lies, at least: a point that joins the outline, an ear's fold, and the tip of an ear. */
-const MIN_PROTRUSION = { point: 0.3, fold: 2, ear: 3.5 };
+const MIN_PROTRUSION = { point: 0.3, fold: 2, ear: 5 };
 const MIN_FOLD_POINT_COUNT = 5;
 /** Degrees of yaw up to which the cheek passes in front of an ear. */
 const MAX_CHEEK_LINE_YAW = 17;
