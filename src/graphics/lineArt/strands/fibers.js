@@ -1,4 +1,3 @@
-import { getDirection, getDistance } from '../../drawing/curves';
 import { TEXTURE_SCALE } from '../pixels/measureTexture';
 
 const NO_FIBERS = { x: 0, y: 1, coherence: 0, amplitude: 0 };
@@ -26,11 +25,4 @@ export function measureCrispness(textureMap, point, direction) {
     const { x, y, coherence } = sampleFibers(textureMap, point);
     const alignment = x * direction.x + y * direction.y;
     return coherence * (2 * alignment * alignment - 1);
-}
-
-/** Returns 1 if fur grows along `direction` at `point`, and -1 if against it: away from the nearest head, and down. */
-export function getGrowthSign(point, direction, petHeads) {
-    const [head] = petHeads.slice().sort((first, second) => getDistance(first, point) - getDistance(second, point));
-    const away = head ? getDirection(head, point) : { x: 0, y: 0 };
-    return away.x * direction.x + (away.y + 0.7) * direction.y > 0 ? 1 : -1;
 }
