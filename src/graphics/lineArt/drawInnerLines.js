@@ -52,14 +52,12 @@ function createPageLayout(results, { fixedStrokes, clearContours }) {
  * features, in picture units. No line enters `clearContours`.
  */
 export function drawInnerLines(results, { fixedStrokes, clearContours }, style) {
-    const { picture, coat, eyeSpots, size } = results;
+    const { picture, size } = results;
     const { widths, spacingFactor } = style;
-    const isRigid = !coat && picture.faces.length === 0 && eyeSpots.length === 0;
-    const hasPlants = picture.hasBackground;
     const layout = createPageLayout(results, { fixedStrokes, clearContours });
     const outlines = [
         ...placeFaceLines(layout, results),
-        ...placeOutlines(layout, results, { ...style, isRigid, hasPlants }),
+        ...placeOutlines(layout, results, style),
         ...placeInnerEars(layout, results),
         ...placeMarkings(layout, results, style),
     ];

@@ -2,7 +2,7 @@ import { getLength, resampleCurve, simplifyCurve, smoothCurve } from '../drawing
 import { fitSilhouette } from './faces';
 import { frayLine } from './fur/frayLine';
 import { fitSilhouetteToHands } from './hands';
-import { fitLine } from './layout/fitLine';
+import { fitLine, getLooseness } from './layout/fitLine';
 import { findRuns, POINT_SPACING } from './lines/line';
 import { includeMuzzles } from './pets/includeMuzzles';
 import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
@@ -11,15 +11,17 @@ import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
 const MIN_STROKE_LENGTH = 70;
 
 /** Fits each stretch of a closed `line` that is not on the picture's edge. */
-function fitContour(line, size, isRigid) {
+function fitContour(line, size, looseness) {
     const startIndex = line.findIndex((point) => isOnEdge(point, size));
     if (startIndex < 0) {
-        return fitLine([...line, line[0]], isRigid).slice(1);
+        return fitLine([...line, line[0]], looseness).slice(1);
     }
     const points = [...line.slice(startIndex), ...line.slice(0, startIndex)];
     findRuns(points, (point) => !isOnEdge(point, size))
         .reverse()
-        .forEach(({ start, end }) => points.splice(start, end - start, ...fitLine(points.slice(start, end), isRigid)));
+        .forEach(({ start, end }) =>
+            points.splice(start, end - start, ...fitLine(points.slice(start, end), looseness)),
+        );
     return points;
 }
 
@@ -36,7 +38,7 @@ export function finishSilhouette(results) {
     const contours = region?.map((contour) => {
         const points = resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true);
         const isRigid = !coat && picture.faces.length === 0;
-        const fitted = fitContour(points, size, isRigid);
+        const fitted = fitContour(points, size, getLooseness(results));
         const line = isRigid ? fitted : roundCorners(fitted, size);
         const finishedPoints = toPictureUnits(
             coat === 'long' || coat === 'plush' ? frayLine(line, results) : line,

@@ -6,6 +6,14 @@ import { fitPolynomial } from './fitPolynomial';
 
 /** How far a fitted curve may stray: this share of its length, within these limits in working pixels. */
 const TOLERANCE = { share: 0.012, limits: [0.5, 1.25] };
+/** Multiples of that tolerance. A hard object is drawn with a ruler, and the clothes of a close portrait in sweeps. */
+const LOOSENESS = {
+    soft: { curved: 1.1, straight: 0.6 },
+    rigid: { curved: 1.15, straight: 1.8 },
+    portrait: { curved: 2.1, straight: 0.9 },
+};
+/** In picture units. */
+const PORTRAIT_FACE_SIZE = 480;
 /** Two fitted curves are bent over this many points to meet. */
 const JOINT_POINT_COUNT = 10;
 /** Tracing rounds a corner over this many points on each side. */
@@ -15,16 +23,18 @@ const MIN_SIDE_POINT_COUNT = 8;
 /** A smaller loop, such as a button, turns sharply everywhere without having corners. */
 const MAX_ROUND_POINT_COUNT = 30;
 
-function fitStretch(points, isRigid) {
-    const curved = clamp(TOLERANCE.share * getLineLength(points), ...TOLERANCE.limits);
-    // On anything soft, a slight arc looks more natural than a straight line.
-    const fitted = fitPolynomial(points, { curved, straight: (isRigid ? 1.7 : 0.6) * curved });
+function fitStretch(points, looseness) {
+    const tolerance = clamp(TOLERANCE.share * getLineLength(points), ...TOLERANCE.limits);
+    const fitted = fitPolynomial(points, {
+        curved: looseness.curved * tolerance,
+        straight: looseness.straight * tolerance,
+    });
     if (fitted) {
         return fitted;
     }
     const index = clamp(findSharpestTurn(points).index, points.length >> 2, (3 * points.length) >> 2);
-    const head = fitStretch(points.slice(0, index + 1), isRigid);
-    const tail = fitStretch(points.slice(index), isRigid).reverse();
+    const head = fitStretch(points.slice(0, index + 1), looseness);
+    const tail = fitStretch(points.slice(index), looseness).reverse();
     const joint = interpolatePoints(head[head.length - 1], tail[tail.length - 1], 0.5);
     const curve = bendEnd(head, joint, JOINT_POINT_COUNT).concat(
         bendEnd(tail, joint, JOINT_POINT_COUNT).reverse().slice(1),
@@ -45,7 +55,7 @@ function listSides(points) {
 }
 
 /** Fits the stretches of `points` without their rounded ends, and extends them to meet in sharp corners. */
-function fitOpenLine(points, isRigid) {
+function fitOpenLine(points, looseness) {
     const stretches = listSides(points);
     let curve = [];
     let rounding = [];
@@ -53,7 +63,7 @@ function fitOpenLine(points, isRigid) {
         const trimCount = Math.min(ROUNDING_POINT_COUNT, (stretch.length - 3) >> 1);
         const start = index > 0 ? trimCount : 0;
         const end = stretch.length - (index < stretches.length - 1 ? trimCount : 0);
-        const fitted = fitStretch(stretch.slice(start, end), isRigid);
+        const fitted = fitStretch(stretch.slice(start, end), looseness);
         const corner = index > 0 && intersectEnds(curve, fitted, stretch[0]);
         // Where they do not meet, as at the tip of a finger, the line stays round.
         const tip =
@@ -64,7 +74,7 @@ function fitOpenLine(points, isRigid) {
     return fillGaps(curve);
 }
 
-function fitLoop(points, isRigid) {
+function fitLoop(points, looseness) {
     if (points.length < MAX_ROUND_POINT_COUNT || listSides(points).length === 1) {
         // Smoothing shrinks a loop, so what it removed is smoothed too and put back.
         const sigma = Math.min(points.length / 12, 4);
@@ -72,18 +82,25 @@ function fitLoop(points, isRigid) {
         return smoothCurve(smoothed, sigma, true).map((point, index) => interpolatePoints(point, smoothed[index], 2));
     }
     const { index } = findSharpestTurn(points);
-    const fitted = fitOpenLine(points.slice(index).concat(points.slice(1, index + 1)), isRigid);
+    const fitted = fitOpenLine(points.slice(index).concat(points.slice(1, index + 1)), looseness);
     return bendEnd(fitted, fitted[0], JOINT_POINT_COUNT).slice(0, -1);
 }
 
-/** Redraws `line` as the simplest curves between its corners, and with a ruler if it can and `isRigid`. */
-export function fitLine(line, isRigid = false) {
+/** Redraws `line` as the simplest curves between its corners. */
+export function fitLine(line, looseness = LOOSENESS.soft) {
     const points = resampleCurve(line, POINT_SPACING);
-    const curve = (isLoop(line) && points.length > 3 ? fitLoop : fitOpenLine)(points, isRigid);
+    const curve = (isLoop(line) && points.length > 3 ? fitLoop : fitOpenLine)(points, looseness);
     const fitted = curve.map(({ x, y }, index) => ({
         x,
         y,
         salience: line[((index * line.length) / curve.length) | 0].salience,
     }));
     return isLoop(line) ? fitted.concat(fitted[0]) : fitted;
+}
+
+export function getLooseness({ picture: { faces }, coat }) {
+    if (faces.some(({ bounds }) => bounds.width > PORTRAIT_FACE_SIZE)) {
+        return LOOSENESS.portrait;
+    }
+    return coat || faces.length > 0 ? LOOSENESS.soft : LOOSENESS.rigid;
 }

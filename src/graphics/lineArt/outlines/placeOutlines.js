@@ -1,4 +1,4 @@
-import { fitLine } from '../layout/fitLine';
+import { fitLine, getLooseness } from '../layout/fitLine';
 import { joinEnds } from '../layout/lineLayout';
 import { findRuns, getLineLength, getMeanSalience, getSidePoints, isLoop } from '../lines/line';
 import { scallopLine } from './foliage';
@@ -56,15 +56,19 @@ function findTargets(layout, line, isOnSubject) {
  * Adds the lines between the parts of the picture to `layout`, and continues each to the next, so that the parts hold a
  * fill. Returns them as strokes: `{ line, isJoined }`.
  */
-export function placeOutlines(layout, results, { isRigid, hasPlants, scoreFactor, spacingFactor }) {
+export function placeOutlines(layout, results, { scoreFactor, spacingFactor }) {
     const minScore = MIN_SCORE * Math.sqrt(scoreFactor);
+    const looseness = getLooseness(results);
     const lines = [];
     for (const candidate of listCandidates(results, minScore)) {
         for (const piece of layout.cutLine(candidate.line, CLEARANCE * spacingFactor)) {
             const { length, scoreShare } =
                 LIMITS[[0, 1].filter((side) => layout.findTarget(piece, side, REACH)).length];
             if (getLineLength(piece) > length && rateLine(piece) > scoreShare * minScore) {
-                lines.push((hasPlants && scallopLine(results, piece)) || fitLine(trimEnds(piece), isRigid));
+                lines.push(
+                    (results.picture.hasBackground && scallopLine(results, piece)) ||
+                        fitLine(trimEnds(piece), looseness),
+                );
                 layout.addLine(lines[lines.length - 1]);
             }
         }
