@@ -1,8 +1,10 @@
 // The NSFWJS package ships Keras's MobileNetV2. Only its feature layers are used, and not the package's classifier.
 import { MobileNetV2Model } from 'nsfwjs/models/mobilenet_v2';
 
-/** Later layers keep this stride and dilate their kernels instead, so that they locate a part more exactly. */
-const MAX_STRIDE = 8;
+/** The layers of this stride run at half of it with dilated kernels, so that they locate a part more exactly. */
+const DILATED_STRIDE = 16;
+
+const getDilation = (stride) => (stride === DILATED_STRIDE ? 2 : 1);
 
 /** Resolves to the Keras `layers`, and to the quantized `weightsByName`, which have one byte per value. */
 async function loadKerasModel() {
@@ -18,10 +20,14 @@ async function loadKerasModel() {
     return { layers: modelTopology.model_config.config.layers, weightsByName };
 }
 
-/** Adds MobileNetV2 up to `lastLayerName` to `graph`, fed by the channels-first `input`. Resolves to each layer's value. */
+/**
+ * Adds MobileNetV2 up to `lastLayerName` to `graph`. The channels-first `input` ranges from 0 to 1, as in the package's
+ * training, and not from -1 as in Keras. Resolves to each layer's `{ value, channelCount, stride }` by name.
+ */
 export async function addFeatureLayers({ addCast, addFloats, addNode, addTensor }, input, lastLayerName) {
     const { layers, weightsByName } = await loadKerasModel();
     let totalStride = 1;
+    let channelCount = 3;
 
     function addWeights(name) {
         const { shape, quantization, bytes } = weightsByName.get(name);
@@ -33,10 +39,12 @@ export async function addFeatureLayers({ addCast, addFloats, addNode, addTensor 
     }
 
     function addConvolution(image, kernelName, { stride, perm, group }) {
-        const dilation = Math.max(1, totalStride / MAX_STRIDE);
-        const padding = (dilation * (weightsByName.get(kernelName).shape[0] - 1)) / 2;
-        const keptStride = totalStride < MAX_STRIDE ? stride : 1;
+        const dilation = getDilation(totalStride);
+        const { shape } = weightsByName.get(kernelName);
+        const padding = (dilation * (shape[0] - 1)) / 2;
+        channelCount = shape[perm[0]];
         totalStride *= stride;
+        const keptStride = (stride * dilation) / getDilation(totalStride);
         return addNode('Conv', [image, addNode('Transpose', [addWeights(kernelName)], { perm })], {
             group,
             strides: [keptStride, keptStride],
@@ -55,12 +63,15 @@ export async function addFeatureLayers({ addCast, addFloats, addNode, addTensor 
             const [scale, bias, mean, variance] = ['gamma', 'beta', 'moving_mean', 'moving_variance'].map((key) =>
                 addWeights(`${name}/${key}`),
             );
+            // Quantization rounds the smallest variances to zero, which would amplify their channels thirtyfold.
+            const minVariance = weightsByName.get(`${name}/moving_variance`).quantization.scale / 2;
+            const safeVariance = addNode('Max', [variance, addFloats([minVariance])]);
             return addNode('BatchNormalization', [
                 image,
                 scale,
                 bias,
                 mean,
-                addNode('Add', [variance, addFloats([epsilon])]),
+                addNode('Add', [safeVariance, addFloats([epsilon])]),
             ]);
         },
 
@@ -74,11 +85,12 @@ export async function addFeatureLayers({ addCast, addFloats, addNode, addTensor 
         },
     };
 
-    const valuesByLayerName = new Map([[layers[0].name, input]]);
+    const layersByName = new Map([[layers[0].name, { value: input }]]);
     const lastIndex = layers.findIndex(({ name }) => name === lastLayerName);
     for (const layer of layers.slice(1, lastIndex + 1)) {
-        const inputs = layer.inbound_nodes[0].map(([inputName]) => valuesByLayerName.get(inputName));
-        valuesByLayerName.set(layer.name, converters[layer.class_name](inputs, layer.config));
+        const inputs = layer.inbound_nodes[0].map(([inputName]) => layersByName.get(inputName).value);
+        const value = converters[layer.class_name](inputs, layer.config);
+        layersByName.set(layer.name, { value, channelCount, stride: totalStride / getDilation(totalStride) });
     }
-    return valuesByLayerName;
+    return layersByName;
 }

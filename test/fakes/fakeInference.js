@@ -1,4 +1,4 @@
-const PET_PART_NAMES = ['eye', 'dogNose', 'catNose', 'sideNose', 'frontFace', 'sideFace', 'cat', 'animal'];
+const PET_PART_NAMES = ['face', 'eye', 'dogNose', 'sideNose', 'catNose'];
 
 const isRed = (pixels, offset) => pixels[offset] > 2 * pixels[offset + 1] && pixels[offset] > 2 * pixels[offset + 2];
 

@@ -47,6 +47,7 @@ export function createWholePicture(image) {
         faces: [],
         hands: [],
         pets: [],
+        animals: [],
         hasBackground: true,
     };
 }

@@ -1,18 +1,17 @@
 import { mergeInk } from '../drawing/drawing';
+import { drawAnimals } from './animals';
 import { drawInnerLines } from './drawInnerLines';
 import { drawFaces } from './faces';
 import { sharpenTufts } from './fur/inkTufts';
 import { drawHands } from './hands';
 import { drawPets } from './pets';
 import { strokeSilhouette } from './silhouette';
-import { drawEyeSpots } from './toys/eyeSpots';
-import { drawToyFace } from './toys/toyFace';
 import { drawTracing } from './tracing';
 
 function drawPhoto(results, style) {
     const faces = drawFaces(results.portraits, style);
     const pets = drawPets(results.pets, style);
-    const features = [pets, drawEyeSpots(results.eyeSpots), drawToyFace(results.toyFace, style)];
+    const features = [pets, drawAnimals(results.animals, style)];
     const silhouetteInk = strokeSilhouette(results.silhouette ?? [], results.picture, style.widths.silhouette);
     const fixedInk = mergeInk([
         sharpenTufts(silhouetteInk, results.coat),

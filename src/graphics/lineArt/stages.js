@@ -1,3 +1,4 @@
+import { measureAnimals } from './animals';
 import { collectCreases } from './creases/collectCreases';
 import { detectCreases } from './creases/detectCreases';
 import { measureFaces } from './faces';
@@ -20,8 +21,6 @@ import { readSmallMaps } from './pixels/readSmallMaps';
 import { renderMask } from './pixels/renderMask';
 import { resizePhoto } from './pixels/resizePhoto';
 import { finishSilhouette } from './silhouette';
-import { findEyeSpots } from './toys/eyeSpots';
-import { measureToyFace } from './toys/toyFace';
 import { measureDrawing } from './tracing';
 import { createSubjectTest } from './workingPixels';
 
@@ -49,9 +48,9 @@ const PHOTO_STAGES = [
     (results) => ({ coat: measureCoat(results) }),
     (results, renderer) => measureFur(results, renderer),
     (results) => ({ silhouette: finishSilhouette(results) }),
-    (results) => ({ hair: findHair(results), eyeSpots: findEyeSpots(results) }),
+    (results) => ({ hair: findHair(results) }),
     (results) => ({ silhouette: curlSilhouette(results) }),
-    (results) => ({ toyFace: measureToyFace(results) }),
+    (results, renderer) => ({ animals: measureAnimals(results, renderer) }),
 ];
 
 const BLUR_STAGES = [

@@ -1,5 +1,5 @@
 import { createSquare, getBoundingRect, getCorners, intersectRects, isInsideRect } from '../photo/rects';
-import { findPets } from './pets/findPets';
+import { findAnimals } from './pets/findAnimals';
 
 /** Beside more people than this, a pet is too small to draw its face, and the people use up the inference time. */
 const MAX_FACES_BESIDE_PETS = 6;
@@ -9,28 +9,40 @@ const BODY_SIZE = 8;
 /** The face models take some dogs, such as huskies, for people, but never with confidence. */
 const isSurelyHuman = ({ score, presenceLogit }) => score > 0.8 || presenceLogit > 17;
 
-/** Resolves to `subject` with its `pets`. `layers` are the whole photo, then the close-up if there is one. */
+/** Dogs and cats have templates of their own. */
+function groupHeads(heads) {
+    const isPet = ({ kind }) => kind === 'dog' || kind === 'cat';
+    return {
+        pets: heads.filter(isPet).map((head) => ({ ...head, isCat: head.kind === 'cat' })),
+        animals: heads.filter((head) => !isPet(head)),
+    };
+}
+
+/**
+ * Resolves to `subject` with its `pets` and its other `animals`, soft toys included. `layers` are the whole photo, then
+ * the close-up if there is one.
+ */
 export async function addPets(runner, [photo, closeUp = photo], subject) {
     const { silhouette, faces, isDistinct } = subject;
     if (faces.length > MAX_FACES_BESIDE_PETS) {
-        return { ...subject, pets: [] };
+        return { ...subject, ...groupHeads([]) };
     }
     if (isDistinct) {
-        const pets = await findPets(runner, closeUp, { silhouette, faces: faces.filter(isSurelyHuman) });
-        const isOnPet = ({ bounds }) => pets.some(({ center }) => isInsideRect(bounds, center));
-        return { ...subject, pets, faces: faces.filter((face) => !isOnPet(face)) };
+        const heads = await findAnimals(runner, closeUp, { silhouette, faces: faces.filter(isSurelyHuman) });
+        const isOnAnimal = ({ bounds }) => heads.some(({ center }) => isInsideRect(bounds, center));
+        return { ...subject, ...groupHeads(heads), faces: faces.filter((face) => !isOnAnimal(face)) };
     }
-    const pets = await findPets(runner, photo, { silhouette: null, faces });
-    if (pets.length === 0) {
-        return { ...subject, pets };
+    const heads = await findAnimals(runner, photo, { silhouette: null, faces });
+    if (heads.length === 0) {
+        return { ...subject, ...groupHeads([]) };
     }
-    // The segmenter has missed the pets, or marked only their eyes, so the boundary detector alone will outline them.
+    // The segmenter has missed the bodies, or marked only the eyes, so the boundary detector alone will outline them.
     const bodyRect = getBoundingRect(
-        pets.flatMap(({ center, size }) => getCorners(createSquare(center, BODY_SIZE * size))),
+        heads.flatMap(({ center, size }) => getCorners(createSquare(center, BODY_SIZE * size))),
     );
     return {
         ...subject,
-        pets,
+        ...groupHeads(heads),
         isDistinct: true,
         masks: [],
         silhouette: [getCorners(intersectRects(photo.rect, bodyRect))],

@@ -9,7 +9,7 @@ import { narrowFraming } from '../photo/cropPhoto';
 import { createGrayImage, drawLayer, findSharpestLayer, flattenLayer, renderView, snapToPixels } from '../photo/layers';
 import { expandRect, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
 import { applyMaskStrokes } from './applyMaskStrokes';
-import { transformPet } from './pets/findPets';
+import { transformHead } from './pets/findAnimals';
 import { containsFace } from './removeSpecks';
 
 /** The space around a cropped subject, as a share of its long edge. */
@@ -108,7 +108,7 @@ function renderBoundaries(skia, boundaries, rect) {
  * - `image`: the opaque SkImage of the part of the photo that `framing` names.
  * - `silhouette`, `mask`: the subject as even-odd contours and as a white-on-black SkImage, or null if there is none.
  * - `boundaries`: a gray SkImage, see findBoundaries.js. It is black where the model did not look.
- * - `faces`, `hands`, `pets`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and pets/findPets.js.
+ * - `faces`, `hands`, `pets`, `animals`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and addPets.js.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
 export function createPicture(skia, analysis, { background = 'auto', isCropped = true, maskStrokes = [] } = {}) {
@@ -149,8 +149,11 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
             .map(({ joints }) => ({ joints: transformLandmarks(joints, placement) }))
             .filter(({ joints }) => hasBackground || containsMostPoints(silhouette, joints)),
         pets: analysis.pets
-            .map((pet) => transformPet(pet, placement))
+            .map((pet) => transformHead(pet, placement))
             .filter((pet) => hasBackground || containsPoint(silhouette, pet.center)),
+        animals: analysis.animals
+            .map((animal) => transformHead(animal, placement))
+            .filter((animal) => hasBackground || containsPoint(silhouette, animal.center)),
         cutEdges: findCutEdges(silhouette?.flat() ?? getCorners(pictureRect), size),
         hasBackground,
         isDrawing: analysis.drawingRect !== null,

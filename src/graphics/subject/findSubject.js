@@ -13,6 +13,7 @@ export const NO_SUBJECT = {
     faces: [],
     hands: [],
     pets: [],
+    animals: [],
     isDistinct: false,
 };
 

@@ -6,7 +6,7 @@ import { decodeImage } from '../../../../src/graphics/page/decodeImage';
 import { drawLayer, renderView } from '../../../../src/graphics/photo/layers';
 import { getCorners } from '../../../../src/graphics/photo/rects';
 import { createModelRunner } from '../../../../src/graphics/subject/modelRunner';
-import { findPets } from '../../../../src/graphics/subject/pets/findPets';
+import { findAnimals } from '../../../../src/graphics/subject/pets/findAnimals';
 import { realInference } from '../../../support/realInference';
 
 function loadLayer(path) {
@@ -17,7 +17,7 @@ function loadLayer(path) {
 const catLayer = loadLayer('dev/samples/cat.jpg');
 
 function searchLayer(layer, subject = {}) {
-    return findPets(createModelRunner(skia, realInference), layer, { silhouette: null, faces: [], ...subject });
+    return findAnimals(createModelRunner(skia, realInference), layer, { silhouette: null, faces: [], ...subject });
 }
 
 /** Returns a gray 1000 x 700 photo with the cat at each of `rects`, turned counterclockwise by `angle`. */
@@ -38,7 +38,7 @@ describe('a close-up of a cat', () => {
     });
 
     test('holds one cat', () => {
-        expect(pets.map(({ isCat }) => isCat)).toEqual([true]);
+        expect(pets.map(({ kind }) => kind)).toEqual(['cat']);
     });
 
     test('has both eyes located', () => {
@@ -72,6 +72,21 @@ test('finds no pet in a portrait of a person', async () => {
     const faces = [{ bounds: { x: 175, y: 78, width: 100, height: 100 } }];
 
     expect(await searchLayer(loadLayer('dev/samples/photo.jpg'), { faces })).toEqual([]);
+});
+
+test('takes a human face that the face detector missed for no animal', async () => {
+    const layer = loadLayer('dev/samples/photo.jpg');
+
+    expect(await searchLayer(layer, { silhouette: [getCorners(layer.rect)] })).toEqual([]);
+});
+
+test('skips the search for small heads once a large one fills the subject', async () => {
+    const runModel = jest.fn(realInference.runModel);
+
+    await findAnimals(createModelRunner(skia, { runModel }), catLayer, { silhouette: null, faces: [] });
+
+    const inputWidths = runModel.mock.calls.map(([, { pixels }]) => pixels.dims[2]);
+    expect(Math.max(...inputWidths)).toBeLessThan(400);
 });
 
 test('finds no pet in a blank photo', async () => {

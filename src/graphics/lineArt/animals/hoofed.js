@@ -1,0 +1,91 @@
+// A horse, a cow, a goat or a deer has dark eyes under long lids, and nostrils in place of a solid nose.
+import { containsPoint, getDirection, interpolateSpline } from '../../drawing/curves';
+import { createShape, movePoint, positionShape, reverseCurve } from '../../drawing/shapes';
+import { createFaceSpace } from '../featureKit/faceSpace';
+import { measureBlaze } from './blaze';
+import { drawBead, measureEyes } from './eyes';
+import { fitOval } from './fitOval';
+import { moveInside, traceOval } from './oval';
+
+const EYE_LIMITS = { maxShift: 4, minRadius: 2.5, maxRadius: 4, minDrawnRadius: 4 };
+const NOSTRIL_LIMITS = { maxShift: 5, minRadius: 2.3, maxRadius: 3 };
+const MUZZLE_LIMITS = { maxShift: 4, minRadius: 11, maxRadius: 18, isDark: false };
+const POINT_SPACING = 0.5;
+// These shapes are of the right side, in the radii of their part.
+// prettier-ignore
+const SHAPES = {
+    upperLid: createShape([[-1.4, 0.65], [-0.85, -0.5], [0.1, -0.95], [0.95, -0.6], [1.6, -0.2]]),
+    lowerLid: createShape([[-1.4, 0.65], [0, 1], [0.9, 0.6], [1.4, -0.25]]),
+    brow: createShape([[-1.6, -0.8], [-0.8, -1.7], [0.5, -1.85]]),
+    muzzle: createShape([[0, -0.7], [0.55, -0.62], [0.86, -0.2], [0.98, 0.35], [0.68, 0.7], [0, 0.76]]),
+    chin: createShape([[0.78, 0.64], [0.52, 0.98], [0, 1.1]]),
+    nostril: createShape([[0.5, -1.35], [1.15, -0.4], [0.5, 0.9], [-0.75, 1.3], [-0.75, -0.3]]),
+    nostrilWing: createShape([[-0.9, -1.7], [0.5, -2.1], [1.7, -1], [1.6, 0.7]]),
+};
+/** From its corner to beyond the lips. The origin is the nostril, x points to the jaw, and y away from the eye. */
+// prettier-ignore
+const PROFILE_MOUTH = createShape([[13, -11], [13.5, -6], [12, 0], [9, 6], [4, 13]]);
+
+/** Completes the right half of a shape whose last point lies on its axis. */
+const mirrorShape = (half) => [...half, ...reverseCurve(half.slice(0, -1)).map(({ x, y }) => ({ x: -x, y }))];
+
+const placeShape = (shape, { side = 1, radius, ...center }) => positionShape(shape, center, side * radius, radius);
+
+function measureFrontMuzzle(patch, eyes, nose) {
+    const muzzle = fitOval(patch, nose, MUZZLE_LIMITS);
+    const nostrils = [-1, 1].map((side) => ({
+        ...movePoint(muzzle, 0.42 * side * muzzle.radius, -0.05 * muzzle.radius),
+        radius: 0.15 * muzzle.radius,
+        side,
+    }));
+    const outline = interpolateSpline(placeShape(mirrorShape(SHAPES.muzzle).slice(1), muzzle), POINT_SPACING, true);
+    const chin = interpolateSpline(placeShape(mirrorShape(SHAPES.chin), muzzle), POINT_SPACING);
+    const blaze = measureBlaze(patch, eyes, placeShape(SHAPES.muzzle, muzzle)[0]);
+    const lines = [[...outline, outline[0]], chin, blaze].filter(Boolean);
+    return { nostrils, lines, clearContours: lines };
+}
+
+function measureProfileMuzzle(patch, eye, nose) {
+    const nostril = moveInside(patch.silhouette, fitOval(patch, nose, NOSTRIL_LIMITS));
+    const side = Math.sign(eye.x - nose.x);
+    const { toPicture } = createFaceSpace({ origin: nostril, down: getDirection(eye, nostril), scale: 1 });
+    const mouth = positionShape(PROFILE_MOUTH, { x: 0, y: 0 }, side).map(toPicture);
+    const visibleMouth = interpolateSpline(mouth, POINT_SPACING).filter((point) =>
+        containsPoint(patch.silhouette, point),
+    );
+    return {
+        nostrils: [{ ...nostril, side }],
+        lines: visibleMouth.length > 1 ? [visibleMouth] : [],
+        clearContours: [],
+    };
+}
+
+export function measureHoofed(patch, { eyes, nose }) {
+    return {
+        eyes: measureEyes(patch, eyes, EYE_LIMITS).map((eye, index) => ({
+            ...eye,
+            side: eyes.length === 2 ? 2 * index - 1 : Math.sign(eye.x - nose.x),
+        })),
+        ...(eyes.length === 2 ? measureFrontMuzzle(patch, eyes, nose) : measureProfileMuzzle(patch, eyes[0], nose)),
+    };
+}
+
+export function drawHoofed({ eyes, nostrils, lines, clearContours }, pen) {
+    const drawShape = (shape, part, weight) => pen.drawLine(placeShape(shape, part), weight);
+    return {
+        strokes: lines.map((points) => ({ points, width: pen.outlineWidth, isClosed: false })),
+        fills: [
+            ...eyes.flatMap((eye) => [
+                drawBead({ ...eye, radius: 0.92 * eye.radius }),
+                drawShape(SHAPES.upperLid, eye, 1.5),
+                drawShape(SHAPES.lowerLid, eye, 0.8),
+                drawShape(SHAPES.brow, eye, 0.7),
+            ]),
+            ...nostrils.flatMap((nostril) => [
+                [interpolateSpline(placeShape(SHAPES.nostril, nostril), POINT_SPACING, true)],
+                drawShape(SHAPES.nostrilWing, nostril, 0.7),
+            ]),
+        ],
+        clearContours: [...[...eyes, ...nostrils].map((oval) => traceOval(oval, 2.4)), ...clearContours],
+    };
+}

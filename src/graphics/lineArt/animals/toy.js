@@ -1,0 +1,53 @@
+// A soft toy has beads for eyes, a stitched nose and a smile, often on a muzzle of another fabric.
+import { createShape, getCentroid, movePoint, positionShape } from '../../drawing/shapes';
+import { drawBead, measureEyes } from './eyes';
+import { fitOval } from './fitOval';
+import { traceOval } from './oval';
+import { measureHeadLines } from './toyHead';
+
+const EYE_LIMITS = { maxShift: 6, minRadius: 3.5, maxRadius: 10, minDrawnRadius: 6 };
+const NOSE_LIMITS = { maxShift: 12, minRadius: 7, maxRadius: 28 };
+/** A toy without a nose gets this one, below the middle of its eyes. */
+const DEFAULT_NOSE = { depth: 16, radius: 6, aspect: 0.7 };
+/** The right half of the mouth, from the bottom of the nose, in the mouth's half width. */
+// prettier-ignore
+const LIP = createShape([[0, 0.3], [0.28, 0.56], [0.66, 0.54], [1, 0.2]]);
+
+/** A large nose is drawn smaller, which leaves room for the smile. */
+function measureNose(patch, point) {
+    const nose = fitOval(patch, point, NOSE_LIMITS);
+    const radius = Math.min(nose.radius, DEFAULT_NOSE.radius + nose.radius / 2);
+    return { ...movePoint(nose, 0, radius - nose.radius), radius, aspect: DEFAULT_NOSE.aspect };
+}
+
+export function measureToy(patch, parts) {
+    const eyes = measureEyes(patch, parts.eyes, EYE_LIMITS);
+    const bridge = getCentroid(eyes);
+    return {
+        eyes,
+        nose: parts.nose
+            ? measureNose(patch, parts.nose)
+            : { ...DEFAULT_NOSE, ...movePoint(bridge, 0, DEFAULT_NOSE.depth) },
+        lines: measureHeadLines(patch, bridge),
+    };
+}
+
+export function drawToy({ eyes, nose, lines }, pen) {
+    const noseBottom = movePoint(nose, 0, nose.radius * nose.aspect);
+    const mouthRadius = nose.radius + 1.3 * eyes[0].radius;
+    const lips = [-1, 1].map((side) => [
+        noseBottom,
+        ...pen.createCurve(positionShape(LIP, noseBottom, side * mouthRadius, mouthRadius)),
+    ]);
+    const highlight = { ...movePoint(nose, 0, -0.35 * nose.radius), radius: 0.4 * nose.radius, aspect: 0.4 };
+    return {
+        strokes: [...lips, ...lines].map((points) => ({ points, width: pen.outlineWidth, isClosed: false })),
+        fills: [...eyes.map(drawBead), [traceOval(nose), traceOval(highlight)]],
+        clearContours: [
+            // A stroke of fur above an eye would look like a frown.
+            ...eyes.map((eye) => traceOval({ ...eye, ...movePoint(eye, 0, -eye.radius) }, 2.5)),
+            traceOval({ ...noseBottom, radius: 1.4 * mouthRadius, aspect: 0.85 }),
+            ...lines,
+        ],
+    };
+}

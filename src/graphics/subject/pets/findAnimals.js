@@ -1,0 +1,82 @@
+import { sumValues } from '../../../utilities/math/series';
+import { containsPoint, getDistance, getSignedArea } from '../../drawing/curves';
+import { transformPoints } from '../../drawing/drawing';
+import { getRasterSize } from '../../page/pageSize';
+import { getArea, getCenter } from '../../photo/rects';
+import { assembleHead } from './assembleHead';
+import { combineEvidence } from './combineEvidence';
+import { examineHead } from './examineHead';
+import { measureEvidence } from './partEvidence';
+import { isConfident, isSameHead, selectAnimals } from './selectAnimals';
+
+/** Each long edge finds the faces that are within about a third of MODEL_FACE_SIZE at it. */
+const SEARCH_LONG_EDGES = [128, 224, 400];
+const FINEST_LONG_EDGE = Math.max(...SEARCH_LONG_EDGES);
+const MAX_FACES_PER_SIZE = 6;
+/** One animal covers up to this many squares of its face's size, which leaves no room for a smaller one. */
+const MAX_BODY_AREA = 30;
+/** Bounds the inference time of a photo without an animal. */
+const MAX_DOUBTFUL_COUNT = 2;
+const MIN_CANDIDATE_SCORE = -8;
+/** A face that is too small to show its parts scores its own evidence, less this. */
+const PARTLESS_PENALTY = 3;
+/** As a share of a human face's width. */
+const HUMAN_HEAD_RADIUS = 0.7;
+
+function createCandidate(face, evidence) {
+    const score = face.evidence - PARTLESS_PENALTY;
+    const partless = { center: face, size: evidence.estimateSize(face), angle: 0, score };
+    const head = assembleHead(evidence, partless);
+    return head?.score > partless.score ? head : partless;
+}
+
+/** Resolves to what may be heads, likeliest first. It skips the smallest heads if a larger one `fillsSubject`. */
+async function findCandidates(runner, layer, { isOnSubject, fillsSubject }) {
+    const { rect } = layer;
+    const candidates = [];
+    for (const longEdge of SEARCH_LONG_EDGES) {
+        if (longEdge < FINEST_LONG_EDGE || !candidates.some(fillsSubject)) {
+            const evidenceMap = await measureEvidence(runner, layer, { rect, size: getRasterSize(rect, longEdge) });
+            const evidence = combineEvidence([evidenceMap], isOnSubject);
+            candidates.push(
+                ...evidence.faces.slice(0, MAX_FACES_PER_SIZE).map((face) => createCandidate(face, evidence)),
+            );
+        }
+    }
+    return candidates
+        .filter(({ score }) => score > MIN_CANDIDATE_SCORE)
+        .sort((first, second) => second.score - first.score);
+}
+
+/**
+ * Resolves to the heads in `layer` (see arrangeParts.js), each with its `kind`: 'dog', 'cat', 'hoofed', 'toy' or
+ * 'bird', which includes reptiles and fish. A head lies inside `silhouette`, if any, and on none of the human `faces`.
+ */
+export async function findAnimals(runner, layer, { silhouette, faces }) {
+    const isOnFace = (point) =>
+        faces.some(({ bounds }) => getDistance(point, getCenter(bounds)) < HUMAN_HEAD_RADIUS * bounds.width);
+    const isOnSubject = (point) => !isOnFace(point) && (!silhouette || containsPoint(silhouette, point));
+    const subjectArea = silhouette ? Math.abs(sumValues(silhouette.map(getSignedArea))) : getArea(layer.rect);
+    const fillsSubject = (head) => isConfident(head) && MAX_BODY_AREA * head.size ** 2 > subjectArea;
+    const heads = [];
+    let doubtfulCount = 0;
+
+    for (const candidate of await findCandidates(runner, layer, { isOnSubject, fillsSubject })) {
+        const isExplained =
+            heads.some((head) => head.score > 0 && isSameHead(head, candidate)) ||
+            (candidate.score < 0 && heads.some(fillsSubject));
+        if (!isExplained && doubtfulCount < MAX_DOUBTFUL_COUNT) {
+            const head = await examineHead(runner, layer, candidate, isOnSubject);
+            heads.push(...(head ? [head] : []));
+            doubtfulCount += head && isConfident(head) ? 0 : 1;
+        }
+    }
+    return selectAnimals(heads, { isSoleSubject: silhouette !== null && faces.length === 0 });
+}
+
+/** `placement` is `{ scale, x, y }`. */
+export function transformHead(head, placement) {
+    const [center, ...eyes] = transformPoints([head.center, ...head.eyes], placement);
+    const nose = head.nose && transformPoints([head.nose], placement)[0];
+    return { ...head, eyes, nose, center, size: head.size * placement.scale };
+}

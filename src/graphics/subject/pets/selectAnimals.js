@@ -1,0 +1,32 @@
+import { getDistance } from '../../drawing/curves';
+
+const CONFIDENT_SCORE = 5;
+/** The least sum of the best head's `score` and `animalEvidence`. */
+const MIN_SUPPORT = { soleSubject: 7, other: 13 };
+/** A second doubtful head is usually the ear or the paw of the first animal, whereas a group often has one more. */
+const MIN_SCORE_IN_GROUP = -1.5;
+/** The least distance between the centers of two heads, in face sizes. */
+const MIN_HEAD_DISTANCE = 1.4;
+
+export const isConfident = ({ score }) => score > CONFIDENT_SCORE;
+
+export function isSameHead(first, second) {
+    return getDistance(first.center, second.center) < MIN_HEAD_DISTANCE * Math.max(first.size, second.size);
+}
+
+/** Returns the examined `heads` to draw. `isSoleSubject` is true for a distinct subject without people. */
+export function selectAnimals(heads, { isSoleSubject }) {
+    const animals = [...heads]
+        .sort((first, second) => second.score - first.score)
+        .filter((head, _, sortedHeads) => sortedHeads.find((other) => isSameHead(other, head)) === head)
+        .filter(({ kind }) => kind !== 'human');
+
+    function isPlausible({ kind, score, animalEvidence }, index) {
+        if (index === 0) {
+            return score + animalEvidence > (isSoleSubject ? MIN_SUPPORT.soleSubject : MIN_SUPPORT.other);
+        }
+        const groupSize = animals.filter((other) => other.kind === kind && isConfident(other)).length;
+        return groupSize > 1 && score > MIN_SCORE_IN_GROUP;
+    }
+    return animals.filter((head, index) => isConfident(head) || isPlausible(head, index));
+}

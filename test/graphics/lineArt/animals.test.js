@@ -1,0 +1,76 @@
+import { uniteContours } from '../../../src/graphics/drawing/clipping';
+import { getBounds } from '../../../src/graphics/drawing/curves';
+import { createEllipse } from '../../../src/graphics/drawing/shapes';
+import { drawAnimals, measureAnimals } from '../../../src/graphics/lineArt/animals';
+import { renderer } from '../../support/lineArtSteps';
+import { paintImage } from '../../support/paintImage';
+import { labelPaperAreas } from '../../support/paperAreas';
+
+const SIZE = { width: 800, height: 800 };
+const STYLE = { simplicity: 0, widths: { outline: 8, detail: 6 } };
+const EYES = [
+    { x: 300, y: 300 },
+    { x: 500, y: 300 },
+];
+const BIRD = { kind: 'bird', eyes: [EYES[0]], nose: null, center: EYES[0], size: 160, angle: 0 };
+const COW = { kind: 'hoofed', eyes: EYES, nose: { x: 400, y: 500 }, center: { x: 400, y: 367 }, size: 215, angle: 0 };
+const TOY = { kind: 'toy', eyes: EYES, nose: null, center: { x: 400, y: 300 }, size: 200, angle: 0 };
+
+const createDisk = (x, y, radius) => createEllipse({ x, y }, radius, radius, 120);
+
+function drawAnimal(animal, { shapes = [], silhouette = null } = {}) {
+    const picture = {
+        ...SIZE,
+        image: paintImage({ ...SIZE, background: '#8A5A30' }, shapes),
+        boundaries: paintImage({ ...SIZE, background: 'black' }, []),
+        animals: [animal],
+    };
+    return drawAnimals(measureAnimals({ picture, silhouette }, renderer), STYLE).ink;
+}
+
+/** Returns what a tap with Fill would hit at a point: 'ink', 'coat' or a 'closed area' of its own. */
+function classifyPoint(ink, point) {
+    const { getLabel } = labelPaperAreas({ ...SIZE, ...ink });
+    return { 0: 'ink', [getLabel({ x: 10, y: 10 })]: 'coat' }[getLabel(point)] ?? 'closed area';
+}
+
+afterEach(() => renderer.releaseImages());
+
+test('moves a bird’s eye onto the dark spot beside its estimate', () => {
+    const { fills } = drawAnimal(BIRD, { shapes: [{ color: 'black', circle: [314, 300, 20] }] });
+
+    const { left, right } = getBounds(fills[0][0]);
+    expect(Math.abs((left + right) / 2 - 314)).toBeLessThan(6);
+});
+
+test('keeps an eye at the edge of the head clear of the silhouette', () => {
+    const { fills } = drawAnimal(BIRD, { silhouette: [createDisk(500, 300, 205)] });
+
+    expect(getBounds(fills[0][0]).left).toBeGreaterThan(305);
+});
+
+test('gives a cow a muzzle to color', () => {
+    expect(classifyPoint(drawAnimal(COW), COW.nose)).toBe('closed area');
+});
+
+test('outlines the white blaze of a cow', () => {
+    const ink = drawAnimal(COW, { shapes: [{ color: 'white', rect: [370, 200, 60, 280] }] });
+
+    expect(classifyPoint(ink, { x: 400, y: 300 })).toBe('closed area');
+});
+
+test('draws no blaze on a plain face', () => {
+    expect(classifyPoint(drawAnimal(COW), { x: 400, y: 300 })).toBe('coat');
+});
+
+test('gives a nose to a toy that has none', () => {
+    expect(classifyPoint(drawAnimal(TOY), { x: 400, y: 370 })).toBe('ink');
+});
+
+test('separates the head of a toy from the arms beside it', () => {
+    const disks = [createDisk(400, 300, 220), createDisk(160, 330, 140), createDisk(640, 330, 140)];
+
+    const ink = drawAnimal(TOY, { silhouette: uniteContours(disks.map((disk) => [disk])) });
+
+    expect(classifyPoint(ink, { x: 620, y: 300 })).toBe('ink');
+});

@@ -1,0 +1,28 @@
+import { selectAnimals } from '../../../../src/graphics/subject/pets/selectAnimals';
+
+const createDog = (x, score) => ({ kind: 'dog', center: { x, y: 0 }, size: 50, score, animalEvidence: 9 });
+const selectOnSubject = (heads) => selectAnimals(heads, { isSoleSubject: true });
+
+test('keeps a doubtful head if it is the only one on its subject', () => {
+    expect(selectOnSubject([createDog(0, 0)])).toHaveLength(1);
+});
+
+test('drops a doubtful head on what looks like no animal', () => {
+    expect(selectOnSubject([{ ...createDog(0, 2), animalEvidence: 2 }])).toEqual([]);
+});
+
+test('drops a doubtful head beside people', () => {
+    expect(selectAnimals([createDog(0, 0)], { isSoleSubject: false })).toEqual([]);
+});
+
+test('drops a doubtful second head', () => {
+    expect(selectOnSubject([createDog(0, 0), createDog(200, 12)])).toEqual([createDog(200, 12)]);
+});
+
+test('keeps a doubtful third dog beside two certain ones', () => {
+    expect(selectOnSubject([createDog(0, 12), createDog(200, 12), createDog(400, 0)])).toHaveLength(3);
+});
+
+test('keeps the better of two fits of one head', () => {
+    expect(selectOnSubject([createDog(0, 8), createDog(20, 12)])).toEqual([createDog(20, 12)]);
+});
