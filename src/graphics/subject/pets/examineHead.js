@@ -13,12 +13,12 @@ const FACE_SIZES_BY_PASS = [
 const VIEW_WIDTH = 3.2;
 /** A first look at a tilted or badly scaled head scores low, so only a lower score than this ends the passes. */
 const HOPELESS_SCORE = -6;
-/** The score that makes further passes needless, after each pass. */
-const SUFFICIENT_SCORES = [14, 7];
+/** Either of these makes another pass needless. */
+const SUFFICIENT = { score: 14, viewCount: 4 };
 /** Views whose size was wrong by more than this log ratio would only blur the later ones. */
 const MAX_LOG_SIZE_ERROR = 0.35;
-/** With this much evidence of a bird, what looked like a nose is a beak. */
-const MIN_BEAK_EVIDENCE = 2;
+/** Most heads are of dogs and cats, so any other kind needs this much evidence. */
+const MIN_KIND_EVIDENCE = 1;
 
 function createHeadView({ center, size, angle }, faceSize) {
     const width = CELL_SIZE * Math.round((VIEW_WIDTH * faceSize) / CELL_SIZE) + 1;
@@ -27,16 +27,17 @@ function createHeadView({ center, size, angle }, faceSize) {
 
 function classifyHead({ eyes, nose, center }, { readEvidence }) {
     const readTrait = (name) => readEvidence(name, center);
-    if (readTrait('human') > 0) {
+    if (readTrait('human') > MIN_KIND_EVIDENCE) {
         return 'human';
     }
-    if (eyes.length === 2 && readTrait('toy') > 0) {
+    if (eyes.length === 2 && readTrait('toy') > MIN_KIND_EVIDENCE) {
         return 'toy';
     }
-    if (!nose || readTrait('bird') > MIN_BEAK_EVIDENCE) {
+    // The tip of a beak looks a little like a nose.
+    if (!nose || readTrait('bird') > MIN_KIND_EVIDENCE + Math.max(0, nose.evidence)) {
         return 'bird';
     }
-    if (readTrait('hoofed') > 0) {
+    if (readTrait('hoofed') > MIN_KIND_EVIDENCE) {
         return 'hoofed';
     }
     const noseEvidence =
@@ -50,9 +51,9 @@ function classifyHead({ eyes, nose, center }, { readEvidence }) {
  */
 export async function examineHead(runner, layer, candidate, isOnSubject) {
     let head = candidate;
-    let evidenceMaps = [];
+    let evidenceMaps = [...candidate.evidenceMaps];
     let evidence;
-    for (const [passIndex, [directSize, mirroredSize]] of FACE_SIZES_BY_PASS.entries()) {
+    for (const [directSize, mirroredSize] of FACE_SIZES_BY_PASS) {
         const expected = head;
         evidenceMaps.push(
             await measureEvidence(runner, layer, createHeadView(expected, directSize)),
@@ -63,7 +64,7 @@ export async function examineHead(runner, layer, candidate, isOnSubject) {
         if (!head || head.score < HOPELESS_SCORE) {
             return null;
         }
-        if (head.score > SUFFICIENT_SCORES[passIndex]) {
+        if (head.score > SUFFICIENT.score || evidenceMaps.length >= SUFFICIENT.viewCount) {
             break;
         }
         if (Math.abs(Math.log(head.size / expected.size)) > MAX_LOG_SIZE_ERROR) {

@@ -15,7 +15,7 @@ const FINEST_LONG_EDGE = Math.max(...SEARCH_LONG_EDGES);
 const MAX_FACES_PER_SIZE = 6;
 /** One animal covers up to this many squares of its face's size, which leaves no room for a smaller one. */
 const MAX_BODY_AREA = 30;
-/** Bounds the inference time of a photo without an animal. */
+/** Bounds the inference time of a photo without an animal. A group allows this many per animal. */
 const MAX_DOUBTFUL_COUNT = 2;
 const MIN_CANDIDATE_SCORE = -8;
 /** A face that is too small to show its parts scores its own evidence, less this. */
@@ -23,11 +23,16 @@ const PARTLESS_PENALTY = 3;
 /** As a share of a human face's width. */
 const HUMAN_HEAD_RADIUS = 0.7;
 
-function createCandidate(face, evidence) {
+function isDuplicate(first, second) {
+    return getDistance(first.center, second.center) + Math.abs(first.size - second.size) < first.size / 2;
+}
+
+/** A candidate has the `evidenceMaps` that already show its parts. */
+function createCandidate(face, evidence, evidenceMap) {
     const score = face.evidence - PARTLESS_PENALTY;
-    const partless = { center: face, size: evidence.estimateSize(face), angle: 0, score };
+    const partless = { center: face, size: evidence.estimateSize(face), angle: 0, score, evidenceMaps: [] };
     const head = assembleHead(evidence, partless);
-    return head?.score > partless.score ? head : partless;
+    return head?.score > partless.score ? { ...head, evidenceMaps: [evidenceMap] } : partless;
 }
 
 /** Resolves to what may be heads, likeliest first. It skips the smallest heads if a larger one `fillsSubject`. */
@@ -39,13 +44,16 @@ async function findCandidates(runner, layer, { isOnSubject, fillsSubject }) {
             const evidenceMap = await measureEvidence(runner, layer, { rect, size: getRasterSize(rect, longEdge) });
             const evidence = combineEvidence([evidenceMap], isOnSubject);
             candidates.push(
-                ...evidence.faces.slice(0, MAX_FACES_PER_SIZE).map((face) => createCandidate(face, evidence)),
+                ...evidence.faces
+                    .slice(0, MAX_FACES_PER_SIZE)
+                    .map((face) => createCandidate(face, evidence, evidenceMap)),
             );
         }
     }
     return candidates
         .filter(({ score }) => score > MIN_CANDIDATE_SCORE)
-        .sort((first, second) => second.score - first.score);
+        .sort((first, second) => second.score - first.score)
+        .filter((candidate, _, sorted) => sorted.find((other) => isDuplicate(other, candidate)) === candidate);
 }
 
 /**
@@ -65,7 +73,8 @@ export async function findAnimals(runner, layer, { silhouette, faces }) {
         const isExplained =
             heads.some((head) => head.score > 0 && isSameHead(head, candidate)) ||
             (candidate.score < 0 && heads.some(fillsSubject));
-        if (!isExplained && doubtfulCount < MAX_DOUBTFUL_COUNT) {
+        const maxDoubtfulCount = MAX_DOUBTFUL_COUNT * Math.max(1, heads.filter(isConfident).length);
+        if (!isExplained && doubtfulCount < maxDoubtfulCount) {
             const head = await examineHead(runner, layer, candidate, isOnSubject);
             heads.push(...(head ? [head] : []));
             doubtfulCount += head && isConfident(head) ? 0 : 1;

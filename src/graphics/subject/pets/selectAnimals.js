@@ -2,9 +2,9 @@ import { getDistance } from '../../drawing/curves';
 
 const CONFIDENT_SCORE = 5;
 /** The least sum of the best head's `score` and `animalEvidence`. */
-const MIN_SUPPORT = { soleSubject: 7, other: 13 };
+const MIN_SUPPORT = { soleSubject: 5.5, other: 13 };
 /** A second doubtful head is usually the ear or the paw of the first animal, whereas a group often has one more. */
-const MIN_SCORE_IN_GROUP = -1.5;
+const MIN_SCORE_IN_GROUP = -2;
 /** The least distance between the centers of two heads, in face sizes. */
 const MIN_HEAD_DISTANCE = 1.4;
 
@@ -23,7 +23,7 @@ export function selectAnimals(heads, { isSoleSubject }) {
 
     function isPlausible({ kind, score, animalEvidence }, index) {
         if (index === 0) {
-            return score + animalEvidence > (isSoleSubject ? MIN_SUPPORT.soleSubject : MIN_SUPPORT.other);
+            return score > 0 && score + animalEvidence > (isSoleSubject ? MIN_SUPPORT.soleSubject : MIN_SUPPORT.other);
         }
         const groupSize = animals.filter((other) => other.kind === kind && isConfident(other)).length;
         return groupSize > 1 && score > MIN_SCORE_IN_GROUP;
