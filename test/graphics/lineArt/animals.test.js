@@ -18,11 +18,11 @@ const TOY = { kind: 'toy', eyes: EYES, nose: null, center: { x: 400, y: 300 }, s
 
 const createDisk = (x, y, radius) => createEllipse({ x, y }, radius, radius, 120);
 
-function drawAnimal(animal, { shapes = [], silhouette = null } = {}) {
+function drawAnimal(animal, { shapes = [], ridges = [], silhouette = null } = {}) {
     const picture = {
         ...SIZE,
         image: paintImage({ ...SIZE, background: '#8A5A30' }, shapes),
-        boundaries: paintImage({ ...SIZE, background: 'black' }, []),
+        boundaries: paintImage({ ...SIZE, background: 'black' }, ridges),
         animals: [animal],
     };
     return drawAnimals(measureAnimals({ picture, silhouette }, renderer), STYLE).ink;
@@ -65,6 +65,15 @@ test('draws no blaze on a plain face', () => {
 
 test('gives a nose to a toy that has none', () => {
     expect(classifyPoint(drawAnimal(TOY), { x: 400, y: 370 })).toBe('ink');
+});
+
+test('closes the muzzle of a toy along its seam', () => {
+    const shapes = [{ color: 'black', circle: [400, 420, 40] }];
+    const ridges = [{ color: 'white', circle: [400, 440, 110], strokeWidth: 8 }];
+
+    const ink = drawAnimal({ ...TOY, nose: { x: 400, y: 420 } }, { shapes, ridges });
+
+    expect(classifyPoint(ink, { x: 320, y: 430 })).toBe('closed area');
 });
 
 test('separates the head of a toy from the arms beside it', () => {

@@ -1,7 +1,7 @@
 // A blaze is the white stripe down the face of many horses and cows.
 import { createRange, getMedian, smoothSeries } from '../../../utilities/math/series';
-import { interpolatePoints, interpolateSpline } from '../../drawing/curves';
-import { getCentroid, movePoint, reverseCurve } from '../../drawing/shapes';
+import { interpolatePoints, interpolateSpline, smoothCurve } from '../../drawing/curves';
+import { findNearestIndex, getCentroid, movePoint, reverseCurve } from '../../drawing/shapes';
 
 /** The positions of the rows, from the muzzle at 0 past the eyes at 1. */
 const ROW_SHARES = createRange(0, 2.3, 0.1);
@@ -9,10 +9,13 @@ const MAX_HALF_WIDTH = 15;
 const OFFSETS = createRange(0, MAX_HALF_WIDTH, 0.5);
 const MIN_CONTRAST = 0.1;
 
-/** Returns the line around the blaze, which starts and ends beside `muzzleTop`, or null if there is none. */
-export function measureBlaze({ getColor }, eyes, muzzleTop) {
+/** Returns the line around the blaze, which starts and ends on `muzzleOutline`, or null if there is none. */
+export function measureBlaze({ getColor }, eyes, muzzleOutline) {
+    const snapToMuzzle = (point) => muzzleOutline[findNearestIndex(muzzleOutline, point)];
+    const bridge = getCentroid(eyes);
+    const muzzleTop = { x: getCentroid(muzzleOutline).x, y: snapToMuzzle(bridge).y };
     const readLightness = (point, dx) => getColor(movePoint(point, dx, 0))[0];
-    const axis = ROW_SHARES.map((share) => interpolatePoints(muzzleTop, getCentroid(eyes), share));
+    const axis = ROW_SHARES.map((share) => interpolatePoints(muzzleTop, bridge, share));
     const lowerAxis = axis.slice(0, axis.length / 2);
     const [left, middle, right] = [-MAX_HALF_WIDTH, 0, MAX_HALF_WIDTH].map((dx) =>
         getMedian(lowerAxis.map((point) => readLightness(point, dx))),
@@ -31,5 +34,9 @@ export function measureBlaze({ getColor }, eyes, muzzleTop) {
             .slice(0, rows.length)
             .map((width, index) => movePoint(rows[index], side * width, 0));
     });
-    return interpolateSpline([...leftEdge, axis[endIndex], ...reverseCurve(rightEdge)], 1);
+    const points = [...leftEdge, axis[endIndex], ...reverseCurve(rightEdge)];
+    return interpolateSpline(
+        [snapToMuzzle(leftEdge[0]), ...smoothCurve(points, 1).slice(1, -1), snapToMuzzle(rightEdge[0])],
+        1,
+    );
 }

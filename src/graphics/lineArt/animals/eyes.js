@@ -6,13 +6,13 @@ import { moveInside, traceOval } from './oval';
 /** An eye that is drawn at its true size looks mean. */
 const ENLARGEMENT = 1.1;
 
-/** Returns the oval at each of `points`. All have one size, of at least `minDrawnRadius`. */
+/** Returns the oval at each of `points`. They are level and have one size, of at least `minDrawnRadius`. */
 export function measureEyes(patch, points, { minDrawnRadius, ...limits }) {
     const ovals = points.map((point) => fitOval(patch, point, limits));
     const radius = ENLARGEMENT * getMean(ovals.map((oval) => oval.radius * Math.sqrt(oval.aspect)));
-    return ovals.map((oval) =>
-        moveInside(patch.silhouette, { ...oval, radius: Math.max(minDrawnRadius, radius), aspect: 1 }),
-    );
+    const size = { radius: Math.max(minDrawnRadius, radius), aspect: 1 };
+    const eyes = ovals.map((oval) => moveInside(patch.silhouette, { ...oval, ...size }));
+    return eyes.map((eye) => ({ ...eye, y: getMean(eyes.map(({ y }) => y)) }));
 }
 
 /** Returns the fill of a solid `oval` with a highlight. */

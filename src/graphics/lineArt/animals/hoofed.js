@@ -8,7 +8,7 @@ import { fitOval } from './fitOval';
 import { moveInside, traceOval } from './oval';
 
 const EYE_LIMITS = { maxShift: 4, minRadius: 2.5, maxRadius: 4, minDrawnRadius: 4 };
-const NOSTRIL_LIMITS = { maxShift: 5, minRadius: 2.3, maxRadius: 3 };
+const NOSTRIL_LIMITS = { maxShift: 9, minRadius: 2.3, maxRadius: 3 };
 const MUZZLE_LIMITS = { maxShift: 4, minRadius: 11, maxRadius: 18, isDark: false };
 const POINT_SPACING = 0.5;
 // These shapes are of the right side, in the radii of their part.
@@ -40,9 +40,13 @@ function measureFrontMuzzle(patch, eyes, nose) {
     }));
     const outline = interpolateSpline(placeShape(mirrorShape(SHAPES.muzzle).slice(1), muzzle), POINT_SPACING, true);
     const chin = interpolateSpline(placeShape(mirrorShape(SHAPES.chin), muzzle), POINT_SPACING);
-    const blaze = measureBlaze(patch, eyes, placeShape(SHAPES.muzzle, muzzle)[0]);
+    const blaze = measureBlaze(patch, eyes, outline);
     const lines = [[...outline, outline[0]], chin, blaze].filter(Boolean);
-    return { nostrils, lines, clearContours: lines };
+    return {
+        nostrils,
+        lines,
+        clearContours: [...lines, [...eyes, movePoint(muzzle, muzzle.radius, 0), movePoint(muzzle, -muzzle.radius, 0)]],
+    };
 }
 
 function measureProfileMuzzle(patch, eye, nose) {

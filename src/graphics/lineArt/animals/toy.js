@@ -1,14 +1,20 @@
 // A soft toy has beads for eyes, a stitched nose and a smile, often on a muzzle of another fabric.
+import { offsetContours } from '../../drawing/clipping';
 import { createShape, getCentroid, movePoint, positionShape } from '../../drawing/shapes';
 import { drawBead, measureEyes } from './eyes';
 import { fitOval } from './fitOval';
 import { traceOval } from './oval';
 import { measureHeadLines } from './toyHead';
+import { measureToyMuzzle } from './toyMuzzle';
 
 const EYE_LIMITS = { maxShift: 6, minRadius: 3.5, maxRadius: 10, minDrawnRadius: 6 };
 const NOSE_LIMITS = { maxShift: 12, minRadius: 7, maxRadius: 28 };
 /** A toy without a nose gets this one, below the middle of its eyes. */
 const DEFAULT_NOSE = { depth: 16, radius: 6, aspect: 0.7 };
+/** The oval above the eyes, in which a stroke of fur would look like a frown. */
+const FOREHEAD = { height: 24, radius: 62, aspect: 0.4 };
+/** The real seam lies within this distance of the drawn one, and would double it. */
+const MUZZLE_CLEARANCE = 14;
 /** The right half of the mouth, from the bottom of the nose, in the mouth's half width. */
 // prettier-ignore
 const LIP = createShape([[0, 0.3], [0.28, 0.56], [0.66, 0.54], [1, 0.2]]);
@@ -23,31 +29,33 @@ function measureNose(patch, point) {
 export function measureToy(patch, parts) {
     const eyes = measureEyes(patch, parts.eyes, EYE_LIMITS);
     const bridge = getCentroid(eyes);
-    return {
-        eyes,
-        nose: parts.nose
-            ? measureNose(patch, parts.nose)
-            : { ...DEFAULT_NOSE, ...movePoint(bridge, 0, DEFAULT_NOSE.depth) },
-        lines: measureHeadLines(patch, bridge),
-    };
+    const nose = parts.nose
+        ? measureNose(patch, parts.nose)
+        : { ...DEFAULT_NOSE, ...movePoint(bridge, 0, DEFAULT_NOSE.depth) };
+    const muzzle = parts.nose && measureToyMuzzle(patch, nose);
+    return { eyes, nose, muzzle, headLines: measureHeadLines(patch, bridge) };
 }
 
-export function drawToy({ eyes, nose, lines }, pen) {
+export function drawToy({ eyes, nose, muzzle, headLines }, pen) {
+    const lines = muzzle ? [muzzle, ...headLines] : headLines;
     const noseBottom = movePoint(nose, 0, nose.radius * nose.aspect);
     const mouthRadius = nose.radius + 1.3 * eyes[0].radius;
     const lips = [-1, 1].map((side) => [
         noseBottom,
         ...pen.createCurve(positionShape(LIP, noseBottom, side * mouthRadius, mouthRadius)),
     ]);
+    const forehead = { ...FOREHEAD, ...movePoint(getCentroid(eyes), 0, -FOREHEAD.height) };
     const highlight = { ...movePoint(nose, 0, -0.35 * nose.radius), radius: 0.4 * nose.radius, aspect: 0.4 };
     return {
         strokes: [...lips, ...lines].map((points) => ({ points, width: pen.outlineWidth, isClosed: false })),
         fills: [...eyes.map(drawBead), [traceOval(nose), traceOval(highlight)]],
         clearContours: [
-            // A stroke of fur above an eye would look like a frown.
-            ...eyes.map((eye) => traceOval({ ...eye, ...movePoint(eye, 0, -eye.radius) }, 2.5)),
+            ...eyes.map((eye) => traceOval(eye, 1.7)),
+            // A head without lines of its own may have a hat there.
+            ...(headLines.length > 0 ? [traceOval(forehead)] : []),
             traceOval({ ...noseBottom, radius: 1.4 * mouthRadius, aspect: 0.85 }),
-            ...lines,
+            ...headLines,
+            ...(muzzle ? offsetContours([muzzle], MUZZLE_CLEARANCE) : []),
         ],
     };
 }

@@ -17,7 +17,7 @@ const HOPELESS_SCORE = -6;
 const SUFFICIENT = { score: 14, viewCount: 4 };
 /** Views whose size was wrong by more than this log ratio would only blur the later ones. */
 const MAX_LOG_SIZE_ERROR = 0.35;
-/** Most heads are of dogs and cats, so any other kind needs this much evidence. */
+/** Most heads are of dogs and cats, so a person, a toy or a bird needs this much evidence. */
 const MIN_KIND_EVIDENCE = 1;
 
 function createHeadView({ center, size, angle }, faceSize) {
@@ -37,7 +37,7 @@ function classifyHead({ eyes, nose, center }, { readEvidence }) {
     if (!nose || readTrait('bird') > MIN_KIND_EVIDENCE + Math.max(0, nose.evidence)) {
         return 'bird';
     }
-    if (readTrait('hoofed') > MIN_KIND_EVIDENCE) {
+    if (readTrait('hoofed') > 0) {
         return 'hoofed';
     }
     const noseEvidence =
