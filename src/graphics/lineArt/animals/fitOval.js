@@ -25,8 +25,8 @@ function rateRim({ getLightness, getBoundary }, { x, y, radius, aspect }, lightn
 }
 
 /**
- * Returns the oval within `maxShift` of `center` that the boundaries ring best and, if `isDark`, that is darkest against
- * its surroundings.
+ * Returns the oval within `maxShift` of `center` that the boundaries ring best and, if `isDark`, that is darkest
+ * against its surroundings.
  */
 export function fitOval(patch, center, { maxShift, minRadius, maxRadius, isDark = true }) {
     const rateOval = (oval) =>

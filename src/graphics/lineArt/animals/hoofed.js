@@ -1,4 +1,5 @@
 // A horse, a cow, a goat or a deer has dark eyes under long lids, and nostrils in place of a solid nose.
+import { createRange } from '../../../utilities/math/series';
 import { containsPoint, getDirection, interpolateSpline } from '../../drawing/curves';
 import { createShape, movePoint, positionShape, reverseCurve } from '../../drawing/shapes';
 import { createFaceSpace } from '../featureKit/faceSpace';
@@ -8,7 +9,8 @@ import { fitOval } from './fitOval';
 import { moveInside, traceOval } from './oval';
 
 const EYE_LIMITS = { maxShift: 4, minRadius: 2.5, maxRadius: 4, minDrawnRadius: 4 };
-const NOSTRIL_LIMITS = { maxShift: 9, minRadius: 2.3, maxRadius: 3 };
+/** The nostril of a profile lies `depth` behind the front of the face. */
+const NOSTRIL = { depth: 6, radius: 2.4 };
 const MUZZLE_LIMITS = { maxShift: 4, minRadius: 11, maxRadius: 18, isDark: false };
 const POINT_SPACING = 0.5;
 // These shapes are of the right side, in the radii of their part.
@@ -50,17 +52,20 @@ function measureFrontMuzzle(patch, eyes, nose) {
 }
 
 function measureProfileMuzzle(patch, eye, nose) {
-    const nostril = moveInside(patch.silhouette, fitOval(patch, nose, NOSTRIL_LIMITS));
-    const side = Math.sign(eye.x - nose.x);
-    const { toPicture } = createFaceSpace({ origin: nostril, down: getDirection(eye, nostril), scale: 1 });
-    const mouth = positionShape(PROFILE_MOUTH, { x: 0, y: 0 }, side).map(toPicture);
+    const side = eye.x < nose.x ? -1 : 1;
+    const { toPicture } = createFaceSpace({ origin: nose, down: getDirection(eye, nose), scale: 1 });
+    const isOutside = (distance) => !containsPoint(patch.silhouette, toPicture({ x: -side * distance, y: 0 }));
+    const frontDistance = createRange(0, 3 * NOSTRIL.depth, POINT_SPACING).find(isOutside) || NOSTRIL.depth;
+    const origin = { x: side * (NOSTRIL.depth - frontDistance), y: 0 };
+    const nostril = moveInside(patch.silhouette, { ...toPicture(origin), radius: NOSTRIL.radius });
+    const mouth = positionShape(PROFILE_MOUTH, origin, side).map(toPicture);
     const visibleMouth = interpolateSpline(mouth, POINT_SPACING).filter((point) =>
         containsPoint(patch.silhouette, point),
     );
     return {
         nostrils: [{ ...nostril, side }],
         lines: visibleMouth.length > 1 ? [visibleMouth] : [],
-        clearContours: [],
+        clearContours: [traceOval({ ...nose, radius: 2 * NOSTRIL.depth, aspect: 1 })],
     };
 }
 

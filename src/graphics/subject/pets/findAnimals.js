@@ -13,8 +13,8 @@ import { isConfident, isSameHead, selectAnimals } from './selectAnimals';
 const SEARCH_LONG_EDGES = [128, 224, 400];
 const FINEST_LONG_EDGE = Math.max(...SEARCH_LONG_EDGES);
 const MAX_FACES_PER_SIZE = 6;
-/** One animal covers up to this many squares of its face's size, which leaves no room for a smaller one. */
-const MAX_BODY_AREA = 30;
+/** A subject of up to this many squares of a face's size has no room for a second, smaller animal. */
+const MAX_BODY_AREA = 18;
 /** Bounds the inference time of a photo without an animal. A group allows this many per animal. */
 const MAX_DOUBTFUL_COUNT = 2;
 const MIN_CANDIDATE_SCORE = -8;
