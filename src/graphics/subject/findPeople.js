@@ -11,6 +11,8 @@ const MAX_FACE_COUNT = 16;
 // A face needs one of these. The detector gives some pets a middling score, and landmarks do not fit every profile.
 const MIN_PRESENCE_LOGIT = 12;
 const MIN_PROFILE_SCORE = 0.8;
+/** Landmarks also fit the two dots of a snowman, which the detector scores lower than this. */
+const MIN_FITTED_SCORE = 0.62;
 /** A pet or a thing that passed for a profile in one view scores less than this in a second one. */
 const MIN_CONFIRMING_SCORE = 0.65;
 /** A face that is smaller than this share of the largest one belongs to the background. */
@@ -29,7 +31,7 @@ const MAX_MISSED_BOTTOM_SHARE = 0.2;
 const WEIGHTS = { deciding: 0.52, tiebreak: 0.2 };
 
 const isCertain = ({ presenceLogit, score, isConfirmed }) =>
-    presenceLogit >= MIN_PRESENCE_LOGIT || score >= MIN_PROFILE_SCORE || isConfirmed;
+    (presenceLogit >= MIN_PRESENCE_LOGIT && score >= MIN_FITTED_SCORE) || score >= MIN_PROFILE_SCORE || isConfirmed;
 
 /** Resolves to `detection` with its landmarks. Either model takes a second look at a doubtful face. */
 async function examineFace(runner, layer, detection) {

@@ -41,6 +41,13 @@ function traceUnion(runner, masks, rect, faces) {
     return removeSpecks(traceMask(runner.readMasks(masks, { rect, size: LOCATING_SIZE }), rect), faces);
 }
 
+/** Beside people, a separate part that has no face and that the fine mask ignores lies blurred in the background. */
+function removeDistantParts(runner, contours, { fineMask, faces }) {
+    const hasFace = (contour) => faces.some((face) => containsFace([contour], face));
+    const isInFineMask = (contour) => traceUnion(runner, [fineMask], getBoundingRect(contour), []).length > 0;
+    return contours.some(hasFace) ? contours.filter((contour) => hasFace(contour) || isInFineMask(contour)) : contours;
+}
+
 function getCloseUpRect(contours, rect) {
     const bounds = getBoundingRect(contours.flat());
     const minMargin = (MIN_CLOSE_UP_SHARE * getLongEdge(rect) - Math.min(bounds.width, bounds.height)) / 2;
@@ -79,7 +86,10 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const fineMask = await runner.runSegmenter('subjectSegmenter', closeUp, closeUp.rect, fineSize);
     const votes = faces.length > 1 ? VOTES.group : VOTES.single;
     const roughMasks = [fineMask, { ...coarseMask, weight: votes.roughCoarse }, ...personMasks];
-    const silhouette = traceUnion(runner, roughMasks, closeUp.rect, faces);
+    const silhouette = removeDistantParts(runner, traceUnion(runner, roughMasks, closeUp.rect, faces), {
+        fineMask,
+        faces,
+    });
     if (silhouette.length === 0) {
         return NO_SUBJECT;
     }

@@ -84,3 +84,9 @@ test('keeps all of a group of 12', async () => {
 
     expect([faces.length, hasBackground]).toEqual([12, false]);
 });
+
+test('does not take a snowman for a person', async () => {
+    const snowman = decodeImage(skia, readFileSync('test/fixtures/snowman.png'));
+
+    expect((await loadPicture(snowman, { inference: realInference })).faces).toEqual([]);
+});

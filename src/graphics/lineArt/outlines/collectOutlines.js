@@ -20,7 +20,11 @@ const MAX_GAP = 30;
 /** In working pixels: the least area per length of a loop. */
 const MIN_RADIUS = 3;
 /** A typical page has lines of this total `length` with at least TYPICAL_SALIENCE. */
-const PAGE_KINDS = { subject: { length: 7000, gains: [0.85, 1.2] }, photo: { length: 5500, gains: [0.55, 1.4] } };
+const PAGE_KINDS = {
+    subject: { length: 7000, gains: [0.85, 1.2] },
+    subjectInScene: { length: 5200, gains: [0.55, 1.4] },
+    scene: { length: 8500, gains: [0.7, 1.7] },
+};
 const TYPICAL_SALIENCE = 0.33;
 /** Within one material and between two. */
 const WEIGHTS = { subject: [0.9, 1.2], background: [0.6, 1.25] };
@@ -63,8 +67,9 @@ function weighLine(line, results) {
 }
 
 /** Returns the factor that gives a soft photo more lines and a busy one fewer. */
-function computeGain(lines, { hasBackground }) {
-    const { length, gains } = PAGE_KINDS[hasBackground ? 'photo' : 'subject'];
+function computeGain(lines, { hasBackground, silhouette }) {
+    const sceneKind = silhouette ? 'subjectInScene' : 'scene';
+    const { length, gains } = PAGE_KINDS[hasBackground ? sceneKind : 'subject'];
     const saliences = Float32Array.from(lines.flat(), ({ salience }) => salience).sort();
     const salience = saliences[saliences.length - Math.round(length / POINT_SPACING)] ?? 0;
     return clamp((TYPICAL_SALIENCE / salience) ** 0.7, ...gains);

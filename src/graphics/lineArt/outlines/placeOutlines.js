@@ -52,12 +52,23 @@ function findTargets(layout, line, isOnSubject) {
     );
 }
 
+/** Short lines that meet only themselves or each other outline a glint or a knot. */
+function isTangle(line, targets) {
+    const isShort = (other) => getLineLength(other) < LONG_LENGTH / 2;
+    return (
+        !isLoop(line) &&
+        isShort(line) &&
+        targets.some(Boolean) &&
+        targets.every((target) => !target || isShort(target.line))
+    );
+}
+
 /**
  * Adds the lines between the parts of the picture to `layout`, and continues each to the next, so that the parts hold a
  * fill. Returns them as strokes: `{ line, isJoined }`.
  */
 export function placeOutlines(layout, results, { scoreFactor, spacingFactor }) {
-    const minScore = MIN_SCORE * Math.sqrt(scoreFactor);
+    const minScore = MIN_SCORE * scoreFactor ** 0.7;
     const looseness = getLooseness(results);
     const lines = [];
     for (const candidate of listCandidates(results, minScore)) {
@@ -77,6 +88,7 @@ export function placeOutlines(layout, results, { scoreFactor, spacingFactor }) {
         const isOnSubject = results.isOnSubject(line[line.length >> 1]);
         const targets = findTargets(layout, line, isOnSubject);
         // In a background, a line that bounds nothing is a scribble.
-        return isOnSubject || targets.some(Boolean) ? joinEnds(line, targets) : [];
+        const isBounding = isOnSubject || targets.some(Boolean);
+        return isBounding && !isTangle(line, targets) ? joinEnds(line, targets) : [];
     });
 }
