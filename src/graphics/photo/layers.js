@@ -4,6 +4,8 @@ import { getRasterSize } from '../page/pageSize';
 import { readRgba } from '../skiaHelpers';
 import { containsRect, getCenter, getLongEdge, intersectRects } from './rects';
 
+const ROUNDING_ERROR = 1e-6;
+
 /**
  * Returns an SkImage of `size` that shows `rect` of what `draw(canvas)` draws. `angle` is the clockwise tilt of `rect`
  * about its center, in degrees. The surface is in main memory, so it also works while the app is in the background.
@@ -67,8 +69,8 @@ export function createViewMapper({ rect, size, angle = 0 }) {
 /** Grows `rect` to whole pixels of `layer`, which are then copied without blur. */
 export function snapToPixels(layer, rect) {
     function snapRange(start, length, origin, pixelSize) {
-        const first = Math.floor((start - origin) / pixelSize);
-        const last = Math.ceil((start + length - origin) / pixelSize);
+        const first = Math.floor((start - origin) / pixelSize + ROUNDING_ERROR);
+        const last = Math.ceil((start + length - origin) / pixelSize - ROUNDING_ERROR);
         return [origin + first * pixelSize, (last - first) * pixelSize];
     }
     const [x, width] = snapRange(rect.x, rect.width, layer.rect.x, layer.rect.width / layer.image.width());

@@ -1,3 +1,4 @@
+import { containsPoint } from '../drawing/curves';
 import { createSquare, getBoundingRect, getCorners, intersectRects, isInsideRect } from '../photo/rects';
 import { findAnimals } from './pets/findAnimals';
 
@@ -33,8 +34,11 @@ export async function addPets(runner, [photo, closeUp = photo], subject) {
         return { ...subject, ...groupHeads(heads), faces: faces.filter((face) => !isOnAnimal(face)) };
     }
     const heads = await findAnimals(runner, photo, { silhouette: null, faces });
-    if (heads.length === 0) {
-        return { ...subject, ...groupHeads([]) };
+    // A doubtful silhouette is a subject after all if it holds a whole face, as that of a curled-up cat does.
+    const isInSilhouette = ({ center, eyes }) =>
+        [center, ...eyes].every((point) => containsPoint(silhouette ?? [], point));
+    if (heads.length === 0 || heads.some(isInSilhouette)) {
+        return { ...subject, ...groupHeads(heads), isDistinct: heads.length > 0 };
     }
     // The segmenter has missed the bodies, or marked only the eyes, so the boundary detector alone will outline them.
     const bodyRect = getBoundingRect(

@@ -2,8 +2,8 @@
 // parts meet, such as a sleeve and a hand, and low along shadows and patterns.
 import { clamp } from '../../utilities/clamp';
 import { findBest, getMean } from '../../utilities/math/series';
-import { findSharpestLayer } from '../photo/layers';
-import { expandRect, getArea, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
+import { findSharpestLayer, snapToPixels } from '../photo/layers';
+import { expandRect, getArea, getBoundingRect, getCorners, getLongEdge } from '../photo/rects';
 import { repeatPoints, selectCorePoints, spreadPoints } from './promptPoints';
 
 // The model reads whole tiles, and takes its prompts in batches, as positions of cells. Sizes are in pixels.
@@ -74,7 +74,7 @@ async function findBoundaries(runner, layer, subject, { rect, region }) {
 export function findSubjectBoundaries(runner, layers, subject) {
     const bounds = getBoundingRect(subject.silhouette.flat());
     const layer = findSharpestLayer(layers, bounds);
-    const rect = intersectRects(layer.rect, expandRect(bounds, SUBJECT_MARGIN * getLongEdge(bounds)));
+    const rect = snapToPixels(layer, expandRect(bounds, SUBJECT_MARGIN * getLongEdge(bounds)));
     return findBoundaries(runner, layer, subject, { rect, region: subject.silhouette });
 }
 

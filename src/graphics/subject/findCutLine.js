@@ -1,6 +1,5 @@
-// A body that fades into grass or leaves has no lower outline worth drawing. Like an illustrator, the picture then ends
-// above that part, where the body is still wide. The same goes for a body behind a table, and for one that
-// barely reaches the photo's lower edge.
+// A body has no lower outline worth drawing if it fades into grass, is hidden by a table or barely reaches the photo's
+// lower edge. Like an illustrator, the picture then ends above that part, where the body is still wide.
 import { createRange } from '../../utilities/math/series';
 import { getLength, resampleCurve } from '../drawing/curves';
 import { getBoundingRect } from '../photo/rects';
@@ -19,6 +18,8 @@ const MIN_WIDTH_SHARE = 0.8;
 const MIN_FOOTING_SHARE = 0.4;
 /** Behind a table, a body is about as wide as tall, and gains this share of that width within so many steps. */
 const FLAT_EDGE = { widthShare: 0.68, rowCount: 6 };
+/** In face sizes. A whole baby is shorter, and a standing child taller. */
+const TORSO_HEIGHT = { min: 4.5, max: 6.2 };
 
 /** The length of the horizontal line at `y` that lies inside the clockwise `contour`. */
 function measureWidth(contour, y) {
@@ -37,8 +38,18 @@ function isFading(underside, { width, height, data }, rect) {
     return softPoints.length > MIN_SOFT_EDGE_SHARE * underside.length;
 }
 
+/** An upright person who is this short and narrows toward the bottom has lost their legs behind something. */
+function isTorso({ bounds, keypoints: [eye, , , mouth] }, height) {
+    const relativeHeight = height / bounds.height;
+    return (
+        relativeHeight > TORSO_HEIGHT.min &&
+        relativeHeight < TORSO_HEIGHT.max &&
+        Math.abs(mouth.x - eye.x) < mouth.y - eye.y
+    );
+}
+
 /** Returns the y at which to cut `silhouette`, or null. The pixel map `boundaryMap` covers `rect`. */
-export function findCutLine(silhouette, boundaryMap, rect) {
+export function findCutLine(silhouette, boundaryMap, rect, faces = []) {
     const spacing = silhouette.reduce((sum, contour) => sum + getLength(contour, true), 0) / SAMPLE_COUNT;
     const contours = silhouette.map((contour) => resampleCurve(contour, spacing, true));
     const { y: top, height } = getBoundingRect(contours.flat());
@@ -53,7 +64,11 @@ export function findCutLine(silhouette, boundaryMap, rect) {
     if (widths[0] < MIN_FOOTING_SHARE * maxWidth && isFading(underside, boundaryMap, rect)) {
         return findWideRow(maxWidth);
     }
-    if (top + height > rect.y + rect.height - 1) {
+    const isGrounded = top + height > rect.y + rect.height - 1;
+    if (!isGrounded && faces.some((face) => isTorso(face, height)) && widths[widths.length >> 2] < maxWidth / 2) {
+        return findWideRow(maxWidth);
+    }
+    if (isGrounded) {
         const nearWidth = Math.max(...widths.slice(0, widths.length / 2));
         return widths[0] < MIN_FOOTING_SHARE * nearWidth ? findWideRow(nearWidth) : null;
     }

@@ -19,5 +19,5 @@ export async function refineSilhouette(runner, { faces, isDistinct }, { masks, o
     if (silhouette.length === 0) {
         return null;
     }
-    return { silhouette, cutLine: findCutLine(silhouette, boundaryMap, rect) };
+    return { silhouette, cutLine: findCutLine(silhouette, boundaryMap, rect, faces) };
 }

@@ -5,9 +5,9 @@ const SIZE = { width: 100, height: 100 };
 const BOUNDARY_LEVELS = { faint: 30, clear: 150 };
 const DISC = createEllipse({ x: 50, y: 50 }, 40, 40, 100);
 
-function findLine(contour, boundaryLevel) {
+function findLine(contour, boundaryLevel, faces) {
     const boundaryMap = { ...SIZE, data: new Uint8Array(4 * SIZE.width * SIZE.height).fill(boundaryLevel) };
-    return findCutLine([contour], boundaryMap, { x: 0, y: 0, ...SIZE });
+    return findCutLine([contour], boundaryMap, { x: 0, y: 0, ...SIZE }, faces);
 }
 
 const createTriangle = (bottom) =>
@@ -36,4 +36,21 @@ test('cuts a body that barely reaches the lower edge', () => {
 
 test('leaves a body that is wide at the lower edge whole', () => {
     expect(findLine(createTriangle(100), BOUNDARY_LEVELS.faint)).toBeNull();
+});
+
+test.each([
+    ['cuts a torso whose legs are hidden', 15, true],
+    ['leaves a baby whole', 22, false],
+    ['leaves a standing person whole', 10, false],
+])('%s', (_, faceSize, isCut) => {
+    const keypoints = createShape([
+        [47, 18],
+        [53, 18],
+        [50, 21],
+        [50, 25],
+    ]);
+
+    const line = findLine(DISC, BOUNDARY_LEVELS.clear, [{ bounds: { height: faceSize }, keypoints }]);
+
+    expect(line !== null).toBe(isCut);
 });

@@ -17,7 +17,7 @@ const CERTAIN_DARKNESS = 0.25;
 /** Fewer sections without the color of hair are a highlight. */
 const MIN_HAT_SECTION_COUNT = 4;
 /** The shares are of the sections with dark hair. Below `fullShare`, `maxCoherence` falls with that evidence. */
-const CURLS = { minShare: 0.4, fullShare: 0.7, minEnergy: 0.012, maxCoherence: 0.235 };
+const CURLS = { minShare: 0.4, fullShare: 0.95, minEnergy: 0.012, maxCoherence: 0.235 };
 /** Bangs end within `margin` of the top of the mesh or below it, across `halfWidth` to both sides. */
 const BANGS = { margin: 4, halfWidth: 24, minCoherence: 0.3, minShare: 0.4 };
 /** The flow of bangs that show no strands. */
