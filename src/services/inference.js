@@ -28,8 +28,8 @@ export function createInference({ loadRuntime, locateModel, sessionOptions }) {
 
     return {
         /**
-         * `inputs` are `{ data, dims }` by name: `pixels` holds RGBA bytes, and any other a list of numbers. Resolves to
-         * the model's outputs as typed arrays, by name.
+         * `inputs` are `{ data, dims }` by name: `pixels` holds RGBA bytes, and any other a list of numbers. Resolves
+         * to the model's outputs as typed arrays, by name.
          */
         async runModel(modelName, inputs) {
             try {

@@ -2,7 +2,9 @@ const PET_PART_NAMES = ['face', 'eye', 'dogNose', 'sideNose', 'catNose'];
 
 const isRed = (pixels, offset) => pixels[offset] > 2 * pixels[offset + 1] && pixels[offset] > 2 * pixels[offset + 2];
 
-/** Finds no face and no pet. With `hasSubject`, whatever is red is the subject, such as the disc of the sample photo. */
+/**
+ * Finds no face and no pet. With `hasSubject`, whatever is red is the subject, such as the disc of the sample photo.
+ */
 export function createFakeInference({ hasSubject = false } = {}) {
     const models = {
         // Finds no boundaries, and has no opinion on the subject.

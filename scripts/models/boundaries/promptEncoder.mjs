@@ -19,7 +19,9 @@ export function addCellCenters({ addNode, addFloats, addIntegers, addCast }, sha
     return addNode('Add', [addNode('Unsqueeze', [addCast(indexes, 'FLOAT'), addIntegers([0])]), addFloats([0.5])]);
 }
 
-/** Returns the decoder's output tokens, then one for each of `points`, whose kinds are `labels`: [1, token, channel]. */
+/**
+ * Returns the decoder's output tokens, then one for each of `points`, whose kinds are `labels`: [1, token, channel].
+ */
 export function addPromptTokens(graph, layers, { points, labels }) {
     const { addNode, addFloats } = graph;
     const shape = [1, labels.length];

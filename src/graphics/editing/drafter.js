@@ -28,8 +28,9 @@ function toMaskStroke({ tool, radius, points }, { width, height }) {
 }
 
 /**
- * Turns one photo into a page for any number of recipes. Each stage runs again only when its own inputs change, so
- * only a new framing repeats the inference, and the first choice of the whole photo adds to it. The drafter takes ownership of `photo.image`.
+ * Turns one photo into a page for any number of recipes. Each stage runs again only when its own inputs change, so only
+ * a new framing repeats the inference, and the first choice of the whole photo adds to it. The drafter takes ownership
+ * of `photo.image`.
  */
 export function createDrafter(skia, photo, { inference, onInferenceError }) {
     const photoSize = getPhotoSize(photo.image);

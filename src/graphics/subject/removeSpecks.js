@@ -10,7 +10,9 @@ export function containsFace(contours, { bounds }) {
     return containsPoint(contours, getCenter(bounds));
 }
 
-/** The models fade toward an image's border, which leaves notches there. All but a tiny one at the top part two ears. */
+/**
+ * The models fade toward an image's border, which leaves notches there. All but a tiny one at the top part two ears.
+ */
 function closeBorderNotches(contour, maxArea) {
     const { left, top, right, bottom } = getBounds(contour);
     const closedContour = [];

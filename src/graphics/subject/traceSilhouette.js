@@ -53,7 +53,10 @@ export function traceMask(map, rect) {
     return traceContours(map, MASK_LEVEL).map((contour) => stretchContour(contour, map, rect));
 }
 
-/** Returns the smooth contours of one `channel` of the mask's pixel `map`. It and the optional `boundaryMap` cover `rect`. */
+/**
+ * Returns the smooth contours of one `channel` of the mask's pixel `map`. It and the optional `boundaryMap` cover
+ * `rect`.
+ */
 export function traceSilhouette(map, rect, { channel = 0, boundaryMap }) {
     return traceContours(map, MASK_LEVEL, channel)
         .filter((contour) => Math.abs(getSignedArea(contour)) > MIN_CONTOUR_AREA)

@@ -24,7 +24,9 @@ export function createPen(scale, { simplicity, widths }, growth = 0.5) {
     return {
         width,
         outlineWidth: (widths.outline * Math.min(MAX_OUTLINE_FACTOR, sizeFactor)) / scale,
-        /** How much the face has room for: 0 at REFERENCE_SCALE in Standard, and 1 less for each halving of its size. */
+        /**
+         * How much the face has room for: 0 at REFERENCE_SCALE in Standard, and 1 less for each halving of its size.
+         */
         detail: Math.log2(scale / REFERENCE_SCALE) - DETAIL_PER_SIMPLICITY * simplicity,
         createCurve,
 

@@ -69,8 +69,9 @@ function measureHand(picture, { joints }, renderer) {
 }
 
 /**
- * Returns the hands of `picture` that show well enough to draw, the most certain one last. Each has its closed `contour`
- * and the polylines `outlines` and `fingerLines`, in picture units. The outlines are open where a bare arm joins.
+ * Returns the hands of `picture` that show well enough to draw, the most certain one last. Each has its closed
+ * `contour` and the polylines `outlines` and `fingerLines`, in picture units. The outlines are open where a bare arm
+ * joins.
  */
 export function measureHands(picture, renderer) {
     return picture.hands

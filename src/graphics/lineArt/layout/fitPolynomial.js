@@ -1,7 +1,9 @@
 /** Degree 1 is a straight line, 2 an arc and 3 an S. */
 const MAX_DEGREE = 6;
 
-/** Returns the least-squares polynomial curve of the lowest degree that is within the tolerance for its kind, or null. */
+/**
+ * Returns the least-squares polynomial curve of the lowest degree that is within the tolerance for its kind, or null.
+ */
 export function fitPolynomial(points, { straight, curved }) {
     const count = points.length;
     const fitted = points.map(() => ({ x: 0, y: 0 }));

@@ -1,4 +1,4 @@
-// A line map is the pixel map of (salience, angle, crestOffset) that detectLines writes. These tables decode its bytes.
+// A line map is the pixel map of (salience, angle, crestOffset) that encodeLine writes. These tables decode its bytes.
 
 const mapBytes = (decodeByte) => Array.from({ length: 256 }, (_, byte) => decodeByte(byte));
 
@@ -9,13 +9,3 @@ export const NORMAL_X = mapBytes((byte) => Math.sin((byte / 255) * Math.PI));
 export const NORMAL_Y = mapBytes((byte) => -Math.cos((byte / 255) * Math.PI));
 /** The distance along the normal from the pixel's center to the middle of the line, limited to 2 pixels. */
 export const CREST_OFFSETS = mapBytes((byte) => (byte - 127.5) / 63.75);
-
-/** Returns the salience at `x`, `y` of a line that runs along the unit vector `directionX`, `directionY`. */
-export function sampleSalience({ width, height, data }, x, y, directionX, directionY) {
-    if (x < 0 || y < 0 || x >= width || y >= height) {
-        return 0;
-    }
-    const offset = 4 * ((y | 0) * width + (x | 0));
-    const alignment = NORMAL_X[data[offset + 1]] * directionY - NORMAL_Y[data[offset + 1]] * directionX;
-    return SALIENCES[data[offset]] * alignment * alignment;
-}

@@ -52,7 +52,10 @@ export function scallopLine(results, line) {
     return [start, ...points.slice(0, -1), line[0] === line[line.length - 1] ? start : points[points.length - 1]];
 }
 
-/** Adds curls to `layout` where foliage has room for them, and returns their lines. Grass, whose blades agree, gets none. */
+/**
+ * Adds curls to `layout` where foliage has room for them, and returns their lines. Grass, whose blades agree, gets
+ * none.
+ */
 export function placeLeafCurls(layout, results, spacingFactor) {
     const { width, height } = results.size;
     const centers = createRange(0, height, SCALLOP_WIDTH).flatMap((y, row) =>

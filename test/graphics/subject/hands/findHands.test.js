@@ -7,7 +7,9 @@ const SUBJECT = {
     faces: [{ bounds: { x: 760, y: 100, width: 400, height: 400 } }],
 };
 
-/** A palm of 160 units points up at each of `cells` of the detector's fine grid. `fits` are the landmarker's results. */
+/**
+ * A palm of 160 units points up at each of `cells` of the detector's fine grid. `fits` are the landmarker's results.
+ */
 function createRunner(cells, fits = []) {
     const [scores, regressors] = [new Float32Array(2016), new Float32Array(2016 * 18)];
     for (const { column, row } of cells) {

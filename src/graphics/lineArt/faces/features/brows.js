@@ -8,7 +8,9 @@ import { TAPERS, WEIGHTS } from '../lineStyle';
 const POINT_SPACING = 2.5;
 const SAG_RANGE = [-4.5, -2.2];
 const THICKNESS_RANGE = [2.5, 5.5];
-/** The drawn share of a brow's thickness, the share of its length that is cut from each end, and the skew of its arch. */
+/**
+ * The drawn share of a brow's thickness, the share of its length that is cut from each end, and the skew of its arch.
+ */
 const FAINT_BROW = { thickness: 0.3, trim: 0.11, skew: 0 };
 const STRONG_BROW = { thickness: 0.8, trim: 0, skew: 0.3 };
 /** On a turned head the far brow is foreshortened. Its arch grows from flat to full between these widths. */

@@ -28,7 +28,9 @@ function measureCrossSection(points, { getLightness }) {
     return { contrast, thickness: SECTION_STEP * section.filter((value) => value < darkest + contrast / 2).length };
 }
 
-/** Returns the `traces` of the visible brows from the nose outward, and their shared `thickness` and `strength` (0-1). */
+/**
+ * Returns the `traces` of the visible brows from the nose outward, and their shared `thickness` and `strength` (0-1).
+ */
 export function measureBrows(face) {
     const traces = face.visibleSides.map((side) => traceBrow(side, face));
     const sections = traces.map((points) => measureCrossSection(points, face.patch));

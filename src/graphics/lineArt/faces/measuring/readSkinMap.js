@@ -6,7 +6,9 @@ import { selectPoints } from '../landmarks';
 const COLOR_COUNT = 10;
 /** Weights of lightness, redness and yellowness in a color distance. Light varies over a face much more than hue. */
 const CHANNEL_WEIGHTS = [5, 16, 20];
-/** Color distances: from the median cheek to other cheek skin, from that to the rest of the skin, and on to non-skin. */
+/**
+ * Color distances: from the median cheek to other cheek skin, from that to the rest of the skin, and on to non-skin.
+ */
 const MAX_CHEEK_DISTANCE = 1.5;
 const MAX_SKIN_DISTANCE = 0.8;
 const MIN_OTHER_DISTANCE = 0.55;

@@ -5,7 +5,9 @@ import { splitContour } from '../../featureKit/splitContour';
 import { spliceCurve } from './spliceCurve';
 
 const POINT_SPACING = 2;
-/** How far outside the skin each lies, at least: a point that joins the outline, an ear's fold, and the tip of an ear. */
+/**
+ * How far outside the skin each lies, at least: a point that joins the outline, an ear's fold, and the tip of an ear.
+ */
 const MIN_PROTRUSION = { point: 0.3, fold: 2, ear: 5 };
 const MIN_FOLD_POINT_COUNT = 5;
 /** Degrees of yaw up to which the cheek passes in front of an ear. */

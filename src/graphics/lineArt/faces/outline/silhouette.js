@@ -14,7 +14,9 @@ const EAR_SPAN = { above: 6, below: 18 };
 const MAX_SCALP_Y = -32;
 /** Farther behind the center of a profile, the silhouette knows the skull best. */
 const MAX_FACE_DEPTH = 30;
-/** Gaps as multiples of the tolerance: up to which the silhouette touches the head, and at which the head's pull ends. */
+/**
+ * Gaps as multiples of the tolerance: up to which the silhouette touches the head, and at which the head's pull ends.
+ */
 const GAP_FACTORS = { touching: 0.6, noPull: 1.6 };
 const SAMPLE_SPACING = 3;
 /** An arc of the head that is this much longer than twice the run that it would replace goes the wrong way around. */

@@ -69,7 +69,9 @@ function findHairlineRange(rays, step) {
     return [first - getOverlap(first), last + getOverlap(last)];
 }
 
-/** Turns the `offsets` of traceSkinEdge into `{ leftJaw, hairline, rightJaw }`, clockwise curves that share their ends. */
+/**
+ * Turns the `offsets` of traceSkinEdge into `{ leftJaw, hairline, rightJaw }`, clockwise curves that share their ends.
+ */
 export function smoothSkinEdge(rays, offsets, isBald, face) {
     const { step } = face;
     const edgeRadii = getEdgeRadii(rays, filterMedian(offsets, Math.round(MEDIAN_RADIUS / step)), step);
