@@ -43,6 +43,12 @@ test.each([
     ['leaves a baby whole', 22, false],
     ['leaves a standing person whole', 10, false],
 ])('%s', (_, faceSize, isCut) => {
+    const taperedBody = createShape([
+        [50, 10],
+        [90, 50],
+        [50, 90],
+        [10, 50],
+    ]);
     const keypoints = createShape([
         [47, 18],
         [53, 18],
@@ -50,7 +56,7 @@ test.each([
         [50, 25],
     ]);
 
-    const line = findLine(DISC, BOUNDARY_LEVELS.clear, [{ bounds: { height: faceSize }, keypoints }]);
+    const line = findLine(taperedBody, BOUNDARY_LEVELS.clear, [{ bounds: { height: faceSize }, keypoints }]);
 
     expect(line !== null).toBe(isCut);
 });
