@@ -63,8 +63,10 @@ test('draws no blaze on a plain face', () => {
     expect(classifyPoint(drawAnimal(COW), { x: 400, y: 300 })).toBe('coat');
 });
 
-test('gives a nose to a toy that has none', () => {
-    expect(classifyPoint(drawAnimal(TOY), { x: 400, y: 370 })).toBe('ink');
+test('draws only two eyes and a smile on a toy without a nose', () => {
+    const { fills, strokes } = drawAnimal(TOY);
+
+    expect([fills.length, strokes.length]).toEqual([2, 1]);
 });
 
 test('closes the muzzle of a toy along its seam', () => {

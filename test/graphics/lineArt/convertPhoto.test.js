@@ -6,12 +6,13 @@ import { decodeImage } from '../../../src/graphics/page/decodeImage';
 import { createFakeInference } from '../../fakes/fakeInference';
 import { drawPhoto, formatDisc } from '../../support/lineArtSteps';
 import { labelPaperAreas } from '../../support/paperAreas';
+import { realInference } from '../../support/realInference';
 
 const drawDisc = () => ({ image: drawPhoto('skyblue', [{ path: formatDisc(60, 45, 30), color: 'navy' }]) });
 
 async function labelFixture(fileName) {
     const photo = { image: decodeImage(skia, readFileSync(`test/fixtures/${fileName}`)) };
-    const { lineArt } = await convertPhoto(skia, photo, { inference: createFakeInference(), isCropped: false });
+    const { lineArt } = await convertPhoto(skia, photo, { inference: realInference, isCropped: false });
     return labelPaperAreas(parseLineArt(lineArt));
 }
 

@@ -9,8 +9,7 @@ import { measureToyMuzzle } from './toyMuzzle';
 
 const EYE_LIMITS = { maxShift: 6, minRadius: 3.5, maxRadius: 10, minDrawnRadius: 6 };
 const NOSE_LIMITS = { maxShift: 12, minRadius: 7, maxRadius: 28 };
-/** A toy without a nose gets this one, below the middle of its eyes. */
-const DEFAULT_NOSE = { depth: 16, radius: 6, aspect: 0.7 };
+const DRAWN_NOSE = { baseRadius: 6, aspect: 0.7 };
 /** The oval above the eyes, in which a stroke of fur would look like a frown. */
 const FOREHEAD = { height: 24, radius: 62, aspect: 0.4 };
 /** The real seam lies within this distance of the drawn one, and would double it. */
@@ -18,42 +17,59 @@ const MUZZLE_CLEARANCE = 14;
 /** The right half of the mouth, from the bottom of the nose, in the mouth's half width. */
 // prettier-ignore
 const LIP = createShape([[0, 0.3], [0.28, 0.56], [0.66, 0.54], [1, 0.2]]);
+/** The mouth of a toy without a nose, such as a doll or a snowman, from the middle of its eyes. */
+// prettier-ignore
+const SMILE = createShape([[-14, 19], [-7.5, 25], [0, 27], [7.5, 25], [14, 19]]);
 
 /** A large nose is drawn smaller, which leaves room for the smile. */
 function measureNose(patch, point) {
     const nose = fitOval(patch, point, NOSE_LIMITS);
-    const radius = Math.min(nose.radius, DEFAULT_NOSE.radius + nose.radius / 2);
-    return { ...movePoint(nose, 0, radius - nose.radius), radius, aspect: DEFAULT_NOSE.aspect };
+    const radius = Math.min(nose.radius, DRAWN_NOSE.baseRadius + nose.radius / 2);
+    return { ...movePoint(nose, 0, radius - nose.radius), radius, aspect: DRAWN_NOSE.aspect };
 }
 
 export function measureToy(patch, parts) {
     const eyes = measureEyes(patch, parts.eyes, EYE_LIMITS);
-    const bridge = getCentroid(eyes);
-    const nose = parts.nose
-        ? measureNose(patch, parts.nose)
-        : { ...DEFAULT_NOSE, ...movePoint(bridge, 0, DEFAULT_NOSE.depth) };
-    const muzzle = parts.nose && measureToyMuzzle(patch, nose);
-    return { eyes, nose, muzzle, headLines: measureHeadLines(patch, bridge) };
+    const nose = parts.nose && measureNose(patch, parts.nose);
+    const muzzle = nose && measureToyMuzzle(patch, nose);
+    return { eyes, nose, muzzle, headLines: measureHeadLines(patch, getCentroid(eyes)) };
+}
+
+function traceSmile(eyes, pen) {
+    const smile = positionShape(SMILE, getCentroid(eyes), 1, 1);
+    return {
+        lips: [pen.createCurve(smile)],
+        fills: [],
+        clearContour: traceOval({ ...getCentroid(smile), radius: 24, aspect: 0.7 }),
+    };
+}
+
+function traceNoseAndLips(nose, eyes, pen) {
+    const noseBottom = movePoint(nose, 0, nose.radius * nose.aspect);
+    const mouthRadius = nose.radius + 1.3 * eyes[0].radius;
+    const highlight = { ...movePoint(nose, 0, -0.35 * nose.radius), radius: 0.4 * nose.radius, aspect: 0.4 };
+    return {
+        lips: [-1, 1].map((side) => [
+            noseBottom,
+            ...pen.createCurve(positionShape(LIP, noseBottom, side * mouthRadius, mouthRadius)),
+        ]),
+        fills: [[traceOval(nose), traceOval(highlight)]],
+        clearContour: traceOval({ ...noseBottom, radius: 1.4 * mouthRadius, aspect: 0.85 }),
+    };
 }
 
 export function drawToy({ eyes, nose, muzzle, headLines }, pen) {
+    const { lips, fills, clearContour } = nose ? traceNoseAndLips(nose, eyes, pen) : traceSmile(eyes, pen);
     const lines = muzzle ? [muzzle, ...headLines] : headLines;
-    const noseBottom = movePoint(nose, 0, nose.radius * nose.aspect);
-    const mouthRadius = nose.radius + 1.3 * eyes[0].radius;
-    const lips = [-1, 1].map((side) => [
-        noseBottom,
-        ...pen.createCurve(positionShape(LIP, noseBottom, side * mouthRadius, mouthRadius)),
-    ]);
     const forehead = { ...FOREHEAD, ...movePoint(getCentroid(eyes), 0, -FOREHEAD.height) };
-    const highlight = { ...movePoint(nose, 0, -0.35 * nose.radius), radius: 0.4 * nose.radius, aspect: 0.4 };
     return {
         strokes: [...lips, ...lines].map((points) => ({ points, width: pen.outlineWidth, isClosed: false })),
-        fills: [...eyes.map(drawBead), [traceOval(nose), traceOval(highlight)]],
+        fills: [...eyes.map(drawBead), ...fills],
         clearContours: [
             ...eyes.map((eye) => traceOval(eye, 1.7)),
             // A head without lines of its own may have a hat there.
             ...(headLines.length > 0 ? [traceOval(forehead)] : []),
-            traceOval({ ...noseBottom, radius: 1.4 * mouthRadius, aspect: 0.85 }),
+            clearContour,
             ...headLines,
             ...(muzzle ? offsetContours([muzzle], MUZZLE_CLEARANCE) : []),
         ],
