@@ -18,6 +18,12 @@ export const getMiddlePoint = (points) => points[points.length >> 1];
 
 export const reverseCurve = (points) => [...points].reverse();
 
+/** Completes the right `half` of a symmetric shape. Points on the axis, where x is 0, are not repeated. */
+export function mirrorShape(half) {
+    const offAxisPoints = half.filter(({ x }) => x !== 0);
+    return [...half, ...reverseCurve(offAxisPoints).map(({ x, y }) => ({ x: -x, y }))];
+}
+
 /** Returns the curve at `share` of the way from `first` to `second`, which have the same number of points. */
 export const blendCurves = (first, second, share) =>
     first.map((point, index) => interpolatePoints(point, second[index], share));

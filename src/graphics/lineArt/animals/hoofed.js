@@ -1,7 +1,7 @@
 // A horse, a cow, a goat or a deer has dark eyes under long lids, and nostrils in place of a solid nose.
 import { createRange } from '../../../utilities/math/series';
 import { containsPoint, getDirection, interpolateSpline } from '../../drawing/curves';
-import { createShape, movePoint, positionShape, reverseCurve } from '../../drawing/shapes';
+import { createShape, mirrorShape, movePoint, positionShape } from '../../drawing/shapes';
 import { createFaceSpace } from '../featureKit/faceSpace';
 import { measureBlaze } from './blaze';
 import { drawBead, measureEyes } from './eyes';
@@ -28,10 +28,7 @@ const SHAPES = {
 // prettier-ignore
 const PROFILE_MOUTH = createShape([[13, -11], [13.5, -6], [12, 0], [9, 6], [4, 13]]);
 
-/** Completes the right half of a shape whose last point lies on its axis. */
-const mirrorShape = (half) => [...half, ...reverseCurve(half.slice(0, -1)).map(({ x, y }) => ({ x: -x, y }))];
-
-const placeShape = (shape, { side = 1, radius, ...center }) => positionShape(shape, center, side * radius, radius);
+const positionOnOval = (shape, { side = 1, radius, ...center }) => positionShape(shape, center, side * radius, radius);
 
 function measureFrontMuzzle(patch, eyes, nose) {
     const muzzle = fitOval(patch, nose, MUZZLE_LIMITS);
@@ -40,8 +37,8 @@ function measureFrontMuzzle(patch, eyes, nose) {
         radius: 0.15 * muzzle.radius,
         side,
     }));
-    const outline = interpolateSpline(placeShape(mirrorShape(SHAPES.muzzle).slice(1), muzzle), POINT_SPACING, true);
-    const chin = interpolateSpline(placeShape(mirrorShape(SHAPES.chin), muzzle), POINT_SPACING);
+    const outline = interpolateSpline(positionOnOval(mirrorShape(SHAPES.muzzle), muzzle), POINT_SPACING, true);
+    const chin = interpolateSpline(positionOnOval(mirrorShape(SHAPES.chin), muzzle), POINT_SPACING);
     const blaze = measureBlaze(patch, eyes, outline);
     const lines = [[...outline, outline[0]], chin, blaze].filter(Boolean);
     return {
@@ -80,7 +77,7 @@ export function measureHoofed(patch, { eyes, nose }) {
 }
 
 export function drawHoofed({ eyes, nostrils, lines, clearContours }, pen) {
-    const drawShape = (shape, part, weight) => pen.drawLine(placeShape(shape, part), weight);
+    const drawShape = (shape, part, weight) => pen.drawLine(positionOnOval(shape, part), weight);
     return {
         strokes: lines.map((points) => ({ points, width: pen.outlineWidth, isClosed: false })),
         fills: [
@@ -91,7 +88,7 @@ export function drawHoofed({ eyes, nostrils, lines, clearContours }, pen) {
                 drawShape(SHAPES.brow, eye, 0.7),
             ]),
             ...nostrils.flatMap((nostril) => [
-                [interpolateSpline(placeShape(SHAPES.nostril, nostril), POINT_SPACING, true)],
+                [interpolateSpline(positionOnOval(SHAPES.nostril, nostril), POINT_SPACING, true)],
                 drawShape(SHAPES.nostrilWing, nostril, 0.7),
             ]),
         ],

@@ -69,7 +69,7 @@ export function createSampler({ width, data }, channel, levelTable = LINEAR_LEVE
     };
 }
 
-function sampleMean(getValue, x, y) {
+function sampleNeighborhood(getValue, x, y) {
     const tap = COLOR_TAP_DISTANCE;
     return (
         (getValue(x - tap, y - tap) +
@@ -89,9 +89,9 @@ export function readPatch(renderer, picture, space, pixelSize) {
 
     /** Returns `[lightness, redness, yellowness]` around a point. */
     const getColor = ({ x, y }) => [
-        sampleMean(getLightness, x, y),
-        sampleMean(getRedness, x, y),
-        sampleMean(getYellowness, x, y),
+        sampleNeighborhood(getLightness, x, y),
+        sampleNeighborhood(getRedness, x, y),
+        sampleNeighborhood(getYellowness, x, y),
     ];
 
     function getMedianColor(points) {

@@ -1,7 +1,7 @@
 // A pet's head has the same kind of space as a human face: its origin is the detected nose, y points to the chin, and
 // the eyes of a front view are EYE_DISTANCE apart. Every length in this directory is in these units.
 import { getDistance } from '../../drawing/curves';
-import { createEllipse, getCentroid, reverseCurve } from '../../drawing/shapes';
+import { createEllipse, getCentroid } from '../../drawing/shapes';
 import { createFaceSpace } from '../featureKit/faceSpace';
 
 export const EYE_DISTANCE = 40;
@@ -49,6 +49,3 @@ export function placeShape(shape, { x, y, radiusX, radiusY, tilt = 0, slant = 0 
         y: y + scaleY * point.y + tilt * scaleX * point.x,
     }));
 }
-
-/** Completes the right `half` of a closed shape, whose first and last points lie on its axis. */
-export const mirrorShape = (half) => [...half, ...reverseCurve(half.slice(1, -1)).map(({ x, y }) => ({ x: -x, y }))];

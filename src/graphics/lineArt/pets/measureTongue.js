@@ -1,10 +1,10 @@
 import { createRange, findBest, getMedian } from '../../../utilities/math/series';
 import { getBounds } from '../../drawing/curves';
 import { getHeight } from '../../drawing/rectangles';
-import { createEllipse, createShape, movePoint } from '../../drawing/shapes';
+import { createEllipse, createShape, mirrorShape, movePoint } from '../../drawing/shapes';
 import { fitParameters } from './fitParameters';
 import { CELL_SIZE, floodMouth } from './floodMouth';
-import { mirrorShape, placeShape } from './headSpace';
+import { placeShape } from './headSpace';
 import { sampleMean, samplePoints } from './readHead';
 
 // prettier-ignore

@@ -1,9 +1,9 @@
 import { clamp } from '../../../utilities/clamp';
 import { getMedian } from '../../../utilities/math/series';
 import { getDistance, interpolateSpline } from '../../drawing/curves';
-import { createShape, getCentroid } from '../../drawing/shapes';
+import { createShape, getCentroid, mirrorShape } from '../../drawing/shapes';
 import { fitBestParameters } from './fitParameters';
-import { listVisibleSides, mirrorShape, placeShape } from './headSpace';
+import { listVisibleSides, placeShape } from './headSpace';
 import { sampleMean, samplePoints } from './readHead';
 
 // prettier-ignore
