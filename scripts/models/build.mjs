@@ -3,6 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { buildBoundaryDetector } from './boundaries/boundaryDetector.mjs';
 import { buildMaskRefiner } from './maskRefiner.mjs';
 import {
+    buildAnimalSegmenter,
     buildFaceDetector,
     buildFaceLandmarker,
     buildHandLandmarker,
@@ -14,6 +15,7 @@ import { buildPetPartDetector } from './petPartDetector.mjs';
 
 const OUTPUT_URL = new URL('../../assets/models/', import.meta.url);
 const MODEL_BUILDERS = {
+    animalSegmenter: buildAnimalSegmenter,
     boundaryDetector: buildBoundaryDetector,
     faceDetector: buildFaceDetector,
     faceLandmarker: buildFaceLandmarker,

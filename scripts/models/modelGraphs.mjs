@@ -5,12 +5,18 @@ import { createGraph } from './onnxGraph.mjs';
 import { addColorInput, addImageNetScaling, addMaskOutput } from './pixelNodes.mjs';
 
 const U2NET_OPSET_VERSION = 11;
-const PERSON_MASK_EXPONENT = 3;
+const PERSON_CLASSES = { background: 0, hair: 1, bodySkin: 2, faceSkin: 3 };
+const ANIMAL_CLASSES = { bird: 3, cat: 8, cow: 10, dog: 12, horse: 13, sheep: 17 };
 const LANDMARK_OUTPUTS = ['mesh', 'lips', 'leftEye', 'rightEye', 'leftIris', 'rightIris', 'presenceLogit'];
 
 /** Scales `colors` so that the brightest is 1. */
 function addBrightening({ addNode, addFloats }, colors) {
     return addNode('Div', [colors, addNode('Max', [addNode('ReduceMax', [colors]), addFloats([1 / 255])])]);
+}
+
+/** Scales `colors` to run from -1 to 1. */
+function addCentering({ addNode, addFloats }, colors) {
+    return addNode('Sub', [addNode('Mul', [colors, addFloats([2])]), addFloats([1])]);
 }
 
 export function buildSubjectSegmenter() {
@@ -21,12 +27,30 @@ export function buildSubjectSegmenter() {
     return graph.encodeModel();
 }
 
+/** Adds a segmenter whose input has `size`. Returns a function that selects the probabilities of some classes. */
+function addClassifier(graph, source, size) {
+    const input = addCentering(graph, addColorInput(graph, [1, size, size, 4]));
+    const probabilities = graph.addNode('Softmax', addTfliteModel(graph, readModelSource(source), input));
+    return (classes) => graph.addNode('Gather', [probabilities, graph.addIntegers(classes)], { axis: 3 });
+}
+
+/** The `mask` includes what a person wears and holds. `parts` is an opaque image of (hair, face skin, body skin). */
 export function buildPersonSegmenter() {
     const graph = createGraph();
-    const input = addColorInput(graph, [1, 256, 256, 4]);
-    const [probability] = addTfliteModel(graph, readModelSource(MODEL_SOURCES.personSegmenter), input);
-    // The model's haze around a person is mostly background, so only what it is sure of stays bright.
-    addMaskOutput(graph, graph.addNode('Pow', [probability, graph.addFloats([PERSON_MASK_EXPONENT])]));
+    const { addNode, addFloats } = graph;
+    const { background, hair, faceSkin, bodySkin } = PERSON_CLASSES;
+    const selectClasses = addClassifier(graph, MODEL_SOURCES.personSegmenter, 256);
+    addMaskOutput(graph, addNode('Sub', [addFloats([1]), selectClasses([background])]));
+    const parts = addNode('Max', [selectClasses([hair, faceSkin, bodySkin, background]), addFloats([0, 0, 0, 1])]);
+    addMaskOutput(graph, parts, 'parts');
+    return graph.encodeModel();
+}
+
+export function buildAnimalSegmenter() {
+    const graph = createGraph();
+    const selectClasses = addClassifier(graph, MODEL_SOURCES.animalSegmenter, 257);
+    const probabilities = selectClasses(Object.values(ANIMAL_CLASSES));
+    addMaskOutput(graph, graph.addNode('ReduceSum', [probabilities, graph.addIntegers([3])]));
     return graph.encodeModel();
 }
 
@@ -37,9 +61,7 @@ function addDetectorOutputs(graph, [regressors, logits]) {
 
 export function buildFaceDetector() {
     const graph = createGraph();
-    const { addNode, addFloats } = graph;
-    const colors = addColorInput(graph, [1, 192, 192, 4]);
-    const input = addNode('Sub', [addNode('Mul', [colors, addFloats([2])]), addFloats([1])]);
+    const input = addCentering(graph, addColorInput(graph, [1, 192, 192, 4]));
     addDetectorOutputs(graph, addTfliteModel(graph, readModelSource(MODEL_SOURCES.faceDetector), input));
     return graph.encodeModel();
 }

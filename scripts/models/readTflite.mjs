@@ -16,14 +16,18 @@ const OPERATOR_NAMES = {
     19: 'Relu',
     22: 'Reshape',
     23: 'ResizeBilinear',
+    25: 'Softmax',
     34: 'Pad',
+    39: 'Transpose',
     40: 'Mean',
     45: 'StridedSlice',
     54: 'PRelu',
-    117: 'HardSwish',
+    67: 'TransposeConv',
+    74: 'Sum',
+    97: 'ResizeNearest',
 };
 const TENSOR_TYPES = ['FLOAT', 'FLOAT16', 'INT32'];
-const RELU6_ACTIVATION = 3;
+const ACTIVATION_NAMES = { 1: 'Relu', 3: 'Relu6' };
 
 function openTable(buffer, position) {
     const getOffset = (field) => buffer.__offset(position, 4 + 2 * field);
@@ -55,9 +59,15 @@ function readOptions(name, operator) {
         case 'Concat':
             return { axis: options.readInt32(0) };
         case 'Conv':
-            return { ...readWindow(options), hasRelu6: options.readInt8(3) === RELU6_ACTIVATION };
+            return { ...readWindow(options), activation: ACTIVATION_NAMES[options.readInt8(3)] };
         case 'DepthwiseConv':
-            return { ...readWindow(options), hasRelu6: options.readInt8(4) === RELU6_ACTIVATION };
+            return {
+                ...readWindow(options),
+                activation: ACTIVATION_NAMES[options.readInt8(4)],
+                dilation: options.readInt32(5) || 1,
+            };
+        case 'ResizeBilinear':
+            return { areCornersAligned: options.readInt8(2) === 1 };
         case 'AveragePool':
         case 'MaxPool':
             return { ...readWindow(options), kernelShape: [options.readInt32(4), options.readInt32(3)] };

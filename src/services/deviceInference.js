@@ -3,6 +3,7 @@ import { NativeModules } from 'react-native';
 import { createInference } from './inference';
 
 const MODEL_ASSETS = {
+    animalSegmenter: () => require('../../assets/models/animalSegmenter.onnx'),
     boundaryDetector: () => require('../../assets/models/boundaryDetector.onnx'),
     faceDetector: () => require('../../assets/models/faceDetector.onnx'),
     faceLandmarker: () => require('../../assets/models/faceLandmarker.onnx'),

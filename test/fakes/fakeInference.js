@@ -7,6 +7,7 @@ const isRed = (pixels, offset) => pixels[offset] > 2 * pixels[offset + 1] && pix
  */
 export function createFakeInference({ hasSubject = false } = {}) {
     const models = {
+        animalSegmenter: (pixels) => ({ mask: new Uint8Array(pixels.length / 4) }),
         // Finds no boundaries, and has no opinion on the subject.
         boundaryDetector: (pixels) => ({
             boundaries: new Uint8Array(pixels.length / 16),

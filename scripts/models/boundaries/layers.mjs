@@ -1,17 +1,8 @@
+import { addCompactWeights, quantizeValues } from '../quantizeWeights.mjs';
 import { readOnnxWeights } from './readOnnxWeights.mjs';
 
 /** A matrix gets 7 bits, because processors without VNNI add two products of bytes within 16 bits. */
 const MAX_MATRIX_LEVEL = 63;
-const MAX_TENSOR_LEVEL = 32767;
-
-/** Returns `values` as integers up to `maxLevel`, with one scale for each of `columnCount` columns. */
-function quantizeValues(values, columnCount, maxLevel) {
-    const scales = new Float32Array(columnCount);
-    values.forEach((value, index) => {
-        scales[index % columnCount] = Math.max(scales[index % columnCount], Math.abs(value) / maxLevel);
-    });
-    return { scales, levels: values.map((value, index) => Math.round(value / scales[index % columnCount])) };
-}
 
 function memoizeByName(addValues) {
     const valuesByName = {};
@@ -27,15 +18,11 @@ export function createLayers(graph, modelBytes) {
     const getWeights = readOnnxWeights(modelBytes);
     const addVectors = memoizeByName((nodeName) => getWeights(nodeName).map(({ values }) => addFloats(values)));
     const addWeights = memoizeByName((nodeName) =>
-        getWeights(nodeName).map(({ values, shape }) => {
-            const { levels, scales } = quantizeValues(values, 1, MAX_TENSOR_LEVEL);
-            const tensor = addTensor({ type: 'INT16', shape, bytes: Buffer.from(Int16Array.from(levels).buffer) });
-            return addNode('Mul', [graph.addCast(tensor, 'FLOAT'), addFloats(scales)]);
-        }),
+        getWeights(nodeName).map((weights) => addCompactWeights(graph, weights, 'INT16')),
     );
     const addMatrix = memoizeByName((nodeName, arrangeMatrix) => {
         const { values, shape } = arrangeMatrix(getWeights(nodeName)[0]);
-        const { levels, scales } = quantizeValues(values, shape[1], MAX_MATRIX_LEVEL);
+        const { levels, scales } = quantizeValues(values, (index) => index % shape[1], MAX_MATRIX_LEVEL);
         return [
             addTensor({ type: 'INT8', shape, bytes: Buffer.from(Int8Array.from(levels).buffer) }),
             addFloats(scales),

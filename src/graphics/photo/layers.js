@@ -42,11 +42,12 @@ export function readView(skia, view, draw) {
     return { ...view.size, data };
 }
 
-/** `data` holds one gray level per pixel. */
-export function createGrayImage({ Skia, AlphaType, ColorType }, { width, height, data }) {
+/** `data` holds one gray level per pixel, or four opaque RGBA bytes. */
+export function createMapImage({ Skia, AlphaType, ColorType }, { width, height, data }) {
     const pixels = Skia.Data.fromBytes(data);
-    const imageInfo = { width, height, colorType: ColorType.Gray_8, alphaType: AlphaType.Opaque };
-    const image = Skia.Image.MakeImage(imageInfo, pixels, width);
+    const colorType = data.length === width * height ? ColorType.Gray_8 : ColorType.RGBA_8888;
+    const imageInfo = { width, height, colorType, alphaType: AlphaType.Opaque };
+    const image = Skia.Image.MakeImage(imageInfo, pixels, data.length / height);
     pixels.dispose();
     return image;
 }

@@ -1,14 +1,12 @@
 import { containsPoint } from '../drawing/curves';
 import { createSquare, getBoundingRect, getCorners, intersectRects, isInsideRect } from '../photo/rects';
+import { isSurelyHuman } from './findFaces';
 import { findAnimals } from './pets/findAnimals';
 
 /** Beside more people than this, a pet is too small to draw its face, and the people use up the inference time. */
 const MAX_FACES_BESIDE_PETS = 6;
 /** In face sizes. */
 const BODY_SIZE = 8;
-
-/** The face models take some dogs, such as huskies, for people, but never with confidence. */
-const isSurelyHuman = ({ score, presenceLogit }) => score > 0.8 || presenceLogit > 17;
 
 /** Dogs and cats have templates of their own. */
 function groupHeads(heads) {

@@ -10,9 +10,10 @@ import { isPartOfScene } from './isDistinctSubject';
 import { findSheetRect, isLineDrawing } from './isLineDrawing';
 import { createModelRunner } from './modelRunner';
 import { refineSilhouette } from './refineSilhouette';
+import { segmentHeads } from './segmentPeople';
 
-/** Resolves to `roughSubject` with its pets, boundaries, exact silhouette and hands. */
-async function addParts(runner, layers, roughSubject) {
+/** Resolves to `roughSubject` with its pets, boundaries, exact silhouette, heads and hands. */
+async function addDetails(runner, layers, roughSubject) {
     const [photo, closeUp = photo] = layers;
     const { masks, ...subject } = await addPets(runner, layers, roughSubject);
     subject.isDistinct &&= !(masks && isPartOfScene(subject, photo.rect));
@@ -23,6 +24,7 @@ async function addParts(runner, layers, roughSubject) {
         ...subject,
         ...(masks && (await refineSilhouette(runner, subject, { masks, objectMask, boundaries }))),
         boundaries: [boundaries],
+        parts: [...subject.parts, ...(await segmentHeads(runner, layers, subject.faces))],
         hands: await findHands(runner, closeUp, subject),
     };
 }
@@ -34,11 +36,11 @@ async function findContent(runner, layers, { cutout, loadCloseUp }) {
         return { drawingRect: photo.rect };
     }
     if (cutout) {
-        return addParts(runner, layers, await findCutoutSubject(runner, photo, cutout));
+        return addDetails(runner, layers, await findCutoutSubject(runner, photo, cutout));
     }
     const subject = await findSubject(runner, photo, loadCloseUp);
     const drawingRect = subject.silhouette?.length === 1 && findSheetRect(runner, photo, subject.silhouette);
-    return drawingRect ? { drawingRect } : addParts(runner, layers, subject);
+    return drawingRect ? { drawingRect } : addDetails(runner, layers, subject);
 }
 
 /**

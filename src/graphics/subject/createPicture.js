@@ -2,22 +2,19 @@ import { isCropped as hasManualCrop } from '../../utilities/create/framing';
 import { intersectContours } from '../drawing/clipping';
 import { containsPoint, getBounds } from '../drawing/curves';
 import { transformPoints } from '../drawing/drawing';
-import { formatContours } from '../drawing/formatLineArt';
-import { createEvenOddPath } from '../page/evenOddPath';
 import { getRasterSize, RASTER_LONG_EDGE } from '../page/pageSize';
 import { narrowFraming } from '../photo/cropPhoto';
-import { createGrayImage, drawLayer, findSharpestLayer, flattenLayer, renderView, snapToPixels } from '../photo/layers';
+import { findSharpestLayer, flattenLayer, snapToPixels } from '../photo/layers';
 import { expandRect, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
 import { applyMaskStrokes } from './applyMaskStrokes';
 import { transformHead } from './pets/findAnimals';
+import { renderBoundaries, renderMask, renderParts } from './pictureImages';
 import { containsFace } from './removeSpecks';
 
 /** The space around a cropped subject, as a share of its long edge. */
 const SUBJECT_MARGIN = 0.04;
 /** How far a chest lies below a head, in face sizes. */
 const CHEST_DEPTH = 1.5;
-const MASK_IMAGE_LONG_EDGE = 960;
-const BOUNDARY_IMAGE_LONG_EDGE = 640;
 /** A point this close to the picture's edge, in picture units, missed it only by rounding. */
 const EDGE_TOLERANCE = 1.5;
 
@@ -76,31 +73,6 @@ function transformFace(face, placement) {
     };
 }
 
-function renderMask(skia, silhouette, rect) {
-    return renderView(skia, { rect, size: getRasterSize(rect, MASK_IMAGE_LONG_EDGE) }, (canvas) => {
-        const path = createEvenOddPath(skia, formatContours(silhouette));
-        const paint = skia.Skia.Paint();
-        paint.setColor(skia.Skia.Color('white'));
-        canvas.clear(skia.Skia.Color('black'));
-        canvas.drawPath(path, paint);
-        [path, paint].forEach((resource) => resource.dispose());
-    });
-}
-
-function renderBoundaries(skia, boundaries, rect) {
-    return renderView(skia, { rect, size: getRasterSize(rect, BOUNDARY_IMAGE_LONG_EDGE) }, (canvas) => {
-        const paint = skia.Skia.Paint();
-        paint.setBlendMode(skia.BlendMode.Lighten);
-        canvas.clear(skia.Skia.Color('black'));
-        for (const grayMap of boundaries) {
-            const image = createGrayImage(skia, grayMap);
-            drawLayer(skia, canvas, { image, rect: grayMap.rect }, paint);
-            image.dispose();
-        }
-        paint.dispose();
-    });
-}
-
 /**
  * Returns the Picture that the converter draws, without any inference. `background` is 'auto', 'subject' or 'photo'.
  * Its coordinates are picture units, in which its long edge is the page's. The caller disposes of it.
@@ -108,6 +80,7 @@ function renderBoundaries(skia, boundaries, rect) {
  * - `image`: the opaque SkImage of the part of the photo that `framing` names.
  * - `silhouette`, `mask`: the subject as even-odd contours and as a white-on-black SkImage, or null if there is none.
  * - `boundaries`: a gray SkImage, see findBoundaries.js. It is black where the model did not look.
+ * - `parts`: an SkImage of (hair, face skin, body skin), see segmentPeople.js.
  * - `faces`, `hands`, `pets`, `animals`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and addPets.js.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
@@ -134,6 +107,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
     const image = flattenLayer(skia, layer, sourceRect);
     const mask = silhouette && renderMask(skia, silhouette, pictureRect);
     const boundaries = renderBoundaries(skia, analysis.boundaries, sourceRect);
+    const parts = renderParts(skia, analysis.parts, sourceRect);
 
     return {
         ...size,
@@ -141,6 +115,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
         framing: narrowFraming(analysis.framing, analysis.rect, sourceRect),
         mask,
         boundaries,
+        parts,
         silhouette,
         faces: analysis.faces
             .map((face) => transformFace(face, placement))
@@ -157,6 +132,6 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
         cutEdges: findCutEdges(silhouette?.flat() ?? getCorners(pictureRect), size),
         hasBackground,
         isDrawing: analysis.drawingRect !== null,
-        dispose: () => [image, mask, boundaries].forEach((resource) => resource?.dispose()),
+        dispose: () => [image, mask, boundaries, parts].forEach((resource) => resource?.dispose()),
     };
 }

@@ -1,9 +1,10 @@
 // A cutout is a photo whose background is transparent, so its alpha channel is its mask.
 import { getRasterSize } from '../page/pageSize';
 import { drawLayer, readView } from '../photo/layers';
-import { findFaces } from './findPeople';
+import { findFaces } from './findFaces';
 import { fitLandmarks } from './fitLandmarks';
 import { MASK_LEVEL } from './modelRunner';
+import { segmentPeople } from './segmentPeople';
 import { traceSilhouette } from './traceSilhouette';
 
 const ALPHA_CHANNEL = 3;
@@ -30,6 +31,7 @@ export async function findCutoutSubject(runner, layer, silhouette) {
     const faces = await findFaces(runner, layer);
     return {
         silhouette,
+        parts: faces.length > 0 ? [(await segmentPeople(runner, layer)).parts] : [],
         faces: await Promise.all(faces.map((face) => fitLandmarks(runner, layer, face))),
         isDistinct: true,
     };

@@ -17,7 +17,7 @@ const MAX_BLOB_TURNS = 1.08;
 const UNCERTAINTY_SAMPLE_SIZE = { width: 64, height: 64 };
 /** Gray levels this far from both black and white are uncertain. */
 const UNCERTAINTY_MARGIN = 30;
-const MAX_UNCERTAIN_SHARE = 0.65;
+const MAX_UNCERTAIN_SHARE = 0.8;
 
 function isBlob(contour) {
     const spacing = getLength(contour, true) / OUTLINE_POINT_COUNT;
@@ -30,8 +30,10 @@ function isBlob(contour) {
     return angles.reduce((sum, angle) => sum + angle, 0) < MAX_BLOB_TURNS * 2 * Math.PI;
 }
 
-function isHazy(runner, mask) {
-    const { data } = runner.readLayer(mask, { rect: mask.rect, size: UNCERTAINTY_SAMPLE_SIZE });
+/** True if `masks` are unsure or disagree. */
+function isHazy(runner, masks, rect) {
+    const equalMasks = masks.map((mask) => ({ ...mask, weight: 1 / masks.length }));
+    const { data } = runner.readMasks(equalMasks, { rect, size: UNCERTAINTY_SAMPLE_SIZE });
     let subjectCount = 0;
     let uncertainPixelCount = 0;
     for (let offset = 0; offset < data.length; offset += 4) {
@@ -45,10 +47,16 @@ function isHazy(runner, mask) {
  * Whether a subject without a face makes a better page than the whole photo. The segmenter always marks something: in
  * a close-up a small blob, such as an eye or a flower's center, and in a landscape an uncertain area.
  */
-export function isDistinctSubject(runner, silhouette, coarseMask) {
-    const share = silhouette.reduce((sum, contour) => sum + getSignedArea(contour), 0) / getArea(coarseMask.rect);
+export function isDistinctSubject(runner, silhouette, [wideMask, closeMask]) {
+    const { rect } = wideMask;
+    const share = silhouette.reduce((sum, contour) => sum + getSignedArea(contour), 0) / getArea(rect);
     const isDetail = share < MAX_DETAIL_SHARE && silhouette.every(isBlob);
-    return share > MIN_SUBJECT_SHARE && share < MAX_SUBJECT_SHARE && !isDetail && !isHazy(runner, coarseMask);
+    return (
+        share > MIN_SUBJECT_SHARE &&
+        share < MAX_SUBJECT_SHARE &&
+        !isDetail &&
+        !isHazy(runner, [wideMask, closeMask], rect)
+    );
 }
 
 /** Scattered objects need their surroundings, and so does one that would hang from the side of the page. */

@@ -1,5 +1,5 @@
 // A mask is a gray layer that is white where a model is sure of its subject.
-import { createGrayImage, drawLayer, readView } from '../photo/layers';
+import { createMapImage, drawLayer, readView } from '../photo/layers';
 
 /** The gray level at which a mask's subject ends. */
 export const MASK_LEVEL = 120;
@@ -56,13 +56,14 @@ export function createModelRunner(skia, inference, signal) {
 
     /** `grayMap` has one byte per pixel. */
     function createMask({ rect, ...grayMap }) {
-        const image = createGrayImage(skia, grayMap);
+        const image = createMapImage(skia, grayMap);
         maskImages.push(image);
         return { image, rect };
     }
 
-    /** Resolves to the mask of `rect` of `layer`, which is stretched to the model's square of `inputSize`. */
-    async function runSegmenter(modelName, layer, rect, inputSize) {
+    /** Resolves to the mask of `layer`, which is stretched to the model's square of `inputSize`. */
+    async function runSegmenter(modelName, layer, inputSize) {
+        const { rect } = layer;
         const size = { width: inputSize, height: inputSize };
         const { mask } = await runModel(modelName, [readLayer(layer, { rect, size })]);
         return createMask({ ...size, data: mask, rect });

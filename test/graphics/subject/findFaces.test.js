@@ -1,4 +1,4 @@
-import { findFaces } from '../../../src/graphics/subject/findPeople';
+import { findFaces } from '../../../src/graphics/subject/findFaces';
 import { REFINED_INDEXES } from '../../../src/graphics/subject/landmarkIndexes';
 
 const LAYER = { rect: { x: 0, y: 0, width: 1920, height: 1920 } };

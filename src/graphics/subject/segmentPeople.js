@@ -1,0 +1,65 @@
+// Parts are `{ width, height, data, rect, angle }`: a pixel map of (hair, face skin, body skin) over a tilted rect of
+// the photo. Clothes, hats, glasses and the background are black.
+import { createRange } from '../../utilities/math/series';
+import { movePoint } from '../drawing/shapes';
+import { findSharpestLayer } from '../photo/layers';
+import { createSquare, getBoundingRect, getCenter, getCorners, getLongEdge, intersectRects } from '../photo/rects';
+
+const INPUT_SIZE = { width: 256, height: 256 };
+// In face sizes.
+const BODY_SQUARE = { size: 12, drop: 3.5 };
+const HEAD_SIZE = 2.8;
+/** Bounds the inference time of a group, whose neighbors share a view. */
+const MAX_HEAD_VIEW_COUNT = 3;
+/** A view of a head adds nothing unless it magnifies by this factor or turns by this many degrees. */
+const MIN_CHANGE = { zoom: 1.5, angle: 25 };
+
+async function segmentView(runner, layer, { rect, angle = 0 }) {
+    const { mask, parts } = await runner.runModel('personSegmenter', [
+        runner.readLayer(layer, { rect, angle, size: INPUT_SIZE }),
+    ]);
+    return { mask, parts: { ...INPUT_SIZE, data: parts, rect, angle } };
+}
+
+/** Returns the part of `photoRect` that holds the bodies of `faces`. */
+export function getBodyRect(faces, photoRect) {
+    const corners = faces.flatMap(({ bounds }) => {
+        const center = movePoint(getCenter(bounds), 0, BODY_SQUARE.drop * bounds.width);
+        return getCorners(createSquare(center, BODY_SQUARE.size * bounds.width));
+    });
+    return intersectRects(photoRect, getBoundingRect(corners));
+}
+
+/** Resolves to the mask of the people in `rect` of `layer`, with their `parts`. */
+export async function segmentPeople(runner, layer, rect = layer.rect) {
+    const { mask, parts } = await segmentView(runner, layer, { rect });
+    return { ...runner.createMask({ ...INPUT_SIZE, data: mask, rect }), parts };
+}
+
+function createHeadView(faces) {
+    const bounds = getBoundingRect(
+        faces.flatMap((face) => getCorners(createSquare(getCenter(face.bounds), HEAD_SIZE * face.bounds.width))),
+    );
+    const [leftEye, rightEye, , mouth] = faces[0].keypoints;
+    const tilt = Math.atan2(leftEye.x + rightEye.x - 2 * mouth.x, 2 * mouth.y - leftEye.y - rightEye.y);
+    return {
+        rect: createSquare(getCenter(bounds), getLongEdge(bounds)),
+        angle: faces.length === 1 ? (tilt * 180) / Math.PI : 0,
+    };
+}
+
+/** Resolves to the parts of those heads that are too small or too tilted in the last of `layers`. */
+export async function segmentHeads(runner, layers, faces) {
+    const sortedFaces = [...faces].sort((first, second) => first.bounds.x - second.bounds.x);
+    const groupSize = Math.ceil(faces.length / MAX_HEAD_VIEW_COUNT);
+    const maxSize = getLongEdge(layers[layers.length - 1].rect) / MIN_CHANGE.zoom;
+    const parts = [];
+    for (const startIndex of createRange(0, faces.length - 1, groupSize)) {
+        const group = sortedFaces.slice(startIndex, startIndex + groupSize);
+        const view = createHeadView(group);
+        if (view.rect.width < maxSize || Math.abs(view.angle) > MIN_CHANGE.angle) {
+            parts.push((await segmentView(runner, findSharpestLayer(layers, group[0].bounds), view)).parts);
+        }
+    }
+    return parts;
+}
