@@ -1,5 +1,6 @@
 // A model without weights: image arithmetic that would take seconds under Hermes, and here runs off its thread.
-// `pixels` holds two images of one size: the boundaries, then the probability of the subject.
+// `pixels` holds two images of one size: the boundaries, then the probability of the subject. `maskWeight` is the cost
+// of a pixel that goes against that probability, relative to a pixel's length of edge.
 import { createImageOperators } from './imageOperators.mjs';
 import { createGraph } from './onnxGraph.mjs';
 import { addColorInput, addMaskOutput } from './pixelNodes.mjs';
@@ -9,8 +10,6 @@ const OPSET_VERSION = 18;
 const IMAGE_AXES = [2, 3];
 /** An edge along a boundary of this strength costs half as much as one along none. */
 const HALF_COST_STRENGTH = 0.17;
-/** The cost of a pixel that goes against the masks, relative to a pixel's length of edge. */
-const MASK_WEIGHT = 0.14;
 /** The level of the mask at which a pixel is as likely inside as outside. */
 const EDGE_LEVEL = 0.46;
 const STEP_COUNT = 56;
@@ -26,7 +25,7 @@ function snapToBoundaries(graph, modelMask, boundaries) {
         createImageOperators(graph);
     const inverseEdgeCost = add(1, square(divide(boundaries, HALF_COST_STRENGTH)));
     const firstMask = clip(add(multiply(subtract(modelMask, EDGE_LEVEL), 2), 0.5), 0, 1);
-    const pull = multiply(subtract(firstMask, 0.5), 2 * MASK_WEIGHT);
+    const pull = multiply(subtract(firstMask, 0.5), multiply(graph.addInput('maskWeight', 'FLOAT', [1]), 2));
     const initialStates = [firstMask, firstMask, ...IMAGE_AXES.map(() => multiply(modelMask, 0))];
 
     return graph.addLoop(graph.addIntegers([STEP_COUNT], []), initialStates, (_, [mask, forecast, ...flows]) => {

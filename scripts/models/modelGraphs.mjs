@@ -5,6 +5,8 @@ import { createGraph } from './onnxGraph.mjs';
 import { addColorInput, addImageNetScaling, addMaskOutput } from './pixelNodes.mjs';
 
 const U2NET_OPSET_VERSION = 11;
+/** What the model doubts on a person is more often a patterned sleeve than the background. */
+const PERSON_MASK_EXPONENT = 0.7;
 const PERSON_CLASSES = { background: 0, hair: 1, bodySkin: 2, faceSkin: 3 };
 const ANIMAL_CLASSES = { bird: 3, cat: 8, cow: 10, dog: 12, horse: 13, sheep: 17 };
 const LANDMARK_OUTPUTS = ['mesh', 'lips', 'leftEye', 'rightEye', 'leftIris', 'rightIris', 'presenceLogit'];
@@ -40,7 +42,8 @@ export function buildPersonSegmenter() {
     const { addNode, addFloats } = graph;
     const { background, hair, faceSkin, bodySkin } = PERSON_CLASSES;
     const selectClasses = addClassifier(graph, MODEL_SOURCES.personSegmenter, 256);
-    addMaskOutput(graph, addNode('Sub', [addFloats([1]), selectClasses([background])]));
+    const probability = addNode('Sub', [addFloats([1]), selectClasses([background])]);
+    addMaskOutput(graph, addNode('Pow', [probability, addFloats([PERSON_MASK_EXPONENT])]));
     const parts = addNode('Max', [selectClasses([hair, faceSkin, bodySkin, background]), addFloats([0, 0, 0, 1])]);
     addMaskOutput(graph, parts, 'parts');
     return graph.encodeModel();

@@ -43,6 +43,7 @@ export function createWholePicture(image) {
         image,
         mask: null,
         boundaries: drawPhoto('black'),
+        parts: drawPhoto('black'),
         silhouette: null,
         faces: [],
         hands: [],

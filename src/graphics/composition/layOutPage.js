@@ -66,6 +66,11 @@ function getPhotoPageSize(bounds) {
     return { width: Math.round(width * scale + border), height: Math.round(height * scale + border) };
 }
 
+/** Returns the side of a square with the area of the subject's bounds on the page, without its trimmed shoulders. */
+function measureSubject({ subject: { bounds }, viewport, placement: { scale } }) {
+    return Math.sqrt(Math.min(getWidth(viewport), scale * getWidth(bounds)) * scale * getHeight(bounds));
+}
+
 /**
  * Returns the Layout `{ subject, size, frame, viewport, placement, isInset }`. The subject is clipped to the bounds
  * `viewport`, which equal `frame` unless `isInset`. A page with a scene or lettering also has `sceneId`,
@@ -84,7 +89,7 @@ export function layOutPage(subject, { sceneId, text, orientation }) {
     const [portrait, landscape] = ['portrait', 'landscape'].map(layOut);
     const { left, top, right, bottom } = subject.cutEdges;
     const isStanding = isPlain && bottom && !top && !left && !right;
-    return landscape.placement.scale > MIN_LANDSCAPE_GAINS[isStanding ? 'standing' : 'other'] * portrait.placement.scale
+    return measureSubject(landscape) > MIN_LANDSCAPE_GAINS[isStanding ? 'standing' : 'other'] * measureSubject(portrait)
         ? landscape
         : portrait;
 }

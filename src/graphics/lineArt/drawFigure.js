@@ -12,7 +12,12 @@ function drawPhoto(results, style) {
     const faces = drawFaces(results.portraits, style);
     const pets = drawPets(results.pets, style);
     const features = [pets, drawAnimals(results.animals, style)];
-    const silhouetteInk = strokeSilhouette(results.silhouette ?? [], results.picture, style.widths.silhouette);
+    const silhouetteInk = strokeSilhouette(
+        results.silhouette ?? [],
+        results.picture,
+        style.widths.silhouette,
+        faces.heads,
+    );
     const fixedInk = mergeInk([
         sharpenTufts(silhouetteInk, results.coat),
         drawHands(results.hands, faces.ink, style),

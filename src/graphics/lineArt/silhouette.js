@@ -1,4 +1,5 @@
-import { getLength, resampleCurve, simplifyCurve, smoothCurve } from '../drawing/curves';
+import { getRamp, interpolateValues, splitIntoRuns } from '../../utilities/math/series';
+import { getDistance, getLength, resampleCurve, simplifyCurve, smoothCurve } from '../drawing/curves';
 import { fitSilhouette } from './faces';
 import { frayLine } from './fur/frayLine';
 import { fitSilhouetteToHands } from './hands';
@@ -9,6 +10,9 @@ import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
 
 /** A shorter stroke, in picture units, only cuts a corner of the picture. */
 const MIN_STROKE_LENGTH = 70;
+/** Over these distances from a face, in its sizes, the silhouette widens from this multiple of the face's outline. */
+const NARROWING_RAMP = [0.6, 1.8];
+const FACE_WIDTH_FACTOR = 1.4;
 
 /** Fits each stretch of a closed `line` that is not on the picture's edge. */
 function fitContour(line, size, looseness) {
@@ -75,8 +79,29 @@ function splitAtEdges(contour, { width, height }) {
     return runs.filter((run) => getLength(run) > MIN_STROKE_LENGTH).map((run) => ({ points: run, isClosed: false }));
 }
 
-/** Returns the ink of the `silhouette` of a picture of `size`. */
-export function strokeSilhouette(silhouette, size, width) {
+/** Splits `stroke` into strokes that narrow to the width of the pen beside each of `faces`, whose features it would swamp. */
+function narrowBesideFaces(stroke, faces) {
+    const getWidth = (point) =>
+        faces.reduce((width, { center, size, outlineWidth }) => {
+            const share = getRamp(getDistance(point, center) / size, NARROWING_RAMP[0], NARROWING_RAMP[1]);
+            return Math.min(
+                width,
+                Math.round(interpolateValues(FACE_WIDTH_FACTOR * outlineWidth, stroke.width, share)),
+            );
+        }, Math.round(stroke.width));
+    const points = stroke.isClosed ? [...stroke.points, stroke.points[0]] : stroke.points;
+    const runs = splitIntoRuns(points, getWidth);
+    return runs.length === 1
+        ? [stroke]
+        : runs.map((run, index) => ({
+              points: run.concat(runs[index + 1]?.[0] ?? []),
+              width: getWidth(run[0]),
+              isClosed: false,
+          }));
+}
+
+/** Returns the ink of the `silhouette` of a picture of `size`. `faces` are `{ center, size, outlineWidth }`. */
+export function strokeSilhouette(silhouette, size, width, faces = []) {
     const strokes = silhouette.flatMap((contour) => splitAtEdges(contour, size));
-    return { strokes: strokes.map((stroke) => ({ ...stroke, width })), fills: [] };
+    return { strokes: strokes.flatMap((stroke) => narrowBesideFaces({ ...stroke, width }, faces)), fills: [] };
 }

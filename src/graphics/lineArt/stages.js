@@ -21,6 +21,7 @@ import { readSmallMaps } from './pixels/readSmallMaps';
 import { renderMask } from './pixels/renderMask';
 import { resizePhoto } from './pixels/resizePhoto';
 import { finishSilhouette } from './silhouette';
+import { tracePartOutlines } from './tracePartOutlines';
 import { measureDrawing } from './tracing';
 import { createSubjectTest } from './workingPixels';
 
@@ -48,7 +49,7 @@ const PHOTO_STAGES = [
     (results) => ({ coat: measureCoat(results) }),
     (results, renderer) => measureFur(results, renderer),
     (results) => ({ silhouette: finishSilhouette(results) }),
-    (results) => ({ hair: findHair(results) }),
+    (results) => ({ hair: findHair(results), partOutlines: tracePartOutlines(results) }),
     (results) => ({ silhouette: curlSilhouette(results) }),
     (results, renderer) => ({ animals: measureAnimals(results, renderer) }),
 ];
@@ -59,6 +60,7 @@ const BLUR_STAGES = [
     (results, renderer) => ({ outlineMap: detectOutlines(results, renderer) }),
     (results) => ({ outlines: collectOutlines(results) }),
     (results) => fitOutlinesToPets(results),
+    ({ outlines, partOutlines }) => ({ outlines: [...partOutlines, ...outlines] }),
     (results, renderer) => ({ creaseMap: results.isAllFur ? null : detectCreases(results, renderer) }),
     (results) => ({ creases: results.creaseMap ? collectCreases(results) : [] }),
 ];

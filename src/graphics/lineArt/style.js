@@ -3,7 +3,7 @@ import { clamp } from '../../utilities/clamp';
 /** Per unit of simplicity, lines need this much more score and keep this much more distance. */
 const SCORE_GROWTH = 1.6;
 const SPACING_GROWTH = 1.3;
-/** A bold silhouette would swamp a face that is smaller than this, in picture units. */
+/** Bold lines would swamp a face that is smaller than this, in picture units. */
 const LARGE_FACE_SIZE = 450;
 
 /**
@@ -21,7 +21,7 @@ export function getStyle({ threshold, thickness, blur }, { faces, width, height,
         scoreFactor: SCORE_GROWTH ** simplicity,
         spacingFactor: SPACING_GROWTH ** simplicity,
         widths: {
-            silhouette: outline * clamp((1.55 * faceSize) / LARGE_FACE_SIZE, 1.35, 1.55),
+            silhouette: 1.55 * outline,
             outline,
             detail: 0.7 * outline,
             crease: 0.56 * outline,

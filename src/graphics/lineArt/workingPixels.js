@@ -3,6 +3,7 @@ import { indexRegion } from '../drawing/clipRegion';
 import { simplifyCurve } from '../drawing/curves';
 import { transformPoints } from '../drawing/drawing';
 import { RASTER_LONG_EDGE } from '../page/pageSize';
+import { PART_CHANNELS } from '../subject/segmentPeople';
 import { readColor } from './materials';
 
 /** Returns the length of one working pixel in picture units. */
@@ -29,6 +30,11 @@ export function sampleColor({ planeMap, size }, { x, y }) {
 /** Returns the strength (0-1) of the model's boundaries at a point. */
 export function sampleBoundary({ boundaryMap, size }, { x, y }) {
     return boundaryMap.data[4 * getPixel(boundaryMap, size, x, y)] / 255;
+}
+
+/** Returns the probability that a point shows a person's `part`: 'hair', 'face' or the skin of the 'body'. */
+export function samplePart({ partMap, size }, part, { x, y }) {
+    return partMap.data[4 * getPixel(partMap, size, x, y) + PART_CHANNELS[part]] / 255;
 }
 
 export function isInMask({ maskMap, size }, { x, y }) {

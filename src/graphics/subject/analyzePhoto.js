@@ -15,14 +15,14 @@ import { segmentHeads } from './segmentPeople';
 /** Resolves to `roughSubject` with its pets, boundaries, exact silhouette, heads and hands. */
 async function addDetails(runner, layers, roughSubject) {
     const [photo, closeUp = photo] = layers;
-    const { masks, ...subject } = await addPets(runner, layers, roughSubject);
+    const { masks, coats, ...subject } = await addPets(runner, layers, roughSubject);
     subject.isDistinct &&= !(masks && isPartOfScene(subject, photo.rect));
     const { boundaries, objectMask } = await (subject.isDistinct
         ? findSubjectBoundaries(runner, layers, subject)
         : findSceneBoundaries(runner, photo, subject));
     return {
         ...subject,
-        ...(masks && (await refineSilhouette(runner, subject, { masks, objectMask, boundaries }))),
+        ...(masks && (await refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }))),
         boundaries: [boundaries],
         parts: [...subject.parts, ...(await segmentHeads(runner, layers, subject.faces))],
         hands: await findHands(runner, closeUp, subject),

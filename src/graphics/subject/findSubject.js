@@ -1,10 +1,11 @@
 import { sumValues } from '../../utilities/math/series';
-import { containsPoint, getSignedArea } from '../drawing/curves';
+import { getSignedArea } from '../drawing/curves';
 import { findSharpestLayer, snapToPixels } from '../photo/layers';
 import { expandRect, getArea, getBoundingRect, getLongEdge, intersectRects } from '../photo/rects';
 import { excludeAnimalFaces, findFaces, selectForegroundFaces } from './findFaces';
 import { fitLandmarks } from './fitLandmarks';
 import { isDistinctSubject } from './isDistinctSubject';
+import { removeProps } from './removeProps';
 import { containsFace, removeSpecks } from './removeSpecks';
 import { getBodyRect, segmentPeople } from './segmentPeople';
 import { traceMask } from './traceSilhouette';
@@ -21,8 +22,16 @@ export const NO_SUBJECT = {
     isDistinct: false,
 };
 
-/** Below its native size, the subject segmenter sees a subject more completely. */
-const INPUT_SIZES = { wide: 192, close: 224, animal: 257 };
+/**
+ * For the whole photo and the close-up: what each model's mask counts toward the silhouette, which needs about 0.5.
+ * The subject segmenter sees a subject more completely at an `inputSize` below its native one.
+ */
+const VIEWS = {
+    wide: { personVote: 0.28, subjectVote: 0.34, inputSize: 192 },
+    close: { personVote: 0.42, subjectVote: 0.34, inputSize: 224 },
+};
+const ANIMAL_VOTE = 0.18;
+const ANIMAL_INPUT_SIZE = 257;
 const LOCATING_SIZE = { width: 96, height: 96 };
 /** The surroundings that the close-up includes, as a share of the subject's long edge. */
 const CLOSE_UP_MARGIN = 0.12;
@@ -32,8 +41,6 @@ const MIN_CLOSE_UP_SHARE = 0.22;
 const MAX_SEARCHED_SHARE = 0.75;
 /** The animal segmenter marks smaller areas in photos without an animal too. */
 const MIN_ANIMAL_SHARE = 0.06;
-/** What one mask of each kind counts toward the silhouette, which needs about 0.5. */
-const VOTES = { person: 0.4, subject: 0.34, animal: 0.18 };
 
 /** Returns the rough contours of what any of `masks` marks in `rect`. */
 function traceUnion(runner, masks, rect, faces = []) {
@@ -42,26 +49,16 @@ function traceUnion(runner, masks, rect, faces = []) {
 }
 
 async function segmentAnimals(runner, layer) {
-    return { ...(await runner.runSegmenter('animalSegmenter', layer, INPUT_SIZES.animal)), weight: VOTES.animal };
+    return { ...(await runner.runSegmenter('animalSegmenter', layer, ANIMAL_INPUT_SIZE)), weight: ANIMAL_VOTE };
 }
 
 /** Resolves to the mask of the people who have `faces`. Without any, it is the mask of whatever stands out. */
-async function segmentSubject(runner, layer, faces, inputSize) {
-    return faces.length > 0
-        ? { ...(await segmentPeople(runner, layer, getBodyRect(faces, layer.rect))), weight: VOTES.person }
-        : { ...(await runner.runSegmenter('subjectSegmenter', layer, inputSize)), weight: VOTES.subject };
-}
-
-/** Beside a person or an animal, a separate part without a face, hair or fur is only a prop. */
-function removeProps(runner, contours, { closeMasks: [{ parts }, animalMask], faces }) {
-    const coatMasks = [animalMask, ...(parts ? [runner.createMask(parts)] : [])];
-    const bodies = contours.filter(
-        (contour) =>
-            faces.some((face) => containsFace([contour], face)) ||
-            traceUnion(runner, coatMasks, getBoundingRect(contour)).length > 0,
-    );
-    const isInBody = (contour) => bodies.includes(contour) || containsPoint(bodies, contour[0]);
-    return bodies.length > 0 ? contours.filter(isInBody) : contours;
+async function segmentSubject(runner, layer, faces, view) {
+    if (faces.length === 0) {
+        return { ...(await runner.runSegmenter('subjectSegmenter', layer, view.inputSize)), weight: view.subjectVote };
+    }
+    const rect = view === VIEWS.wide ? getBodyRect(faces, layer.rect) : layer.rect;
+    return { ...(await segmentPeople(runner, layer, rect)), weight: view.personVote };
 }
 
 function getCloseUpRect(contours, rect) {
@@ -79,7 +76,7 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const animalMask = await segmentAnimals(runner, photo);
     const animals = traceUnion(runner, [animalMask], photo.rect);
     const allFaces = excludeAnimalFaces(await findFaces(runner, photo), animals);
-    const wideMask = await segmentSubject(runner, photo, selectForegroundFaces(allFaces), INPUT_SIZES.wide);
+    const wideMask = await segmentSubject(runner, photo, selectForegroundFaces(allFaces), VIEWS.wide);
     const contours = traceUnion(runner, [wideMask, animalMask], photo.rect, selectForegroundFaces(allFaces));
     if (contours.length === 0) {
         return NO_SUBJECT;
@@ -90,15 +87,15 @@ export async function findSubject(runner, photo, loadCloseUp) {
         allFaces.push(...excludeAnimalFaces(await findFaces(runner, closeUp, allFaces), animals));
     }
     const faces = selectForegroundFaces(allFaces);
-    const closeMasks = [
-        await segmentSubject(runner, closeUp, faces, INPUT_SIZES.close),
-        await segmentAnimals(runner, closeUp),
-    ];
-    const masks = [...closeMasks, wideMask, animalMask];
-    const silhouette = removeProps(runner, traceUnion(runner, masks, closeUp.rect, faces), {
-        closeMasks,
-        faces,
-    });
+    const closeMask = await segmentSubject(runner, closeUp, faces, VIEWS.close);
+    const closeAnimalMask = await segmentAnimals(runner, closeUp);
+    const masks = [closeMask, closeAnimalMask, wideMask, animalMask];
+    const parts = closeMask.parts ? [closeMask.parts] : [];
+    // As a mask, parts show their first channel, which is hair.
+    const coats = [...parts.map(runner.createMask), closeAnimalMask].flatMap((mask) =>
+        traceUnion(runner, [mask], mask.rect),
+    );
+    const silhouette = removeProps(traceUnion(runner, masks, closeUp.rect, faces), { faces, coats });
     if (silhouette.length === 0) {
         return NO_SUBJECT;
     }
@@ -109,8 +106,9 @@ export async function findSubject(runner, photo, loadCloseUp) {
     return {
         silhouette,
         masks,
-        parts: closeMasks.flatMap(({ parts }) => parts ?? []),
+        coats,
+        parts,
         faces: await Promise.all(allFaces.map(refitFace)),
-        isDistinct: hasFace || hasAnimal || isDistinctSubject(runner, silhouette, [wideMask, closeMasks[0]]),
+        isDistinct: hasFace || hasAnimal || isDistinctSubject(runner, silhouette, [wideMask, closeMask]),
     };
 }

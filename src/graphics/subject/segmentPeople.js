@@ -5,6 +5,8 @@ import { movePoint } from '../drawing/shapes';
 import { findSharpestLayer } from '../photo/layers';
 import { createSquare, getBoundingRect, getCenter, getCorners, getLongEdge, intersectRects } from '../photo/rects';
 
+export const PART_CHANNELS = { hair: 0, face: 1, body: 2 };
+
 const INPUT_SIZE = { width: 256, height: 256 };
 // In face sizes.
 const BODY_SQUARE = { size: 12, drop: 3.5 };

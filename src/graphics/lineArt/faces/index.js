@@ -6,7 +6,7 @@
 import { intersectInk } from '../../drawing/clipping';
 import { getBounds } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
-import { mapInkToPicture } from '../featureKit/faceSpace';
+import { FACE_SIZE, mapInkToPicture } from '../featureKit/faceSpace';
 import { createPen } from '../featureKit/pen';
 import { drawPortrait } from './drawPortrait';
 import { PEN_GROWTH } from './lineStyle';
@@ -32,19 +32,22 @@ export function measureFaces(picture, renderer) {
     }));
 }
 
-function drawFace(portrait, style) {
+function drawFace(portrait, pen) {
     const { space, visibleRegion } = portrait;
-    const pen = createPen(space.scale, style, PEN_GROWTH);
     const ink = mapInkToPicture(drawPortrait(portrait, pen), space);
     return visibleRegion ? intersectInk(ink, visibleRegion) : ink;
 }
 
-/** Draws `portraits` in picture units. No other line belongs inside any of the `clearContours`. */
+/** Draws `portraits` in picture units. Each of the `heads` is `{ center, size, outlineWidth }`. */
 export function drawFaces(portraits, style) {
-    const clearContours = portraits.map(({ contour }) => contour);
+    const pens = portraits.map(({ space }) => createPen(space.scale, style, PEN_GROWTH));
     return {
-        ink: mergeInk(portraits.map((portrait) => drawFace(portrait, style))),
-        clearContours,
-        faceBounds: clearContours.map(getBounds),
+        ink: mergeInk(portraits.map((portrait, index) => drawFace(portrait, pens[index]))),
+        faceBounds: portraits.map(({ contour }) => getBounds(contour)),
+        heads: portraits.map(({ space: { origin, scale } }, index) => ({
+            center: origin,
+            size: FACE_SIZE * scale,
+            outlineWidth: pens[index].outlineWidth * scale,
+        })),
     };
 }

@@ -10,7 +10,7 @@ import { detectBeard } from './measuring/detectBeard';
 import { detectEars } from './measuring/detectEars';
 import { detectGlasses } from './measuring/detectGlasses';
 import { detectGlassesArm } from './measuring/detectGlassesArm';
-import { detectOcclusion } from './measuring/detectOcclusion';
+import { fitSkull } from './measuring/fitSkull';
 import { limitRays } from './measuring/limitRays';
 import { measureBrows } from './measuring/measureBrows';
 import { measureHair } from './measuring/measureHair';
@@ -19,7 +19,7 @@ import { readFace } from './measuring/readFace';
 import { traceSkinEdge } from './measuring/traceSkinEdge';
 import { shapeEar } from './outline/ears';
 import { styleHair } from './outline/hairstyle';
-import { assembleHead, listOutlines, subtractOcclusion } from './outline/head';
+import { assembleHead, listOutlines } from './outline/head';
 import { closeSkin, smoothSkinEdge } from './outline/skin';
 import { shapeWisps } from './outline/wisps';
 
@@ -27,11 +27,12 @@ function measureHead(face, lenses) {
     const ears = detectEars(face).map(shapeEar);
     const rays = limitRays(face, ears, lenses);
     const isBald = detectBaldness(rays, face);
-    const edge = smoothSkinEdge(rays, traceSkinEdge(rays, isBald, face), isBald, face);
+    const offsets = traceSkinEdge(rays, face);
+    const edge = smoothSkinEdge(rays, isBald ? fitSkull(rays, offsets, face) : offsets, isBald, face);
     const hair = isBald ? null : styleHair(measureHair(edge.hairline, face), face);
     const scalp = isBald ? edge.hairline.slice(1) : [];
     const skin = closeSkin(edge, hair?.hairline ?? scalp, face);
-    return { hair, scalp, skin, head: assembleHead(face, skin, ears, lenses) };
+    return { hair, scalp, skin, head: { ...assembleHead(face, skin, ears, lenses), isOccluded: edge.isOccluded } };
 }
 
 function measureFrontView(face) {
@@ -40,8 +41,6 @@ function measureFrontView(face) {
     const glasses = detectedGlasses && shapeGlasses(detectedGlasses, face);
     const lenses = glasses?.lenses ?? [];
     const { hair, scalp, skin, head } = measureHead(face, lenses);
-    // A gray beard or a tinted lens would be mistaken for an occlusion.
-    const occlusionDepths = detectedGlasses || detectedBeard ? null : detectOcclusion(head.contour, face);
     const mouth = shapeMouth(measureMouthColors(face), face);
     const eyes = shapeEyes(face, mouth.isOpen && mouth.smile > 0.5);
     return {
@@ -50,7 +49,7 @@ function measureFrontView(face) {
         skin,
         glasses,
         mouth,
-        head: occlusionDepths ? subtractOcclusion(head, occlusionDepths, face) : head,
+        head,
         eyes: glasses?.isTinted ? [] : eyes,
         brows: shapeBrows(measureBrows(face), { skin, eyes, lenses }),
         nose: shapeNose(face),

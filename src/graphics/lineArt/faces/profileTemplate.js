@@ -2,6 +2,7 @@
 // positive x, stands in for the landmarks that a profile needs.
 import { getLength, resampleCurve } from '../../drawing/curves';
 import { createArch, createShape, movePoint, positionShape } from '../../drawing/shapes';
+import { moveOutward } from '../featureKit/rays';
 import { LANDMARK_COUNT, PROFILE_LINE, SIDES } from './landmarks';
 
 /** One point for each of PROFILE_LINE. */
@@ -48,7 +49,7 @@ const openMouth = (opening) =>
 
 /**
  * Returns the landmarks, in face space, of a profile that looks toward the sign of x that `direction` has. `traits` are
- * `{ tragus, eyeOpening, mouthOpening }`.
+ * `{ tragus, eyeOpening, mouthOpening, outsets }`.
  */
 export function createProfileLandmarks(direction, traits) {
     const landmarks = new Array(LANDMARK_COUNT).fill({ x: 0, y: 0 });
@@ -62,6 +63,9 @@ export function createProfileLandmarks(direction, traits) {
             setPoints(parts[name], resampleCurve(curve, getLength(curve) / (parts[name].length - 1)));
         }
     }
-    setPoints(PROFILE_LINE, openMouth(traits.mouthOpening));
+    setPoints(
+        PROFILE_LINE,
+        openMouth(traits.mouthOpening).map((point, index) => moveOutward(point, traits.outsets[index])),
+    );
     return positionShape(landmarks, { x: 0, y: 0 }, direction);
 }

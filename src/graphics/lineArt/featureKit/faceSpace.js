@@ -1,6 +1,9 @@
 // Face space has its origin in the middle of a person's or a pet's face, and y pointing to the chin.
 import { mapInk } from '../../drawing/drawing';
 
+/** The height of a person's face. */
+export const FACE_SIZE = 100;
+
 /** `origin` and the unit vector `down` are in picture units, and `scale` is picture units per unit. */
 export function createFaceSpace({ origin, down, scale }) {
     return {

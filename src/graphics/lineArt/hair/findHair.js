@@ -1,11 +1,18 @@
-import { getDirection } from '../../drawing/curves';
+import { createRange, findBest } from '../../../utilities/math/series';
+import { getDirection, getDistance } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
-import { getPixelLength } from '../workingPixels';
-import { floodHair } from './floodHair';
+import { FACE_SIZE } from '../featureKit/faceSpace';
+import { sampleFibers } from '../strands/fibers';
+import { getPixelLength, isInMask, sampleBoundary, samplePart } from '../workingPixels';
 
-/** In face space. */
-const FACE_SIZE = 100;
 const NO_HAIR = { roots: [], cells: [], containsPoint: () => false };
+const CELLS_PER_FACE = 14;
+/** In working pixels. */
+const MIN_CELL_SIZE = 7;
+/** How far hair reaches from the center of the face, in face sizes. */
+const REACH = { side: 1.7, up: 1.6, short: 0.6, long: 3 };
+/** The model is less sure than this where it takes wool or fur for hair. */
+const MIN_CELL_PROBABILITY = 0.75;
 
 function mapHair(hair, mapPoint) {
     return {
@@ -13,9 +20,6 @@ function mapHair(hair, mapPoint) {
         center: mapPoint(hair.center),
         crown: mapPoint(hair.crown),
         parting: mapPoint(hair.parting),
-        seeds: hair.seeds.map(mapPoint),
-        hangingPoints: hair.hangingPoints.map(mapPoint),
-        hatPoints: hair.hatSections.map(({ farPoint }) => mapPoint(farPoint)),
         roots: hair.roots.map(({ point, direction: { x, y }, isStraight }) => ({
             point: mapPoint(point),
             direction: getDirection(mapPoint(point), mapPoint(movePoint(point, x, y))),
@@ -24,26 +28,43 @@ function mapHair(hair, mapPoint) {
     };
 }
 
-function measureHead({ hair, space }, results) {
-    const pixelLength = getPixelLength(results.size);
+/** Returns the points of a grid that lie in the hair of `face`, innermost first. */
+function listCells(results, face, faces) {
+    const { x, y, size, isLong } = face;
+    const cellSize = Math.max(MIN_CELL_SIZE, size / CELLS_PER_FACE);
+    const columns = createRange(x - REACH.side * size, x + REACH.side * size, cellSize);
+    return createRange(y - REACH.up * size, y + (isLong ? REACH.long : REACH.short) * size, cellSize)
+        .flatMap((row) => columns.map((column) => ({ x: column, y: row })))
+        .filter((cell) => samplePart(results, 'hair', cell) > MIN_CELL_PROBABILITY && isInMask(results, cell))
+        .filter((cell) => findBest(faces, (other) => -getDistance(other, cell)).item === face)
+        .map((cell) => ({
+            ...cell,
+            fibers: sampleFibers(results.textureMap, cell),
+            boundary: sampleBoundary(results, cell),
+        }))
+        .sort((first, second) => first.boundary - second.boundary);
+}
+
+function locateHead({ hair, space }, pixelLength) {
     function convertToWorking(point) {
         const { x, y } = space.toPicture(point);
         return { x: x / pixelLength, y: y / pixelLength };
     }
 
     const face = { ...convertToWorking({ x: 0, y: 0 }), size: (FACE_SIZE * space.scale) / pixelLength };
-    if (!hair || hair.seeds.length === 0) {
-        return { ...face, ...NO_HAIR };
-    }
-    const head = { ...face, ...mapHair(hair, convertToWorking) };
-    return { ...head, ...floodHair(results, head) };
+    return { ...face, ...(hair ? mapHair(hair, convertToWorking) : NO_HAIR) };
 }
 
 /**
  * Returns `{ heads, containsPoint }` in working pixels. A head is the hair of a portrait, with the `x`, `y` and `size`
- * of its face and the result of floodHair.
+ * of its face, the `cells` at which its strands may start, and its own `containsPoint`.
  */
 export function findHair(results) {
-    const heads = results.portraits.map((portrait) => measureHead(portrait, results));
-    return { heads, containsPoint: (point) => heads.some((head) => head.containsPoint(point)) };
+    const containsPoint = (point) => samplePart(results, 'hair', point) > 0.5 && isInMask(results, point);
+    const heads = results.portraits
+        .map((portrait) => locateHead(portrait, getPixelLength(results.size)))
+        .map((head, _, allHeads) =>
+            head.cells ? head : { ...head, containsPoint, cells: listCells(results, head, allHeads) },
+        );
+    return { heads, containsPoint };
 }

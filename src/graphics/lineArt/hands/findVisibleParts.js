@@ -1,17 +1,15 @@
-// The model also guesses the joints behind a phone or a sleeve. The photo's colors tell which ones show.
+// The model also guesses the joints behind a phone or a sleeve. The map of skin tells which ones show.
 import { getDirection, getDistance, interpolatePoints } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { getBoundingRect, getCenter, getLongEdge } from '../../photo/rects';
 import { FINGERS, MIDDLE_KNUCKLE, WRIST } from '../../subject/hands/joints';
 import { createFaceSpace } from '../featureKit/faceSpace';
-import { PATCH_AREA, readPatch } from '../featureKit/patch';
+import { PATCH_AREA } from '../featureKit/patch';
+import { readParts } from '../featureKit/readParts';
 
 const PATCH_PIXEL_SIZE = 96;
-/** The distance of skin from the hand's median color in a patch. Lightness counts for less, because of shadows. */
-const MAX_SKIN_DISTANCE = 0.085;
-const LIGHTNESS_WEIGHT = 0.2;
-/** Stricter, because a pale sleeve is close to pale skin, and an open wrist there would let a fill run out. */
-const MAX_ARM_SKIN_DISTANCE = 0.05;
+/** Low, because the model blurs thin fingers. */
+const MIN_SKIN_PROBABILITY = 0.3;
 // An arm is looked for this many finger widths from the wrist, at these angles to the hand's axis, in radians.
 const ARM_DISTANCE = 1.9;
 const ARM_BENDS = [-1.1, -0.55, 0, 0.55, 1.1];
@@ -44,13 +42,10 @@ function createSkinTest(picture, joints, renderer) {
     const bounds = getBoundingRect(joints);
     const scale = (2 * getLongEdge(bounds)) / PATCH_AREA.size;
     const space = createFaceSpace({ origin: getCenter(bounds), down: { x: 0, y: 1 }, scale });
-    const { getColor, getMedianColor } = readPatch(renderer, picture, space, PATCH_PIXEL_SIZE);
-    const skinColor = getMedianColor(joints.map(space.fromPicture));
-    return (point, maxDistance = MAX_SKIN_DISTANCE) => {
-        const [lightness, ...chroma] = getColor(space.fromPicture(point)).map(
-            (value, channel) => value - skinColor[channel],
-        );
-        return Math.hypot(LIGHTNESS_WEIGHT * lightness, ...chroma) < maxDistance;
+    const { getFace, getBody } = readParts(renderer, picture, space, PATCH_PIXEL_SIZE);
+    return (point) => {
+        const { x, y } = space.fromPicture(point);
+        return getFace(x, y) + getBody(x, y) > MIN_SKIN_PROBABILITY;
     };
 }
 
@@ -63,11 +58,11 @@ export function findVisibleParts(picture, { joints, fingerWidth }, renderer) {
         const boneCenters = finger
             .slice(1, 1 + countUnfoldedBones(joints, finger))
             .map((index) => interpolatePoints(joints[index - 1], joints[index], 0.5));
-        return boneCenters.map((point) => isSkin(point)).lastIndexOf(true) + 1;
+        return boneCenters.map(isSkin).lastIndexOf(true) + 1;
     }
     return {
         boneCounts: limitMiddleFinger(FINGERS.map(countVisibleBones)),
         hasPalm: [0.25, 0.5, 0.8].filter(isSkinOnAxis).length > 1,
-        hasBareArm: listArmPoints(joints, fingerWidth).some((point) => isSkin(point, MAX_ARM_SKIN_DISTANCE)),
+        hasBareArm: listArmPoints(joints, fingerWidth).some(isSkin),
     };
 }

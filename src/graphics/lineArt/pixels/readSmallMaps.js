@@ -9,6 +9,7 @@ const MAP_SCALE = 0.4;
  * - `planeMap`: (lightness, redness, yellowness)
  * - `maskMap`: white where lines may lie, which is not on a face or a hand
  * - `boundaryMap`: the strength of the model's boundaries
+ * - `partMap`: (hair, face skin, body skin)
  */
 export function readSmallMaps(results, renderer) {
     const { picture, planes, portraits, hands, size } = results;
@@ -18,5 +19,6 @@ export function readSmallMaps(results, renderer) {
         planeMap: readMap(renderer.blurImage(planes, 0.5 / MAP_SCALE)),
         maskMap: readMap(renderMask(renderer, results, holes)),
         boundaryMap: readMap(picture.boundaries),
+        partMap: readMap(picture.parts),
     };
 }

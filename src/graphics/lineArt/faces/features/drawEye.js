@@ -64,20 +64,20 @@ function drawLowerLid(lowerLid, pen) {
     return pen.drawLine(pen.detail > MIN_DETAIL.small ? line : line.slice(2), WEIGHTS.fine, TAPERS.lowerLid);
 }
 
-/** With `hasMakeup` the crease ends earlier, before the lashes. */
-function drawCrease(upperLine, hasMakeup, pen) {
+/** With `hasLashes` the crease ends earlier, before the lashes. */
+function drawCrease(upperLine, hasLashes, pen) {
     const height = CREASE_HEIGHT.base + CREASE_HEIGHT.penWidths * pen.width;
-    const crease = upperLine.slice(1, hasMakeup ? -3 : -2).map((point) => movePoint(point, 0, -height));
+    const crease = upperLine.slice(1, hasLashes ? -3 : -2).map((point) => movePoint(point, 0, -height));
     return pen.drawLine(crease, WEIGHTS.fine);
 }
 
-export function drawEye(eye, pen, { hasMakeup, isBaby }) {
+export function drawEye(eye, pen, { hasLashes, isBaby }) {
     const { upperLid, lowerLid, direction } = eye;
     const lidWeight = clamp(LID.thickness / pen.width, ...LID.weightRange);
     const canHaveLashes = pen.detail > MIN_DETAIL.small;
     if (!eye.isOpen) {
         const lashes =
-            canHaveLashes && (hasMakeup || isBaby) && !eye.isLaughing
+            canHaveLashes && (hasLashes || isBaby) && !eye.isLaughing
                 ? drawLashes(upperLid.slice(0, -1), direction, 1, pen)
                 : [];
         return [pen.drawLine(upperLid, WEIGHTS.bold * lidWeight, TAPERS.upperLid), ...lashes];
@@ -89,7 +89,7 @@ export function drawEye(eye, pen, { hasMakeup, isBaby }) {
         pen.drawLine([...upperLine, tip], lidWeight, TAPERS.upperLid),
         ...drawIris(eye, pen),
         drawLowerLid(lowerLid, pen),
-        ...(hasMakeup && canHaveLashes ? drawLashes(upperLine, direction, -1, pen) : []),
-        ...(pen.detail > MIN_DETAIL.large && !isBaby ? [drawCrease(upperLine, hasMakeup, pen)] : []),
+        ...(hasLashes && canHaveLashes ? drawLashes(upperLine, direction, -1, pen) : []),
+        ...(pen.detail > MIN_DETAIL.large && !isBaby ? [drawCrease(upperLine, hasLashes, pen)] : []),
     ];
 }

@@ -1,26 +1,23 @@
-import { createRange, getMedian } from '../../../../utilities/math/series';
+import { createRange, getMedian, sumValues } from '../../../../utilities/math/series';
 import { getRayPoint, isUpward } from '../../featureKit/rays';
 
-/** Distances above the mesh, between which nearly every hairline lies. */
-const HAIRLINE_OFFSETS = createRange(-12, 20, 4);
-const SCALP_OFFSETS = [14, 22];
-const MAX_RIDGE = 0.35;
-/** A baby's down makes its scalp a little darker and rougher than its cheeks. */
-const MAX_DIFFERENCE = 0.085;
-const ROUGHNESS_WEIGHT = 0.04;
+/** Distances above the mesh, up to the top of the skull. */
+const SCALP_STEP = 4;
+const SCALP_OFFSETS = createRange(0, 44, SCALP_STEP);
+const MIN_BARE_LENGTH = 26;
+/** Hair that is less than this much darker than a child's skin is only down. */
+const MAX_DOWN_DARKNESS = 0.12;
 
-/** True if the forehead continues over the skull, with no boundary and no change of texture. */
-export function detectBaldness(
-    rays,
-    { profileDirection, patch, skinMap: { getRidge, getRoughness }, skinColor: [skinLightness, , skinYellowness] },
-) {
-    const upwardRays = rays.filter((ray) => isUpward(ray) && ray.x * profileDirection <= 0);
-    const sampleRay = (ray, offsets, getValue) =>
-        offsets.map((offset) => getRayPoint(ray, ray.meshRadius + offset)).map(({ x, y }) => getValue(x, y));
-    const sampleScalp = (getValue) => getMedian(upwardRays.flatMap((ray) => sampleRay(ray, SCALP_OFFSETS, getValue)));
-    const ridge = getMedian(upwardRays.map((ray) => Math.max(...sampleRay(ray, HAIRLINE_OFFSETS, getRidge))));
-    const difference =
-        Math.abs(skinLightness - sampleScalp(patch.getLightness)) +
-        Math.abs(skinYellowness - sampleScalp(patch.getYellowness)) / 2;
-    return ridge < MAX_RIDGE && difference + ROUGHNESS_WEIGHT * sampleScalp(getRoughness) < MAX_DIFFERENCE;
+/** True if the skin, or a baby's down, continues over the skull. */
+export function detectBaldness(rays, { profileDirection, youth, patch, parts, skinColor: [skinLightness] }) {
+    function getBareness({ x, y }) {
+        const isDown = youth > 0 && skinLightness - patch.getLightness(x, y) < MAX_DOWN_DARKNESS;
+        return 1 - parts.getOther(x, y) - (isDown ? 0 : parts.getHair(x, y));
+    }
+
+    const bareLengths = rays
+        .filter((ray) => isUpward(ray) && ray.x * profileDirection <= 0)
+        .map((ray) => SCALP_OFFSETS.map((offset) => getBareness(getRayPoint(ray, ray.meshRadius + offset))))
+        .map((values) => SCALP_STEP * sumValues(values));
+    return getMedian(bareLengths) > MIN_BARE_LENGTH;
 }

@@ -8,16 +8,16 @@ const HINGE_OFFSETS = createRange(-12, 6, 1.5);
 const EAR_OFFSETS = createRange(-24, 0, 2);
 /** The stretch between the eye and the hair. */
 const SAMPLE_SHARES = createRange(0.35, 0.85, 0.1);
-const TAP_DISTANCE = 2.5;
-const MIN_DARKNESS = 0.1;
+const MAX_THICKNESS = 9;
+const MIN_PROBABILITY = 0.18;
 
-/** In profile, glasses show as a thin, dark line from the eye to the top of the ear. Returns that end, or null. */
-export function detectGlassesArm({ landmarks, visibleSides: [side], patch: { getLightness } }) {
-    const getDarkness = ({ x, y }) =>
-        Math.min(getLightness(x, y - TAP_DISTANCE), getLightness(x, y + TAP_DISTANCE)) - getLightness(x, y);
+/** In profile, glasses show as an arm from the eye to the top of the ear. Returns that end, or null. */
+export function detectGlassesArm({ landmarks, visibleSides: [side], parts: { getOther } }) {
+    // Unlike the brim of a hat, an arm has skin above it.
+    const getArm = ({ x, y }) => getOther(x, y) - getOther(x, y - MAX_THICKNESS);
     const rateArm = ([hinge, end]) =>
         getQuantile(
-            SAMPLE_SHARES.map((share) => getDarkness(interpolatePoints(hinge, end, share))),
+            SAMPLE_SHARES.map((share) => getArm(interpolatePoints(hinge, end, share))),
             1 / 3,
         );
     const arms = HINGE_OFFSETS.flatMap((hingeOffset) =>
@@ -27,5 +27,5 @@ export function detectGlassesArm({ landmarks, visibleSides: [side], patch: { get
         ]),
     );
     const { item: arm, score } = findBest(arms, rateArm);
-    return score > MIN_DARKNESS ? arm[1] : null;
+    return score > MIN_PROBABILITY ? arm[1] : null;
 }

@@ -56,13 +56,14 @@ export function estimateProfilePose(picture, { landmarks, keypoints, presenceLog
         : [KEYPOINT_ANCHORS, [nose, ear]];
     const firstSpace = alignSpace(positionShape(anchors, { x: 0, y: 0 }, direction), points);
     const isTrusted = presenceLogit > MIN_TRUSTED_LOGIT;
-    const { space, score } = fitProfile(picture, { space: firstSpace, direction, isTrusted }, renderer);
+    const { space, score, outsets } = fitProfile(picture, { space: firstSpace, direction, isTrusted }, renderer);
     if (!hasMesh && score < MIN_SCORE) {
         return null;
     }
     const { x, y } = space.fromPicture(ear);
     const traits = {
         ...(hasMesh ? measureOpenings(landmarks, direction, space) : DEFAULT_OPENINGS),
+        outsets,
         tragus: { x: clamp(direction * x + EAR_RADIUS, ...TRAGUS_RANGES.x), y: clamp(y, ...TRAGUS_RANGES.y) },
     };
     return {

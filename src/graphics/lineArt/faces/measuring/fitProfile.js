@@ -1,9 +1,9 @@
-import { createRange, findBest, getRamp } from '../../../../utilities/math/series';
+import { createRange, findBest, smoothSeries } from '../../../../utilities/math/series';
 import { getDirection, getDistance, resampleCurve } from '../../../drawing/curves';
-import { createEllipse, movePoint, positionShape } from '../../../drawing/shapes';
+import { movePoint, positionShape } from '../../../drawing/shapes';
 import { createFaceSpace } from '../../featureKit/faceSpace';
-import { createSampler, readPatch, renderAlignedImage } from '../../featureKit/patch';
 import { moveOutward } from '../../featureKit/rays';
+import { readParts } from '../../featureKit/readParts';
 import { NOSE_ROOT, PROFILE_LINE } from '../landmarks';
 import { FRONT } from '../profileTemplate';
 import { refineFit } from './refineFit';
@@ -15,11 +15,6 @@ const TAP_DISTANCE = 3;
 /** The chin counts twice, since it alone fixes the length of the face. */
 const RATED_POINTS = [...resampleCurve(FRONT, 10), ...FRONT.slice(-3)];
 
-const CHEEK_POINTS = createEllipse({ x: 0, y: 8 }, 10, 10, 8);
-const REDNESS_WEIGHT = 3;
-/** Color distances from the cheek at which a pixel is surely not skin, and surely is. */
-const COLOR_RAMP = [0.45, 0.15];
-
 // A pose corrects the template's first position. It turns by `angle` radians and scales about the root of the nose,
 // which the models locate best.
 const FIRST_POSE = { x: 0, y: 0, angle: 0, scale: 1 };
@@ -29,19 +24,10 @@ const POSES = createRange(-10, 10, 5).flatMap((x) =>
 const POSE_STEPS = { x: 1.5, angle: 0.05, y: 2, scale: 0.05 };
 /** The penalty per squared distance from the first position. */
 const DEVIATION_WEIGHT = 0.0002;
-
-/** Returns a function that is 1 on the skin, 0 on the background, and in between on the rest of the subject. */
-function createSkinSampler(picture, space, renderer) {
-    const { getLightness, getRedness, getMedianColor } = readPatch(renderer, picture, space, PATCH_SIZE);
-    const mask = picture.mask && renderAlignedImage(renderer, picture.mask, picture, space, PATCH_SIZE);
-    const getMask = mask ? createSampler(renderer.readPixelMap(mask), 0) : () => 1;
-    const [lightness, redness] = getMedianColor(CHEEK_POINTS);
-    return ({ x, y }) => {
-        const distance =
-            Math.abs(getLightness(x, y) - lightness) + REDNESS_WEIGHT * Math.abs(getRedness(x, y) - redness);
-        return (getMask(x, y) + getRamp(distance, COLOR_RAMP[0], COLOR_RAMP[1])) / 2;
-    };
-}
+const OUTSETS = createRange(-6, 6);
+/** With fewer, a head that is not quite in profile loses its nose. */
+const OUTSET_SMOOTHING_PASSES = 10;
+const OUTSET_WEIGHT = 0.004;
 
 /** Returns the function that moves a point of the template into `pose`. */
 function createPoseTransform({ x, y, angle, scale }, pivot) {
@@ -53,12 +39,23 @@ function createPoseTransform({ x, y, angle, scale }, pivot) {
     return createFaceSpace({ origin, down, scale }).toPicture;
 }
 
+/** Returns how far the edge of the skin lies outside each of `points`. It is 0 where hair or a hat hides that edge. */
+function measureOutsets(points, getSkin) {
+    const rateEdge = (point, outset) =>
+        getSkin(moveOutward(point, outset - 1)) - getSkin(moveOutward(point, outset + 1)) - OUTSET_WEIGHT * outset ** 2;
+    return smoothSeries(
+        points.map((point) => findBest(OUTSETS, (outset) => rateEdge(point, outset)).item),
+        OUTSET_SMOOTHING_PASSES,
+    );
+}
+
 /**
- * Moves `space` so that the template's FRONT best bounds the skin, and returns `{ space, score }`. `direction` is the
+ * Moves `space` so that the template's FRONT best bounds the skin, and returns `{ space, score, outsets }`, with one outset per point of the FRONT. `direction` is the
  * sign of x toward which the face looks. Unless `space` `isTrusted`, the search is wide.
  */
 export function fitProfile(picture, { space, direction, isTrusted }, renderer) {
-    const getSkin = createSkinSampler(picture, space, renderer);
+    const { getFace } = readParts(renderer, picture, space, PATCH_SIZE);
+    const getSkin = ({ x, y }) => getFace(x, y);
     const [pivot] = positionShape([FRONT[PROFILE_LINE.indexOf(NOSE_ROOT)]], FIRST_POSE, direction);
     const [inside, outside] = [-TAP_DISTANCE, TAP_DISTANCE].map((distance) =>
         positionShape(RATED_POINTS, FIRST_POSE, direction).map((point) => moveOutward(point, distance)),
@@ -82,6 +79,7 @@ export function fitProfile(picture, { space, direction, isTrusted }, renderer) {
     const [origin, below] = [0, 1].map((y) => space.toPicture(transform({ x: 0, y })));
     return {
         score,
+        outsets: measureOutsets(positionShape(FRONT, FIRST_POSE, direction), (point) => getSkin(transform(point))),
         space: createFaceSpace({ origin, down: getDirection(origin, below), scale: getDistance(origin, below) }),
     };
 }

@@ -3,54 +3,44 @@ import { getDirection } from '../../../drawing/curves';
 import { createShape, getCentroid, getMiddlePoint, movePoint, positionShape } from '../../../drawing/shapes';
 import { getRadius } from '../../featureKit/rays';
 import { FOREHEAD_TOP } from '../landmarks';
-import { measureHairDarkness, measureTensor } from './sampleHair';
+import { measureTensor } from './measureTensor';
 
 /** The number of hairline points in a section. A small face, with its larger `step`, gets fewer and wider locks. */
-const SECTION_SIZE = { base: 4, perStep: 1.3 };
+const SECTION_SIZE = { base: 5.5, perStep: 1.2 };
 /** From the hairline to the hair that is sampled. */
-const SAMPLE_DISTANCES = { near: 8, far: 17.6 };
+const SAMPLE_DISTANCES = { edge: 4, near: 8, far: 17.6 };
 const TENSOR_OFFSETS = { strands: createRange(-4.5, 4.5, 3), curls: createRange(-7, 7, 2) };
 /** A section is on top of the forehead if its normal is within the angle of this cosine of straight up. */
 const MIN_TOP_COSINE = 0.45;
-/** Hair that is this much darker than the skin cannot be a shadow on it or on a hat. */
-const CERTAIN_DARKNESS = 0.25;
-/** Fewer sections without the color of hair are a highlight. */
-const MIN_HAT_SECTION_COUNT = 4;
-/** The shares are of the sections with dark hair. Below `fullShare`, `maxCoherence` falls with that evidence. */
+/** The shares are of the sections with thick hair. Below `fullShare`, `maxCoherence` falls with that evidence. */
 const CURLS = { minShare: 0.4, fullShare: 0.95, minEnergy: 0.012, maxCoherence: 0.235 };
 /** Bangs end within `margin` of the top of the mesh or below it, across `halfWidth` to both sides. */
 const BANGS = { margin: 4, halfWidth: 24, minCoherence: 0.3, minShare: 0.4 };
 /** The flow of bangs that show no strands. */
 const SWEPT_FLOW = { x: -0.6, y: -0.8 };
-/** Long hair hangs here, from the tragus. */
+/** Long hair hangs at three or more of these offsets from the tragus. */
 // prettier-ignore
-const LONG_HAIR_OFFSETS = createShape([[7, 23], [7, 35]]);
+const LONG_HAIR_OFFSETS = createShape([[-8, 45], [7, 25], [7, 37], [20, 25], [20, 40], [40, 30], [40, 45], [60, 30], [60, 45]]);
+
+const isInHair = ({ x, y }, { getHair }) => getHair(x, y) > 0.5;
 
 /** Describes what lies beyond one section of the hairline. */
-function measureSection(points, face) {
-    const { landmarks, skinMap } = face;
+function measureSection(points, { landmarks, parts }) {
     const tangent = getDirection(points[0], points[points.length - 1]);
     const outward = { x: tangent.y, y: -tangent.x };
     const middle = getMiddlePoint(points);
-    const getSamplePoint = (distance) => movePoint(middle, distance * outward.x, distance * outward.y);
-    const [nearPoint, farPoint] = [getSamplePoint(SAMPLE_DISTANCES.near), getSamplePoint(SAMPLE_DISTANCES.far)];
-    const isThick = !skinMap.isBackground(farPoint.x, farPoint.y);
-    // A traced hairline can stop short of the hair.
-    const center = isThick && skinMap.isSkin(nearPoint.x, nearPoint.y) ? farPoint : nearPoint;
-    const darkness = measureHairDarkness(center, face);
+    const [edgePoint, center, farPoint] = Object.values(SAMPLE_DISTANCES).map((distance) =>
+        movePoint(middle, distance * outward.x, distance * outward.y),
+    );
     return {
         points,
         middle,
         outward,
         center,
-        darkness,
         farPoint,
-        farDarkness: measureHairDarkness(farPoint, face),
-        mayBeHat:
-            isThick &&
-            (darkness === 0 || skinMap.getRidge((nearPoint.x + farPoint.x) / 2, (nearPoint.y + farPoint.y) / 2) > 0.5),
-        isHair: darkness > 0,
-        isOnTop: -outward.y > MIN_TOP_COSINE && !skinMap.isBackground(center.x, center.y),
+        isHair: isInHair(edgePoint, parts) || isInHair(center, parts),
+        isThick: isInHair(farPoint, parts),
+        isOnTop: -outward.y > MIN_TOP_COSINE,
         isLow: middle.y > landmarks[FOREHEAD_TOP].y - BANGS.margin,
     };
 }
@@ -67,10 +57,7 @@ function measureHangingFlow({ center, outward }, { patch }) {
 function findBangs(topSections, face) {
     const hairSections = topSections.filter(({ isHair }) => isHair);
     // A baby's hair is too fine to show strands, and lies forward once it is long enough.
-    if (
-        face.youth === 1 &&
-        hairSections.filter(({ farDarkness }) => farDarkness > 0).length > hairSections.length / 2
-    ) {
+    if (face.youth === 1 && hairSections.filter(({ isThick }) => isThick).length > hairSections.length / 2) {
         return { sections: hairSections, flow: SWEPT_FLOW };
     }
     const sections = hairSections.filter(({ isLow }) => isLow);
@@ -88,12 +75,12 @@ function findBangs(topSections, face) {
 
 /** Curls agree on no direction. They are looked for deep in the hair, away from the hairline's own edge. */
 function hasCurls(sections, { patch }) {
-    const darkSections = sections.filter(({ farDarkness }) => farDarkness > CERTAIN_DARKNESS);
-    const share = darkSections.length / sections.length;
+    const thickSections = sections.filter(({ isThick }) => isThick);
+    const share = thickSections.length / sections.length;
     if (share < CURLS.minShare) {
         return false;
     }
-    const tensors = darkSections.map(({ farPoint }) => measureTensor(farPoint, TENSOR_OFFSETS.curls, patch));
+    const tensors = thickSections.map(({ farPoint }) => measureTensor(farPoint, TENSOR_OFFSETS.curls, patch));
     return (
         getMedian(tensors.map(({ energy }) => energy)) > CURLS.minEnergy &&
         getMedian(tensors.map(({ coherence }) => coherence)) < Math.min(1, share / CURLS.fullShare) * CURLS.maxCoherence
@@ -109,27 +96,15 @@ function findParting(sections) {
     return findBest(createRange(1, sections.length - 2), ratePeak).item ?? 0;
 }
 
-/** Returns the points beside the jaw at which hair hangs. */
-function findHangingPoints(face) {
-    const isHair = (point) => measureHairDarkness(point, face) > 0 && !face.skinMap.isSkin(point.x, point.y);
-    return face.visibleSides
-        .map(({ tragus, direction }) => positionShape(LONG_HAIR_OFFSETS, face.landmarks[tragus], direction))
-        .filter((points) => points.every(isHair))
-        .map(([point]) => point);
+function hasLongHair({ visibleSides, landmarks, parts }) {
+    return visibleSides.some(
+        ({ tragus, direction }) =>
+            positionShape(LONG_HAIR_OFFSETS, landmarks[tragus], direction).filter((point) => isInHair(point, parts))
+                .length > 2,
+    );
 }
 
-/** Returns the sections that most surely border hair, rather than a hat or its shadow. */
-function selectSeedSections(sections, { isCovered, hairDarkness }, { youth }) {
-    if (isCovered) {
-        return sections.filter(({ darkness, isOnTop }) => youth < 1 && !isOnTop && darkness > CERTAIN_DARKNESS);
-    }
-    return sections.filter(({ darkness }) => darkness > hairDarkness / 2);
-}
-
-/**
- * Splits `hairline` into `sections`, and describes the hair beyond them. Under a hat or a veil, it `isCovered`. The
- * `seeds` lie in the hair, and the `hatSections` have at most a thin band of it below a hat.
- */
+/** Splits `hairline` into `sections`, and describes the hair beyond them. Under a hat or a veil, it `isCovered`. */
 export function measureHair(hairline, face) {
     const sectionSize = Math.round(SECTION_SIZE.base + SECTION_SIZE.perStep * face.step);
     const sections = createRange(0, hairline.length - 2, sectionSize).map((index) =>
@@ -137,19 +112,12 @@ export function measureHair(hairline, face) {
     );
     const topSections = sections.filter(({ isOnTop }) => isOnTop);
     const isCovered = topSections.filter(({ isHair }) => isHair).length < topSections.length / 2;
-    const darknesses = sections.map(({ darkness }) => darkness);
-    const hairDarkness = getQuantile(darknesses, 0.8);
-    const hatSections = topSections.filter(({ mayBeHat, farDarkness }) => mayBeHat && farDarkness <= hairDarkness / 3);
-    const hangingPoints = findHangingPoints(face);
     return {
         sections,
         partingIndex: findParting(sections),
         bangs: isCovered ? null : findBangs(topSections, face),
         isCovered,
         isCurly: !isCovered && hasCurls(sections, face),
-        isLong: hangingPoints.length > 0,
-        seeds: selectSeedSections(sections, { isCovered, hairDarkness }, face).map(({ center }) => center),
-        hangingPoints,
-        hatSections: hatSections.length < MIN_HAT_SECTION_COUNT ? [] : hatSections,
+        isLong: hasLongHair(face),
     };
 }

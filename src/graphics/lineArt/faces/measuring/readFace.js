@@ -1,8 +1,8 @@
 import { clamp } from '../../../../utilities/clamp';
 import { readPatch } from '../../featureKit/patch';
 import { createRays } from '../../featureKit/rays';
+import { readBoundaries, readParts } from '../../featureKit/readParts';
 import { selectPoints, SIDES } from '../landmarks';
-import { readSkinMap } from './readSkinMap';
 
 /** The size of the patch in pixels and the number of rays, at a `step` of 1. */
 const PATCH_SIZE = 310;
@@ -22,7 +22,8 @@ export function readFace(picture, pose, renderer) {
         STEP.max,
     );
     const visibleSides = SIDES.filter(({ direction }) => direction !== profileDirection);
-    const patch = readPatch(renderer, picture, space, Math.round(PATCH_SIZE / Math.sqrt(step)));
+    const pixelSize = Math.round(PATCH_SIZE / Math.sqrt(step));
+    const patch = readPatch(renderer, picture, space, pixelSize);
     return {
         ...pose,
         step,
@@ -30,6 +31,7 @@ export function readFace(picture, pose, renderer) {
         patch,
         rays: createRays(Math.round(RAY_COUNT / step)),
         skinColor: patch.getMedianColor(visibleSides.flatMap(({ cheek }) => selectPoints(landmarks, cheek))),
-        skinMap: readSkinMap(renderer, picture, { space, landmarks, patch, visibleSides }),
+        getBoundary: readBoundaries(renderer, picture, space, pixelSize >> 1),
+        parts: readParts(renderer, picture, space, pixelSize),
     };
 }

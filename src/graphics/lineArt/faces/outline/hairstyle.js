@@ -11,7 +11,7 @@ const PARTING_DEPTH = 3;
 /** See getHairFlow. */
 const LIFTS = { long: 0.75, short: 1 };
 /** Locks cycle through these lengths, since equal ones look artificial. */
-const LOCK_LENGTHS = [9, 6, 11, 7];
+const LOCK_LENGTHS = [11, 17, 8, 14];
 
 /** Returns two edges, whose middles are moved by `bend`, that join the ends of `points` to `apex`. */
 function createNotch(points, apex, bend) {
@@ -44,12 +44,11 @@ function shapeParting(section, { center, crown }) {
 }
 
 function shapeSection(section, index, hair) {
-    const { sections, partingIndex, bangs, isCovered, isCurly, isLong } = hair;
-    const { points, middle, isHair, isLow, isOnTop } = section;
+    const { sections, partingIndex, bangs, isCovered, isCurly } = hair;
+    const { points, middle, isHair } = section;
     const length = LOCK_LENGTHS[index % LOCK_LENGTHS.length];
     const isAtEnd = index === 0 || index === sections.length - 1;
-    const isUnderHat = isCovered || (isOnTop && hair.hatSections.length > 0);
-    if (!isHair || isAtEnd || isUnderHat) {
+    if (!isHair || isAtEnd || isCovered) {
         return { points };
     }
     if (isCurly) {
@@ -64,12 +63,7 @@ function shapeSection(section, index, hair) {
     if (index === partingIndex) {
         return shapeParting(section, hair);
     }
-    const direction = getHairFlow(hair, middle);
-    // Short hair sweeps from a side parting across the forehead.
-    const isSwept = isOnTop && !isLow && !isLong && Math.abs(middle.x) < Math.abs(hair.parting.x);
-    return isSwept && (index - partingIndex) % 2 === 0
-        ? shapeLock(section, LOCK_LENGTHS[0], direction)
-        : { points, root: { point: middle, direction } };
+    return { points, root: { point: middle, direction: getHairFlow(hair, middle) } };
 }
 
 /**

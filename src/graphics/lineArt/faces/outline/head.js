@@ -1,6 +1,5 @@
-import { filterMedian } from '../../../../utilities/math/series';
-import { interpolateSpline, smoothCurve } from '../../../drawing/curves';
-import { createOutline, getDepth, moveOutward } from '../../featureKit/rays';
+import { interpolateSpline } from '../../../drawing/curves';
+import { createOutline, getDepth } from '../../featureKit/rays';
 import { splitContour } from '../../featureKit/splitContour';
 import { spliceCurve } from './spliceCurve';
 
@@ -12,9 +11,7 @@ const MIN_PROTRUSION = { point: 0.3, fold: 2, ear: 5 };
 const MIN_FOLD_POINT_COUNT = 5;
 /** Degrees of yaw up to which the cheek passes in front of an ear. */
 const MAX_CHEEK_LINE_YAW = 17;
-const MAX_UNBOUNDED_SHARE = 0.2;
-/** Both count points of the contour. */
-const OCCLUSION_FILTER = { medianRadius: 4, sigma: 1.5 };
+const MIN_BOUNDARY = 0.3;
 
 const selectOutside = (skin, points, margin) => points.filter((point) => getDepth(skin, point) < -margin);
 
@@ -47,21 +44,12 @@ export function assembleHead({ rays, yaw, visibleSides }, skin, ears, lenses) {
  * Returns the lines of the head's contour. The rays do not reach around a bald skull that is turned or bowed. Its
  * `scalp` then lies on no boundary, and is left to the silhouette.
  */
-export function listOutlines({ contour }, scalp, { skinMap }) {
-    if (scalp.filter(({ x, y }) => skinMap.getRidge(x, y) < 0.5).length <= MAX_UNBOUNDED_SHARE * scalp.length) {
+export function listOutlines({ contour }, scalp, { getBoundary }) {
+    if (scalp.filter(({ x, y }) => getBoundary(x, y) < MIN_BOUNDARY).length <= scalp.length / 5) {
         return [{ points: contour, isClosed: true }];
     }
     const scalpPoints = new Set(scalp);
     // The first and the last of them close the tops of the ears.
     const omittedPoints = new Set(contour.filter((point) => scalpPoints.has(point)).slice(1, -1));
     return splitContour(contour, (point) => !omittedPoints.has(point)).map((points) => ({ points, isClosed: false }));
-}
-
-/** Moves each point of the head's contour inward by its entry in `occlusionDepths`. */
-export function subtractOcclusion(head, occlusionDepths, { rays }) {
-    const depths = filterMedian(occlusionDepths, OCCLUSION_FILTER.medianRadius);
-    const movedPoints = head.contour.map((point, index) => moveOutward(point, -depths[index]));
-    const smoothedPoints = smoothCurve(movedPoints, OCCLUSION_FILTER.sigma, true);
-    const contour = head.contour.map((point, index) => (depths[index] > 0 ? smoothedPoints[index] : point));
-    return { ...head, ...createOutline(rays, contour), isOccluded: true };
 }

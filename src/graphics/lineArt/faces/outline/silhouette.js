@@ -6,7 +6,7 @@ import { findNearestIndex } from '../../../drawing/shapes';
 import { getDepth, moveOutward } from '../../featureKit/rays';
 
 /** In picture units. The silhouette is the wider line, and this keeps its excess off the face. */
-const OUTSET = 3;
+const OUTSET = 2;
 /** How far the silhouette may miss a head. It misses most where it rounds off an ear, a nose or lips. */
 const TOLERANCE = { scalp: 1.5, cheek: 3.5, ear: 9, profile: 12 };
 /** From the top of an ear's fold. */
@@ -24,7 +24,7 @@ const MAX_ARC_EXCESS = 10;
 
 function findZone({ x, y }, { hair, head, profileDirection }) {
     const hasOverhang = hair?.isCovered || hair?.bangs;
-    if (x * profileDirection > Math.max(0, hasOverhang ? -y : -y / 2.2)) {
+    if (x * profileDirection > Math.max(0, hasOverhang ? -y : -y / 1.5)) {
         return 'profile';
     }
     const isBesideFold = ([top]) => x / top.x > 1 && y > top.y - EAR_SPAN.above && y < top.y + EAR_SPAN.below;

@@ -10,8 +10,11 @@ const MEDIAN_RADIUS = 6;
 const TEMPLE_OVERLAP = 6;
 const JAW_SMOOTHING_PASSES = 30;
 const CHEEK_SMOOTHING_PASSES = 16;
+const OCCLUSION_SMOOTHING_PASSES = 7;
 const JAW_POINT_SPACING = 1.6;
 
+/** An edge that lies deeper inside the mesh is that of something in front of the face, such as hair or a scarf. */
+const MAX_JAW_INSET = 4;
 const CHIN_HALF_WIDTH = 15;
 /** The mesh gives a baby an adult's tapered jaw, so its cheeks are drawn this much fuller. */
 const BABY_CHEEK_OUTSET = 2;
@@ -71,13 +74,27 @@ function findHairlineRange(rays, step) {
 
 /**
  * Turns the `offsets` of traceSkinEdge into `{ leftJaw, hairline, rightJaw }`, clockwise curves that share their ends.
+ * It `isOccluded` if something hides a cheek or the chin.
  */
 export function smoothSkinEdge(rays, offsets, isBald, face) {
     const { step } = face;
-    const edgeRadii = getEdgeRadii(rays, filterMedian(offsets, Math.round(MEDIAN_RADIUS / step)), step);
-    const points = roundCheeks(rays, edgeRadii, face).map((radius, index) => getRayPoint(rays[index], radius));
+    const steadyOffsets = filterMedian(offsets, Math.round(MEDIAN_RADIUS / step));
+    const occlusions = steadyOffsets.map(
+        (offset, index) => (1 - rays[index].scalpShare) * Math.max(0, -offset - MAX_JAW_INSET),
+    );
+    const edgeRadii = getEdgeRadii(
+        rays,
+        steadyOffsets.map((offset, index) => offset + occlusions[index]),
+        step,
+    );
+    const depths = smoothSeries(occlusions, OCCLUSION_SMOOTHING_PASSES, true);
+    const isOccluded = depths.some((depth) => depth > MAX_JAW_INSET);
+    const points = roundCheeks(rays, edgeRadii, face).map((radius, index) =>
+        getRayPoint(rays[index], radius - (isOccluded ? depths[index] : 0)),
+    );
     const [startIndex, endIndex] = findHairlineRange(rays, step);
     return {
+        isOccluded,
         leftJaw: interpolateSpline(points.slice(0, startIndex + 1), JAW_POINT_SPACING * step),
         hairline: (isBald ? smoothScalp : smoothHairline)(points.slice(startIndex, endIndex + 1)),
         rightJaw: interpolateSpline(points.slice(endIndex), JAW_POINT_SPACING * step),
