@@ -1,5 +1,6 @@
 import { mergeInk } from '../drawing/drawing';
 import { drawAnimals } from './animals';
+import { drawBouquets } from './bouquets';
 import { drawInnerLines } from './drawInnerLines';
 import { drawFaces } from './faces';
 import { sharpenTufts } from './fur/inkTufts';
@@ -11,7 +12,7 @@ import { drawTracing } from './tracing';
 function drawPhoto(results, style) {
     const faces = drawFaces(results.portraits, style);
     const pets = drawPets(results.pets, style);
-    const features = [pets, drawAnimals(results.animals, style)];
+    const features = [pets, drawAnimals(results.animals, style), drawBouquets(results.bouquets, style)];
     const silhouetteInk = strokeSilhouette(
         results.silhouette ?? [],
         results.picture,

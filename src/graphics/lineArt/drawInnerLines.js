@@ -1,5 +1,6 @@
 import { containsPoint, getBounds, resampleCurve } from '../drawing/curves';
 import { mergeInk } from '../drawing/drawing';
+import { joinPartOutlines, placePartOutlines } from './bodies/placePartOutlines';
 import { placeCreases } from './creases/placeCreases';
 import { drawFur } from './fur/drawFur';
 import { inkFurLine } from './fur/inkTufts';
@@ -55,9 +56,11 @@ export function drawInnerLines(results, { fixedStrokes, clearContours }, style) 
     const { picture, size } = results;
     const { widths, spacingFactor } = style;
     const layout = createPageLayout(results, { fixedStrokes, clearContours });
+    const partOutlines = placePartOutlines(layout, results);
     const outlines = [
         ...placeFaceLines(layout, results),
         ...placeOutlines(layout, results, style),
+        ...joinPartOutlines(layout, partOutlines),
         ...placeInnerEars(layout, results),
         ...placeMarkings(layout, results, style),
     ];

@@ -1,4 +1,6 @@
 import { measureAnimals } from './animals';
+import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
+import { fitSilhouetteToBouquets, measureBouquets } from './bouquets';
 import { collectCreases } from './creases/collectCreases';
 import { detectCreases } from './creases/detectCreases';
 import { measureFaces } from './faces';
@@ -6,8 +8,8 @@ import { measureFur } from './fur';
 import { fitOutlinesToPets } from './fur/fitOutlines';
 import { measureCoat } from './fur/measureCoat';
 import { locatePetHeads } from './fur/petHeads';
-import { curlSilhouette } from './hair/curlSilhouette';
 import { findHair } from './hair/findHair';
+import { styleSilhouette } from './hair/styleHairEdge';
 import { measureHands } from './hands';
 import { collectOutlines } from './outlines/collectOutlines';
 import { detectOutlines } from './outlines/detectOutlines';
@@ -21,7 +23,6 @@ import { readSmallMaps } from './pixels/readSmallMaps';
 import { renderMask } from './pixels/renderMask';
 import { resizePhoto } from './pixels/resizePhoto';
 import { finishSilhouette } from './silhouette';
-import { tracePartOutlines } from './tracePartOutlines';
 import { measureDrawing } from './tracing';
 import { createSubjectTest } from './workingPixels';
 
@@ -50,7 +51,9 @@ const PHOTO_STAGES = [
     (results, renderer) => measureFur(results, renderer),
     (results) => ({ silhouette: finishSilhouette(results) }),
     (results) => ({ hair: findHair(results), partOutlines: tracePartOutlines(results) }),
-    (results) => ({ silhouette: curlSilhouette(results) }),
+    (results) => ({ silhouette: styleSilhouette(results) }),
+    (results, renderer) => ({ bouquets: measureBouquets(results, renderer) }),
+    (results) => ({ silhouette: fitSilhouetteToBouquets(results) }),
     (results, renderer) => ({ animals: measureAnimals(results, renderer) }),
 ];
 
@@ -60,7 +63,7 @@ const BLUR_STAGES = [
     (results, renderer) => ({ outlineMap: detectOutlines(results, renderer) }),
     (results) => ({ outlines: collectOutlines(results) }),
     (results) => fitOutlinesToPets(results),
-    ({ outlines, partOutlines }) => ({ outlines: [...partOutlines, ...outlines] }),
+    (results) => ({ outlines: excludePartEdges(results) }),
     (results, renderer) => ({ creaseMap: results.isAllFur ? null : detectCreases(results, renderer) }),
     (results) => ({ creases: results.creaseMap ? collectCreases(results) : [] }),
 ];

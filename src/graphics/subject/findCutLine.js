@@ -8,6 +8,7 @@ const SAMPLE_COUNT = 300;
 // Shares of the subject's height, from its bottom: the part that is judged, and the most that is cut.
 const UNDERSIDE_SHARE = 0.2;
 const MAX_CUT_SHARE = 0.33;
+const ANKLE_SHARE = 0.08;
 const CUT_STEP_SHARE = 0.01;
 /** In gray levels. The boundary along a soft edge is fainter than this. */
 const MAX_SOFT_STRENGTH = 80;
@@ -18,8 +19,8 @@ const MIN_WIDTH_SHARE = 0.8;
 const MIN_FOOTING_SHARE = 0.4;
 /** Behind a table, a body is about as wide as tall, and gains this share of that width within so many steps. */
 const FLAT_EDGE = { widthShare: 0.68, rowCount: 6 };
-/** In face sizes. A whole baby is shorter, and a standing child taller. */
-const TORSO_HEIGHT = { min: 4.5, max: 6.2 };
+/** A torso is up to this many face sizes tall, and this share of that wide. A standing child is taller, a seated one wider. */
+const TORSO = { maxHeight: 5.8, maxWidthShare: 0.6 };
 
 /** The length of the horizontal line at `y` that lies inside the clockwise `contour`. */
 function measureWidth(contour, y) {
@@ -38,14 +39,14 @@ function isFading(underside, { width, height, data }, rect) {
     return softPoints.length > MIN_SOFT_EDGE_SHARE * underside.length;
 }
 
-/** An upright person who is this short and narrows toward the bottom has lost their legs behind something. */
+/** An upright person who is this short has lost their legs behind something. */
 function isTorso({ bounds, keypoints: [eye, , , mouth] }, height) {
-    const relativeHeight = height / bounds.height;
-    return (
-        relativeHeight > TORSO_HEIGHT.min &&
-        relativeHeight < TORSO_HEIGHT.max &&
-        Math.abs(mouth.x - eye.x) < mouth.y - eye.y
-    );
+    return height < TORSO.maxHeight * bounds.height && Math.abs(mouth.x - eye.x) < mouth.y - eye.y;
+}
+
+/** True if a row crosses two separate parts, as it does at the feet. */
+function crossesLegs(contour, y) {
+    return contour.filter((point, index) => point.y > y !== contour[(index + 1) % contour.length].y > y).length > 2;
 }
 
 /** Returns the y at which to cut `silhouette`, or null. The pixel map `boundaryMap` covers `rect`. */
@@ -65,7 +66,9 @@ export function findCutLine(silhouette, boundaryMap, rect, faces = []) {
         return findWideRow(maxWidth);
     }
     const isGrounded = top + height > rect.y + rect.height - 1;
-    if (!isGrounded && faces.some((face) => isTorso(face, height)) && widths[widths.length >> 2] < maxWidth / 2) {
+    const hasLegs = contours.some((contour) => crossesLegs(contour, getY(ANKLE_SHARE)));
+    const isSlender = maxWidth < TORSO.maxWidthShare * height;
+    if (!isGrounded && !hasLegs && isSlender && faces.some((face) => isTorso(face, height))) {
         return findWideRow(maxWidth);
     }
     if (isGrounded) {

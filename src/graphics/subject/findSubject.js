@@ -92,9 +92,7 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const masks = [closeMask, closeAnimalMask, wideMask, animalMask];
     const parts = closeMask.parts ? [closeMask.parts] : [];
     // As a mask, parts show their first channel, which is hair.
-    const coats = [...parts.map(runner.createMask), closeAnimalMask].flatMap((mask) =>
-        traceUnion(runner, [mask], mask.rect),
-    );
+    const coats = traceUnion(runner, [...parts.map(runner.createMask), closeAnimalMask], closeUp.rect);
     const silhouette = removeProps(traceUnion(runner, masks, closeUp.rect, faces), { faces, coats });
     if (silhouette.length === 0) {
         return NO_SUBJECT;

@@ -3,7 +3,7 @@ import { getCenter } from '../photo/rects';
 
 // Shares of the subject's area.
 const MIN_PART_SHARE = 0.1;
-const MIN_HOLE_SHARE = 0.012;
+const MIN_HOLE_SHARE = 0.02;
 const MAX_NOTCH_SHARE = 0.03;
 
 export function containsFace(contours, { bounds }) {

@@ -20,7 +20,7 @@ export function drawPortrait(portrait, pen) {
         fills: [
             ...eyes.flatMap((eye) => drawEye(eye, pen, traits)),
             ...brows.map((brow) => drawBrow(brow, pen)),
-            ...(profile ? [] : [...drawNose(nose, pen), ...drawMouth(mouth, pen, Boolean(beard))]),
+            ...(profile ? [] : [...drawNose(nose, pen), ...drawMouth(mouth, pen, beard?.edges.length > 0)]),
             ...[...head.folds, ...wisps].map((line) => pen.drawLine(line, WEIGHTS.light)),
         ],
     };

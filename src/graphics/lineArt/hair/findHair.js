@@ -1,6 +1,6 @@
-import { createRange, findBest } from '../../../utilities/math/series';
-import { getDirection, getDistance } from '../../drawing/curves';
-import { movePoint } from '../../drawing/shapes';
+import { createRange } from '../../../utilities/math/series';
+import { getDirection } from '../../drawing/curves';
+import { findNearestIndex, movePoint } from '../../drawing/shapes';
 import { FACE_SIZE } from '../featureKit/faceSpace';
 import { sampleFibers } from '../strands/fibers';
 import { getPixelLength, isInMask, sampleBoundary, samplePart } from '../workingPixels';
@@ -28,6 +28,8 @@ function mapHair(hair, mapPoint) {
     };
 }
 
+const findNearestHead = (heads, point) => heads[findNearestIndex(heads, point)];
+
 /** Returns the points of a grid that lie in the hair of `face`, innermost first. */
 function listCells(results, face, faces) {
     const { x, y, size, isLong } = face;
@@ -36,7 +38,7 @@ function listCells(results, face, faces) {
     return createRange(y - REACH.up * size, y + (isLong ? REACH.long : REACH.short) * size, cellSize)
         .flatMap((row) => columns.map((column) => ({ x: column, y: row })))
         .filter((cell) => samplePart(results, 'hair', cell) > MIN_CELL_PROBABILITY && isInMask(results, cell))
-        .filter((cell) => findBest(faces, (other) => -getDistance(other, cell)).item === face)
+        .filter((cell) => findNearestHead(faces, cell) === face)
         .map((cell) => ({
             ...cell,
             fibers: sampleFibers(results.textureMap, cell),
@@ -56,7 +58,7 @@ function locateHead({ hair, space }, pixelLength) {
 }
 
 /**
- * Returns `{ heads, containsPoint }` in working pixels. A head is the hair of a portrait, with the `x`, `y` and `size`
+ * Returns `{ heads, containsPoint, findHead }` in working pixels. A head is the hair of a portrait, with the `x`, `y` and `size`
  * of its face, the `cells` at which its strands may start, and its own `containsPoint`.
  */
 export function findHair(results) {
@@ -66,5 +68,5 @@ export function findHair(results) {
         .map((head, _, allHeads) =>
             head.cells ? head : { ...head, containsPoint, cells: listCells(results, head, allHeads) },
         );
-    return { heads, containsPoint };
+    return { heads, containsPoint, findHead: (point) => containsPoint(point) && findNearestHead(heads, point) };
 }

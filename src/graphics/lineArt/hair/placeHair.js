@@ -6,11 +6,11 @@ import { getHairFlow } from './hairFlow';
 import { getStrandDirection, traceStrand } from './traceStrand';
 
 /** The distance between strands is this many pixels plus this share of the face's size. */
-const BASE_SPACING = 6.3;
-const SPACING_PER_FACE_SIZE = 0.029;
+const BASE_SPACING = 7.5;
+const SPACING_PER_FACE_SIZE = 0.042;
 /** In multiples of the spacing. Strands may draw closer than they start, as locks of hair do. */
-const STRAND_CLEARANCE = 0.4;
-const MIN_STRAND_LENGTH = 2.5;
+const STRAND_CLEARANCE = 0.36;
+const MIN_STRAND_LENGTH = 2.2;
 /** In face sizes. Strands cycle through these, since equal ones look artificial. */
 const STRAND_LENGTHS = [0.9, 0.45, 0.7, 0.35];
 
@@ -50,11 +50,11 @@ function placeHeadHair(layout, results, head, { spacingFactor, widths }) {
     }
 
     function createFineLines(cell, index) {
-        if (layout.hasLineNear(cell, (head.isCurly ? 2.3 : 0.9) * spacing)) {
+        if (layout.hasLineNear(cell, (head.isCurly ? 1.8 : 0.85) * spacing)) {
             return [];
         }
         return head.isCurly
-            ? createCurl(cell, Math.atan2(cell.y - head.y, cell.x - head.x) + 0.7 * cell.fibers.x, spacing)
+            ? createCurl(cell, Math.atan2(cell.y - head.y, cell.x - head.x) + 0.7 * cell.fibers.x, 0.8 * spacing)
             : traceFreeStrand(layout, results, head, cell, getLimits(index));
     }
 

@@ -1,5 +1,5 @@
 import { getRamp } from '../../../utilities/math/series';
-import { getDistance } from '../../drawing/curves';
+import { getDistance, smoothCurve } from '../../drawing/curves';
 import { sampleFibers } from '../strands/fibers';
 import { sampleBoundary } from '../workingPixels';
 import { getHairFlow } from './hairFlow';
@@ -9,7 +9,7 @@ const FLOW_COHERENCE = 0.12;
 const HEADING_WEIGHT = FLOW_COHERENCE / 4;
 const WAVINESS_RAMP = [0.3, 0.55];
 /** In face sizes. */
-const WAVELENGTH = 0.4;
+const WAVELENGTH = 0.55;
 /** Over this range of boundaries, the fibers in the photo become the edge of the hair rather than its strands. */
 const EDGE_RAMP = [0.35, 0.12];
 /** Over this range of face sizes, the photo starts to resolve strands. */
@@ -18,6 +18,7 @@ const SIZE_RAMP = [50, 150];
 const STIFFNESS = 0.07;
 /** In working pixels. */
 const STEP_LENGTH = 4.5;
+const STRAND_SIGMA = 1.6;
 
 /** Returns the direction of the hair of `head` at `point`, with the sign that agrees with `heading`. */
 export function getStrandDirection(results, head, point, heading) {
@@ -59,5 +60,5 @@ export function traceStrand(results, head, { point, direction, isStraight }, can
         );
         next = { x: next.x + STEP_LENGTH * heading.x, y: next.y + STEP_LENGTH * heading.y };
     } while (canContinue(next, line.length * STEP_LENGTH));
-    return line;
+    return smoothCurve(line, STRAND_SIGMA);
 }

@@ -58,7 +58,7 @@ function createCheekEdge(tip, points, skin) {
 }
 
 /** Returns the outline of one half of the moustache, and the beard's edge on that cheek if it is in view. */
-function createSideEdges(side, coversJaw, landmarks, { skin, mouth }) {
+function createSideEdges(side, { coversChin, coversJaw }, landmarks, { skin, mouth }) {
     const top = selectPoints(landmarks, side.moustacheEdge).map((point, index) =>
         movePoint(point, side.direction * MOUSTACHE_OFFSETS[index].x, MOUSTACHE_OFFSETS[index].y),
     );
@@ -69,19 +69,22 @@ function createSideEdges(side, coversJaw, landmarks, { skin, mouth }) {
         .flatMap((points) => interpolateSpline(points, POINT_SPACING))
         .map((point) => moveInside(skin, point));
     const cheekPoints = selectPoints(landmarks, coversJaw ? side.beardEdge : side.goateeEdge);
-    return getDepth(skin, tip) > MIN_EDGE_DEPTH ? [moustache, createCheekEdge(tip, cheekPoints, skin)] : [moustache];
+    return coversChin && getDepth(skin, tip) > MIN_EDGE_DEPTH
+        ? [moustache, createCheekEdge(tip, cheekPoints, skin)]
+        : [moustache];
 }
 
 /** Returns the `edges` around a beard and its moustache, and its `hairs`. Stubble has hairs only. */
-export function shapeBeard({ isStubble, coversJaw }, face, { skin, mouth }) {
+export function shapeBeard(beard, face, { skin, mouth }) {
+    const { isStubble, coversChin, coversJaw } = beard;
     const rowTop = mouth.outerLower[LIP_MIDDLE].y + (coversJaw ? ROW_TOPS.jaw : ROW_TOPS.goatee);
     if (isStubble) {
         const moustacheHairs = createMoustacheHairs(face, mouth.innerUpper[LIP_MIDDLE].x);
         return { edges: [], hairs: [...createHairRow(skin, rowTop, HAIR_LENGTHS.stubble), ...moustacheHairs] };
     }
     return {
-        edges: face.visibleSides.flatMap((side) => createSideEdges(side, coversJaw, face.landmarks, { skin, mouth })),
-        hairs: createHairRow(skin, rowTop, HAIR_LENGTHS.beard),
+        edges: face.visibleSides.flatMap((side) => createSideEdges(side, beard, face.landmarks, { skin, mouth })),
+        hairs: coversChin ? createHairRow(skin, rowTop, HAIR_LENGTHS.beard) : [],
     };
 }
 

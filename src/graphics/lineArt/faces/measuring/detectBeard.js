@@ -5,13 +5,13 @@ import { measureMouthColors } from './measureMouthColors';
 
 const MAX_YOUTH = 0.5;
 
-/** Shadow alone also darkens a chin, so facial hair needs grain too, both on the chin and in the moustache. */
-const MIN_DARKNESS = 0.08;
-const MIN_GRAIN = 0.014;
-/** A density is a darkness plus this multiple of the grain. */
+/** A density is the darkness and the grayness of a zone, plus this multiple of its grain. A shadow has none. */
 const GRAIN_WEIGHT = 8;
-/** The front of the chin is lit like the cheeks. Stubble gives it a density of up to 0.2, and a beard one from 0.3. */
-const MIN_BEARD_DENSITY = 0.26;
+/**
+ * Shadow alone also darkens a chin, so `stubble` must show in the moustache too, and more clearly in `profile`. Only a
+ * `beard` darkens the front of the chin, which is lit like the cheeks.
+ */
+const MIN_DENSITIES = { stubble: 0.185, profile: 0.29, beard: 0.26, loneMoustache: 0.6 };
 /** A gray beard lacks redness. A pale scarf does too, but hides the lips as well. */
 const GRAYNESS = { minBeard: 0.12, minMoustache: 0.04, maxLip: 0.06 };
 
@@ -34,10 +34,11 @@ function createZoneMeasures({ landmarks, patch: { getLightness, getRedness }, vi
     const getGrain = createMeasure(({ x, y }) =>
         GRAIN_OFFSETS.map((offset) => getContrast(x + offset, y + offset / 2)),
     );
+    const getGrayness = createMeasure(({ x, y }) => -getRedness(x, y));
     return {
-        getDarkness,
-        getGrain,
-        getGrayness: createMeasure(({ x, y }) => -getRedness(x, y)),
+        getGrayness,
+        getDensity: (zone) =>
+            getGrain(zone) > 0 ? getDarkness(zone) + getGrayness(zone) + GRAIN_WEIGHT * getGrain(zone) : 0,
     };
 }
 
@@ -50,25 +51,18 @@ function hasGrayBeard({ getGrayness }) {
     );
 }
 
-function hasDarkFacialHair({ getDarkness, getGrain }) {
-    return ['moustache', 'chin'].every((zone) => getDarkness(zone) > MIN_DARKNESS && getGrain(zone) > MIN_GRAIN);
-}
-
-/** Returns `{ isStubble, coversJaw }`, or null for a face without facial hair. */
+/** Returns `{ isStubble, coversChin, coversJaw }`, or null for a face without facial hair. */
 export function detectBeard(face) {
     if (face.youth >= MAX_YOUTH || measureMouthColors(face).hasRedLips) {
         return null;
     }
     const measures = createZoneMeasures(face);
     if (hasGrayBeard(measures)) {
-        return { isStubble: false, coversJaw: true };
+        return { isStubble: false, coversChin: true, coversJaw: true };
     }
-    if (!hasDarkFacialHair(measures)) {
-        return null;
+    const [moustache, chin, chinFront, jaw] = ['moustache', 'chin', 'chinFront', 'jaw'].map(measures.getDensity);
+    if (Math.min(moustache, chin) > MIN_DENSITIES[face.profileDirection ? 'profile' : 'stubble']) {
+        return { isStubble: chinFront < MIN_DENSITIES.beard, coversChin: true, coversJaw: jaw > chin / 2 };
     }
-    const { getDarkness, getGrain } = measures;
-    return {
-        isStubble: getDarkness('chinFront') + GRAIN_WEIGHT * getGrain('chinFront') < MIN_BEARD_DENSITY,
-        coversJaw: getDarkness('jaw') > getDarkness('chin') / 2,
-    };
+    return moustache > MIN_DENSITIES.loneMoustache ? { isStubble: false, coversChin: false, coversJaw: false } : null;
 }

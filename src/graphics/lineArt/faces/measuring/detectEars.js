@@ -18,7 +18,7 @@ const REFINEMENT_STEPS = { shift: 2.5, reach: 1.5, radius: 1.5 };
 /** A narrower fit only follows the edge of the cheek. */
 const MIN_REACH = 5;
 const REACH_BONUS = 0.22;
-const MIN_SCORE = 0.44;
+const MIN_SCORE = 0.5;
 /** Most hairstyles show both ears or neither, so the second one needs less evidence. */
 const SECOND_EAR_FACTOR = 0.35;
 /** Degrees of yaw from which the cheek hides the far ear. */

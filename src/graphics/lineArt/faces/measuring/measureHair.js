@@ -55,7 +55,9 @@ function measureHangingFlow({ center, outward }, { patch }) {
 
 /** Returns the `sections` that bangs hang over and their mean `flow`, or null. */
 function findBangs(topSections, face) {
-    const hairSections = topSections.filter(({ isHair }) => isHair);
+    const hairSections = topSections.filter(
+        ({ isHair, middle }) => isHair && middle.x * face.profileDirection > -BANGS.halfWidth,
+    );
     // A baby's hair is too fine to show strands, and lies forward once it is long enough.
     if (face.youth === 1 && hairSections.filter(({ isThick }) => isThick).length > hairSections.length / 2) {
         return { sections: hairSections, flow: SWEPT_FLOW };
@@ -117,6 +119,7 @@ export function measureHair(hairline, face) {
         partingIndex: findParting(sections),
         bangs: isCovered ? null : findBangs(topSections, face),
         isCovered,
+        isFine: face.youth === 1,
         isCurly: !isCovered && hasCurls(sections, face),
         isLong: hasLongHair(face),
     };

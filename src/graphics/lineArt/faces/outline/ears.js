@@ -16,9 +16,9 @@ export const EAR_FOLD = createShape([[0.7, -0.48], [0.48, -0.66], [0.28, -0.4], 
 
 /** How far inside the tragus the root lies. */
 const ROOT_INSET = 3;
-const MAX_WIDTH = 20;
+const MAX_WIDTH = 17;
 /** A narrower ear would be filled by its own outline. */
-const MIN_DRAWN_REACH = 9.5;
+const MIN_DRAWN_REACH = 9;
 
 /** For each point of the lower jaw, the share of the gap between the mesh and the ear by which it moves outward. */
 const JAW_GAP_SHARES = [0.8, 0.45, 0.1];

@@ -1,9 +1,9 @@
 // A smooth hairline looks like the edge of a cap, so it gets locks or curls, and strands grow from it.
-import { getDirection, getDistance, interpolatePoints, interpolateSpline } from '../../../drawing/curves';
+import { getDirection, getDistance, interpolatePoints } from '../../../drawing/curves';
 import { movePoint } from '../../../drawing/shapes';
+import { createNotch } from '../../hair/createNotch';
 import { getHairFlow } from '../../hair/hairFlow';
 
-const POINT_SPACING = 1.5;
 /** How far behind the center of the face that of the skull lies. */
 const SKULL_DEPTH = 25;
 const CROWN_HEIGHT = 90;
@@ -12,13 +12,6 @@ const PARTING_DEPTH = 3;
 const LIFTS = { long: 0.75, short: 1 };
 /** Locks cycle through these lengths, since equal ones look artificial. */
 const LOCK_LENGTHS = [11, 17, 8, 14];
-
-/** Returns two edges, whose middles are moved by `bend`, that join the ends of `points` to `apex`. */
-function createNotch(points, apex, bend) {
-    const createEdge = (start, end) =>
-        interpolateSpline([start, movePoint(interpolatePoints(start, end, 0.5), bend.x, bend.y), end], POINT_SPACING);
-    return [...createEdge(points[0], apex), ...createEdge(apex, points[points.length - 1]).slice(1)];
-}
 
 /** Returns the gap between two locks, and the `root` of the strand that continues it. */
 function shapeLock({ points, middle }, length, direction) {
@@ -45,8 +38,8 @@ function shapeParting(section, { center, crown }) {
 
 function shapeSection(section, index, hair) {
     const { sections, partingIndex, bangs, isCovered, isCurly } = hair;
-    const { points, middle, isHair } = section;
-    const length = LOCK_LENGTHS[index % LOCK_LENGTHS.length];
+    const { points, middle, isHair, isThick } = section;
+    const length = LOCK_LENGTHS[index % LOCK_LENGTHS.length] / (isThick && !hair.isFine ? 1 : 1.8);
     const isAtEnd = index === 0 || index === sections.length - 1;
     if (!isHair || isAtEnd || isCovered) {
         return { points };

@@ -1,3 +1,4 @@
+import { clamp } from '../../../../utilities/clamp';
 import { filterMedian, interpolateValues, smoothSeries } from '../../../../utilities/math/series';
 import { interpolateSpline } from '../../../drawing/curves';
 import { createOutline, getEnvelope, getRayPoint, isUpward } from '../../featureKit/rays';
@@ -15,6 +16,8 @@ const JAW_POINT_SPACING = 1.6;
 
 /** An edge that lies deeper inside the mesh is that of something in front of the face, such as hair or a scarf. */
 const MAX_JAW_INSET = 4;
+/** Without shading a forehead looks higher than it is. */
+const HAIRLINE_INSET = 2.5;
 const CHIN_HALF_WIDTH = 15;
 /** The mesh gives a baby an adult's tapered jaw, so its cheeks are drawn this much fuller. */
 const BABY_CHEEK_OUTSET = 2;
@@ -39,11 +42,16 @@ function getConvexHull(points) {
 }
 
 /** The jaw keeps the mesh's shape and takes only its broad position from `offsets`. The hairline follows them. */
-function getEdgeRadii(rays, offsets, step) {
+function getEdgeRadii(rays, offsets, inset, step) {
     const jawOffsets = smoothSeries(offsets, JAW_SMOOTHING_PASSES / step ** 2, true);
     return rays.map(
-        ({ meshRadius, scalpShare }, index) =>
-            meshRadius + interpolateValues(jawOffsets[index], offsets[index], scalpShare),
+        ({ meshRadius, scalpShare, isProfile }, index) =>
+            meshRadius +
+            interpolateValues(
+                jawOffsets[index],
+                offsets[index] - (isProfile ? 0 : clamp(offsets[index], 0, inset)),
+                scalpShare,
+            ),
     );
 }
 
@@ -85,6 +93,7 @@ export function smoothSkinEdge(rays, offsets, isBald, face) {
     const edgeRadii = getEdgeRadii(
         rays,
         steadyOffsets.map((offset, index) => offset + occlusions[index]),
+        isBald ? 0 : HAIRLINE_INSET,
         step,
     );
     const depths = smoothSeries(occlusions, OCCLUSION_SMOOTHING_PASSES, true);
