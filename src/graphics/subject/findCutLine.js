@@ -19,8 +19,10 @@ const MIN_WIDTH_SHARE = 0.8;
 const MIN_FOOTING_SHARE = 0.4;
 /** Behind a table, a body is about as wide as tall, and gains this share of that width within so many steps. */
 const FLAT_EDGE = { widthShare: 0.68, rowCount: 6 };
-/** A torso is up to this many face sizes tall, and this share of that wide. A standing child is taller, a seated one wider. */
-const TORSO = { maxHeight: 5.8, maxWidthShare: 0.6 };
+/** In face sizes. A whole baby is shorter, and a standing child taller. */
+const TORSO_HEIGHT = { min: 4.4, max: 6.2 };
+/** As a share of the height. A seated person is wider. */
+const MAX_TORSO_WIDTH = 0.68;
 
 /** The length of the horizontal line at `y` that lies inside the clockwise `contour`. */
 function measureWidth(contour, y) {
@@ -41,7 +43,12 @@ function isFading(underside, { width, height, data }, rect) {
 
 /** An upright person who is this short has lost their legs behind something. */
 function isTorso({ bounds, keypoints: [eye, , , mouth] }, height) {
-    return height < TORSO.maxHeight * bounds.height && Math.abs(mouth.x - eye.x) < mouth.y - eye.y;
+    const relativeHeight = height / bounds.height;
+    return (
+        relativeHeight > TORSO_HEIGHT.min &&
+        relativeHeight < TORSO_HEIGHT.max &&
+        Math.abs(mouth.x - eye.x) < mouth.y - eye.y
+    );
 }
 
 /** True if a row crosses two separate parts, as it does at the feet. */
@@ -67,7 +74,7 @@ export function findCutLine(silhouette, boundaryMap, rect, faces = []) {
     }
     const isGrounded = top + height > rect.y + rect.height - 1;
     const hasLegs = contours.some((contour) => crossesLegs(contour, getY(ANKLE_SHARE)));
-    const isSlender = maxWidth < TORSO.maxWidthShare * height;
+    const isSlender = maxWidth < MAX_TORSO_WIDTH * height;
     if (!isGrounded && !hasLegs && isSlender && faces.some((face) => isTorso(face, height))) {
         return findWideRow(maxWidth);
     }

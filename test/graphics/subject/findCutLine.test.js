@@ -4,6 +4,8 @@ import { findCutLine } from '../../../src/graphics/subject/findCutLine';
 const SIZE = { width: 100, height: 100 };
 const BOUNDARY_LEVELS = { faint: 30, clear: 150 };
 const DISC = createEllipse({ x: 50, y: 50 }, 40, 40, 100);
+// prettier-ignore
+const KEYPOINTS = createShape([[47, 18], [53, 18], [50, 21], [50, 25]]);
 
 function findLine(contour, boundaryLevel, faces) {
     const boundaryMap = { ...SIZE, data: new Uint8Array(4 * SIZE.width * SIZE.height).fill(boundaryLevel) };
@@ -45,18 +47,19 @@ test.each([
 ])('%s', (_, faceSize, isCut) => {
     const taperedBody = createShape([
         [50, 10],
-        [90, 50],
+        [75, 50],
         [50, 90],
-        [10, 50],
-    ]);
-    const keypoints = createShape([
-        [47, 18],
-        [53, 18],
-        [50, 21],
-        [50, 25],
+        [25, 50],
     ]);
 
-    const line = findLine(taperedBody, BOUNDARY_LEVELS.clear, [{ bounds: { height: faceSize }, keypoints }]);
+    const line = findLine(taperedBody, BOUNDARY_LEVELS.clear, [{ bounds: { height: faceSize }, keypoints: KEYPOINTS }]);
 
     expect(line !== null).toBe(isCut);
+});
+
+test('leaves a short child whole whose feet show', () => {
+    // prettier-ignore
+    const child = createShape([[35, 10], [65, 10], [65, 90], [55, 90], [50, 60], [45, 90], [35, 90]]);
+
+    expect(findLine(child, BOUNDARY_LEVELS.clear, [{ bounds: { height: 15 }, keypoints: KEYPOINTS }])).toBeNull();
 });

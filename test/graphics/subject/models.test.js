@@ -3,6 +3,7 @@ import * as skia from '@shopify/react-native-skia';
 import { readFileSync } from 'node:fs';
 import { getDistance } from '../../../src/graphics/drawing/curves';
 import { decodeImage } from '../../../src/graphics/page/decodeImage';
+import { PART_CHANNELS } from '../../../src/graphics/subject/segmentPeople';
 import { FULL_CROP } from '../../../src/utilities/create/framing';
 import { createRange } from '../../../src/utilities/math/series';
 import { createFakeInference } from '../../fakes/fakeInference';
@@ -13,11 +14,13 @@ import { getPhotoPoint, isInSubject, loadPicture } from './pictureSteps';
 const LEFT_IRIS = 468;
 const portrait = decodeImage(skia, readFileSync('dev/samples/photo.jpg'));
 
-/** The subject segmenter misses everything, so only the face and person models find people. */
-const peopleInference = {
-    runModel: (modelName, input) =>
-        (modelName === 'subjectSegmenter' ? createFakeInference() : realInference).runModel(modelName, input),
-};
+/** Returns the name of the likeliest part at a position in the photo. */
+function findPart({ parts, framing: { crop } }, { x, y }) {
+    const { width, height, data } = renderer.readPixelMap(parts);
+    const column = Math.round(((x - crop.left) / (crop.right - crop.left)) * width);
+    const row = Math.round(((y - crop.top) / (crop.bottom - crop.top)) * height);
+    return Object.keys(PART_CHANNELS).find((part) => data[4 * (row * width + column) + PART_CHANNELS[part]] > 128);
+}
 
 /** Returns the gray level of the strongest boundary in column `x` of the photo, between `top` and `bottom`. */
 function measureBoundary({ boundaries, framing: { crop } }, x, [top, bottom]) {
@@ -47,6 +50,15 @@ describe('a portrait', () => {
         expect(measureBoundary(picture, 0.14, [0.58, 0.68])).toBeLessThan(60);
     });
 
+    test.each([
+        ['hair', { x: 0.44, y: 0.09 }],
+        ['face', { x: 0.39, y: 0.25 }],
+        ['body', { x: 0.435, y: 0.36 }],
+        [undefined, { x: 0.35, y: 0.8 }],
+    ])('shows the part %s at %j', (part, point) => {
+        expect(findPart(picture, point)).toBe(part);
+    });
+
     test('has no hands, since the photo shows none', () => {
         expect(picture.hands).toEqual([]);
     });
@@ -62,15 +74,35 @@ describe('a portrait', () => {
     });
 });
 
-test('finds the face of someone who is lying down', async () => {
-    const picture = await loadPicture(portrait, {
-        inference: peopleInference,
-        framing: { quarterTurns: 1, crop: FULL_CROP },
+describe('someone who is lying down', () => {
+    let picture;
+    beforeAll(async () => {
+        picture = await loadPicture(portrait, {
+            inference: realInference,
+            framing: { quarterTurns: 1, crop: FULL_CROP },
+        });
     });
 
-    expect(
-        getDistance(getPhotoPoint(picture, picture.faces[0].landmarks[LEFT_IRIS]), { x: 0.802, y: 0.397 }),
-    ).toBeLessThan(0.01);
+    test('has a landmark on the left iris', () => {
+        const iris = getPhotoPoint(picture, picture.faces[0].landmarks[LEFT_IRIS]);
+
+        expect(getDistance(iris, { x: 0.802, y: 0.397 })).toBeLessThan(0.01);
+    });
+
+    test('has hair beside the forehead', () => {
+        expect(findPart(picture, { x: 0.91, y: 0.44 })).toBe('hair');
+    });
+});
+
+test('keeps the body of a cat that the subject segmenter misses', async () => {
+    const runModel = (modelName, inputs) =>
+        (modelName === 'subjectSegmenter' ? createFakeInference() : realInference).runModel(modelName, inputs);
+
+    const picture = await loadPicture(decodeImage(skia, readFileSync('dev/samples/cat.jpg')), {
+        inference: { runModel },
+    });
+
+    expect(isInSubject(picture, { x: 0.15, y: 0.6 })).toBe(true);
 });
 
 test('keeps all of a group of 12', async () => {
@@ -80,7 +112,7 @@ test('keeps all of a group of 12', async () => {
         surface.getCanvas().drawImageRect(portrait, skia.Skia.XYWHRect(100, 0, 250, 280), target, skia.Skia.Paint());
     }
 
-    const { faces, hasBackground } = await loadPicture(surface.makeImageSnapshot(), { inference: peopleInference });
+    const { faces, hasBackground } = await loadPicture(surface.makeImageSnapshot(), { inference: realInference });
 
     expect([faces.length, hasBackground]).toEqual([12, false]);
 });

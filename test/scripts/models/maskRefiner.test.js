@@ -7,7 +7,10 @@ async function refineEdge(getBoundary, getMask) {
     const createImage = (getLevel) =>
         Array.from({ length: SIZE * SIZE }, (_, index) => [getLevel(index % SIZE), 0, 0, 255]);
     const data = Uint8Array.from([getBoundary, getMask].map(createImage).flat(2));
-    const { mask } = await realInference.runModel('maskRefiner', { pixels: { data, dims: [2, SIZE, SIZE, 4] } });
+    const { mask } = await realInference.runModel('maskRefiner', {
+        pixels: { data, dims: [2, SIZE, SIZE, 4] },
+        maskWeight: { data: [0.14], dims: [1] },
+    });
     return mask.subarray((SIZE * SIZE) / 2).findIndex((level) => level < 128);
 }
 

@@ -1,16 +1,15 @@
 import { getMean } from '../../../utilities/math/series';
 import { containsPoint, getDistance } from '../../drawing/curves';
-import { movePoint } from '../../drawing/shapes';
-import { createSquare, expandRect, getBoundingRect, getCenter, getLongEdge } from '../../photo/rects';
+import { getLongEdge } from '../../photo/rects';
 import { removeDuplicates } from '../detections';
 import { detectPalms } from './detectPalms';
 import { fitJoints, refitJoints } from './fitJoints';
+import { listSearchSquares } from './listSearchSquares';
 
 // These bound the inference time in a group.
 const MAX_PALM_COUNT = 4;
-const MAX_RUN_COUNT = 7;
-// In face sizes: how far from a chest most hands are, and the size above which a palm is really a head or a torso.
-const REACH = 2.5;
+const MAX_RUN_COUNT = 11;
+/** In face sizes. A larger palm is really a head or a torso. */
 const MAX_PALM_SIZE = 1.3;
 /** A first fit with this score may still reach MIN_SCORE in a second one. */
 const MIN_CANDIDATE_SCORE = 0.5;
@@ -34,15 +33,6 @@ async function refitUntilStable(runner, layer, hand, runCount) {
     return runCount > 1 && nextFit.score >= MIN_SCORE ? refitUntilStable(runner, layer, nextFit, runCount - 1) : null;
 }
 
-/** The whole subject, and a closer look at its people if they are a small part of it. */
-function listSearchSquares({ silhouette, faces }) {
-    const subjectRect = getBoundingRect(silhouette.flat());
-    const chests = faces.map(({ bounds }) => movePoint(getCenter(bounds), 0, bounds.width));
-    const reachRect = expandRect(getBoundingRect(chests), REACH * getFaceSize(faces));
-    const rects = getLongEdge(reachRect) < getLongEdge(subjectRect) ? [subjectRect, reachRect] : [subjectRect];
-    return rects.map((rect) => createSquare(getCenter(rect), getLongEdge(rect)));
-}
-
 function selectPalms(palms, { silhouette, faces }) {
     const maxSize = MAX_PALM_SIZE * getFaceSize(faces);
     const isOnSubject = ({ wrist, knuckle }) => containsPoint(silhouette, wrist) || containsPoint(silhouette, knuckle);
@@ -56,7 +46,7 @@ export async function findHands(runner, layer, subject) {
     if (subject.faces.length === 0) {
         return [];
     }
-    const squares = listSearchSquares(subject);
+    const squares = listSearchSquares(subject, getFaceSize(subject.faces));
     const detections = await Promise.all(squares.map((square) => detectPalms(runner, layer, square)));
     const palms = selectPalms(detections.flat(), subject);
     const firstFits = await Promise.all(palms.map((palm) => fitJoints(runner, layer, palm)));

@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { transformInk } from '../../../../src/graphics/drawing/drawing';
 import { drawFaces, measureFaces } from '../../../../src/graphics/lineArt/faces';
 import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
+import { drawLayer } from '../../../../src/graphics/photo/layers';
 import { analyzePhoto } from '../../../../src/graphics/subject/analyzePhoto';
 import { createPicture } from '../../../../src/graphics/subject/createPicture';
 import { labelPaperAreas } from '../../../support/paperAreas';
@@ -12,6 +13,7 @@ import { realInference } from '../../../support/realInference';
 const { PaintStyle, Skia } = skia;
 
 export const PHOTO_SIZE = 512;
+const PART_COLORS = { hair: '#FF0000', face: '#00FF00', body: '#0000FF', other: '#000000' };
 const WHOLE_PHOTO = 'M0 0H512V512H0Z';
 /** The square of the photo that is rendered, and its size as a Drawing. */
 const VIEW = { x: 140, y: 20, size: 200, drawingSize: 1200 };
@@ -27,10 +29,11 @@ export async function loadSamplePicture() {
     return createPicture(skia, analysis, { background: 'photo' });
 }
 
-/** Paints `shapes`, each `{ path, color, strokeWidth? }`, over the picture. Its landmarks stay. */
-export function paintOver(picture, shapes) {
+/** Paints `shapes`, each `{ path, color, strokeWidth? }`, over one image of the picture. Its landmarks stay. */
+export function paintOver(picture, shapes, imageName = 'image') {
     const surface = Skia.Surface.Make(PHOTO_SIZE, PHOTO_SIZE);
-    surface.getCanvas().drawImage(picture.image, 0, 0);
+    const rect = { x: 0, y: 0, width: PHOTO_SIZE, height: PHOTO_SIZE };
+    drawLayer(skia, surface.getCanvas(), { image: picture[imageName], rect });
     for (const { path, color, strokeWidth = 0 } of shapes) {
         const paint = Skia.Paint();
         paint.setColor(Skia.Color(color));
@@ -38,7 +41,12 @@ export function paintOver(picture, shapes) {
         paint.setStrokeWidth(strokeWidth);
         surface.getCanvas().drawPath(Skia.Path.MakeFromSVGString(path), paint);
     }
-    return { ...picture, image: surface.makeImageSnapshot() };
+    return { ...picture, [imageName]: surface.makeImageSnapshot() };
+}
+
+/** Marks `shape` as 'hair', 'face', 'body' or 'other' in the model's parts. */
+export function markPart(picture, part, shape) {
+    return paintOver(picture, [{ ...shape, color: PART_COLORS[part] }], 'parts');
 }
 
 /** Replaces the model's boundaries with one ridge along `path`. */

@@ -1,10 +1,16 @@
 import { getCorners } from '../../../../src/graphics/photo/rects';
 import { findHands } from '../../../../src/graphics/subject/hands/findHands';
 
+function createParts(isSkin) {
+    const data = new Uint8Array(4 * 96 * 96).map((_, offset) => (isSkin((offset >> 2) % 96, offset / 384) ? 255 : 0));
+    return { width: 96, height: 96, data, rect: { x: 0, y: 0, width: 1920, height: 1920 } };
+}
+
 // The subject's square is the detector's input at ten times the size.
 const SUBJECT = {
     silhouette: [getCorners({ x: 480, y: 0, width: 960, height: 1920 })],
     faces: [{ bounds: { x: 760, y: 100, width: 400, height: 400 } }],
+    parts: [createParts(() => false)],
 };
 
 /**
@@ -27,7 +33,7 @@ function createRunner(cells, fits = []) {
         const joints = Array.from({ length: 21 }, (_, index) => [x, 171 - 5.9 * index, 0]);
         return { presence: [score], joints: Float32Array.from(joints.flat()) };
     }
-    return { readLayer: () => null, runModel: jest.fn(runModel) };
+    return { readLayer: jest.fn(), runModel: jest.fn(runModel) };
 }
 
 const CELL = { column: 12, row: 15 };
@@ -52,6 +58,16 @@ test('keeps a hand whose third fit agrees with its second', async () => {
     expect(await findHands(runner, null, SUBJECT)).toHaveLength(1);
 });
 
+test('takes a close look at bare skin away from the face', async () => {
+    const runner = createRunner([]);
+    const parts = createParts((x, y) => Math.hypot(x - 30, y - 72) < 3);
+
+    await findHands(runner, null, { ...SUBJECT, parts: [parts] });
+
+    const [, { rect }] = runner.readLayer.mock.lastCall;
+    expect(rect).toEqual({ x: 80, y: 920, width: 1040, height: 1040 });
+});
+
 test('runs no model for a subject without a face', async () => {
     const runner = createRunner([CELL]);
 
@@ -60,11 +76,11 @@ test('runs no model for a subject without a face', async () => {
     expect(runner.runModel).not.toHaveBeenCalled();
 });
 
-test('takes seven model runs for 24 hands', async () => {
+test('takes nine model runs for 24 hands', async () => {
     const rows = [1, 5, 9, 13, 17, 21];
     const runner = createRunner(rows.flatMap((row) => [7, 10, 13, 16].map((column) => ({ column, row }))));
 
     await findHands(runner, null, SUBJECT);
 
-    expect(runner.runModel).toHaveBeenCalledTimes(7);
+    expect(runner.runModel).toHaveBeenCalledTimes(9);
 });

@@ -1,0 +1,32 @@
+import { findBouquets } from '../../../src/graphics/lineArt/bouquets/findBouquets';
+import { createRange } from '../../../src/utilities/math/series';
+import { drawPhoto, formatDisc, formatRect, renderer } from '../../support/lineArtSteps';
+
+const SIZE = { width: 400, height: 400 };
+const DOTS = createRange(0, 400)
+    .map((index) => [7 * Math.sqrt(index), 2.4 * index])
+    .map(([radius, angle]) => formatDisc(200 + radius * Math.cos(angle), 200 + radius * Math.sin(angle), 5));
+const STRIPES = createRange(60, 340, 14).map((y) => formatRect(60, y, 280, 7));
+
+function countBlossoms(paths, partColor = 'black') {
+    const results = {
+        size: SIZE,
+        photo: drawPhoto('#305020', [{ path: paths.join(''), color: '#FFD0E0' }], SIZE),
+        maskMap: renderer.readPixelMap(drawPhoto('white')),
+        partMap: renderer.readPixelMap(drawPhoto(partColor)),
+        isOnSubject: () => true,
+    };
+    return findBouquets(results, renderer).length;
+}
+
+test('fills a wide, dappled area with blossoms', () => {
+    expect(countBlossoms(DOTS)).toBeGreaterThan(25);
+});
+
+test.each([
+    ['stripes', STRIPES, 'black'],
+    ['a small badge', DOTS.slice(0, 25), 'black'],
+    ['hair', DOTS, 'red'],
+])('puts no blossoms on %s', (_, paths, partColor) => {
+    expect(countBlossoms(paths, partColor)).toBe(0);
+});

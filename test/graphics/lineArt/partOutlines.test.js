@@ -1,0 +1,39 @@
+import { resampleCurve } from '../../../src/graphics/drawing/curves';
+import { excludePartEdges, tracePartOutlines } from '../../../src/graphics/lineArt/bodies/tracePartOutlines';
+import { drawPhoto, renderer, RIGHT_HALF } from '../../support/lineArtSteps';
+
+const readMap = (...shapes) => renderer.readPixelMap(drawPhoto(...shapes));
+const createVerticalLine = (x) =>
+    resampleCurve(
+        [20, 160].map((y) => ({ x, y })),
+        3,
+    );
+
+/** The right half is bare skin, so its edge is at x = 120. */
+function createResults(boundaryColor) {
+    return {
+        size: { width: 240, height: 180 },
+        portraits: [{}],
+        hair: { containsPoint: () => false },
+        maskMap: readMap('white'),
+        partMap: readMap('black', [{ path: RIGHT_HALF, color: 'blue' }]),
+        boundaryMap: readMap('black', [{ path: RIGHT_HALF, color: boundaryColor, strokeWidth: 6 }]),
+    };
+}
+
+test('outlines bare skin along a boundary', () => {
+    const outlines = tracePartOutlines(createResults('gray'));
+
+    expect(outlines.map(({ part, line }) => [part, Math.round(line[line.length >> 1].x)])).toEqual([['body', 120]]);
+});
+
+test('does not outline a blotch that lies on no boundary', () => {
+    expect(tracePartOutlines(createResults('black'))).toEqual([]);
+});
+
+test("drops the traced line that repeats a part's edge", () => {
+    const results = createResults('gray');
+    const outlines = [123, 60].map(createVerticalLine);
+
+    expect(excludePartEdges({ ...results, outlines, partOutlines: tracePartOutlines(results) })).toEqual([outlines[1]]);
+});
