@@ -1,5 +1,6 @@
 // Every model takes RGBA bytes as `pixels`, and a mask comes back as bytes, so the app runs no loop over pixels.
 import { addTfliteModel } from './addTfliteModel.mjs';
+import { createImageOperators } from './imageOperators.mjs';
 import { MODEL_SOURCES, readModelSource } from './modelSources.mjs';
 import { createGraph } from './onnxGraph.mjs';
 import { addColorInput, addImageNetScaling, addMaskOutput } from './pixelNodes.mjs';
@@ -7,13 +8,23 @@ import { addColorInput, addImageNetScaling, addMaskOutput } from './pixelNodes.m
 const U2NET_OPSET_VERSION = 11;
 /** What the model doubts on a person is more often a patterned sleeve than the background. */
 const PERSON_MASK_EXPONENT = 0.7;
-const PERSON_CLASSES = { background: 0, hair: 1, bodySkin: 2, faceSkin: 3 };
+const EXPOSURE = { level: 0.45, minLevel: 0.17 };
+const PERSON_CLASSES = { background: 0, hair: 1, bodySkin: 2, faceSkin: 3, accessories: 5 };
 const ANIMAL_CLASSES = { bird: 3, cat: 8, cow: 10, dog: 12, horse: 13, sheep: 17 };
 const LANDMARK_OUTPUTS = ['mesh', 'lips', 'leftEye', 'rightEye', 'leftIris', 'rightIris', 'presenceLogit'];
 
 /** Scales `colors` so that the brightest is 1. */
 function addBrightening({ addNode, addFloats }, colors) {
     return addNode('Div', [colors, addNode('Max', [addNode('ReduceMax', [colors]), addFloats([1 / 255])])]);
+}
+
+/** Lifts the shadows of a dark photo. Its level is a mean that is weighted by itself, so black margins do not count. */
+function addExposureCorrection(graph, colors) {
+    const { addNode } = graph;
+    const { add, divide, clip, square } = createImageOperators(graph);
+    const level = divide(addNode('ReduceMean', [square(colors)]), add(addNode('ReduceMean', [colors]), 1e-4));
+    const gamma = divide(Math.log(EXPOSURE.level), addNode('Log', [clip(level, EXPOSURE.minLevel, EXPOSURE.level)]));
+    return addNode('Pow', [colors, gamma]);
 }
 
 /** Scales `colors` to run from -1 to 1. */
@@ -31,21 +42,25 @@ export function buildSubjectSegmenter() {
 
 /** Adds a segmenter whose input has `size`. Returns a function that selects the probabilities of some classes. */
 function addClassifier(graph, source, size) {
-    const input = addCentering(graph, addColorInput(graph, [1, size, size, 4]));
+    const input = addCentering(graph, addExposureCorrection(graph, addColorInput(graph, [1, size, size, 4])));
     const probabilities = graph.addNode('Softmax', addTfliteModel(graph, readModelSource(source), input));
     return (classes) => graph.addNode('Gather', [probabilities, graph.addIntegers(classes)], { axis: 3 });
 }
 
-/** The `mask` includes what a person wears and holds. `parts` is an opaque image of (hair, face skin, body skin). */
+/**
+ * `parts` is an opaque image of (hair, face skin, body skin). The `mask` also includes clothes and `accessories`, such
+ * as hats and what people hold.
+ */
 export function buildPersonSegmenter() {
     const graph = createGraph();
     const { addNode, addFloats } = graph;
-    const { background, hair, faceSkin, bodySkin } = PERSON_CLASSES;
+    const { background, hair, faceSkin, bodySkin, accessories } = PERSON_CLASSES;
     const selectClasses = addClassifier(graph, MODEL_SOURCES.personSegmenter, 256);
     const probability = addNode('Sub', [addFloats([1]), selectClasses([background])]);
     addMaskOutput(graph, addNode('Pow', [probability, addFloats([PERSON_MASK_EXPONENT])]));
     const parts = addNode('Max', [selectClasses([hair, faceSkin, bodySkin, background]), addFloats([0, 0, 0, 1])]);
     addMaskOutput(graph, parts, 'parts');
+    addMaskOutput(graph, selectClasses([accessories]), 'accessories');
     return graph.encodeModel();
 }
 

@@ -45,6 +45,7 @@ export function createWholePicture(image) {
         boundaries: drawPhoto('black'),
         parts: drawPhoto('black'),
         silhouette: null,
+        accessories: [],
         faces: [],
         hands: [],
         pets: [],

@@ -15,6 +15,7 @@ export const NO_SUBJECT = {
     cutLine: null,
     boundaries: [],
     parts: [],
+    accessories: [],
     faces: [],
     hands: [],
     pets: [],
@@ -106,6 +107,7 @@ export async function findSubject(runner, photo, loadCloseUp) {
         masks,
         coats,
         parts,
+        accessories: closeMask.parts ? traceUnion(runner, [closeMask.accessoryMask], closeUp.rect) : [],
         faces: await Promise.all(allFaces.map(refitFace)),
         isDistinct: hasFace || hasAnimal || isDistinctSubject(runner, silhouette, [wideMask, closeMask]),
     };

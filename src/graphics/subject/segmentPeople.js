@@ -17,25 +17,29 @@ const MAX_HEAD_VIEW_COUNT = 3;
 const MIN_CHANGE = { zoom: 1.5, angle: 25 };
 
 async function segmentView(runner, layer, { rect, angle = 0 }) {
-    const { mask, parts } = await runner.runModel('personSegmenter', [
+    const { parts, ...masks } = await runner.runModel('personSegmenter', [
         runner.readLayer(layer, { rect, angle, size: INPUT_SIZE }),
     ]);
-    return { mask, parts: { ...INPUT_SIZE, data: parts, rect, angle } };
+    return { ...masks, parts: { ...INPUT_SIZE, data: parts, rect, angle } };
 }
 
-/** Returns the part of `photoRect` that holds the bodies of `faces`. */
+/** Returns the square that holds the bodies of `faces`, as far as they lie in `photoRect`. */
 export function getBodyRect(faces, photoRect) {
     const corners = faces.flatMap(({ bounds }) => {
         const center = movePoint(getCenter(bounds), 0, BODY_SQUARE.drop * bounds.width);
         return getCorners(createSquare(center, BODY_SQUARE.size * bounds.width));
     });
-    return intersectRects(photoRect, getBoundingRect(corners));
+    const bounds = intersectRects(photoRect, getBoundingRect(corners));
+    const size = getLongEdge(bounds);
+    // A body must end at the lower edge of the square, as it does in a photo.
+    return { ...createSquare(getCenter(bounds), size), y: bounds.y + bounds.height - size };
 }
 
-/** Resolves to the mask of the people in `rect` of `layer`, with their `parts`. */
+/** Resolves to the mask of the people in `rect` of `layer`, with their `parts` and their `accessoryMask`. */
 export async function segmentPeople(runner, layer, rect = layer.rect) {
-    const { mask, parts } = await segmentView(runner, layer, { rect });
-    return { ...runner.createMask({ ...INPUT_SIZE, data: mask, rect }), parts };
+    const { mask, accessories, parts } = await segmentView(runner, layer, { rect });
+    const createMask = (data) => runner.createMask({ ...INPUT_SIZE, data, rect });
+    return { ...createMask(mask), parts, accessoryMask: createMask(accessories) };
 }
 
 function createHeadView(faces) {

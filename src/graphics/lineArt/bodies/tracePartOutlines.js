@@ -6,17 +6,17 @@ import { PART_CHANNELS } from '../../subject/segmentPeople';
 import { splitContour } from '../featureKit/splitContour';
 import { findRuns, getSidePoints, POINT_SPACING } from '../lines/line';
 import { createPointGrid } from '../lines/pointGrid';
-import { isInMask, sampleBoundary, samplePart } from '../workingPixels';
+import { isInMask, samplePart } from '../workingPixels';
 
 /**
  * `sigma` counts points: stray hairs are smoothed away, and fingers are not. Another line within `margin` working
  * pixels is the same edge.
  */
 const PARTS = { hair: { sigma: 5, margin: 11 }, body: { sigma: 1, margin: 6 } };
-const MIN_POINT_COUNT = 18;
+const MIN_POINT_COUNT = 22;
 const TAP_DISTANCE = 6;
-/** The edge of a misjudged blotch has a smaller `change` of probability across it, or lies on no `boundary`. */
-const MIN_EVIDENCE = { change: 0.42, boundary: 0.22 };
+/** A part's probability changes by less across the edge of a misjudged blotch. */
+const MIN_CHANGE = 0.5;
 
 /** Returns the stretches of a contour that neither the silhouette, a face, a hand nor the outline of hair bounds. */
 function splitEdge(contour, part, results) {
@@ -27,13 +27,9 @@ function splitEdge(contour, part, results) {
     const points = contour.map(({ x, y }, index) => {
         const sides = getSidePoints(contour, index, TAP_DISTANCE);
         const change = samplePart(results, part, sides[1]) - samplePart(results, part, sides[0]);
-        return { x, y, isFree: sides.every(isFree), change, boundary: sampleBoundary(results, { x, y }) };
+        return { x, y, isFree: sides.every(isFree), change };
     });
     return splitContour(points, (point) => point.isFree);
-}
-
-function isEvident(line) {
-    return Object.keys(MIN_EVIDENCE).every((name) => getMean(line.map((point) => point[name])) > MIN_EVIDENCE[name]);
 }
 
 function traceOutlines(part, results) {
@@ -44,7 +40,7 @@ function traceOutlines(part, results) {
         .filter((contour) => contour.length >= MIN_POINT_COUNT)
         .map((contour) => resampleCurve(smoothCurve(contour, PARTS[part].sigma, true), POINT_SPACING, true))
         .flatMap((contour) => splitEdge(contour, part, results))
-        .filter(isEvident)
+        .filter((line) => getMean(line.map(({ change }) => change)) > MIN_CHANGE)
         .map((line) => ({ part, line }));
 }
 
@@ -53,7 +49,7 @@ export function tracePartOutlines(results) {
     return results.portraits.length > 0 ? Object.keys(PARTS).flatMap((part) => traceOutlines(part, results)) : [];
 }
 
-/** Returns the `outlines` without the stretches that repeat one of `partOutlines` or the edge of a face. */
+/** Returns the `outlines` without the stretches that repeat one of `partOutlines` or a hairline. */
 export function excludePartEdges(results) {
     const { outlines, partOutlines, portraits, size } = results;
     if (portraits.length === 0) {
@@ -61,11 +57,12 @@ export function excludePartEdges(results) {
     }
     const grids = { hair: createPointGrid(size), body: createPointGrid(size) };
     partOutlines.forEach(({ part, line }) => line.forEach(grids[part].addPoint));
-    const isRepeated = (line, index) =>
-        Object.keys(PARTS).some((part) => grids[part].findPoints(line[index], PARTS[part].margin, 1).length > 0) ||
-        (results.hair.containsPoint(line[index]) &&
-            getSidePoints(line, index, PARTS.hair.margin).some((side) => samplePart(results, 'face', side) > 0.5)) ||
-        (samplePart(results, 'face', line[index]) > 0.3 && samplePart(results, 'hair', line[index]) > 0.1);
+    const isNearOutline = (point) =>
+        Object.keys(PARTS).some((part) => grids[part].findPoints(point, PARTS[part].margin, 1).length > 0);
+    const isOnHairline = (line, index) =>
+        samplePart(results, 'hair', line[index]) > 0.1 &&
+        getSidePoints(line, index, PARTS.hair.margin).some((side) => samplePart(results, 'face', side) > 0.5);
+    const isRepeated = (line, index) => isNearOutline(line[index]) || isOnHairline(line, index);
     return outlines.flatMap((line) =>
         findRuns(line, (_, index) => !isRepeated(line, index)).map(({ start, end }) => line.slice(start, end)),
     );

@@ -1,18 +1,18 @@
-// A bouquet has too many small parts to trace. It shows as a wide area whose color changes in every direction.
+// A bouquet has too many small parts to trace. It shows as a wide accessory whose color changes in every direction.
 import { createRange } from '../../../utilities/math/series';
-import { getDistance } from '../../drawing/curves';
+import { containsPoint, getDistance } from '../../drawing/curves';
 import { PART_CHANNELS } from '../../subject/segmentPeople';
 import { scaleSize } from '../pixels/renderer';
-import { isInMask, samplePart } from '../workingPixels';
+import { isInMask, samplePart, toPictureUnits } from '../workingPixels';
 
 /** As a share of the working size. */
 const MAP_SCALE = 0.3;
 const ROUGHNESS_SIGMA = 3.5;
 /** A bouquet has a core of so many rough points side by side, and a rim that may be less rough. */
-const CORE_POINT_COUNT = 6;
+const CORE_POINT_COUNT = 5;
 const MIN_ROUGHNESS = { core: 128, rim: 104 };
 /** Between two blossoms, in working pixels. */
-export const BLOSSOM_SPACING = 44;
+export const BLOSSOM_SPACING = 50;
 
 // Writes the change of color in three directions.
 const ROUGHNESS_SHADER = `
@@ -35,7 +35,7 @@ function listHexagonCenters({ width, height }) {
 
 /** Returns the centers of the blossoms that people hold, in working pixels. */
 export function findBouquets(results, renderer) {
-    const { photo, size, isOnSubject } = results;
+    const { picture, photo, size, isOnSubject } = results;
     const smallPhoto = renderer.blurImage(renderer.resizeImage(photo, scaleSize(size, MAP_SCALE)), 0.6);
     const roughness = renderer.runShader(ROUGHNESS_SHADER, [smallPhoto], { isInterpolated: true });
     const { width, data } = renderer.readPixelMap(renderer.blurImage(roughness, ROUGHNESS_SIGMA));
@@ -55,6 +55,7 @@ export function findBouquets(results, renderer) {
     );
     const listNeighbors = (point) => points.filter((other) => getDistance(point, other) < 1.1 * BLOSSOM_SPACING);
     const isCore = (point) =>
+        containsPoint(picture.accessories, toPictureUnits([point], size)[0]) &&
         listNeighbors(point).filter((other) => getRoughness(other) > MIN_ROUGHNESS.core).length >= CORE_POINT_COUNT;
     const centers = new Set(points.filter(isCore));
     // A Set also visits what is added meanwhile.

@@ -1,7 +1,7 @@
 import { createRange } from '../../../utilities/math/series';
-import { intersectContours, uniteContours } from '../../drawing/clipping';
-import { getSignedArea } from '../../drawing/curves';
-import { createEllipse, movePoint } from '../../drawing/shapes';
+import { intersectContours, subtractFromInk, uniteContours } from '../../drawing/clipping';
+import { getDistance, getSignedArea, interpolatePoints } from '../../drawing/curves';
+import { createEllipse, findNearestIndex, movePoint } from '../../drawing/shapes';
 import { getVisibleInk } from '../../drawing/stackLayers';
 import { getCorners } from '../../photo/rects';
 import { getPixelLength, toPictureUnits } from '../workingPixels';
@@ -41,10 +41,13 @@ function createBlossom(center, index, spacing) {
     return { ink: { strokes, fills: [] }, cover: [contour], radius };
 }
 
-/** Returns the `strokes` of the blossoms that people hold, and the `contours` around them, in picture units. */
+/** Returns the `centers` and `strokes` of the blossoms that people hold, and their `contours`, in picture units. */
 export function measureBouquets(results, renderer) {
-    const { picture, portraits, size } = results;
-    const centers = portraits.length > 0 ? toPictureUnits(findBouquets(results, renderer), size) : [];
+    const { picture, portraits, hands, size } = results;
+    const centers = picture.accessories.length > 0 ? toPictureUnits(findBouquets(results, renderer), size) : [];
+    if (centers.length === 0) {
+        return { centers, strokes: [], contours: [] };
+    }
     const blossoms = centers
         .map((center, index) => createBlossom(center, index, BLOSSOM_SPACING * getPixelLength(size)))
         .sort((first, second) => second.radius - first.radius);
@@ -52,7 +55,11 @@ export function measureBouquets(results, renderer) {
         getCorners({ ...picture, x: 0, y: 0 }),
     ]);
     return {
-        strokes: getVisibleInk(blossoms).strokes,
+        centers,
+        strokes: [...portraits, ...hands].reduce(
+            (ink, { contour }) => subtractFromInk(ink, [contour]),
+            getVisibleInk(blossoms),
+        ).strokes,
         contours: region.filter((contour) => getSignedArea(contour) > 0),
     };
 }
@@ -64,6 +71,18 @@ export function drawBouquets({ strokes, contours }, { widths }) {
     };
 }
 
-export function fitSilhouetteToBouquets({ silhouette, bouquets: { contours } }) {
-    return silhouette && contours.length > 0 ? uniteContours([silhouette, contours]) : silhouette;
+/** Returns the `silhouette` with the edge of the blossoms in place of its own, wherever that runs just beside them. */
+export function fitSilhouetteToBouquets({ silhouette, bouquets: { contours, centers }, size }) {
+    if (!silhouette || centers.length === 0) {
+        return silhouette;
+    }
+    const reach = BLOSSOM_SPACING * getPixelLength(size);
+
+    function snapToBlossom(point) {
+        const center = centers[findNearestIndex(centers, point)];
+        return getDistance(point, center) < reach ? interpolatePoints(center, point, 0.5) : point;
+    }
+
+    const body = silhouette.map((contour) => contour.map(snapToBlossom));
+    return uniteContours([body, contours]).filter((contour) => Math.abs(getSignedArea(contour)) > reach ** 2);
 }

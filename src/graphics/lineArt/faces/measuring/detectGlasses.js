@@ -5,7 +5,6 @@ import { NOSE_ROOT, selectPoints, SIDES } from '../landmarks';
 
 /** Starts at the temple and runs along the cheek. */
 const RIM_DIRECTIONS = createEllipse({ x: 0, y: 0 }, 1, 1, 16);
-const LOWER_RIM_RANGE = [2, 7];
 const RIM_TAP_DISTANCE = 2;
 
 // The search for the shape of a lens starts from TYPICAL_SHAPE and tries the SHAPE_VALUES, one parameter at a time.

@@ -42,17 +42,12 @@ function getConvexHull(points) {
 }
 
 /** The jaw keeps the mesh's shape and takes only its broad position from `offsets`. The hairline follows them. */
-function getEdgeRadii(rays, offsets, inset, step) {
+function getEdgeRadii(rays, offsets, hairlineInset, step) {
     const jawOffsets = smoothSeries(offsets, JAW_SMOOTHING_PASSES / step ** 2, true);
-    return rays.map(
-        ({ meshRadius, scalpShare, isProfile }, index) =>
-            meshRadius +
-            interpolateValues(
-                jawOffsets[index],
-                offsets[index] - (isProfile ? 0 : clamp(offsets[index], 0, inset)),
-                scalpShare,
-            ),
-    );
+    return rays.map(({ meshRadius, scalpShare, isProfile }, index) => {
+        const inset = isProfile ? 0 : clamp(offsets[index], 0, hairlineInset);
+        return meshRadius + interpolateValues(jawOffsets[index], offsets[index] - inset, scalpShare);
+    });
 }
 
 /** Shadows and stray hair make the cheeks and temples concave. They are convex on every face. */
