@@ -8,15 +8,14 @@ const SALIENCE_RANGE = [0.28, 0.75];
 const TAPER = { pointCount: 10, tipShare: 0.3 };
 
 /**
- * Returns the strokes of a line that swells where it is salient, like a brush line. `isJoined` tells, for its start and
+ * Returns the strokes of a line, which is wider the more salient it is. `isJoined` tells, for its start and
  * its end, which meet another line. The others taper.
  */
 export function inkLine({ line, isJoined }, points, { crease, outline }) {
-    const meanSalience = getMeanSalience(line);
+    const weight = getRamp(getMeanSalience(line), ...SALIENCE_RANGE);
     const lastIndex = line.length - 1;
     const strokes = [];
     for (let index = 1; index <= lastIndex; index += 1) {
-        const weight = getRamp((line[index].salience + meanSalience) / 2, ...SALIENCE_RANGE);
         const endDistance = Math.min(isJoined[0] ? Infinity : index - 1, isJoined[1] ? Infinity : lastIndex - index);
         const taper = Math.min(1, TAPER.tipShare + endDistance / TAPER.pointCount);
         const width = Math.ceil(taper * interpolateValues(crease, outline, weight));

@@ -1,9 +1,10 @@
 import { getRamp, interpolateValues, splitIntoRuns } from '../../utilities/math/series';
-import { getDistance, getLength, resampleCurve, simplifyCurve, smoothCurve } from '../drawing/curves';
+import { getDistance, getLength, resampleCurve, simplifyCurve } from '../drawing/curves';
+import { indexEdges, snapToEdges } from './edges/snapToEdges';
 import { fitSilhouette } from './faces';
 import { frayLine } from './fur/frayLine';
 import { fitSilhouetteToHands } from './hands';
-import { fitLine, getLooseness } from './layout/fitLine';
+import { fitLine } from './layout/fitLine';
 import { findRuns, POINT_SPACING } from './lines/line';
 import { includeMuzzles } from './pets/includeMuzzles';
 import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
@@ -15,22 +16,19 @@ const NARROWING_RAMP = [0.6, 1.8];
 const FACE_WIDTH_FACTOR = 1.4;
 
 /** Fits each stretch of a closed `line` that is not on the picture's edge. */
-function fitContour(line, size, looseness) {
+function fitContour(line, size, kind, snapLine) {
     const startIndex = line.findIndex((point) => isOnEdge(point, size));
     if (startIndex < 0) {
-        return fitLine([...line, line[0]], looseness).slice(1);
+        const points = snapLine(line);
+        return fitLine([...points, points[0]], kind).slice(1);
     }
     const points = [...line.slice(startIndex), ...line.slice(0, startIndex)];
     findRuns(points, (point) => !isOnEdge(point, size))
         .reverse()
         .forEach(({ start, end }) =>
-            points.splice(start, end - start, ...fitLine(points.slice(start, end), looseness)),
+            points.splice(start, end - start, ...fitLine(snapLine(points.slice(start, end)), kind)),
         );
     return points;
-}
-
-function roundCorners(line, size) {
-    return smoothCurve(line, 1, true).map((point, index) => (isOnEdge(line[index], size) ? line[index] : point));
 }
 
 /** Returns the picture's silhouette with steady curves, frayed where it has fur, and moved onto jaws and hands. */
@@ -38,12 +36,12 @@ export function finishSilhouette(results) {
     const { picture, portraits, hands, coat, size } = results;
     // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
     const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
+    const edgeGrid = indexEdges(coat === 'long' ? [] : results.edges, size);
+    const snapLine = (line) => snapToEdges(line, edgeGrid);
     const region = picture.silhouette && includeMuzzles(picture.silhouette, results.pets);
     const contours = region?.map((contour) => {
         const points = resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true);
-        const isRigid = !coat && picture.faces.length === 0;
-        const fitted = fitContour(points, size, getLooseness(results));
-        const line = isRigid ? fitted : roundCorners(fitted, size);
+        const line = fitContour(points, size, results.subjectKind, snapLine);
         const finishedPoints = toPictureUnits(
             coat === 'long' || coat === 'plush' ? frayLine(line, results) : line,
             size,
@@ -79,7 +77,10 @@ function splitAtEdges(contour, { width, height }) {
     return runs.filter((run) => getLength(run) > MIN_STROKE_LENGTH).map((run) => ({ points: run, isClosed: false }));
 }
 
-/** Splits `stroke` into strokes that narrow to the width of the pen beside each of `faces`, whose features it would swamp. */
+/**
+ * Splits `stroke` into strokes that narrow to the width of the pen beside each of `faces`, whose features it would
+ * swamp.
+ */
 function narrowBesideFaces(stroke, faces) {
     const getWidth = (point) =>
         faces.reduce((width, { center, size, outlineWidth }) => {

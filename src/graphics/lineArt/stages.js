@@ -3,6 +3,8 @@ import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines'
 import { fitSilhouetteToBouquets, measureBouquets } from './bouquets';
 import { collectCreases } from './creases/collectCreases';
 import { detectCreases } from './creases/detectCreases';
+import { collectEdges } from './edges/collectEdges';
+import { detectEdges } from './edges/detectEdges';
 import { measureFaces } from './faces';
 import { measureFur } from './fur';
 import { fitOutlinesToPets } from './fur/fitOutlines';
@@ -15,14 +17,15 @@ import { collectOutlines } from './outlines/collectOutlines';
 import { detectOutlines } from './outlines/detectOutlines';
 import { measurePets } from './pets';
 import { measureEdgeRatio } from './pixels/edgeRatio';
-import { computeFlow } from './pixels/flowField';
-import { blurPlanes } from './pixels/gaussianBlur';
+import { measureGradients } from './pixels/flowField';
+import { blurPlanes, denoisePlanes } from './pixels/gaussianBlur';
 import { convertToPlanes } from './pixels/grayscale';
 import { measureTexture } from './pixels/measureTexture';
 import { readSmallMaps } from './pixels/readSmallMaps';
 import { renderMask } from './pixels/renderMask';
 import { resizePhoto } from './pixels/resizePhoto';
 import { finishSilhouette } from './silhouette';
+import { classifySubject } from './subjectKind';
 import { measureDrawing } from './tracing';
 import { createSubjectTest } from './workingPixels';
 
@@ -45,10 +48,14 @@ const PHOTO_STAGES = [
     (results) => ({ isOnSubject: createSubjectTest(results), petHeads: locatePetHeads(results) }),
     (results, renderer) => ({ mask: renderMask(renderer, results) }),
     ({ photo, mask }, renderer) => ({ planes: convertToPlanes(renderer, photo, mask) }),
+    ({ planes }, renderer) => ({ denoisedPlanes: denoisePlanes(renderer, planes) }),
     (results, renderer) => readSmallMaps(results, renderer),
+    ({ denoisedPlanes }, renderer) => measureGradients(renderer, denoisedPlanes),
+    (results, renderer) => ({ edges: collectEdges(detectEdges(results, renderer), results) }),
     ({ planes }, renderer) => ({ textureMap: measureTexture(renderer, planes) }),
     (results) => ({ coat: measureCoat(results) }),
     (results, renderer) => measureFur(results, renderer),
+    (results) => ({ subjectKind: classifySubject(results) }),
     (results) => ({ silhouette: finishSilhouette(results) }),
     (results) => ({ hair: findHair(results), partOutlines: tracePartOutlines(results) }),
     (results) => ({ silhouette: styleSilhouette(results) }),
@@ -59,7 +66,6 @@ const PHOTO_STAGES = [
 
 const BLUR_STAGES = [
     ({ planes, blur }, renderer) => ({ blurredPlanes: blurPlanes(renderer, planes, blur) }),
-    ({ blurredPlanes }, renderer) => ({ flow: computeFlow(renderer, blurredPlanes) }),
     (results, renderer) => ({ outlineMap: detectOutlines(results, renderer) }),
     (results) => ({ outlines: collectOutlines(results) }),
     (results) => fitOutlinesToPets(results),

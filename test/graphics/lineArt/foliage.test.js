@@ -1,5 +1,5 @@
 import { getBounds } from '../../../src/graphics/drawing/curves';
-import { scallopLine } from '../../../src/graphics/lineArt/outlines/foliage';
+import { isLeafy, scallopLine } from '../../../src/graphics/lineArt/outlines/foliage';
 import { createRange } from '../../../src/utilities/math/series';
 import { createLine, SIZE } from './lineSteps';
 
@@ -28,10 +28,16 @@ test.each([
     expect(bottom).toBeLessThan(102);
 });
 
+test('the ragged edge of a hedge is leafy', () => {
+    expect(isLeafy(createResults(GREEN), RAGGED_LINE)).toBe(true);
+});
+
 test('the edge of something that is not green gets no scallops', () => {
-    expect(scallopLine(createResults(BLUE), RAGGED_LINE)).toBeNull();
+    expect(isLeafy(createResults(BLUE), RAGGED_LINE)).toBe(false);
 });
 
 test('a straight edge beside a hedge gets no scallops', () => {
-    expect(scallopLine(createResults(GREEN), createLine([20, 100], [180, 100]))).toBeNull();
+    const edge = createLine([20, 100], [180, 100]).map((point) => ({ ...point, precision: 1 }));
+
+    expect(isLeafy(createResults(GREEN), edge)).toBe(false);
 });

@@ -47,3 +47,13 @@ test('draws a faint boundary thinner than a clear one', async () => {
     expect(countLinesInRow(drawing, 45)).toBe(2);
     expect(getMaxWidth(faintStrokes)).toBeLessThan(getMaxWidth(drawing.strokes));
 });
+
+test("draws a boundary on the photo's edge, although the model misplaces it", async () => {
+    const photo = drawPhoto('beige', [{ path: RIGHT_HALF, color: 'teal' }]);
+
+    const drawing = await convertWithBoundaries(photo, [{ path: 'M62 0L61 30L62.5 60L61.5 90', color: '#CCC' }]);
+
+    const offsets = drawing.strokes.flatMap(({ points }) => points.map(({ x }) => Math.abs(x - drawing.width / 2)));
+    expect(countLinesInRow(drawing, 45)).toBe(1);
+    expect(Math.max(...offsets)).toBeLessThan(0.003 * drawing.width);
+});

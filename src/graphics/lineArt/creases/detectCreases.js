@@ -1,5 +1,9 @@
+import { scaleSize } from '../pixels/renderer';
 import { DECODE_FLOW, ENCODE_LINE } from '../pixels/shaderFunctions';
+import { isObject } from '../subjectKind';
 
+/** As a share of the working size. Folds are wider than the seams of an object, which need all of it. */
+const FOLD_MAP_SCALE = 0.75;
 /** The neighborhood over which creases count as grain. */
 const GRAIN_SIGMA = 8;
 
@@ -7,13 +11,14 @@ const GRAIN_SIGMA = 8;
 const DEPTH_SHADER = `
 uniform shader planes;
 uniform shader flow;
+uniform float mapScale;
 ${DECODE_FLOW}
 
 // Rounding leaves steps of this depth in a smooth gradient.
 const float NOISE_DEPTH = 0.005;
 
 half4 main(float2 position) {
-    float2 toSide = 2.6 * getNormal(flow.eval(position));
+    float2 toSide = 2.6 * mapScale * getNormal(flow.eval(position));
     float2 rises = float2(planes.eval(position - toSide).r, planes.eval(position + toSide).r) - planes.eval(position).r;
     float depth = max(0.5 * (rises.x + rises.y), -max(rises.x, rises.y));
     return half4(sqrt(4.0 * max(0.0, depth - NOISE_DEPTH)), 0.0, 0.0, 1.0);
@@ -23,10 +28,11 @@ half4 main(float2 position) {
 const FLOW_BLUR_SHADER = `
 uniform shader depth;
 uniform shader flow;
+uniform float mapScale;
 ${DECODE_FLOW}
 
 half4 main(float2 position) {
-    float2 tapStep = 2.6 * getNormal(flow.eval(position)).yx * float2(-1.0, 1.0);
+    float2 tapStep = 2.6 * mapScale * getNormal(flow.eval(position)).yx * float2(-1.0, 1.0);
     float4 taps = float4(
         depth.eval(position - 1.5 * tapStep).r,
         depth.eval(position - 0.5 * tapStep).r,
@@ -41,6 +47,7 @@ uniform shader depth;
 uniform shader grain;
 uniform shader flow;
 uniform shader mask;
+uniform float mapScale;
 ${DECODE_FLOW}
 ${ENCODE_LINE}
 
@@ -50,14 +57,19 @@ const float GRAIN_FLOOR = 0.25;
 half4 main(float2 position) {
     float4 localFlow = flow.eval(position);
     float2 normal = getNormal(localFlow);
-    float3 profile = float3(depth.eval(position - 1.3 * normal).r, depth.eval(position).r, depth.eval(position + 1.3 * normal).r);
+    float tapDistance = 1.3 * sqrt(mapScale);
+    float3 profile = float3(depth.eval(position - tapDistance * normal).r, depth.eval(position).r, depth.eval(position + tapDistance * normal).r);
     float weight = mask.eval(position).r * (0.25 + 0.6 * getCoherence(localFlow));
-    return encodeLine(weight * profile.y / (GRAIN_FLOOR + grain.eval(position).r), normal, profile, 1.3);
+    return encodeLine(weight * profile.y / (GRAIN_FLOOR + grain.eval(position).r), normal, profile, tapDistance);
 }`;
 
 /** Returns the line map of the photo's thin lines: folds, seams, fur and the gaps between fingers. */
-export function detectCreases({ blurredPlanes, flow, mask }, renderer) {
-    const runShader = (source, inputs) => renderer.runShader(source, inputs, { isInterpolated: true });
+export function detectCreases({ blurredPlanes, flow, mask, subjectKind, size }, renderer) {
+    const mapScale = isObject(subjectKind) ? 1 : FOLD_MAP_SCALE;
+    const options = { uniforms: [mapScale], size: scaleSize(size, mapScale), isInterpolated: true };
+    const runShader = (source, inputs) => renderer.runShader(source, inputs, options);
     const depth = runShader(FLOW_BLUR_SHADER, [runShader(DEPTH_SHADER, [blurredPlanes, flow]), flow]);
-    return renderer.readPixelMap(runShader(CREST_SHADER, [depth, renderer.blurImage(depth, GRAIN_SIGMA), flow, mask]));
+    return renderer.readPixelMap(
+        runShader(CREST_SHADER, [depth, renderer.blurImage(depth, mapScale * GRAIN_SIGMA), flow, mask]),
+    );
 }

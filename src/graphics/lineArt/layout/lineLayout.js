@@ -1,4 +1,5 @@
 import { getDistance } from '../../drawing/curves';
+import { intersectEnds } from '../lines/ends';
 import { bendEnd, fillGaps, findRuns, getEnd, getTangent, isLoop, locateFromEnd, POINT_SPACING } from '../lines/line';
 import { createPointGrid } from '../lines/pointGrid';
 
@@ -15,12 +16,13 @@ const OWN_POINT_COUNT = 12;
  * The lines that are on the page so far, against which new lines are cut and joined. `area` is
  * `{ size, isInMask, isCleared }`: lines lie in the mask, and neither enter nor reach into the space around features.
  */
-export function createLineLayout(area, grid = createPointGrid(area.size)) {
+export function createLineLayout(area, grid = createPointGrid(area.size), lines = []) {
     const { isInMask, isCleared } = area;
     const isDrawable = (point) => isInMask(point) && !isCleared(point);
 
     /** `margin` is extra clearance for a bold line. */
     function addLine(line, margin = 0) {
+        lines.push(line);
         for (let index = 0; index < line.length; index += 1) {
             const { x, y } = line[index];
             grid.addPoint({ x, y, direction: getTangent(line, index), line, index, margin });
@@ -63,16 +65,6 @@ export function createLineLayout(area, grid = createPointGrid(area.size)) {
             .map(({ start, end }) => line.slice(start, end));
     }
 
-    /** A quick test for the many lines of which cutLine would leave nothing but scraps. */
-    function isDuplicate(line, clearance) {
-        for (let index = 2; index < line.length; index += 7) {
-            if (measureSeparation(line, index, clearance) >= clearance) {
-                return false;
-            }
-        }
-        return true;
-    }
-
     /** Returns the point on another line that an end of `line` meets within `reach`, or null. */
     function findTarget(line, side, reach, turnCost = TURN_COST) {
         if (isLoop(line)) {
@@ -105,22 +97,34 @@ export function createLineLayout(area, grid = createPointGrid(area.size)) {
     }
 
     return {
-        isDuplicate,
+        lines,
         findNearest,
+        findPoints: grid.findPoints,
         isDrawable,
         addLine,
         cutLine,
         findTarget,
-        createCopy: () => createLineLayout(area, grid.createCopy()),
+        createCopy: () => createLineLayout(area, grid.createCopy(), lines.slice()),
         hasLineNear: (point, radius) => grid.findPoints(point, radius, 1).length > 0,
     };
 }
 
 function extendEnd(line, target) {
-    if (!target) {
+    if (!target || isLoop(line)) {
         return line.slice();
     }
     const end = getEnd(line, 1);
+    // An end that points at the target's line runs straight on, or is cut back, to where they cross.
+    const crossing = target.direction && intersectEnds(end, target);
+    if (crossing && getDistance(crossing, target) < POINT_SPACING) {
+        const keptCount = Math.max(
+            1,
+            line.length + Math.min(0, Math.floor(locateFromEnd(end, crossing).ahead / POINT_SPACING)),
+        );
+        return line
+            .slice(0, keptCount)
+            .concat(fillGaps([line[keptCount - 1], { ...crossing, salience: end.salience }]).slice(1));
+    }
     const { ahead, aside } = locateFromEnd(end, target);
     const tip = { x: end.x + ahead * end.direction.x, y: end.y + ahead * end.direction.y, salience: end.salience };
     return bendEnd(ahead > 1 ? line.concat(fillGaps([end, tip]).slice(1)) : line, target, 4 + 2 * aside);

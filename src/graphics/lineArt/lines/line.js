@@ -1,14 +1,16 @@
-// A line is a curve of `{ x, y, salience }` in working pixels.
+// A line is a curve of `{ x, y, salience }` in working pixels. A point on one of the photo's edges also has that
+// edge's `precision`.
 import { getDirection, getDistance, interpolatePoints, resampleCurve } from '../../drawing/curves';
 
 /** The approximate distance between the points of a line. */
 export const POINT_SPACING = 3;
 /** The direction of an end is measured over this many points. */
 const END_POINT_COUNT = 3;
-/** Turning to and fro by this many radians per pixel halves a line's steadiness. */
-const HALVING_WOBBLE = 0.02;
+const LONG_LENGTH = 200;
 
 export const getLineLength = (line) => POINT_SPACING * (line.length - 1);
+
+export const listEnds = (line) => [line[0], line[line.length - 1]];
 
 export const isLoop = (line) => line[0] === line[line.length - 1];
 
@@ -20,18 +22,21 @@ export function getMeanSalience(line) {
     return sum / line.length;
 }
 
-/** Returns 1 for a line that turns one way, as a fold does, and less the more it meanders, as a patch of light does. */
-export function rateSteadiness(line) {
-    let leftTurn = 0;
-    let rightTurn = 0;
-    for (let index = 2 * END_POINT_COUNT; index < line.length; index += END_POINT_COUNT) {
-        const before = getDirection(line[index - 2 * END_POINT_COUNT], line[index - END_POINT_COUNT]);
+export const getMeanPrecision = (line) => line.reduce((sum, point) => sum + (point.precision ?? 0), 0) / line.length;
+
+/** Returns the mean `salience` of a long line, and less for one of a shorter `length`. */
+export const rateLine = (salience, length) => salience * Math.min(1, (length + 10) / LONG_LENGTH) ** 0.35;
+
+/** Returns about the sum of the angles by which `line` turns either way, in radians, without the tracer's jitter. */
+export function measureTurning(line) {
+    let turning = 0;
+    let before = null;
+    for (let index = END_POINT_COUNT; index < line.length; index += END_POINT_COUNT) {
         const after = getDirection(line[index - END_POINT_COUNT], line[index]);
-        const turn = before.x * after.y - before.y * after.x;
-        leftTurn += turn < 0 ? -turn : 0;
-        rightTurn += turn > 0 ? turn : 0;
+        turning += before ? Math.max(0, getDistance(before, after) - 0.1) : 0;
+        before = after;
     }
-    return 1 / (1 + (Math.min(leftTurn, rightTurn) / getLineLength(line) / HALVING_WOBBLE) ** 2);
+    return turning;
 }
 
 export function getTangent(line, index) {
@@ -41,12 +46,12 @@ export function getTangent(line, index) {
 /**
  * Returns the first (`side` 0) or last (`side` 1) point of `line`, with the `direction` in which the line leaves it.
  */
-export function getEnd(line, side) {
+export function getEnd(line, side, pointCount = END_POINT_COUNT) {
     const lastIndex = line.length - 1;
-    const reach = Math.min(END_POINT_COUNT, lastIndex);
+    const reach = Math.min(pointCount, lastIndex);
     const tip = line[side * lastIndex];
     const direction = getDirection(line[side ? lastIndex - reach : reach], tip);
-    return { x: tip.x, y: tip.y, salience: tip.salience, direction, line };
+    return { x: tip.x, y: tip.y, salience: tip.salience, precision: tip.precision, direction, line };
 }
 
 /** Returns how far `point` lies `ahead` of an end, and how far `aside` from its direction. */

@@ -1,11 +1,13 @@
-import { fillGaps, getEnd } from './line';
+import { getCosine } from './ends';
+import { fillGaps, getEnd, isLoop, locateFromEnd } from './line';
 import { createPointGrid } from './pointGrid';
 
 const NO_PARTNER = -1;
+const MAX_COLLINEAR_GAP = 22;
 const MIN_LOOP_POINT_COUNT = 9;
 
 /** Returns the partner of each end. End 2i is the start of line i, and 2i + 1 is its finish. */
-function pairEnds(lines, { size, maxGap, getCost }) {
+export function pairEnds(lines, { size, maxGap, getCost }) {
     const grid = createPointGrid(size);
     const pairs = [];
     for (let id = 0; id < 2 * lines.length; id += 1) {
@@ -43,14 +45,29 @@ export function linkLines(lines, rule) {
         let points = [];
         for (let id = startId; id !== NO_PARTNER && !isUsed[id >> 1]; id = partners[id ^ 1]) {
             isUsed[id >> 1] = 1;
-            points = points.concat(id & 1 ? lines[id >> 1].slice().reverse() : lines[id >> 1]);
+            const line = id & 1 ? lines[id >> 1].slice().reverse() : lines[id >> 1];
+            points = points.concat(line[0] === points[points.length - 1] ? line.slice(1) : line);
         }
         if (points.length > 0) {
-            linkedLines.push(fillGaps(partners[startId] === NO_PARTNER ? points : points.concat(points[0])));
+            linkedLines.push(
+                fillGaps(partners[startId] === NO_PARTNER || isLoop(points) ? points : points.concat(points[0])),
+            );
         }
     }
     // Open lines start from their free ends. Whatever remains is a loop.
     partners.forEach((partner, id) => partner === NO_PARTNER && followFrom(id));
     lines.forEach((_, index) => followFrom(2 * index));
     return linkedLines;
+}
+
+/** Joins the fragments of lines that noise or a crossing has broken. `getSlack(end)` scales how far an end may miss. */
+export function linkCollinearLines(lines, size, getSlack = () => 0.6) {
+    const getMiss = ({ ahead, aside }) => (ahead > 0 ? ahead : -6 * ahead) + 8 * aside;
+    function getCost(first, second) {
+        const turn = 1 + getCosine(first, second);
+        const miss =
+            turn < 1 ? getMiss(locateFromEnd(first, second)) + getMiss(locateFromEnd(second, first)) : Infinity;
+        return 0.8 * turn + miss / (42 * (getSlack(first) + getSlack(second)));
+    }
+    return linkLines(lines, { size, maxGap: MAX_COLLINEAR_GAP, getCost });
 }

@@ -1,3 +1,5 @@
+import { isInMask } from '../workingPixels';
+import { POINT_SPACING } from './line';
 import { CREST_OFFSETS, NORMAL_X, NORMAL_Y, SALIENCES } from './lineMap';
 
 /** A line starts at the first salience and continues down to the second. */
@@ -10,14 +12,15 @@ const MIN_ALIGNMENT = 0.75;
 /** A line goes straight on for at most this many steps where it fades or another line crosses it. */
 const MAX_GAP_STEP_COUNT = 2;
 /** Bounds the work on a busy photo, whose page has no room for fainter lines anyway. */
-const MAX_LINE_COUNT = 600;
+const MAX_POINT_COUNT = 6500;
 
 /** Returns a sample of the pixels on the crests of lines, the most salient first. */
 function findSeeds({ width, height, data }) {
     const minByte = SALIENCES.findIndex((salience) => salience >= SEED_SALIENCE);
     const seedsBySalience = SALIENCES.map(() => []);
-    for (let y = 1; y < height; y += 3) {
-        for (let pixel = y * width + 2 * (y & 1), end = (y + 1) * width; pixel < end; pixel += 4) {
+    // The samples are staggered, so that no row or column is left out.
+    for (let y = 0; y < height; y += 1) {
+        for (let pixel = y * width + ((5 * y) % 13), end = (y + 1) * width; pixel < end; pixel += 13) {
             if (data[4 * pixel] >= minByte && Math.abs(CREST_OFFSETS[data[4 * pixel + 2]]) <= 1) {
                 seedsBySalience[data[4 * pixel]].push(pixel);
             }
@@ -82,11 +85,21 @@ function followCrest({ width, height, data }, isTraced, seed, sign, stepLength) 
 export function traceLines(lineMap, stepLength, canStart) {
     const isTraced = new Uint8Array(lineMap.width * lineMap.height);
     const curves = [];
+    let pointCount = 0;
     findSeeds(lineMap).forEach((seed) => {
-        if (!isTraced[seed] && curves.length < MAX_LINE_COUNT && canStart(seed % lineMap.width, seed / lineMap.width)) {
+        if (!isTraced[seed] && pointCount < MAX_POINT_COUNT && canStart(seed % lineMap.width, seed / lineMap.width)) {
             const forward = followCrest(lineMap, isTraced, seed, 1, stepLength);
             curves.push(followCrest(lineMap, isTraced, seed, -1, stepLength).slice(1).reverse().concat(forward));
+            pointCount += curves[curves.length - 1].length + 2 * MAX_GAP_STEP_COUNT;
         }
     });
     return curves;
+}
+
+/** Returns the lines of a line map of any size that start in the mask and have `minPointCount`, in working pixels. */
+export function traceLinesInMask(lineMap, minPointCount, results) {
+    const scale = results.size.width / lineMap.width;
+    return traceLines(lineMap, POINT_SPACING / scale, (x, y) => isInMask(results, { x: x * scale, y: y * scale }))
+        .filter((points) => points.length >= minPointCount)
+        .map((points) => points.map(({ x, y, salience }) => ({ x: x * scale, y: y * scale, salience, precision: 0 })));
 }

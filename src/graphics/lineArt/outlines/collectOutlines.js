@@ -1,24 +1,15 @@
 import { clamp } from '../../../utilities/clamp';
-import { getMean, interpolateValues, smoothSeries } from '../../../utilities/math/series';
-import { getDistance, getSignedArea } from '../../drawing/curves';
-import {
-    getLineLength,
-    getMeanSalience,
-    getSidePoints,
-    isLoop,
-    locateFromEnd,
-    POINT_SPACING,
-    rateSteadiness,
-} from '../lines/line';
-import { linkLines } from '../lines/linkLines';
-import { traceLines } from '../lines/traceLines';
-import { compareMaterials } from '../materials';
-import { isInMask, sampleColor } from '../workingPixels';
+import { getRamp, interpolateValues, smoothSeries } from '../../../utilities/math/series';
+import { getDistance } from '../../drawing/curves';
+import { createLineLayout } from '../layout/lineLayout';
+import { getLineLength, getMeanSalience, listEnds, POINT_SPACING, rateLine } from '../lines/line';
+import { linkCollinearLines } from '../lines/linkLines';
+import { traceLinesInMask } from '../lines/traceLines';
+import { listSalientEdges } from './listSalientEdges';
+import { measureContrast } from './sideColors';
 
-/** Two ends this close can be a corner or one broken line. */
-const MAX_GAP = 30;
-/** In working pixels: the least area per length of a loop. */
-const MIN_RADIUS = 3;
+/** In working pixels. Lines that are closer are the same boundary. */
+const CLEARANCE = 7;
 /** A typical page has lines of this total `length` with at least TYPICAL_SALIENCE. */
 const PAGE_KINDS = {
     subject: { length: 7000, gains: [0.85, 1.2] },
@@ -27,75 +18,54 @@ const PAGE_KINDS = {
 };
 const TYPICAL_SALIENCE = 0.33;
 /** Within one material and between two. */
-const WEIGHTS = { subject: [0.9, 1.2], background: [0.6, 1.25] };
-const SMOOTHING_PASS_COUNT = 8;
+const WEIGHTS = { subject: [1, 1.08], background: [0.6, 1.25] };
+/** The parts of an object have precise edges, so this much of the salience of any other line is a glint or a shadow. */
+const NOISE_SALIENCES = { angularObject: 0.3, roundObject: 0.1 };
 
-/** Low for two ends that point at each other and are equally salient. */
-function getLinkCost(first, second) {
-    const getMiss = ({ ahead, aside }) => Math.max(ahead, -4 * ahead) + 2 * aside;
-    const miss = (getMiss(locateFromEnd(first, second)) + getMiss(locateFromEnd(second, first))) / (2 * MAX_GAP);
-    const turn = 1 + first.direction.x * second.direction.x + first.direction.y * second.direction.y;
-    const mismatch = miss < 1 ? Math.abs(Math.log(getMeanSalience(first.line) / getMeanSalience(second.line))) : 0;
-    return miss + 0.4 * turn + 0.7 * mismatch;
+/** Returns the parts of `lines` that double no earlier one. */
+function removeDoubles(lines, size) {
+    const layout = createLineLayout({ size, isInMask: () => true, isCleared: () => false });
+    for (const line of lines) {
+        layout.cutLine(line, CLEARANCE).forEach((piece) => piece.length > 2 && layout.addLine(piece));
+    }
+    return layout.lines;
 }
 
-/** A line that returns to its start around no area outlines a glint. */
-function isSliver(line) {
-    const length = getLineLength(line);
-    return (
-        length < 4 * MAX_GAP &&
-        getDistance(line[0], line[line.length - 1]) < length / 2.5 &&
-        Math.abs(getSignedArea(line)) < MIN_RADIUS * length
+/** A line matters more if it parts two materials and lies on the subject. A precise or a long one has less `noise`. */
+function weighLine(line, noise, results) {
+    const { precision } = line[0];
+    const weights = results.isOnSubject(line[line.length >> 1]) ? WEIGHTS.subject : WEIGHTS.background;
+    const weight = interpolateValues(...weights, measureContrast(results, line, 12));
+    const certainty = 0.85 * Math.max(precision, 0.6 * getRamp(getDistance(...listEnds(line)), 40, 160));
+    const saliences = smoothSeries(
+        line.map(({ salience }) => salience),
+        precision > 0 ? 0 : 6,
     );
-}
-
-/** A line matters more if it is steady, parts two materials and lies on the subject. */
-function weighLine(line, results) {
-    const differences = [0.2, 0.5, 0.8].map((share) =>
-        Math.min(
-            1,
-            compareMaterials(
-                ...getSidePoints(line, Math.floor(share * line.length), 12).map((point) => sampleColor(results, point)),
-            ),
-        ),
-    );
-    const isOnSubject = results.isOnSubject(line[line.length >> 1]);
-    return (
-        rateSteadiness(line) ** 0.3 *
-        interpolateValues(...WEIGHTS[isOnSubject ? 'subject' : 'background'], getMean(differences))
-    );
+    line.forEach((point, index) => (point.salience = Math.max(0, weight * saliences[index] - noise * (1 - certainty))));
 }
 
 /** Returns the factor that gives a soft photo more lines and a busy one fewer. */
-function computeGain(lines, { hasBackground, silhouette }) {
+function computeGain(points, { hasBackground, silhouette }, subjectKind) {
     const sceneKind = silhouette ? 'subjectInScene' : 'scene';
     const { length, gains } = PAGE_KINDS[hasBackground ? sceneKind : 'subject'];
-    const saliences = Float32Array.from(lines.flat(), ({ salience }) => salience).sort();
+    const saliences = new Float32Array(points.map(({ salience }) => salience)).sort();
     const salience = saliences[saliences.length - Math.round(length / POINT_SPACING)] ?? 0;
-    return clamp((TYPICAL_SALIENCE / salience) ** 0.7, ...gains);
+    return clamp((TYPICAL_SALIENCE / salience) ** 0.7, gains[0], subjectKind === 'angularObject' ? 1 : gains[1]);
 }
 
-/** Returns the lines of the outline map in working pixels, joined across gaps and around corners. */
+/**
+ * Returns the lines between the parts of the picture, in working pixels. They follow the photo's edges where it has
+ * any, and elsewhere the ridges of the outline map.
+ */
 export function collectOutlines(results) {
-    const { picture, outlineMap, size } = results;
-    const scale = size.width / outlineMap.width;
-    const fragments = traceLines(outlineMap, POINT_SPACING / scale, (x, y) =>
-        isInMask(results, { x: x * scale, y: y * scale }),
-    )
-        .filter((points) => points.length > 2)
-        .map((points) => points.map(({ x, y, salience }) => ({ x: x * scale, y: y * scale, salience })));
-    const lines = linkLines(fragments, { size, maxGap: MAX_GAP, getCost: getLinkCost }).filter(
-        (line) => !isSliver(line),
-    );
-    for (const line of lines) {
-        const weight = weighLine(line, results);
-        const saliences = smoothSeries(
-            line.map(({ salience }) => weight * salience),
-            SMOOTHING_PASS_COUNT,
-        );
-        line.forEach((point, index) => (point.salience = saliences[index]));
-    }
-    const gain = computeGain(lines, picture);
-    lines.forEach((line) => line.slice(Number(isLoop(line))).forEach((point) => (point.salience *= gain)));
-    return lines;
+    const { picture, outlineMap, subjectKind, size } = results;
+    const fragments = removeDoubles([...listSalientEdges(results), ...traceLinesInMask(outlineMap, 4, results)], size);
+    const noise = NOISE_SALIENCES[subjectKind] ?? 0;
+    fragments.forEach((line) => weighLine(line, noise, results));
+    const points = fragments.flat();
+    const gain = computeGain(points, picture, subjectKind);
+    points.forEach((point) => (point.salience *= gain));
+    // A faint fragment would lead a clear line astray.
+    const isWorthLinking = (line) => rateLine(getMeanSalience(line), getLineLength(line)) > 0.12 + noise / 4;
+    return linkCollinearLines(fragments.filter(isWorthLinking), size, ({ precision }) => 2 - precision);
 }

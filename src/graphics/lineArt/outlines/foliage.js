@@ -1,7 +1,7 @@
 // Leaves are too small to outline. Like an illustrator, the page gives a plant a scalloped edge and a few curls.
 import { createRange } from '../../../utilities/math/series';
 import { resampleCurve, smoothCurve } from '../../drawing/curves';
-import { getMeanSalience, getSidePoints, rateSteadiness } from '../lines/line';
+import { getMeanPrecision, getMeanSalience, getSidePoints, isLoop, measureTurning } from '../lines/line';
 import { createCurl } from '../strands/curl';
 import { sampleFibers } from '../strands/fibers';
 import { sampleColor } from '../workingPixels';
@@ -14,26 +14,33 @@ const SCALLOP = createRange(1, 8).map((step) => [
     0.3 * Math.sin((step * Math.PI) / 8),
 ]);
 const MIN_AMPLITUDE = 0.5;
-/** The edge of a plant meanders, unlike that of a wall in front of it. */
-const MAX_STEADINESS = 0.9;
 
 /** Foliage is green or yellow, and grainy. */
 function isFoliage(results, point) {
     const { redness, yellowness } = sampleColor(results, point);
-    return yellowness > Math.max(8, 2 * redness) && sampleFibers(results.textureMap, point).amplitude > MIN_AMPLITUDE;
+    return (
+        yellowness > (redness < -2 ? 1 : Math.max(8, 3.2 * redness)) &&
+        sampleFibers(results.textureMap, point).amplitude > MIN_AMPLITUDE
+    );
 }
 
-/** Returns `line` as scallops that bulge away from the foliage beside it, or null if there is none. */
-export function scallopLine(results, line) {
+/** Returns at how many of five points there is foliage on the left of `line`, and on its right. */
+function countFoliage(results, line) {
     const sides = [0.15, 0.3, 0.5, 0.7, 0.85].map((share) =>
-        getSidePoints(line, Math.floor(share * line.length), SCALLOP_WIDTH / 2),
+        getSidePoints(line, Math.floor(share * line.length), 0.65 * SCALLOP_WIDTH),
     );
-    const [leftCount, rightCount] = [0, 1].map(
-        (side) => sides.filter((points) => isFoliage(results, points[side])).length,
-    );
-    if (Math.max(leftCount, rightCount) < 3 || rateSteadiness(line) > MAX_STEADINESS) {
-        return null;
-    }
+    return [0, 1].map((side) => sides.filter((points) => isFoliage(results, points[side])).length);
+}
+
+/** The edge of a plant is ragged, unlike that of a wall in front of it. */
+export function isLeafy(results, line) {
+    const maxPrecision = Math.min(0.45, 0.2 + (10 * measureTurning(line)) / line.length);
+    return getMeanPrecision(line) < maxPrecision && Math.max(...countFoliage(results, line)) >= 3;
+}
+
+/** Returns `line` as scallops that bulge away from the foliage beside it. */
+export function scallopLine(results, line) {
+    const [leftCount, rightCount] = countFoliage(results, line);
     // Between two plants, the scallops point up.
     const isLeftOutside =
         Math.abs(leftCount - rightCount) < 2 ? line[0].x < line[line.length - 1].x : leftCount < rightCount;
@@ -49,7 +56,8 @@ export function scallopLine(results, line) {
         }));
     });
     const start = { ...joints[0], salience };
-    return [start, ...points.slice(0, -1), line[0] === line[line.length - 1] ? start : points[points.length - 1]];
+    const scallops = [start, ...points.slice(0, -1), isLoop(line) ? start : points[points.length - 1]];
+    return isLeftOutside ? scallops : scallops.reverse();
 }
 
 /**
@@ -62,8 +70,12 @@ export function placeLeafCurls(layout, results, spacingFactor) {
         createRange((row % 3) * 7, width, SCALLOP_WIDTH).map((x) => ({ x, y })),
     );
     return centers.flatMap((center) => {
-        const isLeafy = isFoliage(results, center) && sampleFibers(results.textureMap, center).coherence < 0.12;
-        if (!isLeafy || !layout.isDrawable(center) || layout.hasLineNear(center, 1.4 * spacingFactor * SCALLOP_WIDTH)) {
+        const hasLeaves = isFoliage(results, center) && sampleFibers(results.textureMap, center).coherence < 0.12;
+        if (
+            !hasLeaves ||
+            !layout.isDrawable(center) ||
+            layout.hasLineNear(center, 1.4 * spacingFactor * SCALLOP_WIDTH)
+        ) {
             return [];
         }
         const lines = createCurl(center, Math.PI / 2, SCALLOP_WIDTH / 2.4);

@@ -1,5 +1,8 @@
+const NOISE_SIGMA = 1;
 const BASE_SIGMA = 0.65;
 const SIGMA_PER_BLUR_STEP = 0.06;
+
+export const denoisePlanes = (renderer, planes) => renderer.blurImage(planes, NOISE_SIGMA);
 
 /** Applies the `blur` slider (0-10). */
 export function blurPlanes(renderer, planes, blur) {

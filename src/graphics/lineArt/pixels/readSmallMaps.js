@@ -12,11 +12,11 @@ const MAP_SCALE = 0.4;
  * - `partMap`: (hair, face skin, body skin)
  */
 export function readSmallMaps(results, renderer) {
-    const { picture, planes, portraits, hands, size } = results;
+    const { picture, denoisedPlanes, portraits, hands, size } = results;
     const readMap = (image) => renderer.readPixelMap(renderer.resizeImage(image, scaleSize(size, MAP_SCALE)));
     const holes = [...portraits, ...hands].map(({ contour }) => contour);
     return {
-        planeMap: readMap(renderer.blurImage(planes, 0.5 / MAP_SCALE)),
+        planeMap: readMap(denoisedPlanes),
         maskMap: readMap(renderMask(renderer, results, holes)),
         boundaryMap: readMap(picture.boundaries),
         partMap: readMap(picture.parts),

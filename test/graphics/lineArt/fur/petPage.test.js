@@ -48,7 +48,8 @@ test('outlines a white bib in a long coat so that it holds a fill', async () => 
 });
 
 test('draws more of a coat’s furrows at Detailed than at Simple', async () => {
-    const picture = createPicture(DOG, FURROWS);
+    // The model has looked, and found no boundary along the furrows.
+    const picture = { ...createPicture(DOG, FURROWS), boundaries: drawPhoto('#141414') };
 
     const simple = await convertPicture(picture, FILTER_PRESETS.simple);
     const detailed = await convertPicture(picture, FILTER_PRESETS.detailed);
