@@ -1,5 +1,6 @@
 import { getRamp, interpolateValues, splitIntoRuns } from '../../utilities/math/series';
 import { getDistance, getLength, resampleCurve, simplifyCurve } from '../drawing/curves';
+import { smoothLumps } from './bodies/smoothLumps';
 import { indexEdges, snapToEdges } from './edges/snapToEdges';
 import { fitSilhouette } from './faces';
 import { frayLine } from './fur/frayLine';
@@ -37,7 +38,7 @@ export function finishSilhouette(results) {
     // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
     const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
     const edgeGrid = indexEdges(coat === 'long' ? [] : results.edges, size);
-    const snapLine = (line) => snapToEdges(line, edgeGrid);
+    const snapLine = (line) => snapToEdges(portraits.length > 0 ? smoothLumps(line, results) : line, edgeGrid);
     const region = picture.silhouette && includeMuzzles(picture.silhouette, results.pets);
     const contours = region?.map((contour) => {
         const points = resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true);

@@ -3,6 +3,7 @@ import { resampleCurve, smoothCurve } from '../../drawing/curves';
 import { transformPoints } from '../../drawing/drawing';
 import { traceContours } from '../../drawing/traceContours';
 import { PART_CHANNELS } from '../../subject/segmentPeople';
+import { indexEdges, snapToEdges } from '../edges/snapToEdges';
 import { splitContour } from '../featureKit/splitContour';
 import { findRuns, getSidePoints, POINT_SPACING } from '../lines/line';
 import { createPointGrid } from '../lines/pointGrid';
@@ -10,13 +11,11 @@ import { isInMask, samplePart } from '../workingPixels';
 
 /**
  * `sigma` counts points: stray hairs are smoothed away, and fingers are not. Another line within `margin` working
- * pixels is the same edge.
+ * pixels is the same edge. The probability changes by less than `minChange` across the edge of a misjudged blotch.
  */
-const PARTS = { hair: { sigma: 5, margin: 11 }, body: { sigma: 1, margin: 6 } };
+const PARTS = { hair: { sigma: 5, margin: 11, minChange: 0.5 }, body: { sigma: 1, margin: 6, minChange: 0.4 } };
 const MIN_POINT_COUNT = 22;
 const TAP_DISTANCE = 6;
-/** A part's probability changes by less across the edge of a misjudged blotch. */
-const MIN_CHANGE = 0.5;
 
 /** Returns the stretches of a contour that neither the silhouette, a face, a hand nor the outline of hair bounds. */
 function splitEdge(contour, part, results) {
@@ -32,7 +31,7 @@ function splitEdge(contour, part, results) {
     return splitContour(points, (point) => point.isFree);
 }
 
-function traceOutlines(part, results) {
+function traceOutlines(part, edgeGrid, results) {
     const { partMap, size } = results;
     return traceContours(partMap, 128, PART_CHANNELS[part])
         .map((contour) => transformPoints(contour, { scale: size.width / partMap.width, x: 0, y: 0 }))
@@ -40,13 +39,17 @@ function traceOutlines(part, results) {
         .filter((contour) => contour.length >= MIN_POINT_COUNT)
         .map((contour) => resampleCurve(smoothCurve(contour, PARTS[part].sigma, true), POINT_SPACING, true))
         .flatMap((contour) => splitEdge(contour, part, results))
-        .filter((line) => getMean(line.map(({ change }) => change)) > MIN_CHANGE)
-        .map((line) => ({ part, line }));
+        .filter((line) => getMean(line.map(({ change }) => change)) > PARTS[part].minChange)
+        .map((line) => ({ part, line: part === 'body' ? snapToEdges(line, edgeGrid) : line }));
 }
 
 /** Returns `{ part, line }` for the lines around people's hair and bare skin, so that each holds a fill. */
 export function tracePartOutlines(results) {
-    return results.portraits.length > 0 ? Object.keys(PARTS).flatMap((part) => traceOutlines(part, results)) : [];
+    if (results.portraits.length === 0) {
+        return [];
+    }
+    const edgeGrid = indexEdges(results.edges, results.size);
+    return Object.keys(PARTS).flatMap((part) => traceOutlines(part, edgeGrid, results));
 }
 
 /** Returns the `outlines` without the stretches that repeat one of `partOutlines` or a hairline. */

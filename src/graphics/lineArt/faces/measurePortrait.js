@@ -18,10 +18,17 @@ import { measureMouthColors } from './measuring/measureMouthColors';
 import { readFace } from './measuring/readFace';
 import { traceSkinEdge } from './measuring/traceSkinEdge';
 import { shapeEar } from './outline/ears';
+import { smoothBangs } from './outline/hairline';
 import { styleHair } from './outline/hairstyle';
 import { assembleHead, listOutlines } from './outline/head';
 import { closeSkin, smoothSkinEdge } from './outline/skin';
 import { shapeWisps } from './outline/wisps';
+
+function shapeHair(hairline, face) {
+    const hair = measureHair(hairline, face);
+    // Bangs get locks of their own, which the dents of the real ones would distort.
+    return styleHair(hair.bangs ? measureHair(smoothBangs(hairline), face) : hair, face);
+}
 
 function measureHead(face, lenses) {
     const ears = detectEars(face).map(shapeEar);
@@ -29,7 +36,7 @@ function measureHead(face, lenses) {
     const isBald = detectBaldness(rays, face);
     const offsets = traceSkinEdge(rays, face);
     const edge = smoothSkinEdge(rays, isBald ? fitSkull(rays, offsets, face) : offsets, isBald, face);
-    const hair = isBald ? null : styleHair(measureHair(edge.hairline, face), face);
+    const hair = isBald ? null : shapeHair(edge.hairline, face);
     const scalp = isBald ? edge.hairline.slice(1) : [];
     const skin = closeSkin(edge, hair?.hairline ?? scalp, face);
     return { hair, scalp, skin, head: { ...assembleHead(face, skin, ears, lenses), isOccluded: edge.isOccluded } };

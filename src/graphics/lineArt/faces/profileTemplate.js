@@ -8,7 +8,7 @@ import { LANDMARK_COUNT, PROFILE_LINE, SIDES } from './landmarks';
 /** One point for each of PROFILE_LINE. */
 // prettier-ignore
 export const FRONT = createShape([
-    [26, -49], [31, -38], [32.3, -27], [30.5, -16], [32.3, -8], [36.8, -1.5], [39, 3.2], [37.3, 7.6], [32.8, 10.3],
+    [26, -49], [31, -38], [32.3, -27], [30.5, -16], [32.3, -8], [37.6, -1.5], [40.6, 3.4], [38.6, 7.8], [32.8, 10.3],
     [34.3, 17], [31.3, 20.5], [31.3, 21], [31.8, 25.3], [28.6, 30], [28, 38], [23.5, 44.8], [14, 47.5],
 ]);
 /** The index in FRONT of the inside of the lower lip. */

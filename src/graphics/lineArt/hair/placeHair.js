@@ -7,7 +7,7 @@ import { getStrandDirection, traceStrand } from './traceStrand';
 
 /** The distance between strands is this many pixels plus this share of the face's size. */
 const BASE_SPACING = 7.5;
-const SPACING_PER_FACE_SIZE = 0.042;
+const SPACING_PER_FACE_SIZE = { long: 0.042, short: 0.026 };
 /** In multiples of the spacing. Strands may draw closer than they start, as locks of hair do. */
 const STRAND_CLEARANCE = 0.36;
 const MIN_STRAND_LENGTH = 2.2;
@@ -41,7 +41,9 @@ function traceFreeStrand(layout, results, head, cell, { spacing, maxLength }) {
 }
 
 function placeHeadHair(layout, results, head, { spacingFactor, widths }) {
-    const spacing = spacingFactor * (BASE_SPACING + SPACING_PER_FACE_SIZE * head.size);
+    const spacing =
+        spacingFactor *
+        (BASE_SPACING + SPACING_PER_FACE_SIZE[head.isLong || head.isCurly ? 'long' : 'short'] * head.size);
     const getLimits = (index) => ({ spacing, maxLength: head.size * STRAND_LENGTHS[index % STRAND_LENGTHS.length] });
 
     function addLines(lines, width, tapers) {

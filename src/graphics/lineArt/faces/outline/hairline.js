@@ -24,6 +24,8 @@ function smoothArc(points, sigma = ARC_SIGMA) {
     return blendCurves(smoothCurve(smoothed, sigma), smoothed, 1 + CURVATURE_RECOVERY);
 }
 
+export const smoothBangs = (points) => smoothArc(resampleCurve(points, POINT_SPACING), 2 * ARC_SIGMA);
+
 export const smoothScalp = (points) => smoothArc(resampleCurve(points, POINT_SPACING), 2.5 * ARC_SIGMA);
 
 /** Turns a traced hairline into a few long arcs that meet at corners, such as a parting or the end of a hat's brim. */
