@@ -20,12 +20,12 @@ async function addDetails(runner, layers, roughSubject) {
     const { boundaries, objectMask } = await (subject.isDistinct
         ? findSubjectBoundaries(runner, layers, subject)
         : findSceneBoundaries(runner, photo, subject));
+    subject.hands = await findHands(runner, closeUp, subject);
     return {
         ...subject,
         ...(masks && (await refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }))),
         boundaries: [boundaries],
         parts: [...subject.parts, ...(await segmentHeads(runner, layers, subject.faces))],
-        hands: await findHands(runner, closeUp, subject),
     };
 }
 

@@ -17,8 +17,11 @@ const MIN_SOFT_EDGE_SHARE = 0.22;
 const MIN_WIDTH_SHARE = 0.8;
 /** A body with this share of that width at the photo's edge needs no cut. */
 const MIN_FOOTING_SHARE = 0.4;
-/** Behind a table, a body is about as wide as tall, and gains this share of that width within so many steps. */
-const FLAT_EDGE = { widthShare: 0.68, rowCount: 6 };
+/** Within so many rows, the width changes by these shares at the edge of a table, and at a step in a bust. */
+const STEP_ROW_COUNT = 6;
+const STEP_SHARES = { table: 0.68, bust: 0.13 };
+/** In face sizes, from the top of the face. */
+const CHEST_DEPTH = 2.9;
 /** In face sizes. A whole baby is shorter, and a standing child taller. */
 const TORSO_HEIGHT = { min: 4.4, max: 6.2 };
 /** As a share of the height. A seated person is wider. */
@@ -56,34 +59,68 @@ function crossesLegs(contour, y) {
     return contour.filter((point, index) => point.y > y !== contour[(index + 1) % contour.length].y > y).length > 2;
 }
 
+const findWideRow = (rows, maxWidth) => rows.find(({ width }) => width >= MIN_WIDTH_SHARE * maxWidth);
+const getMaxWidth = (rows) => Math.max(...rows.map(({ width }) => width));
+
+/** True if a body that ends above the photo's lower edge is only the upper part of one. */
+function isIncomplete({ contours, rows, height }, faces) {
+    const maxWidth = getMaxWidth(rows);
+    const hasLegs = contours.some((contour) => crossesLegs(contour, rows[0].y - ANKLE_SHARE * height));
+    if (!hasLegs && maxWidth < MAX_TORSO_WIDTH * height && faces.some((face) => isTorso(face, height))) {
+        return true;
+    }
+    const isFlat = rows.some(
+        ({ width }, index) => width - (rows[index - STEP_ROW_COUNT]?.width ?? 0) > STEP_SHARES.table * maxWidth,
+    );
+    return isFlat && contours.length === 1 && maxWidth > 0.9 * height;
+}
+
+/** Returns the row at which the body ends at the frame, or undefined if it is whole. */
+function findBaseRow(body, boundaryMap, rect, faces) {
+    const { contours, rows, height } = body;
+    const maxWidth = getMaxWidth(rows);
+    const underside = contours.flat().filter(({ y }) => y > rows[0].y - UNDERSIDE_SHARE * height);
+    if (rows[0].width < MIN_FOOTING_SHARE * maxWidth && isFading(underside, boundaryMap, rect)) {
+        return findWideRow(rows, maxWidth);
+    }
+    if (body.isGrounded) {
+        const nearWidth = getMaxWidth(rows.slice(0, rows.length / 2));
+        return rows[0].width < MIN_FOOTING_SHARE * nearWidth ? findWideRow(rows, nearWidth) : rows[0];
+    }
+    return isIncomplete(body, faces) ? findWideRow(rows, maxWidth) : undefined;
+}
+
+/**
+ * Returns the row above the highest step in the width of a bust, below its chest and its hands. There a blanket widens
+ * it or an object hides a side. Below hands, it narrows only where what they hold ends.
+ */
+function findStepRow(rows, { bounds: face }, hands) {
+    const minY = Math.max(
+        face.y + CHEST_DEPTH * face.height,
+        ...hands.map(({ bounds }) => bounds.y + 1.2 * bounds.height),
+    );
+
+    function isAboveStep({ width }, index) {
+        const change = rows[index - STEP_ROW_COUNT]?.width / width - 1;
+        return (hands.length > 0 ? change : Math.abs(change)) > STEP_SHARES.bust;
+    }
+
+    return rows.filter((row, index) => row.y > minY && isAboveStep(row, index)).pop();
+}
+
 /** Returns the y at which to cut `silhouette`, or null. The pixel map `boundaryMap` covers `rect`. */
-export function findCutLine(silhouette, boundaryMap, rect, faces = []) {
+export function findCutLine(silhouette, boundaryMap, rect, { faces, hands }) {
     const spacing = silhouette.reduce((sum, contour) => sum + getLength(contour, true), 0) / SAMPLE_COUNT;
     const contours = silhouette.map((contour) => resampleCurve(contour, spacing, true));
     const { y: top, height } = getBoundingRect(contours.flat());
-    const getY = (share) => top + (1 - share) * height;
-
-    const rows = createRange(0, MAX_CUT_SHARE, CUT_STEP_SHARE).map((share) => getY(share) - 1);
-    const widths = rows.map((y) => contours.reduce((sum, contour) => sum + measureWidth(contour, y), 0));
-    const findWideRow = (maxWidth) => rows[widths.findIndex((width) => width >= MIN_WIDTH_SHARE * maxWidth)];
-
-    const maxWidth = Math.max(...widths);
-    const underside = contours.flat().filter(({ y }) => y > getY(UNDERSIDE_SHARE));
-    if (widths[0] < MIN_FOOTING_SHARE * maxWidth && isFading(underside, boundaryMap, rect)) {
-        return findWideRow(maxWidth);
-    }
+    const rows = createRange(0, MAX_CUT_SHARE, CUT_STEP_SHARE)
+        .map((share) => top + (1 - share) * height - 1)
+        .map((y) => ({ y, width: contours.reduce((sum, contour) => sum + measureWidth(contour, y), 0) }));
     const isGrounded = top + height > rect.y + rect.height - 1;
-    const hasLegs = contours.some((contour) => crossesLegs(contour, getY(ANKLE_SHARE)));
-    const isSlender = maxWidth < MAX_TORSO_WIDTH * height;
-    if (!isGrounded && !hasLegs && isSlender && faces.some((face) => isTorso(face, height))) {
-        return findWideRow(maxWidth);
+    const baseRow = findBaseRow({ contours, rows, height, isGrounded }, boundaryMap, rect, faces);
+    if (!baseRow) {
+        return null;
     }
-    if (isGrounded) {
-        const nearWidth = Math.max(...widths.slice(0, widths.length / 2));
-        return widths[0] < MIN_FOOTING_SHARE * nearWidth ? findWideRow(nearWidth) : null;
-    }
-    const isFlat = widths.some(
-        (width, index) => width - (widths[index - FLAT_EDGE.rowCount] ?? 0) > FLAT_EDGE.widthShare * maxWidth,
-    );
-    return isFlat && contours.length === 1 && maxWidth > 0.9 * height ? findWideRow(maxWidth) : null;
+    const row = (faces.length === 1 && findStepRow(rows.slice(rows.indexOf(baseRow)), faces[0], hands)) || baseRow;
+    return isGrounded && row === rows[0] ? null : row.y;
 }

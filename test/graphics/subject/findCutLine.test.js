@@ -7,9 +7,9 @@ const DISC = createEllipse({ x: 50, y: 50 }, 40, 40, 100);
 // prettier-ignore
 const KEYPOINTS = createShape([[47, 18], [53, 18], [50, 21], [50, 25]]);
 
-function findLine(contour, boundaryLevel, faces) {
+function findLine(contour, boundaryLevel, faces = [], hands = []) {
     const boundaryMap = { ...SIZE, data: new Uint8Array(4 * SIZE.width * SIZE.height).fill(boundaryLevel) };
-    return findCutLine([contour], boundaryMap, { x: 0, y: 0, ...SIZE }, faces);
+    return findCutLine([contour], boundaryMap, { x: 0, y: 0, ...SIZE }, { faces, hands });
 }
 
 const createTriangle = (bottom) =>
@@ -62,4 +62,18 @@ test('leaves a short child whole whose feet show', () => {
     const child = createShape([[35, 10], [65, 10], [65, 90], [55, 90], [50, 60], [45, 90], [35, 90]]);
 
     expect(findLine(child, BOUNDARY_LEVELS.clear, [{ bounds: { height: 15 }, keypoints: KEYPOINTS }])).toBeNull();
+});
+
+describe('a bust whose lower right is hidden', () => {
+    // prettier-ignore
+    const BUST = createShape([[20, 10], [80, 10], [80, 85], [55, 85], [55, 100], [20, 100]]);
+    const FACES = [{ bounds: { y: 10, height: 20 }, keypoints: KEYPOINTS }];
+
+    test('is cut above the hidden part', () => {
+        expect(findLine(BUST, BOUNDARY_LEVELS.clear, FACES)).toBeCloseTo(80, -0.5);
+    });
+
+    test('keeps a hand beside the hidden part', () => {
+        expect(findLine(BUST, BOUNDARY_LEVELS.clear, FACES, [{ bounds: { y: 80, height: 10 } }])).toBeNull();
+    });
 });

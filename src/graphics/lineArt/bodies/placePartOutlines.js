@@ -1,7 +1,7 @@
 import { styleHairEdge } from '../hair/styleHairEdge';
 import { fitLine } from '../layout/fitLine';
 import { joinEnds } from '../layout/lineLayout';
-import { getLineLength } from '../lines/line';
+import { getLineLength, listEnds } from '../lines/line';
 import { toPictureUnits, toWorkingPixels } from '../workingPixels';
 
 // In working pixels.
@@ -13,7 +13,7 @@ const MIN_FREE_LENGTH = 70;
 
 function shapeOutline(line, part, results) {
     const { size } = results;
-    const fitted = fitLine(line);
+    const fitted = fitLine(line, part === 'hair' ? 'portrait' : 'organic');
     const points =
         part === 'hair' ? toWorkingPixels(styleHairEdge(toPictureUnits(fitted, size), results), size) : fitted;
     return points.map(({ x, y }) => ({ x, y, salience: 1 }));
@@ -34,7 +34,9 @@ export function placePartOutlines(layout, results) {
 /** Continues the `lines` of placePartOutlines to the lines around them. Returns them as strokes. */
 export function joinPartOutlines(layout, lines) {
     return lines.flatMap((line) => {
-        const targets = [0, 1].map((side) => layout.findTarget(line, side, REACH, 2));
+        const targets = listEnds(line).map(
+            (end, side) => layout.findTarget(line, side, REACH, 2) ?? layout.findNearest(end, REACH / 2, line),
+        );
         return targets.every(Boolean) || getLineLength(line) > MIN_FREE_LENGTH ? joinEnds(line, targets) : [];
     });
 }

@@ -9,7 +9,7 @@ const SIGMA = 8;
 /** In working pixels. */
 const PROBE_DISTANCE = 7;
 /** From a boundary that the mask surely follows to one that is too faint for it. */
-const DOUBT_RAMP = [0.5, 0.3];
+const DOUBT_RAMP = [0.36, 0.2];
 
 /** Smooths the stretches of a person's silhouette `line` that only follow stray hairs or the noise of the mask. */
 export function smoothLumps(line, results) {

@@ -14,7 +14,8 @@ import { isInMask, samplePart } from '../workingPixels';
  * pixels is the same edge. The probability changes by less than `minChange` across the edge of a misjudged blotch.
  */
 const PARTS = { hair: { sigma: 5, margin: 11, minChange: 0.5 }, body: { sigma: 1, margin: 6, minChange: 0.4 } };
-const MIN_POINT_COUNT = 22;
+/** An `island` touches no face, hand or silhouette, so it is more often a misjudged patch of cloth. */
+const MIN_POINT_COUNTS = { island: 50, other: 22 };
 const TAP_DISTANCE = 6;
 
 /** Returns the stretches of a contour that neither the silhouette, a face, a hand nor the outline of hair bounds. */
@@ -28,6 +29,9 @@ function splitEdge(contour, part, results) {
         const change = samplePart(results, part, sides[1]) - samplePart(results, part, sides[0]);
         return { x, y, isFree: sides.every(isFree), change };
     });
+    if (points.length < MIN_POINT_COUNTS.island && points.every((point) => point.isFree)) {
+        return [];
+    }
     return splitContour(points, (point) => point.isFree);
 }
 
@@ -36,7 +40,7 @@ function traceOutlines(part, edgeGrid, results) {
     return traceContours(partMap, 128, PART_CHANNELS[part])
         .map((contour) => transformPoints(contour, { scale: size.width / partMap.width, x: 0, y: 0 }))
         .map((contour) => resampleCurve(contour, POINT_SPACING, true))
-        .filter((contour) => contour.length >= MIN_POINT_COUNT)
+        .filter((contour) => contour.length >= MIN_POINT_COUNTS.other)
         .map((contour) => resampleCurve(smoothCurve(contour, PARTS[part].sigma, true), POINT_SPACING, true))
         .flatMap((contour) => splitEdge(contour, part, results))
         .filter((line) => getMean(line.map(({ change }) => change)) > PARTS[part].minChange)

@@ -12,7 +12,7 @@ import { measureContrast } from './sideColors';
 const CLEARANCE = 7;
 /** A typical page has lines of this total `length` with at least TYPICAL_SALIENCE. */
 const PAGE_KINDS = {
-    subject: { length: 7000, gains: [0.85, 1.2] },
+    subject: { length: 7000, gains: [0.95, 1.2] },
     subjectInScene: { length: 5200, gains: [0.55, 1.4] },
     scene: { length: 8500, gains: [0.7, 1.7] },
 };
