@@ -133,6 +133,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
             .filter((animal) => hasBackground || containsPoint(silhouette, animal.center)),
         cutEdges: findCutEdges(silhouette?.flat() ?? getCorners(pictureRect), size),
         hasBackground,
+        hasInferenceError: Boolean(analysis.error),
         isDrawing: analysis.drawingRect !== null,
         dispose: () => [image, mask, boundaries, parts].forEach((resource) => resource?.dispose()),
     };

@@ -8,6 +8,7 @@ test.each([
     ['roundObject', CURVED_EDGE, {}],
     ['organic', CURVED_EDGE, { silhouette: null }],
     ['organic', STRAIGHT_EDGE, { faces: [{ bounds: { width: 200 } }] }],
+    ['organic', STRAIGHT_EDGE, { hasInferenceError: true }],
     ['portrait', STRAIGHT_EDGE, { faces: [{ bounds: { width: 900 } }] }],
 ])('returns %s for the edge %j in a picture with %j', (expectedKind, edge, changes) => {
     const picture = { faces: [], animals: [], silhouette: [], ...changes };
