@@ -5,7 +5,7 @@ import { getDirection, getDistance, interpolatePoints } from '../../drawing/curv
 import { getCentroid } from '../../drawing/shapes';
 
 const PROFILE_SIZE_PER_MUZZLE_LENGTH = 0.87;
-const TILT_PENALTY_PER_DEGREE = 0.04;
+export const TILT_PENALTY_PER_DEGREE = 0.04;
 
 // The mean and the standard deviation of each proportion. Lengths are in face sizes.
 const EYE_DISTANCE = [1.15, 0.28];

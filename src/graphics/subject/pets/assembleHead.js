@@ -27,7 +27,8 @@ function rateParts({ eyes, nose, penalty }) {
 /** Returns the evidence that the head is of a kind, or in a pose, that shows just these parts. */
 function listPoseEvidence({ eyes, nose }, readTrait, isOnSubject) {
     if (!nose) {
-        return [eyes.length === 1 ? readTrait('bird') : Math.max(readTrait('bird'), readTrait('toy'))];
+        const birdEvidence = readTrait('bird') - Math.max(0, readTrait('cat'));
+        return [eyes.length === 1 ? birdEvidence : Math.max(birdEvidence, readTrait('toy'))];
     }
     const mammalEvidence = Math.min(0, -readTrait('bird'));
     if (eyes.length === 2) {

@@ -1,4 +1,6 @@
+import { getCentroid, movePoint } from '../../drawing/shapes';
 import { createSquare } from '../../photo/rects';
+import { arrangeParts, TILT_PENALTY_PER_DEGREE } from './arrangeParts';
 import { assembleHead } from './assembleHead';
 import { combineEvidence } from './combineEvidence';
 import { CELL_SIZE, measureEvidence, measureMirroredEvidence } from './partEvidence';
@@ -19,6 +21,9 @@ const SUFFICIENT = { score: 14, viewCount: 4 };
 const MAX_LOG_SIZE_ERROR = 0.35;
 /** Most heads are of dogs and cats, so a person, a toy or a bird needs this much evidence. */
 const MIN_KIND_EVIDENCE = 1;
+const MIN_PART_EVIDENCE = -0.8;
+/** In degrees. The model barely sees a head that is tilted this much. */
+const LYING_TILT = 60;
 
 function createHeadView({ center, size, angle }, faceSize) {
     const width = CELL_SIZE * Math.round((VIEW_WIDTH * faceSize) / CELL_SIZE) + 1;
@@ -40,14 +45,45 @@ function classifyHead({ eyes, nose, center }, { readEvidence }) {
     if (readTrait('hoofed') > 0) {
         return 'hoofed';
     }
-    const noseEvidence =
-        readEvidence('catNose', nose) - Math.max(readEvidence('dogNose', nose), readEvidence('sideNose', nose));
-    return readTrait('cat') + noseEvidence / 2 > 0 ? 'cat' : 'dog';
+    // Hairless cats have little evidence either way, whereas dogs have much.
+    const noseEvidence = eyes.length === 2 ? readEvidence('catNose', nose) - readEvidence('dogNose', nose) : 0;
+    return readTrait('cat') + noseEvidence / 2 > -MIN_KIND_EVIDENCE ? 'cat' : 'dog';
+}
+
+const areUnseen = (eyes) => eyes.length === 2 && eyes.every(({ evidence }) => evidence < MIN_PART_EVIDENCE);
+
+/**
+ * Returns the parts of a pet with those that the model missed in their usual proportions, or null: the far eye of a
+ * turned head, a dog's eyes in black fur, or a cat's nose.
+ */
+function inferHiddenParts({ eyes, nose, size }, kind, isOnSubject) {
+    if (kind !== 'cat' && kind !== 'dog') {
+        return null;
+    }
+    if (eyes.length === 1) {
+        // A true profile has the background in front of its eye.
+        const [eye] = eyes;
+        const hasFarEye =
+            nose.y - eye.y > size / 2 &&
+            isOnSubject({ x: nose.x, y: eye.y - size / 4 }) &&
+            !isOnSubject({ x: 1.5 * nose.x - 0.5 * eye.x, y: eye.y });
+        const bothEyes = [eye, movePoint(eye, 0.8 * (nose.x - eye.x), 0)].sort((first, second) => first.x - second.x);
+        return hasFarEye ? arrangeParts(bothEyes, nose) : null;
+    }
+    if (kind === 'dog' && areUnseen(eyes)) {
+        return arrangeParts(
+            [-1, 1].map((side) => movePoint(nose, 0.5 * side * size, -0.63 * size)),
+            nose,
+        );
+    }
+    const [left, right] = eyes;
+    const usualNose = movePoint(getCentroid(eyes), 0.6 * (left.y - right.y), 0.6 * (right.x - left.x));
+    return kind === 'cat' && nose.evidence < 3 * MIN_PART_EVIDENCE ? arrangeParts(eyes, usualNose) : null;
 }
 
 /**
- * Looks at `candidate` again, upright and at the model's best size. Resolves to its head, with `score`, `kind` and
- * `animalEvidence`, or to null.
+ * Looks at `candidate` again, upright and at the model's best size. Resolves to its head, with `score`, `kind`,
+ * `hasUnseenEyes`, `eyeEvidences` and `animalEvidence`, or to null.
  */
 export async function examineHead(runner, layer, candidate, isOnSubject) {
     let head = candidate;
@@ -71,9 +107,26 @@ export async function examineHead(runner, layer, candidate, isOnSubject) {
             evidenceMaps = [];
         }
     }
+    const kind = classifyHead(head, evidence);
     return {
         ...head,
-        kind: classifyHead(head, evidence),
+        ...inferHiddenParts(head, kind, isOnSubject),
+        kind,
+        hasUnseenEyes: areUnseen(head.eyes),
+        eyeEvidences: head.eyes.map((eye) => eye.evidence),
         animalEvidence: evidence.readEvidence('animal', head.center),
     };
+}
+
+/** Looks at a doubtful `head` as if its animal lay on either side. Resolves to the heads that this confirms. */
+export async function findLyingHeads(runner, layer, { center, size }, isOnSubject) {
+    const heads = [];
+    for (const angle of [-LYING_TILT, LYING_TILT]) {
+        const head = await examineHead(runner, layer, { center, size, angle, evidenceMaps: [] }, isOnSubject);
+        const eyeMargin = head ? Math.min(...head.eyeEvidences) - MIN_PART_EVIDENCE : 0;
+        if (eyeMargin > 0 && Math.abs(head.angle - angle) < LYING_TILT / 2) {
+            heads.push({ ...head, score: head.score + TILT_PENALTY_PER_DEGREE * LYING_TILT + 2 * eyeMargin });
+        }
+    }
+    return heads;
 }

@@ -5,9 +5,9 @@ import { getRasterSize } from '../../page/pageSize';
 import { getArea, getCenter } from '../../photo/rects';
 import { assembleHead } from './assembleHead';
 import { combineEvidence } from './combineEvidence';
-import { examineHead } from './examineHead';
+import { examineHead, findLyingHeads } from './examineHead';
 import { measureEvidence } from './partEvidence';
-import { isConfident, isSameHead, selectAnimals } from './selectAnimals';
+import { isConfident, isProbable, isSameHead, selectAnimals } from './selectAnimals';
 
 /** Each long edge finds the faces that are within about a third of MODEL_FACE_SIZE at it. */
 const SEARCH_LONG_EDGES = [128, 224, 400];
@@ -18,6 +18,8 @@ const MAX_BODY_AREA = 18;
 /** Bounds the inference time of a photo without an animal. A group allows this many per animal. */
 const MAX_DOUBTFUL_COUNT = 2;
 const MIN_CANDIDATE_SCORE = -8;
+/** After one probable head, a weaker candidate is its ear or its paw. */
+const MIN_SECOND_SCORE = -3;
 /** A face that is too small to show its parts scores its own evidence, less this. */
 const PARTLESS_PENALTY = 3;
 /** As a share of a human face's width. */
@@ -72,7 +74,8 @@ export async function findAnimals(runner, layer, { silhouette, faces }) {
     for (const candidate of await findCandidates(runner, layer, { isOnSubject, fillsSubject })) {
         const isExplained =
             heads.some((head) => head.score > 0 && isSameHead(head, candidate)) ||
-            (candidate.score < 0 && heads.some(fillsSubject));
+            (candidate.score < 0 && heads.some(fillsSubject)) ||
+            (candidate.score < MIN_SECOND_SCORE && heads.length === 1 && isProbable(heads[0]));
         const maxDoubtfulCount = MAX_DOUBTFUL_COUNT * Math.max(1, heads.filter(isConfident).length);
         if (!isExplained && doubtfulCount < maxDoubtfulCount) {
             const head = await examineHead(runner, layer, candidate, isOnSubject);
@@ -80,7 +83,11 @@ export async function findAnimals(runner, layer, { silhouette, faces }) {
             doubtfulCount += head && isConfident(head) ? 0 : 1;
         }
     }
-    return selectAnimals(heads, { isSoleSubject: silhouette !== null && faces.length === 0 });
+    const isSoleSubject = silhouette !== null && faces.length === 0;
+    if (isSoleSubject && !heads.some(isConfident) && heads.some(isProbable)) {
+        heads.push(...(await findLyingHeads(runner, layer, heads.find(isProbable), isOnSubject)));
+    }
+    return selectAnimals(heads, { isSoleSubject });
 }
 
 /** `placement` is `{ scale, x, y }`. */

@@ -3,12 +3,15 @@ import { getDistance } from '../../drawing/curves';
 const CONFIDENT_SCORE = 5;
 /** The least sum of the best head's `score` and `animalEvidence`. */
 const MIN_SUPPORT = { soleSubject: 5.5, other: 13 };
-/** A second doubtful head is usually the ear or the paw of the first animal, whereas a group often has one more. */
-const MIN_SCORE_IN_GROUP = -2;
+/** Closed eyes, and eyes in black fur, leave a real head with as low a score as this. */
+const MIN_SCORE = -2;
 /** The least distance between the centers of two heads, in face sizes. */
 const MIN_HEAD_DISTANCE = 1.4;
 
 export const isConfident = ({ score }) => score > CONFIDENT_SCORE;
+
+export const isProbable = ({ score, animalEvidence }) =>
+    score > MIN_SCORE && score + animalEvidence > MIN_SUPPORT.soleSubject;
 
 export function isSameHead(first, second) {
     return getDistance(first.center, second.center) < MIN_HEAD_DISTANCE * Math.max(first.size, second.size);
@@ -23,10 +26,15 @@ export function selectAnimals(heads, { isSoleSubject }) {
 
     function isPlausible({ kind, score, animalEvidence }, index) {
         if (index === 0) {
-            return score > 0 && score + animalEvidence > (isSoleSubject ? MIN_SUPPORT.soleSubject : MIN_SUPPORT.other);
+            const minScore = kind === 'dog' || kind === 'cat' ? MIN_SCORE : 0;
+            return (
+                score > minScore &&
+                score + animalEvidence > (isSoleSubject ? MIN_SUPPORT.soleSubject : MIN_SUPPORT.other)
+            );
         }
+        // A second doubtful head is usually the ear or the paw of the first animal, whereas a group often has one more.
         const groupSize = animals.filter((other) => other.kind === kind && isConfident(other)).length;
-        return groupSize > 1 && score > MIN_SCORE_IN_GROUP;
+        return groupSize > 1 && score > MIN_SCORE;
     }
     return animals.filter((head, index) => isConfident(head) || isPlausible(head, index));
 }

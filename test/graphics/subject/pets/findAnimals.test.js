@@ -68,6 +68,14 @@ test('measures the tilt of a head', async () => {
     expect(Math.abs(angle + 23)).toBeLessThan(5);
 });
 
+test('finds the head of a cat that lies on its side', async () => {
+    const layer = placeCats([{ x: 200, y: 150, width: 600, height: 400 }], 80);
+
+    const [{ angle }] = await searchLayer(layer, { silhouette: [getCorners(layer.rect)] });
+
+    expect(Math.abs(angle + 73)).toBeLessThan(8);
+});
+
 test('finds no pet in a portrait of a person', async () => {
     const faces = [{ bounds: { x: 175, y: 78, width: 100, height: 100 } }];
 

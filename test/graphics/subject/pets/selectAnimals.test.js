@@ -7,6 +7,10 @@ test('keeps a doubtful head if it is the only one on its subject', () => {
     expect(selectOnSubject([createDog(0, 1)])).toHaveLength(1);
 });
 
+test('keeps a dog whose eyes barely show, if all else is plainly an animal', () => {
+    expect(selectOnSubject([createDog(0, -1)])).toHaveLength(1);
+});
+
 test('drops a doubtful head on what looks like no animal', () => {
     expect(selectOnSubject([{ ...createDog(0, 2), animalEvidence: 2 }])).toEqual([]);
 });
