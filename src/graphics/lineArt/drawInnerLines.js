@@ -4,14 +4,13 @@ import { joinPartOutlines, placePartOutlines } from './bodies/placePartOutlines'
 import { placeCreases } from './creases/placeCreases';
 import { drawFur } from './fur/drawFur';
 import { inkFurLine } from './fur/inkTufts';
-import { placeFaceLines, placeInnerEars } from './fur/placeHeadLines';
-import { placeMarkings } from './fur/placeMarkings';
 import { placeHair } from './hair/placeHair';
 import { inkFineLine, inkLine } from './inkLine';
 import { createLineLayout } from './layout/lineLayout';
 import { POINT_SPACING } from './lines/line';
 import { placeLeafCurls } from './outlines/foliage';
 import { placeOutlines } from './outlines/placeOutlines';
+import { placeAnatomy } from './pets/anatomy/placeAnatomy';
 import { isInMask, toPictureUnits, toWorkingPixels } from './workingPixels';
 
 /** The extra clearance of the silhouette and of features, whose edges in the photo lie a little beside them. */
@@ -23,10 +22,9 @@ const FIXED_LINE_MARGIN = 2.5;
 function createPageLayout(results, { fixedStrokes, clearContours }) {
     const { width, height } = results.size;
     const convertToWorking = (points) => toWorkingPixels(points, results.size);
-    const clearAreas = [
-        ...clearContours.map(convertToWorking),
-        ...results.ears.map((ear) => ear.slice(ear.length / 10, -ear.length / 10)),
-    ].map((contour) => ({ contours: [contour], ...getBounds(contour) }));
+    const clearAreas = clearContours
+        .map(convertToWorking)
+        .map((contour) => ({ contours: [contour], ...getBounds(contour) }));
     const isInArea = ({ contours, left, top, right, bottom }, point) =>
         point.x > left && point.x < right && point.y > top && point.y < bottom && containsPoint(contours, point);
 
@@ -58,11 +56,9 @@ export function drawInnerLines(results, { fixedStrokes, clearContours }, style) 
     const layout = createPageLayout(results, { fixedStrokes, clearContours });
     const partOutlines = placePartOutlines(layout, results);
     const outlines = [
-        ...placeFaceLines(layout, results),
+        ...placeAnatomy(layout, results),
         ...placeOutlines(layout, results, style),
         ...joinPartOutlines(layout, partOutlines),
-        ...placeInnerEars(layout, results),
-        ...placeMarkings(layout, results, style),
     ];
     const hairFills = placeHair(layout, results, style);
     const fineStrokes = [

@@ -7,7 +7,6 @@ import { frayLine } from './fur/frayLine';
 import { fitSilhouetteToHands } from './hands';
 import { fitLine } from './layout/fitLine';
 import { findRuns, POINT_SPACING } from './lines/line';
-import { includeMuzzles } from './pets/includeMuzzles';
 import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
 
 /** A shorter stroke, in picture units, only cuts a corner of the picture. */
@@ -39,8 +38,7 @@ export function finishSilhouette(results) {
     const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
     const edgeGrid = indexEdges(coat === 'long' ? [] : results.edges, size);
     const snapLine = (line) => snapToEdges(portraits.length > 0 ? smoothLumps(line, results) : line, edgeGrid);
-    const region = picture.silhouette && includeMuzzles(picture.silhouette, results.pets);
-    const contours = region?.map((contour) => {
+    const contours = results.anatomy.silhouette?.map((contour) => {
         const points = resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true);
         const line = fitContour(points, size, results.subjectKind, snapLine);
         const finishedPoints = toPictureUnits(

@@ -1,4 +1,4 @@
-import { measureAnimals } from './animals';
+import { isSoftToy, measureAnimals } from './animals';
 import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
 import { fitSilhouetteToBouquets, measureBouquets } from './bouquets';
 import { collectCreases } from './creases/collectCreases';
@@ -6,8 +6,7 @@ import { detectCreases } from './creases/detectCreases';
 import { collectEdges } from './edges/collectEdges';
 import { detectEdges } from './edges/detectEdges';
 import { measureFaces } from './faces';
-import { measureFur } from './fur';
-import { fitOutlinesToPets } from './fur/fitOutlines';
+import { excludePets, measureFur } from './fur';
 import { measureCoat } from './fur/measureCoat';
 import { locatePetHeads } from './fur/petHeads';
 import { findHair } from './hair/findHair';
@@ -16,6 +15,8 @@ import { measureHands } from './hands';
 import { collectOutlines } from './outlines/collectOutlines';
 import { detectOutlines } from './outlines/detectOutlines';
 import { measurePets } from './pets';
+import { measureAnatomy } from './pets/anatomy';
+import { readEdgeMap } from './pets/anatomy/edgeMap';
 import { measureEdgeRatio } from './pixels/edgeRatio';
 import { measureGradients } from './pixels/flowField';
 import { blurPlanes, denoisePlanes } from './pixels/gaussianBlur';
@@ -44,8 +45,7 @@ const PHOTO_STAGES = [
     ...FIRST_STAGES,
     ({ picture }, renderer) => ({ portraits: measureFaces(picture, renderer) }),
     ({ picture }, renderer) => ({ hands: measureHands(picture, renderer) }),
-    ({ picture }, renderer) => ({ pets: measurePets(picture, renderer) }),
-    (results) => ({ isOnSubject: createSubjectTest(results), petHeads: locatePetHeads(results) }),
+    (results) => ({ isOnSubject: createSubjectTest(results) }),
     (results, renderer) => ({ mask: renderMask(renderer, results) }),
     ({ photo, mask }, renderer) => ({ planes: convertToPlanes(renderer, photo, mask) }),
     ({ planes }, renderer) => ({ denoisedPlanes: denoisePlanes(renderer, planes) }),
@@ -54,6 +54,9 @@ const PHOTO_STAGES = [
     (results, renderer) => ({ edges: collectEdges(detectEdges(results, renderer), results) }),
     ({ planes }, renderer) => ({ textureMap: measureTexture(renderer, planes) }),
     (results) => ({ coat: measureCoat(results) }),
+    (results, renderer) => ({ edgeMap: readEdgeMap(results, renderer) }),
+    (results, renderer) => ({ pets: measurePets(results, renderer) }),
+    (results) => ({ petHeads: locatePetHeads(results), anatomy: measureAnatomy(results) }),
     (results, renderer) => measureFur(results, renderer),
     (results) => ({ subjectKind: classifySubject(results) }),
     (results) => ({ silhouette: finishSilhouette(results) }),
@@ -66,11 +69,15 @@ const PHOTO_STAGES = [
 
 const BLUR_STAGES = [
     ({ planes, blur }, renderer) => ({ blurredPlanes: blurPlanes(renderer, planes, blur) }),
-    (results, renderer) => ({ outlineMap: detectOutlines(results, renderer) }),
-    (results) => ({ outlines: collectOutlines(results) }),
-    (results) => fitOutlinesToPets(results),
+    (results, renderer) => ({
+        outlineMap: results.isAllFur && results.pets.length === 1 ? null : detectOutlines(results, renderer),
+    }),
+    (results) => ({ outlines: results.outlineMap ? collectOutlines(results) : [] }),
+    (results) => ({ outlines: excludePets(results) }),
     (results) => ({ outlines: excludePartEdges(results) }),
-    (results, renderer) => ({ creaseMap: results.isAllFur ? null : detectCreases(results, renderer) }),
+    (results, renderer) => ({
+        creaseMap: results.isAllFur || isSoftToy(results.picture) ? null : detectCreases(results, renderer),
+    }),
     (results) => ({ creases: results.creaseMap ? collectCreases(results) : [] }),
 ];
 

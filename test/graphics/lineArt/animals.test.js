@@ -1,7 +1,7 @@
-import { uniteContours } from '../../../src/graphics/drawing/clipping';
 import { getBounds } from '../../../src/graphics/drawing/curves';
 import { createEllipse } from '../../../src/graphics/drawing/shapes';
 import { drawAnimals, measureAnimals } from '../../../src/graphics/lineArt/animals';
+import { readEdgeMap } from '../../../src/graphics/lineArt/pets/anatomy/edgeMap';
 import { renderer } from '../../support/lineArtSteps';
 import { paintImage } from '../../support/paintImage';
 import { labelPaperAreas } from '../../support/paperAreas';
@@ -23,9 +23,12 @@ function drawAnimal(animal, { shapes = [], ridges = [], silhouette = null } = {}
         ...SIZE,
         image: paintImage({ ...SIZE, background: '#8A5A30' }, shapes),
         boundaries: paintImage({ ...SIZE, background: 'black' }, ridges),
+        pets: [],
         animals: [animal],
+        silhouette,
     };
-    return drawAnimals(measureAnimals({ picture, silhouette }, renderer), STYLE).ink;
+    const edgeMap = readEdgeMap({ picture, planes: picture.image, size: SIZE }, renderer);
+    return drawAnimals(measureAnimals({ picture, silhouette, edgeMap }, renderer), STYLE).ink;
 }
 
 /** Returns what a tap with Fill would hit at a point: 'ink', 'coat' or a 'closed area' of its own. */
@@ -69,19 +72,16 @@ test('draws only two eyes and a smile on a toy without a nose', () => {
     expect([fills.length, strokes.length]).toEqual([2, 1]);
 });
 
-test('closes the muzzle of a toy along its seam', () => {
+describe('a teddy bear', () => {
+    const bear = { ...TOY, nose: { x: 400, y: 420 } };
     const shapes = [{ color: 'black', circle: [400, 420, 40] }];
     const ridges = [{ color: 'white', circle: [400, 440, 110], strokeWidth: 8 }];
 
-    const ink = drawAnimal({ ...TOY, nose: { x: 400, y: 420 } }, { shapes, ridges });
+    test('has its muzzle closed along the seam', () => {
+        expect(classifyPoint(drawAnimal(bear, { shapes, ridges }), { x: 320, y: 430 })).toBe('closed area');
+    });
 
-    expect(classifyPoint(ink, { x: 320, y: 430 })).toBe('closed area');
-});
-
-test('separates the head of a toy from the arms beside it', () => {
-    const disks = [createDisk(400, 300, 220), createDisk(160, 330, 140), createDisk(640, 330, 140)];
-
-    const ink = drawAnimal(TOY, { silhouette: uniteContours(disks.map((disk) => [disk])) });
-
-    expect(classifyPoint(ink, { x: 620, y: 300 })).toBe('ink');
+    test('has a head that holds a fill, although the photo shows no edge of it', () => {
+        expect(classifyPoint(drawAnimal(bear, { shapes, ridges }), { x: 400, y: 220 })).toBe('closed area');
+    });
 });

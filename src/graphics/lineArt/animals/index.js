@@ -5,6 +5,7 @@ import { mergeInk } from '../../drawing/drawing';
 import { createFaceSpace, mapInkToPicture } from '../featureKit/faceSpace';
 import { createSampler, readPatch, renderAlignedImage } from '../featureKit/patch';
 import { createPen } from '../featureKit/pen';
+import { createEdgeReader } from '../pets/anatomy/edgeMap';
 import { drawBird, measureBird } from './bird';
 import { drawHoofed, measureHoofed } from './hoofed';
 import { drawToy, measureToy } from './toy';
@@ -17,13 +18,14 @@ const KINDS = {
     toy: { measureFeatures: measureToy, drawFeatures: drawToy },
 };
 
-function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, silhouette }, renderer) {
+function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, silhouette, edgeMap }, renderer) {
     const radians = (angle * Math.PI) / 180;
     const down = { x: -Math.sin(radians), y: Math.cos(radians) };
     const space = createFaceSpace({ origin: center, down, scale: size / HEAD_SIZE });
     const boundaries = renderAlignedImage(renderer, picture.boundaries, picture, space, PATCH_SIZE);
     const patch = {
         ...readPatch(renderer, picture, space, PATCH_SIZE),
+        edges: createEdgeReader(edgeMap, space),
         getBoundary: createSampler(renderer.readPixelMap(boundaries), 0),
         silhouette: (silhouette ?? []).map((contour) => contour.map(space.fromPicture)),
     };
@@ -31,9 +33,14 @@ function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, sil
     return { kind, space, silhouette, features: KINDS[kind].measureFeatures(patch, parts) };
 }
 
-/** Fits the features of each of the picture's `animals` to the photo. `results` has `picture` and `silhouette`. */
+/** Fits the features of each of the picture's `animals` to the photo. `results` has `picture`, `silhouette` and `edgeMap`. */
 export function measureAnimals(results, renderer) {
     return results.picture.animals.map((animal) => measureAnimal(animal, results, renderer));
+}
+
+/** True if the page shows only a soft toy, whose stitches and pile would look like creases. */
+export function isSoftToy({ animals, faces, hasBackground }) {
+    return !hasBackground && faces.length === 0 && animals.some(({ kind }) => kind === 'toy');
 }
 
 /** Returns `{ ink, clearContours }` for the result of measureAnimals. No other line may enter `clearContours`. */

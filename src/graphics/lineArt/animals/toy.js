@@ -1,17 +1,15 @@
 // A soft toy has beads for eyes, a stitched nose and a smile, often on a muzzle of another fabric.
-import { offsetContours } from '../../drawing/clipping';
+import { offsetContours, uniteContours } from '../../drawing/clipping';
 import { createShape, getCentroid, movePoint, positionShape } from '../../drawing/shapes';
 import { drawBead, measureEyes } from './eyes';
 import { fitOval } from './fitOval';
 import { traceOval } from './oval';
-import { measureHeadLines } from './toyHead';
+import { outlineToyHead } from './toyHead';
 import { measureToyMuzzle } from './toyMuzzle';
 
-const EYE_LIMITS = { maxShift: 6, minRadius: 3.5, maxRadius: 10, minDrawnRadius: 6 };
+const EYE_LIMITS = { maxShift: 6, minRadius: 3.5, maxRadius: 10, minDrawnRadius: 7 };
 const NOSE_LIMITS = { maxShift: 12, minRadius: 7, maxRadius: 28 };
 const DRAWN_NOSE = { baseRadius: 6, aspect: 0.7 };
-/** The oval above the eyes, in which a stroke of fur would look like a frown. */
-const FOREHEAD = { height: 24, radius: 62, aspect: 0.4 };
 /** The real seam lies within this distance of the drawn one, and would double it. */
 const MUZZLE_CLEARANCE = 14;
 /** The right half of the mouth, from the bottom of the nose, in the mouth's half width. */
@@ -32,7 +30,7 @@ export function measureToy(patch, parts) {
     const eyes = measureEyes(patch, parts.eyes, EYE_LIMITS);
     const nose = parts.nose && measureNose(patch, parts.nose);
     const muzzle = nose && measureToyMuzzle(patch, nose);
-    return { eyes, nose, muzzle, headLines: measureHeadLines(patch, getCentroid(eyes)) };
+    return { eyes, nose, muzzle, head: muzzle && outlineToyHead(patch, getCentroid(eyes), muzzle) };
 }
 
 function traceSmile(eyes, pen) {
@@ -58,20 +56,16 @@ function traceNoseAndLips(nose, eyes, pen) {
     };
 }
 
-export function drawToy({ eyes, nose, muzzle, headLines }, pen) {
+export function drawToy({ eyes, nose, muzzle, head }, pen) {
     const { lips, fills, clearContour } = nose ? traceNoseAndLips(nose, eyes, pen) : traceSmile(eyes, pen);
-    const lines = muzzle ? [muzzle, ...headLines] : headLines;
-    const forehead = { ...FOREHEAD, ...movePoint(getCentroid(eyes), 0, -FOREHEAD.height) };
+    const lines = muzzle ? [muzzle, ...head.lines] : [];
     return {
         strokes: [...lips, ...lines].map((points) => ({ points, width: pen.outlineWidth, isClosed: false })),
         fills: [...eyes.map(drawBead), ...fills],
         clearContours: [
             ...eyes.map((eye) => traceOval(eye, 1.7)),
-            // A head without lines of its own may have a hat there.
-            ...(headLines.length > 0 ? [traceOval(forehead)] : []),
             clearContour,
-            ...headLines,
-            ...(muzzle ? offsetContours([muzzle], MUZZLE_CLEARANCE) : []),
+            ...(muzzle ? offsetContours(uniteContours([[muzzle], head.region]), MUZZLE_CLEARANCE) : []),
         ],
     };
 }

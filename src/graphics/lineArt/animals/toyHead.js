@@ -1,81 +1,74 @@
-// Plush hides the seam between a toy's head and its body, but the silhouette has a notch at each end of that seam.
-// Angles are in degrees above the horizontal, toward one side of the head.
-import { createRange, findBest, interpolateValues } from '../../../utilities/math/series';
-import { containsPoint, getDistance } from '../../drawing/curves';
+// Plush hides most of the seam between a teddy bear's head and its body, so the head is drawn from its usual shape: an
+// oval with two round ears.
+import { createRange, findBest, getMean } from '../../../utilities/math/series';
+import { intersectInk, subtractFromInk, uniteContours } from '../../drawing/clipping';
+import { interpolatePoints, interpolateSpline } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
+import { traceOval } from './oval';
 
-const SIDES = [-1, 1];
-const SECTORS = { jaw: [-60, -20], temple: [10, 42], ear: [42, 70], crown: [70, 90] };
-/** A silhouette that is farther than this from the eyes belongs to something else. */
-const MAX_HEAD_RADIUS = 150;
-/** An ear, or an arm beside the head, reaches at least this many of the head's radii. */
-const MIN_PROTRUSION = 1.18;
-/** A notch this much farther out than the other one is filled by something behind the head. */
-const MAX_TEMPLE_RATIO = 1.08;
-const MIN_TRACED_BOUNDARY = 0.3;
-const SHARES = createRange(0, 1, 1 / 20);
+const RADII = createRange(55, 135, 8);
+const ASPECTS = [0.8, 0.9, 1];
+/** How far the center of the head lies above the eyes, in its radii. */
+const RISES = createRange(-0.15, 0.45, 0.1);
+/** In radians from the top of the head. */
+const EAR_BEARINGS = [0.65, 0.8, 0.95];
+/** In radii of the head. */
+const EAR_RADIUS = 0.27;
+/** The silhouette stands in for a line that it follows at up to this distance. */
+const SILHOUETTE_MARGIN = 12;
 
-function toPolar(center, side, point) {
-    const angle = (Math.atan2(center.y - point.y, side * (point.x - center.x)) * 180) / Math.PI;
-    return { angle, radius: getDistance(center, point) };
-}
+/** `bearing` is in radians, clockwise from the top. */
+const getRimPoint = (oval, bearing, factor = 1) =>
+    movePoint(oval, factor * oval.radius * Math.sin(bearing), -factor * oval.radius * oval.aspect * Math.cos(bearing));
 
-function fromPolar(center, side, { angle, radius }) {
-    const radians = (angle * Math.PI) / 180;
-    return movePoint(center, side * radius * Math.cos(radians), -radius * Math.sin(radians));
-}
+const rateArc = ({ rateCurve }, oval, bearing, reach) =>
+    rateCurve(createRange(bearing - reach, bearing + reach, reach / 5).map((angle) => getRimPoint(oval, angle)));
 
-function traceArc(center, side, start, end) {
-    return SHARES.map((share) =>
-        fromPolar(center, side, {
-            angle: interpolateValues(start.angle, end.angle, share),
-            radius: interpolateValues(start.radius, end.radius, share),
-        }),
+function fitSkull(edges, center) {
+    const ovals = RADII.flatMap((radius) =>
+        ASPECTS.flatMap((aspect) => RISES.map((rise) => ({ ...movePoint(center, 0, -rise * radius), radius, aspect }))),
     );
+    return findBest(ovals, (oval) => rateArc(edges, oval, 0, 2.2)).item;
 }
 
-/** Returns the notches and the ear's tip as `{ angle, radius }`. One that the silhouette lacks is undefined. */
-function locateCorners(silhouette, center, side) {
-    const edge = silhouette.flat().map((point) => toPolar(center, side, point));
-    const selectSector = ([start, end]) =>
-        edge.filter(({ angle, radius }) => angle > start && angle < end && radius < MAX_HEAD_RADIUS);
-    const findNotch = (sector) => findBest(selectSector(sector), ({ radius }) => -radius).item;
-    const [jaw, temple, crown] = [SECTORS.jaw, SECTORS.temple, SECTORS.crown].map(findNotch);
-    const earTip = findBest(selectSector(SECTORS.ear), ({ radius }) => radius).item;
-    return { jaw, temple, crown, earTip };
-}
-
-function traceCheek({ silhouette, getBoundary }, center, side, { jaw, temple }) {
-    const getCheekPoint = (factor) =>
-        fromPolar(center, side, { angle: 0, radius: (factor * (jaw.radius + temple.radius)) / 2 });
-    const isCheekTraced = createRange(0.7, MIN_PROTRUSION, 0.02)
-        .map(getCheekPoint)
-        .some(({ x, y }) => getBoundary(x, y) > MIN_TRACED_BOUNDARY);
-    const isBesideBody = containsPoint(silhouette, getCheekPoint(MIN_PROTRUSION));
-    return isBesideBody && !isCheekTraced ? [traceArc(center, side, temple, jaw)] : [];
-}
-
-function traceInnerEar(center, side, { crown, earTip }) {
-    const earRadius = 0.4 * (earTip.radius - crown.radius);
-    const earCenter = fromPolar(center, side, { ...earTip, radius: earTip.radius - 2 * earRadius });
-    const earEnds = [-115, 115].map((turn) => ({ angle: earTip.angle + turn, radius: earRadius }));
-    return traceArc(earCenter, side, ...earEnds);
-}
-
-/** Returns the cheeks that no other line draws, and the insides of a pair of ears. `center` lies between the eyes. */
-export function measureHeadLines(patch, center) {
-    const sides = SIDES.map((side) => locateCorners(patch.silhouette, center, side));
-    if (!sides.flatMap(Object.values).every(Boolean)) {
-        return [];
-    }
-    const { temple } = findBest(sides, (corners) => -corners.temple.radius).item;
-    const hasEars = sides.every(
-        ({ crown, earTip }) => earTip.radius > Math.max(MIN_PROTRUSION * crown.radius, temple.radius),
-    );
-    return SIDES.flatMap((side, index) => {
-        const ears = hasEars ? [traceInnerEar(center, side, sides[index])] : [];
-        const isNotchFilled = hasEars && sides[index].temple.radius > MAX_TEMPLE_RATIO * temple.radius;
-        const start = isNotchFilled ? toPolar(center, side, ears[0][0]) : sides[index].temple;
-        return [...ears, ...traceCheek(patch, center, side, { ...sides[index], temple: start })];
+function fitEars(edges, skull) {
+    const createEar = (bearing) => ({
+        ...getRimPoint(skull, bearing, 1.08),
+        radius: EAR_RADIUS * skull.radius,
+        aspect: 1,
+        bearing,
     });
+    const pairs = EAR_BEARINGS.map((bearing) => [createEar(-bearing), createEar(bearing)]);
+    const ears = findBest(pairs, (pair) => getMean(pair.map((ear) => rateArc(edges, ear, ear.bearing, 1.6)))).item;
+    return ears.every(edges.isOnSubject) ? ears : [];
+}
+
+/** Returns the `lines` of a toy's head that lie inside the silhouette, and its `region`. `center` is between the eyes. */
+export function outlineToyHead({ edges, silhouette }, center, muzzle) {
+    const skull = fitSkull(edges, center);
+    const ears = fitEars(edges, skull);
+
+    function listVisibleArcs(oval, frontContour) {
+        const ink = {
+            strokes: [{ points: interpolateSpline(traceOval(oval), 3, true), width: 1, isClosed: true }],
+            fills: [],
+        };
+        const { strokes } = subtractFromInk(silhouette.length > 0 ? intersectInk(ink, silhouette) : ink, [
+            frontContour,
+        ]);
+        const isClear = (point) =>
+            edges.isOnSubject(interpolatePoints(oval, point, 1 + SILHOUETTE_MARGIN / oval.radius));
+        return strokes
+            .map(({ points }) => points)
+            .filter((points) => points.filter(isClear).length > points.length / 4);
+    }
+
+    const earOvals = ears.flatMap((ear) => [ear, { ...ear, radius: 0.55 * ear.radius }]);
+    return {
+        lines: [
+            ...listVisibleArcs(skull, muzzle),
+            ...earOvals.flatMap((oval) => listVisibleArcs(oval, traceOval(skull))),
+        ],
+        region: uniteContours([skull, ...ears].map((oval) => [traceOval(oval)])),
+    };
 }

@@ -1,16 +1,13 @@
 import { clamp } from '../../../utilities/clamp';
 import { getDirection, getDistance } from '../../drawing/curves';
 import { findNearestIndex, getMiddlePoint, movePoint } from '../../drawing/shapes';
-import { getLineLength, getSidePoints, POINT_SPACING } from '../lines/line';
+import { getLineLength, POINT_SPACING } from '../lines/line';
 import { measureCrispness } from '../strands/fibers';
-import { isInMask, isOnEdge, sampleBoundary } from '../workingPixels';
-import { getAlignment, getUsualGrowth, getVariation, sampleGrowth } from './growth';
-import { compareTones, SIDE_DISTANCE } from './toneMap';
+import { isInMask, isOnEdge } from '../workingPixels';
+import { getAlignment, getUsualGrowth, getVariation } from './growth';
 import { createScallop, createTuft } from './tufts';
 
 const MAX_CRISPNESS = 0.35;
-/** An inner line on a stronger boundary is the edge of a collar or a limb. */
-const MAX_FUR_BOUNDARY = 0.4;
 /** A stretch whose chord is shorter than this share of it is a tip or a notch of the shape, and stays. */
 const MIN_STRAIGHTNESS = 0.92;
 /** The length of a lock in head sizes, and its range in working pixels. */
@@ -24,18 +21,22 @@ const SKIPPED_POINT_COUNT = 4;
 
 const getLockLength = ([head]) => clamp(LOCK_LENGTH.share * (head?.size ?? 0), ...LOCK_LENGTH.range);
 
-/** Returns a test for the short fur of ears, paws and faces. A muzzle has a radius of `muzzleRadius` head sizes. */
-function createShortFurTest({ petHeads, ears, paws, outlinedEars = [] }, muzzleRadius) {
+/** Returns a test for the short fur of ears, stripes, paws and faces. A muzzle has a radius of `muzzleRadius` head sizes. */
+function createShortFurTest({ petHeads, anatomy }, muzzleRadius) {
     const spots = [
         ...petHeads.flatMap(({ x, y, nose, mouthLines, size }) => [
             { x, y, radius: 0.85 * size },
             { ...nose, radius: muzzleRadius * size },
             ...mouthLines.map((line) => ({ ...line[line.length - 1], radius: size / 3 })),
         ]),
-        ...[...ears, ...outlinedEars, ...paws].map((part) => ({
-            ...getMiddlePoint(part),
-            radius: 0.6 * getLineLength(part),
-        })),
+        ...petHeads
+            .flatMap(({ innerEars }) => innerEars)
+            .map((part) => ({
+                ...getMiddlePoint(part),
+                radius: 0.6 * getLineLength(part),
+            })),
+        ...anatomy.lines.filter(({ isFine }) => isFine).map(({ line }) => ({ ...line[0], radius: petHeads[0].size })),
+        ...anatomy.toes.map((toe) => ({ ...toe[0], radius: petHeads[0].size })),
     ];
     return (point) => spots.some((spot) => getDistance(spot, point) < spot.radius);
 }
@@ -67,6 +68,16 @@ function replaceStretches(line, { length, isSmooth }, frayStretch) {
     return copiedCount > 0 ? frayed.concat(line.slice(copiedCount)) : line;
 }
 
+/** Returns the direction of the locks on `stretch`: along the fur, and to its left if `furSide` is 1. */
+function getOutwardGrowth(petHeads, stretch, furSide) {
+    const { x, y } = getDirection(stretch[0], stretch[stretch.length - 1]);
+    const sign =
+        getAlignment(getUsualGrowth(petHeads, getMiddlePoint(stretch)), { x, y }) + (petHeads.length > 0 ? y : 0) > 0
+            ? 1
+            : -1;
+    return getDirection({ x: -furSide * y, y: furSide * x }, { x: sign * x, y: sign * y });
+}
+
 /** Redraws the soft stretches of a clockwise silhouette `line` as tufts or, for a plush `coat`, as scallops. */
 export function frayLine(line, results) {
     const { coat, textureMap, petHeads, size } = results;
@@ -86,9 +97,9 @@ export function frayLine(line, results) {
             (depth) => !isInMask(results, movePoint(middle, -depth * lockLength * y, depth * lockLength * x)),
         );
         const isLeg = isThin && Math.abs(y) > Math.abs(x);
-        const sign = getAlignment(getUsualGrowth(petHeads, middle), { x, y }) > 0 ? 1 : -1;
-        const outwardGrowth = getDirection({ x: -y, y: x }, { x: sign * x, y: sign * y });
-        return isLeg || Math.abs(x) > MAX_LEVEL_COSINE ? null : createTuft(stretch, outwardGrowth, lockLength);
+        return isLeg || Math.abs(x) > MAX_LEVEL_COSINE
+            ? null
+            : createTuft(stretch, getOutwardGrowth(petHeads, stretch, 1), lockLength);
     });
 }
 
@@ -102,18 +113,16 @@ function splitAtJunctions(line, junctions) {
 }
 
 /**
- * Redraws a `line` in a long coat as tufts along the fur: all of it if it `isSoft`, or else its soft stretches. It
- * stays in place at `junctions`, so that areas stay closed. Returns null if nothing frays.
+ * Redraws a `line` in a long coat as tufts along the fur. It stays in place at `junctions`, so that areas
+ * stay closed. Returns null if nothing frays.
  */
-export function frayInnerLine({ line, isSoft }, junctions, results) {
+export function frayInnerLine({ line, furSide }, junctions, results) {
     const lockLength = 0.85 * getLockLength(results.petHeads);
-    const options = { length: 1.7 * lockLength, isSmooth: createShortFurTest(results, 0.7) };
+    const options = { length: 1.7 * lockLength, isSmooth: createShortFurTest(results, 0.9) };
 
-    function frayStretch(stretch) {
-        const middle = getMiddlePoint(stretch);
-        const contrast = compareTones(results.toneMap, getSidePoints(stretch, stretch.length >> 1, SIDE_DISTANCE));
-        const isHard = !isSoft && sampleBoundary(results, middle) + contrast / 2 > MAX_FUR_BOUNDARY;
-        return isHard ? null : createTuft(stretch, sampleGrowth(results, middle), lockLength);
+    function frayStretch(stretch, direction) {
+        const isCrown = furSide * direction.x > MAX_LEVEL_COSINE;
+        return isCrown ? null : createTuft(stretch, getOutwardGrowth(results.petHeads, stretch, furSide), lockLength);
     }
 
     const pieces = splitAtJunctions(line, junctions);

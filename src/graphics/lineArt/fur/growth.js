@@ -1,15 +1,30 @@
 import { getDirection } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { POINT_SPACING } from '../lines/line';
+import { computeFlow } from '../pixels/flowField';
+import { TEXTURE_SCALE } from '../pixels/measureTexture';
+import { scaleSize } from '../pixels/renderer';
 import { sampleFibers } from '../strands/fibers';
 import { findNearestHead } from './petHeads';
 
 /** The coherence that the usual growth counts as. It decides where the photo shows no direction. */
-const USUAL_COHERENCE = 0.08;
-const GRAVITY = 0.6;
+const USUAL_COHERENCE = 0.14;
+const GRAVITY = 0.8;
 /** A hair turns to the growth by this share at each point, and samples it once in this many points. */
 const STEERING = 0.22;
 const SAMPLE_INTERVAL = 4;
+
+/** In pixels of the growth map. */
+const GROWTH_SIGMA = 6;
+
+/** Returns the growth map: the direction that neighboring locks share, in the format of the texture map. */
+export function readGrowthMap({ planes, size }, renderer) {
+    const smallPlanes = renderer.resizeImage(
+        renderer.resizeImage(planes, scaleSize(size, 0.5)),
+        scaleSize(size, TEXTURE_SCALE),
+    );
+    return renderer.readPixelMap(renderer.blurImage(computeFlow(renderer, smallPlanes), GROWTH_SIGMA));
+}
 
 export const getAlignment = (first, second) => first.x * second.x + first.y * second.y;
 

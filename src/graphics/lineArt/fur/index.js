@@ -1,23 +1,23 @@
-import { getDistance, resampleCurve } from '../../drawing/curves';
-import { POINT_SPACING } from '../lines/line';
+import { offsetContours, uniteContours } from '../../drawing/clipping';
+import { getDistance } from '../../drawing/curves';
+import { findRuns } from '../lines/line';
+import { createCoverTest } from '../pets/anatomy/parts';
 import { isInMask, toWorkingPixels } from '../workingPixels';
-import { collectFurrows } from './collectFurrows';
-import { findEars } from './ears';
-import { findPaws } from './paws';
-import { readFurMaps } from './readFurMaps';
-import { readToneMap } from './toneMap';
-import { traceMarkings } from './traceMarkings';
+import { readGrowthMap } from './growth';
+import { listLocks } from './locks';
 
 /** In head sizes. Beside a person, only what is this near to a pet's eyes is surely the pet. */
 const HEAD_RADIUS = 2;
-const NO_FUR = { isAllFur: false, isOnPet: () => false, ears: [], paws: [], markings: [], furrows: [] };
+/** In the units of a head. A traced line this near to it would double its outline. */
+const HEAD_MARGIN = 7;
+const NO_FUR = { isAllFur: false, isOnPet: () => false, locks: [] };
 
 /**
- * Measures the coats of the pets. Returns their `ears`, `paws`, `markings` and `furrows` in working pixels, the test
- * `isOnPet(point)`, the maps that were read, and `isAllFur`, which is true if the page shows nothing else.
+ * Measures the coats of the pets. Returns their `locks` in working pixels, the test
+ * `isOnPet(point)`, the `growthMap`, and `isAllFur`, which is true if the page shows nothing else.
  */
 export function measureFur(earlierResults, renderer) {
-    const { picture, petHeads, isOnSubject, size } = earlierResults;
+    const { picture, petHeads, isOnSubject } = earlierResults;
     if (petHeads.length === 0) {
         return NO_FUR;
     }
@@ -29,21 +29,30 @@ export function measureFur(earlierResults, renderer) {
     const fur = {
         isAllFur: isPetSubject && !picture.hasBackground,
         isOnPet: (point) => isInMask(earlierResults, point) && (isPetSubject ? isOnSubject(point) : isNearHead(point)),
-        toneMap: readToneMap(earlierResults, renderer),
-        ...readFurMaps(earlierResults, renderer),
+        growthMap: readGrowthMap(earlierResults, renderer),
     };
-    const results = { ...earlierResults, ...fur };
-    const contours = (picture.silhouette ?? []).map((contour) =>
-        resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true),
+    return { ...fur, locks: listLocks({ ...earlierResults, ...fur }) };
+}
+
+/**
+ * Returns the stretches of the traced `outlines` that do not lie on a pet, whose parts have lines of their own. In a
+ * group, the long ones are still needed between the bodies.
+ */
+export function excludePets({ outlines, pets, petHeads, isOnPet, size }) {
+    if (pets.length === 0) {
+        return outlines;
+    }
+    const listHeadContours = ({ contours, space }) =>
+        offsetContours(uniteContours(contours.map((contour) => [contour])), HEAD_MARGIN * space.scale);
+    const isExcluded =
+        pets.length === 1
+            ? isOnPet
+            : createCoverTest(pets.flatMap(listHeadContours).map((contour) => toWorkingPixels(contour, size)));
+    return outlines.flatMap((line) =>
+        findRuns(line, (point) => !isExcluded(point))
+            .filter(
+                ({ start, end }) => !isOnPet(line[start]) || getDistance(line[start], line[end - 1]) > petHeads[0].size,
+            )
+            .map(({ start, end }) => line.slice(start, end)),
     );
-    // An ear can span the point at which a contour starts.
-    const overlappingContours = contours.map((line) => line.concat(line.slice(0, line.length / 3)));
-    const ears = findEars(overlappingContours, results);
-    return {
-        ...fur,
-        ears,
-        paws: findPaws(contours, results),
-        markings: traceMarkings(results),
-        furrows: collectFurrows({ ...results, ears }),
-    };
 }

@@ -1,6 +1,6 @@
 import { createRange, interpolateValues } from '../../../utilities/math/series';
 import { getDirection, getLength, resampleCurve } from '../../drawing/curves';
-import { getMiddlePoint, movePoint } from '../../drawing/shapes';
+import { movePoint } from '../../drawing/shapes';
 import { outlineStroke } from '../../drawing/taperStroke';
 import { getMeanSalience } from '../lines/line';
 import { toPictureUnits } from '../workingPixels';
@@ -68,10 +68,9 @@ function inkTufts(points, width, isJoined = [true, true]) {
 
 /** Returns the ink of a `stroke` among `strokes` if a pet's long coat frays it, or else null. */
 export function inkFurLine(stroke, strokes, results, { crease, outline }) {
-    const { line, isJoined } = stroke;
+    const { line, isJoined, furSide } = stroke;
     const listEnds = () => strokes.flatMap((other) => [other.line[0], other.line[other.line.length - 1]]);
-    const isInLongFur = results.coat === 'long' && results.isOnPet(getMiddlePoint(line));
-    const frayed = isInLongFur && frayInnerLine(stroke, listEnds(), results);
+    const frayed = furSide && results.coat === 'long' && frayInnerLine(stroke, listEnds(), results);
     if (!frayed) {
         return null;
     }

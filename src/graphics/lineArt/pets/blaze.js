@@ -6,7 +6,7 @@ import { isFarSide, SIDES } from './headSpace';
 import { sampleMean } from './readHead';
 
 /** The bridge of the nose is this much whiter than the fur under each eye. */
-const MIN_CONTRASTS = { dog: 0.205, cat: 0.26 };
+const MIN_CONTRASTS = { dog: 0.19, cat: 0.26 };
 /** The rows in which the blaze is measured: their height above the eyes, and its greatest half width there. */
 const FOREHEAD_ROWS = [
     { height: 2, maxRadius: 9 },

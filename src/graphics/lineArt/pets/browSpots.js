@@ -28,7 +28,7 @@ export function findBrowSpots(patch, { eyes }) {
     const contours = [];
     for (const eye of eyes) {
         const { x, y, score } = fitSpot(patch, eye);
-        if (score < MIN_CONTRAST || patch.getYellowness(x, y) < MIN_YELLOWNESS) {
+        if (eyes.length < 2 || score < MIN_CONTRAST || patch.getYellowness(x, y) < MIN_YELLOWNESS) {
             return [];
         }
         // The eye is drawn larger than it is.

@@ -22,6 +22,8 @@ const CAT_EYE = {
     darkPupil: { x: 0.6, y: 0.6 },
     lightPupil: { x: 0.44, y: 0.57 },
 };
+// prettier-ignore
+const CLOSED_LID = createShape([[-1.05, 0.2], [-0.55, 0.6], [0.1, 0.7], [0.7, 0.42], [1.15, -0.15]]);
 const IRIS_LIGHTNESS_RANGE = [0.5, 0.8];
 /** An eye that is fewer pen widths tall than this has no room for an iris to color. */
 const MIN_DETAILED_HEIGHT = 6.5;
@@ -57,4 +59,9 @@ function drawEye(eye, { isCat, turn }, pen) {
     };
 }
 
-export const drawEyes = (head, pen) => mergeInk(head.eyes.map((eye) => drawEye(eye, head, pen)));
+function drawClosedEye(eye, pen) {
+    return { strokes: [], fills: [pen.drawLine(placeShape(CLOSED_LID, eye), 2.3, [0.35, 0.9, 1, 0.8, 0.3])] };
+}
+
+export const drawEyes = (head, pen) =>
+    mergeInk(head.eyes.map((eye) => (eye.isClosed ? drawClosedEye(eye, pen) : drawEye(eye, head, pen))));

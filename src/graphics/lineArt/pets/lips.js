@@ -1,12 +1,14 @@
 // The closed mouth: a line down from the nose, from whose end a lip curves away to each side, above the chin.
 import { createRange, findBest } from '../../../utilities/math/series';
+import { getDirection } from '../../drawing/curves';
 import { createArch, createShape, movePoint } from '../../drawing/shapes';
 import { fitBestParameters, fitParameters } from './fitParameters';
-import { placeShape, SIDES } from './headSpace';
+import { isFlatFace, placeShape, SIDES } from './headSpace';
 import { getNoseBottom } from './nose';
 import { sampleMean } from './readHead';
 
 // Where the search starts: the `length` of the line under the nose, and how far a lip reaches out and down from it.
+// A flat face has one of the last two.
 const DOG_MOUTHS = [
     { length: 4, width: 17, drop: 3 },
     { length: 9, width: 21, drop: 6 },
@@ -28,13 +30,16 @@ const LIP = [
 const PROFILE_LIP = createShape([
     [-0.15, -1.2], [0, 0], [0.12, 0.6], [0.3, 0.95], [0.5, 1], [0.7, 0.85], [0.88, 0.5], [1, -0.1],
 ]);
+/** From the nose, with x toward the eye. */
+// prettier-ignore
+const CAT_PROFILE_LIP = createShape([[-2, 3], [-3.2, 6], [-3, 9], [-1, 12], [2, 14.3], [5, 15.4], [8, 15.6]]);
 const LOWEST_INDEX = 3;
 const MIN_LENGTH = 2.5;
 /** Flatter lips make a long muzzle look square, and steeper ones look sad. */
 const MIN_DROP_PER_LENGTH = 0.36;
 const MAX_DROP_PER_WIDTH = 0.34;
 /** How far the chin can lie below the point where the lips meet. */
-const CHIN_DEPTHS = createRange(8, 14);
+const CHIN_DEPTHS = createRange(9, 14);
 
 export const getCorner = (lip) => lip[lip.length - 1];
 
@@ -54,7 +59,7 @@ function fitChin({ getOutline }, lips) {
     const drop = (left.y + right.y) / 2 - lips[0][0].y;
     const chins = CHIN_DEPTHS.map((depth) =>
         createArch(left, right, {
-            sag: Math.max(3.5, Math.min(depth - drop, 0.3 * (right.x - left.x))),
+            sag: Math.max(4.5, Math.min(depth - drop, 0.3 * (right.x - left.x))),
             exponent: 0.75,
         }),
     );
@@ -62,11 +67,20 @@ function fitChin({ getOutline }, lips) {
 }
 
 /** In profile, one lip runs from the front of the muzzle back to below the eye. */
-function fitProfileMouth({ getCrease }, { nose, eyes: [eye], isCat }) {
-    const radiusX = (isCat ? 0.45 : 0.8) * (eye.x - nose.x) || 1;
+function fitProfileMouth({ getCrease }, { nose, eyes: [eye], isCat }, isOnSubject) {
+    const back = Math.sign(eye.x - nose.x) || 1;
+    if (isCat) {
+        const { x: cosine, y: sine } = getDirection(nose, eye);
+        const lip = CAT_PROFILE_LIP.map(({ x, y }) =>
+            movePoint(nose, cosine * x - back * sine * y, sine * x + back * cosine * y),
+        );
+        return { lips: [lip], chin: [] };
+    }
+    const radiusX = 0.8 * (eye.x - nose.x) || 1;
+    const muzzleDepth = createRange(10, 56, 2).find((depth) => !isOnSubject(movePoint(nose, 10 * back, depth))) ?? 0;
     const priors = {
-        y: [nose.y + nose.radiusY + 7, 2],
-        tilt: [(0.5 * (eye.y - nose.y)) / radiusX + 0.2 * Math.sign(radiusX), 0.08],
+        y: [nose.y + Math.max(nose.radiusY + 6, 0.55 * muzzleDepth), 2],
+        tilt: [(0.5 * (eye.y - nose.y)) / radiusX + 0.2 * back, 0.08],
         radiusY: [5, 1],
     };
     const createLip = (parameters) => placeShape(PROFILE_LIP, { ...parameters, x: nose.x, radiusX });
@@ -75,24 +89,26 @@ function fitProfileMouth({ getCrease }, { nose, eyes: [eye], isCat }) {
 }
 
 /** Returns `{ lips, chin }`: the control points of both lips, from where they meet, and of the chin. */
-export function measureClosedMouth(patch, head) {
+export function measureClosedMouth(patch, head, isOnSubject) {
     const { nose, isCat, isProfile, turn } = head;
     if (isProfile) {
-        return fitProfileMouth(patch, head);
+        return fitProfileMouth(patch, head, isOnSubject);
     }
     const { getCrease, getContrast, getBoundary } = patch;
     const noseBottom = getNoseBottom(nose);
     const isOnNose = (x, y) => ((x - nose.x) / nose.radiusX) ** 2 + ((y - nose.y) / nose.radiusY) ** 2 < 1.8;
     const getLipScore = (x, y) =>
         isOnNose(x, y) ? 0 : getCrease(x, y) + 0.4 * getContrast(x, y) + 0.6 * getBoundary(x, y);
-    const priorsList = (isCat ? CAT_MOUTHS : DOG_MOUTHS).map(({ length, width, drop }) => ({
-        length: [length, 2],
-        drop: [drop, 0.3 * drop],
-        width: [width, 0.12 * width],
-        offset: [0, 0.7],
-        skew: [turn, 0.06],
-        tilt: [0, 0.6],
-    }));
+    const priorsList = (isCat ? CAT_MOUTHS : DOG_MOUTHS.slice(isFlatFace(head) ? 2 : 0)).map(
+        ({ length, width, drop }) => ({
+            length: [length, 2],
+            drop: [drop, 0.3 * drop],
+            width: [width, 0.12 * width],
+            offset: [0, 0.7],
+            skew: [turn, 0.06],
+            tilt: [0, 0.6],
+        }),
+    );
     const fit = fitBestParameters(priorsList, (parameters) => {
         const [left, right] = createLips(noseBottom, turn, parameters);
         return (sampleMean(left, getLipScore) + sampleMean(right, getLipScore)) / 2;
@@ -106,11 +122,10 @@ export function measureClosedMouth(patch, head) {
     return { lips: isCat ? lips.map((lip) => lip.slice(0, -1)) : lips, chin: fitChin(patch, lips) };
 }
 
-export function drawLips({ mouth: { lips, chin, hasChin }, nose, muzzleFold, isCat, isProfile }, pen) {
+export function drawLips({ mouth: { lips, chin, hasChin }, nose, muzzleFold, isProfile }, pen) {
     const lipFills = lips.map((lip) => pen.drawLine(lip, 1.5, [0.9, 1, 1, 0.85, muzzleFold ? 0.75 : 0.45]));
     return {
         strokes: isProfile ? [] : [{ points: [getNoseBottom(nose), lips[0][0]], width: 1.2 * pen.width }],
-        // A cat's chin is a part of the line around its face.
-        fills: hasChin && !isCat ? [...lipFills, pen.drawLine(chin, 1.15, [0.7, 1, 1, 0.7])] : lipFills,
+        fills: hasChin ? [...lipFills, pen.drawLine(chin, 1.15, [0.7, 1, 1, 0.7])] : lipFills,
     };
 }

@@ -8,6 +8,8 @@ import { sampleMean, samplePoints } from './readHead';
 const DOG_EYE = { radiusX: 5.4, radiusY: 4, tilt: 0, minRadiusX: 6.4, aspectRange: [0.7, 0.78] };
 const CAT_EYE = { radiusX: 7.6, radiusY: 6, tilt: -0.15, minRadiusX: 8.4, aspectRange: [0.72, 0.92] };
 const ENLARGEMENT = 1.14;
+/** Eyes that the detector barely saw are closed, unless they are light or fur this dark can hide them. */
+const CLOSED_EYE = { maxEvidence: 0.55, minFurLightness: 0.62 };
 
 /** An eye has dark lids, with lighter fur and the model's boundary just outside them. */
 function fitEye({ getLightness, getContrast, getCrease, getBoundary }, expected) {
@@ -33,12 +35,14 @@ const measureIris = ({ getLightness }, eye) =>
     getQuantile(samplePoints(placeShape(CIRCLE, eye, -eye.radiusY / 2), getLightness), 0.6);
 
 /**
- * Returns the frame of each eye, with its `irisLightness`. Both have one shape, and the one on the left is mirrored.
+ * Returns the frame of each eye, with `isClosed` and its `irisLightness`.
+ * Both have one shape, and the one on the left is mirrored.
  */
-export function measureEyes(patch, { eyePoints, isCat, isProfile, turn }) {
+export function measureEyes(patch, { eyePoints, eyeEvidence, isCat, isProfile, turn }) {
     const design = isCat ? CAT_EYE : DOG_EYE;
     const fits = listVisibleSides({ isProfile, turn }).map((side, index) => {
-        const widthShare = Math.max(0.65, 1 - (side * turn > 0 ? 0.55 : 0.1) * Math.abs(turn));
+        const widthShare =
+            isCat && isProfile ? 0.7 : Math.max(0.65, 1 - (side * turn > 0 ? 0.55 : 0.1) * Math.abs(turn));
         const expected = {
             ...design,
             ...eyePoints[index],
@@ -51,6 +55,11 @@ export function measureEyes(patch, { eyePoints, isCat, isProfile, turn }) {
     const realRadiusX = averageFits((fit) => fit.radiusX / fit.widthShare);
     const aspect = averageFits((fit) => fit.radiusY) / realRadiusX;
     const radiusX = Math.max(design.minRadiusX, ENLARGEMENT * realRadiusX);
+    const furLightness = averageFits((fit) => sampleMean(placeShape(CIRCLE, fit, fit.radiusY), patch.getLightness));
+    const irisLightness = averageFits((fit) => measureIris(patch, fit));
+    const isClosed =
+        eyeEvidence < CLOSED_EYE.maxEvidence &&
+        furLightness > Math.max(CLOSED_EYE.minFurLightness, irisLightness - 0.05);
     return fits.map(({ x, y, side, widthShare }) => ({
         x,
         // A dark patch can pull one eye off the level of the other.
@@ -58,6 +67,7 @@ export function measureEyes(patch, { eyePoints, isCat, isProfile, turn }) {
         radiusX: side * widthShare * radiusX,
         radiusY: clamp(aspect, ...design.aspectRange) * radiusX * widthShare ** 0.3,
         tilt: side * averageFits((fit) => fit.side * fit.tilt),
-        irisLightness: averageFits((fit) => measureIris(patch, fit)),
+        isClosed,
+        irisLightness,
     }));
 }

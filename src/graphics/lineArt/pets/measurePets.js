@@ -1,14 +1,13 @@
-import { offsetContours } from '../../drawing/clipping';
-import { indexRegion } from '../../drawing/clipRegion';
+import { intersectContours, offsetContours, uniteContours } from '../../drawing/clipping';
 import { containsPoint } from '../../drawing/curves';
-import { createEllipse, findNearestIndex, getCentroid, movePoint } from '../../drawing/shapes';
+import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
+import { alignToEars } from './anatomy/alignToEars';
+import { createEdgeReader } from './anatomy/edgeMap';
+import { outlineHead } from './anatomy/outlineHead';
 import { findBlaze } from './blaze';
 import { findBrowSpots } from './browSpots';
-import { measureFaceSides } from './faceOutline';
-import { traceHangingEars } from './hangingEars';
-import { CIRCLE, EYE_DISTANCE, locateHead, placeShape, SIDES } from './headSpace';
-import { includeMuzzles } from './includeMuzzles';
+import { CIRCLE, EYE_DISTANCE, isFrontView, locateHead, placeShape, SIDES } from './headSpace';
 import { measureClosedMouth } from './lips';
 import { measureEyes } from './measureEyes';
 import { measureOpenMouth } from './measureOpenMouth';
@@ -35,46 +34,65 @@ function surroundFeatures({ eyes, nose, markings, muzzleFold, mouth: { lips, chi
 }
 
 function findMarkings(patch, head, isOnSubject) {
-    const isInsideOf = ({ contour }, side, point) =>
-        side * (contour[findNearestIndex(contour, point)].x - point.x) > MARGIN;
-    const isOnFace = (point) =>
-        isOnSubject(movePoint(point, Math.sign(point.x) * MARGIN, -MARGIN)) &&
-        head.faceSides.every((faceSide, index) => isInsideOf(faceSide, SIDES[index], point));
+    const isOnFace = (point) => {
+        const outerPoint = movePoint(point, Math.sign(point.x) * MARGIN, -MARGIN);
+        return isOnSubject(outerPoint) && containsPoint([head.skull.contour], outerPoint);
+    };
     return head.isCat ? findStripes(patch, head, isOnFace) : findBrowSpots(patch, head);
 }
 
-function measurePet(pet, picture, renderer) {
-    const head = locateHead(pet);
+/** An eye is drawn larger than it is, and must not touch the silhouette. */
+function moveInward(eye, isOnSubject) {
+    const side = Math.sign(eye.radiusX);
+    const shift = [0, 2, 4].find((offset) => isOnSubject(movePoint(eye, eye.radiusX + side * (MARGIN - offset), 0)));
+    return { ...eye, x: eye.x - side * (shift ?? 4) };
+}
+
+function measurePet(pet, { picture, coat, edgeMap }, renderer) {
+    const head = {
+        ...locateHead(pet.isCat && pet.hasUnseenEyes ? alignToEars(pet, edgeMap) : pet),
+        hasLongFur: coat === 'long',
+    };
     const { toPicture } = head.space;
     const patch = readHead(renderer, picture, head.space);
     const pictureRegion = [getCorners({ x: 0, y: 0, width: picture.width, height: picture.height })];
     const isInSilhouette = !picture.hasBackground || containsPoint(picture.silhouette ?? [], pet.eyes[0]);
     const subjectRegion = isInSilhouette ? picture.silhouette : pictureRegion;
-    const subjectIndex = indexRegion(subjectRegion);
-    const isOnSubject = (point) => subjectIndex.containsPoint(toPicture(point));
-    head.eyes = measureEyes(patch, head);
+    const edges = createEdgeReader(edgeMap, head.space);
+    const { isOnSubject } = edges;
+    head.eyes = measureEyes(patch, head).map((eye) => moveInward(eye, isOnSubject));
     head.nose = measureNose(patch, head);
     head.turn = (head.nose.x - getCentroid(head.eyes).x) / EYE_DISTANCE;
-    head.mouth = (!head.isCat && measureOpenMouth(patch, head, isOnSubject)) || measureClosedMouth(patch, head);
+    head.mouth =
+        (!head.isCat && measureOpenMouth(patch, head, isOnSubject)) || measureClosedMouth(patch, head, isOnSubject);
+    const isChinOfJaw = head.isCat || (head.mouth.tongue && isFrontView(head.turn));
     // Where nothing lies under the chin, the silhouette draws it.
-    const { chin } = head.mouth;
-    head.mouth.hasChin = chin.filter((point) => isOnSubject(movePoint(point, 0, 2 * MARGIN))).length > chin.length / 3;
+    const { chin, lips } = head.mouth;
+    head.mouth.hasChin =
+        !isChinOfJaw && chin.filter((point) => isOnSubject(movePoint(point, 0, 2 * MARGIN))).length > chin.length / 3;
     head.muzzleFold = createMuzzleFold(head);
-    head.faceSides = measureFaceSides(patch, head, isOnSubject);
+    Object.assign(head, outlineHead(head, edges));
     head.markings = findMarkings(patch, head, isOnSubject);
     head.blaze = head.isCat && head.markings.length > 0 ? [] : findBlaze(patch, head);
+    const isChinCut = head.isCat && !head.isProfile && !isOnSubject(movePoint(lips[0][0], 0, 3 * MARGIN));
+    const missingRegion = (isChinCut ? [head.skull.contour] : head.missingContours).map((contour) =>
+        contour.map(toPicture),
+    );
+    const clearContours = surroundFeatures(head).map((contour) => contour.map(toPicture));
     return {
         ...head,
-        hangingEars: traceHangingEars(patch, head, isOnSubject),
+        missingRegion,
+        isTabby: head.isCat && head.markings.length > 0,
+        contours: [...head.parts.map(({ contour }) => contour.map(toPicture)), clearContours[0]],
         whiskers: head.isCat ? listWhiskers(head) : [],
         formLines: listFormLines(head),
-        clearContours: surroundFeatures(head).map((contour) => contour.map(toPicture)),
+        clearContours,
         pictureRegion,
-        subjectRegion: includeMuzzles(subjectRegion, [{ ...head, pictureRegion }]),
+        subjectRegion: intersectContours(uniteContours([subjectRegion, missingRegion]), pictureRegion),
     };
 }
 
 /** Fits the features of each pet of `picture` to the photo. Regions and `clearContours` are in picture units. */
-export function measurePets(picture, renderer) {
-    return picture.pets.map((pet) => measurePet(pet, picture, renderer));
+export function measurePets(results, renderer) {
+    return results.picture.pets.map((pet) => measurePet(pet, results, renderer));
 }

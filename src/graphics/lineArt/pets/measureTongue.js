@@ -16,6 +16,8 @@ const MAX_SHADOW = 0.2;
 /** A smaller pink area is a lip, and a taller one is reddish fur on the throat. */
 const MIN_CELL_COUNT = 16;
 const MAX_HEIGHT = 52;
+/** A red collar or a pink chin fits the shape of a tongue less well than this. */
+const MIN_SCORE = 1.25;
 const RADIUS_RANGE = [5.5, 16];
 /** From the front, a flatter tongue looks like teeth. */
 const MIN_ASPECT = 0.68;
@@ -76,6 +78,9 @@ export function measureTongue(patch, head, isOnSubject) {
         ? points.filter(({ x }) => front - Math.sign(head.turn) * x < RADIUS_RANGE[1])
         : points;
     const fit = fitTongue(patch, tipPoints, isTongue, head.turn);
+    if (fit.score < MIN_SCORE) {
+        return null;
+    }
     const radiusX = Math.max(RADIUS_RANGE[0], fit.radiusX);
     const radiusY = Math.max(RADIUS_RANGE[0], fit.radiusY, head.isProfile ? 0 : MIN_ASPECT * radiusX);
     const isPink = (x, y) => getPinkness(x, y) > (seedPinkness + 2 * furPinkness) / 3;

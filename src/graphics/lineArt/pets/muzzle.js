@@ -1,17 +1,21 @@
 // The fine lines that give a face its form. Fur hides them in a photo, but every drawing of a pet has them.
 import { interpolatePoints } from '../../drawing/curves';
 import { createShape, getCentroid, movePoint } from '../../drawing/shapes';
-import { isFarSide, isFrontView, placeShape, SIDES } from './headSpace';
+import { isFarSide, isFlatFace, isFrontView, placeShape, SIDES } from './headSpace';
 import { getCorner } from './lips';
 
-/** A muzzle that is shorter than this, from the eyes to the top of the nose, is flat. */
-const MIN_BRIDGE_LENGTH = 7;
 // prettier-ignore
 const BROW = createShape([[-1.3, -0.9], [-0.95, -1.75], [-0.25, -2.15], [0.55, -1.9]]);
 // prettier-ignore
 const FLAT_FACE_FOLDS = [
     [[-0.1, 1.9], [0.6, 1.85], [1.25, 1.35], [1.6, 0.6]],
     [[-2.3, -1.9], [-1.95, -3.1], [-1.1, -3.7], [-0.1, -3.55]],
+].map(createShape);
+// prettier-ignore
+const FOREHEAD_FURROWS = [
+    [[0, -8], [0.3, -15], [0, -23]],
+    [[-3.4, -18], [-4, -22], [-5.4, -26]],
+    [[3.4, -18], [4, -22], [5.4, -26]],
 ].map(createShape);
 
 /** Returns the line from an eye down the side of the muzzle. */
@@ -32,13 +36,9 @@ function createBridgeLine(eye, { nose, mouth, isCat, turn }) {
 }
 
 /** Returns the fold of a flat face, which runs from one corner of the mouth over the nose to the other, or null. */
-export function createMuzzleFold({ eyes, nose, mouth, isCat, turn }) {
-    if (
-        isCat ||
-        mouth.lips.length < 2 ||
-        !isFrontView(turn) ||
-        nose.y - nose.radiusY - getCentroid(eyes).y > MIN_BRIDGE_LENGTH
-    ) {
+export function createMuzzleFold(head) {
+    const { nose, mouth, isCat, turn } = head;
+    if (isCat || mouth.lips.length < 2 || !isFrontView(turn) || !isFlatFace(head)) {
         return null;
     }
     const [left, right] = mouth.lips.map((lip, index) => {
@@ -56,11 +56,26 @@ export const drawMuzzleFold = ({ muzzleFold }, pen) => ({
 
 /** Returns the control points of the brows, and of the bridge of the nose or the folds of a flat face. */
 export function listFormLines(head) {
-    const { eyes, blaze, muzzleFold, isCat, isProfile } = head;
+    const { eyes, turn, markings, blaze, muzzleFold, isCat, isProfile } = head;
     const brows = isCat ? [] : eyes.map((eye) => placeShape(BROW, eye));
     if (isProfile || blaze.length > 0) {
         return brows;
     }
     const placeFolds = (eye) => FLAT_FACE_FOLDS.map((fold) => placeShape(fold, eye));
-    return [...brows, ...eyes.flatMap((eye) => (muzzleFold ? placeFolds(eye) : [createBridgeLine(eye, head)]))];
+    const furrow =
+        markings.length > 0 || muzzleFold
+            ? []
+            : FOREHEAD_FURROWS.map((shape) =>
+                  placeShape(shape, {
+                      ...movePoint(getCentroid(eyes), 4 * turn, 0),
+                      radiusX: 1,
+                      radiusY: 1,
+                      slant: 0.8 * turn,
+                  }),
+              );
+    return [
+        ...brows,
+        ...furrow,
+        ...eyes.flatMap((eye) => (muzzleFold ? placeFolds(eye) : [createBridgeLine(eye, head)])),
+    ];
 }

@@ -3,7 +3,7 @@ import { getMedian } from '../../../utilities/math/series';
 import { getDistance, interpolateSpline } from '../../drawing/curves';
 import { createShape, getCentroid, mirrorShape } from '../../drawing/shapes';
 import { fitBestParameters } from './fitParameters';
-import { listVisibleSides, placeShape } from './headSpace';
+import { CIRCLE, listVisibleSides, placeShape } from './headSpace';
 import { sampleMean, samplePoints } from './readHead';
 
 // prettier-ignore
@@ -40,11 +40,12 @@ const PROBES = {
 };
 /** The detector often marks the shadow under a nose, so the search also starts above its point. */
 const STARTS = [0, -5, -11].map((y) => ({ x: 0, y }));
-const MIN_CAT_BRIDGE_LENGTH = 18;
+/** A start lies at least this far below the eyes. */
+const MIN_BRIDGE_LENGTHS = { cat: 18, dog: 7 };
 /** The score that a nose loses per unit of distance from that point. */
 const DISTANCE_COST = 0.004;
-/** More than this comes from light fur under a probe. */
-const MAX_NOSTRIL_DEPTH = 0.15;
+/** More than this comes from the light on the fur. */
+const MAX_CONTRAST = 0.15;
 /** The outline's own width enlarges a nose. */
 const INSET_SCALE = 0.95;
 const POINT_SPACING = 0.8;
@@ -62,13 +63,16 @@ const placeOnNose = (shape, nose) =>
 
 export const getNoseBottom = (nose) => placeOnNose(SEPTUM, nose)[2];
 
-/** A nose has an outline, two dark nostrils and, on a cat, more pink than the fur. */
+/** A nose has an outline and two dark nostrils. It is pinker than the fur on a cat, and darker on a dog. */
 function rateNose({ getLightness, getPinkness, getOutline }, nose, { isCat, isProfile }) {
     const rim = placeShape((isCat ? CAT_NOSE : DOG_NOSE).outline, nose, isProfile ? 2 : 0.5);
     const [dark, light] = [PROBES.dark, PROBES.light].map((shape) =>
         sampleMean(placeOnNose(shape, nose), getLightness),
     );
-    const colorScore = 0.6 * Math.min(MAX_NOSTRIL_DEPTH, light - dark) + (isCat ? 2 * getPinkness(nose.x, nose.y) : 0);
+    const darkness = sampleMean(placeShape(CIRCLE, nose, 3), getLightness) - light;
+    const colorScore =
+        0.6 * Math.min(MAX_CONTRAST, light - dark) +
+        (isCat ? 2 * getPinkness(nose.x, nose.y) : Math.min(MAX_CONTRAST, darkness));
     return sampleMean(rim, getOutline) + colorScore - DISTANCE_COST * Math.hypot(nose.x, nose.y);
 }
 
@@ -82,12 +86,12 @@ export function measureNose(patch, head) {
 
     function createPriors(start) {
         // A long muzzle ends in a large nose.
-        const radiusX = design.radiusX * ((isProfile && !isCat ? 0.1 : 0.66) + 0.013 * getDistance(bridge, start));
+        const radiusX = design.radiusX * ((isProfile ? 0.12 : 0.66) + 0.013 * getDistance(bridge, start));
         const aspect = isProfile ? 1 : design.aspect;
         return { y: [start.y, 2.5], x: [start.x, 2.5], radiusX: [radiusX, 0.1 * radiusX], aspect: [aspect, 0.06] };
     }
 
-    const isPlausible = ({ y }) => !isCat || y === 0 || y - bridge.y > MIN_CAT_BRIDGE_LENGTH;
+    const isPlausible = ({ y }) => y === 0 || y - bridge.y > (isCat ? MIN_BRIDGE_LENGTHS.cat : MIN_BRIDGE_LENGTHS.dog);
     const starts = isProfile ? STARTS : [...STARTS, { x: bridge.x / 2, y: -4 }];
     const fit = fitBestParameters(starts.filter(isPlausible).map(createPriors), (parameters) =>
         rateNose(patch, createNose(parameters), head),

@@ -1,16 +1,8 @@
 // A panting dog's mouth: a dark opening, and a tongue to color.
 import { subtractFromInk } from '../../drawing/clipping';
-import {
-    getDirection,
-    getDistance,
-    getLength,
-    interpolatePoints,
-    interpolateSpline,
-    resampleCurve,
-} from '../../drawing/curves';
+import { getDirection, getLength, interpolatePoints, interpolateSpline } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
-import { createShape, findNearestIndex, movePoint, reverseCurve } from '../../drawing/shapes';
-import { getSidePoints } from '../lines/line';
+import { createShape, movePoint, reverseCurve } from '../../drawing/shapes';
 import { isFrontView, placeShape } from './headSpace';
 import { drawLips, getCorner } from './lips';
 import { TONGUE } from './measureTongue';
@@ -21,8 +13,6 @@ const TONGUE_GROOVE = createShape([[0, -0.72], [0.03, -0.25], [0, 0.45]]);
 const ROOT_INDEX = 2;
 /** A shorter lip is turned away. */
 const MIN_FOLDED_LIP_LENGTH = 16;
-const MIN_TEETH_GAP = 11;
-const TOOTH_WIDTH = 4.5;
 
 /** Returns the control points of the tongue's `outline` and `groove`. Seen from the side, both reach into the mouth. */
 function shapeTongue({ mouth: { lips, tongue }, turn }) {
@@ -43,23 +33,6 @@ function createCheekFold(lip) {
     const { x, y } = getDirection(lip[lip.length - 2], getCorner(lip));
     const getPoint = (ahead, aside) => movePoint(getCorner(lip), ahead * x + aside * y, ahead * y - aside * x);
     return [getPoint(-1.2, -4), getPoint(0.6, 0), getPoint(-1.2, 4)];
-}
-
-/** Returns the contours of the back teeth, which show where a mouth that is seen from the side is open wide. */
-function createTeeth({ mouth: { lips, jaw }, turn }, pen) {
-    const [lip, nearJaw] = turn > 0 ? [lips[0], jaw] : [lips[1], reverseCurve(jaw)];
-    if (isFrontView(turn) || getDistance(lip[4], nearJaw[1]) < MIN_TEETH_GAP) {
-        return [];
-    }
-    const gum = resampleCurve(pen.createCurve(nearJaw), TOOTH_WIDTH / 2);
-    const lastIndex = findNearestIndex(gum, nearJaw[1]) + 2;
-    return [lastIndex - 2, lastIndex].map((index) => {
-        const raisePoint = (offset, height) => getSidePoints(gum, index + offset, height)[turn > 0 ? 0 : 1];
-        return interpolateSpline(
-            [raisePoint(-1, pen.width), raisePoint(0, TOOTH_WIDTH), raisePoint(1, pen.width)],
-            0.5,
-        );
-    });
 }
 
 /** The far lip of a turned head, which curves up behind the nose. */
@@ -83,7 +56,7 @@ export function drawOpenMouth(head, pen) {
     const folds = muzzleFold ? [] : lips.filter((lip) => getLength(lip) > MIN_FOLDED_LIP_LENGTH).map(createCheekFold);
     const mouthInk = {
         strokes: hasFarLip ? [{ points: pen.createCurve(createFarLip(head)), width: 1.2 * pen.width }] : [],
-        fills: [[opening, ...createTeeth(head, pen)], ...folds.map((fold) => pen.drawLine(fold, 1.2))],
+        fills: [[opening], ...folds.map((fold) => pen.drawLine(fold, 1.2))],
     };
     const { outline, groove } = shapeTongue(head);
     const tongue = interpolateSpline(outline, 1, true);

@@ -3,21 +3,18 @@ import { createRange, getMedian } from '../../../utilities/math/series';
 import { getLength, interpolateSpline, resampleCurve } from '../../drawing/curves';
 import { createShape, getCentroid, movePoint } from '../../drawing/shapes';
 import { getSidePoints } from '../lines/line';
-import { fitParameters } from './fitParameters';
 import { EYE_DISTANCE, SIDES } from './headSpace';
 import { sampleMean } from './readHead';
 
-/**
- * The stripes from the point between the eyes, and how far each moves along y to fit. All but the first are mirrored.
- */
+/** The spines of the stripes, from the point between the eyes. All but the first are mirrored. */
 // prettier-ignore
 const STRIPES = [
-    { spine: createShape([[0, -18], [0.6, -28], [-0.5, -40], [0.3, -54]]), play: 0 },
-    { spine: createShape([[8, -7], [6.2, -18], [8.4, -32], [8.6, -50]]), play: 0 },
-    { spine: createShape([[14.5, -13], [14.6, -21], [17.5, -30], [18, -40]]), play: 0 },
-    { spine: createShape([[30, -3], [37, -3], [45, 1], [53, 9]]), play: 1.5 },
-    { spine: createShape([[18, 13], [27, 15], [36, 16], [45, 20]]), play: 1.5 },
-];
+    [[0, -18], [0.6, -28], [-0.5, -40], [0.3, -54]],
+    [[8, -7], [6.2, -18], [8.4, -32], [8.6, -50]],
+    [[14.5, -13], [14.6, -21], [17.5, -30], [18, -40]],
+    [[33, -3], [39, -3], [46, 1], [54, 9]],
+    [[18, 13], [27, 15], [36, 16], [45, 20]],
+].map(createShape);
 /** The half widths of a stripe, from end to end. */
 const RADII = [0, 0.9, 1.3, 2, 2.1, 1.9, 1.2, 0];
 const POINT_SPACING = 2;
@@ -42,13 +39,6 @@ function hasStripedForehead({ getLightness, getYellowness }, bridge) {
     return getMedian(ripples) > RIPPLE.contrast;
 }
 
-function fitSpine({ getCrease, getBoundary }, expected, play) {
-    const moveSpine = ({ shift, drop }) =>
-        expected.map((point, index) => movePoint(point, 0, shift + (drop * index) / expected.length));
-    const rateSpine = (offsets) => sampleMean(moveSpine(offsets), (x, y) => getCrease(x, y) + getBoundary(x, y));
-    return play === 0 ? expected : moveSpine(fitParameters({ shift: [0, play], drop: [0, play / 2] }, rateSpine));
-}
-
 function outlineStripe(spine) {
     const points = resampleCurve(spine, getLength(spine) / (RADII.length - 1));
     const [left, right] = [0, 1].map((side) =>
@@ -70,11 +60,9 @@ export function findStripes(patch, { eyes, turn }, isOnFace) {
     // The forehead and the cheeks curve away from the viewer, so a turn moves them against the nose.
     const placeSpine = (spine, side) =>
         spine.map(({ x, y }) => movePoint(bridge, side * scaleX * x - (turn * (x * x + y * y)) / 110, y));
-    return STRIPES.flatMap(({ spine, play }, index) =>
+    return STRIPES.flatMap((spine, index) =>
         (index === 0 ? [1] : SIDES).map((side) =>
-            fitSpine(patch, interpolateSpline(placeSpine(spine, side), POINT_SPACING), play).filter(
-                (point) => play === 0 || isOnFace(point),
-            ),
+            interpolateSpline(placeSpine(spine, side), POINT_SPACING).filter(isOnFace),
         ),
     )
         .filter((spine) => spine.length >= MIN_POINT_COUNT)

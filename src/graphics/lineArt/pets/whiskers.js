@@ -1,3 +1,4 @@
+import { clamp } from '../../../utilities/clamp';
 import { getBounds, interpolatePoints } from '../../drawing/curves';
 import { createEllipse, createShape } from '../../drawing/shapes';
 import { listVisibleSides, placeShape } from './headSpace';
@@ -19,8 +20,8 @@ const MIN_ROOT_DETAIL = 0.3;
 const MIN_LIP_WIDTH = 11;
 
 /** Returns the control points of a cat's whiskers. */
-export function listWhiskers({ nose, turn, isProfile, faceSides }) {
-    const { left, right } = getBounds(faceSides.flatMap(({ contour }) => contour));
+export function listWhiskers({ nose, eyes: [eye], turn, isProfile, skull }) {
+    const { left, right } = getBounds(skull.contour.filter(({ y }) => y > nose.y - 20));
     const lengthShare = isProfile ? 1 : Math.min(1, (right - left) / FULL_FACE_WIDTH);
     const shortenWhisker = (shape) => shape.map((point) => interpolatePoints(shape[0], point, lengthShare));
     return listVisibleSides({ isProfile, turn }).flatMap((side) =>
@@ -29,6 +30,7 @@ export function listWhiskers({ nose, turn, isProfile, faceSides }) {
                 ...nose,
                 radiusX: side * (isProfile ? 0.8 : 1 - 0.5 * side * turn),
                 radiusY: 1,
+                tilt: isProfile ? side * clamp((eye.y - nose.y) / 25 + 0.7, 0, 0.7) : 0,
             }),
         ),
     );

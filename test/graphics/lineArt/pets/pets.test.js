@@ -2,6 +2,7 @@ import * as skia from '@shopify/react-native-skia';
 import * as fc from 'fast-check';
 import { getBounds } from '../../../../src/graphics/drawing/curves';
 import { drawPets, measurePets } from '../../../../src/graphics/lineArt/pets';
+import { readEdgeMap } from '../../../../src/graphics/lineArt/pets/anatomy/edgeMap';
 import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
 import { renderView } from '../../../../src/graphics/photo/layers';
 import { getCorners } from '../../../../src/graphics/photo/rects';
@@ -20,6 +21,7 @@ const DOG = {
     size: 374,
     angle: 0,
     isCat: false,
+    eyeEvidences: [4, 4],
 };
 const CAT = { ...DOG, isCat: true };
 const TONGUE = { color: '#E0608C', x: 600, y: 860, radius: 90 };
@@ -42,11 +44,13 @@ function measurePet(pet, { disks = [], silhouette = null } = {}) {
         image: createPhoto(disks),
         boundaries: createPhoto([], 'black'),
         pets: [pet],
+        animals: [],
         silhouette,
         hasBackground: !silhouette,
     };
     const renderer = createRenderer(skia);
-    const [head] = measurePets(picture, renderer);
+    const edgeMap = readEdgeMap({ picture, planes: picture.image, size: { width: 400, height: 400 } }, renderer);
+    const [head] = measurePets({ picture, coat: 'short', edgeMap }, renderer);
     renderer.releaseImages();
     return head;
 }
@@ -97,6 +101,23 @@ test('draws large eyes larger than small ones', () => {
     );
 
     expect(large.eyes[0].radiusY).toBeGreaterThan(1.1 * small.eyes[0].radiusY);
+});
+
+describe('eyes that the detector barely saw', () => {
+    const cat = { ...CAT, eyeEvidences: [0, -1] };
+
+    test('are closed on light fur', () => {
+        expect(measurePet(cat).eyes).toMatchObject([{ isClosed: true }, { isClosed: true }]);
+    });
+
+    test.each([
+        ['black fur hides them', { color: 'black', radius: 190 }],
+        ['they are lighter than the fur', { color: 'white', radius: 65 }],
+    ])('stay open if %s', (_, disk) => {
+        const disks = CAT.eyes.map((eye) => ({ ...eye, ...disk }));
+
+        expect(measurePet(cat, { disks }).eyes).toMatchObject([{ isClosed: false }, { isClosed: false }]);
+    });
 });
 
 test('closes the muzzle of a flat face with a fold', () => {
@@ -187,6 +208,7 @@ test('keeps all ink inside the picture for any pose', () => {
         size: fc.integer({ min: 80, max: 700 }),
         angle: fc.integer({ min: -45, max: 45 }),
         isCat: fc.boolean(),
+        eyeEvidences: fc.constant([4]),
     });
     const isInside = ({ x, y }) => x >= 0 && x <= 1200 && y >= 0 && y <= 1200;
 

@@ -1,0 +1,75 @@
+import { clamp } from '../../../utilities/clamp';
+import { createRange } from '../../../utilities/math/series';
+import { getDistance, resampleCurve } from '../../drawing/curves';
+import { movePoint } from '../../drawing/shapes';
+import { getTangent } from '../lines/line';
+import { createPointGrid } from '../lines/pointGrid';
+import { sampleFibers } from '../strands/fibers';
+import { isOnEdge, toWorkingPixels } from '../workingPixels';
+import { createHatching, createLock } from './furStrokes';
+import { getAlignment, getUsualGrowth, getVariation, traceHair } from './growth';
+import { findNearestHead } from './petHeads';
+
+// `weight` is in widths of a crease. The rest are in working pixels, at Standard.
+const LONG_FUR = { clearance: 15, spacing: 32, weight: 1.35, createLines: createLock };
+const SHORT_FUR = { clearance: 13, spacing: 105, weight: 1, createLines: createHatching };
+/** The lengths of a lock and of a short hair in head sizes, and their ranges in working pixels. */
+const LOCK_LENGTH = { share: 0.75, range: [75, 130] };
+const HAIR_LENGTH = { share: 0.24, range: [26, 42] };
+const SEED_SPACING = 26;
+/** The shares of its length at which a lock must be free. */
+const PROBE_SHARES = [0, 1, 0.2, 0.8, 0.4, 0.6];
+
+const isOnFace = (petHeads, point) => petHeads.some((head) => head.isOnFace(point) || getDistance(head.nose, point) < 1.2 * head.size);
+
+/** Long fur covers the body. Most seeds find no room, so each is traced only when it first does. */
+function listLongLocks(results) {
+    const { petHeads, growthMap, isOnPet, size } = results;
+    return createRange(0, size.height, SEED_SPACING)
+        .flatMap((y) => createRange(SEED_SPACING * getVariation({ x: 0, y }), size.width, SEED_SPACING).map((x) => ({ x, y })))
+        .filter((seed) => isOnPet(seed) && !isOnFace(petHeads, seed))
+        .map((seed) => ({ seed, priority: sampleFibers(growthMap, seed).coherence }))
+        .sort((first, second) => second.priority - first.priority)
+        .map(({ seed }) => {
+            const head = findNearestHead(petHeads, seed);
+            const length = clamp(LOCK_LENGTH.share * head.size, ...LOCK_LENGTH.range);
+            let line;
+            return { seed, getLine: () => (line ??= traceHair(results, seed, (0.8 + 0.6 * getVariation(seed)) * length)) };
+        });
+}
+
+/** Short fur shows only just inside the silhouette, where it shades the curve of the body. */
+function listShortHairs({ anatomy, petHeads, isOnPet, size }) {
+    const length = clamp(HAIR_LENGTH.share * petHeads[0].size, ...HAIR_LENGTH.range);
+    return (anatomy.silhouette ?? []).flatMap((contour) =>
+        resampleCurve(toWorkingPixels(contour, size), SEED_SPACING, true).flatMap((point, index, points) => {
+            const { x, y } = getTangent(points, index);
+            const step = length * Math.sign(getAlignment(getUsualGrowth(petHeads, point), { x, y }) + y);
+            const seed = movePoint(point, -SEED_SPACING * y, SEED_SPACING * x);
+            const getLine = () => createRange(-0.5, 0.5, 0.1).map((share) => movePoint(seed, share * step * x, share * step * y));
+            return isOnPet(seed) && !isOnEdge(point, size) && !isOnFace(petHeads, seed) ? { seed, getLine } : [];
+        }),
+    );
+}
+
+/** Returns where fur can be drawn, best first, as `{ seed, getLine }`. The line runs through `seed` from root to tip. */
+export const listLocks = (results) => (results.coat === 'long' ? listLongLocks(results) : listShortHairs(results));
+
+/** Returns evenly spaced fur where `layout` has room, as strokes of `{ line, weight }`. */
+export function placeLocks(layout, { locks, coat, size }, { spacingFactor }) {
+    const { clearance, spacing, weight, createLines } = coat === 'long' ? LONG_FUR : SHORT_FUR;
+    const minDistance = spacing * spacingFactor ** 1.4;
+    const placedPoints = createPointGrid(size);
+    const isFree = (point) =>
+        placedPoints.findPoints(point, minDistance, 1).length === 0 && !layout.hasLineNear(point, clearance) && layout.isDrawable(point);
+    const listProbes = (line) => PROBE_SHARES.map((share) => line[Math.round(share * (line.length - 1))]);
+    const listVariants = (line) => (coat === 'long' ? [line, line.slice(0.2 * line.length, 0.8 * line.length)] : [line]);
+    return locks.flatMap(({ seed, getLine }) => {
+        const line = isFree(seed) && listVariants(getLine()).find((variant) => listProbes(variant).every(isFree));
+        if (!line) {
+            return [];
+        }
+        listProbes(line).forEach(placedPoints.addPoint);
+        return createLines(line).map((strand) => ({ line: strand, weight }));
+    });
+}

@@ -1,0 +1,52 @@
+import { clamp } from '../../../../utilities/clamp';
+import { createRange, getMean } from '../../../../utilities/math/series';
+import { getBounds, interpolateSpline } from '../../../drawing/curves';
+import { createShape, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
+import { SIDES } from '../headSpace';
+import { createPart, CURVE_SPACING, MARGINS, setMargin } from './parts';
+
+// The right side of a chest, from its tip. x is in half widths of the head, and y is -1 at the chin.
+// prettier-ignore
+const RUFF = createShape([[0, 0], [0.5, -0.25], [0.85, -0.75], [0.92, -1.3], [0.8, -1.8]]);
+// prettier-ignore
+const FOLDS = [
+    [[0.72, -1.05], [0.72, -0.7], [0.56, -0.34]],
+    [[0.46, -0.54], [0.41, -0.32], [0.28, -0.13]],
+    [[0.18, -0.32], [0.14, -0.14], [0.04, 0.02]],
+].map(createShape);
+
+/** Returns the tip of a chest that is centered on the body near `point`, or null if the body has no room for it. */
+function findTip(point, radius, { isOnSubject, isInPicture }) {
+    const measureReach = (side) =>
+        createRange(0, 2 * radius, 4).find((x) => !isOnSubject(movePoint(point, side * x, 0))) ?? 2 * radius;
+    const tip = movePoint(
+        point,
+        clamp(getMean(SIDES.map((side) => side * measureReach(side))), -radius / 3, radius / 3),
+        0,
+    );
+    const hasRoom = SIDES.every((side) => isOnSubject(movePoint(tip, (side * radius) / 3, MARGINS.ear)));
+    return hasRoom && isInPicture(movePoint(tip, 0, MARGINS.leg)) ? tip : null;
+}
+
+/** Returns the part for the chest under a `skull`: a ruff if the `coat` is long, or else a few folds. */
+export function outlineRuff(skull, coat, edges) {
+    const { left, right, bottom } = getBounds(skull.filter(({ y }) => y > 0));
+    const radius = clamp((right - left) / 2, 38, 52);
+    const tip = [52, 42, 32]
+        .map((depth) => findTip({ x: (left + right) / 2, y: bottom + depth }, radius, edges))
+        .find(Boolean);
+    if (!tip) {
+        return [];
+    }
+    const placeShape = (shape) =>
+        SIDES.map((side) => positionShape(shape, tip, side * radius, Math.max(42, tip.y - bottom)));
+    if (coat !== 'long') {
+        return [createPart([], { folds: FOLDS.flatMap(placeShape) })];
+    }
+    const [leftSide, rightSide] = placeShape(RUFF).map((points) => interpolateSpline(points, CURVE_SPACING));
+    return [
+        createPart(setMargin([...reverseCurve(leftSide), ...rightSide.slice(1)], MARGINS.ear), {
+            ends: ['free', 'free'],
+        }),
+    ];
+}

@@ -1,0 +1,40 @@
+import { getRamp, smoothSeries } from '../../../../utilities/math/series';
+import { getDistance, interpolatePoints, resampleCurve, smoothCurve } from '../../../drawing/curves';
+import { getMiddlePoint } from '../../../drawing/shapes';
+import { isOnEdge, sampleBoundary, toWorkingPixels } from '../../workingPixels';
+import { CURVE_SPACING } from './parts';
+
+const SIGMAS = { guess: 10, edge: 2.5 };
+/** Over this range of the model's boundaries, a stretch of the silhouette goes from a guess to a real edge. */
+const BOUNDARY_RANGE = [0.25, 0.55];
+
+/** Returns the silhouette of the pets without the lumps that a mask has where it found no edge. */
+export function smoothSilhouette(results) {
+    const { picture, pets, size } = results;
+    const { scale } = pets[0].space;
+    const tips = pets.flatMap(({ nose, innerEars, space }) =>
+        [nose, ...innerEars.map(getMiddlePoint)].map(space.toPicture),
+    );
+    const isNearTip = (point) => tips.some((tip) => getDistance(tip, point) < 2.8 * SIGMAS.guess * scale);
+
+    return picture.silhouette.map((contour) => {
+        const points = resampleCurve(contour, CURVE_SPACING * scale, true);
+        const workingPoints = toWorkingPixels(points, size);
+        const isOnFrame = workingPoints.map((point) => isOnEdge(point, size));
+        const [keptShares, strengths] = [
+            points.map((point, index) => Number(isOnFrame[index] || isNearTip(point))),
+            workingPoints.map((point) => sampleBoundary(results, point)),
+        ].map((values) => smoothSeries(values, 8, true));
+        const [guesses, edges] = [SIGMAS.guess, SIGMAS.edge].map((sigma) =>
+            smoothCurve(points, sigma / CURVE_SPACING, true),
+        );
+        return points.map((point, index) => {
+            const smoothed = interpolatePoints(
+                guesses[index],
+                edges[index],
+                getRamp(strengths[index], ...BOUNDARY_RANGE),
+            );
+            return isOnFrame[index] ? point : interpolatePoints(smoothed, point, keptShares[index]);
+        });
+    });
+}
