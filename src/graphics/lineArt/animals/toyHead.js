@@ -1,19 +1,17 @@
 // Plush hides most of the seam between a teddy bear's head and its body, so the head is drawn from its usual shape: an
 // oval with two round ears.
-import { createRange, findBest, getMean } from '../../../utilities/math/series';
+import { createRange, findBest } from '../../../utilities/math/series';
 import { intersectInk, subtractFromInk, uniteContours } from '../../drawing/clipping';
-import { interpolatePoints, interpolateSpline } from '../../drawing/curves';
+import { getBounds, interpolatePoints, interpolateSpline } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { traceOval } from './oval';
 
-const RADII = createRange(55, 135, 8);
-const ASPECTS = [0.8, 0.9, 1];
+/** In radii of the muzzle. */
+const RADII = createRange(1.4, 2.8, 0.1);
 /** How far the center of the head lies above the eyes, in its radii. */
 const RISES = createRange(-0.15, 0.45, 0.1);
-/** In radians from the top of the head. */
-const EAR_BEARINGS = [0.65, 0.8, 0.95];
-/** In radii of the head. */
-const EAR_RADIUS = 0.27;
+/** In radians from the top of the head, and in its radii. */
+const EAR = { bearing: 0.8, radius: 0.25 };
 /** The silhouette stands in for a line that it follows at up to this distance. */
 const SILHOUETTE_MARGIN = 12;
 
@@ -21,32 +19,29 @@ const SILHOUETTE_MARGIN = 12;
 const getRimPoint = (oval, bearing, factor = 1) =>
     movePoint(oval, factor * oval.radius * Math.sin(bearing), -factor * oval.radius * oval.aspect * Math.cos(bearing));
 
-const rateArc = ({ rateCurve }, oval, bearing, reach) =>
-    rateCurve(createRange(bearing - reach, bearing + reach, reach / 5).map((angle) => getRimPoint(oval, angle)));
-
-function fitSkull(edges, center) {
-    const ovals = RADII.flatMap((radius) =>
-        ASPECTS.flatMap((aspect) => RISES.map((rise) => ({ ...movePoint(center, 0, -rise * radius), radius, aspect }))),
-    );
-    return findBest(ovals, (oval) => rateArc(edges, oval, 0, 2.2)).item;
-}
-
-function fitEars(edges, skull) {
-    const createEar = (bearing) => ({
-        ...getRimPoint(skull, bearing, 1.08),
-        radius: EAR_RADIUS * skull.radius,
+const placeEars = (skull) =>
+    [-1, 1].map((side) => ({
+        ...getRimPoint(skull, side * EAR.bearing, 1.1),
+        radius: EAR.radius * skull.radius,
         aspect: 1,
-        bearing,
-    });
-    const pairs = EAR_BEARINGS.map((bearing) => [createEar(-bearing), createEar(bearing)]);
-    const ears = findBest(pairs, (pair) => getMean(pair.map((ear) => rateArc(edges, ear, ear.bearing, 1.6)))).item;
-    return ears.every(edges.isOnSubject) ? ears : [];
+    }));
+
+function fitSkull({ rateCurve, isOnSubject }, center, muzzle) {
+    const { left, right } = getBounds(muzzle);
+    const ovals = RADII.map((share) => (share * (right - left)) / 2).flatMap((radius) =>
+        RISES.map((rise) => ({ ...movePoint(center, 0, -rise * radius), radius, aspect: 0.9 })),
+    );
+    // The outline of the body also supports a large oval, but leaves no room for ears.
+    const rateOval = (oval) =>
+        rateCurve(createRange(-2.2, 2.2, 0.44).map((bearing) => getRimPoint(oval, bearing))) +
+        (placeEars(oval).every(isOnSubject) ? 0.25 : 0);
+    return findBest(ovals, rateOval).item;
 }
 
 /** Returns the `lines` of a toy's head that lie inside the silhouette, and its `region`. `center` is between the eyes. */
 export function outlineToyHead({ edges, silhouette }, center, muzzle) {
-    const skull = fitSkull(edges, center);
-    const ears = fitEars(edges, skull);
+    const skull = fitSkull(edges, center, muzzle);
+    const ears = placeEars(skull).filter(edges.isOnSubject);
 
     function listVisibleArcs(oval, frontContour) {
         const ink = {
@@ -63,10 +58,12 @@ export function outlineToyHead({ edges, silhouette }, center, muzzle) {
             .filter((points) => points.filter(isClear).length > points.length / 4);
     }
 
+    // The line of a muzzle can end on the silhouette, and leave its lower part open.
+    const chin = [muzzle[muzzle.length - 1], muzzle[0]].map((point) => movePoint(point, 0, skull.radius));
     const earOvals = ears.flatMap((ear) => [ear, { ...ear, radius: 0.55 * ear.radius }]);
     return {
         lines: [
-            ...listVisibleArcs(skull, muzzle),
+            ...listVisibleArcs(skull, [...muzzle, ...chin]),
             ...earOvals.flatMap((oval) => listVisibleArcs(oval, traceOval(skull))),
         ],
         region: uniteContours([skull, ...ears].map((oval) => [traceOval(oval)])),

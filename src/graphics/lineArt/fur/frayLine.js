@@ -11,7 +11,7 @@ const MAX_CRISPNESS = 0.35;
 /** A stretch whose chord is shorter than this share of it is a tip or a notch of the shape, and stays. */
 const MIN_STRAIGHTNESS = 0.92;
 /** The length of a lock in head sizes, and its range in working pixels. */
-const LOCK_LENGTH = { share: 0.5, range: [48, 72] };
+const LOCK_LENGTH = { share: 0.5, range: [42, 72] };
 const LOCKS_PER_TUFT = 2.6;
 const SCALLOP_LENGTH = 42;
 /** Long fur lies flat on the head and on the back, where the silhouette is within this cosine of level. */
@@ -21,12 +21,16 @@ const SKIPPED_POINT_COUNT = 4;
 
 const getLockLength = ([head]) => clamp(LOCK_LENGTH.share * (head?.size ?? 0), ...LOCK_LENGTH.range);
 
-/** Returns a test for the short fur of ears, stripes, paws and faces. A muzzle has a radius of `muzzleRadius` head sizes. */
+/** Returns a test for the smooth fur of ears, stripes, paws and faces. `muzzleRadius` is in head sizes. */
 function createShortFurTest({ petHeads, anatomy }, muzzleRadius) {
     const spots = [
-        ...petHeads.flatMap(({ x, y, nose, mouthLines, size }) => [
+        ...petHeads.flatMap(({ x, y, nose, mouthLines, whiskers, size }) => [
             { x, y, radius: 0.85 * size },
             { ...nose, radius: muzzleRadius * size },
+            // The lowest whisker on each side runs along the jaw.
+            ...whiskers
+                .filter((_, index) => index % 3 === 2)
+                .map((line) => ({ ...getMiddlePoint(line), radius: size / 3 })),
             ...mouthLines.map((line) => ({ ...line[line.length - 1], radius: size / 3 })),
         ]),
         ...petHeads
@@ -36,7 +40,7 @@ function createShortFurTest({ petHeads, anatomy }, muzzleRadius) {
                 radius: 0.6 * getLineLength(part),
             })),
         ...anatomy.lines.filter(({ isFine }) => isFine).map(({ line }) => ({ ...line[0], radius: petHeads[0].size })),
-        ...anatomy.toes.map((toe) => ({ ...toe[0], radius: petHeads[0].size })),
+        ...anatomy.toes.map((toe) => ({ ...toe[0], radius: 0.7 * petHeads[0].size })),
     ];
     return (point) => spots.some((spot) => getDistance(spot, point) < spot.radius);
 }
@@ -71,10 +75,9 @@ function replaceStretches(line, { length, isSmooth }, frayStretch) {
 /** Returns the direction of the locks on `stretch`: along the fur, and to its left if `furSide` is 1. */
 function getOutwardGrowth(petHeads, stretch, furSide) {
     const { x, y } = getDirection(stretch[0], stretch[stretch.length - 1]);
-    const sign =
-        getAlignment(getUsualGrowth(petHeads, getMiddlePoint(stretch)), { x, y }) + (petHeads.length > 0 ? y : 0) > 0
-            ? 1
-            : -1;
+    const growth = getUsualGrowth(petHeads, getMiddlePoint(stretch));
+    // Locks hang more steeply than the fur grows.
+    const sign = getAlignment(movePoint(growth, 0, 1), { x, y }) > 0 ? 1 : -1;
     return getDirection({ x: -furSide * y, y: furSide * x }, { x: sign * x, y: sign * y });
 }
 
@@ -118,7 +121,7 @@ function splitAtJunctions(line, junctions) {
  */
 export function frayInnerLine({ line, furSide }, junctions, results) {
     const lockLength = 0.85 * getLockLength(results.petHeads);
-    const options = { length: 1.7 * lockLength, isSmooth: createShortFurTest(results, 0.9) };
+    const options = { length: 1.5 * lockLength, isSmooth: createShortFurTest(results, 0.9) };
 
     function frayStretch(stretch, direction) {
         const isCrown = furSide * direction.x > MAX_LEVEL_COSINE;

@@ -1,20 +1,18 @@
 import { offsetContours, uniteContours } from '../../drawing/clipping';
 import { getDistance } from '../../drawing/curves';
 import { findRuns } from '../lines/line';
-import { createCoverTest } from '../pets/anatomy/parts';
+import { createCoverTest, MARGINS } from '../pets/anatomy/parts';
 import { isInMask, toWorkingPixels } from '../workingPixels';
 import { readGrowthMap } from './growth';
 import { listLocks } from './locks';
 
 /** In head sizes. Beside a person, only what is this near to a pet's eyes is surely the pet. */
 const HEAD_RADIUS = 2;
-/** In the units of a head. A traced line this near to it would double its outline. */
-const HEAD_MARGIN = 7;
 const NO_FUR = { isAllFur: false, isOnPet: () => false, locks: [] };
 
 /**
- * Measures the coats of the pets. Returns their `locks` in working pixels, the test
- * `isOnPet(point)`, the `growthMap`, and `isAllFur`, which is true if the page shows nothing else.
+ * Measures the coats of the pets. Returns their `locks` in working pixels, the test `isOnPet(point)`, the
+ * `growthMap`, and `isAllFur`, which is true if the page shows nothing else.
  */
 export function measureFur(earlierResults, renderer) {
     const { picture, petHeads, isOnSubject } = earlierResults;
@@ -43,7 +41,7 @@ export function excludePets({ outlines, pets, petHeads, isOnPet, size }) {
         return outlines;
     }
     const listHeadContours = ({ contours, space }) =>
-        offsetContours(uniteContours(contours.map((contour) => [contour])), HEAD_MARGIN * space.scale);
+        offsetContours(uniteContours(contours.map((contour) => [contour])), MARGINS.leg * space.scale);
     const isExcluded =
         pets.length === 1
             ? isOnPet

@@ -17,8 +17,6 @@ const SHORT_FUR = { clearance: 13, spacing: 105, weight: 1, createLines: createH
 const LOCK_LENGTH = { share: 0.75, range: [75, 130] };
 const HAIR_LENGTH = { share: 0.24, range: [26, 42] };
 const SEED_SPACING = 26;
-/** The shares of its length at which a lock must be free. */
-const PROBE_SHARES = [0, 1, 0.2, 0.8, 0.4, 0.6];
 
 const isOnFace = (petHeads, point) => petHeads.some((head) => head.isOnFace(point) || getDistance(head.nose, point) < 1.2 * head.size);
 
@@ -62,7 +60,7 @@ export function placeLocks(layout, { locks, coat, size }, { spacingFactor }) {
     const placedPoints = createPointGrid(size);
     const isFree = (point) =>
         placedPoints.findPoints(point, minDistance, 1).length === 0 && !layout.hasLineNear(point, clearance) && layout.isDrawable(point);
-    const listProbes = (line) => PROBE_SHARES.map((share) => line[Math.round(share * (line.length - 1))]);
+    const listProbes = (line) => resampleCurve(line, 1.5 * clearance);
     const listVariants = (line) => (coat === 'long' ? [line, line.slice(0.2 * line.length, 0.8 * line.length)] : [line]);
     return locks.flatMap(({ seed, getLine }) => {
         const line = isFree(seed) && listVariants(getLine()).find((variant) => listProbes(variant).every(isFree));

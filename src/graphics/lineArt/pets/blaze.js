@@ -1,12 +1,12 @@
 // A blaze is white fur that covers the muzzle, narrows between the eyes, and can go on over the forehead.
 import { createRange } from '../../../utilities/math/series';
-import { interpolatePoints } from '../../drawing/curves';
+import { getDistance, interpolatePoints } from '../../drawing/curves';
 import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
 import { isFarSide, SIDES } from './headSpace';
 import { sampleMean } from './readHead';
 
-/** The bridge of the nose is this much whiter than the fur under each eye. */
-const MIN_CONTRASTS = { dog: 0.19, cat: 0.26 };
+/** The bridge of the nose is this much whiter than the fur above or under each eye. */
+const MIN_CONTRAST = 0.27;
 /** The rows in which the blaze is measured: their height above the eyes, and its greatest half width there. */
 const FOREHEAD_ROWS = [
     { height: 2, maxRadius: 9 },
@@ -19,7 +19,7 @@ const MIN_RADIUS = 2;
 /** Returns the control points of the edges of a blaze, from the corners of the mouth up, or none. */
 export function findBlaze(
     { getLightness, getRedness, getYellowness },
-    { eyes, nose, mouth, muzzleFold, isCat, isProfile, turn },
+    { eyes, nose, mouth, muzzleFold, isProfile, turn },
 ) {
     const getWhiteness = (x, y) => 0.5 * getLightness(x, y) - getRedness(x, y) - getYellowness(x, y);
     const measureWhiteness = (point, radius) => sampleMean(createEllipse(point, radius, 3, 6), getWhiteness);
@@ -29,19 +29,26 @@ export function findBlaze(
     const colored = Math.max(
         ...eyes
             .filter((eye) => !isFarSide(Math.sign(eye.radiusX), turn))
-            .map((eye) => measureWhiteness(movePoint(eye, 0.3 * eye.radiusX, eye.radiusY + 5), 4)),
+            .map((eye) =>
+                Math.min(
+                    ...[1, -1].map((sign) =>
+                        measureWhiteness(movePoint(eye, 0.3 * eye.radiusX, sign * (eye.radiusY + 5)), 4),
+                    ),
+                ),
+            ),
     );
-    if (isProfile || muzzleFold || white - colored < (isCat ? MIN_CONTRASTS.cat : MIN_CONTRASTS.dog)) {
+    if (isProfile || muzzleFold || white - colored < MIN_CONTRAST) {
         return [];
     }
 
     const isWhite = (point) => measureWhiteness(point, 0.5) > (white + colored) / 2;
+    const isNearEye = (point) => eyes.some((eye) => getDistance(eye, point) < Math.abs(eye.radiusX) + 3 * MIN_RADIUS);
     function findEdges(expectedCenter, maxRadius) {
         const center = [0, -2, 2, -4, 4].map((offset) => movePoint(expectedCenter, offset, 0)).find(isWhite);
         const findEdge = (side) =>
             createRange(MIN_RADIUS, maxRadius)
                 .map((radius) => movePoint(center, side * radius, 0))
-                .find((point, index, points) => !isWhite(point) || index === points.length - 1);
+                .find((point, index, points) => !isWhite(point) || isNearEye(point) || index === points.length - 1);
         return center && SIDES.map(findEdge);
     }
 
@@ -53,6 +60,11 @@ export function findBlaze(
         if (!edges) {
             break;
         }
+    }
+    // A narrow blaze ends in a point.
+    const lastRow = rows[rows.length - 1];
+    if (lastRow[1].x - lastRow[0].x < 6 * MIN_RADIUS) {
+        lastRow.fill(getCentroid(lastRow));
     }
     return SIDES.map((side, index) => {
         const lip = mouth.lips[index];

@@ -12,9 +12,9 @@ const MIN_BRIDGE_LENGTH = 7;
 export const SIDES = [-1, 1];
 export const CIRCLE = createEllipse({ x: 0, y: 0 }, 1, 1, 14);
 
-/** Returns the clockwise tilt in radians of a profile that looks up. The nose of a level one lies a little below its eye. */
+/** Returns the clockwise tilt in radians that puts the nose of a profile that looks up back below its eye. */
 function getProfileTilt({ eyes: [eye], nose }) {
-    return Math.sign(eye.x - nose.x) * Math.max(0, 0.25 - Math.atan2(nose.y - eye.y, Math.abs(nose.x - eye.x)));
+    return Math.sign(eye.x - nose.x) * Math.max(0, 0.2 - Math.atan2(nose.y - eye.y, Math.abs(nose.x - eye.x)));
 }
 
 /**

@@ -36,7 +36,12 @@ function surroundFeatures({ eyes, nose, markings, muzzleFold, mouth: { lips, chi
 function findMarkings(patch, head, isOnSubject) {
     const isOnFace = (point) => {
         const outerPoint = movePoint(point, Math.sign(point.x) * MARGIN, -MARGIN);
-        return isOnSubject(outerPoint) && containsPoint([head.skull.contour], outerPoint);
+        return (
+            isOnSubject(outerPoint) &&
+            !containsPoint(head.innerEars, outerPoint) &&
+            !containsPoint(head.innerEars, point) &&
+            containsPoint([head.skull.contour], outerPoint)
+        );
     };
     return head.isCat ? findStripes(patch, head, isOnFace) : findBrowSpots(patch, head);
 }

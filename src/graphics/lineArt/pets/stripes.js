@@ -18,7 +18,7 @@ const STRIPES = [
 /** The half widths of a stripe, from end to end. */
 const RADII = [0, 0.9, 1.3, 2, 2.1, 1.9, 1.2, 0];
 const POINT_SPACING = 2;
-const MIN_POINT_COUNT = 8;
+const MIN_POINT_COUNT = 10;
 /** Across a tabby's forehead, the pigment differs this much from that at this distance to both sides. */
 const RIPPLE = { contrast: 0.043, distance: 3 };
 
@@ -60,10 +60,9 @@ export function findStripes(patch, { eyes, turn }, isOnFace) {
     // The forehead and the cheeks curve away from the viewer, so a turn moves them against the nose.
     const placeSpine = (spine, side) =>
         spine.map(({ x, y }) => movePoint(bridge, side * scaleX * x - (turn * (x * x + y * y)) / 110, y));
+    const cutSpine = (points) => points.slice(0, [...points.map(isOnFace), false].indexOf(false));
     return STRIPES.flatMap((spine, index) =>
-        (index === 0 ? [1] : SIDES).map((side) =>
-            interpolateSpline(placeSpine(spine, side), POINT_SPACING).filter(isOnFace),
-        ),
+        (index === 0 ? [1] : SIDES).map((side) => cutSpine(interpolateSpline(placeSpine(spine, side), POINT_SPACING))),
     )
         .filter((spine) => spine.length >= MIN_POINT_COUNT)
         .map(outlineStripe);

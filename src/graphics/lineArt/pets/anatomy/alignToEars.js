@@ -2,7 +2,7 @@ import { findBest } from '../../../../utilities/math/series';
 import { createFaceSpace } from '../../featureKit/faceSpace';
 import { EYE_DISTANCE, locateHead, SIDES } from '../headSpace';
 import { createEdgeReader } from './edgeMap';
-import { rateUsualEars } from './fitEars';
+import { rateUsualEars } from './fitPointedEars';
 
 /** Returns `pet` with a face of `size` around the same nose, tilted clockwise by `angle` degrees. */
 function createPose(pet, size, angle) {

@@ -14,7 +14,6 @@ const PROBES = [-21, -7, 7, 21];
 /** From its middle, a collar goes out of sight within this length. */
 const MAX_HALF_LENGTH = 64;
 const MIN_SCORE = 0.27;
-const TAG_RADIUS = 7;
 
 /** Returns the points of an arc across the neck, at `offsets` from its middle. */
 function createArc({ bearing, tilt, distance }, offsets, drop = 0) {
@@ -66,15 +65,15 @@ export function findCollar({ turn, isHidden, getColor }, edges) {
         );
         const [start, end] = [-findEnd(band, -1), findEnd(band, 1)];
         const centerLine =
-            start && end ? createArc(band, createRange(start, end, 4 * CURVE_SPACING), band.width / 2) : [];
-        if (centerLine.filter(isVisible).length <= 0.65 * centerLine.length) {
+            start && end ? createArc(band, createRange(start, end, 4 * CURVE_SPACING), band.width / 4) : [];
+        if (centerLine.filter(isVisible).length <= 0.72 * centerLine.length) {
             return 0;
         }
         const contrasts = middle.map((point, index) => {
             const [upper, own, lower] = [above[index], point, below[index]].map(getColor);
             return Math.min(compareMaterials(own, upper), compareMaterials(own, lower));
         });
-        return band.support * Math.min(1.3, 0.2 + getMedian(contrasts));
+        return (band.support - 0.1 * Math.abs(band.bearing + 0.7 * turn)) * Math.min(1.3, 0.2 + getMedian(contrasts));
     }
 
     const bands = BEARINGS.flatMap((bearing) => TILTS.flatMap((tilt) => listBands(bearing - 0.7 * turn, tilt, edges)));
@@ -87,11 +86,9 @@ export function findCollar({ turn, isHidden, getColor }, edges) {
     }
     const offsets = createRange(-findEnd(band, -1), findEnd(band, 1), CURVE_SPACING);
     const [upper, lower] = [0, band.width].map((drop) => setMargin(createArc(band, offsets, drop), 0));
-    const tag = createEllipse(
-        movePoint(findBest(lower, ({ x, y }) => y - Math.abs(x - getMiddlePoint(lower).x) / 2).item, 0, TAG_RADIUS),
-        TAG_RADIUS,
-        TAG_RADIUS,
-    );
+    const tagRadius = 3 + band.width / 3;
+    const { item: ring } = findBest(lower, ({ x, y }) => y - Math.abs(x - getMiddlePoint(lower).x) / 2);
+    const tag = createEllipse(movePoint(ring, 0, tagRadius), tagRadius, tagRadius);
     return [
         createPart(upper, { contour: [] }),
         ...(tag.every(isVisible) ? [createPart(setMargin([...tag, tag[0]], 0))] : []),

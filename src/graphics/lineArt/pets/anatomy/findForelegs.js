@@ -1,6 +1,6 @@
 // A foreleg of a sitting or standing pet is a band with an edge on each side, from the ground up toward the head.
 import { clamp } from '../../../../utilities/clamp';
-import { createRange, findBest, getMean } from '../../../../utilities/math/series';
+import { createRange, findBest } from '../../../../utilities/math/series';
 import { getBounds, interpolatePoints } from '../../../drawing/curves';
 import { movePoint } from '../../../drawing/shapes';
 
@@ -12,6 +12,9 @@ const MIN_GROUND_DEPTH = 130;
 const CHEST_DEPTH = 90;
 const MAX_CANDIDATE_COUNT = 50;
 const MIN_SCORE = 0.09;
+
+/** The weaker of two scores counts twice. */
+const combineScores = (first, second) => (first + second + Math.min(first, second)) / 3;
 
 /** Returns the lowest point of `contours` in the column at `x`. */
 export function findGround(contours, x) {
@@ -28,23 +31,44 @@ export function findGround(contours, x) {
     return { x, y };
 }
 
-function listLegs(sole, { groundY, radii }, { rateSegment, isOnSubject }) {
+/** Returns the best leg of each of `radii` that stands on `sole`, with its `score`. */
+function fitLegs(sole, radii, { rateSegment, isOnSubject }) {
     const height = 0.5 * (sole.y - 60);
-    return LEANS.flatMap((lean) => {
-        const top = movePoint(sole, lean * height, -height);
-        const [ankle, knee] = [0.15, 0.55].map((share) => interpolatePoints(sole, top, share));
-        const isInside = [ankle, knee, top].every(
-            (point) => isOnSubject(movePoint(point, -5, 0)) && isOnSubject(movePoint(point, 5, 0)),
+    const isInside = (point) => isOnSubject(movePoint(point, -5, 0)) && isOnSubject(movePoint(point, 5, 0));
+    const tops = LEANS.map((lean) => movePoint(sole, lean * height, -height)).filter((top) =>
+        [0.15, 0.55, 1].every((share) => isInside(interpolatePoints(sole, top, share))),
+    );
+
+    function rateLeg(top, radius) {
+        const ankle = interpolatePoints(sole, top, 0.15);
+        const [left, middle, right] = [-radius, 0, radius].map((x) =>
+            rateSegment(movePoint(ankle, x, 0), movePoint(top, 1.2 * x, 0)),
         );
-        const prior = -0.8 * lean ** 2 - (groundY - sole.y) / groundY;
-        const grain = isInside ? Math.max(0, rateSegment(ankle, top)) : 0;
-        return (isInside ? radii : []).map((radius) => {
-            const [left, right] = [-radius, radius].map((offset) =>
-                rateSegment(movePoint(ankle, offset, 0), movePoint(top, 1.2 * offset, 0)),
-            );
-            return { sole, top, radius, score: (left + right + Math.min(left, right)) / 3 - grain / 3 + prior };
-        });
+        // Long fur supports the middle of a band as much as its edges.
+        return combineScores(left, right) - Math.max(0, middle) / 3 - 0.8 * ((top.x - sole.x) / height) ** 2;
+    }
+
+    return radii.flatMap((radius) => {
+        const { item: top, score } = findBest(tops, (point) => rateLeg(point, radius));
+        return top ? { sole, top, radius, score } : [];
     });
+}
+
+/** Returns the x of the middle of the chest. */
+function locateChest({ isOnSubject }) {
+    const measureReach = (side) =>
+        createRange(0, 60, 4).find((x) => !isOnSubject({ x: side * x, y: CHEST_DEPTH })) ?? 60;
+    return (measureReach(1) - measureReach(-1)) / 2;
+}
+
+/** Two legs are likeliest if they reach the ground, stand close together under the chest, and are equally thick. */
+function ratePair([left, right], { groundY, chestX }) {
+    return (
+        combineScores(...[left, right].map(({ score, sole }) => score - (groundY - sole.y) / groundY)) -
+        (((left.top.x + right.top.x) / 2 - chestX) / (0.6 * groundY)) ** 2 -
+        ((right.top.x - left.top.x) / (left.radius + right.radius) / 14) ** 2 -
+        Math.abs(left.radius - right.radius) / 70
+    );
 }
 
 const isLeftOf = (left, right) =>
@@ -58,31 +82,12 @@ export function findForelegs(contours, coat, edges) {
     const radii = RADII.slice(coat === 'long' || groundY > 2 * MIN_GROUND_DEPTH ? 1 : 0);
     const legs = soles
         .filter(({ y }) => y > Math.max(MIN_GROUND_DEPTH, 0.8 * groundY))
-        .map((sole) => listLegs(sole, { groundY, radii }, edges))
-        .flatMap((soleLegs) =>
-            radii.flatMap(
-                (radius) =>
-                    findBest(
-                        soleLegs.filter((leg) => leg.radius === radius),
-                        ({ score }) => score,
-                    ).item ?? [],
-            ),
-        )
+        .flatMap((sole) => fitLegs(sole, radii, edges))
         .sort((first, second) => second.score - first.score)
         .slice(0, MAX_CANDIDATE_COUNT);
-    const chestX = getMean(
-        [-1, 1].map(
-            (side) =>
-                side * (createRange(0, 60, 4).find((x) => !edges.isOnSubject({ x: side * x, y: CHEST_DEPTH })) ?? 60),
-        ),
-    );
-    const ratePair = ([left, right]) =>
-        (left.score + right.score + Math.min(left.score, right.score)) / 3 -
-        (((left.top.x + right.top.x) / 2 - chestX) / (0.6 * groundY)) ** 2 -
-        ((right.top.x - left.top.x) / (left.radius + right.radius) / 14) ** 2 -
-        Math.abs(left.radius - right.radius) / 70;
+    const chestX = locateChest(edges);
     const pairs = legs.flatMap((left) => legs.filter((right) => isLeftOf(left, right)).map((right) => [left, right]));
-    const { item, score } = findBest(pairs, ratePair);
+    const { item, score } = findBest(pairs, (pair) => ratePair(pair, { groundY, chestX }));
     const { left, right } = getBounds(contours.flat());
     // The taller a body is, for its head and for its width, the less evidence its legs need.
     const tallness = Math.min(0.1, (groundY - 160) / 400) + 0.25 * clamp(groundY / (right - left) - 1, -0.5, 0.5);

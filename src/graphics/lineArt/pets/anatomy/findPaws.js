@@ -57,9 +57,10 @@ export function findPaws(contours, isHidden, { isOnSubject, isInPicture }) {
     const isVisible = ({ paw }) => !paw.some(isHidden);
     return candidates
         .filter(
-            ({ tip, ankle, ankleWidth, length }) =>
+            ({ tip, ankle, ankleWidth, length, toeSides }) =>
                 ankleWidth > ANKLE_WIDTHS[0] &&
-                tip.y - ankle.y > (ankleWidth > SIDE_LENGTH ? 0.6 * length : 0) &&
+                tip.y - ankle.y > (ankleWidth > SIDE_LENGTH ? 0.4 * length : 0) &&
+                toeSides.every((point) => isInPicture(movePoint(point, 0, 1))) &&
                 isInPicture(interpolatePoints(ankle, tip, 1.1)),
         )
         .filter(isLongest)

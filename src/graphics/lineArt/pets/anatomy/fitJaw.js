@@ -9,7 +9,7 @@ import { createLine, omitLine } from './parts';
 // `roundness` is how far the middle of a jaw usually lies from a straight line, as a share of the way to a right angle,
 // and `step` is how much that is varied. A wide jaw also hangs by `sag` of its extra width.
 const JAWS = {
-    cat: { roundness: 0.44, step: 0.05, sag: 0.3 },
+    cat: { roundness: 0.42, step: 0.04, sag: 0.2 },
     dog: { roundness: 0.28, step: 0.1, sag: 0.3 },
     pantingDog: { roundness: 0.3, step: 0.05, sag: 0 },
     profile: { roundness: 0.3, step: 0.1, sag: 1 },

@@ -50,7 +50,8 @@ export function outlineHangingSide(head, ear, edges) {
     const part = createPart([...front, ...back], { ends: ['cut', 'cut'] });
     // An ear without support is hidden behind the head.
     if (score < 0 || isFarSide(side, head.turn)) {
-        return { line: fitJaw(head, side, root, edges), backPart: score > 0 && part };
+        const line = fitJaw(head, side, root, edges);
+        return score < 0 ? { line: setMargin(line, MARGINS.ear) } : { line, backPart: part };
     }
 
     const center = getCentroid(edge);

@@ -29,7 +29,7 @@ export function outlineBody(pet, body, edges) {
     const createHiddenTest = () => createCoverTest([...headContours, ...parts.map(({ contour }) => contour)]);
 
     parts.push(...findCollar({ turn: pet.turn, isHidden: createHiddenTest(), getColor }, edges));
-    if (parts.length === 0) {
+    if (parts.length === 0 && !(pet.isCat && pet.isProfile)) {
         parts.push(...outlineRuff(skull, coat, edges));
     }
     const freePaws = findPaws(contours, createHiddenTest(), edges);
@@ -37,7 +37,9 @@ export function outlineBody(pet, body, edges) {
     const isOnDrawnPaw = createCoverTest(legs.map(({ paw = [] }) => paw));
     parts.push(...legs, ...freePaws.filter(({ paw }) => !paw.some(isOnDrawnPaw)));
     parts.push(...traceLimbs(notches, { parts, isHidden: createHiddenTest() }, edges));
-    return pet.isTabby ? [...parts, ...outlineStripes(contours, createHiddenTest(), edges)] : parts;
+    const stripes = pet.isTabby ? outlineStripes(contours, createHiddenTest(), edges) : [];
+    // One or two stripes do not read as a pattern.
+    return stripes.length > 2 ? [...parts, ...stripes] : parts;
 }
 
 /** The bodies of a group share one silhouette, so they keep their traced outlines and get only their paws. */

@@ -49,8 +49,7 @@ function outlineLeg(leg, outerSide, innerPoints) {
     const curve = interpolateSpline([...outerPoints, ...reverseCurve(innerPoints).slice(1)], CURVE_SPACING);
     const isOnPaw = ({ y }) => y > sole.y - 2 * radius;
     // The silhouette draws all of a free paw.
-    const shaftMargin = hasPaw || hasFreePaw ? MARGINS.leg : radius;
-    const line = curve.map((point) => ({ ...point, margin: hasFreePaw && isOnPaw(point) ? 3 * radius : shaftMargin }));
+    const line = curve.map((point) => ({ ...point, margin: hasFreePaw && isOnPaw(point) ? 3 * radius : MARGINS.leg }));
     return createPart(line, {
         ends: ['free', 'free'],
         isSoft: false,

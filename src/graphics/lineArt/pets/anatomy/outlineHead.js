@@ -23,7 +23,7 @@ function fitCrown([start, end], margin, { rateCurve }) {
 function outlineForehead({ nose, eyes: [eye] }, end, { isOnSubject }) {
     const top = movePoint(nose, 0, -nose.radiusY);
     const line = createLine(
-        [top, movePoint(eye, -1.8 * eye.radiusX, -4), movePoint(eye, 0, -2 * MARGINS.ear), end],
+        [top, movePoint(eye, -2.5 * eye.radiusX, -4), movePoint(eye, -eye.radiusX, -2 * MARGINS.ear), end],
         MARGINS.ear,
     );
     return isOnSubject(movePoint(top, -eye.radiusX, -MARGINS.leg)) ? line : omitLine(line);
@@ -39,7 +39,8 @@ function joinSides(head, [first, second], edges) {
               ...fitCrown([getLastPoint(second.line), end], (hasHangingEar ? 2.4 : 1) * MARGINS.ear, edges),
           ]
         : outlineForehead(head, end, edges);
-    return [...first.line, ...reverseCurve(rest)];
+    // The silhouette draws the far ear of a profile.
+    return [...first.line, ...reverseCurve(second && head.isProfile ? omitLine(rest) : rest)];
 }
 
 /**

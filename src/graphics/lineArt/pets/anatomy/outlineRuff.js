@@ -24,7 +24,7 @@ function findTip(point, radius, { isOnSubject, isInPicture }) {
         clamp(getMean(SIDES.map((side) => side * measureReach(side))), -radius / 3, radius / 3),
         0,
     );
-    const hasRoom = SIDES.every((side) => isOnSubject(movePoint(tip, (side * radius) / 3, MARGINS.ear)));
+    const hasRoom = SIDES.every((side) => isOnSubject(movePoint(tip, (side * radius) / 2, MARGINS.leg)));
     return hasRoom && isInPicture(movePoint(tip, 0, MARGINS.leg)) ? tip : null;
 }
 

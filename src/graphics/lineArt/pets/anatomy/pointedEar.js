@@ -1,14 +1,14 @@
-import { createRange } from '../../../../utilities/math/series';
-import { interpolatePoints } from '../../../drawing/curves';
+import { createRange, findBest } from '../../../../utilities/math/series';
+import { getDirection, getDistance, interpolatePoints, resampleCurve } from '../../../drawing/curves';
 import { getCentroid, movePoint } from '../../../drawing/shapes';
 import { getEye, SIDES } from '../headSpace';
+import { getLastPoint } from '../points';
 import { fitJaw } from './fitJaw';
 import { createLine, MARGINS } from './parts';
 
-/** The inside of an ear is a copy of it at the first of these scales and sideways shifts that fits. */
-const INNER_EARS = createRange(0.66, 0.36, -0.1).flatMap((scale) =>
-    [0, -8, 8, -16, 16].map((shift) => ({ scale, shift })),
-);
+/** The rows across the inside of an ear: a share of the way to its tip, and a share of its width there. */
+// prettier-ignore
+const INNER_ROWS = [[0.06, 0.62], [0.33, 0.56], [0.58, 0.42]];
 
 /** Without edges to follow, the roots of two pointed `ears` can end up at different heights, or cross. */
 export function levelRoots(ears) {
@@ -23,25 +23,55 @@ export function levelRoots(ears) {
     });
 }
 
-function fitInnerEar(edge, { points: [, root, , tip, , base], side, isInferred }, { isOnSubject, isInPicture }) {
-    const center = interpolatePoints(interpolatePoints(base, root, 0.45), tip, 0.1);
-    const isInside = (point) => isInferred || SIDES.every((offset) => isOnSubject(movePoint(point, 2.5 * offset, -1)));
-    const createArch = ({ scale, shift }) =>
-        edge.map((point) => interpolatePoints(movePoint(center, side * shift, -shift / 4), point, scale));
-    return INNER_EARS.map(createArch).find(
-        (arch) => arch.every(isInside) && arch.filter(isInPicture).length > arch.length / 5,
+/** Returns the points of an ear whose tip is moved onto a nearby corner of the silhouette, if there is one. */
+function snapTip(points, { isOnSubject, isInPicture }) {
+    const [, root, , tip, , base] = points;
+    const center = interpolatePoints(root, base, 0.5);
+    const offsets = createRange(-15, 15, 2.5);
+    const candidates = offsets.flatMap((x) => offsets.map((y) => movePoint(tip, x, y))).filter(isOnSubject);
+    const { item: corner = tip } = findBest(
+        candidates,
+        (point) => getDistance(center, point) - 0.4 * getDistance(tip, point),
     );
+    const { x, y } = getDirection(center, corner);
+    const isCorner = SIDES.every(
+        (side) => !isOnSubject(movePoint(corner, 14 * side * y - 4 * x, -14 * side * x - 4 * y)),
+    );
+    const shares = isCorner && isInPicture(corner) ? [0, 0, 0.5, 1, 0.5, 0] : [];
+    return points.map((point, index) =>
+        movePoint(point, (shares[index] ?? 0) * (corner.x - tip.x), (shares[index] ?? 0) * (corner.y - tip.y)),
+    );
+}
+
+/** Returns the arch inside an ear. It narrows where the silhouette is narrower than the fitted ear. */
+function fitInnerEar({ points: [, root, inner, tip, outer, base], isInferred }, { isOnSubject, isInPicture }) {
+    const getSidePoint = (start, middle, share) =>
+        share < 0.5 ? interpolatePoints(start, middle, 2 * share) : interpolatePoints(middle, tip, 2 * share - 1);
+    const rows = INNER_ROWS.map(([heightShare, widthShare]) => {
+        const row = resampleCurve([getSidePoint(base, outer, heightShare), getSidePoint(root, inner, heightShare)], 1);
+        const span = row.filter((point) => isInferred || isOnSubject(point));
+        return (
+            span.length > MARGINS.face &&
+            SIDES.map((side) => interpolatePoints(span[0], getLastPoint(span), (1 + side * widthShare) / 2))
+        );
+    });
+    if (!rows.every(Boolean) || !rows[0].every(isInPicture)) {
+        return null;
+    }
+    const peak = interpolatePoints(getCentroid(rows[2]), tip, 0.35);
+    return createLine([...rows.map(([start]) => start), peak, ...rows.map(([, end]) => end).reverse()], 0, 0.8);
 }
 
 /**
  * Returns one side of a head as the `line` from its mouth around a pointed `ear`, and the arch of its `innerEar`. The
  * silhouette can lack an inferred ear, which therefore also has its `missingContour`.
  */
-export function outlinePointedSide(head, ear, edges) {
+export function outlinePointedSide(head, fittedEar, edges) {
+    const ear = fittedEar.isInferred ? fittedEar : { ...fittedEar, points: snapTip(fittedEar.points, edges) };
     const edge = createLine(ear.points.slice(1).reverse(), MARGINS.ear, 1);
     return {
         line: [...fitJaw(head, ear.side, edge[0], edges).slice(0, -1), ...edge],
-        innerEar: fitInnerEar(edge, ear, edges),
+        innerEar: fitInnerEar(ear, edges),
         missingContour: ear.isInferred && [...edge, getEye(head, ear.side)],
     };
 }

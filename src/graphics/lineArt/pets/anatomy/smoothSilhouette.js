@@ -1,12 +1,28 @@
 import { getRamp, smoothSeries } from '../../../../utilities/math/series';
 import { getDistance, interpolatePoints, resampleCurve, smoothCurve } from '../../../drawing/curves';
 import { getMiddlePoint } from '../../../drawing/shapes';
+import { findRuns } from '../../lines/line';
 import { isOnEdge, sampleBoundary, toWorkingPixels } from '../../workingPixels';
 import { CURVE_SPACING } from './parts';
 
 const SIGMAS = { guess: 10, edge: 2.5 };
 /** Over this range of the model's boundaries, a stretch of the silhouette goes from a guess to a real edge. */
 const BOUNDARY_RANGE = [0.25, 0.55];
+
+/** Drops the short stretches of `points` that leave the picture's edge and return to it, which would be drawn as blots. */
+function closeFrameGaps(points, size) {
+    const workingPoints = toWorkingPixels(points, size);
+    const gaps = findRuns(workingPoints, (point) => !isOnEdge(point, size)).filter(({ start, end }) => {
+        const [before, after] = [points[start - 1], points[end]];
+        return (
+            before &&
+            after &&
+            (before.x === after.x || before.y === after.y) &&
+            CURVE_SPACING * (end - start) < 4 * SIGMAS.guess
+        );
+    });
+    return points.filter((_, index) => !gaps.some(({ start, end }) => index >= start && index < end));
+}
 
 /** Returns the silhouette of the pets without the lumps that a mask has where it found no edge. */
 export function smoothSilhouette(results) {
@@ -18,7 +34,7 @@ export function smoothSilhouette(results) {
     const isNearTip = (point) => tips.some((tip) => getDistance(tip, point) < 2.8 * SIGMAS.guess * scale);
 
     return picture.silhouette.map((contour) => {
-        const points = resampleCurve(contour, CURVE_SPACING * scale, true);
+        const points = closeFrameGaps(resampleCurve(contour, CURVE_SPACING * scale, true), size);
         const workingPoints = toWorkingPixels(points, size);
         const isOnFrame = workingPoints.map((point) => isOnEdge(point, size));
         const [keptShares, strengths] = [

@@ -1,12 +1,12 @@
 // The edge of a leg, a haunch or a tail starts at a notch of the silhouette and fades into the body.
 import { findBest } from '../../../../utilities/math/series';
 import { offsetPolyline } from '../../../drawing/clipping';
-import { getDirection, getDistance } from '../../../drawing/curves';
+import { getDirection, getDistance, interpolatePoints } from '../../../drawing/curves';
 import { movePoint } from '../../../drawing/shapes';
 import { createLine, createPart, CURVE_SPACING } from './parts';
 
 const STEP_LENGTH = 10;
-const MAX_STEP_COUNT = 14;
+const MAX_STEP_COUNT = 40;
 /** A step with less support weakens an edge. */
 const MIN_SUPPORT = 0.2;
 const MIN_SCORE = 0.95;
@@ -71,7 +71,9 @@ export function traceLimbs(notches, { parts, isHidden }, edges) {
                 return [];
             }
             const line = createLine(freePoints, 0, 6);
+            const pointAhead = interpolatePoints(...freePoints.slice(-2), 2.5);
+            const ends = ['cut', edges.isOnSubject(pointAhead) ? 'free' : 'cut'];
             takenPoints.push(...freePoints);
-            return createPart(line, { contour: offsetPolyline(freePoints, CURVE_SPACING)[0], ends: ['cut', 'free'] });
+            return createPart(line, { contour: offsetPolyline(freePoints, CURVE_SPACING)[0], ends });
         });
 }

@@ -1,0 +1,45 @@
+import { getMean } from '../../../../utilities/math/series';
+import { createShape, getCentroid, movePoint, positionShape } from '../../../drawing/shapes';
+import { getEye, SIDES } from '../headSpace';
+import { createOutsidePenalty, getShift, MIN_EAR_SCORE, placeTemplate, weighScore } from './earTemplates';
+import { fitChain } from './fitChain';
+
+/** The crown, the ear's root, its inner edge, its tip, its outer edge, and its base on the cheek. The first is usual. */
+// prettier-ignore
+const POINTED_EARS = [
+    [[2, -50], [19, -48], [34, -66], [52, -78], [57, -52], [50, -24]],
+    [[2, -66], [22, -64], [40, -88], [66, -108], [77, -72], [68, -32]],
+    [[2, -36], [17, -34], [34, -53], [55, -62], [54, -34], [38, -10]],
+    [[2, -32], [20, -28], [28, -38], [37, -44], [40, -28], [35, -12]],
+].map(createShape);
+
+/** Returns one fit for each of POINTED_EARS. */
+export function fitPointedEars(head, side, edges) {
+    const { rateSegment, isOnSubject, isInPicture } = edges;
+    const eye = getEye(head, side);
+    const getOutsidePenalty = createOutsidePenalty(head, edges);
+
+    function getPenalty(point, index) {
+        const isUnderCrown =
+            index < 2 && isOnSubject(movePoint(point, -5 * side, -8)) && !isOnSubject(movePoint(point, -5 * side, -26));
+        const isOnFace = side * (point.x - eye.x) < 12 && point.y > eye.y - 24;
+        return getOutsidePenalty(point) + (isUnderCrown ? 0.15 : 0) + (isOnFace ? 1 : 0);
+    }
+
+    return POINTED_EARS.map((shape) => {
+        const template = placeTemplate(shape, head, side, getShift(head, side));
+        const fit = fitChain(template, rateSegment, getPenalty);
+        // A cat's ear that the picture cuts off has little support, and would be bent onto other edges.
+        if (head.isCat && shape === POINTED_EARS[0] && !isInPicture(template[3]) && fit.score < MIN_EAR_SCORE) {
+            return { points: template, score: MIN_EAR_SCORE, side, isPointed: true };
+        }
+        return { points: fit.points, score: weighScore(fit), side, isPointed: true };
+    });
+}
+
+/** Returns the mean score of the most usual pointed ears above `eyes`. */
+export function rateUsualEars(eyes, edges) {
+    const getPenalty = createOutsidePenalty({ eyes }, edges);
+    const templates = SIDES.map((side) => positionShape(POINTED_EARS[0], getCentroid(eyes), side));
+    return getMean(templates.map((template) => fitChain(template, edges.rateSegment, getPenalty).score));
+}
