@@ -33,7 +33,7 @@ function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, sil
     return { kind, space, silhouette, features: KINDS[kind].measureFeatures(patch, parts) };
 }
 
-/** Fits the features of each of the picture's `animals` to the photo. `results` has `picture`, `silhouette` and `edgeMap`. */
+/** Fits the features of the picture's `animals` to the photo. `results` has `picture`, `silhouette` and `edgeMap`. */
 export function measureAnimals(results, renderer) {
     return results.picture.animals.map((animal) => measureAnimal(animal, results, renderer));
 }

@@ -38,7 +38,7 @@ function fitSkull({ rateCurve, isOnSubject }, center, muzzle) {
     return findBest(ovals, rateOval).item;
 }
 
-/** Returns the `lines` of a toy's head that lie inside the silhouette, and its `region`. `center` is between the eyes. */
+/** Returns the `lines` of a toy's head inside the silhouette, and its `region`. `center` is between the eyes. */
 export function outlineToyHead({ edges, silhouette }, center, muzzle) {
     const skull = fitSkull(edges, center, muzzle);
     const ears = placeEars(skull).filter(edges.isOnSubject);

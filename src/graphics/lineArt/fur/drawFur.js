@@ -12,7 +12,7 @@ const MIN_FORM_LINE_LENGTH = 0.17;
 const REFERENCE_HEAD_SIZE = 60;
 const TOE_BRUSH = { weight: 1.6, taper: { startTaper: 0, endTaper: 0.7 } };
 
-/** Adds the lines of the brows, the muzzle, the ears and the throat where `layout` has room, and returns them as strokes. */
+/** Adds the lines of the brows, muzzle, ears and chest where `layout` has room, and returns them as strokes. */
 function placeFormLines(layout, { petHeads, anatomy, isOnPet }) {
     return [...petHeads.flatMap(({ formLines }) => formLines), ...anatomy.folds].flatMap((line) => {
         const { size } = findNearestHead(petHeads, line[0]);

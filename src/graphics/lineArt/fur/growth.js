@@ -39,7 +39,7 @@ export function getUsualGrowth(petHeads, point) {
 }
 
 /** Returns the unit vector from the roots to the tips of the photo's fur at `point`. */
-export function sampleGrowth({ petHeads, growthMap }, point) {
+function sampleGrowth({ petHeads, growthMap }, point) {
     const usual = getUsualGrowth(petHeads, point);
     const fibers = sampleFibers(growthMap, point);
     // A direction across the usual growth is more likely an edge or a fold than fur.

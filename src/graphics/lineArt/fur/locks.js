@@ -18,13 +18,16 @@ const LOCK_LENGTH = { share: 0.75, range: [75, 130] };
 const HAIR_LENGTH = { share: 0.24, range: [26, 42] };
 const SEED_SPACING = 26;
 
-const isOnFace = (petHeads, point) => petHeads.some((head) => head.isOnFace(point) || getDistance(head.nose, point) < 1.2 * head.size);
+const isOnFace = (petHeads, point) =>
+    petHeads.some((head) => head.isOnFace(point) || getDistance(head.nose, point) < 1.2 * head.size);
 
 /** Long fur covers the body. Most seeds find no room, so each is traced only when it first does. */
 function listLongLocks(results) {
     const { petHeads, growthMap, isOnPet, size } = results;
     return createRange(0, size.height, SEED_SPACING)
-        .flatMap((y) => createRange(SEED_SPACING * getVariation({ x: 0, y }), size.width, SEED_SPACING).map((x) => ({ x, y })))
+        .flatMap((y) =>
+            createRange(SEED_SPACING * getVariation({ x: 0, y }), size.width, SEED_SPACING).map((x) => ({ x, y })),
+        )
         .filter((seed) => isOnPet(seed) && !isOnFace(petHeads, seed))
         .map((seed) => ({ seed, priority: sampleFibers(growthMap, seed).coherence }))
         .sort((first, second) => second.priority - first.priority)
@@ -32,7 +35,10 @@ function listLongLocks(results) {
             const head = findNearestHead(petHeads, seed);
             const length = clamp(LOCK_LENGTH.share * head.size, ...LOCK_LENGTH.range);
             let line;
-            return { seed, getLine: () => (line ??= traceHair(results, seed, (0.8 + 0.6 * getVariation(seed)) * length)) };
+            return {
+                seed,
+                getLine: () => (line ??= traceHair(results, seed, (0.8 + 0.6 * getVariation(seed)) * length)),
+            };
         });
 }
 
@@ -44,13 +50,14 @@ function listShortHairs({ anatomy, petHeads, isOnPet, size }) {
             const { x, y } = getTangent(points, index);
             const step = length * Math.sign(getAlignment(getUsualGrowth(petHeads, point), { x, y }) + y);
             const seed = movePoint(point, -SEED_SPACING * y, SEED_SPACING * x);
-            const getLine = () => createRange(-0.5, 0.5, 0.1).map((share) => movePoint(seed, share * step * x, share * step * y));
+            const getLine = () =>
+                createRange(-0.5, 0.5, 0.1).map((share) => movePoint(seed, share * step * x, share * step * y));
             return isOnPet(seed) && !isOnEdge(point, size) && !isOnFace(petHeads, seed) ? { seed, getLine } : [];
         }),
     );
 }
 
-/** Returns where fur can be drawn, best first, as `{ seed, getLine }`. The line runs through `seed` from root to tip. */
+/** Returns where fur can be drawn, best first, as `{ seed, getLine }`. The line runs from root to tip. */
 export const listLocks = (results) => (results.coat === 'long' ? listLongLocks(results) : listShortHairs(results));
 
 /** Returns evenly spaced fur where `layout` has room, as strokes of `{ line, weight }`. */
@@ -59,9 +66,12 @@ export function placeLocks(layout, { locks, coat, size }, { spacingFactor }) {
     const minDistance = spacing * spacingFactor ** 1.4;
     const placedPoints = createPointGrid(size);
     const isFree = (point) =>
-        placedPoints.findPoints(point, minDistance, 1).length === 0 && !layout.hasLineNear(point, clearance) && layout.isDrawable(point);
+        placedPoints.findPoints(point, minDistance, 1).length === 0 &&
+        !layout.hasLineNear(point, clearance) &&
+        layout.isDrawable(point);
     const listProbes = (line) => resampleCurve(line, 1.5 * clearance);
-    const listVariants = (line) => (coat === 'long' ? [line, line.slice(0.2 * line.length, 0.8 * line.length)] : [line]);
+    const listVariants = (line) =>
+        coat === 'long' ? [line, line.slice(0.2 * line.length, 0.8 * line.length)] : [line];
     return locks.flatMap(({ seed, getLine }) => {
         const line = isFree(seed) && listVariants(getLine()).find((variant) => listProbes(variant).every(isFree));
         if (!line) {

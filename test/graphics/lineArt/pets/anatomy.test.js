@@ -19,7 +19,7 @@ const HANGING_HEAD = createSymmetricShape([[0, -42], [30, -35], [52, -22], [66, 
 const TALL_BODY = createSymmetricShape([[0, 0], [36, 0], [36, 100], [42, 140], [38, 260], [0, 260]]);
 const LYING_BODY = createEllipse({ x: 75, y: 45 }, 115, 60, 60);
 
-/** Resolves to `getArea(x, y)`, which gives the label of the area that Fill would color, and to the page's `drawing`. */
+/** Resolves to `{ getArea }`. `getArea(x, y)` gives the label of the area that Fill would color, or 0 on ink. */
 async function convertPet({ isCat = false, contours, shapes = [] }) {
     const pet = {
         eyes: [-20, 20].map((x) => toPicture({ x, y: 0 })),
@@ -37,7 +37,7 @@ async function convertPet({ isCat = false, contours, shapes = [] }) {
         pets: [pet],
     });
     const { getLabel } = labelPaperAreas(drawing);
-    return { drawing, getArea: (x, y) => getLabel(toPicture({ x, y })) };
+    return { getArea: (x, y) => getLabel(toPicture({ x, y })) };
 }
 
 function countLinesInRow({ getArea }, y, [left, right]) {
@@ -83,7 +83,8 @@ test('gives a lying cat a hind leg', async () => {
 
 test('draws a collar as a band that holds a fill', async () => {
     // prettier-ignore
-    const collar = { path: formatPath([[-45, 70], [-20, 79], [0, 81], [20, 79], [45, 70]]), color: 'blue', strokeWidth: 6 };
+    const path = formatPath([[-45, 70], [-20, 79], [0, 81], [20, 79], [45, 70]]);
+    const collar = { path, color: 'blue', strokeWidth: 6 };
 
     const { getArea } = await convertPet({ contours: [HANGING_HEAD, TALL_BODY], shapes: [collar] });
 

@@ -89,6 +89,15 @@ test('finds the nose above the shadow that the detector marked', () => {
     expect(nose.y).toBeLessThan(-8);
 });
 
+test('keeps the nose off the white bridge above it', () => {
+    const disks = [
+        ...createBand({ color: 'white', x: 600, radius: 70 }, 300, 500),
+        { color: 'black', x: 600, y: 600, radius: 100 },
+    ];
+
+    expect(Math.abs(measurePet(DOG, { disks }).nose.y)).toBeLessThan(3);
+});
+
 test('leaves a dog’s pink nose open to be colored', () => {
     const ink = drawPet(DOG, { disks: [{ color: '#B06068', x: 600, y: 600, radius: 110 }] });
 

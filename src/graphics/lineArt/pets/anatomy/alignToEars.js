@@ -13,8 +13,8 @@ function createPose(pet, size, angle) {
 }
 
 /**
- * The dark insides of a cat's ears can look more like eyes than its closed eyes do. Returns a cat whose eyes the detector
- * did not see in the pose that puts its ears on the most edges.
+ * The dark insides of a cat's ears can look more like eyes than its closed eyes do. Returns a cat whose eyes the
+ * detector did not see in the pose that puts its ears on the most edges.
  */
 export function alignToEars(cat, edgeMap) {
     const poses = [0.65, 0.8, 1].flatMap((share) =>

@@ -17,7 +17,7 @@ export function getShift({ turn, isProfile }, side) {
     return isProfile && side * turn < 0 ? 0 : clamp(-SHIFT.perTurn * turn, -maxShift, maxShift);
 }
 
-/** Each template is of the ear on the right, from the point between the eyes. A profile's ears sink as its nose rises. */
+/** Each template is of the ear on the right, from between the eyes. A profile's ears sink as its nose rises. */
 export function placeTemplate(shape, { eyes, nose, turn, isProfile }, side, shift) {
     const bridge = getCentroid(eyes);
     const pitch = isProfile ? Math.max(0, LEVEL_PITCH - Math.atan2(nose.y - bridge.y, Math.abs(nose.x - bridge.x))) : 0;

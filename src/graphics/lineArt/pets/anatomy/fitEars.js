@@ -28,7 +28,10 @@ function chooseKinds(pointedEars, hangingEars) {
     const leads = pointedEars.map(
         ({ score }, index) => score - Math.max(0.12, hangingEars[index].score) - MIN_POINTED_LEAD,
     );
-    return leads.map((lead, index) => (lead + 2 * getMean(leads) > 0 ? pointedEars : hangingEars)[index]);
+    return leads.map(
+        (lead, index) =>
+            (lead > 2 * MIN_POINTED_LEAD || lead + 2 * getMean(leads) > 0 ? pointedEars : hangingEars)[index],
+    );
 }
 
 /** Replaces an ear that the photo hardly shows, or that hangs to another length, with the mirror image of the other. */

@@ -5,10 +5,7 @@ import { fitTemplateToBulge } from './earBulge';
 import { createOutsidePenalty, getShift, MIN_EAR_SCORE, placeTemplate, weighScore } from './earTemplates';
 import { fitChain } from './fitChain';
 
-/**
- * The ear's root, two points of its front edge, its tip, two points of its back edge, and the root again. The ears are
- * usual, wide, long and folded. In long fur, an ear is wide or long.
- */
+/** The ear's root, two points of its front edge, its tip, two points of its back edge, and the root again. */
 // prettier-ignore
 const HANGING_EARS = [
     [[29, -33], [33, -8], [38, 18], [50, 27], [65, 2], [50, -23], [29, -33]],
@@ -19,7 +16,7 @@ const HANGING_EARS = [
 /** Without this limit, both edges of a hanging ear collapse onto the silhouette. */
 const MAX_HANGING_SUPPORT = 0.42;
 
-/** Returns one fit for each of HANGING_EARS. A fit to a bulge of the silhouette replaces them all. */
+/** Returns one fit for each template. A fit to a bulge of the silhouette replaces them all. */
 export function fitHangingEars(head, side, edges) {
     const { eyes, nose, mouth } = head;
     const shift = side * Math.max(0, side * getShift(head, side));
@@ -32,7 +29,8 @@ export function fitHangingEars(head, side, edges) {
     /** The front edge runs close beside the features, and leaves room for the ear. */
     function getFrontPenalty(point) {
         const isOnFace = features.some(({ x, y }) => side * (x - point.x) > -1 && Math.abs(y - point.y) < 20);
-        const hasRoom = edges.isOnSubject(movePoint(point, 6 * side, 0));
+        const hasRoom =
+            edges.isOnSubject(movePoint(point, 6 * side, 0)) && edges.isInPicture(movePoint(point, 12 * side, 0));
         return (isOnFace ? 3 : 0) + (hasRoom ? 0 : 1.7) + Math.max(0, side * point.x - usualFrontX) / 55;
     }
 
@@ -52,18 +50,13 @@ export function fitHangingEars(head, side, edges) {
             (point, index) => (index === 1 || index === 2 ? getFrontPenalty(point) : getBackPenalty(point, index)),
         );
         const areaShare = Math.min(1, Math.abs(getSignedArea(fit.points) / getSignedArea(template)));
-        return {
-            points: fit.points,
-            score: weighScore(fit) * Math.sqrt(areaShare),
-            side,
-            isPointed: false,
-        };
+        return { points: fit.points, score: weighScore(fit) * Math.sqrt(areaShare), side, isPointed: false };
     }
 
-    const templates = (head.hasLongFur ? HANGING_EARS.slice(1, -1) : HANGING_EARS).map((shape) =>
-        placeTemplate(shape, head, side, shift),
-    );
-    const bulge = fitTemplateToBulge(templates[0], { bridge: getCentroid(eyes), side }, edges);
+    const [usual, wide, long, folded] = HANGING_EARS.map((shape) => placeTemplate(shape, head, side, shift));
+    // Long fur widens an ear, and has tufts that would pass for a folded one.
+    const templates = head.hasLongFur ? [wide, usual, long] : [usual, wide, long, folded];
+    const bulge = fitTemplateToBulge(usual, { bridge: getCentroid(eyes), side }, edges);
     const bulgeFit = bulge && fitTemplate(bulge);
     return bulgeFit?.score > MIN_EAR_SCORE
         ? templates.map(() => ({ ...bulgeFit, points: blendCurves(bulge, bulgeFit.points, 0.5), isOnBulge: true }))

@@ -8,7 +8,9 @@ import { createPart, CURVE_SPACING, MARGINS, setMargin } from './parts';
 
 /** A paw that lies on the ground and points to the left, from its instep to its heel, in radii of a foreleg. */
 // prettier-ignore
-const PAW = createShape([[1.2, -1.25], [0, -1.35], [-0.9, -0.95], [-1.2, -0.25], [-0.6, 0.25], [0.5, 0.2], [1.5, -0.35]]);
+const PAW = createShape([
+    [1.2, -1.25], [0, -1.35], [-0.9, -0.95], [-1.2, -0.25], [-0.6, 0.25], [0.5, 0.2], [1.5, -0.35],
+]);
 // prettier-ignore
 const TOES = [[[-0.65, 0.2], [-0.6, -0.25], [-0.3, -0.6]], [[0, 0.28], [0.05, -0.15], [0.3, -0.45]]].map(createShape);
 /** A thigh from the instep, in its own size. */

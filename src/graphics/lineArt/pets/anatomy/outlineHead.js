@@ -19,7 +19,7 @@ function fitCrown([start, end], margin, { rateCurve }) {
     return createLine(createCrown(item), margin).slice(1, -1);
 }
 
-/** Returns the line of a profile from its nose to `end`. The silhouette draws it, unless a body lies behind the nose. */
+/** Returns the line of a profile from its nose to `end`. The silhouette draws it, unless a body lies behind it. */
 function outlineForehead({ nose, eyes: [eye] }, end, { isOnSubject }) {
     const top = movePoint(nose, 0, -nose.radiusY);
     const line = createLine(

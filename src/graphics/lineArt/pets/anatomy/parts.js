@@ -1,7 +1,10 @@
-// A part is `{ line, contour, ends, isSoft }`: the line that is drawn of it, the contour that hides what lies behind it,
-// and whether long fur frays it. An end is 'fixed' on another line, 'free' to taper, or 'cut' short of the line that it
-// should meet. Each point of the line has a `margin`, the distance at which the silhouette stands in for it, and can be
-// marked `isOmitted`. A part can also have a `paw` as a contour, and `toes` and `folds` as lists of control points.
+// A part of a pet has these fields:
+// - `line`: what is drawn of it. Each point has a `margin`, the distance at which the silhouette stands in for it, and
+//   can be marked `isOmitted`.
+// - `contour`: what hides the parts behind it
+// - `ends`: for each end of the line, 'fixed' on another line, 'free' to taper, or 'cut' short of a line to meet
+// - `isSoft` if long fur frays the line, and `isFine` if it is thin
+// - optionally a `paw` as a contour, and `toes` and `folds` as lists of control points
 import {
     containsPoint,
     getBounds,
@@ -86,8 +89,8 @@ function listVisibleLines(part, isHidden, edges) {
 }
 
 /**
- * Returns the visible stretches of `parts`, which are ordered from front to back and lie behind `frontContours`. Each is
- * `{ line, ends, furSide }`. Its tufts point to its left if `furSide` is 1, and it has none if that is 0.
+ * Returns the visible stretches of `parts`, which are ordered from front to back and lie behind `frontContours`. Each
+ * is `{ line, ends, furSide }`. Its tufts point to its left if `furSide` is 1, and it has none if that is 0.
  */
 export function stackParts(parts, frontContours, edges) {
     const coverTests = [createCoverTest(frontContours)];

@@ -1,5 +1,5 @@
 import { getRamp, smoothSeries } from '../../../../utilities/math/series';
-import { getDistance, interpolatePoints, resampleCurve, smoothCurve } from '../../../drawing/curves';
+import { getDistance, getSignedArea, interpolatePoints, resampleCurve, smoothCurve } from '../../../drawing/curves';
 import { getMiddlePoint } from '../../../drawing/shapes';
 import { findRuns } from '../../lines/line';
 import { isOnEdge, sampleBoundary, toWorkingPixels } from '../../workingPixels';
@@ -9,7 +9,10 @@ const SIGMAS = { guess: 10, edge: 2.5 };
 /** Over this range of the model's boundaries, a stretch of the silhouette goes from a guess to a real edge. */
 const BOUNDARY_RANGE = [0.25, 0.55];
 
-/** Drops the short stretches of `points` that leave the picture's edge and return to it, which would be drawn as blots. */
+/** A hole, whose `area` is negative, comes from a leaf or a shadow if it is smaller than a paw. */
+const isSmallHole = (area) => area < 0 && area > -600;
+
+/** Drops the short stretches of `points` that leave the picture's edge and return to it, which would become blots. */
 function closeFrameGaps(points, size) {
     const workingPoints = toWorkingPixels(points, size);
     const gaps = findRuns(workingPoints, (point) => !isOnEdge(point, size)).filter(({ start, end }) => {
@@ -33,7 +36,8 @@ export function smoothSilhouette(results) {
     );
     const isNearTip = (point) => tips.some((tip) => getDistance(tip, point) < 2.8 * SIGMAS.guess * scale);
 
-    return picture.silhouette.map((contour) => {
+    const contours = picture.silhouette.filter((contour) => !isSmallHole(getSignedArea(contour) / scale ** 2));
+    return contours.map((contour) => {
         const points = closeFrameGaps(resampleCurve(contour, CURVE_SPACING * scale, true), size);
         const workingPoints = toWorkingPixels(points, size);
         const isOnFrame = workingPoints.map((point) => isOnEdge(point, size));

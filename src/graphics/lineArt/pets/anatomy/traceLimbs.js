@@ -1,12 +1,12 @@
 // The edge of a leg, a haunch or a tail starts at a notch of the silhouette and fades into the body.
 import { findBest } from '../../../../utilities/math/series';
 import { offsetPolyline } from '../../../drawing/clipping';
-import { getDirection, getDistance, interpolatePoints } from '../../../drawing/curves';
+import { getDirection, getDistance } from '../../../drawing/curves';
 import { movePoint } from '../../../drawing/shapes';
 import { createLine, createPart, CURVE_SPACING } from './parts';
 
 const STEP_LENGTH = 10;
-const MAX_STEP_COUNT = 40;
+const MAX_STEP_COUNT = 14;
 /** A step with less support weakens an edge. */
 const MIN_SUPPORT = 0.2;
 const MIN_SCORE = 0.95;
@@ -53,7 +53,7 @@ function findEdge(notch, edges) {
     });
 }
 
-/** Returns the edges of limbs as parts. They end before a point that `isHidden`, or that is near one of the other `parts`. */
+/** Returns the edges of limbs as parts. They end before a point that `isHidden`, or is near the other `parts`. */
 export function traceLimbs(notches, { parts, isHidden }, edges) {
     const takenPoints = parts.flatMap(({ line }) => line);
     const isTaken = (point) =>
@@ -71,9 +71,7 @@ export function traceLimbs(notches, { parts, isHidden }, edges) {
                 return [];
             }
             const line = createLine(freePoints, 0, 6);
-            const pointAhead = interpolatePoints(...freePoints.slice(-2), 2.5);
-            const ends = ['cut', edges.isOnSubject(pointAhead) ? 'free' : 'cut'];
             takenPoints.push(...freePoints);
-            return createPart(line, { contour: offsetPolyline(freePoints, CURVE_SPACING)[0], ends });
+            return createPart(line, { contour: offsetPolyline(freePoints, CURVE_SPACING)[0], ends: ['cut', 'free'] });
         });
 }
