@@ -19,7 +19,7 @@ const HAIR_LENGTH = { share: 0.24, range: [26, 42] };
 const SEED_SPACING = 26;
 
 const isOnFace = (petHeads, point) =>
-    petHeads.some((head) => head.isOnFace(point) || getDistance(head.nose, point) < 1.2 * head.size);
+    petHeads.some((head) => head.isOnFace(point) || getDistance(head.nose, point) < 1.3 * head.size);
 
 /** Long fur covers the body. Most seeds find no room, so each is traced only when it first does. */
 function listLongLocks(results) {
@@ -52,7 +52,10 @@ function listShortHairs({ anatomy, petHeads, isOnPet, size }) {
             const seed = movePoint(point, -SEED_SPACING * y, SEED_SPACING * x);
             const getLine = () =>
                 createRange(-0.5, 0.5, 0.1).map((share) => movePoint(seed, share * step * x, share * step * y));
-            return isOnPet(seed) && !isOnEdge(point, size) && !isOnFace(petHeads, seed) ? { seed, getLine } : [];
+            const isOnUnderside = x < -0.6;
+            return isOnPet(seed) && !isOnUnderside && !isOnEdge(point, size) && !isOnFace(petHeads, seed)
+                ? { seed, getLine }
+                : [];
         }),
     );
 }

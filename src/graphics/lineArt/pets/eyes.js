@@ -44,7 +44,7 @@ function drawEye(eye, { isCat, turn }, pen) {
     const iris = isDetailed
         ? [createEllipse(gaze, irisX, irisY, DISK_POINT_COUNT), createEllipse(gaze, pupilX, pupilY, DISK_POINT_COUNT)]
         : [];
-    const highlightRadius = isDetailed ? Math.min(0.24 * eye.radiusY, 0.45 * pupilX) : 0.3 * eye.radiusY;
+    const highlightRadius = isDetailed ? Math.min(0.24 * eye.radiusY, 0.45 * pupilX) : 0.36 * eye.radiusY;
     const highlight = createEllipse(
         movePoint(gaze, 0.32 * pupilX, (isDetailed ? -0.3 : -0.2) * pupilY),
         highlightRadius,

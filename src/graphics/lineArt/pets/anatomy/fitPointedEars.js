@@ -4,7 +4,7 @@ import { getEye, SIDES } from '../headSpace';
 import { createOutsidePenalty, getShift, MIN_EAR_SCORE, placeTemplate, weighScore } from './earTemplates';
 import { fitChain } from './fitChain';
 
-/** The crown, then the ear's root, inner edge, tip, outer edge and base on the cheek. The first ear is the usual one. */
+/** The crown, then the ear's root, inner edge, tip, outer edge and base on the cheek. The first ear is usual. */
 // prettier-ignore
 const POINTED_EARS = [
     [[2, -50], [19, -48], [34, -66], [52, -78], [57, -52], [50, -24]],

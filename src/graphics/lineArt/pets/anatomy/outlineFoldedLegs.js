@@ -35,7 +35,7 @@ function outlineHindLeg({ ground, side, radius, width }, { isOnSubject, isInPict
     const parts = [
         paw,
         createPart(setMargin(thigh, MARGINS.leg), {
-            contour: [...thigh, movePoint(paw.line[0], 0.6 * side * width, 0)],
+            contour: [...thigh, movePoint(paw.line[0], 0.4 * side * size, 0)],
         }),
     ].map((part) => ({
         ...part,

@@ -1,3 +1,4 @@
+import { getRamp, interpolateValues } from '../../../../utilities/math/series';
 import { getDistance, interpolatePoints, interpolateSpline } from '../../../drawing/curves';
 import { getMiddlePoint } from '../../../drawing/shapes';
 import { findNearestHead } from '../../fur/petHeads';
@@ -42,7 +43,9 @@ function placeLine(layout, { line, ends, furSide, isFine }, results) {
         }
         return end === 'fixed' ? getEnd(line, side) : null;
     });
-    const salience = isFine ? SALIENCES.fine : SALIENCES.part;
+    // A bold line would swamp the features of a small head.
+    const boldness = isFine ? 0 : getRamp(findNearestHead(results.petHeads, line[0]).size, 30, 110);
+    const salience = interpolateValues(SALIENCES.fine, SALIENCES.part, boldness);
     const stroke = joinEnds(setSalience(line, salience), targets);
     layout.addLine(stroke.line, MARGIN);
     return { ...stroke, furSide };
