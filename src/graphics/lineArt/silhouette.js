@@ -36,7 +36,7 @@ export function finishSilhouette(results) {
     const { picture, portraits, hands, coat, size } = results;
     // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
     const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
-    const edgeGrid = indexEdges(coat === 'long' ? [] : results.edges, size);
+    const edgeGrid = indexEdges(coat === 'long' || results.isAllFur ? [] : results.edges, size);
     const snapLine = (line) => snapToEdges(portraits.length > 0 ? smoothLumps(line, results) : line, edgeGrid);
     const contours = results.anatomy.silhouette?.map((contour) => {
         const points = resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true);

@@ -16,7 +16,7 @@ import { collectOutlines } from './outlines/collectOutlines';
 import { detectOutlines } from './outlines/detectOutlines';
 import { measurePets } from './pets';
 import { measureAnatomy } from './pets/anatomy';
-import { readEdgeMap } from './pets/anatomy/edgeMap';
+import { readSupportMap } from './pets/anatomy/supportMap';
 import { measureEdgeRatio } from './pixels/edgeRatio';
 import { measureGradients } from './pixels/flowField';
 import { blurPlanes, denoisePlanes } from './pixels/gaussianBlur';
@@ -54,7 +54,7 @@ const PHOTO_STAGES = [
     (results, renderer) => ({ edges: collectEdges(detectEdges(results, renderer), results) }),
     ({ planes }, renderer) => ({ textureMap: measureTexture(renderer, planes) }),
     (results) => ({ coat: measureCoat(results) }),
-    (results, renderer) => ({ edgeMap: readEdgeMap(results, renderer) }),
+    (results, renderer) => ({ supportMap: readSupportMap(results, renderer) }),
     (results, renderer) => ({ pets: measurePets(results, renderer) }),
     (results) => ({ petHeads: locatePetHeads(results), anatomy: measureAnatomy(results) }),
     (results, renderer) => measureFur(results, renderer),

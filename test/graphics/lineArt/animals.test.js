@@ -1,7 +1,7 @@
 import { getBounds } from '../../../src/graphics/drawing/curves';
 import { createEllipse } from '../../../src/graphics/drawing/shapes';
 import { drawAnimals, measureAnimals } from '../../../src/graphics/lineArt/animals';
-import { readEdgeMap } from '../../../src/graphics/lineArt/pets/anatomy/edgeMap';
+import { readSupportMap } from '../../../src/graphics/lineArt/pets/anatomy/supportMap';
 import { renderer } from '../../support/lineArtSteps';
 import { paintImage } from '../../support/paintImage';
 import { labelPaperAreas } from '../../support/paperAreas';
@@ -27,8 +27,8 @@ function drawAnimal(animal, { shapes = [], ridges = [], silhouette = null } = {}
         animals: [animal],
         silhouette,
     };
-    const edgeMap = readEdgeMap({ picture, planes: picture.image, size: SIZE }, renderer);
-    return drawAnimals(measureAnimals({ picture, silhouette, edgeMap }, renderer), STYLE).ink;
+    const supportMap = readSupportMap({ picture, planes: picture.image, size: SIZE }, renderer);
+    return drawAnimals(measureAnimals({ picture, silhouette, supportMap }, renderer), STYLE).ink;
 }
 
 /** Returns what a tap with Fill would hit at a point: 'ink', 'coat' or a 'closed area' of its own. */

@@ -5,7 +5,7 @@ import { mergeInk } from '../../drawing/drawing';
 import { createFaceSpace, mapInkToPicture } from '../featureKit/faceSpace';
 import { createSampler, readPatch, renderAlignedImage } from '../featureKit/patch';
 import { createPen } from '../featureKit/pen';
-import { createEdgeReader } from '../pets/anatomy/edgeMap';
+import { createEdgeReader } from '../pets/anatomy/supportMap';
 import { drawBird, measureBird } from './bird';
 import { drawHoofed, measureHoofed } from './hoofed';
 import { drawToy, measureToy } from './toy';
@@ -18,14 +18,14 @@ const KINDS = {
     toy: { measureFeatures: measureToy, drawFeatures: drawToy },
 };
 
-function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, silhouette, edgeMap }, renderer) {
+function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, silhouette, supportMap }, renderer) {
     const radians = (angle * Math.PI) / 180;
     const down = { x: -Math.sin(radians), y: Math.cos(radians) };
     const space = createFaceSpace({ origin: center, down, scale: size / HEAD_SIZE });
     const boundaries = renderAlignedImage(renderer, picture.boundaries, picture, space, PATCH_SIZE);
     const patch = {
         ...readPatch(renderer, picture, space, PATCH_SIZE),
-        edges: createEdgeReader(edgeMap, space),
+        edges: createEdgeReader(supportMap, space),
         getBoundary: createSampler(renderer.readPixelMap(boundaries), 0),
         silhouette: (silhouette ?? []).map((contour) => contour.map(space.fromPicture)),
     };
@@ -33,7 +33,7 @@ function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, sil
     return { kind, space, silhouette, features: KINDS[kind].measureFeatures(patch, parts) };
 }
 
-/** Fits the features of the picture's `animals` to the photo. `results` has `picture`, `silhouette` and `edgeMap`. */
+/** Fits the features of the picture's `animals` to the photo. */
 export function measureAnimals(results, renderer) {
     return results.picture.animals.map((animal) => measureAnimal(animal, results, renderer));
 }

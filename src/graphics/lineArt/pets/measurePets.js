@@ -3,8 +3,8 @@ import { containsPoint } from '../../drawing/curves';
 import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
 import { alignToEars } from './anatomy/alignToEars';
-import { createEdgeReader } from './anatomy/edgeMap';
 import { outlineHead } from './anatomy/outlineHead';
+import { createEdgeReader } from './anatomy/supportMap';
 import { findBlaze } from './blaze';
 import { findBrowSpots } from './browSpots';
 import { CIRCLE, EYE_DISTANCE, isFrontView, locateHead, placeShape, SIDES } from './headSpace';
@@ -53,9 +53,9 @@ function moveInward(eye, isOnSubject) {
     return { ...eye, x: eye.x - side * (shift ?? 4) };
 }
 
-function measurePet(pet, { picture, coat, edgeMap }, renderer) {
+function measurePet(pet, { picture, coat, supportMap }, renderer) {
     const head = {
-        ...locateHead(pet.isCat && pet.hasUnseenEyes ? alignToEars(pet, edgeMap) : pet),
+        ...locateHead(pet.isCat && pet.hasUnseenEyes ? alignToEars(pet, supportMap) : pet),
         hasLongFur: coat === 'long',
     };
     const { toPicture } = head.space;
@@ -63,7 +63,7 @@ function measurePet(pet, { picture, coat, edgeMap }, renderer) {
     const pictureRegion = [getCorners({ x: 0, y: 0, width: picture.width, height: picture.height })];
     const isInSilhouette = !picture.hasBackground || containsPoint(picture.silhouette ?? [], pet.eyes[0]);
     const subjectRegion = isInSilhouette ? picture.silhouette : pictureRegion;
-    const edges = createEdgeReader(edgeMap, head.space);
+    const edges = createEdgeReader(supportMap, head.space);
     const { isOnSubject } = edges;
     head.eyes = measureEyes(patch, head).map((eye) => moveInward(eye, isOnSubject));
     head.nose = measureNose(patch, head);

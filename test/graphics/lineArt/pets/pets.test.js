@@ -2,7 +2,7 @@ import * as skia from '@shopify/react-native-skia';
 import * as fc from 'fast-check';
 import { getBounds } from '../../../../src/graphics/drawing/curves';
 import { drawPets, measurePets } from '../../../../src/graphics/lineArt/pets';
-import { readEdgeMap } from '../../../../src/graphics/lineArt/pets/anatomy/edgeMap';
+import { readSupportMap } from '../../../../src/graphics/lineArt/pets/anatomy/supportMap';
 import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
 import { renderView } from '../../../../src/graphics/photo/layers';
 import { getCorners } from '../../../../src/graphics/photo/rects';
@@ -49,8 +49,8 @@ function measurePet(pet, { disks = [], silhouette = null } = {}) {
         hasBackground: !silhouette,
     };
     const renderer = createRenderer(skia);
-    const edgeMap = readEdgeMap({ picture, planes: picture.image, size: { width: 400, height: 400 } }, renderer);
-    const [head] = measurePets({ picture, coat: 'short', edgeMap }, renderer);
+    const supportMap = readSupportMap({ picture, planes: picture.image, size: { width: 400, height: 400 } }, renderer);
+    const [head] = measurePets({ picture, coat: 'short', supportMap }, renderer);
     renderer.releaseImages();
     return head;
 }

@@ -1,8 +1,8 @@
 import { findBest } from '../../../../utilities/math/series';
 import { createFaceSpace } from '../../featureKit/faceSpace';
 import { EYE_DISTANCE, locateHead, SIDES } from '../headSpace';
-import { createEdgeReader } from './edgeMap';
 import { rateUsualEars } from './fitPointedEars';
+import { createEdgeReader } from './supportMap';
 
 /** Returns `pet` with a face of `size` around the same nose, tilted clockwise by `angle` degrees. */
 function createPose(pet, size, angle) {
@@ -16,12 +16,12 @@ function createPose(pet, size, angle) {
  * The dark insides of a cat's ears can look more like eyes than its closed eyes do. Returns a cat whose eyes the
  * detector did not see in the pose that puts its ears on the most edges.
  */
-export function alignToEars(cat, edgeMap) {
+export function alignToEars(cat, supportMap) {
     const poses = [0.65, 0.8, 1].flatMap((share) =>
         [-25, 0, 25].map((angle) => createPose(cat, share * cat.size, angle)),
     );
     return findBest([cat, ...poses], (pose) => {
         const head = locateHead(pose);
-        return rateUsualEars(head.eyePoints, createEdgeReader(edgeMap, head.space));
+        return rateUsualEars(head.eyePoints, createEdgeReader(supportMap, head.space));
     }).item;
 }

@@ -1,5 +1,5 @@
-// A pet is drawn as a stack of parts whose usual shapes are fitted to the edge map. Traced lines would also follow its
-// shadows, its markings and the grass in front of it. Lengths are in the units of headSpace.js.
+// A pet is drawn as a stack of parts whose usual shapes are fitted to the support map. Traced lines would also follow
+// its shadows, its markings and the grass in front of it. Lengths are in the units of headSpace.js.
 import { intersectContours, offsetContours, uniteContours } from '../../../drawing/clipping';
 import { containsPoint, interpolateSpline } from '../../../drawing/curves';
 import { getCentroid } from '../../../drawing/shapes';
@@ -8,24 +8,24 @@ import { POINT_SPACING, resampleLine } from '../../lines/line';
 import { getPixelLength, sampleColor, toWorkingPixels } from '../../workingPixels';
 import { placeShape } from '../headSpace';
 import { TONGUE } from '../measureTongue';
-import { createEdgeReader } from './edgeMap';
 import { findNotches } from './findNotches';
 import { outlineBody, outlineGroup } from './outlineBody';
 import { stackParts } from './parts';
 import { smoothSilhouette } from './smoothSilhouette';
+import { createEdgeReader } from './supportMap';
 
 const locateBridge = ({ eyes, space }) => space.toPicture(getCentroid(eyes));
 
-function stackHead({ space, parts, mouth: { tongue } }, { edgeMap }) {
+function stackHead({ space, parts, mouth: { tongue } }, { supportMap }) {
     const frontContours = tongue ? [placeShape(TONGUE, tongue, 1)] : [];
-    return { space, parts, notches: [], lines: stackParts(parts, frontContours, createEdgeReader(edgeMap, space)) };
+    return { space, parts, notches: [], lines: stackParts(parts, frontContours, createEdgeReader(supportMap, space)) };
 }
 
 function stackBody(silhouette, results) {
-    const { pets, coat, edgeMap, size } = results;
+    const { pets, coat, supportMap, size } = results;
     const [pet] = pets;
     const space = createFaceSpace({ origin: locateBridge(pet), down: { x: 0, y: 1 }, scale: pet.space.scale });
-    const edges = createEdgeReader(edgeMap, space);
+    const edges = createEdgeReader(supportMap, space);
     const convertContour = (contour) => contour.map(space.fromPicture);
     const contours = silhouette.map(convertContour);
     const body = {

@@ -46,11 +46,11 @@ half4 main(float2 position) {
 }`;
 
 /**
- * Returns the edge map, which sums the silhouette, the model's boundaries and the photo's edges, or null without an
+ * Returns the support map, which sums the silhouette, the model's boundaries and the photo's edges, or null without an
  * animal. Its first two channels hold the normal of an edge at twice its angle, so that the noise of fur cancels along
  * a line. The third is the subject's mask. `scale` is its pixels per picture unit.
  */
-export function readEdgeMap({ picture, planes, size }, renderer) {
+export function readSupportMap({ picture, planes, size }, renderer) {
     const heads = [...picture.pets, ...picture.animals];
     if (heads.length === 0) {
         return null;
@@ -67,7 +67,7 @@ export function readEdgeMap({ picture, planes, size }, renderer) {
 }
 
 /**
- * Returns a reader of the edge map for points in a face `space`:
+ * Returns a reader of the support map for points in a face `space`:
  * - `rateSegment(start, end)`: its support, near 1 along an edge, 0 on even fur and negative across an edge
  * - `rateCurve(points)`: the mean support of a polyline's segments
  * - `isOnSubject(point)`, which continues the mask beyond the picture, and `isInPicture(point)`
