@@ -64,11 +64,14 @@ export function buildPersonSegmenter() {
     return graph.encodeModel();
 }
 
+/** `petAreas` are the numbers of pixels of cats and of dogs. */
 export function buildAnimalSegmenter() {
     const graph = createGraph();
     const selectClasses = addClassifier(graph, MODEL_SOURCES.animalSegmenter, 257);
     const probabilities = selectClasses(Object.values(ANIMAL_CLASSES));
     addMaskOutput(graph, graph.addNode('ReduceSum', [probabilities, graph.addIntegers([3])]));
+    const petProbabilities = selectClasses([ANIMAL_CLASSES.cat, ANIMAL_CLASSES.dog]);
+    graph.addOutput('petAreas', 'FLOAT', graph.addNode('ReduceSum', [petProbabilities, graph.addIntegers([1, 2])]));
     return graph.encodeModel();
 }
 

@@ -46,6 +46,7 @@ export function createWholePicture(image) {
         parts: drawPhoto('black'),
         silhouette: null,
         accessories: [],
+        furRegion: [],
         faces: [],
         hands: [],
         pets: [],

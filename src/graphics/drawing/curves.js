@@ -55,6 +55,11 @@ export function getSignedArea(contour) {
     return doubledArea / 2;
 }
 
+/** The area of clockwise `contours`, less that of the holes among them. */
+export function getRegionArea(contours) {
+    return contours.reduce((sum, contour) => sum + getSignedArea(contour), 0);
+}
+
 /** Tests a point against `contours` by the even-odd rule. */
 export function containsPoint(contours, { x, y }) {
     let isInside = false;

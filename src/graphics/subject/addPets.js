@@ -1,6 +1,5 @@
 import { containsPoint } from '../drawing/curves';
-import { createSquare, getBoundingRect, getCorners, intersectRects, isInsideRect } from '../photo/rects';
-import { isSurelyHuman } from './findFaces';
+import { createSquare, getBoundingRect, getCorners, intersectRects } from '../photo/rects';
 import { findAnimals } from './pets/findAnimals';
 
 /** Beside more people than this, a pet is too small to draw its face, and the people use up the inference time. */
@@ -27,9 +26,7 @@ export async function addPets(runner, [photo, closeUp = photo], subject) {
         return { ...subject, ...groupHeads([]) };
     }
     if (isDistinct) {
-        const heads = await findAnimals(runner, closeUp, { silhouette, faces: faces.filter(isSurelyHuman) });
-        const isOnAnimal = ({ bounds }) => heads.some(({ center }) => isInsideRect(bounds, center));
-        return { ...subject, ...groupHeads(heads), faces: faces.filter((face) => !isOnAnimal(face)) };
+        return { ...subject, ...groupHeads(await findAnimals(runner, closeUp, subject)) };
     }
     const heads = await findAnimals(runner, photo, { silhouette: null, faces });
     // A doubtful silhouette is a subject after all if it holds a whole face, as that of a curled-up cat does.

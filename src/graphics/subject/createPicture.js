@@ -81,7 +81,7 @@ function transformFace(face, placement) {
  * - `silhouette`, `mask`: the subject as even-odd contours and as a white-on-black SkImage, or null if there is none.
  * - `boundaries`: a gray SkImage, see findBoundaries.js. It is black where the model did not look.
  * - `parts`: an SkImage of (hair, face skin, body skin), see segmentPeople.js.
- * - `accessories`: the rough contours of hats and of what people hold.
+ * - `accessories`, `furRegion`: the rough contours of hats and what people hold, and of animals.
  * - `faces`, `hands`, `pets`, `animals`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and addPets.js.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
@@ -119,6 +119,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
         parts,
         silhouette,
         accessories: analysis.accessories.map((contour) => transformPoints(contour, placement)),
+        furRegion: analysis.furRegion.map((contour) => transformPoints(contour, placement)),
         faces: analysis.faces
             .map((face) => transformFace(face, placement))
             .filter((face) => hasBackground || containsFace(silhouette, face)),

@@ -57,7 +57,7 @@ export async function findFaces(runner, layer, knownFaces = []) {
 }
 
 /** The face models take some dogs, such as huskies, for people, but never with confidence. */
-export const isSurelyHuman = ({ score, presenceLogit }) => score > MIN_PROFILE_SCORE || presenceLogit > 17;
+const isSurelyHuman = ({ score, presenceLogit }) => score > MIN_PROFILE_SCORE || presenceLogit > 17;
 
 /** `animals` is the region that animals cover. */
 export function excludeAnimalFaces(faces, animals) {

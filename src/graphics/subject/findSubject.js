@@ -1,5 +1,4 @@
-import { sumValues } from '../../utilities/math/series';
-import { getSignedArea } from '../drawing/curves';
+import { getRegionArea } from '../drawing/curves';
 import { findSharpestLayer, snapToPixels } from '../photo/layers';
 import { expandRect, getArea, getBoundingRect, getLongEdge, intersectRects } from '../photo/rects';
 import { excludeAnimalFaces, findFaces, selectForegroundFaces } from './findFaces';
@@ -7,6 +6,7 @@ import { fitLandmarks } from './fitLandmarks';
 import { isDistinctSubject } from './isDistinctSubject';
 import { removeProps } from './removeProps';
 import { containsFace, removeSpecks } from './removeSpecks';
+import { findPetKind, segmentAnimals } from './segmentAnimals';
 import { getBodyRect, segmentPeople } from './segmentPeople';
 import { traceMask } from './traceSilhouette';
 
@@ -16,6 +16,7 @@ export const NO_SUBJECT = {
     boundaries: [],
     parts: [],
     accessories: [],
+    furRegion: [],
     faces: [],
     hands: [],
     pets: [],
@@ -31,8 +32,6 @@ const VIEWS = {
     wide: { personVote: 0.28, subjectVote: 0.34, inputSize: 192 },
     close: { personVote: 0.42, subjectVote: 0.34, inputSize: 224 },
 };
-const ANIMAL_VOTE = 0.18;
-const ANIMAL_INPUT_SIZE = 257;
 const LOCATING_SIZE = { width: 96, height: 96 };
 /** The surroundings that the close-up includes, as a share of the subject's long edge. */
 const CLOSE_UP_MARGIN = 0.12;
@@ -47,10 +46,6 @@ const MIN_ANIMAL_SHARE = 0.06;
 function traceUnion(runner, masks, rect, faces = []) {
     const fullMasks = masks.map((mask) => ({ ...mask, weight: 1 }));
     return removeSpecks(traceMask(runner.readMasks(fullMasks, { rect, size: LOCATING_SIZE }), rect), faces);
-}
-
-async function segmentAnimals(runner, layer) {
-    return { ...(await runner.runSegmenter('animalSegmenter', layer, ANIMAL_INPUT_SIZE)), weight: ANIMAL_VOTE };
 }
 
 /** Resolves to the mask of the people who have `faces`. Without any, it is the mask of whatever stands out. */
@@ -69,7 +64,7 @@ function getCloseUpRect(contours, rect) {
 }
 
 /**
- * Resolves to `{ silhouette, masks, parts, faces, isDistinct }` of the layer `photo`, with a rough silhouette. It looks
+ * Resolves to the subject of the layer `photo`, with a rough `silhouette` and the `masks` that will refine it. It looks
  * at the whole photo to locate the subject, then at the layer that `loadCloseUp(rect)` resolves to, for its outline and
  * for faces too small at first.
  */
@@ -101,11 +96,13 @@ export async function findSubject(runner, photo, loadCloseUp) {
 
     const refitFace = (face) => fitLandmarks(runner, findSharpestLayer([photo, closeUp], face.bounds), face);
     const hasFace = allFaces.some((face) => containsFace(silhouette, face));
-    const hasAnimal = sumValues(animals.map(getSignedArea)) > MIN_ANIMAL_SHARE * getArea(photo.rect);
+    const hasAnimal = getRegionArea(animals) > MIN_ANIMAL_SHARE * getArea(photo.rect);
     return {
         silhouette,
         masks,
         coats,
+        petKind: findPetKind([animalMask, closeAnimalMask]),
+        furRegion: traceUnion(runner, [animalMask, closeAnimalMask], closeUp.rect),
         parts,
         accessories: closeMask.parts ? traceUnion(runner, [closeMask.accessoryMask], closeUp.rect) : [],
         faces: await Promise.all(allFaces.map(refitFace)),

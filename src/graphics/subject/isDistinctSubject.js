@@ -1,4 +1,12 @@
-import { getBounds, getDirection, getLength, getSignedArea, resampleCurve, smoothCurve } from '../drawing/curves';
+import {
+    getBounds,
+    getDirection,
+    getLength,
+    getRegionArea,
+    getSignedArea,
+    resampleCurve,
+    smoothCurve,
+} from '../drawing/curves';
 import { getArea } from '../photo/rects';
 import { MASK_LEVEL } from './modelRunner';
 
@@ -49,7 +57,7 @@ function isHazy(runner, masks, rect) {
  */
 export function isDistinctSubject(runner, silhouette, [wideMask, closeMask]) {
     const { rect } = wideMask;
-    const share = silhouette.reduce((sum, contour) => sum + getSignedArea(contour), 0) / getArea(rect);
+    const share = getRegionArea(silhouette) / getArea(rect);
     const isDetail = share < MAX_DETAIL_SHARE && silhouette.every(isBlob);
     return (
         share > MIN_SUBJECT_SHARE &&

@@ -14,6 +14,7 @@ function createResults(blur) {
     return {
         size: { width: 240, height: 180 },
         portraits: [{}],
+        isOnPet: () => false,
         edges: [],
         maskMap: readMap('white'),
         partMap: readMap('black', [{ path: RIGHT_HALF, color: 'blue', blur }]),

@@ -22,6 +22,7 @@ const TAP_DISTANCE = 6;
 function splitEdge(contour, part, results) {
     const isFree = (point) =>
         isInMask(results, point) &&
+        !results.isOnPet(point) &&
         samplePart(results, 'face', point) < 0.5 &&
         (part === 'hair' || samplePart(results, 'hair', point) < 0.5);
     const points = contour.map(({ x, y }, index) => {

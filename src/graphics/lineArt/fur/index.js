@@ -1,13 +1,16 @@
 import { offsetContours, uniteContours } from '../../drawing/clipping';
-import { getDistance } from '../../drawing/curves';
+import { indexRegion } from '../../drawing/clipRegion';
+import { getDistance, simplifyCurve } from '../../drawing/curves';
 import { findRuns, listEnds } from '../lines/line';
 import { createCoverTest, MARGINS } from '../pets/anatomy/parts';
 import { isInMask, toWorkingPixels } from '../workingPixels';
 import { readGrowthMap } from './growth';
 import { listLocks } from './locks';
 
-/** In head sizes. Beside a person, only what is this near to a pet's eyes is surely the pet. */
-const HEAD_RADIUS = 2;
+// Beside a person, the pet is what lies within this many head sizes of its eyes, or this many working pixels
+// inside its fur.
+const HEAD_RADIUS = 1.6;
+const FUR_MARGIN = 22;
 const NO_FUR = { isAllFur: false, isOnPet: () => false, locks: [] };
 
 /**
@@ -15,18 +18,25 @@ const NO_FUR = { isAllFur: false, isOnPet: () => false, locks: [] };
  * `growthMap`, and `isAllFur`, which is true if the page shows nothing else.
  */
 export function measureFur(earlierResults, renderer) {
-    const { picture, petHeads, isOnSubject } = earlierResults;
+    const { picture, petHeads, isOnSubject, size } = earlierResults;
     if (petHeads.length === 0) {
         return NO_FUR;
     }
     const isPetSubject = picture.faces.length === 0 && picture.silhouette !== null && isOnSubject(petHeads[0]);
+    const innerFur = offsetContours(
+        isPetSubject ? [] : picture.furRegion.map((contour) => simplifyCurve(toWorkingPixels(contour, size), 3)),
+        -FUR_MARGIN,
+    );
+    const isInFur = indexRegion(innerFur).containsPoint;
     const isNearHead = (point) =>
         petHeads.some(
             (head) => getDistance(head, point) < HEAD_RADIUS * head.size && isOnSubject(head) === isOnSubject(point),
         );
     const fur = {
         isAllFur: isPetSubject && !picture.hasBackground,
-        isOnPet: (point) => isInMask(earlierResults, point) && (isPetSubject ? isOnSubject(point) : isNearHead(point)),
+        isOnPet: (point) =>
+            isInMask(earlierResults, point) &&
+            (isPetSubject ? isOnSubject(point) : isNearHead(point) || isInFur(point)),
         growthMap: readGrowthMap(earlierResults, renderer),
     };
     return { ...fur, locks: listLocks({ ...earlierResults, ...fur }) };

@@ -37,7 +37,12 @@ function listCells(results, face, faces) {
     const columns = createRange(x - REACH.side * size, x + REACH.side * size, cellSize);
     return createRange(y - REACH.up * size, y + (isLong ? REACH.long : REACH.short) * size, cellSize)
         .flatMap((row) => columns.map((column) => ({ x: column, y: row })))
-        .filter((cell) => samplePart(results, 'hair', cell) > MIN_CELL_PROBABILITY && isInMask(results, cell))
+        .filter(
+            (cell) =>
+                samplePart(results, 'hair', cell) > MIN_CELL_PROBABILITY &&
+                isInMask(results, cell) &&
+                !results.isOnPet(cell),
+        )
         .filter((cell) => findNearestHead(faces, cell) === face)
         .map((cell) => ({
             ...cell,

@@ -1,5 +1,4 @@
-import { sumValues } from '../../../utilities/math/series';
-import { containsPoint, getDistance, getSignedArea } from '../../drawing/curves';
+import { containsPoint, getDistance, getRegionArea } from '../../drawing/curves';
 import { transformPoints } from '../../drawing/drawing';
 import { getRasterSize } from '../../page/pageSize';
 import { getArea, getCenter } from '../../photo/rects';
@@ -23,7 +22,7 @@ const MIN_SECOND_SCORE = -3;
 /** A face that is too small to show its parts scores its own evidence, less this. */
 const PARTLESS_PENALTY = 3;
 /** As a share of a human face's width. */
-const HUMAN_HEAD_RADIUS = 0.7;
+const HUMAN_HEAD_RADIUS = 0.55;
 
 function isDuplicate(first, second) {
     return getDistance(first.center, second.center) + Math.abs(first.size - second.size) < first.size / 2;
@@ -61,12 +60,13 @@ async function findCandidates(runner, layer, { isOnSubject, fillsSubject }) {
 /**
  * Resolves to the heads in `layer` (see arrangeParts.js), each with its `kind`: 'dog', 'cat', 'hoofed', 'toy' or
  * 'bird', which includes reptiles and fish. A head lies inside `silhouette`, if any, and on none of the human `faces`.
+ * Beside people, it needs less evidence in the `furRegion`.
  */
-export async function findAnimals(runner, layer, { silhouette, faces }) {
+export async function findAnimals(runner, layer, { silhouette, faces, furRegion = [], petKind }) {
     const isOnFace = (point) =>
         faces.some(({ bounds }) => getDistance(point, getCenter(bounds)) < HUMAN_HEAD_RADIUS * bounds.width);
     const isOnSubject = (point) => !isOnFace(point) && (!silhouette || containsPoint(silhouette, point));
-    const subjectArea = silhouette ? Math.abs(sumValues(silhouette.map(getSignedArea))) : getArea(layer.rect);
+    const subjectArea = silhouette ? getRegionArea(silhouette) : getArea(layer.rect);
     const fillsSubject = (head) => isConfident(head) && MAX_BODY_AREA * head.size ** 2 > subjectArea;
     const heads = [];
     let doubtfulCount = 0;
@@ -83,11 +83,13 @@ export async function findAnimals(runner, layer, { silhouette, faces }) {
             doubtfulCount += head && isConfident(head) ? 0 : 1;
         }
     }
-    const isSoleSubject = silhouette !== null && faces.length === 0;
-    if (isSoleSubject && !heads.some(isConfident) && heads.some(isProbable)) {
-        heads.push(...(await findLyingHeads(runner, layer, heads.find(isProbable), isOnSubject)));
+    const isExpected =
+        silhouette !== null && (faces.length === 0 || heads.some(({ center }) => containsPoint(furRegion, center)));
+    const doubtfulHead = heads.find(isProbable) ?? (petKind && heads[0]);
+    if (isExpected && !heads.some(isConfident) && doubtfulHead) {
+        heads.push(...(await findLyingHeads(runner, layer, doubtfulHead, isOnSubject)));
     }
-    return selectAnimals(heads, { isSoleSubject });
+    return selectAnimals(heads, { isExpected, petKind: isExpected ? petKind : null });
 }
 
 /** `placement` is `{ scale, x, y }`. */

@@ -1,7 +1,7 @@
 import { selectAnimals } from '../../../../src/graphics/subject/pets/selectAnimals';
 
 const createDog = (x, score) => ({ kind: 'dog', center: { x, y: 0 }, size: 50, score, animalEvidence: 9 });
-const selectOnSubject = (heads) => selectAnimals(heads, { isSoleSubject: true });
+const selectOnSubject = (heads) => selectAnimals(heads, { isExpected: true });
 
 test('keeps a doubtful head if it is the only one on its subject', () => {
     expect(selectOnSubject([createDog(0, 1)])).toHaveLength(1);
@@ -16,7 +16,7 @@ test('drops a doubtful head on what looks like no animal', () => {
 });
 
 test('drops a doubtful head beside people', () => {
-    expect(selectAnimals([createDog(0, 1)], { isSoleSubject: false })).toEqual([]);
+    expect(selectAnimals([createDog(0, 1)], { isExpected: false })).toEqual([]);
 });
 
 test('drops a doubtful second head', () => {
@@ -29,4 +29,10 @@ test('keeps a doubtful third dog beside two certain ones', () => {
 
 test('keeps the better of two fits of one head', () => {
     expect(selectOnSubject([createDog(0, 8), createDog(20, 12)])).toEqual([createDog(20, 12)]);
+});
+
+test('gives a doubtful kind of head the kind of its body', () => {
+    const head = { kind: 'cat', score: 6, animalEvidence: 9, center: { x: 0, y: 0 }, size: 100 };
+
+    expect(selectAnimals([head], { isExpected: true, petKind: 'dog' })[0].kind).toBe('dog');
 });
