@@ -5,14 +5,14 @@ import { createSquare } from '../photo/rects';
 
 const INPUT_SIZE = 257;
 /** What a mask counts toward the silhouette, which needs about 0.5. */
-const VOTE = 0.18;
+const VOTE = 0.14;
 /** In pixels of a mask. A smaller area says little about the kind of pet. */
 const MIN_PET_AREA = 300;
 const MIN_LOG_RATIO = 6.3;
 /** The masks miss ears and paws, but fur covers a smaller share of a subject only beside a prop. */
 const MIN_FUR_SHARE = 0.68;
 /** Beside a prop, the votes of these masks and of all others count this many times. */
-const PROP_VOTE_FACTORS = { animal: 1.25, other: 0.43 };
+const PROP_VOTE_FACTORS = { animal: 1.6, other: 0.43 };
 /** In face sizes. */
 const EAR_SQUARE = { size: 3.6, rise: 1.6 };
 

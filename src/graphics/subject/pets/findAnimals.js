@@ -85,9 +85,8 @@ export async function findAnimals(runner, layer, { silhouette, faces, furRegion 
     }
     const isExpected =
         silhouette !== null && (faces.length === 0 || heads.some(({ center }) => containsPoint(furRegion, center)));
-    const doubtfulHead = heads.find(isProbable) ?? (petKind && heads[0]);
-    if (isExpected && !heads.some(isConfident) && doubtfulHead) {
-        heads.push(...(await findLyingHeads(runner, layer, doubtfulHead, isOnSubject)));
+    if (isExpected && !heads.some(isConfident) && heads.some(isProbable)) {
+        heads.push(...(await findLyingHeads(runner, layer, heads.find(isProbable), isOnSubject)));
     }
     return selectAnimals(heads, { isExpected, petKind: isExpected ? petKind : null });
 }

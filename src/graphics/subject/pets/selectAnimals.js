@@ -5,6 +5,8 @@ const CONFIDENT_SCORE = 5;
 const MIN_SUPPORT = { expected: 5.5, other: 13 };
 /** Closed eyes, and eyes in black fur, leave a real head with as low a score as this. */
 const MIN_SCORE = -2;
+/** On what is surely a cat or a dog, a face that is slightly off is better than none. */
+const MIN_KNOWN_PET_SCORE = -4;
 const MAMMAL_KINDS = ['cat', 'dog', 'hoofed'];
 /** The least distance between the centers of two heads, in face sizes. */
 const MIN_HEAD_DISTANCE = 1.4;
@@ -27,6 +29,9 @@ export function selectAnimals(heads, { isExpected, petKind }) {
         .map((head) => (petKind && MAMMAL_KINDS.includes(head.kind) ? { ...head, kind: petKind } : head));
 
     function isPlausible({ kind, score, animalEvidence }, index) {
+        if (index === 0 && kind === petKind) {
+            return score > MIN_KNOWN_PET_SCORE;
+        }
         if (index === 0) {
             const minScore = kind === 'dog' || kind === 'cat' ? MIN_SCORE : 0;
             return score > minScore && score + animalEvidence > (isExpected ? MIN_SUPPORT.expected : MIN_SUPPORT.other);
