@@ -19,14 +19,15 @@ const ACTIVATIONS = {
     Relu6: (graph, value) => graph.addNode('Clip', [value, graph.addFloats([0], []), graph.addFloats([6], [])]),
 };
 
+const addActivation = (graph, value, activation) => (activation ? ACTIVATIONS[activation](graph, value) : value);
+
 function addConvolution(graph, inputs, { activation, dilation = 1, ...window }, group = 1) {
     // ONNX Runtime cannot pad a dilated kernel automatically. All such kernels are 3 × 3.
     const attributes =
         dilation > 1
             ? { dilations: [dilation, dilation], pads: new Array(4).fill(dilation) }
             : getWindowAttributes(window);
-    const output = addSpatialNode(graph, 'Conv', inputs, { ...attributes, group });
-    return activation ? ACTIVATIONS[activation](graph, output) : output;
+    return addActivation(graph, addSpatialNode(graph, 'Conv', inputs, { ...attributes, group }), activation);
 }
 
 const readIntegers = (tensor) => [...new Int32Array(tensor.bytes.buffer)];
@@ -45,7 +46,7 @@ function addResize(graph, { inputs, outputShape: [count, height, width, channelC
 
 const CONVERTERS = {
     ...ATTENTION_CONVERTERS,
-    Add: convertElementwise,
+    Add: (graph, { inputs, options }) => addActivation(graph, graph.addNode('Add', inputs), options.activation),
     PRelu: convertElementwise,
     Relu: convertElementwise,
     Sigmoid: convertElementwise,

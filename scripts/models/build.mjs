@@ -9,6 +9,7 @@ import {
     buildHandLandmarker,
     buildPalmDetector,
     buildPersonSegmenter,
+    buildPoseLandmarker,
     buildSubjectSegmenter,
 } from './modelGraphs.mjs';
 import { buildPetPartDetector } from './petPartDetector.mjs';
@@ -24,6 +25,7 @@ const MODEL_BUILDERS = {
     palmDetector: buildPalmDetector,
     personSegmenter: buildPersonSegmenter,
     petPartDetector: buildPetPartDetector,
+    poseLandmarker: buildPoseLandmarker,
     subjectSegmenter: buildSubjectSegmenter,
 };
 

@@ -95,6 +95,17 @@ export function buildFaceLandmarker() {
     return graph.encodeModel();
 }
 
+/** The `mask` shows only the person whose `joints` are found. */
+export function buildPoseLandmarker() {
+    const graph = createGraph();
+    const input = addExposureCorrection(graph, addColorInput(graph, [1, 256, 256, 4]));
+    const [joints, presence, logits] = addTfliteModel(graph, readModelSource(MODEL_SOURCES.poseLandmarker), input);
+    graph.addOutput('joints', 'FLOAT', joints);
+    graph.addOutput('presence', 'FLOAT', presence);
+    addMaskOutput(graph, graph.addNode('Sigmoid', [logits]));
+    return graph.encodeModel();
+}
+
 export function buildPalmDetector() {
     const graph = createGraph();
     const input = addBrightening(graph, addColorInput(graph, [1, 192, 192, 4]));

@@ -34,6 +34,10 @@ export const MODEL_SOURCES = {
         sha256: 'dbe5905c582c0462cdaea17e7e6ecea92edaa8cccc515c5e2e7291f2cbb5fb99',
         endOffset: 2495952,
     },
+    poseLandmarker: {
+        path: '@mediapipe/pose/pose_landmark_full.tflite',
+        sha256: 'e9a5c5cb17f736fafd4c2ec1da3b3d331d6edbe8a0d32395855aeb2cdfd64b9f',
+    },
     // The range of palm_detection_full.tflite in this archive.
     palmDetector: {
         path: '@mediapipe/hands/hands_solution_packed_assets.data',

@@ -56,6 +56,8 @@ function readWindow(options) {
 function readOptions(name, operator) {
     const options = operator.readTable(4);
     switch (name) {
+        case 'Add':
+            return { activation: ACTIVATION_NAMES[options?.readInt8(0)] };
         case 'Concat':
             return { axis: options.readInt32(0) };
         case 'Conv':

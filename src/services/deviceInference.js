@@ -12,6 +12,7 @@ const MODEL_ASSETS = {
     palmDetector: () => require('../../assets/models/palmDetector.onnx'),
     personSegmenter: () => require('../../assets/models/personSegmenter.onnx'),
     petPartDetector: () => require('../../assets/models/petPartDetector.onnx'),
+    poseLandmarker: () => require('../../assets/models/poseLandmarker.onnx'),
     subjectSegmenter: () => require('../../assets/models/subjectSegmenter.onnx'),
 };
 

@@ -19,7 +19,7 @@ const TITLE_STYLES = {
  * A page turns to landscape if that enlarges its subject by this factor. One that the photo's lower edge cuts stands on
  * the frame, and looks better with space on both sides than with all of it above.
  */
-const MIN_LANDSCAPE_GAINS = { standing: 0.88, other: 1.06 };
+const MIN_LANDSCAPE_GAINS = { standing: 0.9, other: 1.06 };
 
 function drawTitle(text, frame, { titlePadding = TITLE_PADDING }, orientation) {
     const { height, ...options } = TITLE_STYLES[orientation];

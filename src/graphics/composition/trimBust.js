@@ -1,5 +1,6 @@
 // A bust is a subject with a face, whose body the photo's lower edge cuts off. Its shoulders may be trimmed further so
 // that it fills the page. Heads, with ears, hair and neck, stay whole.
+import { clamp } from '../../utilities/clamp';
 import { getBounds } from '../drawing/curves';
 import { getHeight, getWidth } from '../drawing/rectangles';
 
@@ -20,6 +21,15 @@ export function getMinHeight({ bounds, faceBounds }) {
     return Math.max((1 - MAX_TRIMMED_HEIGHT) * getHeight(bounds), Math.min(neckY, bounds.bottom) - bounds.top);
 }
 
+/** Trimming may reach a shoulder only in a close portrait, since it would otherwise cut off an arm. */
+function locateShoulders(face, bounds) {
+    const reach = Math.max(0, 2 * (bounds.bottom - face.bottom) - 3 * getHeight(face));
+    return [face.left - reach, face.right + reach].map((x) => ({
+        x: clamp(x, bounds.left, bounds.right),
+        y: face.bottom,
+    }));
+}
+
 /** Returns `bust` with its `bounds` narrowed toward `aspectRatio`, and with `cutEdges` where it was narrowed. */
 export function trimShoulders(bust, aspectRatio) {
     const { bounds, cutEdges, silhouette, faceBounds } = bust;
@@ -27,7 +37,10 @@ export function trimShoulders(bust, aspectRatio) {
     const margin = HEAD_MARGIN * width;
     const chinY = Math.max(...faceBounds.map((face) => face.bottom));
     const points = silhouette.flat();
-    const heads = getBounds(points.filter(({ y }) => y <= chinY));
+    const heads = getBounds([
+        ...points.filter(({ y }) => y <= chinY),
+        ...faceBounds.flatMap((face) => locateShoulders(face, bounds)),
+    ]);
     const base = getBounds(points.filter(({ y }) => y >= bounds.bottom - margin));
 
     // A side that does not run out of the photo ends in an elbow, a hand or something held.

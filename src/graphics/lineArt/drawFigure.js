@@ -35,8 +35,8 @@ function drawPhoto(results, style) {
  * edgeRatio }`, in picture units and without a frame.
  */
 export function drawFigure(results, style) {
-    const { picture, tracing, silhouette = null, edgeRatio } = results;
-    const { width, height, cutEdges, hasBackground } = picture;
+    const { picture, tracing, silhouette = null, cutEdges = picture.cutEdges, edgeRatio } = results;
+    const { width, height, hasBackground } = picture;
     const { ink, faceBounds } = tracing
         ? { ink: drawTracing(tracing, style), faceBounds: [] }
         : drawPhoto(results, style);

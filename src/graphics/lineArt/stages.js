@@ -1,6 +1,7 @@
 import { isSoftToy, measureAnimals } from './animals';
 import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
 import { fitSilhouetteToBouquets, measureBouquets } from './bouquets';
+import { closeSmallCuts } from './closeSmallCuts';
 import { collectCreases } from './creases/collectCreases';
 import { detectCreases } from './creases/detectCreases';
 import { collectEdges } from './edges/collectEdges';
@@ -65,6 +66,7 @@ const PHOTO_STAGES = [
     (results, renderer) => ({ bouquets: measureBouquets(results, renderer) }),
     (results) => ({ silhouette: fitSilhouetteToBouquets(results) }),
     (results, renderer) => ({ animals: measureAnimals(results, renderer) }),
+    closeSmallCuts,
 ];
 
 const BLUR_STAGES = [

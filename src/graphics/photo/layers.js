@@ -1,5 +1,5 @@
-// A layer is `{ image, rect }`: an SkImage stretched over a rect of the photo. Layers of different resolutions, and
-// the masks made from them, thus share one coordinate system.
+// A layer is `{ image, rect, angle }`: an SkImage stretched over a rect of the photo, which may be tilted. Layers of
+// different resolutions, and the masks made from them, thus share one coordinate system.
 import { getRasterSize } from '../page/pageSize';
 import { readRgba } from '../skiaHelpers';
 import { containsRect, getCenter, getLongEdge, intersectRects } from './rects';
@@ -26,8 +26,10 @@ export function renderView({ Skia }, { rect, size, angle = 0 }, draw) {
 }
 
 /** `paint` defaults to null, because native Skia throws on an undefined one. */
-export function drawLayer({ FilterMode, MipmapMode }, canvas, { image, rect }, paint = null) {
+export function drawLayer({ FilterMode, MipmapMode }, canvas, { image, rect, angle = 0 }, paint = null) {
+    const center = getCenter(rect);
     canvas.save();
+    canvas.rotate(angle, center.x, center.y);
     canvas.translate(rect.x, rect.y);
     canvas.scale(rect.width / image.width(), rect.height / image.height());
     canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint);

@@ -17,10 +17,10 @@ async function addDetails(runner, layers, roughSubject) {
     const [photo, closeUp = photo] = layers;
     const { masks, coats, ...subject } = await addPets(runner, layers, roughSubject);
     subject.isDistinct &&= !(masks && isPartOfScene(subject, photo.rect));
+    subject.hands = await findHands(runner, closeUp, subject);
     const { boundaries, objectMask } = await (subject.isDistinct
         ? findSubjectBoundaries(runner, layers, subject)
         : findSceneBoundaries(runner, photo, subject));
-    subject.hands = await findHands(runner, closeUp, subject);
     return {
         ...subject,
         ...(masks && (await refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }))),

@@ -14,7 +14,7 @@ import { containsFace } from './removeSpecks';
 /** The space around a cropped subject, as a share of its long edge. */
 const SUBJECT_MARGIN = 0.04;
 /** How far a chest lies below a head, in face sizes. */
-const CHEST_DEPTH = 1.5;
+const CHEST_DEPTH = 1.25;
 /** A point this close to the picture's edge, in picture units, missed it only by rounding. */
 const EDGE_TOLERANCE = 1.5;
 
@@ -32,8 +32,14 @@ function shouldCut({ cutLine, silhouette, faces, pets }, subject) {
     );
 }
 
+/** A mask often misses spread fingers, so the joints of the palm are enough. */
+function containsHand(contours, joints) {
+    return joints.filter((joint) => containsPoint(contours, joint)).length > joints.length / 5;
+}
+
 function getSubjectRect(analysis, subject) {
-    const bounds = getBoundingRect(subject.flat());
+    const hands = analysis.hands.map(({ joints }) => joints).filter((joints) => containsHand(subject, joints));
+    const bounds = getBoundingRect([...subject, ...hands].flat());
     // The subject is cut off where the last model's view of it ends.
     const layer = findSharpestLayer([...analysis.layers, ...analysis.boundaries], bounds);
     const rect = intersectRects(layer.rect, expandRect(bounds, SUBJECT_MARGIN * getLongEdge(bounds)));
@@ -54,10 +60,6 @@ function findCutEdges(points, { width, height }) {
         right: points.some(({ x }) => x === width),
         bottom: points.some(({ y }) => y === height),
     };
-}
-
-function containsMostPoints(contours, points) {
-    return points.filter((point) => containsPoint(contours, point)).length > points.length / 2;
 }
 
 function transformLandmarks(landmarks, { scale, ...offset }) {
@@ -83,6 +85,7 @@ function transformFace(face, placement) {
  * - `parts`: an SkImage of (hair, face skin, body skin), see segmentPeople.js.
  * - `accessories`, `furRegion`: the rough contours of hats and what people hold, and of animals.
  * - `faces`, `hands`, `pets`, `animals`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and addPets.js.
+ * - `isAutoCropped`: true if the subject alone decides the picture's bounds, so lines may pass them.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
 export function createPicture(skia, analysis, { background = 'auto', isCropped = true, maskStrokes = [] } = {}) {
@@ -125,7 +128,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
             .filter((face) => hasBackground || containsFace(silhouette, face)),
         hands: analysis.hands
             .map(({ joints }) => ({ joints: transformLandmarks(joints, placement) }))
-            .filter(({ joints }) => hasBackground || containsMostPoints(silhouette, joints)),
+            .filter(({ joints }) => hasBackground || containsHand(silhouette, joints)),
         pets: analysis.pets
             .map((pet) => transformHead(pet, placement))
             .filter((pet) => hasBackground || containsPoint(silhouette, pet.center)),
@@ -134,6 +137,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
             .filter((animal) => hasBackground || containsPoint(silhouette, animal.center)),
         cutEdges: findCutEdges(silhouette?.flat() ?? getCorners(pictureRect), size),
         hasBackground,
+        isAutoCropped: canCrop && !hasBackground,
         hasInferenceError: Boolean(analysis.error),
         isDrawing: analysis.drawingRect !== null,
         dispose: () => [image, mask, boundaries, parts].forEach((resource) => resource?.dispose()),

@@ -33,6 +33,7 @@ export async function findCutoutSubject(runner, layer, silhouette) {
         silhouette,
         parts: faces.length > 0 ? [(await segmentPeople(runner, layer)).parts] : [],
         faces: await Promise.all(faces.map((face) => fitLandmarks(runner, layer, face))),
+        poses: [],
         isDistinct: true,
     };
 }

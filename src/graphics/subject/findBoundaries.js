@@ -11,10 +11,8 @@ const TILE_SIZE = 224;
 const CELL_SIZE = 16;
 const BATCH_SIZE = 4;
 const TILE_COUNTS_PER_SIDE = [2, 3, 4, 5];
-/** The model sees an ear or a collar as one part only while it is small, so a close-up gets fewer tiles. */
-const TILE_COUNTS = { closeUp: 6.5, other: 12 };
-/** A close-up has a head of at least this share of its long edge. */
-const CLOSE_UP_HEAD_SHARE = 0.33;
+/** The model sees an ear or a collar as one part only while it is small, so a larger head gets fewer tiles. */
+const TILE_COUNTS = { min: 6.5, max: 12, perHeadWidth: 2.1 };
 const POINTS_PER_TILE = 7;
 /** As a share of the subject's long edge. */
 const SUBJECT_MARGIN = 0.05;
@@ -23,7 +21,7 @@ const GAMMA_RANGE = [0.5, 1.8];
 /** Returns the size of about `tileCount` tiles that stretches `rect` least. */
 function chooseInputSize(rect, tileCount) {
     const sizes = TILE_COUNTS_PER_SIDE.flatMap((columnCount) =>
-        TILE_COUNTS_PER_SIDE.filter((rowCount) => rowCount * columnCount <= TILE_COUNTS.other).map((rowCount) => ({
+        TILE_COUNTS_PER_SIDE.filter((rowCount) => rowCount * columnCount <= TILE_COUNTS.max).map((rowCount) => ({
             width: columnCount * TILE_SIZE,
             height: rowCount * TILE_SIZE,
         })),
@@ -45,8 +43,8 @@ function measureLargestHead({ faces, pets }) {
 }
 
 async function findBoundaries(runner, layer, subject, { rect, region }) {
-    const isCloseUp = measureLargestHead(subject) > CLOSE_UP_HEAD_SHARE * getLongEdge(rect);
-    const size = chooseInputSize(rect, isCloseUp ? TILE_COUNTS.closeUp : TILE_COUNTS.other);
+    const tileCount = (TILE_COUNTS.perHeadWidth * getLongEdge(rect)) / measureLargestHead(subject);
+    const size = chooseInputSize(rect, clamp(tileCount, TILE_COUNTS.min, TILE_COUNTS.max));
     const locateCell = ({ x, y }) => [
         ((y - rect.y) * size.height) / rect.height / CELL_SIZE,
         ((x - rect.x) * size.width) / rect.width / CELL_SIZE,
@@ -72,7 +70,7 @@ async function findBoundaries(runner, layer, subject, { rect, region }) {
 }
 
 export function findSubjectBoundaries(runner, layers, subject) {
-    const bounds = getBoundingRect(subject.silhouette.flat());
+    const bounds = getBoundingRect([...subject.silhouette, ...subject.hands.map(({ joints }) => joints)].flat());
     const layer = findSharpestLayer(layers, bounds);
     const rect = snapToPixels(layer, expandRect(bounds, SUBJECT_MARGIN * getLongEdge(bounds)));
     return findBoundaries(runner, layer, subject, { rect, region: subject.silhouette });

@@ -1,38 +1,35 @@
-// A body has no lower outline worth drawing if it fades into grass, is hidden by a table or barely reaches the photo's
-// lower edge. Like an illustrator, the picture then ends above that part, where the body is still wide.
-import { createRange } from '../../utilities/math/series';
-import { getLength, resampleCurve } from '../drawing/curves';
+// A body has no lower outline worth drawing if it fades into grass or is hidden by a table. Like an illustrator, the
+// picture then ends above that part, where the body is still wide.
+import { createRange, interpolateValues, sumValues } from '../../utilities/math/series';
+import { containsPoint, getLength, resampleCurve } from '../drawing/curves';
 import { getBoundingRect } from '../photo/rects';
 
-const SAMPLE_COUNT = 300;
-// Shares of the subject's height, from its bottom: the part that is judged, and the most that is cut.
+const SAMPLE_COUNT = 250;
+/** As a share of the subject's height. */
 const UNDERSIDE_SHARE = 0.2;
-const MAX_CUT_SHARE = 0.33;
-const ANKLE_SHARE = 0.08;
-const CUT_STEP_SHARE = 0.01;
+// The subject's width is measured in rows, from its bottom. Those of its base may be cut off for their shape.
+const ROW_COUNT = 100;
+const BASE_ROW_COUNT = 42;
 /** In gray levels. The boundary along a soft edge is fainter than this. */
 const MAX_SOFT_STRENGTH = 80;
 const MIN_SOFT_EDGE_SHARE = 0.22;
-/** At the cut, the body has this share of its greatest width in the part that may be cut. */
+/** At the cut, the body has this share of the greatest width of its base. Just below a hand, half of it. */
 const MIN_WIDTH_SHARE = 0.8;
-/** A body with this share of that width at the photo's edge needs no cut. */
-const MIN_FOOTING_SHARE = 0.4;
-/** Within so many rows, the width changes by these shares at the edge of a table, and at a step in a bust. */
-const STEP_ROW_COUNT = 6;
-const STEP_SHARES = { table: 0.68, bust: 0.13 };
-/** In face sizes, from the top of the face. */
-const CHEST_DEPTH = 2.9;
-/** In face sizes. A whole baby is shorter, and a standing child taller. */
-const TORSO_HEIGHT = { min: 4.4, max: 6.2 };
-/** As a share of the height. A seated person is wider. */
-const MAX_TORSO_WIDTH = 0.68;
+/** Within so many rows, a side moves by this share of the width at a step in a bust. */
+const STEP = { rowCount: 8, share: 0.13 };
+/** From the top of the head to the hips. */
+const CHEST_SHARE = 0.68;
 
-/** The length of the horizontal line at `y` that lies inside the clockwise `contour`. */
-function measureWidth(contour, y) {
-    return contour.reduce((width, point, index) => {
-        const next = contour[(index + 1) % contour.length];
-        return point.y > y === next.y > y ? width : width + Math.sign(next.y - point.y) * point.x;
-    }, 0);
+/** Returns the `left` and `right` ends of `contours` at `y`, and the `width` that lies inside them. */
+function measureRow(contours, y) {
+    const crossings = contours
+        .flatMap((contour) =>
+            contour.filter((point, index) => point.y > y !== contour[(index + 1) % contour.length].y > y),
+        )
+        .map(({ x }) => x)
+        .sort((first, second) => first - second);
+    const width = sumValues(crossings.map((x, index) => (index % 2 === 0 ? -x : x)));
+    return { y, width, left: crossings[0], right: crossings[crossings.length - 1] };
 }
 
 function isFading(underside, { width, height, data }, rect) {
@@ -44,83 +41,82 @@ function isFading(underside, { width, height, data }, rect) {
     return softPoints.length > MIN_SOFT_EDGE_SHARE * underside.length;
 }
 
-/** An upright person who is this short has lost their legs behind something. */
-function isTorso({ bounds, keypoints: [eye, , , mouth] }, height) {
-    const relativeHeight = height / bounds.height;
-    return (
-        relativeHeight > TORSO_HEIGHT.min &&
-        relativeHeight < TORSO_HEIGHT.max &&
-        Math.abs(mouth.x - eye.x) < mouth.y - eye.y
-    );
+/** Returns the y just below each hand that lies on `silhouette`, and not at the lower edge of `rect`. */
+function listHandBottoms(silhouette, rect, { faces, hands, poses }) {
+    const knuckles = poses.flatMap((pose) => pose.hands.map(({ knuckle }) => knuckle));
+    return [
+        ...hands.map(({ bounds }) => bounds.y + 1.3 * bounds.height),
+        ...knuckles.filter((point) => containsPoint(silhouette, point)).map(({ y }) => y + faces[0].bounds.height / 3),
+    ].filter((y) => y + faces[0].bounds.height / 2 < rect.y + rect.height);
 }
 
-/** True if a row crosses two separate parts, as it does at the feet. */
-function crossesLegs(contour, y) {
-    return contour.filter((point, index) => point.y > y !== contour[(index + 1) % contour.length].y > y).length > 2;
-}
-
-const findWideRow = (rows, maxWidth) => rows.find(({ width }) => width >= MIN_WIDTH_SHARE * maxWidth);
-const getMaxWidth = (rows) => Math.max(...rows.map(({ width }) => width));
-
-/** True if a body that ends above the photo's lower edge is only the upper part of one. */
-function isIncomplete({ contours, rows, height }, faces) {
-    const maxWidth = getMaxWidth(rows);
-    const hasLegs = contours.some((contour) => crossesLegs(contour, rows[0].y - ANKLE_SHARE * height));
-    if (!hasLegs && maxWidth < MAX_TORSO_WIDTH * height && faces.some((face) => isTorso(face, height))) {
-        return true;
-    }
-    const isFlat = rows.some(
-        ({ width }, index) => width - (rows[index - STEP_ROW_COUNT]?.width ?? 0) > STEP_SHARES.table * maxWidth,
-    );
-    return isFlat && contours.length === 1 && maxWidth > 0.9 * height;
-}
-
-/** Returns the row at which the body ends at the frame, or undefined if it is whole. */
-function findBaseRow(body, boundaryMap, rect, faces) {
-    const { contours, rows, height } = body;
-    const maxWidth = getMaxWidth(rows);
-    const underside = contours.flat().filter(({ y }) => y > rows[0].y - UNDERSIDE_SHARE * height);
-    if (rows[0].width < MIN_FOOTING_SHARE * maxWidth && isFading(underside, boundaryMap, rect)) {
-        return findWideRow(rows, maxWidth);
-    }
-    if (body.isGrounded) {
-        const nearWidth = getMaxWidth(rows.slice(0, rows.length / 2));
-        return rows[0].width < MIN_FOOTING_SHARE * nearWidth ? findWideRow(rows, nearWidth) : rows[0];
-    }
-    return isIncomplete(body, faces) ? findWideRow(rows, maxWidth) : undefined;
+/** Drops the lowest of `rows`, up to the first that is wide enough to stand on the frame. */
+function dropNarrowRows(rows, handBottoms) {
+    const minWidth = MIN_WIDTH_SHARE * Math.max(...rows.slice(0, BASE_ROW_COUNT).map(({ width }) => width));
+    const handY = Math.max(...handBottoms);
+    const index = rows.findIndex(({ width }, rowIndex) => width >= minWidth / (rows[rowIndex + 3].y < handY ? 2 : 1));
+    // Two more rows keep a level underside from doubling the frame.
+    return rows.slice(index + 2);
 }
 
 /**
  * Returns the row above the highest step in the width of a bust, below its chest and its hands. There a blanket widens
  * it or an object hides a side. Below hands, it narrows only where what they hold ends.
  */
-function findStepRow(rows, { bounds: face }, hands) {
-    const minY = Math.max(
-        face.y + CHEST_DEPTH * face.height,
-        ...hands.map(({ bounds }) => bounds.y + 1.2 * bounds.height),
-    );
+function findStepRow(rows, { hips, crown }, handBottoms) {
+    const minY = Math.max(interpolateValues(crown.y, hips.y, CHEST_SHARE), ...handBottoms);
 
-    function isAboveStep({ width }, index) {
-        const change = rows[index - STEP_ROW_COUNT]?.width / width - 1;
-        return (hands.length > 0 ? change : Math.abs(change)) > STEP_SHARES.bust;
+    function isAboveStep({ left, right, width }, index) {
+        const lowerRow = rows[index - STEP.rowCount];
+        const changes = lowerRow ? [left - lowerRow.left, lowerRow.right - right] : [];
+        return changes.some((change) => (handBottoms.length > 0 ? change : Math.abs(change)) > STEP.share * width);
     }
 
     return rows.filter((row, index) => row.y > minY && isAboveStep(row, index)).pop();
 }
 
+/** Returns the lowest of `rows` at which people are about as large on paper as they can be with their hips and hands. */
+function findClosestRow(rows, bounds, { faces, poses }, handBottoms) {
+    const faceSize = faces[0].bounds.height;
+    const hipsY = Math.max(...poses.map(({ hips }) => hips.y)) + faceSize / 2;
+    const minY = Math.max(hipsY, ...handBottoms.filter((y) => y < hipsY + faceSize));
+
+    function getPaperScale({ y }) {
+        const sides = [bounds.width, y - bounds.y];
+        return Math.min(1 / Math.min(...sides), Math.SQRT2 / Math.max(...sides));
+    }
+
+    return rows.find((row) => getPaperScale(row) >= 0.95 * getPaperScale({ y: Math.min(minY, rows[0].y) }));
+}
+
 /** Returns the y at which to cut `silhouette`, or null. The pixel map `boundaryMap` covers `rect`. */
-export function findCutLine(silhouette, boundaryMap, rect, { faces, hands }) {
+export function findCutLine(silhouette, boundaryMap, rect, subject) {
+    const { faces, poses } = subject;
     const spacing = silhouette.reduce((sum, contour) => sum + getLength(contour, true), 0) / SAMPLE_COUNT;
     const contours = silhouette.map((contour) => resampleCurve(contour, spacing, true));
-    const { y: top, height } = getBoundingRect(contours.flat());
-    const rows = createRange(0, MAX_CUT_SHARE, CUT_STEP_SHARE)
-        .map((share) => top + (1 - share) * height - 1)
-        .map((y) => ({ y, width: contours.reduce((sum, contour) => sum + measureWidth(contour, y), 0) }));
-    const isGrounded = top + height > rect.y + rect.height - 1;
-    const baseRow = findBaseRow({ contours, rows, height, isGrounded }, boundaryMap, rect, faces);
-    if (!baseRow) {
+    const bounds = getBoundingRect(contours.flat());
+    const bottom = bounds.y + bounds.height;
+    const isOnUnderside = ({ y }) => Math.abs(y - bottom) < UNDERSIDE_SHARE * bounds.height;
+    // An animal that lies, or stands sideways, would lose its legs.
+    const isWhole =
+        poses.length > 0
+            ? poses.some(({ feet }) => feet.some(isOnUnderside))
+            : bounds.width > bounds.height || !isFading(contours.flat().filter(isOnUnderside), boundaryMap, rect);
+    if (isWhole) {
         return null;
     }
-    const row = (faces.length === 1 && findStepRow(rows.slice(rows.indexOf(baseRow)), faces[0], hands)) || baseRow;
-    return isGrounded && row === rows[0] ? null : row.y;
+    const allRows = createRange(0, ROW_COUNT)
+        .map((index) => bottom - (index * bounds.height) / ROW_COUNT - 1)
+        .map((y) => measureRow(contours, y));
+    const handBottoms = listHandBottoms(silhouette, rect, subject);
+    const minFootingWidth = faces.length > 0 ? 0.6 * faces[0].bounds.width : bounds.width / 4;
+    const isGrounded = bottom > rect.y + rect.height - 1 && allRows[1].width > minFootingWidth;
+    const rows = isGrounded ? allRows : dropNarrowRows(allRows, handBottoms);
+    const row =
+        (faces.length === 1 &&
+            poses.length === 1 &&
+            findStepRow(rows.slice(0, BASE_ROW_COUNT), poses[0], handBottoms)) ||
+        (poses.length > 0 && poses.length === faces.length && findClosestRow(rows, bounds, subject, handBottoms)) ||
+        rows[0];
+    return isGrounded && row === allRows[0] ? null : row.y;
 }

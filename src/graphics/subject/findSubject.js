@@ -4,11 +4,12 @@ import { expandRect, getArea, getBoundingRect, getLongEdge, intersectRects } fro
 import { excludeAnimalFaces, findFaces, selectForegroundFaces } from './findFaces';
 import { fitLandmarks } from './fitLandmarks';
 import { isDistinctSubject } from './isDistinctSubject';
+import { isolatePeople } from './isolatePeople';
 import { removeProps } from './removeProps';
-import { containsFace, removeSpecks } from './removeSpecks';
+import { containsFace } from './removeSpecks';
 import { findPetKind, segmentAnimals } from './segmentAnimals';
 import { getBodyRect, segmentPeople } from './segmentPeople';
-import { traceMask } from './traceSilhouette';
+import { traceUnion } from './traceSilhouette';
 
 export const NO_SUBJECT = {
     silhouette: null,
@@ -18,6 +19,7 @@ export const NO_SUBJECT = {
     accessories: [],
     furRegion: [],
     faces: [],
+    poses: [],
     hands: [],
     pets: [],
     animals: [],
@@ -29,10 +31,9 @@ export const NO_SUBJECT = {
  * The subject segmenter sees a subject more completely at an `inputSize` below its native one.
  */
 const VIEWS = {
-    wide: { personVote: 0.28, subjectVote: 0.34, inputSize: 192 },
+    wide: { personVote: 0.27, subjectVote: 0.34, inputSize: 192 },
     close: { personVote: 0.42, subjectVote: 0.34, inputSize: 224 },
 };
-const LOCATING_SIZE = { width: 96, height: 96 };
 /** The surroundings that the close-up includes, as a share of the subject's long edge. */
 const CLOSE_UP_MARGIN = 0.12;
 /** A wide view can miss the head of a tiny subject, so a close-up spans at least this share of the photo. */
@@ -41,12 +42,6 @@ const MIN_CLOSE_UP_SHARE = 0.22;
 const MAX_SEARCHED_SHARE = 0.75;
 /** The animal segmenter marks smaller areas in photos without an animal too. */
 const MIN_ANIMAL_SHARE = 0.06;
-
-/** Returns the rough contours of what any of `masks` marks in `rect`. */
-function traceUnion(runner, masks, rect, faces = []) {
-    const fullMasks = masks.map((mask) => ({ ...mask, weight: 1 }));
-    return removeSpecks(traceMask(runner.readMasks(fullMasks, { rect, size: LOCATING_SIZE }), rect), faces);
-}
 
 /** Resolves to the mask of the people who have `faces`. Without any, it is the mask of whatever stands out. */
 async function segmentSubject(runner, layer, faces, view) {
@@ -85,10 +80,15 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const faces = selectForegroundFaces(allFaces);
     const closeMask = await segmentSubject(runner, closeUp, faces, VIEWS.close);
     const closeAnimalMask = await segmentAnimals(runner, closeUp);
-    const masks = [closeMask, closeAnimalMask, wideMask, animalMask];
-    const parts = closeMask.parts ? [closeMask.parts] : [];
-    // As a mask, parts show their first channel, which is hair.
-    const coats = traceUnion(runner, [...parts.map(runner.createMask), closeAnimalMask], closeUp.rect);
+    const views = [
+        { subjectMask: closeMask, animalMask: closeAnimalMask },
+        { subjectMask: wideMask, animalMask },
+    ];
+    const segmentation =
+        faces.length > 0
+            ? await isolatePeople(runner, photo, faces, views)
+            : { masks: views.flatMap(Object.values), coats: traceUnion(runner, [closeAnimalMask], closeUp.rect) };
+    const { masks, coats } = segmentation;
     const silhouette = removeProps(traceUnion(runner, masks, closeUp.rect, faces), { faces, coats });
     if (silhouette.length === 0) {
         return NO_SUBJECT;
@@ -98,13 +98,11 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const hasFace = allFaces.some((face) => containsFace(silhouette, face));
     const hasAnimal = getRegionArea(animals) > MIN_ANIMAL_SHARE * getArea(photo.rect);
     return {
+        ...NO_SUBJECT,
+        ...segmentation,
         silhouette,
-        masks,
-        coats,
         petKind: findPetKind([animalMask, closeAnimalMask]),
         furRegion: traceUnion(runner, [animalMask, closeAnimalMask], closeUp.rect),
-        parts,
-        accessories: closeMask.parts ? traceUnion(runner, [closeMask.accessoryMask], closeUp.rect) : [],
         faces: await Promise.all(allFaces.map(refitFace)),
         isDistinct: hasFace || hasAnimal || isDistinctSubject(runner, silhouette, [wideMask, closeMask]),
     };

@@ -1,5 +1,8 @@
 // A mask is a gray layer that is white where a model is sure of its subject.
-import { createMapImage, drawLayer, readView } from '../photo/layers';
+import { formatContours } from '../drawing/formatLineArt';
+import { createEvenOddPath } from '../page/evenOddPath';
+import { createMapImage, drawLayer, readView, renderView } from '../photo/layers';
+import { getCorners } from '../photo/rects';
 
 /** The gray level at which a mask's subject ends. */
 export const MASK_LEVEL = 120;
@@ -23,19 +26,23 @@ export function createModelRunner(skia, inference, signal) {
         });
     }
 
-    /** Returns the pixel map of the sum of `masks`, each multiplied by its `weight`. */
+    /** Returns the pixel map of the sum of `masks`, each multiplied by its `weight` and clipped to its `region`. */
     function readMasks(masks, view) {
         return readView(skia, view, (canvas) => {
             canvas.clear(Skia.Color('black'));
-            for (const { weight = 1, ...mask } of masks) {
+            for (const { weight = 1, region, ...mask } of masks) {
                 const paint = Skia.Paint();
                 const gain = weight / (1 - HAZE_LEVEL);
                 const row = [gain, 0, 0, 0, -gain * HAZE_LEVEL];
                 const colorFilter = Skia.ColorFilter.MakeMatrix([...row, ...row, ...row, 0, 0, 0, 1, 0]);
                 paint.setBlendMode(BlendMode.Plus);
                 paint.setColorFilter(colorFilter);
+                const path = createEvenOddPath(skia, formatContours(region ?? [getCorners(view.rect)]));
+                canvas.save();
+                canvas.clipPath(path, ClipOp.Intersect, false);
                 drawLayer(skia, canvas, mask, paint);
-                [paint, colorFilter].forEach((resource) => resource.dispose());
+                canvas.restore();
+                [paint, colorFilter, path].forEach((resource) => resource.dispose());
             }
         });
     }
@@ -61,6 +68,19 @@ export function createModelRunner(skia, inference, signal) {
         return { image, rect };
     }
 
+    /** Returns the mask of what any of `masks` marks in `rect`. */
+    function uniteMasks(masks, rect) {
+        const paint = Skia.Paint();
+        paint.setBlendMode(BlendMode.Lighten);
+        const image = renderView(skia, { rect, size: { width: 256, height: 256 } }, (canvas) => {
+            canvas.clear(Skia.Color('black'));
+            masks.forEach((mask) => drawLayer(skia, canvas, mask, paint));
+        });
+        paint.dispose();
+        maskImages.push(image);
+        return { image, rect };
+    }
+
     /** Resolves to the mask of `layer`, which is stretched to the model's square of `inputSize`. */
     async function runSegmenter(modelName, layer, inputSize) {
         const { rect } = layer;
@@ -75,6 +95,7 @@ export function createModelRunner(skia, inference, signal) {
         readMasks,
         runModel,
         runSegmenter,
+        uniteMasks,
         releaseMasks: () => maskImages.splice(0).forEach((image) => image.dispose()),
     };
 }

@@ -2,7 +2,6 @@ import { formatContours } from '../drawing/formatLineArt';
 import { createEvenOddPath } from '../page/evenOddPath';
 import { getRasterSize } from '../page/pageSize';
 import { createMapImage, drawLayer, renderView } from '../photo/layers';
-import { getCenter } from '../photo/rects';
 
 const MASK_IMAGE_LONG_EDGE = 960;
 const BOUNDARY_IMAGE_LONG_EDGE = 640;
@@ -24,13 +23,9 @@ function renderMaps(skia, maps, view, blendMode) {
         const paint = skia.Skia.Paint();
         paint.setBlendMode(blendMode);
         canvas.clear(skia.Skia.Color('black'));
-        for (const { rect, angle = 0, ...map } of maps) {
+        for (const { rect, angle, ...map } of maps) {
             const image = createMapImage(skia, map);
-            const { x, y } = getCenter(rect);
-            canvas.save();
-            canvas.rotate(angle, x, y);
-            drawLayer(skia, canvas, { image, rect }, paint);
-            canvas.restore();
+            drawLayer(skia, canvas, { image, rect, angle }, paint);
             image.dispose();
         }
         paint.dispose();

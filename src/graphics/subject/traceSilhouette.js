@@ -3,7 +3,9 @@ import { getDirection, getSignedArea, resampleCurve, simplifyCurve, smoothCurve 
 import { movePoint } from '../drawing/shapes';
 import { traceContours } from '../drawing/traceContours';
 import { MASK_LEVEL } from './modelRunner';
+import { removeSpecks } from './removeSpecks';
 
+const ROUGH_SIZE = { width: 96, height: 96 };
 // In pixels of the mask.
 const POINT_SPACING = 1.5;
 const CREST_REACH = 3;
@@ -48,9 +50,14 @@ function stretchContour(contour, { width, height }, rect) {
     }));
 }
 
-/** Returns the contours of the mask's pixel `map`, which covers `rect`, without smoothing. */
-export function traceMask(map, rect) {
-    return traceContours(map, MASK_LEVEL).map((contour) => stretchContour(contour, map, rect));
+/** Returns the rough contours of what any of `masks` marks in `rect`. A small part stays if it holds one of `faces`. */
+export function traceUnion(runner, masks, rect, faces = []) {
+    const fullMasks = masks.map((mask) => ({ ...mask, weight: 1 }));
+    const map = runner.readMasks(fullMasks, { rect, size: ROUGH_SIZE });
+    return removeSpecks(
+        traceContours(map, MASK_LEVEL).map((contour) => stretchContour(contour, map, rect)),
+        faces,
+    );
 }
 
 /**

@@ -10,7 +10,7 @@ export const CREDIT_SECTIONS = [
             { name: 'MobileSAM', author: 'Chaoning Zhang and others', license: APACHE },
             { name: 'Segment Anything', author: 'Meta', license: APACHE },
             { name: 'DeepLabV3 animal model', author: 'Google', license: APACHE },
-            { name: 'MediaPipe face, hand and person models', author: 'Google', license: APACHE },
+            { name: 'MediaPipe face, hand, pose and person models', author: 'Google', license: APACHE },
             { name: 'MobileNetV2', author: 'Google', license: APACHE },
             {
                 name: 'MobileNetV2 weights',

@@ -31,6 +31,16 @@ test('keeps a hand that ends inside the photo', () => {
     expect(trimShoulders(bust, 0.8).bounds).toMatchObject({ left: 200, right: 1000 });
 });
 
+test('keeps the arms of somebody who shows down to the waist', () => {
+    const bust = createBust([
+        [1000, 1000],
+        [0, 1000],
+    ]);
+    const faceBounds = [{ left: 400, top: 100, right: 600, bottom: 300 }];
+
+    expect(trimShoulders({ ...bust, faceBounds }, 0.8).bounds).toMatchObject({ left: 0, right: 1000 });
+});
+
 test('leaves a margin beside the head', () => {
     const bust = createBust([
         [1000, 700],

@@ -11,10 +11,10 @@ const STRIPES = createRange(60, 340, 14).map((y) => formatRect(60, y, 280, 7));
 
 function countBlossoms(
     paths,
-    { partColor = 'black', accessories = [getCorners({ x: 0, y: 0, width: 2480, height: 2480 })] } = {},
+    { partColor = 'black', faces = [], accessories = [getCorners({ x: 0, y: 0, width: 2480, height: 2480 })] } = {},
 ) {
     const results = {
-        picture: { accessories },
+        picture: { accessories, faces },
         size: SIZE,
         photo: drawPhoto('#305020', [{ path: paths.join(''), color: '#FFD0E0' }], SIZE),
         maskMap: renderer.readPixelMap(drawPhoto('white')),
@@ -32,6 +32,7 @@ test.each([
     ['stripes', STRIPES, {}],
     ['a small badge', DOTS.slice(0, 25), {}],
     ['hair', DOTS, { partColor: 'red' }],
+    ['a toy in front of a face', DOTS, { faces: [{ bounds: { x: 740, y: 740, width: 1000, height: 1000 } }] }],
     ['a printed shirt', DOTS, { accessories: [] }],
 ])('puts no blossoms on %s', (_, paths, options) => {
     expect(countBlossoms(paths, options)).toBe(0);

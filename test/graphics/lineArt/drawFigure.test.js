@@ -13,7 +13,7 @@ import { realInference } from '../../support/realInference';
 import { loadPicture } from '../subject/pictureSteps';
 
 /** In pixels of the 512x512 sample portrait. */
-const PARTS = { hair: [215, 45], face: [225, 85], neck: [222, 192], suit: [135, 310], background: [420, 60] };
+const PARTS = { hair: [215, 45], face: [225, 85], neck: [222, 185], suit: [120, 240], background: [330, 60] };
 
 let picture;
 let converter;

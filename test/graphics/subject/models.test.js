@@ -33,7 +33,7 @@ function measureBoundary({ boundaries, framing: { crop } }, x, [top, bottom]) {
 describe('a portrait', () => {
     let picture;
     beforeAll(async () => {
-        picture = await loadPicture(portrait, { inference: realInference });
+        picture = await loadPicture(portrait, { inference: realInference, isCropped: false });
     });
 
     test.each([
@@ -103,6 +103,17 @@ test('keeps the body of a cat that the subject segmenter misses', async () => {
     });
 
     expect(isInSubject(picture, { x: 0.15, y: 0.6 })).toBe(true);
+});
+
+test('leaves out somebody beside the subject whose head is outside the photo', async () => {
+    const surface = skia.Skia.Surface.Make(760, 512);
+    const { XYWHRect, Paint } = skia.Skia;
+    surface.getCanvas().drawImageRect(portrait, XYWHRect(20, 200, 280, 312), XYWHRect(0, 0, 290, 512), Paint());
+    surface.getCanvas().drawImageRect(portrait, XYWHRect(42, 0, 470, 512), XYWHRect(290, 0, 470, 512), Paint());
+
+    const picture = await loadPicture(surface.makeImageSnapshot(), { inference: realInference, isCropped: false });
+
+    expect([0.15, 0.6].map((x) => isInSubject(picture, { x, y: 0.6 }))).toEqual([false, true]);
 });
 
 test('keeps all of a group of 12', async () => {

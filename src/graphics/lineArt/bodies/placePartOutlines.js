@@ -35,7 +35,7 @@ export function placePartOutlines(layout, results) {
 export function joinPartOutlines(layout, lines) {
     return lines.flatMap((line) => {
         const targets = listEnds(line).map(
-            (end, side) => layout.findTarget(line, side, REACH, 2) ?? layout.findNearest(end, REACH / 2, line),
+            (end, side) => layout.findTarget(line, side, REACH, 2) ?? layout.findNearest(end, REACH, line),
         );
         return targets.every(Boolean) || getLineLength(line) > MIN_FREE_LENGTH ? joinEnds(line, targets) : [];
     });

@@ -1,6 +1,7 @@
 // A bouquet has too many small parts to trace. It shows as a wide accessory whose color changes in every direction.
 import { createRange } from '../../../utilities/math/series';
 import { containsPoint, getDistance } from '../../drawing/curves';
+import { getCenter } from '../../photo/rects';
 import { PART_CHANNELS } from '../../subject/segmentPeople';
 import { scaleSize } from '../pixels/renderer';
 import { isInMask, samplePart, toPictureUnits } from '../workingPixels';
@@ -54,8 +55,12 @@ export function findBouquets(results, renderer) {
             !isOnPerson(point),
     );
     const listNeighbors = (point) => points.filter((other) => getDistance(point, other) < 1.1 * BLOSSOM_SPACING);
+    // What covers a face is more often a toy or a bottle.
+    const isHeld = (point) =>
+        containsPoint(picture.accessories, point) &&
+        !picture.faces.some(({ bounds }) => getDistance(point, getCenter(bounds)) < bounds.width);
     const isCore = (point) =>
-        containsPoint(picture.accessories, toPictureUnits([point], size)[0]) &&
+        isHeld(toPictureUnits([point], size)[0]) &&
         listNeighbors(point).filter((other) => getRoughness(other) > MIN_ROUGHNESS.core).length >= CORE_POINT_COUNT;
     const centers = new Set(points.filter(isCore));
     // A Set also visits what is added meanwhile.

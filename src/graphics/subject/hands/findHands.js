@@ -1,16 +1,16 @@
 import { getMean } from '../../../utilities/math/series';
-import { containsPoint, getDistance } from '../../drawing/curves';
-import { getLongEdge } from '../../photo/rects';
+import { containsPoint, getDistance, interpolatePoints } from '../../drawing/curves';
+import { createSquare, getBoundingRect, getCenter, getLongEdge } from '../../photo/rects';
 import { removeDuplicates } from '../detections';
 import { detectPalms } from './detectPalms';
 import { fitJoints, refitJoints } from './fitJoints';
-import { listSearchSquares } from './listSearchSquares';
 
 // These bound the inference time in a group.
 const MAX_PALM_COUNT = 4;
-const MAX_RUN_COUNT = 11;
+const MAX_RUN_COUNT = 10;
 /** In face sizes. A larger palm is really a head or a torso. */
 const MAX_PALM_SIZE = 1.3;
+const MIN_POSED_PALM_SIZE = 0.55;
 /** A first fit with this score may still reach MIN_SCORE in a second one. */
 const MIN_CANDIDATE_SCORE = 0.5;
 const MIN_SCORE = 0.82;
@@ -33,6 +33,16 @@ async function refitUntilStable(runner, layer, hand, runCount) {
     return runCount > 1 && nextFit.score >= MIN_SCORE ? refitUntilStable(runner, layer, nextFit, runCount - 1) : null;
 }
 
+/** The detector misses small hands and those that hold something. Poses locate them, though less exactly. */
+function listPosedPalms({ poses, faces }) {
+    return poses
+        .flatMap(({ hands }) => hands)
+        .map(({ wrist, knuckle }) => {
+            const size = Math.max(getDistance(wrist, knuckle), MIN_POSED_PALM_SIZE * getFaceSize(faces));
+            return { score: 0, bounds: createSquare(interpolatePoints(wrist, knuckle, 0.3), size), wrist, knuckle };
+        });
+}
+
 function selectPalms(palms, { silhouette, faces }) {
     const maxSize = MAX_PALM_SIZE * getFaceSize(faces);
     const isOnSubject = ({ wrist, knuckle }) => containsPoint(silhouette, wrist) || containsPoint(silhouette, knuckle);
@@ -46,13 +56,13 @@ export async function findHands(runner, layer, subject) {
     if (subject.faces.length === 0) {
         return [];
     }
-    const squares = listSearchSquares(subject, getFaceSize(subject.faces));
-    const detections = await Promise.all(squares.map((square) => detectPalms(runner, layer, square)));
-    const palms = selectPalms(detections.flat(), subject);
+    const bounds = getBoundingRect(subject.silhouette.flat());
+    const detections = await detectPalms(runner, layer, createSquare(getCenter(bounds), getLongEdge(bounds)));
+    const palms = selectPalms([...detections, ...listPosedPalms(subject)], subject);
     const firstFits = await Promise.all(palms.map((palm) => fitJoints(runner, layer, palm)));
     // The remaining runs check the least certain hands first.
     const candidates = removeDuplicates(firstFits.filter(({ score }) => score >= MIN_CANDIDATE_SCORE)).reverse();
-    const refitCount = MAX_RUN_COUNT - squares.length - palms.length;
+    const refitCount = MAX_RUN_COUNT - palms.length;
     const hands = candidates.slice(refitCount);
     const runsPerCandidate = refitCount >= 2 * candidates.length ? 2 : 1;
     for (const candidate of candidates.slice(0, refitCount)) {

@@ -5,7 +5,7 @@ import { getHairFlow } from '../../../../src/graphics/lineArt/hair/hairFlow';
 import { styleHairEdge } from '../../../../src/graphics/lineArt/hair/styleHairEdge';
 import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
 import { getStages } from '../../../../src/graphics/lineArt/stages';
-import { loadSamplePicture, markPart, measurePortraits, PHOTO_SIZE, replaceBoundaries } from './faceSteps';
+import { loadSamplePicture, markPart, measurePortraits, paintOver, PHOTO_SIZE, replaceBoundaries } from './faceSteps';
 
 const SKULL = 'M176 92C168 0 284 0 276 94';
 const HAT = 'M150 88V10H300V88Z';
@@ -33,6 +33,12 @@ function isInHair(source, position) {
 
 test('a bald head has no hair', () => {
     expect(measureWithPart(SKULL, 'face').hair).toBeNull();
+});
+
+test('hair as light as the skin is not baldness', () => {
+    const [{ hair }] = measurePortraits(paintOver(picture, [{ path: SKULL, color: '#F0D8B0' }]));
+
+    expect(hair).not.toBeNull();
 });
 
 test('the skin of a bald head reaches the top of its skull', () => {

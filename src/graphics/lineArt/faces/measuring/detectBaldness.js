@@ -1,23 +1,24 @@
-import { createRange, getMedian, sumValues } from '../../../../utilities/math/series';
+import { createRange } from '../../../../utilities/math/series';
 import { getRayPoint, isUpward } from '../../featureKit/rays';
 
-/** Distances above the mesh, up to the top of the skull. */
-const SCALP_STEP = 4;
-const SCALP_OFFSETS = createRange(0, 44, SCALP_STEP);
-const MIN_BARE_LENGTH = 26;
-/** Hair that is less than this much darker than a child's skin is only down. */
-const MAX_DOWN_DARKNESS = 0.12;
+/** Distances above the mesh. Skin that reaches the last of them covers the skull. */
+const SCALP_OFFSETS = createRange(0, 28, 4);
+/** A baby's down starts high, without an edge, and is little darker than the skin. Blond hair is only the last. */
+const DOWN = { minOffset: 20, maxBoundary: 0.3, maxDarkness: 0.2 };
 
 /** True if the skin, or a baby's down, continues over the skull. */
-export function detectBaldness(rays, { profileDirection, youth, patch, parts, skinColor: [skinLightness] }) {
-    function getBareness({ x, y }) {
-        const isDown = youth > 0 && skinLightness - patch.getLightness(x, y) < MAX_DOWN_DARKNESS;
-        return 1 - parts.getOther(x, y) - (isDown ? 0 : parts.getHair(x, y));
+export function detectBaldness(rays, { profileDirection, patch, parts, getBoundary, skinColor: [skinLightness] }) {
+    function isBare(ray) {
+        const points = SCALP_OFFSETS.map((offset) => ({ ...getRayPoint(ray, ray.meshRadius + offset), offset }));
+        const skinEnd = points.find(({ x, y }) => parts.getFace(x, y) + parts.getBody(x, y) < 0.5);
+        return (
+            !skinEnd ||
+            (skinEnd.offset >= DOWN.minOffset &&
+                getBoundary(skinEnd.x, skinEnd.y) < DOWN.maxBoundary &&
+                skinLightness - patch.getLightness(skinEnd.x, skinEnd.y) < DOWN.maxDarkness)
+        );
     }
 
-    const bareLengths = rays
-        .filter((ray) => isUpward(ray) && ray.x * profileDirection <= 0)
-        .map((ray) => SCALP_OFFSETS.map((offset) => getBareness(getRayPoint(ray, ray.meshRadius + offset))))
-        .map((values) => SCALP_STEP * sumValues(values));
-    return getMedian(bareLengths) > MIN_BARE_LENGTH;
+    const scalpRays = rays.filter((ray) => isUpward(ray) && ray.x * profileDirection <= 0);
+    return scalpRays.filter(isBare).length >= scalpRays.length / 2;
 }

@@ -24,6 +24,8 @@ const LONG_HAIR_OFFSETS = createShape([[-8, 45], [7, 25], [7, 37], [20, 25], [20
 
 const isInHair = ({ x, y }, { getHair }) => getHair(x, y) > 0.5;
 
+const isFine = (face) => face.youth > 0.4 && !hasLongHair(face);
+
 /** Describes what lies beyond one section of the hairline. */
 function measureSection(points, { landmarks, parts }) {
     const tangent = getDirection(points[0], points[points.length - 1]);
@@ -58,8 +60,8 @@ function findBangs(topSections, face) {
     const hairSections = topSections.filter(
         ({ isHair, middle }) => isHair && middle.x * face.profileDirection > -BANGS.halfWidth,
     );
-    // A baby's hair is too fine to show strands, and lies forward once it is long enough.
-    if (face.youth === 1 && hairSections.filter(({ isThick }) => isThick).length > hairSections.length / 2) {
+    // Unless it is long, a child's hair lies forward.
+    if (isFine(face) && hairSections.filter(({ isThick }) => isThick).length > hairSections.length / 3) {
         return { sections: hairSections, flow: SWEPT_FLOW };
     }
     const sections = hairSections.filter(({ isLow }) => isLow);
@@ -119,7 +121,7 @@ export function measureHair(hairline, face) {
         partingIndex: findParting(sections),
         bangs: isCovered ? null : findBangs(topSections, face),
         isCovered,
-        isFine: face.youth === 1,
+        isFine: isFine(face),
         isCurly: !isCovered && hasCurls(sections, face),
         isLong: hasLongHair(face),
     };

@@ -1,0 +1,41 @@
+import fc from 'fast-check';
+import { intersectContours } from '../../../src/graphics/drawing/clipping';
+import { getBounds } from '../../../src/graphics/drawing/curves';
+import { createEllipse } from '../../../src/graphics/drawing/shapes';
+import { closeSmallCuts } from '../../../src/graphics/lineArt/closeSmallCuts';
+import { getCorners } from '../../../src/graphics/photo/rects';
+
+const SIZE = { width: 2480, height: 2480 };
+
+function closeTop(contour, isAutoCropped = true) {
+    const silhouette = intersectContours([contour], [getCorners({ x: 0, y: 0, ...SIZE })]);
+    return closeSmallCuts({ silhouette, picture: { ...SIZE, cutEdges: { top: true }, isAutoCropped } });
+}
+
+const createHead = (top) => createEllipse({ x: 1240, y: top + 600 }, 600, 600, 200);
+
+test('completes a head that the top of the photo just clips', () => {
+    fc.assert(
+        fc.property(fc.integer({ min: -120, max: -5 }), (top) => {
+            const { silhouette } = closeTop(createHead(top));
+
+            expect(Math.abs(getBounds(silhouette.flat()).top - top)).toBeLessThan(30);
+        }),
+        { seed: 1, numRuns: 25 },
+    );
+});
+
+test('a completed side no longer counts as cut', () => {
+    expect(closeTop(createHead(-60)).cutEdges).toEqual({ top: false });
+});
+
+test.each([
+    ['half a head', createHead(-600)],
+    ['an arm', getCorners({ x: 1000, y: -500, width: 200, height: 1500 })],
+])('leaves the cut through %s', (_, contour) => {
+    expect(closeTop(contour).cutEdges).toEqual({ top: true });
+});
+
+test('leaves a manual crop as it is', () => {
+    expect(getBounds(closeTop(createHead(-60), false).silhouette.flat()).top).toBe(0);
+});
