@@ -2,6 +2,7 @@ import { isCropped as hasManualCrop } from '../../utilities/create/framing';
 import { intersectContours } from '../drawing/clipping';
 import { containsPoint, getBounds } from '../drawing/curves';
 import { transformPoints } from '../drawing/drawing';
+import { movePoint } from '../drawing/shapes';
 import { getRasterSize, RASTER_LONG_EDGE } from '../page/pageSize';
 import { narrowFraming } from '../photo/cropPhoto';
 import { findSharpestLayer, flattenLayer, snapToPixels } from '../photo/layers';
@@ -42,7 +43,12 @@ function getSubjectRect(analysis, subject) {
     const bounds = getBoundingRect([...subject, ...hands].flat());
     // The subject is cut off where the last model's view of it ends.
     const layer = findSharpestLayer([...analysis.layers, ...analysis.boundaries], bounds);
-    const rect = intersectRects(layer.rect, expandRect(bounds, SUBJECT_MARGIN * getLongEdge(bounds)));
+    // A cat's ears are drawn even if the masks missed them.
+    const earTips = analysis.pets
+        .filter(({ isCat }) => isCat)
+        .map(({ center, size }) => movePoint(center, 0, -2.4 * size));
+    const drawnBounds = getBoundingRect([...getCorners(bounds), ...earTips]);
+    const rect = intersectRects(layer.rect, expandRect(drawnBounds, SUBJECT_MARGIN * getLongEdge(bounds)));
     return shouldCut(analysis, subject) && analysis.cutLine > bounds.y
         ? { ...rect, height: analysis.cutLine - rect.y }
         : rect;

@@ -73,7 +73,7 @@ export function findSubjectBoundaries(runner, layers, subject) {
     const bounds = getBoundingRect([...subject.silhouette, ...subject.hands.map(({ joints }) => joints)].flat());
     const layer = findSharpestLayer(layers, bounds);
     const rect = snapToPixels(layer, expandRect(bounds, SUBJECT_MARGIN * getLongEdge(bounds)));
-    return findBoundaries(runner, layer, subject, { rect, region: subject.silhouette });
+    return findBoundaries(runner, layer, subject, { rect, region: subject.petRegion ?? subject.silhouette });
 }
 
 export function findSceneBoundaries(runner, layer, subject) {

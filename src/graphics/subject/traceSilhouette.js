@@ -50,9 +50,12 @@ function stretchContour(contour, { width, height }, rect) {
     }));
 }
 
-/** Returns the rough contours of what any of `masks` marks in `rect`. A small part stays if it holds one of `faces`. */
-export function traceUnion(runner, masks, rect, faces = []) {
-    const fullMasks = masks.map((mask) => ({ ...mask, weight: 1 }));
+/**
+ * Returns the rough contours of what any of `masks` marks in `rect`, or several of them if `weight` is below 0.5. A small
+ * part stays if it holds one of `faces`.
+ */
+export function traceUnion(runner, masks, rect, faces = [], weight = 1) {
+    const fullMasks = masks.map((mask) => ({ ...mask, weight }));
     const map = runner.readMasks(fullMasks, { rect, size: ROUGH_SIZE });
     return removeSpecks(
         traceContours(map, MASK_LEVEL).map((contour) => stretchContour(contour, map, rect)),
