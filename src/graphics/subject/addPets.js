@@ -1,6 +1,7 @@
 import { containsPoint } from '../drawing/curves';
 import { createSquare, getBoundingRect, getCorners, intersectRects } from '../photo/rects';
 import { findAnimals } from './pets/findAnimals';
+import { excludeProps } from './segmentAnimals';
 
 /** Beside more people than this, a pet is too small to draw its face, and the people use up the inference time. */
 const MAX_FACES_BESIDE_PETS = 6;
@@ -26,7 +27,8 @@ export async function addPets(runner, [photo, closeUp = photo], subject) {
         return { ...subject, ...groupHeads([]) };
     }
     if (isDistinct) {
-        return { ...subject, ...groupHeads(await findAnimals(runner, closeUp, subject)) };
+        const subjectWithPets = { ...subject, ...groupHeads(await findAnimals(runner, closeUp, subject)) };
+        return { ...subjectWithPets, ...excludeProps(runner, subjectWithPets) };
     }
     const heads = await findAnimals(runner, photo, { silhouette: null, faces });
     // A doubtful silhouette is a subject after all if it holds a whole face, as that of a curled-up cat does.

@@ -2,7 +2,6 @@ import { getRasterSize } from '../page/pageSize';
 import { findCutLine } from './findCutLine';
 import { removeProps } from './removeProps';
 import { removeSpecks } from './removeSpecks';
-import { weighAgainstProps } from './segmentAnimals';
 import { traceSilhouette } from './traceSilhouette';
 
 const MASK_LONG_EDGE = 352;
@@ -21,13 +20,9 @@ export async function refineSilhouette(runner, subject, { masks, coats, objectMa
     const { rect } = boundaries;
     const view = { rect, size: getRasterSize(rect, MASK_LONG_EDGE) };
     const boundaryMap = runner.readLayer(runner.createMask(boundaries), view);
-    const { mask } = await runner.runModel(
-        'maskRefiner',
-        [boundaryMap, runner.readMasks(weighAgainstProps(runner, [...masks, lastMask], subject), view)],
-        {
-            maskWeight: { data: [maskWeight], dims: [1] },
-        },
-    );
+    const { mask } = await runner.runModel('maskRefiner', [boundaryMap, runner.readMasks([...masks, lastMask], view)], {
+        maskWeight: { data: [maskWeight], dims: [1] },
+    });
     const contours = traceSilhouette({ ...view.size, data: mask }, rect, { boundaryMap });
     const silhouette = removeProps(removeSpecks(contours, faces), { faces, coats });
     if (silhouette.length === 0) {

@@ -1,7 +1,6 @@
 import { sumValues } from '../../utilities/math/series';
 import { containsPoint, getRegionArea } from '../drawing/curves';
-import { movePoint } from '../drawing/shapes';
-import { createSquare } from '../photo/rects';
+import { traceUnion } from './traceSilhouette';
 
 const INPUT_SIZE = 257;
 /** What a mask counts toward the silhouette, which needs about 0.5. */
@@ -9,12 +8,10 @@ const VOTE = 0.14;
 /** In pixels of a mask. A smaller area says little about the kind of pet. */
 const MIN_PET_AREA = 300;
 const MIN_LOG_RATIO = 6.3;
-/** The masks miss ears and paws, but fur covers a smaller share of a subject only beside a prop. */
-const MIN_FUR_SHARE = 0.68;
-/** Beside a prop, the votes of these masks and of all others count this many times. */
-const PROP_VOTE_FACTORS = { animal: 1.6, other: 0.43 };
-/** In face sizes. */
-const EAR_SQUARE = { size: 3.6, rise: 1.6 };
+/** The masks agree on a smaller share of a subject only beside a prop. */
+const MIN_PET_SHARE = 0.73;
+/** Any two masks fall just short of a majority. */
+const VOTE_BESIDE_PROP = 0.225;
 
 export async function segmentAnimals(runner, layer) {
     return { ...(await runner.runSegmenter('animalSegmenter', layer, INPUT_SIZE)), weight: VOTE, isAnimal: true };
@@ -31,27 +28,19 @@ export function findPetKind(masks) {
     return logRatio > 0 ? 'cat' : 'dog';
 }
 
-/** Where ears stand, the other masks need only this one's vote to win. */
-function createEarMask(runner, { center, size }) {
-    const rect = createSquare(movePoint(center, 0, -EAR_SQUARE.rise * size), EAR_SQUARE.size * size);
-    return { ...runner.createMask({ width: 1, height: 1, data: Uint8Array.of(255), rect }), weight: VOTE };
-}
-
-/** Returns `masks`, weighted against the cushion or the bag that a pet's rough silhouette includes, if there is one. */
-export function weighAgainstProps(runner, masks, { pets, faces, silhouette, furRegion }) {
-    const hasProp =
-        faces.length === 0 &&
-        pets.length === 1 &&
-        containsPoint(furRegion, pets[0].center) &&
-        getRegionArea(furRegion) < MIN_FUR_SHARE * getRegionArea(silhouette);
-    if (!hasProp || !masks.some(({ isAnimal }) => isAnimal)) {
-        return masks;
+/**
+ * The rough `silhouette` of `pets` can include a cushion or a bag, which few of `masks` mark. Returns null if it does
+ * not. Otherwise returns the `petRegion` that most masks agree on, and the `masks` that may still vote: those of the
+ * animal segmenter and of the close-up, which is the first.
+ */
+export function excludeProps(runner, { masks, pets, faces, silhouette }) {
+    if (!masks || faces.length > 0 || pets.length === 0) {
+        return null;
     }
-    return [
-        ...masks.map((mask) => ({
-            ...mask,
-            weight: mask.weight * PROP_VOTE_FACTORS[mask.isAnimal ? 'animal' : 'other'],
-        })),
-        createEarMask(runner, pets[0]),
-    ];
+    const votes = masks.map((mask) => ({ ...mask, weight: VOTE_BESIDE_PROP }));
+    const petRegion = traceUnion(runner, masks, masks[0].rect, faces, VOTE_BESIDE_PROP);
+    const hasProp =
+        pets.every(({ center }) => containsPoint(petRegion, center)) &&
+        getRegionArea(petRegion) < MIN_PET_SHARE * getRegionArea(silhouette);
+    return hasProp ? { petRegion, masks: votes.filter(({ isAnimal }, index) => isAnimal || index === 0) } : null;
 }
