@@ -1,7 +1,8 @@
 // The faces of animals other than dogs and cats, and of soft toys. Every length in this directory is in a face space in
 // which the head's `size` is HEAD_SIZE.
-import { intersectInk } from '../../drawing/clipping';
+import { intersectContours, intersectInk, offsetContours, uniteContours } from '../../drawing/clipping';
 import { mergeInk } from '../../drawing/drawing';
+import { getCorners } from '../../photo/rects';
 import { createFaceSpace, mapInkToPicture } from '../featureKit/faceSpace';
 import { createSampler, readPatch, renderAlignedImage } from '../featureKit/patch';
 import { createPen } from '../featureKit/pen';
@@ -18,13 +19,14 @@ const KINDS = {
     toy: { measureFeatures: measureToy, drawFeatures: drawToy },
 };
 
-function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, silhouette, supportMap }, renderer) {
+function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, silhouette, coat, supportMap }, renderer) {
     const radians = (angle * Math.PI) / 180;
     const down = { x: -Math.sin(radians), y: Math.cos(radians) };
     const space = createFaceSpace({ origin: center, down, scale: size / HEAD_SIZE });
     const boundaries = renderAlignedImage(renderer, picture.boundaries, picture, space, PATCH_SIZE);
     const patch = {
         ...readPatch(renderer, picture, space, PATCH_SIZE),
+        isPlush: coat === 'plush',
         edges: createEdgeReader(supportMap, space),
         getBoundary: createSampler(renderer.readPixelMap(boundaries), 0),
         silhouette: (silhouette ?? []).map((contour) => contour.map(space.fromPicture)),
@@ -38,6 +40,23 @@ export function measureAnimals(results, renderer) {
     return results.picture.animals.map((animal) => measureAnimal(animal, results, renderer));
 }
 
+/** Returns the `silhouette` as the drawn head of a lone animal reshapes it. */
+export function fitSilhouetteToAnimal({ animals, silhouette, picture: { width, height, hasBackground } }) {
+    if (hasBackground || animals.length !== 1 || !animals[0].features.silhouette) {
+        return silhouette;
+    }
+    const [{ features, space }] = animals;
+    // The silhouette is left open where it touches the picture's edge, so no added part may.
+    const innerRegion = offsetContours([getCorners({ x: 0, y: 0, width, height })], -1);
+    return intersectContours(
+        offsetContours(
+            features.silhouette.map((contour) => contour.map(space.toPicture)),
+            1,
+        ),
+        uniteContours([silhouette, innerRegion]),
+    );
+}
+
 /** True if the page shows only a soft toy, whose stitches and pile would look like creases. */
 export function isSoftToy({ animals, faces, hasBackground }) {
     return !hasBackground && faces.length === 0 && animals.some(({ kind }) => kind === 'toy');
@@ -49,7 +68,7 @@ export function drawAnimals(animals, style) {
         const { clearContours, ...ink } = KINDS[kind].drawFeatures(features, createPen(space.scale, style));
         const pictureInk = mapInkToPicture(ink, space);
         return {
-            ink: silhouette ? intersectInk(pictureInk, silhouette) : pictureInk,
+            ink: silhouette && !features.silhouette ? intersectInk(pictureInk, silhouette) : pictureInk,
             clearContours: clearContours.map((contour) => contour.map(space.toPicture)),
         };
     });

@@ -4,6 +4,7 @@ import { createRange, findBest } from '../../../utilities/math/series';
 import { intersectInk, subtractFromInk, uniteContours } from '../../drawing/clipping';
 import { getBounds, interpolatePoints, interpolateSpline } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
+import { createScallop } from '../fur/tufts';
 import { traceOval } from './oval';
 
 /** In radii of the muzzle. */
@@ -39,13 +40,20 @@ function fitSkull({ rateCurve, isOnSubject }, center, muzzle) {
 }
 
 /** Returns the `lines` of a toy's head inside the silhouette, and its `region`. `center` is between the eyes. */
-export function outlineToyHead({ edges, silhouette }, center, muzzle) {
+export function outlineToyHead({ edges, silhouette, isPlush }, center, muzzle) {
     const skull = fitSkull(edges, center, muzzle);
+    const rim = traceOval(skull).filter((_, index) => index % 2 === 0);
+    const skullContour = interpolateSpline(
+        isPlush ? rim.flatMap((point, index) => createScallop([point, rim[index + 1] ?? rim[0]])) : rim,
+        3,
+        true,
+    );
     const ears = placeEars(skull).filter(edges.isOnSubject);
 
     function listVisibleArcs(oval, frontContour) {
+        const points = oval === skull ? skullContour : interpolateSpline(traceOval(oval), 3, true);
         const ink = {
-            strokes: [{ points: interpolateSpline(traceOval(oval), 3, true), width: 1, isClosed: true }],
+            strokes: [{ points, width: 1, isClosed: true }],
             fills: [],
         };
         const { strokes } = subtractFromInk(silhouette.length > 0 ? intersectInk(ink, silhouette) : ink, [
@@ -64,7 +72,7 @@ export function outlineToyHead({ edges, silhouette }, center, muzzle) {
     return {
         lines: [
             ...listVisibleArcs(skull, [...muzzle, ...chin]),
-            ...earOvals.flatMap((oval) => listVisibleArcs(oval, traceOval(skull))),
+            ...earOvals.flatMap((oval) => listVisibleArcs(oval, skullContour)),
         ],
         region: uniteContours([skull, ...ears].map((oval) => [traceOval(oval)])),
     };

@@ -1,5 +1,6 @@
 import { containsPoint } from '../../drawing/curves';
 import { taperStroke } from '../../drawing/taperStroke';
+import { isLoneBird, listFeathers } from '../animals/feathers';
 import { findRuns, POINT_SPACING } from '../lines/line';
 import { toPictureUnits } from '../workingPixels';
 import { placeLocks } from './locks';
@@ -43,7 +44,9 @@ export function drawFur(layout, results, style) {
     [...toes.map(({ line }) => line), ...petHeads.flatMap(({ whiskers }) => whiskers)].forEach((line) =>
         layout.addLine(line),
     );
-    return [...toes, ...placeFormLines(layout, results), ...placeLocks(layout, results, style)].map(
-        ({ line, weight, taper }) => [taperStroke(toPictureUnits(line, size), weight * style.widths.crease, taper)],
-    );
+    return [
+        ...toes,
+        ...placeFormLines(layout, results),
+        ...(isLoneBird(results.picture) ? listFeathers : placeLocks)(layout, results, style),
+    ].map(({ line, weight, taper }) => [taperStroke(toPictureUnits(line, size), weight * style.widths.crease, taper)]);
 }

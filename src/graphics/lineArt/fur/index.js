@@ -4,7 +4,6 @@ import { getDistance, simplifyCurve } from '../../drawing/curves';
 import { findRuns, listEnds } from '../lines/line';
 import { createCoverTest, MARGINS } from '../pets/anatomy/parts';
 import { isInMask, toWorkingPixels } from '../workingPixels';
-import { readGrowthMap } from './growth';
 import { listLocks } from './locks';
 
 // Beside a person, the pet is what lies within this many head sizes of its eyes, or this many working pixels
@@ -14,10 +13,10 @@ const FUR_MARGIN = 22;
 const NO_FUR = { isAllFur: false, isOnPet: () => false, locks: [] };
 
 /**
- * Measures the coats of the pets. Returns their `locks` in working pixels, the test `isOnPet(point)`, the
- * `growthMap`, and `isAllFur`, which is true if the page shows nothing else.
+ * Measures the coats of the pets. Returns their `locks` in working pixels, the test `isOnPet(point)`, and
+ * `isAllFur`, which is true if the page shows nothing else.
  */
-export function measureFur(earlierResults, renderer) {
+export function measureFur(earlierResults) {
     const { picture, petHeads, isOnSubject, size } = earlierResults;
     if (petHeads.length === 0) {
         return NO_FUR;
@@ -37,7 +36,6 @@ export function measureFur(earlierResults, renderer) {
         isOnPet: (point) =>
             isInMask(earlierResults, point) &&
             (isPetSubject ? isOnSubject(point) : isNearHead(point) || isInFur(point)),
-        growthMap: readGrowthMap(earlierResults, renderer),
     };
     return { ...fur, locks: listLocks({ ...earlierResults, ...fur }) };
 }

@@ -70,7 +70,7 @@ function inkTufts(points, width, isJoined = [true, true]) {
 export function inkFurLine(stroke, strokes, results, { crease, outline }) {
     const { line, isJoined, furSide } = stroke;
     const listEnds = () => strokes.flatMap((other) => [other.line[0], other.line[other.line.length - 1]]);
-    const frayed = furSide && results.coat === 'long' && frayInnerLine(stroke, listEnds(), results);
+    const frayed = furSide && (results.coat === 'long' || stroke.isPatch) && frayInnerLine(stroke, listEnds(), results);
     if (!frayed) {
         return null;
     }

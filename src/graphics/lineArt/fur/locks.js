@@ -4,14 +4,13 @@ import { getDistance, resampleCurve } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { getTangent } from '../lines/line';
 import { createPointGrid } from '../lines/pointGrid';
-import { sampleFibers } from '../strands/fibers';
 import { isOnEdge, toWorkingPixels } from '../workingPixels';
 import { createHatching, createLock } from './furStrokes';
 import { getAlignment, getUsualGrowth, getVariation, traceHair } from './growth';
 import { findNearestHead } from './petHeads';
 
 // `weight` is in widths of a crease. The rest are in working pixels, at Standard.
-const LONG_FUR = { clearance: 15, spacing: 32, weight: 1.35, createLines: createLock };
+const LONG_FUR = { clearance: 15, spacing: 40, weight: 1.35, createLines: createLock };
 const SHORT_FUR = { clearance: 13, spacing: 105, weight: 1, createLines: createHatching };
 /** The lengths of a lock and of a short hair in head sizes, and their ranges in working pixels. */
 const LOCK_LENGTH = { share: 0.75, range: [75, 130] };
@@ -22,22 +21,20 @@ const isOnFace = (petHeads, point) =>
     petHeads.some((head) => head.isOnFace(point) || getDistance(head.nose, point) < 1.3 * head.size);
 
 /** Long fur covers the body. Most seeds find no room, so each is traced only when it first does. */
-function listLongLocks(results) {
-    const { petHeads, growthMap, isOnPet, size } = results;
+function listLongLocks({ petHeads, isOnPet, size }) {
     return createRange(0, size.height, SEED_SPACING)
         .flatMap((y) =>
             createRange(SEED_SPACING * getVariation({ x: 0, y }), size.width, SEED_SPACING).map((x) => ({ x, y })),
         )
         .filter((seed) => isOnPet(seed) && !isOnFace(petHeads, seed))
-        .map((seed) => ({ seed, priority: sampleFibers(growthMap, seed).coherence }))
-        .sort((first, second) => second.priority - first.priority)
-        .map(({ seed }) => {
+        .sort((first, second) => getVariation(second) - getVariation(first))
+        .map((seed) => {
             const head = findNearestHead(petHeads, seed);
             const length = clamp(LOCK_LENGTH.share * head.size, ...LOCK_LENGTH.range);
             let line;
             return {
                 seed,
-                getLine: () => (line ??= traceHair(results, seed, (0.8 + 0.6 * getVariation(seed)) * length)),
+                getLine: () => (line ??= traceHair(petHeads, seed, (0.7 + 0.5 * getVariation(seed)) * length)),
             };
         });
 }

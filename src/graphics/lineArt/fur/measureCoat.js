@@ -1,4 +1,4 @@
-import { getMedian } from '../../../utilities/math/series';
+import { getMean, getMedian } from '../../../utilities/math/series';
 import { indexRegion } from '../../drawing/clipRegion';
 import { resampleCurve } from '../../drawing/curves';
 import { getTangent } from '../lines/line';
@@ -10,8 +10,6 @@ const SAMPLE_SPACING = 12;
 const MAX_SOFT_CRISPNESS = 0.18;
 /** The fibers inside long fur are more distinct than its edge, by this much. */
 const LONG_FUR_MARGIN = 0.07;
-/** On a pet, that margin is this share of the fibers' contrast, because short hairs have the most. */
-const GRAIN_WEIGHT = 0.27;
 const MIN_SOFT_AMPLITUDE = 0.33;
 
 function listGridPoints({ width, height }) {
@@ -26,17 +24,14 @@ function listGridPoints({ width, height }) {
 
 /** Returns what covers the subject: 'long' or 'short' fur, 'plush', or null for people and hard objects. */
 export function measureCoat({ picture, textureMap, size }) {
-    const hasPet = picture.pets.length > 0;
-    if (picture.faces.length > 0 || (picture.hasBackground && !hasPet)) {
+    const { faces, pets, animals, silhouette, hasBackground } = picture;
+    if (faces.length === 0 && pets.length > 0) {
+        return getMean(pets.map(({ traits }) => traits.longFur)) > 0 ? 'long' : 'short';
+    }
+    if (faces.length > 0 || hasBackground || animals.some(({ kind }) => kind !== 'toy')) {
         return null;
     }
-    if (!picture.silhouette) {
-        // A close-up, in which fur is all there is.
-        return 'long';
-    }
-    const contours = picture.silhouette.map((contour) =>
-        resampleCurve(toWorkingPixels(contour, size), SAMPLE_SPACING, true),
-    );
+    const contours = silhouette.map((contour) => resampleCurve(toWorkingPixels(contour, size), SAMPLE_SPACING, true));
     const crispness = getMedian(
         contours.flatMap((line) =>
             line.flatMap((point, index) =>
@@ -49,15 +44,12 @@ export function measureCoat({ picture, textureMap, size }) {
         .map((point) => sampleFibers(textureMap, point));
     const coherence = getMedian(innerFibers.map((fibers) => fibers.coherence));
     const amplitude = getMedian(innerFibers.map((fibers) => fibers.amplitude));
-    if (
-        crispness < MAX_SOFT_CRISPNESS &&
-        coherence > crispness + (hasPet ? GRAIN_WEIGHT * amplitude : LONG_FUR_MARGIN)
-    ) {
+    if (crispness < MAX_SOFT_CRISPNESS && coherence > crispness + LONG_FUR_MARGIN) {
         return 'long';
     }
     const isSoft = crispness < MAX_SOFT_CRISPNESS && amplitude > MIN_SOFT_AMPLITUDE;
-    if (isSoft && !hasPet && crispness < MAX_SOFT_CRISPNESS / 2) {
+    if (isSoft && crispness < MAX_SOFT_CRISPNESS / 2) {
         return 'plush';
     }
-    return isSoft || hasPet ? 'short' : null;
+    return isSoft ? 'short' : null;
 }

@@ -6,7 +6,8 @@ import { isFarSide, SIDES } from './headSpace';
 import { sampleMean } from './readHead';
 
 /** The bridge of the nose is this much whiter than the fur above or under each eye. */
-const MIN_CONTRAST = 0.27;
+const MIN_CONTRAST = 0.19;
+const MIN_WHITENESS = -0.42;
 /** The rows in which the blaze is measured: their height above the eyes, and its greatest half width there. */
 const FOREHEAD_ROWS = [
     { height: 2, maxRadius: 9 },
@@ -20,6 +21,7 @@ const MIN_RADIUS = 2;
 export function findBlaze(
     { getLightness, getRedness, getYellowness },
     { eyes, nose, mouth, muzzleFold, isProfile, turn },
+    isOnFace,
 ) {
     const getWhiteness = (x, y) => 0.5 * getLightness(x, y) - getRedness(x, y) - getYellowness(x, y);
     const measureWhiteness = (point, radius) => sampleMean(createEllipse(point, radius, 3, 6), getWhiteness);
@@ -37,7 +39,7 @@ export function findBlaze(
                 ),
             ),
     );
-    if (isProfile || muzzleFold || white - colored < MIN_CONTRAST) {
+    if (isProfile || muzzleFold || white < Math.max(MIN_WHITENESS, colored + MIN_CONTRAST)) {
         return [];
     }
 
@@ -48,13 +50,16 @@ export function findBlaze(
         const findEdge = (side) =>
             createRange(MIN_RADIUS, maxRadius)
                 .map((radius) => movePoint(center, side * radius, 0))
-                .find((point, index, points) => !isWhite(point) || isNearEye(point) || index === points.length - 1);
+                .find((point, index, points) => !isWhite(point) || isNearEye(point) || !isOnFace(point) || index === points.length - 1);
         return center && SIDES.map(findEdge);
     }
 
     const rows = [findEdges(muzzle, MAX_MUZZLE_RADIUS) ?? [muzzle, muzzle]];
     for (const { height, maxRadius } of FOREHEAD_ROWS) {
         const center = movePoint(bridge, turn * (8 - 0.3 * height), -height);
+        if (!isOnFace(center)) {
+            break;
+        }
         const edges = findEdges(center, maxRadius);
         rows.push(edges ?? [center, center]);
         if (!edges) {

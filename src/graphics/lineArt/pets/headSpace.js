@@ -34,6 +34,9 @@ export function locateHead(pet) {
         eyePoints,
         isProfile,
         isCat: pet.isCat,
+        traits: pet.traits,
+        hasLongFur: pet.traits.longFur > 0,
+        hasBeard: !pet.isCat && !isProfile && pet.traits.beard > 1,
         eyeEvidence: Math.max(...pet.eyeEvidences),
         turn: -getCentroid(eyePoints).x / EYE_DISTANCE,
     };

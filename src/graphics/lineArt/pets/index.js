@@ -21,12 +21,14 @@ function drawPet(head, style) {
     const pen = createPen(head.space.scale, style);
     const drawMouth = head.mouth.tongue ? drawOpenMouth : drawLips;
     const faceInk = mergeInk(
-        [drawEyes, drawMarkings, drawNose, drawMouth, drawMuzzleFold, drawWhiskerRoots].map((drawFeature) =>
-            drawFeature(head, pen),
-        ),
+        [drawEyes, drawNose, drawMouth, drawMuzzleFold, drawWhiskerRoots].map((drawFeature) => drawFeature(head, pen)),
     );
-    const clipInk = (ink, region) => intersectInk(mapInkToPicture(ink, head.space), region);
-    return mergeInk([clipInk(faceInk, head.subjectRegion), clipInk(drawWhiskers(head, pen), head.pictureRegion)]);
+    const clipInk = (ink, region) => head.isChinBelowPicture ? mapInkToPicture(ink, head.space) : intersectInk(mapInkToPicture(ink, head.space), region);
+    return mergeInk([
+        mapInkToPicture(drawMarkings(head, pen), head.space),
+        clipInk(faceInk, head.subjectRegion),
+        clipInk(drawWhiskers(head, pen), head.pictureRegion),
+    ]);
 }
 
 /** Returns `{ ink, clearContours, faceBounds }` for the result of measurePets. */

@@ -1,5 +1,5 @@
 // The closed mouth: a line down from the nose, from whose end a lip curves away to each side, above the chin.
-import { createRange, findBest } from '../../../utilities/math/series';
+import { createRange } from '../../../utilities/math/series';
 import { getDirection } from '../../drawing/curves';
 import { createArch, createShape, movePoint } from '../../drawing/shapes';
 import { fitBestParameters, fitParameters } from './fitParameters';
@@ -38,8 +38,8 @@ const MIN_LENGTH = 2.5;
 /** Flatter lips make a long muzzle look square, and steeper ones look sad. */
 const MIN_DROP_PER_LENGTH = 0.36;
 const MAX_DROP_PER_WIDTH = 0.34;
-/** How far the chin can lie below the point where the lips meet. */
-const CHIN_DEPTHS = createRange(9, 14);
+/** How far the chin lies below the point where the lips meet. */
+const CHIN_DEPTH = 11.5;
 
 export const getCorner = (lip) => lip[lip.length - 1];
 
@@ -54,16 +54,11 @@ function createLips(noseBottom, turn, { length, width, drop, offset, skew, tilt 
     });
 }
 
-function fitChin({ getOutline }, lips) {
+function outlineChin(lips) {
     const [left, right] = lips.map((lip) => lip[LOWEST_INDEX]);
     const drop = (left.y + right.y) / 2 - lips[0][0].y;
-    const chins = CHIN_DEPTHS.map((depth) =>
-        createArch(left, right, {
-            sag: Math.max(4.5, Math.min(depth - drop, 0.3 * (right.x - left.x))),
-            exponent: 0.75,
-        }),
-    );
-    return findBest(chins, (chin) => sampleMean(chin, getOutline)).item;
+    const sag = Math.max(4.5, Math.min(CHIN_DEPTH - drop, 0.3 * (right.x - left.x)));
+    return createArch(left, right, { sag, exponent: 0.75 });
 }
 
 /** In profile, one lip runs from the front of the muzzle back to below the eye. */
@@ -99,7 +94,7 @@ export function measureClosedMouth(patch, head, isOnSubject) {
     const isOnNose = (x, y) => ((x - nose.x) / nose.radiusX) ** 2 + ((y - nose.y) / nose.radiusY) ** 2 < 1.8;
     const getLipScore = (x, y) =>
         isOnNose(x, y) ? 0 : getCrease(x, y) + 0.4 * getContrast(x, y) + 0.6 * getBoundary(x, y);
-    const priorsList = (isCat ? CAT_MOUTHS : DOG_MOUTHS.slice(isFlatFace(head) ? 2 : 0)).map(
+    const priorsList = (isCat || head.hasBeard ? CAT_MOUTHS : DOG_MOUTHS.slice(isFlatFace(head) ? 2 : 0)).map(
         ({ length, width, drop }) => ({
             length: [length, 2],
             drop: [drop, 0.3 * drop],
@@ -119,7 +114,7 @@ export function measureClosedMouth(patch, head, isOnSubject) {
         length: fit.length + 0.7 * (fit.drop - drop),
         drop,
     });
-    return { lips: isCat ? lips.map((lip) => lip.slice(0, -1)) : lips, chin: fitChin(patch, lips) };
+    return { lips: isCat ? lips.map((lip) => lip.slice(0, -1)) : lips, chin: outlineChin(lips) };
 }
 
 export function drawLips({ mouth: { lips, chin, hasChin }, nose, muzzleFold, isProfile }, pen) {

@@ -8,7 +8,7 @@ import { sampleMean, samplePoints } from './readHead';
 const DOG_EYE = { radiusX: 5.4, radiusY: 4, tilt: 0, minRadiusX: 6.4, aspectRange: [0.7, 0.78] };
 const CAT_EYE = { radiusX: 7.6, radiusY: 6, tilt: -0.15, minRadiusX: 8.4, aspectRange: [0.72, 0.92] };
 const ENLARGEMENT = 1.14;
-/** Eyes that the detector barely saw are closed, unless they are light or a dog's fur this dark can hide them. */
+/** Eyes that the detector barely saw are closed, unless they are light or a dog's hair or fur this dark can hide them. */
 const CLOSED_EYE = { maxEvidence: 0.55, minFurLightness: 0.62 };
 
 /** An eye has dark lids, with lighter fur and the model's boundary just outside them. */
@@ -38,7 +38,7 @@ const measureIris = ({ getLightness }, eye) =>
  * Returns the frame of each eye, with `isClosed` and its `irisLightness`.
  * Both have one shape, and the one on the left is mirrored.
  */
-export function measureEyes(patch, { eyePoints, eyeEvidence, isCat, isProfile, turn }) {
+export function measureEyes(patch, { eyePoints, eyeEvidence, hasBeard, isCat, isProfile, turn }) {
     const design = isCat ? CAT_EYE : DOG_EYE;
     const fits = listVisibleSides({ isProfile, turn }).map((side, index) => {
         const widthShare =
@@ -58,6 +58,7 @@ export function measureEyes(patch, { eyePoints, eyeEvidence, isCat, isProfile, t
     const furLightness = averageFits((fit) => sampleMean(placeShape(CIRCLE, fit, fit.radiusY), patch.getLightness));
     const irisLightness = averageFits((fit) => measureIris(patch, fit));
     const isClosed =
+        !hasBeard &&
         eyeEvidence < CLOSED_EYE.maxEvidence &&
         furLightness > Math.max(isCat ? 0 : CLOSED_EYE.minFurLightness, irisLightness - 0.1);
     return fits.map(({ x, y, side, widthShare }) => ({

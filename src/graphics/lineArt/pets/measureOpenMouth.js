@@ -2,12 +2,11 @@ import { clamp } from '../../../utilities/clamp';
 import { createRange, findBest, getQuantile } from '../../../utilities/math/series';
 import { interpolatePoints } from '../../drawing/curves';
 import { movePoint, reverseCurve } from '../../drawing/shapes';
-import { fitParameters } from './fitParameters';
 import { floodMouth } from './floodMouth';
 import { CIRCLE, isFarSide, isFrontView, placeShape, SIDES } from './headSpace';
 import { listMuzzlePoints, measureTongue } from './measureTongue';
 import { getNoseBottom } from './nose';
-import { sampleMean, samplePoints } from './readHead';
+import { samplePoints } from './readHead';
 
 const MIN_OPENING_DARKNESS = 0.25;
 /** How far a smile that is seen from the front reaches beyond its tongue. */
@@ -46,29 +45,6 @@ function balanceCorners(corners, tongue, lipStart) {
     return SIDES.map((side) => ({ x: tongue.x + side * radius, y: clamp(item.y, lipStart.y - 3, lipStart.y + 1) }));
 }
 
-/** Returns the upper `lip` and the `jaw` on one `side`, which run from `lipStart` and `jawStart` to the corner. */
-function fitSide({ getOutline }, { lipStart, jawStart, corner, isMouth }, side) {
-    const createSide = ({ x, y, lipBulge, jawBulge }) => ({
-        lip: createBow(lipStart, { x, y }, side * lipBulge),
-        jaw: createBow(jawStart, { x, y }, side * jawBulge),
-    });
-    const priors = {
-        lipBulge: [USUAL_BULGE, 0.035],
-        jawBulge: [USUAL_BULGE, 0.035],
-        x: [corner.x, 1],
-        y: [corner.y, 1],
-    };
-    return createSide(
-        fitParameters(priors, (parameters) => {
-            const { lip, jaw } = createSide(parameters);
-            return (
-                sampleMean(lip, getOutline) +
-                sampleMean(jaw, (x, y) => getOutline(x, y) - 0.7 * isMouth(x + side, y + 3))
-            );
-        }),
-    );
-}
-
 /**
  * Returns `{ lips, jaw, chin, tongue, hasFarLip }`, or null if the photo shows no tongue. `jaw` is the lower edge of
  * the opening from left to right, and `tongue` is a frame. `hasFarLip` is true for a turned muzzle in front of the
@@ -101,14 +77,10 @@ export function measureOpenMouth(patch, head, isOnSubject) {
                   ? interpolatePoints(lipStart, jawStart, 0.2)
                   : interpolatePoints(tracedCorners[index], tongue, 0.06),
           );
-    const [left, right] = SIDES.map((side, index) =>
-        isFrontView(turn)
-            ? {
-                  lip: createBow(lipStart, corners[index], side * USUAL_BULGE),
-                  jaw: createBow(jawStart, corners[index], side * USUAL_BULGE),
-              }
-            : fitSide(patch, { lipStart, jawStart, corner: corners[index], isMouth }, side),
-    );
+    const [left, right] = SIDES.map((side, index) => ({
+        lip: createBow(lipStart, corners[index], side * USUAL_BULGE),
+        jaw: createBow(jawStart, corners[index], side * USUAL_BULGE),
+    }));
     const jaw = [...reverseCurve(left.jaw), ...right.jaw.slice(1)].filter((_, index) => index % 2 === 0);
     const chin = [-2, -1, 0, 1, 2].map((offset) => movePoint(jaw[3 + offset], 2.2 * offset, CHIN_DEPTH - offset ** 2));
     if (!isFrontView(turn)) {

@@ -14,7 +14,7 @@ import { measureOpenMouth } from './measureOpenMouth';
 import { createMuzzleFold, listFormLines } from './muzzle';
 import { measureNose } from './nose';
 import { readHead } from './readHead';
-import { findStripes } from './stripes';
+import { findStripes, outlineCheekStripes } from './stripes';
 import { listWhiskers } from './whiskers';
 
 const MARGIN = 3;
@@ -33,17 +33,18 @@ function surroundFeatures({ eyes, nose, markings, muzzleFold, mouth: { lips, chi
     ];
 }
 
-function findMarkings(patch, head, isOnSubject) {
-    const isOnFace = (point) => {
+/** Returns a test for where markings can lie. They can reach a little above the picture. */
+function createFaceTest(head, { isOnSubject, isInPicture }) {
+    return (point) => {
         const outerPoint = movePoint(point, Math.sign(point.x) * MARGIN, -MARGIN);
         return (
             isOnSubject(outerPoint) &&
+            isInPicture(movePoint(point, 0, 2 * MARGIN)) &&
             !containsPoint(head.innerEars, outerPoint) &&
             !containsPoint(head.innerEars, point) &&
             containsPoint([head.skull.contour], outerPoint)
         );
     };
-    return head.isCat ? findStripes(patch, head, isOnFace) : findBrowSpots(patch, head);
 }
 
 /** An eye is drawn larger than it is, and must not touch the silhouette. */
@@ -53,11 +54,8 @@ function moveInward(eye, isOnSubject) {
     return { ...eye, x: eye.x - side * (shift ?? 4) };
 }
 
-function measurePet(pet, { picture, coat, supportMap }, renderer) {
-    const head = {
-        ...locateHead(pet.isCat && pet.hasUnseenEyes ? alignToEars(pet, supportMap) : pet),
-        hasLongFur: coat === 'long',
-    };
+function measurePet(pet, { picture, supportMap }, renderer) {
+    const head = locateHead(pet.isCat && pet.hasUnseenEyes ? alignToEars(pet, supportMap) : pet);
     const { toPicture } = head.space;
     const patch = readHead(renderer, picture, head.space);
     const pictureRegion = [getCorners({ x: 0, y: 0, width: picture.width, height: picture.height })];
@@ -77,8 +75,10 @@ function measurePet(pet, { picture, coat, supportMap }, renderer) {
         !isChinOfJaw && chin.filter((point) => isOnSubject(movePoint(point, 0, 2 * MARGIN))).length > chin.length / 3;
     head.muzzleFold = createMuzzleFold(head);
     Object.assign(head, outlineHead(head, edges));
-    head.markings = findMarkings(patch, head, isOnSubject);
-    head.blaze = head.isCat && head.markings.length > 0 ? [] : findBlaze(patch, head);
+    head.markings = head.isCat ? findStripes(head, createFaceTest(head, edges)) : findBrowSpots(patch, head);
+    head.isTabby = head.isCat && head.traits.tabby > 0;
+    head.parts.unshift(...(head.isTabby && !head.isProfile ? outlineCheekStripes(head) : []));
+    head.blaze = head.hasBeard || head.isTabby ? [] : findBlaze(patch, head, createFaceTest(head, edges));
     const isChinCut = head.isCat && !head.isProfile && !isOnSubject(movePoint(lips[0][0], 0, 3 * MARGIN));
     const missingRegion = (isChinCut ? [head.skull.contour] : head.missingContours).map((contour) =>
         contour.map(toPicture),
@@ -87,7 +87,7 @@ function measurePet(pet, { picture, coat, supportMap }, renderer) {
     return {
         ...head,
         missingRegion,
-        isTabby: head.isCat && head.markings.length > 0,
+        isChinBelowPicture: head.isCat && !head.isProfile && toPicture(movePoint(lips[0][0], 0, 3 * MARGIN)).y > picture.height,
         contours: [...head.parts.map(({ contour }) => contour.map(toPicture)), clearContours[0]],
         whiskers: head.isCat ? listWhiskers(head) : [],
         formLines: listFormLines(head),

@@ -1,10 +1,9 @@
-// Tabbies share one pattern: a fan of stripes on the forehead, one behind each eye and one on each cheek.
-import { createRange, getMedian } from '../../../utilities/math/series';
+// Tabbies share one pattern: a fan of stripes on the forehead and two on each cheek.
 import { getLength, interpolateSpline, resampleCurve } from '../../drawing/curves';
 import { createShape, getCentroid, movePoint } from '../../drawing/shapes';
 import { getSidePoints } from '../lines/line';
-import { EYE_DISTANCE, SIDES } from './headSpace';
-import { sampleMean } from './readHead';
+import { createCoverTest, createPart, setMargin } from './anatomy/parts';
+import { EYE_DISTANCE, placeShape, SIDES } from './headSpace';
 
 /** The spines of the stripes, from the point between the eyes. All but the first are mirrored. */
 // prettier-ignore
@@ -12,32 +11,14 @@ const STRIPES = [
     [[0, -18], [0.6, -28], [-0.5, -40], [0.3, -54]],
     [[8, -7], [6.2, -18], [8.4, -32], [8.6, -50]],
     [[14.5, -13], [14.6, -21], [17.5, -30], [18, -40]],
-    [[33, -3], [39, -3], [46, 1], [54, 9]],
-    [[18, 13], [27, 15], [36, 16], [45, 20]],
 ].map(createShape);
+/** The outline of a stripe on the cheek, from the eye's outer corner. The edge of the face cuts it. */
+// prettier-ignore
+const CHEEK_STRIPE = createShape([[45, -6], [16, -3.2], [4, 0], [16, 1.8], [45, 2]]);
 /** The half widths of a stripe, from end to end. */
 const RADII = [0, 0.9, 1.3, 2, 2.1, 1.9, 1.2, 0];
 const POINT_SPACING = 2;
 const MIN_POINT_COUNT = 10;
-/** Across a tabby's forehead, the pigment differs this much from that at this distance to both sides. */
-const RIPPLE = { contrast: 0.043, distance: 3 };
-
-function hasStripedForehead({ getLightness, getYellowness }, bridge) {
-    const getPigment = (x, y) => getYellowness(x, y) - getLightness(x, y) ** 2;
-    const ripples = [-17, -27].flatMap((y) => {
-        const profile = createRange(-18, 18).map((x) =>
-            sampleMean(
-                createRange(-4, 4, 2).map((offset) => movePoint(bridge, x, y + offset)),
-                getPigment,
-            ),
-        );
-        const { distance } = RIPPLE;
-        return profile
-            .slice(distance, -distance)
-            .map((value, index) => Math.abs(value - (profile[index] + profile[index + 2 * distance]) / 2));
-    });
-    return getMedian(ripples) > RIPPLE.contrast;
-}
 
 function outlineStripe(spine) {
     const points = resampleCurve(spine, getLength(spine) / (RADII.length - 1));
@@ -50,10 +31,10 @@ function outlineStripe(spine) {
     return [...left, ...right.reverse().slice(1, -1)];
 }
 
-/** Returns the contours of the stripes on a cat's face, as far as `isOnFace(point)`, or none if its coat is plain. */
-export function findStripes(patch, { eyes, turn }, isOnFace) {
+/** Returns the contours of the stripes on a cat's forehead, as far as `isOnFace(point)`, or none if its coat is plain. */
+export function findStripes({ eyes, turn, traits }, isOnFace) {
     const bridge = getCentroid(eyes);
-    if (eyes.length < 2 || !hasStripedForehead(patch, bridge)) {
+    if (eyes.length < 2 || traits.tabby < 0) {
         return [];
     }
     const scaleX = (eyes[1].x - eyes[0].x) / EYE_DISTANCE;
@@ -66,4 +47,23 @@ export function findStripes(patch, { eyes, turn }, isOnFace) {
     )
         .filter((spine) => spine.length >= MIN_POINT_COUNT)
         .map(outlineStripe);
+}
+
+/** Returns the parts for the stripes that run from the edge of a tabby's face onto its cheeks. */
+export function outlineCheekStripes({ eyes, skull }) {
+    const isOnFace = createCoverTest([skull.contour]);
+    return eyes.flatMap((eye) =>
+        [0, 0.25].map((tilt) => {
+            const origin = movePoint(eye, (1 - tilt) * eye.radiusX, 4 * tilt * eye.radiusY);
+            const frame = { ...origin, radiusX: Math.sign(eye.radiusX), radiusY: 1, tilt: Math.sign(eye.radiusX) * tilt };
+            const line = resampleCurve(placeShape(CHEEK_STRIPE, frame), POINT_SPACING / 4);
+            const facePoints = line.filter(isOnFace);
+            const drawnPoints = facePoints.length > 3 * MIN_POINT_COUNT ? facePoints : [];
+            return createPart(setMargin(drawnPoints, 0), {
+                contour: [],
+                isSoft: false,
+                isFine: true,
+            });
+        }),
+    );
 }

@@ -41,12 +41,12 @@ export const drawWhiskers = ({ whiskers }, pen) => ({
     fills: whiskers.map((points) => pen.drawLine(points, 0.65, [0.5, 1, 0.8, 0.25])),
 });
 
-export function drawWhiskerRoots({ nose, mouth }, pen) {
+export function drawWhiskerRoots({ nose, mouth, hasBeard }, pen) {
     const roots = mouth.lips.flatMap((lip) => {
         const radiusX = lip[lip.length - 1].x - lip[0].x;
         const y = nose.y + 0.6 * nose.radiusY;
         const hasRoom = pen.detail > MIN_ROOT_DETAIL && Math.abs(radiusX) > MIN_LIP_WIDTH;
-        return hasRoom
+        return hasRoom && !hasBeard
             ? placeShape(ROOTS, {
                   x: lip[0].x,
                   y,

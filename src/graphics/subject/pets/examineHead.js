@@ -24,6 +24,7 @@ const MIN_KIND_EVIDENCE = 1;
 const MIN_PART_EVIDENCE = -0.8;
 /** In degrees. The model barely sees a head that is tilted this much. */
 const LYING_TILT = 60;
+const TRAIT_NAMES = ['longFur', 'pointedEars', 'longEars', 'beard', 'tabby'];
 
 function createHeadView({ center, size, angle }, faceSize) {
     const width = CELL_SIZE * Math.round((VIEW_WIDTH * faceSize) / CELL_SIZE) + 1;
@@ -83,7 +84,7 @@ function inferHiddenParts({ eyes, nose, size }, kind, isOnSubject) {
 
 /**
  * Looks at `candidate` again, upright and at the model's best size. Resolves to its head, with `score`, `kind`,
- * `hasUnseenEyes`, `eyeEvidences` and `animalEvidence`, or to null.
+ * `hasUnseenEyes`, `eyeEvidences`, `animalEvidence` and the evidence for each of its breed's `traits`, or to null.
  */
 export async function examineHead(runner, layer, candidate, isOnSubject) {
     let head = candidate;
@@ -115,6 +116,7 @@ export async function examineHead(runner, layer, candidate, isOnSubject) {
         hasUnseenEyes: areUnseen(head.eyes),
         eyeEvidences: head.eyes.map((eye) => eye.evidence),
         animalEvidence: evidence.readEvidence('animal', head.center),
+        traits: Object.fromEntries(TRAIT_NAMES.map((name) => [name, evidence.readEvidence(name, head.center)])),
     };
 }
 

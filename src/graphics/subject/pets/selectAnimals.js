@@ -20,13 +20,20 @@ export function isSameHead(first, second) {
     return getDistance(first.center, second.center) < MIN_HEAD_DISTANCE * Math.max(first.size, second.size);
 }
 
-/** Returns the examined `heads` to draw. An animal `isExpected` in a subject without people, and on fur. `petKind` is the result of findPetKind. */
+/** No cat has hanging ears. */
+const canBeKind = ({ kind, traits }, petKind) =>
+    MAMMAL_KINDS.includes(kind) && (petKind === 'dog' || traits.pointedEars > MIN_SCORE);
+
+/**
+ * Returns the examined `heads` to draw. An animal `isExpected` in a subject without people, and on fur. `petKind` is the
+ * result of findPetKind.
+ */
 export function selectAnimals(heads, { isExpected, petKind }) {
     const animals = [...heads]
         .sort((first, second) => second.score - first.score)
         .filter((head, _, sortedHeads) => sortedHeads.find((other) => isSameHead(other, head)) === head)
         .filter(({ kind }) => kind !== 'human')
-        .map((head) => (petKind && MAMMAL_KINDS.includes(head.kind) ? { ...head, kind: petKind } : head));
+        .map((head) => (petKind && canBeKind(head, petKind) ? { ...head, kind: petKind } : head));
 
     function isPlausible({ kind, score, animalEvidence }, index) {
         if (index === 0 && kind === petKind) {

@@ -24,25 +24,29 @@ function selectEars(fitsBySide) {
 }
 
 /** A dog's ears differ in kind only if the evidence on both sides is plain. */
-function chooseKinds(pointedEars, hangingEars) {
+function chooseKinds({ traits }, pointedEars, hangingEars) {
     const leads = pointedEars.map(
-        ({ score }, index) => score - Math.max(0.12, hangingEars[index].score) - MIN_POINTED_LEAD,
+        ({ score }, index) =>
+            score - Math.max(0.12, hangingEars[index].score) - MIN_POINTED_LEAD,
     );
+    const sharedLead = 2 * (getMean(leads) + MIN_POINTED_LEAD * traits.pointedEars);
     return leads.map(
         (lead, index) =>
-            (lead > 2 * MIN_POINTED_LEAD || lead + 2 * getMean(leads) > 0 ? pointedEars : hangingEars)[index],
+            (lead > 2 * MIN_POINTED_LEAD || lead + sharedLead > 0 ? pointedEars : hangingEars)[index],
     );
 }
 
-/** Replaces an ear that the photo hardly shows, or that hangs to another length, with the mirror image of the other. */
+/** Replaces an ear that the photo hardly shows, or that has another length, with the mirror image of the other. */
 function matchEars(ears, head, { isInPicture }) {
-    const rateEar = ({ score, side, isOnBulge }) => score + (isOnBulge ? 1 : 0) - (isFarSide(side, head.turn) ? 2 : 0);
+    const rateEar = ({ score, side, points }) =>
+        score - (head.isCat ? points[3].y / 50 : 0) - (isFarSide(side, head.turn) ? 2 : 0);
     const [weak, strong] = [...ears].sort((first, second) => rateEar(first) - rateEar(second));
     const isBehind = !weak.isPointed && isFarSide(weak.side, head.turn);
+    const tipOffset = Math.abs(weak.points[3].y - strong.points[3].y);
     const isUnlike = weak.isPointed
-        ? weak.score < MIN_EAR_SCORE && isFrontView(head.turn)
-        : Math.abs(weak.points[3].y - strong.points[3].y) > 1.5 * MARGINS.ear;
-    if (weak.isPointed !== strong.isPointed || weak.isOnBulge || !(isBehind || isUnlike)) {
+        ? (weak.score < MIN_EAR_SCORE && isFrontView(head.turn)) || (head.isCat && tipOffset > 2 * MARGINS.ear)
+        : tipOffset > 1.5 * MARGINS.ear;
+    if (weak.isPointed !== strong.isPointed || !(isBehind || isUnlike)) {
         return ears;
     }
     const axisX = getCentroid(head.eyes).x + getShift(head, weak.side) / (weak.isPointed ? 1 : 2);
@@ -54,7 +58,7 @@ function matchEars(ears, head, { isInPicture }) {
             y: isBehind ? interpolateValues(strong.points[0].y, y, 0.88) : y,
         })),
     };
-    return ears.map((ear) => (ear === weak && isInPicture(mirrored.points[3]) ? mirrored : ear));
+    return ears.map((ear) => (ear === weak && isInPicture(mirrored.points[weak.isPointed ? 1 : 3]) ? mirrored : ear));
 }
 
 /** Returns `{ points, score, side, isPointed }` for each visible side of `head`. `points` are those of a template. */
@@ -63,7 +67,7 @@ export function fitEars(head, edges) {
     const pointedEars = selectEars(sides.map((side) => fitPointedEars(head, side, edges)));
     const ears = head.isCat
         ? pointedEars
-        : chooseKinds(pointedEars, selectEars(sides.map((side) => fitHangingEars(head, side, edges))));
+        : chooseKinds(head, pointedEars, selectEars(sides.map((side) => fitHangingEars(head, side, edges))));
     if (!head.isProfile) {
         return matchEars(ears, head, edges);
     }

@@ -1,8 +1,7 @@
 import { findBest } from '../../../../utilities/math/series';
 import { getSignedArea } from '../../../drawing/curves';
-import { blendCurves, createShape, getCentroid, movePoint } from '../../../drawing/shapes';
-import { fitTemplateToBulge } from './earBulge';
-import { createOutsidePenalty, getShift, MIN_EAR_SCORE, placeTemplate, weighScore } from './earTemplates';
+import { createShape, getCentroid, movePoint } from '../../../drawing/shapes';
+import { createOutsidePenalty, getShift, placeTemplate, weighScore } from './earTemplates';
 import { fitChain } from './fitChain';
 
 /** The ear's root, two points of its front edge, its tip, two points of its back edge, and the root again. */
@@ -16,7 +15,7 @@ const HANGING_EARS = [
 /** Without this limit, both edges of a hanging ear collapse onto the silhouette. */
 const MAX_HANGING_SUPPORT = 0.42;
 
-/** Returns one fit for each template. A fit to a bulge of the silhouette replaces them all. */
+/** Returns one fit for each template. */
 export function fitHangingEars(head, side, edges) {
     const { eyes, nose, mouth } = head;
     const shift = side * Math.max(0, side * getShift(head, side));
@@ -55,10 +54,7 @@ export function fitHangingEars(head, side, edges) {
 
     const [usual, wide, long, folded] = HANGING_EARS.map((shape) => placeTemplate(shape, head, side, shift));
     // Long fur widens an ear, and has tufts that would pass for a folded one.
-    const templates = head.hasLongFur ? [wide, usual, long] : [usual, wide, long, folded];
-    const bulge = fitTemplateToBulge(usual, { bridge: getCentroid(eyes), side }, edges);
-    const bulgeFit = bulge && fitTemplate(bulge);
-    return bulgeFit?.score > MIN_EAR_SCORE
-        ? templates.map(() => ({ ...bulgeFit, points: blendCurves(bulge, bulgeFit.points, 0.5), isOnBulge: true }))
-        : templates.map(fitTemplate);
+    const usualTemplates = head.hasLongFur ? [wide, usual] : [usual, wide, folded];
+    const templates = head.traits.longEars > 0 ? [...usualTemplates, long] : usualTemplates;
+    return templates.map(fitTemplate);
 }

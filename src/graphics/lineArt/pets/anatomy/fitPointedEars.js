@@ -4,7 +4,7 @@ import { getEye, SIDES } from '../headSpace';
 import { createOutsidePenalty, getShift, MIN_EAR_SCORE, placeTemplate, weighScore } from './earTemplates';
 import { fitChain } from './fitChain';
 
-/** The crown, then the ear's root, inner edge, tip, outer edge and base on the cheek. The first ear is usual. */
+/** The crown, then the ear's root, inner edge, tip, outer edge and base on the cheek. The first ear is usual, and the last is a dog's. */
 // prettier-ignore
 const POINTED_EARS = [
     [[2, -50], [19, -48], [34, -66], [52, -78], [57, -52], [50, -24]],
@@ -26,14 +26,15 @@ export function fitPointedEars(head, side, edges) {
         return getOutsidePenalty(point) + (isUnderCrown ? 0.15 : 0) + (isOnFace ? 1 : 0);
     }
 
-    return POINTED_EARS.map((shape) => {
+    return POINTED_EARS.slice(0, head.isCat && !head.isProfile ? -1 : undefined).map((shape) => {
         const template = placeTemplate(shape, head, side, getShift(head, side));
         const fit = fitChain(template, rateSegment, getPenalty);
         // A cat's ear that the picture cuts off has little support, and would be bent onto other edges.
-        if (head.isCat && shape === POINTED_EARS[0] && !isInPicture(template[3]) && fit.score < MIN_EAR_SCORE) {
-            return { points: template, score: MIN_EAR_SCORE, side, isPointed: true };
-        }
-        return { points: fit.points, score: weighScore(fit), side, isPointed: true };
+        const isCutOff = head.isCat && shape === POINTED_EARS[0] && !isInPicture(template[3]) && fit.score < MIN_EAR_SCORE;
+        const points = isCutOff ? template : fit.points;
+        // The masks can miss a dark ear against a dark background.
+        const isInferred = head.isCat && !isOnSubject(getCentroid(points.slice(2, 5)));
+        return { points, score: isCutOff ? MIN_EAR_SCORE : weighScore(fit), side, isPointed: true, isInferred };
     });
 }
 

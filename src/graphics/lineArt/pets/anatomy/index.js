@@ -1,6 +1,6 @@
 // A pet is drawn as a stack of parts whose usual shapes are fitted to the support map. Traced lines would also follow
 // its shadows, its markings and the grass in front of it. Lengths are in the units of headSpace.js.
-import { intersectContours, offsetContours, uniteContours } from '../../../drawing/clipping';
+import { intersectContours, offsetContours, subtractContours, uniteContours } from '../../../drawing/clipping';
 import { containsPoint, interpolateSpline } from '../../../drawing/curves';
 import { getCentroid } from '../../../drawing/shapes';
 import { createFaceSpace } from '../../featureKit/faceSpace';
@@ -13,15 +13,16 @@ import { outlineBody, outlineGroup } from './outlineBody';
 import { stackParts } from './parts';
 import { smoothSilhouette } from './smoothSilhouette';
 import { createEdgeReader } from './supportMap';
+import { tracePatches } from './tracePatches';
 
 const locateBridge = ({ eyes, space }) => space.toPicture(getCentroid(eyes));
 
 function stackHead({ space, parts, mouth: { tongue } }, { supportMap }) {
     const frontContours = tongue ? [placeShape(TONGUE, tongue, 1)] : [];
-    return { space, parts, notches: [], lines: stackParts(parts, frontContours, createEdgeReader(supportMap, space)) };
+    return { space, parts, lines: stackParts(parts, frontContours, createEdgeReader(supportMap, space)) };
 }
 
-function stackBody(silhouette, results) {
+function stackBody(silhouette, results, renderer) {
     const { pets, coat, supportMap, size } = results;
     const [pet] = pets;
     const space = createFaceSpace({ origin: locateBridge(pet), down: { x: 0, y: 1 }, scale: pet.space.scale });
@@ -35,9 +36,10 @@ function stackBody(silhouette, results) {
         skull: convertContour(pet.skull.contour.map(pet.space.toPicture)),
         coat,
         getColor: (point) => sampleColor(results, toWorkingPixels([space.toPicture(point)], size)[0]),
+        findPatches: (isHidden) => tracePatches(results, { space, isHidden }, renderer),
     };
     const parts = pets.length === 1 ? outlineBody(pet, body, edges) : outlineGroup(body, edges);
-    return { space, parts, notches: body.notches, lines: stackParts(parts, body.headContours, edges) };
+    return { space, parts, lines: stackParts(parts, body.headContours, edges) };
 }
 
 /** Returns `silhouette` with the parts that a mask can cut off: a cat's pale muzzle, a dark ear, and paws. */
@@ -46,21 +48,22 @@ function includeParts(silhouette, stacks, { pets, size }) {
     const addedRegion = uniteContours([...pets.map(({ missingRegion }) => missingRegion), ...paws]);
     // The silhouette is left open where it touches the picture's edge, so no added part may.
     const innerRegion = offsetContours(pets[0].pictureRegion, -2 * getPixelLength(size));
-    return uniteContours([silhouette, intersectContours(addedRegion, innerRegion)]);
+    const gaps = pets.flatMap(({ gapContours, space }) => gapContours.map((contour) => contour.map(space.toPicture)));
+    return uniteContours([subtractContours(silhouette, gaps), intersectContours(addedRegion, innerRegion)]);
 }
 
 /**
  * Returns the picture's `silhouette`, fitted to the pets' parts. In working pixels, it also returns the visible `lines`
- * of those parts, their `toes` and `folds`, and the silhouette's `notches`. Beside a person, a pet has only a head.
+ * of those parts, and their `toes` and `folds`. Beside a person, a pet has only a head.
  */
-export function measureAnatomy(results) {
+export function measureAnatomy(results, renderer) {
     const { pets, picture, size } = results;
     const isOnSubject = pets.length > 0 && containsPoint(picture.silhouette ?? [], locateBridge(pets[0]));
     const hasBody = isOnSubject && picture.faces.length === 0;
     const silhouette = hasBody ? smoothSilhouette(results) : picture.silhouette;
     const stacks = [
         ...pets.map((pet) => stackHead(pet, results)),
-        ...(hasBody ? [stackBody(silhouette, results)] : []),
+        ...(hasBody ? [stackBody(silhouette, results, renderer)] : []),
     ];
     const convertPoints = (points, space) => toWorkingPixels(points.map(space.toPicture), size);
     const listCurves = (name) =>
@@ -74,7 +77,6 @@ export function measureAnatomy(results) {
         lines: stacks.flatMap(({ lines, space }) =>
             lines.map((stretch) => ({ ...stretch, line: resampleLine(convertPoints(stretch.line, space)) })),
         ),
-        notches: stacks.flatMap(({ notches, space }) => convertPoints(notches, space)),
         toes: listCurves('toes'),
         folds: listCurves('folds'),
     };

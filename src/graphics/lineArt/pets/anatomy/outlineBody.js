@@ -1,42 +1,53 @@
 // The space of a body is upright, and has its origin between the eyes.
-import { getBounds } from '../../../drawing/curves';
+import { getBounds, getDistance } from '../../../drawing/curves';
 import { findCollar } from './findCollar';
 import { findForelegs } from './findForelegs';
 import { findPaws } from './findPaws';
-import { outlineLyingLegs, outlineSittingLegs } from './outlineFoldedLegs';
+import { outlineLyingLeg, outlineSittingLegs } from './outlineFoldedLegs';
 import { outlineForelegs } from './outlineForelegs';
 import { outlineRuff } from './outlineRuff';
 import { outlineStripes } from './outlineStripes';
-import { createCoverTest, MARGINS } from './parts';
+import { createCoverTest, createPart, MARGINS, setMargin } from './parts';
 import { traceLimbs } from './traceLimbs';
+
+const CHEST_RADIUS = 85;
+
+const outlinePatch = (line) =>
+    createPart(setMargin(line, MARGINS.leg), { contour: [], ends: ['cut', 'cut'], isPatch: true });
 
 function outlineLegs({ contours, headContours, coat }, freePaws, edges) {
     const forelegs = findForelegs(contours, coat, edges);
     const chinY = getBounds(headContours.flat()).bottom;
     if (!forelegs.some(({ top }) => top.y > chinY + 2 * MARGINS.ear)) {
-        return outlineLyingLegs({ chinY, hasFreePaws: freePaws.length > 0 }, contours, edges);
+        return outlineLyingLeg(contours, edges);
     }
     return [...outlineForelegs(forelegs, freePaws, edges), ...outlineSittingLegs(forelegs, contours, edges)];
 }
 
 /**
  * Returns the parts of a `pet` below its head, from front to back. `body` has the `contours` and the `notches` of the
- * silhouette, the `headContours`, the `skull` among them, the `coat` and `getColor(point)`.
+ * silhouette, the `headContours`, the `skull` among them, the `coat`, `getColor(point)` and
+ * `findPatches(isHidden)`.
  */
 export function outlineBody(pet, body, edges) {
-    const { contours, notches, headContours, skull, coat, getColor } = body;
+    const { contours, notches, headContours, skull, coat, getColor, findPatches } = body;
     const parts = [];
     const createHiddenTest = () => createCoverTest([...headContours, ...parts.map(({ contour }) => contour)]);
 
     parts.push(...findCollar({ turn: pet.turn, isHidden: createHiddenTest(), getColor }, edges));
+    const patches = pet.isTabby ? [] : findPatches(createHiddenTest());
+    // The edge of a bib is broken by the shadow of the chin, so it gets its usual shape.
+    const chest = { x: 0, y: getBounds(skull).bottom + CHEST_RADIUS / 2 };
+    const bodyPatches = patches.filter((line) => line.some((point) => getDistance(point, chest) > CHEST_RADIUS));
     if (parts.length === 0 && !(pet.isCat && pet.isProfile)) {
-        parts.push(...outlineRuff(skull, coat, edges));
+        parts.push(...outlineRuff(skull, { coat, hasBib: bodyPatches.length < patches.length }, edges));
     }
     const freePaws = findPaws(contours, createHiddenTest(), edges);
     const legs = outlineLegs(body, freePaws, edges);
     const isOnDrawnPaw = createCoverTest(legs.map(({ paw = [] }) => paw));
     parts.push(...legs, ...freePaws.filter(({ paw }) => !paw.some(isOnDrawnPaw)));
     parts.push(...traceLimbs(notches, { parts, isHidden: createHiddenTest() }, edges));
+    parts.push(...bodyPatches.map(outlinePatch));
     const stripes = pet.isTabby ? outlineStripes(contours, createHiddenTest(), edges) : [];
     // One or two stripes do not read as a pattern.
     return stripes.length > 2 ? [...parts, ...stripes] : parts;

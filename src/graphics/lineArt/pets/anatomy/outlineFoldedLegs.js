@@ -57,24 +57,12 @@ export function outlineSittingLegs(forelegs, contours, edges) {
     });
 }
 
-/** Returns the hind leg of a pet that lies across the picture, and its front paws unless it `hasFreePaws`. */
-export function outlineLyingLegs({ chinY, hasFreePaws }, contours, edges) {
+/** Returns the hind leg of a pet that lies across the picture. */
+export function outlineLyingLeg(contours, edges) {
     const { left, right, bottom } = getBounds(contours.flat());
     const { item: side, score: length } = findBest(SIDES, (sign) => (sign > 0 ? right : -left));
-    const isOnGround = ({ y }) => y > 0.75 * bottom;
     const ground = findGround(contours, 0.55 * side * length);
-    const hindLeg =
-        length > 140 && isOnGround(ground)
-            ? outlineHindLeg({ ground, side, radius: USUAL_RADIUS, width: 0.45 * length }, edges)
-            : [];
-    const soles = [1.9, -1.1].map((offset) => findGround(contours, side * offset * USUAL_RADIUS));
-    const hasRoom = (sole) =>
-        isOnGround(sole) &&
-        sole.y > chinY + 1.5 * USUAL_RADIUS &&
-        sole.y < chinY + 8 * USUAL_RADIUS &&
-        edges.isInPicture(movePoint(sole, 0, 2));
-    return [
-        ...(!hasFreePaws && soles.every(hasRoom) ? soles.map((sole) => outlinePaw(sole, side, USUAL_RADIUS)) : []),
-        ...hindLeg,
-    ];
+    return length > 140 && ground.y > 0.75 * bottom
+        ? outlineHindLeg({ ground, side, radius: USUAL_RADIUS, width: 0.45 * length }, edges)
+        : [];
 }

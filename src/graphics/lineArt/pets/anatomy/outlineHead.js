@@ -1,23 +1,24 @@
-import { createRange, findBest } from '../../../../utilities/math/series';
 import { getDistance } from '../../../drawing/curves';
-import { createArch, movePoint, reverseCurve } from '../../../drawing/shapes';
+import {
+    createArch,
+    findNearestIndex,
+    getCentroid,
+    getMiddlePoint,
+    movePoint,
+    reverseCurve,
+} from '../../../drawing/shapes';
+import { outlineBeard } from '../beard';
 import { getLastPoint } from '../points';
 import { fitEars } from './fitEars';
 import { outlineHangingSide } from './hangingEar';
 import { createLine, createPart, MARGINS, omitLine } from './parts';
 import { levelRoots, outlinePointedSide } from './pointedEar';
 
-/** How far the top of a head rises between the ears, as shares of their distance. The third is the usual one. */
-const CROWN_HEIGHTS = createRange(0.06, 0.42, 0.03);
+/** How far the top of a head rises between the ears, as a share of their distance. */
+const CROWN_HEIGHT = 0.14;
 
-function fitCrown([start, end], margin, { rateCurve }) {
-    const createCrown = (height) => createArch(start, end, { sag: -height * Math.abs(end.x - start.x) });
-    const { item } = findBest(
-        CROWN_HEIGHTS,
-        (height) => rateCurve(createCrown(height)) - 0.7 * Math.abs(height - CROWN_HEIGHTS[2]),
-    );
-    return createLine(createCrown(item), margin).slice(1, -1);
-}
+const outlineCrown = ([start, end], margin) =>
+    createLine(createArch(start, end, { sag: -CROWN_HEIGHT * Math.abs(end.x - start.x) }), margin).slice(1, -1);
 
 /** Returns the line of a profile from its nose to `end`. The silhouette draws it, unless a body lies behind it. */
 function outlineForehead({ nose, eyes: [eye] }, end, { isOnSubject }) {
@@ -34,13 +35,22 @@ function joinSides(head, [first, second], edges) {
     const end = getLastPoint(first.line);
     const hasHangingEar = Boolean(first.frontPart ?? second?.frontPart);
     const rest = second
-        ? [
-              ...second.line,
-              ...fitCrown([getLastPoint(second.line), end], (hasHangingEar ? 2.4 : 1) * MARGINS.ear, edges),
-          ]
+        ? [...second.line, ...outlineCrown([getLastPoint(second.line), end], (hasHangingEar ? 2.4 : 1) * MARGINS.ear)]
         : outlineForehead(head, end, edges);
     // The silhouette draws the far ear of a profile.
     return [...first.line, ...reverseCurve(second && head.isProfile ? omitLine(rest) : rest)];
+}
+
+/** Returns the contour of the background between two pointed ears if the silhouette includes it, or else none. */
+function outlineEarGap(sides, { line }, { isOnSubject }) {
+    const tips = sides.map(({ tip }) => tip);
+    const dip = line.slice(...tips.map((tip) => findNearestIndex(line, tip)));
+    const isOnSubjectAbove = (point, height) => isOnSubject(movePoint(point, 0, -height));
+    const isFilled =
+        dip.length > 0 &&
+        isOnSubjectAbove(getMiddlePoint(dip), MARGINS.ear) &&
+        ![...tips, getCentroid(tips)].some((point) => isOnSubjectAbove(point, 1.5 * MARGINS.ear));
+    return isFilled ? [[...dip, ...reverseCurve(tips).map((tip) => ({ x: 2 * tip.x, y: 2 * tip.y }))]] : [];
 }
 
 /**
@@ -48,6 +58,7 @@ function joinSides(head, [first, second], edges) {
  * - `skull`: the part whose line runs from the mouth around any pointed ears and back
  * - `parts`: the skull and any hanging ears, from front to back
  * - `innerEars`: an arch inside each pointed ear
+ * - `gapContours`: the background between the ears that the silhouette can include
  * - `missingContours`: the ears that the silhouette can lack
  */
 export function outlineHead(head, edges) {
@@ -66,7 +77,14 @@ export function outlineHead(head, edges) {
     const collectValues = (name) => sides.map((side) => side[name]).filter(Boolean);
     return {
         skull,
-        parts: [...collectValues('frontPart'), skull, ...collectValues('backPart')],
+        hasPointedEars: ears.every(({ isPointed }) => isPointed),
+        gapContours: hasPointedPair ? outlineEarGap(sides, skull, edges) : [],
+        parts: [
+            ...(head.hasBeard ? [outlineBeard(head)] : []),
+            ...collectValues('frontPart'),
+            skull,
+            ...collectValues('backPart'),
+        ],
         innerEars: collectValues('innerEar'),
         missingContours: collectValues('missingContour'),
     };

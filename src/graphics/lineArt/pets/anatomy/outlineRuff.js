@@ -1,6 +1,6 @@
 import { clamp } from '../../../../utilities/clamp';
 import { createRange, getMean } from '../../../../utilities/math/series';
-import { getBounds, interpolateSpline } from '../../../drawing/curves';
+import { getBounds, interpolateSpline, resampleCurve } from '../../../drawing/curves';
 import { createShape, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
 import { SIDES } from '../headSpace';
 import { createPart, CURVE_SPACING, MARGINS, setMargin } from './parts';
@@ -8,6 +8,10 @@ import { createPart, CURVE_SPACING, MARGINS, setMargin } from './parts';
 // The right side of a chest, from its tip. x is in half widths of the head, and y is -1 at the chin.
 // prettier-ignore
 const RUFF = createShape([[0, 0], [0.5, -0.25], [0.85, -0.75], [0.92, -1.3], [0.8, -1.8]]);
+// prettier-ignore
+const BIB = createShape([
+    [0, 0.05], [0.2, -0.26], [0.32, -0.12], [0.43, -0.52], [0.56, -0.42], [0.63, -0.8], [0.62, -1.2], [0.5, -1.9],
+]);
 // prettier-ignore
 const FOLDS = [
     [[0.72, -1.05], [0.72, -0.7], [0.56, -0.34]],
@@ -28,8 +32,8 @@ function findTip(point, radius, { isOnSubject, isInPicture }) {
     return hasRoom && isInPicture(movePoint(tip, 0, MARGINS.leg)) ? tip : null;
 }
 
-/** Returns the part for the chest under a `skull`: a ruff if the `coat` is long, or else a few folds. */
-export function outlineRuff(skull, coat, edges) {
+/** Returns the part for the chest under a `skull`: a ruff if the `coat` is long, or else a bib or a few folds. */
+export function outlineRuff(skull, { coat, hasBib }, edges) {
     const { left, right, bottom } = getBounds(skull.filter(({ y }) => y > 0));
     const radius = clamp((right - left) / 2, 38, 52);
     const tip = [52, 42, 32]
@@ -41,7 +45,9 @@ export function outlineRuff(skull, coat, edges) {
     const placeShape = (shape) =>
         SIDES.map((side) => positionShape(shape, tip, side * radius, Math.max(42, tip.y - bottom)));
     if (coat !== 'long') {
-        return [createPart([], { folds: FOLDS.flatMap(placeShape) })];
+        const [leftEdge, rightEdge] = placeShape(BIB);
+        const bib = setMargin(resampleCurve([...reverseCurve(leftEdge), ...rightEdge.slice(1)], 1), MARGINS.face);
+        return [hasBib ? createPart(bib) : createPart([], { folds: FOLDS.flatMap(placeShape) })];
     }
     const [leftSide, rightSide] = placeShape(RUFF).map((points) => interpolateSpline(points, CURVE_SPACING));
     return [

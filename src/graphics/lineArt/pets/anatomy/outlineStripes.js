@@ -5,7 +5,7 @@ import { getTangent } from '../../lines/line';
 import { createPart, CURVE_SPACING, setMargin } from './parts';
 
 const SPACING = 25;
-const LENGTH = 40;
+const LENGTH = 34;
 /** A body on whose outline more stripes would fit gets larger ones. */
 const MAX_COUNT = 28;
 /** The two edges of a stripe, with x along the back, and y in lengths of the stripe. */
@@ -27,7 +27,7 @@ export function outlineStripes(contours, isHidden, { isOnSubject, isInPicture })
                 interpolateSpline(edge.map(placePoint), CURVE_SPACING).slice(order),
             );
             const isOnBack = along.x > -0.2 && isInPicture(placePoint({ x: 0, y: -0.2 }));
-            const hasRoom = createRange(0.3, 1.5, 0.3).every((y) =>
+            const hasRoom = createRange(0.3, 1.2, 0.3).every((y) =>
                 [-9, 9]
                     .map((x) => placePoint({ x, y }))
                     .every((point) => isOnSubject(point) && (y > 1.1 || !isHidden(point))),

@@ -3,7 +3,7 @@
 //   can be marked `isOmitted`.
 // - `contour`: what hides the parts behind it
 // - `ends`: for each end of the line, 'fixed' on another line, 'free' to taper, or 'cut' short of a line to meet
-// - `isSoft` if long fur frays the line, and `isFine` if it is thin
+// - `isSoft` if long fur frays the line, `isPatch` if short fur does too, and `isFine` if it is thin
 // - optionally a `paw` as a contour, and `toes` and `folds` as lists of control points
 import {
     containsPoint,
@@ -69,7 +69,7 @@ function markDrawnPoints(line, isHidden, { isOnSubject, isInPicture }) {
 }
 
 function listVisibleLines(part, isHidden, edges) {
-    const { isSoft, isFine } = part;
+    const { isSoft, isFine, isPatch } = part;
     const flags = markDrawnPoints(part.line, isHidden, edges);
     // A closed line is opened at one of its gaps.
     const isClosed = flags.length > 0 && getDistance(part.line[0], getLastPoint(part.line)) < 1;
@@ -84,6 +84,7 @@ function listVisibleLines(part, isHidden, edges) {
             line: line.slice(start, end),
             ends: [line[start - 1], line[end]].map(getEndKind),
             isFine,
+            isPatch,
             furSide: isSoft ? Math.sign(getSignedArea(line)) : 0,
         }));
 }

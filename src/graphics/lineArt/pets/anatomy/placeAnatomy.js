@@ -3,7 +3,8 @@ import { getDistance, interpolatePoints, interpolateSpline } from '../../../draw
 import { getMiddlePoint } from '../../../drawing/shapes';
 import { findNearestHead } from '../../fur/petHeads';
 import { joinEnds } from '../../layout/lineLayout';
-import { getEnd, locateFromEnd, POINT_SPACING } from '../../lines/line';
+import { getEnd, POINT_SPACING, resampleLine } from '../../lines/line';
+import { toWorkingPixels } from '../../workingPixels';
 import { getLastPoint } from '../points';
 
 /** The extra clearance of these lines, in working pixels. */
@@ -15,28 +16,22 @@ const SALIENCES = { part: 0.8, fine: 0.42 };
 const setSalience = (line, salience) => line.map(({ x, y }) => ({ x, y, salience }));
 
 /** Closes the `arch` of an inner ear along the curve of the skull. */
-function closeArch(arch) {
+function outlineInnerEar(arch) {
     const [first, last] = [arch[0], arch[arch.length - 1]];
     const crest = interpolatePoints(interpolatePoints(first, last, 0.5), getMiddlePoint(arch), 0.08);
-    return [...arch, ...interpolateSpline([last, crest, first], POINT_SPACING).slice(1)];
+    const line = [...arch, ...interpolateSpline([last, crest, first], POINT_SPACING).slice(1)];
+    return { line, ends: ['fixed', 'fixed'], isFine: true };
 }
 
-/** Returns the point on another line that a cut end should meet, at a notch of the silhouette if one is near. */
-function findJunction(layout, line, side, { petHeads, anatomy }) {
+/** Returns the point on another line that a cut end should meet. */
+function findJunction(layout, line, side, { petHeads }) {
     const end = getEnd(line, side);
     const reach = REACH * findNearestHead(petHeads, end).size;
     const touchedPoint = getDistance(line[0], getLastPoint(line)) < 1 ? end : layout.findNearest(end, reach / 8);
-    const isAhead = ({ ahead, aside }) => ahead > aside && ahead + aside < 1.2 * reach;
-    const notch = anatomy.notches.find((point) => isAhead(locateFromEnd(end, point)));
-    return (
-        touchedPoint ??
-        (notch && layout.findNearest(notch, reach / 4)) ??
-        layout.findTarget(line, side, 1.4 * reach, 1.5) ??
-        layout.findNearest(end, reach)
-    );
+    return touchedPoint ?? layout.findTarget(line, side, 1.4 * reach, 1.5) ?? layout.findNearest(end, reach);
 }
 
-function placeLine(layout, { line, ends, furSide, isFine }, results) {
+function placeLine(layout, { line, ends, furSide, isFine, isPatch }, results) {
     const targets = ends.map((end, side) => {
         if (end === 'cut') {
             return findJunction(layout, line, side, results);
@@ -48,22 +43,25 @@ function placeLine(layout, { line, ends, furSide, isFine }, results) {
     const salience = interpolateValues(SALIENCES.fine, SALIENCES.part, boldness);
     const stroke = joinEnds(setSalience(line, salience), targets);
     layout.addLine(stroke.line, MARGIN);
-    return { ...stroke, furSide };
+    return { ...stroke, furSide, isPatch };
 }
 
 /** A blaze either closes on the forehead or runs on to the top of the head. */
 function listFaceLines({ innerEars, blaze }) {
     const isBlazeClosed = blaze.length > 0 && getDistance(getLastPoint(blaze[0]), getLastPoint(blaze[1])) < 1;
     return [
-        ...innerEars.map((arch) => ({ line: closeArch(arch), ends: ['fixed', 'fixed'], isFine: true })),
+        ...innerEars.map(outlineInnerEar),
         ...blaze.map((line) => ({ line, ends: ['fixed', isBlazeClosed ? 'fixed' : 'cut'], isFine: true })),
     ];
 }
 
 /** Adds the lines of the pets' parts, inner ears and blazes to `layout`, and returns them as strokes. */
 export function placeAnatomy(layout, results) {
-    const { anatomy, petHeads } = results;
+    const { anatomy, petHeads, addedInnerEars, size } = results;
     // The mouth is drawn with the features, but other lines must end at it too.
     petHeads.flatMap(({ mouthLines }) => mouthLines).forEach((line) => layout.addLine(line, MARGIN));
-    return [...anatomy.lines, ...petHeads.flatMap(listFaceLines)].map((stretch) => placeLine(layout, stretch, results));
+    const addedLines = addedInnerEars.map((arch) => outlineInnerEar(resampleLine(toWorkingPixels(arch, size))));
+    return [...anatomy.lines, ...addedLines, ...petHeads.flatMap(listFaceLines)].map((stretch) =>
+        placeLine(layout, stretch, results),
+    );
 }

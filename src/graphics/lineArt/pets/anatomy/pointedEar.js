@@ -71,6 +71,7 @@ export function outlinePointedSide(head, fittedEar, edges) {
     const edge = createLine(ear.points.slice(1).reverse(), MARGINS.ear, 1);
     return {
         line: [...fitJaw(head, ear.side, edge[0], edges).slice(0, -1), ...edge],
+        tip: ear.points[3],
         innerEar: fitInnerEar(ear, edges),
         missingContour: ear.isInferred && [...edge, getEye(head, ear.side)],
     };

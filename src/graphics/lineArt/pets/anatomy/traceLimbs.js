@@ -9,7 +9,7 @@ const STEP_LENGTH = 10;
 const MAX_STEP_COUNT = 14;
 /** A step with less support weakens an edge. */
 const MIN_SUPPORT = 0.2;
-const MIN_SCORE = 0.95;
+const MIN_SCORE = 0.62;
 /** A notch this near to the eyes belongs to the head or the neck. */
 const HEAD_RADIUS = 95;
 
@@ -49,7 +49,7 @@ function findEdge(notch, edges) {
     );
     return findBest(candidates, ({ points, gain }) => {
         const steepness = Math.abs(getDirection(notch, points[points.length - 1]).y);
-        return (gain + 0.7 * notch.angle) * (0.1 + 0.9 * steepness ** 2);
+        return (gain + 0.7 * notch.angle) * (0.3 + 0.7 * steepness ** 2);
     });
 }
 
