@@ -56,8 +56,8 @@ function closeContour(contour, side, isOnSide) {
 }
 
 /** Returns `{ silhouette, cutEdges }`, completed beyond each side of the picture that clips only a little. */
-export function closeSmallCuts({ silhouette, picture }) {
-    const { width, height, cutEdges, isAutoCropped } = picture;
+export function closeSmallCuts({ silhouette, picture, cutEdges = picture.cutEdges }) {
+    const { width, height, isAutoCropped } = picture;
     const cutSides = isAutoCropped ? Object.entries(SIDES).filter(([name]) => cutEdges[name]) : [];
     return cutSides.reduce(
         (subject, [name, side]) => {

@@ -1,4 +1,5 @@
-import { isSoftToy, measureAnimals } from './animals';
+import { fitSilhouetteToAnimal, isSoftToy, measureAnimals } from './animals';
+import { isLoneBird } from './animals/feathers';
 import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
 import { fitSilhouetteToBouquets, measureBouquets } from './bouquets';
 import { closeSmallCuts } from './closeSmallCuts';
@@ -17,6 +18,7 @@ import { collectOutlines } from './outlines/collectOutlines';
 import { detectOutlines } from './outlines/detectOutlines';
 import { measurePets } from './pets';
 import { measureAnatomy } from './pets/anatomy';
+import { completeHead } from './pets/anatomy/completeHead';
 import { readSupportMap } from './pets/anatomy/supportMap';
 import { measureEdgeRatio } from './pixels/edgeRatio';
 import { measureGradients } from './pixels/flowField';
@@ -57,8 +59,8 @@ const PHOTO_STAGES = [
     (results) => ({ coat: measureCoat(results) }),
     (results, renderer) => ({ supportMap: readSupportMap(results, renderer) }),
     (results, renderer) => ({ pets: measurePets(results, renderer) }),
-    (results) => ({ petHeads: locatePetHeads(results), anatomy: measureAnatomy(results) }),
-    (results, renderer) => measureFur(results, renderer),
+    (results, renderer) => ({ petHeads: locatePetHeads(results), anatomy: measureAnatomy(results, renderer) }),
+    (results) => measureFur(results),
     (results) => ({ subjectKind: classifySubject(results) }),
     (results) => ({ silhouette: finishSilhouette(results) }),
     (results) => ({ hair: findHair(results), partOutlines: tracePartOutlines(results) }),
@@ -66,6 +68,8 @@ const PHOTO_STAGES = [
     (results, renderer) => ({ bouquets: measureBouquets(results, renderer) }),
     (results) => ({ silhouette: fitSilhouetteToBouquets(results) }),
     (results, renderer) => ({ animals: measureAnimals(results, renderer) }),
+    (results) => ({ silhouette: fitSilhouetteToAnimal(results) }),
+    completeHead,
     closeSmallCuts,
 ];
 
@@ -78,7 +82,10 @@ const BLUR_STAGES = [
     (results) => ({ outlines: excludePets(results) }),
     (results) => ({ outlines: excludePartEdges(results) }),
     (results, renderer) => ({
-        creaseMap: results.isAllFur || isSoftToy(results.picture) ? null : detectCreases(results, renderer),
+        creaseMap:
+            results.isAllFur || isSoftToy(results.picture) || isLoneBird(results.picture)
+                ? null
+                : detectCreases(results, renderer),
     }),
     (results) => ({ creases: results.creaseMap ? collectCreases(results) : [] }),
 ];
