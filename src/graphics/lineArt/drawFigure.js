@@ -3,7 +3,6 @@ import { drawAnimals } from './animals';
 import { drawBouquets } from './bouquets';
 import { drawInnerLines } from './drawInnerLines';
 import { drawFaces } from './faces';
-import { sharpenTufts } from './fur/inkTufts';
 import { drawHands } from './hands';
 import { drawPets } from './pets';
 import { strokeSilhouette } from './silhouette';
@@ -20,7 +19,7 @@ function drawPhoto(results, style) {
         faces.heads,
     );
     const fixedInk = mergeInk([
-        sharpenTufts(silhouetteInk, results.coat),
+        silhouetteInk,
         drawHands(results.hands, faces.ink, style),
         ...features.map(({ ink }) => ink),
     ]);

@@ -3,7 +3,7 @@ import { mergeInk } from '../drawing/drawing';
 import { joinPartOutlines, placePartOutlines } from './bodies/placePartOutlines';
 import { placeCreases } from './creases/placeCreases';
 import { drawFur } from './fur/drawFur';
-import { inkFurLine } from './fur/inkTufts';
+import { frayStroke } from './fur/frayLine';
 import { placeHair } from './hair/placeHair';
 import { inkFineLine, inkLine } from './inkLine';
 import { createLineLayout } from './layout/lineLayout';
@@ -71,7 +71,7 @@ export function drawInnerLines(results, { fixedStrokes, clearContours }, style) 
     const inkOutline = (stroke) => ({ strokes: inkLine(stroke, toPictureUnits(stroke.line, size), widths), fills: [] });
     const fineFills = fineStrokes.map((stroke) => inkFineLine(stroke, toPictureUnits(stroke.line, size), widths));
     return mergeInk([
-        ...outlines.map((stroke) => inkFurLine(stroke, outlines, results, widths) ?? inkOutline(stroke)),
+        ...outlines.map((stroke) => inkOutline(frayStroke(stroke, outlines, results))),
         { strokes: [], fills: [...hairFills, ...fineFills, ...drawFur(layout, results, style)] },
     ]);
 }

@@ -1,5 +1,4 @@
-import { fitSilhouetteToAnimal, isSoftToy, measureAnimals } from './animals';
-import { isLoneBird } from './animals/feathers';
+import { fitSilhouetteToAnimal, hasNoCreases, measureAnimals } from './animals';
 import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
 import { fitSilhouetteToBouquets, measureBouquets } from './bouquets';
 import { closeSmallCuts } from './closeSmallCuts';
@@ -82,10 +81,7 @@ const BLUR_STAGES = [
     (results) => ({ outlines: excludePets(results) }),
     (results) => ({ outlines: excludePartEdges(results) }),
     (results, renderer) => ({
-        creaseMap:
-            results.isAllFur || isSoftToy(results.picture) || isLoneBird(results.picture)
-                ? null
-                : detectCreases(results, renderer),
+        creaseMap: results.isAllFur || hasNoCreases(results.picture) ? null : detectCreases(results, renderer),
     }),
     (results) => ({ creases: results.creaseMap ? collectCreases(results) : [] }),
 ];

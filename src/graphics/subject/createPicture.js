@@ -59,7 +59,7 @@ function snapToEdges(points, { width, height }) {
     return points.map(({ x, y }) => ({ x: snapToEdge(x, width), y: snapToEdge(y, height) }));
 }
 
-function findCutEdges(points, { width, height }) {
+export function findCutEdges(points, { width, height }) {
     return {
         left: points.some(({ x }) => x === 0),
         top: points.some(({ y }) => y === 0),

@@ -8,10 +8,6 @@ import { getPixelLength, toWorkingPixels } from '../workingPixels';
 /** In working pixels, at Standard. */
 const FEATHER_WIDTH = 70;
 
-/** True if the page shows only one bird, whose creases would look like scratches. */
-export const isLoneBird = ({ animals, pets, faces, hasBackground }) =>
-    !hasBackground && faces.length + pets.length + animals.length === 1 && animals[0]?.kind === 'bird';
-
 /** Returns staggered rows of round feathers behind a bird's head, where `layout` has room, as `{ line, weight }`. */
 export function listFeathers(layout, { picture, size }, { spacingFactor }) {
     const [bird] = picture.animals;

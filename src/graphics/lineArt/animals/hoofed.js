@@ -1,7 +1,6 @@
 // A horse, a cow, a goat or a deer has dark eyes under long lids, and nostrils in place of a solid nose.
 import { createRange } from '../../../utilities/math/series';
-import { intersectContours, offsetContours, subtractContours, uniteContours } from '../../drawing/clipping';
-import { containsPoint, getDirection, interpolateSpline, simplifyRegion } from '../../drawing/curves';
+import { containsPoint, getDirection, interpolateSpline } from '../../drawing/curves';
 import { createShape, mirrorShape, movePoint, positionShape } from '../../drawing/shapes';
 import { createFaceSpace } from '../featureKit/faceSpace';
 import { measureBlaze } from './blaze';
@@ -14,8 +13,6 @@ const EYE_LIMITS = { maxShift: 4, minRadius: 2.5, maxRadius: 4, minDrawnRadius: 
 /** The nostril of a profile lies `depth` behind the front of the face. */
 const NOSTRIL = { depth: 6, radius: 2.4 };
 const MUZZLE_LIMITS = { maxShift: 4, minRadius: 11, maxRadius: 18, isDark: false };
-/** What the silhouette has only within this distance of the drawn head is a tag or a tuft, and is left out. */
-const HEAD_MARGIN = 18;
 const POINT_SPACING = 0.5;
 // These shapes are of the right side, in the radii of their part.
 // prettier-ignore
@@ -45,13 +42,11 @@ function measureFrontMuzzle(patch, eyes, nose) {
     const chin = interpolateSpline(positionOnOval(mirrorShape(SHAPES.chin), muzzle), POINT_SPACING);
     const blaze = measureBlaze(patch, eyes, outline);
     const head = outlineHoofedHead(patch.edges, eyes, { ...muzzle, contours: [outline, chin] });
-    const surroundings = offsetContours(simplifyRegion(head.region, 1), HEAD_MARGIN);
-    const body = offsetContours(simplifyRegion(subtractContours(patch.silhouette, surroundings), 1), 2.5 * HEAD_MARGIN);
     return {
         nostrils,
         lines: [[...outline, outline[0]], chin, blaze, ...head.lines].filter(Boolean),
-        clearContours: surroundings,
-        silhouette: uniteContours([head.region, intersectContours(patch.silhouette, body)]),
+        clearContours: [],
+        headRegion: head.region,
     };
 }
 

@@ -1,17 +1,27 @@
 // The faces of animals other than dogs and cats, and of soft toys. Every length in this directory is in a face space in
 // which the head's `size` is HEAD_SIZE.
-import { intersectContours, intersectInk, offsetContours, uniteContours } from '../../drawing/clipping';
+import {
+    intersectInk,
+    offsetContours,
+    subtractContours,
+    ,
+} from '../../drawing/clipping';
+import { simplifyRegion } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
-import { getCorners } from '../../photo/rects';
+import { findCutEdges } from '../../subject/createPicture';
 import { createFaceSpace, mapInkToPicture } from '../featureKit/faceSpace';
-import { createSampler, readPatch, renderAlignedImage } from '../featureKit/patch';
+import { readPatch } from '../featureKit/patch';
 import { createPen } from '../featureKit/pen';
+import { readBoundaries } from '../featureKit/readParts';
 import { createEdgeReader } from '../pets/anatomy/supportMap';
 import { drawBird, measureBird } from './bird';
+import { fitSilhouette } from './fitSilhouette';
 import { drawHoofed, measureHoofed } from './hoofed';
 import { drawToy, measureToy } from './toy';
 
 const HEAD_SIZE = 50;
+/** The real edge of a drawn head lies within this distance of it. */
+const HEAD_MARGIN = 18;
 const PATCH_SIZE = 256;
 const KINDS = {
     bird: { measureFeatures: measureBird, drawFeatures: drawBird },
@@ -19,20 +29,29 @@ const KINDS = {
     toy: { measureFeatures: measureToy, drawFeatures: drawToy },
 };
 
+/** Returns the kind of the animal if the page shows only that one, or else null. */
+export const getLoneKind = ({ animals, pets, faces, hasBackground }) =>
+    !hasBackground && faces.length + pets.length === 0 && animals.length === 1 ? animals[0].kind : null;
+
 function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, silhouette, coat, supportMap }, renderer) {
     const radians = (angle * Math.PI) / 180;
     const down = { x: -Math.sin(radians), y: Math.cos(radians) };
     const space = createFaceSpace({ origin: center, down, scale: size / HEAD_SIZE });
-    const boundaries = renderAlignedImage(renderer, picture.boundaries, picture, space, PATCH_SIZE);
     const patch = {
         ...readPatch(renderer, picture, space, PATCH_SIZE),
         isPlush: coat === 'plush',
         edges: createEdgeReader(supportMap, space),
-        getBoundary: createSampler(renderer.readPixelMap(boundaries), 0),
+        getBoundary: readBoundaries(renderer, picture, space, PATCH_SIZE),
         silhouette: (silhouette ?? []).map((contour) => contour.map(space.fromPicture)),
     };
     const parts = { eyes: eyes.map(space.fromPicture), nose: nose && space.fromPicture(nose) };
-    return { kind, space, silhouette, features: KINDS[kind].measureFeatures(patch, parts) };
+    const { headRegion = [], ...features } = KINDS[kind].measureFeatures(patch, parts);
+    const head = headRegion.map((contour) => contour.map(space.toPicture));
+    const margin = HEAD_MARGIN * space.scale;
+    const fittedSilhouette = head.length > 0 && silhouette && getLoneKind(picture) && fitSilhouette(silhouette, head, margin, picture);
+    const removedRegion = fittedSilhouette ? subtractContours(silhouette, fittedSilhouette) : [];
+    const clearRegion = [...offsetContours(simplifyRegion(head, space.scale), margin), ...removedRegion];
+    return { kind, space, silhouette, fittedSilhouette, features, clearRegion };
 }
 
 /** Fits the features of the picture's `animals` to the photo. */
@@ -40,36 +59,26 @@ export function measureAnimals(results, renderer) {
     return results.picture.animals.map((animal) => measureAnimal(animal, results, renderer));
 }
 
-/** Returns the `silhouette` as the drawn head of a lone animal reshapes it. */
-export function fitSilhouetteToAnimal({ animals, silhouette, picture: { width, height, hasBackground } }) {
-    if (hasBackground || animals.length !== 1 || !animals[0].features.silhouette) {
-        return silhouette;
-    }
-    const [{ features, space }] = animals;
-    // The silhouette is left open where it touches the picture's edge, so no added part may.
-    const innerRegion = offsetContours([getCorners({ x: 0, y: 0, width, height })], -1);
-    return intersectContours(
-        offsetContours(
-            features.silhouette.map((contour) => contour.map(space.toPicture)),
-            1,
-        ),
-        uniteContours([silhouette, innerRegion]),
-    );
+/** Returns the `silhouette` and its `cutEdges` around the drawn head of a lone animal, or nothing for other subjects. */
+export function fitSilhouetteToAnimal({ animals: [animal], picture }) {
+    const silhouette = animal?.fittedSilhouette;
+    return silhouette ? { silhouette, cutEdges: findCutEdges(silhouette.flat(), picture) } : {};
 }
 
-/** True if the page shows only a soft toy, whose stitches and pile would look like creases. */
-export function isSoftToy({ animals, faces, hasBackground }) {
-    return !hasBackground && faces.length === 0 && animals.some(({ kind }) => kind === 'toy');
+/** True if the page shows only a bird or soft toys, whose feathers, stitches and pile would look like creases. */
+export function hasNoCreases(picture) {
+    const { animals, faces, hasBackground } = picture;
+    return getLoneKind(picture) === 'bird' || (!hasBackground && faces.length === 0 && animals.some(({ kind }) => kind === 'toy'));
 }
 
 /** Returns `{ ink, clearContours }` for the result of measureAnimals. No other line may enter `clearContours`. */
 export function drawAnimals(animals, style) {
-    const faces = animals.map(({ kind, space, silhouette, features }) => {
+    const faces = animals.map(({ kind, space, silhouette, fittedSilhouette, features, clearRegion }) => {
         const { clearContours, ...ink } = KINDS[kind].drawFeatures(features, createPen(space.scale, style));
         const pictureInk = mapInkToPicture(ink, space);
         return {
-            ink: silhouette && !features.silhouette ? intersectInk(pictureInk, silhouette) : pictureInk,
-            clearContours: clearContours.map((contour) => contour.map(space.toPicture)),
+            ink: silhouette && !fittedSilhouette ? intersectInk(pictureInk, silhouette) : pictureInk,
+            clearContours: [...clearRegion, ...clearContours.map((contour) => contour.map(space.toPicture))],
         };
     });
     return {

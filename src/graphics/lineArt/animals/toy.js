@@ -1,5 +1,4 @@
 // A soft toy has beads for eyes, a stitched nose and a smile, often on a muzzle of another fabric.
-import { offsetContours, uniteContours } from '../../drawing/clipping';
 import { createShape, getCentroid, movePoint, positionShape } from '../../drawing/shapes';
 import { drawBead, measureEyes } from './eyes';
 import { fitOval } from './fitOval';
@@ -10,8 +9,6 @@ import { measureToyMuzzle } from './toyMuzzle';
 const EYE_LIMITS = { maxShift: 6, minRadius: 3.5, maxRadius: 10, minDrawnRadius: 7 };
 const NOSE_LIMITS = { maxShift: 12, minRadius: 7, maxRadius: 28 };
 const DRAWN_NOSE = { baseRadius: 6, aspect: 0.7 };
-/** The real seam lies within this distance of the drawn one, and would double it. */
-const MUZZLE_CLEARANCE = 14;
 /** The right half of the mouth, from the bottom of the nose, in the mouth's half width. */
 // prettier-ignore
 const LIP = createShape([[0, 0.3], [0.28, 0.56], [0.66, 0.54], [1, 0.2]]);
@@ -30,7 +27,8 @@ export function measureToy(patch, parts) {
     const eyes = measureEyes(patch, parts.eyes, EYE_LIMITS);
     const nose = parts.nose && measureNose(patch, parts.nose);
     const muzzle = nose && measureToyMuzzle(patch, nose);
-    return { eyes, nose, muzzle, head: muzzle && outlineToyHead(patch, getCentroid(eyes), muzzle) };
+    const { contours = [], region } = muzzle ? outlineToyHead(patch, getCentroid(eyes), muzzle) : {};
+    return { eyes, nose, contours, headRegion: region };
 }
 
 function traceSmile(eyes, pen) {
@@ -56,16 +54,12 @@ function traceNoseAndLips(nose, eyes, pen) {
     };
 }
 
-export function drawToy({ eyes, nose, muzzle, head }, pen) {
+export function drawToy({ eyes, nose, contours }, pen) {
     const { lips, fills, clearContour } = nose ? traceNoseAndLips(nose, eyes, pen) : traceSmile(eyes, pen);
-    const lines = muzzle ? [muzzle, ...head.lines] : [];
+    const lines = contours.map((points) => [...points, points[0]]);
     return {
         strokes: [...lips, ...lines].map((points) => ({ points, width: pen.outlineWidth, isClosed: false })),
         fills: [...eyes.map(drawBead), ...fills],
-        clearContours: [
-            ...eyes.map((eye) => traceOval(eye, 1.7)),
-            clearContour,
-            ...(muzzle ? offsetContours(uniteContours([[muzzle], head.region]), MUZZLE_CLEARANCE) : []),
-        ],
+        clearContours: [...eyes.map((eye) => traceOval(eye, 1.7)), clearContour],
     };
 }

@@ -1,8 +1,8 @@
 // Plush hides most of the seam between a teddy bear's head and its body, so the head is drawn from its usual shape: an
 // oval with two round ears.
 import { createRange, findBest } from '../../../utilities/math/series';
-import { intersectInk, subtractFromInk, uniteContours } from '../../drawing/clipping';
-import { getBounds, interpolatePoints, interpolateSpline } from '../../drawing/curves';
+import { subtractContours, uniteContours } from '../../drawing/clipping';
+import { interpolateSpline } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { createScallop } from '../fur/tufts';
 import { traceOval } from './oval';
@@ -13,8 +13,6 @@ const RADII = createRange(1.4, 2.8, 0.1);
 const RISES = createRange(-0.15, 0.45, 0.1);
 /** In radians from the top of the head, and in its radii. */
 const EAR = { bearing: 0.8, radius: 0.25 };
-/** The silhouette stands in for a line that it follows at up to this distance. */
-const SILHOUETTE_MARGIN = 12;
 
 /** `bearing` is in radians, clockwise from the top. */
 const getRimPoint = (oval, bearing, factor = 1) =>
@@ -28,8 +26,7 @@ const placeEars = (skull) =>
     }));
 
 function fitSkull({ rateCurve, isOnSubject }, center, muzzle) {
-    const { left, right } = getBounds(muzzle);
-    const ovals = RADII.map((share) => (share * (right - left)) / 2).flatMap((radius) =>
+    const ovals = RADII.map((share) => share * muzzle.radius).flatMap((radius) =>
         RISES.map((rise) => ({ ...movePoint(center, 0, -rise * radius), radius, aspect: 0.9 })),
     );
     // The outline of the body also supports a large oval, but leaves no room for ears.
@@ -39,41 +36,19 @@ function fitSkull({ rateCurve, isOnSubject }, center, muzzle) {
     return findBest(ovals, rateOval).item;
 }
 
-/** Returns the `lines` of a toy's head inside the silhouette, and its `region`. `center` is between the eyes. */
-export function outlineToyHead({ edges, silhouette, isPlush }, center, muzzle) {
+/** Returns the closed `contours` of a toy's head and its `muzzle`, and their `region`. `center` is between the eyes. */
+export function outlineToyHead({ edges, isPlush }, center, muzzle) {
     const skull = fitSkull(edges, center, muzzle);
     const rim = traceOval(skull).filter((_, index) => index % 2 === 0);
-    const skullContour = interpolateSpline(
-        isPlush ? rim.flatMap((point, index) => createScallop([point, rim[index + 1] ?? rim[0]])) : rim,
-        3,
-        true,
-    );
-    const ears = placeEars(skull).filter(edges.isOnSubject);
-
-    function listVisibleArcs(oval, frontContour) {
-        const points = oval === skull ? skullContour : interpolateSpline(traceOval(oval), 3, true);
-        const ink = {
-            strokes: [{ points, width: 1, isClosed: true }],
-            fills: [],
-        };
-        const { strokes } = subtractFromInk(silhouette.length > 0 ? intersectInk(ink, silhouette) : ink, [
-            frontContour,
-        ]);
-        const isClear = (point) =>
-            edges.isOnSubject(interpolatePoints(oval, point, 1 + SILHOUETTE_MARGIN / oval.radius));
-        return strokes
-            .map(({ points }) => points)
-            .filter((points) => points.filter(isClear).length > points.length / 4);
-    }
-
-    // The line of a muzzle can end on the silhouette, and leave its lower part open.
-    const chin = [muzzle[muzzle.length - 1], muzzle[0]].map((point) => movePoint(point, 0, skull.radius));
-    const earOvals = ears.flatMap((ear) => [ear, { ...ear, radius: 0.55 * ear.radius }]);
+    const scallops = rim.flatMap((point, index) => createScallop([point, rim[index + 1] ?? rim[0]]));
+    const earOvals = placeEars(skull)
+        .filter(edges.isOnSubject)
+        .flatMap((ear) => [traceOval(ear), traceOval(ear, 0.55)]);
+    const [seam, face, ...ears] = [traceOval(muzzle), isPlush ? scallops : rim, ...earOvals].map((points) => [
+        interpolateSpline(points, 3, true),
+    ]);
     return {
-        lines: [
-            ...listVisibleArcs(skull, [...muzzle, ...chin]),
-            ...earOvals.flatMap((oval) => listVisibleArcs(oval, skullContour)),
-        ],
-        region: uniteContours([skull, ...ears].map((oval) => [traceOval(oval)])),
+        contours: [...seam, ...subtractContours(face, seam), ...ears.flatMap((ear) => subtractContours(ear, face))],
+        region: uniteContours([seam, face, ...ears]),
     };
 }

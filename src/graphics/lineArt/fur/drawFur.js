@@ -1,6 +1,7 @@
 import { containsPoint } from '../../drawing/curves';
 import { taperStroke } from '../../drawing/taperStroke';
-import { isLoneBird, listFeathers } from '../animals/feathers';
+import { getLoneKind } from '../animals';
+import { listFeathers } from '../animals/feathers';
 import { findRuns, POINT_SPACING } from '../lines/line';
 import { toPictureUnits } from '../workingPixels';
 import { placeLocks } from './locks';
@@ -40,13 +41,12 @@ function listToeStrokes({ anatomy, silhouette, size }) {
 /** Adds the pets' fine brush strokes to `layout`, and returns their fills in picture units. */
 export function drawFur(layout, results, style) {
     const { petHeads, size } = results;
+    const listCoatStrokes = getLoneKind(results.picture) === 'bird' ? listFeathers : placeLocks;
     const toes = listToeStrokes(results);
     [...toes.map(({ line }) => line), ...petHeads.flatMap(({ whiskers }) => whiskers)].forEach((line) =>
         layout.addLine(line),
     );
-    return [
-        ...toes,
-        ...placeFormLines(layout, results),
-        ...(isLoneBird(results.picture) ? listFeathers : placeLocks)(layout, results, style),
-    ].map(({ line, weight, taper }) => [taperStroke(toPictureUnits(line, size), weight * style.widths.crease, taper)]);
+    return [...toes, ...placeFormLines(layout, results), ...listCoatStrokes(layout, results, style)].map(
+        ({ line, weight, taper }) => [taperStroke(toPictureUnits(line, size), weight * style.widths.crease, taper)],
+    );
 }

@@ -1,7 +1,7 @@
 import { clamp } from '../../../utilities/clamp';
 import { getDirection, getDistance } from '../../drawing/curves';
 import { findNearestIndex, getMiddlePoint, movePoint } from '../../drawing/shapes';
-import { getLineLength, POINT_SPACING } from '../lines/line';
+import { getLineLength, listEnds, POINT_SPACING } from '../lines/line';
 import { measureCrispness } from '../strands/fibers';
 import { isInMask, isOnEdge } from '../workingPixels';
 import { getAlignment, getUsualGrowth, getVariation } from './growth';
@@ -11,7 +11,7 @@ const MAX_CRISPNESS = 0.35;
 /** A stretch whose chord is shorter than this share of it is a tip or a notch of the shape, and stays. */
 const MIN_STRAIGHTNESS = 0.92;
 /** The length of a lock in head sizes, and its range in working pixels. */
-const LOCK_LENGTH = { share: 0.5, range: [42, 72] };
+const LOCK_LENGTH = { share: 0.5, range: [46, 68] };
 const LOCKS_PER_TUFT = 2.6;
 const SCALLOP_LENGTH = 42;
 /** Long fur lies flat on the head and on the back, where the silhouette is within this cosine of level. */
@@ -21,17 +21,12 @@ const SKIPPED_POINT_COUNT = 4;
 
 const getLockLength = ([head]) => clamp(LOCK_LENGTH.share * (head?.size ?? 0), ...LOCK_LENGTH.range);
 
-/** Returns a test for the smooth fur of ears, stripes, paws and faces. `muzzleRadius` is in head sizes. */
-function createShortFurTest({ petHeads, anatomy }, muzzleRadius) {
+/** Returns a test for the smooth fur of ears, stripes, paws and faces. */
+function createShortFurTest({ petHeads, anatomy }) {
     const spots = [
-        ...petHeads.flatMap(({ x, y, nose, mouthLines, whiskers, size }) => [
+        ...petHeads.flatMap(({ x, y, nose, size }) => [
             { x, y, radius: 0.85 * size },
-            { ...nose, radius: muzzleRadius * size },
-            // The lowest whisker on each side runs along the jaw.
-            ...whiskers
-                .filter((_, index) => index % 3 === 2)
-                .map((line) => ({ ...getMiddlePoint(line), radius: size / 3 })),
-            ...mouthLines.map((line) => ({ ...line[line.length - 1], radius: size / 3 })),
+            { ...nose, radius: 1.1 * size },
         ]),
         ...petHeads
             .flatMap(({ innerEars }) => innerEars)
@@ -72,19 +67,16 @@ function replaceStretches(line, { length, isSmooth }, frayStretch) {
     return copiedCount > 0 ? frayed.concat(line.slice(copiedCount)) : line;
 }
 
-/** Returns the direction of the locks on `stretch`: along the fur, and to its left if `furSide` is 1. */
-function getOutwardGrowth(petHeads, stretch, furSide) {
-    const { x, y } = getDirection(stretch[0], stretch[stretch.length - 1]);
+/** Returns the locks that replace `stretch`: along the fur, and to its left if `furSide` is 1. */
+function growTuft(petHeads, stretch, furSide) {
     const growth = getUsualGrowth(petHeads, getMiddlePoint(stretch));
-    // Locks hang more steeply than the fur grows.
-    const sign = getAlignment(movePoint(growth, 0, 1), { x, y }) > 0 ? 1 : -1;
-    return getDirection({ x: -furSide * y, y: furSide * x }, { x: sign * x, y: sign * y });
+    return createTuft(stretch, furSide, getAlignment(growth, getDirection(...listEnds(stretch))) > 0);
 }
 
 /** Redraws the soft stretches of a clockwise silhouette `line` as tufts or, for a plush `coat`, as scallops. */
 export function frayLine(line, results) {
     const { coat, textureMap, petHeads, size } = results;
-    const hasShortFur = createShortFurTest(results, 1.05);
+    const hasShortFur = createShortFurTest(results);
     const isSmooth = (point) => isOnEdge(point, size) || hasShortFur(point);
     const lockLength = getLockLength(petHeads);
     const length = coat === 'plush' ? SCALLOP_LENGTH : LOCKS_PER_TUFT * lockLength;
@@ -100,9 +92,7 @@ export function frayLine(line, results) {
             (depth) => !isInMask(results, movePoint(middle, -depth * lockLength * y, depth * lockLength * x)),
         );
         const isLeg = isThin && Math.abs(y) > Math.abs(x);
-        return isLeg || Math.abs(x) > MAX_LEVEL_COSINE
-            ? null
-            : createTuft(stretch, getOutwardGrowth(petHeads, stretch, 1), lockLength);
+        return isLeg || Math.abs(x) > MAX_LEVEL_COSINE ? null : growTuft(petHeads, stretch, 1);
     });
 }
 
@@ -116,19 +106,19 @@ function splitAtJunctions(line, junctions) {
 }
 
 /**
- * Redraws a `line` in a long coat as tufts along the fur. It stays in place at `junctions`, so that areas
- * stay closed. Returns null if nothing frays.
+ * Returns `stroke` with tufts if it is a soft line in a long coat or the edge of a patch. It stays in place where other
+ * `strokes` end on it, so that areas stay closed.
  */
-export function frayInnerLine({ line, furSide }, junctions, results) {
-    const lockLength = 0.85 * getLockLength(results.petHeads);
-    const options = { length: 1.5 * lockLength, isSmooth: createShortFurTest(results, 0.9) };
-
-    function frayStretch(stretch, direction) {
-        const isCrown = furSide * direction.x > MAX_LEVEL_COSINE;
-        return isCrown ? null : createTuft(stretch, getOutwardGrowth(results.petHeads, stretch, furSide), lockLength);
+export function frayStroke(stroke, strokes, results) {
+    const { line, furSide, isPatch } = stroke;
+    const { petHeads, coat } = results;
+    if (!furSide || !(coat === 'long' || isPatch)) {
+        return stroke;
     }
-
-    const pieces = splitAtJunctions(line, junctions);
-    const frayedPieces = pieces.map((piece) => replaceStretches(piece, options, frayStretch));
-    return frayedPieces.some((piece, index) => piece !== pieces[index]) ? frayedPieces.flat() : null;
+    const options = { length: 1.6 * getLockLength(petHeads), isSmooth: createShortFurTest(results) };
+    const isCrown = (direction) => furSide * direction.x > MAX_LEVEL_COSINE;
+    const frayStretch = (stretch, direction) => (isCrown(direction) ? null : growTuft(petHeads, stretch, furSide));
+    const junctions = strokes.flatMap((other) => listEnds(other.line));
+    const points = splitAtJunctions(line, junctions).flatMap((piece) => replaceStretches(piece, options, frayStretch));
+    return { ...stroke, line: points.map((point) => ({ ...point, salience: line[0].salience })) };
 }

@@ -27,15 +27,11 @@ function getBulgeSide(line) {
 export function createLock(line) {
     const width = getBulgeSide(line) * Math.min(16, 5 + 0.12 * getLineLength(line));
     const strand = offsetPart(line, [0, 1], (share) => 0.42 * width * Math.sin(1.4 * Math.PI * share));
-    const variation = getVariation(line[0]);
     return [
         strand,
-        variation < 0.5 && getLineLength(line) > 60
+        getVariation(line[0]) < 0.5 && getLineLength(line) > 60
             ? offsetPart(strand, [0.4, 1], (share) => 1.15 * width * (1 - share ** 2.5))
             : offsetPart(strand, [0.25, 0.85], (share) => 0.75 * width * (1 - 0.5 * share ** 2)),
-        ...(variation > 0.3 && getLineLength(line) > 75
-            ? [offsetPart(strand, [0.12, 0.55], (share) => -0.8 * width * (1 - 0.6 * share))]
-            : []),
     ];
 }
 

@@ -1,4 +1,4 @@
-import { getMean, getMedian } from '../../../utilities/math/series';
+import { createRange, getMean, getMedian } from '../../../utilities/math/series';
 import { indexRegion } from '../../drawing/clipRegion';
 import { resampleCurve } from '../../drawing/curves';
 import { getTangent } from '../lines/line';
@@ -12,15 +12,10 @@ const MAX_SOFT_CRISPNESS = 0.18;
 const LONG_FUR_MARGIN = 0.07;
 const MIN_SOFT_AMPLITUDE = 0.33;
 
-function listGridPoints({ width, height }) {
-    const points = [];
-    for (let y = SAMPLE_SPACING; y < height; y += 2 * SAMPLE_SPACING) {
-        for (let x = SAMPLE_SPACING; x < width; x += 2 * SAMPLE_SPACING) {
-            points.push({ x, y });
-        }
-    }
-    return points;
-}
+const listGridPoints = ({ width, height }) =>
+    createRange(SAMPLE_SPACING, height - 1, 2 * SAMPLE_SPACING).flatMap((y) =>
+        createRange(SAMPLE_SPACING, width - 1, 2 * SAMPLE_SPACING).map((x) => ({ x, y })),
+    );
 
 /** Returns what covers the subject: 'long' or 'short' fur, 'plush', or null for people and hard objects. */
 export function measureCoat({ picture, textureMap, size }) {

@@ -1,5 +1,5 @@
-import { getDistance, interpolateSpline } from '../../drawing/curves';
-import { getCentroid } from '../../drawing/shapes';
+import { interpolateSpline } from '../../drawing/curves';
+import { findNearestIndex, getCentroid } from '../../drawing/shapes';
 import { POINT_SPACING, resampleLine } from '../lines/line';
 import { createCoverTest } from '../pets/anatomy/parts';
 import { EYE_DISTANCE } from '../pets/headSpace';
@@ -32,8 +32,4 @@ export function locatePetHeads({ pets, size }) {
     return pets.map((pet) => locateHead(pet, size));
 }
 
-export const findNearestHead = (petHeads, point) =>
-    petHeads.reduce(
-        (nearest, head) => (getDistance(head, point) < getDistance(nearest, point) ? head : nearest),
-        petHeads[0],
-    );
+export const findNearestHead = (petHeads, point) => petHeads[findNearestIndex(petHeads, point)];

@@ -6,7 +6,7 @@ import { isFarSide, SIDES } from './headSpace';
 import { sampleMean } from './readHead';
 
 /** The bridge of the nose is this much whiter than the fur above or under each eye. */
-const MIN_CONTRAST = 0.19;
+const MIN_CONTRASTS = { cat: 0.15, dog: 0.22 };
 const MIN_WHITENESS = -0.42;
 /** The rows in which the blaze is measured: their height above the eyes, and its greatest half width there. */
 const FOREHEAD_ROWS = [
@@ -20,7 +20,7 @@ const MIN_RADIUS = 2;
 /** Returns the control points of the edges of a blaze, from the corners of the mouth up, or none. */
 export function findBlaze(
     { getLightness, getRedness, getYellowness },
-    { eyes, nose, mouth, muzzleFold, isProfile, turn },
+    { eyes, nose, mouth, muzzleFold, isCat, isProfile, turn },
     isOnFace,
 ) {
     const getWhiteness = (x, y) => 0.5 * getLightness(x, y) - getRedness(x, y) - getYellowness(x, y);
@@ -39,7 +39,7 @@ export function findBlaze(
                 ),
             ),
     );
-    if (isProfile || muzzleFold || white < Math.max(MIN_WHITENESS, colored + MIN_CONTRAST)) {
+    if (isProfile || muzzleFold || white < Math.max(MIN_WHITENESS, colored + MIN_CONTRASTS[isCat ? 'cat' : 'dog'])) {
         return [];
     }
 
@@ -50,7 +50,10 @@ export function findBlaze(
         const findEdge = (side) =>
             createRange(MIN_RADIUS, maxRadius)
                 .map((radius) => movePoint(center, side * radius, 0))
-                .find((point, index, points) => !isWhite(point) || isNearEye(point) || !isOnFace(point) || index === points.length - 1);
+                .find(
+                    (point, index, points) =>
+                        !isWhite(point) || isNearEye(point) || !isOnFace(point) || index === points.length - 1,
+                );
         return center && SIDES.map(findEdge);
     }
 

@@ -46,9 +46,8 @@ function balanceCorners(corners, tongue, lipStart) {
 }
 
 /**
- * Returns `{ lips, jaw, chin, tongue, hasFarLip }`, or null if the photo shows no tongue. `jaw` is the lower edge of
- * the opening from left to right, and `tongue` is a frame. `hasFarLip` is true for a turned muzzle in front of the
- * body.
+ * Returns `{ lips, jaw, chin, tongue }`, or null if the photo shows no tongue. `jaw` is the lower edge of
+ * the opening from left to right, and `tongue` is a frame.
  */
 export function measureOpenMouth(patch, head, isOnSubject) {
     const { nose, isProfile, turn } = head;
@@ -86,7 +85,5 @@ export function measureOpenMouth(patch, head, isOnSubject) {
     if (!isFrontView(turn)) {
         chin[turn > 0 ? 4 : 0] = jaw[turn > 0 ? 5 : 1];
     }
-    const hasFarLip =
-        !isFrontView(turn) && isOnSubject(movePoint(nose, Math.sign(turn) * (nose.radiusX + 4), nose.radiusY));
-    return { lips: [left.lip, right.lip], jaw, chin, tongue, hasFarLip };
+    return { lips: [left.lip, right.lip], jaw, chin, tongue };
 }

@@ -2,7 +2,6 @@ import { intersectContours, offsetContours, uniteContours } from '../../drawing/
 import { containsPoint } from '../../drawing/curves';
 import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
-import { alignToEars } from './anatomy/alignToEars';
 import { outlineHead } from './anatomy/outlineHead';
 import { createEdgeReader } from './anatomy/supportMap';
 import { findBlaze } from './blaze';
@@ -55,7 +54,7 @@ function moveInward(eye, isOnSubject) {
 }
 
 function measurePet(pet, { picture, supportMap }, renderer) {
-    const head = locateHead(pet.isCat && pet.hasUnseenEyes ? alignToEars(pet, supportMap) : pet);
+    const head = locateHead(pet);
     const { toPicture } = head.space;
     const patch = readHead(renderer, picture, head.space);
     const pictureRegion = [getCorners({ x: 0, y: 0, width: picture.width, height: picture.height })];
@@ -87,7 +86,8 @@ function measurePet(pet, { picture, supportMap }, renderer) {
     return {
         ...head,
         missingRegion,
-        isChinBelowPicture: head.isCat && !head.isProfile && toPicture(movePoint(lips[0][0], 0, 3 * MARGIN)).y > picture.height,
+        isChinBelowPicture:
+            head.isCat && !head.isProfile && toPicture(movePoint(lips[0][0], 0, 3 * MARGIN)).y > picture.height,
         contours: [...head.parts.map(({ contour }) => contour.map(toPicture)), clearContours[0]],
         whiskers: head.isCat ? listWhiskers(head) : [],
         formLines: listFormLines(head),

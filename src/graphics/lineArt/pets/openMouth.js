@@ -35,29 +35,13 @@ function createCheekFold(lip) {
     return [getPoint(-1.2, -4), getPoint(0.6, 0), getPoint(-1.2, 4)];
 }
 
-/** The far lip of a turned head, which curves up behind the nose. */
-function createFarLip({ mouth: { lips }, nose, turn }) {
-    const start = lips[0][0];
-    const end = movePoint(nose, Math.sign(turn) * 0.97 * nose.radiusX, 0.1 * nose.radiusY);
-    return [
-        start,
-        movePoint(interpolatePoints(start, end, 0.3), 4 * Math.sign(turn), 1.5),
-        movePoint(interpolatePoints(start, end, 0.7), 3.5 * Math.sign(turn), 1),
-        end,
-    ];
-}
-
 export function drawOpenMouth(head, pen) {
-    const {
-        mouth: { lips, jaw, hasFarLip },
-        muzzleFold,
-    } = head;
+    const { lips, jaw } = head.mouth;
     const opening = [reverseCurve(lips[0]), lips[1], reverseCurve(jaw)].flatMap(pen.createCurve);
-    const folds = muzzleFold ? [] : lips.filter((lip) => getLength(lip) > MIN_FOLDED_LIP_LENGTH).map(createCheekFold);
-    const mouthInk = {
-        strokes: hasFarLip ? [{ points: pen.createCurve(createFarLip(head)), width: 1.2 * pen.width }] : [],
-        fills: [[opening], ...folds.map((fold) => pen.drawLine(fold, 1.2))],
-    };
+    const folds = head.muzzleFold
+        ? []
+        : lips.filter((lip) => getLength(lip) > MIN_FOLDED_LIP_LENGTH).map(createCheekFold);
+    const mouthInk = { strokes: [], fills: [[opening], ...folds.map((fold) => pen.drawLine(fold, 1.2))] };
     const { outline, groove } = shapeTongue(head);
     const tongue = interpolateSpline(outline, 1, true);
     return mergeInk([

@@ -55,12 +55,18 @@ export function outlineCheekStripes({ eyes, skull }) {
     return eyes.flatMap((eye) =>
         [0, 0.25].map((tilt) => {
             const origin = movePoint(eye, (1 - tilt) * eye.radiusX, 4 * tilt * eye.radiusY);
-            const frame = { ...origin, radiusX: Math.sign(eye.radiusX), radiusY: 1, tilt: Math.sign(eye.radiusX) * tilt };
-            const line = resampleCurve(placeShape(CHEEK_STRIPE, frame), POINT_SPACING / 4);
+            const frame = {
+                ...origin,
+                radiusX: Math.sign(eye.radiusX),
+                radiusY: 1,
+                tilt: Math.sign(eye.radiusX) * tilt,
+            };
+            const line = resampleCurve(placeShape(CHEEK_STRIPE, frame), POINT_SPACING / 2);
             const facePoints = line.filter(isOnFace);
-            const drawnPoints = facePoints.length > 3 * MIN_POINT_COUNT ? facePoints : [];
+            const drawnPoints = facePoints.length > 1.5 * MIN_POINT_COUNT ? facePoints : [];
             return createPart(setMargin(drawnPoints, 0), {
                 contour: [],
+                ends: ['cut', 'cut'],
                 isSoft: false,
                 isFine: true,
             });

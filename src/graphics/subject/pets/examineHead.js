@@ -51,8 +51,6 @@ function classifyHead({ eyes, nose, center }, { readEvidence }) {
     return readTrait('cat') + noseEvidence / 2 > -MIN_KIND_EVIDENCE ? 'cat' : 'dog';
 }
 
-const areUnseen = (eyes) => eyes.length === 2 && eyes.every(({ evidence }) => evidence < MIN_PART_EVIDENCE);
-
 /**
  * Returns the parts of a pet with those that the model missed in their usual proportions, or null: the far eye of a
  * turned head, a dog's eyes in black fur, or a cat's nose.
@@ -71,7 +69,7 @@ function inferHiddenParts({ eyes, nose, size }, kind, isOnSubject) {
         const bothEyes = [eye, movePoint(eye, 0.8 * (nose.x - eye.x), 0)].sort((first, second) => first.x - second.x);
         return hasFarEye ? arrangeParts(bothEyes, nose) : null;
     }
-    if (kind === 'dog' && areUnseen(eyes)) {
+    if (kind === 'dog' && eyes.every(({ evidence }) => evidence < MIN_PART_EVIDENCE)) {
         return arrangeParts(
             [-1, 1].map((side) => movePoint(nose, 0.5 * side * size, -0.63 * size)),
             nose,
@@ -84,7 +82,7 @@ function inferHiddenParts({ eyes, nose, size }, kind, isOnSubject) {
 
 /**
  * Looks at `candidate` again, upright and at the model's best size. Resolves to its head, with `score`, `kind`,
- * `hasUnseenEyes`, `eyeEvidences`, `animalEvidence` and the evidence for each of its breed's `traits`, or to null.
+ * `eyeEvidences`, `animalEvidence` and the evidence for each of its breed's `traits`, or to null.
  */
 export async function examineHead(runner, layer, candidate, isOnSubject) {
     let head = candidate;
@@ -113,7 +111,6 @@ export async function examineHead(runner, layer, candidate, isOnSubject) {
         ...head,
         ...inferHiddenParts(head, kind, isOnSubject),
         kind,
-        hasUnseenEyes: areUnseen(head.eyes),
         eyeEvidences: head.eyes.map((eye) => eye.evidence),
         animalEvidence: evidence.readEvidence('animal', head.center),
         traits: Object.fromEntries(TRAIT_NAMES.map((name) => [name, evidence.readEvidence(name, head.center)])),

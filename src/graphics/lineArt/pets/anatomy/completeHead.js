@@ -64,6 +64,7 @@ function outlineMissingPart(sides, pet) {
     const [start, end] = sides.map(([point]) => movePoint(pet.space.fromPicture(point), EYE_DISTANCE * pet.turn, 0));
     const width = end.x - start.x;
     const isAboveEyes = ({ x, y }) => Math.abs(x) < 2.4 * EYE_DISTANCE && y < pet.eyes[0].y;
+    globalThis.LOG?.('ch', start, end, pet.innerEars.length, pet.isChinBelowPicture);
     if (!pet.hasPointedEars || ![start, end].every(isAboveEyes)) {
         return null;
     }
@@ -74,7 +75,7 @@ function outlineMissingPart(sides, pet) {
 }
 
 /** Returns `silhouette` with the ears of `pet` and their `addedInnerEars`, or null if the top edge cuts anything else. */
-function completeEars(silhouette, pet, { width }) {
+function completeEars(silhouette, pet) {
     const cutContours = silhouette.filter((contour) => contour.some(isAtTop));
     if (cutContours.length !== 1) {
         return null;
@@ -89,7 +90,7 @@ function completeEars(silhouette, pet, { width }) {
     const addedInnerEars = [];
     for (const { start, end } of runs.reverse()) {
         const sides = [reverseCurve(points.slice(0, start + 1)), points.slice(end - 1)];
-        const part = sides.every(([{ x }]) => x > 0 && x < width) && outlineMissingPart(sides, pet);
+        const part = outlineMissingPart(sides, pet);
         if (!part) {
             return null;
         }
@@ -115,10 +116,11 @@ export function completeHead({ silhouette, pets: [pet], locks, isAllFur, picture
     if (pet.isChinBelowPicture && picture.pets.length === 1) {
         const belowTop = getCorners({ x: -width, y: 0, width: 3 * width, height: 2 * height });
         const head = intersectContours([pet.skull.contour.map(pet.space.toPicture)], [belowTop]);
-        const wholeHead = head.flat().some(isAtTop) ? completeEars(head, pet, picture) : { silhouette: head };
+        const wholeHead = head.flat().some(isAtTop) ? completeEars(head, pet) : { silhouette: head };
         const uncutEdges = { left: false, top: false, right: false, bottom: false };
         return wholeHead ? { ...results, ...wholeHead, locks: [], cutEdges: uncutEdges } : results;
     }
-    const ears = completeEars(silhouette, pet, picture);
+    const isInCorner = ({ x, y }) => y === 0 && x % width === 0;
+    const ears = !silhouette.flat().some(isInCorner) && completeEars(silhouette, pet);
     return ears ? { ...results, ...ears, cutEdges: { ...cutEdges, top: false } } : results;
 }

@@ -1,6 +1,5 @@
-import { getMean } from '../../../../utilities/math/series';
-import { createShape, getCentroid, movePoint, positionShape } from '../../../drawing/shapes';
-import { getEye, SIDES } from '../headSpace';
+import { createShape, getCentroid, movePoint } from '../../../drawing/shapes';
+import { getEye } from '../headSpace';
 import { createOutsidePenalty, getShift, MIN_EAR_SCORE, placeTemplate, weighScore } from './earTemplates';
 import { fitChain } from './fitChain';
 
@@ -30,17 +29,11 @@ export function fitPointedEars(head, side, edges) {
         const template = placeTemplate(shape, head, side, getShift(head, side));
         const fit = fitChain(template, rateSegment, getPenalty);
         // A cat's ear that the picture cuts off has little support, and would be bent onto other edges.
-        const isCutOff = head.isCat && shape === POINTED_EARS[0] && !isInPicture(template[3]) && fit.score < MIN_EAR_SCORE;
+        const isCutOff =
+            head.isCat && shape === POINTED_EARS[0] && !isInPicture(template[3]) && fit.score < MIN_EAR_SCORE;
         const points = isCutOff ? template : fit.points;
         // The masks can miss a dark ear against a dark background.
         const isInferred = head.isCat && !isOnSubject(getCentroid(points.slice(2, 5)));
         return { points, score: isCutOff ? MIN_EAR_SCORE : weighScore(fit), side, isPointed: true, isInferred };
     });
-}
-
-/** Returns the mean score of the most usual pointed ears above `eyes`. */
-export function rateUsualEars(eyes, edges) {
-    const getPenalty = createOutsidePenalty({ eyes }, edges);
-    const templates = SIDES.map((side) => positionShape(POINTED_EARS[0], getCentroid(eyes), side));
-    return getMean(templates.map((template) => fitChain(template, edges.rateSegment, getPenalty).score));
 }

@@ -12,6 +12,9 @@ import { traceLimbs } from './traceLimbs';
 
 const CHEST_RADIUS = 85;
 
+/** A small closed patch is more often a glint, or the ground between two legs. */
+const isLargePatch = (line) => line.some((point) => getDistance(point, line[0]) > CHEST_RADIUS / 2);
+
 const outlinePatch = (line) =>
     createPart(setMargin(line, MARGINS.leg), { contour: [], ends: ['cut', 'cut'], isPatch: true });
 
@@ -47,7 +50,7 @@ export function outlineBody(pet, body, edges) {
     const isOnDrawnPaw = createCoverTest(legs.map(({ paw = [] }) => paw));
     parts.push(...legs, ...freePaws.filter(({ paw }) => !paw.some(isOnDrawnPaw)));
     parts.push(...traceLimbs(notches, { parts, isHidden: createHiddenTest() }, edges));
-    parts.push(...bodyPatches.map(outlinePatch));
+    parts.push(...bodyPatches.filter(isLargePatch).map(outlinePatch));
     const stripes = pet.isTabby ? outlineStripes(contours, createHiddenTest(), edges) : [];
     // One or two stripes do not read as a pattern.
     return stripes.length > 2 ? [...parts, ...stripes] : parts;

@@ -1,5 +1,5 @@
 import { getDistance, interpolatePoints, interpolateSpline } from '../../../drawing/curves';
-import { createArch, createShape, getCentroid, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
+import { createArch, createShape, getCentroid, movePoint, reverseCurve } from '../../../drawing/shapes';
 import { SIDES } from '../headSpace';
 import { createLine, createPart, CURVE_SPACING, MARGINS } from './parts';
 
@@ -9,9 +9,6 @@ import { createLine, createPart, CURVE_SPACING, MARGINS } from './parts';
 const PAW = createShape([[0.9, -1.5], [1.05, -0.85], [1.1, -0.25], [0.7, 0.2], [0, 0.3]]);
 // prettier-ignore
 const TOE = createShape([[0.36, 0.28], [0.43, -0.1], [0.34, -0.5]]);
-/** From the top of a leg's outer edge. */
-// prettier-ignore
-const SHOULDER = createShape([[0.25, -0.6], [0.85, -2], [0.95, -3.4], [0.6, -4.8]]);
 
 /** The silhouette already shows a leg that has the background on both sides. */
 function isFreeLeg({ sole, top, radius }, { isOnSubject }) {
@@ -53,7 +50,6 @@ function outlineLeg(leg, outerSide, innerPoints) {
     return createPart(line, {
         ends: ['free', 'free'],
         isSoft: false,
-        folds: [positionShape(SHOULDER, outerPoints[0], outerSide * radius, radius)],
         ...(hasPaw && { paw: curve.filter(isOnPaw), toes: SIDES.map((side) => placeAtSole(TOE, leg, side)) }),
     });
 }

@@ -26,7 +26,7 @@ export function outlineStripes(contours, isHidden, { isOnSubject, isInPicture })
             const line = EDGES.flatMap((edge, order) =>
                 interpolateSpline(edge.map(placePoint), CURVE_SPACING).slice(order),
             );
-            const isOnBack = along.x > -0.2 && isInPicture(placePoint({ x: 0, y: -0.2 }));
+            const isOnBack = along.x > 0.15 && isInPicture(placePoint({ x: 0, y: -0.2 }));
             const hasRoom = createRange(0.3, 1.2, 0.3).every((y) =>
                 [-9, 9]
                     .map((x) => placePoint({ x, y }))

@@ -79,7 +79,7 @@ function listVisibleLines(part, isHidden, edges) {
     );
     const getEndKind = (next, side) => (next ? (next.isOmitted ? 'free' : 'cut') : part.ends[side]);
     return findRuns(line, (_, index) => isDrawn[index])
-        .filter(({ start, end }) => end - start >= (part.ends[0] === 'free' ? 2.5 : 1) * MIN_POINT_COUNT)
+        .filter(({ start, end }) => end - start >= (isPatch ? 5 : part.ends[0] === 'free' ? 2.5 : 1) * MIN_POINT_COUNT)
         .map(({ start, end }) => ({
             line: line.slice(start, end),
             ends: [line[start - 1], line[end]].map(getEndKind),

@@ -61,7 +61,9 @@ export function placeAnatomy(layout, results) {
     // The mouth is drawn with the features, but other lines must end at it too.
     petHeads.flatMap(({ mouthLines }) => mouthLines).forEach((line) => layout.addLine(line, MARGIN));
     const addedLines = addedInnerEars.map((arch) => outlineInnerEar(resampleLine(toWorkingPixels(arch, size))));
-    return [...anatomy.lines, ...addedLines, ...petHeads.flatMap(listFaceLines)].map((stretch) =>
+    // Stripes end on the other lines.
+    const partLines = [...anatomy.lines].sort((first, second) => Boolean(first.isFine) - Boolean(second.isFine));
+    return [...partLines, ...addedLines, ...petHeads.flatMap(listFaceLines)].map((stretch) =>
         placeLine(layout, stretch, results),
     );
 }

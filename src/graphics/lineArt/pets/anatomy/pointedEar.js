@@ -1,6 +1,5 @@
-import { createRange, findBest } from '../../../../utilities/math/series';
-import { getDirection, getDistance, interpolatePoints, resampleCurve } from '../../../drawing/curves';
-import { getCentroid, movePoint } from '../../../drawing/shapes';
+import { interpolatePoints, resampleCurve } from '../../../drawing/curves';
+import { getCentroid } from '../../../drawing/shapes';
 import { getEye, SIDES } from '../headSpace';
 import { getLastPoint } from '../points';
 import { fitJaw } from './fitJaw';
@@ -21,26 +20,6 @@ export function levelRoots(ears) {
         };
         return { ...ear, points: [crown, root, ...rest] };
     });
-}
-
-/** Returns the points of an ear whose tip is moved onto a nearby corner of the silhouette, if there is one. */
-function snapTip(points, { isOnSubject, isInPicture }) {
-    const [, root, , tip, , base] = points;
-    const center = interpolatePoints(root, base, 0.5);
-    const offsets = createRange(-15, 15, 2.5);
-    const candidates = offsets.flatMap((x) => offsets.map((y) => movePoint(tip, x, y))).filter(isOnSubject);
-    const { item: corner = tip } = findBest(
-        candidates,
-        (point) => getDistance(center, point) - 0.4 * getDistance(tip, point),
-    );
-    const { x, y } = getDirection(center, corner);
-    const isCorner = SIDES.every(
-        (side) => !isOnSubject(movePoint(corner, 14 * side * y - 4 * x, -14 * side * x - 4 * y)),
-    );
-    const shares = isCorner && isInPicture(corner) ? [0, 0, 0.5, 1, 0.5, 0] : [];
-    return points.map((point, index) =>
-        movePoint(point, (shares[index] ?? 0) * (corner.x - tip.x), (shares[index] ?? 0) * (corner.y - tip.y)),
-    );
 }
 
 /** Returns the arch inside an ear. It narrows where the silhouette is narrower than the fitted ear. */
@@ -66,8 +45,7 @@ function fitInnerEar({ points: [, root, inner, tip, outer, base], isInferred }, 
  * Returns one side of a head as the `line` from its mouth around a pointed `ear`, and the arch of its `innerEar`. The
  * silhouette can lack an inferred ear, which therefore also has its `missingContour`.
  */
-export function outlinePointedSide(head, fittedEar, edges) {
-    const ear = fittedEar.isInferred ? fittedEar : { ...fittedEar, points: snapTip(fittedEar.points, edges) };
+export function outlinePointedSide(head, ear, edges) {
     const edge = createLine(ear.points.slice(1).reverse(), MARGINS.ear, 1);
     return {
         line: [...fitJaw(head, ear.side, edge[0], edges).slice(0, -1), ...edge],

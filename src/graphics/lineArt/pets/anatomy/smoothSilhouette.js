@@ -1,13 +1,12 @@
-import { getRamp, smoothSeries } from '../../../../utilities/math/series';
+import { smoothSeries } from '../../../../utilities/math/series';
 import { getDistance, getSignedArea, interpolatePoints, resampleCurve, smoothCurve } from '../../../drawing/curves';
 import { getMiddlePoint } from '../../../drawing/shapes';
 import { findRuns } from '../../lines/line';
-import { isOnEdge, sampleBoundary, toWorkingPixels } from '../../workingPixels';
+import { isOnEdge, toWorkingPixels } from '../../workingPixels';
+import { EYE_DISTANCE } from '../headSpace';
 import { CURVE_SPACING } from './parts';
 
-const SIGMAS = { guess: 10, edge: 2.5 };
-/** Over this range of the model's boundaries, a stretch of the silhouette goes from a guess to a real edge. */
-const BOUNDARY_RANGE = [0.25, 0.55];
+const SIGMA = 4;
 
 /** A hole, whose `area` is negative, comes from a leaf or a shadow if it is smaller than a paw. */
 const isSmallHole = (area) => area < 0 && area > -600;
@@ -21,40 +20,32 @@ function closeFrameGaps(points, size) {
             before &&
             after &&
             (before.x === after.x || before.y === after.y) &&
-            CURVE_SPACING * (end - start) < 4 * SIGMAS.guess
+            CURVE_SPACING * (end - start) < EYE_DISTANCE
         );
     });
     return points.filter((_, index) => !gaps.some(({ start, end }) => index >= start && index < end));
 }
 
-/** Returns the silhouette of the pets without the lumps that a mask has where it found no edge. */
-export function smoothSilhouette(results) {
-    const { picture, pets, size } = results;
+/** Returns the silhouette of the pets without the lumps of its mask. */
+export function smoothSilhouette({ picture, pets, size }) {
     const { scale } = pets[0].space;
     const tips = pets.flatMap(({ nose, innerEars, space }) =>
         [nose, ...innerEars.map(getMiddlePoint)].map(space.toPicture),
     );
-    const isNearTip = (point) => tips.some((tip) => getDistance(tip, point) < 2.8 * SIGMAS.guess * scale);
+    const isNearTip = (point) => tips.some((tip) => getDistance(tip, point) < 0.7 * EYE_DISTANCE * scale);
 
     const contours = picture.silhouette.filter((contour) => !isSmallHole(getSignedArea(contour) / scale ** 2));
     return contours.map((contour) => {
         const points = closeFrameGaps(resampleCurve(contour, CURVE_SPACING * scale, true), size);
         const workingPoints = toWorkingPixels(points, size);
         const isOnFrame = workingPoints.map((point) => isOnEdge(point, size));
-        const [keptShares, strengths] = [
+        const keptShares = smoothSeries(
             points.map((point, index) => Number(isOnFrame[index] || isNearTip(point))),
-            workingPoints.map((point) => sampleBoundary(results, point)),
-        ].map((values) => smoothSeries(values, 8, true));
-        const [guesses, edges] = [SIGMAS.guess, SIGMAS.edge].map((sigma) =>
-            smoothCurve(points, sigma / CURVE_SPACING, true),
+            8,
+            true,
         );
-        return points.map((point, index) => {
-            const smoothed = interpolatePoints(
-                guesses[index],
-                edges[index],
-                getRamp(strengths[index], ...BOUNDARY_RANGE),
-            );
-            return isOnFrame[index] ? point : interpolatePoints(smoothed, point, keptShares[index]);
-        });
+        return smoothCurve(points, SIGMA / CURVE_SPACING, true).map((smoothed, index) =>
+            isOnFrame[index] ? points[index] : interpolatePoints(smoothed, points[index], keptShares[index]),
+        );
     });
 }
