@@ -6,12 +6,14 @@ import { getCentroid, movePoint, reverseCurve } from '../drawing/shapes';
 
 /** The `outward` direction of each side, and the `maxHeight` of a cap on it, in picture units. */
 const SIDES = {
-    top: { outward: { x: 0, y: -1 }, maxHeight: 190 },
-    left: { outward: { x: -1, y: 0 }, maxHeight: 70 },
-    right: { outward: { x: 1, y: 0 }, maxHeight: 70 },
-    bottom: { outward: { x: 0, y: 1 }, maxHeight: 45 },
+    top: { outward: { x: 0, y: -1 }, maxHeight: 170 },
+    left: { outward: { x: -1, y: 0 }, maxHeight: 40 },
+    right: { outward: { x: 1, y: 0 }, maxHeight: 40 },
+    bottom: { outward: { x: 0, y: 1 }, maxHeight: 30 },
 };
 const TANGENT_LENGTH = 130;
+/** Of a circular arc, since a skull is flatter on top, and a mask steepens toward the edge of its photo. */
+const FLATTENING = 0.62;
 /** An outline that meets the edge at an angle with a greater sine, as a leg does, goes on for an unknown length. */
 const MAX_SINE = 0.96;
 
@@ -29,8 +31,8 @@ function createCap(before, cut, after, { outward, maxHeight }) {
     const sine =
         (measureSine([start, ...reverseCurve(before)], end, outward) + measureSine([end, ...after], start, outward)) /
         2;
-    const height = (getDistance(start, end) / 2) * Math.tan(Math.asin(sine) / 2);
-    if ((sine > MAX_SINE && height > TANGENT_LENGTH / 4) || height > maxHeight) {
+    const height = FLATTENING * (getDistance(start, end) / 2) * Math.tan(Math.asin(sine) / 2);
+    if ((sine > MAX_SINE && height > TANGENT_LENGTH / 8) || height > maxHeight) {
         return null;
     }
     const apex = movePoint(getCentroid([start, end]), height * outward.x, height * outward.y);

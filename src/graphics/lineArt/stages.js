@@ -23,7 +23,7 @@ import { measureGradients } from './pixels/flowField';
 import { blurPlanes, denoisePlanes } from './pixels/gaussianBlur';
 import { convertToPlanes } from './pixels/grayscale';
 import { measureTexture } from './pixels/measureTexture';
-import { readSmallMaps } from './pixels/readSmallMaps';
+import { readMaskMap, readSmallMaps } from './pixels/readSmallMaps';
 import { renderMask } from './pixels/renderMask';
 import { resizePhoto } from './pixels/resizePhoto';
 import { finishSilhouette } from './silhouette';
@@ -67,6 +67,7 @@ const PHOTO_STAGES = [
     (results) => ({ silhouette: fitSilhouetteToBouquets(results) }),
     (results, renderer) => ({ animals: measureAnimals(results, renderer) }),
     closeSmallCuts,
+    (results, renderer) => ({ maskMap: readMaskMap(results, renderer) }),
 ];
 
 const BLUR_STAGES = [

@@ -21,11 +21,12 @@ async function addDetails(runner, layers, roughSubject) {
     const { boundaries, objectMask } = await (subject.isDistinct
         ? findSubjectBoundaries(runner, layers, subject)
         : findSceneBoundaries(runner, photo, subject));
+    const headMasks = await segmentHeads(runner, layers, subject.faces);
     return {
         ...subject,
-        ...(masks && (await refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }))),
+        ...(masks && (await refineSilhouette(runner, subject, { masks, headMasks, coats, objectMask, boundaries }))),
         boundaries: [boundaries],
-        parts: [...subject.parts, ...(await segmentHeads(runner, layers, subject.faces))],
+        parts: [...subject.parts, ...headMasks.map(({ parts }) => parts)],
     };
 }
 

@@ -1,7 +1,7 @@
 // A body has no lower outline worth drawing if it fades into grass or is hidden by a table. Like an illustrator, the
 // picture then ends above that part, where the body is still wide.
 import { createRange, interpolateValues, sumValues } from '../../utilities/math/series';
-import { containsPoint, getLength, resampleCurve } from '../drawing/curves';
+import { getLength, resampleCurve } from '../drawing/curves';
 import { getBoundingRect } from '../photo/rects';
 
 const SAMPLE_COUNT = 250;
@@ -41,13 +41,13 @@ function isFading(underside, { width, height, data }, rect) {
     return softPoints.length > MIN_SOFT_EDGE_SHARE * underside.length;
 }
 
-/** Returns the y just below each hand that lies on `silhouette`, and not at the lower edge of `rect`. */
-function listHandBottoms(silhouette, rect, { faces, hands, poses }) {
+/** Returns the y just below each hand. */
+function listHandBottoms({ faces, hands, poses }) {
     const knuckles = poses.flatMap((pose) => pose.hands.map(({ knuckle }) => knuckle));
     return [
         ...hands.map(({ bounds }) => bounds.y + 1.3 * bounds.height),
-        ...knuckles.filter((point) => containsPoint(silhouette, point)).map(({ y }) => y + faces[0].bounds.height / 3),
-    ].filter((y) => y + faces[0].bounds.height / 2 < rect.y + rect.height);
+        ...knuckles.map(({ y }) => y + faces[0].bounds.height / 3),
+    ];
 }
 
 /** Drops the lowest of `rows`, up to the first that is wide enough to stand on the frame. */
@@ -108,7 +108,7 @@ export function findCutLine(silhouette, boundaryMap, rect, subject) {
     const allRows = createRange(0, ROW_COUNT)
         .map((index) => bottom - (index * bounds.height) / ROW_COUNT - 1)
         .map((y) => measureRow(contours, y));
-    const handBottoms = listHandBottoms(silhouette, rect, subject);
+    const handBottoms = listHandBottoms(subject);
     const minFootingWidth = faces.length > 0 ? 0.6 * faces[0].bounds.width : bounds.width / 4;
     const isGrounded = bottom > rect.y + rect.height - 1 && allRows[1].width > minFootingWidth;
     const rows = isGrounded ? allRows : dropNarrowRows(allRows, handBottoms);

@@ -51,7 +51,7 @@ async function fitPose(runner, layer, face, { hips, crown }) {
             .map((index, side) => ({ wrist: readJoint(index), knuckle: readJoint(JOINTS.knuckles[side]) }))
             .filter(({ wrist }) => wrist.isVisible),
         feet: JOINTS.toes.map(readJoint).filter(({ isVisible }) => isVisible),
-        mask: { ...runner.createMask({ ...INPUT_SIZE, data: mask, rect: view.rect }), angle: view.angle },
+        mask: runner.createMask({ ...INPUT_SIZE, data: mask, rect: view.rect, angle: view.angle }),
     };
 }
 

@@ -49,7 +49,7 @@ async function segmentSubject(runner, layer, faces, view) {
         return { ...(await runner.runSegmenter('subjectSegmenter', layer, view.inputSize)), weight: view.subjectVote };
     }
     const rect = view === VIEWS.wide ? getBodyRect(faces, layer.rect) : layer.rect;
-    return { ...(await segmentPeople(runner, layer, rect)), weight: view.personVote };
+    return { ...(await segmentPeople(runner, layer, { rect })), weight: view.personVote };
 }
 
 function getCloseUpRect(contours, rect) {

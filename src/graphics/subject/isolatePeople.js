@@ -5,6 +5,7 @@ import { containsPoint, getDistance, getSignedArea, simplifyRegion } from '../dr
 import { createEllipse, getCentroid, movePoint } from '../drawing/shapes';
 import { getCenter } from '../photo/rects';
 import { findPoses } from './findPoses';
+import { isBareSkin } from './segmentPeople';
 import { traceUnion } from './traceSilhouette';
 
 /** What hair and the poses' masks each count toward the silhouette, beside those of findSubject.js. */
@@ -50,7 +51,11 @@ export async function isolatePeople(runner, photo, faces, views) {
     const traceMasks = (...masks) => traceUnion(runner, masks, rect, faces);
     // As a mask, parts show their first channel, which is hair.
     const hairMask = runner.createMask(parts);
-    const poses = await findPoses(runner, photo, faces);
+    // The model also guesses the hands in pockets and behind things.
+    const poses = (await findPoses(runner, photo, faces)).map((pose) => ({
+        ...pose,
+        hands: pose.hands.filter(({ wrist, knuckle }) => isBareSkin(parts, wrist) || isBareSkin(parts, knuckle)),
+    }));
     const ownMask = runner.uniteMasks(
         [...poses.map(({ mask }) => mask), ...views.map((view) => view.subjectMask.accessoryMask), animalMask],
         rect,

@@ -26,16 +26,19 @@ export function createModelRunner(skia, inference, signal) {
         });
     }
 
-    /** Returns the pixel map of the sum of `masks`, each multiplied by its `weight` and clipped to its `region`. */
+    /**
+     * Returns the pixel map of the sum of `masks`, each multiplied by its `weight` and clipped to its `region`. One that
+     * `isOverlay` replaces that share of the sum before it.
+     */
     function readMasks(masks, view) {
         return readView(skia, view, (canvas) => {
             canvas.clear(Skia.Color('black'));
-            for (const { weight = 1, region, ...mask } of masks) {
+            for (const { weight = 1, region, isOverlay, ...mask } of masks) {
                 const paint = Skia.Paint();
-                const gain = weight / (1 - HAZE_LEVEL);
+                const [gain, alpha] = isOverlay ? [1 / (1 - HAZE_LEVEL), weight] : [weight / (1 - HAZE_LEVEL), 1];
                 const row = [gain, 0, 0, 0, -gain * HAZE_LEVEL];
-                const colorFilter = Skia.ColorFilter.MakeMatrix([...row, ...row, ...row, 0, 0, 0, 1, 0]);
-                paint.setBlendMode(BlendMode.Plus);
+                const colorFilter = Skia.ColorFilter.MakeMatrix([...row, ...row, ...row, 0, 0, 0, alpha, 0]);
+                paint.setBlendMode(isOverlay ? BlendMode.SrcOver : BlendMode.Plus);
                 paint.setColorFilter(colorFilter);
                 const path = createEvenOddPath(skia, formatContours(region ?? [getCorners(view.rect)]));
                 canvas.save();
@@ -62,10 +65,10 @@ export function createModelRunner(skia, inference, signal) {
     }
 
     /** `grayMap` has one byte per pixel. */
-    function createMask({ rect, ...grayMap }) {
+    function createMask({ rect, angle, ...grayMap }) {
         const image = createMapImage(skia, grayMap);
         maskImages.push(image);
-        return { image, rect };
+        return { image, rect, angle };
     }
 
     /** Returns the mask of what any of `masks` marks in `rect`. */

@@ -4,6 +4,7 @@ import { createRange } from '../../utilities/math/series';
 import { movePoint } from '../drawing/shapes';
 import { findSharpestLayer } from '../photo/layers';
 import { createSquare, getBoundingRect, getCenter, getCorners, getLongEdge, intersectRects } from '../photo/rects';
+import { MASK_LEVEL } from './modelRunner';
 
 export const PART_CHANNELS = { hair: 0, face: 1, body: 2 };
 
@@ -15,13 +16,6 @@ const HEAD_SIZE = 2.8;
 const MAX_HEAD_VIEW_COUNT = 3;
 /** A view of a head adds nothing unless it magnifies by this factor or turns by this many degrees. */
 const MIN_CHANGE = { zoom: 1.5, angle: 25 };
-
-async function segmentView(runner, layer, { rect, angle = 0 }) {
-    const { parts, ...masks } = await runner.runModel('personSegmenter', [
-        runner.readLayer(layer, { rect, angle, size: INPUT_SIZE }),
-    ]);
-    return { ...masks, parts: { ...INPUT_SIZE, data: parts, rect, angle } };
-}
 
 /** Returns the square that holds the bodies of `faces`, as far as they lie in `photoRect`. */
 export function getBodyRect(faces, photoRect) {
@@ -35,11 +29,22 @@ export function getBodyRect(faces, photoRect) {
     return { ...createSquare(getCenter(bounds), size), y: bounds.y + bounds.height - size };
 }
 
-/** Resolves to the mask of the people in `rect` of `layer`, with their `parts` and their `accessoryMask`. */
-export async function segmentPeople(runner, layer, rect = layer.rect) {
-    const { mask, accessories, parts } = await segmentView(runner, layer, { rect });
-    const createMask = (data) => runner.createMask({ ...INPUT_SIZE, data, rect });
-    return { ...createMask(mask), parts, accessoryMask: createMask(accessories) };
+/** Resolves to the mask of the people in a view of `layer`, with their `parts` and their `accessoryMask`. */
+export async function segmentPeople(runner, layer, { rect, angle = 0 } = layer) {
+    const pixelMap = runner.readLayer(layer, { rect, angle, size: INPUT_SIZE });
+    const { mask, parts, accessories } = await runner.runModel('personSegmenter', [pixelMap]);
+    const createMap = (data) => ({ ...INPUT_SIZE, data, rect, angle });
+    return {
+        ...runner.createMask(createMap(mask)),
+        parts: createMap(parts),
+        accessoryMask: runner.createMask(createMap(accessories)),
+    };
+}
+
+export function isBareSkin({ width, height, data, rect }, { x, y }) {
+    const column = Math.floor(((x - rect.x) / rect.width) * width);
+    const row = Math.floor(((y - rect.y) / rect.height) * height);
+    return data[4 * (row * width + column) + PART_CHANNELS.body] > MASK_LEVEL;
 }
 
 function createHeadView(faces) {
@@ -54,18 +59,18 @@ function createHeadView(faces) {
     };
 }
 
-/** Resolves to the parts of those heads that are too small or too tilted in the last of `layers`. */
+/** Resolves to the masks of those heads that are too small or too tilted in the last of `layers`. */
 export async function segmentHeads(runner, layers, faces) {
     const sortedFaces = [...faces].sort((first, second) => first.bounds.x - second.bounds.x);
     const groupSize = Math.ceil(faces.length / MAX_HEAD_VIEW_COUNT);
     const maxSize = getLongEdge(layers[layers.length - 1].rect) / MIN_CHANGE.zoom;
-    const parts = [];
+    const masks = [];
     for (const startIndex of createRange(0, faces.length - 1, groupSize)) {
         const group = sortedFaces.slice(startIndex, startIndex + groupSize);
         const view = createHeadView(group);
         if (view.rect.width < maxSize || Math.abs(view.angle) > MIN_CHANGE.angle) {
-            parts.push((await segmentView(runner, findSharpestLayer(layers, group[0].bounds), view)).parts);
+            masks.push(await segmentPeople(runner, findSharpestLayer(layers, group[0].bounds), view));
         }
     }
-    return parts;
+    return masks;
 }

@@ -4,6 +4,14 @@ import { renderMask } from './renderMask';
 /** As a share of the working size. */
 const MAP_SCALE = 0.4;
 
+const readMap = (renderer, image, size) =>
+    renderer.readPixelMap(renderer.resizeImage(image, scaleSize(size, MAP_SCALE)));
+
+export function readMaskMap(results, renderer) {
+    const holes = [...results.portraits, ...results.hands].map(({ contour }) => contour);
+    return readMap(renderer, renderMask(renderer, results, holes), results.size);
+}
+
 /**
  * Returns the pixel maps that workingPixels.js samples:
  * - `planeMap`: (lightness, redness, yellowness)
@@ -12,13 +20,11 @@ const MAP_SCALE = 0.4;
  * - `partMap`: (hair, face skin, body skin)
  */
 export function readSmallMaps(results, renderer) {
-    const { picture, denoisedPlanes, portraits, hands, size } = results;
-    const readMap = (image) => renderer.readPixelMap(renderer.resizeImage(image, scaleSize(size, MAP_SCALE)));
-    const holes = [...portraits, ...hands].map(({ contour }) => contour);
+    const { picture, denoisedPlanes, size } = results;
     return {
-        planeMap: readMap(denoisedPlanes),
-        maskMap: readMap(renderMask(renderer, results, holes)),
-        boundaryMap: readMap(picture.boundaries),
-        partMap: readMap(picture.parts),
+        planeMap: readMap(renderer, denoisedPlanes, size),
+        maskMap: readMaskMap(results, renderer),
+        boundaryMap: readMap(renderer, picture.boundaries, size),
+        partMap: readMap(renderer, picture.parts, size),
     };
 }

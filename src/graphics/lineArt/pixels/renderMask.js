@@ -2,7 +2,7 @@ import { formatContours } from '../../drawing/formatLineArt';
 import { createEvenOddPath } from '../../page/evenOddPath';
 
 /** Returns an image that is white where lines are searched for: the subject or whole photo, without `holes`. */
-export function renderMask(renderer, { picture, size }, holes = []) {
+export function renderMask(renderer, { picture, size, silhouette = picture.silhouette }, holes = []) {
     const { skia } = renderer;
     return renderer.renderImage(size, (canvas, paint) => {
         function fillContours(contours, color) {
@@ -15,7 +15,7 @@ export function renderMask(renderer, { picture, size }, holes = []) {
         canvas.clear(skia.Skia.Color(picture.hasBackground ? 'white' : 'black'));
         canvas.scale(size.width / picture.width, size.height / picture.height);
         if (!picture.hasBackground) {
-            fillContours(picture.silhouette, 'white');
+            fillContours(silhouette, 'white');
         }
         holes.forEach((contour) => fillContours([contour], 'black'));
     });

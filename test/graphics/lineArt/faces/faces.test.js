@@ -228,7 +228,7 @@ test("draws nothing beyond the picture's edge", () => {
 describe('a face that the mesh does not fit', () => {
     const createUnfitted = (source, keypoints) => ({
         ...source,
-        faces: [{ presenceLogit: -6, keypoints: keypoints.map(toPicture) }],
+        faces: [{ bounds: source.faces[0].bounds, presenceLogit: -6, keypoints: keypoints.map(toPicture) }],
     });
 
     test('gets closed skin and an eye if it is a profile', () => {

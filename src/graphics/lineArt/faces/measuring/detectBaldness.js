@@ -1,8 +1,9 @@
 import { createRange } from '../../../../utilities/math/series';
 import { getRayPoint, isUpward } from '../../featureKit/rays';
 
-/** Distances above the mesh. Skin that reaches the last of them covers the skull. */
-const SCALP_OFFSETS = createRange(0, 28, 4);
+// Distances above the mesh. The top of a skull lies at MIN_SKULL_OFFSET or beyond.
+const SCALP_OFFSETS = createRange(0, 40, 4);
+const MIN_SKULL_OFFSET = 28;
 /** A baby's down starts high, without an edge, and is little darker than the skin. Blond hair is only the last. */
 const DOWN = { minOffset: 20, maxBoundary: 0.3, maxDarkness: 0.2 };
 
@@ -11,12 +12,12 @@ export function detectBaldness(rays, { profileDirection, patch, parts, getBounda
     function isBare(ray) {
         const points = SCALP_OFFSETS.map((offset) => ({ ...getRayPoint(ray, ray.meshRadius + offset), offset }));
         const skinEnd = points.find(({ x, y }) => parts.getFace(x, y) + parts.getBody(x, y) < 0.5);
-        return (
-            !skinEnd ||
-            (skinEnd.offset >= DOWN.minOffset &&
-                getBoundary(skinEnd.x, skinEnd.y) < DOWN.maxBoundary &&
-                skinLightness - patch.getLightness(skinEnd.x, skinEnd.y) < DOWN.maxDarkness)
-        );
+        const { x, y, offset } = skinEnd ?? points[points.length - 1];
+        if (parts.getHair(x, y) < 0.3) {
+            return offset >= MIN_SKULL_OFFSET;
+        }
+        const darkness = skinLightness - patch.getLightness(x, y);
+        return offset >= DOWN.minOffset && getBoundary(x, y) < DOWN.maxBoundary && darkness < DOWN.maxDarkness;
     }
 
     const scalpRays = rays.filter((ray) => isUpward(ray) && ray.x * profileDirection <= 0);

@@ -8,10 +8,10 @@ const MAX_YOUTH = 0.5;
 /** A density is the darkness and the grayness of a zone, plus this multiple of its grain. A shadow has none. */
 const GRAIN_WEIGHT = 8;
 /**
- * Shadow alone also darkens a chin, so `stubble` must show in the moustache too, and more clearly in `profile`. Only a
- * `beard` darkens the front of the chin, which is lit like the cheeks.
+ * Shadow alone also darkens a chin, so `stubble` must show in the moustache too. Only a `beard` darkens the front of the
+ * chin, which is lit like the cheeks.
  */
-const MIN_DENSITIES = { stubble: 0.185, profile: 0.29, beard: 0.26, loneMoustache: 0.6 };
+const MIN_DENSITIES = { stubble: 0.25, beard: 0.26, loneMoustache: 0.6 };
 /** A gray beard lacks redness. A pale scarf does too, but hides the lips as well. */
 const GRAYNESS = { minBeard: 0.12, minMoustache: 0.04, maxLip: 0.06 };
 
@@ -61,8 +61,10 @@ export function detectBeard(face) {
         return { isStubble: false, coversChin: true, coversJaw: true };
     }
     const [moustache, chin, chinFront, jaw] = ['moustache', 'chin', 'chinFront', 'jaw'].map(measures.getDensity);
-    if (Math.min(moustache, chin) > MIN_DENSITIES[face.profileDirection ? 'profile' : 'stubble']) {
-        return { isStubble: chinFront < MIN_DENSITIES.beard, coversChin: true, coversJaw: jaw > chin / 2 };
+    if (Math.min(moustache, chin) > MIN_DENSITIES.stubble) {
+        const isStubble = chinFront < MIN_DENSITIES.beard;
+        // Stubble on a child is far worse than none on a man.
+        return isStubble && face.youth > 0 ? null : { isStubble, coversChin: true, coversJaw: jaw > chin / 2 };
     }
     return moustache > MIN_DENSITIES.loneMoustache ? { isStubble: false, coversChin: false, coversJaw: false } : null;
 }

@@ -1,5 +1,5 @@
 import { getRamp, interpolateValues } from '../../../../utilities/math/series';
-import { getEnvelope } from '../../featureKit/rays';
+import { getEnvelope, getRayPoint } from '../../featureKit/rays';
 import { getBrowY, MIDLINE, orderSides, PROFILE_LINE, selectPoints, SIDES } from '../landmarks';
 import { extendCheek } from '../outline/ears';
 
@@ -23,7 +23,7 @@ function listRimCurves({ yaw, profileDirection }) {
  * lies between `minRadius` and `maxRadius`. `scalpShare` rises from 0 on the jaw to 1 above the temples.
  */
 export function limitRays(face, ears, lenses) {
-    const { rays, landmarks, visibleSides, profileDirection } = face;
+    const { rays, landmarks, visibleSides, profileDirection, isOnOtherFace } = face;
     const selectCurves = (indexLists) => indexLists.map((indexes) => selectPoints(landmarks, indexes));
     const rim = [...selectCurves(listRimCurves(face)), ...ears.map((ear) => extendCheek(ear, landmarks))];
     const core = selectCurves(visibleSides.map(({ eyeSocket }) => eyeSocket));
@@ -45,7 +45,8 @@ export function limitRays(face, ears, lenses) {
         const [inset, outset] = isFixed ? [face.step, face.step] : [MAX_INSET, MAX_JAW_OUTSET];
         const coreRadius = Math.min(meshRadius, Math.max(MIN_RADIUS, coreRadii[index]));
         const minRadius = Math.max(coreRadius, meshRadius - interpolateValues(inset, MAX_INSET, scalpShare));
-        const maxRadius = meshRadius + interpolateValues(outset, MAX_OUTSET, scalpShare * scalpShare);
+        const outerRadius = meshRadius + interpolateValues(outset, MAX_OUTSET, scalpShare * scalpShare);
+        const maxRadius = isOnOtherFace(getRayPoint({ x, y }, outerRadius)) ? meshRadius + outset : outerRadius;
         return { x, y, meshRadius, minRadius, maxRadius, scalpShare, isProfile };
     });
 }

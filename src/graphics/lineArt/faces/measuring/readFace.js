@@ -1,4 +1,5 @@
 import { clamp } from '../../../../utilities/clamp';
+import { isInsideRect } from '../../../photo/rects';
 import { readPatch } from '../../featureKit/patch';
 import { createRays } from '../../featureKit/rays';
 import { readBoundaries, readParts } from '../../featureKit/readParts';
@@ -24,6 +25,8 @@ export function readFace(picture, pose, renderer) {
     const visibleSides = SIDES.filter(({ direction }) => direction !== profileDirection);
     const pixelSize = Math.round(PATCH_SIZE / Math.sqrt(step));
     const patch = readPatch(renderer, picture, space, pixelSize);
+    const parts = readParts(renderer, picture, space, pixelSize);
+    const otherFaces = picture.faces.filter(({ bounds }) => !isInsideRect(bounds, space.origin));
     return {
         ...pose,
         step,
@@ -32,6 +35,9 @@ export function readFace(picture, pose, renderer) {
         rays: createRays(Math.round(RAY_COUNT / step)),
         skinColor: patch.getMedianColor(visibleSides.flatMap(({ cheek }) => selectPoints(landmarks, cheek))),
         getBoundary: readBoundaries(renderer, picture, space, pixelSize >> 1),
-        parts: readParts(renderer, picture, space, pixelSize),
+        parts,
+        isOnOtherFace: (point) =>
+            parts.getFace(point.x, point.y) > 0.5 &&
+            otherFaces.some(({ bounds }) => isInsideRect(bounds, space.toPicture(point))),
     };
 }

@@ -5,7 +5,7 @@ import { MAX_INSET, MAX_OUTSET } from './limitRays';
 const STEP_COST = 1.2;
 const FORBIDDEN_COST = 1000;
 /** Skin beyond this many samples without any is an ear, or another face. */
-const MAX_GAP_COUNT = 5;
+const MAX_GAP_COUNT = 8;
 
 /** Returns the cost of ending the skin at each step along `ray`. */
 function rateRay(ray, { parts: { getFace }, step }) {

@@ -18,7 +18,7 @@ export const EAR_FOLD = createShape([[0.7, -0.48], [0.48, -0.66], [0.28, -0.4], 
 const ROOT_INSET = 3;
 const MAX_WIDTH = 17;
 /** A narrower ear would be filled by its own outline. */
-const MIN_DRAWN_REACH = 9;
+const MIN_DRAWN_REACH = 8.5;
 
 /** For each point of the lower jaw, the share of the gap between the mesh and the ear by which it moves outward. */
 const JAW_GAP_SHARES = [0.8, 0.45, 0.1];
@@ -31,7 +31,7 @@ export function positionEarShape(shape, { side: { direction }, tragus, reach, sh
 
 /** Returns the ear's `rim` and `fold`, and the `top` and `bottom` points at which it joins the head. */
 export function shapeEar(fit) {
-    const drawnFit = { ...fit, reach: Math.max(MIN_DRAWN_REACH, fit.reach + 1) };
+    const drawnFit = { ...fit, reach: Math.max(MIN_DRAWN_REACH, fit.reach - 1) };
     const rim = positionEarShape(EAR_RIM, drawnFit);
     return {
         side: fit.side,

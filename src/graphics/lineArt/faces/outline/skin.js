@@ -82,12 +82,15 @@ function findHairlineRange(rays, step) {
 export function smoothSkinEdge(rays, offsets, isBald, face) {
     const { step } = face;
     const steadyOffsets = filterMedian(offsets, Math.round(MEDIAN_RADIUS / step));
-    const occlusions = steadyOffsets.map(
+    // A thin thing in front of the face, such as a straw, is not cut out of it.
+    const occlusions = filterMedian(offsets, Math.round((2 * MEDIAN_RADIUS) / step)).map(
         (offset, index) => (1 - rays[index].scalpShare) * Math.max(0, -offset - MAX_JAW_INSET),
     );
     const edgeRadii = getEdgeRadii(
         rays,
-        steadyOffsets.map((offset, index) => offset + occlusions[index]),
+        steadyOffsets.map((offset, index) =>
+            interpolateValues(Math.max(offset, -MAX_JAW_INSET), offset, rays[index].scalpShare),
+        ),
         isBald ? 0 : HAIRLINE_INSET,
         step,
     );

@@ -10,7 +10,7 @@ const WISPS = [
     [[4, 5], [2, 14], [5, 22], [10, 25]],
     [[11, 6], [16, 11], [21, 17]],
 ].map(createShape);
-const MAX_SKULL_RADIUS = 135;
+const MAX_SKULL_RADIUS = 110;
 
 /** Returns the few fine hairs of a baby who is otherwise bald. The top of its skull is among `points`. */
 export function shapeWisps(points) {
