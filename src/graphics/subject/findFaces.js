@@ -1,3 +1,4 @@
+import { findBest } from '../../utilities/math/series';
 import { getDistance } from '../drawing/curves';
 import { getCenter } from '../photo/rects';
 import { detectFaces, redetectFace } from './detectFaces';
@@ -15,8 +16,8 @@ const MIN_PROFILE_SCORE = 0.8;
 const MIN_FITTED_SCORE = 0.62;
 /** A pet or a thing that passed for a profile in one view scores less than this in a second one. */
 const MIN_CONFIRMING_SCORE = 0.65;
-/** A face that is smaller than this share of the largest one belongs to the background. */
-const MIN_RELATIVE_FACE_SIZE = 0.45;
+/** A face with less than this share of the largest one's size belongs to the background, unless it is `beside` it. */
+const MIN_RELATIVE_FACE_SIZES = { apart: 0.45, beside: 0.28 };
 
 const isCertain = ({ presenceLogit, score, isConfirmed }) =>
     (presenceLogit >= MIN_PRESENCE_LOGIT && score >= MIN_FITTED_SCORE) || score >= MIN_PROFILE_SCORE || isConfirmed;
@@ -65,6 +66,9 @@ export function excludeAnimalFaces(faces, animals) {
 }
 
 export function selectForegroundFaces(faces) {
-    const maxSize = Math.max(...faces.map(({ bounds }) => bounds.width));
-    return faces.filter(({ bounds }) => bounds.width >= MIN_RELATIVE_FACE_SIZE * maxSize);
+    const largest = findBest(faces, ({ bounds }) => bounds.width).item?.bounds;
+    return faces.filter(({ bounds }) => {
+        const isBeside = getDistance(getCenter(bounds), getCenter(largest)) < 2 * largest.width;
+        return bounds.width >= MIN_RELATIVE_FACE_SIZES[isBeside ? 'beside' : 'apart'] * largest.width;
+    });
 }

@@ -18,6 +18,7 @@ export const NO_SUBJECT = {
     parts: [],
     accessories: [],
     furRegion: [],
+    coats: [],
     faces: [],
     poses: [],
     hands: [],

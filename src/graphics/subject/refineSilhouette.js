@@ -35,5 +35,5 @@ export async function refineSilhouette(runner, subject, { masks, headMasks, coat
     if (silhouette.length === 0) {
         return null;
     }
-    return { silhouette, cutLine: findCutLine(silhouette, boundaryMap, rect, subject) };
+    return { silhouette, cutLine: findCutLine(silhouette, boundaryMap, rect, { ...subject, coats }) };
 }

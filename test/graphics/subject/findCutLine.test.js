@@ -6,7 +6,7 @@ const SIZE = { width: 100, height: 100 };
 const BOUNDARY_LEVELS = { faint: 30, clear: 150 };
 const OVAL = createEllipse({ x: 50, y: 50 }, 36, 40, 100);
 
-function findLine(contour, boundaryLevel, people = { faces: [], hands: [], poses: [] }) {
+function findLine(contour, boundaryLevel, people = { faces: [], hands: [], poses: [], coats: [] }) {
     const boundaryMap = { ...SIZE, data: new Uint8Array(4 * SIZE.width * SIZE.height).fill(boundaryLevel) };
     return findCutLine([contour], boundaryMap, { x: 0, y: 0, ...SIZE }, people);
 }
@@ -34,16 +34,27 @@ describe('a person', () => {
     // prettier-ignore
     const PARTLY_HIDDEN_BUST = createShape([[20, 10], [80, 10], [80, 85], [55, 85], [55, 100], [20, 100]]);
 
-    function findPersonLine(contour, { hipsY = 100, feet = [], hands = [] } = {}) {
+    function findPersonLine(contour, { hipsX = 50, hipsY = 100, feet = [], hands = [], coats = [] } = {}) {
         return findLine(contour, BOUNDARY_LEVELS.clear, {
             faces: [{ bounds: { x: 42, y: 12, width: 16, height: 16 } }],
             hands,
-            poses: [{ crown: { x: 50, y: 10 }, hips: { x: 50, y: hipsY }, hands: [], feet }],
+            coats,
+            poses: [{ crown: { x: 50, y: 10 }, hips: { x: hipsX, y: hipsY }, hands: [], feet }],
         });
     }
 
     test('whose feet show stays whole', () => {
         expect(findPersonLine(OVAL, { feet: [{ x: 50, y: 88 }] })).toBeNull();
+    });
+
+    test('who lies down stays whole', () => {
+        expect(findPersonLine(OVAL, { hipsX: 80, hipsY: 30 })).toBeNull();
+    });
+
+    test('keeps all of their hair', () => {
+        const coats = [getCorners({ x: 55, y: 10, width: 25, height: 75 })];
+
+        expect(findPersonLine(PARTLY_HIDDEN_BUST, { coats })).toBeNull();
     });
 
     test('behind a table is cut just above its edge', () => {

@@ -1,4 +1,4 @@
-import { findFaces } from '../../../src/graphics/subject/findFaces';
+import { findFaces, selectForegroundFaces } from '../../../src/graphics/subject/findFaces';
 import { REFINED_INDEXES } from '../../../src/graphics/subject/landmarkIndexes';
 
 const LAYER = { rect: { x: 0, y: 0, width: 1920, height: 1920 } };
@@ -36,4 +36,16 @@ test('drops a doubtful profile that a close view doubts too', async () => {
 
 test('drops a doubtful frontal face, which may be a pet', async () => {
     expect(await findFaces(createRunner(FRONTAL_KEYPOINTS, 0.7), LAYER)).toEqual([]);
+});
+
+test.each([
+    ['beside a large one in the foreground', 400, 2],
+    ['far from a large one in the background', 1200, 1],
+])('puts a small face %s', (_, x, expectedCount) => {
+    const faces = [
+        { bounds: { x: 0, y: 0, width: 300, height: 300 } },
+        { bounds: { x, y: 0, width: 100, height: 100 } },
+    ];
+
+    expect(selectForegroundFaces(faces)).toHaveLength(expectedCount);
 });
