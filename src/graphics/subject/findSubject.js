@@ -18,6 +18,7 @@ export const NO_SUBJECT = {
     parts: [],
     accessories: [],
     furRegion: [],
+    coats: [],
     faces: [],
     poses: [],
     hands: [],
@@ -49,7 +50,7 @@ async function segmentSubject(runner, layer, faces, view) {
         return { ...(await runner.runSegmenter('subjectSegmenter', layer, view.inputSize)), weight: view.subjectVote };
     }
     const rect = view === VIEWS.wide ? getBodyRect(faces, layer.rect) : layer.rect;
-    return { ...(await segmentPeople(runner, layer, rect)), weight: view.personVote };
+    return { ...(await segmentPeople(runner, layer, { rect })), weight: view.personVote };
 }
 
 function getCloseUpRect(contours, rect) {

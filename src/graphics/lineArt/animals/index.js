@@ -1,11 +1,6 @@
 // The faces of animals other than dogs and cats, and of soft toys. Every length in this directory is in a face space in
 // which the head's `size` is HEAD_SIZE.
-import {
-    intersectInk,
-    offsetContours,
-    subtractContours,
-    ,
-} from '../../drawing/clipping';
+import { intersectInk, offsetContours, subtractContours } from '../../drawing/clipping';
 import { simplifyRegion } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
 import { findCutEdges } from '../../subject/createPicture';
@@ -48,7 +43,8 @@ function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, sil
     const { headRegion = [], ...features } = KINDS[kind].measureFeatures(patch, parts);
     const head = headRegion.map((contour) => contour.map(space.toPicture));
     const margin = HEAD_MARGIN * space.scale;
-    const fittedSilhouette = head.length > 0 && silhouette && getLoneKind(picture) && fitSilhouette(silhouette, head, margin, picture);
+    const fittedSilhouette =
+        head.length > 0 && silhouette && getLoneKind(picture) && fitSilhouette(silhouette, head, margin, picture);
     const removedRegion = fittedSilhouette ? subtractContours(silhouette, fittedSilhouette) : [];
     const clearRegion = [...offsetContours(simplifyRegion(head, space.scale), margin), ...removedRegion];
     return { kind, space, silhouette, fittedSilhouette, features, clearRegion };
@@ -68,7 +64,10 @@ export function fitSilhouetteToAnimal({ animals: [animal], picture }) {
 /** True if the page shows only a bird or soft toys, whose feathers, stitches and pile would look like creases. */
 export function hasNoCreases(picture) {
     const { animals, faces, hasBackground } = picture;
-    return getLoneKind(picture) === 'bird' || (!hasBackground && faces.length === 0 && animals.some(({ kind }) => kind === 'toy'));
+    return (
+        getLoneKind(picture) === 'bird' ||
+        (!hasBackground && faces.length === 0 && animals.some(({ kind }) => kind === 'toy'))
+    );
 }
 
 /** Returns `{ ink, clearContours }` for the result of measureAnimals. No other line may enter `clearContours`. */
