@@ -58,9 +58,11 @@ function closeContour(contour, side, isOnSide) {
 }
 
 /** Returns `{ silhouette, cutEdges }`, completed beyond each side of the picture that clips only a little. */
-export function closeSmallCuts({ silhouette, picture, cutEdges = picture.cutEdges }) {
+export function closeSmallCuts({ silhouette, picture, pets = [], cutEdges = picture.cutEdges }) {
     const { width, height, isAutoCropped } = picture;
-    const cutSides = isAutoCropped ? Object.entries(SIDES).filter(([name]) => cutEdges[name]) : [];
+    // An arc would run through the pointed ears that completeHead could not complete.
+    const canClose = ([name]) => cutEdges[name] && !(name === 'top' && pets.some((pet) => pet.hasPointedEars));
+    const cutSides = isAutoCropped ? Object.entries(SIDES).filter(canClose) : [];
     return cutSides.reduce(
         (subject, [name, side]) => {
             const { x, y } = side.outward;

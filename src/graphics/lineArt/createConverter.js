@@ -45,7 +45,7 @@ export function createConverter(skia, picture) {
                 return null;
             }
         }
-        const figure = drawFigure(results, getStyle(filter, picture));
+        const figure = drawFigure(results, getStyle(filter, picture, results.lineScale));
         if (filter.hasShading) {
             results.shading ??= createShading(skia, { ...picture, silhouette: figure.silhouette }, pictureRenderer);
             figure.drawing.shading = results.shading;

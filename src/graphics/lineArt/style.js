@@ -10,12 +10,12 @@ const LARGE_FACE_SIZE = 450;
  * Translates the sliders. `simplicity` is 0 for Standard, about 1 for Simple and about -1 for Detailed, and `widths`
  * are in picture units.
  */
-export function getStyle({ threshold, thickness, blur }, { faces, width, height, hasBackground }) {
+export function getStyle({ threshold, thickness, blur }, { faces, width, height, hasBackground }, lineScale = 1) {
     const simplicity = (threshold - 50) / 28 + (blur - 3) / 8;
     const faceSize = Math.max(0, ...faces.map(({ bounds }) => bounds.width)) || LARGE_FACE_SIZE;
     // A subject that is wider than paper is reduced to fit, which would thin its lines.
     const reduction = hasBackground ? 1 : Math.max(1, (Math.SQRT2 * Math.min(width, height)) / Math.max(width, height));
-    const outline = (4 + 3 * thickness) * reduction ** 0.7 * clamp(faceSize / LARGE_FACE_SIZE, 0.85, 1);
+    const outline = lineScale * (4 + 3 * thickness) * reduction ** 0.7 * clamp(faceSize / LARGE_FACE_SIZE, 0.85, 1);
     return {
         simplicity,
         scoreFactor: SCORE_GROWTH ** simplicity,
