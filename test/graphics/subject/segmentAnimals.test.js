@@ -1,18 +1,25 @@
-import { createEllipse } from '../../../src/graphics/drawing/shapes';
-import { findPetKind, weighAgainstProps } from '../../../src/graphics/subject/segmentAnimals';
+import * as skia from '@shopify/react-native-skia';
+import { getBounds } from '../../../src/graphics/drawing/curves';
+import { getCorners } from '../../../src/graphics/photo/rects';
+import { createModelRunner } from '../../../src/graphics/subject/modelRunner';
+import { excludeProps, findPetKind } from '../../../src/graphics/subject/segmentAnimals';
 
-const CENTER = { x: 0, y: 0 };
-const MASKS = [{ weight: 0.6 }, { weight: 0.4, isAnimal: true }];
+const RECT = { x: 0, y: 0, width: 100, height: 100 };
+const runner = createModelRunner(skia, null);
 
-/** The silhouette has a radius of 100. */
-function weighMasks(furRadius, faces = []) {
-    return weighAgainstProps({ createMask: (map) => map }, MASKS, {
-        faces,
-        pets: [{ center: CENTER, size: 10 }],
-        silhouette: [createEllipse(CENTER, 100, 100)],
-        furRegion: [createEllipse(CENTER, furRadius, furRadius)],
-    });
+/** Returns a mask that marks RECT from its left edge to `right`. */
+function createMask(right, isAnimal) {
+    const data = new Uint8Array(RECT.width).fill(255, 0, right);
+    return { ...runner.createMask({ width: RECT.width, height: 1, data, rect: RECT }), isAnimal };
 }
+
+/** The subject segmenter marks all of RECT in both views, and the animal segmenter only `petWidth` of it. */
+function excludePropsBeside(petWidth, faces = []) {
+    const masks = [0, 1].flatMap(() => [createMask(RECT.width, false), createMask(petWidth, true)]);
+    return excludeProps(runner, { masks, faces, pets: [{ center: { x: 20, y: 20 } }], silhouette: [getCorners(RECT)] });
+}
+
+afterEach(() => runner.releaseMasks());
 
 test.each([
     ['cat', [20000, 100]],
@@ -23,16 +30,18 @@ test.each([
     expect(findPetKind([{ petAreas }, { petAreas }])).toBe(expectedKind);
 });
 
-test('lets the animal mask outvote the others beside a prop', () => {
-    const [subjectMask, animalMask] = weighMasks(60);
-
-    expect(animalMask.weight).toBeGreaterThan(subjectMask.weight);
+test('leaves a prop out of the pet’s region', () => {
+    expect(getBounds(excludePropsBeside(50).petRegion.flat()).right).toBeLessThan(55);
 });
 
-test('keeps the votes for a pet that fills its silhouette', () => {
-    expect(weighMasks(90)).toBe(MASKS);
+test('lets the animal masks outvote the others beside a prop', () => {
+    expect(excludePropsBeside(50).masks.map(({ isAnimal }) => isAnimal)).toEqual([false, true, true]);
+});
+
+test('finds no prop beside a pet that fills its silhouette', () => {
+    expect(excludePropsBeside(90)).toBeNull();
 });
 
 test('does not take a person for a prop', () => {
-    expect(weighMasks(60, [{}])).toBe(MASKS);
+    expect(excludePropsBeside(50, [{}])).toBeNull();
 });

@@ -1,6 +1,5 @@
 import { createRange } from '../../../utilities/math/series';
-import { getBounds, getDistance } from '../../drawing/curves';
-import { getCenter } from '../../drawing/rectangles';
+import { getBounds } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { findRuns, POINT_SPACING } from '../lines/line';
 import { getPixelLength, toWorkingPixels } from '../workingPixels';
@@ -11,7 +10,8 @@ const FEATHER_WIDTH = 70;
 /** Returns staggered rows of round feathers behind a bird's head, where `layout` has room, as `{ line, weight }`. */
 export function listFeathers(layout, { picture, size }, { spacingFactor }) {
     const [bird] = picture.animals;
-    const [eye, body] = toWorkingPixels([bird.center, getCenter(getBounds(picture.silhouette.flat()))], size);
+    const { left, right, bottom } = getBounds(picture.silhouette.flat());
+    const [eye, body] = toWorkingPixels([bird.center, { x: (left + right) / 2, y: bottom }], size);
     const bearing = Math.atan2(body.y - eye.y, body.x - eye.x);
     const headSize = bird.size / getPixelLength(size);
     const width = Math.min(FEATHER_WIDTH, (FEATHER_WIDTH + headSize) / 2.5) * spacingFactor;
@@ -25,13 +25,14 @@ export function listFeathers(layout, { picture, size }, { spacingFactor }) {
     }
 
     const isFree = (point) => layout.isDrawable(point) && !layout.hasLineNear(point, POINT_SPACING);
-    return createRange(1.45 * headSize, 2 * getDistance(eye, body) + headSize, 0.74 * width)
+    return createRange(1.45 * headSize, Math.hypot(size.width, size.height), 0.74 * width)
         .flatMap((radius, rowIndex) => {
-            const sideCount = Math.round(radius / width);
+            const sideCount = Math.round((0.75 * radius) / width);
             return createRange(-sideCount, sideCount).map((index) =>
                 outlineFeather(radius, index + (rowIndex % 2) / 2),
             );
         })
+        .filter((feather) => layout.isDrawable(feather[0]) || layout.isDrawable(feather[feather.length - 1]))
         .flatMap((feather) =>
             findRuns(feather, isFree)
                 .filter(({ start, end }) => end - start > 0.35 * feather.length)

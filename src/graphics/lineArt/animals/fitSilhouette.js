@@ -4,15 +4,16 @@ import { getCorners } from '../../photo/rects';
 
 /**
  * Returns `silhouette` with the drawn `head` in place of the real one. It leaves out what lies only within `margin` of the
- * head, such as a tag, and any part of the body that is smaller than the head and runs out of the picture.
+ * head, such as a tag. Of a body that is smaller than the head and runs out of the picture, only paws stay.
  */
 export function fitSilhouette(silhouette, head, margin, { width, height }) {
     // The silhouette is left open where it touches the picture's edge, so the head may not.
     const innerRegion = [getCorners({ x: 1, y: 1, width: width - 2, height: height - 2 })];
-    const isKept = (part) =>
-        getSignedArea(part) > getRegionArea(head) || part.every((point) => containsPoint(innerRegion, point));
-    const growRegion = (region, distance) => offsetContours(simplifyRegion(region, margin / 20), distance);
-    const bodyParts = subtractContours(silhouette, growRegion(head, margin)).filter(isKept);
-    const body = intersectContours(silhouette, growRegion(bodyParts, 1.8 * margin));
-    return uniteContours([body, intersectContours(head, innerRegion)]);
+    const isUncut = (contour) => contour.every((point) => containsPoint(innerRegion, point));
+    const growRegion = (region, factor) => offsetContours(simplifyRegion(region, margin / 20), factor * margin);
+    const body = subtractContours(silhouette, growRegion(head, 1));
+    const thickParts = growRegion(body, -0.45).filter((part) => getSignedArea(part) > margin ** 2);
+    const isWhole = getRegionArea(body) > getRegionArea(head) || body.every(isUncut);
+    const keptRegion = isWhole ? growRegion(body, 1.8) : growRegion(growRegion(thickParts, 0.6).filter(isUncut), 1.5);
+    return uniteContours([intersectContours(silhouette, keptRegion), intersectContours(head, innerRegion)]);
 }

@@ -42,12 +42,8 @@ function measureFrontMuzzle(patch, eyes, nose) {
     const chin = interpolateSpline(positionOnOval(mirrorShape(SHAPES.chin), muzzle), POINT_SPACING);
     const blaze = measureBlaze(patch, eyes, outline);
     const head = outlineHoofedHead(patch.edges, eyes, { ...muzzle, contours: [outline, chin] });
-    return {
-        nostrils,
-        lines: [[...outline, outline[0]], chin, blaze, ...head.lines].filter(Boolean),
-        clearContours: [],
-        headRegion: head.region,
-    };
+    const lines = [[...outline, outline[0]], chin, blaze].filter(Boolean);
+    return { nostrils, lines: [...lines, ...head.lines], clearContours: lines, headRegion: head.region };
 }
 
 function measureProfileMuzzle(patch, eye, nose) {

@@ -2,7 +2,15 @@
 import { createRange, findBest } from '../../../utilities/math/series';
 import { subtractContours, uniteContours } from '../../drawing/clipping';
 import { interpolateSpline } from '../../drawing/curves';
-import { createArch, createShape, getCentroid, mirrorShape, movePoint, positionShape, reverseCurve } from '../../drawing/shapes';
+import {
+    createArch,
+    createShape,
+    getCentroid,
+    mirrorShape,
+    movePoint,
+    positionShape,
+    reverseCurve,
+} from '../../drawing/shapes';
 import { createFaceSpace } from '../featureKit/faceSpace';
 
 // The skull's right side and the forelock are in half distances of the eyes, from the point between them.
@@ -19,7 +27,7 @@ function fitEar({ rateCurve, isOnSubject }, placeShape, side, unit) {
     const ears = createRange(0, 1.4, 0.2).flatMap((angle) => {
         const [origin] = placeShape([{ x: 1.22 - 0.3 * angle, y: -0.7 - 0.65 * angle }], side);
         const down = { x: side * Math.cos(angle), y: -Math.sin(angle) };
-        return createRange(1.1, 1.7, 0.2).map((length) => createFaceSpace({ origin, down, scale: length * unit }));
+        return createRange(1.1, 2.3, 0.2).map((length) => createFaceSpace({ origin, down, scale: length * unit }));
     });
     const { item: space } = findBest(ears, ({ toPicture }) => {
         const points = EAR.map(toPicture);
@@ -30,16 +38,21 @@ function fitEar({ rateCurve, isOnSubject }, placeShape, side, unit) {
     );
 }
 
-/** Returns the `lines` and the `region` of the head around two `eyes` and the `muzzle`, an oval with `contours`. */
+/** Returns the `lines` and the `region` of a head, which are empty if it is turned. `muzzle` is an oval with `contours`. */
 export function outlineHoofedHead(edges, eyes, muzzle) {
     const unit = (eyes[1].x - eyes[0].x) / 2;
+    if (Math.abs(muzzle.x - getCentroid(eyes).x) > unit / 2) {
+        return { lines: [], region: [] };
+    }
     const placeShape = (shape, side) => positionShape(shape, getCentroid(eyes), side * unit, unit);
     const [left, right] = [-1, 1].map((side) => ({
         edge: [...placeShape(SKULL, side), movePoint(muzzle, 0.92 * side * muzzle.radius, 0)],
         ear: fitEar(edges, placeShape, side, unit),
     }));
     const skull = interpolateSpline([...reverseCurve(left.edge), ...right.edge], 1);
-    const forelock = placeShape(FORELOCK, 1).flatMap((point, index, points) => points[index + 1] ? interpolateSpline(createArch(point, points[index + 1], { sag: unit / 6 }), 1) : []);
+    const forelock = placeShape(FORELOCK, 1).flatMap((point, index, points) =>
+        points[index + 1] ? interpolateSpline(createArch(point, points[index + 1], { sag: unit / 6 }), 1) : [],
+    );
     const ears = [...left.ear, ...right.ear];
     const earLines = ears.flatMap((ear) => subtractContours([ear], [skull])).map((points) => [...points, points[0]]);
     return {

@@ -23,7 +23,7 @@ function getBulgeSide(line) {
     return chord.x * toMiddle.y > chord.y * toMiddle.x ? 1 : -1;
 }
 
-/** A lock of long fur: a curved strand, a second that meets it at the tip, and often a short third. */
+/** A lock of long fur: a curved strand and a second one beside it. */
 export function createLock(line) {
     const width = getBulgeSide(line) * Math.min(16, 5 + 0.12 * getLineLength(line));
     const strand = offsetPart(line, [0, 1], (share) => 0.42 * width * Math.sin(1.4 * Math.PI * share));

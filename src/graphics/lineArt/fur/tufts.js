@@ -17,9 +17,11 @@ const TUFT_EDGES = [
 
 function placeOnStretch(shape, stretch) {
     const [first, last] = listEnds(stretch);
-    return shape.map(({ x, y }) =>
-        movePoint(interpolatePoints(first, last, x), y * (last.y - first.y), y * (first.x - last.x)),
-    );
+    return shape.map(({ x, y }) => {
+        const position = x * (stretch.length - 1);
+        const base = interpolatePoints(stretch[Math.floor(position)], stretch[Math.ceil(position)], position % 1);
+        return movePoint(base, y * (last.y - first.y), y * (first.x - last.x));
+    });
 }
 
 export const createScallop = (stretch) => placeOnStretch(SCALLOP, stretch);

@@ -23,12 +23,11 @@ function drawPet(head, style) {
     const faceInk = mergeInk(
         [drawEyes, drawNose, drawMouth, drawMuzzleFold, drawWhiskerRoots].map((drawFeature) => drawFeature(head, pen)),
     );
-    const clipInk = (ink, region) => head.isChinBelowPicture ? mapInkToPicture(ink, head.space) : intersectInk(mapInkToPicture(ink, head.space), region);
-    return mergeInk([
-        mapInkToPicture(drawMarkings(head, pen), head.space),
-        clipInk(faceInk, head.subjectRegion),
-        clipInk(drawWhiskers(head, pen), head.pictureRegion),
-    ]);
+    const [face, markings, whiskers] = [faceInk, drawMarkings(head, pen), drawWhiskers(head, pen)].map((ink) =>
+        mapInkToPicture(ink, head.space),
+    );
+    const visibleWhiskers = head.isHeadOnly ? whiskers : intersectInk(whiskers, head.pictureRegion);
+    return mergeInk([intersectInk(face, head.subjectRegion), markings, visibleWhiskers]);
 }
 
 /** Returns `{ ink, clearContours, faceBounds }` for the result of measurePets. */

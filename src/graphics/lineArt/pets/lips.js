@@ -57,7 +57,7 @@ function createLips(noseBottom, turn, { length, width, drop, offset, skew, tilt 
 function outlineChin(lips) {
     const [left, right] = lips.map((lip) => lip[LOWEST_INDEX]);
     const drop = (left.y + right.y) / 2 - lips[0][0].y;
-    const sag = Math.max(4.5, Math.min(CHIN_DEPTH - drop, 0.3 * (right.x - left.x)));
+    const sag = Math.max(5.5, Math.min(CHIN_DEPTH - drop, 0.3 * (right.x - left.x)));
     return createArch(left, right, { sag, exponent: 0.75 });
 }
 

@@ -17,6 +17,7 @@ import { findStripes, outlineCheekStripes } from './stripes';
 import { listWhiskers } from './whiskers';
 
 const MARGIN = 3;
+const NO_EDGES = { rateSegment: () => 0, rateCurve: () => 0, isOnSubject: () => true, isInPicture: () => true };
 
 /** Returns the contours around the drawn features, inside which a traced line would only double them. */
 function surroundFeatures({ eyes, nose, markings, muzzleFold, mouth: { lips, chin, tongue } }) {
@@ -73,12 +74,18 @@ function measurePet(pet, { picture, supportMap }, renderer) {
     head.mouth.hasChin =
         !isChinOfJaw && chin.filter((point) => isOnSubject(movePoint(point, 0, 2 * MARGIN))).length > chin.length / 3;
     head.muzzleFold = createMuzzleFold(head);
-    Object.assign(head, outlineHead(head, edges));
-    head.markings = head.isCat ? findStripes(head, createFaceTest(head, edges)) : findBrowSpots(patch, head);
+    // A lone cat whose chin the photo cuts off is drawn as a whole head of the usual shape.
+    const chinPoint = movePoint(lips[0][0], 0, 3 * MARGIN);
+    const isAlone = picture.isAutoCropped && !picture.hasBackground && picture.faces.length + picture.pets.length === 1;
+    const isHeadOnly = isAlone && head.isCat && !head.isProfile && toPicture(chinPoint).y > picture.height;
+    const headEdges = isHeadOnly ? NO_EDGES : edges;
+    Object.assign(head, outlineHead(head, headEdges));
+    const isOnFace = createFaceTest(head, headEdges);
+    head.markings = head.isCat ? findStripes(head, isOnFace) : findBrowSpots(patch, head);
     head.isTabby = head.isCat && head.traits.tabby > 0;
     head.parts.unshift(...(head.isTabby && !head.isProfile ? outlineCheekStripes(head) : []));
-    head.blaze = head.hasBeard || head.isTabby ? [] : findBlaze(patch, head, createFaceTest(head, edges));
-    const isChinCut = head.isCat && !head.isProfile && !isOnSubject(movePoint(lips[0][0], 0, 3 * MARGIN));
+    head.blaze = head.hasBeard || head.isTabby ? [] : findBlaze(patch, head, isOnFace);
+    const isChinCut = head.isCat && !head.isProfile && !isOnSubject(chinPoint);
     const missingRegion = (isChinCut ? [head.skull.contour] : head.missingContours).map((contour) =>
         contour.map(toPicture),
     );
@@ -86,14 +93,16 @@ function measurePet(pet, { picture, supportMap }, renderer) {
     return {
         ...head,
         missingRegion,
-        isChinBelowPicture:
-            head.isCat && !head.isProfile && toPicture(movePoint(lips[0][0], 0, 3 * MARGIN)).y > picture.height,
+        isHeadOnly,
+        edges: headEdges,
         contours: [...head.parts.map(({ contour }) => contour.map(toPicture)), clearContours[0]],
         whiskers: head.isCat ? listWhiskers(head) : [],
         formLines: listFormLines(head),
         clearContours,
         pictureRegion,
-        subjectRegion: intersectContours(uniteContours([subjectRegion, missingRegion]), pictureRegion),
+        subjectRegion: isHeadOnly
+            ? [head.skull.contour.map(toPicture)]
+            : intersectContours(uniteContours([subjectRegion, missingRegion]), pictureRegion),
     };
 }
 

@@ -62,17 +62,8 @@ export function listFormLines(head) {
         return brows;
     }
     const placeFolds = (eye) => FLAT_FACE_FOLDS.map((fold) => placeShape(fold, eye));
-    const furrow =
-        markings.length > 0 || muzzleFold
-            ? []
-            : FOREHEAD_FURROWS.map((shape) =>
-                  placeShape(shape, {
-                      ...movePoint(getCentroid(eyes), 4 * turn, 0),
-                      radiusX: 1,
-                      radiusY: 1,
-                      slant: 0.8 * turn,
-                  }),
-              );
+    const forehead = { ...movePoint(getCentroid(eyes), 4 * turn, 0), radiusX: 1, radiusY: 1, slant: 0.8 * turn };
+    const furrow = markings.length > 0 || muzzleFold ? [] : FOREHEAD_FURROWS.map((line) => placeShape(line, forehead));
     return [
         ...brows,
         ...furrow,

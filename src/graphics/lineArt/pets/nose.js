@@ -32,6 +32,12 @@ const NOSTRIL = createShape([
 const NOSTRIL_RIM = createShape([[0.2, 0.08], [0.36, 0.3], [0.6, 0.27], [0.8, 0.06], [0.62, 0.4], [0.32, 0.42]]);
 // prettier-ignore
 const SEPTUM = createShape([[0, 0.15], [0, 0.6], [0, 1]]);
+/** The points of a nose that lie in its nostrils, and those that lie beside them. */
+// prettier-ignore
+const PROBES = {
+    dark: createShape([[-0.47, 0.1], [0.47, 0.1]]),
+    light: createShape([[-0.4, -0.55], [0, 0], [0.4, -0.55]]),
+};
 /** The detector often marks the shadow under a nose, so the search also starts above its point. */
 const STARTS = [0, -5, -11].map((y) => ({ x: 0, y }));
 /** A start lies at least this far below the eyes. */
@@ -57,13 +63,16 @@ const placeOnNose = (shape, nose) =>
 
 export const getNoseBottom = (nose) => placeOnNose(SEPTUM, nose)[2];
 
-/** A nose has an outline. It is pinker than the fur on a cat, and darker on a dog. */
+/** A nose has an outline and two dark nostrils. It is pinker than the fur on a cat, and darker on a dog. */
 function rateNose({ getLightness, getPinkness, getOutline }, nose, { isCat, isProfile }) {
     const rim = placeShape((isCat ? CAT_NOSE : DOG_NOSE).outline, nose, isProfile ? 2 : 0.5);
-    const [outer, inner] = [3, -nose.radiusY / 2].map((margin) =>
-        sampleMean(placeShape(CIRCLE, nose, margin), getLightness),
+    const [dark, light] = [PROBES.dark, PROBES.light].map((shape) =>
+        sampleMean(placeOnNose(shape, nose), getLightness),
     );
-    const colorScore = isCat ? 2 * getPinkness(nose.x, nose.y) : Math.min(MAX_CONTRAST, outer - inner);
+    const darkness = sampleMean(placeShape(CIRCLE, nose, 3), getLightness) - light;
+    const colorScore =
+        0.6 * Math.min(MAX_CONTRAST, light - dark) +
+        (isCat ? 2 * getPinkness(nose.x, nose.y) : Math.min(MAX_CONTRAST, darkness));
     return sampleMean(rim, getOutline) + colorScore - DISTANCE_COST * Math.hypot(nose.x, nose.y);
 }
 

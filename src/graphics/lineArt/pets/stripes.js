@@ -63,7 +63,7 @@ export function outlineCheekStripes({ eyes, skull }) {
             };
             const line = resampleCurve(placeShape(CHEEK_STRIPE, frame), POINT_SPACING / 2);
             const facePoints = line.filter(isOnFace);
-            const drawnPoints = facePoints.length > 1.5 * MIN_POINT_COUNT ? facePoints : [];
+            const drawnPoints = facePoints.length > 2.2 * MIN_POINT_COUNT ? facePoints : [];
             return createPart(setMargin(drawnPoints, 0), {
                 contour: [],
                 ends: ['cut', 'cut'],

@@ -46,14 +46,8 @@ export function drawWhiskerRoots({ nose, mouth, hasBeard }, pen) {
         const radiusX = lip[lip.length - 1].x - lip[0].x;
         const y = nose.y + 0.6 * nose.radiusY;
         const hasRoom = pen.detail > MIN_ROOT_DETAIL && Math.abs(radiusX) > MIN_LIP_WIDTH;
-        return hasRoom && !hasBeard
-            ? placeShape(ROOTS, {
-                  x: lip[0].x,
-                  y,
-                  radiusX: Math.sign(radiusX) * Math.min(26, Math.abs(radiusX)),
-                  radiusY: lip[2].y - y,
-              })
-            : [];
+        const frame = { x: lip[0].x, y, radiusX: clamp(radiusX, -26, 26), radiusY: lip[2].y - y };
+        return hasRoom && !hasBeard ? placeShape(ROOTS, frame) : [];
     });
     return { strokes: [], fills: roots.map((root) => [createEllipse(root, 0.55 * pen.width, 0.55 * pen.width, 10)]) };
 }

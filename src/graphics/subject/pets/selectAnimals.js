@@ -7,6 +7,7 @@ const MIN_SUPPORT = { expected: 5.5, other: 13 };
 const MIN_SCORE = -2;
 /** On what is surely a cat or a dog, a face that is slightly off is better than none. */
 const MIN_KNOWN_PET_SCORE = -4;
+const MIN_CAT_EAR_EVIDENCE = -2;
 const MAMMAL_KINDS = ['cat', 'dog', 'hoofed'];
 /** The least distance between the centers of two heads, in face sizes. */
 const MIN_HEAD_DISTANCE = 1.4;
@@ -22,7 +23,7 @@ export function isSameHead(first, second) {
 
 /** No cat has hanging ears. */
 const canBeKind = ({ kind, traits }, petKind) =>
-    MAMMAL_KINDS.includes(kind) && (petKind === 'dog' || traits.pointedEars > MIN_SCORE);
+    MAMMAL_KINDS.includes(kind) && (petKind === 'dog' || traits.pointedEars > MIN_CAT_EAR_EVIDENCE);
 
 /**
  * Returns the examined `heads` to draw. An animal `isExpected` in a subject without people, and on fur. `petKind` is the

@@ -3,6 +3,7 @@ import { createEllipse } from '../../../../src/graphics/drawing/shapes';
 import { FILTER_PRESETS } from '../../../../src/utilities/create/filterPresets';
 import { createRange } from '../../../../src/utilities/math/series';
 import { convertPicture, createWholePicture, drawPhoto } from '../../../support/lineArtSteps';
+import { PLAIN_TRAITS } from '../pets/traits';
 
 const SIZE = { width: 160, height: 160 };
 const HAIRS = createRange(0, 160, 3).map((x) => ({ path: `M${x} 0v160`, color: '#B87838', strokeWidth: 1 }));
@@ -16,12 +17,15 @@ const DOG = {
     angle: 0,
     isCat: false,
     eyeEvidences: [4, 4],
+    traits: { ...PLAIN_TRAITS, longFur: 4 },
 };
 
 const createPicture = (pet, shapes) => ({
     ...createWholePicture(drawPhoto('#C08040', shapes, SIZE)),
     silhouette: [createEllipse({ x: 1240, y: 1240 }, 1150, 1150, 90)],
     hasBackground: false,
+    isAutoCropped: true,
+    cutEdges: {},
     pets: [pet],
 });
 
@@ -45,7 +49,7 @@ test('draws finite points wherever the detector puts a face', async () => {
         size: fc.integer({ min: 20, max: 1200 }),
         angle: fc.integer({ min: -90, max: 90 }),
         isCat: fc.boolean(),
-        hasUnseenEyes: fc.boolean(),
+        traits: fc.constantFrom(PLAIN_TRAITS, { longFur: 4, pointedEars: 4, longEars: 4, beard: 4, tabby: 4 }),
         eyeEvidences: fc.constantFrom([4], [-1]),
     });
     async function hasFinitePoints(pet) {

@@ -3,6 +3,7 @@ import { uniteContours } from '../../../../src/graphics/drawing/clipping';
 import { createEllipse, createShape, mirrorShape } from '../../../../src/graphics/drawing/shapes';
 import { convertPicture, createWholePicture, drawPhoto } from '../../../support/lineArtSteps';
 import { labelPaperAreas } from '../../../support/paperAreas';
+import { PLAIN_TRAITS } from './traits';
 
 const PHOTO_SIZE = { width: 200, height: 200 };
 const UNIT = 6.2;
@@ -20,7 +21,7 @@ const TALL_BODY = createSymmetricShape([[0, 0], [36, 0], [36, 100], [42, 140], [
 const LYING_BODY = createEllipse({ x: 75, y: 45 }, 115, 60, 60);
 
 /** Resolves to `{ getArea }`. `getArea(x, y)` gives the label of the area that Fill would color, or 0 on ink. */
-async function convertPet({ isCat = false, contours, shapes = [] }) {
+async function convertPet({ isCat = false, contours, shapes = [], traits }) {
     const pet = {
         eyes: [-20, 20].map((x) => toPicture({ x, y: 0 })),
         nose: toPicture({ x: 0, y: 26 }),
@@ -28,6 +29,7 @@ async function convertPet({ isCat = false, contours, shapes = [] }) {
         angle: 0,
         eyeEvidences: [4, 4],
         isCat,
+        traits: { ...PLAIN_TRAITS, ...traits },
     };
     const { drawing } = await convertPicture({
         ...createWholePicture(drawPhoto('#C08040', shapes, PHOTO_SIZE)),
@@ -98,4 +100,36 @@ test('does not outline a shadow on the body', async () => {
     const { getArea } = await convertPet({ contours: [HANGING_HEAD, TALL_BODY], shapes: [shadow] });
 
     expect(getArea(0, 128)).toBe(getArea(0, 108));
+});
+
+test('outlines a white band around the body as an area to color', async () => {
+    // prettier-ignore
+    const band = { path: formatPath([[110, -40], [150, -40], [150, 120], [110, 120]]), color: 'white' };
+
+    const { getArea } = await convertPet({ contours: [HANGING_HEAD, LYING_BODY], shapes: [band] });
+
+    expect([0, getArea(85, 10)]).not.toContain(getArea(128, 15));
+});
+
+test('gives a white chest a bib to color', async () => {
+    // prettier-ignore
+    const bib = { path: formatPath([[-18, 70], [18, 70], [18, 120], [-18, 120]]), color: 'white' };
+
+    const { getArea } = await convertPet({ contours: [HANGING_HEAD, TALL_BODY], shapes: [bib] });
+
+    expect([0, getArea(0, 130)]).not.toContain(getArea(0, 80));
+});
+
+test('draws the locks of a beard below the chin', async () => {
+    const page = await convertPet({ contours: [HANGING_HEAD, TALL_BODY], traits: { beard: 4 } });
+
+    expect(countLinesInRow(page, 54, [-25, 25])).toBeGreaterThanOrEqual(4);
+});
+
+test('adds the ear that a cat’s silhouette lacks', async () => {
+    const oneEaredHead = POINTED_HEAD.filter(({ x, y }) => x < 50 || y > -50);
+
+    const { getArea } = await convertPet({ isCat: true, contours: [oneEaredHead, TALL_BODY] });
+
+    expect(getArea(44, -55)).not.toBe(getArea(150, -55));
 });

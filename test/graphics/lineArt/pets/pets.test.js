@@ -8,6 +8,7 @@ import { renderView } from '../../../../src/graphics/photo/layers';
 import { getCorners } from '../../../../src/graphics/photo/rects';
 import { createRange } from '../../../../src/utilities/math/series';
 import { labelPaperAreas } from '../../../support/paperAreas';
+import { PLAIN_TRAITS } from './traits';
 
 const { Skia } = skia;
 const SIZE = { width: 1200, height: 1200 };
@@ -22,6 +23,7 @@ const DOG = {
     angle: 0,
     isCat: false,
     eyeEvidences: [4, 4],
+    traits: PLAIN_TRAITS,
 };
 const CAT = { ...DOG, isCat: true };
 const TONGUE = { color: '#E0608C', x: 600, y: 860, radius: 90 };
@@ -50,7 +52,7 @@ function measurePet(pet, { disks = [], silhouette = null } = {}) {
     };
     const renderer = createRenderer(skia);
     const supportMap = readSupportMap({ picture, planes: picture.image, size: { width: 400, height: 400 } }, renderer);
-    const [head] = measurePets({ picture, coat: 'short', supportMap }, renderer);
+    const [head] = measurePets({ picture, supportMap }, renderer);
     renderer.releaseImages();
     return head;
 }
@@ -144,9 +146,9 @@ describe('markings', () => {
     });
 
     test('include stripes that hold a fill on a tabby', () => {
-        const disks = createRange(450, 750, 60).flatMap((x) => createBand({ color: '#503018', x, radius: 15 }, 0, 200));
+        const tabby = { ...CAT, traits: { ...PLAIN_TRAITS, tabby: 4 } };
 
-        expect(classifyPoint(drawPet(CAT, { disks }), { x: 665, y: 120 })).toBe('closed area');
+        expect(classifyPoint(drawPet(tabby), { x: 665, y: 120 })).toBe('closed area');
     });
 
     test('include both edges of a white blaze', () => {
@@ -218,6 +220,7 @@ test('keeps all ink inside the picture for any pose', () => {
         angle: fc.integer({ min: -45, max: 45 }),
         isCat: fc.boolean(),
         eyeEvidences: fc.constant([4]),
+        traits: fc.constant(PLAIN_TRAITS),
     });
     const isInside = ({ x, y }) => x >= 0 && x <= 1200 && y >= 0 && y <= 1200;
 

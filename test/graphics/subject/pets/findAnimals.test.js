@@ -46,6 +46,14 @@ describe('a close-up of a cat', () => {
         expect(getDistance(pets[0].eyes[1], { x: 319, y: 135 })).toBeLessThan(15);
     });
 
+    test('is a tabby', () => {
+        expect(pets[0].traits.tabby).toBeGreaterThan(0);
+    });
+
+    test('has short fur', () => {
+        expect(pets[0].traits.longFur).toBeLessThan(0);
+    });
+
     test('has its nose located', () => {
         expect(getDistance(pets[0].nose, { x: 262, y: 242 })).toBeLessThan(20);
     });

@@ -36,3 +36,9 @@ test('gives a doubtful kind of head the kind of its body', () => {
 
     expect(selectAnimals([head], { isExpected: true, petKind: 'dog' })[0].kind).toBe('dog');
 });
+
+test('keeps a dog with hanging ears a dog, although its body looks like a cat’s', () => {
+    const head = { ...createDog(0, 6), traits: { pointedEars: -3 } };
+
+    expect(selectAnimals([head], { isExpected: true, petKind: 'cat' })[0].kind).toBe('dog');
+});

@@ -1,15 +1,15 @@
 // Many photos cut off a pet's pointed ears or a cat's chin. The page continues them beyond the picture.
 import { clamp } from '../../../../utilities/clamp';
-import { intersectContours } from '../../../drawing/clipping';
 import {
+    getBounds,
     getDirection,
     getDistance,
     interpolatePoints,
     interpolateSpline,
     simplifyCurve,
 } from '../../../drawing/curves';
+import { getWidth } from '../../../drawing/rectangles';
 import { createShape, getMiddlePoint, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
-import { getCorners } from '../../../photo/rects';
 import { fillGaps, findRuns } from '../../lines/line';
 import { EYE_DISTANCE, SIDES } from '../headSpace';
 import { CURVE_SPACING, MARGINS } from './parts';
@@ -64,7 +64,6 @@ function outlineMissingPart(sides, pet) {
     const [start, end] = sides.map(([point]) => movePoint(pet.space.fromPicture(point), EYE_DISTANCE * pet.turn, 0));
     const width = end.x - start.x;
     const isAboveEyes = ({ x, y }) => Math.abs(x) < 2.4 * EYE_DISTANCE && y < pet.eyes[0].y;
-    globalThis.LOG?.('ch', start, end, pet.innerEars.length, pet.isChinBelowPicture);
     if (!pet.hasPointedEars || ![start, end].every(isAboveEyes)) {
         return null;
     }
@@ -103,24 +102,17 @@ function completeEars(silhouette, pet) {
     };
 }
 
-/**
- * Returns the `silhouette`, its `cutEdges` and the arches of the `addedInnerEars`, in picture units. A cat whose chin is
- * cut off becomes only its head, without the `locks` of its body.
- */
+/** Returns the `silhouette`, its `cutEdges`, the arches of the `addedInnerEars` and the `locks` that remain. */
 export function completeHead({ silhouette, pets: [pet], locks, isAllFur, picture }) {
-    const { width, height, cutEdges, isAutoCropped } = picture;
+    const { width, cutEdges, isAutoCropped } = picture;
     const results = { silhouette, locks, cutEdges, addedInnerEars: [] };
-    if (!isAllFur || !isAutoCropped) {
-        return results;
-    }
-    if (pet.isChinBelowPicture && picture.pets.length === 1) {
-        const belowTop = getCorners({ x: -width, y: 0, width: 3 * width, height: 2 * height });
-        const head = intersectContours([pet.skull.contour.map(pet.space.toPicture)], [belowTop]);
-        const wholeHead = head.flat().some(isAtTop) ? completeEars(head, pet) : { silhouette: head };
+    if (pet?.isHeadOnly) {
         const uncutEdges = { left: false, top: false, right: false, bottom: false };
-        return wholeHead ? { ...results, ...wholeHead, locks: [], cutEdges: uncutEdges } : results;
+        // A head that is wider than paper is reduced to fit, which would thin its lines.
+        const lineScale = Math.max(1, getWidth(getBounds(pet.subjectRegion[0])) / Math.min(width, picture.height));
+        return { ...results, silhouette: pet.subjectRegion, locks: [], cutEdges: uncutEdges, lineScale };
     }
     const isInCorner = ({ x, y }) => y === 0 && x % width === 0;
-    const ears = !silhouette.flat().some(isInCorner) && completeEars(silhouette, pet);
+    const ears = isAllFur && isAutoCropped && !silhouette.flat().some(isInCorner) && completeEars(silhouette, pet);
     return ears ? { ...results, ...ears, cutEdges: { ...cutEdges, top: false } } : results;
 }

@@ -17,9 +17,10 @@ import { tracePatches } from './tracePatches';
 
 const locateBridge = ({ eyes, space }) => space.toPicture(getCentroid(eyes));
 
-function stackHead({ space, parts, mouth: { tongue } }, { supportMap }) {
+function stackHead({ space, parts, skull, edges, isHeadOnly, mouth: { tongue } }) {
     const frontContours = tongue ? [placeShape(TONGUE, tongue, 1)] : [];
-    return { space, parts, lines: stackParts(parts, frontContours, createEdgeReader(supportMap, space)) };
+    const innerParts = parts.filter((part) => !(isHeadOnly && part === skull));
+    return { space, parts, lines: stackParts(innerParts, frontContours, edges) };
 }
 
 function stackBody(silhouette, results, renderer) {
@@ -59,12 +60,9 @@ function includeParts(silhouette, stacks, { pets, size }) {
 export function measureAnatomy(results, renderer) {
     const { pets, picture, size } = results;
     const isOnSubject = pets.length > 0 && containsPoint(picture.silhouette ?? [], locateBridge(pets[0]));
-    const hasBody = isOnSubject && picture.faces.length === 0;
+    const hasBody = isOnSubject && picture.faces.length === 0 && !pets[0].isHeadOnly;
     const silhouette = hasBody ? smoothSilhouette(results) : picture.silhouette;
-    const stacks = [
-        ...pets.map((pet) => stackHead(pet, results)),
-        ...(hasBody ? [stackBody(silhouette, results, renderer)] : []),
-    ];
+    const stacks = [...pets.map(stackHead), ...(hasBody ? [stackBody(silhouette, results, renderer)] : [])];
     const convertPoints = (points, space) => toWorkingPixels(points.map(space.toPicture), size);
     const listCurves = (name) =>
         stacks.flatMap(({ parts, space }) =>

@@ -21,7 +21,7 @@ const USUAL_RADIUS = 14;
 function outlinePaw(ground, side, radius) {
     const placeShape = (shape) => positionShape(shape, ground, side * radius, radius);
     const paw = interpolateSpline(placeShape(PAW), CURVE_SPACING);
-    return createPart(setMargin(paw, 3), { ends: ['free', 'free'], isSoft: false, paw, toes: TOES.map(placeShape) });
+    return createPart(setMargin(paw, 3), { ends: ['fixed', 'free'], isSoft: false, paw, toes: TOES.map(placeShape) });
 }
 
 /** Returns the hind paw at `ground`, and a thigh that fits into a haunch of `width` toward `side`. */
@@ -32,16 +32,8 @@ function outlineHindLeg({ ground, side, radius, width }, { isOnSubject, isInPict
     );
     const size = Math.min(width, height ?? width);
     const thigh = interpolateSpline(positionShape(THIGH, paw.line[0], side * size, size), CURVE_SPACING);
-    const parts = [
-        paw,
-        createPart(setMargin(thigh, MARGINS.leg), {
-            contour: [...thigh, movePoint(paw.line[0], 0.4 * side * size, 0)],
-        }),
-    ].map((part) => ({
-        ...part,
-        ends: ['fixed', 'free'],
-        isSoft: false,
-    }));
+    const contour = [...thigh, movePoint(paw.line[0], 0.4 * side * size, 0)];
+    const parts = [paw, createPart(setMargin(thigh, MARGINS.leg), { contour, ends: paw.ends, isSoft: false })];
     return size > 3 * radius && isInPicture(movePoint(ground, 0, radius / 3)) ? parts : [];
 }
 
