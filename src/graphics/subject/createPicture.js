@@ -46,7 +46,7 @@ function getSubjectRect(analysis, subject) {
     // A cat's ears are drawn even if the masks missed them.
     const earTips = analysis.pets
         .filter(({ isCat }) => isCat)
-        .map(({ center, size }) => movePoint(center, 0, -2.4 * size));
+        .map(({ center, size }) => movePoint(center, 0, -EAR_HEIGHT * size));
     const drawnBounds = getBoundingRect([...getCorners(bounds), ...earTips]);
     const rect = intersectRects(layer.rect, expandRect(drawnBounds, SUBJECT_MARGIN * getLongEdge(bounds)));
     return shouldCut(analysis, subject) && analysis.cutLine > bounds.y
