@@ -17,7 +17,7 @@ const listGridPoints = ({ width, height }) =>
         createRange(SAMPLE_SPACING, width - 1, 2 * SAMPLE_SPACING).map((x) => ({ x, y })),
     );
 
-/** Returns what covers the subject: 'long' or 'short' fur, 'plush', or null for people and hard objects. */
+/** Returns what covers the subject: 'long' or 'short' fur, 'plush', or null for all but pets and soft things. */
 export function measureCoat({ picture, textureMap, size }) {
     const { faces, pets, animals, silhouette, hasBackground } = picture;
     if (faces.length === 0 && pets.length > 0) {

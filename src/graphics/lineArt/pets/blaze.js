@@ -6,7 +6,7 @@ import { isFarSide, SIDES } from './headSpace';
 import { sampleMean } from './readHead';
 
 /** The bridge of the nose is this much whiter than the fur above or under each eye. */
-const MIN_CONTRASTS = { cat: 0.15, dog: 0.22 };
+const MIN_CONTRASTS = { cat: 0.15, dog: 0.2 };
 const MIN_WHITENESS = -0.42;
 /** The rows in which the blaze is measured: their height above the eyes, and its greatest half width there. */
 const FOREHEAD_ROWS = [

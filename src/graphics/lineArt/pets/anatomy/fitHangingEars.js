@@ -33,13 +33,14 @@ export function fitHangingEars(head, side, edges) {
         return (isOnFace ? 3 : 0) + (hasRoom ? 0 : 1.7) + Math.max(0, side * point.x - usualFrontX) / 55;
     }
 
-    /** The back edge does not leave a thin strip between itself and the silhouette. */
+    /** The root lies above the eyes, and the back edge leaves no thin strip between itself and the silhouette. */
     function getBackPenalty(point, index) {
         const hasStrip =
             (index === 4 || index === 5) &&
             edges.isOnSubject(movePoint(point, 8 * side, 0)) &&
             !edges.isOnSubject(movePoint(point, 24 * side, 0));
-        return hasStrip ? 0.4 : getOutsidePenalty(point);
+        const isLowRoot = index === 0 && point.y > eyes[0].y - 3 * eyes[0].radiusY;
+        return isLowRoot ? 1 : hasStrip ? 0.4 : getOutsidePenalty(point);
     }
 
     function fitTemplate(template) {

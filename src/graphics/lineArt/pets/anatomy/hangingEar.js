@@ -46,7 +46,7 @@ export function outlineHangingSide(head, ear, edges) {
     // The top of an ear is nearly always a part of the silhouette.
     const back = edge
         .slice(tipIndex)
-        .map((point, index, { length }) => ({ ...point, margin: MARGINS.ear * (1 + index / length) }));
+        .map((point, index, { length }) => ({ ...point, margin: MARGINS.ear * (1 + (2 * index) / length) }));
     const part = createPart([...front, ...back], { ends: ['cut', 'cut'] });
     // An ear without support is hidden behind the head.
     if (score < 0 || isFarSide(side, head.turn)) {

@@ -10,6 +10,7 @@ import { outlineStripes } from './outlineStripes';
 import { createCoverTest, createPart, MARGINS, setMargin } from './parts';
 import { traceLimbs } from './traceLimbs';
 
+/** A patch that lies within this distance of the middle of the chest is a bib. */
 const CHEST_RADIUS = 85;
 
 /** A small closed patch is more often a glint, or the ground between two legs. */

@@ -36,7 +36,7 @@ function findTip(point, radius, { isOnSubject, isInPicture }) {
 export function outlineRuff(skull, { coat, hasBib }, edges) {
     const { left, right, bottom } = getBounds(skull.filter(({ y }) => y > 0));
     const radius = clamp((right - left) / 2, 38, 52);
-    const tip = [52, 42, 32]
+    const tip = [52, 42, 28]
         .map((depth) => findTip({ x: (left + right) / 2, y: bottom + depth }, radius, edges))
         .find(Boolean);
     if (!tip) {
