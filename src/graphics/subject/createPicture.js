@@ -16,6 +16,8 @@ import { containsFace } from './removeSpecks';
 const SUBJECT_MARGIN = 0.04;
 /** How far a chest lies below a head, in face sizes. */
 const CHEST_DEPTH = 1.25;
+/** How far a cat's ears reach above its face, in face sizes. */
+const EAR_HEIGHT = 2.4;
 /** A point this close to the picture's edge, in picture units, missed it only by rounding. */
 const EDGE_TOLERANCE = 1.5;
 

@@ -51,8 +51,8 @@ function stretchContour(contour, { width, height }, rect) {
 }
 
 /**
- * Returns the rough contours of what any of `masks` marks in `rect`, or several of them if `weight` is below 0.5. A small
- * part stays if it holds one of `faces`.
+ * Returns the rough contours of what any of `masks` marks in `rect`, or several of them if `weight` is below 0.5. A
+ * small part stays if it holds one of `faces`.
  */
 export function traceUnion(runner, masks, rect, faces = [], weight = 1) {
     const fullMasks = masks.map((mask) => ({ ...mask, weight }));

@@ -39,5 +39,3 @@ export function measureGradients(renderer, planes) {
     const tensor = renderer.runShader(TENSOR_SHADER, [gradient, surround]);
     return { gradient, surround, flow: renderer.blurImage(tensor, FLOW_SIGMA) };
 }
-
-export const computeFlow = (renderer, planes) => measureGradients(renderer, planes).flow;
