@@ -3,8 +3,8 @@ import { containsPoint, getRegionArea, simplifyRegion } from '../../drawing/curv
 import { getCorners } from '../../photo/rects';
 
 /**
- * Returns `silhouette` with the drawn `head` in place of the real one. It leaves out what lies only within `margin` of the
- * head, such as a tag, and a body that is smaller than the head and runs out of the picture.
+ * Returns `silhouette` with the drawn `head` in place of the real one. It leaves out what lies only within `margin` of
+ * the head, such as a tag, and a body that is smaller than the head and runs out of the picture.
  */
 export function fitSilhouette(silhouette, head, margin, { width, height }) {
     // The silhouette is left open where it touches the picture's edge, so the head may not.

@@ -38,7 +38,7 @@ function fitEar({ rateCurve, isOnSubject }, placeShape, side, unit) {
     );
 }
 
-/** Returns the `lines` and the `region` of a head, which are empty if it is turned. `muzzle` is an oval with `contours`. */
+/** Returns the `lines` and `region` of a head, both empty if it is turned. `muzzle` is an oval with `contours`. */
 export function outlineHoofedHead(edges, eyes, muzzle) {
     const unit = (eyes[1].x - eyes[0].x) / 2;
     if (Math.abs(muzzle.x - getCentroid(eyes).x) > unit / 2) {

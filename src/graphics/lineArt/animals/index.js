@@ -55,7 +55,7 @@ export function measureAnimals(results, renderer) {
     return results.picture.animals.map((animal) => measureAnimal(animal, results, renderer));
 }
 
-/** Returns the `silhouette` and its `cutEdges` around the drawn head of a lone animal, or nothing for other subjects. */
+/** Returns the `silhouette` and its `cutEdges` around the drawn head of a lone animal, or else nothing. */
 export function fitSilhouetteToAnimal({ animals: [animal], picture }) {
     const silhouette = animal?.fittedSilhouette;
     return silhouette ? { silhouette, cutEdges: findCutEdges(silhouette.flat(), picture) } : {};

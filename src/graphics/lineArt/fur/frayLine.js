@@ -1,6 +1,6 @@
 import { clamp } from '../../../utilities/clamp';
 import { getDirection, getDistance } from '../../drawing/curves';
-import { findNearestIndex, getMiddlePoint, movePoint } from '../../drawing/shapes';
+import { getMiddlePoint, movePoint } from '../../drawing/shapes';
 import { getLineLength, listEnds, POINT_SPACING } from '../lines/line';
 import { measureCrispness } from '../strands/fibers';
 import { isInMask, isOnEdge } from '../workingPixels';
@@ -96,15 +96,6 @@ export function frayLine(line, results) {
     });
 }
 
-/** Splits `line` where other lines end on it, at one of `junctions`. */
-function splitAtJunctions(line, junctions) {
-    const indexes = junctions
-        .map((junction) => findNearestIndex(line, junction))
-        .filter((index, order) => getDistance(line[index], junctions[order]) < POINT_SPACING)
-        .sort((first, second) => first - second);
-    return [0, ...indexes].map((start, order) => line.slice(start, indexes[order]));
-}
-
 /**
  * Returns `stroke` with tufts if it is a soft line in a long coat or the edge of a patch. It stays in place where other
  * `strokes` end on it, so that areas stay closed.
@@ -115,10 +106,13 @@ export function frayStroke(stroke, strokes, results) {
     if (!furSide || !(coat === 'long' || isPatch)) {
         return stroke;
     }
-    const options = { length: 1.6 * getLockLength(petHeads), isSmooth: createShortFurTest(results) };
+    const junctions = strokes.flatMap((other) => listEnds(other.line));
+    const length = 1.6 * getLockLength(petHeads);
+    const hasShortFur = createShortFurTest(results);
+    const isNearJunction = (point) => junctions.some((junction) => getDistance(junction, point) < length / 3);
+    const options = { length, isSmooth: (point) => hasShortFur(point) || isNearJunction(point) };
     const isCrown = (direction) => furSide * direction.x > MAX_LEVEL_COSINE;
     const frayStretch = (stretch, direction) => (isCrown(direction) ? null : growTuft(petHeads, stretch, furSide));
-    const junctions = strokes.flatMap((other) => listEnds(other.line));
-    const points = splitAtJunctions(line, junctions).flatMap((piece) => replaceStretches(piece, options, frayStretch));
+    const points = replaceStretches(line, options, frayStretch);
     return { ...stroke, line: points.map((point) => ({ ...point, salience: line[0].salience })) };
 }

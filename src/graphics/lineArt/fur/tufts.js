@@ -7,7 +7,7 @@ import { listEnds, POINT_SPACING } from '../lines/line';
 const SCALLOP = createShape([
     [0, 0], [0.05, 0.07], [0.14, 0.13], [0.3, 0.18], [0.5, 0.2], [0.7, 0.18], [0.86, 0.13], [0.97, 0.07],
 ]);
-/** The long edges of two locks and the way back to the line. The notches are wide, so that a bold line leaves them open. */
+/** The long edges of two locks and the way back to the line. Wide notches stay open under a bold line. */
 // prettier-ignore
 const TUFT_EDGES = [
     [[0, 0], [0.22, 0.025], [0.44, 0.115]],
@@ -26,7 +26,7 @@ function placeOnStretch(shape, stretch) {
 
 export const createScallop = (stretch) => placeOnStretch(SCALLOP, stretch);
 
-/** Returns locks on the left of `stretch` if `side` is 1. They point to its end if `isForward`, or else to its start. */
+/** Returns locks on the left of `stretch` if `side` is 1. They point to its end if `isForward`. */
 export function createTuft(stretch, side, isForward) {
     if (!isForward) {
         return createTuft(reverseCurve(stretch), -side, true).reverse();

@@ -8,7 +8,7 @@ import { sampleMean, samplePoints } from './readHead';
 const DOG_EYE = { radiusX: 5.4, radiusY: 4, tilt: 0, minRadiusX: 6.4, aspectRange: [0.7, 0.78] };
 const CAT_EYE = { radiusX: 7.6, radiusY: 6, tilt: -0.15, minRadiusX: 8.4, aspectRange: [0.72, 0.92] };
 const ENLARGEMENT = 1.14;
-/** Eyes that the detector barely saw are closed, unless they are light or a dog's hair or fur this dark can hide them. */
+/** Eyes that the detector barely saw are closed, unless they are light or long hair or fur this dark can hide them. */
 const CLOSED_EYE = { maxEvidence: 0.55, minFurLightness: 0.62 };
 
 /** An eye has dark lids, with lighter fur and the model's boundary just outside them. */

@@ -31,7 +31,7 @@ function outlineStripe(spine) {
     return [...left, ...right.reverse().slice(1, -1)];
 }
 
-/** Returns the contours of the stripes on a cat's forehead, as far as `isOnFace(point)`, or none if its coat is plain. */
+/** Returns the contours of the stripes on a cat's forehead, as far as `isOnFace(point)`, or none if it is plain. */
 export function findStripes({ eyes, turn, traits }, isOnFace) {
     const bridge = getCentroid(eyes);
     if (eyes.length < 2 || traits.tabby < 0) {

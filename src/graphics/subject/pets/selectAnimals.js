@@ -26,8 +26,8 @@ const canBeKind = ({ kind, traits }, petKind) =>
     MAMMAL_KINDS.includes(kind) && (petKind === 'dog' || traits.pointedEars > MIN_CAT_EAR_EVIDENCE);
 
 /**
- * Returns the examined `heads` to draw. An animal `isExpected` in a subject without people, and on fur. `petKind` is the
- * result of findPetKind.
+ * Returns the examined `heads` to draw. An animal `isExpected` in a subject without people, and on fur. `petKind` is
+ * the result of findPetKind.
  */
 export function selectAnimals(heads, { isExpected, petKind }) {
     const animals = [...heads]

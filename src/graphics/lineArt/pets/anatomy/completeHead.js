@@ -73,7 +73,7 @@ function outlineMissingPart(sides, pet) {
     return width > 1.6 * EYE_DISTANCE && pet.innerEars.length === 0 ? outlineHeadTop(sides, pet) : null;
 }
 
-/** Returns `silhouette` with the ears of `pet` and their `addedInnerEars`, or null if the top edge cuts anything else. */
+/** Returns `silhouette` with the ears of `pet` and their `addedInnerEars`, or null if the top edge cuts more. */
 function completeEars(silhouette, pet) {
     const cutContours = silhouette.filter((contour) => contour.some(isAtTop));
     if (cutContours.length !== 1) {

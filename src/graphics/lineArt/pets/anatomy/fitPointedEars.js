@@ -3,7 +3,7 @@ import { getEye } from '../headSpace';
 import { createOutsidePenalty, getShift, MIN_EAR_SCORE, placeTemplate, weighScore } from './earTemplates';
 import { fitChain } from './fitChain';
 
-/** The crown, then the ear's root, inner edge, tip, outer edge and base on the cheek. The first ear is usual, and the last is a dog's. */
+/** The crown, then the ear's root, inner edge, tip, outer edge and base on the cheek. The first ear is usual. */
 // prettier-ignore
 const POINTED_EARS = [
     [[2, -50], [19, -48], [34, -66], [52, -78], [57, -52], [50, -24]],
@@ -25,6 +25,7 @@ export function fitPointedEars(head, side, edges) {
         return getOutsidePenalty(point) + (isUnderCrown ? 0.15 : 0) + (isOnFace ? 1 : 0);
     }
 
+    // The last ear is too small for a cat that faces the camera.
     return POINTED_EARS.slice(0, head.isCat && !head.isProfile ? -1 : undefined).map((shape) => {
         const template = placeTemplate(shape, head, side, getShift(head, side));
         const fit = fitChain(template, rateSegment, getPenalty);

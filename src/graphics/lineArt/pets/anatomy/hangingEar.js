@@ -36,8 +36,10 @@ function listTipPoints([, , front, tip, back]) {
 export function outlineHangingSide(head, ear, edges) {
     const { points, score, side } = ear;
     const root = findRoot(ear, edges);
+    // The top of the ear rises with its root, or its two edges would run side by side.
+    const top = movePoint(points[5], 0, root.y - (points[0].y + points[6].y) / 2);
     const edge = createLine(
-        [...listFrontPoints(head, ear, root), ...listTipPoints(points), points[4], points[5], root],
+        [...listFrontPoints(head, ear, root), ...listTipPoints(points), points[4], top, root],
         0,
         3.2,
     );
@@ -46,7 +48,7 @@ export function outlineHangingSide(head, ear, edges) {
     // The top of an ear is nearly always a part of the silhouette.
     const back = edge
         .slice(tipIndex)
-        .map((point, index, { length }) => ({ ...point, margin: MARGINS.ear * (1 + (2 * index) / length) }));
+        .map((point, index, { length }) => ({ ...point, margin: MARGINS.ear * (1 + index / length) }));
     const part = createPart([...front, ...back], { ends: ['cut', 'cut'] });
     // An ear without support is hidden behind the head.
     if (score < 0 || isFarSide(side, head.turn)) {

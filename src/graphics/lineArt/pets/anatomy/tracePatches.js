@@ -11,7 +11,7 @@ import { toPictureUnits } from '../../workingPixels';
 
 /** As a share of the working size. */
 const MAP_SCALE = 0.2;
-/** In working pixels. It removes hairs and ticking, and the step across an edge is measured at this distance from it. */
+/** In working pixels. It blurs away hairs, and the step across an edge is measured this far from the edge. */
 const SIGMA = 8;
 const MIN_EDGE_LENGTH = 120;
 /** In levels of whiteness. */
