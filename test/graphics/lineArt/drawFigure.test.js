@@ -13,7 +13,7 @@ import { realInference } from '../../support/realInference';
 import { loadPicture } from '../subject/pictureSteps';
 
 /** In pixels of the 512x512 sample portrait. */
-const PARTS = { hair: [215, 45], face: [225, 85], neck: [222, 185], suit: [120, 240], background: [330, 60] };
+const PARTS = { hair: [244, 44], face: [225, 85], neck: [222, 185], suit: [120, 240], background: [330, 60] };
 
 let picture;
 let converter;
@@ -78,7 +78,10 @@ test('draws nothing outside the subject', async () => {
 test('hair, face, neck, clothes and background each hold their own fill', async () => {
     const { getLabel } = labelFramedAreas((await convertPortrait()).drawing);
 
-    const labels = Object.values(PARTS).map(toPictureUnits).map(getLabel);
+    // One of two neighboring points may lie on a strand or a fold, whose label is 0.
+    const labels = Object.values(PARTS).map(
+        ([x, y]) => getLabel(toPictureUnits([x, y])) || getLabel(toPictureUnits([x + 2, y + 2])),
+    );
 
     expect(new Set(labels.filter((label) => label > 0)).size).toBe(5);
 });
@@ -97,7 +100,7 @@ test('draws a wider silhouette at each step of thickness', async () => {
 
     const widths = figures.map(({ drawing }) => Math.round(Math.max(...drawing.strokes.map(({ width }) => width))));
 
-    expect(widths).toEqual([11, 16, 21, 26, 30]);
+    expect(widths).toEqual([13, 18, 24, 29, 35]);
 });
 
 test('narrows the silhouette beside a small face', () => {

@@ -20,8 +20,11 @@ const scalePosition = ([x, y], { width }) => ({ x: (x * width) / PHOTO_SIZE, y: 
 
 const isInHead = ({ contour }, position) => containsPoint([contour], scalePosition(position, picture));
 
-/** Returns the portrait with a `part` on its head, which the boundaries outline. */
-const measureWithPart = (path, part) => measurePortraits(replaceBoundaries(markPart(picture, part, { path }), path))[0];
+/** Returns the portrait with a `part` instead of its hair, which the boundaries outline. */
+function measureWithPart(path, part) {
+    const hairless = markPart(picture, 'other', { path: HAT });
+    return measurePortraits(replaceBoundaries(markPart(hairless, part, { path }), path))[0];
+}
 
 function isInHair(source, position) {
     const renderer = createRenderer(skia);
