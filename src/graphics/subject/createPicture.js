@@ -93,7 +93,7 @@ function transformFace(face, placement) {
  * - `parts`: an SkImage of (hair, face skin, body skin), see segmentPeople.js.
  * - `accessories`, `furRegion`: the rough contours of hats and what people hold, and of animals.
  * - `faces`, `hands`, `pets`, `animals`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and addPets.js.
- * - `isAutoCropped`: true if the subject alone decides the picture's bounds, so lines may pass them.
+ * - `isAutoCropped`: true if the user chose neither its bounds nor its subject, which may then be completed.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
 export function createPicture(skia, analysis, { background = 'auto', isCropped = true, maskStrokes = [] } = {}) {
@@ -145,7 +145,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
             .filter((animal) => hasBackground || containsPoint(silhouette, animal.center)),
         cutEdges: findCutEdges(silhouette?.flat() ?? getCorners(pictureRect), size),
         hasBackground,
-        isAutoCropped: canCrop && !hasBackground,
+        isAutoCropped: canCrop && !hasBackground && maskStrokes.length === 0,
         hasInferenceError: Boolean(analysis.error),
         isDrawing: analysis.drawingRect !== null,
         dispose: () => [image, mask, boundaries, parts].forEach((resource) => resource?.dispose()),

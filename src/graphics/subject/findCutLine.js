@@ -71,7 +71,7 @@ export function findCutLine(silhouette, boundaryMap, rect, subject) {
     const allRows = createRange(0, ROW_COUNT)
         .map((index) => bottom - (index * bounds.height) / ROW_COUNT - 1)
         .map((y) => measureRow(contours, y));
-    const minFootingWidth = faces.length > 0 ? 0.6 * faces[0].bounds.width : bounds.width / 4;
+    const minFootingWidth = faces.length > 0 ? 0.6 * faces[0].bounds.width : bounds.width / 2;
     const isGrounded = bottom > rect.y + rect.height - 1 && allRows[1].width > minFootingWidth;
     const rows = isGrounded ? allRows : dropNarrowRows(allRows, listHandBottoms(subject));
     const coatBottom = getBounds(coats.flat()).bottom;
