@@ -11,7 +11,7 @@ const LARGE_FACE_SIZE = 450;
  * are in picture units.
  */
 export function getStyle({ threshold, thickness, blur }, { faces, width, height, hasBackground }) {
-    const simplicity = (threshold - 50) / 28 + (blur - 3) / 8;
+    const simplicity = (threshold - 50) / 36 + (blur - 3) / 5;
     const faceSize = Math.max(0, ...faces.map(({ bounds }) => bounds.width)) || LARGE_FACE_SIZE;
     // A subject that is wider than paper is reduced to fit, which would thin its lines.
     const reduction = hasBackground ? 1 : Math.max(1, (Math.SQRT2 * Math.min(width, height)) / Math.max(width, height));
