@@ -14,32 +14,11 @@ uniform shader flow;
 uniform float mapScale;
 ${DECODE_FLOW}
 
-// Rounding leaves steps of this depth in a smooth gradient.
-const float NOISE_DEPTH = 0.005;
-
 half4 main(float2 position) {
     float2 toSide = 2.6 * mapScale * getNormal(flow.eval(position));
     float2 rises = float2(planes.eval(position - toSide).r, planes.eval(position + toSide).r) - planes.eval(position).r;
     float depth = max(0.5 * (rises.x + rises.y), -max(rises.x, rises.y));
-    return half4(sqrt(4.0 * max(0.0, depth - NOISE_DEPTH)), 0.0, 0.0, 1.0);
-}`;
-
-// Averaging along the flow joins a broken line and cancels noise.
-const FLOW_BLUR_SHADER = `
-uniform shader depth;
-uniform shader flow;
-uniform float mapScale;
-${DECODE_FLOW}
-
-half4 main(float2 position) {
-    float2 tapStep = 2.6 * mapScale * getNormal(flow.eval(position)).yx * float2(-1.0, 1.0);
-    float4 taps = float4(
-        depth.eval(position - 1.5 * tapStep).r,
-        depth.eval(position - 0.5 * tapStep).r,
-        depth.eval(position + 0.5 * tapStep).r,
-        depth.eval(position + 1.5 * tapStep).r
-    );
-    return half4(dot(taps, float4(0.25)), 0.0, 0.0, 1.0);
+    return half4(sqrt(4.0 * max(0.0, depth)), 0.0, 0.0, 1.0);
 }`;
 
 const CREST_SHADER = `
@@ -68,7 +47,7 @@ export function detectCreases({ blurredPlanes, flow, mask, subjectKind, size }, 
     const mapScale = isObject(subjectKind) ? 1 : FOLD_MAP_SCALE;
     const options = { uniforms: [mapScale], size: scaleSize(size, mapScale), isInterpolated: true };
     const runShader = (source, inputs) => renderer.runShader(source, inputs, options);
-    const depth = runShader(FLOW_BLUR_SHADER, [runShader(DEPTH_SHADER, [blurredPlanes, flow]), flow]);
+    const depth = runShader(DEPTH_SHADER, [blurredPlanes, flow]);
     return renderer.readPixelMap(
         runShader(CREST_SHADER, [depth, renderer.blurImage(depth, mapScale * GRAIN_SIGMA), flow, mask]),
     );

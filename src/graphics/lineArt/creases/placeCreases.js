@@ -1,60 +1,75 @@
-import { interpolateValues } from '../../../utilities/math/series';
-import { fitLine } from '../layout/fitLine';
+import { getMean } from '../../../utilities/math/series';
+import { movePoint } from '../../drawing/shapes';
 import { joinEnds } from '../layout/lineLayout';
-import { getEnd, getLineLength, locateFromEnd } from '../lines/line';
-import { isObject } from '../subjectKind';
+import { getEnd, getLineLength, getTangent, locateFromEnd, POINT_SPACING } from '../lines/line';
+import { measureCrispness, sampleFibers } from '../strands/fibers';
 
-// At Standard.
-/** What the first crease and the last one need, so that a plain page gets fainter ones. */
-const MIN_SCORES = [2.7, 3.7];
-const MAX_COUNT = 70;
+// At Standard. Lengths are in working pixels.
+const MIN_SCORE = 3.3;
+const MAX_COUNT = 13;
 const CLEARANCE = 9;
-/** By the number of ends that meet another line. A short free crease or half a seam looks like a scratch. */
-const MIN_LENGTHS = { fold: [36, 24], seam: [85, Infinity, 25] };
+/** A shorter fold looks like a scratch. One that starts from another line needs half of it. */
+const MIN_FOLD_LENGTH = 60;
+/** The amplitude plus the crispness of the texture under stripes. Wrinkled cloth has some of both. */
+const MIN_RIBBINGS = { object: 0.6, cloth: 1.4 };
 
-/** A fold starts from a line. Joining both ends would leave an area too small to color. */
-function joinFold(layout, line) {
-    const fitted = fitLine(line, 'fold');
-    const start = layout.findTarget(fitted, 0, 1.5 * CLEARANCE, 5);
-    return joinEnds(fitted, [start, start ? null : layout.findTarget(fitted, 1, 1.5 * CLEARANCE, 5)]);
-}
-
-/** A straight seam runs from line to line, as between planks. */
-function joinSeam(layout, line, isStraight) {
-    const reach = isStraight ? 1.5 * CLEARANCE + 0.3 * getLineLength(line) : 0;
-    const targets = [0, 1].map((side) => {
+/** Returns for each end of `line` the point on another line that lies straight ahead within `reach`, or null. */
+function findTargets(layout, line, reach) {
+    return [0, 1].map((side) => {
         const target = layout.findTarget(line, side, reach, 5);
-        return target && locateFromEnd(getEnd(line, side), target).aside < 2 ? target : null;
+        return target && locateFromEnd(getEnd(line, side), target).aside < POINT_SPACING ? target : null;
     });
-    return joinEnds(line, targets);
 }
 
-/** A quick test for the many lines of which cutLine would leave nothing but scraps. */
-const isCrowded = (layout, line, clearance) =>
-    line.every((point, index) => index % 7 !== 3 || layout.hasLineNear(point, clearance));
+/** A stripe, a string or the seam between two planks runs from line to line, or is left out. */
+function joinStripe(layout, line) {
+    const targets = findTargets(layout, line, 2 * CLEARANCE + 0.7 * getLineLength(line));
+    return targets.every(Boolean) ? joinEnds(line, targets) : null;
+}
+
+/** A fold starts from one line at most. Joining both ends would leave an area too small to color. */
+function createFold(layout, line, spacingFactor) {
+    const [start, end] = findTargets(layout, line, 2 * CLEARANCE);
+    const minLength = (spacingFactor * MIN_FOLD_LENGTH) / (start || end ? 2 : 1);
+    return getLineLength(line) > minLength ? [joinEnds(line, [start, start ? null : end])] : [];
+}
+
+/** Returns the copies of a `stripe` at every `step` to its side, up to the end of its area. */
+function repeatStripe(layout, stripe, step) {
+    const { x, y } = getTangent(stripe, stripe.length >> 1);
+    const middleHalf = stripe.slice(stripe.length >> 2, -(stripe.length >> 2));
+    const copy = middleHalf.map((point) => movePoint(point, step * y, -step * x));
+    const isFree = (point) => layout.isDrawable(point) && !layout.hasLineNear(point, CLEARANCE);
+    const stroke = copy.length > 4 && copy.slice(2, -2).every(isFree) && joinStripe(layout, copy);
+    return stroke ? [stroke, ...repeatStripe(layout, stroke.line, step)] : [];
+}
+
+/** Fills the area around `line` with evenly spaced stripes, or returns none unless all of it is ribbed. */
+function createStripes(layout, line, spacingFactor, { textureMap, subjectKind }) {
+    const stroke = joinStripe(layout, line);
+    const spacing = 1.8 * CLEARANCE * spacingFactor;
+    const copies = stroke ? [-spacing, spacing].flatMap((step) => repeatStripe(layout, stroke.line, step)) : [];
+    const direction = getTangent(line, line.length >> 1);
+    const ribbings = copies
+        .flatMap(({ source }) => source)
+        .map((point) => sampleFibers(textureMap, point).amplitude + measureCrispness(textureMap, point, direction));
+    const isRibbed = getMean(ribbings) > (subjectKind === 'angularObject' ? MIN_RIBBINGS.object : MIN_RIBBINGS.cloth);
+    return copies.length > 2 && isRibbed ? [stroke, ...copies] : [];
+}
 
 /** Adds the best creases to `layout` where there is room. Returns them as strokes: `{ line, isJoined }`. */
-export function placeCreases(layout, { creases, subjectKind }, { scoreFactor, spacingFactor }) {
-    const [joinCrease, minLengths] = isObject(subjectKind)
-        ? [joinSeam, MIN_LENGTHS.seam]
-        : [joinFold, MIN_LENGTHS.fold];
-    const maxCount = MAX_COUNT / scoreFactor ** 2;
-    const clearance = CLEARANCE * spacingFactor;
-    const strokes = [];
-    for (const { line, isStraight, score } of creases) {
-        const minScore = interpolateValues(...MIN_SCORES, strokes.length / maxCount) * scoreFactor ** 0.7;
-        if (score < minScore || strokes.length >= maxCount) {
+export function placeCreases(layout, results, { scoreFactor, spacingFactor }) {
+    const groups = [];
+    for (const { line, isStripe, score } of results.creases) {
+        if (score < MIN_SCORE * scoreFactor ** 0.7 || groups.length >= MAX_COUNT / scoreFactor ** 2) {
             break;
         }
-        const minLength = Math.max(Math.min(...minLengths), 0.8 * getLineLength(line) * (minScore / score) ** 2);
-        const pieces = isCrowded(layout, line, clearance) ? [] : layout.cutLine(line, clearance);
-        for (const piece of pieces.filter((part) => getLineLength(part) > minLength)) {
-            const stroke = joinCrease(layout, piece, isStraight);
-            if (getLineLength(piece) >= spacingFactor * minLengths[stroke.isJoined.filter(Boolean).length]) {
-                strokes.push(stroke);
-                layout.addLine(stroke.line);
-            }
+        const piece = layout.cutLine(line, CLEARANCE * spacingFactor).find((part) => part.length > line.length / 2);
+        const strokes = piece ? (isStripe ? createStripes : createFold)(layout, piece, spacingFactor, results) : [];
+        if (strokes.length > 0) {
+            strokes.forEach((stroke) => layout.addLine(stroke.line));
+            groups.push(strokes);
         }
     }
-    return strokes;
+    return groups.flat();
 }

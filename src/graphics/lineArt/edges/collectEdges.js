@@ -1,7 +1,7 @@
 // An edge is `{ arcs, precision, score }`. Its precision is 0 if it is ragged, and 1 if it follows long arcs exactly.
 import { splitIntoRuns, sumValues } from '../../../utilities/math/series';
 import { splitIntoArcs } from '../layout/arcs';
-import { getLineLength, getMeanSalience, POINT_SPACING, rateLine } from '../lines/line';
+import { getMeanSalience, getScore, POINT_SPACING } from '../lines/line';
 import { linkCollinearLines } from '../lines/linkLines';
 import { traceLines } from '../lines/traceLines';
 import { isInMask } from '../workingPixels';
@@ -42,7 +42,7 @@ export function collectEdges(edgeMap, results) {
         [-5, 5].some((offset) => isInMask(results, { x: x + offset, y }) || isInMask(results, { x, y: y + offset }));
     const fragments = traceLines(edgeMap, POINT_SPACING, isNearMask).filter((line) => line.length > 3);
     return linkCollinearLines(fragments, results.size)
-        .filter((line) => rateLine(getMeanSalience(line), getLineLength(line)) > 1.5 * MIN_SCORE)
+        .filter((line) => getScore(line) > 1.5 * MIN_SCORE)
         .flatMap(findEdges)
         .filter(({ score }) => score > MIN_SCORE)
         .sort((first, second) => second.score - first.score);

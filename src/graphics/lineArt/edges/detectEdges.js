@@ -5,6 +5,7 @@ uniform shader gradient;
 uniform shader surround;
 uniform shader flow;
 uniform shader boundaries;
+uniform float2 size;
 ${DECODE_FLOW}
 ${ENCODE_LINE}
 
@@ -22,11 +23,15 @@ half4 main(float2 position) {
     float3 profile = float3(gradient.eval(position - toSide).b, center.b, gradient.eval(position + toSide).b);
     float grain = surround.eval(position).b;
     float contrast = getCoherence(localFlow) * own / (NOISE_GRADIENT + grain * grain + 0.5 * own);
-    return encodeLine(contrast * mix(0.28, 0.82, boundaries.eval(position).r), normal, profile, TAP_DISTANCE);
+    // The model is blind along the picture's edge.
+    float2 margins = min(position, size - position);
+    float boundary = min(margins.x, margins.y) < 20.0 ? 1.0 : boundaries.eval(position).r;
+    return encodeLine(contrast * mix(0.28, 0.82, boundary), normal, profile, TAP_DISTANCE);
 }`;
 
 /** Returns the line map of the photo's own edges, which are exact but also follow every pattern and shadow. */
-export function detectEdges({ picture, gradient, surround, flow }, renderer) {
+export function detectEdges({ picture, gradient, surround, flow, size }, renderer) {
+    const options = { uniforms: [size.width, size.height], isInterpolated: true };
     const inputs = [gradient, surround, flow, picture.boundaries];
-    return renderer.readPixelMap(renderer.runShader(CREST_SHADER, inputs, { isInterpolated: true }));
+    return renderer.readPixelMap(renderer.runShader(CREST_SHADER, inputs, options));
 }

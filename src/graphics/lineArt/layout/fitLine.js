@@ -1,9 +1,9 @@
+import { clamp } from '../../../utilities/clamp';
 import { getDistance, resampleCurve } from '../../drawing/curves';
 import { intersectEnds } from '../lines/ends';
-import { isLoop, locateFromEnd, POINT_SPACING } from '../lines/line';
-import { getArcEnd, getHeading, getTurn, sampleArc } from './arcs';
+import { getMeanSalience, isLoop, locateFromEnd, POINT_SPACING } from '../lines/line';
+import { getArcEnd, getHeading, getTurn, sampleArc, splitIntoArcs } from './arcs';
 import { fitSpline } from './fitSpline';
-import { listMainArcs } from './listMainArcs';
 
 const { abs, cos, sin, min, max } = Math;
 
@@ -13,8 +13,30 @@ const STYLES = {
     roundObject: { arc: 13, curve: 0.1 },
     organic: { arc: 13, curve: 0.1 },
     portrait: { arc: 24, curve: 0.1 },
-    fold: { arc: 8, curve: 0 },
 };
+
+/** Successive straight arcs that are nearly in line follow the two sides of one thin bar. They become one. */
+function appendRuledArc(arcs, arc) {
+    const last = arcs[arcs.length - 1];
+    const isParallel = last && !last.curvature && !arc.curvature && abs(getTurn(last.heading, arc.heading)) < 0.1;
+    return isParallel && locateFromEnd(getArcEnd(last, last.length), arc).aside < 7
+        ? arcs.slice(0, -1).concat(splitIntoArcs(last.points.concat(arc.points), { arc: 1e9, curve: 1e9 }))
+        : arcs.concat(arc);
+}
+
+/** Returns the arcs that give `line` its shape. */
+function listArcs(line, style) {
+    // A bump shows most in a long line, and the course of a faint line is uncertain.
+    const factor = clamp(line.length / 80, 0.7, 1.35) / Math.min(1, getMeanSalience(line) || 1) ** 2;
+    const penalties = { arc: factor * style.arc, curve: min(factor, 1.35) * style.curve };
+    // A loop starts anywhere, so it is split from the end of its first arc.
+    const startIndex = isLoop(line) ? splitIntoArcs(line.slice(0, 80), penalties)[0].points.length - 1 : 0;
+    const arcs = splitIntoArcs(line.slice(startIndex).concat(line.slice(1, startIndex + 1)), penalties);
+    // A short arc beside long ones is a jog, a blunt corner or a hook.
+    const minLength = min(style.isRuled ? 20 : 10, max(...arcs.map(({ length }) => length)) / 3);
+    const mainArcs = arcs.filter(({ length }) => length >= minLength);
+    return style.isRuled ? mainArcs.reduce(appendRuledArc, []) : mainArcs;
+}
 
 /**
  * Returns the `corner` between two successive arcs with the `trimCounts` of the points that it replaces on each, or
@@ -64,10 +86,10 @@ function fitLoop(knots) {
     return fitSpline([...knots.slice(-overlap), ...knots, ...knots.slice(0, overlap)]).slice(overlap, -overlap);
 }
 
-/** Redraws `line` as smooth curves between its corners. `kind` is a subject's kind, or 'fold'. */
+/** Redraws `line` as smooth curves between its corners. `kind` is a subject's kind. */
 export function fitLine(line, kind = 'organic') {
     const style = STYLES[kind];
-    const arcs = listMainArcs(line, style);
+    const arcs = listArcs(line, style);
     const paths = arcs.map((arc) => (style.isRuled ? sampleArc(arc) : arc.points));
     const hasNext = (index) => index < arcs.length - 1 || isLoop(line);
     const joints = arcs.map((arc, index) =>

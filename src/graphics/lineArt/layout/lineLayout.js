@@ -1,12 +1,11 @@
 import { getDistance } from '../../drawing/curves';
-import { intersectEnds } from '../lines/ends';
-import { bendEnd, fillGaps, findRuns, getEnd, getTangent, isLoop, locateFromEnd, POINT_SPACING } from '../lines/line';
+import { findNearestIndex } from '../../drawing/shapes';
+import { advanceEnd, intersectEnds } from '../lines/ends';
+import { bendEnd, fillGaps, filterLine, getEnd, getTangent, isLoop, locateFromEnd, POINT_SPACING } from '../lines/line';
 import { createPointGrid } from '../lines/pointGrid';
 
 /** Two lines double each other where the cosine between them is above this. */
 const PARALLEL_COSINE = 0.75;
-/** What is left of a line that doubles another must get this many clearances away from it. */
-const DIVERGENCE_FACTOR = 1.6;
 /** An end reaches for a line straight ahead. A pixel to the side costs as much as this many ahead. */
 const TURN_COST = 3;
 /** An end does not reach for its own line within this many points. */
@@ -29,40 +28,24 @@ export function createLineLayout(area, grid = createPointGrid(area.size), lines 
         }
     }
 
-    /** Returns the distance from a point of `line` to the nearest line that it doubles or touches, up to `radius`. */
-    function measureSeparation(line, index, radius) {
-        const point = line[index];
-        const nodes = grid.findPoints(point, radius + 1);
-        const tangent = nodes.length > 0 ? getTangent(line, index) : null;
-        let separation = radius;
-        for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex += 1) {
-            const { x, y, direction, margin } = nodes[nodeIndex];
-            const along = (point.x - x) * direction.x + (point.y - y) * direction.y;
-            if (along < POINT_SPACING && along > -POINT_SPACING) {
-                const distance = Math.abs((point.x - x) * direction.y - (point.y - y) * direction.x) - margin;
-                const isParallel = Math.abs(direction.x * tangent.x + direction.y * tangent.y) > PARALLEL_COSINE;
-                separation =
-                    distance < separation && (isParallel || distance < 1.2 * POINT_SPACING) ? distance : separation;
-            }
-        }
-        return separation;
+    /** True if a point of `line` touches another line, or lies within `clearance` of a parallel one. */
+    function isCrowded(line, index, clearance) {
+        const tangent = getTangent(line, index);
+        return grid.findPoints(line[index], clearance + POINT_SPACING).some((node) => {
+            const { ahead, aside } = locateFromEnd(node, line[index]);
+            const isParallel = Math.abs(node.direction.x * tangent.x + node.direction.y * tangent.y) > PARALLEL_COSINE;
+            const minDistance = node.margin + (isParallel ? clearance : 1.2 * POINT_SPACING);
+            return Math.abs(ahead) < POINT_SPACING && aside < minDistance;
+        });
     }
 
     /** Returns the parts of `line` that are drawable and keep `clearance` from the lines that run beside them. */
-    function cutLine(line, clearance, isAllowed = isDrawable) {
-        const radius = DIVERGENCE_FACTOR * clearance;
-        const getSeparation = (index) => (isAllowed(line[index]) ? measureSeparation(line, index, radius) : 0);
-        // Separation changes slowly, so it is measured at every other point.
-        const separations = [];
-        for (let index = 0; index < line.length; index += 1) {
-            separations.push(index % 2 === 0 ? getSeparation(index) : separations[index - 1]);
-        }
-        const isMostOfLine = ({ start, end }) => end - start > 0.7 * line.length;
-        const doesDiverge = ({ start, end }) =>
-            separations.slice(start, end).filter((separation) => separation >= radius).length > (end - start) / 4;
-        return findRuns(line, (_, index) => separations[index] >= clearance)
-            .filter((run) => isMostOfLine(run) || doesDiverge(run))
-            .map(({ start, end }) => line.slice(start, end));
+    function cutLine(line, clearance) {
+        // Testing every other point halves the work.
+        const isFree = line.map(
+            (point, index) => index % 2 === 0 && isDrawable(point) && !isCrowded(line, index, clearance),
+        );
+        return filterLine(line, (_, index) => isFree[index - (index % 2)]);
     }
 
     /** Returns the point on another line that an end of `line` meets within `reach`, or null. */
@@ -73,8 +56,7 @@ export function createLineLayout(area, grid = createPointGrid(area.size), lines 
         const end = getEnd(line, side);
         let target = null;
         let lowestCost = reach;
-        const searchCenter = { x: end.x + 0.3 * reach * end.direction.x, y: end.y + 0.3 * reach * end.direction.y };
-        grid.findPoints(searchCenter, 0.7 * reach).forEach((node) => {
+        grid.findPoints(advanceEnd(end, 0.3 * reach), 0.7 * reach).forEach((node) => {
             if (node.line !== line || Math.abs(node.index - side * (line.length - 1)) > OWN_POINT_COUNT) {
                 const { ahead, aside } = locateFromEnd(end, node);
                 const cost = Math.max(ahead, -turnCost * ahead) + turnCost * aside;
@@ -89,11 +71,8 @@ export function createLineLayout(area, grid = createPointGrid(area.size), lines 
 
     /** Returns the nearest point within `radius` on any line but `ignoredLine`, or null. */
     function findNearest(point, radius, ignoredLine = null) {
-        const pickNearer = (nearest, node) =>
-            node.line !== ignoredLine && (!nearest || getDistance(node, point) < getDistance(nearest, point))
-                ? node
-                : nearest;
-        return grid.findPoints(point, radius).reduce(pickNearer, null);
+        const nodes = grid.findPoints(point, radius).filter(({ line }) => line !== ignoredLine);
+        return nodes[findNearestIndex(nodes, point)] ?? null;
     }
 
     return {
@@ -114,20 +93,12 @@ function extendEnd(line, target) {
         return line.slice();
     }
     const end = getEnd(line, 1);
-    // An end that points at the target's line runs straight on, or is cut back, to where they cross.
+    // An end that points at the target's line runs straight on to where they cross.
     const crossing = target.direction && intersectEnds(end, target);
-    if (crossing && getDistance(crossing, target) < POINT_SPACING) {
-        const keptCount = Math.max(
-            1,
-            line.length + Math.min(0, Math.floor(locateFromEnd(end, crossing).ahead / POINT_SPACING)),
-        );
-        return line
-            .slice(0, keptCount)
-            .concat(fillGaps([line[keptCount - 1], { ...crossing, salience: end.salience }]).slice(1));
-    }
-    const { ahead, aside } = locateFromEnd(end, target);
-    const tip = { x: end.x + ahead * end.direction.x, y: end.y + ahead * end.direction.y, salience: end.salience };
-    return bendEnd(ahead > 1 ? line.concat(fillGaps([end, tip]).slice(1)) : line, target, 4 + 2 * aside);
+    const junction = crossing && getDistance(crossing, target) < 2 * POINT_SPACING ? crossing : target;
+    const { ahead, aside } = locateFromEnd(end, junction);
+    const tip = { ...advanceEnd(end, ahead), salience: end.salience };
+    return bendEnd(ahead > 1 ? line.concat(fillGaps([end, tip]).slice(1)) : line, junction, 4 + 2 * aside);
 }
 
 /**

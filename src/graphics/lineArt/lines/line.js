@@ -27,6 +27,8 @@ export const getMeanPrecision = (line) => line.reduce((sum, point) => sum + (poi
 /** Returns the mean `salience` of a long line, and less for one of a shorter `length`. */
 export const rateLine = (salience, length) => salience * Math.min(1, (length + 10) / LONG_LENGTH) ** 0.35;
 
+export const getScore = (line) => rateLine(getMeanSalience(line), getLineLength(line));
+
 /** Returns about the sum of the angles by which `line` turns either way, in radians, without the tracer's jitter. */
 export function measureTurning(line) {
     let turning = 0;
@@ -101,6 +103,8 @@ export function findRuns(line, isKept) {
     return runs;
 }
 
+export const filterLine = (line, isKept) => findRuns(line, isKept).map(({ start, end }) => line.slice(start, end));
+
 /** Returns the two points at `distance` to either side of `line[index]`. */
 export function getSidePoints(line, index, distance) {
     const { x, y } = line[index];
@@ -110,6 +114,10 @@ export function getSidePoints(line, index, distance) {
         { x: x - distance * tangent.y, y: y + distance * tangent.x },
     ];
 }
+
+/** Returns the getSidePoints of five evenly spaced points of `line`. */
+export const sampleSides = (line, distance) =>
+    [0.1, 0.3, 0.5, 0.7, 0.9].map((share) => getSidePoints(line, Math.floor(share * line.length), distance));
 
 /** Bends the last `count` points of `line` so that it ends at `target`. */
 export function bendEnd(line, target, count) {

@@ -1,5 +1,4 @@
 // A line map is the pixel map of (salience, angle, crestOffset) that encodeLine writes. These tables decode its bytes.
-import { getTangent } from './line';
 
 const mapBytes = (decodeByte) => Array.from({ length: 256 }, (_, byte) => decodeByte(byte));
 
@@ -10,18 +9,3 @@ export const NORMAL_X = mapBytes((byte) => Math.sin((byte / 255) * Math.PI));
 export const NORMAL_Y = mapBytes((byte) => -Math.cos((byte / 255) * Math.PI));
 /** The distance along the normal from the pixel's center to the middle of the line, limited to 2 pixels. */
 export const CREST_OFFSETS = mapBytes((byte) => (byte - 127.5) / 63.75);
-
-/** Returns the salience of any line of a map that runs along `line` at `index`. `size` is the working size. */
-export function sampleParallelLine({ width, data }, size, line, index) {
-    const scale = width / size.width;
-    const { x, y } = line[index];
-    const tangent = getTangent(line, index);
-    let maxSalience = 0;
-    for (let offset = -4.5; offset <= 4.5; offset += 3) {
-        const pixel = ((scale * (y - offset * tangent.x)) | 0) * width + ((scale * (x + offset * tangent.y)) | 0);
-        const alignment = NORMAL_X[data[4 * pixel + 1]] * tangent.y - NORMAL_Y[data[4 * pixel + 1]] * tangent.x;
-        const salience = SALIENCES[data[4 * pixel]] * alignment * alignment;
-        maxSalience = salience > maxSalience ? salience : maxSalience;
-    }
-    return maxSalience;
-}

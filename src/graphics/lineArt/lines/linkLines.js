@@ -4,7 +4,6 @@ import { createPointGrid } from './pointGrid';
 
 const NO_PARTNER = -1;
 const MAX_COLLINEAR_GAP = 22;
-const MIN_LOOP_POINT_COUNT = 9;
 
 /** Returns the partner of each end. End 2i is the start of line i, and 2i + 1 is its finish. */
 export function pairEnds(lines, { size, maxGap, getCost }) {
@@ -15,7 +14,7 @@ export function pairEnds(lines, { size, maxGap, getCost }) {
         end.id = id;
         grid.findPoints(end, maxGap).forEach((other) => {
             const cost = getCost(end, other);
-            if (cost < 1 && (end.line !== other.line || end.line.length >= MIN_LOOP_POINT_COUNT)) {
+            if (cost < 1) {
                 pairs.push({ firstId: end.id, secondId: other.id, cost });
             }
         });
@@ -60,14 +59,14 @@ export function linkLines(lines, rule) {
     return linkedLines;
 }
 
-/** Joins the fragments of lines that noise or a crossing has broken. `getSlack(end)` scales how far an end may miss. */
-export function linkCollinearLines(lines, size, getSlack = () => 0.6) {
+/** Joins the fragments of lines that noise or a crossing has broken. `maxMiss` limits how far two ends lie out of line. */
+export function linkCollinearLines(lines, size, maxMiss = 50) {
     const getMiss = ({ ahead, aside }) => (ahead > 0 ? ahead : -6 * ahead) + 8 * aside;
     function getCost(first, second) {
         const turn = 1 + getCosine(first, second);
         const miss =
             turn < 1 ? getMiss(locateFromEnd(first, second)) + getMiss(locateFromEnd(second, first)) : Infinity;
-        return 0.8 * turn + miss / (42 * (getSlack(first) + getSlack(second)));
+        return 0.8 * turn + miss / maxMiss;
     }
     return linkLines(lines, { size, maxGap: MAX_COLLINEAR_GAP, getCost });
 }

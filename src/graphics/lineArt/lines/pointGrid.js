@@ -32,11 +32,8 @@ export function createPointGrid({ width, height }, initialCells = null) {
         return points;
     }
 
-    const createCopy = () =>
-        createPointGrid(
-            { width, height },
-            cells.map((cell) => cell && cell.slice()),
-        );
+    const copyCells = () => cells.map((cell) => cell && cell.slice());
+    const createCopy = () => createPointGrid({ width, height }, copyCells());
 
     return { addPoint, findPoints, createCopy };
 }

@@ -5,8 +5,6 @@ import { CREST_OFFSETS, NORMAL_X, NORMAL_Y, SALIENCES } from './lineMap';
 /** A line starts at the first salience and continues down to the second. */
 const SEED_SALIENCE = 0.24;
 const MIN_SALIENCE = 0.12;
-/** A strong line ends where it falls below this share of its recent salience, instead of running on into texture. */
-const MIN_SALIENCE_SHARE = 0.22;
 /** A line continues where the map's direction is within this cosine of its own. */
 const MIN_ALIGNMENT = 0.75;
 /** A line goes straight on for at most this many steps where it fades or another line crosses it. */
@@ -44,7 +42,6 @@ function followCrest({ width, height, data }, isTraced, seed, sign, stepLength) 
     let directionX = -sign * NORMAL_Y[data[4 * seed + 1]];
     let directionY = sign * NORMAL_X[data[4 * seed + 1]];
     let gapStepCount = 0;
-    let recentSalience = SALIENCES[data[4 * seed]];
     while (gapStepCount <= MAX_GAP_STEP_COUNT && x >= 0 && y >= 0 && x < width && y < height) {
         const pixel = (y | 0) * width + (x | 0);
         if (isTraced[pixel] && points.length > 1) {
@@ -57,7 +54,6 @@ function followCrest({ width, height, data }, isTraced, seed, sign, stepLength) 
         const alignment = normalX * directionY - normalY * directionX;
         const isOnLine =
             salience > MIN_SALIENCE &&
-            salience > MIN_SALIENCE_SHARE * recentSalience &&
             alignment * alignment > MIN_ALIGNMENT * MIN_ALIGNMENT &&
             crestOffset * crestOffset < 4;
         gapStepCount = isOnLine ? 0 : gapStepCount + 1;
@@ -67,7 +63,6 @@ function followCrest({ width, height, data }, isTraced, seed, sign, stepLength) 
             y += shift * normalY;
             directionX = alignment > 0 ? -normalY : normalY;
             directionY = alignment > 0 ? normalX : -normalX;
-            recentSalience += 0.1 * (salience - recentSalience);
         }
         points.push({ x, y, salience: isOnLine ? salience : 0 });
         if (points.length > 2) {

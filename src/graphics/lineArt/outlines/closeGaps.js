@@ -1,5 +1,5 @@
-import { clamp } from '../../../utilities/clamp';
 import { getDistance, getLength } from '../../drawing/curves';
+import { reverseCurve } from '../../drawing/shapes';
 import { advanceEnd, getCosine, intersectEnds } from '../lines/ends';
 import { fillGaps, getEnd, getLineLength, getMeanSalience, isLoop, locateFromEnd, POINT_SPACING } from '../lines/line';
 import { pairEnds } from '../lines/linkLines';
@@ -13,17 +13,12 @@ const REACH = { min: 24, subject: 70, background: 250 };
 function findExtension(layout, line, side, { isOnSubject }) {
     const end = getEnd(line, side);
     const reach = Math.min(REACH.min + 0.6 * getLineLength(line), isOnSubject(end) ? REACH.subject : REACH.background);
-    const node =
-        layout.findTarget(line, side, REACH.min, 4) ??
-        layout.findTarget(line, side, reach, 4) ??
-        layout.findTarget(line, side, 0.7 * REACH.min, 1.3);
+    const node = layout.findTarget(line, side, reach, 4) ?? layout.findTarget(line, side, 0.7 * REACH.min, 1.3);
     if (!node) {
         return { end, cost: REACH.min };
     }
-    // An end beside another line merges into it farther on.
     const { ahead, aside } = locateFromEnd(end, node);
-    const stepCount = Math.round((getCosine(end, node) ** 3 * Math.max(0, 3 * aside - ahead)) / POINT_SPACING);
-    const target = node.line[clamp(node.index + stepCount, 0, node.line.length - 1)];
+    const target = node.line[node.index];
     return { end, target, targetLine: node.line, cost: Math.abs(ahead) + (ahead * ahead) / 60 + 3 * aside };
 }
 
@@ -38,7 +33,7 @@ function bridgeEnds(first, second) {
     const [miss, otherMiss] = [locateFromEnd(first, second), locateFromEnd(second, first)];
     const detour =
         cosine > 0
-            ? 10 + Math.abs(miss.ahead - otherMiss.ahead)
+            ? Math.abs(miss.ahead)
             : miss.aside + otherMiss.aside + 2 * Math.max(0, -miss.ahead - otherMiss.ahead);
     return { points, cost: getLength(points) + detour };
 }
@@ -76,17 +71,9 @@ export function closeGaps(layout, lines, results) {
     const openLines = lines.filter((line) => !isLoop(line));
     const extendEnd = (id) => ({ id, ...findExtension(layout, openLines[id >> 1], id & 1, results) });
     const extensions = Array.from({ length: 2 * openLines.length }, (_, id) => extendEnd(id));
-    const partners = pairEnds(openLines, {
-        size: results.size,
-        maxGap: 1.5 * REACH.min,
-        getCost: (first, second) =>
-            rateBridge(
-                layout,
-                first,
-                second,
-                2 * Math.min(extensions[first.id].cost, extensions[second.id].cost) + POINT_SPACING,
-            ),
-    });
+    const getExtensionCost = (ends) => 2 * Math.min(...ends.map(({ id }) => extensions[id].cost)) + POINT_SPACING;
+    const getCost = (first, second) => rateBridge(layout, first, second, getExtensionCost([first, second]));
+    const partners = pairEnds(openLines, { size: results.size, maxGap: 2 * REACH.min, getCost });
 
     const junctions = new Set();
     const tails = extensions.map(() => []);
@@ -113,12 +100,7 @@ export function closeGaps(layout, lines, results) {
             addTail(extension, [end, target], isFixed ? { ...target, salience: end.salience, isFixed } : target);
         });
     return openLines
-        .map((line, index) =>
-            tails[2 * index]
-                .slice()
-                .reverse()
-                .concat(line, tails[2 * index + 1]),
-        )
+        .map((line, index) => reverseCurve(tails[2 * index]).concat(line, tails[2 * index + 1]))
         .concat(lines.filter(isLoop))
         .map((line) => splitAtJunctions(line, junctions));
 }

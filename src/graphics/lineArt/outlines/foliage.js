@@ -1,7 +1,7 @@
 // Leaves are too small to outline. Like an illustrator, the page gives a plant a scalloped edge and a few curls.
 import { createRange } from '../../../utilities/math/series';
 import { resampleCurve, smoothCurve } from '../../drawing/curves';
-import { getMeanPrecision, getMeanSalience, getSidePoints, isLoop, measureTurning } from '../lines/line';
+import { getMeanPrecision, getMeanSalience, isLoop, measureTurning, sampleSides } from '../lines/line';
 import { createCurl } from '../strands/curl';
 import { sampleFibers } from '../strands/fibers';
 import { sampleColor } from '../workingPixels';
@@ -26,16 +26,16 @@ function isFoliage(results, point) {
 
 /** Returns at how many of five points there is foliage on the left of `line`, and on its right. */
 function countFoliage(results, line) {
-    const sides = [0.15, 0.3, 0.5, 0.7, 0.85].map((share) =>
-        getSidePoints(line, Math.floor(share * line.length), 0.65 * SCALLOP_WIDTH),
-    );
+    const sides = sampleSides(line, 0.65 * SCALLOP_WIDTH);
     return [0, 1].map((side) => sides.filter((points) => isFoliage(results, points[side])).length);
 }
 
 /** The edge of a plant is ragged, unlike that of a wall in front of it. */
 export function isLeafy(results, line) {
-    const maxPrecision = Math.min(0.45, 0.2 + (10 * measureTurning(line)) / line.length);
-    return getMeanPrecision(line) < maxPrecision && Math.max(...countFoliage(results, line)) >= 3;
+    return (
+        getMeanPrecision(line) < Math.min(0.6, 0.2 + (10 * measureTurning(line)) / line.length) &&
+        Math.max(...countFoliage(results, line)) >= 3
+    );
 }
 
 /** Returns `line` as scallops that bulge away from the foliage beside it. */
@@ -69,13 +69,10 @@ export function placeLeafCurls(layout, results, spacingFactor) {
     const centers = createRange(0, height, SCALLOP_WIDTH).flatMap((y, row) =>
         createRange((row % 3) * 7, width, SCALLOP_WIDTH).map((x) => ({ x, y })),
     );
+    const clearance = 1.4 * spacingFactor * SCALLOP_WIDTH;
     return centers.flatMap((center) => {
         const hasLeaves = isFoliage(results, center) && sampleFibers(results.textureMap, center).coherence < 0.12;
-        if (
-            !hasLeaves ||
-            !layout.isDrawable(center) ||
-            layout.hasLineNear(center, 1.4 * spacingFactor * SCALLOP_WIDTH)
-        ) {
+        if (!hasLeaves || !layout.isDrawable(center) || layout.hasLineNear(center, clearance)) {
             return [];
         }
         const lines = createCurl(center, Math.PI / 2, SCALLOP_WIDTH / 2.4);

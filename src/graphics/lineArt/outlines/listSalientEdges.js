@@ -1,38 +1,37 @@
-import { getMean, interpolateValues, smoothSeries } from '../../../utilities/math/series';
-import { findRuns, getMeanSalience } from '../lines/line';
-import { sampleParallelLine } from '../lines/lineMap';
-import { measureContrast } from './sideColors';
+import { getMean, interpolateValues } from '../../../utilities/math/series';
+import { filterLine, getMeanSalience } from '../lines/line';
+import { sampleBoundary } from '../workingPixels';
+import { measureContrast, measureHeights } from './weighLine';
 
 /** What an edge needs to replace the ridge beside it. */
 const MIN_EDGE = { score: 0.15, salience: 0.3 };
+/** On a rounded object or a toy, most edges follow glints and stitches. */
+const MIN_PRECISIONS = { rounded: 0.75, other: 0.4 };
 
-/** Returns the line of an edge's arc, which is as salient as the ridge beside it, or as its own contrast makes it. */
+/** Returns the line of an edge's arc, which is as salient as the boundary along it, or as its own contrast makes it. */
 function rateArc({ points, length }, precision, results) {
-    const { outlineMap, size, subjectKind } = results;
-    const sampleRidge = (_, index) => (index % 3 === 0 ? sampleParallelLine(outlineMap, size, points, index) : []);
-    const ridgeSaliences = smoothSeries(points.flatMap(sampleRidge), 1);
     const sharpness = getMeanSalience(points) * Math.min(1.15, (length / 80) ** 0.25);
     // Within one material, an edge is a seam of an angular object, and elsewhere more often a shadow.
-    const weight = interpolateValues(
-        subjectKind === 'angularObject' ? 1 : 0.45,
-        1.2,
-        measureContrast(results, points, 4),
-    );
+    const seamWeight = results.subjectKind === 'angularObject' ? 1 : 0.45;
+    // Where the model has not looked, a change of material stands in for its boundary.
+    const borderWeight = sampleBoundary(results, points[0]) === 0 ? 2.4 : 1.2;
+    const weight = interpolateValues(seamWeight, borderWeight, measureContrast(results, points, 4));
     // The furrows of a coat are drawn as fur.
     const ownSalience = results.isOnPet(points[points.length >> 1]) ? 0 : weight * sharpness;
-    const arcSalience = Math.max(ownSalience, Math.min(getMean(ridgeSaliences), 2.5 * sharpness));
-    const getSalience = (index) => Math.max(arcSalience, 0.85 * ridgeSaliences[(index / 3) | 0]);
-    return points.map(({ x, y }, index) => ({ x, y, salience: getSalience(index), precision }));
+    const salience = Math.max(ownSalience, 3.2 * getMean(measureHeights(points, results)));
+    return points.map(({ x, y }) => ({ x, y, salience, precision }));
 }
 
 /** Returns the stretches of the photo's edges that bound a part, as lines, best first. */
 export function listSalientEdges(results) {
+    const { picture, subjectKind } = results;
+    const isRounded = !picture.hasBackground && picture.faces.length === 0 && subjectKind !== 'angularObject';
+    const minPrecision = isRounded ? MIN_PRECISIONS.rounded : MIN_PRECISIONS.other;
     return results.edges
-        .filter(({ score }) => score > MIN_EDGE.score)
+        .filter(({ score, precision }) => score > MIN_EDGE.score && precision > minPrecision)
         .flatMap(({ arcs, precision }) => {
             // The ends of an edge hook toward whatever it meets.
             const line = arcs.flatMap((arc) => rateArc(arc, precision, results).slice(1)).slice(0, -1);
-            const runs = findRuns(line, ({ salience }) => salience > MIN_EDGE.salience);
-            return runs.map(({ start, end }) => line.slice(start, end));
+            return filterLine(line, ({ salience }) => salience > MIN_EDGE.salience);
         });
 }

@@ -1,10 +1,9 @@
-// A segment is a `line` between two junctions. Its `evidence` is the sum of its salience over its `length`, and its
-// `chainScore` rates the whole line that it was cut from.
+// A segment is a `line` between two junctions. Its `evidence` is the sum of its salience over its `length`.
 import { sumValues } from '../../../utilities/math/series';
 import {
     getLineLength,
     getMeanPrecision,
-    getMeanSalience,
+    getScore,
     listEnds,
     measureTurning,
     POINT_SPACING,
@@ -16,12 +15,12 @@ import { sampleBoundary } from '../workingPixels';
 import { mergeRegions } from './mergeRegions';
 
 /** The evidence that a line loses for each radian that it turns, since a wrong line looks worse if it meanders. */
-const TURN_COST = 6.5;
+const TURN_COSTS = { object: 17, other: 9 };
 /**
  * What a line with a free end needs: a length in working pixels, and a multiple of the usual score. A fold or a limb
  * can fade into a body, whereas the parts of an object are closed.
  */
-const SPUR_LIMITS = { body: { length: 24, scoreFactor: 1 }, object: { length: 100, scoreFactor: 1.5 } };
+const SPUR_LIMITS = { body: { length: 24, scoreFactor: 0.85 }, object: { length: 160, scoreFactor: 1.3 } };
 
 function createSegment(line, results) {
     let salienceSum = 0;
@@ -30,8 +29,11 @@ function createSegment(line, results) {
         const limit = isGap ? 0.7 * sampleBoundary(results, line[index]) - 0.15 : 1 + 0.4 * precision;
         salienceSum += salience < limit ? salience : limit;
     }
-    const turnCost = TURN_COST * (1 - getMeanPrecision(line) / 2) * measureTurning(line);
-    return { line, length: getLineLength(line), evidence: POINT_SPACING * salienceSum - turnCost, weight: 1 };
+    const isLoneObject = isObject(results.subjectKind) && !results.picture.hasBackground;
+    const turnCost = isLoneObject ? TURN_COSTS.object : TURN_COSTS.other;
+    const penalty = turnCost * (1 - 0.75 * getMeanPrecision(line)) * measureTurning(line);
+    const evidence = POINT_SPACING * salienceSum - penalty;
+    return { line, length: getLineLength(line), evidence, weight: 1, isBorder: true };
 }
 
 function rateSegments(segments) {
@@ -41,14 +43,9 @@ function rateSegments(segments) {
 
 /** A clear line stays whole, even where a sliver beside it was merged across it. */
 function selectLines(chain, minScore) {
-    const isClear = rateSegments(chain) > 1.1 * minScore;
-    function isKept(segment) {
-        const { isBorder, isDouble, length, evidence } = segment;
-        return (
-            !isDouble &&
-            (isBorder || (isClear && evidence > 0.8 * minScore * length) || rateSegments([segment]) > minScore)
-        );
-    }
+    const isClear = rateSegments(chain) > minScore;
+    const isStrong = ({ weight, evidence, length }) => weight ** 0.6 * evidence > 0.8 * minScore * length;
+    const isKept = (segment) => segment.isBorder || (isClear ? isStrong(segment) : rateSegments([segment]) > minScore);
     return chain.filter(isKept).map(({ line }) => line);
 }
 
@@ -69,19 +66,21 @@ function trimGaps(line, getDegree) {
     );
 }
 
-/** Drops the short or faint runs of `lines` that lead from a junction to a free end. */
-function removeSpurs(lines, size, minLength, minScore) {
+/** Drops the short, faint or meandering runs of `lines` that lead from a junction to a free end. */
+function removeSpurs(lines, results, minScore) {
+    const { length, scoreFactor } = isObject(results.subjectKind) ? SPUR_LIMITS.object : SPUR_LIMITS.body;
     const getDegree = createDegreeCounter(lines);
     const getCost = ({ line, id }) => Number(getDegree(listEnds(line)[id & 1]) !== 2);
-    const spurs = linkLines(lines, { size, maxGap: 0.01, getCost }).filter((run) => {
+    const spurs = linkLines(lines, { size: results.size, maxGap: 0.01, getCost }).filter((run) => {
         const freeEndCount = listEnds(run).filter((point) => getDegree(point) === 1).length;
-        const length = getLineLength(trimGaps(run, getDegree)) / freeEndCount;
-        return freeEndCount > 0 && (length < minLength || rateLine(getMeanSalience(run), 2 * length) < minScore);
+        const spur = trimGaps(run, getDegree);
+        const minLength = Math.max(freeEndCount * length, 40 * measureTurning(spur));
+        return freeEndCount > 0 && (getLineLength(spur) < minLength || getScore(spur) < scoreFactor * minScore);
     });
     const spurPoints = new Set(spurs.flat());
     const keptLines = lines.filter((line) => !line.every((point) => spurPoints.has(point)));
     return keptLines.length < lines.length
-        ? removeSpurs(keptLines, size, minLength, minScore)
+        ? removeSpurs(keptLines, results, minScore)
         : lines.map((line) => trimGaps(line, getDegree)).filter((line) => line.length > 1);
 }
 
@@ -90,13 +89,8 @@ function removeSpurs(lines, size, minLength, minScore) {
  * inside one. `minScore` is the mean salience that a long line needs.
  */
 export function selectSegments(chains, fixedLines, results, minScore) {
-    const segmentChains = chains.map((chain) => {
-        const segments = chain.map((line) => createSegment(line, results));
-        const chainScore = rateSegments(segments);
-        return segments.map((segment) => ({ ...segment, chainScore }));
-    });
+    const segmentChains = chains.map((chain) => chain.map((line) => createSegment(line, results)));
     mergeRegions(segmentChains.flat(), fixedLines, results, minScore);
     const lines = segmentChains.flatMap((chain) => selectLines(chain, minScore));
-    const { length, scoreFactor } = isObject(results.subjectKind) ? SPUR_LIMITS.object : SPUR_LIMITS.body;
-    return removeSpurs(lines, results.size, length, scoreFactor * minScore);
+    return removeSpurs(lines, results, minScore);
 }

@@ -1,6 +1,6 @@
 const NOISE_SIGMA = 1;
-const BASE_SIGMA = 0.65;
-const SIGMA_PER_BLUR_STEP = 0.06;
+const BASE_SIGMA = 0.5;
+const SIGMA_PER_BLUR_STEP = 0.11;
 
 export const denoisePlanes = (renderer, planes) => renderer.blurImage(planes, NOISE_SIGMA);
 
