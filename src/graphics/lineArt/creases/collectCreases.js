@@ -2,7 +2,7 @@ import { containsPoint, getDistance } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { getArcEnd, sampleArc, splitIntoArcs } from '../layout/arcs';
 import { getCosine } from '../lines/ends';
-import { getMeanSalience } from '../lines/line';
+import { getMeanSalience, getScore } from '../lines/line';
 import { linkCollinearLines } from '../lines/linkLines';
 import { traceLinesInMask } from '../lines/traceLines';
 import { sampleFibers } from '../strands/fibers';
@@ -38,6 +38,7 @@ export function collectCreases(results) {
     const isAngular = subjectKind === 'angularObject';
     const lines = traceLinesInMask(creaseMap, 7, results).filter((line) => getMeanSalience(line) > grain);
     const creases = linkCollinearLines(lines, size)
+        .filter((line) => getScore(line) > 0.22)
         .flatMap((line) => splitIntoArcs(line, { arc: 6, curve: isAngular ? 5 : 0.3 }))
         .map((arc) => createCrease(arc, grain, results))
         .filter(({ middle, score }) => score > 2 && canHaveCrease(results, middle))

@@ -46,15 +46,15 @@ function repeatStripe(layout, stripe, step) {
 
 /** Fills the area around `line` with evenly spaced stripes, or returns none unless all of it is ribbed. */
 function createStripes(layout, line, spacingFactor, { textureMap, subjectKind }) {
-    const stroke = joinStripe(layout, line);
+    const direction = getTangent(line, line.length >> 1);
+    const measureRibbing = (point) =>
+        sampleFibers(textureMap, point).amplitude + measureCrispness(textureMap, point, direction);
+    const minRibbing = subjectKind === 'angularObject' ? MIN_RIBBINGS.object : MIN_RIBBINGS.cloth;
+    const isRibbed = (points) => getMean(points.map(measureRibbing)) > minRibbing;
+    const stroke = isRibbed(line) && joinStripe(layout, line);
     const spacing = 1.8 * CLEARANCE * spacingFactor;
     const copies = stroke ? [-spacing, spacing].flatMap((step) => repeatStripe(layout, stroke.line, step)) : [];
-    const direction = getTangent(line, line.length >> 1);
-    const ribbings = copies
-        .flatMap(({ source }) => source)
-        .map((point) => sampleFibers(textureMap, point).amplitude + measureCrispness(textureMap, point, direction));
-    const isRibbed = getMean(ribbings) > (subjectKind === 'angularObject' ? MIN_RIBBINGS.object : MIN_RIBBINGS.cloth);
-    return copies.length > 2 && isRibbed ? [stroke, ...copies] : [];
+    return copies.length > 2 && isRibbed(copies.flatMap(({ source }) => source)) ? [stroke, ...copies] : [];
 }
 
 /** Adds the best creases to `layout` where there is room. Returns them as strokes: `{ line, isJoined }`. */

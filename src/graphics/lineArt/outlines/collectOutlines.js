@@ -40,7 +40,7 @@ function normalizeSalience(points, { picture, subjectKind }) {
  */
 export function collectOutlines(results) {
     const { picture, outlineMap, size } = results;
-    const ridges = traceLinesInMask(outlineMap, 4, results);
+    const ridges = traceLinesInMask(outlineMap, 4, results).filter((line) => picture.hasBackground || isClear(line));
     const rings = findRings(ridges, picture);
     const fragments = removeDoubles([...rings, ...listSalientEdges(results), ...ridges], size);
     fragments.forEach((line) => weighLine(line, results));
