@@ -1,5 +1,5 @@
-import { createLineLayout } from '../../../src/graphics/lineArt/layout/lineLayout';
 import { placeCreases } from '../../../src/graphics/lineArt/creases/placeCreases';
+import { createLineLayout } from '../../../src/graphics/lineArt/layout/lineLayout';
 import { createLine, getEnds, SIZE } from './lineSteps';
 
 const STRIPE = { line: createLine([100, 50], [100, 150]), isStripe: true, score: 5 };
