@@ -24,7 +24,7 @@ async function addDetails(runner, layers, roughSubject) {
     const headMasks = await segmentHeads(runner, layers, subject.faces);
     return {
         ...subject,
-        ...(masks && (await refineSilhouette(runner, subject, { masks, headMasks, coats, objectMask, boundaries }))),
+        ...(masks && (await refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }))),
         boundaries: [boundaries],
         parts: [...subject.parts, ...headMasks.map(({ parts }) => parts)],
     };

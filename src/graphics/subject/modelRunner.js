@@ -26,19 +26,16 @@ export function createModelRunner(skia, inference, signal) {
         });
     }
 
-    /**
-     * Returns the pixel map of the sum of `masks`, each multiplied by its `weight` and clipped to its `region`. One that
-     * `isOverlay` replaces that share of the sum before it.
-     */
+    /** Returns the pixel map of the sum of `masks`, each multiplied by its `weight` and clipped to its `region`. */
     function readMasks(masks, view) {
         return readView(skia, view, (canvas) => {
             canvas.clear(Skia.Color('black'));
-            for (const { weight = 1, region, isOverlay, ...mask } of masks) {
+            for (const { weight = 1, region, ...mask } of masks) {
                 const paint = Skia.Paint();
-                const [gain, alpha] = isOverlay ? [1 / (1 - HAZE_LEVEL), weight] : [weight / (1 - HAZE_LEVEL), 1];
+                const gain = weight / (1 - HAZE_LEVEL);
                 const row = [gain, 0, 0, 0, -gain * HAZE_LEVEL];
-                const colorFilter = Skia.ColorFilter.MakeMatrix([...row, ...row, ...row, 0, 0, 0, alpha, 0]);
-                paint.setBlendMode(isOverlay ? BlendMode.SrcOver : BlendMode.Plus);
+                const colorFilter = Skia.ColorFilter.MakeMatrix([...row, ...row, ...row, 0, 0, 0, 1, 0]);
+                paint.setBlendMode(BlendMode.Plus);
                 paint.setColorFilter(colorFilter);
                 const path = createEvenOddPath(skia, formatContours(region ?? [getCorners(view.rect)]));
                 canvas.save();

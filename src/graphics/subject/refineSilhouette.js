@@ -10,11 +10,8 @@ const MASK_LONG_EDGE = 352;
  * masks of people are exact down to their fingers.
  */
 const WEIGHTS = { people: { objectVote: 0.37, maskWeight: 0.24 }, other: { objectVote: 0.36, maskWeight: 0.17 } };
-/** A close view of a head knows its hair better than all other masks together. */
-const HEAD_VOTE = 0.52;
-
 /** Sums the weighted `masks`, and moves their edge onto `boundaries`. Resolves to `{ silhouette, cutLine }` or null. */
-export async function refineSilhouette(runner, subject, { masks, headMasks, coats, objectMask, boundaries }) {
+export async function refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }) {
     const { faces, isDistinct } = subject;
     const { objectVote, maskWeight } = faces.length > 0 ? WEIGHTS.people : WEIGHTS.other;
     // Without a distinct subject, the boundary detector was asked for the whole photo.
@@ -22,11 +19,7 @@ export async function refineSilhouette(runner, subject, { masks, headMasks, coat
     const { rect } = boundaries;
     const view = { rect, size: getRasterSize(rect, MASK_LONG_EDGE) };
     const boundaryMap = runner.readLayer(runner.createMask(boundaries), view);
-    const votes = [
-        ...masks,
-        lastMask,
-        ...headMasks.map((mask) => ({ ...mask, weight: HEAD_VOTE, isOverlay: true, region: masks[0]?.region })),
-    ];
+    const votes = [...masks, lastMask];
     const { mask } = await runner.runModel('maskRefiner', [boundaryMap, runner.readMasks(votes, view)], {
         maskWeight: { data: [maskWeight], dims: [1] },
     });

@@ -5,7 +5,7 @@ import { getLineLength, listEnds } from '../lines/line';
 import { toPictureUnits, toWorkingPixels } from '../workingPixels';
 
 // In working pixels.
-const CLEARANCE = 4.5;
+const CLEARANCES = { hair: 9, body: 4.5 };
 const MIN_LENGTH = 10;
 const REACH = 36;
 /** A shorter line that meets no other is a scrap. */
@@ -23,7 +23,9 @@ function shapeOutline(line, part, results) {
 export function placePartOutlines(layout, results) {
     const lines = [];
     for (const { part, line } of results.partOutlines) {
-        for (const piece of layout.cutLine(line, CLEARANCE).filter((points) => getLineLength(points) > MIN_LENGTH)) {
+        for (const piece of layout
+            .cutLine(line, CLEARANCES[part])
+            .filter((points) => getLineLength(points) > MIN_LENGTH)) {
             lines.push(shapeOutline(piece, part, results));
             layout.addLine(lines[lines.length - 1]);
         }

@@ -13,7 +13,7 @@ import { detectGlassesArm } from './measuring/detectGlassesArm';
 import { fitSkull } from './measuring/fitSkull';
 import { limitRays } from './measuring/limitRays';
 import { measureBrows } from './measuring/measureBrows';
-import { measureHair } from './measuring/measureHair';
+import { hasLongHair, measureHair } from './measuring/measureHair';
 import { measureMouthColors } from './measuring/measureMouthColors';
 import { readFace } from './measuring/readFace';
 import { traceSkinEdge } from './measuring/traceSkinEdge';
@@ -27,13 +27,13 @@ import { shapeWisps } from './outline/wisps';
 function shapeHair(hairline, face) {
     const hair = measureHair(hairline, face);
     // Bangs get locks of their own, which the dents of the real ones would distort.
-    return styleHair(hair.bangs ? measureHair(smoothBangs(hairline), face) : hair, face);
+    return styleHair(hair.bangs && !hair.isCurly ? measureHair(smoothBangs(hairline), face) : hair, face);
 }
 
 function measureHead(face, lenses) {
     const ears = detectEars(face).map(shapeEar);
     const rays = limitRays(face, ears, lenses);
-    const isBald = detectBaldness(rays, face);
+    const isBald = !hasLongHair(face) && detectBaldness(rays, face);
     const offsets = traceSkinEdge(rays, face);
     const edge = smoothSkinEdge(rays, isBald ? fitSkull(rays, offsets, face) : offsets, isBald, face);
     const hair = isBald ? null : shapeHair(edge.hairline, face);
@@ -91,6 +91,6 @@ export function measurePortrait(picture, pose, renderer) {
         profileDirection,
         youth,
         outlines,
-        wisps: !parts.hair && youth > 0 ? shapeWisps(listSkullPoints()) : [],
+        wisps: !parts.hair && youth > 0 ? shapeWisps(listSkullPoints(), face.parts) : [],
     };
 }

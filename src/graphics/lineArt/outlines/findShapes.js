@@ -12,8 +12,8 @@ import { isInMask, sampleBoundary } from '../workingPixels';
 const MIN_RING_SALIENCES = { subject: 0.85, scene: 1.1 };
 /** In working pixels. The model blurs so small a part that it is taken to be a circle. */
 const KNOB_RADII = { min: 6, max: 18 };
-/** The mean distance of a ring from its shape, in working pixels. Few parts of clothes are exact. */
-const MAX_ERRORS = { object: 2.1, other: 1.1 };
+/** The mean distance of a ring from its shape, in working pixels. */
+const MAX_ERROR = 2.1;
 
 const getRadius = (contour) => Math.sqrt(Math.abs(getSignedArea(contour)) / Math.PI);
 
@@ -36,7 +36,6 @@ export function findRings(ridges, { hasBackground }) {
 
 function fitRing(ring, subjectKind) {
     const radius = getRadius(ring);
-    const maxError = isObject(subjectKind) ? MAX_ERRORS.object : MAX_ERRORS.other;
     const [ellipse, rectangle] = [fitEllipse(ring), fitRectangle(ring)];
     if (radius < KNOB_RADII.max) {
         return measureElongation(ring) < 1.25 ? [createEllipse(getCentroid(ring), radius, radius)] : [];
@@ -44,7 +43,8 @@ function fitRing(ring, subjectKind) {
     // With its four radii, a rectangle fits almost any ellipse too.
     const isRectangle = subjectKind !== 'roundObject' && rectangle.error < ellipse.error / 1.6;
     const { contour, error } = isRectangle ? rectangle : ellipse;
-    return error < maxError && measureElongation(ring) < 1.4 ? [contour] : [];
+    // On clothes, a large ring is a print, which means nothing as an empty shape.
+    return isObject(subjectKind) && error < MAX_ERROR && measureElongation(ring) < 1.4 ? [contour] : [];
 }
 
 /** Completes an edge that follows half an ellipse exactly, unless the rest would cross a boundary. */

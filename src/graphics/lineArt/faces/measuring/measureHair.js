@@ -13,7 +13,7 @@ const TENSOR_OFFSETS = { strands: createRange(-4.5, 4.5, 3), curls: createRange(
 /** A section is on top of the forehead if its normal is within the angle of this cosine of straight up. */
 const MIN_TOP_COSINE = 0.45;
 /** The shares are of the sections with thick hair. Below `fullShare`, `maxCoherence` falls with that evidence. */
-const CURLS = { minShare: 0.4, fullShare: 0.95, minEnergy: 0.012, maxCoherence: 0.235 };
+const CURLS = { minShare: 0.4, fullShare: 0.95, minEnergy: 0.012, maxCoherence: 0.18 };
 /** Bangs end within `margin` of the top of the mesh or below it, across `halfWidth` to both sides. */
 const BANGS = { margin: 4, halfWidth: 24, minCoherence: 0.3, minShare: 0.4 };
 /** The flow of bangs that show no strands. */
@@ -85,10 +85,10 @@ function hasCurls(sections, { patch }) {
         return false;
     }
     const tensors = thickSections.map(({ farPoint }) => measureTensor(farPoint, TENSOR_OFFSETS.curls, patch));
-    return (
-        getMedian(tensors.map(({ energy }) => energy)) > CURLS.minEnergy &&
-        getMedian(tensors.map(({ coherence }) => coherence)) < Math.min(1, share / CURLS.fullShare) * CURLS.maxCoherence
-    );
+    const energy = getMedian(tensors.map((tensor) => tensor.energy));
+    const coherence = getMedian(tensors.map((tensor) => tensor.coherence)) / Math.min(1, share / CURLS.fullShare);
+    // Large curls have more contrast, and agree a little more.
+    return energy > CURLS.minEnergy && coherence < CURLS.maxCoherence + energy;
 }
 
 /** Hair parts where the hairline is high and has a peak. Returns the index of that section. */
@@ -100,7 +100,7 @@ function findParting(sections) {
     return findBest(createRange(1, sections.length - 2), ratePeak).item ?? 0;
 }
 
-function hasLongHair({ visibleSides, landmarks, parts }) {
+export function hasLongHair({ visibleSides, landmarks, parts }) {
     return visibleSides.some(
         ({ tragus, direction }) =>
             positionShape(LONG_HAIR_OFFSETS, landmarks[tragus], direction).filter((point) => isInHair(point, parts))

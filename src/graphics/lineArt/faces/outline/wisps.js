@@ -13,10 +13,11 @@ const WISPS = [
 const MAX_SKULL_RADIUS = 110;
 
 /** Returns the few fine hairs of a baby who is otherwise bald. The top of its skull is among `points`. */
-export function shapeWisps(points) {
+export function shapeWisps(points, { getOther }) {
     const skullPoints = points.filter(
         (point) => Math.abs(point.x) < -point.y / 2 && getRadius(point) < MAX_SKULL_RADIUS,
     );
     const { item: top } = findBest(skullPoints, ({ y }) => -y);
-    return top ? WISPS.map((wisp) => positionShape(wisp, top, 1)) : [];
+    const wisps = top ? WISPS.map((wisp) => positionShape(wisp, top, 1)) : [];
+    return wisps.every(([, { x, y }]) => getOther(x, y) < 0.5) ? wisps : [];
 }
