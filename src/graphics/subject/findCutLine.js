@@ -60,11 +60,13 @@ export function findCutLine(silhouette, boundaryMap, rect, subject) {
     const bounds = getBoundingRect(contours.flat());
     const bottom = bounds.y + bounds.height;
     const isOnUnderside = ({ y }) => Math.abs(y - bottom) < UNDERSIDE_SHARE * bounds.height;
+    const reachesEdge = bottom > rect.y + rect.height - 1;
+    const hasClearUnderside = !reachesEdge && !isFading(contours.flat().filter(isOnUnderside), boundaryMap, rect);
     // An animal that lies, or stands sideways, would lose its legs.
     const isWhole =
         poses.length > 0
             ? poses.some((pose) => isLying(pose) || pose.feet.some(isOnUnderside))
-            : bounds.width > bounds.height || !isFading(contours.flat().filter(isOnUnderside), boundaryMap, rect);
+            : bounds.width > bounds.height || hasClearUnderside;
     if (isWhole) {
         return null;
     }
@@ -72,7 +74,7 @@ export function findCutLine(silhouette, boundaryMap, rect, subject) {
         .map((index) => bottom - (index * bounds.height) / ROW_COUNT - 1)
         .map((y) => measureRow(contours, y));
     const minFootingWidth = faces.length > 0 ? 0.6 * faces[0].bounds.width : bounds.width / 2;
-    const isGrounded = bottom > rect.y + rect.height - 1 && allRows[1].width > minFootingWidth;
+    const isGrounded = reachesEdge && allRows[1].width > minFootingWidth;
     const rows = isGrounded ? allRows : dropNarrowRows(allRows, listHandBottoms(subject));
     const coatBottom = getBounds(coats.flat()).bottom;
     const freeRows = rows.slice(0, BASE_ROW_COUNT).filter(({ y }) => y > coatBottom);

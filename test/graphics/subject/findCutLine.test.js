@@ -21,6 +21,10 @@ describe('an animal', () => {
         expect(findLine(OVAL, BOUNDARY_LEVELS.clear)).toBeNull();
     });
 
+    test('whose paws the lower edge cuts off is cut where it is still wide', () => {
+        expect(findLine(createEllipse({ x: 50, y: 60 }, 36, 40, 100), BOUNDARY_LEVELS.clear)).toBeCloseTo(83, -0.5);
+    });
+
     test('that lies stays whole', () => {
         expect(findLine(createEllipse({ x: 50, y: 50 }, 40, 20, 100), BOUNDARY_LEVELS.faint)).toBeNull();
     });
