@@ -1,3 +1,4 @@
+import { findCutEdges } from '../subject/findCutEdges';
 import { fitSilhouetteToAnimal, hasNoCreases, measureAnimals } from './animals';
 import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
 import { fitSilhouetteToBouquets, measureBouquets } from './bouquets';
@@ -66,6 +67,9 @@ const PHOTO_STAGES = [
     (results) => ({ silhouette: styleSilhouette(results) }),
     (results, renderer) => ({ bouquets: measureBouquets(results, renderer) }),
     (results) => ({ silhouette: fitSilhouetteToBouquets(results) }),
+    ({ silhouette, picture }) => ({
+        cutEdges: silhouette ? findCutEdges(silhouette.flat(), picture) : picture.cutEdges,
+    }),
     (results, renderer) => ({ animals: measureAnimals(results, renderer) }),
     fitSilhouetteToAnimal,
     completeHead,

@@ -7,7 +7,10 @@ const ANGULAR = { length: 45, share: 0.3 };
 
 const sumLengths = (arcs) => sumValues(arcs.map(({ length }) => length));
 
-/** Returns 'portrait', 'angularObject', 'roundObject', or 'organic' for a person, an animal, a natural scene or a photo that no model has seen. */
+/**
+ * Returns 'portrait', 'angularObject', 'roundObject', or 'organic' for a person, an animal, a natural scene or a photo
+ * that no model has seen.
+ */
 export function classifySubject({ picture: { faces, animals, silhouette, hasInferenceError }, coat, edges }) {
     if (hasInferenceError || coat || faces.length > 0 || animals.length > 0) {
         return faces.some(({ bounds }) => bounds.width > PORTRAIT_FACE_SIZE) ? 'portrait' : 'organic';

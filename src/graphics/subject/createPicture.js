@@ -8,6 +8,7 @@ import { narrowFraming } from '../photo/cropPhoto';
 import { findSharpestLayer, flattenLayer, snapToPixels } from '../photo/layers';
 import { expandRect, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
 import { applyMaskStrokes } from './applyMaskStrokes';
+import { findCutEdges } from './findCutEdges';
 import { transformHead } from './pets/findAnimals';
 import { renderBoundaries, renderMask, renderParts } from './pictureImages';
 import { containsFace } from './removeSpecks';
@@ -59,15 +60,6 @@ function getSubjectRect(analysis, subject) {
 function snapToEdges(points, { width, height }) {
     const snapToEdge = (value, length) => [0, length].find((edge) => Math.abs(value - edge) < EDGE_TOLERANCE) ?? value;
     return points.map(({ x, y }) => ({ x: snapToEdge(x, width), y: snapToEdge(y, height) }));
-}
-
-export function findCutEdges(points, { width, height }) {
-    return {
-        left: points.some(({ x }) => x === 0),
-        top: points.some(({ y }) => y === 0),
-        right: points.some(({ x }) => x === width),
-        bottom: points.some(({ y }) => y === height),
-    };
 }
 
 function transformLandmarks(landmarks, { scale, ...offset }) {

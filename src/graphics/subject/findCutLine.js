@@ -73,7 +73,7 @@ export function findCutLine(silhouette, boundaryMap, rect, subject) {
     const allRows = createRange(0, ROW_COUNT)
         .map((index) => bottom - (index * bounds.height) / ROW_COUNT - 1)
         .map((y) => measureRow(contours, y));
-    const minFootingWidth = faces.length > 0 ? 0.6 * faces[0].bounds.width : bounds.width / 2;
+    const minFootingWidth = faces.length > 0 ? 0.6 * faces[0].bounds.width : 0.3 * bounds.width;
     const isGrounded = reachesEdge && allRows[1].width > minFootingWidth;
     const rows = isGrounded ? allRows : dropNarrowRows(allRows, listHandBottoms(subject));
     const coatBottom = getBounds(coats.flat()).bottom;

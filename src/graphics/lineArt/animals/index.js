@@ -3,7 +3,7 @@
 import { intersectInk, offsetContours, subtractContours } from '../../drawing/clipping';
 import { simplifyRegion } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
-import { findCutEdges } from '../../subject/createPicture';
+import { findCutEdges } from '../../subject/findCutEdges';
 import { createFaceSpace, mapInkToPicture } from '../featureKit/faceSpace';
 import { readPatch } from '../featureKit/patch';
 import { createPen } from '../featureKit/pen';

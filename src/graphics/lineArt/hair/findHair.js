@@ -63,8 +63,8 @@ function locateHead({ hair, space }, pixelLength) {
 }
 
 /**
- * Returns `{ heads, containsPoint, findHead }` in working pixels. A head is the hair of a portrait, with the `x`, `y` and `size`
- * of its face, the `cells` at which its strands may start, and its own `containsPoint`.
+ * Returns `{ heads, containsPoint, findHead }` in working pixels. A head is the hair of a portrait, with the `x`, `y`
+ * and `size` of its face, the `cells` at which its strands may start, and its own `containsPoint`.
  */
 export function findHair(results) {
     const containsPoint = (point) => samplePart(results, 'hair', point) > 0.5 && isInMask(results, point);

@@ -13,7 +13,7 @@ const WRIST_BLEND_RANGE = [2, 4];
 /** A smaller gap between fingers and the body would be all ink. In square finger widths. */
 const MIN_HOLE_AREA = 4;
 /** In finger widths. */
-const THIN_OBJECT = { maxWidth: 2.2, maxPerimeter: 14 };
+const THIN_OBJECT = { maxWidth: 2.2, maxPerimeter: 30 };
 
 /** Returns a quick test that only points near the hand's bounds pass. */
 function createNearnessTest({ contour, fingerWidth }) {

@@ -3,7 +3,7 @@ import { intersectContours } from '../../../../src/graphics/drawing/clipping';
 import { getBounds } from '../../../../src/graphics/drawing/curves';
 import { createShape, mirrorShape } from '../../../../src/graphics/drawing/shapes';
 import { getCorners } from '../../../../src/graphics/photo/rects';
-import { findCutEdges } from '../../../../src/graphics/subject/createPicture';
+import { findCutEdges } from '../../../../src/graphics/subject/findCutEdges';
 import { convertPicture, createWholePicture, drawPhoto } from '../../../support/lineArtSteps';
 import { PLAIN_TRAITS } from './traits';
 

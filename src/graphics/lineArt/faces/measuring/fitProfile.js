@@ -50,8 +50,9 @@ function measureOutsets(points, getSkin) {
 }
 
 /**
- * Moves `space` so that the template's FRONT best bounds the skin, and returns `{ space, score, outsets }`, with one outset per point of the FRONT. `direction` is the
- * sign of x toward which the face looks. Unless `space` `isTrusted`, the search is wide.
+ * Moves `space` so that the template's FRONT best bounds the skin, and returns `{ space, score, outsets }`, with one
+ * outset per point of the FRONT. `direction` is the sign of x toward which the face looks. Unless `space` `isTrusted`,
+ * the search is wide.
  */
 export function fitProfile(picture, { space, direction, isTrusted }, renderer) {
     const { getFace } = readParts(renderer, picture, space, PATCH_SIZE);
