@@ -56,10 +56,9 @@ export async function isolatePeople(runner, photo, faces, views) {
         ...pose,
         hands: pose.hands.filter(({ wrist, knuckle }) => isBareSkin(parts, wrist) || isBareSkin(parts, knuckle)),
     }));
-    const ownMask = runner.uniteMasks(
-        [...poses.map(({ mask }) => mask), ...views.map((view) => view.subjectMask.accessoryMask), animalMask],
-        rect,
-    );
+    // The wide view has no accessories if the faces were too small to be found in it.
+    const accessoryMasks = views.flatMap((view) => view.subjectMask.accessoryMask ?? []);
+    const ownMask = runner.uniteMasks([...poses.map(({ mask }) => mask), ...accessoryMasks, animalMask], rect);
     const region =
         poses.length === faces.length
             ? findOwnRegion({ bodies: traceMasks(ownMask), hair: traceMasks(hairMask), faces, poses })

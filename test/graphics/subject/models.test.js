@@ -116,6 +116,16 @@ test('leaves out somebody beside the subject whose head is outside the photo', a
     expect([0.15, 0.6].map((x) => isInSubject(picture, { x, y: 0.6 }))).toEqual([false, true]);
 });
 
+test('finds somebody whose face shows only in the close-up', async () => {
+    const surface = skia.Skia.Surface.Make(4000, 3000);
+    surface.getCanvas().clear(skia.Skia.Color('#8899AA'));
+    surface.getCanvas().drawImage(portrait, 0, 0);
+
+    const { faces, hasBackground } = await loadPicture(surface.makeImageSnapshot(), { inference: realInference });
+
+    expect([faces.length, hasBackground]).toEqual([1, false]);
+});
+
 test('keeps all of a group of 12', async () => {
     const surface = skia.Skia.Surface.Make(1500, 560);
     for (let index = 0; index < 12; index += 1) {
