@@ -31,7 +31,8 @@ function joinStripe(layout, line) {
 function createFold(layout, line, spacingFactor) {
     const [start, end] = findTargets(layout, line, 2 * CLEARANCE);
     const minLength = (spacingFactor * MIN_FOLD_LENGTH) / (start || end ? 2 : 1);
-    return getLineLength(line) > minLength ? [joinEnds(line, [start, start ? null : end])] : [];
+    const isCrossing = line.slice(2, -2).some((point) => layout.hasLineNear(point, POINT_SPACING));
+    return getLineLength(line) > minLength && !isCrossing ? [joinEnds(line, [start, start ? null : end])] : [];
 }
 
 /** Returns the copies of a `stripe` at every `step` to its side, up to the end of its area. */

@@ -4,17 +4,17 @@ import { getDistance, simplifyCurve } from '../../drawing/curves';
 import { findRuns, listEnds } from '../lines/line';
 import { createCoverTest, MARGINS } from '../pets/anatomy/parts';
 import { isInMask, toWorkingPixels } from '../workingPixels';
-import { listLocks } from './locks';
+import { listFineLocks, listLocks } from './locks';
 
 // Beside a person, the pet is what lies within this many head sizes of its eyes, or this many working pixels
 // inside its fur.
 const HEAD_RADIUS = 1.6;
 const FUR_MARGIN = 22;
-const NO_FUR = { isAllFur: false, isOnPet: () => false, locks: [] };
+const NO_FUR = { isAllFur: false, isOnPet: () => false, locks: [], fineLocks: [] };
 
 /**
- * Measures the coats of the pets. Returns their `locks` in working pixels, the test `isOnPet(point)`, and
- * `isAllFur`, which is true if the page shows nothing else.
+ * Measures the coats of the pets. Returns their `locks` and `fineLocks` in working pixels, the test
+ * `isOnPet(point)`, and `isAllFur`, which is true if the page shows nothing else.
  */
 export function measureFur(earlierResults) {
     const { picture, petHeads, isOnSubject, size } = earlierResults;
@@ -37,7 +37,8 @@ export function measureFur(earlierResults) {
             isInMask(earlierResults, point) &&
             (isPetSubject ? isOnSubject(point) : isNearHead(point) || isInFur(point)),
     };
-    return { ...fur, locks: listLocks({ ...earlierResults, ...fur }) };
+    const results = { ...earlierResults, ...fur };
+    return { ...fur, locks: listLocks(results), fineLocks: listFineLocks(results) };
 }
 
 /**

@@ -12,6 +12,9 @@ import { findNearestHead } from './petHeads';
 // `weight` is in widths of a crease. The rest are in working pixels, at Standard.
 const LONG_FUR = { clearance: 15, spacing: 40, weight: 1.35, createLines: createLock };
 const SHORT_FUR = { clearance: 13, spacing: 105, weight: 1, createLines: createHatching };
+const FINE_FUR = { clearance: 11, spacing: 52, weight: 1, createLines: createHatching };
+/** Only Detailed covers the whole pet, its face too, with fine fur. */
+const MAX_FINE_SIMPLICITY = -0.5;
 /** The lengths of a lock and of a short hair in head sizes, and their ranges in working pixels. */
 const LOCK_LENGTH = { share: 0.75, range: [75, 130] };
 const HAIR_LENGTH = { share: 0.24, range: [26, 42] };
@@ -20,17 +23,17 @@ const SEED_SPACING = 26;
 const isOnFace = (petHeads, point) =>
     petHeads.some((head) => head.isOnFace(point) || getDistance(head.nose, point) < 1.3 * head.size);
 
-/** Long fur covers the body. Most seeds find no room, so each is traced only when it first does. */
-function listLongLocks({ petHeads, isOnPet, size }) {
+/** Returns fur wherever a seed `isAllowed`. Most seeds find no room, so each is traced only when it first does. */
+function listCover({ petHeads, size }, { share, range }, isAllowed) {
     return createRange(0, size.height, SEED_SPACING)
         .flatMap((y) =>
             createRange(SEED_SPACING * getVariation({ x: 0, y }), size.width, SEED_SPACING).map((x) => ({ x, y })),
         )
-        .filter((seed) => isOnPet(seed) && !isOnFace(petHeads, seed))
+        .filter(isAllowed)
         .sort((first, second) => getVariation(second) - getVariation(first))
         .map((seed) => {
             const head = findNearestHead(petHeads, seed);
-            const length = clamp(LOCK_LENGTH.share * head.size, ...LOCK_LENGTH.range);
+            const length = clamp(share * head.size, ...range);
             let line;
             return {
                 seed,
@@ -58,11 +61,15 @@ function listShortHairs({ anatomy, petHeads, isOnPet, size }) {
 }
 
 /** Returns where fur can be drawn, best first, as `{ seed, getLine }`. The line runs from root to tip. */
-export const listLocks = (results) => (results.coat === 'long' ? listLongLocks(results) : listShortHairs(results));
+export function listLocks(results) {
+    const isOnBody = (seed) => results.isOnPet(seed) && !isOnFace(results.petHeads, seed);
+    return results.coat === 'long' ? listCover(results, LOCK_LENGTH, isOnBody) : listShortHairs(results);
+}
 
-/** Returns evenly spaced fur where `layout` has room, as strokes of `{ line, weight }`. */
-export function placeLocks(layout, { locks, coat, size }, { spacingFactor }) {
-    const { clearance, spacing, weight, createLines } = coat === 'long' ? LONG_FUR : SHORT_FUR;
+export const listFineLocks = (results) => listCover(results, HAIR_LENGTH, results.isOnPet);
+
+function placeFur(layout, locks, fur, { size, spacingFactor }) {
+    const { clearance, spacing, weight, createLines } = fur;
     const minDistance = spacing * spacingFactor ** 1.4;
     const placedPoints = createPointGrid(size);
     const isFree = (point) =>
@@ -71,7 +78,7 @@ export function placeLocks(layout, { locks, coat, size }, { spacingFactor }) {
         layout.isDrawable(point);
     const listProbes = (line) => resampleCurve(line, 1.5 * clearance);
     const listVariants = (line) =>
-        coat === 'long' ? [line, line.slice(0.2 * line.length, 0.8 * line.length)] : [line];
+        fur === LONG_FUR ? [line, line.slice(0.2 * line.length, 0.8 * line.length)] : [line];
     return locks.flatMap(({ seed, getLine }) => {
         const line = isFree(seed) && listVariants(getLine()).find((variant) => listProbes(variant).every(isFree));
         if (!line) {
@@ -80,4 +87,15 @@ export function placeLocks(layout, { locks, coat, size }, { spacingFactor }) {
         listProbes(line).forEach(placedPoints.addPoint);
         return createLines(line).map((strand) => ({ line: strand, weight }));
     });
+}
+
+/** Returns evenly spaced fur where `layout` has room, as strokes of `{ line, weight }`. */
+export function placeLocks(layout, results, { simplicity, spacingFactor }) {
+    const { locks, fineLocks, coat, size } = results;
+    const strokes = placeFur(layout, locks, coat === 'long' ? LONG_FUR : SHORT_FUR, { size, spacingFactor });
+    if (simplicity > MAX_FINE_SIMPLICITY) {
+        return strokes;
+    }
+    strokes.forEach(({ line }) => layout.addLine(line));
+    return [...strokes, ...placeFur(layout, fineLocks, FINE_FUR, { size, spacingFactor })];
 }

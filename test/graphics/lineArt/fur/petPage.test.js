@@ -41,6 +41,15 @@ test('draws more locks of a long coat at Detailed than at Simple', async () => {
     expect(countBodyStrokes(detailed)).toBeGreaterThan(countBodyStrokes(simple));
 });
 
+test('covers a short coat with fine fur at Detailed', async () => {
+    const picture = createPicture({ ...DOG, traits: { ...PLAIN_TRAITS, longFur: -4 } }, []);
+
+    const standard = await convertPicture(picture, FILTER_PRESETS.standard);
+    const detailed = await convertPicture(picture, FILTER_PRESETS.detailed);
+
+    expect(countBodyStrokes(detailed)).toBeGreaterThan(countBodyStrokes(standard) + 15);
+});
+
 test('draws finite points wherever the detector puts a face', async () => {
     const point = fc.record({ x: fc.integer({ min: 0, max: 2480 }), y: fc.integer({ min: 0, max: 2480 }) });
     const pets = fc.record({

@@ -103,8 +103,8 @@ function completeEars(silhouette, pet) {
 }
 
 /** Returns the `silhouette`, its `cutEdges`, the arches of the `addedInnerEars` and the `locks` that remain. */
-export function completeHead({ silhouette, pets: [pet], locks, isAllFur, picture }) {
-    const { width, cutEdges, isAutoCropped } = picture;
+export function completeHead({ silhouette, pets: [pet], locks, isAllFur, picture, cutEdges = picture.cutEdges }) {
+    const { width, isAutoCropped } = picture;
     const results = { silhouette, locks, cutEdges, addedInnerEars: [] };
     if (pet?.isHeadOnly) {
         const uncutEdges = { left: false, top: false, right: false, bottom: false };
