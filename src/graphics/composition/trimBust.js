@@ -23,7 +23,7 @@ export function getMinHeight({ bounds, faceBounds }) {
 
 /** Trimming may reach a shoulder only in a close portrait, since it would otherwise cut off an arm. */
 function locateShoulders(face, bounds) {
-    const reach = Math.max(0, 2 * (bounds.bottom - face.bottom) - 3 * getHeight(face));
+    const reach = Math.max(0, 2 * (bounds.bottom - face.bottom) - 3.5 * getHeight(face));
     return [face.left - reach, face.right + reach].map((x) => ({
         x: clamp(x, bounds.left, bounds.right),
         y: face.bottom,
