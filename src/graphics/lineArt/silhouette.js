@@ -1,5 +1,6 @@
 import { getRamp, interpolateValues, splitIntoRuns } from '../../utilities/math/series';
 import { getDistance, getLength, resampleCurve, simplifyCurve } from '../drawing/curves';
+import { findNearestIndex } from '../drawing/shapes';
 import { smoothLumps } from './bodies/smoothLumps';
 import { indexEdges, snapToEdges } from './edges/snapToEdges';
 import { fitSilhouette } from './faces';
@@ -81,14 +82,15 @@ function splitAtEdges(contour, { width, height }) {
  * swamp.
  */
 function narrowBesideFaces(stroke, faces) {
-    const getWidth = (point) =>
-        faces.reduce((width, { center, size, outlineWidth }) => {
-            const share = getRamp(getDistance(point, center) / size, NARROWING_RAMP[0], NARROWING_RAMP[1]);
-            return Math.min(
-                width,
-                Math.round(interpolateValues(FACE_WIDTH_FACTOR * outlineWidth, stroke.width, share)),
-            );
-        }, Math.round(stroke.width));
+    const centers = faces.map(({ center }) => center);
+
+    function getWidth(point) {
+        const { center, size, outlineWidth } = faces[findNearestIndex(centers, point)];
+        const share = getRamp(getDistance(point, center) / size, NARROWING_RAMP[0], NARROWING_RAMP[1]);
+        const faceWidth = Math.min(stroke.width, FACE_WIDTH_FACTOR * outlineWidth);
+        return Math.round(interpolateValues(faceWidth, stroke.width, share));
+    }
+
     const points = stroke.isClosed ? [...stroke.points, stroke.points[0]] : stroke.points;
     const runs = splitIntoRuns(points, getWidth);
     return runs.length === 1
@@ -102,6 +104,11 @@ function narrowBesideFaces(stroke, faces) {
 
 /** Returns the ink of the `silhouette` of a picture of `size`. `faces` are `{ center, size, outlineWidth }`. */
 export function strokeSilhouette(silhouette, size, width, faces = []) {
-    const strokes = silhouette.flatMap((contour) => splitAtEdges(contour, size));
-    return { strokes: strokes.flatMap((stroke) => narrowBesideFaces({ ...stroke, width }, faces)), fills: [] };
+    const strokes = silhouette
+        .flatMap((contour) => splitAtEdges(contour, size))
+        .map((stroke) => ({ ...stroke, width }));
+    return {
+        strokes: faces.length > 0 ? strokes.flatMap((stroke) => narrowBesideFaces(stroke, faces)) : strokes,
+        fills: [],
+    };
 }

@@ -77,6 +77,12 @@ const PHOTO_STAGES = [
     (results, renderer) => ({ maskMap: readMaskMap(results, renderer) }),
 ];
 
+/** In a larger group, each person is too small for folds. */
+const MAX_CREASED_PERSON_COUNT = 6;
+
+const canShowCreases = ({ picture, isAllFur }) =>
+    !isAllFur && !hasNoCreases(picture) && picture.faces.length <= MAX_CREASED_PERSON_COUNT;
+
 const BLUR_STAGES = [
     ({ planes, blur }, renderer) => ({ blurredPlanes: blurPlanes(renderer, planes, blur) }),
     (results, renderer) => ({
@@ -86,7 +92,7 @@ const BLUR_STAGES = [
     (results) => ({ outlines: excludePets(results) }),
     (results) => ({ outlines: excludePartEdges(results) }),
     (results, renderer) => ({
-        creaseMap: results.isAllFur || hasNoCreases(results.picture) ? null : detectCreases(results, renderer),
+        creaseMap: canShowCreases(results) ? detectCreases(results, renderer) : null,
     }),
     (results) => ({ creases: results.creaseMap ? collectCreases(results) : [] }),
 ];

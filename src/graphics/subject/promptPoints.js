@@ -29,11 +29,6 @@ export function spreadPoints(region, count) {
 
 /** Returns the points that most surely lie on the subject: its heads, then those of `points` deep inside `region`. */
 export function selectCorePoints(points, region, { faces, pets }) {
-    const edgePoints = region.flat();
-    const candidates = points.map((point) => ({
-        point,
-        depth: getDistance(point, edgePoints[findNearestIndex(edgePoints, point)]),
-    }));
     const corePoints = [...faces.map(({ bounds }) => getCenter(bounds)), ...pets.map(({ center }) => center)]
         .filter((point) => containsPoint(region, point))
         .slice(0, CORE_POINT_COUNT / 2);
@@ -45,6 +40,11 @@ export function selectCorePoints(points, region, { faces, pets }) {
             CORE_POINT_COUNT,
         );
     }
+    const edgePoints = region.flat();
+    const candidates = points.map((point) => ({
+        point,
+        depth: getDistance(point, edgePoints[findNearestIndex(edgePoints, point)]),
+    }));
     const rateCandidate = ({ point, depth }) =>
         Math.min(depth, ...corePoints.map((other) => SPREAD_WEIGHT * getDistance(point, other)));
     while (corePoints.length < CORE_POINT_COUNT) {

@@ -26,8 +26,9 @@ import { shapeWisps } from './outline/wisps';
 
 function shapeHair(hairline, face) {
     const hair = measureHair(hairline, face);
-    // Bangs get locks of their own, which the dents of the real ones would distort.
-    return styleHair(hair.bangs && !hair.isCurly ? measureHair(smoothBangs(hairline), face) : hair, face);
+    // Bangs get locks of their own, which the dents of the real ones would distort. A small face shows no dents.
+    const hasDents = hair.bangs && !hair.isCurly && !face.isSmall;
+    return styleHair(hasDents ? measureHair(smoothBangs(hairline), face) : hair, face);
 }
 
 function measureHead(face, lenses) {

@@ -1,5 +1,5 @@
 import { intersectContours, offsetContours, uniteContours } from '../../drawing/clipping';
-import { containsPoint } from '../../drawing/curves';
+import { containsPoint, simplifyCurve, simplifyRegion } from '../../drawing/curves';
 import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
 import { outlineHead } from './anatomy/outlineHead';
@@ -89,20 +89,22 @@ function measurePet(pet, { picture, supportMap }, renderer) {
     const missingRegion = (isChinCut ? [head.skull.contour] : head.missingContours).map((contour) =>
         contour.map(toPicture),
     );
+    // A stripe is a part without a contour.
+    const partContours = head.parts.map(({ contour }) => contour.map(toPicture)).filter(({ length }) => length > 0);
     const clearContours = surroundFeatures(head).map((contour) => contour.map(toPicture));
     return {
         ...head,
         missingRegion,
         isHeadOnly,
         edges: headEdges,
-        contours: [...head.parts.map(({ contour }) => contour.map(toPicture)), clearContours[0]],
+        contours: [...simplifyRegion(partContours, 1.5), clearContours[0]],
         whiskers: head.isCat ? listWhiskers(head) : [],
         formLines: listFormLines(head),
         clearContours,
         pictureRegion,
         subjectRegion: isHeadOnly
             ? [head.skull.contour.map(toPicture)]
-            : intersectContours(uniteContours([subjectRegion, missingRegion]), pictureRegion),
+            : uniteContours([simplifyRegion(subjectRegion, 1), intersectContours(missingRegion, pictureRegion)]),
     };
 }
 

@@ -60,8 +60,12 @@ export function detectBeard(face) {
     if (hasGrayBeard(measures)) {
         return { isStubble: false, coversChin: true, coversJaw: true };
     }
-    const [moustache, chin, chinFront, jaw] = ['moustache', 'chin', 'chinFront', 'jaw'].map(measures.getDensity);
-    if (Math.min(moustache, chin) > MIN_DENSITIES.stubble) {
+    const moustache = measures.getDensity('moustache');
+    if (moustache <= MIN_DENSITIES.stubble) {
+        return null;
+    }
+    const [chin, chinFront, jaw] = ['chin', 'chinFront', 'jaw'].map(measures.getDensity);
+    if (chin > MIN_DENSITIES.stubble) {
         const isStubble = chinFront < MIN_DENSITIES.beard;
         // Stubble on a child is far worse than none on a man.
         return isStubble && face.youth > 0 ? null : { isStubble, coversChin: true, coversJaw: jaw > chin / 2 };

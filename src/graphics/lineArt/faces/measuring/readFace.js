@@ -30,6 +30,7 @@ export function readFace(picture, pose, renderer) {
     return {
         ...pose,
         step,
+        isSmall: step === STEP.max,
         visibleSides,
         patch,
         rays: createRays(Math.round(RAY_COUNT / step)),
