@@ -1,5 +1,6 @@
 // Soft gray tone, as in a grayscale coloring book. It shows form and not color: a pixel is shaded for being darker
 // than similar pixels nearby, so dark skin and black fur stay as light to color over as pale ones.
+import { getBounds } from '../../drawing/curves';
 import { getRasterSize } from '../../page/pageSize';
 import { getCorners } from '../../photo/rects';
 import { getImageSize, scaleSize } from '../pixels/renderer';
@@ -11,6 +12,7 @@ const HISTOGRAM_LONG_EDGE = 64;
 // As shares of the long edge.
 const SOFTENING_SIGMA = 0.0018;
 const BASE_RADIUS = 0.09;
+const FADE_LENGTH = 0.12;
 
 // The shares of the shaded area that get the darkest gray, and any gray.
 const DARKEST_SHARE = 0.015;
@@ -69,6 +71,9 @@ uniform shader relief;
 uniform float darkestRelief;
 uniform float whiteRelief;
 uniform float whiteBase;
+// The gray fades out over fadeLength toward these left, top, right and bottom positions.
+uniform float4 fadeEnds;
+uniform float fadeLength;
 // A light wash over dark surfaces keeps hair darker than a face.
 const float WASH_DEPTH = 0.25;
 const float WASH_TONE_RANGE = 0.4;
@@ -77,7 +82,9 @@ half4 main(float2 point) {
     float3 pixel = relief.eval(point).rgb;
     float depth = (whiteRelief - pixel.r) / (whiteRelief - darkestRelief);
     float wash = WASH_DEPTH * saturate((whiteBase - pixel.b) / WASH_TONE_RANGE);
-    return half4(half3(mix(1, ${DARKEST_GRAY}, saturate(mix(depth, 1, wash)))), 1);
+    float2 margins = min(point - fadeEnds.xy, fadeEnds.zw - point);
+    float opacity = smoothstep(0, fadeLength, min(margins.x, margins.y));
+    return half4(half3(mix(1, ${DARKEST_GRAY}, opacity * saturate(mix(depth, 1, wash)))), 1);
 }`;
 
 /** Returns the levels of `channel` below which `shares` of the masked pixels lie. */
@@ -90,6 +97,14 @@ function findPercentiles({ data }, channel, shares) {
     }
     const sortedLevels = Uint8Array.from(levels).sort();
     return shares.map((share) => sortedLevels[Math.floor(share * levels.length)] ?? 0);
+}
+
+/** The gray fades toward each side beyond which the silhouette is completed. Other sides get an end far outside. */
+function listFadeEnds(picture, { width, height }) {
+    const { left, top, right, bottom } = getBounds(picture.silhouette?.flat() ?? []);
+    const overhangs = [-left, -top, right - picture.width, bottom - picture.height];
+    const margins = overhangs.map((overhang) => (overhang > 1 ? 0 : MAX_LONG_EDGE));
+    return [-margins[0], -margins[1], width + margins[2], height + margins[3]];
 }
 
 /** Returns the `shading` of a Drawing of `picture`: over its subject, or over all of it if it has a background. */
@@ -109,7 +124,8 @@ export function createShading(skia, picture, renderer) {
     const reliefMap = renderer.readPixelMap(renderer.resizeImage(relief, getRasterSize(size, HISTOGRAM_LONG_EDGE)));
     const [darkest, white] = findPercentiles(reliefMap, RELIEF_CHANNEL, [DARKEST_SHARE, SHADED_SHARE]);
     const [whiteBase] = findPercentiles(reliefMap, BASE_CHANNEL, [SHADED_SHARE]);
-    const uniforms = [Math.min(darkest, white - MIN_RELIEF_RANGE), white, whiteBase].map((level) => level / 255);
+    const levels = [Math.min(darkest, white - MIN_RELIEF_RANGE), white, whiteBase].map((level) => level / 255);
+    const uniforms = [...levels, ...listFadeEnds(picture, size), FADE_LENGTH * longEdge];
     const grays = renderer.runShader(GRAY_SHADER, [relief], { uniforms });
 
     const rect = { x: 0, y: 0, width: picture.width, height: picture.height };

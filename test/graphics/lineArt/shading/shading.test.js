@@ -1,6 +1,7 @@
 import * as skia from '@shopify/react-native-skia';
 import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
 import { createShading } from '../../../../src/graphics/lineArt/shading';
+import { getCorners } from '../../../../src/graphics/photo/rects';
 import { paintImage } from '../../../support/paintImage';
 import { readPixel } from '../../../support/readPixel';
 import { loadPicture } from '../../subject/pictureSteps';
@@ -32,4 +33,13 @@ test('ends at the silhouette', async () => {
     const picture = await loadSurface('skyblue', [{ color: 'red', circle: [60, 60, 40] }]);
 
     expect(shadePicture(picture).clipContours).toEqual(picture.silhouette);
+});
+
+test('fades out toward a side beyond which the silhouette is completed', async () => {
+    const silhouette = [getCorners({ x: 0, y: -200, width: 2480, height: 2680 })];
+
+    const { jpeg } = shadePicture({ ...(await loadSurface('#F0D8C8', [FOLD])), silhouette });
+
+    const [topGray, bottomGray] = [0.01, 0.98].map((y) => readPixel(Buffer.from(jpeg, 'base64'), { x: 0.5, y })[0]);
+    expect(topGray - bottomGray).toBeGreaterThan(100);
 });
