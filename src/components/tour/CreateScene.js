@@ -18,17 +18,17 @@ export default function CreateScene() {
             />
             <Sheet
                 source={require('../../../assets/tour/standard.png')}
-                x={202}
-                y={211}
-                width={214}
-                height={150}
+                x={212}
+                y={200}
+                width={132}
+                height={186}
                 angle={4}
             />
-            <Path d="M220 58q46 0 50 54M256 103l14 13l12 -15" fill="none" stroke={colors.primary} strokeWidth={5} />
-            <Sparkle x={290} y={44} scale={1.4} color={colors.reward} />
+            <Path d="M216 44q38 0 42 44M244 79l14 13l12 -15" fill="none" stroke={colors.primary} strokeWidth={5} />
+            <Sparkle x={294} y={50} scale={1.4} color={colors.reward} />
             <Sparkle x={264} y={20} scale={0.7} color={colors.primary} />
-            <Sparkle x={46} y={206} scale={1.3} color={colors.lavender} />
-            <Sparkle x={62} y={244} scale={0.7} color={colors.primary} />
+            <Sparkle x={66} y={202} scale={1.3} color={colors.lavender} />
+            <Sparkle x={96} y={242} scale={0.7} color={colors.primary} />
         </>
     );
 }

@@ -6,18 +6,18 @@ const PRESETS = [
     {
         label: 'Simple',
         chipX: 62,
-        sheet: { source: require('../../../assets/tour/simple.png'), x: 82, y: 60, angle: -5 },
+        sheet: { source: require('../../../assets/tour/simple.png'), x: 58, y: 126, angle: -5 },
     },
     {
         label: 'Detailed',
         chipX: 258,
-        sheet: { source: require('../../../assets/tour/detailed.png'), x: 238, y: 60, angle: 5 },
+        sheet: { source: require('../../../assets/tour/detailed.png'), x: 262, y: 126, angle: 5 },
     },
     {
         label: 'Standard',
         chipX: 160,
         isSelected: true,
-        sheet: { source: require('../../../assets/tour/standard.png'), x: 160, y: 156 },
+        sheet: { source: require('../../../assets/tour/standard.png'), x: 160, y: 104, width: 112, height: 158 },
     },
 ];
 
@@ -27,7 +27,7 @@ export default function FiltersScene() {
         <>
             {PRESETS.map(({ label, chipX, isSelected, sheet }) => (
                 <G key={label}>
-                    <Sheet width={140} height={98} {...sheet} />
+                    <Sheet width={96} height={136} {...sheet} />
                     <Rect
                         x={chipX - 45}
                         y={222}
