@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { intersectContours } from '../../../src/graphics/drawing/clipping';
 import { getBounds } from '../../../src/graphics/drawing/curves';
 import { createEllipse } from '../../../src/graphics/drawing/shapes';

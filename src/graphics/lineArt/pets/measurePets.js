@@ -1,5 +1,5 @@
 import { intersectContours, offsetContours, uniteContours } from '../../drawing/clipping';
-import { containsPoint, simplifyCurve, simplifyRegion } from '../../drawing/curves';
+import { containsPoint, simplifyRegion } from '../../drawing/curves';
 import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
 import { outlineHead } from './anatomy/outlineHead';
