@@ -3,6 +3,7 @@
 import { splitIntoRuns } from '../../utilities/math/series';
 import { getDirection, getDistance, interpolateSpline } from '../drawing/curves';
 import { getCentroid, movePoint, reverseCurve } from '../drawing/shapes';
+import { findCutEdges } from '../subject/findCutEdges';
 
 /** The `outward` direction of each side, and the `maxHeight` of a cap on it, in picture units. */
 const SIDES = {
@@ -57,21 +58,19 @@ function closeContour(contour, side, isOnSide) {
     return parts.includes(null) ? null : parts.flat();
 }
 
-/** Returns `{ silhouette, cutEdges }`, completed beyond each side of the picture that clips only a little. */
-export function closeSmallCuts({ silhouette, picture, pets = [], cutEdges = picture.cutEdges }) {
-    const { width, height, isAutoCropped } = picture;
+function closeSide(silhouette, side, { width, height }) {
+    const { x, y } = side.outward;
+    const isOnSide = (point) => Math.abs(x * point.x + y * point.y - Math.max(0, x * width, y * height)) < 1;
+    const contours = silhouette.map((contour) => closeContour(contour, side, isOnSide));
+    return contours.includes(null) ? silhouette : contours;
+}
+
+/** Returns `silhouette`, completed beyond each side of the picture that clips only a little. */
+export function closeSmallCuts({ silhouette, picture, pets }) {
+    const cutEdges = picture.isAutoCropped ? findCutEdges(silhouette, picture) : {};
     // An arc would run through the pointed ears that completeHead could not complete.
-    const canClose = ([name]) => cutEdges[name] && !(name === 'top' && pets.some((pet) => pet.hasPointedEars));
-    const cutSides = isAutoCropped ? Object.entries(SIDES).filter(canClose) : [];
-    return cutSides.reduce(
-        (subject, [name, side]) => {
-            const { x, y } = side.outward;
-            const isOnSide = (point) => Math.abs(x * point.x + y * point.y - Math.max(0, x * width, y * height)) < 1;
-            const contours = subject.silhouette.map((contour) => closeContour(contour, side, isOnSide));
-            return contours.includes(null)
-                ? subject
-                : { silhouette: contours, cutEdges: { ...subject.cutEdges, [name]: false } };
-        },
-        { silhouette, cutEdges },
-    );
+    const canClose = (name) => cutEdges[name] && !(name === 'top' && pets.some((pet) => pet.hasPointedEars));
+    return Object.keys(SIDES)
+        .filter(canClose)
+        .reduce((contours, name) => closeSide(contours, SIDES[name], picture), silhouette);
 }

@@ -1,4 +1,5 @@
 import { mergeInk } from '../drawing/drawing';
+import { findCutEdges } from '../subject/findCutEdges';
 import { drawAnimals } from './animals';
 import { drawBouquets } from './bouquets';
 import { drawInnerLines } from './drawInnerLines';
@@ -34,8 +35,9 @@ function drawPhoto(results, style) {
  * edgeRatio }`, in picture units and without a frame.
  */
 export function drawFigure(results, style) {
-    const { picture, tracing, silhouette = null, cutEdges = picture.cutEdges, edgeRatio } = results;
+    const { picture, tracing, silhouette = null, edgeRatio } = results;
     const { width, height, hasBackground } = picture;
+    const cutEdges = silhouette ? findCutEdges(silhouette, picture) : picture.cutEdges;
     const { ink, faceBounds } = tracing
         ? { ink: drawTracing(tracing, style), faceBounds: [] }
         : drawPhoto(results, style);

@@ -1,5 +1,4 @@
-import { findCutEdges } from '../subject/findCutEdges';
-import { fitSilhouetteToAnimal, hasNoCreases, measureAnimals } from './animals';
+import { hasNoCreases, measureAnimals } from './animals';
 import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
 import { fitSilhouetteToBouquets, measureBouquets } from './bouquets';
 import { closeSmallCuts } from './closeSmallCuts';
@@ -67,13 +66,10 @@ const PHOTO_STAGES = [
     (results) => ({ silhouette: styleSilhouette(results) }),
     (results, renderer) => ({ bouquets: measureBouquets(results, renderer) }),
     (results) => ({ silhouette: fitSilhouetteToBouquets(results) }),
-    ({ silhouette, picture }) => ({
-        cutEdges: silhouette ? findCutEdges(silhouette.flat(), picture) : picture.cutEdges,
-    }),
     (results, renderer) => ({ animals: measureAnimals(results, renderer) }),
-    fitSilhouetteToAnimal,
+    ({ animals, silhouette }) => ({ silhouette: animals[0]?.fittedSilhouette || silhouette }),
     completeHead,
-    closeSmallCuts,
+    (results) => ({ silhouette: closeSmallCuts(results) }),
     (results, renderer) => ({ maskMap: readMaskMap(results, renderer) }),
 ];
 

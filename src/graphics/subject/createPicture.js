@@ -135,7 +135,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
         animals: analysis.animals
             .map((animal) => transformHead(animal, placement))
             .filter((animal) => hasBackground || containsPoint(silhouette, animal.center)),
-        cutEdges: findCutEdges(silhouette?.flat() ?? getCorners(pictureRect), size),
+        cutEdges: findCutEdges(silhouette ?? [getCorners(pictureRect)], size),
         hasBackground,
         isAutoCropped: canCrop && !hasBackground && maskStrokes.length === 0,
         hasInferenceError: Boolean(analysis.error),

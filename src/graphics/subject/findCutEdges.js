@@ -1,9 +1,15 @@
-/** Returns for each side of a picture whether any of the silhouette's `points` lies on it. */
-export function findCutEdges(points, { width, height }) {
+/** Returns for each side of a picture whether a stretch of `silhouette` runs along it. */
+export function findCutEdges(silhouette, { width, height }) {
+    const runsAlong = (axis, value) =>
+        silhouette.some((contour) =>
+            contour.some(
+                (point, index) => point[axis] === value && contour[(index + 1) % contour.length][axis] === value,
+            ),
+        );
     return {
-        left: points.some(({ x }) => x === 0),
-        top: points.some(({ y }) => y === 0),
-        right: points.some(({ x }) => x === width),
-        bottom: points.some(({ y }) => y === height),
+        left: runsAlong('x', 0),
+        top: runsAlong('y', 0),
+        right: runsAlong('x', width),
+        bottom: runsAlong('y', height),
     };
 }

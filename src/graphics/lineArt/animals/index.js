@@ -3,7 +3,6 @@
 import { intersectInk, offsetContours, subtractContours } from '../../drawing/clipping';
 import { simplifyRegion } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
-import { findCutEdges } from '../../subject/findCutEdges';
 import { createFaceSpace, mapInkToPicture } from '../featureKit/faceSpace';
 import { readPatch } from '../featureKit/patch';
 import { createPen } from '../featureKit/pen';
@@ -53,12 +52,6 @@ function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, sil
 /** Fits the features of the picture's `animals` to the photo. */
 export function measureAnimals(results, renderer) {
     return results.picture.animals.map((animal) => measureAnimal(animal, results, renderer));
-}
-
-/** Returns the `silhouette` and its `cutEdges` around the drawn head of a lone animal, or else nothing. */
-export function fitSilhouetteToAnimal({ animals: [animal], picture }) {
-    const silhouette = animal?.fittedSilhouette;
-    return silhouette ? { silhouette, cutEdges: findCutEdges(silhouette.flat(), picture) } : {};
 }
 
 /** True if the page shows only a bird or soft toys, whose feathers, stitches and pile would look like creases. */

@@ -28,7 +28,7 @@ function convertCat(eyeDepth, { isAutoCropped = true } = {}) {
     return convertPicture({
         ...createWholePicture(drawPhoto('#C08040', [], { width: 160, height: 160 })),
         silhouette,
-        cutEdges: findCutEdges(silhouette.flat(), SIZE),
+        cutEdges: findCutEdges(silhouette, SIZE),
         hasBackground: false,
         isAutoCropped,
         pets: [cat],

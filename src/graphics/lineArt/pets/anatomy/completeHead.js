@@ -102,17 +102,16 @@ function completeEars(silhouette, pet) {
     };
 }
 
-/** Returns the `silhouette`, its `cutEdges`, the arches of the `addedInnerEars` and the `locks` that remain. */
-export function completeHead({ silhouette, pets: [pet], locks, isAllFur, picture, cutEdges = picture.cutEdges }) {
+/** Returns the `silhouette`, the arches of the `addedInnerEars` and the `locks` that remain. */
+export function completeHead({ silhouette, pets: [pet], locks, isAllFur, picture }) {
     const { width, isAutoCropped } = picture;
-    const results = { silhouette, locks, cutEdges, addedInnerEars: [] };
+    const results = { silhouette, locks, addedInnerEars: [] };
     if (pet?.isHeadOnly) {
-        const uncutEdges = { left: false, top: false, right: false, bottom: false };
         // A head that is wider than paper is reduced to fit, which would thin its lines.
         const lineScale = Math.max(1, getWidth(getBounds(pet.subjectRegion[0])) / Math.min(width, picture.height));
-        return { ...results, silhouette: pet.subjectRegion, locks: [], cutEdges: uncutEdges, lineScale };
+        return { ...results, silhouette: pet.subjectRegion, locks: [], lineScale };
     }
     const isInCorner = ({ x, y }) => y === 0 && x % width === 0;
     const ears = isAllFur && isAutoCropped && !silhouette.flat().some(isInCorner) && completeEars(silhouette, pet);
-    return ears ? { ...results, ...ears, cutEdges: { ...cutEdges, top: false } } : results;
+    return ears ? { ...results, ...ears } : results;
 }
