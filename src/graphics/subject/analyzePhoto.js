@@ -21,12 +21,12 @@ async function addDetails(runner, layers, roughSubject) {
     const { boundaries, objectMask } = await (subject.isDistinct
         ? findSubjectBoundaries(runner, layers, subject)
         : findSceneBoundaries(runner, photo, subject));
-    const headMasks = await segmentHeads(runner, layers, subject.faces);
+    const headParts = await segmentHeads(runner, layers, subject.faces);
     return {
         ...subject,
         ...(masks && (await refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }))),
         boundaries: [boundaries],
-        parts: [...subject.parts, ...headMasks.map(({ parts }) => parts)],
+        parts: [...subject.parts, ...headParts],
     };
 }
 

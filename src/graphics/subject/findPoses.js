@@ -1,4 +1,4 @@
-// A pose is `{ hips, hands, feet, mask }` of one person. Only hands and feet that show are listed.
+// A pose is `{ hips, crown, hands, feet, mask }` of one person. Only hands and feet that show are listed.
 import { getDirection, getDistance } from '../drawing/curves';
 import { getCentroid, movePoint } from '../drawing/shapes';
 import { createViewMapper } from '../photo/layers';
@@ -10,6 +10,13 @@ const VALUES_PER_JOINT = 5;
 /** The model was trained on views that center on the `hips`, with the `crown` above them. */
 const JOINTS = { nose: 0, wrists: [15, 16], knuckles: [19, 20], toes: [31, 32], hips: 33, crown: 34 };
 const MIN_VISIBILITY_LOGITS = { inside: -0.5, atEdge: 2.7 };
+/** In face sizes below the center of the face. */
+const USUAL_DEPTHS = { hips: 2.8, crown: -0.9 };
+/** In distances from the hips to the crown. */
+const VIEW_SIZE = 2.5;
+const MIN_PRESENCE = 0.2;
+/** In face sizes. A nose that is farther from the face is somebody else's. */
+const MAX_NOSE_DISTANCE = 0.6;
 /** Bounds the inference time of a group. */
 const MAX_RUN_COUNT = 6;
 
@@ -19,13 +26,13 @@ function guessAxis({ bounds, keypoints: [leftEye, rightEye, , mouth] }) {
     const down = faceDown.y > Math.SQRT1_2 ? { x: 0, y: 1 } : faceDown;
     const moveDown = (faceCount) =>
         movePoint(getCenter(bounds), faceCount * bounds.width * down.x, faceCount * bounds.width * down.y);
-    return { hips: moveDown(2.8), crown: moveDown(-0.9) };
+    return { hips: moveDown(USUAL_DEPTHS.hips), crown: moveDown(USUAL_DEPTHS.crown) };
 }
 
 /** Resolves to the pose along an axis, or to null if the model finds nobody there, or somebody with another `face`. */
 async function fitPose(runner, layer, face, { hips, crown }) {
     const view = {
-        rect: createSquare(hips, 2.5 * getDistance(hips, crown)),
+        rect: createSquare(hips, VIEW_SIZE * getDistance(hips, crown)),
         size: INPUT_SIZE,
         angle: (Math.atan2(crown.x - hips.x, hips.y - crown.y) * 180) / Math.PI,
     };
@@ -41,7 +48,8 @@ async function fitPose(runner, layer, face, { hips, crown }) {
         return { ...point, isVisible: visibilityLogit > minLogit && isInsideRect(layer.rect, point) };
     }
 
-    if (presence[0] < 0.2 || getDistance(readJoint(JOINTS.nose), getCenter(face.bounds)) > 0.6 * face.bounds.width) {
+    const noseDistance = getDistance(readJoint(JOINTS.nose), getCenter(face.bounds));
+    if (presence[0] < MIN_PRESENCE || noseDistance > MAX_NOSE_DISTANCE * face.bounds.width) {
         return null;
     }
     return {

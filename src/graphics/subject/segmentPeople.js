@@ -59,7 +59,7 @@ function createHeadView(faces) {
     };
 }
 
-/** Resolves to the masks of those heads that are too small or too tilted in the last of `layers`. */
+/** Resolves to the parts of those heads that are too small or too tilted in the last of `layers`. */
 export async function segmentHeads(runner, layers, faces) {
     const sortedFaces = [...faces].sort((first, second) => first.bounds.x - second.bounds.x);
     const groupSize = Math.ceil(faces.length / MAX_HEAD_VIEW_COUNT);
@@ -72,5 +72,5 @@ export async function segmentHeads(runner, layers, faces) {
             masks.push(await segmentPeople(runner, findSharpestLayer(layers, group[0].bounds), view));
         }
     }
-    return masks;
+    return masks.map(({ parts }) => parts);
 }

@@ -51,7 +51,7 @@ export function renderAlignedImage(renderer, image, pictureSize, space, pixelSiz
 }
 
 /** Returns the result of `mapValue` for each of the 256 levels of a channel, which it gets as 0-1. */
-export const createLevelTable = (mapValue) => Array.from({ length: 256 }, (_, level) => mapValue(level / 255));
+const createLevelTable = (mapValue) => Array.from({ length: 256 }, (_, level) => mapValue(level / 255));
 
 const LINEAR_LEVELS = createLevelTable((value) => value);
 

@@ -9,39 +9,34 @@ export function fitSpline(knots) {
     const emptyRow = { pivot: 0, near: 0, far: 0, x: 0, y: 0 };
     const rows = [emptyRow, emptyRow];
     for (let index = 0; index < knots.length; index += 1) {
-        const { x, y, weight, bendX, bendY } = knots[index];
-        const previous = knots[index - 1] ?? knots[index];
-        const next = knots[index + 1] ?? knots[index];
+        const knot = knots[index];
+        const previous = knots[index - 1] ?? knot;
+        const next = knots[index + 1] ?? knot;
         const before = getStiffness(index - 1);
         const own = getStiffness(index);
         const after = getStiffness(index + 1);
         const last = rows[index + 1];
         const earlier = rows[index];
         const pivot =
-            weight +
+            knot.weight +
             before +
             4 * own +
             after -
             last.pivot * last.near * last.near -
             earlier.pivot * earlier.far * earlier.far;
+        const eliminateAxis = (axis, bend) =>
+            knot.weight * knot[axis] +
+            before * previous[bend] -
+            2 * own * knot[bend] +
+            after * next[bend] -
+            last.near * last[axis] -
+            earlier.far * earlier[axis];
         rows.push({
             pivot,
             near: (-2 * (own + after) - last.pivot * last.near * last.far) / pivot,
             far: after / pivot,
-            x:
-                weight * x +
-                before * previous.bendX -
-                2 * own * bendX +
-                after * next.bendX -
-                last.near * last.x -
-                earlier.far * earlier.x,
-            y:
-                weight * y +
-                before * previous.bendY -
-                2 * own * bendY +
-                after * next.bendY -
-                last.near * last.y -
-                earlier.far * earlier.y,
+            x: eliminateAxis('x', 'bendX'),
+            y: eliminateAxis('y', 'bendY'),
         });
     }
 

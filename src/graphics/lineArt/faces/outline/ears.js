@@ -12,7 +12,7 @@ export const EAR_RIM = createShape([
     [0.1, 0.18], [0.36, 0.62], [0.64, 0.94], [0.92, 1], [1.15, 0.82],
 ]);
 // prettier-ignore
-export const EAR_FOLD = createShape([[0.7, -0.48], [0.48, -0.66], [0.28, -0.4], [0.35, 0.05], [0.6, 0.45]]);
+const EAR_FOLD = createShape([[0.7, -0.48], [0.48, -0.66], [0.28, -0.4], [0.35, 0.05], [0.6, 0.45]]);
 
 /** How far inside the tragus the root lies. */
 const ROOT_INSET = 3;
