@@ -15,7 +15,13 @@ function describeSubject({ drawing, silhouette, faceBounds, cutEdges, hasBackgro
     if (hasBackground || !silhouette?.length) {
         return { bounds: pictureBounds, silhouette: null, faceBounds, cutEdges: ALL_EDGES_CUT, hasBackground: true };
     }
-    const bounds = isUntrimmable ? pictureBounds : getBounds(silhouette.flat());
+    const corners = isUntrimmable
+        ? [
+              { x: 0, y: 0 },
+              { x: drawing.width, y: drawing.height },
+          ]
+        : [];
+    const bounds = getBounds([...corners, ...silhouette.flat()]);
     return { bounds, silhouette, faceBounds, cutEdges, hasBackground: false, isUntrimmable };
 }
 

@@ -67,7 +67,7 @@ function closeSide(silhouette, side, { width, height }) {
 
 /** Returns `silhouette`, completed beyond each side of the picture that clips only a little. */
 export function closeSmallCuts({ silhouette, picture, pets }) {
-    const cutEdges = picture.isAutoCropped ? findCutEdges(silhouette, picture) : {};
+    const cutEdges = picture.canComplete ? findCutEdges(silhouette, picture) : {};
     // An arc would run through the pointed ears that completeHead could not complete.
     const canClose = (name) => cutEdges[name] && !(name === 'top' && pets.some((pet) => pet.hasPointedEars));
     return Object.keys(SIDES)

@@ -1,5 +1,6 @@
 import { containsPoint, getBounds, resampleCurve } from '../drawing/curves';
 import { mergeInk } from '../drawing/drawing';
+import { getCorners } from '../photo/rects';
 import { joinPartOutlines, placePartOutlines } from './bodies/placePartOutlines';
 import { placeCreases } from './creases/placeCreases';
 import { drawFur } from './fur/drawFur';
@@ -20,7 +21,6 @@ const FIXED_LINE_MARGIN = 2.5;
  * Returns a layout in working pixels that holds `fixedStrokes` and the picture's edge, and excludes `clearContours`.
  */
 function createPageLayout(results, { fixedStrokes, clearContours }) {
-    const { width, height } = results.size;
     const convertToWorking = (points) => toWorkingPixels(points, results.size);
     const clearAreas = clearContours
         .map(convertToWorking)
@@ -36,13 +36,9 @@ function createPageLayout(results, { fixedStrokes, clearContours }) {
     fixedStrokes.forEach(({ points, isClosed }) =>
         layout.addLine(resampleCurve(convertToWorking(points), POINT_SPACING, isClosed), FIXED_LINE_MARGIN),
     );
-    const corners = [
-        { x: 0, y: 0 },
-        { x: width, y: 0 },
-        { x: width, y: height },
-        { x: 0, y: height },
-    ];
-    layout.addLine(resampleCurve(corners, 2 * POINT_SPACING, true));
+    if (!results.anatomy.redrawnRegion) {
+        layout.addLine(resampleCurve(getCorners({ x: 0, y: 0, ...results.size }), 2 * POINT_SPACING, true));
+    }
     return layout;
 }
 

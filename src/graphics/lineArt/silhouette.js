@@ -32,25 +32,30 @@ function fitContour(line, size, kind, snapLine) {
     return points;
 }
 
+/** Returns `contour` after `shapeLine(line)` in working pixels, and frayed if the coat is soft. */
+function finishContour(contour, results, shapeLine) {
+    const { coat, size } = results;
+    const line = shapeLine(resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true));
+    return toPictureUnits(coat === 'long' || coat === 'plush' ? frayLine(line, results) : line, size);
+}
+
 /** Returns the picture's silhouette with steady curves, frayed where it has fur, and moved onto jaws and hands. */
 export function finishSilhouette(results) {
     const { picture, portraits, hands, coat, size } = results;
+    if (results.anatomy.redrawnRegion) {
+        return results.anatomy.silhouette.map((contour) => finishContour(contour, results, (line) => line));
+    }
     // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
     const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
     const edgeGrid = indexEdges(coat === 'long' || results.isAllFur ? [] : results.edges, size);
     const snapLine = (line) => snapToEdges(portraits.length > 0 ? smoothLumps(line, results) : line, edgeGrid);
-    const contours = results.anatomy.silhouette?.map((contour) => {
-        const points = resampleCurve(toWorkingPixels(contour, size), POINT_SPACING, true);
-        const line = fitContour(points, size, results.subjectKind, snapLine);
-        const finishedPoints = toPictureUnits(
-            coat === 'long' || coat === 'plush' ? frayLine(line, results) : line,
-            size,
-        );
-        return finishedPoints.map(({ x, y }) => ({
+    const fitTracedLine = (line) => fitContour(line, size, results.subjectKind, snapLine);
+    const contours = results.anatomy.silhouette?.map((contour) =>
+        finishContour(contour, results, fitTracedLine).map(({ x, y }) => ({
             x: snapToEdge(x, picture.width),
             y: snapToEdge(y, picture.height),
-        }));
-    });
+        })),
+    );
     return contours
         ? fitSilhouetteToHands(fitSilhouette(contours, portraits, picture), hands, picture).map((contour) =>
               simplifyCurve(contour, 0.2),

@@ -82,7 +82,7 @@ const canShowCreases = ({ picture, isAllFur }) =>
 const BLUR_STAGES = [
     ({ planes, blur }, renderer) => ({ blurredPlanes: blurPlanes(renderer, planes, blur) }),
     (results, renderer) => ({
-        outlineMap: results.isAllFur && results.pets.length === 1 ? null : detectOutlines(results, renderer),
+        outlineMap: results.isAllFur && results.anatomy.isComplete ? null : detectOutlines(results, renderer),
     }),
     (results) => ({ outlines: results.outlineMap ? collectOutlines(results) : [] }),
     (results) => ({ outlines: excludePets(results) }),

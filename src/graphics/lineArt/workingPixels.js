@@ -37,7 +37,11 @@ export function samplePart({ partMap, size }, part, { x, y }) {
     return partMap.data[4 * getPixel(partMap, size, x, y) + PART_CHANNELS[part]] / 255;
 }
 
-export function isInMask({ maskMap, size }, { x, y }) {
+/** True where lines may lie. A redrawn pet can reach beyond the picture. */
+export function isInMask({ anatomy, maskMap, size }, { x, y }) {
+    if (anatomy?.redrawnRegion) {
+        return anatomy.redrawnRegion.containsPoint({ x, y });
+    }
     const isInPicture = x >= 0 && y >= 0 && x <= size.width && y <= size.height;
     return isInPicture && maskMap.data[4 * getPixel(maskMap, size, x, y)] >= 128;
 }

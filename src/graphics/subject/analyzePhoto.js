@@ -71,6 +71,7 @@ export async function analyzePhoto(skia, photo, { inference, framing = DEFAULT_F
         rect,
         layers,
         drawingRect: null,
+        isCutout: cutout !== null,
         dispose: () => layers.forEach(({ image }) => image.dispose()),
     };
     try {

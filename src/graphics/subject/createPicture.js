@@ -85,7 +85,7 @@ function transformFace(face, placement) {
  * - `parts`: an SkImage of (hair, face skin, body skin), see segmentPeople.js.
  * - `accessories`, `furRegion`: the rough contours of hats and what people hold, and of animals.
  * - `faces`, `hands`, `pets`, `animals`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and addPets.js.
- * - `isAutoCropped`: true if the user chose neither its bounds nor its subject, which may then be completed.
+ * - `canComplete`: true unless the user's crop, strokes or alpha channel gave the subject its outline.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
 export function createPicture(skia, analysis, { background = 'auto', isCropped = true, maskStrokes = [] } = {}) {
@@ -112,6 +112,9 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
     const mask = silhouette && renderMask(skia, silhouette, pictureRect);
     const boundaries = renderBoundaries(skia, analysis.boundaries, sourceRect);
     const parts = renderParts(skia, analysis.parts, sourceRect);
+    const cutEdges = findCutEdges(silhouette ?? [getCorners(pictureRect)], size);
+    const isCutByHand = !canCrop && Object.values(cutEdges).includes(true);
+    const hasChosenOutline = isCutByHand || analysis.isCutout || maskStrokes.length > 0;
 
     return {
         ...size,
@@ -135,9 +138,9 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
         animals: analysis.animals
             .map((animal) => transformHead(animal, placement))
             .filter((animal) => hasBackground || containsPoint(silhouette, animal.center)),
-        cutEdges: findCutEdges(silhouette ?? [getCorners(pictureRect)], size),
+        cutEdges,
         hasBackground,
-        isAutoCropped: canCrop && !hasBackground && maskStrokes.length === 0,
+        canComplete: isCropped && !hasBackground && !hasChosenOutline,
         hasInferenceError: Boolean(analysis.error),
         isDrawing: analysis.drawingRect !== null,
         dispose: () => [image, mask, boundaries, parts].forEach((resource) => resource?.dispose()),

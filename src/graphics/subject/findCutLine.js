@@ -1,7 +1,7 @@
 // A body has no lower outline worth drawing if it fades into grass or is hidden by a table. Like an illustrator, the
 // picture then ends above that part, where the body is still wide.
 import { createRange, sumValues } from '../../utilities/math/series';
-import { getBounds, getLength, resampleCurve } from '../drawing/curves';
+import { getBounds, getDistance, getLength, resampleCurve } from '../drawing/curves';
 import { getBoundingRect } from '../photo/rects';
 import { frameBust, listHandBottoms } from './frameBust';
 
@@ -16,6 +16,8 @@ const MAX_SOFT_STRENGTH = 80;
 const MIN_SOFT_EDGE_SHARE = 0.22;
 /** At the cut, the body has this share of the greatest width of its base. Just below a hand, half of it. */
 const MIN_WIDTH_SHARE = 0.8;
+/** In sizes of a pet's face. Hidden paws below that depth are completed. */
+const ELBOW_DEPTH = 3.3;
 
 /** Returns the `left` and `right` ends of `contours` at `y`, and the `width` that lies inside them. */
 function measureRow(contours, y) {
@@ -47,14 +49,17 @@ function dropNarrowRows(rows, handBottoms) {
     return rows.slice(index + 2);
 }
 
+const showsLegs = ({ center, size, eyes }, bottom) =>
+    bottom > center.y + ELBOW_DEPTH * Math.max(size, getDistance(eyes[0], eyes[eyes.length - 1]));
+
 const isLying = ({ hips, crown }) => Math.abs(hips.x - crown.x) > hips.y - crown.y;
 
 /**
  * Returns the y at which to cut `silhouette`, or null. The pixel map `boundaryMap` covers `rect`, and `subject` is
- * `{ faces, hands, poses, coats }`.
+ * `{ faces, hands, poses, pets, coats }`.
  */
 export function findCutLine(silhouette, boundaryMap, rect, subject) {
-    const { faces, poses, coats } = subject;
+    const { faces, poses, pets, coats } = subject;
     const spacing = silhouette.reduce((sum, contour) => sum + getLength(contour, true), 0) / SAMPLE_COUNT;
     const contours = silhouette.map((contour) => resampleCurve(contour, spacing, true));
     const bounds = getBoundingRect(contours.flat());
@@ -66,7 +71,7 @@ export function findCutLine(silhouette, boundaryMap, rect, subject) {
     const isWhole =
         poses.length > 0
             ? poses.some((pose) => isLying(pose) || pose.feet.some(isOnUnderside))
-            : bounds.width > bounds.height || hasClearUnderside;
+            : bounds.width > bounds.height || hasClearUnderside || pets.some((pet) => showsLegs(pet, bottom));
     if (isWhole) {
         return null;
     }

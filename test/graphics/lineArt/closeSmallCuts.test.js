@@ -9,9 +9,9 @@ import { findCutEdges } from '../../../src/graphics/subject/findCutEdges';
 const SIZE = { width: 2480, height: 2480 };
 const NO_CUT_EDGES = { left: false, top: false, right: false, bottom: false };
 
-function closeTop(contour, isAutoCropped = true) {
+function closeTop(contour, canComplete = true) {
     const silhouette = intersectContours([contour], [getCorners({ x: 0, y: 0, ...SIZE })]);
-    return closeSmallCuts({ silhouette, picture: { ...SIZE, isAutoCropped }, pets: [] });
+    return closeSmallCuts({ silhouette, picture: { ...SIZE, canComplete }, pets: [] });
 }
 
 const createHead = (top) => createEllipse({ x: 1240, y: top + 600 }, 600, 600, 200);

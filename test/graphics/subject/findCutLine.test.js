@@ -1,14 +1,15 @@
 import { createEllipse, createShape } from '../../../src/graphics/drawing/shapes';
 import { getCorners } from '../../../src/graphics/photo/rects';
 import { findCutLine } from '../../../src/graphics/subject/findCutLine';
+import { NO_SUBJECT } from '../../../src/graphics/subject/findSubject';
 
 const SIZE = { width: 100, height: 100 };
 const BOUNDARY_LEVELS = { faint: 30, clear: 150 };
 const OVAL = createEllipse({ x: 50, y: 50 }, 36, 40, 100);
 
-function findLine(contour, boundaryLevel, people = { faces: [], hands: [], poses: [], coats: [] }) {
+function findLine(contour, boundaryLevel, subject) {
     const boundaryMap = { ...SIZE, data: new Uint8Array(4 * SIZE.width * SIZE.height).fill(boundaryLevel) };
-    return findCutLine([contour], boundaryMap, { x: 0, y: 0, ...SIZE }, people);
+    return findCutLine([contour], boundaryMap, { x: 0, y: 0, ...SIZE }, { ...NO_SUBJECT, ...subject });
 }
 
 describe('an animal', () => {
@@ -23,6 +24,12 @@ describe('an animal', () => {
 
     test('whose paws the lower edge cuts off is cut where it is still wide', () => {
         expect(findLine(createEllipse({ x: 50, y: 60 }, 36, 40, 100), BOUNDARY_LEVELS.clear)).toBeCloseTo(83, -0.5);
+    });
+
+    test('stays whole if it is a pet that shows its legs', () => {
+        const pets = [{ center: { x: 50, y: 25 }, size: 10, eyes: [{ x: 45, y: 22 }] }];
+
+        expect(findLine(OVAL, BOUNDARY_LEVELS.faint, { pets })).toBeNull();
     });
 
     test('that lies stays whole', () => {

@@ -42,7 +42,7 @@ function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, sil
     const { headRegion = [], ...features } = KINDS[kind].measureFeatures(patch, parts);
     const head = headRegion.map((contour) => contour.map(space.toPicture));
     const margin = HEAD_MARGIN * space.scale;
-    const canReshape = head.length > 0 && picture.isAutoCropped && getLoneKind(picture);
+    const canReshape = head.length > 0 && picture.canComplete && getLoneKind(picture);
     const fittedSilhouette = canReshape && fitSilhouette(silhouette, head, margin, picture);
     const removedRegion = fittedSilhouette ? subtractContours(silhouette, fittedSilhouette) : [];
     const clearRegion = [...offsetContours(simplifyRegion(head, space.scale), margin), ...removedRegion];

@@ -21,7 +21,7 @@ const SKIPPED_POINT_COUNT = 4;
 
 const getLockLength = ([head]) => clamp(LOCK_LENGTH.share * (head?.size ?? 0), ...LOCK_LENGTH.range);
 
-/** Returns a test for the smooth fur of ears, stripes, paws and faces. */
+/** Returns a test for the smooth fur of ears, stripes, legs and faces. */
 function createShortFurTest({ petHeads, anatomy }) {
     const spots = [
         ...petHeads.flatMap(({ x, y, nose, size }) => [
@@ -35,7 +35,7 @@ function createShortFurTest({ petHeads, anatomy }) {
                 radius: 0.6 * getLineLength(part),
             })),
         ...anatomy.lines.filter(({ isFine }) => isFine).map(({ line }) => ({ ...line[0], radius: petHeads[0].size })),
-        ...anatomy.toes.map((toe) => ({ ...toe[0], radius: 0.7 * petHeads[0].size })),
+        ...anatomy.toes.map((toe) => ({ ...toe[0], radius: 1.9 * petHeads[0].size })),
     ];
     return (point) => spots.some((spot) => getDistance(spot, point) < spot.radius);
 }
@@ -75,9 +75,9 @@ function growTuft(petHeads, stretch, furSide) {
 
 /** Redraws the soft stretches of a clockwise silhouette `line` as tufts or, for a plush `coat`, as scallops. */
 export function frayLine(line, results) {
-    const { coat, textureMap, petHeads, size } = results;
+    const { anatomy, coat, textureMap, petHeads, size } = results;
     const hasShortFur = createShortFurTest(results);
-    const isSmooth = (point) => isOnEdge(point, size) || hasShortFur(point);
+    const isSmooth = (point) => (isOnEdge(point, size) && !anatomy.redrawnRegion) || hasShortFur(point);
     const lockLength = getLockLength(petHeads);
     const length = coat === 'plush' ? SCALLOP_LENGTH : LOCKS_PER_TUFT * lockLength;
     return replaceStretches(line, { length, isSmooth }, (stretch, { x, y }) => {

@@ -1,7 +1,8 @@
 import { clamp } from '../../../utilities/clamp';
 import { createRange } from '../../../utilities/math/series';
-import { getDistance, resampleCurve } from '../../drawing/curves';
+import { getBounds, getDistance, resampleCurve } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
+import { getCorners } from '../../photo/rects';
 import { getTangent } from '../lines/line';
 import { createPointGrid } from '../lines/pointGrid';
 import { isOnEdge, toWorkingPixels } from '../workingPixels';
@@ -24,10 +25,15 @@ const isOnFace = (petHeads, point) =>
     petHeads.some((head) => head.isOnFace(point) || getDistance(head.nose, point) < 1.3 * head.size);
 
 /** Returns fur wherever a seed `isAllowed`. Most seeds find no room, so each is traced only when it first does. */
-function listCover({ petHeads, size }, { share, range }, isAllowed) {
-    return createRange(0, size.height, SEED_SPACING)
+function listCover({ anatomy, petHeads, size }, { share, range }, isAllowed) {
+    const corners = getCorners({ x: 0, y: 0, ...size });
+    const { left, top, right, bottom } = getBounds([
+        ...corners,
+        ...toWorkingPixels(anatomy.silhouette?.flat() ?? [], size),
+    ]);
+    return createRange(top, bottom, SEED_SPACING)
         .flatMap((y) =>
-            createRange(SEED_SPACING * getVariation({ x: 0, y }), size.width, SEED_SPACING).map((x) => ({ x, y })),
+            createRange(left + SEED_SPACING * getVariation({ x: 0, y }), right, SEED_SPACING).map((x) => ({ x, y })),
         )
         .filter(isAllowed)
         .sort((first, second) => getVariation(second) - getVariation(first))

@@ -76,7 +76,7 @@ function measurePet(pet, { picture, supportMap }, renderer) {
     head.muzzleFold = createMuzzleFold(head);
     // A lone cat whose chin the photo cuts off is drawn as a whole head of the usual shape.
     const chinPoint = movePoint(lips[0][0], 0, 3 * MARGIN);
-    const isAlone = picture.isAutoCropped && !picture.hasBackground && picture.faces.length + picture.pets.length === 1;
+    const isAlone = picture.canComplete && !picture.hasBackground && picture.faces.length + picture.pets.length === 1;
     const isHeadOnly = isAlone && head.isCat && !head.isProfile && toPicture(chinPoint).y > picture.height;
     const headEdges = isHeadOnly ? NO_EDGES : edges;
     Object.assign(head, outlineHead(head, headEdges));

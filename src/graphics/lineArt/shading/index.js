@@ -68,6 +68,8 @@ half4 main(float2 point) {
 
 const GRAY_SHADER = `
 uniform shader relief;
+// Its mask fades the gray where a redrawn body leaves the real one.
+uniform shader blurredRelief;
 uniform float darkestRelief;
 uniform float whiteRelief;
 uniform float whiteBase;
@@ -83,7 +85,7 @@ half4 main(float2 point) {
     float depth = (whiteRelief - pixel.r) / (whiteRelief - darkestRelief);
     float wash = WASH_DEPTH * saturate((whiteBase - pixel.b) / WASH_TONE_RANGE);
     float2 margins = min(point - fadeEnds.xy, fadeEnds.zw - point);
-    float opacity = smoothstep(0, fadeLength, min(margins.x, margins.y));
+    float opacity = smoothstep(0, fadeLength, min(margins.x, margins.y)) * smoothstep(0.1, 0.6, blurredRelief.eval(point).g);
     return half4(half3(mix(1, ${DARKEST_GRAY}, opacity * saturate(mix(depth, 1, wash)))), 1);
 }`;
 
@@ -126,7 +128,7 @@ export function createShading(skia, picture, renderer) {
     const [whiteBase] = findPercentiles(reliefMap, BASE_CHANNEL, [SHADED_SHARE]);
     const levels = [Math.min(darkest, white - MIN_RELIEF_RANGE), white, whiteBase].map((level) => level / 255);
     const uniforms = [...levels, ...listFadeEnds(picture, size), FADE_LENGTH * longEdge];
-    const grays = renderer.runShader(GRAY_SHADER, [relief], { uniforms });
+    const grays = renderer.runShader(GRAY_SHADER, [relief, renderer.blurImage(relief, 0.01 * longEdge)], { uniforms });
 
     const rect = { x: 0, y: 0, width: picture.width, height: picture.height };
     return {

@@ -24,7 +24,6 @@ const createPicture = (pet, shapes) => ({
     ...createWholePicture(drawPhoto('#C08040', shapes, SIZE)),
     silhouette: [createEllipse({ x: 1240, y: 1240 }, 1150, 1150, 90)],
     hasBackground: false,
-    isAutoCropped: true,
     cutEdges: {},
     pets: [pet],
 });
@@ -62,7 +61,7 @@ test('draws finite points wherever the detector puts a face', async () => {
         eyeEvidences: fc.constantFrom([4], [-1]),
     });
     async function hasFinitePoints(pet) {
-        const { strokes, fills } = (await convertPicture(createPicture(pet, HAIRS))).drawing;
+        const { strokes, fills } = (await convertPicture({ ...createPicture(pet, HAIRS), canComplete: true })).drawing;
         return [...strokes.flatMap(({ points }) => points), ...fills.flat(2)].every(({ x, y }) =>
             Number.isFinite(x + y),
         );

@@ -13,7 +13,7 @@ const UNIT = 12;
 const CAT = mirrorShape(createShape([[0, -50], [20, -47], [52, -80], [55, -20], [42, 30], [50, 300], [0, 300]]));
 
 /** Resolves to the Figure of a cat whose eyes lie `eyeDepth` head units below the picture's top edge. */
-function convertCat(eyeDepth, { isAutoCropped = true } = {}) {
+function convertCat(eyeDepth, { canComplete = true } = {}) {
     const toPicture = ({ x, y }) => ({ x: 1240 + UNIT * x, y: UNIT * (eyeDepth + y) });
     const silhouette = intersectContours([CAT.map(toPicture)], [getCorners({ x: 0, y: 0, ...SIZE })]);
     const cat = {
@@ -30,7 +30,7 @@ function convertCat(eyeDepth, { isAutoCropped = true } = {}) {
         silhouette,
         cutEdges: findCutEdges(silhouette, SIZE),
         hasBackground: false,
-        isAutoCropped,
+        canComplete,
         pets: [cat],
     });
 }
@@ -45,7 +45,7 @@ test.each([
 });
 
 test('keeps a cut that the user cropped', async () => {
-    const { cutEdges } = await convertCat(60, { isAutoCropped: false });
+    const { cutEdges } = await convertCat(60, { canComplete: false });
 
     expect(cutEdges.top).toBe(true);
 });

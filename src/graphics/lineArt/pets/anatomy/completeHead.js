@@ -1,15 +1,14 @@
 // Many photos cut off a pet's pointed ears or a cat's chin. The page continues them beyond the picture.
 import { clamp } from '../../../../utilities/clamp';
 import {
-    getBounds,
     getDirection,
     getDistance,
     interpolatePoints,
     interpolateSpline,
     simplifyCurve,
 } from '../../../drawing/curves';
-import { getWidth } from '../../../drawing/rectangles';
 import { createShape, getMiddlePoint, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
+import { getBoundingRect } from '../../../photo/rects';
 import { fillGaps, findRuns } from '../../lines/line';
 import { EYE_DISTANCE, SIDES } from '../headSpace';
 import { CURVE_SPACING, MARGINS } from './parts';
@@ -102,16 +101,24 @@ function completeEars(silhouette, pet) {
     };
 }
 
-/** Returns the `silhouette`, the arches of the `addedInnerEars` and the `locks` that remain. */
-export function completeHead({ silhouette, pets: [pet], locks, isAllFur, picture }) {
-    const { width, isAutoCropped } = picture;
+/** Returns the long edge of the smallest sheet of paper that holds a rect. */
+const measurePaper = ({ width, height }) => Math.max(width, height, Math.SQRT2 * Math.min(width, height));
+
+/** The page enlarges or reduces a drawn `silhouette` to fit, which must not change the width of its lines. */
+const getLineScale = (silhouette, picture) => measurePaper(getBoundingRect(silhouette.flat())) / measurePaper(picture);
+
+/** Returns the `silhouette`, the arches of the `addedInnerEars`, the `locks` that remain and the `lineScale`. */
+export function completeHead({ silhouette, pets: [pet], anatomy, locks, isAllFur, picture }) {
+    const { width, canComplete } = picture;
     const results = { silhouette, locks, addedInnerEars: [] };
     if (pet?.isHeadOnly) {
-        // A head that is wider than paper is reduced to fit, which would thin its lines.
-        const lineScale = Math.max(1, getWidth(getBounds(pet.subjectRegion[0])) / Math.min(width, picture.height));
+        const lineScale = Math.max(1, getLineScale(pet.subjectRegion, picture));
         return { ...results, silhouette: pet.subjectRegion, locks: [], lineScale };
     }
+    if (anatomy.redrawnRegion) {
+        return { ...results, lineScale: getLineScale(silhouette, picture) };
+    }
     const isInCorner = ({ x, y }) => y === 0 && x % width === 0;
-    const ears = isAllFur && isAutoCropped && !silhouette.flat().some(isInCorner) && completeEars(silhouette, pet);
+    const ears = isAllFur && canComplete && !silhouette.flat().some(isInCorner) && completeEars(silhouette, pet);
     return ears ? { ...results, ...ears } : results;
 }

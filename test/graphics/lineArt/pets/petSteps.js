@@ -1,0 +1,49 @@
+// Positions are in head units from the point between the eyes, which are 40 apart.
+import { uniteContours } from '../../../../src/graphics/drawing/clipping';
+import { createEllipse, createShape, mirrorShape } from '../../../../src/graphics/drawing/shapes';
+import { convertPicture, createWholePicture, drawPhoto } from '../../../support/lineArtSteps';
+import { labelPaperAreas } from '../../../support/paperAreas';
+import { PLAIN_TRAITS } from './traits';
+
+const PHOTO_SIZE = { width: 200, height: 200 };
+const UNIT = 6.2;
+
+const toPicture = ({ x, y }) => ({ x: 1240 + UNIT * x, y: 620 + UNIT * y });
+export const formatPath = (pairs) => `M${pairs.map(([x, y]) => `${100 + x / 2} ${50 + y / 2}`).join('L')}`;
+const createSymmetricShape = (rightHalf) => mirrorShape(createShape(rightHalf));
+
+// prettier-ignore
+export const POINTED_HEAD = createSymmetricShape([[0, -50], [20, -47], [52, -80], [55, -20], [42, 30], [0, 50]]);
+// prettier-ignore
+export const HANGING_HEAD = createSymmetricShape([[0, -42], [30, -35], [52, -22], [66, 4], [52, 30], [36, 32], [0, 50]]);
+// prettier-ignore
+export const TALL_BODY = createSymmetricShape([[0, 0], [36, 0], [36, 100], [42, 140], [38, 260], [0, 260]]);
+export const LYING_BODY = createEllipse({ x: 75, y: 45 }, 115, 60, 60);
+
+/** Resolves to the page, whose `getArea(x, y)` gives the label of the area that Fill would color, or 0 on ink. */
+export async function convertPet({ isCat = false, contours, shapes = [], traits, canComplete = false }) {
+    const pet = {
+        eyes: [-20, 20].map((x) => toPicture({ x, y: 0 })),
+        nose: toPicture({ x: 0, y: 26 }),
+        size: 36 * UNIT,
+        angle: 0,
+        eyeEvidences: [4, 4],
+        isCat,
+        traits: { ...PLAIN_TRAITS, ...traits },
+    };
+    const { drawing, silhouette, cutEdges } = await convertPicture({
+        ...createWholePicture(drawPhoto('#C08040', shapes, PHOTO_SIZE)),
+        boundaries: drawPhoto('#A0A0A0'),
+        silhouette: uniteContours(contours.map((contour) => [contour.map(toPicture)])),
+        hasBackground: false,
+        canComplete,
+        pets: [pet],
+    });
+    const { getLabel } = labelPaperAreas(drawing);
+    return { silhouette, cutEdges, getArea: (x, y) => getLabel(toPicture({ x, y })) };
+}
+
+export function countLinesInRow({ getArea }, y, [left, right]) {
+    const row = Array.from({ length: 5 * (right - left) }, (_, index) => (getArea(left + index / 5, y) ? '.' : '#'));
+    return row.join('').match(/#+/g)?.length ?? 0;
+}
