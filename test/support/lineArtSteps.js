@@ -48,6 +48,7 @@ export function createWholePicture(image) {
         accessories: [],
         furRegion: [],
         faces: [],
+        poses: [],
         hands: [],
         pets: [],
         animals: [],

@@ -4,7 +4,7 @@ import { drawAnimals } from './animals';
 import { drawBouquets } from './bouquets';
 import { drawInnerLines } from './drawInnerLines';
 import { drawFaces } from './faces';
-import { drawHands } from './hands';
+import { drawHands, locateHand } from './hands';
 import { drawPets } from './pets';
 import { strokeSilhouette } from './silhouette';
 import { drawTracing } from './tracing';
@@ -13,12 +13,10 @@ function drawPhoto(results, style) {
     const faces = drawFaces(results.portraits, style);
     const pets = drawPets(results.pets, style);
     const features = [pets, drawAnimals(results.animals, style), drawBouquets(results.bouquets, style)];
-    const silhouetteInk = strokeSilhouette(
-        results.silhouette ?? [],
-        results.picture,
-        style.widths.silhouette,
-        faces.heads,
-    );
+    const silhouetteInk = strokeSilhouette(results.silhouette ?? [], results.picture, style.widths.silhouette, [
+        ...faces.heads,
+        ...results.hands.map(locateHand),
+    ]);
     const fixedInk = mergeInk([
         silhouetteInk,
         drawHands(results.hands, faces.ink, style),

@@ -11,7 +11,7 @@ import { createLineLayout } from './layout/lineLayout';
 import { POINT_SPACING } from './lines/line';
 import { placeLeafCurls } from './outlines/foliage';
 import { placeOutlines } from './outlines/placeOutlines';
-import { placeAnatomy } from './pets/anatomy/placeAnatomy';
+import { placeAnatomy } from './anatomy/placeAnatomy';
 import { isInMask, toPictureUnits, toWorkingPixels } from './workingPixels';
 
 /** The extra clearance of the silhouette and of features, whose edges in the photo lie a little beside them. */

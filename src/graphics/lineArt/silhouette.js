@@ -1,6 +1,5 @@
 import { getRamp, interpolateValues, splitIntoRuns } from '../../utilities/math/series';
 import { getDistance, getLength, resampleCurve, simplifyCurve } from '../drawing/curves';
-import { findNearestIndex } from '../drawing/shapes';
 import { smoothLumps } from './bodies/smoothLumps';
 import { indexEdges, snapToEdges } from './edges/snapToEdges';
 import { fitSilhouette } from './faces';
@@ -42,19 +41,20 @@ function finishContour(contour, results, shapeLine) {
 /** Returns the picture's silhouette with steady curves, frayed where it has fur, and moved onto jaws and hands. */
 export function finishSilhouette(results) {
     const { picture, portraits, hands, coat, size } = results;
+    // Scaling there and back must not move a point off the picture's edge, and no traced lock of fur may cross it.
+    const reach = results.anatomy.redrawnRegion ? 0.01 : Infinity;
+    const snapToEdge = (value, limit) =>
+        value < 2 && Math.abs(value) < reach ? 0 : value > limit - 2 && Math.abs(value - limit) < reach ? limit : value;
+    const snapToPicture = ({ x, y }) => ({ x: snapToEdge(x, picture.width), y: snapToEdge(y, picture.height) });
     if (results.anatomy.redrawnRegion) {
-        return results.anatomy.silhouette.map((contour) => finishContour(contour, results, (line) => line));
+        const finishRedrawn = (contour) => finishContour(contour, results, (line) => line).map(snapToPicture);
+        return results.anatomy.silhouette.map(finishRedrawn);
     }
-    // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
-    const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
     const edgeGrid = indexEdges(coat === 'long' || results.isAllFur ? [] : results.edges, size);
     const snapLine = (line) => snapToEdges(portraits.length > 0 ? smoothLumps(line, results) : line, edgeGrid);
     const fitTracedLine = (line) => fitContour(line, size, results.subjectKind, snapLine);
     const contours = results.anatomy.silhouette?.map((contour) =>
-        finishContour(contour, results, fitTracedLine).map(({ x, y }) => ({
-            x: snapToEdge(x, picture.width),
-            y: snapToEdge(y, picture.height),
-        })),
+        finishContour(contour, results, fitTracedLine).map(snapToPicture),
     );
     return contours
         ? fitSilhouetteToHands(fitSilhouette(contours, portraits, picture), hands, picture).map((contour) =>
@@ -82,20 +82,15 @@ function splitAtEdges(contour, { width, height }) {
     return runs.filter((run) => getLength(run) > MIN_STROKE_LENGTH).map((run) => ({ points: run, isClosed: false }));
 }
 
-/**
- * Splits `stroke` into strokes that narrow to the width of the pen beside each of `faces`, whose features it would
- * swamp.
- */
-function narrowBesideFaces(stroke, faces) {
-    const centers = faces.map(({ center }) => center);
-
-    function getWidth(point) {
-        const { center, size, outlineWidth } = faces[findNearestIndex(centers, point)];
+/** Splits `stroke` into strokes that narrow to the width of the pen beside each of `features`, which it would swamp. */
+function narrowBesideFeatures(stroke, features) {
+    function getWidthBeside(point, { center, size, outlineWidth }) {
         const share = getRamp(getDistance(point, center) / size, NARROWING_RAMP[0], NARROWING_RAMP[1]);
-        const faceWidth = Math.min(stroke.width, FACE_WIDTH_FACTOR * outlineWidth);
-        return Math.round(interpolateValues(faceWidth, stroke.width, share));
+        return interpolateValues(Math.min(stroke.width, FACE_WIDTH_FACTOR * outlineWidth), stroke.width, share);
     }
 
+    const getWidth = (point) =>
+        Math.round(features.reduce((width, feature) => Math.min(width, getWidthBeside(point, feature)), stroke.width));
     const points = stroke.isClosed ? [...stroke.points, stroke.points[0]] : stroke.points;
     const runs = splitIntoRuns(points, getWidth);
     return runs.length === 1
@@ -107,13 +102,13 @@ function narrowBesideFaces(stroke, faces) {
           }));
 }
 
-/** Returns the ink of the `silhouette` of a picture of `size`. `faces` are `{ center, size, outlineWidth }`. */
-export function strokeSilhouette(silhouette, size, width, faces = []) {
+/** Returns the ink of the `silhouette` of a picture of `size`. `features`, its faces and hands, are `{ center, size, outlineWidth }`. */
+export function strokeSilhouette(silhouette, size, width, features = []) {
     const strokes = silhouette
         .flatMap((contour) => splitAtEdges(contour, size))
         .map((stroke) => ({ ...stroke, width }));
     return {
-        strokes: faces.length > 0 ? strokes.flatMap((stroke) => narrowBesideFaces(stroke, faces)) : strokes,
+        strokes: features.length > 0 ? strokes.flatMap((stroke) => narrowBesideFeatures(stroke, features)) : strokes,
         fills: [],
     };
 }

@@ -1,3 +1,4 @@
+import { measureAnatomy } from './anatomy';
 import { hasNoCreases, measureAnimals } from './animals';
 import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
 import { fitSilhouetteToBouquets, measureBouquets } from './bouquets';
@@ -15,10 +16,10 @@ import { styleSilhouette } from './hair/styleHairEdge';
 import { measureHands } from './hands';
 import { collectOutlines } from './outlines/collectOutlines';
 import { detectOutlines } from './outlines/detectOutlines';
+import { selectSeams } from './people/selectSeams';
 import { measurePets } from './pets';
-import { measureAnatomy } from './pets/anatomy';
-import { completeHead } from './pets/anatomy/completeHead';
-import { readSupportMap } from './pets/anatomy/supportMap';
+import { completeHead } from './pets/head/completeHead';
+import { readSupportMap } from './anatomy/supportMap';
 import { measureEdgeRatio } from './pixels/edgeRatio';
 import { measureGradients } from './pixels/flowField';
 import { blurPlanes, denoisePlanes } from './pixels/gaussianBlur';
@@ -58,7 +59,8 @@ const PHOTO_STAGES = [
     (results) => ({ coat: measureCoat(results) }),
     (results, renderer) => ({ supportMap: readSupportMap(results, renderer) }),
     (results, renderer) => ({ pets: measurePets(results, renderer) }),
-    (results, renderer) => ({ petHeads: locatePetHeads(results), anatomy: measureAnatomy(results, renderer) }),
+    (results, renderer) => measureAnatomy(results, renderer),
+    (results) => ({ petHeads: locatePetHeads(results) }),
     (results) => measureFur(results),
     (results) => ({ subjectKind: classifySubject(results) }),
     (results) => ({ silhouette: finishSilhouette(results) }),
@@ -76,15 +78,17 @@ const PHOTO_STAGES = [
 /** In a larger group, each person is too small for folds. */
 const MAX_CREASED_PERSON_COUNT = 6;
 
-const canShowCreases = ({ picture, isAllFur }) =>
-    !isAllFur && !hasNoCreases(picture) && picture.faces.length <= MAX_CREASED_PERSON_COUNT;
+const canShowCreases = ({ picture, anatomy, isAllFur }) =>
+    !isAllFur && !anatomy.redrawnRegion && !hasNoCreases(picture) && picture.faces.length <= MAX_CREASED_PERSON_COUNT;
 
 const BLUR_STAGES = [
     ({ planes, blur }, renderer) => ({ blurredPlanes: blurPlanes(renderer, planes, blur) }),
     (results, renderer) => ({
-        outlineMap: results.isAllFur && results.anatomy.isComplete ? null : detectOutlines(results, renderer),
+        outlineMap:
+            results.anatomy.isComplete && !results.picture.hasBackground ? null : detectOutlines(results, renderer),
     }),
     (results) => ({ outlines: results.outlineMap ? collectOutlines(results) : [] }),
+    (results) => ({ outlines: selectSeams(results) }),
     (results) => ({ outlines: excludePets(results) }),
     (results) => ({ outlines: excludePartEdges(results) }),
     (results, renderer) => ({

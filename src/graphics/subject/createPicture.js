@@ -66,6 +66,17 @@ function transformLandmarks(landmarks, { scale, ...offset }) {
     return landmarks.map(({ x, y, z }) => ({ x: x * scale + offset.x, y: y * scale + offset.y, z: z * scale }));
 }
 
+function transformPose({ nose, arms, legs, faceSize }, placement) {
+    const transformJoint = (joint) => ({ ...joint, ...transformPoints([joint], placement)[0] });
+    const transformLimb = (joints) => joints.map(transformJoint);
+    return {
+        nose: transformJoint(nose),
+        arms: arms.map(transformLimb),
+        legs: legs.map(transformLimb),
+        faceSize: faceSize * placement.scale,
+    };
+}
+
 function transformFace(face, placement) {
     return {
         ...face,
@@ -129,6 +140,7 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
         faces: analysis.faces
             .map((face) => transformFace(face, placement))
             .filter((face) => hasBackground || containsFace(silhouette, face)),
+        poses: analysis.poses.map((pose) => transformPose(pose, placement)),
         hands: analysis.hands
             .map(({ joints }) => ({ joints: transformLandmarks(joints, placement) }))
             .filter(({ joints }) => hasBackground || containsHand(silhouette, joints)),

@@ -1,4 +1,5 @@
-// A pose is `{ hips, crown, hands, feet, mask }` of one person. Only hands and feet that show are listed.
+// A pose is `{ nose, hips, crown, arms, legs, hands, feet, faceSize, mask }` of one person. Only hands and feet that
+// show are listed. A joint is `{ x, y, z, isVisible }`, and z grows with depth.
 import { getDirection, getDistance } from '../drawing/curves';
 import { getCentroid, movePoint } from '../drawing/shapes';
 import { createViewMapper } from '../photo/layers';
@@ -9,9 +10,11 @@ const INPUT_SIZE = { width: 256, height: 256 };
 const VALUES_PER_JOINT = 5;
 /** The model was trained on views that center on the `hips`, with the `crown` above them. */
 const JOINTS = { nose: 0, wrists: [15, 16], knuckles: [19, 20], toes: [31, 32], hips: 33, crown: 34 };
+/** Of the left side, from the root. The next index is the same joint on the right. */
+const LIMBS = { arm: [11, 13, 15], leg: [23, 25, 27, 31] };
 const MIN_VISIBILITY_LOGITS = { inside: -0.5, atEdge: 2.7 };
 /** In face sizes below the center of the face. */
-const USUAL_DEPTHS = { hips: 2.8, crown: -0.9 };
+const USUAL_DEPTHS = { hips: 2.8, tallHips: 4.4, crown: -0.9 };
 /** In distances from the hips to the crown. */
 const VIEW_SIZE = 2.5;
 const MIN_PRESENCE = 0.2;
@@ -20,13 +23,22 @@ const MAX_NOSE_DISTANCE = 0.6;
 /** Bounds the inference time of a group. */
 const MAX_RUN_COUNT = 6;
 
-/** A head tilts more than its body, which counts as upright unless the head lies on its side. */
-function guessAxis({ bounds, keypoints: [leftEye, rightEye, , mouth] }) {
+/** Returns the axis of a child who lies or stands as their head does, then that of an adult who stands. */
+function guessAxes({ bounds, keypoints: [leftEye, rightEye, , mouth] }) {
     const faceDown = getDirection(getCentroid([leftEye, rightEye]), mouth);
-    const down = faceDown.y > Math.SQRT1_2 ? { x: 0, y: 1 } : faceDown;
-    const moveDown = (faceCount) =>
-        movePoint(getCenter(bounds), faceCount * bounds.width * down.x, faceCount * bounds.width * down.y);
-    return { hips: moveDown(USUAL_DEPTHS.hips), crown: moveDown(USUAL_DEPTHS.crown) };
+
+    function createAxis(down, hipsDepth) {
+        const moveDown = (faceCount) =>
+            movePoint(getCenter(bounds), faceCount * bounds.width * down.x, faceCount * bounds.width * down.y);
+        return { hips: moveDown(hipsDepth), crown: moveDown(USUAL_DEPTHS.crown) };
+    }
+
+    // A head tilts more than its body.
+    const upright = { x: 0, y: 1 };
+    return [
+        createAxis(faceDown.y > Math.SQRT1_2 ? upright : faceDown, USUAL_DEPTHS.hips),
+        createAxis(upright, USUAL_DEPTHS.tallHips),
+    ];
 }
 
 /** Resolves to the pose along an axis, or to null if the model finds nobody there, or somebody with another `face`. */
@@ -40,19 +52,24 @@ async function fitPose(runner, layer, face, { hips, crown }) {
     const { mapPoint } = createViewMapper(view);
 
     function readJoint(index) {
-        const [x, y, , visibilityLogit] = joints.subarray(VALUES_PER_JOINT * index);
+        const [x, y, z, visibilityLogit] = joints.subarray(VALUES_PER_JOINT * index);
         const point = mapPoint(x, y);
         // The model squeezes legs that the photo cuts off into it, but is then less sure of their feet.
         const isAtEdge = !isInsideRect(expandRect(layer.rect, -face.bounds.width / 2), point);
         const minLogit = isAtEdge ? MIN_VISIBILITY_LOGITS.atEdge : MIN_VISIBILITY_LOGITS.inside;
-        return { ...point, isVisible: visibilityLogit > minLogit && isInsideRect(layer.rect, point) };
+        return { ...point, z, isVisible: visibilityLogit > minLogit && isInsideRect(layer.rect, point) };
     }
 
     const noseDistance = getDistance(readJoint(JOINTS.nose), getCenter(face.bounds));
     if (presence[0] < MIN_PRESENCE || noseDistance > MAX_NOSE_DISTANCE * face.bounds.width) {
         return null;
     }
+    const readLimbs = (indexes) => [0, 1].map((side) => indexes.map((index) => readJoint(index + side)));
     return {
+        faceSize: face.bounds.width,
+        arms: readLimbs(LIMBS.arm),
+        legs: readLimbs(LIMBS.leg),
+        nose: readJoint(JOINTS.nose),
         hips: readJoint(JOINTS.hips),
         crown: readJoint(JOINTS.crown),
         hands: JOINTS.wrists
@@ -67,7 +84,9 @@ async function fitPose(runner, layer, face, { hips, crown }) {
 export async function findPoses(runner, layer, faces) {
     const poses = [];
     for (const face of faces.length <= MAX_RUN_COUNT ? faces : []) {
-        const firstFit = await fitPose(runner, layer, face, guessAxis(face));
+        const [usualAxis, tallAxis] = guessAxes(face);
+        const firstFit =
+            (await fitPose(runner, layer, face, usualAxis)) ?? (await fitPose(runner, layer, face, tallAxis));
         const canRefit = firstFit && 2 * faces.length <= MAX_RUN_COUNT;
         poses.push((canRefit && (await fitPose(runner, layer, face, firstFit))) || firstFit);
     }

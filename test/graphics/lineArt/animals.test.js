@@ -5,7 +5,7 @@ import { drawAnimals, measureAnimals } from '../../../src/graphics/lineArt/anima
 import { listFeathers } from '../../../src/graphics/lineArt/animals/feathers';
 import { fitSilhouette } from '../../../src/graphics/lineArt/animals/fitSilhouette';
 import { createLineLayout } from '../../../src/graphics/lineArt/layout/lineLayout';
-import { readSupportMap } from '../../../src/graphics/lineArt/pets/anatomy/supportMap';
+import { readSupportMap } from '../../../src/graphics/lineArt/anatomy/supportMap';
 import { renderer } from '../../support/lineArtSteps';
 import { paintImage } from '../../support/paintImage';
 import { labelPaperAreas } from '../../support/paperAreas';

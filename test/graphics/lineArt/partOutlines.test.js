@@ -13,6 +13,7 @@ const createVerticalLine = (x) =>
 function createResults(blur) {
     return {
         size: { width: 240, height: 180 },
+        anatomy: {},
         portraits: [{}],
         isOnPet: () => false,
         edges: [],

@@ -166,6 +166,10 @@ describe('a transparent photo', () => {
         expect([0.55, 0.6].map((x) => isInSubject(picture, { x, y: 0.55 }))).toEqual([true, false]);
     });
 
+    test('keeps that outline as it is', async () => {
+        expect((await loadPicture(paintSnowman())).canComplete).toBe(false);
+    });
+
     test('keeps that subject when inference fails', async () => {
         const analysis = await analyzePhoto(skia, { image: paintSnowman() }, { inference: FAILING_INFERENCE });
 

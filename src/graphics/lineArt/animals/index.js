@@ -7,7 +7,7 @@ import { createFaceSpace, mapInkToPicture } from '../featureKit/faceSpace';
 import { readPatch } from '../featureKit/patch';
 import { createPen } from '../featureKit/pen';
 import { readBoundaries } from '../featureKit/readParts';
-import { createEdgeReader } from '../pets/anatomy/supportMap';
+import { createEdgeReader } from '../anatomy/supportMap';
 import { drawBird, measureBird } from './bird';
 import { fitSilhouette } from './fitSilhouette';
 import { drawHoofed, measureHoofed } from './hoofed';

@@ -54,7 +54,8 @@ export function tracePartOutlines(results) {
         return [];
     }
     const edgeGrid = indexEdges(results.edges, results.size);
-    return Object.keys(PARTS).flatMap((part) => traceOutlines(part, edgeGrid, results));
+    const parts = results.anatomy.redrawnRegion ? ['hair'] : Object.keys(PARTS);
+    return parts.flatMap((part) => traceOutlines(part, edgeGrid, results));
 }
 
 /** Returns the `outlines` without the stretches that repeat one of `partOutlines` or a hairline. */

@@ -107,3 +107,9 @@ export const orderSides = (yaw) => (yaw > 0 ? SIDES : [SIDES[1], SIDES[0]]);
 const BROW_HEIGHT = 14;
 
 export const getBrowY = (landmarks) => landmarks[NOSE_ROOT].y - BROW_HEIGHT;
+
+/** The distance between two landmarks in three dimensions, which does not change as the head turns. */
+export function measureSpan(landmarks, firstIndex, secondIndex) {
+    const [first, second] = [landmarks[firstIndex], landmarks[secondIndex]];
+    return Math.hypot(first.x - second.x, first.y - second.y, first.z - second.z);
+}

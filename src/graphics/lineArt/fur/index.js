@@ -2,7 +2,7 @@ import { offsetContours, uniteContours } from '../../drawing/clipping';
 import { indexRegion } from '../../drawing/clipRegion';
 import { getDistance, simplifyCurve } from '../../drawing/curves';
 import { findRuns, listEnds } from '../lines/line';
-import { createCoverTest, MARGINS } from '../pets/anatomy/parts';
+import { createCoverTest, MARGINS } from '../anatomy/parts';
 import { isInMask, toWorkingPixels } from '../workingPixels';
 import { listFineLocks, listLocks } from './locks';
 

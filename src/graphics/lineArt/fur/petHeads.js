@@ -1,12 +1,12 @@
 import { interpolateSpline } from '../../drawing/curves';
 import { findNearestIndex, getCentroid } from '../../drawing/shapes';
 import { POINT_SPACING, resampleLine } from '../lines/line';
-import { createCoverTest } from '../pets/anatomy/parts';
+import { createCoverTest } from '../anatomy/parts';
 import { EYE_DISTANCE } from '../pets/headSpace';
 import { getPixelLength, toWorkingPixels } from '../workingPixels';
 
 function locateHead(features, size) {
-    const { space, mouth, muzzleFold, whiskers, skull, innerEars, blaze, formLines } = features;
+    const { space, mouth, muzzleFold, whiskers, skull, innerEars, patchEdges, formLines } = features;
     const convertPoints = (points) => toWorkingPixels(points.map(space.toPicture), size);
     const convertLine = (points) => resampleLine(interpolateSpline(convertPoints(points), POINT_SPACING));
     const convertLines = (lines) => lines.filter((points) => points.length > 1).map(convertLine);
@@ -16,7 +16,7 @@ function locateHead(features, size) {
         size: (EYE_DISTANCE * space.scale) / getPixelLength(size),
         nose,
         isOnFace: createCoverTest([convertPoints(skull.contour.filter((_, index) => index % 3 === 0))]),
-        blaze: blaze.map(convertLine),
+        patchEdges: patchEdges.map(convertLine),
         innerEars: innerEars.map(convertLine),
         formLines: formLines.map(convertLine),
         mouthLines: convertLines([...mouth.lips, mouth.hasChin ? mouth.chin : [], muzzleFold ?? []]),

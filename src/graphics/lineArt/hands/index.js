@@ -1,3 +1,4 @@
+import { getCentroid } from '../../drawing/shapes';
 import { getVisibleInk } from '../../drawing/stackLayers';
 
 export { fitSilhouetteToHands } from './fitSilhouetteToHands';
@@ -13,6 +14,11 @@ function drawHand({ contour, outlines, fingerLines, fingerWidth }, { widths }) {
     }
     const strokes = [...createStrokes(outlines, 'outline'), ...createStrokes(fingerLines, 'detail')];
     return { ink: { strokes, fills: [] }, cover: [contour] };
+}
+
+/** Returns the hand as strokeSilhouette takes it, so that a bold line does not fill the gaps between its fingers. */
+export function locateHand({ joints, fingerWidth }) {
+    return { center: getCentroid(joints), size: 6 * fingerWidth, outlineWidth: MAX_WIDTHS.detail * fingerWidth };
 }
 
 /** Returns the ink of `hands`, and what they leave visible of `inkBehind`. */

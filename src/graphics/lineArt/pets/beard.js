@@ -1,7 +1,7 @@
 // The long hair on the muzzle of a terrier, a Havanese or a poodle's cross.
 import { getBounds, interpolateSpline } from '../../drawing/curves';
 import { createShape, reverseCurve } from '../../drawing/shapes';
-import { createPart, CURVE_SPACING, MARGINS, setMargin } from './anatomy/parts';
+import { createPart, CURVE_SPACING, MARGINS, setMargin } from '../anatomy/parts';
 import { placeShape, SIDES } from './headSpace';
 
 // Shapes are of the right side, from the center of the nose, in the beard's half width and its depth.

@@ -2,12 +2,13 @@ import { intersectContours, offsetContours, uniteContours } from '../../drawing/
 import { containsPoint, simplifyRegion } from '../../drawing/curves';
 import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
-import { outlineHead } from './anatomy/outlineHead';
-import { createEdgeReader } from './anatomy/supportMap';
+import { outlineHead } from './head/outlineHead';
+import { createEdgeReader } from '../anatomy/supportMap';
 import { findBlaze } from './blaze';
 import { findBrowSpots } from './browSpots';
 import { CIRCLE, EYE_DISTANCE, isFrontView, locateHead, placeShape, SIDES } from './headSpace';
 import { measureClosedMouth } from './lips';
+import { findMask } from './mask';
 import { measureEyes } from './measureEyes';
 import { measureOpenMouth } from './measureOpenMouth';
 import { createMuzzleFold, listFormLines } from './muzzle';
@@ -84,7 +85,9 @@ function measurePet(pet, { picture, supportMap }, renderer) {
     head.markings = head.isCat ? findStripes(head, isOnFace) : findBrowSpots(patch, head);
     head.isTabby = head.isCat && head.traits.tabby > 0;
     head.parts.unshift(...(head.isTabby && !head.isProfile ? outlineCheekStripes(head) : []));
-    head.blaze = head.hasBeard || head.isTabby ? [] : findBlaze(patch, head, isOnFace);
+    const facePatches =
+        head.hasBeard || head.isTabby ? [] : [findBlaze, findMask].map((findEdges) => findEdges(patch, head, isOnFace));
+    head.patchEdges = facePatches.find(({ length }) => length > 0) ?? [];
     const isChinCut = head.isCat && !head.isProfile && !isOnSubject(chinPoint);
     const missingRegion = (isChinCut ? [head.skull.contour] : head.missingContours).map((contour) =>
         contour.map(toPicture),

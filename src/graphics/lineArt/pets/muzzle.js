@@ -56,9 +56,9 @@ export const drawMuzzleFold = ({ muzzleFold }, pen) => ({
 
 /** Returns the control points of the brows, and of the bridge of the nose or the folds of a flat face. */
 export function listFormLines(head) {
-    const { eyes, turn, markings, blaze, muzzleFold, isCat, isProfile } = head;
+    const { eyes, turn, markings, patchEdges, muzzleFold, isCat, isProfile } = head;
     const brows = isCat ? [] : eyes.map((eye) => placeShape(BROW, eye));
-    if (isProfile || blaze.length > 0) {
+    if (isProfile || patchEdges.length > 0) {
         return brows;
     }
     const placeFolds = (eye) => FLAT_FACE_FOLDS.map((fold) => placeShape(fold, eye));

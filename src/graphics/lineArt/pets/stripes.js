@@ -2,7 +2,7 @@
 import { getLength, interpolateSpline, resampleCurve } from '../../drawing/curves';
 import { createShape, getCentroid, movePoint } from '../../drawing/shapes';
 import { getSidePoints } from '../lines/line';
-import { createCoverTest, createPart, setMargin } from './anatomy/parts';
+import { createCoverTest, createPart, setMargin } from '../anatomy/parts';
 import { EYE_DISTANCE, placeShape, SIDES } from './headSpace';
 
 /** The spines of the stripes, from the point between the eyes. All but the first are mirrored. */

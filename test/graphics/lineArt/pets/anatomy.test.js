@@ -1,3 +1,4 @@
+import { createRange } from '../../../../src/utilities/math/series';
 import { convertPet, countLinesInRow, formatPath, HANGING_HEAD, LYING_BODY, POINTED_HEAD, TALL_BODY } from './petSteps';
 
 describe('a sitting cat with an even coat', () => {
@@ -57,6 +58,21 @@ test('gives a white chest a bib to color', async () => {
     const { getArea } = await convertPet({ contours: [HANGING_HEAD, TALL_BODY], shapes: [bib] });
 
     expect([0, getArea(0, 130)]).not.toContain(getArea(0, 80));
+});
+
+test('gives a spotted cat spots to color', async () => {
+    const cat = { isCat: true, contours: [POINTED_HEAD, LYING_BODY], traits: { tabby: 4 } };
+    const shapes = createRange(70, 160, 18).flatMap((x) =>
+        createRange(15, 75, 20).map((y) => ({
+            path: formatPath([y - 4, y + 4].map((end) => [x, end])),
+            color: 'black',
+            strokeWidth: 4,
+        })),
+    );
+
+    const [striped, spotted] = [await convertPet(cat), await convertPet({ ...cat, shapes })];
+
+    expect(spotted.areaCount).toBeGreaterThan(striped.areaCount + 5);
 });
 
 test('draws the locks of a beard below the chin', async () => {

@@ -31,7 +31,7 @@ export async function convertPet({ isCat = false, contours, shapes = [], traits,
         isCat,
         traits: { ...PLAIN_TRAITS, ...traits },
     };
-    const { drawing, silhouette, cutEdges } = await convertPicture({
+    const { drawing } = await convertPicture({
         ...createWholePicture(drawPhoto('#C08040', shapes, PHOTO_SIZE)),
         boundaries: drawPhoto('#A0A0A0'),
         silhouette: uniteContours(contours.map((contour) => [contour.map(toPicture)])),
@@ -39,8 +39,8 @@ export async function convertPet({ isCat = false, contours, shapes = [], traits,
         canComplete,
         pets: [pet],
     });
-    const { getLabel } = labelPaperAreas(drawing);
-    return { silhouette, cutEdges, getArea: (x, y) => getLabel(toPicture({ x, y })) };
+    const { areas, getLabel } = labelPaperAreas(drawing);
+    return { areaCount: areas.length, getArea: (x, y) => getLabel(toPicture({ x, y })) };
 }
 
 export function countLinesInRow({ getArea }, y, [left, right]) {

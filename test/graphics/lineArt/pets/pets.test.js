@@ -2,7 +2,7 @@ import * as skia from '@shopify/react-native-skia';
 import * as fc from 'fast-check';
 import { getBounds } from '../../../../src/graphics/drawing/curves';
 import { drawPets, measurePets } from '../../../../src/graphics/lineArt/pets';
-import { readSupportMap } from '../../../../src/graphics/lineArt/pets/anatomy/supportMap';
+import { readSupportMap } from '../../../../src/graphics/lineArt/anatomy/supportMap';
 import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
 import { renderView } from '../../../../src/graphics/photo/layers';
 import { getCorners } from '../../../../src/graphics/photo/rects';
@@ -142,7 +142,7 @@ describe('markings', () => {
         ['dog', DOG],
         ['cat', CAT],
     ])('are absent on a plain %s', (_, pet) => {
-        expect(measurePet(pet)).toMatchObject({ markings: [], blaze: [] });
+        expect(measurePet(pet)).toMatchObject({ markings: [], patchEdges: [] });
     });
 
     test('include stripes that hold a fill on a tabby', () => {
@@ -154,7 +154,13 @@ describe('markings', () => {
     test('include both edges of a white blaze', () => {
         const disks = createBand({ color: 'white', x: 600, radius: 60 }, 0, 500);
 
-        expect(measurePet(DOG, { disks }).blaze).toHaveLength(2);
+        expect(measurePet(DOG, { disks }).patchEdges).toHaveLength(2);
+    });
+
+    test('include both edges of a dark mask', () => {
+        const disks = [{ color: '#302018', x: 600, y: 400, radius: 290 }];
+
+        expect(measurePet(CAT, { disks }).patchEdges).toHaveLength(2);
     });
 
     test('include a pair of light spots over the eyes', () => {

@@ -20,7 +20,7 @@ function createBody(shapes, pictureBottom = Infinity) {
         isOnSubject: ({ x, y }) => containsPoint(contours, { x, y: Math.min(y, pictureBottom - 1) }),
         isInPicture: ({ y }) => y < pictureBottom,
     };
-    return { contours, edges, frontContours: [], otherHeads: [] };
+    return { pet: { isProfile: false }, contours, edges, frontContours: [], otherHeads: [] };
 }
 
 test.each([

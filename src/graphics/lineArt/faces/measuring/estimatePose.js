@@ -8,6 +8,7 @@ import {
     FOREHEAD_TOP,
     LIP_MIDDLE,
     LIPS,
+    measureSpan,
     NOSE_ROOT,
     NOSE_TIP,
     orderSides,
@@ -29,12 +30,6 @@ const YAW_SCALE = 125;
 const IRIS = { adultDiameter: 6.5, weight: 0.05 };
 
 const [LEFT, RIGHT] = SIDES;
-
-/** The distance between two landmarks in three dimensions, which does not change as the head turns. */
-function measureSpan(landmarks, firstIndex, secondIndex) {
-    const [first, second] = [landmarks[firstIndex], landmarks[secondIndex]];
-    return Math.hypot(first.x - second.x, first.y - second.y, first.z - second.z);
-}
 
 function createMeshSpace(landmarks) {
     const size = measureSpan(landmarks, FOREHEAD_TOP, CHIN) + measureSpan(landmarks, LEFT.tragus, RIGHT.tragus);

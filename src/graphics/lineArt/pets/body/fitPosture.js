@@ -2,13 +2,14 @@ import memoizeOne from 'memoize-one';
 import { clamp } from '../../../../utilities/clamp';
 import { createRange, findBest, sumValues } from '../../../../utilities/math/series';
 import { getBounds, simplifyRegion } from '../../../drawing/curves';
-import { createCoverTest } from '../anatomy/parts';
+import { createCoverTest } from '../../anatomy/parts';
 import { fitParameters } from '../fitParameters';
 import { placeShape, SIDES } from '../headSpace';
 import { POSTURES } from './postures';
 
 const ORIGIN = { x: 0, y: 0, scale: 1 };
 const SAMPLE_SPACING = 21;
+const MIN_STANDING_DEPTH = 140;
 const SHORTLIST_LENGTH = 3;
 /** For each way to distort a posture: the `step` of the search, and the overlap that it `costs` per square. */
 const DISTORTIONS = {
@@ -74,17 +75,22 @@ export function fitPosture(body) {
     const isForeign = createForeignTest(body);
     const ownSamples = listSamples(body.contours, (point) => isOnSubject(point) && !isForeign(point));
     const area = ownSamples.length;
-    const standingScore = body.otherHeads.length > 0 ? -0.1 : rateStanding(ownSamples, body.edges);
+    const standingScore =
+        body.otherHeads.length > 0 || measureDepth(ownSamples) < MIN_STANDING_DEPTH
+            ? -0.1
+            : rateStanding(ownSamples, body.edges);
 
     /** Returns the shared area over the united one. */
     function measureOverlap({ samples }, frame) {
         const sampleArea = Math.abs(frame.radiusX * frame.radiusY) * (1 - frame.tilt * frame.slant);
         const onSubject = placeShape(samples, frame).filter(isOnSubject);
-        const inPicture = onSubject.filter(isInPicture);
-        const sharedArea = sampleArea * inPicture.filter((point) => !isForeign(point)).length;
-        // Beyond an edge that cuts the pet, most of a posture is probably right.
-        const excessCount = samples.length - onSubject.length + (onSubject.length - inPicture.length) / 4;
-        return Math.min(area, sharedArea) / (area + sampleArea * excessCount || 1);
+        const sharedCount = onSubject.filter((point) => isInPicture(point) && !isForeign(point)).length;
+        // Behind another pet, or beyond an edge that cuts this one, most of a posture is probably right.
+        const excessCount =
+            samples.length -
+            onSubject.length +
+            (onSubject.length - sharedCount) * (body.otherHeads.length > 0 ? 0.7 : 0.2);
+        return Math.min(area, sampleArea * sharedCount) / (area + sampleArea * excessCount || 1);
     }
 
     function rateFit(posture, side, values) {
@@ -115,5 +121,8 @@ export function fitPosture(body) {
         ({ score }) => score,
     ).item;
     const logSize = Math.min(values.logSize, LOG_SIZES.max - Math.abs(values.logAspect));
-    return { posture, frame: createFrame(side, { ...values, logSize, y: clamp(values.y, ...NECK_LENGTHS) }) };
+    // The muzzle of a profile reaches beyond its chest.
+    const facing = body.pet.isProfile ? Math.sign(body.pet.turn) : 0;
+    const x = facing * values.x > -20 && facing !== 0 ? -20 * facing : values.x;
+    return { posture, frame: createFrame(side, { ...values, logSize, x, y: clamp(values.y, ...NECK_LENGTHS) }) };
 }

@@ -4,7 +4,8 @@ import { getBounds } from '../../../drawing/curves';
 import { getCentroid } from '../../../drawing/shapes';
 import { createFaceSpace } from '../../featureKit/faceSpace';
 import { sampleColor, toWorkingPixels } from '../../workingPixels';
-import { createEdgeReader } from '../anatomy/supportMap';
+import { createEdgeReader } from '../../anatomy/supportMap';
+import { findSpots } from './spots';
 import { tracePatches } from './tracePatches';
 
 /** A bust ends above the elbows. The photo cuts it off over `minCutShare` of its width, or right under its chin. */
@@ -23,7 +24,7 @@ export function measureBody(pet, silhouette, results, renderer) {
     return {
         pet,
         space,
-        coat,
+        coat: coat ?? (pet.hasLongFur ? 'long' : 'short'),
         edges: createEdgeReader(supportMap, space),
         contours: silhouette.map(convertContour),
         frontContours: pets.flatMap(({ contours }) => contours).map(convertContour),
@@ -32,6 +33,7 @@ export function measureBody(pet, silhouette, results, renderer) {
             .filter((other) => other !== pet)
             .map((other) => ({ ...space.fromPicture(locateBridge(other)), scale: other.space.scale / space.scale })),
         getColor: (point) => sampleColor(results, toWorkingPixels([space.toPicture(point)], size)[0]),
+        findSpots: () => findSpots(results, space, renderer),
         findPatches: (isHidden) => tracePatches(results, { space, isHidden }, renderer),
     };
 }

@@ -2,7 +2,7 @@ import { findBest, interpolateSeries } from '../../../../utilities/math/series';
 import { getBounds, interpolateSpline } from '../../../drawing/curves';
 import { createShape } from '../../../drawing/shapes';
 import { outlineStroke } from '../../../drawing/taperStroke';
-import { createLine, createPart, CURVE_SPACING } from '../anatomy/parts';
+import { createLine, createPart, CURVE_SPACING } from '../../anatomy/parts';
 import { placeShape, SIDES } from '../headSpace';
 
 /** The silhouette follows these parts exactly. */
@@ -17,7 +17,7 @@ const TAIL_WIDTHS = {
 function listToes({ sole: { x, y }, lean }) {
     return [-6, 6].map((offset) =>
         createShape([
-            [x + offset, y + 3],
+            [x + offset, y],
             [x + (1.15 - 0.15 * Math.abs(lean)) * offset + lean, y - 7],
             [x + offset + 6 * lean, y - 14],
         ]),
@@ -66,7 +66,7 @@ export function outlinePosture(fit, body) {
     const [throat, nape] = frame.radiusX > 0 ? locateNeck(body) : locateNeck(body).reverse();
     return [
         ...nearLegs.map(outlineLeg),
-        outlinePart([throat, ...placeShape(torso, frame), nape]),
+        outlinePart([throat, ...placeShape(torso, frame), nape], { isTorso: true }),
         ...farLegs.map(outlineLeg),
         outlinePart(outlineTail(fit, body)),
     ];

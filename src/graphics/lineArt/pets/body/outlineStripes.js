@@ -2,7 +2,7 @@ import { createRange } from '../../../../utilities/math/series';
 import { getLength, interpolateSpline, resampleCurve, smoothCurve } from '../../../drawing/curves';
 import { createShape, movePoint } from '../../../drawing/shapes';
 import { getTangent } from '../../lines/line';
-import { createPart, CURVE_SPACING, setMargin } from '../anatomy/parts';
+import { createPart, CURVE_SPACING, setMargin } from '../../anatomy/parts';
 
 const SPACING = 25;
 const LENGTH = 34;

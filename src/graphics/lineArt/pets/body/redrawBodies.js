@@ -4,7 +4,7 @@ import { findBest } from '../../../../utilities/math/series';
 import { intersectContours, offsetContours, subtractContours, uniteContours } from '../../../drawing/clipping';
 import { indexRegion } from '../../../drawing/clipRegion';
 import { getBounds, getSignedArea, resampleCurve, simplifyRegion, smoothCurve } from '../../../drawing/curves';
-import { createCoverTest, MARGINS } from '../anatomy/parts';
+import { createCoverTest, createPart, MARGINS, setMargin } from '../../anatomy/parts';
 import { fitPosture } from './fitPosture';
 import { outlinePosture } from './outlinePosture';
 
@@ -19,6 +19,7 @@ function findRim(head, { subjectRegion, space: { scale } }) {
 function outlineHead(pet) {
     const {
         contours,
+        clearContours: [muzzle],
         pictureRegion,
         subjectRegion,
         isCat,
@@ -26,7 +27,7 @@ function outlineHead(pet) {
         space: { scale },
     } = pet;
     const head = uniteContours(contours.map((contour) => [contour]));
-    const background = subtractContours(pictureRegion, subjectRegion);
+    const background = subtractContours(pictureRegion, uniteContours([subjectRegion, isProfile ? [] : [muzzle]]));
     const region = isCat && !isProfile ? head : subtractContours(uniteContours([head, findRim(head, pet)]), background);
     return offsetContours(region, scale).map((contour) =>
         smoothCurve(resampleCurve(contour, scale, true), isCat ? 2 : 3.5, true),
@@ -37,8 +38,17 @@ function outlineHead(pet) {
 function redrawBody(body) {
     const limbs = outlinePosture(fitPosture(body), body);
     const limbRegions = limbs.map(({ contour }) => simplifyRegion([contour.map(body.space.toPicture)], 0.5));
-    const region = uniteContours([outlineHead(body.pet), ...limbRegions]);
-    return { ...body, limbs, region: [findBest(region, getSignedArea).item] };
+    const head = outlineHead(body.pet);
+    const region = uniteContours([head, ...limbRegions]);
+    // Where the photo has the background under a jaw, the head has no line of its own.
+    const jaws = head.map((contour) =>
+        createPart(setMargin([...contour, contour[0]].map(body.space.fromPicture), 2), {
+            contour: [],
+            isSoft: false,
+            isSpare: true,
+        }),
+    );
+    return { ...body, limbs: [...jaws, ...limbs], region: [findBest(region, getSignedArea).item] };
 }
 
 const getGroundY = ({ region }) => getBounds(region.flat()).bottom;
@@ -69,7 +79,7 @@ export function redrawBodies(tracedBodies) {
 
     return {
         silhouette,
-        heads: bodies.map(({ pet }) => ({ ...pet, edges: createEdges(pet) })),
+        heads: bodies.map(({ pet }) => ({ ...pet, edges: createEdges(pet), subjectRegion: silhouette, isWhole: true })),
         bodies: bodies.map(placeBehindOthers),
     };
 }

@@ -4,7 +4,7 @@ import { isFarSide, isFrontView, listVisibleSides } from '../headSpace';
 import { getShift, MIN_EAR_SCORE } from './earTemplates';
 import { fitHangingEars } from './fitHangingEars';
 import { fitPointedEars } from './fitPointedEars';
-import { MARGINS } from './parts';
+import { MARGINS } from '../../anatomy/parts';
 
 /** Any round head has some support for a hanging ear, and any tuft for a pointed one. */
 const MIN_POINTED_LEAD = 0.05;

@@ -11,7 +11,7 @@ import { createShape, getMiddlePoint, movePoint, positionShape, reverseCurve } f
 import { getBoundingRect } from '../../../photo/rects';
 import { fillGaps, findRuns } from '../../lines/line';
 import { EYE_DISTANCE, SIDES } from '../headSpace';
-import { CURVE_SPACING, MARGINS } from './parts';
+import { CURVE_SPACING, MARGINS } from '../../anatomy/parts';
 
 // The right side of a head above a cut through its forehead, in half widths of that cut.
 // prettier-ignore

@@ -4,7 +4,8 @@
 // - `contour`: what hides the parts behind it
 // - `ends`: for each end of the line, 'fixed' on another line, 'free' to taper, or 'cut' short of a line to meet
 // - `isSoft` if long fur frays the line, `isPatch` if short fur does too, and `isFine` if it is thin
-// - optionally a `paw` as a contour, and `toes` and `folds` as lists of control points
+// - `isSpare` if it is drawn only where no other line is near
+// - optionally `toes` and `folds` as lists of control points
 import {
     containsPoint,
     getBounds,
@@ -14,9 +15,9 @@ import {
     resampleCurve,
     simplifyCurve,
     smoothCurve,
-} from '../../../drawing/curves';
-import { findRuns, getSidePoints } from '../../lines/line';
-import { getLastPoint } from '../points';
+} from '../../drawing/curves';
+import { findRuns, getSidePoints } from '../lines/line';
+import { getLastPoint } from '../pets/points';
 
 export const CURVE_SPACING = 2;
 export const MARGINS = { face: 4, leg: 6, ear: 11 };
@@ -69,7 +70,7 @@ function markDrawnPoints(line, isHidden, { isOnSubject, isInPicture }) {
 }
 
 function listVisibleLines(part, isHidden, edges) {
-    const { isSoft, isFine, isPatch } = part;
+    const { isSoft, isFine, isPatch, isSpare } = part;
     const flags = markDrawnPoints(part.line, isHidden, edges);
     // A closed line is opened at one of its gaps.
     const isClosed = flags.length > 0 && getDistance(part.line[0], getLastPoint(part.line)) < 1;
@@ -85,6 +86,7 @@ function listVisibleLines(part, isHidden, edges) {
             ends: [line[start - 1], line[end]].map(getEndKind),
             isFine,
             isPatch,
+            isSpare,
             furSide: isSoft ? Math.sign(getSignedArea(line)) : 0,
         }));
 }

@@ -1,9 +1,9 @@
-import { clamp } from '../../../../utilities/clamp';
-import { getMean } from '../../../../utilities/math/series';
-import { containsPoint } from '../../../drawing/curves';
-import { scaleSize } from '../../pixels/renderer';
-import { renderMask } from '../../pixels/renderMask';
-import { getPixelLength } from '../../workingPixels';
+import { clamp } from '../../../utilities/clamp';
+import { getMean } from '../../../utilities/math/series';
+import { containsPoint } from '../../drawing/curves';
+import { scaleSize } from '../pixels/renderer';
+import { renderMask } from '../pixels/renderMask';
+import { getPixelLength } from '../workingPixels';
 
 /** The map shows a head at this size in pixels, within this range of the working size. */
 const HEAD_SIZE = 44;

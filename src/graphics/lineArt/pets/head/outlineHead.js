@@ -11,7 +11,7 @@ import { outlineBeard } from '../beard';
 import { getLastPoint } from '../points';
 import { fitEars } from './fitEars';
 import { outlineHangingSide } from './hangingEar';
-import { createLine, createPart, MARGINS, omitLine } from './parts';
+import { createLine, createPart, MARGINS, omitLine } from '../../anatomy/parts';
 import { levelRoots, outlinePointedSide } from './pointedEar';
 
 /** How far the top of a head rises between the ears, as a share of their distance. */

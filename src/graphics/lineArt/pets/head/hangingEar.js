@@ -3,7 +3,7 @@ import { getDirection, interpolatePoints } from '../../../drawing/curves';
 import { getCentroid, getMiddlePoint, movePoint } from '../../../drawing/shapes';
 import { isFarSide } from '../headSpace';
 import { fitJaw, getTemple } from './fitJaw';
-import { createLine, createPart, MARGINS, setMargin } from './parts';
+import { createLine, createPart, MARGINS, setMargin } from '../../anatomy/parts';
 
 /** A hanging ear starts on the silhouette, if that lies close above it. */
 function findRoot({ points, side }, { isOnSubject }) {

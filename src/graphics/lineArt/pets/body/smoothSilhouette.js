@@ -4,7 +4,7 @@ import { getMiddlePoint } from '../../../drawing/shapes';
 import { findRuns } from '../../lines/line';
 import { isOnEdge, toWorkingPixels } from '../../workingPixels';
 import { EYE_DISTANCE } from '../headSpace';
-import { CURVE_SPACING } from './parts';
+import { CURVE_SPACING } from '../../anatomy/parts';
 
 const SIGMA = 4;
 

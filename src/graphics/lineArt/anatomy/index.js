@@ -1,0 +1,56 @@
+// A pet or a person is drawn as a stack of parts whose usual shapes are fitted to the photo. Traced lines would also
+// follow shadows, prints and whatever lies in front, and miss a limb that has the color of the body behind it.
+import { subtractContours } from '../../drawing/clipping';
+import { indexRegion } from '../../drawing/clipRegion';
+import { interpolateSpline, simplifyRegion } from '../../drawing/curves';
+import { arrangePeople } from '../people/arrangePeople';
+import { POINT_SPACING, resampleLine } from '../lines/line';
+import { arrangePets } from '../pets/arrangePets';
+import { getPixelLength, toWorkingPixels } from '../workingPixels';
+
+/**
+ * Returns the `pets` and the `hands` as they are drawn, and the `anatomy`:
+ * - `silhouette`: that of the picture, fitted to the parts. The rest is in working pixels.
+ * - `lines`: the visible stretches of the parts, each with the `unit` of its space
+ * - `toes` and `folds`: their brush strokes
+ * - `redrawnRegion`: where lines may lie if the bodies are drawn anew, or else null
+ * - `isComplete` if it needs no traced outlines, and the `shirts` of selectSeams.js if only they need some
+ */
+export function measureAnatomy(results, renderer) {
+    const { size } = results;
+    const {
+        silhouette,
+        stacks,
+        pets,
+        holes = [],
+        hands = results.hands,
+        shirts,
+        isRedrawn,
+        isComplete = false,
+    } = arrangePeople(results, renderer) ?? arrangePets(results, renderer);
+    const convertPoints = (points, space) => toWorkingPixels(points.map(space.toPicture), size);
+    const listCurves = (name) =>
+        stacks.flatMap(({ parts, space }) =>
+            parts
+                .flatMap((part) => part[name] ?? [])
+                .map((points) => interpolateSpline(convertPoints(points, space), POINT_SPACING)),
+        );
+    const listLines = ({ lines, space }) =>
+        lines.map((stretch) => ({
+            ...stretch,
+            line: resampleLine(convertPoints(stretch.line, space)),
+            unit: space.scale / getPixelLength(size),
+        }));
+    const indexWorkingRegion = (region) =>
+        indexRegion(simplifyRegion(region, 1).map((contour) => toWorkingPixels(contour, size)));
+    const anatomy = {
+        silhouette,
+        shirts,
+        isComplete,
+        redrawnRegion: isRedrawn ? indexWorkingRegion(subtractContours(silhouette, holes)) : null,
+        lines: stacks.flatMap(listLines),
+        toes: listCurves('toes'),
+        folds: listCurves('folds'),
+    };
+    return { anatomy, pets, hands };
+}

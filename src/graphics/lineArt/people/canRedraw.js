@@ -1,0 +1,73 @@
+// Tracing keeps a person's own clothes and what they hold. It suits an adult, whose tailored clothes have clear lines,
+// and a close portrait. A child's are mostly prints and folds, over short limbs that the silhouette hides.
+import { findBest } from '../../../utilities/math/series';
+import { intersectContours, subtractContours } from '../../drawing/clipping';
+import { getDistance, getRegionArea, simplifyRegion } from '../../drawing/curves';
+import { getCentroid } from '../../drawing/shapes';
+import { getCenter } from '../../photo/rects';
+import { measureSpan, NOSE_ROOT, PHILTRUM_TOP, SIDES as FACE_SIDES } from '../faces/landmarks';
+import { FACE_SIZE } from '../featureKit/faceSpace';
+import { SIDES } from './bodyPart';
+
+/** The shares of the silhouette that the drawn bodies cover, and of those bodies that lie on the silhouette. */
+const COVERAGES = { min: 0.52, guessed: 0.73, close: 0.86 };
+const MIN_PRECISION = 0.72;
+/** In square face sizes. */
+const MAX_HELD_AREA = 0.22;
+
+/** A veil or a hood covers the top of the head, and runs down beside the jaw. */
+function isVeiled({ portrait, space, isCloth }) {
+    const isCovered = (x, y) => isCloth(space.fromPicture(portrait.space.toPicture({ x, y })));
+    const hasHeadwear = portrait.hair?.isCovered || [-70, -85].some((y) => isCovered(0, y));
+    return hasHeadwear && SIDES.some((side) => [25, 38, 50].every((y) => isCovered(45 * side, y)));
+}
+
+/** A child has a short torso and a short nose for the width of its face. The mesh of a profile is too rough for that. */
+function isChild({ portrait, space, torsoLength }, faces) {
+    const { landmarks, yaw } = findBest(
+        faces,
+        ({ bounds }) => -getDistance(getCenter(bounds), portrait.space.origin),
+    ).item;
+    if (Math.abs(yaw) > 33) {
+        return torsoLength < 2.5 * FACE_SIZE;
+    }
+    const faceWidth = measureSpan(landmarks, ...FACE_SIDES.map(({ tragus }) => tragus));
+    return 12 * measureSpan(landmarks, NOSE_ROOT, PHILTRUM_TOP) + torsoLength * space.scale < 6.85 * faceWidth;
+}
+
+/** A torso that is shorter than a face belongs to a failed pose. */
+export function canRedraw(people, faces) {
+    const isRuledOut = (person) => isVeiled(person) || person.torsoLength < 0.9 * FACE_SIZE;
+    return people.some((person) => isChild(person, faces)) && !people.some(isRuledOut);
+}
+
+/** True for an accessory at one of the hands of `person`. The others are shoes, hats and the furniture around them. */
+function isHeld(contour, { space, arms }) {
+    return arms.some(
+        ([, , wrist]) =>
+            (wrist.isVisible || wrist.hand) &&
+            getDistance(space.fromPicture(getCentroid(contour)), wrist) < 1.3 * FACE_SIZE,
+    );
+}
+
+/** True if the regions `bodies` and `heads` of the drawn `people` lose nothing that tracing would show well. */
+export function matchesPhoto(people, { bodies, heads }, { silhouette, accessories, height }) {
+    const [{ space }] = people;
+    const excludeHeads = (region) => subtractContours(simplifyRegion(region, 8), simplifyRegion(heads, 8));
+    const [drawn, real] = [bodies, silhouette].map(excludeHeads);
+    const sharedArea = getRegionArea(intersectContours(drawn, real));
+    const coverage = sharedArea / getRegionArea(real);
+    const precision = sharedArea / getRegionArea(drawn);
+    const heldThings = accessories.filter((contour) => people.some((person) => isHeld(contour, person)));
+    const isHolding =
+        getRegionArea(intersectContours(heldThings, real)) > MAX_HELD_AREA * (FACE_SIZE * space.scale) ** 2;
+    const isCutAt = (share) =>
+        people.every((person) => person.space.toPicture({ x: 0, y: share * person.torsoLength }).y > height);
+    const isPortrait = isCutAt(coverage > COVERAGES.close ? 0.55 : 0.36);
+    return (
+        !isHolding &&
+        !isPortrait &&
+        coverage > COVERAGES[people.some(({ isGuessed }) => isGuessed) ? 'guessed' : 'min'] &&
+        precision > MIN_PRECISION
+    );
+}

@@ -1,0 +1,32 @@
+// A mask is dark fur over both eyes and the muzzle, as on a Siamese or a Keeshond.
+import { getMedian } from '../../../utilities/math/series';
+import { createShape, getCentroid, movePoint, positionShape } from '../../drawing/shapes';
+import { isFrontView, SIDES } from './headSpace';
+import { getCorner } from './lips';
+import { samplePoints } from './readHead';
+
+// These are of the right side. The probes start between the eyes, and the edge at the outer corner of the eye.
+// prettier-ignore
+const PROBES = {
+    inside: createShape([[20, 11], [12, 16], [8, 6], [16, 22]]),
+    outside: createShape([[42, 12], [40, 25], [14, -32], [28, -28], [44, 0]]),
+};
+// prettier-ignore
+const EDGE = createShape([[-2, 22], [6, 4], [3, -11], [-12, -18]]);
+const MIN_CONTRAST = 0.16;
+
+/** Returns the control points of the edges of a mask, from the corners of the mouth to the forehead, or none. */
+export function findMask({ getLightness }, { eyes, mouth, turn, isProfile }, isOnFace) {
+    const bridge = getCentroid(eyes);
+    const measureLightness = (probes, side) =>
+        getMedian(samplePoints(positionShape(probes, bridge, side).filter(isOnFace), getLightness));
+    const isDark = (side) =>
+        measureLightness(PROBES.outside, side) - measureLightness(PROBES.inside, side) > MIN_CONTRAST;
+    if (isProfile || !isFrontView(turn) || !SIDES.every(isDark)) {
+        return [];
+    }
+    const edges = eyes.map((eye, index) => positionShape(EDGE, movePoint(eye, eye.radiusX, 0), SIDES[index]));
+    return edges.flat().every(isOnFace)
+        ? edges.map((edge, index) => [getCorner(mouth.lips[index]), ...edge, movePoint(bridge, 0, -27)])
+        : [];
+}
