@@ -1,5 +1,6 @@
 import { measureAnatomy } from './anatomy';
 import { hasNoCreases, measureAnimals } from './animals';
+import { separateHeads } from './bodies/separateHeads';
 import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
 import { fitSilhouetteToBouquets, measureBouquets } from './bouquets';
 import { closeSmallCuts } from './closeSmallCuts';
@@ -64,7 +65,10 @@ const PHOTO_STAGES = [
     (results) => measureFur(results),
     (results) => ({ subjectKind: classifySubject(results) }),
     (results) => ({ silhouette: finishSilhouette(results) }),
-    (results) => ({ hair: findHair(results), partOutlines: tracePartOutlines(results) }),
+    (results) => ({
+        hair: findHair(results),
+        partOutlines: [...tracePartOutlines(results), ...separateHeads(results)],
+    }),
     (results) => ({ silhouette: styleSilhouette(results) }),
     (results, renderer) => ({ bouquets: measureBouquets(results, renderer) }),
     (results) => ({ silhouette: fitSilhouetteToBouquets(results) }),

@@ -1,4 +1,5 @@
 import { clamp } from '../../utilities/clamp';
+import { getBoundingRect } from '../photo/rects';
 
 /** Per unit of simplicity, lines need this much more score and keep this much more distance. */
 const SCORE_GROWTH = 1.6;
@@ -19,7 +20,7 @@ export function getStyle({ threshold, thickness, blur }, { faces, width, height,
     return {
         simplicity,
         scoreFactor: SCORE_GROWTH ** simplicity,
-        spacingFactor: SPACING_GROWTH ** simplicity,
+        spacingFactor: lineScale ** 0.7 * SPACING_GROWTH ** simplicity,
         widths: {
             silhouette: 1.55 * outline,
             outline,
@@ -28,3 +29,10 @@ export function getStyle({ threshold, thickness, blur }, { faces, width, height,
         },
     };
 }
+
+/** Returns the long edge of the smallest sheet of paper that holds a rect. */
+const measurePaper = ({ width, height }) => Math.max(width, height, Math.SQRT2 * Math.min(width, height));
+
+/** The page enlarges or reduces a drawn `silhouette` to fit, which must not change the width of its lines. */
+export const getLineScale = (silhouette, picture) =>
+    measurePaper(getBoundingRect(silhouette.flat())) / measurePaper(picture);

@@ -22,8 +22,8 @@ function groupHeads(heads) {
  * the close-up if there is one.
  */
 export async function addPets(runner, [photo, closeUp = photo], subject) {
-    const { silhouette, faces, isDistinct } = subject;
-    if (faces.length > MAX_FACES_BESIDE_PETS) {
+    const { silhouette, faces, furRegion, isDistinct } = subject;
+    if (faces.length > (furRegion.length > 0 ? MAX_FACES_BESIDE_PETS : 0)) {
         return { ...subject, ...groupHeads([]) };
     }
     if (isDistinct) {

@@ -37,14 +37,16 @@ function measureGamma({ width, data }, cells) {
     return clamp(Math.log(0.45) / Math.log((getMean(levels) + 1) / 257), ...GAMMA_RANGE);
 }
 
-/** A pet's head is about twice as wide as its face's `size`. */
-function measureLargestHead({ faces, pets }) {
-    return Math.max(0, ...faces.map(({ bounds }) => bounds.width), ...pets.map(({ size }) => 2 * size));
+/** A pet is drawn from fitted parts, which need only rough boundaries. */
+function countTiles({ faces, pets }, rect) {
+    const headWidth = Math.max(0, ...faces.map(({ bounds }) => bounds.width));
+    const count =
+        pets.length > 0 && faces.length === 0 ? 0 : (TILE_COUNTS.perHeadWidth * getLongEdge(rect)) / headWidth;
+    return clamp(count, TILE_COUNTS.min, TILE_COUNTS.max);
 }
 
 async function findBoundaries(runner, layer, subject, { rect, region }) {
-    const tileCount = (TILE_COUNTS.perHeadWidth * getLongEdge(rect)) / measureLargestHead(subject);
-    const size = chooseInputSize(rect, clamp(tileCount, TILE_COUNTS.min, TILE_COUNTS.max));
+    const size = chooseInputSize(rect, countTiles(subject, rect));
     const locateCell = ({ x, y }) => [
         ((y - rect.y) * size.height) / rect.height / CELL_SIZE,
         ((x - rect.x) * size.width) / rect.width / CELL_SIZE,

@@ -67,14 +67,14 @@ function countCells(map) {
 }
 
 /** Whether `rect` of `layer` shows thin dark lines on plain paper. */
-export function isLineDrawing(runner, layer, rect = layer.rect) {
+export function isLineDrawing(runner, layer, rect = layer.rect, minLineShare = MIN_LINE_CELL_SHARE) {
     if (isColorful(runner.readLayer(layer, { rect, size: COLOR_SAMPLE_SIZE }))) {
         return false;
     }
     const { blank, line, tone } = countCells(
         runner.readLayer(layer, { rect, size: getRasterSize(rect, SAMPLE_LONG_EDGE) }),
     );
-    return line > MIN_LINE_CELL_SHARE * (blank + line + tone) && tone <= MAX_TONE_CELLS_PER_LINE_CELL * line;
+    return line > minLineShare * (blank + line + tone) && tone <= MAX_TONE_CELLS_PER_LINE_CELL * line;
 }
 
 /** Returns the rect of the drawing if `silhouette` is a sheet of paper with one, as on a table. Otherwise null. */
@@ -82,7 +82,9 @@ export function findSheetRect(runner, layer, silhouette) {
     const bounds = getBoundingRect(silhouette[0]);
     const getInsetRect = (share) => expandRect(bounds, -share * Math.min(bounds.width, bounds.height));
     const isRectangular = getSignedArea(silhouette[0]) >= MIN_SHEET_FILL * getArea(bounds);
-    return isRectangular && isLineDrawing(runner, layer, getInsetRect(SHEET_CENTER_INSET))
+    // A pale sky with a few birds in it is rectangular too, but spans the photo.
+    const minLineShare = (bounds.width > 0.97 * layer.rect.width ? 3 : 1) * MIN_LINE_CELL_SHARE;
+    return isRectangular && isLineDrawing(runner, layer, getInsetRect(SHEET_CENTER_INSET), minLineShare)
         ? getInsetRect(SHEET_RIM_INSET)
         : null;
 }

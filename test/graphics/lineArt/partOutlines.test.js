@@ -1,4 +1,5 @@
 import { resampleCurve } from '../../../src/graphics/drawing/curves';
+import { separateHeads } from '../../../src/graphics/lineArt/bodies/separateHeads';
 import { excludePartEdges, tracePartOutlines } from '../../../src/graphics/lineArt/bodies/tracePartOutlines';
 import { drawPhoto, renderer, RIGHT_HALF } from '../../support/lineArtSteps';
 
@@ -37,4 +38,15 @@ test("drops the traced line that repeats a part's edge", () => {
     const outlines = [123, 60].map(createVerticalLine);
 
     expect(excludePartEdges({ ...results, outlines, partOutlines: tracePartOutlines(results) })).toEqual([outlines[1]]);
+});
+
+test.each([
+    [700, 1],
+    [1500, 0],
+])('parts the hair of heads that are %i apart with %i lines', (distance, lineCount) => {
+    const portraits = [0, 1].map((index) => ({
+        space: { origin: { x: 500 + index * distance, y: 900 + index }, scale: 6 },
+    }));
+
+    expect(separateHeads({ ...createResults(0), portraits, partMap: readMap('red') })).toHaveLength(lineCount);
 });

@@ -6,10 +6,11 @@ import { interpolateSpline, simplifyRegion } from '../../drawing/curves';
 import { arrangePeople } from '../people/arrangePeople';
 import { POINT_SPACING, resampleLine } from '../lines/line';
 import { arrangePets } from '../pets/arrangePets';
+import { getLineScale } from '../style';
 import { getPixelLength, toWorkingPixels } from '../workingPixels';
 
 /**
- * Returns the `pets` and the `hands` as they are drawn, and the `anatomy`:
+ * Returns the `pets` and the `hands` as they are drawn, the `lineScale` of style.js, and the `anatomy`:
  * - `silhouette`: that of the picture, fitted to the parts. The rest is in working pixels.
  * - `lines`: the visible stretches of the parts, each with the `unit` of its space
  * - `toes` and `folds`: their brush strokes
@@ -52,5 +53,5 @@ export function measureAnatomy(results, renderer) {
         toes: listCurves('toes'),
         folds: listCurves('folds'),
     };
-    return { anatomy, pets, hands };
+    return { anatomy, pets, hands, lineScale: isRedrawn ? getLineScale(silhouette, results.picture) : 1 };
 }

@@ -19,7 +19,8 @@ const MAX_LEVEL_COSINE = 0.88;
 /** The number of points that are skipped after a stretch that stays smooth. */
 const SKIPPED_POINT_COUNT = 4;
 
-const getLockLength = ([head]) => clamp(LOCK_LENGTH.share * (head?.size ?? 0), ...LOCK_LENGTH.range);
+const getLockLength = ({ petHeads: [head], lineScale }) =>
+    lineScale * clamp((LOCK_LENGTH.share * (head?.size ?? 0)) / lineScale, ...LOCK_LENGTH.range);
 
 /** Returns a test for the smooth fur of ears, stripes, legs and faces. */
 function createShortFurTest({ petHeads, anatomy }) {
@@ -78,7 +79,7 @@ export function frayLine(line, results) {
     const { anatomy, coat, textureMap, petHeads, size } = results;
     const hasShortFur = createShortFurTest(results);
     const isSmooth = (point) => (isOnEdge(point, size) && !anatomy.redrawnRegion) || hasShortFur(point);
-    const lockLength = getLockLength(petHeads);
+    const lockLength = getLockLength(results);
     const length = coat === 'plush' ? SCALLOP_LENGTH : LOCKS_PER_TUFT * lockLength;
     return replaceStretches(line, { length, isSmooth }, (stretch, { x, y }) => {
         const middle = getMiddlePoint(stretch);
@@ -107,7 +108,7 @@ export function frayStroke(stroke, strokes, results) {
         return stroke;
     }
     const junctions = strokes.flatMap((other) => listEnds(other.line));
-    const length = 1.6 * getLockLength(petHeads);
+    const length = 1.6 * getLockLength(results);
     const hasShortFur = createShortFurTest(results);
     const isNearJunction = (point) => junctions.some((junction) => getDistance(junction, point) < length / 3);
     const options = { length, isSmooth: (point) => hasShortFur(point) || isNearJunction(point) };

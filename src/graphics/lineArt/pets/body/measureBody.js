@@ -9,7 +9,7 @@ import { findSpots } from './spots';
 import { tracePatches } from './tracePatches';
 
 /** A bust ends above the elbows. The photo cuts it off over `minCutShare` of its width, or right under its chin. */
-const BUST = { maxDepth: 140, chinDepth: 80, maxReach: 160, minCutShare: 0.45 };
+const BUST = { maxDepth: 140, chinDepth: 80, maxReach: 160, minCutShare: 0.5 };
 
 export const locateBridge = ({ eyes, space }) => space.toPicture(getCentroid(eyes));
 
@@ -38,10 +38,15 @@ export function measureBody(pet, silhouette, results, renderer) {
     };
 }
 
+/** A body that leaves the photo above the head, beside it, is no bust. */
 export function isBust({ contours, edges: { isOnSubject, isInPicture } }) {
-    const { left, right, bottom } = getBounds(contours.flat());
-    const baseline = createRange(left, right, 4).map((x) => ({ x, y: bottom + 1 }));
-    const cutShare = baseline.filter((point) => isOnSubject(point) && !isInPicture(point)).length / baseline.length;
+    const { left, top, right, bottom } = getBounds(contours.flat());
+    const baseline = createRange(left, right, 4).map((x) => ({ x, y: bottom - 10 }));
+    const isCut = !isInPicture({ x: 0, y: bottom + 1 });
+    const cutShare = isCut ? baseline.filter(isOnSubject).length / baseline.length : 0;
     const minCutShare = bottom < BUST.chinDepth ? 0 : BUST.minCutShare;
-    return bottom < BUST.maxDepth && Math.max(-left, right) < BUST.maxReach && cutShare > minCutShare;
+    const risesBesideHead = [left, right].some((x) => isOnSubject({ x, y: top }) && !isInPicture({ x, y: top - 1 }));
+    return (
+        bottom < BUST.maxDepth && Math.max(-left, right) < BUST.maxReach && cutShare > minCutShare && !risesBesideHead
+    );
 }

@@ -8,8 +8,8 @@ import {
     simplifyCurve,
 } from '../../../drawing/curves';
 import { createShape, getMiddlePoint, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
-import { getBoundingRect } from '../../../photo/rects';
 import { fillGaps, findRuns } from '../../lines/line';
+import { getLineScale } from '../../style';
 import { EYE_DISTANCE, SIDES } from '../headSpace';
 import { CURVE_SPACING, MARGINS } from '../../anatomy/parts';
 
@@ -101,12 +101,6 @@ function completeEars(silhouette, pet) {
     };
 }
 
-/** Returns the long edge of the smallest sheet of paper that holds a rect. */
-const measurePaper = ({ width, height }) => Math.max(width, height, Math.SQRT2 * Math.min(width, height));
-
-/** The page enlarges or reduces a drawn `silhouette` to fit, which must not change the width of its lines. */
-const getLineScale = (silhouette, picture) => measurePaper(getBoundingRect(silhouette.flat())) / measurePaper(picture);
-
 /** Returns the `silhouette`, the arches of the `addedInnerEars`, the `locks` that remain and the `lineScale`. */
 export function completeHead({ silhouette, pets: [pet], anatomy, locks, isAllFur, picture }) {
     const { width, canComplete } = picture;
@@ -116,7 +110,7 @@ export function completeHead({ silhouette, pets: [pet], anatomy, locks, isAllFur
         return { ...results, silhouette: pet.subjectRegion, locks: [], lineScale };
     }
     if (anatomy.redrawnRegion) {
-        return { ...results, lineScale: getLineScale(silhouette, picture) };
+        return results;
     }
     const isInCorner = ({ x, y }) => y === 0 && x % width === 0;
     const ears = isAllFur && canComplete && !silhouette.flat().some(isInCorner) && completeEars(silhouette, pet);
