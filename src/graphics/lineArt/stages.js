@@ -17,7 +17,6 @@ import { styleSilhouette } from './hair/styleHairEdge';
 import { measureHands } from './hands';
 import { collectOutlines } from './outlines/collectOutlines';
 import { detectOutlines } from './outlines/detectOutlines';
-import { selectSeams } from './people/selectSeams';
 import { measurePets } from './pets';
 import { completeHead } from './pets/head/completeHead';
 import { readSupportMap } from './anatomy/supportMap';
@@ -45,6 +44,8 @@ const FIRST_STAGES = [
 /** All that a photo of a line drawing needs. */
 const DRAWING_STAGES = [...FIRST_STAGES, ({ picture }, renderer) => ({ tracing: measureDrawing(picture, renderer) })];
 
+const needsTracing = ({ anatomy, picture }) => !anatomy.isComplete || picture.hasBackground;
+
 const PHOTO_STAGES = [
     ...FIRST_STAGES,
     ({ picture }, renderer) => ({ portraits: measureFaces(picture, renderer) }),
@@ -54,8 +55,6 @@ const PHOTO_STAGES = [
     ({ photo, mask }, renderer) => ({ planes: convertToPlanes(renderer, photo, mask) }),
     ({ planes }, renderer) => ({ denoisedPlanes: denoisePlanes(renderer, planes) }),
     (results, renderer) => readSmallMaps(results, renderer),
-    ({ denoisedPlanes }, renderer) => measureGradients(renderer, denoisedPlanes),
-    (results, renderer) => ({ edges: collectEdges(detectEdges(results, renderer), results) }),
     ({ planes }, renderer) => ({ textureMap: measureTexture(renderer, planes) }),
     (results) => ({ coat: measureCoat(results) }),
     (results, renderer) => ({ supportMap: readSupportMap(results, renderer) }),
@@ -63,6 +62,10 @@ const PHOTO_STAGES = [
     (results, renderer) => measureAnatomy(results, renderer),
     (results) => ({ petHeads: locatePetHeads(results) }),
     (results) => measureFur(results),
+    (results, renderer) => (needsTracing(results) ? measureGradients(renderer, results.denoisedPlanes) : {}),
+    (results, renderer) => ({
+        edges: needsTracing(results) ? collectEdges(detectEdges(results, renderer), results) : [],
+    }),
     (results) => ({ subjectKind: classifySubject(results) }),
     (results) => ({ silhouette: finishSilhouette(results) }),
     (results) => ({
@@ -88,11 +91,9 @@ const canShowCreases = ({ picture, anatomy, isAllFur }) =>
 const BLUR_STAGES = [
     ({ planes, blur }, renderer) => ({ blurredPlanes: blurPlanes(renderer, planes, blur) }),
     (results, renderer) => ({
-        outlineMap:
-            results.anatomy.isComplete && !results.picture.hasBackground ? null : detectOutlines(results, renderer),
+        outlineMap: needsTracing(results) ? detectOutlines(results, renderer) : null,
     }),
     (results) => ({ outlines: results.outlineMap ? collectOutlines(results) : [] }),
-    (results) => ({ outlines: selectSeams(results) }),
     (results) => ({ outlines: excludePets(results) }),
     (results) => ({ outlines: excludePartEdges(results) }),
     (results, renderer) => ({

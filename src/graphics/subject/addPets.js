@@ -23,7 +23,9 @@ function groupHeads(heads) {
  */
 export async function addPets(runner, [photo, closeUp = photo], subject) {
     const { silhouette, faces, furRegion, isDistinct } = subject;
-    if (faces.length > (furRegion.length > 0 ? MAX_FACES_BESIDE_PETS : 0)) {
+    // A cutout has no `furRegion`, since the animal segmenter does not see it.
+    const maxFaceCount = furRegion?.length === 0 ? 0 : MAX_FACES_BESIDE_PETS;
+    if (faces.length > maxFaceCount) {
         return { ...subject, ...groupHeads([]) };
     }
     if (isDistinct) {

@@ -15,7 +15,7 @@ import { getPixelLength, toWorkingPixels } from '../workingPixels';
  * - `lines`: the visible stretches of the parts, each with the `unit` of its space
  * - `toes` and `folds`: their brush strokes
  * - `redrawnRegion`: where lines may lie if the bodies are drawn anew, or else null
- * - `isComplete` if it needs no traced outlines, and the `shirts` of selectSeams.js if only they need some
+ * - `isComplete` if it needs no traced outlines
  */
 export function measureAnatomy(results, renderer) {
     const { size } = results;
@@ -25,7 +25,6 @@ export function measureAnatomy(results, renderer) {
         pets,
         holes = [],
         hands = results.hands,
-        shirts,
         isRedrawn,
         isComplete = false,
     } = arrangePeople(results, renderer) ?? arrangePets(results, renderer);
@@ -46,7 +45,6 @@ export function measureAnatomy(results, renderer) {
         indexRegion(simplifyRegion(region, 1).map((contour) => toWorkingPixels(contour, size)));
     const anatomy = {
         silhouette,
-        shirts,
         isComplete,
         redrawnRegion: isRedrawn ? indexWorkingRegion(subtractContours(silhouette, holes)) : null,
         lines: stacks.flatMap(listLines),

@@ -5,7 +5,7 @@
 // - `ends`: for each end of the line, 'fixed' on another line, 'free' to taper, or 'cut' short of a line to meet
 // - `isSoft` if long fur frays the line, `isPatch` if short fur does too, and `isFine` if it is thin
 // - `isSpare` if it is drawn only where no other line is near
-// - optionally `toes` and `folds` as lists of control points
+// - optionally the `minPointCount` of a visible stretch, and `toes` and `folds` as lists of control points
 import {
     containsPoint,
     getBounds,
@@ -71,6 +71,7 @@ function markDrawnPoints(line, isHidden, { isOnSubject, isInPicture }) {
 
 function listVisibleLines(part, isHidden, edges) {
     const { isSoft, isFine, isPatch, isSpare } = part;
+    const { minPointCount = (isPatch ? 5 : part.ends[0] === 'free' ? 2.5 : 1) * MIN_POINT_COUNT } = part;
     const flags = markDrawnPoints(part.line, isHidden, edges);
     // A closed line is opened at one of its gaps.
     const isClosed = flags.length > 0 && getDistance(part.line[0], getLastPoint(part.line)) < 1;
@@ -80,7 +81,7 @@ function listVisibleLines(part, isHidden, edges) {
     );
     const getEndKind = (next, side) => (next ? (next.isOmitted ? 'free' : 'cut') : part.ends[side]);
     return findRuns(line, (_, index) => isDrawn[index])
-        .filter(({ start, end }) => end - start >= (isPatch ? 5 : part.ends[0] === 'free' ? 2.5 : 1) * MIN_POINT_COUNT)
+        .filter(({ start, end }) => end - start >= minPointCount)
         .map(({ start, end }) => ({
             line: line.slice(start, end),
             ends: [line[start - 1], line[end]].map(getEndKind),

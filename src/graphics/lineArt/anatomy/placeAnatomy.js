@@ -11,7 +11,7 @@ import { getLastPoint } from '../pets/points';
 const MARGIN = 7;
 /** How far an end reaches for another line, in the units of its space. */
 const REACH = 20;
-const CLEARANCE = 8;
+const CLEARANCE = 9;
 const SALIENCES = { part: 0.8, fine: 0.42 };
 
 const setSalience = (line, salience) => line.map(({ x, y }) => ({ x, y, salience }));

@@ -35,13 +35,13 @@ function isOccluded({ joints, fingerWidth }, finger) {
     return FINGERS.some((other) => joints[other[1]].z < joints[finger[1]].z && getMeanGap(other) < 0.4 * fingerWidth);
 }
 
-const isEdgeOn = ({ joints, fingerWidth }) =>
-    getDistance(joints[FINGERS[1][0]], joints[FINGERS[4][0]]) < 1.5 * fingerWidth;
-
 /** From the side, the fingers of a fist hide each other, and its traced outline reads better than the template. */
-function isSideOfFist(hand) {
-    const [knuckleReach, , , tipReach] = FINGERS[2].map((index) => getDistance(hand.joints[WRIST], hand.joints[index]));
-    return isEdgeOn(hand) && tipReach < knuckleReach + hand.fingerWidth;
+function isSideOfFist({ joints, fingerWidth }) {
+    const [, index, middle, , little] = FINGERS.map((finger) => finger.map((jointIndex) => joints[jointIndex]));
+    const getReach = (joint) => getDistance(joints[WRIST], joint);
+    return (
+        getDistance(index[0], little[0]) < 1.5 * fingerWidth && getReach(middle[3]) < getReach(middle[0]) + fingerWidth
+    );
 }
 
 function measureHand(picture, { joints }, renderer) {
@@ -63,7 +63,6 @@ function measureHand(picture, { joints }, renderer) {
     return {
         ...hand,
         contour,
-        isEdgeOn: isEdgeOn(hand),
         outlines: splitContour(contour, (point) => !isOnEdge(point, picture) && !(point.isOnWrist && hasBareArm)),
         fingerLines: strokes.map(({ points }) => points).filter((points) => getLength(points) > fingerWidth),
     };

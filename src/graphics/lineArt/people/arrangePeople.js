@@ -1,14 +1,17 @@
 // People are drawn around the joints of their poses, in plain clothes with the neckline, the sleeves and the trousers or
-// the skirt of their own. They keep their heads, their hair and the hands that the hand model has found.
+// the skirt of their own. They keep their own heads and hair.
+import { clamp } from '../../../utilities/clamp';
+import { findBest } from '../../../utilities/math/series';
 import { intersectContours, uniteContours } from '../../drawing/clipping';
 import { indexRegion } from '../../drawing/clipRegion';
-import { getSignedArea } from '../../drawing/curves';
+import { getDirection, getDistance, getSignedArea, interpolatePoints, simplifyRegion } from '../../drawing/curves';
 import { createRect, getCorners } from '../../photo/rects';
+import { findCutEdges } from '../../subject/findCutEdges';
+import { createFaceSpace } from '../featureKit/faceSpace';
 import { redrawCompanions } from '../pets/arrangePets';
-import { canRedraw, matchesPhoto } from './canRedraw';
+import { canRedraw, isChild, matchesPhoto } from './canRedraw';
 import { measurePerson } from './measurePerson';
 import { outlinePerson, uniteParts } from './outlinePerson';
-import { locateShirt } from './selectSeams';
 import { stackOutline, stackPerson } from './stackPerson';
 import { traceHeads } from './traceHeads';
 
@@ -16,17 +19,30 @@ import { traceHeads } from './traceHeads';
 const MIN_HOLE_AREA = 900;
 /** A larger group gets no poses. */
 const MAX_PERSON_COUNT = 6;
+/** A child's body is drawn within this range of its size, with its shoulders this far apart if possible. */
+const CHILD_BODY = { scaleRange: [0.74, 0.86], shoulderSpan: 115 };
 
-/** Returns the region that reaches far beyond each side of `picture` that does not cut its subject. */
-function getFrameRegion({ width, height, cutEdges: { left, top, right, bottom } }) {
-    return [
-        getCorners(
-            createRect(left ? 0 : -width, top ? 0 : -height, right ? width : 2 * width, bottom ? height : 2 * height),
-        ),
-    ];
+/** Clips `region` at those sides of `picture` that are `cutEdges`. */
+function clipRegion(region, { width, height }, { left, top, right, bottom }) {
+    const frame = createRect(left ? 0 : -width, top ? 0 : -height, (right ? 1 : 2) * width, (bottom ? 1 : 3) * height);
+    return intersectContours(region, [getCorners(frame)]);
 }
 
-const uniteOutlines = (items) => uniteContours(items.map(({ contour }) => [contour]));
+const showsKnees = ({ legs, space }, { height }) => legs.every(([, knee]) => space.toPicture(knee).y < height);
+
+/** Shrinks the body of a child toward its neck, since in lines alone its true proportions look adult. */
+function shrinkBody(person) {
+    const { space, region, radius, arms } = person;
+    const scale = clamp(CHILD_BODY.shoulderSpan / getDistance(arms[0][0], arms[1][0]), ...CHILD_BODY.scaleRange);
+    const neck = space.toPicture({ x: 0, y: -1.2 * radius });
+    const shrinkPoint = (point) => interpolatePoints(neck, point, scale);
+    const down = getDirection(neck, space.origin);
+    return {
+        ...person,
+        space: createFaceSpace({ origin: shrinkPoint(space.origin), down, scale: scale * space.scale }),
+        region: region.map((contour) => contour.map(shrinkPoint)),
+    };
+}
 
 /** Returns the people of the picture from front to back, or none if they cannot be redrawn. */
 function measurePeople(results) {
@@ -49,29 +65,31 @@ function measurePeople(results) {
 /** Returns the arrangement of anatomy/index.js for the people of the picture and their pets, or null to trace them. */
 export function arrangePeople(results, renderer) {
     const { picture, portraits, pets } = results;
-    const finishRegion = (region) =>
-        intersectContours(region, getFrameRegion(picture)).filter(
-            (contour) => Math.abs(getSignedArea(contour)) > MIN_HOLE_AREA * portraits[0].space.scale ** 2,
-        );
-    const people = measurePeople(results).map((person) => {
+    const lifeSizePeople = measurePeople(results).map((person) => {
         const parts = outlinePerson(person);
-        return { ...person, parts, region: finishRegion(uniteParts(parts, person)) };
+        return { ...person, parts, region: uniteParts(parts, person) };
     });
-    if (people.length === 0) {
+    if (lifeSizePeople.length === 0) {
         return null;
     }
-    const hands = results.hands.filter((hand) =>
-        people.some(({ arms }) => arms.some(([, , wrist]) => wrist.hand === hand)),
-    );
     const companions = redrawCompanions(results, renderer);
-    const bodies = uniteContours([...people.map(({ region }) => region), uniteOutlines(hands), companions.silhouette]);
+    const uniteBodies = (people) => uniteContours([...people.map(({ region }) => region), companions.silhouette]);
     const { hair, heads } = traceHeads(results);
-    const isFaceHidden = intersectContours(uniteOutlines(portraits), companions.silhouette).length > 0;
-    if (isFaceHidden || !matchesPhoto(people, { bodies, heads }, picture)) {
+    const holes = uniteContours(portraits.map(({ contour }) => simplifyRegion([contour], 0.5)));
+    const bodies = clipRegion(uniteBodies(lifeSizePeople), picture, picture.cutEdges);
+    const isFaceHidden = intersectContours(holes, companions.silhouette).length > 0;
+    if (isFaceHidden || !matchesPhoto(lifeSizePeople, { bodies, heads }, picture)) {
         return null;
     }
-    const holes = uniteOutlines([...portraits, ...hands]);
-    const silhouette = finishRegion(uniteContours([heads, bodies]));
+    const wholePeople = lifeSizePeople.map((person) => (isChild(person, picture.faces) ? shrinkBody(person) : person));
+    // Hands and feet that the photo cuts off are completed.
+    const isBust = picture.cutEdges.bottom && !wholePeople.every((person) => showsKnees(person, picture));
+    const cutEdges = { ...findCutEdges(heads, picture), bottom: isBust };
+    const minArea = MIN_HOLE_AREA * portraits[0].space.scale ** 2;
+    const finishRegion = (region) =>
+        clipRegion(region, picture, cutEdges).filter((contour) => Math.abs(getSignedArea(contour)) > minArea);
+    const people = wholePeople.map((person) => ({ ...person, region: finishRegion(person.region) }));
+    const silhouette = finishRegion(uniteContours([heads, uniteBodies(people)]));
     const silhouetteIndex = indexRegion(silhouette);
 
     function listStacks(person, index) {
@@ -81,12 +99,16 @@ export function arrangePeople(results, renderer) {
             ...companions.silhouette,
             ...people.slice(0, index).flatMap(({ region }) => region),
         ];
-        return [stackOutline(person, front, silhouetteIndex), stackPerson(person, front)];
+        const hasSomebodyBehind = index < people.length - 1;
+        return [
+            ...(hasSomebodyBehind ? [stackOutline(person, front, silhouetteIndex)] : []),
+            stackPerson(person, front),
+        ];
     }
 
     // The traced edge of the hair has gaps where the clothes are of its color.
     const hairOutline = stackOutline(
-        { space: people[0].space, region: hair, isSpare: true },
+        { space: findBest(portraits, ({ space }) => space.scale).item.space, region: hair, isSpare: true },
         [...holes, ...companions.silhouette],
         silhouetteIndex,
     );
@@ -96,10 +118,10 @@ export function arrangePeople(results, renderer) {
     return {
         silhouette,
         holes,
-        hands,
+        hands: [],
         pets: companions.pets,
         stacks: [...petOutlines, ...companions.stacks, ...people.flatMap(listStacks), hairOutline],
-        shirts: people.map((person) => locateShirt(person, results.size)),
+        isComplete: true,
         isRedrawn: true,
     };
 }

@@ -1,4 +1,5 @@
 import { createRange } from '../../../utilities/math/series';
+import { simplifyCurve } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { createLine, createPart, setMargin } from '../anatomy/parts';
 
@@ -6,8 +7,17 @@ export const SIDES = [-1, 1];
 /** The silhouette follows the parts of a person almost exactly. */
 const MARGIN = 3;
 
-export const createBodyPart = (line, options) =>
-    createPart(setMargin(line, MARGIN), { isSoft: false, ends: ['cut', 'cut'], ...options });
+/** Every other point of `line` is enough for these long curves, and halves the time that stacking takes. */
+export function createBodyPart(line, { contour = line, ...options } = {}) {
+    const points = line.filter((_, index) => index % 2 === 0 || index === line.length - 1);
+    const defaults = {
+        contour: contour.length > 0 ? simplifyCurve(contour, 0.15) : [],
+        isSoft: false,
+        minPointCount: 3,
+        ends: ['cut', 'cut'],
+    };
+    return createPart(setMargin(points, MARGIN), { ...defaults, ...options });
+}
 
 export const createCurve = (controlPoints) => createLine(controlPoints, MARGIN, 0.5);
 

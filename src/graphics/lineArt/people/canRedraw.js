@@ -7,6 +7,7 @@ import { getCentroid } from '../../drawing/shapes';
 import { getCenter } from '../../photo/rects';
 import { measureSpan, NOSE_ROOT, PHILTRUM_TOP, SIDES as FACE_SIDES } from '../faces/landmarks';
 import { FACE_SIZE } from '../featureKit/faceSpace';
+import { isOnEdge } from '../workingPixels';
 import { SIDES } from './bodyPart';
 
 /** The shares of the silhouette that the drawn bodies cover, and of those bodies that lie on the silhouette. */
@@ -23,7 +24,7 @@ function isVeiled({ portrait, space, isCloth }) {
 }
 
 /** A child has a short torso and a short nose for the width of its face. The mesh of a profile is too rough for that. */
-function isChild({ portrait, space, torsoLength }, faces) {
+export function isChild({ portrait, space, torsoLength }, faces) {
     const { landmarks, yaw } = findBest(
         faces,
         ({ bounds }) => -getDistance(getCenter(bounds), portrait.space.origin),
@@ -45,20 +46,24 @@ export function canRedraw(people, faces) {
 function isHeld(contour, { space, arms }) {
     return arms.some(
         ([, , wrist]) =>
-            (wrist.isVisible || wrist.hand) &&
-            getDistance(space.fromPicture(getCentroid(contour)), wrist) < 1.3 * FACE_SIZE,
+            wrist.isVisible && getDistance(space.fromPicture(getCentroid(contour)), wrist) < 1.3 * FACE_SIZE,
     );
 }
 
 /** True if the regions `bodies` and `heads` of the drawn `people` lose nothing that tracing would show well. */
-export function matchesPhoto(people, { bodies, heads }, { silhouette, accessories, height }) {
+export function matchesPhoto(people, { bodies, heads }, picture) {
+    const { silhouette, accessories, height } = picture;
     const [{ space }] = people;
     const excludeHeads = (region) => subtractContours(simplifyRegion(region, 8), simplifyRegion(heads, 8));
     const [drawn, real] = [bodies, silhouette].map(excludeHeads);
     const sharedArea = getRegionArea(intersectContours(drawn, real));
     const coverage = sharedArea / getRegionArea(real);
     const precision = sharedArea / getRegionArea(drawn);
-    const heldThings = accessories.filter((contour) => people.some((person) => isHeld(contour, person)));
+    // What leaves the picture is a swing or a handlebar.
+    const heldThings = accessories.filter(
+        (contour) =>
+            !contour.some((point) => isOnEdge(point, picture)) && people.some((person) => isHeld(contour, person)),
+    );
     const isHolding =
         getRegionArea(intersectContours(heldThings, real)) > MAX_HELD_AREA * (FACE_SIZE * space.scale) ** 2;
     const isCutAt = (share) =>

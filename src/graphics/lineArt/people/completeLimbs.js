@@ -1,12 +1,24 @@
 // The pose model also guesses joints that are hidden or not there at all. Such a limb is drawn at rest.
-import { getDistance, interpolatePoints } from '../../drawing/curves';
+import { clamp } from '../../../utilities/clamp';
+import { getDirection, getDistance, interpolatePoints } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { WRIST } from '../../subject/hands/joints';
 import { SIDES } from './bodyPart';
 
 const MAX_HAND_DISTANCE = 90;
-/** In picture units. A smaller hand reads better in its usual shape. */
-const MIN_FINGER_WIDTH = 42;
+/** As shares of the stature. A bone that points at the camera would be a lump. */
+const MIN_BONE_LENGTHS = { arm: 0.36, leg: 0.48 };
+
+/** Returns `limb` with each bone of at least `minLength`. What follows a bone moves with its end. */
+function lengthenBones([root, ...joints], minLength, boneCount = 2) {
+    if (boneCount === 0) {
+        return [root, ...joints];
+    }
+    const extension = Math.max(0, minLength - getDistance(root, joints[0]));
+    const { x, y } = getDirection(root, movePoint(joints[0], 0, extension / 2));
+    const movedJoints = joints.map((joint) => ({ ...joint, ...movePoint(joint, extension * x, extension * y) }));
+    return [root, ...lengthenBones(movedJoints, minLength, boneCount - 1)];
+}
 
 /** From its last joint that `isSure`, a limb hangs down by `step`. */
 function completeLimb(limb, isSure, step) {
@@ -15,13 +27,14 @@ function completeLimb(limb, isSure, step) {
         return limb;
     }
     const joint = isSure(middle) && middle.y > root.y ? middle : movePoint(root, step.x, step.y);
-    return [root, joint, movePoint(joint, step.x / 3, 0.9 * step.y)];
+    return [root, joint, movePoint(joint, step.x / 3, 0.85 * step.y)];
 }
 
-/** Ends `arms` at the wrists of the drawn `hands`, the nearest pair first. Such a wrist has its `hand`. */
+/** Ends `arms` at the wrists of `hands`, the nearest pair first. Such a wrist has the `handJoints`. */
 function attachHands(arms, hands, space) {
     const pairs = hands
-        .map((hand) => ({ ...space.fromPicture(hand.joints[WRIST]), hand }))
+        .map(({ joints }) => joints.map(space.fromPicture))
+        .map((handJoints) => ({ ...handJoints[WRIST], handJoints, isVisible: true }))
         .flatMap((wrist) => arms.map((arm) => ({ arm, wrist, distance: getDistance(arm[2], wrist) })))
         .filter(({ distance }) => distance < MAX_HAND_DISTANCE)
         .sort((first, second) => first.distance - second.distance);
@@ -30,21 +43,14 @@ function attachHands(arms, hands, space) {
     return arms.map((arm) => [arm[0], arm[1], matches.find((pair) => pair?.arm === arm)?.wrist ?? arm[2]]);
 }
 
-/** Returns the arms of `person`. Those that gesture end in one of the measured `hands`. */
 export function completeArms({ arms, space, stature, radius, isOnSubject, isSkin }, hands) {
-    const isClear = ({ fingerWidth, isEdgeOn }) =>
-        !isEdgeOn && fingerWidth > MIN_FINGER_WIDTH && fingerWidth < 0.75 * radius * space.scale;
-
-    return attachHands(arms, hands.filter(isClear), space).map((arm, index) => {
-        const [shoulder, elbow, wrist] = arm;
-        if (wrist.hand) {
-            const isHanging = wrist.y > elbow.y + radius;
-            return isHanging ? [shoulder, elbow, { x: wrist.x, y: wrist.y, isVisible: true }] : arm;
-        }
+    return attachHands(arms, hands, space).map((arm, index) => {
+        const [, elbow, wrist] = arm;
         const isBesideTorso = wrist.isVisible && isOnSubject(wrist) && Math.abs(wrist.x) > 3 * radius;
         const hasSkin = [0.6, 1, 1.3].some((share) => isSkin(interpolatePoints(elbow, wrist, share)));
-        const isSure = (joint) => (joint === elbow ? elbow.isVisible : isBesideTorso || hasSkin);
-        return completeLimb(arm, isSure, { x: 0.6 * SIDES[index] * radius, y: 0.55 * stature });
+        const isSure = (joint) => wrist.handJoints || (joint === elbow ? elbow.isVisible : isBesideTorso || hasSkin);
+        const step = { x: 0.7 * SIDES[index] * radius, y: 0.5 * stature };
+        return lengthenBones(completeLimb(arm, isSure, step), MIN_BONE_LENGTHS.arm * stature);
     });
 }
 
@@ -53,7 +59,12 @@ export function completeLegs({ legs, space, stature, radius, isOnSubject }, pict
         const [hip, knee, ankle] = leg;
         // A raised knee without its foot would be a lump in front of the body.
         const isLump = knee.y < hip.y + radius && space.toPicture(ankle).y > pictureHeight - radius * space.scale;
-        const isSure = (joint) => !isLump && (joint.isVisible || isOnSubject(joint));
-        return completeLimb(leg, isSure, { x: 0, y: 0.65 * stature });
+        const isSure = (joint) => !isLump && (joint.isVisible || (isOnSubject(joint) && joint.y >= knee.y));
+        // The thighs meet at the crotch.
+        const root = { ...hip, x: clamp(hip.x, -1.25 * radius, 1.25 * radius) };
+        return lengthenBones(
+            completeLimb([root, ...leg.slice(1)], isSure, { x: 0, y: 0.62 * stature }),
+            MIN_BONE_LENGTHS.leg * stature,
+        );
     });
 }

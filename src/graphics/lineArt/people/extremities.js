@@ -1,7 +1,8 @@
 // Each shape is in radii of an upper arm, from a wrist or an ankle, with y along the limb.
 import { clamp } from '../../../utilities/clamp';
-import { getDirection } from '../../drawing/curves';
+import { getDirection, getDistance } from '../../drawing/curves';
 import { blendCurves, createShape, movePoint } from '../../drawing/shapes';
+import { FINGERS, THUMB, WRIST } from '../../subject/hands/joints';
 import { createFaceSpace } from '../featureKit/faceSpace';
 import { createBodyPart, createCurve } from './bodyPart';
 
@@ -13,6 +14,16 @@ const HAND = {
         [1.22, 1.2], [0.92, 0.6], [0.6, 0.2], [0.54, -0.2],
     ]),
     fingerLines: [[[-0.41, 2.06], [-0.4, 1.3]], [[-0.05, 2.32], [-0.05, 1.4]], [[0.33, 2.32], [0.31, 1.4]]].map(createShape),
+};
+// prettier-ignore
+const FIST = {
+    outline: createShape([
+        [-0.54, -0.2], [-0.6, 0.3], [-0.78, 0.9], [-0.74, 1.42], [-0.56, 1.6], [-0.38, 1.54], [-0.2, 1.7], [0, 1.62],
+        [0.2, 1.74], [0.4, 1.62], [0.58, 1.66], [0.76, 1.48], [0.8, 1.24], [1, 1.1], [0.96, 0.66], [0.62, 0.22], [0.54, -0.2],
+    ]),
+    fingerLines: [
+        [[-0.38, 1.52], [-0.38, 1.05]], [[0, 1.6], [0, 1.1]], [[0.4, 1.6], [0.38, 1.1]], [[0.78, 1.22], [0.6, 0.8]],
+    ].map(createShape),
 };
 /** From the front, then from the side. */
 // prettier-ignore
@@ -31,14 +42,21 @@ const SHOE = {
 /** Returns the space at the `end` of a limb that comes from `start`. */
 const createEndSpace = (start, end, scale) => createFaceSpace({ origin: end, down: getDirection(start, end), scale });
 
-/** Returns the part for a relaxed hand at the end of `arm`, with its thumb toward the body. */
+function isFist(joints) {
+    const [knuckleReach, , , tipReach] = FINGERS[2].map((index) => getDistance(joints[WRIST], joints[index]));
+    return tipReach < 1.25 * knuckleReach;
+}
+
+/** Returns the part for the hand at the end of `arm`. Unless its joints are known, it is open with the thumb inward. */
 export function outlineHand([, elbow, wrist], radius) {
     const { fromPicture, toPicture } = createEndSpace(elbow, wrist, radius);
-    const side = fromPicture({ x: 0, y: 0 }).x < 0 ? -1 : 1;
-    const placeShape = (shape) => shape.map(({ x, y }) => toPicture({ x: side * x, y }));
-    return createBodyPart(createCurve(placeShape(HAND.outline)), {
+    const joints = wrist.handJoints?.map(fromPicture);
+    const thumbOffset = joints ? joints[THUMB[2]].x - joints[FINGERS[4][0]].x : fromPicture({ x: 0, y: 0 }).x;
+    const { outline, fingerLines } = joints && isFist(joints) ? FIST : HAND;
+    const placeShape = (shape) => shape.map(({ x, y }) => toPicture({ x: thumbOffset < 0 ? -x : x, y }));
+    return createBodyPart(createCurve(placeShape(outline)), {
         ends: ['fixed', 'fixed'],
-        toes: HAND.fingerLines.map(placeShape),
+        toes: fingerLines.map(placeShape),
     });
 }
 

@@ -23,7 +23,7 @@ function measureLooseness(limbs, usualRadius, isOnSubject) {
             Math.min(...normals.map((normal) => measureReach(isOnSubject, point, normal, maxRadius)));
         return [0.3, 0.6, 0.9].map((share) => measureRadius(interpolatePoints(start, end, share)));
     });
-    return clamp((getMedian(radii.filter((radius) => radius > 0 && radius < maxRadius)) ?? 0) / usualRadius, 1, 1.35);
+    return clamp((getMedian(radii.filter((radius) => radius > 0 && radius < maxRadius)) ?? 0) / usualRadius, 1, 1.2);
 }
 
 /** Returns functions that read the photo at a point of `space`. */
@@ -70,8 +70,11 @@ export function measurePerson(portrait, isInSilhouette, results) {
     return {
         ...person,
         portrait,
+        hasNeighbor: results.portraits.some(
+            (other) => other !== portrait && Math.abs(space.fromPicture(other.space.origin).x) < 2.2 * FACE_SIZE,
+        ),
         isGuessed: pose.isGuessed,
-        arms: completeArms(person, results.hands),
+        arms: completeArms(person, results.picture.hands),
         legs: completeLegs(person, results.picture.height),
         looseness: {
             arm: measureLooseness(arms, 1.1 * radius, person.isOnSubject),

@@ -1,7 +1,14 @@
 // A limb is a tube around its joints, with a wider one over as much of it as clothes cover.
 import { findBest, interpolateSeries } from '../../../utilities/math/series';
 import { uniteContours } from '../../drawing/clipping';
-import { getDirection, getDistance, getSignedArea, resampleCurve, smoothCurve } from '../../drawing/curves';
+import {
+    getDirection,
+    getDistance,
+    getSignedArea,
+    resampleCurve,
+    simplifyCurve,
+    smoothCurve,
+} from '../../drawing/curves';
 import { createEllipse, movePoint, reverseCurve } from '../../drawing/shapes';
 import { CURVE_SPACING } from '../anatomy/parts';
 import { splitContour } from '../featureKit/splitContour';
@@ -14,8 +21,8 @@ const LIMBS = {
     arm: {
         skin: [0.95, 0.98, 0.88, 0.78, 0.8, 0.66, 0.54],
         clothes: [0.95, 1.14, 1.12, 1.02, 0.96, 0.86, 0.74],
-        rootLength: 1.7,
-        minClothesLength: 0,
+        rootLength: 1.5,
+        minClothesLength: 2.1,
     },
     leg: {
         skin: [1.5, 1.42, 1.24, 1.02, 1.06, 0.84, 0.66],
@@ -53,7 +60,7 @@ const outlineCuff = (sleeve) =>
     createBodyPart(createCurve(outlineHem(sleeve.slice(0, -1))), { contour: [], isFine: true });
 
 function outlineBone(bone) {
-    const [first, second] = listSides(bone);
+    const [first, second] = listSides(bone).map((side) => simplifyCurve(side, 0.2));
     const [root] = bone;
     return [
         [[...first, ...outlineHem(bone), ...reverseCurve(second)]],
@@ -96,7 +103,6 @@ export function outlineLimb(kind, [root, joint, end], { arms, legs, radius, loos
         Math.round(clothedShare * spine.length),
         Math.round((limb.minClothesLength * radius) / SPINE_SPACING),
     );
-    const isBare = SPINE_SPACING * clothedCount < 1.5 * radius;
 
     const widenSpine = (profile, widening) =>
         spine.map((point, index) => {
@@ -104,11 +110,10 @@ export function outlineLimb(kind, [root, joint, end], { arms, legs, radius, loos
             const factor = 1 + (widening - 1) * interpolateSeries([0, 1, 1, 1, 0.4], share);
             return { ...point, radius: factor * radius * interpolateSeries(profile, share) };
         });
-    // The root of a bare arm is the edge of an armhole.
-    const createTube = (points) => outlineTube(points, firstBone.length - 1, isBare ? 0 : limb.rootLength * radius);
+    const createTube = (points) => outlineTube(points, firstBone.length - 1, limb.rootLength * radius);
     const sleeve = widenSpine(limb.clothes, looseness[kind]).slice(0, clothedCount);
     return {
-        clothes: isBare ? [] : [...(clothedShare === 1 ? [outlineCuff(sleeve)] : []), ...createTube(sleeve)],
-        skin: clothedCount < spine.length || isBare ? createTube(widenSpine(limb.skin, 1)) : [],
+        clothes: [...(clothedShare === 1 ? [outlineCuff(sleeve)] : []), ...createTube(sleeve)],
+        skin: clothedCount < spine.length ? createTube(widenSpine(limb.skin, 1)) : [],
     };
 }

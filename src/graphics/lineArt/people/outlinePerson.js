@@ -16,7 +16,7 @@ const sortByDepth = (limbs) => [...limbs].sort((first, second) => (first[1].z ??
 
 function outlineArm(arm, person) {
     const { clothes, skin } = outlineLimb('arm', arm, person);
-    return [...clothes, ...(arm[2].hand ? [] : [outlineHand(arm, person.radius)]), ...skin];
+    return [...clothes, outlineHand(arm, person.radius), ...skin];
 }
 
 function outlineLeg(leg, person) {
@@ -41,27 +41,26 @@ function roundShoulders(contour, { space, arms, radius }) {
 export function uniteParts(parts, person) {
     const regions = parts
         .filter(({ contour }) => contour.length > 0)
-        .map(({ contour }) => [simplifyCurve(contour.map(person.space.toPicture), 0.5)]);
+        .map(({ contour }) => [contour.map(person.space.toPicture)]);
     return uniteContours(regions).map((contour) => roundShoulders(contour, person));
 }
 
 /** Returns the parts of a `person` of measurePerson.js below the head, from front to back. */
 export function outlinePerson(person) {
     const { arms, legs, torsoLength, radius } = person;
-    const skirtHem = findSkirtHem(person);
+    // The legs of a neighbor would pass for a skirt.
+    const skirtHem = person.hasNeighbor ? null : findSkirtHem(person);
     const torso = outlineTorso(person, torsoLength * SHIRT_LENGTHS[skirtHem ? 'withSkirt' : 'withTrousers']);
     const isBehind = ([shoulder, elbow, wrist]) =>
-        !wrist.hand &&
+        !wrist.handJoints &&
         !elbow.isVisible &&
         shoulder.z >= Math.max(...arms.map(([{ z }]) => z)) &&
         Math.abs(shoulder.x) < 2 * radius;
-    const outlineArms = (someArms) => sortByDepth(someArms).flatMap((arm) => outlineArm(arm, person));
     const legOwner = skirtHem ? { ...person, isSkin: () => true } : person;
     return [
-        ...outlineArms(arms.filter((arm) => !isBehind(arm))),
+        ...sortByDepth(arms.filter((arm) => !isBehind(arm))).flatMap((arm) => outlineArm(arm, person)),
         ...torso.parts,
         ...(skirtHem ? [outlineSkirt(torso.hem, skirtHem)] : []),
         ...sortByDepth(legs).flatMap((leg) => outlineLeg(leg, legOwner)),
-        ...outlineArms(arms.filter(isBehind)),
     ];
 }

@@ -4,7 +4,7 @@ import { positionShape, reverseCurve } from '../../drawing/shapes';
 import { createBodyPart, createCurve, measureReach, SIDES } from './bodyPart';
 import { outlinePattern } from './shirtPattern';
 
-const NECKLINE_DEPTHS = [20, 75];
+const NECKLINE_DEPTHS = [20, 42];
 const COLLAR_WIDTH = 8;
 
 /** Returns the half width of the neck, and `placePoint(x, y)`, whose origin is its base and whose x follows the shoulders. */
@@ -77,6 +77,6 @@ export function outlineTorso(person, hemY) {
     const [left, right] = SIDES.map((side) => outlineSide(person, side, hemY));
     const hem = [left[left.length - 1], right[right.length - 1]];
     const hemLine = createCurve([hem[0], { x: 0, y: hemY + 0.3 * person.radius }, hem[1]]).slice(1, -1);
-    const shirt = createBodyPart([...left, ...hemLine, ...reverseCurve(right)], { isTorso: true });
+    const shirt = createBodyPart([...left, ...hemLine, ...reverseCurve(right)]);
     return { hem, parts: [...outlineNeck(person), ...outlinePattern(shirt, person), shirt] };
 }

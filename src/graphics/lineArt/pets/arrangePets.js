@@ -1,4 +1,5 @@
 import { intersectContours, offsetContours, subtractContours, uniteContours } from '../../drawing/clipping';
+import { indexRegion } from '../../drawing/clipRegion';
 import { containsPoint } from '../../drawing/curves';
 import { getPixelLength } from '../workingPixels';
 import { isBust, locateBridge, measureBody } from './body/measureBody';
@@ -75,12 +76,13 @@ export const arrangePets = (results, renderer) => stackPets(listBodies(results, 
 export function redrawCompanions(results, renderer) {
     const { pets, picture } = results;
     const fur = intersectContours(picture.furRegion, picture.silhouette);
+    const isInFur = indexRegion(fur).containsPoint;
     const bodies = pets
         .map((pet) => measureBody(pet, fur, results, renderer))
         .map((body) => ({
             ...body,
             findPatches: () => [],
-            edges: { ...body.edges, isOnSubject: (point) => containsPoint(body.contours, point) },
+            edges: { ...body.edges, isOnSubject: (point) => isInFur(body.space.toPicture(point)) },
         }));
     return stackPets(redrawBodies(bodies));
 }

@@ -79,6 +79,7 @@ export function arrangeChild({
             poses: [{ nose, faceSize: 100 * SCALE, arms: convertLimbs(arms), legs: convertLimbs(LEGS) }],
             accessories: convertRegion(held),
             furRegion: [],
+            hands: [],
             animals: [],
         },
         size: { width: 800, height: 800 },
@@ -87,7 +88,7 @@ export function arrangeChild({
                 space: createFaceSpace({ origin: nose, down: { x: 0, y: 1 }, scale: SCALE }),
                 contour: FACE.map(SPACE.toPicture),
                 head: { ...createOutline(createRays(60), createEllipse({ x: 0, y: 0 }, 42, 52)), folds: [] },
-                hair: {},
+                hair: { center: { x: 0, y: 0 } },
             },
         ],
         hands: [],
@@ -95,13 +96,14 @@ export function arrangeChild({
         partMap: createMap((point) => [0, isOnHead(point) ? 255 : 0, isSkin(point) ? 255 : 0]),
         planeMap: createMap((point) => [getLightness(point), 128, 128]),
     });
+    const space = arrangement?.stacks[0].space;
     return (
         arrangement && {
             hasLine: (x, y) =>
                 arrangement.stacks.some(({ lines }) =>
                     lines.some(({ line }) => line.some((point) => getDistance(point, { x, y }) < 9)),
                 ),
-            isInSilhouette: (x, y) => containsPoint(arrangement.silhouette, SPACE.toPicture({ x, y })),
+            isInSilhouette: (x, y) => containsPoint(arrangement.silhouette, space.toPicture({ x, y })),
         }
     );
 }

@@ -49,7 +49,7 @@ function shapeSection(section, index, hair) {
     }
     if (bangs) {
         const toCrown = getDirection(middle, hair.crown);
-        return bangs.sections.includes(section)
+        return hair.hasRoomForLocks && bangs.sections.includes(section)
             ? shapeLock(section, length, interpolatePoints(bangs.flow, toCrown, 0.5))
             : { points };
     }
@@ -63,11 +63,12 @@ function shapeSection(section, index, hair) {
  * Styles the result of measureHair. Returns the `hairline` after its first point, the `roots` of strands on it, and
  * what getHairFlow needs.
  */
-export function styleHair(measuredHair, { yaw }) {
+export function styleHair(measuredHair, { yaw, space }) {
     const { sections, partingIndex, isLong } = measuredHair;
     const center = { x: -SKULL_DEPTH * Math.sin((yaw * Math.PI) / 180), y: 0 };
     const hair = {
         ...measuredHair,
+        hasRoomForLocks: space.scale > 2.8,
         center,
         crown: movePoint(center, 0, -CROWN_HEIGHT),
         parting: sections[partingIndex].middle,

@@ -39,7 +39,7 @@ function redrawBody(body) {
     const limbs = outlinePosture(fitPosture(body), body);
     const limbRegions = limbs.map(({ contour }) => simplifyRegion([contour.map(body.space.toPicture)], 0.5));
     const head = outlineHead(body.pet);
-    const region = uniteContours([head, ...limbRegions]);
+    const region = uniteContours([simplifyRegion(head, 0.3), ...limbRegions]);
     // Where the photo has the background under a jaw, the head has no line of its own.
     const jaws = head.map((contour) =>
         createPart(setMargin([...contour, contour[0]].map(body.space.fromPicture), 2), {
