@@ -1,7 +1,8 @@
 // A bust is a subject with a face, whose body the photo's lower edge cuts off. Its shoulders may be trimmed further so
 // that it fills the page. Heads, with ears, hair and neck, stay whole.
 import { clamp } from '../../utilities/clamp';
-import { getBounds } from '../drawing/curves';
+import { createRange, splitIntoRuns } from '../../utilities/math/series';
+import { containsPoint, getBounds } from '../drawing/curves';
 import { getHeight, getWidth } from '../drawing/rectangles';
 
 /** The shares of a bust's height and width that may be trimmed. */
@@ -42,10 +43,16 @@ export function trimShoulders(bust, aspectRatio) {
         ...faceBounds.flatMap((face) => locateShoulders(face, bounds)),
     ]);
     const base = getBounds(points.filter(({ y }) => y >= bounds.bottom - margin));
+    const baseRow = createRange(bounds.left, bounds.right, margin / 2).map((x) => ({ x, y: bounds.bottom - margin }));
+    const baseRuns = splitIntoRuns(
+        baseRow.map((point) => containsPoint(silhouette, point)),
+        Boolean,
+    );
+    const hasSpreadArms = baseRuns.filter(([isInside]) => isInside).length > 2 * faceBounds.length;
 
     // A side that does not run out of the photo ends in an elbow, a hand or something held.
     const [leftRoom, rightRoom] = ['left', 'right'].map((side) => {
-        const isShoulder = cutEdges[side] || Math.abs(base[side] - bounds[side]) < margin;
+        const isShoulder = cutEdges[side] || (!hasSpreadArms && Math.abs(base[side] - bounds[side]) < margin);
         return isShoulder ? Math.max(0, Math.abs(heads[side] - bounds[side]) - margin) : 0;
     });
     const trimmedWidth = Math.min(

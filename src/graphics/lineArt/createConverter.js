@@ -47,7 +47,11 @@ export function createConverter(skia, picture) {
         }
         const figure = drawFigure(results, getStyle(filter, picture, results.lineScale));
         if (filter.hasShading) {
-            results.shading ??= createShading(skia, { ...picture, silhouette: figure.silhouette }, pictureRenderer);
+            results.shading ??= createShading(
+                skia,
+                { ...picture, silhouette: figure.silhouette, clothes: results.anatomy?.clothes },
+                pictureRenderer,
+            );
             figure.drawing.shading = results.shading;
         }
         onProgress?.(1);

@@ -41,6 +41,15 @@ test('keeps the arms of somebody who shows down to the waist', () => {
     expect(trimShoulders({ ...bust, faceBounds }, 0.8).bounds).toMatchObject({ left: 0, right: 1000 });
 });
 
+test('keeps arms that are spread beside the body', () => {
+    // prettier-ignore
+    const bust = createBust([
+        [1000, 1000], [880, 1000], [700, 750], [700, 1000], [300, 1000], [300, 750], [120, 1000], [0, 1000],
+    ]);
+
+    expect(trimShoulders(bust, 0.8).bounds).toMatchObject({ left: 0, right: 1000 });
+});
+
 test('leaves a margin beside the head', () => {
     const bust = createBust([
         [1000, 700],

@@ -11,7 +11,8 @@ import { getPixelLength, toWorkingPixels } from '../workingPixels';
 
 /**
  * Returns the `pets` and the `hands` as they are drawn, the `lineScale` of style.js, and the `anatomy`:
- * - `silhouette`: that of the picture, fitted to the parts. The rest is in working pixels.
+ * - `silhouette`: that of the picture, fitted to the parts
+ * - `clothes`: the region of redrawn people below their heads. The rest is in working pixels.
  * - `lines`: the visible stretches of the parts, each with the `unit` of its space
  * - `toes` and `folds`: their brush strokes
  * - `redrawnRegion`: where lines may lie if the bodies are drawn anew, or else null
@@ -25,6 +26,7 @@ export function measureAnatomy(results, renderer) {
         pets,
         holes = [],
         hands = results.hands,
+        clothes = [],
         isRedrawn,
         isComplete = false,
     } = arrangePeople(results, renderer) ?? arrangePets(results, renderer);
@@ -45,6 +47,7 @@ export function measureAnatomy(results, renderer) {
         indexRegion(simplifyRegion(region, 1).map((contour) => toWorkingPixels(contour, size)));
     const anatomy = {
         silhouette,
+        clothes,
         isComplete,
         redrawnRegion: isRedrawn ? indexWorkingRegion(subtractContours(silhouette, holes)) : null,
         lines: stacks.flatMap(listLines),

@@ -4,7 +4,7 @@
 // - `contour`: what hides the parts behind it
 // - `ends`: for each end of the line, 'fixed' on another line, 'free' to taper, or 'cut' short of a line to meet
 // - `isSoft` if long fur frays the line, `isPatch` if short fur does too, and `isFine` if it is thin
-// - `isSpare` if it is drawn only where no other line is near
+// - `isSpare` if it is drawn only where no other line is near, and `isDetail` if only at Detailed
 // - optionally the `minPointCount` of a visible stretch, and `toes` and `folds` as lists of control points
 import {
     containsPoint,
@@ -70,7 +70,7 @@ function markDrawnPoints(line, isHidden, { isOnSubject, isInPicture }) {
 }
 
 function listVisibleLines(part, isHidden, edges) {
-    const { isSoft, isFine, isPatch, isSpare } = part;
+    const { isSoft, isFine, isPatch, isSpare, isDetail } = part;
     const { minPointCount = (isPatch ? 5 : part.ends[0] === 'free' ? 2.5 : 1) * MIN_POINT_COUNT } = part;
     const flags = markDrawnPoints(part.line, isHidden, edges);
     // A closed line is opened at one of its gaps.
@@ -88,6 +88,7 @@ function listVisibleLines(part, isHidden, edges) {
             isFine,
             isPatch,
             isSpare,
+            isDetail,
             furSide: isSoft ? Math.sign(getSignedArea(line)) : 0,
         }));
 }

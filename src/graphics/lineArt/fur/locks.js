@@ -14,8 +14,6 @@ import { findNearestHead } from './petHeads';
 const LONG_FUR = { clearance: 15, spacing: 40, weight: 1.35, createLines: createLock };
 const SHORT_FUR = { clearance: 13, spacing: 105, weight: 1, createLines: createHatching };
 const FINE_FUR = { clearance: 11, spacing: 52, weight: 1, createLines: createHatching };
-/** Only Detailed covers the whole pet, its face too, with fine fur. */
-const MAX_FINE_SIMPLICITY = -0.5;
 /** The lengths of a lock and of a short hair in head sizes, and their ranges in working pixels. */
 const LOCK_LENGTH = { share: 0.75, range: [75, 130] };
 const HAIR_LENGTH = { share: 0.24, range: [26, 42] };
@@ -96,10 +94,11 @@ function placeFur(layout, locks, fur, { size, spacingFactor }) {
 }
 
 /** Returns evenly spaced fur where `layout` has room, as strokes of `{ line, weight }`. */
-export function placeLocks(layout, results, { simplicity, spacingFactor }) {
+export function placeLocks(layout, results, { isDetailed, spacingFactor }) {
     const { locks, fineLocks, coat, size } = results;
     const strokes = placeFur(layout, locks, coat === 'long' ? LONG_FUR : SHORT_FUR, { size, spacingFactor });
-    if (simplicity > MAX_FINE_SIMPLICITY) {
+    // Only Detailed covers the whole pet, its face too, with fine fur.
+    if (!isDetailed) {
         return strokes;
     }
     strokes.forEach(({ line }) => layout.addLine(line));

@@ -2,7 +2,7 @@
 // the skirt of their own. They keep their own heads and hair.
 import { clamp } from '../../../utilities/clamp';
 import { findBest } from '../../../utilities/math/series';
-import { intersectContours, uniteContours } from '../../drawing/clipping';
+import { intersectContours, subtractContours, uniteContours } from '../../drawing/clipping';
 import { indexRegion } from '../../drawing/clipRegion';
 import { getDirection, getDistance, getSignedArea, interpolatePoints, simplifyRegion } from '../../drawing/curves';
 import { createRect, getCorners } from '../../photo/rects';
@@ -20,7 +20,7 @@ const MIN_HOLE_AREA = 900;
 /** A larger group gets no poses. */
 const MAX_PERSON_COUNT = 6;
 /** A child's body is drawn within this range of its size, with its shoulders this far apart if possible. */
-const CHILD_BODY = { scaleRange: [0.74, 0.86], shoulderSpan: 115 };
+const CHILD_BODY = { scaleRange: [0.68, 0.86], shoulderSpan: 112 };
 
 /** Clips `region` at those sides of `picture` that are `cutEdges`. */
 function clipRegion(region, { width, height }, { left, top, right, bottom }) {
@@ -121,6 +121,10 @@ export function arrangePeople(results, renderer) {
         hands: [],
         pets: companions.pets,
         stacks: [...petOutlines, ...companions.stacks, ...people.flatMap(listStacks), hairOutline],
+        clothes: subtractContours(
+            uniteContours(people.map(({ region }) => region)),
+            uniteContours([heads, companions.silhouette]),
+        ),
         isComplete: true,
         isRedrawn: true,
     };

@@ -2,7 +2,7 @@
 // and a close portrait. A child's are mostly prints and folds, over short limbs that the silhouette hides.
 import { findBest } from '../../../utilities/math/series';
 import { intersectContours, subtractContours } from '../../drawing/clipping';
-import { getDistance, getRegionArea, simplifyRegion } from '../../drawing/curves';
+import { getDistance, getRegionArea, interpolatePoints, simplifyRegion } from '../../drawing/curves';
 import { getCentroid } from '../../drawing/shapes';
 import { getCenter } from '../../photo/rects';
 import { measureSpan, NOSE_ROOT, PHILTRUM_TOP, SIDES as FACE_SIDES } from '../faces/landmarks';
@@ -42,12 +42,11 @@ export function canRedraw(people, faces) {
     return people.some((person) => isChild(person, faces)) && !people.some(isRuledOut);
 }
 
-/** True for an accessory at one of the hands of `person`. The others are shoes, hats and the furniture around them. */
-function isHeld(contour, { space, arms }) {
-    return arms.some(
-        ([, , wrist]) =>
-            wrist.isVisible && getDistance(space.fromPicture(getCentroid(contour)), wrist) < 1.3 * FACE_SIZE,
-    );
+/** True for an accessory that touches the bare skin of `person` above the hips. Those below are shoes. */
+function isHeld(contour, { space, torsoLength, isSkin }) {
+    const points = contour.map(space.fromPicture);
+    const center = getCentroid(points);
+    return center.y < torsoLength && points.some((point) => isSkin(interpolatePoints(center, point, 1.3)));
 }
 
 /** True if the regions `bodies` and `heads` of the drawn `people` lose nothing that tracing would show well. */

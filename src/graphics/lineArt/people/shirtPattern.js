@@ -1,7 +1,9 @@
 // A print would be traced as scraps. A striped shirt gets even stripes instead, and any other print a star.
+// Detailed adds dots.
 import { createRange, getMean } from '../../../utilities/math/series';
 import { resampleCurve } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
+import { outlineSpots } from '../anatomy/outlineSpots';
 import { createCoverTest, CURVE_SPACING } from '../anatomy/parts';
 import { compareMaterials } from '../materials';
 import { createBodyPart } from './bodyPart';
@@ -24,7 +26,7 @@ function outlineStar(center, radius) {
     });
 }
 
-/** Returns the parts for the pattern on the `shirt` of `person`, or none if it is plain. */
+/** Returns the parts for the pattern on the `shirt` of `person`. */
 export function outlinePattern(shirt, { torsoLength, radius, isCloth, getColor }) {
     const samples = createRange(0.1 * torsoLength, 0.7 * torsoLength, SAMPLE_SPACING)
         .flatMap((y) => createRange(-1.4 * radius, 1.4 * radius, 2 * SAMPLE_SPACING).map((x) => ({ x, y })))
@@ -34,13 +36,15 @@ export function outlinePattern(shirt, { torsoLength, radius, isCloth, getColor }
             samples.map((point) => Math.min(1, compareMaterials(getColor(point), getColor(movePoint(point, dx, dy))))),
         );
     const [across, down] = [measureChange(SAMPLE_SPACING, 0), measureChange(0, SAMPLE_SPACING)];
+    const isOnShirt = createCoverTest([shirt.contour]);
     if (down > Math.max(MIN_CHANGE, 1.7 * across)) {
-        const isOnShirt = createCoverTest([shirt.contour]);
         const listStripePoints = (y) =>
             createRange(-5 * radius, 5 * radius, CURVE_SPACING).map((x) => ({ x, y: y - (x * x) / 600 }));
         return createRange(radius, torsoLength - STRIPE_SPACING / 2, STRIPE_SPACING).map((y) =>
             createBodyPart(listStripePoints(y).filter(isOnShirt), { contour: [], isFine: true }),
         );
     }
-    return getMean([across, down]) > MIN_CHANGE ? [outlineStar({ x: 0, y: 0.33 * torsoLength }, 1.25 * radius)] : [];
+    const dots = outlineSpots([shirt.contour], isOnShirt).map((dot) => ({ ...dot, isDetail: true }));
+    const hasPrint = getMean([across, down]) > MIN_CHANGE;
+    return hasPrint ? [outlineStar({ x: 0, y: 0.33 * torsoLength }, 1.25 * radius), ...dots] : dots;
 }

@@ -4,6 +4,7 @@ import { getBounds } from '../../drawing/curves';
 import { getRasterSize } from '../../page/pageSize';
 import { getCorners } from '../../photo/rects';
 import { getImageSize, scaleSize } from '../pixels/renderer';
+import { renderMask } from '../pixels/renderMask';
 
 const MAX_LONG_EDGE = 720;
 /** The base tone is smooth, so it is computed at this scale. */
@@ -70,6 +71,9 @@ const GRAY_SHADER = `
 uniform shader relief;
 // Its mask fades the gray where a redrawn body leaves the real one.
 uniform shader blurredRelief;
+// Redrawn clothes do not match the photo, so they are only rounded, by a light from the upper left.
+uniform shader clothes;
+uniform shader blurredClothes;
 uniform float darkestRelief;
 uniform float whiteRelief;
 uniform float whiteBase;
@@ -85,8 +89,10 @@ half4 main(float2 point) {
     float depth = (whiteRelief - pixel.r) / (whiteRelief - darkestRelief);
     float wash = WASH_DEPTH * saturate((whiteBase - pixel.b) / WASH_TONE_RANGE);
     float2 margins = min(point - fadeEnds.xy, fadeEnds.zw - point);
-    float opacity = smoothstep(0, fadeLength, min(margins.x, margins.y)) * smoothstep(0.1, 0.6, blurredRelief.eval(point).g);
-    return half4(half3(mix(1, ${DARKEST_GRAY}, opacity * saturate(mix(depth, 1, wash)))), 1);
+    float opacity = smoothstep(0, fadeLength, min(margins.x, margins.y));
+    float photoShade = saturate(mix(depth, 1, wash)) * smoothstep(0.1, 0.6, blurredRelief.eval(point).g);
+    float roundShade = 0.55 * (1 - blurredClothes.eval(point + fadeLength * float2(0.12, 0.06)).r);
+    return half4(half3(mix(1, ${DARKEST_GRAY}, opacity * mix(photoShade, roundShade, clothes.eval(point).r))), 1);
 }`;
 
 /** Returns the levels of `channel` below which `shares` of the masked pixels lie. */
@@ -111,7 +117,7 @@ function listFadeEnds(picture, { width, height }) {
 
 /** Returns the `shading` of a Drawing of `picture`: over its subject, or over all of it if it has a background. */
 export function createShading(skia, picture, renderer) {
-    const { image, mask, silhouette, hasBackground } = picture;
+    const { image, mask, silhouette, hasBackground, clothes = [] } = picture;
     const imageSize = getImageSize(image);
     const longEdge = Math.min(MAX_LONG_EDGE, Math.max(imageSize.width, imageSize.height));
     const size = getRasterSize(imageSize, longEdge);
@@ -128,7 +134,13 @@ export function createShading(skia, picture, renderer) {
     const [whiteBase] = findPercentiles(reliefMap, BASE_CHANNEL, [SHADED_SHARE]);
     const levels = [Math.min(darkest, white - MIN_RELIEF_RANGE), white, whiteBase].map((level) => level / 255);
     const uniforms = [...levels, ...listFadeEnds(picture, size), FADE_LENGTH * longEdge];
-    const grays = renderer.runShader(GRAY_SHADER, [relief, renderer.blurImage(relief, 0.01 * longEdge)], { uniforms });
+    const clothesMask = renderMask(renderer, {
+        picture: { ...picture, hasBackground: false },
+        size,
+        silhouette: clothes,
+    });
+    const inputs = [relief, clothesMask].flatMap((input) => [input, renderer.blurImage(input, 0.012 * longEdge)]);
+    const grays = renderer.runShader(GRAY_SHADER, inputs, { uniforms });
 
     const rect = { x: 0, y: 0, width: picture.width, height: picture.height };
     return {

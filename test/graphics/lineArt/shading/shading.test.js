@@ -35,6 +35,12 @@ test('ends at the silhouette', async () => {
     expect(shadePicture(picture).clipContours).toEqual(picture.silhouette);
 });
 
+test('leaves the photo’s folds off redrawn clothes', async () => {
+    const clothes = [getCorners({ x: 400, y: 400, width: 1700, height: 1700 })];
+
+    expect(readGray(shadePicture({ ...(await loadSurface('#F0D8C8', [FOLD])), clothes }), 0.5)).toBeGreaterThan(250);
+});
+
 test('fades out toward a side beyond which the silhouette is completed', async () => {
     const silhouette = [getCorners({ x: 0, y: -200, width: 2480, height: 2680 })];
 

@@ -5,7 +5,7 @@ import { getCentroid } from '../../../drawing/shapes';
 import { createFaceSpace } from '../../featureKit/faceSpace';
 import { sampleColor, toWorkingPixels } from '../../workingPixels';
 import { createEdgeReader } from '../../anatomy/supportMap';
-import { findSpots } from './spots';
+import { findSpots } from './findSpots';
 import { tracePatches } from './tracePatches';
 
 /** A bust ends above the elbows. The photo cuts it off over `minCutShare` of its width, or right under its chin. */

@@ -1,8 +1,8 @@
 import { getBounds, getDistance } from '../../../drawing/curves';
+import { outlineSpots } from '../../anatomy/outlineSpots';
 import { findCollar } from './findCollar';
 import { outlineRuff } from './outlineRuff';
 import { outlineStripes } from './outlineStripes';
-import { outlineSpots } from './spots';
 import { createCoverTest, createPart, MARGINS, setMargin } from '../../anatomy/parts';
 
 /** A patch that lies within this distance of the middle of the chest is a bib. */

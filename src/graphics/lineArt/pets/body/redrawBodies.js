@@ -5,6 +5,7 @@ import { intersectContours, offsetContours, subtractContours, uniteContours } fr
 import { indexRegion } from '../../../drawing/clipRegion';
 import { getBounds, getSignedArea, resampleCurve, simplifyRegion, smoothCurve } from '../../../drawing/curves';
 import { createCoverTest, createPart, MARGINS, setMargin } from '../../anatomy/parts';
+import { isFrontView } from '../headSpace';
 import { fitPosture } from './fitPosture';
 import { outlinePosture } from './outlinePosture';
 
@@ -15,7 +16,7 @@ function findRim(head, { subjectRegion, space: { scale } }) {
     return intersectContours(subtractContours(surround, offsetContours(body, 2 * MARGINS.ear * scale)), subjectRegion);
 }
 
-/** Returns the region of the head of a `pet`. The templates fit a cat's ears well, and a dog's only roughly. */
+/** Returns the region of the head of a `pet`. The templates fit a profile or a turned dog only roughly. */
 function outlineHead(pet) {
     const {
         contours,
@@ -28,7 +29,10 @@ function outlineHead(pet) {
     } = pet;
     const head = uniteContours(contours.map((contour) => [contour]));
     const background = subtractContours(pictureRegion, uniteContours([subjectRegion, isProfile ? [] : [muzzle]]));
-    const region = isCat && !isProfile ? head : subtractContours(uniteContours([head, findRim(head, pet)]), background);
+    const region =
+        (isCat || isFrontView(pet.turn)) && !isProfile
+            ? head
+            : subtractContours(uniteContours([head, findRim(head, pet)]), background);
     return offsetContours(region, scale).map((contour) =>
         smoothCurve(resampleCurve(contour, scale, true), isCat ? 2 : 3.5, true),
     );

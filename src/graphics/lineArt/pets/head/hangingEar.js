@@ -1,7 +1,7 @@
 import { createRange, findBest } from '../../../../utilities/math/series';
 import { getDirection, interpolatePoints } from '../../../drawing/curves';
 import { getCentroid, getMiddlePoint, movePoint } from '../../../drawing/shapes';
-import { isFarSide } from '../headSpace';
+import { isFarSide, isFrontView } from '../headSpace';
 import { fitJaw, getTemple } from './fitJaw';
 import { createLine, createPart, MARGINS, setMargin } from '../../anatomy/parts';
 
@@ -50,10 +50,11 @@ export function outlineHangingSide(head, ear, edges) {
         .slice(tipIndex)
         .map((point, index, { length }) => ({ ...point, margin: MARGINS.ear * (1 + index / length) }));
     const part = createPart([...front, ...back], { ends: ['cut', 'cut'] });
-    // An ear without support is hidden behind the head.
-    if (score < 0 || isFarSide(side, head.turn)) {
+    // An ear without support is hidden behind a turned head.
+    const isHidden = score < 0 && !isFrontView(head.turn);
+    if (isHidden || isFarSide(side, head.turn)) {
         const line = fitJaw(head, side, root, edges);
-        return score < 0 ? { line: setMargin(line, MARGINS.ear) } : { line, backPart: part };
+        return isHidden ? { line: setMargin(line, MARGINS.ear) } : { line, backPart: part };
     }
 
     const center = getCentroid(edge);

@@ -1,12 +1,9 @@
 // A spot is a small, round patch that is darker than the fur all around it, as on a Bengal or a Dalmatian.
 import { clamp } from '../../../../utilities/clamp';
-import { createRange } from '../../../../utilities/math/series';
-import { getBounds, getLength, getSignedArea } from '../../../drawing/curves';
+import { getLength, getSignedArea } from '../../../drawing/curves';
 import { transformPoints } from '../../../drawing/drawing';
-import { createEllipse, getCentroid } from '../../../drawing/shapes';
+import { getCentroid } from '../../../drawing/shapes';
 import { traceContours } from '../../../drawing/traceContours';
-import { createPart, setMargin } from '../../anatomy/parts';
-import { getVariation } from '../../fur/growth';
 import { scaleSize } from '../../pixels/renderer';
 import { GET_LUMA } from '../../pixels/shaderFunctions';
 import { getPixelLength } from '../../workingPixels';
@@ -15,7 +12,6 @@ import { getPixelLength } from '../../workingPixels';
 const PIXEL_SIZE = 1.5;
 const SIGMAS = [1, 4];
 const RADIUS_RANGE = [1.8, 9];
-const SPACING = 27;
 
 const DARKNESS_SHADER = `
 uniform shader center;
@@ -45,27 +41,4 @@ export function findSpots({ photo, mask, picture, size }, space, { resizeImage, 
             return radius === clamp(radius, ...RADIUS_RANGE) && getLength(contour, true) < 1.3 * 2 * Math.PI * radius;
         })
         .map(getCentroid);
-}
-
-/** Real spots are too small to color. Returns the parts for larger ones, wherever a center `isOnCoat`. */
-export function outlineSpots(contours, isOnCoat) {
-    const { left, top, right, bottom } = getBounds(contours.flat());
-    const listRow = (y, row) =>
-        createRange(left + ((row % 2) * SPACING) / 2, right, SPACING).map((x) => ({
-            x: x + 8 * getVariation({ x, y }),
-            y: y + 8 * getVariation({ x: y, y: x }),
-        }));
-    return createRange(top, bottom, 0.85 * SPACING)
-        .flatMap(listRow)
-        .filter(isOnCoat)
-        .map((center) => {
-            const radius = 5 + 2.5 * getVariation(center);
-            const oval = createEllipse(center, radius, 1.2 * radius, 18);
-            return createPart(setMargin([...oval, oval[0]], 0), {
-                contour: [],
-                isSoft: false,
-                isFine: true,
-                isSpare: true,
-            });
-        });
 }
