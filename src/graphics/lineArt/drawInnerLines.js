@@ -1,6 +1,7 @@
 import { containsPoint, getBounds, resampleCurve } from '../drawing/curves';
 import { mergeInk } from '../drawing/drawing';
 import { getCorners } from '../photo/rects';
+import { placeAnatomy } from './anatomy/placeAnatomy';
 import { joinPartOutlines, placePartOutlines } from './bodies/placePartOutlines';
 import { placeCreases } from './creases/placeCreases';
 import { drawFur } from './fur/drawFur';
@@ -11,7 +12,6 @@ import { createLineLayout } from './layout/lineLayout';
 import { POINT_SPACING } from './lines/line';
 import { placeLeafCurls } from './outlines/foliage';
 import { placeOutlines } from './outlines/placeOutlines';
-import { placeAnatomy } from './anatomy/placeAnatomy';
 import { isInMask, toPictureUnits, toWorkingPixels } from './workingPixels';
 
 /** The extra clearance of the silhouette and of features, whose edges in the photo lie a little beside them. */

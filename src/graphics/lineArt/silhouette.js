@@ -7,7 +7,7 @@ import { frayLine } from './fur/frayLine';
 import { fitSilhouetteToHands } from './hands';
 import { fitLine } from './layout/fitLine';
 import { findRuns, POINT_SPACING } from './lines/line';
-import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
+import { getPixelLength, isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
 
 /** A shorter stroke, in picture units, only cuts a corner of the picture. */
 const MIN_STROKE_LENGTH = 70;
@@ -41,15 +41,15 @@ function finishContour(contour, results, shapeLine) {
 /** Returns the picture's silhouette with steady curves, frayed where it has fur, and moved onto jaws and hands. */
 export function finishSilhouette(results) {
     const { picture, portraits, hands, coat, size } = results;
-    // Scaling there and back must not move a point off the picture's edge, and no traced lock of fur may cross it.
-    const reach = results.anatomy.redrawnRegion ? 0.01 : Infinity;
-    const snapToEdge = (value, limit) =>
-        value < 2 && Math.abs(value) < reach ? 0 : value > limit - 2 && Math.abs(value - limit) < reach ? limit : value;
-    const snapToPicture = ({ x, y }) => ({ x: snapToEdge(x, picture.width), y: snapToEdge(y, picture.height) });
     if (results.anatomy.redrawnRegion) {
-        const finishRedrawn = (contour) => finishContour(contour, results, (line) => line).map(snapToPicture);
-        return results.anatomy.silhouette.map(finishRedrawn);
+        const frayContour = (contour) => finishContour(contour, results, (line) => line);
+        // The locks of styleHairEdge.js need evenly spaced points.
+        const resampleContour = (contour) => resampleCurve(contour, POINT_SPACING * getPixelLength(size), true);
+        return results.anatomy.silhouette.map(coat ? frayContour : resampleContour);
     }
+    // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
+    const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
+    const snapToPicture = ({ x, y }) => ({ x: snapToEdge(x, picture.width), y: snapToEdge(y, picture.height) });
     const edgeGrid = indexEdges(coat === 'long' || results.isAllFur ? [] : results.edges, size);
     const snapLine = (line) => snapToEdges(portraits.length > 0 ? smoothLumps(line, results) : line, edgeGrid);
     const fitTracedLine = (line) => fitContour(line, size, results.subjectKind, snapLine);
@@ -102,7 +102,7 @@ function narrowBesideFeatures(stroke, features) {
           }));
 }
 
-/** Returns the ink of the `silhouette` of a picture of `size`. `features`, its faces and hands, are `{ center, size, outlineWidth }`. */
+/** Returns the ink of a picture's `silhouette`. Its faces and hands are `features`: `{ center, size, outlineWidth }`. */
 export function strokeSilhouette(silhouette, size, width, features = []) {
     const strokes = silhouette
         .flatMap((contour) => splitAtEdges(contour, size))

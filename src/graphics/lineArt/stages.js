@@ -1,4 +1,5 @@
 import { measureAnatomy } from './anatomy';
+import { readSupportMap } from './anatomy/supportMap';
 import { hasNoCreases, measureAnimals } from './animals';
 import { separateHeads } from './bodies/separateHeads';
 import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
@@ -19,7 +20,6 @@ import { collectOutlines } from './outlines/collectOutlines';
 import { detectOutlines } from './outlines/detectOutlines';
 import { measurePets } from './pets';
 import { completeHead } from './pets/head/completeHead';
-import { readSupportMap } from './anatomy/supportMap';
 import { measureEdgeRatio } from './pixels/edgeRatio';
 import { measureGradients } from './pixels/flowField';
 import { blurPlanes, denoisePlanes } from './pixels/gaussianBlur';

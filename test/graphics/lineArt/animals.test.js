@@ -1,11 +1,11 @@
 import { uniteContours } from '../../../src/graphics/drawing/clipping';
 import { containsPoint, getBounds } from '../../../src/graphics/drawing/curves';
 import { createEllipse } from '../../../src/graphics/drawing/shapes';
+import { readSupportMap } from '../../../src/graphics/lineArt/anatomy/supportMap';
 import { drawAnimals, measureAnimals } from '../../../src/graphics/lineArt/animals';
 import { listFeathers } from '../../../src/graphics/lineArt/animals/feathers';
 import { fitSilhouette } from '../../../src/graphics/lineArt/animals/fitSilhouette';
 import { createLineLayout } from '../../../src/graphics/lineArt/layout/lineLayout';
-import { readSupportMap } from '../../../src/graphics/lineArt/anatomy/supportMap';
 import { renderer } from '../../support/lineArtSteps';
 import { paintImage } from '../../support/paintImage';
 import { labelPaperAreas } from '../../support/paperAreas';

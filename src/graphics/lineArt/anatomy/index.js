@@ -3,8 +3,8 @@
 import { subtractContours } from '../../drawing/clipping';
 import { indexRegion } from '../../drawing/clipRegion';
 import { interpolateSpline, simplifyRegion } from '../../drawing/curves';
-import { arrangePeople } from '../people/arrangePeople';
 import { POINT_SPACING, resampleLine } from '../lines/line';
+import { arrangePeople } from '../people/arrangePeople';
 import { arrangePets } from '../pets/arrangePets';
 import { getLineScale } from '../style';
 import { getPixelLength, toWorkingPixels } from '../workingPixels';
@@ -14,7 +14,7 @@ import { getPixelLength, toWorkingPixels } from '../workingPixels';
  * - `silhouette`: that of the picture, fitted to the parts
  * - `clothes`: the region of redrawn people below their heads. The rest is in working pixels.
  * - `lines`: the visible stretches of the parts, each with the `unit` of its space
- * - `toes` and `folds`: their brush strokes
+ * - `clefts` and `folds`: their brush strokes
  * - `redrawnRegion`: where lines may lie if the bodies are drawn anew, or else null
  * - `isComplete` if it needs no traced outlines
  */
@@ -51,7 +51,7 @@ export function measureAnatomy(results, renderer) {
         isComplete,
         redrawnRegion: isRedrawn ? indexWorkingRegion(subtractContours(silhouette, holes)) : null,
         lines: stacks.flatMap(listLines),
-        toes: listCurves('toes'),
+        clefts: listCurves('clefts'),
         folds: listCurves('folds'),
     };
     return { anatomy, pets, hands, lineScale: isRedrawn ? getLineScale(silhouette, results.picture) : 1 };

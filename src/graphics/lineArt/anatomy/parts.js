@@ -5,7 +5,8 @@
 // - `ends`: for each end of the line, 'fixed' on another line, 'free' to taper, or 'cut' short of a line to meet
 // - `isSoft` if long fur frays the line, `isPatch` if short fur does too, and `isFine` if it is thin
 // - `isSpare` if it is drawn only where no other line is near, and `isDetail` if only at Detailed
-// - optionally the `minPointCount` of a visible stretch, and `toes` and `folds` as lists of control points
+// - optionally the `minPointCount` of a visible stretch
+// - optionally `clefts` between toes, fingers or pleats, and free `folds`, as lists of control points
 import {
     containsPoint,
     getBounds,

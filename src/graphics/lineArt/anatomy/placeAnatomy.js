@@ -3,9 +3,9 @@ import { getDistance, interpolatePoints, interpolateSpline } from '../../drawing
 import { getMiddlePoint } from '../../drawing/shapes';
 import { joinEnds } from '../layout/lineLayout';
 import { filterLine, getEnd, getLineLength, listEnds, POINT_SPACING, resampleLine } from '../lines/line';
-import { toWorkingPixels } from '../workingPixels';
 import { EYE_DISTANCE } from '../pets/headSpace';
 import { getLastPoint } from '../pets/points';
+import { toWorkingPixels } from '../workingPixels';
 
 /** The extra clearance of these lines, in working pixels. */
 const MARGIN = 7;

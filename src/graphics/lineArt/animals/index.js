@@ -3,11 +3,11 @@
 import { intersectInk, offsetContours, subtractContours } from '../../drawing/clipping';
 import { simplifyRegion } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
+import { createEdgeReader } from '../anatomy/supportMap';
 import { createFaceSpace, mapInkToPicture } from '../featureKit/faceSpace';
 import { readPatch } from '../featureKit/patch';
 import { createPen } from '../featureKit/pen';
 import { readBoundaries } from '../featureKit/readParts';
-import { createEdgeReader } from '../anatomy/supportMap';
 import { drawBird, measureBird } from './bird';
 import { fitSilhouette } from './fitSilhouette';
 import { drawHoofed, measureHoofed } from './hoofed';

@@ -1,8 +1,8 @@
 import { offsetContours, uniteContours } from '../../drawing/clipping';
 import { indexRegion } from '../../drawing/clipRegion';
 import { getDistance, simplifyCurve } from '../../drawing/curves';
-import { findRuns, listEnds } from '../lines/line';
 import { createCoverTest, MARGINS } from '../anatomy/parts';
+import { findRuns, listEnds } from '../lines/line';
 import { isInMask, toWorkingPixels } from '../workingPixels';
 import { listFineLocks, listLocks } from './locks';
 

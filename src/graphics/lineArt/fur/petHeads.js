@@ -1,7 +1,7 @@
 import { interpolateSpline } from '../../drawing/curves';
 import { findNearestIndex, getCentroid } from '../../drawing/shapes';
-import { POINT_SPACING, resampleLine } from '../lines/line';
 import { createCoverTest } from '../anatomy/parts';
+import { POINT_SPACING, resampleLine } from '../lines/line';
 import { EYE_DISTANCE } from '../pets/headSpace';
 import { getPixelLength, toWorkingPixels } from '../workingPixels';
 

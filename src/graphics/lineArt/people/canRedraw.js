@@ -1,11 +1,8 @@
 // Tracing keeps a person's own clothes and what they hold. It suits an adult, whose tailored clothes have clear lines,
 // and a close portrait. A child's are mostly prints and folds, over short limbs that the silhouette hides.
-import { findBest } from '../../../utilities/math/series';
 import { intersectContours, subtractContours } from '../../drawing/clipping';
-import { getDistance, getRegionArea, interpolatePoints, simplifyRegion } from '../../drawing/curves';
+import { getRegionArea, interpolatePoints, simplifyRegion } from '../../drawing/curves';
 import { getCentroid } from '../../drawing/shapes';
-import { getCenter } from '../../photo/rects';
-import { measureSpan, NOSE_ROOT, PHILTRUM_TOP, SIDES as FACE_SIDES } from '../faces/landmarks';
 import { FACE_SIZE } from '../featureKit/faceSpace';
 import { isOnEdge } from '../workingPixels';
 import { SIDES } from './bodyPart';
@@ -13,6 +10,7 @@ import { SIDES } from './bodyPart';
 /** The shares of the silhouette that the drawn bodies cover, and of those bodies that lie on the silhouette. */
 const COVERAGES = { min: 0.52, guessed: 0.73, close: 0.86 };
 const MIN_PRECISION = 0.72;
+const MIN_CHILD_RATING = 0.25;
 /** In square face sizes. */
 const MAX_HELD_AREA = 0.22;
 
@@ -23,23 +21,10 @@ function isVeiled({ portrait, space, isCloth }) {
     return hasHeadwear && SIDES.some((side) => [25, 38, 50].every((y) => isCovered(45 * side, y)));
 }
 
-/** A child has a short torso and a short nose for the width of its face. The mesh of a profile is too rough for that. */
-export function isChild({ portrait, space, torsoLength }, faces) {
-    const { landmarks, yaw } = findBest(
-        faces,
-        ({ bounds }) => -getDistance(getCenter(bounds), portrait.space.origin),
-    ).item;
-    if (Math.abs(yaw) > 33) {
-        return torsoLength < 2.5 * FACE_SIZE;
-    }
-    const faceWidth = measureSpan(landmarks, ...FACE_SIDES.map(({ tragus }) => tragus));
-    return 12 * measureSpan(landmarks, NOSE_ROOT, PHILTRUM_TOP) + torsoLength * space.scale < 6.85 * faceWidth;
-}
-
 /** A torso that is shorter than a face belongs to a failed pose. */
-export function canRedraw(people, faces) {
+export function canRedraw(people) {
     const isRuledOut = (person) => isVeiled(person) || person.torsoLength < 0.9 * FACE_SIZE;
-    return people.some((person) => isChild(person, faces)) && !people.some(isRuledOut);
+    return people.some(({ childRating }) => childRating > MIN_CHILD_RATING) && !people.some(isRuledOut);
 }
 
 /** True for an accessory that touches the bare skin of `person` above the hips. Those below are shoes. */

@@ -9,6 +9,7 @@ import { sampleColor, samplePart, toWorkingPixels } from '../workingPixels';
 import { measureReach, SIDES } from './bodyPart';
 import { completeArms, completeLegs } from './completeLimbs';
 import { findPose } from './findPose';
+import { rateAsChild } from './rateAsChild';
 
 /** From a baby to a tall adult. */
 const TORSO_LENGTHS = [150, 340];
@@ -73,6 +74,7 @@ export function measurePerson(portrait, isInSilhouette, results) {
         hasNeighbor: results.portraits.some(
             (other) => other !== portrait && Math.abs(space.fromPicture(other.space.origin).x) < 2.2 * FACE_SIZE,
         ),
+        childRating: rateAsChild(portrait, results.picture.faces, getDistance(top, base)),
         isGuessed: pose.isGuessed,
         arms: completeArms(person, results.picture.hands),
         legs: completeLegs(person, results.picture.height),

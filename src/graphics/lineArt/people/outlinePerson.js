@@ -51,11 +51,13 @@ export function outlinePerson(person) {
     // The legs of a neighbor would pass for a skirt.
     const skirtHem = person.hasNeighbor ? null : findSkirtHem(person);
     const torso = outlineTorso(person, torsoLength * SHIRT_LENGTHS[skirtHem ? 'withSkirt' : 'withTrousers']);
+    // Seen from the side, the far arm would show only as a sliver.
     const isBehind = ([shoulder, elbow, wrist]) =>
         !wrist.handJoints &&
         !elbow.isVisible &&
         shoulder.z >= Math.max(...arms.map(([{ z }]) => z)) &&
         Math.abs(shoulder.x) < 2 * radius;
+    // The legs under a skirt are bare.
     const legOwner = skirtHem ? { ...person, isSkin: () => true } : person;
     return [
         ...sortByDepth(arms.filter((arm) => !isBehind(arm))).flatMap((arm) => outlineArm(arm, person)),

@@ -7,7 +7,7 @@ import { outlinePattern } from './shirtPattern';
 const NECKLINE_DEPTHS = [20, 42];
 const COLLAR_WIDTH = 8;
 
-/** Returns the half width of the neck, and `placePoint(x, y)`, whose origin is its base and whose x follows the shoulders. */
+/** The origin of `placePoint(x, y)` is the base of the neck, and its x follows the shoulders. */
 function locateNeck({ arms: [[left], [right]], head, radius }) {
     const slope = clamp((right.y - left.y) / Math.max(120, right.x - left.x), -0.5, 0.5);
     const baseY = clamp(head.chinY + 4, -2.3 * radius, -1.55 * radius);

@@ -42,5 +42,5 @@ export function outlineSkirt(waist, hem) {
     const folds = createRange(1, FOLD_COUNT).map((index) =>
         listColumn(index / (FOLD_COUNT + 1), [0.99, 0.7, 0.3 + 0.15 * (index % 2)]),
     );
-    return createBodyPart([...left, ...scallops, ...reverseCurve(right).slice(1)], { toes: folds });
+    return createBodyPart([...left, ...scallops, ...reverseCurve(right).slice(1)], { clefts: folds });
 }

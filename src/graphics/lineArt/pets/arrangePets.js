@@ -1,14 +1,14 @@
 import { intersectContours, offsetContours, subtractContours, uniteContours } from '../../drawing/clipping';
 import { indexRegion } from '../../drawing/clipRegion';
 import { containsPoint } from '../../drawing/curves';
+import { stackParts } from '../anatomy/parts';
 import { getPixelLength } from '../workingPixels';
 import { isBust, locateBridge, measureBody } from './body/measureBody';
 import { outlineCoat } from './body/outlineCoat';
 import { redrawBodies } from './body/redrawBodies';
+import { smoothSilhouette } from './body/smoothSilhouette';
 import { placeShape } from './headSpace';
 import { TONGUE } from './measureTongue';
-import { stackParts } from '../anatomy/parts';
-import { smoothSilhouette } from './body/smoothSilhouette';
 
 function stackHead({ space, parts, skull, edges, isHeadOnly, mouth: { tongue } }) {
     const frontContours = tongue ? [placeShape(TONGUE, tongue, 1)] : [];
@@ -18,14 +18,14 @@ function stackHead({ space, parts, skull, edges, isHeadOnly, mouth: { tongue } }
 
 function stackBody(body) {
     const { space, edges, frontContours, limbs = [] } = body;
-    // A patch lies behind the near legs, which come before the torso.
     const coat = outlineCoat(body);
-    const parts = [...coat.filter(({ isPatch }) => !isPatch), ...limbs];
-    parts.splice(
-        limbs.length > 0 ? parts.findIndex(({ isTorso }) => isTorso) : parts.length,
-        0,
-        ...coat.filter(({ isPatch }) => isPatch),
+    const [nearLegs, otherLimbs] = [true, false].map((isNear) =>
+        limbs.filter((limb) => Boolean(limb.isNear) === isNear),
     );
+    const [patches, otherMarkings] = [true, false].map((isPatch) =>
+        coat.filter((part) => Boolean(part.isPatch) === isPatch),
+    );
+    const parts = [...otherMarkings, ...nearLegs, ...patches, ...otherLimbs];
     return { space, parts, lines: stackParts(parts, frontContours, edges) };
 }
 

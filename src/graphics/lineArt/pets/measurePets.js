@@ -2,10 +2,10 @@ import { intersectContours, offsetContours, uniteContours } from '../../drawing/
 import { containsPoint, simplifyRegion } from '../../drawing/curves';
 import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
-import { outlineHead } from './head/outlineHead';
 import { createEdgeReader } from '../anatomy/supportMap';
 import { findBlaze } from './blaze';
 import { findBrowSpots } from './browSpots';
+import { outlineHead } from './head/outlineHead';
 import { CIRCLE, EYE_DISTANCE, isFrontView, locateHead, placeShape, SIDES } from './headSpace';
 import { measureClosedMouth } from './lips';
 import { findMask } from './mask';

@@ -1,8 +1,8 @@
 // Tabbies share one pattern: a fan of stripes on the forehead and two on each cheek.
 import { getLength, interpolateSpline, resampleCurve } from '../../drawing/curves';
 import { createShape, getCentroid, movePoint } from '../../drawing/shapes';
-import { getSidePoints } from '../lines/line';
 import { createCoverTest, createPart, setMargin } from '../anatomy/parts';
+import { getSidePoints } from '../lines/line';
 import { EYE_DISTANCE, placeShape, SIDES } from './headSpace';
 
 /** The spines of the stripes, from the point between the eyes. All but the first are mirrored. */

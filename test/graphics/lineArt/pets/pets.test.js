@@ -1,8 +1,8 @@
 import * as skia from '@shopify/react-native-skia';
 import * as fc from 'fast-check';
 import { getBounds } from '../../../../src/graphics/drawing/curves';
-import { drawPets, measurePets } from '../../../../src/graphics/lineArt/pets';
 import { readSupportMap } from '../../../../src/graphics/lineArt/anatomy/supportMap';
+import { drawPets, measurePets } from '../../../../src/graphics/lineArt/pets';
 import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
 import { renderView } from '../../../../src/graphics/photo/layers';
 import { getCorners } from '../../../../src/graphics/photo/rects';

@@ -1,7 +1,7 @@
 import { createRange, findBest, getMedian } from '../../../../utilities/math/series';
 import { createEllipse, getMiddlePoint, movePoint, reverseCurve } from '../../../drawing/shapes';
-import { compareMaterials } from '../../materials';
 import { createPart, CURVE_SPACING, setMargin } from '../../anatomy/parts';
+import { compareMaterials } from '../../materials';
 
 // The middle of a collar lies at a distance and a bearing from the eyes. Bearings and tilts are in radians.
 const DISTANCES = createRange(42, 115, 3.5);

@@ -8,8 +8,9 @@ import { scaleSize } from '../../pixels/renderer';
 import { GET_LUMA } from '../../pixels/shaderFunctions';
 import { getPixelLength } from '../../workingPixels';
 
-/** The units of a head's space per pixel of the map, and the blurs of a spot and of its surroundings in those pixels. */
+/** In the units of a head's space. */
 const PIXEL_SIZE = 1.5;
+/** The blurs of a spot and of its surroundings, in pixels. */
 const SIGMAS = [1, 4];
 const RADIUS_RANGE = [1.8, 9];
 

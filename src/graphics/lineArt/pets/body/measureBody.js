@@ -2,9 +2,9 @@
 import { createRange } from '../../../../utilities/math/series';
 import { getBounds } from '../../../drawing/curves';
 import { getCentroid } from '../../../drawing/shapes';
+import { createEdgeReader } from '../../anatomy/supportMap';
 import { createFaceSpace } from '../../featureKit/faceSpace';
 import { sampleColor, toWorkingPixels } from '../../workingPixels';
-import { createEdgeReader } from '../../anatomy/supportMap';
 import { findSpots } from './findSpots';
 import { tracePatches } from './tracePatches';
 

@@ -1,9 +1,9 @@
 import { getBounds, getDistance } from '../../../drawing/curves';
 import { outlineSpots } from '../../anatomy/outlineSpots';
+import { createCoverTest, createPart, MARGINS, setMargin } from '../../anatomy/parts';
 import { findCollar } from './findCollar';
 import { outlineRuff } from './outlineRuff';
 import { outlineStripes } from './outlineStripes';
-import { createCoverTest, createPart, MARGINS, setMargin } from '../../anatomy/parts';
 
 /** A patch that lies within this distance of the middle of the chest is a bib. */
 const CHEST_RADIUS = 85;
@@ -45,7 +45,7 @@ export function outlineCoat({
     }
     const isHidden = createHiddenTest();
     if (findSpots().filter((spot) => !isHidden(spot)).length >= MIN_SPOT_COUNT) {
-        const plainPoints = [chest, ...limbs.flatMap(({ toes = [] }) => toes.flat())];
+        const plainPoints = [chest, ...limbs.flatMap(({ clefts = [] }) => clefts.flat())];
         return [
             ...parts,
             ...outlineSpots(

@@ -61,12 +61,12 @@ export function outlinePosture(fit, body) {
         outlinePart(placeShape(leg.points, frame), {
             ends: ['free', 'free'],
             isSoft: false,
-            toes: listToes(leg).map((toe) => placeShape(toe, frame)),
+            clefts: listToes(leg).map((toe) => placeShape(toe, frame)),
         });
     const [throat, nape] = frame.radiusX > 0 ? locateNeck(body) : locateNeck(body).reverse();
     return [
-        ...nearLegs.map(outlineLeg),
-        outlinePart([throat, ...placeShape(torso, frame), nape], { isTorso: true }),
+        ...nearLegs.map((leg) => ({ ...outlineLeg(leg), isNear: true })),
+        outlinePart([throat, ...placeShape(torso, frame), nape]),
         ...farLegs.map(outlineLeg),
         outlinePart(outlineTail(fit, body)),
     ];

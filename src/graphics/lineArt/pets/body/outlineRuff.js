@@ -2,8 +2,8 @@ import { clamp } from '../../../../utilities/clamp';
 import { createRange, getMean } from '../../../../utilities/math/series';
 import { getBounds, interpolateSpline, resampleCurve } from '../../../drawing/curves';
 import { createShape, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
-import { SIDES } from '../headSpace';
 import { createPart, CURVE_SPACING, MARGINS, setMargin } from '../../anatomy/parts';
+import { SIDES } from '../headSpace';
 
 // The right side of a chest, from its tip. x is in half widths of the head, and y is -1 at the chin.
 // prettier-ignore

@@ -1,8 +1,8 @@
 import { createRange } from '../../../../utilities/math/series';
 import { getLength, interpolateSpline, resampleCurve, smoothCurve } from '../../../drawing/curves';
 import { createShape, movePoint } from '../../../drawing/shapes';
-import { getTangent } from '../../lines/line';
 import { createPart, CURVE_SPACING, setMargin } from '../../anatomy/parts';
+import { getTangent } from '../../lines/line';
 
 const SPACING = 25;
 const LENGTH = 34;

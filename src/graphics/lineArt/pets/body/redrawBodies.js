@@ -77,7 +77,10 @@ export function redrawBodies(tracedBodies) {
             edges: createEdges(body),
             contours: convertRegion(body),
             frontContours: [...body.frontContours, ...nearerBodies],
-            limbs: body.limbs.map((limb) => ({ ...limb, toes: limb.toes?.filter((toe) => !toe.some(isCovered)) })),
+            limbs: body.limbs.map((limb) => ({
+                ...limb,
+                clefts: limb.clefts?.filter((cleft) => !cleft.some(isCovered)),
+            })),
         };
     }
 

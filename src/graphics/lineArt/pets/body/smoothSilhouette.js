@@ -1,10 +1,10 @@
 import { smoothSeries } from '../../../../utilities/math/series';
 import { getDistance, getSignedArea, interpolatePoints, resampleCurve, smoothCurve } from '../../../drawing/curves';
 import { getMiddlePoint } from '../../../drawing/shapes';
+import { CURVE_SPACING } from '../../anatomy/parts';
 import { findRuns } from '../../lines/line';
 import { isOnEdge, toWorkingPixels } from '../../workingPixels';
 import { EYE_DISTANCE } from '../headSpace';
-import { CURVE_SPACING } from '../../anatomy/parts';
 
 const SIGMA = 4;
 

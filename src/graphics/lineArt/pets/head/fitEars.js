@@ -1,10 +1,10 @@
 import { findBest, getMean, interpolateValues } from '../../../../utilities/math/series';
 import { getCentroid } from '../../../drawing/shapes';
+import { MARGINS } from '../../anatomy/parts';
 import { isFarSide, isFrontView, listVisibleSides } from '../headSpace';
 import { getShift, MIN_EAR_SCORE } from './earTemplates';
 import { fitHangingEars } from './fitHangingEars';
 import { fitPointedEars } from './fitPointedEars';
-import { MARGINS } from '../../anatomy/parts';
 
 /** Any round head has some support for a hanging ear, and any tuft for a pointed one. */
 const MIN_POINTED_LEAD = 0.05;

@@ -1,9 +1,9 @@
 import { createRange, findBest } from '../../../../utilities/math/series';
 import { getDirection, interpolatePoints } from '../../../drawing/curves';
 import { getCentroid, getMiddlePoint, movePoint } from '../../../drawing/shapes';
+import { createLine, createPart, MARGINS, setMargin } from '../../anatomy/parts';
 import { isFarSide, isFrontView } from '../headSpace';
 import { fitJaw, getTemple } from './fitJaw';
-import { createLine, createPart, MARGINS, setMargin } from '../../anatomy/parts';
 
 /** A hanging ear starts on the silhouette, if that lies close above it. */
 function findRoot({ points, side }, { isOnSubject }) {

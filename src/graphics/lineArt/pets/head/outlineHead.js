@@ -7,11 +7,11 @@ import {
     movePoint,
     reverseCurve,
 } from '../../../drawing/shapes';
+import { createLine, createPart, MARGINS, omitLine } from '../../anatomy/parts';
 import { outlineBeard } from '../beard';
 import { getLastPoint } from '../points';
 import { fitEars } from './fitEars';
 import { outlineHangingSide } from './hangingEar';
-import { createLine, createPart, MARGINS, omitLine } from '../../anatomy/parts';
 import { levelRoots, outlinePointedSide } from './pointedEar';
 
 /** How far the top of a head rises between the ears, as a share of their distance. */

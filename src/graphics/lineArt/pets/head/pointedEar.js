@@ -1,9 +1,9 @@
 import { interpolatePoints, resampleCurve } from '../../../drawing/curves';
 import { getCentroid } from '../../../drawing/shapes';
+import { createLine, MARGINS } from '../../anatomy/parts';
 import { getEye, SIDES } from '../headSpace';
 import { getLastPoint } from '../points';
 import { fitJaw } from './fitJaw';
-import { createLine, MARGINS } from '../../anatomy/parts';
 
 /** The rows across the inside of an ear: a share of the way to its tip, and a share of its width there. */
 // prettier-ignore
