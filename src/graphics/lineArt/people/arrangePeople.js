@@ -20,7 +20,7 @@ const MAX_PERSON_COUNT = 6;
 
 /** Clips `region` at those sides of `picture` that are `cutEdges`. */
 function clipRegion(region, { width, height }, { left, top, right, bottom }) {
-    const frame = createRect(left ? 0 : -width, top ? 0 : -height, (right ? 1 : 2) * width, (bottom ? 1 : 3) * height);
+    const frame = createRect(left ? 0 : -width, top ? 0 : -height, (right ? 1 : 2) * width, (bottom ? 1 : 9) * height);
     return intersectContours(region, [getCorners(frame)]);
 }
 
@@ -41,7 +41,7 @@ function measurePeople(results) {
     const people = [...portraits]
         .sort((first, second) => second.space.origin.y - first.space.origin.y)
         .map((portrait) => measurePerson(portrait, containsPoint, results));
-    return canRedraw(people) ? people : [];
+    return canRedraw(people, picture) ? people : [];
 }
 
 /** Returns the arrangement of anatomy/index.js for the people of the picture and their pets, or null to trace them. */

@@ -10,21 +10,28 @@ import { SIDES } from './bodyPart';
 /** The shares of the silhouette that the drawn bodies cover, and of those bodies that lie on the silhouette. */
 const COVERAGES = { min: 0.52, guessed: 0.73, close: 0.86 };
 const MIN_PRECISION = 0.72;
-const MIN_CHILD_RATING = 0.25;
 /** In square face sizes. */
 const MAX_HELD_AREA = 0.22;
 
-/** A veil or a hood covers the top of the head, and runs down beside the jaw. */
-function isVeiled({ portrait, space, isCloth }) {
+/** A veil or a hood covers the crown and runs down beside the jaw. An adult's loose scarf may show only beside it. */
+function isVeiled({ portrait, space, childRating, isCloth }) {
     const isCovered = (x, y) => isCloth(space.fromPicture(portrait.space.toPicture({ x, y })));
     const hasHeadwear = portrait.hair?.isCovered || [-70, -85].some((y) => isCovered(0, y));
-    return hasHeadwear && SIDES.some((side) => [25, 38, 50].every((y) => isCovered(45 * side, y)));
+    const hasColumn = (x, depths) => SIDES.some((side) => depths.every((y) => isCovered(side * x, y)));
+    const hasLooseScarf = childRating < 0.35 && [50, 62, 74, 86].some((x) => hasColumn(x, [0, 20, 40]));
+    return hasLooseScarf || (hasHeadwear && hasColumn(45, [25, 38, 50]));
+}
+
+/** The length of a torso is only a guess unless the picture shows its hips. */
+function mayBeChild({ childRating, torsoLength, space }, { height }) {
+    const showsHips = space.toPicture({ x: 0, y: torsoLength }).y < height;
+    return childRating > 0.25 || (showsHips && torsoLength < 2.33 * FACE_SIZE);
 }
 
 /** A torso that is shorter than a face belongs to a failed pose. */
-export function canRedraw(people) {
+export function canRedraw(people, picture) {
     const isRuledOut = (person) => isVeiled(person) || person.torsoLength < 0.9 * FACE_SIZE;
-    return people.some(({ childRating }) => childRating > MIN_CHILD_RATING) && !people.some(isRuledOut);
+    return people.some((person) => mayBeChild(person, picture)) && !people.some(isRuledOut);
 }
 
 /** True for an accessory that touches the bare skin of `person` above the hips. Those below are shoes. */
@@ -53,6 +60,10 @@ export function matchesPhoto(people, { bodies, heads }, picture) {
     const isCutAt = (share) =>
         people.every((person) => person.space.toPicture({ x: 0, y: share * person.torsoLength }).y > height);
     const isPortrait = isCutAt(coverage > COVERAGES.close ? 0.55 : 0.36);
+    // A head above water or a blanket would float on the page.
+    if (isPortrait && !picture.cutEdges.bottom) {
+        return true;
+    }
     return (
         !isHolding &&
         !isPortrait &&

@@ -18,7 +18,7 @@ const createPair = (pairs) => [-1, 1].map((side) => positionShape(createShape(pa
 // prettier-ignore
 export const ARMS = createPair([[65, 0], [130, 90], [190, 170]]);
 // prettier-ignore
-const LEGS = createPair([[38, 210], [45, 350], [48, 480]]);
+export const LEGS = createPair([[38, 210], [45, 350], [48, 480]]);
 const FACE = createEllipse(HEAD, 42, 52);
 const BODY = uniteContours([
     [createEllipse(HEAD, 46, 70)],
@@ -57,6 +57,7 @@ function createFace(noseLength) {
  */
 export function arrangeChild({
     arms = ARMS,
+    legs = LEGS,
     noseLength = 30,
     isSkin = () => false,
     getLightness = () => 128,
@@ -76,7 +77,7 @@ export function arrangeChild({
             cutEdges: {},
             silhouette: convertRegion(uniteContours([BODY, addedContours, held])),
             faces: [createFace(noseLength)],
-            poses: [{ nose, faceSize: 100 * SCALE, arms: convertLimbs(arms), legs: convertLimbs(LEGS) }],
+            poses: [{ nose, faceSize: 100 * SCALE, arms: convertLimbs(arms), legs: convertLimbs(legs) }],
             accessories: convertRegion(held),
             furRegion: [],
             hands: [],
@@ -96,14 +97,14 @@ export function arrangeChild({
         partMap: createMap((point) => [0, isOnHead(point) ? 255 : 0, isSkin(point) ? 255 : 0]),
         planeMap: createMap((point) => [getLightness(point), 128, 128]),
     });
-    const space = arrangement?.stacks[0].space;
-    return (
-        arrangement && {
-            hasLine: (x, y) =>
-                arrangement.stacks.some(({ lines }) =>
-                    lines.some(({ line }) => line.some((point) => getDistance(point, { x, y }) < 9)),
-                ),
-            isInSilhouette: (x, y) => containsPoint(arrangement.silhouette, space.toPicture({ x, y })),
-        }
-    );
+    if (!arrangement) {
+        return null;
+    }
+    // The first stack is the outline of the pets.
+    const [, { space, lines }] = arrangement.stacks;
+    const points = lines.filter(({ isDetail }) => !isDetail).flatMap(({ line }) => line);
+    return {
+        hasLine: (x, y) => points.some((point) => getDistance(point, { x, y }) < 9),
+        isInSilhouette: (x, y) => containsPoint(arrangement.silhouette, space.toPicture({ x, y })),
+    };
 }

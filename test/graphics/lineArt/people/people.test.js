@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import { createEllipse, createShape } from '../../../../src/graphics/drawing/shapes';
-import { ARMS, arrangeChild } from './childSteps';
+import { ARMS, arrangeChild, LEGS } from './childSteps';
+
+const BALL = createEllipse({ x: 240, y: 150 }, 55, 55);
 
 describe('a child in plain clothes', () => {
     const child = arrangeChild();
@@ -47,6 +49,10 @@ test('leaves out a pole that touches the child', () => {
     expect(arrangeChild({ addedContours: [pole] }).isInSilhouette(90, -100)).toBe(false);
 });
 
+test('leaves out a thing that touches no bare skin', () => {
+    expect(arrangeChild({ held: [BALL] }).isInSilhouette(270, 120)).toBe(false);
+});
+
 test('draws a wide skirt', () => {
     // prettier-ignore
     const skirt = createShape([[-60, 150], [60, 150], [220, 400], [-220, 400]]);
@@ -67,8 +73,9 @@ test('draws a star in place of a print', () => {
 });
 
 test.each([
-    ['an adult', { noseLength: 40 }],
-    ['a child who holds something', { held: [createEllipse({ x: 230, y: 230 }, 55, 55)] }],
+    ['an adult', { noseLength: 40, legs: LEGS.map(([hip, ...joints]) => [{ ...hip, y: 270 }, ...joints]) }],
+    ['a short adult in a loose scarf', { noseLength: 40, addedContours: [createEllipse({ x: 60, y: -70 }, 25, 55)] }],
+    ['a child who holds something', { held: [BALL], isSkin: ({ x }) => x > 160 }],
     ['a child in a veil', { addedContours: [createEllipse({ x: 0, y: -85 }, 70, 105)] }],
     ['a silhouette that is mostly something else', { addedContours: [createEllipse({ x: -200, y: -20 }, 190, 175)] }],
 ])('leaves %s to tracing', (_, options) => {

@@ -21,9 +21,10 @@ const DISTORTIONS = {
     slant: { step: 0.12, cost: 1.2 },
 };
 /** The sizes of a puppy and of a large dog. The head of a larger one would be too small for its face. */
-const LOG_SIZES = { min: -0.22, max: 0.36 };
+const LOG_SIZES = { min: -0.22, max: 0.28 };
 /** How much shorter or longer than usual a neck is drawn at most. */
-const NECK_LENGTHS = [-15, 10];
+const NECK_LENGTHS = [-8, 10];
+const MAX_SHIFT = 10;
 
 function listSamples(contours, isInside) {
     const { left, top, right, bottom } = getBounds(contours.flat());
@@ -123,6 +124,6 @@ export function fitPosture(body) {
     const logSize = Math.min(values.logSize, LOG_SIZES.max - Math.abs(values.logAspect));
     // The muzzle of a profile reaches beyond its chest.
     const facing = body.pet.isProfile ? Math.sign(body.pet.turn) : 0;
-    const x = facing * values.x > -20 && facing !== 0 ? -20 * facing : values.x;
+    const x = facing === 0 ? clamp(values.x, -MAX_SHIFT, MAX_SHIFT) : -2 * MAX_SHIFT * facing;
     return { posture, frame: createFrame(side, { ...values, logSize, x, y: clamp(values.y, ...NECK_LENGTHS) }) };
 }

@@ -63,11 +63,12 @@ export function outlinePosture(fit, body) {
             isSoft: false,
             clefts: listToes(leg).map((toe) => placeShape(toe, frame)),
         });
+    const hasRoomForTail = body.otherHeads.every(({ x }) => x / frame.radiusX < 0 || x / frame.radiusX > 300);
     const [throat, nape] = frame.radiusX > 0 ? locateNeck(body) : locateNeck(body).reverse();
     return [
         ...nearLegs.map((leg) => ({ ...outlineLeg(leg), isNear: true })),
         outlinePart([throat, ...placeShape(torso, frame), nape]),
         ...farLegs.map(outlineLeg),
-        outlinePart(outlineTail(fit, body)),
+        ...(hasRoomForTail ? [outlinePart(outlineTail(fit, body))] : []),
     ];
 }
