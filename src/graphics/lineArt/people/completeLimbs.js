@@ -55,10 +55,11 @@ export function completeArms({ arms, space, stature, radius, isOnSubject, isSkin
 }
 
 export function completeLegs({ legs, space, stature, radius, isOnSubject }, pictureHeight) {
+    const lacksFoot = legs.some(([, , ankle]) => space.toPicture(ankle).y > pictureHeight - radius * space.scale);
     return legs.map((leg) => {
-        const [hip, knee, ankle] = leg;
-        // A raised knee without its foot would be a lump in front of the body.
-        const isLump = knee.y < hip.y + radius && space.toPicture(ankle).y > pictureHeight - radius * space.scale;
+        const [hip, knee] = leg;
+        // Unless both feet show, a raised knee is a lump in front of the body, and often not a knee at all.
+        const isLump = lacksFoot && knee.y < hip.y + radius;
         const isSure = (joint) => !isLump && (joint.isVisible || (isOnSubject(joint) && joint.y >= knee.y));
         // The thighs meet at the crotch.
         const root = { ...hip, x: clamp(hip.x, -1.25 * radius, 1.25 * radius) };

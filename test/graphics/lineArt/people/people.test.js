@@ -43,6 +43,15 @@ test('lowers a hand that the pose only guesses', () => {
     expect(arrangeChild({ arms }).hasLine(25, 88)).toBe(false);
 });
 
+test('lowers a raised knee when the other foot is below the picture', () => {
+    const legs = [
+        [LEGS[0][0], { x: -150, y: 200 }, { x: -150, y: 330 }],
+        [LEGS[1][0], LEGS[1][1], { x: 48, y: 700 }],
+    ];
+
+    expect(arrangeChild({ legs }).isInSilhouette(-150, 300)).toBe(false);
+});
+
 test('leaves out a pole that touches the child', () => {
     const pole = createEllipse({ x: 90, y: -70 }, 15, 90);
 
