@@ -16,6 +16,10 @@ export const getCentroid = (points) => ({ x: getMean(points.map(({ x }) => x)), 
 
 export const getMiddlePoint = (points) => points[points.length >> 1];
 
+export const getLastPoint = (points) => points[points.length - 1];
+
+export const mapRegion = (region, mapPoint) => region.map((contour) => contour.map(mapPoint));
+
 export const reverseCurve = (points) => [...points].reverse();
 
 /** Completes the right `half` of a symmetric shape. Points on the axis, where x is 0, are not repeated. */

@@ -1,4 +1,4 @@
-// A part of a pet has these fields:
+// A part of a pet or a person has these fields:
 // - `line`: what is drawn of it. Each point has a `margin`, the distance at which the silhouette stands in for it, and
 //   can be marked `isOmitted`.
 // - `contour`: what hides the parts behind it
@@ -17,8 +17,8 @@ import {
     simplifyCurve,
     smoothCurve,
 } from '../../drawing/curves';
+import { getLastPoint } from '../../drawing/shapes';
 import { findRuns, getSidePoints } from '../lines/line';
-import { getLastPoint } from '../pets/points';
 
 export const CURVE_SPACING = 2;
 export const MARGINS = { face: 4, leg: 6, ear: 11 };
@@ -54,6 +54,12 @@ export function createCoverTest(contours) {
                 point.x > left && point.x < right && point.y > top && point.y < bottom && containsPoint(region, point),
         );
 }
+
+/** Returns the `edges` of stackParts for a redrawn body: an indexed region, which the picture does not bound. */
+export const createRegionEdges = (regionIndex, space) => ({
+    isOnSubject: (point) => regionIndex.containsPoint(space.toPicture(point)),
+    isInPicture: () => true,
+});
 
 function markDrawnPoints(line, isHidden, { isOnSubject, isInPicture }) {
     const isShown = line.map(

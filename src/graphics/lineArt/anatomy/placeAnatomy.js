@@ -1,10 +1,9 @@
 import { getRamp, interpolateValues } from '../../../utilities/math/series';
 import { getDistance, interpolatePoints, interpolateSpline } from '../../drawing/curves';
-import { getMiddlePoint } from '../../drawing/shapes';
+import { getLastPoint, getMiddlePoint } from '../../drawing/shapes';
 import { joinEnds } from '../layout/lineLayout';
 import { filterLine, getEnd, getLineLength, listEnds, POINT_SPACING, resampleLine } from '../lines/line';
 import { EYE_DISTANCE } from '../pets/headSpace';
-import { getLastPoint } from '../pets/points';
 import { toWorkingPixels } from '../workingPixels';
 
 /** The extra clearance of these lines, in working pixels. */

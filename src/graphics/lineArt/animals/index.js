@@ -3,6 +3,7 @@
 import { intersectInk, offsetContours, subtractContours } from '../../drawing/clipping';
 import { simplifyRegion } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
+import { mapRegion } from '../../drawing/shapes';
 import { createEdgeReader } from '../anatomy/supportMap';
 import { createFaceSpace, mapInkToPicture } from '../featureKit/faceSpace';
 import { readPatch } from '../featureKit/patch';
@@ -36,11 +37,11 @@ function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, sil
         isPlush: coat === 'plush',
         edges: createEdgeReader(supportMap, space),
         getBoundary: readBoundaries(renderer, picture, space, PATCH_SIZE),
-        silhouette: (silhouette ?? []).map((contour) => contour.map(space.fromPicture)),
+        silhouette: mapRegion(silhouette ?? [], space.fromPicture),
     };
     const parts = { eyes: eyes.map(space.fromPicture), nose: nose && space.fromPicture(nose) };
     const { headRegion = [], ...features } = KINDS[kind].measureFeatures(patch, parts);
-    const head = headRegion.map((contour) => contour.map(space.toPicture));
+    const head = mapRegion(headRegion, space.toPicture);
     const margin = HEAD_MARGIN * space.scale;
     const canReshape = head.length > 0 && picture.canComplete && getLoneKind(picture);
     const fittedSilhouette = canReshape && fitSilhouette(silhouette, head, margin, picture);
@@ -70,7 +71,7 @@ export function drawAnimals(animals, style) {
         const pictureInk = mapInkToPicture(ink, space);
         return {
             ink: silhouette && !fittedSilhouette ? intersectInk(pictureInk, silhouette) : pictureInk,
-            clearContours: [...clearRegion, ...clearContours.map((contour) => contour.map(space.toPicture))],
+            clearContours: [...clearRegion, ...mapRegion(clearContours, space.toPicture)],
         };
     });
     return {

@@ -1,7 +1,7 @@
 import { createRange } from '../../../utilities/math/series';
 import { intersectContours, subtractFromInk, uniteContours } from '../../drawing/clipping';
 import { getDistance, getSignedArea, interpolatePoints } from '../../drawing/curves';
-import { createEllipse, findNearestIndex, movePoint } from '../../drawing/shapes';
+import { createEllipse, findNearestIndex, mapRegion, movePoint } from '../../drawing/shapes';
 import { getVisibleInk } from '../../drawing/stackLayers';
 import { getCorners } from '../../photo/rects';
 import { getPixelLength, toPictureUnits } from '../workingPixels';
@@ -83,6 +83,6 @@ export function fitSilhouetteToBouquets({ silhouette, bouquets: { contours, cent
         return getDistance(point, center) < reach ? interpolatePoints(center, point, 0.5) : point;
     }
 
-    const body = silhouette.map((contour) => contour.map(snapToBlossom));
+    const body = mapRegion(silhouette, snapToBlossom);
     return uniteContours([body, contours]).filter((contour) => Math.abs(getSignedArea(contour)) > reach ** 2);
 }

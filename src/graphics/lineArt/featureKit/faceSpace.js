@@ -3,6 +3,8 @@ import { mapInk } from '../../drawing/drawing';
 
 /** The height of a person's face. */
 export const FACE_SIZE = 100;
+/** The signs of x on the left and on the right. */
+export const SIDES = [-1, 1];
 
 /** `origin` and the unit vector `down` are in picture units, and `scale` is picture units per unit. */
 export function createFaceSpace({ origin, down, scale }) {

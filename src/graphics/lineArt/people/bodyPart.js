@@ -3,7 +3,6 @@ import { simplifyCurve } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { createLine, createPart, setMargin } from '../anatomy/parts';
 
-export const SIDES = [-1, 1];
 /** The silhouette follows the parts of a person almost exactly. */
 const MARGIN = 3;
 

@@ -3,9 +3,8 @@
 import { intersectContours, subtractContours } from '../../drawing/clipping';
 import { getRegionArea, interpolatePoints, simplifyRegion } from '../../drawing/curves';
 import { getCentroid } from '../../drawing/shapes';
-import { FACE_SIZE } from '../featureKit/faceSpace';
+import { FACE_SIZE, SIDES } from '../featureKit/faceSpace';
 import { isOnEdge } from '../workingPixels';
-import { SIDES } from './bodyPart';
 
 /** The shares of the silhouette that the drawn bodies cover, and of those bodies that lie on the silhouette. */
 const COVERAGES = { min: 0.52, guessed: 0.73, close: 0.86 };

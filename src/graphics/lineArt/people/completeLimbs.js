@@ -3,7 +3,7 @@ import { clamp } from '../../../utilities/clamp';
 import { getDirection, getDistance, interpolatePoints } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { WRIST } from '../../subject/hands/joints';
-import { SIDES } from './bodyPart';
+import { SIDES } from '../featureKit/faceSpace';
 
 const MAX_HAND_DISTANCE = 90;
 /** As shares of the stature. A bone that points at the camera would be a lump. */

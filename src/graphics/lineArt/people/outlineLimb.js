@@ -9,7 +9,7 @@ import {
     simplifyCurve,
     smoothCurve,
 } from '../../drawing/curves';
-import { createEllipse, movePoint, reverseCurve } from '../../drawing/shapes';
+import { createEllipse, getLastPoint, movePoint, reverseCurve } from '../../drawing/shapes';
 import { CURVE_SPACING } from '../anatomy/parts';
 import { splitContour } from '../featureKit/splitContour';
 import { getSidePoints, getTangent } from '../lines/line';
@@ -48,7 +48,7 @@ function listSides(bone) {
 
 /** Returns the arc across the end of `bone`, from its first side to its second. */
 function outlineHem(bone) {
-    const end = bone[bone.length - 1];
+    const end = getLastPoint(bone);
     const { x, y } = getTangent(bone, bone.length - 1);
     return [1, 0.5, 0, -0.5, -1].map((offset) => {
         const sag = 0.15 * (1 - offset * offset);
@@ -79,7 +79,7 @@ function outlineTube(spine, jointIndex, rootLength) {
         contour,
         ends: ['free', 'free'],
     });
-    const [toRoot, toEnd] = [spine[0], spine[spine.length - 1]].map((point) =>
+    const [toRoot, toEnd] = [spine[0], getLastPoint(spine)].map((point) =>
         getDirection(spine[jointIndex] ?? spine[0], point),
     );
     if (bones.length < 2 || toRoot.x * toEnd.x + toRoot.y * toEnd.y < 0.4) {

@@ -1,7 +1,8 @@
 import { clamp } from '../../../utilities/clamp';
 import { getMedian } from '../../../utilities/math/series';
-import { positionShape, reverseCurve } from '../../drawing/shapes';
-import { createBodyPart, createCurve, measureReach, SIDES } from './bodyPart';
+import { getLastPoint, positionShape, reverseCurve } from '../../drawing/shapes';
+import { SIDES } from '../featureKit/faceSpace';
+import { createBodyPart, createCurve, measureReach } from './bodyPart';
 import { outlinePattern } from './shirtPattern';
 
 const NECKLINE_DEPTHS = [20, 42];
@@ -75,7 +76,7 @@ function outlineSide(person, side, hemY) {
 /** Returns the `parts` of the neck and of a shirt that ends at `hemY`, and the left and the right end of its `hem`. */
 export function outlineTorso(person, hemY) {
     const [left, right] = SIDES.map((side) => outlineSide(person, side, hemY));
-    const hem = [left[left.length - 1], right[right.length - 1]];
+    const hem = [left, right].map(getLastPoint);
     const hemLine = createCurve([hem[0], { x: 0, y: hemY + 0.3 * person.radius }, hem[1]]).slice(1, -1);
     const shirt = createBodyPart([...left, ...hemLine, ...reverseCurve(right)]);
     return { hem, parts: [...outlineNeck(person), ...outlinePattern(shirt, person), shirt] };

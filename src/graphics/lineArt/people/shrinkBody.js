@@ -1,7 +1,7 @@
 import { clamp } from '../../../utilities/clamp';
 import { interpolateValues } from '../../../utilities/math/series';
 import { getDirection, getDistance, interpolatePoints } from '../../drawing/curves';
-import { movePoint } from '../../drawing/shapes';
+import { mapRegion, movePoint } from '../../drawing/shapes';
 import { createFaceSpace } from '../featureKit/faceSpace';
 
 /** A child's body is drawn within this range of its size, with its shoulders this far apart if possible. */
@@ -20,6 +20,6 @@ export function shrinkBody(person) {
     return {
         ...person,
         space: createFaceSpace({ origin: shrinkPoint(space.origin), down, scale: scale * space.scale }),
-        region: region.map((contour) => contour.map(shrinkPoint)),
+        region: mapRegion(region, shrinkPoint),
     };
 }

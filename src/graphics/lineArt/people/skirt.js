@@ -1,7 +1,8 @@
 import { createRange, findBest } from '../../../utilities/math/series';
 import { interpolatePoints } from '../../drawing/curves';
 import { movePoint, reverseCurve } from '../../drawing/shapes';
-import { createBodyPart, createCurve, measureReach, SIDES } from './bodyPart';
+import { SIDES } from '../featureKit/faceSpace';
+import { createBodyPart, createCurve, measureReach } from './bodyPart';
 
 /** In radii of an upper arm. Two legs in trousers are narrower than the first, and a coat or a seat than the second. */
 const MIN_WIDTHS = { likely: 9.8, certain: 15 };
@@ -9,10 +10,10 @@ const FOLD_COUNT = 4;
 
 /** Returns the left and the right end of the hem of a skirt or a dress, or null if `person` wears neither. */
 export function findSkirtHem({ legs, torsoLength, radius, portrait, isOnSubject, isSkin }) {
-    const isCloth = (point) => isOnSubject(point) && !isSkin(point);
+    const isCovered = (point) => isOnSubject(point) && !isSkin(point);
     const maxY = Math.max(...legs.map(([, , ankle]) => (ankle.isVisible ? ankle.y : 2 * torsoLength))) - radius;
     const rows = createRange(torsoLength + radius, maxY, radius / 2).map((y) =>
-        SIDES.map((side) => ({ x: side * measureReach(isCloth, { x: 0, y }, { x: side, y: 0 }, 0.62 * y), y })),
+        SIDES.map((side) => ({ x: side * measureReach(isCovered, { x: 0, y }, { x: side, y: 0 }, 0.62 * y), y })),
     );
     const getWidth = ([left, right]) => right.x - left.x;
     const endIndex = rows.findIndex((row) => getWidth(row) < 0.6 * MIN_WIDTHS.likely * radius);

@@ -1,31 +1,25 @@
 import { findBest } from '../../../utilities/math/series';
 import { indexRegion } from '../../drawing/clipRegion';
 import { resampleCurve } from '../../drawing/curves';
-import { createCoverTest, CURVE_SPACING, stackParts } from '../anatomy/parts';
+import { mapRegion } from '../../drawing/shapes';
+import { createCoverTest, createRegionEdges, CURVE_SPACING, stackParts } from '../anatomy/parts';
 import { createBodyPart } from './bodyPart';
-
-const convertRegion = (region, space) => region.map((contour) => contour.map(space.fromPicture));
-
-const createEdges = ({ containsPoint }, space) => ({
-    isOnSubject: (point) => containsPoint(space.toPicture(point)),
-    isInPicture: () => true,
-});
 
 /** Returns the stack for the edge of a `region` that lies inside the indexed `silhouette`, before somebody else. */
 function stackOutline({ space, region, isSpare }, frontContours, silhouette) {
-    const parts = convertRegion(region, space).map((contour) =>
+    const parts = mapRegion(region, space.fromPicture).map((contour) =>
         createBodyPart(resampleCurve([...contour, contour[0]], CURVE_SPACING), { contour: [], isSpare }),
     );
     return {
         space,
         parts,
-        lines: stackParts(parts, convertRegion(frontContours, space), createEdges(silhouette, space)),
+        lines: stackParts(parts, mapRegion(frontContours, space.fromPicture), createRegionEdges(silhouette, space)),
     };
 }
 
 /** Returns the stack for the `parts` inside the `region` of a person. That and `frontContours` are in picture units. */
 function stackPerson({ space, parts, region }, frontContours) {
-    const front = convertRegion(frontContours, space);
+    const front = mapRegion(frontContours, space.fromPicture);
 
     function hideClefts({ clefts }, index) {
         const isHidden = clefts && createCoverTest([...front, ...parts.slice(0, index).map(({ contour }) => contour)]);
@@ -35,7 +29,7 @@ function stackPerson({ space, parts, region }, frontContours) {
     return {
         space,
         parts: parts.map(hideClefts),
-        lines: stackParts(parts, front, createEdges(indexRegion(region), space)),
+        lines: stackParts(parts, front, createRegionEdges(indexRegion(region), space)),
     };
 }
 

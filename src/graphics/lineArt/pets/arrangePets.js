@@ -1,6 +1,7 @@
 import { intersectContours, offsetContours, subtractContours, uniteContours } from '../../drawing/clipping';
 import { indexRegion } from '../../drawing/clipRegion';
 import { containsPoint } from '../../drawing/curves';
+import { mapRegion } from '../../drawing/shapes';
 import { stackParts } from '../anatomy/parts';
 import { getPixelLength } from '../workingPixels';
 import { isBust, locateBridge, measureBody } from './body/measureBody';
@@ -34,7 +35,7 @@ function includeParts(silhouette, { pets, size }) {
     const addedRegion = uniteContours(pets.map(({ missingRegion }) => missingRegion));
     // The silhouette is left open where it touches the picture's edge, so no added part may.
     const innerRegion = offsetContours(pets[0].pictureRegion, -2 * getPixelLength(size));
-    const gaps = pets.flatMap(({ gapContours, space }) => gapContours.map((contour) => contour.map(space.toPicture)));
+    const gaps = pets.flatMap(({ gapContours, space }) => mapRegion(gapContours, space.toPicture));
     return uniteContours([subtractContours(silhouette, gaps), intersectContours(addedRegion, innerRegion)]);
 }
 

@@ -2,7 +2,8 @@
 import { getBounds, interpolateSpline } from '../../drawing/curves';
 import { createShape, reverseCurve } from '../../drawing/shapes';
 import { createPart, CURVE_SPACING, MARGINS, setMargin } from '../anatomy/parts';
-import { placeShape, SIDES } from './headSpace';
+import { SIDES } from '../featureKit/faceSpace';
+import { placeShape } from './headSpace';
 
 // Shapes are of the right side, from the center of the nose, in the beard's half width and its depth.
 /** The edges between the tips and the notches of the locks, from the bridge of the nose to below the chin. */

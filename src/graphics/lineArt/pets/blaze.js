@@ -2,7 +2,8 @@
 import { createRange } from '../../../utilities/math/series';
 import { getDistance, interpolatePoints } from '../../drawing/curves';
 import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
-import { isFarSide, SIDES } from './headSpace';
+import { SIDES } from '../featureKit/faceSpace';
+import { isFarSide } from './headSpace';
 import { sampleMean } from './readHead';
 
 /** The bridge of the nose is this much whiter than the fur above or under each eye. */

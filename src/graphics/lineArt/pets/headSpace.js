@@ -2,14 +2,13 @@
 // the eyes of a front view are EYE_DISTANCE apart. Every length in this directory is in these units.
 import { getDistance } from '../../drawing/curves';
 import { createEllipse, getCentroid } from '../../drawing/shapes';
-import { createFaceSpace } from '../featureKit/faceSpace';
+import { createFaceSpace, SIDES } from '../featureKit/faceSpace';
 
 export const EYE_DISTANCE = 40;
 /** Beyond this turn, the muzzle hides the cheek on the far side. */
 const MAX_FRONT_TURN = 0.3;
 /** A muzzle that is shorter than this, from the eyes to the top of the nose, is flat. */
 const MIN_BRIDGE_LENGTH = 7;
-export const SIDES = [-1, 1];
 export const CIRCLE = createEllipse({ x: 0, y: 0 }, 1, 1, 14);
 
 /** Returns the clockwise tilt in radians that puts the nose of a profile that looks up back below its eye. */

@@ -2,8 +2,9 @@
 import { createRange } from '../../../utilities/math/series';
 import { getDirection } from '../../drawing/curves';
 import { createArch, createShape, movePoint } from '../../drawing/shapes';
+import { SIDES } from '../featureKit/faceSpace';
 import { fitBestParameters, fitParameters } from './fitParameters';
-import { isFlatFace, placeShape, SIDES } from './headSpace';
+import { isFlatFace, placeShape } from './headSpace';
 import { getNoseBottom } from './nose';
 import { sampleMean } from './readHead';
 

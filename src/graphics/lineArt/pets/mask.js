@@ -1,7 +1,8 @@
 // A mask is dark fur over both eyes and the muzzle, as on a Siamese or a Keeshond.
 import { getMedian } from '../../../utilities/math/series';
 import { createShape, getCentroid, movePoint, positionShape } from '../../drawing/shapes';
-import { isFrontView, SIDES } from './headSpace';
+import { SIDES } from '../featureKit/faceSpace';
+import { isFrontView } from './headSpace';
 import { getCorner } from './lips';
 import { samplePoints } from './readHead';
 

@@ -1,12 +1,13 @@
 import { intersectContours, offsetContours, uniteContours } from '../../drawing/clipping';
 import { containsPoint, simplifyRegion } from '../../drawing/curves';
-import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
+import { createEllipse, getCentroid, mapRegion, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
 import { createEdgeReader } from '../anatomy/supportMap';
+import { SIDES } from '../featureKit/faceSpace';
 import { findBlaze } from './blaze';
 import { findBrowSpots } from './browSpots';
 import { outlineHead } from './head/outlineHead';
-import { CIRCLE, EYE_DISTANCE, isFrontView, locateHead, placeShape, SIDES } from './headSpace';
+import { CIRCLE, EYE_DISTANCE, isFrontView, locateHead, placeShape } from './headSpace';
 import { measureClosedMouth } from './lips';
 import { findMask } from './mask';
 import { measureEyes } from './measureEyes';
@@ -94,7 +95,7 @@ function measurePet(pet, { picture, supportMap }, renderer) {
     );
     // A stripe is a part without a contour.
     const partContours = head.parts.map(({ contour }) => contour.map(toPicture)).filter(({ length }) => length > 0);
-    const clearContours = surroundFeatures(head).map((contour) => contour.map(toPicture));
+    const clearContours = mapRegion(surroundFeatures(head), toPicture);
     return {
         ...head,
         missingRegion,

@@ -1,7 +1,8 @@
 // The fine lines that give a face its form. Fur hides them in a photo, but every drawing of a pet has them.
 import { interpolatePoints } from '../../drawing/curves';
 import { createShape, getCentroid, movePoint } from '../../drawing/shapes';
-import { isFarSide, isFlatFace, isFrontView, placeShape, SIDES } from './headSpace';
+import { SIDES } from '../featureKit/faceSpace';
+import { isFarSide, isFlatFace, isFrontView, placeShape } from './headSpace';
 import { getCorner } from './lips';
 
 // prettier-ignore

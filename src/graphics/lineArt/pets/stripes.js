@@ -2,8 +2,9 @@
 import { getLength, interpolateSpline, resampleCurve } from '../../drawing/curves';
 import { createShape, getCentroid, movePoint } from '../../drawing/shapes';
 import { createCoverTest, createPart, setMargin } from '../anatomy/parts';
+import { SIDES } from '../featureKit/faceSpace';
 import { getSidePoints } from '../lines/line';
-import { EYE_DISTANCE, placeShape, SIDES } from './headSpace';
+import { EYE_DISTANCE, placeShape } from './headSpace';
 
 /** The spines of the stripes, from the point between the eyes. All but the first are mirrored. */
 // prettier-ignore

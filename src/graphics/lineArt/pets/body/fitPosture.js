@@ -3,8 +3,9 @@ import { clamp } from '../../../../utilities/clamp';
 import { createRange, findBest, sumValues } from '../../../../utilities/math/series';
 import { getBounds, simplifyRegion } from '../../../drawing/curves';
 import { createCoverTest } from '../../anatomy/parts';
+import { SIDES } from '../../featureKit/faceSpace';
 import { fitParameters } from '../fitParameters';
-import { placeShape, SIDES } from '../headSpace';
+import { placeShape } from '../headSpace';
 import { POSTURES } from './postures';
 
 const ORIGIN = { x: 0, y: 0, scale: 1 };

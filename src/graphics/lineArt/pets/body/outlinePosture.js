@@ -3,7 +3,8 @@ import { getBounds, interpolateSpline } from '../../../drawing/curves';
 import { createShape } from '../../../drawing/shapes';
 import { outlineStroke } from '../../../drawing/taperStroke';
 import { createLine, createPart, CURVE_SPACING } from '../../anatomy/parts';
-import { placeShape, SIDES } from '../headSpace';
+import { SIDES } from '../../featureKit/faceSpace';
+import { placeShape } from '../headSpace';
 
 /** The silhouette follows these parts exactly. */
 const MARGIN = 2;

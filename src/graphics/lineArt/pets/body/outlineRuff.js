@@ -3,7 +3,7 @@ import { createRange, getMean } from '../../../../utilities/math/series';
 import { getBounds, interpolateSpline, resampleCurve } from '../../../drawing/curves';
 import { createShape, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
 import { createPart, CURVE_SPACING, MARGINS, setMargin } from '../../anatomy/parts';
-import { SIDES } from '../headSpace';
+import { SIDES } from '../../featureKit/faceSpace';
 
 // The right side of a chest, from its tip. x is in half widths of the head, and y is -1 at the chin.
 // prettier-ignore

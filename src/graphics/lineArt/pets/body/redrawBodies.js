@@ -4,7 +4,8 @@ import { findBest } from '../../../../utilities/math/series';
 import { intersectContours, offsetContours, subtractContours, uniteContours } from '../../../drawing/clipping';
 import { indexRegion } from '../../../drawing/clipRegion';
 import { getBounds, getSignedArea, resampleCurve, simplifyRegion, smoothCurve } from '../../../drawing/curves';
-import { createCoverTest, createPart, MARGINS, setMargin } from '../../anatomy/parts';
+import { mapRegion } from '../../../drawing/shapes';
+import { createCoverTest, createPart, createRegionEdges, MARGINS, setMargin } from '../../anatomy/parts';
 import { isFrontView } from '../headSpace';
 import { fitPosture } from './fitPosture';
 import { outlinePosture } from './outlinePosture';
@@ -61,15 +62,11 @@ const getGroundY = ({ region }) => getBounds(region.flat()).bottom;
 export function redrawBodies(tracedBodies) {
     const bodies = tracedBodies.map(redrawBody).sort((first, second) => getGroundY(second) - getGroundY(first));
     const silhouette = uniteContours(bodies.map(({ region }) => region));
-    const { containsPoint } = indexRegion(silhouette);
-    const createEdges = ({ edges, space }) => ({
-        ...edges,
-        isOnSubject: (point) => containsPoint(space.toPicture(point)),
-        isInPicture: () => true,
-    });
+    const silhouetteIndex = indexRegion(silhouette);
+    const createEdges = ({ edges, space }) => ({ ...edges, ...createRegionEdges(silhouetteIndex, space) });
 
     function placeBehindOthers(body, index) {
-        const convertRegion = ({ region }) => region.map((contour) => contour.map(body.space.fromPicture));
+        const convertRegion = ({ region }) => mapRegion(region, body.space.fromPicture);
         const nearerBodies = bodies.slice(0, index).flatMap(convertRegion);
         const isCovered = createCoverTest([...body.frontContours, ...nearerBodies]);
         return {

@@ -9,9 +9,10 @@ import {
 } from '../../../drawing/curves';
 import { createShape, getMiddlePoint, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
 import { CURVE_SPACING, MARGINS } from '../../anatomy/parts';
+import { SIDES } from '../../featureKit/faceSpace';
 import { fillGaps, findRuns } from '../../lines/line';
 import { getLineScale } from '../../style';
-import { EYE_DISTANCE, SIDES } from '../headSpace';
+import { EYE_DISTANCE } from '../headSpace';
 
 // The right side of a head above a cut through its forehead, in half widths of that cut.
 // prettier-ignore

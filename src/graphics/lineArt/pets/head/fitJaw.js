@@ -1,10 +1,10 @@
 import { createRange, findBest } from '../../../../utilities/math/series';
 import { interpolatePoints } from '../../../drawing/curves';
-import { getMiddlePoint, movePoint } from '../../../drawing/shapes';
+import { getLastPoint, getMiddlePoint, movePoint } from '../../../drawing/shapes';
 import { createLine, omitLine } from '../../anatomy/parts';
-import { getEye, isFarSide, isFrontView, SIDES } from '../headSpace';
+import { SIDES } from '../../featureKit/faceSpace';
+import { getEye, isFarSide, isFrontView } from '../headSpace';
 import { getCorner } from '../lips';
-import { getLastPoint } from '../points';
 
 // `roundness` is how far the middle of a jaw usually lies from a straight line, as a share of the way to a right angle,
 // and `step` is how much that is varied. A wide jaw also hangs by `sag` of its extra width.

@@ -3,13 +3,13 @@ import {
     createArch,
     findNearestIndex,
     getCentroid,
+    getLastPoint,
     getMiddlePoint,
     movePoint,
     reverseCurve,
 } from '../../../drawing/shapes';
 import { createLine, createPart, MARGINS, omitLine } from '../../anatomy/parts';
 import { outlineBeard } from '../beard';
-import { getLastPoint } from '../points';
 import { fitEars } from './fitEars';
 import { outlineHangingSide } from './hangingEar';
 import { levelRoots, outlinePointedSide } from './pointedEar';

@@ -1,8 +1,8 @@
 import { interpolatePoints, resampleCurve } from '../../../drawing/curves';
-import { getCentroid } from '../../../drawing/shapes';
+import { getCentroid, getLastPoint } from '../../../drawing/shapes';
 import { createLine, MARGINS } from '../../anatomy/parts';
-import { getEye, SIDES } from '../headSpace';
-import { getLastPoint } from '../points';
+import { SIDES } from '../../featureKit/faceSpace';
+import { getEye } from '../headSpace';
 import { fitJaw } from './fitJaw';
 
 /** The rows across the inside of an ear: a share of the way to its tip, and a share of its width there. */

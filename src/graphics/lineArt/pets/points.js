@@ -1,1 +1,0 @@
-export const getLastPoint = (points) => points[points.length - 1];
