@@ -12,7 +12,7 @@ import { decodePhoto } from './decodePhoto.mjs';
 const PRESET_NAMES = Object.keys(FILTER_PRESETS);
 const BACKGROUNDS = ['auto', 'subject', 'photo'];
 const USAGE = `Usage: npm run line-art -- INPUT_DIRECTORY OUTPUT_DIRECTORY [--preset ${PRESET_NAMES.join('|')}]
-       [--background ${BACKGROUNDS.join('|')}] [--no-crop] [--shading]`;
+       [--background ${BACKGROUNDS.join('|')}] [--no-crop] [--traced] [--shading]`;
 
 function parseCommandLine() {
     const { values, positionals } = parseArgs({
@@ -21,6 +21,7 @@ function parseCommandLine() {
             preset: { type: 'string', default: 'standard' },
             background: { type: 'string', default: 'auto' },
             'no-crop': { type: 'boolean', default: false },
+            traced: { type: 'boolean', default: false },
             shading: { type: 'boolean', default: false },
         },
     });
@@ -33,6 +34,7 @@ function parseCommandLine() {
         filter: { ...FILTER_PRESETS[values.preset], hasShading: values.shading },
         background: values.background,
         isCropped: !values['no-crop'],
+        isTraced: values.traced,
     };
     return { inputDirectory, outputDirectory, options };
 }

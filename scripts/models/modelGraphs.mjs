@@ -64,14 +64,21 @@ export function buildPersonSegmenter() {
     return graph.encodeModel();
 }
 
-/** `petAreas` are the numbers of pixels of cats and of dogs. */
 export function buildAnimalSegmenter() {
     const graph = createGraph();
     const selectClasses = addClassifier(graph, MODEL_SOURCES.animalSegmenter, 257);
     const probabilities = selectClasses(Object.values(ANIMAL_CLASSES));
     addMaskOutput(graph, graph.addNode('ReduceSum', [probabilities, graph.addIntegers([3])]));
-    const petProbabilities = selectClasses([ANIMAL_CLASSES.cat, ANIMAL_CLASSES.dog]);
-    graph.addOutput('petAreas', 'FLOAT', graph.addNode('ReduceSum', [petProbabilities, graph.addIntegers([1, 2])]));
+    return graph.encodeModel();
+}
+
+/** `probabilities` are of the 1,000 classes of ImageNet. The model's own first class, the background, is left out. */
+export function buildImageClassifier() {
+    const graph = createGraph();
+    const input = addCentering(graph, addExposureCorrection(graph, addColorInput(graph, [1, 224, 224, 4])));
+    const [probabilities] = addTfliteModel(graph, readModelSource(MODEL_SOURCES.imageClassifier), input);
+    const [start, end, axis] = [1, 1001, 1].map((value) => graph.addIntegers([value]));
+    graph.addOutput('probabilities', 'FLOAT', graph.addNode('Slice', [probabilities, start, end, axis]));
     return graph.encodeModel();
 }
 

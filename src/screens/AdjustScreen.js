@@ -123,6 +123,7 @@ export default function AdjustScreen({ navigation, route }) {
                     isSaving={isSaving}
                     isPhotoShown={isPhotoShown}
                     onChangePhotoShown={setIsPhotoShown}
+                    onUpdateRecipe={updateRecipe}
                 />
             }
             minPreviewHeight={MIN_PREVIEW_HEIGHT}

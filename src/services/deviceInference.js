@@ -8,6 +8,7 @@ const MODEL_ASSETS = {
     faceDetector: () => require('../../assets/models/faceDetector.onnx'),
     faceLandmarker: () => require('../../assets/models/faceLandmarker.onnx'),
     handLandmarker: () => require('../../assets/models/handLandmarker.onnx'),
+    imageClassifier: () => require('../../assets/models/imageClassifier.onnx'),
     maskRefiner: () => require('../../assets/models/maskRefiner.onnx'),
     palmDetector: () => require('../../assets/models/palmDetector.onnx'),
     personSegmenter: () => require('../../assets/models/personSegmenter.onnx'),

@@ -1,5 +1,8 @@
-/** Draws a picture as a horizontal line through its middle, and its silhouette if it has no background. */
-export function createFakeConverter(_skia, { width, height, silhouette, cutEdges, hasBackground }) {
+/**
+ * Draws a picture as a horizontal line through its middle, and its silhouette if it has no background. The figure
+ * counts as redrawn whenever the picture allows it.
+ */
+export function createFakeConverter(_skia, { width, height, silhouette, cutEdges, hasBackground, canComplete }) {
     async function convert({ thickness }) {
         const line = {
             points: [
@@ -11,7 +14,15 @@ export function createFakeConverter(_skia, { width, height, silhouette, cutEdges
         const outlines = hasBackground ? [] : silhouette.map((points) => ({ points, isClosed: true }));
         const strokes = [line, ...outlines].map((stroke) => ({ ...stroke, width: 8 * thickness }));
         const drawing = { width, height, strokes, fills: [] };
-        return { drawing, silhouette, faceBounds: [], cutEdges, hasBackground, edgeRatio: 0.05 };
+        return {
+            drawing,
+            silhouette,
+            faceBounds: [],
+            cutEdges,
+            hasBackground,
+            isRedrawn: canComplete,
+            edgeRatio: 0.05,
+        };
     }
     return { convert: jest.fn(convert), dispose() {} };
 }

@@ -7,13 +7,14 @@ const isRed = (pixels, offset) => pixels[offset] > 2 * pixels[offset + 1] && pix
  */
 export function createFakeInference({ hasSubject = false } = {}) {
     const models = {
-        animalSegmenter: (pixels) => ({ mask: new Uint8Array(pixels.length / 4), petAreas: [0, 0] }),
+        animalSegmenter: (pixels) => ({ mask: new Uint8Array(pixels.length / 4) }),
         // Finds no boundaries, and has no opinion on the subject.
         boundaryDetector: (pixels) => ({
             boundaries: new Uint8Array(pixels.length / 16),
             subject: new Uint8Array(pixels.length / 64).fill(128),
         }),
         faceDetector: () => ({ regressors: new Float32Array(0), scores: new Float32Array(0) }),
+        imageClassifier: () => ({ probabilities: new Float32Array(1000) }),
         // Passes on the mask, which is the second image.
         maskRefiner: (pixels) => ({ mask: pixels.subarray(pixels.length / 2).filter((_, offset) => offset % 4 === 0) }),
         petPartDetector: () => Object.fromEntries(PET_PART_NAMES.map((name) => [name, new Float32Array(0)])),

@@ -119,6 +119,59 @@ describe('Scene', () => {
     });
 });
 
+describe('Cartoon', () => {
+    const getConvertedPicture = () => createConverter.mock.lastCall[1];
+
+    async function removeBackground() {
+        await pressControl('Scene', 'tab');
+        await pressControl('None', 'radio');
+        await waitForPreview();
+    }
+
+    async function toggleCartoon() {
+        await pressControl('Cartoon', 'switch');
+        await waitForPreview();
+    }
+
+    beforeEach(openAdjust);
+
+    test('is not offered for a page that is traced anyway', () => {
+        expect(screen.queryByRole('switch', { name: 'Cartoon' })).toBeNull();
+    });
+
+    test('is on for a redrawn subject', async () => {
+        await removeBackground();
+
+        expect(screen.getByRole('switch', { name: 'Cartoon' })).toBeChecked();
+    });
+
+    test('traces the subject when it is off', async () => {
+        await removeBackground();
+
+        await toggleCartoon();
+
+        expect(getConvertedPicture().canComplete).toBe(false);
+    });
+
+    test('redraws the subject when it is on again', async () => {
+        await removeBackground();
+        await toggleCartoon();
+
+        await toggleCartoon();
+
+        expect(getConvertedPicture().canComplete).toBe(true);
+    });
+
+    test('does not run inference again', async () => {
+        await removeBackground();
+        services.inference.runModel.mockClear();
+
+        await toggleCartoon();
+
+        expect(services.inference.runModel).not.toHaveBeenCalled();
+    });
+});
+
 describe('Name', () => {
     beforeEach(openAdjust);
 

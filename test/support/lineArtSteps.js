@@ -47,6 +47,7 @@ export function createWholePicture(image) {
         silhouette: null,
         accessories: [],
         furRegion: [],
+        classes: {},
         faces: [],
         poses: [],
         hands: [],

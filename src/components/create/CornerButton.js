@@ -4,8 +4,8 @@ import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
-/** A switch that floats in the bottom left corner of a preview. */
-export default function CornerButton({ icon, label, isOn, onChange }) {
+/** A switch that floats in a bottom corner of a preview, on its 'left' or 'right' `side`. */
+export default function CornerButton({ icon, label, side = 'left', isOn, onChange }) {
     const color = isOn ? colors.onPrimary : colors.text;
     return (
         <AppPressable
@@ -13,7 +13,7 @@ export default function CornerButton({ icon, label, isOn, onChange }) {
             aria-label={label}
             aria-checked={isOn}
             onPress={() => onChange(!isOn)}
-            style={[styles.button, isOn && styles.activeButton]}
+            style={[styles.button, { [side]: spacing.sm }, isOn && styles.activeButton]}
         >
             <Icon name={icon} size={20} color={color} />
             <AppText variant="badge" color={color} maxFontSizeMultiplier={sizes.maxBarFontScale}>
@@ -26,7 +26,6 @@ export default function CornerButton({ icon, label, isOn, onChange }) {
 const styles = StyleSheet.create({
     button: {
         position: 'absolute',
-        left: spacing.sm,
         bottom: spacing.sm,
         minWidth: sizes.button,
         minHeight: sizes.button,

@@ -46,7 +46,7 @@ function getProgressLabel(progress, isSaving) {
 }
 
 /** Shows the page of `draft`, a result of usePageDraft, or its photo until the first page is drawn. */
-export default function DraftPreview({ draft, isSaving, isPhotoShown, onChangePhotoShown }) {
+export default function DraftPreview({ draft, isSaving, isPhotoShown, onChangePhotoShown, onUpdateRecipe }) {
     const { page, image, recipe, progress, isUpdating } = draft;
 
     return (
@@ -62,6 +62,15 @@ export default function DraftPreview({ draft, isSaving, isPhotoShown, onChangePh
                             isPhotoShown={isPhotoShown}
                         />
                         <CornerButton icon="compare" label="Before" isOn={isPhotoShown} onChange={onChangePhotoShown} />
+                        {(page.isRedrawn || recipe.isTraced) && !isSaving && (
+                            <CornerButton
+                                icon="emoticon-happy-outline"
+                                label="Cartoon"
+                                side="right"
+                                isOn={!recipe.isTraced}
+                                onChange={(isOn) => onUpdateRecipe(() => ({ isTraced: !isOn }))}
+                            />
+                        )}
                     </>
                 )}
                 {!page && image && (

@@ -10,7 +10,7 @@ import { layOutPage } from './layOutPage';
 const ALL_EDGES_CUT = { left: true, top: true, right: true, bottom: true };
 
 /** Returns what the layout depends on. A picture with its background counts as a subject that is cut on every side. */
-function describeSubject({ drawing, silhouette, faceBounds, cutEdges, hasBackground }, isUntrimmable) {
+function describeSubject({ drawing, silhouette, faceBounds, cutEdges, hasBackground, lineScale }, isUntrimmable) {
     const pictureBounds = { left: 0, top: 0, right: drawing.width, bottom: drawing.height };
     if (hasBackground || !silhouette?.length) {
         return { bounds: pictureBounds, silhouette: null, faceBounds, cutEdges: ALL_EDGES_CUT, hasBackground: true };
@@ -22,7 +22,7 @@ function describeSubject({ drawing, silhouette, faceBounds, cutEdges, hasBackgro
           ]
         : [];
     const bounds = getBounds([...corners, ...silhouette.flat()]);
-    return { bounds, silhouette, faceBounds, cutEdges, hasBackground: false, isUntrimmable };
+    return { bounds, silhouette, faceBounds, cutEdges, hasBackground: false, isUntrimmable, lineScale };
 }
 
 function hasSameSurroundings([figure, options], [lastFigure, lastOptions]) {

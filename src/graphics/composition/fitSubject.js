@@ -31,14 +31,14 @@ function getAlignment(isStartCut, isEndCut, uncutAlignment) {
 export function fitSubject(wholeSubject, { frame, area, isGrounded = false }) {
     const aspectRatio = (getWidth(frame) + 2 * BLEED) / (frame.bottom + BLEED - area.top);
     const subject = isBust(wholeSubject) ? trimShoulders(wholeSubject, aspectRatio) : wholeSubject;
-    const { bounds, cutEdges } = subject;
+    const { bounds, cutEdges, lineScale = 1 } = subject;
     const target = {
         left: cutEdges.left ? frame.left - BLEED : area.left,
         top: cutEdges.top ? frame.top - BLEED : area.top,
         right: cutEdges.right ? frame.right + BLEED : area.right,
         bottom: cutEdges.bottom ? frame.bottom + BLEED : area.bottom,
     };
-    const scale = Math.min(chooseScale(subject, target), MAX_SCALE);
+    const scale = Math.min(chooseScale(subject, target), MAX_SCALE / lineScale);
 
     const freeWidth = getWidth(target) - scale * getWidth(bounds);
     const freeHeight = Math.max(0, getHeight(target) - scale * getHeight(bounds));

@@ -55,10 +55,11 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
         return { ...analysis, boundaries, error, dispose: null };
     }
 
-    function preparePicture(analysis, { background, hasManualCrop }, maskEdits) {
+    function preparePicture(analysis, { background, hasManualCrop, isTraced }, maskEdits) {
         const picture = createPicture(skia, analysis, {
             background,
             isCropped: !hasManualCrop,
+            isTraced,
             maskStrokes: maskEdits.map((edit) => toMaskStroke(edit, photoSize)),
         });
         const converter = createConverter(skia, picture);
@@ -78,7 +79,7 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
             background === 'photo'
                 ? await cache.getResult('background', [subjectAnalysis], () => addBackground(subjectAnalysis))
                 : subjectAnalysis;
-        const pictureInputs = [analysis, background, hasManualCrop, ...maskEdits];
+        const pictureInputs = [analysis, background, hasManualCrop, recipe.isTraced, ...maskEdits];
         const { picture, converter } = await cache.getResult('picture', pictureInputs, () =>
             preparePicture(analysis, recipe, maskEdits),
         );
@@ -108,6 +109,7 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
                 layout: composition.layout,
                 mask: describeMask({ photoSize, picture, analysis }),
                 hasBackground: figure.hasBackground,
+                isRedrawn: figure.isRedrawn,
                 edgeRatio: figure.edgeRatio,
                 hasInferenceFailed: Boolean(analysis.error),
             };
@@ -130,8 +132,8 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
         photo,
 
         /**
-         * Resolves to `{ drawing, lineArt, layout, mask, hasBackground, edgeRatio, hasInferenceFailed }`, or to null
-         * after an abort. `options` is `{ signal, onProgress }`. Calls run in order.
+         * Resolves to `{ drawing, lineArt, layout, mask, hasBackground, isRedrawn, edgeRatio, hasInferenceFailed }`,
+         * or to null after an abort. `options` is `{ signal, onProgress }`. Calls run in order.
          */
         draftPage: (recipe, options = {}) => enqueue(() => draftPage(recipe, options)),
 

@@ -8,11 +8,11 @@ import { createConverter } from './createConverter';
 async function convertAnalysis(
     skia,
     analysis,
-    { filter = FILTER_PRESETS.standard, background, isCropped, inference, signal, onProgress },
+    { filter = FILTER_PRESETS.standard, background, isCropped, isTraced, inference, signal, onProgress },
 ) {
     const fullAnalysis =
         background === 'photo' ? await analyzeBackground(skia, analysis, { inference, signal }) : analysis;
-    const picture = createPicture(skia, fullAnalysis, { background, isCropped });
+    const picture = createPicture(skia, fullAnalysis, { background, isCropped, isTraced });
     const converter = createConverter(skia, picture);
     try {
         return await converter.convert(filter, { signal, onProgress });
@@ -26,8 +26,9 @@ async function convertAnalysis(
  * Makes a page from a decoded `photo` in one call, with Adjust's defaults. Resolves to `{ lineArt, edgeRatio,
  * inferenceError }`, or to null after an abort. If inference fails, the page shows the whole photo.
  *
- * `options` is `{ inference, filter, background, isCropped, page, signal, onProgress }`, of which only `inference` is
- * required. `page` holds composePage's options. With `isCropped: false` the lines lie over the photo, without a frame.
+ * `options` is `{ inference, filter, background, isCropped, isTraced, page, signal, onProgress }`, of which only
+ * `inference` is required. `page` holds composePage's options. With `isCropped: false` the lines lie over the photo,
+ * without a frame.
  */
 export async function convertPhoto(skia, photo, options) {
     const { inference, signal, isCropped = true, page } = options;

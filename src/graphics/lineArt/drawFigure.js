@@ -1,7 +1,7 @@
 import { mergeInk } from '../drawing/drawing';
 import { findCutEdges } from '../subject/findCutEdges';
+import { applyStyle } from './anatomy/layers';
 import { drawAnimals } from './animals';
-import { drawBouquets } from './bouquets';
 import { drawInnerLines } from './drawInnerLines';
 import { drawFaces } from './faces';
 import { drawHands, locateHand } from './hands';
@@ -12,13 +12,15 @@ import { drawTracing } from './tracing';
 function drawPhoto(results, style) {
     const faces = drawFaces(results.portraits, style);
     const pets = drawPets(results.pets, style);
-    const features = [pets, drawAnimals(results.animals, style), drawBouquets(results.bouquets, style)];
+    const flowers = { ink: applyStyle(results.flowers.ink, style), clearContours: results.flowers.contours };
+    const features = [pets, drawAnimals(results.animals, style), flowers];
     const silhouetteInk = strokeSilhouette(results.silhouette ?? [], results.picture, style.widths.silhouette, [
         ...faces.heads,
         ...results.hands.map(locateHand),
     ]);
     const fixedInk = mergeInk([
         silhouetteInk,
+        applyStyle(results.anatomy.ink, style),
         drawHands(results.hands, faces.ink, style),
         ...features.map(({ ink }) => ink),
     ]);
@@ -30,14 +32,23 @@ function drawPhoto(results, style) {
 
 /**
  * Returns the Figure for the stages' `results`: `{ drawing, silhouette, faceBounds, cutEdges, hasBackground,
- * edgeRatio }`, in picture units and without a frame.
+ * isRedrawn, edgeRatio, lineScale }`, in picture units and without a frame.
  */
 export function drawFigure(results, style) {
     const { picture, tracing, silhouette = null, edgeRatio } = results;
     const { width, height, hasBackground } = picture;
-    const cutEdges = silhouette ? findCutEdges(silhouette, picture) : picture.cutEdges;
+    const cutEdges = results.anatomy?.cutEdges ?? (silhouette ? findCutEdges(silhouette, picture) : picture.cutEdges);
     const { ink, faceBounds } = tracing
         ? { ink: drawTracing(tracing, style), faceBounds: [] }
         : drawPhoto(results, style);
-    return { drawing: { width, height, ...ink }, silhouette, faceBounds, cutEdges, hasBackground, edgeRatio };
+    return {
+        drawing: { width, height, ...ink },
+        silhouette,
+        faceBounds,
+        cutEdges,
+        hasBackground,
+        isRedrawn: Boolean(results.anatomy?.redrawnRegion),
+        edgeRatio,
+        lineScale: style.lineScale,
+    };
 }

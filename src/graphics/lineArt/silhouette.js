@@ -7,7 +7,7 @@ import { frayLine } from './fur/frayLine';
 import { fitSilhouetteToHands } from './hands';
 import { fitLine } from './layout/fitLine';
 import { findRuns, POINT_SPACING } from './lines/line';
-import { getPixelLength, isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
+import { isOnEdge, toPictureUnits, toWorkingPixels } from './workingPixels';
 
 /** A shorter stroke, in picture units, only cuts a corner of the picture. */
 const MIN_STROKE_LENGTH = 70;
@@ -43,9 +43,7 @@ export function finishSilhouette(results) {
     const { picture, portraits, hands, coat, size } = results;
     if (results.anatomy.redrawnRegion) {
         const frayContour = (contour) => finishContour(contour, results, (line) => line);
-        // The locks of styleHairEdge.js need evenly spaced points.
-        const resampleContour = (contour) => resampleCurve(contour, POINT_SPACING * getPixelLength(size), true);
-        return results.anatomy.silhouette.map(coat ? frayContour : resampleContour);
+        return coat ? results.anatomy.silhouette.map(frayContour) : results.anatomy.silhouette;
     }
     // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
     const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);

@@ -3,13 +3,13 @@ import { readSupportMap } from './anatomy/supportMap';
 import { hasNoCreases, measureAnimals } from './animals';
 import { separateHeads } from './bodies/separateHeads';
 import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
-import { fitSilhouetteToBouquets, measureBouquets } from './bouquets';
 import { closeSmallCuts } from './closeSmallCuts';
 import { collectCreases } from './creases/collectCreases';
 import { detectCreases } from './creases/detectCreases';
 import { collectEdges } from './edges/collectEdges';
 import { detectEdges } from './edges/detectEdges';
 import { measureFaces } from './faces';
+import { fitSilhouetteToBouquets, measureFlowers } from './flowers';
 import { excludePets, measureFur } from './fur';
 import { measureCoat } from './fur/measureCoat';
 import { locatePetHeads } from './fur/petHeads';
@@ -70,10 +70,10 @@ const PHOTO_STAGES = [
     (results) => ({ silhouette: finishSilhouette(results) }),
     (results) => ({
         hair: findHair(results),
-        partOutlines: [...tracePartOutlines(results), ...separateHeads(results)],
+        partOutlines: results.anatomy.redrawnRegion ? [] : [...tracePartOutlines(results), ...separateHeads(results)],
     }),
     (results) => ({ silhouette: styleSilhouette(results) }),
-    (results, renderer) => ({ bouquets: measureBouquets(results, renderer) }),
+    (results, renderer) => ({ flowers: measureFlowers(results, renderer) }),
     (results) => ({ silhouette: fitSilhouetteToBouquets(results) }),
     (results, renderer) => ({ animals: measureAnimals(results, renderer) }),
     ({ animals, silhouette }) => ({ silhouette: animals[0]?.fittedSilhouette || silhouette }),

@@ -19,6 +19,7 @@ export function getStyle({ threshold, thickness, blur }, { faces, width, height,
     const outline = lineScale * (4 + 3 * thickness) * reduction ** 0.7 * clamp(faceSize / LARGE_FACE_SIZE, 0.85, 1);
     return {
         simplicity,
+        lineScale,
         isDetailed: simplicity <= -0.5,
         scoreFactor: SCORE_GROWTH ** simplicity,
         spacingFactor: lineScale ** 0.7 * SPACING_GROWTH ** simplicity,

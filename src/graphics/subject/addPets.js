@@ -1,5 +1,6 @@
 import { containsPoint } from '../drawing/curves';
 import { createSquare, getBoundingRect, getCorners, intersectRects } from '../photo/rects';
+import { identifyHeads } from './classes/breeds';
 import { findAnimals } from './pets/findAnimals';
 import { excludeProps } from './segmentAnimals';
 
@@ -21,7 +22,10 @@ function groupHeads(heads) {
  * Resolves to `subject` with its `pets` and its other `animals`, soft toys included. `layers` are the whole photo, then
  * the close-up if there is one.
  */
-export async function addPets(runner, [photo, closeUp = photo], subject) {
+export async function addPets(runner, layers, subject, probabilities) {
+    const [photo, closeUp = photo] = layers;
+    const findHeads = async (layer, area) =>
+        identifyHeads(runner, layers, await findAnimals(runner, layer, area), probabilities);
     const { silhouette, faces, furRegion, isDistinct } = subject;
     // A cutout has no `furRegion`, since the animal segmenter does not see it.
     const maxFaceCount = furRegion?.length === 0 ? 0 : MAX_FACES_BESIDE_PETS;
@@ -29,10 +33,10 @@ export async function addPets(runner, [photo, closeUp = photo], subject) {
         return { ...subject, ...groupHeads([]) };
     }
     if (isDistinct) {
-        const subjectWithPets = { ...subject, ...groupHeads(await findAnimals(runner, closeUp, subject)) };
+        const subjectWithPets = { ...subject, ...groupHeads(await findHeads(closeUp, subject)) };
         return { ...subjectWithPets, ...excludeProps(runner, subjectWithPets) };
     }
-    const heads = await findAnimals(runner, photo, { silhouette: null, faces });
+    const heads = await findHeads(photo, { silhouette: null, faces });
     // A doubtful silhouette is a subject after all if it holds a whole face, as that of a curled-up cat does.
     const isInSilhouette = ({ center, eyes }) =>
         [center, ...eyes].every((point) => containsPoint(silhouette ?? [], point));

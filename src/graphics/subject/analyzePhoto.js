@@ -2,11 +2,13 @@ import { DEFAULT_FRAMING } from '../../utilities/create/framing';
 import { getRasterSize } from '../page/pageSize';
 import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
 import { addPets } from './addPets';
+import { classifySubject } from './classes/classifySubject';
+import { addGarments } from './classes/garments';
 import { findCutoutSubject, traceCutout } from './cutout';
 import { findSceneBoundaries, findSubjectBoundaries } from './findBoundaries';
 import { findSubject, NO_SUBJECT } from './findSubject';
 import { findHands } from './hands/findHands';
-import { isPartOfScene } from './isDistinctSubject';
+import { isFlowerDisk, isPartOfScene } from './isDistinctSubject';
 import { findSheetRect, isLineDrawing } from './isLineDrawing';
 import { createModelRunner } from './modelRunner';
 import { refineSilhouette } from './refineSilhouette';
@@ -15,8 +17,9 @@ import { segmentHeads } from './segmentPeople';
 /** Resolves to `roughSubject` with its pets, boundaries, exact silhouette, heads and hands. */
 async function addDetails(runner, layers, roughSubject) {
     const [photo, closeUp = photo] = layers;
-    const { masks, coats, ...subject } = await addPets(runner, layers, roughSubject);
-    subject.isDistinct &&= !(masks && isPartOfScene(subject, photo.rect));
+    const { classes, probabilities } = await classifySubject(runner, layers, roughSubject);
+    const { masks, coats, ...subject } = await addPets(runner, layers, { ...roughSubject, classes }, probabilities);
+    subject.isDistinct &&= !(masks && (isFlowerDisk(subject) || isPartOfScene(subject, photo.rect)));
     subject.hands = await findHands(runner, closeUp, subject);
     const { boundaries, objectMask } = await (subject.isDistinct
         ? findSubjectBoundaries(runner, layers, subject)
@@ -25,6 +28,7 @@ async function addDetails(runner, layers, roughSubject) {
     return {
         ...subject,
         ...(masks && (await refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }))),
+        faces: await addGarments(runner, layers, subject.faces),
         boundaries: [boundaries],
         parts: [...subject.parts, ...headParts],
     };

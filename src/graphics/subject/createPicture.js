@@ -96,10 +96,15 @@ function transformFace(face, placement) {
  * - `parts`: an SkImage of (hair, face skin, body skin), see segmentPeople.js.
  * - `accessories`, `furRegion`: the rough contours of hats and what people hold, and of animals.
  * - `faces`, `hands`, `pets`, `animals`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and addPets.js.
- * - `canComplete`: true unless the user's crop, strokes or alpha channel gave the subject its outline.
+ * - `canComplete`: true unless it `isTraced`, or the user's crop, strokes or alpha channel gave it its outline.
+ * - `classes`: see classes/classifySubject.js.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
-export function createPicture(skia, analysis, { background = 'auto', isCropped = true, maskStrokes = [] } = {}) {
+export function createPicture(
+    skia,
+    analysis,
+    { background = 'auto', isCropped = true, isTraced = false, maskStrokes = [] } = {},
+) {
     // What the segmenter marks in a landscape or a close-up counts only if the user asks for it.
     const hasSubject = analysis.isDistinct || background === 'subject' || maskStrokes.length > 0;
     const subject = hasSubject ? applyMaskStrokes(analysis, maskStrokes) : null;
@@ -125,7 +130,8 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
     const parts = renderParts(skia, analysis.parts, sourceRect);
     const cutEdges = findCutEdges(silhouette ?? [getCorners(pictureRect)], size);
     const isCutByHand = !canCrop && Object.values(cutEdges).includes(true);
-    const hasChosenOutline = isCutByHand || analysis.isCutout || maskStrokes.length > 0;
+    const hasChosenOutline = isTraced || isCutByHand || analysis.isCutout || maskStrokes.length > 0;
+    const canComplete = isCropped && !hasBackground && !hasChosenOutline;
 
     return {
         ...size,
@@ -146,13 +152,15 @@ export function createPicture(skia, analysis, { background = 'auto', isCropped =
             .filter(({ joints }) => hasBackground || containsHand(silhouette, joints)),
         pets: analysis.pets
             .map((pet) => transformHead(pet, placement))
+            .filter((pet) => canComplete || !pet.isGuessed)
             .filter((pet) => hasBackground || containsPoint(silhouette, pet.center)),
         animals: analysis.animals
             .map((animal) => transformHead(animal, placement))
             .filter((animal) => hasBackground || containsPoint(silhouette, animal.center)),
         cutEdges,
         hasBackground,
-        canComplete: isCropped && !hasBackground && !hasChosenOutline,
+        canComplete,
+        classes: analysis.classes,
         hasInferenceError: Boolean(analysis.error),
         isDrawing: analysis.drawingRect !== null,
         dispose: () => [image, mask, boundaries, parts].forEach((resource) => resource?.dispose()),

@@ -7,7 +7,7 @@ import { isDistinctSubject } from './isDistinctSubject';
 import { isolatePeople } from './isolatePeople';
 import { removeProps } from './removeProps';
 import { containsFace } from './removeSpecks';
-import { findPetKind, segmentAnimals } from './segmentAnimals';
+import { segmentAnimals } from './segmentAnimals';
 import { getBodyRect, segmentPeople } from './segmentPeople';
 import { traceUnion } from './traceSilhouette';
 
@@ -24,6 +24,7 @@ export const NO_SUBJECT = {
     hands: [],
     pets: [],
     animals: [],
+    classes: {},
     isDistinct: false,
 };
 
@@ -102,7 +103,6 @@ export async function findSubject(runner, photo, loadCloseUp) {
         ...NO_SUBJECT,
         ...segmentation,
         silhouette,
-        petKind: findPetKind([animalMask, closeAnimalMask]),
         furRegion: traceUnion(runner, [animalMask, closeAnimalMask], closeUp.rect),
         faces: await Promise.all(allFaces.map(refitFace)),
         isDistinct: hasFace || hasAnimal || isDistinctSubject(runner, silhouette, [wideMask, closeMask]),

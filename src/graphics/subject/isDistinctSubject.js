@@ -8,6 +8,7 @@ import {
     smoothCurve,
 } from '../drawing/curves';
 import { getArea } from '../photo/rects';
+import { showsDaisies } from './classes/classifySubject';
 import { MASK_LEVEL } from './modelRunner';
 
 // Shares of the photo's area.
@@ -78,3 +79,6 @@ export function isPartOfScene({ silhouette, faces, pets }, { width, height }) {
     const isScattered = silhouette.filter((contour) => getSignedArea(contour) > 0).length > 2;
     return faces.length + pets.length === 0 && (isHanging || isScattered);
 }
+
+/** In the close-up of a flower, only its round disk stands out. */
+export const isFlowerDisk = (subject) => showsDaisies(subject) && subject.silhouette.every(isBlob);

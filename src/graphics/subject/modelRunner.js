@@ -85,8 +85,8 @@ export function createModelRunner(skia, inference, signal) {
     async function runSegmenter(modelName, layer, inputSize) {
         const { rect } = layer;
         const size = { width: inputSize, height: inputSize };
-        const { mask, ...otherOutputs } = await runModel(modelName, [readLayer(layer, { rect, size })]);
-        return { ...otherOutputs, ...createMask({ ...size, data: mask, rect }) };
+        const { mask } = await runModel(modelName, [readLayer(layer, { rect, size })]);
+        return createMask({ ...size, data: mask, rect });
     }
 
     return {

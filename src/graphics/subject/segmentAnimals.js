@@ -1,13 +1,9 @@
-import { sumValues } from '../../utilities/math/series';
 import { containsPoint, getRegionArea } from '../drawing/curves';
 import { traceUnion } from './traceSilhouette';
 
 const INPUT_SIZE = 257;
 /** What a mask counts toward the silhouette, which needs about 0.5. */
 const VOTE = 0.14;
-/** In pixels of a mask. A smaller area says little about the kind of pet. */
-const MIN_PET_AREA = 300;
-const MIN_LOG_RATIO = 6.3;
 /** The masks agree on a smaller share of a subject only beside a prop. */
 const MIN_PET_SHARE = 0.73;
 /** Any two masks fall just short of a majority. */
@@ -15,17 +11,6 @@ const VOTE_BESIDE_PROP = 0.225;
 
 export async function segmentAnimals(runner, layer) {
     return { ...(await runner.runSegmenter('animalSegmenter', layer, INPUT_SIZE)), weight: VOTE, isAnimal: true };
-}
-
-/** Returns 'cat' or 'dog' if `masks` clearly show only that kind, or else null. */
-export function findPetKind(masks) {
-    const logRatio = sumValues(
-        masks.map(({ petAreas: [cat, dog] }) => Math.log((cat + MIN_PET_AREA) / (dog + MIN_PET_AREA))),
-    );
-    if (Math.abs(logRatio) < MIN_LOG_RATIO) {
-        return null;
-    }
-    return logRatio > 0 ? 'cat' : 'dog';
 }
 
 /**

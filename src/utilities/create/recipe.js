@@ -9,6 +9,7 @@ export const DEFAULT_RECIPE = {
     background: 'auto',
     filter: DEFAULT_FILTER,
     hasShading: false,
+    isTraced: false,
     sceneId: null,
     lettering: '',
     orientation: null,

@@ -22,6 +22,7 @@ export const storedRecipeSchema = z.object({
         customValues: slidersSchema.optional(),
     }),
     hasShading: z.boolean(),
+    isTraced: z.boolean().default(false),
     sceneId: z.string().nullable(),
     lettering: z.string(),
     orientation: z.enum(['portrait', 'landscape']).nullable(),

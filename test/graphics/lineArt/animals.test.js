@@ -11,7 +11,7 @@ import { paintImage } from '../../support/paintImage';
 import { labelPaperAreas } from '../../support/paperAreas';
 
 const SIZE = { width: 800, height: 800 };
-const STYLE = { simplicity: 0, widths: { outline: 8, detail: 6 } };
+const STYLE = { simplicity: 0, lineScale: 1, widths: { outline: 8, detail: 6 } };
 const EYES = [
     { x: 300, y: 300 },
     { x: 500, y: 300 },
@@ -32,7 +32,7 @@ function drawAnimal(animal, { shapes = [], ridges = [], silhouette = null } = {}
         silhouette,
     };
     const supportMap = readSupportMap({ picture, planes: picture.image, size: SIZE }, renderer);
-    return drawAnimals(measureAnimals({ picture, silhouette, supportMap }, renderer), STYLE).ink;
+    return drawAnimals(measureAnimals({ picture, silhouette, supportMap, anatomy: {} }, renderer), STYLE).ink;
 }
 
 /** Returns what a tap with Fill would hit at a point: 'ink', 'coat' or a 'closed area' of its own. */

@@ -11,7 +11,7 @@ const NO_CUT_EDGES = { left: false, top: false, right: false, bottom: false };
 
 function closeTop(contour, canComplete = true) {
     const silhouette = intersectContours([contour], [getCorners({ x: 0, y: 0, ...SIZE })]);
-    return closeSmallCuts({ silhouette, picture: { ...SIZE, canComplete }, pets: [] });
+    return closeSmallCuts({ silhouette, picture: { ...SIZE, canComplete }, pets: [], anatomy: {} });
 }
 
 const createHead = (top) => createEllipse({ x: 1240, y: top + 600 }, 600, 600, 200);

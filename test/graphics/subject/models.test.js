@@ -105,6 +105,17 @@ test('keeps the body of a cat that the subject segmenter misses', async () => {
     expect(isInSubject(picture, { x: 0.15, y: 0.6 })).toBe(true);
 });
 
+test.each([
+    ['cat.jpg', true],
+    ['photo.jpg', false],
+])('classifies whether the subject of %s is a cat: %s', async (fileName, isCat) => {
+    const image = decodeImage(skia, readFileSync(`dev/samples/${fileName}`));
+
+    const { classes } = await loadPicture(image, { inference: realInference });
+
+    expect(classes.cat > 0.5).toBe(isCat);
+});
+
 test('leaves out somebody beside the subject whose head is outside the photo', async () => {
     const surface = skia.Skia.Surface.Make(760, 512);
     const { XYWHRect, Paint } = skia.Skia;

@@ -1,8 +1,9 @@
 // A pet or a person is drawn as a stack of parts whose usual shapes are fitted to the photo. Traced lines would also
 // follow shadows, prints and whatever lies in front, and miss a limb that has the color of the body behind it.
-import { subtractContours } from '../../drawing/clipping';
 import { indexRegion } from '../../drawing/clipRegion';
-import { interpolateSpline, simplifyRegion } from '../../drawing/curves';
+import { getDistance, interpolateSpline, simplifyRegion } from '../../drawing/curves';
+import { mergeInk } from '../../drawing/drawing';
+import { arrangeToy } from '../animals/arrangeToy';
 import { POINT_SPACING, resampleLine } from '../lines/line';
 import { arrangePeople } from '../people/arrangePeople';
 import { arrangePets } from '../pets/arrangePets';
@@ -10,8 +11,9 @@ import { getLineScale } from '../style';
 import { getPixelLength, toWorkingPixels } from '../workingPixels';
 
 /**
- * Returns the `pets` and the `hands` as they are drawn, the `lineScale` of style.js, and the `anatomy`:
- * - `silhouette`: that of the picture, fitted to the parts
+ * Returns the `portraits`, `pets` and `hands` as they are drawn, the `lineScale` of style.js, and the `anatomy`:
+ * - `silhouette`: that of the picture, fitted to the parts, and its `cutEdges` if they differ from the picture's
+ * - `ink`: that of the stacked layers of layers.js
  * - `clothes`: the region of redrawn people below their heads. The rest is in working pixels.
  * - `lines`: the visible stretches of the parts, each with the `unit` of its space
  * - `clefts` and `folds`: their brush strokes
@@ -24,12 +26,14 @@ export function measureAnatomy(results, renderer) {
         silhouette,
         stacks,
         pets,
-        holes = [],
+        portraits = results.portraits,
+        ink = mergeInk([]),
+        cutEdges,
         hands = results.hands,
         clothes = [],
         isRedrawn,
         isComplete = false,
-    } = arrangePeople(results, renderer) ?? arrangePets(results, renderer);
+    } = arrangePeople(results, renderer) ?? arrangeToy(results) ?? arrangePets(results, renderer);
     const convertPoints = (points, space) => toWorkingPixels(points.map(space.toPicture), size);
     const listCurves = (name) =>
         stacks.flatMap(({ parts, space }) =>
@@ -45,14 +49,20 @@ export function measureAnatomy(results, renderer) {
         }));
     const indexWorkingRegion = (region) =>
         indexRegion(simplifyRegion(region, 1).map((contour) => toWorkingPixels(contour, size)));
+    const softPoints = stacks.flatMap(({ parts, space }) =>
+        parts.filter(({ isTorso }) => isTorso).flatMap(({ line }) => resampleLine(convertPoints(line, space))),
+    );
     const anatomy = {
         silhouette,
+        cutEdges,
+        ink,
         clothes,
         isComplete,
-        redrawnRegion: isRedrawn ? indexWorkingRegion(subtractContours(silhouette, holes)) : null,
+        redrawnRegion: isRedrawn ? indexWorkingRegion(silhouette) : null,
+        isOnSoftPart: (point) => softPoints.some((other) => getDistance(point, other) < 2 * POINT_SPACING),
         lines: stacks.flatMap(listLines),
         clefts: listCurves('clefts'),
         folds: listCurves('folds'),
     };
-    return { anatomy, pets, hands, lineScale: isRedrawn ? getLineScale(silhouette, results.picture) : 1 };
+    return { anatomy, portraits, pets, hands, lineScale: isRedrawn ? getLineScale(silhouette, results.picture) : 1 };
 }

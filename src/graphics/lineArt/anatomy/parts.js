@@ -1,4 +1,4 @@
-// A part of a pet or a person has these fields:
+// A part of a pet has these fields:
 // - `line`: what is drawn of it. Each point has a `margin`, the distance at which the silhouette stands in for it, and
 //   can be marked `isOmitted`.
 // - `contour`: what hides the parts behind it

@@ -11,6 +11,7 @@ import { createPen } from '../featureKit/pen';
 import { readBoundaries } from '../featureKit/readParts';
 import { drawBird, measureBird } from './bird';
 import { fitSilhouette } from './fitSilhouette';
+import { getLoneKind } from './getLoneKind';
 import { drawHoofed, measureHoofed } from './hoofed';
 import { drawToy, measureToy } from './toy';
 
@@ -23,10 +24,6 @@ const KINDS = {
     hoofed: { measureFeatures: measureHoofed, drawFeatures: drawHoofed },
     toy: { measureFeatures: measureToy, drawFeatures: drawToy },
 };
-
-/** Returns the kind of the animal if the page shows only that one, or else null. */
-export const getLoneKind = ({ animals, pets, faces, hasBackground }) =>
-    !hasBackground && faces.length + pets.length === 0 && animals.length === 1 ? animals[0].kind : null;
 
 function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, silhouette, coat, supportMap }, renderer) {
     const radians = (angle * Math.PI) / 180;
@@ -52,7 +49,8 @@ function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, sil
 
 /** Fits the features of the picture's `animals` to the photo. */
 export function measureAnimals(results, renderer) {
-    return results.picture.animals.map((animal) => measureAnimal(animal, results, renderer));
+    const tracedAnimals = results.anatomy.redrawnRegion ? [] : results.picture.animals;
+    return tracedAnimals.map((animal) => measureAnimal(animal, results, renderer));
 }
 
 /** True if the page shows only a bird or soft toys, whose feathers, stitches and pile would look like creases. */

@@ -54,8 +54,7 @@ export function tracePartOutlines(results) {
         return [];
     }
     const edgeGrid = indexEdges(results.edges, results.size);
-    const parts = results.anatomy.redrawnRegion ? ['hair'] : Object.keys(PARTS);
-    return parts.flatMap((part) => traceOutlines(part, edgeGrid, results));
+    return Object.keys(PARTS).flatMap((part) => traceOutlines(part, edgeGrid, results));
 }
 
 /** Returns the `outlines` without the stretches that repeat one of `partOutlines` or a hairline. */

@@ -22,10 +22,9 @@ export { fitSilhouette } from './outline/silhouette';
  */
 export function measureFaces(picture, renderer) {
     const portraits = picture.faces
-        .map((face) => estimatePose(picture, face, renderer))
-        .filter(Boolean)
-        .map((pose) => measurePortrait(picture, pose, renderer))
-        .map((portrait) => ({ ...portrait, contour: portrait.head.contour.map(portrait.space.toPicture) }));
+        .map((face) => ({ face, pose: estimatePose(picture, face, renderer) }))
+        .filter(({ pose }) => pose)
+        .map(({ face, pose }) => ({ ...measurePortrait(picture, pose, renderer), detectedFace: face }));
     return portraits.map((portrait) => ({
         ...portrait,
         visibleRegion: findVisibleRegion(portrait, portraits, picture),

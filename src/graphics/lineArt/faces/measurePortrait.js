@@ -5,6 +5,8 @@ import { shapeNose } from './features/nose';
 import { describeProfileBrow, shapeProfileEye, shapeProfileLips } from './features/profile';
 import { shapeEyes } from './features/shapeEyes';
 import { shapeMouth } from './features/shapeMouth';
+import { turnToViewer } from './features/turnToViewer';
+import { selectPoints } from './landmarks';
 import { detectBaldness } from './measuring/detectBaldness';
 import { detectBeard } from './measuring/detectBeard';
 import { detectEars } from './measuring/detectEars';
@@ -34,7 +36,9 @@ function shapeHair(hairline, face) {
 function measureHead(face, lenses) {
     const ears = detectEars(face).map(shapeEar);
     const rays = limitRays(face, ears, lenses);
-    const isBald = !hasLongHair(face) && detectBaldness(rays, face);
+    // The short, fair hair of a child passes for skin.
+    const canBeBald = !face.isRedrawn || face.youth < 0.1 || face.youth > 0.85;
+    const isBald = canBeBald && !hasLongHair(face) && detectBaldness(rays, face);
     const offsets = traceSkinEdge(rays, face);
     const edge = smoothSkinEdge(rays, isBald ? fitSkull(rays, offsets, face) : offsets, isBald, face);
     const hair = isBald ? null : shapeHair(edge.hairline, face);
@@ -48,9 +52,16 @@ function measureFrontView(face) {
     const detectedBeard = detectBeard(face);
     const glasses = detectedGlasses && shapeGlasses(detectedGlasses, face);
     const lenses = glasses?.lenses ?? [];
-    const { hair, scalp, skin, head } = measureHead(face, lenses);
-    const mouth = shapeMouth(measureMouthColors(face), face);
-    const eyes = shapeEyes(face, mouth.isOpen && mouth.smile > 0.5);
+    // Glasses are measured in the photo, so the features must stay under them.
+    const isTurned = face.isRedrawn && !glasses;
+    const drawnFace = isTurned ? { ...face, landmarks: turnToViewer(face) } : face;
+    const selectCurves = (getIndexes) =>
+        face.visibleSides.map((side) => selectPoints(drawnFace.landmarks, getIndexes(side)));
+    const drawnCore = isTurned ? selectCurves(({ meridians }) => meridians[face.hasHat ? 1 : 2]) : null;
+    const { hair, scalp, skin, head } = measureHead({ ...face, drawnCore }, lenses);
+    const brows = { ...measureBrows(face), ...(isTurned && { traces: selectCurves(({ browBottom }) => browBottom) }) };
+    const mouth = shapeMouth(measureMouthColors(face), drawnFace);
+    const eyes = shapeEyes(drawnFace, mouth.isOpen && mouth.smile > 0.5);
     return {
         hair,
         scalp,
@@ -59,9 +70,9 @@ function measureFrontView(face) {
         mouth,
         head,
         eyes: glasses?.isTinted ? [] : eyes,
-        brows: shapeBrows(measureBrows(face), { skin, eyes, lenses }),
-        nose: shapeNose(face),
-        beard: detectedBeard && shapeBeard(detectedBeard, face, { skin, mouth }),
+        brows: shapeBrows(brows, { skin, eyes, lenses }),
+        nose: shapeNose(drawnFace),
+        beard: detectedBeard && shapeBeard(detectedBeard, drawnFace, { skin, mouth }),
     };
 }
 
@@ -78,10 +89,8 @@ function measureSideView(face) {
     };
 }
 
-/** `pose` is the result of estimatePose. The portrait's `hair` is null on a bald head. */
-export function measurePortrait(picture, pose, renderer) {
-    const face = readFace(picture, pose, renderer);
-    const { space, profileDirection, youth } = face;
+function shapePortrait(face, picture) {
+    const { space, profileDirection, skullX, youth } = face;
     const parts = profileDirection ? measureSideView(face) : measureFrontView(face);
     const outlines = listOutlines(parts.head, parts.scalp, face);
     const listSkullPoints = () =>
@@ -90,8 +99,24 @@ export function measurePortrait(picture, pose, renderer) {
         ...parts,
         space,
         profileDirection,
+        skullX,
         youth,
         outlines,
+        contour: parts.head.contour.map(space.toPicture),
         wisps: !parts.hair && youth > 0 ? shapeWisps(listSkullPoints(), face.parts) : [],
     };
+}
+
+/**
+ * `pose` is the result of estimatePose. The portrait's `hair` is null on a bald head. `redrawFace` returns
+ * the portrait for a redrawn body: with nothing in front of its face, and with larger, open eyes.
+ */
+export function measurePortrait(picture, pose, renderer) {
+    const face = readFace(picture, pose, renderer);
+    const redrawFace = ({ minYouth, hairTexture, hasHat }) =>
+        shapePortrait(
+            { ...face, youth: Math.max(minYouth, face.youth), hairTexture, hasHat, isRedrawn: true },
+            picture,
+        );
+    return { ...shapePortrait(face, picture), redrawFace };
 }

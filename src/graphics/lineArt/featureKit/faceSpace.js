@@ -1,5 +1,6 @@
 // Face space has its origin in the middle of a person's or a pet's face, and y pointing to the chin.
 import { mapInk } from '../../drawing/drawing';
+import { movePoint } from '../../drawing/shapes';
 
 /** The height of a person's face. */
 export const FACE_SIZE = 100;
@@ -10,6 +11,7 @@ export const SIDES = [-1, 1];
 export function createFaceSpace({ origin, down, scale }) {
     return {
         origin,
+        down,
         scale,
         rollDegrees: (Math.atan2(-down.x, down.y) * 180) / Math.PI,
         fromPicture: ({ x, y }) => ({
@@ -22,6 +24,8 @@ export function createFaceSpace({ origin, down, scale }) {
         }),
     };
 }
+
+export const moveFaceSpace = (space, dx, dy) => createFaceSpace({ ...space, origin: movePoint(space.origin, dx, dy) });
 
 export function mapInkToPicture(ink, { toPicture, scale }) {
     return mapInk(ink, (points) => points.map(toPicture), scale);

@@ -16,8 +16,9 @@ const DEFAULT_TAPER = [0.25, 0.8, 1, 0.8, 0.25];
  * Returns the pen for a face of `scale` in the page's `style`. Its widths are in face space. They grow with the face by
  * the power `growth`, so that a small face keeps printable lines.
  */
-export function createPen(scale, { simplicity, widths }, growth = 0.5) {
-    const sizeFactor = (scale / REFERENCE_SCALE) ** growth;
+export function createPen(scale, { simplicity, widths, lineScale }, growth = 0.5) {
+    const pageSize = scale / lineScale / REFERENCE_SCALE;
+    const sizeFactor = pageSize ** growth;
     const width = (widths.detail * sizeFactor) / scale;
     const createCurve = (controlPoints) =>
         interpolateSpline(controlPoints, Math.min(MAX_POINT_SPACING, POINT_SPACING / scale));
@@ -27,7 +28,7 @@ export function createPen(scale, { simplicity, widths }, growth = 0.5) {
         /**
          * How much the face has room for: 0 at REFERENCE_SCALE in Standard, and 1 less for each halving of its size.
          */
-        detail: Math.log2(scale / REFERENCE_SCALE) - DETAIL_PER_SIMPLICITY * simplicity,
+        detail: Math.log2(pageSize) - DETAIL_PER_SIMPLICITY * simplicity,
         createCurve,
 
         /** Returns the fill of a line of `weight` pen widths. `taper` lists shares of that width from end to end. */

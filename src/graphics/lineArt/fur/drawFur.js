@@ -1,7 +1,7 @@
 import { containsPoint } from '../../drawing/curves';
 import { taperStroke } from '../../drawing/taperStroke';
-import { getLoneKind } from '../animals';
 import { listFeathers } from '../animals/feathers';
+import { getLoneKind } from '../animals/getLoneKind';
 import { findRuns, POINT_SPACING } from '../lines/line';
 import { toPictureUnits } from '../workingPixels';
 import { placeLocks } from './locks';

@@ -78,12 +78,13 @@ function growTuft(petHeads, stretch, furSide) {
 export function frayLine(line, results) {
     const { anatomy, coat, textureMap, petHeads, size } = results;
     const hasShortFur = createShortFurTest(results);
-    const isSmooth = (point) => (isOnEdge(point, size) && !anatomy.redrawnRegion) || hasShortFur(point);
+    const isSmooth = (point) =>
+        (anatomy.redrawnRegion ? !anatomy.isOnSoftPart(point) : isOnEdge(point, size)) || hasShortFur(point);
     const lockLength = getLockLength(results);
     const length = coat === 'plush' ? SCALLOP_LENGTH : LOCKS_PER_TUFT * lockLength;
     return replaceStretches(line, { length, isSmooth }, (stretch, { x, y }) => {
         const middle = getMiddlePoint(stretch);
-        if (measureCrispness(textureMap, middle, { x, y }) > MAX_CRISPNESS) {
+        if (!anatomy.redrawnRegion && measureCrispness(textureMap, middle, { x, y }) > MAX_CRISPNESS) {
             return null;
         }
         if (coat === 'plush') {

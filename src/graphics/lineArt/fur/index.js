@@ -38,6 +38,9 @@ export function measureFur(earlierResults) {
             (isPetSubject ? isOnSubject(point) : isNearHead(point) || isInFur(point)),
     };
     const results = { ...earlierResults, ...fur };
+    if (picture.pets.every(({ breed }) => breed.isHairless)) {
+        return { ...NO_FUR, ...fur };
+    }
     return { ...fur, locks: listLocks(results), fineLocks: listFineLocks(results) };
 }
 

@@ -1,4 +1,4 @@
-import { createRange, getMean, getMedian } from '../../../utilities/math/series';
+import { createRange, getMedian } from '../../../utilities/math/series';
 import { indexRegion } from '../../drawing/clipRegion';
 import { resampleCurve } from '../../drawing/curves';
 import { getTangent } from '../lines/line';
@@ -21,7 +21,7 @@ const listGridPoints = ({ width, height }) =>
 export function measureCoat({ picture, textureMap, size }) {
     const { faces, pets, animals, silhouette, hasBackground } = picture;
     if (faces.length === 0 && pets.length > 0) {
-        return getMean(pets.map(({ traits }) => traits.longFur)) > 0 ? 'long' : 'short';
+        return pets.every(({ breed }) => breed.hasLongFur) ? 'long' : 'short';
     }
     if (faces.length > 0 || hasBackground || animals.some(({ kind }) => kind !== 'toy')) {
         return null;

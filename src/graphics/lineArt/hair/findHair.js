@@ -1,9 +1,10 @@
 import { createRange } from '../../../utilities/math/series';
+import { indexRegion } from '../../drawing/clipRegion';
 import { getDirection } from '../../drawing/curves';
 import { findNearestIndex, movePoint } from '../../drawing/shapes';
 import { FACE_SIZE } from '../featureKit/faceSpace';
-import { sampleFibers } from '../strands/fibers';
-import { getPixelLength, isInMask, sampleBoundary, samplePart } from '../workingPixels';
+import { getPixelLength, isInMask, sampleBoundary, samplePart, toWorkingPixels } from '../workingPixels';
+import { readFibers } from './traceStrand';
 
 const NO_HAIR = { roots: [], cells: [], containsPoint: () => false };
 const CELLS_PER_FACE = 14;
@@ -31,35 +32,29 @@ function mapHair(hair, mapPoint) {
 const findNearestHead = (heads, point) => heads[findNearestIndex(heads, point)];
 
 /** Returns the points of a grid that lie in the hair of `face`, innermost first. */
-function listCells(results, face, faces) {
+function listCells(results, face, isOwnCell) {
     const { x, y, size, isLong } = face;
     const cellSize = Math.max(MIN_CELL_SIZE, size / CELLS_PER_FACE);
     const columns = createRange(x - REACH.side * size, x + REACH.side * size, cellSize);
     return createRange(y - REACH.up * size, y + (isLong ? REACH.long : REACH.short) * size, cellSize)
         .flatMap((row) => columns.map((column) => ({ x: column, y: row })))
-        .filter(
-            (cell) =>
-                samplePart(results, 'hair', cell) > MIN_CELL_PROBABILITY &&
-                isInMask(results, cell) &&
-                !results.isOnPet(cell),
-        )
-        .filter((cell) => findNearestHead(faces, cell) === face)
+        .filter(isOwnCell)
         .map((cell) => ({
             ...cell,
-            fibers: sampleFibers(results.textureMap, cell),
+            fibers: readFibers(results, face, cell),
             boundary: sampleBoundary(results, cell),
         }))
         .sort((first, second) => first.boundary - second.boundary);
 }
 
-function locateHead({ hair, space }, pixelLength) {
+function locateHead({ hair, space, hairRegion }, pixelLength) {
     function convertToWorking(point) {
         const { x, y } = space.toPicture(point);
         return { x: x / pixelLength, y: y / pixelLength };
     }
 
     const face = { ...convertToWorking({ x: 0, y: 0 }), size: (FACE_SIZE * space.scale) / pixelLength };
-    return { ...face, ...(hair ? mapHair(hair, convertToWorking) : NO_HAIR) };
+    return { ...face, isRedrawn: Boolean(hairRegion), ...(hair ? mapHair(hair, convertToWorking) : NO_HAIR) };
 }
 
 /**
@@ -68,10 +63,25 @@ function locateHead({ hair, space }, pixelLength) {
  */
 export function findHair(results) {
     const containsPoint = (point) => samplePart(results, 'hair', point) > 0.5 && isInMask(results, point);
-    const heads = results.portraits
-        .map((portrait) => locateHead(portrait, getPixelLength(results.size)))
-        .map((head, _, allHeads) =>
-            head.cells ? head : { ...head, containsPoint, cells: listCells(results, head, allHeads) },
-        );
+    const faces = results.portraits.map((portrait) => locateHead(portrait, getPixelLength(results.size)));
+
+    function addTracedHair(head) {
+        const isOwnCell = (cell) =>
+            samplePart(results, 'hair', cell) > MIN_CELL_PROBABILITY &&
+            isInMask(results, cell) &&
+            !results.isOnPet(cell) &&
+            findNearestHead(faces, cell) === head;
+        return { ...head, containsPoint, cells: listCells(results, head, isOwnCell) };
+    }
+
+    function addRedrawnHair(head, region) {
+        const index = indexRegion(region.map((contour) => toWorkingPixels(contour, results.size)));
+        return { ...head, containsPoint: index.containsPoint, cells: listCells(results, head, index.containsPoint) };
+    }
+
+    const heads = results.portraits.map(({ hair, hairRegion }, index) => {
+        const addHair = hairRegion ? addRedrawnHair : addTracedHair;
+        return hair ? addHair(faces[index], hairRegion) : faces[index];
+    });
     return { heads, containsPoint, findHead: (point) => containsPoint(point) && findNearestHead(heads, point) };
 }

@@ -1,8 +1,9 @@
 // A mask smooths hair into a helmet. This gives its edge back its curls, or the pointed ends of its locks.
 import { clamp } from '../../../utilities/clamp';
 import { splitIntoRuns } from '../../../utilities/math/series';
-import { getLength, interpolatePoints, resampleCurve } from '../../drawing/curves';
+import { getLength, interpolatePoints, resampleCurve, smoothCurve } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
+import { FACE_SIZE } from '../featureKit/faceSpace';
 import { getSidePoints, getTangent } from '../lines/line';
 import { getPixelLength } from '../workingPixels';
 import { createNotch } from './createNotch';
@@ -42,6 +43,11 @@ function createLocks(curve, lockCount) {
     });
 }
 
+function styleRun(points, width, isCurly) {
+    const count = Math.floor(getLength(points) / width);
+    return count < (isCurly ? 1 : 2) ? points : (isCurly ? createCurls : createLocks)(points, count);
+}
+
 /** Returns the head whose styled hair lies on the right of a point of `curve`, or undefined. */
 function findHead(curve, index, { hair, picture, size }) {
     const pixelLength = getPixelLength(size);
@@ -68,13 +74,18 @@ export function styleHairEdge(curve, results) {
             return points;
         }
         const width = clamp(LOCK_WIDTH * head.size * getPixelLength(results.size), MIN_LOCK_WIDTH, 2 * MIN_LOCK_WIDTH);
-        const count = Math.floor(getLength(points) / width);
-        return count < (head.isCurly ? 1 : 2) ? points : (head.isCurly ? createCurls : createLocks)(points, count);
+        return styleRun(points, width, head.isCurly);
     });
+}
+
+/** Returns the clockwise `contour` of redrawn hair, which is in face space, with curls. */
+export function curlContour(contour) {
+    const width = LOCK_WIDTH * FACE_SIZE;
+    return styleRun(smoothCurve(resampleCurve(contour, width / 3, true), 1.5, true), width, true);
 }
 
 export function styleSilhouette(results) {
     const { silhouette, hair } = results;
-    const hasStyledHair = hair.heads.some(({ isCurly, isLong }) => isCurly || isLong);
+    const hasStyledHair = !results.anatomy.redrawnRegion && hair.heads.some(({ isCurly, isLong }) => isCurly || isLong);
     return hasStyledHair && silhouette ? silhouette.map((contour) => styleHairEdge(contour, results)) : silhouette;
 }

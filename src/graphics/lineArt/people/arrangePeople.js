@@ -1,87 +1,51 @@
-// People keep their own heads and hair. Their bodies are drawn around the joints of their poses, in plain clothes with
-// their own neckline, length of sleeve, and trousers or skirt.
-import { intersectContours, subtractContours, uniteContours } from '../../drawing/clipping';
+// People keep their own faces. Their hair, hats, clothes and limbs are drawn after the photo:
+//   measuring/  reads a person's pose and outfit
+//   head/       draws hair and hats
+//   body/       draws everything below the chin, without the photo
 import { indexRegion } from '../../drawing/clipRegion';
-import { getSignedArea, simplifyRegion } from '../../drawing/curves';
-import { createRect, getCorners } from '../../photo/rects';
-import { findCutEdges } from '../../subject/findCutEdges';
-import { redrawCompanions } from '../pets/arrangePets';
-import { canRedraw, matchesPhoto } from './canRedraw';
-import { measurePerson } from './measurePerson';
-import { outlinePerson, uniteParts } from './outlinePerson';
-import { shrinkBody } from './shrinkBody';
+import { canRedrawAnimals, redrawCompanions } from '../pets/arrangePets';
+import { chooseFraming } from './chooseFraming';
+import { drawPerson, placePerson } from './drawPerson';
+import { lineUpPeople } from './lineUpPeople';
+import { measureGroup } from './measuring/measureGroup';
 import { stackPeople } from './stackPeople';
-import { traceHeads } from './traceHeads';
 
-/** In square units of a face space. A smaller gap between limbs would be all ink. */
-const MIN_HOLE_AREA = 900;
 /** A larger group gets no poses. */
 const MAX_PERSON_COUNT = 6;
+const MIN_PROP_PROBABILITIES = { swing: 0.85, guitar: 0.3 };
+/** Where each framing cuts off a body, as a share of its torso. */
+const CUT_SHARES = { bust: 0.42, half: 1.42 };
 
-/** Clips `region` at those sides of `picture` that are `cutEdges`. */
-function clipRegion(region, { width, height }, { left, top, right, bottom }) {
-    const frame = createRect(left ? 0 : -width, top ? 0 : -height, (right ? 1 : 2) * width, (bottom ? 1 : 9) * height);
-    return intersectContours(region, [getCorners(frame)]);
-}
-
-const showsKnees = ({ legs, space }, { height }) => legs.every(([, knee]) => space.toPicture(knee).y < height);
-
-/** Returns the people of the picture from front to back, or none if they cannot be redrawn. */
-function measurePeople(results) {
-    const { picture, portraits } = results;
-    if (
-        !picture.canComplete ||
-        portraits.length === 0 ||
-        portraits.length > MAX_PERSON_COUNT ||
-        picture.animals.length > 0
-    ) {
-        return [];
-    }
-    const { containsPoint } = indexRegion(picture.silhouette);
-    const people = [...portraits]
-        .sort((first, second) => second.space.origin.y - first.space.origin.y)
-        .map((portrait) => measurePerson(portrait, containsPoint, results));
-    return canRedraw(people, picture) ? people : [];
-}
+const findProp = ({ classes }) =>
+    Object.keys(MIN_PROP_PROBABILITIES).find((name) => classes[name] > MIN_PROP_PROBABILITIES[name]) ?? null;
 
 /** Returns the arrangement of anatomy/index.js for the people of the picture and their pets, or null to trace them. */
-export function arrangePeople(results, renderer) {
-    const { picture, portraits } = results;
-    const lifeSizePeople = measurePeople(results).map((person) => {
-        const parts = outlinePerson(person);
-        return { ...person, parts, region: uniteParts(parts, person) };
-    });
-    if (lifeSizePeople.length === 0) {
+export function arrangePeople(earlierResults, renderer) {
+    const { picture, portraits } = earlierResults;
+    if (!canRedrawAnimals(picture) || portraits.length === 0 || portraits.length > MAX_PERSON_COUNT) {
+        return null;
+    }
+    const results = { ...earlierResults, isInSilhouette: indexRegion(picture.silhouette).containsPoint };
+    const people = measureGroup(results);
+    const prop = people.length === 1 ? findProp(picture) : null;
+    const framing = chooseFraming(people, picture, Boolean(prop));
+    if (!framing) {
         return null;
     }
     const companions = redrawCompanions(results, renderer);
-    const uniteBodies = (people) => uniteContours([...people.map(({ region }) => region), companions.silhouette]);
-    const { hair, heads } = traceHeads(results);
-    const holes = uniteContours(portraits.map(({ contour }) => simplifyRegion([contour], 0.5)));
-    const bodies = clipRegion(uniteBodies(lifeSizePeople), picture, picture.cutEdges);
-    const isFaceHidden = intersectContours(holes, companions.silhouette).length > 0;
-    if (isFaceHidden || !matchesPhoto(lifeSizePeople, { bodies, heads }, picture)) {
-        return null;
-    }
-    const wholePeople = lifeSizePeople.map(shrinkBody);
-    // Hands and feet that the photo cuts off are completed.
-    const isBust = picture.cutEdges.bottom && !wholePeople.every((person) => showsKnees(person, picture));
-    const cutEdges = { ...findCutEdges(heads, picture), bottom: isBust };
-    const minArea = MIN_HOLE_AREA * portraits[0].space.scale ** 2;
-    const finishRegion = (region) =>
-        clipRegion(region, picture, cutEdges).filter((contour) => Math.abs(getSignedArea(contour)) > minArea);
-    const people = wholePeople.map((person) => ({ ...person, region: finishRegion(person.region) }));
-    const silhouette = finishRegion(uniteContours([heads, uniteBodies(people)]));
+    const drawings = people.map((person) => drawPerson(person, { framing, prop }, results));
+    // In a close portrait, the heads stay where they are.
+    const spaces =
+        framing === 'bust' ? drawings.map(({ photoSpace }) => photoSpace) : lineUpPeople(drawings, people, companions);
+    const placedPeople = drawings.map((drawing, index) => placePerson(drawing, spaces[index]));
+    const cutY =
+        framing === 'whole' ? null : Math.max(...placedPeople.map(({ locateRow }) => locateRow(CUT_SHARES[framing])));
     return {
-        silhouette,
-        holes,
+        ...stackPeople(placedPeople, companions.silhouette, cutY),
+        cutEdges: { left: false, top: false, right: false, bottom: cutY !== null },
         hands: [],
         pets: companions.pets,
-        stacks: stackPeople(people, { companions, hair, faces: holes, silhouette }),
-        clothes: subtractContours(
-            uniteContours(people.map(({ region }) => region)),
-            uniteContours([heads, companions.silhouette]),
-        ),
+        stacks: companions.stacks,
         isComplete: true,
         isRedrawn: true,
     };

@@ -1,55 +1,52 @@
-import { findBest } from '../../../utilities/math/series';
-import { indexRegion } from '../../drawing/clipRegion';
-import { resampleCurve } from '../../drawing/curves';
-import { mapRegion } from '../../drawing/shapes';
-import { createCoverTest, createRegionEdges, CURVE_SPACING, stackParts } from '../anatomy/parts';
-import { createBodyPart } from './bodyPart';
+import { subtractContours } from '../../drawing/clipping';
+import { getSignedArea, simplifyCurve } from '../../drawing/curves';
+import { stackLayers } from '../../drawing/stackLayers';
+import { expandRect, getBoundingRect, getCorners } from '../../photo/rects';
+import { clipLayer, createLayer } from '../anatomy/layers';
+import { FACE_SIZE } from '../featureKit/faceSpace';
 
-/** Returns the stack for the edge of a `region` that lies inside the indexed `silhouette`, before somebody else. */
-function stackOutline({ space, region, isSpare }, frontContours, silhouette) {
-    const parts = mapRegion(region, space.fromPicture).map((contour) =>
-        createBodyPart(resampleCurve([...contour, contour[0]], CURVE_SPACING), { contour: [], isSpare }),
-    );
-    return {
-        space,
-        parts,
-        lines: stackParts(parts, mapRegion(frontContours, space.fromPicture), createRegionEdges(silhouette, space)),
-    };
-}
+/** In square units of a face space. A bold line would fill a smaller gap between limbs. */
+const MIN_HOLE_AREA = 900;
 
-/** Returns the stack for the `parts` inside the `region` of a person. That and `frontContours` are in picture units. */
-function stackPerson({ space, parts, region }, frontContours) {
-    const front = mapRegion(frontContours, space.fromPicture);
-
-    function hideClefts({ clefts }, index) {
-        const isHidden = clefts && createCoverTest([...front, ...parts.slice(0, index).map(({ contour }) => contour)]);
-        return { clefts: clefts?.filter((cleft) => !cleft.some(isHidden)) };
-    }
-
-    return {
-        space,
-        parts: parts.map(hideClefts),
-        lines: stackParts(parts, front, createRegionEdges(indexRegion(region), space)),
-    };
-}
-
-/** Returns the stacks of `people`, who are ordered from front to back, and of the pets that are their `companions`. */
-export function stackPeople(people, { companions, hair, faces, silhouette }) {
-    const silhouetteIndex = indexRegion(silhouette);
-    const foreground = [...faces, ...companions.silhouette];
-
-    function listStacks(person, index) {
-        const front = [...foreground, ...hair, ...people.slice(0, index).flatMap(({ region }) => region)];
-        const outlines = index < people.length - 1 ? [stackOutline(person, front, silhouetteIndex)] : [];
-        return [...outlines, stackPerson(person, front)];
-    }
-
-    const { space } = findBest(people, ({ portrait }) => portrait.space.scale).item.portrait;
-    return [
-        stackOutline({ space, region: companions.silhouette }, faces, silhouetteIndex),
-        ...companions.stacks,
-        ...people.flatMap(listStacks),
-        // The traced edge of the hair has gaps where the clothes are of its color.
-        stackOutline({ space, region: hair, isSpare: true }, foreground, silhouetteIndex),
+/**
+ * Stacks the results of placePerson, and cuts them off at `cutY` unless that is null. Returns their `silhouette` with
+ * the `petRegion`, their `ink`, their `portraits`, and the `clothes` of anatomy/index.js.
+ */
+export function stackPeople(placedPeople, petRegion, cutY) {
+    // Of two people who overlap, the lower one is usually in front.
+    const people = placedPeople
+        .map((person) => ({
+            ...person,
+            face: createLayer(simplifyCurve(person.portrait.contour, 0.3), { outlines: [] }),
+        }))
+        .sort((first, second) => first.portrait.space.origin.y - second.portrait.space.origin.y);
+    const layers = [
+        ...people.map(({ backdrop }) => backdrop),
+        ...people.flatMap(({ hair, body }) => [hair, body]),
+        ...people.flatMap(({ face, hat }) => [face, hat]),
     ];
+    const whole = stackLayers(layers);
+    const { scale } = people[0].portrait.space;
+    const rect = expandRect(getBoundingRect(whole.cover.flat()), FACE_SIZE * scale);
+    const frame = [getCorners(cutY === null ? rect : { ...rect, height: cutY - rect.y })];
+    const { ink, cover } = cutY === null ? whole : clipLayer(whole, frame);
+    const findVisiblePart = (region, layer) =>
+        layers.slice(layers.indexOf(layer) + 1).reduce((rest, front) => subtractContours(rest, front.cover), region);
+    const portraits = people.map(({ portrait, hair, face }) => ({
+        ...portrait,
+        visibleRegion: findVisiblePart(frame, face),
+        hairRegion: findVisiblePart(portrait.hairRegion, hair),
+    }));
+    const realParts = portraits
+        .filter(({ isMoved }) => !isMoved)
+        .flatMap(({ contour, hairRegion }) => [contour, ...hairRegion]);
+    return {
+        silhouette: [
+            ...cover.filter((contour) => Math.abs(getSignedArea(contour)) > MIN_HOLE_AREA * scale ** 2),
+            ...petRegion,
+        ],
+        ink,
+        portraits,
+        clothes: subtractContours(cover, realParts),
+    };
 }

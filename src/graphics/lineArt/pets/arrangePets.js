@@ -1,5 +1,4 @@
 import { intersectContours, offsetContours, subtractContours, uniteContours } from '../../drawing/clipping';
-import { indexRegion } from '../../drawing/clipRegion';
 import { containsPoint } from '../../drawing/curves';
 import { mapRegion } from '../../drawing/shapes';
 import { stackParts } from '../anatomy/parts';
@@ -8,13 +7,13 @@ import { isBust, locateBridge, measureBody } from './body/measureBody';
 import { outlineCoat } from './body/outlineCoat';
 import { redrawBodies } from './body/redrawBodies';
 import { smoothSilhouette } from './body/smoothSilhouette';
+import { fitHead, redrawHead } from './finishHead';
 import { placeShape } from './headSpace';
 import { TONGUE } from './measureTongue';
 
-function stackHead({ space, parts, skull, edges, isHeadOnly, mouth: { tongue } }) {
+function stackHead({ space, parts, edges, mouth: { tongue } }) {
     const frontContours = tongue ? [placeShape(TONGUE, tongue, 1)] : [];
-    const innerParts = parts.filter((part) => !(isHeadOnly && part === skull));
-    return { space, parts, lines: stackParts(innerParts, frontContours, edges) };
+    return { space, parts, lines: stackParts(parts, frontContours, edges) };
 }
 
 function stackBody(body) {
@@ -39,28 +38,34 @@ function includeParts(silhouette, { pets, size }) {
     return uniteContours([subtractContours(silhouette, gaps), intersectContours(addedRegion, innerRegion)]);
 }
 
-/** Returns `{ silhouette, heads, bodies, isRedrawn, isComplete }`. Beside a person, a pet has only a head. */
+/** Only dogs and cats have bodies to draw. */
+export const canRedrawAnimals = ({ canComplete, animals, pets }) =>
+    canComplete && animals.length === 0 && !pets.some(({ isOtherSpecies }) => isOtherSpecies);
+
+/** Returns the result of redrawBodies for the pets of `results`, whose fur is `region`. */
+function redrawPets(results, region, renderer) {
+    const pets = results.pets.map(redrawHead);
+    return redrawBodies(pets.map((pet) => measureBody(pet, region, { ...results, pets }, renderer)));
+}
+
+/** Returns `{ silhouette, heads, bodies, isRedrawn, isComplete }`. Beside a traced person, a pet has only a head. */
 function listBodies(results, renderer) {
-    const { pets: heads, picture } = results;
-    if (heads.length === 0 || !containsPoint(picture.silhouette ?? [], locateBridge(heads[0]))) {
-        return { silhouette: picture.silhouette, heads, bodies: [] };
+    const { pets, picture } = results;
+    const isSubject = pets.length > 0 && containsPoint(picture.silhouette ?? [], locateBridge(pets[0]));
+    const isAlone = isSubject && picture.faces.length === 0;
+    const isPortrait = isAlone && pets.length === 1 && isBust(pets[0], results);
+    if (isAlone && !isPortrait && canRedrawAnimals(picture)) {
+        return { ...redrawPets(results, picture.silhouette, renderer), isRedrawn: true, isComplete: true };
     }
-    if (picture.faces.length > 0 || heads[0].isHeadOnly) {
-        return { silhouette: includeParts(picture.silhouette, results), heads, bodies: [] };
-    }
-    const silhouette = smoothSilhouette(results);
-    const bodies = heads.map((pet) => measureBody(pet, silhouette, results, renderer));
-    const areBusts = bodies.every(isBust);
-    if (picture.canComplete && picture.animals.length === 0 && !areBusts) {
-        return { ...redrawBodies(bodies), isRedrawn: true, isComplete: true };
-    }
-    // The bodies of a group share one silhouette, so they get only traced outlines.
-    const isAlone = bodies.length === 1;
+    const heads = pets.map((pet) => fitHead(pet, picture));
+    const fittedResults = { ...results, pets: heads };
+    const silhouette = isAlone ? smoothSilhouette(fittedResults) : picture.silhouette;
     return {
-        silhouette: includeParts(silhouette, results),
+        silhouette: isSubject ? includeParts(silhouette, fittedResults) : silhouette,
         heads,
-        bodies: isAlone ? bodies : [],
-        isComplete: isAlone && areBusts,
+        // The bodies of a group share one silhouette, so they get only traced outlines.
+        bodies: isAlone && heads.length === 1 ? [measureBody(heads[0], silhouette, fittedResults, renderer)] : [],
+        isComplete: isPortrait,
     };
 }
 
@@ -75,15 +80,6 @@ export const arrangePets = (results, renderer) => stackPets(listBodies(results, 
 
 /** Returns the `silhouette` and the `stacks` of the pets that are redrawn beside people, from their fur. */
 export function redrawCompanions(results, renderer) {
-    const { pets, picture } = results;
-    const fur = intersectContours(picture.furRegion, picture.silhouette);
-    const isInFur = indexRegion(fur).containsPoint;
-    const bodies = pets
-        .map((pet) => measureBody(pet, fur, results, renderer))
-        .map((body) => ({
-            ...body,
-            findPatches: () => [],
-            edges: { ...body.edges, isOnSubject: (point) => isInFur(body.space.toPicture(point)) },
-        }));
-    return stackPets(redrawBodies(bodies));
+    const { furRegion, silhouette } = results.picture;
+    return stackPets(redrawPets(results, intersectContours(furRegion, silhouette), renderer));
 }

@@ -1,5 +1,6 @@
 import { getQuantile } from '../../../utilities/math/series';
 import { interpolateSpline } from '../../drawing/curves';
+import { movePoint } from '../../drawing/shapes';
 import { fitParameters } from './fitParameters';
 import { CIRCLE, placeShape } from './headSpace';
 import { sampleMean, samplePoints } from './readHead';
@@ -23,6 +24,16 @@ function fitSpot({ getLightness, getYellowness }, eye) {
     });
 }
 
+function outlineSpot({ x, y }, eye) {
+    // The eye is drawn larger than it is.
+    const maxY = eye.y - eye.radiusY - SPOT.radiusY - 2;
+    const frame = { ...SPOT, x, y: Math.min(y, maxY), slant: -0.35 * Math.sign(eye.radiusX) };
+    return interpolateSpline(placeShape(CIRCLE, frame), 1, true);
+}
+
+export const shapeUsualBrowSpots = ({ eyes }) =>
+    eyes.map((eye) => outlineSpot(movePoint(eye, -0.7 * eye.radiusX, -15), eye));
+
 /** Returns the contours of the tan spots over the eyes, as on a Rottweiler, or none. */
 export function findBrowSpots(patch, { eyes }) {
     const contours = [];
@@ -31,10 +42,7 @@ export function findBrowSpots(patch, { eyes }) {
         if (eyes.length < 2 || score < MIN_CONTRAST || patch.getYellowness(x, y) < MIN_YELLOWNESS) {
             return [];
         }
-        // The eye is drawn larger than it is.
-        const maxY = eye.y - eye.radiusY - SPOT.radiusY - 2;
-        const frame = { ...SPOT, x, y: Math.min(y, maxY), slant: -0.35 * Math.sign(eye.radiusX) };
-        contours.push(interpolateSpline(placeShape(CIRCLE, frame), 1, true));
+        contours.push(outlineSpot({ x, y }, eye));
     }
     return contours;
 }

@@ -26,7 +26,7 @@ function drawPet(head, style) {
     const [face, markings, whiskers] = [faceInk, drawMarkings(head, pen), drawWhiskers(head, pen)].map((ink) =>
         mapInkToPicture(ink, head.space),
     );
-    const visibleWhiskers = head.isHeadOnly || head.isWhole ? whiskers : intersectInk(whiskers, head.pictureRegion);
+    const visibleWhiskers = head.isWhole ? whiskers : intersectInk(whiskers, head.pictureRegion);
     return mergeInk([intersectInk(face, head.subjectRegion), markings, visibleWhiskers]);
 }
 

@@ -44,7 +44,7 @@ const CHIN_DEPTH = 11.5;
 
 export const getCorner = (lip) => lip[lip.length - 1];
 
-function createLips(noseBottom, turn, { length, width, drop, offset, skew, tilt }) {
+function createLips(noseBottom, turn, { length, width, drop, offset = 0, skew = turn, tilt = 0 }) {
     const start = movePoint(noseBottom, offset - 0.3 * turn * length, Math.max(MIN_LENGTH, length));
     return SIDES.map((side) => {
         const sideWidth = width * Math.max(0.45, 1 - side * skew);
@@ -60,6 +60,11 @@ function outlineChin(lips) {
     const drop = (left.y + right.y) / 2 - lips[0][0].y;
     const sag = Math.max(5.5, Math.min(CHIN_DEPTH - drop, 0.3 * (right.x - left.x)));
     return createArch(left, right, { sag, exponent: 0.75 });
+}
+
+export function shapeClosedMouth(nose, parameters, { turn, isCat }) {
+    const lips = createLips(getNoseBottom(nose), turn, parameters);
+    return { lips: isCat ? lips.map((lip) => lip.slice(0, -1)) : lips, chin: outlineChin(lips) };
 }
 
 /** In profile, one lip runs from the front of the muzzle back to below the eye. */
@@ -110,12 +115,7 @@ export function measureClosedMouth(patch, head, isOnSubject) {
         return (sampleMean(left, getLipScore) + sampleMean(right, getLipScore)) / 2;
     });
     const drop = Math.min(Math.max(fit.drop, MIN_DROP_PER_LENGTH * fit.length), MAX_DROP_PER_WIDTH * fit.width);
-    const lips = createLips(noseBottom, turn, {
-        ...fit,
-        length: fit.length + 0.7 * (fit.drop - drop),
-        drop,
-    });
-    return { lips: isCat ? lips.map((lip) => lip.slice(0, -1)) : lips, chin: outlineChin(lips) };
+    return shapeClosedMouth(nose, { ...fit, length: fit.length + 0.7 * (fit.drop - drop), drop }, head);
 }
 
 export function drawLips({ mouth: { lips, chin, hasChin }, nose, muzzleFold, isProfile }, pen) {

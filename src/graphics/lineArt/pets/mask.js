@@ -16,8 +16,18 @@ const PROBES = {
 const EDGE = createShape([[-2, 22], [6, 4], [3, -11], [-12, -18]]);
 const MIN_CONTRAST = 0.16;
 
-/** Returns the control points of the edges of a mask, from the corners of the mouth to the forehead, or none. */
-export function findMask({ getLightness }, { eyes, mouth, turn, isProfile }, isOnFace) {
+/** Returns the control points of the edges of a mask, from the corners of the mouth to the forehead. */
+export function shapeMask({ eyes, mouth }) {
+    return eyes.map((eye, index) => [
+        getCorner(mouth.lips[index]),
+        ...positionShape(EDGE, movePoint(eye, eye.radiusX, 0), SIDES[index]),
+        movePoint(getCentroid(eyes), 0, -27),
+    ]);
+}
+
+/** Returns the edges of shapeMask if the photo shows a mask, or else none. */
+export function findMask({ getLightness }, head, isOnFace) {
+    const { eyes, turn, isProfile } = head;
     const bridge = getCentroid(eyes);
     const measureLightness = (probes, side) =>
         getMedian(samplePoints(positionShape(probes, bridge, side).filter(isOnFace), getLightness));
@@ -26,8 +36,6 @@ export function findMask({ getLightness }, { eyes, mouth, turn, isProfile }, isO
     if (isProfile || !isFrontView(turn) || !SIDES.every(isDark)) {
         return [];
     }
-    const edges = eyes.map((eye, index) => positionShape(EDGE, movePoint(eye, eye.radiusX, 0), SIDES[index]));
-    return edges.flat().every(isOnFace)
-        ? edges.map((edge, index) => [getCorner(mouth.lips[index]), ...edge, movePoint(bridge, 0, -27)])
-        : [];
+    const edges = shapeMask(head);
+    return edges.flatMap((edge) => edge.slice(1, -1)).every(isOnFace) ? edges : [];
 }

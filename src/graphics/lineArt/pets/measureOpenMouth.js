@@ -46,6 +46,28 @@ function balanceCorners(corners, tongue, lipStart) {
     return SIDES.map((side) => ({ x: tongue.x + side * radius, y: clamp(item.y, lipStart.y - 3, lipStart.y + 1) }));
 }
 
+function shapeOpenMouth({ lipStart, jawStart, corners, tongue }, turn) {
+    const [left, right] = SIDES.map((side, index) => ({
+        lip: createBow(lipStart, corners[index], side * USUAL_BULGE),
+        jaw: createBow(jawStart, corners[index], side * USUAL_BULGE),
+    }));
+    const jaw = [...reverseCurve(left.jaw), ...right.jaw.slice(1)].filter((_, index) => index % 2 === 0);
+    const chin = [-2, -1, 0, 1, 2].map((offset) => movePoint(jaw[3 + offset], 2.2 * offset, CHIN_DEPTH - offset ** 2));
+    if (!isFrontView(turn)) {
+        chin[turn > 0 ? 4 : 0] = jaw[turn > 0 ? 5 : 1];
+    }
+    return { lips: [left.lip, right.lip], jaw, chin, tongue };
+}
+
+/** Returns the result of measureOpenMouth for the usual smile under `nose`, with lips of `length` and `width`. */
+export function shapeFrontSmile(nose, { length, width }, turn) {
+    const lipStart = movePoint(getNoseBottom(nose), 0, length);
+    const radiusX = 0.42 * width;
+    const tongue = { ...movePoint(lipStart, 0, 4.5 + 1.1 * radiusX), radiusX, radiusY: 1.1 * radiusX };
+    const corners = SIDES.map((side) => movePoint(lipStart, (side - turn) * width, -3));
+    return shapeOpenMouth({ lipStart, jawStart: movePoint(lipStart, 0, 0.8 * width), corners, tongue }, turn);
+}
+
 /**
  * Returns `{ lips, jaw, chin, tongue }`, or null if the photo shows no tongue. `jaw` is the lower edge of
  * the opening from left to right, and `tongue` is a frame.
@@ -77,14 +99,5 @@ export function measureOpenMouth(patch, head, isOnSubject) {
                   ? interpolatePoints(lipStart, jawStart, 0.2)
                   : interpolatePoints(tracedCorners[index], tongue, 0.06),
           );
-    const [left, right] = SIDES.map((side, index) => ({
-        lip: createBow(lipStart, corners[index], side * USUAL_BULGE),
-        jaw: createBow(jawStart, corners[index], side * USUAL_BULGE),
-    }));
-    const jaw = [...reverseCurve(left.jaw), ...right.jaw.slice(1)].filter((_, index) => index % 2 === 0);
-    const chin = [-2, -1, 0, 1, 2].map((offset) => movePoint(jaw[3 + offset], 2.2 * offset, CHIN_DEPTH - offset ** 2));
-    if (!isFrontView(turn)) {
-        chin[turn > 0 ? 4 : 0] = jaw[turn > 0 ? 5 : 1];
-    }
-    return { lips: [left.lip, right.lip], jaw, chin, tongue };
+    return shapeOpenMouth({ lipStart, jawStart, corners, tongue }, turn);
 }

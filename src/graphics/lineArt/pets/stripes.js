@@ -33,9 +33,9 @@ function outlineStripe(spine) {
 }
 
 /** Returns the contours of the stripes on a cat's forehead, as far as `isOnFace(point)`, or none if it is plain. */
-export function findStripes({ eyes, turn, traits }, isOnFace) {
+export function findStripes({ eyes, turn, isTabby }, isOnFace) {
     const bridge = getCentroid(eyes);
-    if (eyes.length < 2 || traits.tabby < 0) {
+    if (eyes.length < 2 || !isTabby) {
         return [];
     }
     const scaleX = (eyes[1].x - eyes[0].x) / EYE_DISTANCE;

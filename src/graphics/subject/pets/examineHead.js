@@ -24,7 +24,7 @@ const MIN_KIND_EVIDENCE = 1;
 const MIN_PART_EVIDENCE = -0.8;
 /** In degrees. The model barely sees a head that is tilted this much. */
 const LYING_TILT = 60;
-const TRAIT_NAMES = ['longFur', 'pointedEars', 'longEars', 'beard', 'tabby'];
+const TRAIT_NAMES = ['longFur', 'tabby'];
 
 function createHeadView({ center, size, angle }, faceSize) {
     const width = CELL_SIZE * Math.round((VIEW_WIDTH * faceSize) / CELL_SIZE) + 1;

@@ -5,6 +5,7 @@ import { getArea, getCenter } from '../../photo/rects';
 import { assembleHead } from './assembleHead';
 import { combineEvidence } from './combineEvidence';
 import { examineHead, findLyingHeads } from './examineHead';
+import { guessHead } from './guessHead';
 import { measureEvidence } from './partEvidence';
 import { isConfident, isProbable, isSameHead, selectAnimals } from './selectAnimals';
 
@@ -21,6 +22,7 @@ const MIN_CANDIDATE_SCORE = -8;
 const MIN_SECOND_SCORE = -3;
 /** A face that is too small to show its parts scores its own evidence, less this. */
 const PARTLESS_PENALTY = 3;
+const MIN_PET_PROBABILITY = 0.7;
 /** As a share of a human face's width. */
 const HUMAN_HEAD_RADIUS = 0.55;
 
@@ -62,7 +64,7 @@ async function findCandidates(runner, layer, { isOnSubject, fillsSubject }) {
  * 'bird', which includes reptiles and fish. A head lies inside `silhouette`, if any, and on none of the human `faces`.
  * Beside people, it needs less evidence in the `furRegion`.
  */
-export async function findAnimals(runner, layer, { silhouette, faces, furRegion = [], petKind }) {
+export async function findAnimals(runner, layer, { silhouette, faces, furRegion = [], classes }) {
     const isOnFace = (point) =>
         faces.some(({ bounds }) => getDistance(point, getCenter(bounds)) < HUMAN_HEAD_RADIUS * bounds.width);
     const isOnSubject = (point) => !isOnFace(point) && (!silhouette || containsPoint(silhouette, point));
@@ -88,7 +90,9 @@ export async function findAnimals(runner, layer, { silhouette, faces, furRegion 
     if (isExpected && !heads.some(isConfident) && heads.some(isProbable)) {
         heads.push(...(await findLyingHeads(runner, layer, heads.find(isProbable), isOnSubject)));
     }
-    return selectAnimals(heads, { isExpected, petKind: isExpected ? petKind : null });
+    const petKind = (isExpected && ['dog', 'cat'].find((kind) => classes[kind] > MIN_PET_PROBABILITY)) || null;
+    const animals = selectAnimals(heads, { isExpected, petKind });
+    return petKind && animals.length + faces.length === 0 ? [guessHead(silhouette, petKind)] : animals;
 }
 
 /** `placement` is `{ scale, x, y }`. */

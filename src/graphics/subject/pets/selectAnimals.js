@@ -7,7 +7,6 @@ const MIN_SUPPORT = { expected: 5.5, other: 13 };
 const MIN_SCORE = -2;
 /** On what is surely a cat or a dog, a face that is slightly off is better than none. */
 const MIN_KNOWN_PET_SCORE = -4;
-const MIN_CAT_EAR_EVIDENCE = -2;
 const MAMMAL_KINDS = ['cat', 'dog', 'hoofed'];
 /** The least distance between the centers of two heads, in face sizes. */
 const MIN_HEAD_DISTANCE = 1.4;
@@ -21,20 +20,21 @@ export function isSameHead(first, second) {
     return getDistance(first.center, second.center) < MIN_HEAD_DISTANCE * Math.max(first.size, second.size);
 }
 
-/** No cat has hanging ears. */
-const canBeKind = ({ kind, traits }, petKind) =>
-    MAMMAL_KINDS.includes(kind) && (petKind === 'dog' || traits.pointedEars > MIN_CAT_EAR_EVIDENCE);
-
 /**
  * Returns the examined `heads` to draw. An animal `isExpected` in a subject without people, and on fur. `petKind` is
- * the result of findPetKind.
+ * 'dog' or 'cat' if the classifier is sure of it, or else null.
  */
 export function selectAnimals(heads, { isExpected, petKind }) {
     const animals = [...heads]
         .sort((first, second) => second.score - first.score)
         .filter((head, _, sortedHeads) => sortedHeads.find((other) => isSameHead(other, head)) === head)
         .filter(({ kind }) => kind !== 'human')
-        .map((head) => (petKind && canBeKind(head, petKind) ? { ...head, kind: petKind } : head));
+        .filter((head) => !petKind || MAMMAL_KINDS.includes(head.kind) || (head.kind === 'toy' && isConfident(head)))
+        .map((head, _, { length }) =>
+            petKind && head.nose && (length === 1 || head.kind === 'hoofed' || !isConfident(head))
+                ? { ...head, kind: petKind }
+                : head,
+        );
 
     function isPlausible({ kind, score, animalEvidence }, index) {
         if (index === 0 && kind === petKind) {

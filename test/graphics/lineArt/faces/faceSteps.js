@@ -18,7 +18,7 @@ const WHOLE_PHOTO = 'M0 0H512V512H0Z';
 /** The square of the photo that is rendered, and its size as a Drawing. */
 const VIEW = { x: 140, y: 20, size: 200, drawingSize: 1200 };
 
-export const STANDARD = { simplicity: 0, widths: { outline: 13, detail: 9 } };
+export const STANDARD = { simplicity: 0, lineScale: 1, widths: { outline: 13, detail: 9 } };
 
 export async function loadSamplePicture() {
     const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(readFileSync('dev/samples/photo.jpg')));

@@ -3,7 +3,7 @@ import { createEllipse } from '../../../../src/graphics/drawing/shapes';
 import { FILTER_PRESETS } from '../../../../src/utilities/create/filterPresets';
 import { createRange } from '../../../../src/utilities/math/series';
 import { convertPicture, createWholePicture, drawPhoto } from '../../../support/lineArtSteps';
-import { PLAIN_TRAITS } from '../pets/traits';
+import { DOG_BREED, PLAIN_TRAITS } from '../pets/breeds';
 
 const SIZE = { width: 160, height: 160 };
 const HAIRS = createRange(0, 160, 3).map((x) => ({ path: `M${x} 0v160`, color: '#B87838', strokeWidth: 1 }));
@@ -17,7 +17,8 @@ const DOG = {
     angle: 0,
     isCat: false,
     eyeEvidences: [4, 4],
-    traits: { ...PLAIN_TRAITS, longFur: 4 },
+    traits: PLAIN_TRAITS,
+    breed: { ...DOG_BREED, hasLongFur: true },
 };
 
 const createPicture = (pet, shapes) => ({
@@ -41,7 +42,7 @@ test('draws more locks of a long coat at Detailed than at Simple', async () => {
 });
 
 test('covers a short coat with fine fur at Detailed', async () => {
-    const picture = createPicture({ ...DOG, traits: { ...PLAIN_TRAITS, longFur: -4 } }, []);
+    const picture = createPicture({ ...DOG, breed: DOG_BREED }, []);
 
     const standard = await convertPicture(picture, FILTER_PRESETS.standard);
     const detailed = await convertPicture(picture, FILTER_PRESETS.detailed);
@@ -57,7 +58,17 @@ test('draws finite points wherever the detector puts a face', async () => {
         size: fc.integer({ min: 20, max: 1200 }),
         angle: fc.integer({ min: -90, max: 90 }),
         isCat: fc.boolean(),
-        traits: fc.constantFrom(PLAIN_TRAITS, { longFur: 4, pointedEars: 4, longEars: 4, beard: 4, tabby: 4 }),
+        traits: fc.constantFrom(PLAIN_TRAITS, { longFur: 4, tabby: 4 }),
+        breed: fc.record({
+            ears: fc.constantFrom('tall', 'pointed', 'folded', 'hanging', 'long'),
+            muzzle: fc.constantFrom('flat', 'short'),
+            size: fc.constantFrom('small', 'large'),
+            tail: fc.constantFrom('plain', 'curled'),
+            marking: fc.constantFrom(null, 'blaze', 'spots'),
+            hasLongFur: fc.boolean(),
+            hasBeard: fc.boolean(),
+        }),
+        isOtherSpecies: fc.boolean(),
         eyeEvidences: fc.constantFrom([4], [-1]),
     });
     async function hasFinitePoints(pet) {

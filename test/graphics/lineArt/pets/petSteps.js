@@ -3,7 +3,7 @@ import { uniteContours } from '../../../../src/graphics/drawing/clipping';
 import { createEllipse, createShape, mirrorShape } from '../../../../src/graphics/drawing/shapes';
 import { convertPicture, createWholePicture, drawPhoto } from '../../../support/lineArtSteps';
 import { labelPaperAreas } from '../../../support/paperAreas';
-import { PLAIN_TRAITS } from './traits';
+import { CAT_BREED, DOG_BREED, PLAIN_TRAITS } from './breeds';
 
 const PHOTO_SIZE = { width: 200, height: 200 };
 const UNIT = 6.2;
@@ -20,27 +20,32 @@ export const HANGING_HEAD = createSymmetricShape([[0, -42], [30, -35], [52, -22]
 export const TALL_BODY = createSymmetricShape([[0, 0], [36, 0], [36, 100], [42, 140], [38, 260], [0, 260]]);
 export const LYING_BODY = createEllipse({ x: 75, y: 45 }, 115, 60, 60);
 
+/** Returns a pet of the Picture whose eyes lie around `x`. */
+export const createPet = ({ x = 0, isCat = false, traits, breed, isOtherSpecies } = {}) => ({
+    eyes: [-20, 20].map((offset) => toPicture({ x: x + offset, y: 0 })),
+    nose: toPicture({ x, y: 26 }),
+    size: 36 * UNIT,
+    angle: 0,
+    eyeEvidences: [4, 4],
+    isCat,
+    isOtherSpecies,
+    traits: { ...PLAIN_TRAITS, ...traits },
+    breed: { ...(isCat ? CAT_BREED : DOG_BREED), ...breed },
+});
+
 /** Resolves to the page, whose `getArea(x, y)` gives the label of the area that Fill would color, or 0 on ink. */
-export async function convertPet({ isCat = false, contours, shapes = [], traits, canComplete = false }) {
-    const pet = {
-        eyes: [-20, 20].map((x) => toPicture({ x, y: 0 })),
-        nose: toPicture({ x: 0, y: 26 }),
-        size: 36 * UNIT,
-        angle: 0,
-        eyeEvidences: [4, 4],
-        isCat,
-        traits: { ...PLAIN_TRAITS, ...traits },
-    };
-    const { drawing } = await convertPicture({
+export async function convertPet({ contours, shapes = [], canComplete = false, pets, ...pet }) {
+    const { drawing, silhouette, isRedrawn } = await convertPicture({
         ...createWholePicture(drawPhoto('#C08040', shapes, PHOTO_SIZE)),
         boundaries: drawPhoto('#A0A0A0'),
         silhouette: uniteContours(contours.map((contour) => [contour.map(toPicture)])),
         hasBackground: false,
         canComplete,
-        pets: [pet],
+        cutEdges: {},
+        pets: pets ?? [createPet(pet)],
     });
     const { areas, getLabel } = labelPaperAreas(drawing);
-    return { areaCount: areas.length, getArea: (x, y) => getLabel(toPicture({ x, y })) };
+    return { silhouette, isRedrawn, areaCount: areas.length, getArea: (x, y) => getLabel(toPicture({ x, y })) };
 }
 
 export function countLinesInRow({ getArea }, y, [left, right]) {

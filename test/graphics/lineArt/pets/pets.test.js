@@ -3,16 +3,17 @@ import * as fc from 'fast-check';
 import { getBounds } from '../../../../src/graphics/drawing/curves';
 import { readSupportMap } from '../../../../src/graphics/lineArt/anatomy/supportMap';
 import { drawPets, measurePets } from '../../../../src/graphics/lineArt/pets';
+import { fitHead } from '../../../../src/graphics/lineArt/pets/finishHead';
 import { createRenderer } from '../../../../src/graphics/lineArt/pixels/renderer';
 import { renderView } from '../../../../src/graphics/photo/layers';
 import { getCorners } from '../../../../src/graphics/photo/rects';
 import { createRange } from '../../../../src/utilities/math/series';
 import { labelPaperAreas } from '../../../support/paperAreas';
-import { PLAIN_TRAITS } from './traits';
+import { CAT_BREED, DOG_BREED, PLAIN_TRAITS } from './breeds';
 
 const { Skia } = skia;
 const SIZE = { width: 1200, height: 1200 };
-const STYLE = { simplicity: 0, widths: { outline: 13, detail: 9 } };
+const STYLE = { simplicity: 0, lineScale: 1, widths: { outline: 13, detail: 9 } };
 const DOG = {
     eyes: [
         { x: 400, y: 300 },
@@ -24,8 +25,9 @@ const DOG = {
     isCat: false,
     eyeEvidences: [4, 4],
     traits: PLAIN_TRAITS,
+    breed: DOG_BREED,
 };
-const CAT = { ...DOG, isCat: true };
+const CAT = { ...DOG, isCat: true, breed: CAT_BREED };
 const TONGUE = { color: '#E0608C', x: 600, y: 860, radius: 90 };
 
 /** Returns a photo of tan fur with the given disks. */
@@ -54,7 +56,7 @@ function measurePet(pet, { disks = [], silhouette = null } = {}) {
     const supportMap = readSupportMap({ picture, planes: picture.image, size: { width: 400, height: 400 } }, renderer);
     const [head] = measurePets({ picture, supportMap }, renderer);
     renderer.releaseImages();
-    return head;
+    return fitHead(head, picture);
 }
 
 const drawPet = (pet, options) => drawPets([measurePet(pet, options)], STYLE).ink;
@@ -227,6 +229,7 @@ test('keeps all ink inside the picture for any pose', () => {
         isCat: fc.boolean(),
         eyeEvidences: fc.constant([4]),
         traits: fc.constant(PLAIN_TRAITS),
+        breed: fc.constant(DOG_BREED),
     });
     const isInside = ({ x, y }) => x >= 0 && x <= 1200 && y >= 0 && y <= 1200;
 

@@ -17,7 +17,12 @@ function loadLayer(path) {
 const catLayer = loadLayer('dev/samples/cat.jpg');
 
 function searchLayer(layer, subject = {}) {
-    return findAnimals(createModelRunner(skia, realInference), layer, { silhouette: null, faces: [], ...subject });
+    return findAnimals(createModelRunner(skia, realInference), layer, {
+        silhouette: null,
+        faces: [],
+        classes: {},
+        ...subject,
+    });
 }
 
 /** Returns a gray 1000 x 700 photo with the cat at each of `rects`, turned counterclockwise by `angle`. */

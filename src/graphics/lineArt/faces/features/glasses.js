@@ -78,14 +78,17 @@ export function drawGlasses({ lenses, earTops, weight, isTinted }, skin, pen) {
     const width = weight * pen.width;
     const bridge = createArch(lenses[0][BRIDGE_INDEX], lenses[1][BRIDGE_INDEX], { sag: BRIDGE_SAG });
     const arms = lenses.map((lens, index) => createArm(lens[HINGE_INDEX], earTops[index], skin));
-    const highlights = (isTinted ? lenses : []).flatMap((lens) =>
-        HIGHLIGHTS.map((highlight) => positionShape(highlight, getCentroid(lens), 1)),
-    );
+    const fillLens = (lens) => [
+        lens,
+        ...HIGHLIGHTS.flatMap((highlight) =>
+            pen.drawLine(positionShape(highlight, getCentroid(lens), 1.4, 1.4), 3 / pen.width),
+        ),
+    ];
     return {
         strokes: [
             ...lenses.map((points) => ({ points, width, isClosed: true })),
             ...[bridge, ...arms].map((points) => ({ points, width, isClosed: false })),
         ],
-        fills: highlights.map((highlight) => pen.drawLine(highlight, WEIGHTS.light)),
+        fills: isTinted ? lenses.map(fillLens) : [],
     };
 }

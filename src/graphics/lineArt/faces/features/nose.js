@@ -35,7 +35,7 @@ function findRidge(landmarks, { direction, noseRidge }) {
     return smoothCurve(points, RIDGE.sigma);
 }
 
-export function shapeNose({ landmarks, yaw, youth }) {
+export function shapeNose({ landmarks, yaw, youth, isRedrawn }) {
     const sides = orderSides(yaw);
     const nostrils = sides.map(({ nostril }) => getCentroid(selectPoints(landmarks, nostril)));
     const base = {
@@ -53,14 +53,18 @@ export function shapeNose({ landmarks, yaw, youth }) {
         };
     });
     const ridge = findRidge(landmarks, sides[1]);
-    return { near, far, base, ridge, youth, turn: Math.abs(yaw) };
+    return { near, far, base, ridge, youth, isRedrawn, turn: Math.abs(yaw) };
 }
 
-function drawTurnedNose({ near, base, ridge }, pen) {
+function drawTurnedNose({ near, base, ridge, youth }, pen) {
     return [
         pen.drawLine(near.wing, WEIGHTS.medium),
         pen.drawLine(near.nostril, WEIGHTS.bold),
-        pen.drawLine([...ridge.slice(1, BASE_ROW), base], WEIGHTS.medium, TAPERS.noseRidge),
+        pen.drawLine(
+            [...ridge.slice(youth > RIDGE.maxYouth ? 3 : 1, BASE_ROW), base],
+            WEIGHTS.medium,
+            TAPERS.noseRidge,
+        ),
     ];
 }
 
@@ -69,7 +73,7 @@ export function drawNose(nose, pen) {
     if (turn > MIN_TURNED_YAW) {
         return drawTurnedNose(nose, pen);
     }
-    if (pen.detail < MIN_DETAIL.medium + SIMPLE_NOSE.babyDetail * youth) {
+    if (pen.detail < MIN_DETAIL.medium + SIMPLE_NOSE.babyDetail * youth * (nose.isRedrawn ? 2.5 : 1)) {
         const [start, end] = [near, far].map(({ nostril }) => ({ x: nostril[0].x, y: base.y - SIMPLE_NOSE.height }));
         return [pen.drawLine(createArch(start, end, SIMPLE_NOSE.arch), WEIGHTS.medium)];
     }

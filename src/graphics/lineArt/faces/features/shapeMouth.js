@@ -55,7 +55,7 @@ export function shapeMouth({ teethShare, hasRedLips }, face) {
         selectPoints(landmarks, indexes),
     );
     const sag = getSag(blendCurves(innerUpper, innerLower, 0.5));
-    const smile = Math.max(getRamp(sag, ...SMILE_SAG_RAMP), rateSmileWidth(innerUpper, face));
+    const smile = Math.max(getRamp(sag, ...SMILE_SAG_RAMP), rateSmileWidth(innerUpper, face), face.isRedrawn ? 0.9 : 0);
     const lifts = getLifts(innerUpper, { sag, smile, youth });
     const shapeLip = (points) =>
         smoothCurve(points, LIP_SIGMA).map((point, index) => movePoint(point, 0, -lifts[index]));

@@ -53,7 +53,10 @@ function estimateYouth(landmarks, yaw, { scale }) {
 
 function readMeshPose({ landmarks: pictureLandmarks, yaw }) {
     const space = createMeshSpace(pictureLandmarks);
-    const landmarks = pictureLandmarks.map(space.fromPicture);
+    const landmarks = pictureLandmarks.map((point) => {
+        const { x, y } = space.fromPicture(point);
+        return { x, y, z: point.z / space.scale };
+    });
     const [, { direction, eyeCorner }] = orderSides(yaw);
     // The mesh underrates the yaw of a profile, whose nose stands out beyond the far eye.
     const isProfile =

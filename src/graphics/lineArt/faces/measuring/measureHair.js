@@ -122,7 +122,8 @@ export function measureHair(hairline, face) {
         bangs: isCovered ? null : findBangs(topSections, face),
         isCovered,
         isFine: isFine(face),
-        isCurly: !isCovered && hasCurls(sections, face),
+        isCurly: !isCovered && (face.hairTexture === 'curly' || hasCurls(sections, face)),
+        isWavy: face.hairTexture === 'wavy',
         isLong: hasLongHair(face),
     };
 }

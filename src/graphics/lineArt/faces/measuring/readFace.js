@@ -8,6 +8,8 @@ import { selectPoints, SIDES } from '../landmarks';
 /** The size of the patch in pixels and the number of rays, at a `step` of 1. */
 const PATCH_SIZE = 310;
 const RAY_COUNT = 150;
+/** How far behind the center of the face that of the skull lies. */
+const SKULL_DEPTH = 25;
 /** A small face needs fewer samples, and the faces of a large group share one time budget. */
 const STEP = { pictureUnits: 7.3, perFace: 0.27, min: 1.35, max: 2.9 };
 
@@ -29,6 +31,7 @@ export function readFace(picture, pose, renderer) {
     const otherFaces = picture.faces.filter(({ bounds }) => !isInsideRect(bounds, space.origin));
     return {
         ...pose,
+        skullX: -SKULL_DEPTH * Math.sin((pose.yaw * Math.PI) / 180),
         step,
         isSmall: step === STEP.max,
         visibleSides,

@@ -4,8 +4,6 @@ import { movePoint } from '../../../drawing/shapes';
 import { createNotch } from '../../hair/createNotch';
 import { getHairFlow } from '../../hair/hairFlow';
 
-/** How far behind the center of the face that of the skull lies. */
-const SKULL_DEPTH = 25;
 const CROWN_HEIGHT = 90;
 const PARTING_DEPTH = 3;
 /** See getHairFlow. */
@@ -63,9 +61,9 @@ function shapeSection(section, index, hair) {
  * Styles the result of measureHair. Returns the `hairline` after its first point, the `roots` of strands on it, and
  * what getHairFlow needs.
  */
-export function styleHair(measuredHair, { yaw, space }) {
+export function styleHair(measuredHair, { skullX, space }) {
     const { sections, partingIndex, isLong } = measuredHair;
-    const center = { x: -SKULL_DEPTH * Math.sin((yaw * Math.PI) / 180), y: 0 };
+    const center = { x: skullX, y: 0 };
     const hair = {
         ...measuredHair,
         hasRoomForLocks: space.scale > 2.8,

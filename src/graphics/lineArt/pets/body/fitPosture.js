@@ -11,6 +11,7 @@ import { POSTURES } from './postures';
 const ORIGIN = { x: 0, y: 0, scale: 1 };
 const SAMPLE_SPACING = 21;
 const MIN_STANDING_DEPTH = 140;
+const MIN_LYING_DEPTH = 120;
 const SHORTLIST_LENGTH = 3;
 /** For each way to distort a posture: the `step` of the search, and the overlap that it `costs` per square. */
 const DISTORTIONS = {
@@ -21,8 +22,8 @@ const DISTORTIONS = {
     tilt: { step: 0.12, cost: 0.8 },
     slant: { step: 0.12, cost: 1.2 },
 };
-/** The sizes of a puppy and of a large dog. The head of a larger one would be too small for its face. */
-const LOG_SIZES = { min: -0.22, max: 0.28 };
+/** That of a puppy, and the range for each size of breed. A larger body would leave too small a head for its face. */
+const LOG_SIZES = { min: -0.22, small: [-0.22, -0.05], medium: [-0.12, 0.08], large: [-0.02, 0.08] };
 /** How much shorter or longer than usual a neck is drawn at most. */
 const NECK_LENGTHS = [-8, 10];
 const MAX_SHIFT = 10;
@@ -99,7 +100,7 @@ export function fitPosture(body) {
         const costs = Object.keys(values).map((name) => DISTORTIONS[name].cost * values[name] ** 2);
         const sizeExcess = Math.max(0, LOG_SIZES.min - values.logSize, values.logSize - (posture.maxLogSize ?? 1));
         const overlap = measureOverlap(posture, createFrame(side, values));
-        return overlap - sumValues(costs) - sizeExcess + (posture.isStanding ? standingScore : 0);
+        return overlap - sumValues(costs) - sizeExcess + (posture.isStanding ? standingScore : 0) - (posture.cost ?? 0);
     }
 
     function guessFit(posture) {
@@ -115,16 +116,31 @@ export function fitPosture(body) {
         return { ...guess, ...fitParameters(Object.fromEntries(priors), getScore) };
     }
 
+    // Pets in a row, and a pet whose body the photo does not show, fill the page best if they sit.
+    const isSitting =
+        body.otherHeads.length > 0 ||
+        (!isInPicture({ x: 0, y: MIN_LYING_DEPTH }) && isOnSubject({ x: 0, y: MIN_LYING_DEPTH }));
     const guesses = listSampledPostures()
+        .filter(({ name }) => !isSitting || name.startsWith('sitting'))
         .map(guessFit)
         .sort((first, second) => second.score - first.score);
     const { posture, side, ...values } = findBest(
         guesses.slice(0, SHORTLIST_LENGTH).map(refineFit),
         ({ score }) => score,
     ).item;
-    const logSize = Math.min(values.logSize, LOG_SIZES.max - Math.abs(values.logAspect));
-    // The muzzle of a profile reaches beyond its chest.
-    const facing = body.pet.isProfile ? Math.sign(body.pet.turn) : 0;
-    const x = facing === 0 ? clamp(values.x, -MAX_SHIFT, MAX_SHIFT) : -2 * MAX_SHIFT * facing;
-    return { posture, frame: createFrame(side, { ...values, logSize, x, y: clamp(values.y, ...NECK_LENGTHS) }) };
+    const { size } = body.pet.breed;
+    const logSize = clamp(values.logSize - 0.1, ...LOG_SIZES[size]);
+    // A large dog has long legs.
+    const logAspect = values.logAspect / 2 - (size === 'large' ? 0.07 : 0);
+    const x = clamp(values.x, -MAX_SHIFT, MAX_SHIFT);
+    return {
+        posture,
+        frame: createFrame(side, {
+            ...values,
+            logSize,
+            logAspect,
+            x,
+            y: clamp(values.y, ...NECK_LENGTHS),
+        }),
+    };
 }

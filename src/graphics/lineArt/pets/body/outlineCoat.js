@@ -1,6 +1,8 @@
 import { getBounds, getDistance } from '../../../drawing/curves';
+import { createEllipse } from '../../../drawing/shapes';
 import { outlineSpots } from '../../anatomy/outlineSpots';
 import { createCoverTest, createPart, MARGINS, setMargin } from '../../anatomy/parts';
+import { splitContour } from '../../featureKit/splitContour';
 import { findCollar } from './findCollar';
 import { outlineRuff } from './outlineRuff';
 import { outlineStripes } from './outlineStripes';
@@ -8,12 +10,26 @@ import { outlineStripes } from './outlineStripes';
 /** A patch that lies within this distance of the middle of the chest is a bib. */
 const CHEST_RADIUS = 85;
 const MIN_SPOT_COUNT = 15;
+/** Each patch lies at a share of the line around the torso. */
+const SADDLE = [
+    { share: 0.78, radius: 38 },
+    { share: 0.6, radius: 24 },
+];
 
 /** A small closed patch is more often a glint, or the ground between two legs. */
 const isLargePatch = (line) => line.some((point) => getDistance(point, line[0]) > CHEST_RADIUS / 2);
 
 const outlinePatch = (line) =>
     createPart(setMargin(line, MARGINS.leg), { contour: [], ends: ['cut', 'cut'], isPatch: true });
+
+/** The patches of the photo do not fit a redrawn body, which gets round ones along its back instead. */
+function shapeSaddle(limbs) {
+    const { line, contour } = limbs.find(({ isTorso }) => isTorso);
+    const isOnTorso = createCoverTest([contour]);
+    return SADDLE.flatMap(({ share, radius }) =>
+        splitContour(createEllipse(line[Math.floor(share * line.length)], radius, 1.25 * radius, 120), isOnTorso),
+    );
+}
 
 /** Returns the collar, the chest, and the patches, spots or stripes of a body of measureBody.js, from front to back. */
 export function outlineCoat({
@@ -40,11 +56,15 @@ export function outlineCoat({
     if (parts.length === 0 && !(pet.isProfile && (pet.isCat || coat === 'short'))) {
         parts.push(...outlineRuff(skull, { coat, hasBib: bodyPatches.length < patches.length }, edges));
     }
-    if (!pet.isTabby) {
-        return [...parts, ...bodyPatches.filter(isLargePatch).map(outlinePatch)];
+    const isSpotted = pet.breed.marking === 'spots' && limbs.length > 0 && (patches.length > 0 || pet.hasLongFur);
+    if (!pet.isTabby && !isSpotted) {
+        const largePatches = bodyPatches.filter(isLargePatch);
+        const hasSaddle =
+            limbs.length > 0 && (largePatches.length > 0 || (pet.breed.marking === 'blaze' && patches.length > 0));
+        return [...parts, ...(hasSaddle ? shapeSaddle(limbs) : largePatches).map(outlinePatch)];
     }
     const isHidden = createHiddenTest();
-    if (findSpots().filter((spot) => !isHidden(spot)).length >= MIN_SPOT_COUNT) {
+    if (isSpotted || findSpots().filter((spot) => !isHidden(spot)).length >= MIN_SPOT_COUNT) {
         const plainPoints = [chest, ...limbs.flatMap(({ clefts = [] }) => clefts.flat())];
         return [
             ...parts,

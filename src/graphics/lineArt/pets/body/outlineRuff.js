@@ -1,13 +1,18 @@
 import { clamp } from '../../../../utilities/clamp';
 import { createRange, getMean } from '../../../../utilities/math/series';
-import { getBounds, interpolateSpline, resampleCurve } from '../../../drawing/curves';
+import { getBounds, resampleCurve } from '../../../drawing/curves';
 import { createShape, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
-import { createPart, CURVE_SPACING, MARGINS, setMargin } from '../../anatomy/parts';
+import { traceEdge } from '../../anatomy/layers';
+import { createPart, MARGINS, setMargin } from '../../anatomy/parts';
 import { SIDES } from '../../featureKit/faceSpace';
 
 // The right side of a chest, from its tip. x is in half widths of the head, and y is -1 at the chin.
 // prettier-ignore
-const RUFF = createShape([[0, 0], [0.5, -0.25], [0.85, -0.75], [0.92, -1.3], [0.8, -1.8]]);
+const RUFF = [
+    [[0, 0.08], [0.14, -0.06], [0.22, -0.24]], [[0.22, -0.24], [0.34, -0.06]], [[0.34, -0.06], [0.48, -0.26], [0.52, -0.48]],
+    [[0.52, -0.48], [0.68, -0.34]], [[0.68, -0.34], [0.77, -0.58], [0.75, -0.84]], [[0.75, -0.84], [0.9, -0.74]],
+    [[0.9, -0.74], [0.88, -1.2], [0.66, -1.9]],
+];
 // prettier-ignore
 const BIB = createShape([
     [0, 0.05], [0.2, -0.26], [0.32, -0.12], [0.43, -0.52], [0.56, -0.42], [0.63, -0.8], [0.62, -1.2], [0.5, -1.9],
@@ -49,10 +54,7 @@ export function outlineRuff(skull, { coat, hasBib }, edges) {
         const bib = setMargin(resampleCurve([...reverseCurve(leftEdge), ...rightEdge.slice(1)], 1), MARGINS.face);
         return [hasBib ? createPart(bib) : createPart([], { folds: FOLDS.flatMap(placeShape) })];
     }
-    const [leftSide, rightSide] = placeShape(RUFF).map((points) => interpolateSpline(points, CURVE_SPACING));
-    return [
-        createPart(setMargin([...reverseCurve(leftSide), ...rightSide.slice(1)], MARGINS.ear), {
-            ends: ['free', 'free'],
-        }),
-    ];
+    const [leftSide, rightSide] = placeShape(traceEdge(RUFF, 0.05));
+    const ruff = setMargin(resampleCurve([...reverseCurve(leftSide), ...rightSide], 1), MARGINS.face);
+    return [createPart(ruff, { ends: ['cut', 'cut'], isSoft: false })];
 }

@@ -81,6 +81,8 @@ export const POSTURES = [
     {
         name: 'crouching',
         maxLogSize: 0.28,
+        // Seen from above, a pet that sits has this outline too.
+        cost: 0.07,
         torso: createShape([
             [-48, 62], [-44, 92], [-20, 116], [12, 122], [60, 118], [122, 114], [150, 90], [152, 60], [132, 28],
             [90, 16],

@@ -1,4 +1,4 @@
-// Many photos cut off a pet's pointed ears or a cat's chin. The page continues them beyond the picture.
+// Many photos cut off a pet's pointed ears. The page continues them beyond the picture.
 import { clamp } from '../../../../utilities/clamp';
 import {
     getDirection,
@@ -11,7 +11,6 @@ import { createShape, getMiddlePoint, movePoint, positionShape, reverseCurve } f
 import { CURVE_SPACING, MARGINS } from '../../anatomy/parts';
 import { SIDES } from '../../featureKit/faceSpace';
 import { fillGaps, findRuns } from '../../lines/line';
-import { getLineScale } from '../../style';
 import { EYE_DISTANCE } from '../headSpace';
 
 // The right side of a head above a cut through its forehead, in half widths of that cut.
@@ -102,14 +101,10 @@ function completeEars(silhouette, pet) {
     };
 }
 
-/** Returns the `silhouette`, the arches of the `addedInnerEars`, the `locks` that remain and the `lineScale`. */
-export function completeHead({ silhouette, pets: [pet], anatomy, locks, isAllFur, picture }) {
+/** Returns the `silhouette` and the arches of the `addedInnerEars`. */
+export function completeHead({ silhouette, pets: [pet], anatomy, isAllFur, picture }) {
     const { width, canComplete } = picture;
-    const results = { silhouette, locks, addedInnerEars: [] };
-    if (pet?.isHeadOnly) {
-        const lineScale = Math.max(1, getLineScale(pet.subjectRegion, picture));
-        return { ...results, silhouette: pet.subjectRegion, locks: [], lineScale };
-    }
+    const results = { silhouette, addedInnerEars: [] };
     if (anatomy.redrawnRegion) {
         return results;
     }

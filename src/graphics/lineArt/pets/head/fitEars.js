@@ -24,11 +24,11 @@ function selectEars(fitsBySide) {
 }
 
 /** A dog's ears differ in kind only if the evidence on both sides is plain. */
-function chooseKinds({ traits }, pointedEars, hangingEars) {
+function chooseKinds({ breed }, pointedEars, hangingEars) {
     const leads = pointedEars.map(
         ({ score }, index) => score - Math.max(0.12, hangingEars[index].score) - MIN_POINTED_LEAD,
     );
-    const sharedLead = 2 * (getMean(leads) + MIN_POINTED_LEAD * traits.pointedEars);
+    const sharedLead = 2 * (getMean(leads) + MIN_POINTED_LEAD * (['tall', 'pointed'].includes(breed.ears) ? 3 : -3));
     return leads.map(
         (lead, index) => (lead > 2 * MIN_POINTED_LEAD || lead + sharedLead > 0 ? pointedEars : hangingEars)[index],
     );

@@ -56,6 +56,9 @@ export function fitHangingEars(head, side, edges) {
     const [usual, wide, long, folded] = HANGING_EARS.map((shape) => placeTemplate(shape, head, side, shift));
     // Long fur widens an ear, and has tufts that would pass for a folded one.
     const usualTemplates = head.hasLongFur ? [wide, usual] : [usual, wide, folded];
-    const templates = head.traits.longEars > 0 ? [...usualTemplates, long] : usualTemplates;
+    const templates =
+        head.breed.ears === 'long' || (head.breed.ears === 'hanging' && !head.hasLongFur)
+            ? [...usualTemplates, long]
+            : usualTemplates;
     return templates.map(fitTemplate);
 }

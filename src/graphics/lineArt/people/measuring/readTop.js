@@ -1,0 +1,88 @@
+// The clothes on a torso are told apart by the colors of its zones.
+import { createRange, getMean, getMedian } from '../../../../utilities/math/series';
+import { movePoint } from '../../../drawing/shapes';
+import { compareMaterials } from '../../materials';
+
+/** The columns of each zone, in half widths of the shoulders, and its range of rows, in lengths of the torso. */
+const ZONES = {
+    throat: { columns: [-0.15, 0, 0.15], rows: [-0.1, 0.14] },
+    chest: { columns: [-0.4, -0.2, 0, 0.2, 0.4], rows: [0.14, 0.55] },
+    placket: { columns: [-0.1, 0.1], rows: [0.2, 0.7] },
+    belly: { columns: [-0.4, 0, 0.4], rows: [0.6, 0.8] },
+    lap: { columns: [-0.4, 0.4], rows: [1, 1.2] },
+    left: { columns: [-0.75, -0.6], rows: [0.2, 0.6] },
+    right: { columns: [0.6, 0.75], rows: [0.2, 0.6] },
+    leftShoulder: { columns: [-1.1, -0.95], rows: [0, 0.12] },
+    rightShoulder: { columns: [0.95, 1.1], rows: [0, 0.12] },
+};
+const SAMPLE_SPACING = 7;
+/** The mean change of material between two samples of a print. Folds and shadows cause less. */
+const MIN_CHANGES = { stripes: 0.13, print: 0.2, dots: 0.3 };
+/** Results of compareMaterials. */
+const DIFFERENCES = { same: 0.35, other: 0.6 };
+
+/** Returns the median `color` of the cloth in a zone, and how much it changes `across` and `down`. */
+function readZone({ columns, rows }, { arms: [[left], [right]], torsoLength, radius, isCloth, getColor }) {
+    const halfWidth = Math.max(2 * radius, (right.x - left.x) / 2);
+    const points = createRange(rows[0] * torsoLength, rows[1] * torsoLength, SAMPLE_SPACING).flatMap((y) =>
+        columns.map((share) => ({ x: share * halfWidth, y })),
+    );
+    const clothPoints = points.filter((point) => isCloth(point) && isCloth(movePoint(point, 0, SAMPLE_SPACING)));
+    const colors = clothPoints.map(getColor);
+    const measureChange = (dx, dy) =>
+        getMean(
+            clothPoints.map((point, index) =>
+                Math.min(1, compareMaterials(colors[index], getColor(movePoint(point, dx, dy)))),
+            ),
+        );
+    const [lightness, redness, yellowness] = ['lightness', 'redness', 'yellowness'].map((name) =>
+        getMedian(colors.map((color) => color[name])),
+    );
+    return {
+        color: { lightness, redness, yellowness },
+        across: measureChange(SAMPLE_SPACING, 0),
+        down: measureChange(0, SAMPLE_SPACING),
+    };
+}
+
+// Both are false if a zone shows no cloth.
+const isSame = (first, second) => compareMaterials(first.color, second.color) < DIFFERENCES.same;
+const isOther = (first, second) => compareMaterials(first.color, second.color) > DIFFERENCES.other;
+
+function findOuterwear({ throat, placket, belly, lap, left, right, leftShoulder, rightShoulder }) {
+    const shoulders = [leftShoulder, rightShoulder];
+    if (isSame(left, right) && [left, right, ...shoulders].every((zone) => isOther(zone, throat))) {
+        return 'jacket';
+    }
+    const hasBib = shoulders.every((zone) => isOther(zone, belly) && isOther(zone, placket));
+    return hasBib && isSame(...shoulders) && isSame(placket, belly) && !isOther(belly, lap) ? 'bib' : null;
+}
+
+function findPattern({ chest, belly, left, right, leftShoulder, rightShoulder }) {
+    if (chest.down > Math.max(MIN_CHANGES.stripes, 1.8 * chest.across)) {
+        return 'stripes';
+    }
+    if (!(getMean([chest.across, chest.down]) > MIN_CHANGES.print)) {
+        return 'plain';
+    }
+    if (
+        [belly, left, right].every(({ down }) => down > MIN_CHANGES.dots) &&
+        leftShoulder.down + rightShoulder.down > 1.5 * MIN_CHANGES.dots
+    ) {
+        return 'dots';
+    }
+    const isPink = chest.color.redness > 2.5 * Math.max(6, chest.color.yellowness);
+    return isPink ? 'heart' : 'star';
+}
+
+/** Returns the `outerwear` and the `pattern` of readOutfit.js, and whether a person `hasBareShoulders`. */
+export function readTop(person) {
+    const zones = Object.fromEntries(Object.entries(ZONES).map(([name, zone]) => [name, readZone(zone, person)]));
+    const pattern = findPattern(zones);
+    return {
+        // The median color of stripes is that of either.
+        outerwear: pattern === 'stripes' ? null : findOuterwear(zones),
+        pattern,
+        isOnePiece: isSame(zones.belly, zones.lap),
+    };
+}

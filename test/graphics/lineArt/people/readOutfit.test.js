@@ -1,0 +1,49 @@
+import { createEllipse, createShape } from '../../../../src/graphics/drawing/shapes';
+import { measureGroup } from '../../../../src/graphics/lineArt/people/measuring/measureGroup';
+import { ADULT, createResults } from './childSteps';
+
+// prettier-ignore
+const SKIRT = createShape([[-60, 150], [60, 150], [220, 390], [-220, 390]]);
+const CROWN = createEllipse({ x: 0, y: -175 }, 52, 36);
+const BRIM = createEllipse({ x: 0, y: -170 }, 115, 36);
+
+const readOutfit = (options) => measureGroup(createResults(options))[0].outfit;
+const selectLight = (isLight) => ({ getLightness: (point) => (isLight(point) ? 230 : 30) });
+
+test('reads plain clothes where the photo shows one color', () => {
+    expect(readOutfit()).toEqual({
+        sleeves: 'long',
+        legwear: 'trousers',
+        outerwear: null,
+        collar: 'band',
+        pattern: 'plain',
+        hat: null,
+        hasBridalVeil: false,
+    });
+});
+
+test.each([
+    [{ sleeves: 'short' }, { isSkin: ({ x }) => Math.abs(x) > 108 }],
+    [{ sleeves: 'none' }, { isSkin: ({ x, y }) => Math.abs(x) > 60 && y < 180 }],
+    [{ legwear: 'shorts' }, { isSkin: ({ y }) => y > 340 }],
+    [{ legwear: 'skirt' }, { addedContours: [SKIRT] }],
+    [{ legwear: 'skirt' }, { garments: { dress: 1 }, hair: { isLong: true } }],
+    [{ pattern: 'stripes' }, selectLight(({ y }) => Math.sin(y / 3) > 0)],
+    [{ pattern: 'dots' }, selectLight(({ x, y }) => Math.sin(x / 3) * Math.sin(y / 3) > 0)],
+    [
+        { pattern: 'star' },
+        selectLight(({ x, y }) => Math.hypot(x, y - 75) < 38 && Math.sin(x / 3) * Math.sin(y / 3) > 0),
+    ],
+    [{ collar: 'pointed' }, { isSkin: ({ x, y }) => y > -40 && Math.abs(x) < -0.6 * y }],
+    [{ outerwear: 'jacket' }, selectLight(({ x }) => Math.abs(x) < 20)],
+    [{ outerwear: 'bib' }, selectLight(({ x, y }) => y > 35 && Math.abs(x) < 55)],
+    [
+        { outerwear: 'jacket', hasBowTie: true },
+        { ...ADULT, garments: { jacket: 1, bowTie: 1 } },
+    ],
+    [{ hat: { kind: 'beanie' } }, { accessories: [CROWN] }],
+    [{ hat: { kind: 'cap' } }, { accessories: [CROWN], isSkin: ({ x, y }) => Math.abs(x) > 108 && y > 0 }],
+    [{ hat: { kind: 'sunHat' } }, { accessories: [BRIM] }],
+])('reads %j', (expected, options) => {
+    expect(readOutfit(options)).toMatchObject(expected);
+});

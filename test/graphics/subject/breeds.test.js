@@ -1,0 +1,43 @@
+import { identifyHeads } from '../../../src/graphics/subject/classes/breeds';
+import { createRange } from '../../../src/utilities/math/series';
+
+const CLASSES = { basset: 161, pug: 254, pomeranian: 259, redFox: 277, persianCat: 283, balloon: 417, daisy: 985 };
+const LAYERS = [{ rect: { x: 0, y: 0, width: 1000, height: 1000 } }];
+
+/** Resolves to the head of a `kind` after a classifier that is sure of the class at `classIndex`, if there is one. */
+async function identifyHead(kind, classIndex) {
+    const probabilities = new Float32Array(1000).map((_, index) => Number(index === classIndex));
+    const runner = { readLayer: () => null, runModel: async () => ({ probabilities }) };
+    const head = { kind, center: { x: 500, y: 500 }, size: 100, traits: { longFur: -4 } };
+    return (await identifyHeads(runner, LAYERS, [head], probabilities))[0];
+}
+
+test.each([
+    ['dog', 'basset', { ears: 'long', hasLongFur: false }],
+    ['dog', 'pug', { ears: 'folded', muzzle: 'flat', tail: 'curled' }],
+    ['dog', 'pomeranian', { ears: 'pointed', hasLongFur: true }],
+    ['cat', 'persianCat', { ears: 'small', hasLongFur: true }],
+])('describes a %s of the class %s', async (kind, className, expected) => {
+    expect((await identifyHead(kind, CLASSES[className])).breed).toMatchObject(expected);
+});
+
+test('knows each of the 118 breeds of dog', async () => {
+    const heads = await Promise.all(createRange(151, 268).map((classIndex) => identifyHead('dog', classIndex)));
+
+    expect(heads.filter(({ isOtherSpecies }) => !isOtherSpecies)).toHaveLength(118);
+});
+
+test('marks a fox as another species', async () => {
+    expect((await identifyHead('dog', CLASSES.redFox)).isOtherSpecies).toBe(true);
+});
+
+test.each([
+    ['dog', 'daisy'],
+    ['toy', 'balloon'],
+])('drops the face of a %s on a %s', async (kind, className) => {
+    expect(await identifyHead(kind, CLASSES[className])).toBeUndefined();
+});
+
+test('keeps the face of a toy that is of no class', async () => {
+    expect(await identifyHead('toy')).toMatchObject({ kind: 'toy' });
+});
