@@ -1,12 +1,21 @@
 import { identifyHeads } from '../../../src/graphics/subject/classes/breeds';
 import { createRange } from '../../../src/utilities/math/series';
 
-const CLASSES = { basset: 161, pug: 254, pomeranian: 259, redFox: 277, persianCat: 283, balloon: 417, daisy: 985 };
+const CLASSES = {
+    chihuahua: 151,
+    basset: 161,
+    pug: 254,
+    pomeranian: 259,
+    redFox: 277,
+    persianCat: 283,
+    balloon: 417,
+    daisy: 985,
+};
 const LAYERS = [{ rect: { x: 0, y: 0, width: 1000, height: 1000 } }];
 
-/** Resolves to the head of a `kind` after a classifier that is sure of the class at `classIndex`, if there is one. */
-async function identifyHead(kind, classIndex) {
-    const probabilities = new Float32Array(1000).map((_, index) => Number(index === classIndex));
+/** Resolves to the head of a `kind` after a classifier that gives the class at `classIndex`, if any, this `probability`. */
+async function identifyHead(kind, classIndex, probability = 1) {
+    const probabilities = new Float32Array(1000).map((_, index) => (index === classIndex ? probability : 0));
     const runner = { readLayer: () => null, runModel: async () => ({ probabilities }) };
     const head = { kind, center: { x: 500, y: 500 }, size: 100, traits: { longFur: -4 } };
     return (await identifyHeads(runner, LAYERS, [head], probabilities))[0];
@@ -25,6 +34,13 @@ test('knows each of the 118 breeds of dog', async () => {
     const heads = await Promise.all(createRange(151, 268).map((classIndex) => identifyHead('dog', classIndex)));
 
     expect(heads.filter(({ isOtherSpecies }) => !isOtherSpecies)).toHaveLength(118);
+});
+
+test.each([
+    [0.95, 'dog'],
+    [0.6, 'cat'],
+])('takes the face of a cat that is a chihuahua with probability %s for a %s', async (probability, expected) => {
+    expect((await identifyHead('cat', CLASSES.chihuahua, probability)).kind).toBe(expected);
 });
 
 test('marks a fox as another species', async () => {

@@ -9,7 +9,7 @@ import { turnToViewer } from './features/turnToViewer';
 import { selectPoints } from './landmarks';
 import { detectBaldness } from './measuring/detectBaldness';
 import { detectBeard } from './measuring/detectBeard';
-import { detectEars } from './measuring/detectEars';
+import { completeEars, detectEars } from './measuring/detectEars';
 import { detectGlasses } from './measuring/detectGlasses';
 import { detectGlassesArm } from './measuring/detectGlassesArm';
 import { fitSkull } from './measuring/fitSkull';
@@ -20,7 +20,7 @@ import { measureMouthColors } from './measuring/measureMouthColors';
 import { readFace } from './measuring/readFace';
 import { traceSkinEdge } from './measuring/traceSkinEdge';
 import { shapeEar } from './outline/ears';
-import { smoothBangs } from './outline/hairline';
+import { roundHairline, smoothBangs } from './outline/hairline';
 import { styleHair } from './outline/hairstyle';
 import { assembleHead, listOutlines } from './outline/head';
 import { closeSkin, smoothSkinEdge } from './outline/skin';
@@ -28,13 +28,17 @@ import { shapeWisps } from './outline/wisps';
 
 function shapeHair(hairline, face) {
     const hair = measureHair(hairline, face);
+    if (face.drawnCore && hair.isLong && !hair.bangs && !hair.isCurly) {
+        const { sections, partingIndex } = measureHair(roundHairline(hairline), face);
+        return styleHair({ ...hair, sections, partingIndex }, face);
+    }
     // Bangs get locks of their own, which the dents of the real ones would distort. A small face shows no dents.
     const hasDents = hair.bangs && !hair.isCurly && !face.isSmall;
     return styleHair(hasDents ? measureHair(smoothBangs(hairline), face) : hair, face);
 }
 
 function measureHead(face, lenses) {
-    const ears = detectEars(face).map(shapeEar);
+    const ears = (face.isRedrawn ? completeEars(face) : detectEars(face)).map(shapeEar);
     const rays = limitRays(face, ears, lenses);
     // The short, fair hair of a child passes for skin.
     const canBeBald = !face.isRedrawn || face.youth < 0.1 || face.youth > 0.85;

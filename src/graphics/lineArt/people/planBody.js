@@ -1,4 +1,5 @@
 import { interpolateValues } from '../../../utilities/math/series';
+import { isBall } from './body/balls';
 import { createBuild } from './body/builds';
 import { chooseGestures, PROP_GESTURES } from './body/gestures';
 import { hasSkirt } from './body/legs';
@@ -11,12 +12,20 @@ const MATURITY_RANGES = { bust: [0.45, 1], half: [0.7, 0.95], whole: [0, 0.75] }
 const SKIRT_CLEARANCE = 11;
 const MAX_INFANT_MATURITY = 0.08;
 
+/** The panels of a jersey pass for a bib or a collar, and the ball would be drawn twice. */
+function dressAsPlayer(person) {
+    const { outfit, legs, isInPicture } = person;
+    const legwear = legs.some(([, knee]) => isInPicture(knee)) ? outfit.legwear : 'shorts';
+    const collar = outfit.collar === 'pointed' ? 'band' : outfit.collar;
+    return { ...person, heldThing: null, outfit: { ...outfit, legwear, collar, outerwear: null } };
+}
+
 /** Returns the plan that drawBody takes for a person of measureGroup.js. */
 export function planBody(person, { framing, prop }) {
-    const { portrait, outfit, maturity, heldThing, isTouching } = person;
+    const { portrait, outfit, maturity, heldThing, isTouching } = isBall(prop) ? dressAsPlayer(person) : person;
     const build = createBuild(interpolateValues(...MATURITY_RANGES[framing], maturity));
     const armDrop = build.armDrop - (hasSkirt(outfit) ? SKIRT_CLEARANCE : 0);
-    if (prop) {
+    if (PROP_GESTURES[prop]) {
         return { build, outfit, prop, stance: prop === 'swing' ? PERCHING : STANDING, gestures: PROP_GESTURES[prop] };
     }
     if (framing === 'bust') {
@@ -31,5 +40,5 @@ export function planBody(person, { framing, prop }) {
                   facing: -Math.sign(portrait.skullX),
               });
     const gestures = chooseGestures(readArms(person), { isSeated: stance.isSeated, heldThing, isTouching, armDrop });
-    return { build, outfit, stance, gestures, prop: stance === PERCHING ? 'bench' : null };
+    return { build, outfit, stance, gestures, prop: stance === PERCHING ? 'bench' : prop };
 }

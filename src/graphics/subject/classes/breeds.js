@@ -70,10 +70,13 @@ export const PET_CLASSES = {
 };
 /** All animals, and the teddy bear. */
 const ANIMAL_CLASSES = [...createRange(0, 397), 850];
-const ALL_PET_CLASSES = [...Object.values(DOG_GROUPS).flatMap(({ classes }) => classes), ...PET_CLASSES.cat];
+const DOG_CLASSES = Object.values(DOG_GROUPS).flatMap(({ classes }) => classes);
+const ALL_PET_CLASSES = [...DOG_CLASSES, ...PET_CLASSES.cat];
 const MIN_ANIMAL_PROBABILITY = 0.05;
 /** A rabbit or a fox has the face of a pet, but must not be redrawn as one. */
 const MIN_PET_SHARE = 0.3;
+/** A chihuahua can have the face of a cat, but a hairless cat is never this surely of one breed of dog. */
+const SURE_BREED_PROBABILITY = 0.85;
 /** In face sizes. */
 const HEAD_SQUARE_SIZE = 5;
 
@@ -108,17 +111,20 @@ export async function identifyHeads(runner, layers, heads, subjectProbabilities)
         const ofHead = await classifyRect(runner, layers, createSquare(head.center, HEAD_SQUARE_SIZE * head.size));
         const ofBody = heads.length === 1 ? subjectProbabilities : ofHead;
         const readProbability = (index) => (ofHead[index] + ofBody[index]) / 2;
-        const describeBreed = { dog: describeDog, cat: describeCat }[head.kind];
+        const isSurelyDog = DOG_CLASSES.some((index) => readProbability(index) > SURE_BREED_PROBABILITY);
+        const kind = head.kind === 'cat' && isSurelyDog ? 'dog' : head.kind;
+        const describeBreed = { dog: describeDog, cat: describeCat }[kind];
         const [animalProbability, petProbability] = [ANIMAL_CLASSES, ALL_PET_CLASSES].map((classes) =>
             sumValues(classes.map(readProbability)),
         );
         // ImageNet has no class for a doll or a snowman, so only a sure class rules out a toy.
         if (
             animalProbability > MIN_ANIMAL_PROBABILITY ||
-            (head.kind === 'toy' && Math.max(...ofBody) < 1 - MIN_ANIMAL_PROBABILITY)
+            (kind === 'toy' && Math.max(...ofBody) < 1 - MIN_ANIMAL_PROBABILITY)
         ) {
             identifiedHeads.push({
                 ...head,
+                kind,
                 breed: describeBreed?.(readProbability, head.traits),
                 isOtherSpecies: petProbability < MIN_PET_SHARE * animalProbability,
             });

@@ -1,6 +1,7 @@
 import { createSquare, getBoundingRect, getCenter, getLongEdge } from '../../photo/rects';
 import { PET_CLASSES } from './breeds';
 import { classifyRect, sumGroups } from './classifyRect';
+import { GARMENT_CLASSES } from './garments';
 
 /** The indexes in ImageNet of what is drawn in a way of its own. */
 const SUBJECT_CLASSES = {
@@ -10,6 +11,10 @@ const SUBJECT_CLASSES = {
     // Acoustic guitar, banjo and electric guitar
     guitar: [402, 420, 546],
     swing: [843],
+    basketball: [430],
+    // A small soccer ball is also taken for a rugby ball or a volleyball.
+    soccerBall: [768, 805, 890],
+    dress: GARMENT_CLASSES.dress,
 };
 
 /** Resolves to the `probabilities` of all classes for a rough `subject`, and to those of its `classes` by name. */

@@ -2,7 +2,7 @@ import { movePoint } from '../../drawing/shapes';
 import { createSquare, getCenter } from '../../photo/rects';
 import { classifyRect, sumGroups } from './classifyRect';
 
-const GARMENT_CLASSES = {
+export const GARMENT_CLASSES = {
     // Bow tie, cardigan, lab coat, military uniform, suit, trench coat, Windsor tie and groom
     jacket: [457, 474, 617, 652, 834, 869, 906, 982],
     bowTie: [457],

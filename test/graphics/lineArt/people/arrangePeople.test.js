@@ -50,6 +50,13 @@ test('keeps the ball that a child holds', () => {
     expect(coversPoint(arrangeChild({ ...hands, accessories: [ball] }), 110, -50)).toBe(true);
 });
 
+test.each(['soccerBall', 'basketball'])('puts a %s on the ground beside a child who plays with one', (name) => {
+    const { silhouette } = arrangeChild({ classes: { [name]: 1 } });
+
+    const { bottom } = getBounds(silhouette.flat());
+    expect(silhouette.map((contour) => getBounds(contour).bottom)).toEqual(Array(2).fill(expect.closeTo(bottom, 0)));
+});
+
 test('hangs a swing above a child who is on one', () => {
     expect(measureBounds(arrangeChild({ classes: { swing: 1 } })).top).toBeLessThan(-210);
 });

@@ -93,7 +93,10 @@ export function createResults({
     const convertRegion = (region) => region.map((contour) => contour.map(SPACE.toPicture));
     const convertLimbs = (limbs) =>
         limbs.map((limb) => limb.map((joint) => ({ z: 0, isVisible: true, ...joint, ...SPACE.toPicture(joint) })));
-    const faces = [HEAD, ...otherHeads].map((center) => ({ ...createFace(center, noseLength), garments }));
+    const faces = [HEAD, ...otherHeads].map((center) => ({
+        ...createFace(center, noseLength),
+        garments: { dress: 0, ...garments },
+    }));
     const isOnHead = indexRegion([HEAD, ...otherHeads].map((center) => createEllipse(center, 46, 70))).containsPoint;
     const silhouette = convertRegion(uniteContours([BODY, addedContours, accessories]));
     return {
@@ -105,7 +108,7 @@ export function createResults({
             cutEdges: { bottom: Boolean(bottom) },
             silhouette,
             faces,
-            classes,
+            classes: { dress: 0, ...classes },
             poses: [
                 {
                     nose: SPACE.toPicture(HEAD),

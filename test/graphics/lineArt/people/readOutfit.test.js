@@ -27,7 +27,10 @@ test.each([
     [{ sleeves: 'none' }, { isSkin: ({ x, y }) => Math.abs(x) > 60 && y < 180 }],
     [{ legwear: 'shorts' }, { isSkin: ({ y }) => y > 340 }],
     [{ legwear: 'skirt' }, { addedContours: [SKIRT] }],
-    [{ legwear: 'skirt' }, { garments: { dress: 1 }, hair: { isLong: true } }],
+    [{ legwear: 'skirt' }, { garments: { dress: 0.5 }, hair: { isLong: true } }],
+    [{ legwear: 'trousers' }, { garments: { dress: 0.5 }, youth: 0 }],
+    [{ legwear: 'skirt' }, { classes: { dress: 1 } }],
+    [{ legwear: 'shorts' }, { isSkin: ({ y }) => y > 280, bottom: 340 }],
     [{ pattern: 'stripes' }, selectLight(({ y }) => Math.sin(y / 3) > 0)],
     [{ pattern: 'dots' }, selectLight(({ x, y }) => Math.sin(x / 3) * Math.sin(y / 3) > 0)],
     [

@@ -4,6 +4,7 @@ import { stackLayers, transformLayer } from '../../../drawing/stackLayers';
 import { getCorners } from '../../../photo/rects';
 import { clipLayer } from '../../anatomy/layers';
 import { drawArm } from './arms';
+import { drawBall, isBall } from './balls';
 import { drawLegs } from './legs';
 import { bendLimb } from './limb';
 import { drawBench, drawGuitar, drawSwing } from './props';
@@ -40,8 +41,10 @@ export function drawBody({ build, outfit, gestures, stance, prop, isBust }) {
         ...(prop === 'bench' ? [drawBench(build)] : []),
         ...selectArms(true).map((arm) => shortenEmbrace(arm, build)),
     ]);
+    const legs = drawLegs(stance, outfit, build);
     const body = stackLayers([
-        ...drawLegs(stance, outfit, build),
+        ...(isBall(prop) ? [drawBall(prop, legs)] : []),
+        ...legs,
         ...selectArms(false),
         ...drawTorso(outfit, build, isBust || prop === 'guitar'),
         ...(prop === 'guitar' ? [drawGuitar(build)] : []),

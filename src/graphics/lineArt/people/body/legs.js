@@ -90,11 +90,11 @@ function drawLap({ legRadius, torsoLength }) {
 
 export const hasSkirt = ({ legwear }) => legwear === 'skirt' || legwear === 'gown';
 
-/** A skirt flares from the waist until it covers the knees of `legs`, or their shins if it `isLong`. */
-function drawSkirt(legs, isLong, { radius, shoulderX, torsoLength, legBoneLength }) {
+/** A skirt flares from the waist until it covers the knees of `legs`, or their shins if it is a gown. */
+function drawSkirt(legs, { legwear, pattern }, { radius, shoulderX, torsoLength, legBoneLength }) {
     const waist = { x: 0.88 * shoulderX, y: 0.62 * torsoLength };
     const kneeY = Math.max(...legs.map(([, knee]) => knee.y), torsoLength + 1.6 * radius);
-    const bottom = kneeY + (isLong ? 0.6 * (kneeY - torsoLength) : -0.15 * legBoneLength);
+    const bottom = kneeY + (legwear === 'gown' ? 0.6 * (kneeY - torsoLength) : -0.15 * legBoneLength);
     const corner = { x: waist.x + 0.75 * radius + 0.3 * (bottom - waist.y), y: bottom };
     const placePoint = (across, down) => ({
         x: across * (waist.x + (corner.x - waist.x) * down ** 0.8),
@@ -108,7 +108,8 @@ function drawSkirt(legs, isLong, { radius, shoulderX, torsoLength, legBoneLength
             createArch(placePoint(pleats[index], 1), placePoint(across, 1), { sag: radius / 3 }),
         );
     const contour = [...createPleat(-1), ...scallops, ...reverseCurve(createPleat(1))];
-    return createLayer(contour, { trims: pleats.slice(1, -1).map(createPleat), ornaments: listDots(contour, radius) });
+    const [folds, dots] = [pleats.slice(1, -1).map(createPleat), listDots(contour, radius)];
+    return createLayer(contour, pattern === 'dots' ? { trims: dots } : { trims: folds, ornaments: dots });
 }
 
 /** Returns the Layers of everything below the waist in a `stance` of stances.js, from back to front. */
@@ -123,7 +124,7 @@ export function drawLegs(stance, outfit, build) {
         ),
     );
     const drawFeet = (drawFoot) => stance.legs.map((leg, index) => drawFoot(leg, legs[index][2], radius));
-    const skirt = hasSkirt(outfit) && drawSkirt(legs, legwear === 'gown', build);
+    const skirt = hasSkirt(outfit) && drawSkirt(legs, outfit, build);
     if (stance.isSeated) {
         return [drawLap(build), ...(skirt ? [skirt] : []), ...drawFeet(drawSole)];
     }

@@ -57,7 +57,7 @@ function measureRay(ray, center, skinRadius, { isHair, isInPicture }) {
 
 const getEllipseRadius = ({ x, y }, radiusX, radiusY) => 1 / Math.hypot(x / radiusX, y / radiusY);
 
-function evenOutRadii(measuredRadii, skinRadii, center, { hair: { isCurly }, head }, isSharp) {
+function evenOutRadii(measuredRadii, skinRadii, center, { hair: { isCurly, isLong }, head }, isSharp) {
     const limits = THICKNESSES[isSharp ? 'sharp' : 'blurred'];
     const radiusX = SKULL.radiusX + SKULL.widthPerShift * Math.abs(center.x);
     const skullRadii = RAYS.map((ray) => getEllipseRadius(ray, radiusX, SKULL.radiusY));
@@ -67,7 +67,9 @@ function evenOutRadii(measuredRadii, skinRadii, center, { hair: { isCurly }, hea
     const thickness = clamp(getMedian(thicknesses) ?? limits.min, 0, isCurly ? 2 * limits.max : limits.max);
     const radii = RAYS.map((ray, index) => {
         const usual = skullRadii[index] + thickness;
-        const radius = measuredRadii[index] ?? usual;
+        // Long hair covers the top of a head, even where a rounded hairline starts its ray on skin.
+        const isMissed = isLong && isOnTop(ray) && measuredRadii[index] === 0;
+        const radius = isMissed ? usual : (measuredRadii[index] ?? usual);
         const isBehind = ray.x * center.x > TURNED_SHIFT && ray.y < 0.4;
         if (isOnTop(ray) || isBehind) {
             const steadyRadius = clamp(

@@ -31,7 +31,7 @@ export const isChild = ({ maturity }) => maturity < 0.58;
  * of photoReaders.js.
  */
 export function measurePerson(portrait, results) {
-    const { poses, image, width } = results.picture;
+    const { poses, image, width, faces, classes } = results.picture;
     const pose = findPose(portrait, poses);
     const [top, base] = [pose.arms, pose.legs].map((limbs) => getCentroid(limbs.map(([root]) => root)));
     const space = createFaceSpace({ origin: top, down: getDirection(top, base), scale: pose.faceSize / FACE_SIZE });
@@ -44,11 +44,13 @@ export function measurePerson(portrait, results) {
     // A torso that leans toward the camera is as long as its shoulders suggest.
     const stature = clamp(Math.max(torsoLength, 1.35 * getDistance(arms[0][0], arms[1][0])), ...TORSO_LENGTHS);
     const childRating = rateAsChild(portrait.detectedFace, getDistance(top, base), pose.isGuessed);
+    const { garments } = portrait.detectedFace;
     const person = {
         ...createReaders(space, results),
         portrait,
         hat: findHat(portrait, results),
-        garments: portrait.detectedFace.garments,
+        // Only the view of the whole subject shows a skirt.
+        garments: faces.length === 1 ? { ...garments, dress: Math.max(garments.dress, classes.dress) } : garments,
         space,
         arms,
         legs,

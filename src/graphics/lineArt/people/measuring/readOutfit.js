@@ -1,12 +1,14 @@
 import { createRange, findBest, getMean } from '../../../../utilities/math/series';
 import { interpolatePoints } from '../../../drawing/curves';
 import { SIDES } from '../../featureKit/faceSpace';
+import { hasSkirt } from '../body/legs';
 import { isAsleep, isBaby, isChild } from './measurePerson';
 import { measureReach } from './photoReaders';
 import { readTop } from './readTop';
 
 /** In radii of an upper arm. Two legs in trousers are narrower than the first, and a coat or a seat than the second. */
 const MIN_SKIRT_WIDTHS = { likely: 9.8, certain: 15 };
+const GARMENT_PROBABILITIES = { likely: 0.4, certain: 0.6 };
 /** The skin at this `height` above its lowest point. */
 const COLLAR_GAP = { height: 20, maxWidth: 32 };
 
@@ -16,11 +18,13 @@ function hasBareBone(limbs, boneIndex, isSkin) {
     return limbs.some((joints) => isBare(joints.slice(boneIndex)));
 }
 
-const hasBareShin = (legs, isSkin) =>
-    legs.some(
-        ([, knee, ankle]) =>
-            [0, 0.2, 0.4, 0.6].filter((share) => isSkin(interpolatePoints(knee, ankle, share))).length > 1,
-    );
+function hasBareKnee({ legs, isSkin }) {
+    const listPoints = ([hip, knee, ankle]) => [
+        ...[0.6, 0.8].map((share) => interpolatePoints(hip, knee, share)),
+        ...[0, 0.2, 0.4, 0.6].map((share) => interpolatePoints(knee, ankle, share)),
+    ];
+    return legs.some((leg) => listPoints(leg).filter(isSkin).length > 1);
+}
 
 /** The skin inside an open collar ends in a point. */
 function hasOpenCollar({ isSkin, isCloth }) {
@@ -48,21 +52,34 @@ function findSkirt({ legs, torsoLength, radius, portrait, isTouching, isOnSubjec
     const endIndex = rows.findIndex(({ width }) => width < 0.6 * MIN_SKIRT_WIDTHS.likely);
     const { item: hem, score: width } = findBest(endIndex < 0 ? rows : rows.slice(0, endIndex), (row) => row.width);
     const isSeated = legs.some(([hip, knee]) => knee.y - hip.y < Math.max(Math.abs(knee.x - hip.x), 2.5 * radius));
+    // Trousers are widest at the hips.
+    const isLikely = !isSeated && (portrait.hair?.isLong || hem?.y > 1.55 * torsoLength);
     // The legs of a neighbor would pass for a skirt.
-    if (
-        isSeated ||
-        isTouching.includes(true) ||
-        width < MIN_SKIRT_WIDTHS[portrait.hair?.isLong ? 'likely' : 'certain']
-    ) {
+    if (isTouching.includes(true) || width < MIN_SKIRT_WIDTHS[isLikely ? 'likely' : 'certain']) {
         return null;
     }
     return hem.y > 1.9 * torsoLength ? 'gown' : 'skirt';
 }
 
+function readLegwear(person, { pattern, isOnePiece }, isSleeveless) {
+    const { legs, portrait, garments, isInPicture } = person;
+    const isSummerDress = isSleeveless && (isOnePiece || (portrait.hair?.isLong && pattern !== 'plain'));
+    const isDress =
+        garments.dress > GARMENT_PROBABILITIES.certain ||
+        ((portrait.hair?.isLong || isBaby(person)) && (garments.dress > GARMENT_PROBABILITIES.likely || isSummerDress));
+    const hasBareLegs =
+        hasBareKnee(person) || (isSleeveless && isChild(person) && !legs.some(([, knee]) => isInPicture(knee)));
+    if (isDress) {
+        return findSkirt(person) ?? (isChild(person) || hasBareLegs ? 'skirt' : 'gown');
+    }
+    return findSkirt(person) ?? (hasBareLegs ? 'shorts' : 'trousers');
+}
+
 function readClothes(person) {
-    const { arms, legs, portrait, garments, isSkin, isGuessed } = person;
-    const { outerwear, pattern, isOnePiece } = readTop(person);
-    const isLikely = (name) => garments[name] > 0.4;
+    const { arms, portrait, garments, isSkin, isGuessed } = person;
+    const top = readTop(person);
+    const { outerwear } = top;
+    const isLikely = (name) => garments[name] > GARMENT_PROBABILITIES.likely;
     const isTailored = isLikely('jacket') && !isChild(person);
     if (isTailored) {
         return {
@@ -76,9 +93,10 @@ function readClothes(person) {
     }
     // A child without a shirt is drawn with one.
     const isSleeveless = hasBareBone(arms, 0, isSkin) && !isGuessed;
-    const isDress = (portrait.hair?.isLong || isBaby(person)) && (isLikely('dress') || (isSleeveless && isOnePiece));
-    const skirt = findSkirt(person) ?? (isDress ? (isChild(person) ? 'skirt' : 'gown') : null);
-    const legwear = skirt ?? (hasBareShin(legs, isSkin) ? 'shorts' : 'trousers');
+    const legwear = readLegwear(person, top, isSleeveless);
+    const isDress = hasSkirt({ legwear });
+    // The print of a dress covers all of it.
+    const pattern = isDress && top.isOnePiece && ['star', 'heart'].includes(top.pattern) ? 'dots' : top.pattern;
     if (isSleeveless) {
         return { sleeves: 'none', legwear, outerwear: null, collar: 'none', pattern };
     }
@@ -90,7 +108,7 @@ function readClothes(person) {
         legwear,
         // With short sleeves, only the collar is of another color.
         outerwear: outerwear === 'jacket' && sleeves === 'short' ? null : outerwear,
-        collar: hasShirtCollar ? 'pointed' : skirt ? 'round' : 'band',
+        collar: hasShirtCollar ? 'pointed' : isDress ? 'round' : 'band',
         pattern,
     };
 }

@@ -75,7 +75,7 @@ function findPattern({ chest, belly, left, right, leftShoulder, rightShoulder })
     return isPink ? 'heart' : 'star';
 }
 
-/** Returns the `outerwear` and the `pattern` of readOutfit.js, and whether a person `hasBareShoulders`. */
+/** Returns the `outerwear` and the `pattern` of readOutfit.js, and whether the clothes are of one piece, as `isOnePiece`. */
 export function readTop(person) {
     const zones = Object.fromEntries(Object.entries(ZONES).map(([name, zone]) => [name, readZone(zone, person)]));
     const pattern = findPattern(zones);

@@ -11,7 +11,7 @@ import { findSpots } from './findSpots';
 import { tracePatches } from './tracePatches';
 
 /** A bust ends between the throat and the elbows. The photo cuts it off over `minCutShare` of its width. */
-const BUST = { minDepth: 72, maxDepth: 140, maxReach: 160, minCutShare: 0.5, minEyePixels: 85 };
+const BUST = { minDepth: 72, maxDepth: 140, maxReach: 160, minCutShare: 0.65, minEyePixels: 85 };
 
 export const locateBridge = ({ eyes, space }) => space.toPicture(getCentroid(eyes));
 
