@@ -47,11 +47,7 @@ export function createConverter(skia, picture) {
         }
         const figure = drawFigure(results, getStyle(filter, picture, results.lineScale));
         if (filter.hasShading) {
-            results.shading ??= createShading(
-                skia,
-                { ...picture, silhouette: figure.silhouette, clothes: results.anatomy?.clothes },
-                pictureRenderer,
-            );
+            results.shading ??= createShading(figure, results, pictureRenderer);
             figure.drawing.shading = results.shading;
         }
         onProgress?.(1);

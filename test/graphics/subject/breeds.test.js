@@ -24,7 +24,7 @@ async function identifyHead(kind, classIndex, probability = 1) {
 test.each([
     ['dog', 'basset', { ears: 'long', hasLongFur: false }],
     ['dog', 'pug', { ears: 'folded', muzzle: 'flat', tail: 'curled' }],
-    ['dog', 'pomeranian', { ears: 'pointed', hasLongFur: true }],
+    ['dog', 'pomeranian', { ears: 'small', hasLongFur: true }],
     ['cat', 'persianCat', { ears: 'small', hasLongFur: true }],
 ])('describes a %s of the class %s', async (kind, className, expected) => {
     expect((await identifyHead(kind, CLASSES[className])).breed).toMatchObject(expected);

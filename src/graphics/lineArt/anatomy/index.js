@@ -13,8 +13,7 @@ import { getPixelLength, toWorkingPixels } from '../workingPixels';
 /**
  * Returns the `portraits`, `pets` and `hands` as they are drawn, the `lineScale` of style.js, and the `anatomy`:
  * - `silhouette`: that of the picture, fitted to the parts, and its `cutEdges` if they differ from the picture's
- * - `ink`: that of the stacked layers of layers.js
- * - `clothes`: the region of redrawn people below their heads. The rest is in working pixels.
+ * - `ink`: that of the stacked layers of layers.js. The rest is in working pixels.
  * - `lines`: the visible stretches of the parts, each with the `unit` of its space
  * - `clefts` and `folds`: their brush strokes
  * - `redrawnRegion`: where lines may lie if the bodies are drawn anew, or else null
@@ -30,7 +29,6 @@ export function measureAnatomy(results, renderer) {
         ink = mergeInk([]),
         cutEdges,
         hands = results.hands,
-        clothes = [],
         isRedrawn,
         isComplete = false,
     } = arrangePeople(results, renderer) ?? arrangeToy(results) ?? arrangePets(results, renderer);
@@ -56,7 +54,6 @@ export function measureAnatomy(results, renderer) {
         silhouette,
         cutEdges,
         ink,
-        clothes,
         isComplete,
         redrawnRegion: isRedrawn ? indexWorkingRegion(silhouette) : null,
         isOnSoftPart: (point) => softPoints.some((other) => getDistance(point, other) < 2 * POINT_SPACING),

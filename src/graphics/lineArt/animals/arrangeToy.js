@@ -94,5 +94,5 @@ export function arrangeToy(results) {
     });
     const { ink, cover } = mapLayer(toy, space.toPicture);
     const silhouette = [findBest(cover, getSignedArea).item];
-    return { silhouette, ink, clothes: silhouette, pets: [], stacks: [], isRedrawn: true, isComplete: true };
+    return { silhouette, ink, pets: [], stacks: [], isRedrawn: true, isComplete: true };
 }

@@ -19,12 +19,16 @@ import { hasLongHair, measureHair } from './measuring/measureHair';
 import { measureMouthColors } from './measuring/measureMouthColors';
 import { readFace } from './measuring/readFace';
 import { traceSkinEdge } from './measuring/traceSkinEdge';
+import { turnPose } from './measuring/turnPose';
 import { shapeEar } from './outline/ears';
 import { roundHairline, smoothBangs } from './outline/hairline';
 import { styleHair } from './outline/hairstyle';
 import { assembleHead, listOutlines } from './outline/head';
 import { closeSkin, smoothSkinEdge } from './outline/skin';
 import { shapeWisps } from './outline/wisps';
+
+/** In degrees. On a body that faces the viewer, a head that is turned farther looks twisted. */
+const MAX_REDRAWN_YAW = 15;
 
 function shapeHair(hairline, face) {
     const hair = measureHair(hairline, face);
@@ -94,7 +98,7 @@ function measureSideView(face) {
 }
 
 function shapePortrait(face, picture) {
-    const { space, profileDirection, skullX, youth } = face;
+    const { space, photoSpace, profileDirection, skullX, youth } = face;
     const parts = profileDirection ? measureSideView(face) : measureFrontView(face);
     const outlines = listOutlines(parts.head, parts.scalp, face);
     const listSkullPoints = () =>
@@ -102,6 +106,7 @@ function shapePortrait(face, picture) {
     return {
         ...parts,
         space,
+        photoSpace,
         profileDirection,
         skullX,
         youth,
@@ -113,14 +118,20 @@ function shapePortrait(face, picture) {
 
 /**
  * `pose` is the result of estimatePose. The portrait's `hair` is null on a bald head. `redrawFace` returns
- * the portrait for a redrawn body: with nothing in front of its face, and with larger, open eyes.
+ * the portrait for a redrawn body: turned to the viewer, with nothing in front of its face, and with larger, open eyes.
  */
 export function measurePortrait(picture, pose, renderer) {
     const face = readFace(picture, pose, renderer);
-    const redrawFace = ({ minYouth, hairTexture, hasHat }) =>
-        shapePortrait(
-            { ...face, youth: Math.max(minYouth, face.youth), hairTexture, hasHat, isRedrawn: true },
-            picture,
-        );
-    return { ...shapePortrait(face, picture), redrawFace };
+    const portrait = shapePortrait(face, picture);
+
+    function redrawFace({ minYouth, hairTexture, hasHat }) {
+        const traits = { youth: Math.max(minYouth, face.youth), hairTexture, hasHat, isRedrawn: true };
+        // A profile shows too little of a face to turn it.
+        if (pose.profileDirection || Math.abs(pose.yaw) < MAX_REDRAWN_YAW) {
+            return shapePortrait({ ...face, ...traits }, picture);
+        }
+        const frontFace = readFace(picture, turnPose(pose), renderer);
+        return shapePortrait({ ...frontFace, ...traits, unturnedHair: portrait.hair }, picture);
+    }
+    return { ...portrait, redrawFace };
 }

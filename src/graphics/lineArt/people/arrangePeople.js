@@ -12,7 +12,7 @@ import { stackPeople } from './stackPeople';
 
 /** A larger group gets no poses. */
 const MAX_PERSON_COUNT = 6;
-const MIN_PROP_PROBABILITIES = { swing: 0.95, guitar: 0.3, basketball: 0.7, soccerBall: 0.8 };
+const MIN_PROP_PROBABILITIES = { swing: 0.95, guitar: 0.3, basketball: 0.7, soccerBall: 0.75 };
 /** Where each framing cuts off a body, as a share of its torso. */
 const CUT_SHARES = { bust: 0.42, half: 1.42 };
 

@@ -1,6 +1,6 @@
 import { clamp } from '../../../utilities/clamp';
 import { getRamp } from '../../../utilities/math/series';
-import { getBounds, getDirection, getDistance } from '../../drawing/curves';
+import { getBounds, getDirection } from '../../drawing/curves';
 import { mapRegion } from '../../drawing/shapes';
 import { mapLayer, NO_LAYER, subtractFromLayer } from '../anatomy/layers';
 import { createFaceSpace } from '../featureKit/faceSpace';
@@ -68,7 +68,6 @@ export function placePerson({ portrait, build, photoSpace, hairRegion, ...layers
             space: createFaceSpace({ origin, down: getDirection(origin, below), scale: space.scale }),
             contour: portrait.contour.map(movePoint),
             hairRegion: mapRegion(hairRegion, space.toPicture),
-            isMoved: getDistance(origin, portrait.space.origin) > space.scale,
         },
     };
 }

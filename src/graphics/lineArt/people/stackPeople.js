@@ -10,7 +10,7 @@ const MIN_HOLE_AREA = 900;
 
 /**
  * Stacks the results of placePerson, and cuts them off at `cutY` unless that is null. Returns their `silhouette` with
- * the `petRegion`, their `ink`, their `portraits`, and the `clothes` of anatomy/index.js.
+ * the `petRegion`, their `ink` and their `portraits`.
  */
 export function stackPeople(placedPeople, petRegion, cutY) {
     // Of two people who overlap, the lower one is usually in front.
@@ -37,9 +37,6 @@ export function stackPeople(placedPeople, petRegion, cutY) {
         visibleRegion: findVisiblePart(frame, face),
         hairRegion: findVisiblePart(portrait.hairRegion, hair),
     }));
-    const realParts = portraits
-        .filter(({ isMoved }) => !isMoved)
-        .flatMap(({ contour, hairRegion }) => [contour, ...hairRegion]);
     return {
         silhouette: [
             ...cover.filter((contour) => Math.abs(getSignedArea(contour)) > MIN_HOLE_AREA * scale ** 2),
@@ -47,6 +44,5 @@ export function stackPeople(placedPeople, petRegion, cutY) {
         ],
         ink,
         portraits,
-        clothes: subtractContours(cover, realParts),
     };
 }

@@ -5,7 +5,7 @@ import { createSquare } from '../../photo/rects';
 import { classifyRect } from './classifyRect';
 
 /**
- * - `ears`: 'tall', 'pointed', 'folded', 'hanging' or 'long', and on a cat also 'wide' or 'small'
+ * - `ears`: 'small', 'pointed', 'tall', 'folded', 'hanging' or 'long', and on a cat also 'wide'
  * - `muzzle`: 'flat', 'short' or 'long'
  * - `size`: 'small', 'medium' or 'large'
  * - `tail`: 'plain' or 'curled'
@@ -52,8 +52,16 @@ const DOG_GROUPS = {
     shepherd: { classes: [173, 224, 225, 227, 235, 236, 263, 264], ears: 'tall' },
     // A Shiba Inu is taken for a dingo.
     husky: { classes: [174, 248, 249, 250, 253, 273], ears: 'pointed', tail: 'curled' },
+    pomeranian: {
+        classes: [259, 260],
+        size: 'small',
+        ears: 'small',
+        muzzle: 'short',
+        tail: 'curled',
+        hasLongFur: true,
+    },
     spitz: {
-        classes: [223, 258, 259, 260, 261],
+        classes: [223, 258, 261],
         size: 'medium',
         ears: 'pointed',
         muzzle: 'short',

@@ -12,8 +12,8 @@ const SUBJECT_CLASSES = {
     guitar: [402, 420, 546],
     swing: [843],
     basketball: [430],
-    // A small soccer ball is also taken for a rugby ball or a volleyball.
-    soccerBall: [768, 805, 890],
+    // A small soccer ball is also taken for a volleyball.
+    soccerBall: [805, 890],
     dress: GARMENT_CLASSES.dress,
 };
 

@@ -74,6 +74,16 @@ describe('hair', () => {
         expect(measureBounds(arrangeChild({ isHair })).top).toBeGreaterThan(-185);
     });
 
+    test.each([
+        ['pale', true, 230],
+        ['dark', false, 30],
+    ])('that sticks out before a %s background becomes a pigtail: %s', (_, hasPigtail, lightness) => {
+        const isHair = ({ x, y }) => Math.hypot(x, y + 110) < 60 || (x > 0 && x < 100 && Math.abs(y + 118) < 20);
+        const getLightness = (point) => (isHair(point) ? 30 : lightness);
+
+        expect(coversPoint(arrangeChild({ isHair, getLightness }), 82, -100)).toBe(hasPigtail);
+    });
+
     test('falls over both shoulders if it is long on one side', () => {
         const isHair = ({ x, y }) => x > 30 && x < 75 && y < 30;
         const [{ hairRegion }] = arrangeChild({ isHair, hair: { isLong: true } }).portraits;

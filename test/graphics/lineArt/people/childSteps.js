@@ -58,6 +58,7 @@ function createPortrait(detectedFace, { youth, hair, eyes }) {
     const skin = createOutline(createRays(60), createEllipse({ x: 0, y: 0 }, 42, 52));
     const portrait = {
         space,
+        photoSpace: space,
         skin,
         youth,
         eyes,

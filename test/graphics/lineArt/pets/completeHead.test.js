@@ -28,7 +28,7 @@ function convertCat(eyeDepth, { canComplete = true, isOtherSpecies = false } = {
         isOtherSpecies,
     };
     return convertPicture({
-        ...createWholePicture(drawPhoto('#C08040', [], { width: 160, height: 160 })),
+        ...createWholePicture(drawPhoto('#C08040', [], { width: 600, height: 600 })),
         silhouette,
         cutEdges: findCutEdges(silhouette, SIZE),
         hasBackground: false,

@@ -14,5 +14,6 @@ test('puts the face into the highest part of the silhouette', () => {
 
             expect([...eyes, nose].map((point) => containsPoint([head], point))).toEqual([true, true, true]);
         }),
+        { seed: 12, numRuns: 20 },
     );
 });

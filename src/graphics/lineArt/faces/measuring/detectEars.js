@@ -66,6 +66,7 @@ export function completeEars(face) {
     );
     const isBare = ({ side, tragus, reach }) =>
         ears.some((ear) => ear.side === side) ||
+        face.unturnedHair?.isLong === false ||
         [0.4, 0.8, 1.2].every((share) => parts.getHair(tragus.x + share * side.direction * reach, tragus.y) < 0.35);
     return listNearSides(face)
         .map((side) => ({ ...usualFit, side, tragus: landmarks[side.tragus] }))

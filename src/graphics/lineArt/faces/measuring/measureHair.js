@@ -100,11 +100,15 @@ function findParting(sections) {
     return findBest(createRange(1, sections.length - 2), ratePeak).item ?? 0;
 }
 
-export function hasLongHair({ visibleSides, landmarks, parts }) {
-    return visibleSides.some(
-        ({ tragus, direction }) =>
-            positionShape(LONG_HAIR_OFFSETS, landmarks[tragus], direction).filter((point) => isInHair(point, parts))
-                .length > 2,
+/** Turning a head stretches its hair, so that keeps the length and the curls of its `unturnedHair`. */
+export function hasLongHair({ visibleSides, landmarks, parts, unturnedHair }) {
+    return (
+        unturnedHair?.isLong ??
+        visibleSides.some(
+            ({ tragus, direction }) =>
+                positionShape(LONG_HAIR_OFFSETS, landmarks[tragus], direction).filter((point) => isInHair(point, parts))
+                    .length > 2,
+        )
     );
 }
 
@@ -122,7 +126,8 @@ export function measureHair(hairline, face) {
         bangs: isCovered ? null : findBangs(topSections, face),
         isCovered,
         isFine: isFine(face),
-        isCurly: !isCovered && (face.hairTexture === 'curly' || hasCurls(sections, face)),
+        isCurly:
+            !isCovered && (face.hairTexture === 'curly' || (face.unturnedHair?.isCurly ?? hasCurls(sections, face))),
         isWavy: face.hairTexture === 'wavy',
         isLong: hasLongHair(face),
     };

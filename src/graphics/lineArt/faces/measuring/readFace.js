@@ -18,7 +18,7 @@ const STEP = { pictureUnits: 7.3, perFace: 0.27, min: 1.35, max: 2.9 };
  * the distance between samples.
  */
 export function readFace(picture, pose, renderer) {
-    const { space, landmarks, profileDirection } = pose;
+    const { space, photoSpace = space, landmarks, profileDirection } = pose;
     const step = clamp(
         Math.max(STEP.pictureUnits / space.scale, STEP.perFace * picture.faces.length),
         STEP.min,
@@ -26,11 +26,12 @@ export function readFace(picture, pose, renderer) {
     );
     const visibleSides = SIDES.filter(({ direction }) => direction !== profileDirection);
     const pixelSize = Math.round(PATCH_SIZE / Math.sqrt(step));
-    const patch = readPatch(renderer, picture, space, pixelSize);
-    const parts = readParts(renderer, picture, space, pixelSize);
+    const patch = readPatch(renderer, picture, photoSpace, pixelSize);
+    const parts = readParts(renderer, picture, photoSpace, pixelSize);
     const otherFaces = picture.faces.filter(({ bounds }) => !isInsideRect(bounds, space.origin));
     return {
         ...pose,
+        photoSpace,
         skullX: -SKULL_DEPTH * Math.sin((pose.yaw * Math.PI) / 180),
         step,
         isSmall: step === STEP.max,
@@ -38,10 +39,10 @@ export function readFace(picture, pose, renderer) {
         patch,
         rays: createRays(Math.round(RAY_COUNT / step)),
         skinColor: patch.getMedianColor(visibleSides.flatMap(({ cheek }) => selectPoints(landmarks, cheek))),
-        getBoundary: readBoundaries(renderer, picture, space, pixelSize >> 1),
+        getBoundary: readBoundaries(renderer, picture, photoSpace, pixelSize >> 1),
         parts,
         isOnOtherFace: (point) =>
             parts.getFace(point.x, point.y) > 0.5 &&
-            otherFaces.some(({ bounds }) => isInsideRect(bounds, space.toPicture(point))),
+            otherFaces.some(({ bounds }) => isInsideRect(bounds, photoSpace.toPicture(point))),
     };
 }

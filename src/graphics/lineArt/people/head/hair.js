@@ -16,6 +16,7 @@ import { createCurve, createLayer, createLoop } from '../../anatomy/layers';
 import { SIDES } from '../../featureKit/faceSpace';
 import { createRays, getEnvelope } from '../../featureKit/rays';
 import { curlContour } from '../../hair/styleHairEdge';
+import { compareMaterials } from '../../materials';
 import { outlineLongHair } from './longHair';
 
 const RAYS = createRays(40);
@@ -28,8 +29,8 @@ const THICKNESSES = { sharp: { min: 5, max: 26, maxChange: 12 }, blurred: { min:
 const MAX_RADIUS = 120;
 /** A skull that lies this far beside its face shows its back. */
 export const TURNED_SHIFT = 11;
-/** A pigtail stands out from the rest by more than this. */
-const MIN_TUFT_LENGTH = 19;
+/** A pigtail stands out from the rest of the hair, and from what lies beyond it. */
+const MIN_TUFT = { length: 19, contrast: 0.4 };
 /** From its root on the right side of a head. */
 // prettier-ignore
 const PIGTAIL = {
@@ -116,7 +117,14 @@ export function outlineHair(portrait, isSharp, readers) {
             Math.max(radii[index], ...[-4, 4].map((offset) => measuredRadii[index + offset] ?? Infinity));
         const measureExcess = (index) => Math.min(measuredRadii[index], measuredRadii[index + 1]) - getBase(index);
         const { item: index, score } = findBest(indexes, measureExcess);
-        return score > MIN_TUFT_LENGTH ? [drawTuft(points[index], RAYS[index])] : [];
+        const { x, y } = RAYS[index];
+        // The mask also takes in a background of the hair's color.
+        const colors = [-MAX_GAP, MAX_GAP]
+            .map((offset) => measuredRadii[index] + offset)
+            .map((radius) => readers.getColor(movePoint(center, radius * x, radius * y)));
+        return score > MIN_TUFT.length && compareMaterials(...colors) > MIN_TUFT.contrast
+            ? [drawTuft(points[index], RAYS[index])]
+            : [];
     }
 
     const cap = createLoop(points);

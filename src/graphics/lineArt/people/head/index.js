@@ -13,15 +13,12 @@ import { drawHeadband } from './headband';
 const BELOW_HAT = createShape([[0, -8], [50, 0], [60, 30], [85, 70], [95, 300]]);
 const NO_HAT = { back: NO_LAYER, front: NO_LAYER };
 
-function createHeadReaders({ space }, results) {
+function createHeadReaders(space, results) {
     const readers = createReaders(space, results);
     const measureReach = (point, { origin, scale }) => getDistance(space.toPicture(point), origin) / scale;
     const isOwn = (point) =>
         results.portraits.every((other) => measureReach(point, other.space) >= measureReach(point, space));
-    return {
-        ...readers,
-        isHair: (point) => readers.isHair(point) && isOwn(point),
-    };
+    return { ...readers, isHair: (point) => readers.isHair(point) && isOwn(point) };
 }
 
 /**
@@ -29,8 +26,9 @@ function createHeadReaders({ space }, results) {
  * face. The `hairRegion` is where strands may be drawn, and its `locks` fall in front of the shoulders.
  */
 export function drawHead({ portrait, outfit, isSharp }, results) {
-    const { hair, skullX, outlines } = portrait;
-    const readers = createHeadReaders(portrait, results);
+    const { hair, skullX, outlines, space, photoSpace } = portrait;
+    // Long hair can fall on the far side of a turned head, which its `photoSpace` does not show.
+    const readers = { ...createHeadReaders(photoSpace, results), isLongHair: createHeadReaders(space, results).isHair };
     const hat = outfit.hat ? drawHat(outfit.hat, portrait) : NO_HAT;
     const { cap, region = [], locks = [], tufts = [] } = hair ? outlineHair(portrait, isSharp, readers) : {};
     const hairRegion =

@@ -11,7 +11,7 @@ import { findSpots } from './findSpots';
 import { tracePatches } from './tracePatches';
 
 /** A bust ends between the throat and the elbows. The photo cuts it off over `minCutShare` of its width. */
-const BUST = { minDepth: 72, maxDepth: 140, maxReach: 160, minCutShare: 0.65, minEyePixels: 85 };
+const BUST = { minDepth: 72, maxDepth: 140, maxReach: 160, minCutShare: 0.65, minEyePixels: 110 };
 
 export const locateBridge = ({ eyes, space }) => space.toPicture(getCentroid(eyes));
 
@@ -47,7 +47,7 @@ export function measureBody(pet, silhouette, results, renderer) {
     };
 }
 
-/** True if the photo is a portrait of `pet` that shows both its eyes, and all of its head. Blurred long fur hides the ears. */
+/** True if the photo is a sharp portrait of `pet` that shows both its eyes, and all of its head. */
 export function isBust(pet, { picture, supportMap }) {
     const space = createBodySpace(pet);
     const { isOnSubject, isInPicture } = createEdgeReader(supportMap, space);
@@ -56,10 +56,9 @@ export function isBust(pet, { picture, supportMap }) {
     const cutShare = picture.cutEdges.bottom ? baseline.filter(isOnSubject).length / baseline.length : 0;
     const risesBesideHead = [left, right].some((x) => isOnSubject({ x, y: top }) && !isInPicture({ x, y: top - 1 }));
     const isHeadCut = [left - 1, right + 1].some((x) => isOnSubject({ x, y: 0 }) && !isInPicture({ x, y: 0 }));
-    const isBlurredFur =
-        pet.hasLongFur && (EYE_DISTANCE * space.scale * picture.image.width()) / picture.width < BUST.minEyePixels;
+    const isBlurred = (EYE_DISTANCE * space.scale * picture.image.width()) / picture.width < BUST.minEyePixels;
     return (
-        !(pet.isProfile || pet.isGuessed || isBlurredFur || risesBesideHead || isHeadCut) &&
+        !(pet.isProfile || pet.isGuessed || isBlurred || risesBesideHead || isHeadCut) &&
         bottom > BUST.minDepth &&
         bottom < BUST.maxDepth &&
         Math.max(-left, right) < BUST.maxReach &&
