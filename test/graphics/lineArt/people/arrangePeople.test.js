@@ -1,6 +1,7 @@
 import { containsPoint, getBounds } from '../../../../src/graphics/drawing/curves';
 import { createEllipse } from '../../../../src/graphics/drawing/shapes';
 import { arrangePeople } from '../../../../src/graphics/lineArt/people/arrangePeople';
+import { measureGroup } from '../../../../src/graphics/lineArt/people/measuring/measureGroup';
 import { ADULT, createResults, SPACE } from './childSteps';
 
 const arrangeChild = (options) => arrangePeople(createResults(options));
@@ -102,6 +103,15 @@ describe('two children', () => {
         const [left, right] = locateFaces({ x: 380, y: -95 });
 
         expect(right.x - left.x).toBeLessThan(300);
+    });
+
+    test.each([
+        [10, true],
+        [170, false],
+    ])('who are close and differ in height by %s touch: %s', (rise, expected) => {
+        const [left] = measureGroup(createResults({ youth: 0, otherHeads: [{ x: 110, y: -95 - rise }] }));
+
+        expect(left.isTouching[1]).toBe(expected);
     });
 
     test('keep their order of height', () => {

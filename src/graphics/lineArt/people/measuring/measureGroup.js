@@ -11,6 +11,8 @@ const MIN_FACE_SHARE = 0.55;
 const MAX_TOUCHING_DISTANCE = 2.6;
 /** How much more mature a person is whose face is higher by one face size. */
 const MATURITY_PER_FACE = 0.2;
+/** An arm behind a much taller neighbor would show below their torso. */
+const MAX_TOUCHING_MATURITY_GAP = 0.2;
 
 /** Who is taller tells more about age than a face does, except for a baby, who may be carried. */
 function rankByHeight(people) {
@@ -26,7 +28,7 @@ function rankByHeight(people) {
 
 /**
  * Returns the results of measurePerson from left to right, each with their `outfit`. `isTouching` tells for their left
- * and their right whether somebody is close beside them.
+ * and their right whether somebody of their size is close beside them.
  */
 export function measureGroup(results) {
     const minScale = MIN_FACE_SHARE * Math.max(...results.portraits.map(({ space }) => space.scale));
@@ -43,5 +45,12 @@ export function measureGroup(results) {
             isTouching: SIDES.map((side) => areTouching(portrait, portraits[index + side])),
         })),
     );
-    return people.map((person) => ({ ...person, outfit: readOutfit(person) }));
+    const isOfSameSize = (person, other) => Math.abs(person.maturity - other.maturity) < MAX_TOUCHING_MATURITY_GAP;
+    return people.map((person, index) => ({
+        ...person,
+        outfit: readOutfit(person),
+        isTouching: SIDES.map(
+            (side, sideIndex) => person.isTouching[sideIndex] && isOfSameSize(person, people[index + side]),
+        ),
+    }));
 }
