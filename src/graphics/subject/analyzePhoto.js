@@ -2,8 +2,8 @@ import { DEFAULT_FRAMING } from '../../utilities/create/framing';
 import { getRasterSize } from '../page/pageSize';
 import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
 import { addPets } from './addPets';
-import { classifySubject } from './classes/classifySubject';
 import { addGarments } from './classes/garments';
+import { identifySubject } from './classes/identifySubject';
 import { findCutoutSubject, traceCutout } from './cutout';
 import { findSceneBoundaries, findSubjectBoundaries } from './findBoundaries';
 import { findSubject, NO_SUBJECT } from './findSubject';
@@ -17,7 +17,7 @@ import { segmentHeads } from './segmentPeople';
 /** Resolves to `roughSubject` with its pets, boundaries, exact silhouette, heads and hands. */
 async function addDetails(runner, layers, roughSubject) {
     const [photo, closeUp = photo] = layers;
-    const { classes, probabilities } = await classifySubject(runner, layers, roughSubject);
+    const { classes, probabilities } = await identifySubject(runner, layers, roughSubject);
     const { masks, coats, ...subject } = await addPets(runner, layers, { ...roughSubject, classes }, probabilities);
     subject.isDistinct &&= !(masks && (isFlowerDisk(subject) || isPartOfScene(subject, photo.rect)));
     subject.hands = await findHands(runner, closeUp, subject);

@@ -97,7 +97,7 @@ function transformFace(face, placement) {
  * - `accessories`, `furRegion`: the rough contours of hats and what people hold, and of animals.
  * - `faces`, `hands`, `pets`, `animals`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and addPets.js.
  * - `canComplete`: true unless it `isTraced`, or the user's crop, strokes or alpha channel gave it its outline.
- * - `classes`: see classes/classifySubject.js.
+ * - `classes`: see classes/identifySubject.js.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
 export function createPicture(

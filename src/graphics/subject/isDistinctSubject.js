@@ -8,7 +8,7 @@ import {
     smoothCurve,
 } from '../drawing/curves';
 import { getArea } from '../photo/rects';
-import { showsDaisies } from './classes/classifySubject';
+import { showsDaisies } from './classes/identifySubject';
 import { MASK_LEVEL } from './modelRunner';
 
 // Shares of the photo's area.

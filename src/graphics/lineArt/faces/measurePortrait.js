@@ -3,9 +3,9 @@ import { shapeBrows } from './features/brows';
 import { shapeGlasses } from './features/glasses';
 import { shapeNose } from './features/nose';
 import { describeProfileBrow, shapeProfileEye, shapeProfileLips } from './features/profile';
+import { reducePitch } from './features/reducePitch';
 import { shapeEyes } from './features/shapeEyes';
 import { shapeMouth } from './features/shapeMouth';
-import { turnToViewer } from './features/turnToViewer';
 import { selectPoints } from './landmarks';
 import { detectBaldness } from './measuring/detectBaldness';
 import { detectBeard } from './measuring/detectBeard';
@@ -62,7 +62,7 @@ function measureFrontView(face) {
     const lenses = glasses?.lenses ?? [];
     // Glasses are measured in the photo, so the features must stay under them.
     const isTurned = face.isRedrawn && !glasses;
-    const drawnFace = isTurned ? { ...face, landmarks: turnToViewer(face) } : face;
+    const drawnFace = isTurned ? { ...face, landmarks: reducePitch(face) } : face;
     const selectCurves = (getIndexes) =>
         face.visibleSides.map((side) => selectPoints(drawnFace.landmarks, getIndexes(side)));
     const drawnCore = isTurned ? selectCurves(({ meridians }) => meridians[face.hasHat ? 1 : 2]) : null;
@@ -131,7 +131,9 @@ export function measurePortrait(picture, pose, renderer) {
             return shapePortrait({ ...face, ...traits }, picture);
         }
         const frontFace = readFace(picture, turnPose(pose), renderer);
-        return shapePortrait({ ...frontFace, ...traits, unturnedHair: portrait.hair }, picture);
+        // Turning a head stretches its hair, so the length and the curls are measured before.
+        const unturnedTraits = { unturnedFace: face, hairTexture: portrait.hair?.isCurly ? 'curly' : hairTexture };
+        return shapePortrait({ ...frontFace, ...traits, ...unturnedTraits }, picture);
     }
     return { ...portrait, redrawFace };
 }

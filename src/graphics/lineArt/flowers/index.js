@@ -3,7 +3,7 @@ import { getDistance, getSignedArea, interpolatePoints } from '../../drawing/cur
 import { findNearestIndex, mapRegion } from '../../drawing/shapes';
 import { stackLayers } from '../../drawing/stackLayers';
 import { getCorners } from '../../photo/rects';
-import { showsDaisies } from '../../subject/classes/classifySubject';
+import { showsDaisies } from '../../subject/classes/identifySubject';
 import { getPixelLength, toPictureUnits } from '../workingPixels';
 import { drawBouquet } from './bouquets';
 import { drawDaisies } from './daisies';

@@ -36,7 +36,7 @@ export function arrangePeople(earlierResults, renderer) {
     const drawings = people.map((person) => drawPerson(person, { framing, prop }, results));
     // In a close portrait, the heads stay where they are.
     const spaces =
-        framing === 'bust' ? drawings.map(({ photoSpace }) => photoSpace) : lineUpPeople(drawings, people, companions);
+        framing === 'bust' ? drawings.map(({ bodySpace }) => bodySpace) : lineUpPeople(drawings, people, companions);
     const placedPeople = drawings.map((drawing, index) => placePerson(drawing, spaces[index]));
     const cutY =
         framing === 'whole' ? null : Math.max(...placedPeople.map(({ locateRow }) => locateRow(CUT_SHARES[framing])));

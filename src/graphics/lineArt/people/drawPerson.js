@@ -29,7 +29,7 @@ function locateBody({ space, skullX, skin }, build, maxBend) {
  * Returns the drawing of a person of measureGroup.js, in the space of builds.js:
  * - the Layers `backdrop`, `hair`, `body` and `hat`, from back to front. The face lies before the body.
  * - its `hairRegion`, its `build` and its `portrait`
- * - the `photoSpace` in which its head covers the real one
+ * - the `bodySpace` in which its head covers the real one
  */
 export function drawPerson(person, { framing, prop }, results) {
     const hairTexture = readHairTexture(person.portrait, results);
@@ -39,14 +39,14 @@ export function drawPerson(person, { framing, prop }, results) {
         hasHat: person.hat !== null,
     });
     const plan = planBody(person, { framing, prop });
-    const photoSpace = locateBody(portrait, plan.build, MAX_NECK_BENDS[framing]);
+    const bodySpace = locateBody(portrait, plan.build, MAX_NECK_BENDS[framing]);
     const isSwaddled = isAsleep(person) && framing === 'whole';
     const { backdrop = NO_LAYER, body } = isSwaddled ? { backdrop: drawBasket(), body: drawSwaddle() } : drawBody(plan);
-    const convertPoint = (point) => photoSpace.fromPicture(portrait.space.toPicture(point));
+    const convertPoint = (point) => bodySpace.fromPicture(portrait.space.toPicture(point));
     const { hair, hat, hairRegion, locks } = drawHead({ ...person, portrait }, results);
     return {
         portrait,
-        photoSpace,
+        bodySpace,
         build: plan.build,
         backdrop,
         hair: mapLayer(hair, convertPoint),
@@ -57,8 +57,8 @@ export function drawPerson(person, { framing, prop }, results) {
 }
 
 /** Returns the Layers and the portrait of a result of drawPerson that is placed in `space`, in picture units. */
-export function placePerson({ portrait, build, photoSpace, hairRegion, ...layers }, space) {
-    const movePoint = (point) => space.toPicture(photoSpace.fromPicture(point));
+export function placePerson({ portrait, build, bodySpace, hairRegion, ...layers }, space) {
+    const movePoint = (point) => space.toPicture(bodySpace.fromPicture(point));
     const [origin, below] = [0, 1].map((y) => movePoint(portrait.space.toPicture({ x: 0, y })));
     return {
         ...Object.fromEntries(Object.entries(layers).map(([name, layer]) => [name, mapLayer(layer, space.toPicture)])),

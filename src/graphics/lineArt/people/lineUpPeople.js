@@ -38,10 +38,10 @@ function measureExtent({ backdrop, hair, body, hat, build }, { isTouching }) {
 export function lineUpPeople(drawings, people, { pets: [pet], silhouette: petRegion }) {
     const extents = drawings.map((drawing, index) => measureExtent(drawing, people[index]));
     const { offsets, width } = measureRow(extents, people);
-    const { origin } = drawings[0].photoSpace;
+    const { origin } = drawings[0].bodySpace;
     const scale = pet
         ? SCALE_BESIDE_PET * pet.space.scale
-        : getMedian(drawings.map(({ photoSpace }) => photoSpace.scale));
+        : getMedian(drawings.map(({ bodySpace }) => bodySpace.scale));
 
     function locateRowStart() {
         if (!pet) {

@@ -4,6 +4,7 @@ import { createBuild } from './body/builds';
 import { chooseGestures, PROP_GESTURES } from './body/gestures';
 import { hasSkirt } from './body/legs';
 import { chooseStance, PERCHING, STANDING } from './body/stances';
+import { showsKnee } from './measuring/measurePerson';
 import { readArms, readLegs } from './measuring/readLimbs';
 
 /** The builds of the youngest and the oldest in each framing. Under a large face, narrow shoulders would look frail. */
@@ -14,8 +15,8 @@ const MAX_INFANT_MATURITY = 0.08;
 
 /** The panels of a jersey pass for a bib or a collar, and the ball would be drawn twice. */
 function dressAsPlayer(person) {
-    const { outfit, legs, isInPicture } = person;
-    const legwear = legs.some(([, knee]) => isInPicture(knee)) ? outfit.legwear : 'shorts';
+    const { outfit } = person;
+    const legwear = showsKnee(person) ? outfit.legwear : 'shorts';
     const collar = outfit.collar === 'pointed' ? 'band' : outfit.collar;
     return { ...person, heldThing: null, outfit: { ...outfit, legwear, collar, outerwear: null } };
 }

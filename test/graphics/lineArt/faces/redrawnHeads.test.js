@@ -2,14 +2,20 @@ import { containsPoint, getBounds, resampleCurve } from '../../../../src/graphic
 import { createShape } from '../../../../src/graphics/drawing/shapes';
 import { SIDES } from '../../../../src/graphics/lineArt/faces/landmarks';
 import { completeEars } from '../../../../src/graphics/lineArt/faces/measuring/detectEars';
+import { hasLongHair } from '../../../../src/graphics/lineArt/faces/measuring/measureHair';
 import { roundHairline } from '../../../../src/graphics/lineArt/faces/outline/hairline';
+
+const landmarks = Object.fromEntries(SIDES.map(({ tragus, direction }) => [tragus, { x: 42 * direction, y: 0 }]));
+
+test.each([true, false])('a turned head has long hair if the unturned one has: %s', (isLong) => {
+    const createFace = (hasHair) => ({ visibleSides: SIDES, landmarks, parts: { getHair: () => Number(hasHair) } });
+
+    expect(hasLongHair({ ...createFace(!isLong), unturnedFace: createFace(isLong) })).toBe(isLong);
+});
 
 describe('the ears of a redrawn head', () => {
     /** The face is 84 wide, and its skin goes on to `skinRight`. */
     function fitEars({ yaw = 0, skinRight = 42, isHair = () => false } = {}) {
-        const landmarks = Object.fromEntries(
-            SIDES.map(({ tragus, direction }) => [tragus, { x: 42 * direction, y: 0 }]),
-        );
         const isSkin = (x, y) => Math.abs(x) < 42 || (x > 0 && x < skinRight && Math.abs(y) < 16);
         const parts = { getFace: (x, y) => Number(isSkin(x, y)), getHair: (x) => Number(isHair(x)) };
         return completeEars({ visibleSides: SIDES, yaw, landmarks, parts });

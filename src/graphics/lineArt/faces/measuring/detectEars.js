@@ -3,6 +3,7 @@ import { clamp } from '../../../../utilities/clamp';
 import { createRange, findBest, getMean, getRamp } from '../../../../utilities/math/series';
 import { getDirection } from '../../../drawing/curves';
 import { EAR_RIM, positionEarShape } from '../outline/ears';
+import { hasLongHair } from './measureHair';
 import { refineFit } from './refineFit';
 
 const RIM_TAP_DISTANCE = 2.2;
@@ -66,7 +67,7 @@ export function completeEars(face) {
     );
     const isBare = ({ side, tragus, reach }) =>
         ears.some((ear) => ear.side === side) ||
-        face.unturnedHair?.isLong === false ||
+        (face.unturnedFace && !hasLongHair(face)) ||
         [0.4, 0.8, 1.2].every((share) => parts.getHair(tragus.x + share * side.direction * reach, tragus.y) < 0.35);
     return listNearSides(face)
         .map((side) => ({ ...usualFit, side, tragus: landmarks[side.tragus] }))

@@ -100,15 +100,12 @@ function findParting(sections) {
     return findBest(createRange(1, sections.length - 2), ratePeak).item ?? 0;
 }
 
-/** Turning a head stretches its hair, so that keeps the length and the curls of its `unturnedHair`. */
-export function hasLongHair({ visibleSides, landmarks, parts, unturnedHair }) {
-    return (
-        unturnedHair?.isLong ??
-        visibleSides.some(
-            ({ tragus, direction }) =>
-                positionShape(LONG_HAIR_OFFSETS, landmarks[tragus], direction).filter((point) => isInHair(point, parts))
-                    .length > 2,
-        )
+export function hasLongHair(face) {
+    const { visibleSides, landmarks, parts } = face.unturnedFace ?? face;
+    return visibleSides.some(
+        ({ tragus, direction }) =>
+            positionShape(LONG_HAIR_OFFSETS, landmarks[tragus], direction).filter((point) => isInHair(point, parts))
+                .length > 2,
     );
 }
 
@@ -126,8 +123,7 @@ export function measureHair(hairline, face) {
         bangs: isCovered ? null : findBangs(topSections, face),
         isCovered,
         isFine: isFine(face),
-        isCurly:
-            !isCovered && (face.hairTexture === 'curly' || (face.unturnedHair?.isCurly ?? hasCurls(sections, face))),
+        isCurly: !isCovered && (face.hairTexture === 'curly' || (!face.unturnedFace && hasCurls(sections, face))),
         isWavy: face.hairTexture === 'wavy',
         isLong: hasLongHair(face),
     };

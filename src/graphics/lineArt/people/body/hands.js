@@ -54,7 +54,7 @@ function drawSlab() {
     return [createLayer(createRoundedRectangle(SLAB, 5), { trims: [closeCurve(screen)] }), ...fingertips];
 }
 
-function drawBall() {
+function drawHeldBall() {
     const [rim, band] = [1, 0.45].map((share) => createEllipse(BALL, share * BALL.radius, BALL.radius, 40));
     return createLayer(rim, { trims: [closeCurve(band)] });
 }
@@ -64,5 +64,5 @@ export function drawHand(name) {
     const { edge, fingerLines } = HANDS[name] ?? HANDS.relaxed;
     const contour = traceEdge(edge, 1.5);
     const hand = createLayer(contour, { outlines: [contour], seams: fingerLines.map(createShape) });
-    return stackLayers([...(name === 'ball' ? [drawBall()] : []), hand, ...(name === 'slab' ? drawSlab() : [])]);
+    return stackLayers([...(name === 'ball' ? [drawHeldBall()] : []), hand, ...(name === 'slab' ? drawSlab() : [])]);
 }

@@ -28,7 +28,10 @@ function createHeadReaders(space, results) {
 export function drawHead({ portrait, outfit, isSharp }, results) {
     const { hair, skullX, outlines, space, photoSpace } = portrait;
     // Long hair can fall on the far side of a turned head, which its `photoSpace` does not show.
-    const readers = { ...createHeadReaders(photoSpace, results), isLongHair: createHeadReaders(space, results).isHair };
+    const readers = {
+        ...createHeadReaders(photoSpace, results),
+        isUnturnedHair: createHeadReaders(space, results).isHair,
+    };
     const hat = outfit.hat ? drawHat(outfit.hat, portrait) : NO_HAT;
     const { cap, region = [], locks = [], tufts = [] } = hair ? outlineHair(portrait, isSharp, readers) : {};
     const hairRegion =

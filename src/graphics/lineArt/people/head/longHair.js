@@ -29,11 +29,12 @@ function outlineLock(top, width, bottom) {
 const addWave = ({ x, y }) => ({ x: x + 3.5 * getRamp(y, -30, 10) * (1 + Math.sin(y / 6.5)), y });
 
 /** Returns the regions of the `locks` that fall beside the face from the contour `cap`, and of the hair at the `nape`. */
-export function outlineLongHair(cap, { hair, skullX, profileDirection }, { isLongHair }) {
+export function outlineLongHair(cap, { hair, skullX, profileDirection }, { isUnturnedHair }) {
     const sides = SIDES.filter((side) => side !== profileDirection);
     const showsHair = (y) =>
         sides.some(
-            (side) => [25, 40, 55, 70, 85].filter((x) => isLongHair({ x: skullX + side * x, y: y - 20 })).length > 1,
+            (side) =>
+                [25, 40, 55, 70, 85].filter((x) => isUnturnedHair({ x: skullX + side * x, y: y - 20 })).length > 1,
         );
     const bottom = BOTTOMS.findLast(showsHair) ?? BOTTOMS[0];
     const origin = { x: skullX * (profileDirection ? 0.7 : 0.85), y: 0 };

@@ -23,6 +23,8 @@ export const isAsleep = (person) =>
     person.portrait.eyes.some(({ isOpen, isLaughing }) => !isOpen && !isLaughing) &&
     person.portrait.youth === 1;
 
+export const showsKnee = ({ legs, isInPicture }) => legs.some(([, knee]) => isInPicture(knee));
+
 export const isChild = ({ maturity }) => maturity < 0.58;
 
 /**

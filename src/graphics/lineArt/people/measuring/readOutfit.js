@@ -2,7 +2,7 @@ import { createRange, findBest, getMean } from '../../../../utilities/math/serie
 import { interpolatePoints } from '../../../drawing/curves';
 import { SIDES } from '../../featureKit/faceSpace';
 import { hasSkirt } from '../body/legs';
-import { isAsleep, isBaby, isChild } from './measurePerson';
+import { isAsleep, isBaby, isChild, showsKnee } from './measurePerson';
 import { measureReach } from './photoReaders';
 import { readTop } from './readTop';
 
@@ -12,10 +12,10 @@ const GARMENT_PROBABILITIES = { likely: 0.4, certain: 0.6 };
 /** The skin at this `height` above its lowest point. */
 const COLLAR_GAP = { height: 20, maxWidth: 32 };
 
-/** A hidden limb shows no skin, so the barer of `limbs` counts. `boneIndex` is 0 for an upper arm or a thigh. */
-function hasBareBone(limbs, boneIndex, isSkin) {
+/** A hidden arm shows no skin, so the barer of `arms` counts. `boneIndex` is 0 for the upper arm. */
+function hasBareBone(arms, boneIndex, isSkin) {
     const isBare = ([start, end]) => [0.1, 0.25, 0.4].every((share) => isSkin(interpolatePoints(start, end, share)));
-    return limbs.some((joints) => isBare(joints.slice(boneIndex)));
+    return arms.some((joints) => isBare(joints.slice(boneIndex)));
 }
 
 function hasBareKnee({ legs, isSkin }) {
@@ -62,13 +62,12 @@ function findSkirt({ legs, torsoLength, radius, portrait, isTouching, isOnSubjec
 }
 
 function readLegwear(person, { pattern, isOnePiece }, isSleeveless) {
-    const { legs, portrait, garments, isInPicture } = person;
+    const { portrait, garments } = person;
     const isSummerDress = isSleeveless && (isOnePiece || (portrait.hair?.isLong && pattern !== 'plain'));
     const isDress =
         garments.dress > GARMENT_PROBABILITIES.certain ||
         ((portrait.hair?.isLong || isBaby(person)) && (garments.dress > GARMENT_PROBABILITIES.likely || isSummerDress));
-    const hasBareLegs =
-        hasBareKnee(person) || (isSleeveless && isChild(person) && !legs.some(([, knee]) => isInPicture(knee)));
+    const hasBareLegs = hasBareKnee(person) || (isSleeveless && isChild(person) && !showsKnee(person));
     if (isDress) {
         return findSkirt(person) ?? (isChild(person) || hasBareLegs ? 'skirt' : 'gown');
     }

@@ -18,7 +18,7 @@ const SUBJECT_CLASSES = {
 };
 
 /** Resolves to the `probabilities` of all classes for a rough `subject`, and to those of its `classes` by name. */
-export async function classifySubject(runner, layers, { silhouette, isDistinct }) {
+export async function identifySubject(runner, layers, { silhouette, isDistinct }) {
     const bounds = isDistinct ? getBoundingRect(silhouette.flat()) : layers[0].rect;
     const probabilities = await classifyRect(
         runner,
