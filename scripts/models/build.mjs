@@ -1,6 +1,7 @@
 // npm run build:models. It also runs after each install.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { buildBoundaryDetector } from './boundaries/boundaryDetector.mjs';
+import { buildFaceClassifier } from './faceClassifier.mjs';
 import { buildMaskRefiner } from './maskRefiner.mjs';
 import {
     buildAnimalSegmenter,
@@ -19,6 +20,7 @@ const OUTPUT_URL = new URL('../../assets/models/', import.meta.url);
 const MODEL_BUILDERS = {
     animalSegmenter: buildAnimalSegmenter,
     boundaryDetector: buildBoundaryDetector,
+    faceClassifier: buildFaceClassifier,
     faceDetector: buildFaceDetector,
     faceLandmarker: buildFaceLandmarker,
     handLandmarker: buildHandLandmarker,

@@ -11,6 +11,7 @@ const PERSON_MASK_EXPONENT = 0.7;
 const EXPOSURE = { level: 0.45, minLevel: 0.17 };
 const PERSON_CLASSES = { background: 0, hair: 1, bodySkin: 2, faceSkin: 3, accessories: 5 };
 const ANIMAL_CLASSES = { bird: 3, cat: 8, cow: 10, dog: 12, horse: 13, sheep: 17 };
+const ANIMAL_SEGMENTER_PERSON_CLASS = 15;
 const LANDMARK_OUTPUTS = ['mesh', 'lips', 'leftEye', 'rightEye', 'leftIris', 'rightIris', 'presenceLogit'];
 
 /** Scales `colors` so that the brightest is 1. */
@@ -64,11 +65,13 @@ export function buildPersonSegmenter() {
     return graph.encodeModel();
 }
 
+/** Also marks `people`, however they are turned. */
 export function buildAnimalSegmenter() {
     const graph = createGraph();
     const selectClasses = addClassifier(graph, MODEL_SOURCES.animalSegmenter, 257);
     const probabilities = selectClasses(Object.values(ANIMAL_CLASSES));
     addMaskOutput(graph, graph.addNode('ReduceSum', [probabilities, graph.addIntegers([3])]));
+    addMaskOutput(graph, selectClasses([ANIMAL_SEGMENTER_PERSON_CLASS]), 'people');
     return graph.encodeModel();
 }
 

@@ -5,6 +5,7 @@ import { createInference } from './inference';
 const MODEL_ASSETS = {
     animalSegmenter: () => require('../../assets/models/animalSegmenter.onnx'),
     boundaryDetector: () => require('../../assets/models/boundaryDetector.onnx'),
+    faceClassifier: () => require('../../assets/models/faceClassifier.onnx'),
     faceDetector: () => require('../../assets/models/faceDetector.onnx'),
     faceLandmarker: () => require('../../assets/models/faceLandmarker.onnx'),
     handLandmarker: () => require('../../assets/models/handLandmarker.onnx'),

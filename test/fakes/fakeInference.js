@@ -7,7 +7,10 @@ const isRed = (pixels, offset) => pixels[offset] > 2 * pixels[offset + 1] && pix
  */
 export function createFakeInference({ hasSubject = false } = {}) {
     const models = {
-        animalSegmenter: (pixels) => ({ mask: new Uint8Array(pixels.length / 4) }),
+        animalSegmenter: (pixels) => ({
+            mask: new Uint8Array(pixels.length / 4),
+            people: new Uint8Array(pixels.length / 4),
+        }),
         // Finds no boundaries, and has no opinion on the subject.
         boundaryDetector: (pixels) => ({
             boundaries: new Uint8Array(pixels.length / 16),

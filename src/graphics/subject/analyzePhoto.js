@@ -2,6 +2,7 @@ import { DEFAULT_FRAMING } from '../../utilities/create/framing';
 import { getRasterSize } from '../page/pageSize';
 import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
 import { addPets } from './addPets';
+import { classifyFaces } from './classes/classifyFaces';
 import { addGarments } from './classes/garments';
 import { identifySubject } from './classes/identifySubject';
 import { findCutoutSubject, traceCutout } from './cutout';
@@ -28,7 +29,7 @@ async function addDetails(runner, layers, roughSubject) {
     return {
         ...subject,
         ...(masks && (await refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }))),
-        faces: await addGarments(runner, layers, subject.faces),
+        faces: await addGarments(runner, layers, await classifyFaces(runner, layers, subject.faces)),
         boundaries: [boundaries],
         parts: [...subject.parts, ...headParts],
     };

@@ -2,6 +2,11 @@
 import { findBest } from '../../utilities/math/series';
 import { getDirection, getDistance } from '../drawing/curves';
 
+/** Returns the clockwise tilt of a head. */
+export function getRollDegrees([leftEye, rightEye, , mouth]) {
+    return (Math.atan2(leftEye.x + rightEye.x - 2 * mouth.x, 2 * mouth.y - leftEye.y - rightEye.y) * 180) / Math.PI;
+}
+
 /** Returns the ear that a turned head shows. */
 export const getNearEar = ([, , nose, , ...ears]) => findBest(ears, (ear) => getDistance(ear, nose)).item;
 

@@ -9,7 +9,17 @@ const INPUT_SIZE = { width: 256, height: 256 };
 /** A position, a depth, and the logits of being visible and of being in the view. */
 const VALUES_PER_JOINT = 5;
 /** The model was trained on views that center on the `hips`, with the `crown` above them. */
-const JOINTS = { nose: 0, wrists: [15, 16], knuckles: [19, 20], toes: [31, 32], hips: 33, crown: 34 };
+export const JOINTS = {
+    nose: 0,
+    eyes: [2, 5],
+    ears: [7, 8],
+    lips: [9, 10],
+    wrists: [15, 16],
+    knuckles: [19, 20],
+    toes: [31, 32],
+    hips: 33,
+    crown: 34,
+};
 /** Of the left side, from the root. The next index is the same joint on the right. */
 const LIMBS = { arm: [11, 13, 15], leg: [23, 25, 27, 31] };
 const MIN_VISIBILITY_LOGITS = { inside: -0.5, atEdge: 2.7 };
@@ -41,8 +51,8 @@ function guessAxes({ bounds, keypoints: [leftEye, rightEye, , mouth] }) {
     ];
 }
 
-/** Resolves to the pose along an axis, or to null if the model finds nobody there, or somebody with another `face`. */
-async function fitPose(runner, layer, face, { hips, crown }) {
+/** Resolves to the model's result along an axis: its `presence` (0-1), its `maskMap` and `readPoint(jointIndex)`. */
+export async function runPoseModel(runner, layer, { hips, crown }) {
     const view = {
         rect: createSquare(hips, VIEW_SIZE * getDistance(hips, crown)),
         size: INPUT_SIZE,
@@ -51,17 +61,29 @@ async function fitPose(runner, layer, face, { hips, crown }) {
     const { joints, presence, mask } = await runner.runModel('poseLandmarker', [runner.readLayer(layer, view)]);
     const { mapPoint } = createViewMapper(view);
 
+    function readPoint(jointIndex) {
+        const [x, y, z, visibilityLogit] = joints.subarray(VALUES_PER_JOINT * jointIndex);
+        return { ...mapPoint(x, y), z, visibilityLogit };
+    }
+
+    const maskMap = { ...INPUT_SIZE, data: mask, rect: view.rect, angle: view.angle };
+    return { presence: presence[0], maskMap, readPoint };
+}
+
+/** Resolves to the pose along an axis, or to null if the model finds nobody there, or somebody with another `face`. */
+async function fitPose(runner, layer, face, axis) {
+    const { presence, maskMap, readPoint } = await runPoseModel(runner, layer, axis);
+
     function readJoint(index) {
-        const [x, y, z, visibilityLogit] = joints.subarray(VALUES_PER_JOINT * index);
-        const point = mapPoint(x, y);
+        const { visibilityLogit, ...point } = readPoint(index);
         // The model squeezes legs that the photo cuts off into it, but is then less sure of their feet.
         const isAtEdge = !isInsideRect(expandRect(layer.rect, -face.bounds.width / 2), point);
         const minLogit = isAtEdge ? MIN_VISIBILITY_LOGITS.atEdge : MIN_VISIBILITY_LOGITS.inside;
-        return { ...point, z, isVisible: visibilityLogit > minLogit && isInsideRect(layer.rect, point) };
+        return { ...point, isVisible: visibilityLogit > minLogit && isInsideRect(layer.rect, point) };
     }
 
     const noseDistance = getDistance(readJoint(JOINTS.nose), getCenter(face.bounds));
-    if (presence[0] < MIN_PRESENCE || noseDistance > MAX_NOSE_DISTANCE * face.bounds.width) {
+    if (presence < MIN_PRESENCE || noseDistance > MAX_NOSE_DISTANCE * face.bounds.width) {
         return null;
     }
     const readLimbs = (indexes) => [0, 1].map((side) => indexes.map((index) => readJoint(index + side)));
@@ -76,7 +98,7 @@ async function fitPose(runner, layer, face, { hips, crown }) {
             .map((index, side) => ({ wrist: readJoint(index), knuckle: readJoint(JOINTS.knuckles[side]) }))
             .filter(({ wrist }) => wrist.isVisible),
         feet: JOINTS.toes.map(readJoint).filter(({ isVisible }) => isVisible),
-        mask: runner.createMask({ ...INPUT_SIZE, data: mask, rect: view.rect, angle: view.angle }),
+        mask: runner.createMask(maskMap),
     };
 }
 

@@ -2,6 +2,7 @@ import { getRegionArea } from '../drawing/curves';
 import { findSharpestLayer, snapToPixels } from '../photo/layers';
 import { expandRect, getArea, getBoundingRect, getLongEdge, intersectRects } from '../photo/rects';
 import { excludeAnimalFaces, findFaces, selectForegroundFaces } from './findFaces';
+import { findHiddenFaces } from './findHiddenFaces';
 import { fitLandmarks } from './fitLandmarks';
 import { isDistinctSubject } from './isDistinctSubject';
 import { isolatePeople } from './isolatePeople';
@@ -48,7 +49,8 @@ const MIN_ANIMAL_SHARE = 0.06;
 /** Resolves to the mask of the people who have `faces`. Without any, it is the mask of whatever stands out. */
 async function segmentSubject(runner, layer, faces, view) {
     if (faces.length === 0) {
-        return { ...(await runner.runSegmenter('subjectSegmenter', layer, view.inputSize)), weight: view.subjectVote };
+        const { mask } = await runner.runSegmenter('subjectSegmenter', layer, view.inputSize);
+        return { ...mask, weight: view.subjectVote };
     }
     const rect = view === VIEWS.wide ? getBodyRect(faces, layer.rect) : layer.rect;
     return { ...(await segmentPeople(runner, layer, { rect })), weight: view.personVote };
@@ -69,6 +71,10 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const animalMask = await segmentAnimals(runner, photo);
     const animals = traceUnion(runner, [animalMask], photo.rect);
     const allFaces = excludeAnimalFaces(await findFaces(runner, photo), animals);
+    if (allFaces.length === 0) {
+        const people = traceUnion(runner, [animalMask.personMask], photo.rect);
+        allFaces.push(...(await findHiddenFaces(runner, photo, { people, animals })));
+    }
     const wideMask = await segmentSubject(runner, photo, selectForegroundFaces(allFaces), VIEWS.wide);
     const contours = traceUnion(runner, [wideMask, animalMask], photo.rect, selectForegroundFaces(allFaces));
     if (contours.length === 0) {

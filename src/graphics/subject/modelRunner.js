@@ -81,12 +81,14 @@ export function createModelRunner(skia, inference, signal) {
         return { image, rect };
     }
 
-    /** Resolves to the mask of `layer`, which is stretched to the model's square of `inputSize`. */
+    /** Resolves to the model's masks of `layer` by name. The layer is stretched to a square of `inputSize`. */
     async function runSegmenter(modelName, layer, inputSize) {
         const { rect } = layer;
         const size = { width: inputSize, height: inputSize };
-        const { mask } = await runModel(modelName, [readLayer(layer, { rect, size })]);
-        return createMask({ ...size, data: mask, rect });
+        const outputs = await runModel(modelName, [readLayer(layer, { rect, size })]);
+        return Object.fromEntries(
+            Object.entries(outputs).map(([name, data]) => [name, createMask({ ...size, data, rect })]),
+        );
     }
 
     return {

@@ -9,8 +9,10 @@ const MIN_PET_SHARE = 0.73;
 /** Any two masks fall just short of a majority. */
 const VOTE_BESIDE_PROP = 0.225;
 
+/** Resolves to the mask of the animals in `layer`, with the `personMask` that the same model gives. */
 export async function segmentAnimals(runner, layer) {
-    return { ...(await runner.runSegmenter('animalSegmenter', layer, INPUT_SIZE)), weight: VOTE, isAnimal: true };
+    const { mask, people } = await runner.runSegmenter('animalSegmenter', layer, INPUT_SIZE);
+    return { ...mask, weight: VOTE, isAnimal: true, personMask: people };
 }
 
 /**

@@ -4,6 +4,7 @@ import { createRange } from '../../utilities/math/series';
 import { movePoint } from '../drawing/shapes';
 import { findSharpestLayer } from '../photo/layers';
 import { createSquare, getBoundingRect, getCenter, getCorners, getLongEdge, intersectRects } from '../photo/rects';
+import { getRollDegrees } from './faceKeypoints';
 import { MASK_LEVEL } from './modelRunner';
 
 export const PART_CHANNELS = { hair: 0, face: 1, body: 2 };
@@ -51,11 +52,9 @@ function createHeadView(faces) {
     const bounds = getBoundingRect(
         faces.flatMap((face) => getCorners(createSquare(getCenter(face.bounds), HEAD_SIZE * face.bounds.width))),
     );
-    const [leftEye, rightEye, , mouth] = faces[0].keypoints;
-    const tilt = Math.atan2(leftEye.x + rightEye.x - 2 * mouth.x, 2 * mouth.y - leftEye.y - rightEye.y);
     return {
         rect: createSquare(getCenter(bounds), getLongEdge(bounds)),
-        angle: faces.length === 1 ? (tilt * 180) / Math.PI : 0,
+        angle: faces.length === 1 ? getRollDegrees(faces[0].keypoints) : 0,
     };
 }
 

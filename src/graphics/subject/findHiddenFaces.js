@@ -1,0 +1,55 @@
+// The detector misses a face that is bowed, in shadow or behind a hand. The pose of its body still locates it.
+import { findBest } from '../../utilities/math/series';
+import { getDistance, getRegionArea, getSignedArea } from '../drawing/curves';
+import { getCentroid } from '../drawing/shapes';
+import { createSquare, getArea, getBoundingRect, getCenter, isInsideRect } from '../photo/rects';
+import { redetectFace } from './detectFaces';
+import { JOINTS, runPoseModel } from './findPoses';
+import { fitLandmarks } from './fitLandmarks';
+
+/** Of the photo. A smaller person is a part of the scene. */
+const MIN_BODY_SHARE = 0.025;
+const MIN_PRESENCE = 0.9;
+/** The size of a face, in distances from the hips to the crown and from the nose to the farther ear. */
+const FACE_SIZES = { perAxis: 0.22, perCheek: 1.25 };
+
+const readAxis = ({ readPoint }) => ({ hips: readPoint(JOINTS.hips), crown: readPoint(JOINTS.crown) });
+
+/** Returns a detection of detectFaces.js for the head of a pose, or null if that faces away. */
+function locateFace(pose) {
+    // The pose lists the person's own left side first.
+    const [eyes, ears, lips] = [JOINTS.eyes, JOINTS.ears, JOINTS.lips].map((indexes) =>
+        indexes.map(pose.readPoint).reverse(),
+    );
+    const nose = pose.readPoint(JOINTS.nose);
+    const { hips, crown } = readAxis(pose);
+    const size = Math.max(
+        FACE_SIZES.perAxis * getDistance(hips, crown),
+        ...ears.map((ear) => FACE_SIZES.perCheek * getDistance(ear, nose)),
+    );
+    const keypoints = [...eyes, nose, getCentroid(lips), ...ears];
+    const facesAway = ears.every(({ z }) => z < nose.z);
+    return facesAway ? null : { score: 0, bounds: createSquare(getCentroid(keypoints), size), keypoints };
+}
+
+/**
+ * Resolves to the face of the largest of the contours of `people`, in a list that is empty if the region of `animals` is
+ * larger. The face `isGuessed` unless a close view shows it.
+ */
+export async function findHiddenFaces(runner, photo, { people, animals }) {
+    const { item: body, score: area } = findBest(people, getSignedArea);
+    if (area < Math.max(MIN_BODY_SHARE * getArea(photo.rect), getRegionArea(animals))) {
+        return [];
+    }
+    const rect = getBoundingRect(body);
+    const { x } = getCenter(rect);
+    const uprightAxis = { hips: { x, y: rect.y + 0.6 * rect.height }, crown: { x, y: rect.y } };
+    const firstPose = await runPoseModel(runner, photo, uprightAxis);
+    const pose = await runPoseModel(runner, photo, readAxis(firstPose));
+    const guess = pose.presence > MIN_PRESENCE && locateFace(pose);
+    if (!guess || !guess.keypoints.every((point) => isInsideRect(photo.rect, point))) {
+        return [];
+    }
+    const detection = (await redetectFace(runner, photo, guess)) ?? { ...guess, isGuessed: true };
+    return [await fitLandmarks(runner, photo, detection)];
+}
