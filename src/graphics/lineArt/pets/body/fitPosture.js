@@ -23,7 +23,7 @@ const DISTORTIONS = {
     slant: { step: 0.12, cost: 1.2 },
 };
 /** That of a puppy, and the range for each size of breed. A larger body would leave too small a head for its face. */
-const LOG_SIZES = { min: -0.22, small: [-0.22, -0.05], medium: [-0.12, 0.08], large: [-0.02, 0.08] };
+const LOG_SIZES = { min: -0.22, small: [-0.24, -0.12], medium: [-0.16, -0.04], large: [-0.12, -0.06] };
 /** How much shorter or longer than usual a neck is drawn at most. */
 const NECK_LENGTHS = [-8, 10];
 const MAX_SHIFT = 10;

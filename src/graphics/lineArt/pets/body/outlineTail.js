@@ -11,10 +11,12 @@ const WIDTHS = {
     cat: { short: [21, 20, 20, 18], long: [24, 32, 38, 34, 10] },
     dog: { short: [22, 19, 15, 7], long: [26, 38, 42, 32, 5] },
 };
-/** The spine of a curled tail, from its root. */
+/** The spine of a curled tail from its root, by coat. A thin one that closed its loop would look like a handle. */
 // prettier-ignore
-const CURL = createShape([[0, 0], [38, -8], [62, -38], [56, -72], [28, -80], [16, -64]]);
-const SHORT_CURL_SCALE = 0.7;
+const CURLS = {
+    short: createShape([[0, 0], [34, -6], [58, -32], [60, -64], [42, -86]]),
+    long: createShape([[0, 0], [38, -8], [62, -38], [56, -72], [28, -80], [16, -64]]),
+};
 /** The points of each lock of a bushy tail: a share of its spine, and a factor on its width there. */
 // prettier-ignore
 const PLUME_LOCKS = [
@@ -30,8 +32,7 @@ function chooseSpine({ posture, frame }, { pet: { isCat, breed }, coat, edges: {
     const placeSpine = (spine) =>
         resampleCurve(interpolateSpline(placeShape(spine, frame), CURVE_SPACING), CURVE_SPACING);
     if (breed.tail === 'curled') {
-        const scale = coat === 'long' ? 1 : SHORT_CURL_SCALE;
-        return placeSpine(positionShape(CURL, posture.tails[1][0], scale, scale));
+        return placeSpine(positionShape(CURLS[coat], posture.tails[1][0], 1));
     }
     const [catSpine, dogSpine, ...otherSpines] = posture.tails.map(placeSpine);
     function measureVisibleShare(spine) {

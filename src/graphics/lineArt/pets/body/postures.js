@@ -97,7 +97,7 @@ export const POSTURES = [
     {
         name: 'sittingUpright',
         torso: createShape([
-            [-50, 70], [-52, 104], [-42, 150], [-28, 202], [0, 210], [28, 202], [42, 150], [52, 104], [50, 70],
+            [-38, 56], [-53, 100], [-42, 150], [-28, 202], [0, 210], [28, 202], [42, 150], [53, 100], [38, 56],
         ]),
         nearLegs: createPair(LEGS.uprightFore),
         farLegs: createPair(LEGS.uprightThigh),
@@ -110,8 +110,8 @@ export const POSTURES = [
     {
         name: 'sittingSideways',
         torso: createShape([
-            [-46, 68], [-45, 102], [-28, 138], [6, 165], [36, 196], [70, 215], [128, 216], [140, 190], [134, 148],
-            [106, 98], [68, 58],
+            [-38, 62], [-43, 102], [-28, 138], [6, 165], [36, 196], [70, 215], [128, 216], [140, 190], [134, 148],
+            [104, 104], [66, 72], [50, 48],
         ]),
         nearLegs: [LEGS.sittingFore, LEGS.sittingHind],
         farLegs: [transformLeg(LEGS.sittingFore, 1, -28, -8)],
