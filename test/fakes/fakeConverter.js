@@ -1,6 +1,6 @@
 /**
  * Draws a picture as a horizontal line through its middle, and its silhouette if it has no background. The figure
- * counts as redrawn whenever the picture allows it.
+ * counts as one cartoon child whenever the picture allows it.
  */
 export function createFakeConverter(_skia, { width, height, silhouette, cutEdges, hasBackground, canComplete }) {
     async function convert({ thickness }) {
@@ -21,6 +21,7 @@ export function createFakeConverter(_skia, { width, height, silhouette, cutEdges
             cutEdges,
             hasBackground,
             isRedrawn: canComplete,
+            looks: canComplete ? [{ age: 'child', legwear: 'trousers', hasHat: true, hasGlasses: false }] : [],
             edgeRatio: 0.05,
         };
     }

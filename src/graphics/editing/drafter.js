@@ -55,11 +55,12 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
         return { ...analysis, boundaries, error, dispose: null };
     }
 
-    function preparePicture(analysis, { background, hasManualCrop, isTraced }, maskEdits) {
+    function preparePicture(analysis, { background, hasManualCrop, isTraced, looks }, maskEdits) {
         const picture = createPicture(skia, analysis, {
             background,
             isCropped: !hasManualCrop,
             isTraced,
+            looks,
             maskStrokes: maskEdits.map((edit) => toMaskStroke(edit, photoSize)),
         });
         const converter = createConverter(skia, picture);
@@ -79,7 +80,7 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
             background === 'photo'
                 ? await cache.getResult('background', [subjectAnalysis], () => addBackground(subjectAnalysis))
                 : subjectAnalysis;
-        const pictureInputs = [analysis, background, hasManualCrop, recipe.isTraced, ...maskEdits];
+        const pictureInputs = [analysis, background, hasManualCrop, recipe.isTraced, recipe.looks, ...maskEdits];
         const { picture, converter } = await cache.getResult('picture', pictureInputs, () =>
             preparePicture(analysis, recipe, maskEdits),
         );
@@ -110,6 +111,7 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
                 mask: describeMask({ photoSize, picture, analysis }),
                 hasBackground: figure.hasBackground,
                 isRedrawn: figure.isRedrawn,
+                looks: figure.looks,
                 edgeRatio: figure.edgeRatio,
                 hasInferenceFailed: Boolean(analysis.error),
             };
@@ -132,8 +134,8 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
         photo,
 
         /**
-         * Resolves to `{ drawing, lineArt, layout, mask, hasBackground, isRedrawn, edgeRatio, hasInferenceFailed }`,
-         * or to null after an abort. `options` is `{ signal, onProgress }`. Calls run in order.
+         * Resolves to `{ drawing, lineArt, layout, mask, hasBackground, isRedrawn, looks, edgeRatio,
+         * hasInferenceFailed }`, or to null after an abort. `options` is `{ signal, onProgress }`. Calls run in order.
          */
         draftPage: (recipe, options = {}) => enqueue(() => draftPage(recipe, options)),
 

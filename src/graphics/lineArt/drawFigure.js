@@ -10,13 +10,18 @@ import { strokeSilhouette } from './silhouette';
 import { drawTracing } from './tracing';
 
 function drawPhoto(results, style) {
-    const faces = drawFaces(results.portraits, style);
+    const faces = drawFaces([...results.portraits, ...results.anatomy.faces], style);
     const pets = drawPets(results.pets, style);
     const flowers = { ink: applyStyle(results.flowers.ink, style), clearContours: results.flowers.contours };
     const features = [pets, drawAnimals(results.animals, style), flowers];
     const silhouetteInk = strokeSilhouette(results.silhouette ?? [], results.picture, style.widths.silhouette, [
         ...faces.heads,
         ...results.hands.map(locateHand),
+        ...results.anatomy.palms.map((center) => ({
+            center,
+            size: faces.heads[0].size / 3,
+            outlineWidth: style.widths.detail,
+        })),
     ]);
     const fixedInk = mergeInk([
         silhouetteInk,
@@ -32,7 +37,7 @@ function drawPhoto(results, style) {
 
 /**
  * Returns the Figure for the stages' `results`: `{ drawing, silhouette, faceBounds, cutEdges, hasBackground,
- * isRedrawn, edgeRatio, lineScale }`, in picture units and without a frame.
+ * isRedrawn, looks, edgeRatio, lineScale }`, in picture units and without a frame.
  */
 export function drawFigure(results, style) {
     const { picture, tracing, silhouette = null, edgeRatio } = results;
@@ -48,6 +53,7 @@ export function drawFigure(results, style) {
         cutEdges,
         hasBackground,
         isRedrawn: Boolean(results.anatomy?.redrawnRegion),
+        looks: results.anatomy?.looks ?? [],
         edgeRatio,
         lineScale: style.lineScale,
     };

@@ -48,14 +48,15 @@ const needsTracing = ({ anatomy, picture }) => !anatomy.isComplete || picture.ha
 
 const PHOTO_STAGES = [
     ...FIRST_STAGES,
-    ({ picture }, renderer) => ({ portraits: measureFaces(picture, renderer) }),
-    ({ picture }, renderer) => ({ hands: measureHands(picture, renderer) }),
     (results) => ({ isOnSubject: createSubjectTest(results) }),
     (results, renderer) => ({ mask: renderMask(renderer, results) }),
     ({ photo, mask }, renderer) => ({ planes: convertToPlanes(renderer, photo, mask) }),
     ({ planes }, renderer) => ({ denoisedPlanes: denoisePlanes(renderer, planes) }),
     (results, renderer) => readSmallMaps(results, renderer),
     ({ planes }, renderer) => ({ textureMap: measureTexture(renderer, planes) }),
+    ({ picture }, renderer) => ({ portraits: picture.hasCartoonPeople ? [] : measureFaces(picture, renderer) }),
+    ({ picture }, renderer) => ({ hands: picture.hasCartoonPeople ? [] : measureHands(picture, renderer) }),
+    (results, renderer) => ({ maskMap: readMaskMap(results, renderer) }),
     (results) => ({ coat: measureCoat(results) }),
     (results, renderer) => ({ supportMap: readSupportMap(results, renderer) }),
     (results, renderer) => ({ pets: measurePets(results, renderer) }),

@@ -29,7 +29,12 @@ async function addDetails(runner, layers, roughSubject) {
     return {
         ...subject,
         ...(masks && (await refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }))),
-        faces: await addGarments(runner, layers, await classifyFaces(runner, layers, subject.faces)),
+        faces: await addGarments(
+            runner,
+            layers,
+            await classifyFaces(runner, layers, subject.faces),
+            subject.accessories,
+        ),
         boundaries: [boundaries],
         parts: [...subject.parts, ...headParts],
     };

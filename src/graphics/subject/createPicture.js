@@ -12,6 +12,7 @@ import { findCutEdges } from './findCutEdges';
 import { transformHead } from './pets/findAnimals';
 import { renderBoundaries, renderMask, renderParts } from './pictureImages';
 import { containsFace } from './removeSpecks';
+import { shouldRedrawPeople } from './shouldRedrawPeople';
 
 /** The space around a cropped subject, as a share of its long edge. */
 const SUBJECT_MARGIN = 0.04;
@@ -41,7 +42,11 @@ function containsHand(contours, joints) {
     return joints.filter((joint) => containsPoint(contours, joint)).length > joints.length / 5;
 }
 
-function getSubjectRect(analysis, subject) {
+/** At the same distance, a person's face is at least twice as wide as a pet's eyes are apart. */
+const isFarBehindPets = ({ bounds }, { pets }) => pets.some(({ size }) => bounds.width < 0.9 * size);
+
+/** A cartoon is drawn after the whole of its subject, so `canCut` is false for it. */
+function getSubjectRect(analysis, subject, canCut) {
     const hands = analysis.hands.map(({ joints }) => joints).filter((joints) => containsHand(subject, joints));
     const bounds = getBoundingRect([...subject, ...hands].flat());
     // The subject is cut off where the last model's view of it ends.
@@ -52,7 +57,7 @@ function getSubjectRect(analysis, subject) {
         .map(({ center, size }) => movePoint(center, 0, -EAR_HEIGHT * size));
     const drawnBounds = getBoundingRect([...getCorners(bounds), ...earTips]);
     const rect = intersectRects(layer.rect, expandRect(drawnBounds, SUBJECT_MARGIN * getLongEdge(bounds)));
-    return shouldCut(analysis, subject) && analysis.cutLine > bounds.y
+    return canCut && shouldCut(analysis, subject) && analysis.cutLine > bounds.y
         ? { ...rect, height: analysis.cutLine - rect.y }
         : rect;
 }
@@ -97,20 +102,26 @@ function transformFace(face, placement) {
  * - `accessories`, `furRegion`: the rough contours of hats and what people hold, and of animals.
  * - `faces`, `hands`, `pets`, `animals`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and addPets.js.
  * - `canComplete`: true unless it `isTraced`, or the user's crop, strokes or alpha channel gave it its outline.
+ * - `hasCartoonPeople`: true if it can, and its people are better redrawn than traced. See people/looks.js for `looks`.
  * - `classes`: see classes/identifySubject.js.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
 export function createPicture(
     skia,
     analysis,
-    { background = 'auto', isCropped = true, isTraced = false, maskStrokes = [] } = {},
+    { background = 'auto', isCropped = true, isTraced = false, looks = [], maskStrokes = [] } = {},
 ) {
     // What the segmenter marks in a landscape or a close-up counts only if the user asks for it.
     const hasSubject = analysis.isDistinct || background === 'subject' || maskStrokes.length > 0;
     const subject = hasSubject ? applyMaskStrokes(analysis, maskStrokes) : null;
     const hasBackground = !subject || background === 'photo';
     const canCrop = isCropped && background !== 'photo' && !hasManualCrop(analysis.framing);
-    const contentRect = hasBackground ? analysis.drawingRect : getSubjectRect(analysis, subject);
+    const canRedraw = isCropped && !hasBackground && !isTraced && !analysis.isCutout && maskStrokes.length === 0;
+    const faces = analysis.faces
+        .filter((face) => hasBackground || containsFace(subject, face))
+        .filter((face) => !canRedraw || !isFarBehindPets(face, analysis));
+    const suitsCartoon = canRedraw && shouldRedrawPeople(faces, analysis);
+    const contentRect = hasBackground ? analysis.drawingRect : getSubjectRect(analysis, subject, !suitsCartoon);
     const requestedRect = (canCrop && contentRect) || analysis.rect;
     const layer = findSharpestLayer(analysis.layers, requestedRect);
     const sourceRect = snapToPixels(layer, requestedRect);
@@ -130,8 +141,7 @@ export function createPicture(
     const parts = renderParts(skia, analysis.parts, sourceRect);
     const cutEdges = findCutEdges(silhouette ?? [getCorners(pictureRect)], size);
     const isCutByHand = !canCrop && Object.values(cutEdges).includes(true);
-    const hasChosenOutline = isTraced || isCutByHand || analysis.isCutout || maskStrokes.length > 0;
-    const canComplete = isCropped && !hasBackground && !hasChosenOutline;
+    const canComplete = canRedraw && !isCutByHand;
 
     return {
         ...size,
@@ -143,9 +153,7 @@ export function createPicture(
         silhouette,
         accessories: analysis.accessories.map((contour) => transformPoints(contour, placement)),
         furRegion: analysis.furRegion.map((contour) => transformPoints(contour, placement)),
-        faces: analysis.faces
-            .map((face) => transformFace(face, placement))
-            .filter((face) => hasBackground || containsFace(silhouette, face)),
+        faces: faces.map((face) => transformFace(face, placement)),
         poses: analysis.poses.map((pose) => transformPose(pose, placement)),
         hands: analysis.hands
             .map(({ joints }) => ({ joints: transformLandmarks(joints, placement) }))
@@ -160,6 +168,8 @@ export function createPicture(
         cutEdges,
         hasBackground,
         canComplete,
+        hasCartoonPeople: suitsCartoon && canComplete,
+        looks,
         classes: analysis.classes,
         hasInferenceError: Boolean(analysis.error),
         isDrawing: analysis.drawingRect !== null,

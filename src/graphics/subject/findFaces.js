@@ -1,6 +1,6 @@
 import { findBest } from '../../utilities/math/series';
-import { getDistance } from '../drawing/curves';
-import { getCenter } from '../photo/rects';
+import { containsPoint, getDistance } from '../drawing/curves';
+import { getCenter, getCorners } from '../photo/rects';
 import { detectFaces, redetectFace } from './detectFaces';
 import { removeDuplicates } from './detections';
 import { getProfileDirection } from './faceKeypoints';
@@ -57,11 +57,14 @@ export async function findFaces(runner, layer, knownFaces = []) {
     return removeDuplicates(faces.filter((face) => isCertain(face) || isCompanion(face, certainFaces)));
 }
 
-/** The face models take some dogs, such as huskies, for people, but never with confidence. */
-const isSurelyHuman = ({ score, presenceLogit }) => score > MIN_PROFILE_SCORE || presenceLogit > 17;
-
-/** `animals` is the region that animals cover. */
-export function excludeAnimalFaces(faces, animals) {
+/**
+ * `animals` and `people` are the regions that each cover. The face models take some dogs, such as huskies, for people, and
+ * the region of a pet can include the face that it touches.
+ */
+export function excludeAnimalFaces(faces, { animals, people }) {
+    const touchesPerson = (bounds) => getCorners(bounds).some((corner) => containsPoint(people, corner));
+    const isSurelyHuman = ({ score, presenceLogit, bounds }) =>
+        score > MIN_PROFILE_SCORE || (presenceLogit > 17 && touchesPerson(bounds));
     return faces.filter((face) => isSurelyHuman(face) || !containsFace(animals, face));
 }
 

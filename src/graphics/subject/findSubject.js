@@ -69,10 +69,9 @@ function getCloseUpRect(contours, rect) {
  */
 export async function findSubject(runner, photo, loadCloseUp) {
     const animalMask = await segmentAnimals(runner, photo);
-    const animals = traceUnion(runner, [animalMask], photo.rect);
-    const allFaces = excludeAnimalFaces(await findFaces(runner, photo), animals);
+    const [animals, people] = [animalMask, animalMask.personMask].map((mask) => traceUnion(runner, [mask], photo.rect));
+    const allFaces = excludeAnimalFaces(await findFaces(runner, photo), { animals, people });
     if (allFaces.length === 0) {
-        const people = traceUnion(runner, [animalMask.personMask], photo.rect);
         allFaces.push(...(await findHiddenFaces(runner, photo, { people, animals })));
     }
     const wideMask = await segmentSubject(runner, photo, selectForegroundFaces(allFaces), VIEWS.wide);
@@ -83,7 +82,7 @@ export async function findSubject(runner, photo, loadCloseUp) {
 
     const closeUp = await loadCloseUp(snapToPixels(photo, getCloseUpRect(contours, photo.rect)));
     if (allFaces.length > 0 || getLongEdge(closeUp.rect) < MAX_SEARCHED_SHARE * getLongEdge(photo.rect)) {
-        allFaces.push(...excludeAnimalFaces(await findFaces(runner, closeUp, allFaces), animals));
+        allFaces.push(...excludeAnimalFaces(await findFaces(runner, closeUp, allFaces), { animals, people }));
     }
     const faces = selectForegroundFaces(allFaces);
     const closeMask = await segmentSubject(runner, closeUp, faces, VIEWS.close);

@@ -10,17 +10,21 @@ export const DEFAULT_RECIPE = {
     filter: DEFAULT_FILTER,
     hasShading: false,
     isTraced: false,
+    looks: [],
     sceneId: null,
     lettering: '',
     orientation: null,
     edits: [],
 };
 
-/** Returns `recipe` itself if `framing` shows the same part of the photo, so nothing is converted again. */
+/**
+ * Returns `recipe` itself if `framing` shows the same part of the photo, so nothing is converted again. Another part can
+ * show other people, so it starts without looks.
+ */
 export function applyFraming(recipe, framing) {
     return areFramingsEqual(recipe.framing, framing)
         ? recipe
-        : { ...recipe, framing, hasManualCrop: isCropped(framing) };
+        : { ...recipe, framing, hasManualCrop: isCropped(framing), looks: DEFAULT_RECIPE.looks };
 }
 
 /** `choice` is 'none', 'photo' or a scene's id. */
@@ -46,6 +50,7 @@ export function hasUnsavedWork(recipe, initialRecipe) {
     return (
         !areFramingsEqual(recipe.framing, initialRecipe.framing) ||
         recipe.lettering !== initialRecipe.lettering ||
+        recipe.looks !== initialRecipe.looks ||
         recipe.edits.length !== initialRecipe.edits.length ||
         recipe.edits.some((edit) => !initialRecipe.edits.includes(edit))
     );

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ALL_TOOLS } from './editTools';
 import { FILTER_PRESETS, FILTER_RANGES } from './filterPresets';
+import { LOOK_LABELS } from './looks';
 
 const pointsSchema = z.array(z.object({ x: z.number(), y: z.number() })).min(1);
 const boundsSchema = z.object({ left: z.number(), top: z.number(), right: z.number(), bottom: z.number() });
@@ -10,6 +11,13 @@ const slidersSchema = z.object(
         Object.entries(FILTER_RANGES).map(([name, { minimum, maximum }]) => [name, z.int().min(minimum).max(maximum)]),
     ),
 );
+const lookSchema = z
+    .object({
+        ...Object.fromEntries(Object.entries(LOOK_LABELS).map(([name, labels]) => [name, z.enum(Object.keys(labels))])),
+        hasHat: z.boolean(),
+        hasGlasses: z.boolean(),
+    })
+    .partial();
 
 /** The recipe file of a saved page. `layout` describes the page that the recipe gave. */
 export const storedRecipeSchema = z.object({
@@ -23,6 +31,7 @@ export const storedRecipeSchema = z.object({
     }),
     hasShading: z.boolean(),
     isTraced: z.boolean().default(false),
+    looks: z.array(lookSchema).default([]),
     sceneId: z.string().nullable(),
     lettering: z.string(),
     orientation: z.enum(['portrait', 'landscape']).nullable(),

@@ -1,4 +1,5 @@
-import { findFaces, selectForegroundFaces } from '../../../src/graphics/subject/findFaces';
+import { getCorners } from '../../../src/graphics/photo/rects';
+import { excludeAnimalFaces, findFaces, selectForegroundFaces } from '../../../src/graphics/subject/findFaces';
 import { REFINED_INDEXES } from '../../../src/graphics/subject/landmarkIndexes';
 
 const LAYER = { rect: { x: 0, y: 0, width: 1920, height: 1920 } };
@@ -48,4 +49,14 @@ test.each([
     ];
 
     expect(selectForegroundFaces(faces)).toHaveLength(expectedCount);
+});
+
+test.each([
+    ['a dog', [], 0],
+    ['a child who hugs a dog', [getCorners({ x: 150, y: 150, width: 200, height: 200 })], 1],
+])('keeps a face in fur only if a person touches it: %s', (_, people, expectedCount) => {
+    const face = { score: 0.7, presenceLogit: 20, bounds: { x: 100, y: 100, width: 100, height: 100 } };
+    const animals = [getCorners({ x: 0, y: 0, width: 400, height: 400 })];
+
+    expect(excludeAnimalFaces([face], { animals, people })).toHaveLength(expectedCount);
 });

@@ -1,3 +1,4 @@
+import { updateLook } from '../../../src/utilities/create/looks';
 import { storedRecipeSchema } from '../../../src/utilities/create/storedRecipeSchema';
 import { STORED_RECIPE } from '../../support/sampleRecipe';
 
@@ -7,4 +8,14 @@ test('reads a stored recipe without isTraced as not traced', () => {
 
 test('keeps isTraced', () => {
     expect(storedRecipeSchema.parse({ ...STORED_RECIPE, isTraced: true }).isTraced).toBe(true);
+});
+
+test('reads a stored recipe without looks as having none', () => {
+    expect(storedRecipeSchema.parse({ ...STORED_RECIPE, looks: undefined }).looks).toEqual([]);
+});
+
+test('keeps looks', () => {
+    const looks = updateLook([], 1, { hair: 'bob', hasHat: false });
+
+    expect(storedRecipeSchema.parse({ ...STORED_RECIPE, looks }).looks).toEqual([{}, { hair: 'bob', hasHat: false }]);
 });

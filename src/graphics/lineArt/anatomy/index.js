@@ -7,13 +7,24 @@ import { arrangeToy } from '../animals/arrangeToy';
 import { POINT_SPACING, resampleLine } from '../lines/line';
 import { arrangePeople } from '../people/arrangePeople';
 import { arrangePets } from '../pets/arrangePets';
+import { arrangeSmallPets } from '../smallPets';
 import { getLineScale } from '../style';
 import { getPixelLength, toWorkingPixels } from '../workingPixels';
 
+const NO_LAYERS = { ink: mergeInk([]), faces: [], hairRegion: [], palms: [], looks: [] };
+
+function arrangeSubject(results, renderer) {
+    if (results.picture.hasCartoonPeople) {
+        return arrangePeople(results, renderer);
+    }
+    return arrangeToy(results) ?? arrangeSmallPets(results) ?? arrangePets(results, renderer);
+}
+
 /**
- * Returns the `portraits`, `pets` and `hands` as they are drawn, the `lineScale` of style.js, and the `anatomy`:
+ * Returns the `pets` as they are drawn, the `lineScale` of style.js, and the `anatomy`:
  * - `silhouette`: that of the picture, fitted to the parts, and its `cutEdges` if they differ from the picture's
- * - `ink`: that of the stacked layers of layers.js. The rest is in working pixels.
+ * - `ink`: that of the stacked layers of layers.js
+ * - `faces`, `palms`, `hairRegion` and `looks`: those of people/arrangePeople.js. The rest is in working pixels.
  * - `lines`: the visible stretches of the parts, each with the `unit` of its space
  * - `clefts` and `folds`: their brush strokes
  * - `redrawnRegion`: where lines may lie if the bodies are drawn anew, or else null
@@ -21,17 +32,8 @@ import { getPixelLength, toWorkingPixels } from '../workingPixels';
  */
 export function measureAnatomy(results, renderer) {
     const { size } = results;
-    const {
-        silhouette,
-        stacks,
-        pets,
-        portraits = results.portraits,
-        ink = mergeInk([]),
-        cutEdges,
-        hands = results.hands,
-        isRedrawn,
-        isComplete = false,
-    } = arrangePeople(results, renderer) ?? arrangeToy(results) ?? arrangePets(results, renderer);
+    const { stacks, pets, isRedrawn, ...arrangement } = arrangeSubject(results, renderer);
+    const { silhouette } = arrangement;
     const convertPoints = (points, space) => toWorkingPixels(points.map(space.toPicture), size);
     const listCurves = (name) =>
         stacks.flatMap(({ parts, space }) =>
@@ -51,15 +53,14 @@ export function measureAnatomy(results, renderer) {
         parts.filter(({ isTorso }) => isTorso).flatMap(({ line }) => resampleLine(convertPoints(line, space))),
     );
     const anatomy = {
-        silhouette,
-        cutEdges,
-        ink,
-        isComplete,
+        ...NO_LAYERS,
+        ...(isRedrawn && { cutEdges: { left: false, top: false, right: false, bottom: Boolean(arrangement.isCut) } }),
+        ...arrangement,
         redrawnRegion: isRedrawn ? indexWorkingRegion(silhouette) : null,
         isOnSoftPart: (point) => softPoints.some((other) => getDistance(point, other) < 2 * POINT_SPACING),
         lines: stacks.flatMap(listLines),
         clefts: listCurves('clefts'),
         folds: listCurves('folds'),
     };
-    return { anatomy, portraits, pets, hands, lineScale: isRedrawn ? getLineScale(silhouette, results.picture) : 1 };
+    return { anatomy, pets, lineScale: isRedrawn ? getLineScale(silhouette, results.picture) : 1 };
 }

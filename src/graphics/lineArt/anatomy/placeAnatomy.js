@@ -31,7 +31,7 @@ function findJunction(layout, line, side, unit) {
     return touchedPoint ?? layout.findTarget(line, side, 1.4 * reach, 1.5) ?? layout.findNearest(end, reach);
 }
 
-function placeLine(layout, { line, ends, furSide, isFine, isPatch, unit }, { portraits }) {
+function placeLine(layout, { line, ends, furSide, isFine, isPatch, unit }, { picture }) {
     const targets = ends.map((end, side) => {
         if (end === 'cut') {
             return findJunction(layout, line, side, unit);
@@ -39,7 +39,7 @@ function placeLine(layout, { line, ends, furSide, isFine, isPatch, unit }, { por
         return end === 'fixed' ? getEnd(line, side) : null;
     });
     // A bold line would swamp the features of a small head.
-    const boldness = isFine ? 0 : portraits.length > 0 ? 1 : getRamp(unit, 0.75, 2.75);
+    const boldness = isFine ? 0 : picture.faces.length > 0 ? 1 : getRamp(unit, 0.75, 2.75);
     const salience = interpolateValues(SALIENCES.fine, SALIENCES.part, boldness);
     const stroke = joinEnds(setSalience(line, salience), targets);
     layout.addLine(stroke.line, MARGIN);

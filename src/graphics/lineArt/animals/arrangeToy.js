@@ -4,7 +4,7 @@ import { createRange, findBest } from '../../../utilities/math/series';
 import { containsPoint, getSignedArea, resampleCurve } from '../../drawing/curves';
 import { createEllipse, getCentroid } from '../../drawing/shapes';
 import { stackLayers, transformLayer } from '../../drawing/stackLayers';
-import { closeCurve, createLayer, flipCurve, mapLayer, traceEdge } from '../anatomy/layers';
+import { addMirrorImage, closeCurve, createLayer, flipCurve, mapLayer, traceEdge } from '../anatomy/layers';
 import { createFaceSpace, SIDES } from '../featureKit/faceSpace';
 import { createScallop } from '../fur/tufts';
 import { compareMaterials } from '../materials';
@@ -32,8 +32,6 @@ const EDGES = {
     lip: [[[0, 26], [0, 33]], [[0, 33], [5, 39], [12, 39], [17, 33]]],
     smile: [[[0, 32], [10, 29.5], [18, 22]]],
 };
-
-const addMirrorImage = (layer) => [layer, transformLayer(layer, { isMirrored: true })];
 
 function drawPart({ x, y, angle, patch, ...size }, isPlush) {
     const outlineOval = (factor) =>
@@ -65,9 +63,7 @@ function drawToy({ hasNose, hasHat, hasBow, isPlush }) {
         drawPart(PARTS.head, isPlush),
         ...(hasNose ? [drawPart(PARTS.muzzle, false)] : []),
         drawFace(hasNose),
-        ...(hasHat
-            ? [transformLayer(drawHat({ kind: 'beanie', edgeY: -24 }, { skullX: 0 }).front, { scale: 1.25 })]
-            : []),
+        ...(hasHat ? drawHat('beanie').over.map((layer) => transformLayer(layer, { y: 14, scale: 1.2 })) : []),
         ...(hasBow ? bow : []),
     ]);
 }

@@ -22,22 +22,23 @@ export { fitSilhouette } from './outline/silhouette';
  */
 export function measureFaces(picture, renderer) {
     const portraits = picture.faces
-        .map((face) => ({ face, pose: estimatePose(picture, face, renderer) }))
-        .filter(({ pose }) => pose)
-        .map(({ face, pose }) => ({ ...measurePortrait(picture, pose, renderer), detectedFace: face }));
+        .filter(({ isGuessed }) => !isGuessed)
+        .map((face) => estimatePose(picture, face, renderer))
+        .filter(Boolean)
+        .map((pose) => measurePortrait(picture, pose, renderer));
     return portraits.map((portrait) => ({
         ...portrait,
         visibleRegion: findVisibleRegion(portrait, portraits, picture),
+        drawInk: (pen) => drawPortrait(portrait, pen),
     }));
 }
 
-function drawFace(portrait, pen) {
-    const { space, visibleRegion } = portrait;
-    const ink = mapInkToPicture(drawPortrait(portrait, pen), space);
+function drawFace({ space, visibleRegion, drawInk }, pen) {
+    const ink = mapInkToPicture(drawInk(pen), space);
     return visibleRegion ? intersectInk(ink, visibleRegion) : ink;
 }
 
-/** Draws `portraits` in picture units. Each of the `heads` is `{ center, size, outlineWidth }`. */
+/** Draws traced or cartoon `portraits` in picture units. Each of the `heads` is `{ center, size, outlineWidth }`. */
 export function drawFaces(portraits, style) {
     const pens = portraits.map(({ space }) => createPen(space.scale, style, PEN_GROWTH));
     return {

@@ -1,6 +1,5 @@
 import { getMedian } from '../../../utilities/math/series';
 import { getImageSize } from '../pixels/renderer';
-import { mirrorImage } from './mirroredSpace';
 
 /** The square of face space that holds the head, with its ears and hairline. */
 export const PATCH_AREA = { left: -100, top: -115, size: 200 };
@@ -31,7 +30,7 @@ half4 main(float2 position) {
 export function renderAlignedImage(renderer, image, pictureSize, space, pixelSize) {
     const { Skia, FilterMode, MipmapMode, TileMode } = renderer.skia;
     const imageSize = getImageSize(image);
-    const alignedImage = renderer.renderImage({ width: pixelSize, height: pixelSize }, (canvas, paint) => {
+    return renderer.renderImage({ width: pixelSize, height: pixelSize }, (canvas, paint) => {
         const matrix = Skia.Matrix().scale(pictureSize.width / imageSize.width, pictureSize.height / imageSize.height);
         const shader = image.makeShaderOptions(
             TileMode.Clamp,
@@ -49,7 +48,6 @@ export function renderAlignedImage(renderer, image, pictureSize, space, pixelSiz
         canvas.drawPaint(paint);
         shader.dispose();
     });
-    return space.mirror ? mirrorImage(renderer, alignedImage, space.mirror, pixelSize / PATCH_AREA.size) : alignedImage;
 }
 
 /** Returns the result of `mapValue` for each of the 256 levels of a channel, which it gets as 0-1. */

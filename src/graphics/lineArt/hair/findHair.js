@@ -1,10 +1,9 @@
 import { createRange } from '../../../utilities/math/series';
-import { indexRegion } from '../../drawing/clipRegion';
 import { getDirection } from '../../drawing/curves';
 import { findNearestIndex, movePoint } from '../../drawing/shapes';
 import { FACE_SIZE } from '../featureKit/faceSpace';
-import { getPixelLength, isInMask, sampleBoundary, samplePart, toWorkingPixels } from '../workingPixels';
-import { readFibers } from './traceStrand';
+import { sampleFibers } from '../strands/fibers';
+import { getPixelLength, isInMask, sampleBoundary, samplePart } from '../workingPixels';
 
 const NO_HAIR = { roots: [], cells: [], containsPoint: () => false };
 const CELLS_PER_FACE = 14;
@@ -41,20 +40,20 @@ function listCells(results, face, isOwnCell) {
         .filter(isOwnCell)
         .map((cell) => ({
             ...cell,
-            fibers: readFibers(results, face, cell),
+            fibers: sampleFibers(results.textureMap, cell),
             boundary: sampleBoundary(results, cell),
         }))
         .sort((first, second) => first.boundary - second.boundary);
 }
 
-function locateHead({ hair, space, hairRegion }, pixelLength) {
+function locateHead({ hair, space }, pixelLength) {
     function convertToWorking(point) {
         const { x, y } = space.toPicture(point);
         return { x: x / pixelLength, y: y / pixelLength };
     }
 
     const face = { ...convertToWorking({ x: 0, y: 0 }), size: (FACE_SIZE * space.scale) / pixelLength };
-    return { ...face, isRedrawn: Boolean(hairRegion), ...(hair ? mapHair(hair, convertToWorking) : NO_HAIR) };
+    return { ...face, ...(hair ? mapHair(hair, convertToWorking) : NO_HAIR) };
 }
 
 /**
@@ -65,7 +64,7 @@ export function findHair(results) {
     const containsPoint = (point) => samplePart(results, 'hair', point) > 0.5 && isInMask(results, point);
     const faces = results.portraits.map((portrait) => locateHead(portrait, getPixelLength(results.size)));
 
-    function addTracedHair(head) {
+    function addCells(head) {
         const isOwnCell = (cell) =>
             samplePart(results, 'hair', cell) > MIN_CELL_PROBABILITY &&
             isInMask(results, cell) &&
@@ -74,14 +73,6 @@ export function findHair(results) {
         return { ...head, containsPoint, cells: listCells(results, head, isOwnCell) };
     }
 
-    function addRedrawnHair(head, region) {
-        const index = indexRegion(region.map((contour) => toWorkingPixels(contour, results.size)));
-        return { ...head, containsPoint: index.containsPoint, cells: listCells(results, head, index.containsPoint) };
-    }
-
-    const heads = results.portraits.map(({ hair, hairRegion }, index) => {
-        const addHair = hairRegion ? addRedrawnHair : addTracedHair;
-        return hair ? addHair(faces[index], hairRegion) : faces[index];
-    });
+    const heads = results.portraits.map(({ hair }, index) => (hair ? addCells(faces[index]) : faces[index]));
     return { heads, containsPoint, findHead: (point) => containsPoint(point) && findNearestHead(heads, point) };
 }

@@ -1,9 +1,8 @@
 // A mask smooths hair into a helmet. This gives its edge back its curls, or the pointed ends of its locks.
 import { clamp } from '../../../utilities/clamp';
 import { splitIntoRuns } from '../../../utilities/math/series';
-import { getLength, interpolatePoints, resampleCurve, smoothCurve } from '../../drawing/curves';
+import { getLength, interpolatePoints, resampleCurve } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
-import { FACE_SIZE } from '../featureKit/faceSpace';
 import { getSidePoints, getTangent } from '../lines/line';
 import { getPixelLength } from '../workingPixels';
 import { createNotch } from './createNotch';
@@ -78,14 +77,8 @@ export function styleHairEdge(curve, results) {
     });
 }
 
-/** Returns the clockwise `contour` of redrawn hair, which is in face space, with curls. */
-export function curlContour(contour) {
-    const width = LOCK_WIDTH * FACE_SIZE;
-    return styleRun(smoothCurve(resampleCurve(contour, width / 3, true), 1.5, true), width, true);
-}
-
 export function styleSilhouette(results) {
     const { silhouette, hair } = results;
-    const hasStyledHair = !results.anatomy.redrawnRegion && hair.heads.some(({ isCurly, isLong }) => isCurly || isLong);
+    const hasStyledHair = hair.heads.some(({ isCurly, isLong }) => isCurly || isLong);
     return hasStyledHair && silhouette ? silhouette.map((contour) => styleHairEdge(contour, results)) : silhouette;
 }

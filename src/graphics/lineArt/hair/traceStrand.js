@@ -20,14 +20,9 @@ const STIFFNESS = 0.07;
 const STEP_LENGTH = 4.5;
 const STRAND_SIGMA = 1.6;
 
-/** The strands in the photo do not fit hair that `isRedrawn`, which keeps only its waves. */
-export function readFibers({ textureMap }, { isRedrawn, isWavy }, point) {
-    return isRedrawn ? { x: 0, y: 1, coherence: 0, amplitude: isWavy ? 0.5 : 0 } : sampleFibers(textureMap, point);
-}
-
 /** Returns the direction of the hair of `head` at `point`, with the sign that agrees with `heading`. */
 export function getStrandDirection(results, head, point, heading) {
-    const fibers = readFibers(results, head, point);
+    const fibers = sampleFibers(results.textureMap, point);
     const flow = getHairFlow(head, point);
     const getSign = ({ x, y }) => (x * heading.x + y * heading.y < 0 ? -1 : 1);
     const fiberWeight =

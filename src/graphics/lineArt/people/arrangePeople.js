@@ -1,49 +1,40 @@
-// People keep their own faces. Their hair, hats, clothes and limbs are drawn after the photo:
-//   measuring/  reads a person's pose and outfit
-//   head/       draws hair and hats
-//   body/       draws everything below the chin, without the photo
+// People are redrawn as cartoons that keep their features, hair, clothes and pose:
+//   measuring/  reads those from the photo
+//   head/       draws the face's outline, hair and hats
+//   features/   draws what lies inside the face
+//   body/       draws everything below the chin
+//   props/      draws what a person holds or sits on
 import { indexRegion } from '../../drawing/clipRegion';
-import { canRedrawAnimals, redrawCompanions } from '../pets/arrangePets';
-import { chooseFraming } from './chooseFraming';
-import { drawPerson, placePerson } from './drawPerson';
+import { transformLayer } from '../../drawing/stackLayers';
+import { redrawCompanions } from '../pets/arrangePets';
+import { drawSmallPets } from '../smallPets';
+import { drawPerson } from './drawPerson';
 import { lineUpPeople } from './lineUpPeople';
+import { describeLook } from './looks';
 import { measureGroup } from './measuring/measureGroup';
+import { planGroup } from './planGroup';
 import { stackPeople } from './stackPeople';
 
-/** A larger group gets no poses. */
-const MAX_PERSON_COUNT = 6;
-const MIN_PROP_PROBABILITIES = { swing: 0.95, guitar: 0.3, basketball: 0.7, soccerBall: 0.75 };
-/** Where each framing cuts off a body, as a share of its torso. */
-const CUT_SHARES = { bust: 0.42, half: 1.42 };
+const SMALL_PET_SCALE = 0.75;
 
-const findProp = ({ classes }) =>
-    Object.keys(MIN_PROP_PROBABILITIES).find((name) => classes[name] > MIN_PROP_PROBABILITIES[name]) ?? null;
-
-/** Returns the arrangement of anatomy/index.js for the people of the picture and their pets, or null to trace them. */
-export function arrangePeople(earlierResults, renderer) {
-    const { picture, portraits } = earlierResults;
-    if (!canRedrawAnimals(picture) || portraits.length === 0 || portraits.length > MAX_PERSON_COUNT) {
-        return null;
-    }
-    const results = { ...earlierResults, isInSilhouette: indexRegion(picture.silhouette).containsPoint };
-    const people = measureGroup(results);
-    const prop = people.length === 1 ? findProp(picture) : null;
-    const framing = chooseFraming(people, picture, Boolean(prop));
-    if (!framing) {
-        return null;
-    }
-    const companions = redrawCompanions(results, renderer);
-    const drawings = people.map((person) => drawPerson(person, { framing, prop }, results));
-    // In a close portrait, the heads stay where they are.
-    const spaces =
-        framing === 'bust' ? drawings.map(({ bodySpace }) => bodySpace) : lineUpPeople(drawings, people, companions);
-    const placedPeople = drawings.map((drawing, index) => placePerson(drawing, spaces[index]));
-    const cutY =
-        framing === 'whole' ? null : Math.max(...placedPeople.map(({ locateRow }) => locateRow(CUT_SHARES[framing])));
+/** Returns the arrangement of anatomy/index.js for the people of the picture and their pets. */
+export function arrangePeople(results, renderer) {
+    const { picture } = results;
+    const people = measureGroup(
+        { ...results, isInSilhouette: indexRegion(picture.silhouette).containsPoint },
+        renderer,
+    );
+    const { plans, cutDepth } = planGroup(people, picture);
+    const smallPets = drawSmallPets(picture);
+    const petFigures = smallPets
+        ? [{ layers: [transformLayer(smallPets, { scale: SMALL_PET_SCALE })], palms: [], hips: { x: 0, y: 0 } }]
+        : [];
+    const companions = redrawCompanions(smallPets ? { ...results, pets: [] } : results, renderer);
+    const { space, figures } = lineUpPeople([...plans.map(drawPerson), ...petFigures], plans, companions);
     return {
-        ...stackPeople(placedPeople, companions.silhouette, cutY),
-        cutEdges: { left: false, top: false, right: false, bottom: cutY !== null },
-        hands: [],
+        ...stackPeople(figures, { space, cutDepth, petRegion: companions.silhouette }),
+        isCut: cutDepth !== null,
+        looks: people.map(describeLook),
         pets: companions.pets,
         stacks: companions.stacks,
         isComplete: true,

@@ -1,61 +1,64 @@
-// A redrawn body is smaller than the real one, and lacks what it sat or leaned on. Whole people therefore stand upright,
-// side by side on one line.
+// A redrawn body is smaller than the real one, and lacks what it sat or leaned on. People therefore stand side by side on
+// one line.
 import { getMedian } from '../../../utilities/math/series';
-import { getBounds } from '../../drawing/curves';
+import { getBounds, resampleCurve } from '../../drawing/curves';
+import { movePoint } from '../../drawing/shapes';
 import { createFaceSpace } from '../featureKit/faceSpace';
+import { listCoverPoints, placeFigure } from './figure';
 
-/** In the units of a face space. People who touch overlap a little. */
-const GAPS = { apart: 10, touching: -4 };
-/** How much larger the face space of a person is than that of a pet beside them. */
-const SCALE_BESIDE_PET = 1.15;
-const DOWN = { x: 0, y: 1 };
+// In the units of a head.
+const GAP = 12;
+const ROW_HEIGHT = 16;
+/** How much larger the space of a person is than that of a pet beside them. */
+const SCALE_BESIDE_PET = 1.3;
 
-/** Returns the x of each of `extents` in a row that starts at 0, and the `width` of that row. */
-function measureRow(extents, people) {
-    const offsets = [];
-    let width = 0;
-    extents.forEach(({ left, right }, index) => {
-        const gap = index === 0 ? 0 : GAPS[people[index].isTouching[0] ? 'touching' : 'apart'];
-        offsets.push(width + gap - left);
-        width = offsets[index] + right;
-    });
-    return { offsets, width };
-}
-
-/** People who touch do so above the waist, however wide a skirt is. */
-function measureExtent({ backdrop, hair, body, hat, build }, { isTouching }) {
-    const points = [hair, body, hat].flatMap(({ cover }) => cover.flat());
-    const whole = getBounds([...points, ...backdrop.cover.flat()]);
-    const upper = getBounds(points.filter(({ y }) => y < build.torsoLength / 2));
-    return {
-        left: (isTouching[0] ? upper : whole).left,
-        right: (isTouching[1] ? upper : whole).right,
-        bottom: whole.bottom,
-    };
-}
-
-/** Returns the space in which to place each of the `drawings` of `people`. They stand beside any redrawn pets. */
-export function lineUpPeople(drawings, people, { pets: [pet], silhouette: petRegion }) {
-    const extents = drawings.map((drawing, index) => measureExtent(drawing, people[index]));
-    const { offsets, width } = measureRow(extents, people);
-    const { origin } = drawings[0].bodySpace;
-    const scale = pet
-        ? SCALE_BESIDE_PET * pet.space.scale
-        : getMedian(drawings.map(({ bodySpace }) => bodySpace.scale));
-
-    function locateRowStart() {
-        if (!pet) {
-            return { x: origin.x - scale * offsets[0], y: origin.y + scale * extents[0].bottom };
-        }
-        const { left, right, bottom } = getBounds(petRegion.flat());
-        return {
-            x: origin.x > pet.space.origin.x ? right + scale * GAPS.apart : left - scale * (GAPS.apart + width),
-            y: bottom,
-        };
+/** Returns the rightmost x in each row of a figure if `side` is 1, and the leftmost if it is -1. */
+function measureRows({ layers }, side) {
+    const rows = new Map();
+    for (const { x, y } of layers.flatMap(({ cover }) =>
+        cover.flatMap((contour) => resampleCurve(contour, GAP, true)),
+    )) {
+        const row = Math.round(y / ROW_HEIGHT);
+        rows.set(row, side * Math.max(side * x, side * (rows.get(row) ?? x)));
     }
+    return rows;
+}
 
-    const { x, y } = locateRowStart();
-    return extents.map(({ bottom }, index) =>
-        createFaceSpace({ origin: { x: x + scale * offsets[index], y: y - scale * bottom }, down: DOWN, scale }),
+/** Returns how far the figure `right` must move to stand clear of `left`. */
+function measureOverlap(left, right) {
+    const [leftRows, rightRows] = [measureRows(left, 1), measureRows(right, -1)];
+    const overlaps = [...leftRows].flatMap(([row, x]) =>
+        [-1, 0, 1].map((step) => x - (rightRows.get(row + step) ?? Infinity)),
     );
+    return GAP + Math.max(...overlaps);
+}
+
+function locateRow(figures, heads, { pets: [pet], silhouette: petRegion }) {
+    const { origin } = heads[0].space;
+    if (!pet) {
+        // The first face stays where the photo has it.
+        const scale = getMedian(heads.map(({ space }) => space.scale));
+        const [{ x, y }] = figures[0].layers.find(({ axis }) => axis).axis;
+        return { origin: movePoint(origin, -scale * x, -scale * y), scale };
+    }
+    const scale = SCALE_BESIDE_PET * pet.space.scale;
+    const [row, { left, right, bottom }] = [figures.flatMap(listCoverPoints), petRegion.flat()].map(getBounds);
+    const x = origin.x > pet.space.origin.x ? right + scale * (GAP - row.left) : left - scale * (GAP + row.right);
+    return { origin: { x, y: bottom }, scale };
+}
+
+/** Returns the `figures` of `plans` standing on y = 0, and the `space` that puts them beside any redrawn pets. */
+export function lineUpPeople(looseFigures, plans, companions) {
+    const figures = [];
+    looseFigures.forEach((looseFigure, index) => {
+        const figure = placeFigure(looseFigure, { y: -getBounds(listCoverPoints(looseFigure)).bottom });
+        const neighbor = figures[index - 1];
+        const measureShift = () =>
+            plans[index]?.gestures[0].isLinked
+                ? neighbor.palms[1].x - figure.palms[0].x
+                : measureOverlap(neighbor, figure);
+        figures.push(neighbor ? placeFigure(figure, { x: measureShift() }) : figure);
+    });
+    const heads = plans.map(({ person }) => person.head);
+    return { figures, space: createFaceSpace({ ...locateRow(figures, heads, companions), down: { x: 0, y: 1 } }) };
 }

@@ -1,45 +1,88 @@
+import { clamp } from '../../../utilities/clamp';
 import { interpolateValues } from '../../../utilities/math/series';
-import { isBall } from './body/balls';
+import { isBaby, isChild } from '../../subject/classes/classifyFaces';
 import { createBuild } from './body/builds';
-import { chooseGestures, PROP_GESTURES } from './body/gestures';
-import { hasSkirt } from './body/legs';
-import { chooseStance, PERCHING, STANDING } from './body/stances';
-import { showsKnee } from './measuring/measurePerson';
+import { chooseGestures, fitGesture, GESTURES } from './body/gestures';
+import { hasSkirt } from './body/skirt';
+import { chooseStance, STANCES } from './body/stances';
+import { drawBasket } from './body/swaddle';
+import { orderArms } from './figure';
 import { readArms, readLegs } from './measuring/readLimbs';
+import { drawBench } from './props/seats';
 
-/** The builds of the youngest and the oldest in each framing. Under a large face, narrow shoulders would look frail. */
-const MATURITY_RANGES = { bust: [0.45, 1], half: [0.7, 0.95], whole: [0, 0.75] };
-/** In degrees. Arms hang this much farther out beside a skirt. */
+/** The builds of the youngest and the oldest in a row that is cut off or whole. */
+const MATURITY_RANGES = { cut: [0.08, 0.95], whole: [0.08, 0.85] };
+// In degrees.
+/** Arms hang this much farther out beside a skirt. */
 const SKIRT_CLEARANCE = 11;
-const MAX_INFANT_MATURITY = 0.08;
+const MAX_HEAD_TILT = 12;
+const HOLDING_ANGLES = [44, 150];
 
-/** The panels of a jersey pass for a bib or a collar, and the ball would be drawn twice. */
-function dressAsPlayer(person) {
-    const { outfit } = person;
-    const legwear = showsKnee(person) ? outfit.legwear : 'shorts';
-    const collar = outfit.collar === 'pointed' ? 'band' : outfit.collar;
-    return { ...person, heldThing: null, outfit: { ...outfit, legwear, collar, outerwear: null } };
+function readStance(person) {
+    // The pose model also finds legs for a baby who lies in a seat, and takes those of a neighbor.
+    const hasSureLegs =
+        !(isBaby(person) || person.isTouching.includes(true)) || person.legs.every(([, , ankle]) => ankle.isVisible);
+    const legs = hasSureLegs && readLegs(person);
+    const { name, heading = 1 } = legs ? chooseStance(legs) : { name: isBaby(person) ? 'sitting' : 'standing' };
+    const { turn } = person.likeness;
+    return {
+        stance: STANCES[
+            name === 'sitting' && person.maturity > 0.42 && !hasSkirt(person.outfit) ? 'crossLegged' : name
+        ],
+        heading: Math.abs(turn) > 0.6 ? Math.sign(turn) : heading,
+    };
 }
 
-/** Returns the plan that drawBody takes for a person of measureGroup.js. */
-export function planBody(person, { framing, prop }) {
-    const { portrait, outfit, maturity, heldThing, isTouching } = isBall(prop) ? dressAsPlayer(person) : person;
-    const build = createBuild(interpolateValues(...MATURITY_RANGES[framing], maturity));
-    const armDrop = build.armDrop - (hasSkirt(outfit) ? SKIRT_CLEARANCE : 0);
-    if (PROP_GESTURES[prop]) {
-        return { build, outfit, prop, stance: prop === 'swing' ? PERCHING : STANDING, gestures: PROP_GESTURES[prop] };
+function planGestures(person, { stance, heading, build }) {
+    const arms = readArms(person);
+    if (stance.gestures) {
+        return orderArms(stance.gestures, heading);
     }
-    if (framing === 'bust') {
-        return { build, outfit, isBust: true, stance: STANDING, gestures: chooseGestures([], { armDrop }) };
+    // A veil hides the arms down to the elbows.
+    if (person.outfit.hat === 'veil') {
+        return [GESTURES.lifted, GESTURES.lifted].map((gesture) => fitGesture(gesture, build));
     }
-    // Beside somebody else, only standing legs have room.
-    const stance =
-        isTouching.includes(true) || framing === 'half'
-            ? STANDING
-            : chooseStance(readLegs(person), {
-                  isInfant: maturity < MAX_INFANT_MATURITY && !portrait.hair?.isLong,
-                  facing: -Math.sign(portrait.skullX),
-              });
-    const gestures = chooseGestures(readArms(person), { isSeated: stance.isSeated, heldThing, isTouching, armDrop });
-    return { build, outfit, stance, gestures, prop: stance === PERCHING ? 'bench' : prop };
+    // Two resting arms look stiff on a child.
+    if (isChild(person) && !stance.lap && !arms.some(Boolean)) {
+        return orderArms(
+            [GESTURES.onHip, GESTURES.waving].map((gesture) => fitGesture(gesture, build)),
+            heading,
+        );
+    }
+    const armDrop = build.armDrop - (hasSkirt(person.outfit) ? SKIRT_CLEARANCE : 0);
+    return chooseGestures(arms, build, { isSeated: stance.lap === 'open', armDrop });
+}
+
+/**
+ * Returns the plan that drawPerson takes for a person of measureGroup.js in the pose of the photo, or standing if
+ * the body `isCut`. Its `gestures` are those of the left and the right arm on the page, whatever its `heading`.
+ */
+export function planBody(person, isCut) {
+    const { head, outfit, maturity, isFeminine, heldThing, likeness } = person;
+    const build = createBuild(interpolateValues(...MATURITY_RANGES[isCut ? 'cut' : 'whole'], maturity), isFeminine);
+    const { stance: ownStance, heading } = readStance(person);
+    const stance = isCut ? STANCES.standing : ownStance;
+    const freeGestures = planGestures(person, { stance, heading, build });
+    return {
+        person,
+        build,
+        outfit,
+        stance,
+        heading,
+        gestures: freeGestures.map((gesture, index) =>
+            heldThing?.shape && heldThing.armIndex === index
+                ? { angles: HOLDING_ANGLES, hand: heldThing.shape }
+                : gesture,
+        ),
+        lean: heading * (stance.lean ?? 0),
+        headTilt: head.profileDirection ? 0 : clamp(0.7 * head.space.rollDegrees, -MAX_HEAD_TILT, MAX_HEAD_TILT),
+        backdrop: stance === STANCES.perching ? [drawBench(build)] : [],
+        isChestHidden: outfit.hat === 'scarf' || (person.hairstyle.length > 70 && outfit.pattern === 'plain'),
+        ...(likeness.eyeState === 'asleep' && {
+            swaddleLength: 1,
+            stance: STANCES.sitting,
+            lean: 0,
+            backdrop: [drawBasket()],
+        }),
+    };
 }

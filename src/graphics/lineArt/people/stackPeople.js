@@ -1,48 +1,57 @@
 import { subtractContours } from '../../drawing/clipping';
-import { getSignedArea, simplifyCurve } from '../../drawing/curves';
+import { getDirection, getDistance, getSignedArea } from '../../drawing/curves';
+import { mapRegion } from '../../drawing/shapes';
 import { stackLayers } from '../../drawing/stackLayers';
 import { expandRect, getBoundingRect, getCorners } from '../../photo/rects';
-import { clipLayer, createLayer } from '../anatomy/layers';
-import { FACE_SIZE } from '../featureKit/faceSpace';
+import { clipLayer, mapLayer } from '../anatomy/layers';
+import { createFaceSpace, FACE_SIZE } from '../featureKit/faceSpace';
+import { drawFeatures } from './features';
 
-/** In square units of a face space. A bold line would fill a smaller gap between limbs. */
+/** In square units of a head. A bold line would fill a smaller gap between limbs. */
 const MIN_HOLE_AREA = 900;
 
+function cutBelowHips(layer, figures, depth) {
+    const rect = expandRect(getBoundingRect(layer.cover.flat()), FACE_SIZE);
+    const bottom = depth + Math.max(...figures.map(({ hips }) => hips.y));
+    return clipLayer(layer, [getCorners({ ...rect, height: bottom - rect.y })]);
+}
+
 /**
- * Stacks the results of placePerson, and cuts them off at `cutY` unless that is null. Returns their `silhouette` with
- * the `petRegion`, their `ink` and their `portraits`.
+ * Stacks `figures` in `space`. Returns their `silhouette` with the `petRegion`, their `ink`, their `hairRegion`, their `palms`, and their
+ * `faces`, which drawFaces takes.
  */
-export function stackPeople(placedPeople, petRegion, cutY) {
-    // Of two people who overlap, the lower one is usually in front.
-    const people = placedPeople
-        .map((person) => ({
-            ...person,
-            face: createLayer(simplifyCurve(person.portrait.contour, 0.3), { outlines: [] }),
-        }))
-        .sort((first, second) => first.portrait.space.origin.y - second.portrait.space.origin.y);
-    const layers = [
-        ...people.map(({ backdrop }) => backdrop),
-        ...people.flatMap(({ hair, body }) => [hair, body]),
-        ...people.flatMap(({ face, hat }) => [face, hat]),
-    ];
+export function stackPeople(figures, { space, cutDepth, petRegion }) {
+    const layers = figures.flatMap((figure) => figure.layers);
     const whole = stackLayers(layers);
-    const { scale } = people[0].portrait.space;
-    const rect = expandRect(getBoundingRect(whole.cover.flat()), FACE_SIZE * scale);
-    const frame = [getCorners(cutY === null ? rect : { ...rect, height: cutY - rect.y })];
-    const { ink, cover } = cutY === null ? whole : clipLayer(whole, frame);
-    const findVisiblePart = (region, layer) =>
-        layers.slice(layers.indexOf(layer) + 1).reduce((rest, front) => subtractContours(rest, front.cover), region);
-    const portraits = people.map(({ portrait, hair, face }) => ({
-        ...portrait,
-        visibleRegion: findVisiblePart(frame, face),
-        hairRegion: findVisiblePart(portrait.hairRegion, hair),
-    }));
+    const { ink, cover } = mapLayer(
+        cutDepth === null ? whole : cutBelowHips(whole, figures, cutDepth),
+        space.toPicture,
+    );
+
+    function findVisibleRegion(layer) {
+        const frontLayers = layers.slice(layers.indexOf(layer) + 1);
+        return mapRegion(
+            frontLayers.reduce((rest, front) => subtractContours(rest, front.cover), layer.cover),
+            space.toPicture,
+        );
+    }
+
+    function describeFace(layer) {
+        const axis = layer.axis.map(space.toPicture);
+        return {
+            space: createFaceSpace({ origin: axis[0], down: getDirection(...axis), scale: getDistance(...axis) }),
+            contour: layer.cover[0].map(space.toPicture),
+            visibleRegion: findVisibleRegion(layer),
+            drawInk: (pen) => drawFeatures(layer.likeness, pen),
+        };
+    }
+
+    const isLarge = (contour) => Math.abs(getSignedArea(contour)) > MIN_HOLE_AREA * space.scale ** 2;
     return {
-        silhouette: [
-            ...cover.filter((contour) => Math.abs(getSignedArea(contour)) > MIN_HOLE_AREA * scale ** 2),
-            ...petRegion,
-        ],
+        silhouette: [...cover.filter(isLarge), ...petRegion],
         ink,
-        portraits,
+        faces: layers.filter(({ likeness }) => likeness).map(describeFace),
+        palms: figures.flatMap(({ palms }) => palms.map(space.toPicture)),
+        hairRegion: layers.filter(({ isHair }) => isHair).flatMap(findVisibleRegion),
     };
 }

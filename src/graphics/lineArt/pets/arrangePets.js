@@ -39,7 +39,7 @@ function includeParts(silhouette, { pets, size }) {
 }
 
 /** Only dogs and cats have bodies to draw. */
-export const canRedrawAnimals = ({ canComplete, animals, pets }) =>
+const canRedrawAnimals = ({ canComplete, animals, pets }) =>
     canComplete && animals.length === 0 && !pets.some(({ isOtherSpecies }) => isOtherSpecies);
 
 /** Returns the result of redrawBodies for the pets of `results`, whose fur is `region`. */

@@ -110,8 +110,8 @@ function describeCat(readProbability, traits) {
 }
 
 /**
- * Resolves to those `heads` of findAnimals.js that the classifier also takes for an animal's or a toy's. A dog or a cat
- * has its `breed`. The `subjectProbabilities` count too if they are of one animal alone.
+ * Resolves to those `heads` of findAnimals.js that the classifier also takes for an animal's or a toy's. Each has its likeliest
+ * `topClass`, and a dog or a cat its `breed`. The `subjectProbabilities` count too if they are of one animal alone.
  */
 export async function identifyHeads(runner, layers, heads, subjectProbabilities) {
     const identifiedHeads = [];
@@ -133,6 +133,7 @@ export async function identifyHeads(runner, layers, heads, subjectProbabilities)
             identifiedHeads.push({
                 ...head,
                 kind,
+                topClass: ofHead.indexOf(Math.max(...ofHead)),
                 breed: describeBreed?.(readProbability, head.traits),
                 isOtherSpecies: petProbability < MIN_PET_SHARE * animalProbability,
             });

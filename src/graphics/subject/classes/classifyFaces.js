@@ -1,4 +1,4 @@
-import { createRange } from '../../../utilities/math/series';
+import { createRange, getRamp, interpolateValues } from '../../../utilities/math/series';
 import { findSharpestLayer } from '../../photo/layers';
 import { createSquare, getCenter } from '../../photo/rects';
 import { getRollDegrees } from '../faceKeypoints';
@@ -12,15 +12,36 @@ const AGE_GROUPS = { baby: createRange(0, 2), adult: createRange(16, 99), senior
 /** A larger group is traced, and needs no ages. */
 const MAX_FACE_COUNT = 6;
 
+export const isBaby = ({ maturity }) => maturity < 0.2;
+
+export const isChild = ({ maturity }) => maturity < 0.7;
+
+/** The model takes any unclear face for an adult's, so a small one needs more evidence. */
+function estimateMaturity({ baby, adult }, pixelCount) {
+    const minAdult = interpolateValues(0.96, 0.3, getRamp(pixelCount, 50, 150));
+    const adultShare = getRamp(adult, minAdult, interpolateValues(minAdult, 1, 0.7));
+    return 0.42 - 0.42 * getRamp(baby, 0.05, 0.95) + 0.12 * adult + 0.46 * adultShare;
+}
+
 async function classifyFace(runner, layers, { bounds, keypoints }) {
     const rect = createSquare(getCenter(bounds), VIEW_SIZE * bounds.width);
     const view = { rect, size: INPUT_SIZE, angle: getRollDegrees(keypoints) };
-    const pixelMap = runner.readLayer(findSharpestLayer(layers, bounds), view);
-    const { ageProbabilities, masculinity } = await runner.runModel('faceClassifier', [pixelMap]);
-    return { ageGroups: sumGroups(AGE_GROUPS, ageProbabilities), femininity: 1 - masculinity[0] };
+    const layer = findSharpestLayer(layers, bounds);
+    const { ageProbabilities, masculinity } = await runner.runModel('faceClassifier', [runner.readLayer(layer, view)]);
+    const ageGroups = sumGroups(AGE_GROUPS, ageProbabilities);
+    const pixelCount = (bounds.width * layer.image.width()) / layer.rect.width;
+    return {
+        pixelCount,
+        maturity: estimateMaturity(ageGroups, pixelCount),
+        isSenior: ageGroups.senior > 0.45,
+        femininity: 1 - masculinity[0],
+    };
 }
 
-/** Resolves to `faces`, each with the probabilities of its `ageGroups` and its `femininity` (0-1). */
+/**
+ * Resolves to `faces`, each with its width as a `pixelCount`, its `femininity` (0-1), whether it `isSenior`, and its
+ * `maturity`: 0 for a baby, 0.5 for a child and 1 for an adult.
+ */
 export async function classifyFaces(runner, layers, faces) {
     if (faces.length > MAX_FACE_COUNT) {
         return faces;

@@ -3,18 +3,44 @@ import { PET_CLASSES } from './breeds';
 import { classifyRect, sumGroups } from './classifyRect';
 import { GARMENT_CLASSES } from './garments';
 
+const SMALL_PET_CLASSES = {
+    rabbit: [330, 331, 332],
+    hamster: [333],
+    guineaPig: [338],
+    parrot: [87, 88, 89, 90],
+    turtle: [35, 36, 37],
+};
 /** The indexes in ImageNet of what is drawn in a way of its own. */
 const SUBJECT_CLASSES = {
     ...PET_CLASSES,
+    ...SMALL_PET_CLASSES,
+    angora: [332],
+    grayParrot: [87],
+    macaw: [88],
+    cockatoo: [89],
     teddy: [850],
     daisy: [985],
     // Acoustic guitar, banjo and electric guitar
     guitar: [402, 420, 546],
+    lolly: [929],
+    umbrella: [879],
+    bubbles: [971],
     swing: [843],
     basketball: [430],
-    // A small soccer ball is also taken for a volleyball.
-    soccerBall: [805, 890],
+    // A small soccer ball is also taken for a rugby ball or a volleyball.
+    soccerBall: [768, 805, 890],
+    // Bobsled, dogsled, ski, ski mask, snowmobile and snowplow
+    winter: [450, 537, 795, 796, 802, 803],
     dress: GARMENT_CLASSES.dress,
+};
+const MIN_PROP_PROBABILITIES = {
+    swing: 0.95,
+    guitar: 0.3,
+    basketball: 0.7,
+    soccerBall: 0.6,
+    bubbles: 0.6,
+    lolly: 0.9,
+    umbrella: 0.9,
 };
 
 /** Resolves to the `probabilities` of all classes for a rough `subject`, and to those of its `classes` by name. */
@@ -26,6 +52,18 @@ export async function identifySubject(runner, layers, { silhouette, isDistinct }
         createSquare(getCenter(bounds), 1.1 * getLongEdge(bounds)),
     );
     return { probabilities, classes: sumGroups(SUBJECT_CLASSES, probabilities) };
+}
+
+/** Returns the name of what the people in a photo play with, or null. */
+export const findProp = ({ classes }) =>
+    Object.keys(MIN_PROP_PROBABILITIES).find((name) => classes[name] > MIN_PROP_PROBABILITIES[name]) ?? null;
+
+/** Returns the key in SMALL_PET_CLASSES of the subject, or null. ImageNet lacks most parrots, but their heads are alike. */
+export function findSmallPetSpecies({ classes, animals }) {
+    if (animals.some(({ topClass }) => SMALL_PET_CLASSES.parrot.includes(topClass))) {
+        return 'parrot';
+    }
+    return Object.keys(SMALL_PET_CLASSES).find((name) => classes[name] > 0.8) ?? null;
 }
 
 export const showsDaisies = ({ classes, faces }) => classes.daisy > 0.8 && faces.length === 0;

@@ -2,26 +2,21 @@
 import { offsetPolyline, uniteContours } from '../../../../src/graphics/drawing/clipping';
 import { indexRegion } from '../../../../src/graphics/drawing/clipRegion';
 import { createEllipse, createShape, positionShape } from '../../../../src/graphics/drawing/shapes';
-import { NOSE_ROOT, SIDES } from '../../../../src/graphics/lineArt/faces/landmarks';
 import { createFaceSpace } from '../../../../src/graphics/lineArt/featureKit/faceSpace';
-import { createOutline, createRays } from '../../../../src/graphics/lineArt/featureKit/rays';
-import { createSquare, getCenter } from '../../../../src/graphics/photo/rects';
+import { createSquare } from '../../../../src/graphics/photo/rects';
 
 const [PICTURE_SIZE, MAP_SIZE, SCALE] = [2480, 248, 3];
 export const SPACE = createFaceSpace({ origin: { x: 1240, y: 600 }, down: { x: 0, y: 1 }, scale: SCALE });
 const HEAD = { x: 0, y: -95 };
+// prettier-ignore
+const KEYPOINTS = createShape([[-20, -18], [20, -18], [0, 5], [0, 25], [-45, 0], [45, 0]]);
 
 const createPair = (pairs) => [-1, 1].map((side) => positionShape(createShape(pairs), { x: 0, y: 0 }, side));
 
 // prettier-ignore
-export const ARMS = createPair([[65, 0], [130, 90], [190, 170]]);
+const ARMS = createPair([[65, 0], [130, 90], [190, 170]]);
 // prettier-ignore
-export const LEGS = createPair([[38, 210], [45, 350], [48, 480]]);
-export const ADULT = {
-    noseLength: 40,
-    youth: 0,
-    legs: LEGS.map(([hip, ...joints]) => [{ ...hip, y: 270 }, ...joints]),
-};
+const LEGS = createPair([[38, 210], [45, 350], [48, 480]]);
 const BODY = uniteContours([
     [createEllipse(HEAD, 46, 70)],
     offsetPolyline(
@@ -46,28 +41,13 @@ function createMap(getChannels) {
     return { width: MAP_SIZE, height: MAP_SIZE, data };
 }
 
-function createFace(center, noseLength) {
-    const landmarks = new Array(478).fill({ x: 0, y: 0, z: 0 });
-    landmarks[NOSE_ROOT] = { x: 0, y: SCALE * noseLength, z: 0 };
-    landmarks[SIDES[0].tragus] = { x: SCALE * 95, y: 0, z: 0 };
-    return { landmarks, yaw: 0, bounds: createSquare(SPACE.toPicture(center), 100 * SCALE) };
-}
-
-function createPortrait(detectedFace, { youth, hair, eyes }) {
-    const space = createFaceSpace({ origin: getCenter(detectedFace.bounds), down: { x: 0, y: 1 }, scale: SCALE });
-    const skin = createOutline(createRays(60), createEllipse({ x: 0, y: 0 }, 42, 52));
-    const portrait = {
-        space,
-        photoSpace: space,
-        skin,
-        youth,
-        eyes,
-        skullX: 0,
-        contour: skin.contour.map(space.toPicture),
-        head: { ...skin, folds: [] },
-        hair: { center: { x: 0, y: 0 }, ...hair },
+function createFace({ isUpsideDown, ...center }) {
+    const sign = isUpsideDown ? -1 : 1;
+    return {
+        bounds: createSquare(SPACE.toPicture(center), 100 * SCALE),
+        keypoints: positionShape(KEYPOINTS, center, sign, sign).map(SPACE.toPicture),
+        presenceLogit: -1,
     };
-    return { ...portrait, detectedFace, redrawFace: () => portrait };
 }
 
 /**
@@ -77,10 +57,9 @@ function createPortrait(detectedFace, { youth, hair, eyes }) {
 export function createResults({
     arms = ARMS,
     legs = LEGS,
-    noseLength = 20,
-    youth = 0.5,
-    hair,
-    eyes = [],
+    maturity = 0.45,
+    femininity = 0.2,
+    looks = [],
     garments = {},
     classes = {},
     otherHeads = [],
@@ -95,7 +74,10 @@ export function createResults({
     const convertLimbs = (limbs) =>
         limbs.map((limb) => limb.map((joint) => ({ z: 0, isVisible: true, ...joint, ...SPACE.toPicture(joint) })));
     const faces = [HEAD, ...otherHeads].map((center) => ({
-        ...createFace(center, noseLength),
+        ...createFace(center),
+        maturity: center.maturity ?? maturity,
+        femininity,
+        pixelCount: 300,
         garments: { dress: 0, ...garments },
     }));
     const isOnHead = indexRegion([HEAD, ...otherHeads].map((center) => createEllipse(center, 46, 70))).containsPoint;
@@ -104,9 +86,7 @@ export function createResults({
         picture: {
             width: PICTURE_SIZE,
             height: bottom ? SPACE.toPicture({ x: 0, y: bottom }).y : PICTURE_SIZE,
-            image: { width: () => PICTURE_SIZE },
-            canComplete: true,
-            cutEdges: { bottom: Boolean(bottom) },
+            looks,
             silhouette,
             faces,
             classes: { dress: 0, ...classes },
@@ -125,7 +105,6 @@ export function createResults({
             animals: [],
         },
         size: { width: 800, height: 800 },
-        portraits: faces.map((face) => createPortrait(face, { youth, hair, eyes })),
         pets: [],
         isInSilhouette: indexRegion(silhouette).containsPoint,
         partMap: createMap((point) => [isHair(point), isOnHead(point), isSkin(point)].map((flag) => (flag ? 255 : 0))),

@@ -46,8 +46,12 @@ test('fades out toward a side beyond which the silhouette is completed', async (
 
 describe('a redrawn subject', () => {
     const silhouette = [getCorners({ x: 0, y: 0, width: 2400, height: 4000 })];
-    const shadeSubject = (portraits = []) =>
-        createShading({ silhouette, isRedrawn: true }, { portraits, pets: [] }, createRenderer(skia));
+    const shadeSubject = (hairRegion = []) =>
+        createShading(
+            { silhouette, isRedrawn: true },
+            { anatomy: { faces: [], hairRegion }, pets: [] },
+            createRenderer(skia),
+        );
 
     test('is white in the middle', () => {
         expect(readGray(shadeSubject(), 0.5)).toBeGreaterThan(250);
@@ -66,8 +70,6 @@ describe('a redrawn subject', () => {
     });
 
     test('has gray hair', () => {
-        const contour = getCorners({ x: 0, y: 0, width: 100, height: 100 });
-
-        expect(readGray(shadeSubject([{ contour, hairRegion: silhouette }]), 0.5)).toBeLessThan(220);
+        expect(readGray(shadeSubject(silhouette), 0.5)).toBeLessThan(220);
     });
 });

@@ -35,7 +35,7 @@ function findRidge(landmarks, { direction, noseRidge }) {
     return smoothCurve(points, RIDGE.sigma);
 }
 
-export function shapeNose({ landmarks, yaw, youth, isRedrawn }) {
+export function shapeNose({ landmarks, yaw, youth }) {
     const sides = orderSides(yaw);
     const nostrils = sides.map(({ nostril }) => getCentroid(selectPoints(landmarks, nostril)));
     const base = {
@@ -53,7 +53,7 @@ export function shapeNose({ landmarks, yaw, youth, isRedrawn }) {
         };
     });
     const ridge = findRidge(landmarks, sides[1]);
-    return { near, far, base, ridge, youth, isRedrawn, turn: Math.abs(yaw) };
+    return { near, far, base, ridge, youth, turn: Math.abs(yaw) };
 }
 
 function drawTurnedNose({ near, base, ridge, youth }, pen) {
@@ -73,7 +73,7 @@ export function drawNose(nose, pen) {
     if (turn > MIN_TURNED_YAW) {
         return drawTurnedNose(nose, pen);
     }
-    if (pen.detail < MIN_DETAIL.medium + SIMPLE_NOSE.babyDetail * youth * (nose.isRedrawn ? 2.5 : 1)) {
+    if (pen.detail < MIN_DETAIL.medium + SIMPLE_NOSE.babyDetail * youth) {
         const [start, end] = [near, far].map(({ nostril }) => ({ x: nostril[0].x, y: base.y - SIMPLE_NOSE.height }));
         return [pen.drawLine(createArch(start, end, SIMPLE_NOSE.arch), WEIGHTS.medium)];
     }

@@ -1,7 +1,7 @@
 import { clamp } from '../../../../utilities/clamp';
 import { getMean, interpolateValues } from '../../../../utilities/math/series';
 import { getDistance, interpolatePoints } from '../../../drawing/curves';
-import { createArch, getMiddlePoint, getSag } from '../../../drawing/shapes';
+import { createArch, getSag } from '../../../drawing/shapes';
 import { selectPoints } from '../landmarks';
 
 /** The opening plus twice the arch of the upper lid, from which eyes are drawn open. A smile narrows them. */
@@ -17,8 +17,6 @@ const LID_EXPONENTS = { adult: 0.8, baby: 0.62 };
 const LID_SKEWS = { upper: -0.08, lower: 0.2 };
 /** The share of the opening that lies above the corners. */
 const UPPER_SHARE_RANGE = [0.58, 0.74];
-/** A redrawn child has eyes more like those in the library. */
-const REDRAWN_EYE = { minOpening: 6.5, growth: 0.22 };
 
 const IRIS_RADIUS = { factor: 1.3, minPerHeight: 0.57, max: 6.6 };
 /** The iris narrows with an eye that is less than `fullWidth` iris radii wide. */
@@ -74,31 +72,15 @@ function shapeOpenEye(eye, youth) {
     };
 }
 
-function enlargeEye({ upperLid, lowerLid, iris, ...eye }, factor) {
-    const center = interpolatePoints(upperLid[0], getMiddlePoint(upperLid), 0.6);
-    const scaleCurve = (points) => points.map((point) => interpolatePoints(center, point, factor));
-    return {
-        ...eye,
-        upperLid: scaleCurve(upperLid),
-        lowerLid: scaleCurve(lowerLid),
-        iris: { ...iris, x: interpolateValues(center.x, iris.x, factor), radius: factor * iris.radius },
-    };
-}
-
 /** Both eyes share their opening, iris size and gaze, so that neither winks nor squints. */
-export function shapeEyes({ landmarks, visibleSides, youth, isRedrawn }, isSmiling) {
+export function shapeEyes({ landmarks, visibleSides, youth }, isSmiling) {
     const eyes = visibleSides.map((side) => readEye(side, landmarks));
     const opening = Math.max(...eyes.map((eye) => eye.opening));
     const arch = Math.max(...eyes.map((eye) => eye.arch));
-    const isClosed = opening + 2 * arch <= (isSmiling ? MIN_OPENNESS.smiling : MIN_OPENNESS.resting);
-    // Above a redrawn body, a downward look would be sleep.
-    if (isClosed && (!isRedrawn || isSmiling || youth === 1)) {
+    if (opening + 2 * arch <= (isSmiling ? MIN_OPENNESS.smiling : MIN_OPENNESS.resting)) {
         return eyes.map((eye) => shapeClosedEye(eye, isSmiling));
     }
     const gaze = getMean(eyes.map((eye) => eye.gaze));
     const irisRadius = getMean(eyes.map((eye) => eye.irisRadius));
-    const shared = { opening: Math.max(opening, isRedrawn ? REDRAWN_EYE.minOpening : 0), arch, gaze, irisRadius };
-    return eyes
-        .map((eye) => shapeOpenEye({ ...eye, ...shared }, youth))
-        .map((eye) => (isRedrawn ? enlargeEye(eye, 1 + REDRAWN_EYE.growth * youth) : eye));
+    return eyes.map((eye) => shapeOpenEye({ ...eye, opening, arch, gaze, irisRadius }, youth));
 }

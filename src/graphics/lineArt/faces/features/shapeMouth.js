@@ -31,11 +31,19 @@ const getCorner = (lip, direction) => lip[LIP_MIDDLE + LIP_MIDDLE * direction];
 const getGap = (firstLip, secondLip) => getDistance(firstLip[LIP_MIDDLE], secondLip[LIP_MIDDLE]);
 
 /** Returns 0 for a mouth of neutral width, and 1 for one as wide as a full smile. */
-function rateSmileWidth(innerUpper, { landmarks, yaw }) {
+function rateSmileWidth({ landmarks, yaw }) {
+    const innerUpper = selectPoints(landmarks, LIPS.innerUpper);
     const mouthWidth = getDistance(getCorner(innerUpper, -1), getCorner(innerUpper, 1));
     const eyeSpan = getDistance(...SIDES.map(({ eyeCorner }) => landmarks[eyeCorner]));
     return getRamp(mouthWidth / eyeSpan - WIDTH_GAIN_PER_DEGREE * Math.abs(yaw), ...SMILE_WIDTH_RAMP);
 }
+
+const measureSag = (landmarks) =>
+    getSag(blendCurves(selectPoints(landmarks, LIPS.innerUpper), selectPoints(landmarks, LIPS.innerLower), 0.5));
+
+/** Returns 0 for a neutral mouth, and 1 for a full smile. */
+export const rateSmile = (face) =>
+    Math.max(getRamp(measureSag(face.landmarks), ...SMILE_SAG_RAMP), rateSmileWidth(face));
 
 /** Returns how far each point of a lip moves up. */
 function getLifts(innerUpper, { sag, smile, youth }) {
@@ -54,9 +62,8 @@ export function shapeMouth({ teethShare, hasRedLips }, face) {
     const [outerUpper, innerUpper, innerLower, outerLower] = Object.values(LIPS).map((indexes) =>
         selectPoints(landmarks, indexes),
     );
-    const sag = getSag(blendCurves(innerUpper, innerLower, 0.5));
-    const smile = Math.max(getRamp(sag, ...SMILE_SAG_RAMP), rateSmileWidth(innerUpper, face), face.isRedrawn ? 0.9 : 0);
-    const lifts = getLifts(innerUpper, { sag, smile, youth });
+    const smile = rateSmile(face);
+    const lifts = getLifts(innerUpper, { sag: measureSag(landmarks), smile, youth });
     const shapeLip = (points) =>
         smoothCurve(points, LIP_SIGMA).map((point, index) => movePoint(point, 0, -lifts[index]));
 

@@ -1,9 +1,7 @@
 // The mesh has no ears, so the template of outline/ears.js is fitted to the skin beside it.
-import { clamp } from '../../../../utilities/clamp';
 import { createRange, findBest, getMean, getRamp } from '../../../../utilities/math/series';
 import { getDirection } from '../../../drawing/curves';
 import { EAR_RIM, positionEarShape } from '../outline/ears';
-import { hasLongHair } from './measureHair';
 import { refineFit } from './refineFit';
 
 const RIM_TAP_DISTANCE = 2.2;
@@ -25,8 +23,6 @@ const MIN_SCORE = 0.5;
 const SECOND_EAR_FACTOR = 0.35;
 /** Degrees of yaw from which the cheek hides the far ear. */
 const MAX_FAR_YAW = 18;
-/** The range of each field of a fit on a redrawn face. */
-const USUAL_FITS = { reach: [12, 15], shift: [-3, 3], radius: [13, 15] };
 
 const listNearSides = ({ visibleSides, yaw }) => visibleSides.filter(({ direction }) => direction * yaw < MAX_FAR_YAW);
 
@@ -53,23 +49,4 @@ export function detectEars(face) {
         score > factor * MIN_SCORE && (item.reach > factor * MIN_REACH || face.profileDirection);
     const factor = ears.some((ear) => isVisible(ear, 1)) ? SECOND_EAR_FACTOR : 1;
     return ears.filter((ear) => isVisible(ear, factor)).map(({ item }) => item);
-}
-
-/** Returns equal fits of a usual size for the visible ears, and for those that no hair can hide. */
-export function completeEars(face) {
-    const { landmarks, parts } = face;
-    const ears = detectEars(face);
-    const usualFit = Object.fromEntries(
-        Object.entries(USUAL_FITS).map(([name, [min, max]]) => [
-            name,
-            clamp(Math.max(...ears.map((ear) => ear[name])), min, max),
-        ]),
-    );
-    const isBare = ({ side, tragus, reach }) =>
-        ears.some((ear) => ear.side === side) ||
-        (face.unturnedFace && !hasLongHair(face)) ||
-        [0.4, 0.8, 1.2].every((share) => parts.getHair(tragus.x + share * side.direction * reach, tragus.y) < 0.35);
-    return listNearSides(face)
-        .map((side) => ({ ...usualFit, side, tragus: landmarks[side.tragus] }))
-        .filter(isBare);
 }

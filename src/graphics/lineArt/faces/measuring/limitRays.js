@@ -21,13 +21,13 @@ function listRimCurves({ yaw, profileDirection }) {
 /**
  * Adds to each ray what the mesh knows about the edge of the skin. The ray leaves the mesh at `meshRadius`. The edge
  * lies between `minRadius` and `maxRadius`. `scalpShare` rises from 0 on the jaw to 1 above the temples. The
- * edge stays outside the eyes, or outside the `drawnCore` of a face whose features are turned.
+ * edge stays outside the eyes.
  */
 export function limitRays(face, ears, lenses) {
     const { rays, landmarks, visibleSides, profileDirection, isOnOtherFace } = face;
     const selectCurves = (indexLists) => indexLists.map((indexes) => selectPoints(landmarks, indexes));
     const rim = [...selectCurves(listRimCurves(face)), ...ears.map((ear) => extendCheek(ear, landmarks))];
-    const core = face.drawnCore ?? selectCurves(visibleSides.map(({ eyeSocket }) => eyeSocket));
+    const core = selectCurves(visibleSides.map(({ eyeSocket }) => eyeSocket));
     const meshRadii = getEnvelope(rays, rim);
     const coreRadii = getEnvelope(rays, [...core, ...lenses]);
     const [left, right] = SIDES.map((side) => {
@@ -44,10 +44,7 @@ export function limitRays(face, ears, lenses) {
         const scalpShare = getRamp(edgeY - templeY, SCALP_RAMP[0], SCALP_RAMP[1]);
         const isFixed = isProfile || (ear && edgeY < ear.bottom.y);
         const [inset, outset] = isFixed ? [face.step, face.step] : [MAX_INSET, MAX_JAW_OUTSET];
-        const coreRadius = Math.min(
-            meshRadius + (face.drawnCore ? 12 * scalpShare : 0),
-            Math.max(MIN_RADIUS, coreRadii[index]),
-        );
+        const coreRadius = Math.min(meshRadius, Math.max(MIN_RADIUS, coreRadii[index]));
         const minRadius = Math.max(coreRadius, meshRadius - interpolateValues(inset, MAX_INSET, scalpShare));
         const outerRadius = meshRadius + interpolateValues(outset, MAX_OUTSET, scalpShare * scalpShare);
         const maxRadius = isOnOtherFace(getRayPoint({ x, y }, outerRadius)) ? meshRadius + outset : outerRadius;

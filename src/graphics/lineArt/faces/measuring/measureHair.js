@@ -100,8 +100,7 @@ function findParting(sections) {
     return findBest(createRange(1, sections.length - 2), ratePeak).item ?? 0;
 }
 
-export function hasLongHair(face) {
-    const { visibleSides, landmarks, parts } = face.unturnedFace ?? face;
+export function hasLongHair({ visibleSides, landmarks, parts }) {
     return visibleSides.some(
         ({ tragus, direction }) =>
             positionShape(LONG_HAIR_OFFSETS, landmarks[tragus], direction).filter((point) => isInHair(point, parts))
@@ -123,8 +122,7 @@ export function measureHair(hairline, face) {
         bangs: isCovered ? null : findBangs(topSections, face),
         isCovered,
         isFine: isFine(face),
-        isCurly: !isCovered && (face.hairTexture === 'curly' || (!face.unturnedFace && hasCurls(sections, face))),
-        isWavy: face.hairTexture === 'wavy',
+        isCurly: !isCovered && hasCurls(sections, face),
         isLong: hasLongHair(face),
     };
 }

@@ -13,12 +13,15 @@ const SKULL_DEPTH = 25;
 /** A small face needs fewer samples, and the faces of a large group share one time budget. */
 const STEP = { pictureUnits: 7.3, perFace: 0.27, min: 1.35, max: 2.9 };
 
+/** Returns the x of the center of a skull that is turned by `yaw` degrees. */
+export const locateSkull = (yaw) => -SKULL_DEPTH * Math.sin((yaw * Math.PI) / 180);
+
 /**
  * Returns the `face` that every part is measured from: the result of estimatePose, with the pixels around it. `step` is
  * the distance between samples.
  */
 export function readFace(picture, pose, renderer) {
-    const { space, photoSpace = space, landmarks, profileDirection } = pose;
+    const { space, landmarks, profileDirection } = pose;
     const step = clamp(
         Math.max(STEP.pictureUnits / space.scale, STEP.perFace * picture.faces.length),
         STEP.min,
@@ -26,23 +29,22 @@ export function readFace(picture, pose, renderer) {
     );
     const visibleSides = SIDES.filter(({ direction }) => direction !== profileDirection);
     const pixelSize = Math.round(PATCH_SIZE / Math.sqrt(step));
-    const patch = readPatch(renderer, picture, photoSpace, pixelSize);
-    const parts = readParts(renderer, picture, photoSpace, pixelSize);
+    const patch = readPatch(renderer, picture, space, pixelSize);
+    const parts = readParts(renderer, picture, space, pixelSize);
     const otherFaces = picture.faces.filter(({ bounds }) => !isInsideRect(bounds, space.origin));
     return {
         ...pose,
-        photoSpace,
-        skullX: -SKULL_DEPTH * Math.sin((pose.yaw * Math.PI) / 180),
+        skullX: locateSkull(pose.yaw),
         step,
         isSmall: step === STEP.max,
         visibleSides,
         patch,
         rays: createRays(Math.round(RAY_COUNT / step)),
         skinColor: patch.getMedianColor(visibleSides.flatMap(({ cheek }) => selectPoints(landmarks, cheek))),
-        getBoundary: readBoundaries(renderer, picture, photoSpace, pixelSize >> 1),
+        getBoundary: readBoundaries(renderer, picture, space, pixelSize >> 1),
         parts,
         isOnOtherFace: (point) =>
             parts.getFace(point.x, point.y) > 0.5 &&
-            otherFaces.some(({ bounds }) => isInsideRect(bounds, photoSpace.toPicture(point))),
+            otherFaces.some(({ bounds }) => isInsideRect(bounds, space.toPicture(point))),
     };
 }

@@ -1,12 +1,5 @@
-import {
-    getBounds,
-    getDirection,
-    interpolatePoints,
-    resampleCurve,
-    simplifyCurve,
-    smoothCurve,
-} from '../../../drawing/curves';
-import { blendCurves, getLastPoint } from '../../../drawing/shapes';
+import { getDirection, resampleCurve, simplifyCurve, smoothCurve } from '../../../drawing/curves';
+import { blendCurves } from '../../../drawing/shapes';
 
 const POINT_SPACING = 2;
 /** A corner turns toward the face by more than the angle of this cosine, over CORNER_SPAN points on each side. */
@@ -18,8 +11,6 @@ const DENOISE_SIGMA = 0.8;
 const ARC_SIGMA = 4;
 /** The share of the curvature lost to smoothing that an arc gets back. */
 const CURVATURE_RECOVERY = 0.9;
-/** A forehead can be this much wider than its temples. */
-const ARCH_WIDENING = 1.05;
 
 function isCorner(points, index) {
     const incoming = getDirection(points[Math.max(0, index - CORNER_SPAN)], points[index]);
@@ -44,17 +35,4 @@ export function smoothHairline(tracedPoints) {
     const endIndexes = [...vertexIndexes.slice(1, -1).filter((index) => isCorner(points, index)), points.length - 1];
     const arcs = endIndexes.map((endIndex, index) => smoothArc(points.slice(endIndexes[index - 1] ?? 0, endIndex + 1)));
     return [points[0], ...arcs.flatMap((arc) => arc.slice(1))];
-}
-
-/** Moves the corners of a hairline into the half ellipse over its ends. A square forehead looks like a wig's. */
-export function roundHairline(points) {
-    const [left, right] = [points[0], getLastPoint(points)];
-    const center = interpolatePoints(left, right, 0.5);
-    const radiusX = ARCH_WIDENING * (right.x - center.x);
-    const radiusY = Math.max(radiusX, center.y - getBounds(points).top);
-    const roundedPoints = points.map((point) => {
-        const distance = Math.hypot((point.x - center.x) / radiusX, (point.y - center.y) / radiusY);
-        return [left, right].includes(point) ? point : interpolatePoints(center, point, 1 / Math.max(1, distance));
-    });
-    return smoothHairline(roundedPoints);
 }

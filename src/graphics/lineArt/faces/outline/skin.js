@@ -95,7 +95,7 @@ export function smoothSkinEdge(rays, offsets, isBald, face) {
         step,
     );
     const depths = smoothSeries(occlusions, OCCLUSION_SMOOTHING_PASSES, true);
-    const isOccluded = !face.isRedrawn && depths.some((depth) => depth > MAX_JAW_INSET);
+    const isOccluded = depths.some((depth) => depth > MAX_JAW_INSET);
     const points = roundCheeks(rays, edgeRadii, face).map((radius, index) =>
         getRayPoint(rays[index], radius - (isOccluded ? depths[index] : 0)),
     );

@@ -4,7 +4,7 @@ import { createEllipse, createShape } from '../../../drawing/shapes';
 import { stackLayers } from '../../../drawing/stackLayers';
 import { closeCurve, createLayer, traceEdge } from '../../anatomy/layers';
 
-/** The hands suit a build of this radius. */
+/** The hands suit an arm of this radius. */
 export const HAND_RADIUS = 15.5;
 
 // prettier-ignore
@@ -29,6 +29,8 @@ const HANDS = {
         ],
         fingerLines: [[[-7, 26.5], [-7, 16]], [[0, 28], [0, 17]], [[7, 27], [6.6, 16]], [[14, 21], [11.5, 13]]],
     },
+    // Another hand hides its fingers.
+    clasped: { edge: [[[-9.6, -1], [-13, 12], [-8, 24], [8, 24], [13, 12], [9.6, -1]]], fingerLines: [] },
     spread: {
         edge: [
             [[-9.6, -1], [-12.5, 4], [-22, 9], [-26, 15], [-21, 18.4], [-12.5, 16.5]],
@@ -59,7 +61,7 @@ function drawHeldBall() {
     return createLayer(rim, { trims: [closeCurve(band)] });
 }
 
-/** Returns the Layer of a hand that is 'relaxed' or 'spread', or that holds a 'slab' or a 'ball'. */
+/** Returns the Layer of a hand that is one of the HANDS, or that holds a 'slab' or a 'ball'. */
 export function drawHand(name) {
     const { edge, fingerLines } = HANDS[name] ?? HANDS.relaxed;
     const contour = traceEdge(edge, 1.5);

@@ -1,56 +1,54 @@
-import { offsetPolyline } from '../../../drawing/clipping';
-import { interpolatePoints } from '../../../drawing/curves';
+import { subtractFromInk } from '../../../drawing/clipping';
+import { createEllipse, getLastPoint, movePoint } from '../../../drawing/shapes';
 import { stackLayers, transformLayer } from '../../../drawing/stackLayers';
-import { getCorners } from '../../../photo/rects';
-import { clipLayer } from '../../anatomy/layers';
+import { subtractFromLayer } from '../../anatomy/layers';
 import { drawArm } from './arms';
-import { drawBall, isBall } from './balls';
 import { drawLegs } from './legs';
-import { bendLimb } from './limb';
-import { drawBench, drawGuitar, drawSwing } from './props';
-import { drawTorso } from './torso';
+import { drawTorso, outlineShirt } from './torso';
 
-/** An arm that reached farther behind a neighbor would come out on their other side. */
-const MAX_EMBRACE = 85;
-
-/** Returns the part of the Layer `arm` from its elbow on. */
-function selectForearm(arm, { angles }, { shoulder, armBoneLength, radius }) {
-    const [, elbow, wrist] = bendLimb(shoulder, angles, armBoneLength);
-    const bone = [0.6, 2].map((share) => interpolatePoints(elbow, wrist, share));
-    return clipLayer(arm, offsetPolyline(bone, 1.5 * radius));
+/** Returns the Layers of a right `arm` as one, without the round end that would lie on the chest. */
+function trimShoulder(arm, { outfit, build }) {
+    const armhole = outlineShirt(outfit, build).filter(({ y }) => y > 0 && y < build.shoulder.y + 0.5 * build.radius);
+    const armpit = movePoint(getLastPoint(armhole), -1.3 * build.radius, 1.3 * build.radius);
+    return subtractFromLayer(stackLayers(arm), [[{ x: 0, y: 0 }, { x: armhole[0].x, y: 0 }, ...armhole, armpit]]);
 }
 
-function shortenEmbrace(arm, { shoulderX, torsoLength }) {
-    const reach = shoulderX + MAX_EMBRACE;
-    return clipLayer(arm, [getCorners({ x: -reach, y: 0, width: 2 * reach, height: 2 * torsoLength })]);
+/** A sleeve that is seen from the side grows out of the shirt without a line. */
+function blendShoulder(arm, gesture, { outfit, build }) {
+    const { ink, cover } = stackLayers(arm);
+    const cap = createEllipse(gesture.root, 1.2 * build.radius, 1.2 * build.radius);
+    return { ink: outfit.sleeves === 'none' ? ink : subtractFromInk(ink, [cap]), cover };
 }
 
-function locateGrip({ angles }, { shoulder, armBoneLength }) {
-    const [, elbow, wrist] = bendLimb(shoulder, angles, armBoneLength);
-    return interpolatePoints(elbow, wrist, 1.35).x;
+/** Splits the Layers of an arm by the `front` of its gesture, which lies before the torso: 'forearm', 'hand' or 'all'. */
+function splitArm({ layers, hand }, gesture, plan) {
+    const { front } = gesture;
+    if (front === 'forearm' || front === 'all') {
+        return {
+            back: [],
+            front: [front === 'all' ? blendShoulder(layers, gesture, plan) : trimShoulder(layers, plan)],
+            hand: [hand],
+        };
+    }
+    return { back: layers, front: front === 'hand' ? [hand] : [], hand: [] };
 }
 
-/** Returns the Layers of a `body` and of its `backdrop`, which lies behind neighbors too, in the space of builds.js. */
-export function drawBody({ build, outfit, gestures, stance, prop, isBust }) {
-    const placeArm = (layer, index) => transformLayer(layer, { isMirrored: index === 0 });
-    const arms = gestures.map((gesture) => stackLayers(drawArm(gesture, outfit, build)));
-    const selectArms = (isBehind) =>
-        arms.map(placeArm).filter((_, index) => Boolean(gestures[index].isBehind) === isBehind);
-    const backdrop = stackLayers([
-        ...(prop === 'swing' ? [drawSwing(locateGrip(gestures[1], build), build)] : []),
-        ...(prop === 'bench' ? [drawBench(build)] : []),
-        ...selectArms(true).map((arm) => shortenEmbrace(arm, build)),
-    ]);
-    const legs = drawLegs(stance, outfit, build);
-    const body = stackLayers([
-        ...(isBall(prop) ? [drawBall(prop, legs)] : []),
-        ...legs,
-        ...selectArms(false),
-        ...drawTorso(outfit, build, isBust || prop === 'guitar'),
-        ...(prop === 'guitar' ? [drawGuitar(build)] : []),
-        ...gestures.flatMap((gesture, index) =>
-            gesture.isInFront ? [placeArm(selectForearm(arms[index], gesture, build), index)] : [],
-        ),
-    ]);
-    return { backdrop, body };
+/**
+ * Returns the Layers of a body in the space of builds.js, from back to front: the `trunk` with the limbs, and the
+ * `frontArms` that lie in front of it and of whatever it holds, with their `frontHands`.
+ */
+export function drawBody(plan) {
+    const { build, outfit, gestures, stance, isChestHidden } = plan;
+    const arms = gestures.map((gesture) => splitArm(drawArm(gesture, outfit, build), gesture, plan));
+    const listArmLayers = (name) =>
+        arms.flatMap((arm, index) => arm[name].map((layer) => transformLayer(layer, { isMirrored: index === 0 })));
+    return {
+        trunk: [
+            ...drawLegs(stance, outfit, build),
+            ...listArmLayers('back'),
+            ...drawTorso(outfit, build, isChestHidden),
+        ],
+        frontArms: listArmLayers('front'),
+        frontHands: listArmLayers('hand'),
+    };
 }

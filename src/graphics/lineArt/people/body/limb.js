@@ -1,6 +1,6 @@
 // A limb is a list of joints. The angle of a bone is in degrees from straight down, and positive toward the right.
 import { createRange, interpolateSeries } from '../../../../utilities/math/series';
-import { getDirection, interpolatePoints, resampleCurve, smoothCurve } from '../../../drawing/curves';
+import { getDirection, getDistance, interpolatePoints, resampleCurve, smoothCurve } from '../../../drawing/curves';
 import { getLastPoint, movePoint, reverseCurve } from '../../../drawing/shapes';
 import { createCurve } from '../../anatomy/layers';
 import { SIDES } from '../../featureKit/faceSpace';
@@ -16,6 +16,20 @@ const measureAngle = (start, end) => Math.atan2(end.x - start.x, end.y - start.y
 export function bendLimb(root, [firstAngle, secondAngle], boneLength) {
     const joint = moveToward(root, toRadians(firstAngle), boneLength);
     return [root, joint, moveToward(joint, toRadians(secondAngle), 0.92 * boneLength)];
+}
+
+/** Returns the angles of the right arm of a build whose wrist is at `target`. `elbowSide` is 1 for out, or -1 for in. */
+export function reachPoint(target, { shoulder, armBoneLength }, elbowSide = 1) {
+    const bend = Math.acos(Math.min(1, getDistance(shoulder, target) / (1.92 * armBoneLength)));
+    return [bend, -bend].map((offset) => ((measureAngle(shoulder, target) + elbowSide * offset) * 180) / Math.PI);
+}
+
+/** Returns the joints of the right arm in a gesture, which can move its `root` from the shoulder. */
+export const bendArm = ({ angles, root }, { shoulder, armBoneLength }) =>
+    bendLimb(root ?? shoulder, angles, armBoneLength);
+
+export function locatePalm(gesture, build) {
+    return moveToward(bendArm(gesture, build)[2], toRadians(gesture.angles[1]), 1.1 * build.radius);
 }
 
 /** Returns the first bone of `limb`, up to a `share` of its length. */

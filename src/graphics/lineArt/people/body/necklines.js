@@ -1,31 +1,30 @@
-import { createEllipse, positionShape } from '../../../drawing/shapes';
-import { createLayer, flipCurve, mirrorCurve, traceEdge } from '../../anatomy/layers';
+// The templates are of the right side, from the base of a neck whose radius is 20.
+import { createEllipse } from '../../../drawing/shapes';
+import { transformLayer } from '../../../drawing/stackLayers';
+import { addMirrorImage, createLayer, drawSymmetricTemplate, drawTemplate } from '../../anatomy/layers';
 
-// These are of the right side, in radii of the neck from its base.
-// prettier-ignore
-const EDGES = {
-    neck: [[[0.95, -2.5], [0.92, -0.8], [1, 0]]],
-    roundNeckline: [[[1, 0], [0.72, 0.62], [0.25, 0.86], [0, 0.88]]],
-    scoopNeckline: [[[1, 0], [1.3, 0.13]], [[1.3, 0.13], [1.05, 1], [0.4, 1.5], [0, 1.54]]],
-    openNeckline: [[[1, 0], [0.6, 0.6], [0, 1.1]]],
-    band: [[[1, -0.05], [1.4, 0.14]], [[1.4, 0.14], [1, 0.94], [0.35, 1.26], [0, 1.29]]],
-    pointed: [[[0.97, -0.35], [1.4, 0.1], [1.3, 0.8], [0.85, 1.6]], [[0.85, 1.6], [0, 1.1]], [[0, 1.1], [0.62, 0.5], [0.97, -0.35]]],
-    round: [[[1, -0.08], [1.65, 0.25], [1.45, 1.15], [0.6, 1.55], [0, 0.88]], [[0, 0.88], [0.72, 0.62], [1, -0.08]]],
-    bowTie: [[[0, 1.2], [0.5, 0.9], [1, 0.8], [1.1, 1.3], [1, 1.8], [0.5, 1.7], [0, 1.4]]],
+const NECK_RADIUS = 20;
+const NECKLINES = { round: 'Q17 17 0 17.5', scoop: 'L26 2.5 Q24 29 0 30', open: 'Q13 12 0 22' };
+
+const drawSkin = (neckline) => drawSymmetricTemplate({ edge: `M19-50 Q17-12 20 0 ${NECKLINES[neckline]}` });
+
+const drawPair = (edge) => addMirrorImage(drawTemplate({ edge }));
+
+const drawShirtCollar = () => [drawSkin('open'), ...drawPair('M19-7 Q36 4 17 32 L0 22 Q14 10 19-7')];
+
+const COLLARS = {
+    none: () => [drawSkin('scoop')],
+    band: () => [drawSymmetricTemplate({ edge: 'M20-1 L29 3 Q24 26 0 26.5' }), drawSkin('round')],
+    round: () => [drawSkin('round'), ...drawPair('M20-2 C42 0 36 32 14 32 Q4 30 0 17.5 Q17 17 20-2')],
+    pointed: drawShirtCollar,
+    bowTie: () => [
+        ...drawShirtCollar(),
+        ...drawPair('M0 24 Q12 15 20 16 Q24 26 20 36 Q12 37 0 28'),
+        createLayer(createEllipse({ x: 0, y: 26 }, 5, 5.6, 16)),
+    ],
+    hood: () => [drawSkin('open'), ...drawPair('M19-22 C50-28 66-6 52 8 Q32 28 0 27 V20 Q20 6 19-22')],
 };
-const NECKLINES = { band: 'roundNeckline', round: 'roundNeckline', pointed: 'openNeckline', none: 'scoopNeckline' };
 
 /** Returns the Layers of the neck and of the `collar` of an outfit, from back to front. */
-export function drawNeck({ collar, hasBowTie }, { neckRadius }) {
-    const scaleShape = (shape) => positionShape(shape, { x: 0, y: 0 }, neckRadius, neckRadius);
-    const outlineEdge = (name) => scaleShape(traceEdge(EDGES[name], 0.12));
-    const drawPair = (name) => [outlineEdge(name), flipCurve(outlineEdge(name))].map((points) => createLayer(points));
-    return [
-        ...(collar === 'band' ? [createLayer(mirrorCurve(outlineEdge('band')))] : []),
-        createLayer(mirrorCurve([...outlineEdge('neck'), ...outlineEdge(NECKLINES[collar])])),
-        ...(collar === 'pointed' || collar === 'round' ? drawPair(collar) : []),
-        ...(hasBowTie
-            ? [...drawPair('bowTie'), createLayer(scaleShape(createEllipse({ x: 0, y: 1.3 }, 0.24, 0.28)))]
-            : []),
-    ];
-}
+export const drawNeck = ({ collar }, { neckRadius }) =>
+    COLLARS[collar]().map((layer) => transformLayer(layer, { scale: neckRadius / NECK_RADIUS }));

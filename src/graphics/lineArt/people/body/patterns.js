@@ -1,31 +1,58 @@
-// A print would be traced as scraps, so it is drawn as even stripes, as dots or as one emblem.
+// A print would be traced as scraps, so it is drawn as an even pattern or as one emblem.
 import { createRange } from '../../../../utilities/math/series';
-import { getBounds, getDistance } from '../../../drawing/curves';
+import { containsPoint, getBounds, getDistance, interpolatePoints } from '../../../drawing/curves';
 import { createArch, createEllipse, createShape, movePoint, positionShape } from '../../../drawing/shapes';
 import { closeCurve, createCurve, mirrorCurve } from '../../anatomy/layers';
 
 // These are in radii of the build.
-const SPACINGS = { stripe: 1.15, dot: 1.7 };
+const SPACINGS = { stripe: 1.15, dot: 1.8, flower: 2.4 };
 // prettier-ignore
 const HEART = createShape([[0, -0.6], [0.45, -1.15], [1.15, -1], [1.3, -0.2], [0.75, 0.6], [0, 1.25]]);
 // prettier-ignore
 const POCKET = createShape([[-0.6, -0.2], [0.6, -0.2], [0.6, -0.6], [-0.6, -0.6], [-0.6, 0.45], [0, 0.75], [0.6, 0.45], [0.6, -0.2]]);
 
-/** Returns the circles of a pattern that covers the bounds of `contour`. */
-export function listDots(contour, radius) {
+function listGridPoints(contour, spacing) {
     const { top, right, bottom } = getBounds(contour);
-    const spacing = SPACINGS.dot * radius;
     const reach = spacing * Math.ceil(right / spacing);
-    return createRange(top + spacing / 2, bottom, 0.85 * spacing)
-        .flatMap((y, row) => createRange(((row % 2) * spacing) / 2 - reach, reach, spacing).map((x) => ({ x, y })))
-        .map((center) => closeCurve(createEllipse(center, spacing / 4.5, spacing / 4.5, 14)));
+    return createRange(top + spacing / 2, bottom, 0.85 * spacing).flatMap((y, row) =>
+        createRange(((row % 2) * spacing) / 2 - reach, reach, spacing).map((x) => ({ x, y })),
+    );
 }
+
+/** Returns the closed curves of `outlineMotif(center)` that lie wholly on the garment `contour`. */
+const listMotifs = (contour, spacing, outlineMotif) =>
+    listGridPoints(contour, spacing)
+        .filter((center) => containsPoint([contour], center))
+        .map(outlineMotif)
+        .filter(([edge]) => edge.every((point, index) => index % 4 > 0 || containsPoint([contour], point)))
+        .flatMap((curves) => curves.map(closeCurve));
+
+export const listDots = (contour, radius) =>
+    listMotifs(contour, SPACINGS.dot * radius, (center) => [createEllipse(center, 0.4 * radius, 0.4 * radius, 14)]);
+
+function outlineFlower(center, radius) {
+    const petals = createEllipse(center, radius, radius, 30).map((point, index) =>
+        interpolatePoints(center, point, 0.58 + 0.42 * Math.sqrt(Math.abs(Math.sin((index * Math.PI) / 6)))),
+    );
+    return [petals, createEllipse(center, radius / 4, radius / 4, 10)];
+}
+
+const listFlowers = (contour, radius) =>
+    listMotifs(contour, SPACINGS.flower * radius, (center) => outlineFlower(center, 0.78 * radius));
 
 function listStripes(contour, radius) {
     const { left, right, bottom } = getBounds(contour);
     return createRange(2 * radius, bottom - radius, SPACINGS.stripe * radius).map((y) =>
         createArch({ x: left, y }, { x: right, y }, { sag: radius / 3 }),
     );
+}
+
+function listChecks(contour, radius) {
+    const { bottom } = getBounds(contour);
+    const columns = createRange(-3.5, 3.5).map((share) =>
+        [0, bottom].map((y) => ({ x: 1.4 * SPACINGS.stripe * share * radius, y })),
+    );
+    return [...listStripes(contour, 1.4 * radius), ...columns];
 }
 
 function outlineStar(center, radius) {
@@ -35,11 +62,14 @@ function outlineStar(center, radius) {
     });
 }
 
-/** Returns the lines of createLayer for the `pattern` of an outfit on the shirt `contour`. */
-export function drawPattern(pattern, contour, { radius, shoulderX }) {
-    if (pattern === 'stripes' || pattern === 'dots') {
-        return { trims: (pattern === 'dots' ? listDots : listStripes)(contour, radius) };
-    }
+/** Returns the lines of createLayer for a `pattern` that covers the garment `contour`, or null for any other. */
+export function drawCover(pattern, contour, radius) {
+    const listLines = { checks: listChecks, dots: listDots, flowers: listFlowers, stripes: listStripes }[pattern];
+    return listLines ? { trims: listLines(contour, radius) } : null;
+}
+
+/** Returns the lines of createLayer for a `pattern` on the chest of the shirt `contour`. */
+export function drawEmblem(pattern, contour, { radius, shoulderX }) {
     const chest = { x: pattern === 'plain' ? shoulderX / 2 : 0, y: 1.4 * radius + 0.3 * getBounds(contour).bottom };
     const emblems = {
         star: () => outlineStar(chest, 1.55 * radius),

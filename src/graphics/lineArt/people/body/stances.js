@@ -1,51 +1,47 @@
-// As with the arms of gestures.js, the legs are drawn in the nearest of a few stances.
-import { findBest, sumValues } from '../../../../utilities/math/series';
-import { getDistance } from '../../../drawing/curves';
-import { bendLimb } from './limb';
+// As with the arms of gestures.js, the legs are drawn in one of a few stances. Each is of a person who heads right.
+import { getMean } from '../../../../utilities/math/series';
 
 /** `toeSide` is the sign of x toward which the shoe points, and `shoeAngle` is the angle of its ankle. */
 const createLeg = (angles, toeSide, shoeAngle = 0) => ({ angles, toeSide, shoeAngle });
 
-const flipLeg = ({ angles, toeSide, shoeAngle }) =>
-    createLeg(
-        angles.map((angle) => -angle),
-        -toeSide,
-        -shoeAngle,
-    );
+/** A stance has its left and its right leg, can `lean` clockwise by some degrees, and can come with its own `gestures`. */
+export const STANCES = {
+    standing: { legs: [createLeg([-3, -1], -1), createLeg([8, 3], 1)] },
+    straddling: { legs: [createLeg([-17, -9], -1), createLeg([17, 9], 1)] },
+    sitting: { legs: [createLeg([-62, -62], -1, 18), createLeg([62, 62], 1, -18)], lap: 'open' },
+    crossLegged: { legs: [createLeg([-62, -62], -1), createLeg([62, 62], 1)], lap: 'crossed' },
+    // The thighs of a person on a seat point at the viewer.
+    perching: { legs: [createLeg([-30, 4], -1, 12), createLeg([32, -2], 1, -12)], legScale: 0.75 },
+    walking: { legs: [createLeg([-8, -26], 1, -22), createLeg([20, 8], 1, 6)], lean: 2 },
+    jumping: { legs: [createLeg([6, -72], 1, -76), createLeg([42, -34], 1, -44)], lean: -4 },
+    kicking: { legs: [createLeg([0, -10], 1, -6), createLeg([46, 30], 1, 14)], lean: -6 },
+    running: {
+        legs: [createLeg([-6, -80], 1, -80), createLeg([50, 10], 1, 14)],
+        lean: 9,
+        gestures: [
+            { angles: [62, -8], hand: 'fist' },
+            { angles: [44, 132], hand: 'fist' },
+        ],
+    },
+};
 
-const createPair = (rightLeg) => [flipLeg(rightLeg), rightLeg];
-
-/** A stance has its left and its right leg. */
-export const STANDING = { name: 'standing', legs: createPair(createLeg([5, 2], 1)), bonus: 0.2 };
-/** The thighs of a person on a seat point at the viewer. */
-export const PERCHING = { name: 'perching', legs: createPair(createLeg([24, -2], 1, -14)), legScale: 0.66 };
-const STANCES = [
-    STANDING,
-    { name: 'straddling', legs: createPair(createLeg([18, 11], 1)) },
-    { name: 'sitting', legs: createPair(createLeg([62, 62], 1, -18)), isSeated: true, bonus: -0.3 },
-    { name: 'jumping', legs: [createLeg([8, -70], 1, -70), createLeg([30, -50], 1, -50)], bonus: -0.2 },
-    { name: 'walking', legs: [createLeg([-10, -22], 1, -16), createLeg([20, 8], 1, 4)] },
-    { name: 'running', legs: [createLeg([-10, -72], 1, -66), createLeg([36, 6], 1, 4)] },
-].flatMap((stance) => [stance, { ...stance, legs: stance.legs.map(flipLeg).reverse() }]);
-
-/** Returns the stance for `legs`, whose joints are in bone lengths from their hips. Without any, a baby sits. */
-export function chooseStance(legs, { isInfant, facing }) {
-    function measureDistance({ angles }, index) {
-        const joints = bendLimb({ x: 0, y: 0 }, angles, 1);
-        return legs ? getDistance(legs[index][1], joints[1]) + getDistance(legs[index][2], joints[2]) : 0;
-    }
-
-    // Feet that are about as high as the hips are on the ground with them, wherever they point.
-    const isSeated = legs ? legs.every(([, , ankle]) => ankle.y < 1.1) : isInfant;
-    if (!isSeated && legs?.every(([, knee, ankle]) => knee.y < 0.75 && ankle.y > knee.y + 0.7)) {
-        return PERCHING;
-    }
-    const stances = STANCES.filter((stance) => Boolean(stance.isSeated) === Boolean(isSeated));
-    return findBest(
-        stances,
-        (stance) =>
-            (stance.bonus ?? 0) +
-            (facing * (stance.legs[0].toeSide + stance.legs[1].toeSide)) / 16 -
-            sumValues(stance.legs.map(measureDistance)),
-    ).item;
+/**
+ * Returns the `name` of the stance of `legs`, whose joints are in bone lengths from their hips, and the `heading` of the
+ * knees: 1 for right, and -1 for left.
+ */
+export function chooseStance(legs) {
+    const [knees, ankles] = [1, 2].map((index) => legs.map((leg) => leg[index]));
+    const bend = getMean(legs.map(([, knee, ankle]) => knee.x * ankle.y - knee.y * ankle.x));
+    const [highY, lowY] = ankles.map(({ y }) => y).sort((first, second) => first - second);
+    const stride = Math.abs(ankles[1].x - ankles[0].x);
+    const conditions = {
+        sitting: lowY < 1.05,
+        perching: legs.every(([, knee, ankle]) => knee.y < 0.8 && ankle.y > knee.y + 0.7),
+        jumping: legs.every(([, knee, ankle]) => knee.y > 0.75 && ankle.y < knee.y + 0.6),
+        running: lowY - highY > 0.27 || (stride > 1.3 && Math.abs(bend) > 0.25),
+        walking: stride > 0.4 && Math.abs(bend) > 0.15,
+        straddling: stride > 0.55 && knees[1].x > knees[0].x,
+        standing: true,
+    };
+    return { name: Object.keys(conditions).find((name) => conditions[name]), heading: bend < 0 ? -1 : 1 };
 }

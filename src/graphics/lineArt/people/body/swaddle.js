@@ -1,4 +1,4 @@
-import { createEllipse } from '../../../drawing/shapes';
+import { createEllipse, positionShape } from '../../../drawing/shapes';
 import { joinLayers, stackLayers } from '../../../drawing/stackLayers';
 import { clipLayer, closeCurve, createLayer, flipCurve, mirrorCurve, traceEdge } from '../../anatomy/layers';
 import { listDots } from './patterns';
@@ -12,14 +12,15 @@ const EDGES = {
 const BASKET = { x: 0, y: 5, radiusX: 100, radiusY: 178, rimWidth: 22, loopCount: 36 };
 const DOT_RADIUS = 13;
 
-/** Returns the Layer of a sleeping baby's blanket, in the space of builds.js. */
-export function drawSwaddle() {
-    const contour = mirrorCurve(traceEdge(EDGES.side));
-    const flap = traceEdge(EDGES.flap);
+/** Returns the Layer of a baby's blanket, in the space of builds.js. A `length` of 1 fills the basket. */
+export function drawSwaddle(length) {
+    const outlineEdge = (edge) => positionShape(traceEdge(edge), { x: 0, y: 0 }, 0.6 + 0.4 * length, length);
+    const contour = mirrorCurve(outlineEdge(EDGES.side));
+    const flap = outlineEdge(EDGES.flap);
     const flaps = [
         createLayer(flipCurve(flap)),
         createLayer(flap, { trims: listDots(contour, DOT_RADIUS) }),
-        createLayer(traceEdge(EDGES.foot)),
+        createLayer(outlineEdge(EDGES.foot)),
     ];
     const { ink } = clipLayer(stackLayers(flaps), [contour]);
     return joinLayers([{ ink, cover: [] }, createLayer(contour)]);

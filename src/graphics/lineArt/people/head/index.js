@@ -1,56 +1,87 @@
-import { intersectContours } from '../../../drawing/clipping';
-import { getDistance } from '../../../drawing/curves';
-import { createEllipse, createShape, positionShape } from '../../../drawing/shapes';
-import { stackLayers } from '../../../drawing/stackLayers';
-import { createLayer, mirrorCurve, NO_LAYER } from '../../anatomy/layers';
-import { createReaders } from '../measuring/photoReaders';
-import { outlineHair } from './hair';
-import { drawBridalVeil, drawHat } from './hats';
-import { drawHeadband } from './headband';
+import { reverseCurve } from '../../../drawing/shapes';
+import { transformLayer } from '../../../drawing/stackLayers';
+import {
+    createLayer,
+    createOverlay,
+    drawSymmetricTemplate,
+    flipCurve,
+    mapLayer,
+    mirrorCurve,
+    parseCurve,
+    parseLines,
+    subtractFromLayer,
+} from '../../anatomy/layers';
+import { drawBeard } from './beard';
+import { drawHaircut, drawNape } from './haircuts';
+import { outlineHairline } from './hairlines';
+import { drawHat } from './hats';
+import { createHeadWarp, drawEars, outlineJaw } from './headShape';
+import { drawBow, drawTiedHair } from './tiedHair';
 
-/** Where hair shows on the right side, from the middle of the lower edge of a hat. */
-// prettier-ignore
-const BELOW_HAT = createShape([[0, -8], [50, 0], [60, 30], [85, 70], [95, 300]]);
-const NO_HAT = { back: NO_LAYER, front: NO_LAYER };
+const HEAD_AXIS = [0, 1].map((y) => ({ x: 0, y }));
+const BABY_CURL = 'M-4-64 C-16-56-14-42-3-42 C4-42 5-50-1-51 M6-64 Q15-58 15-48 M-14-62 Q-24-57-26-48';
+const HEADBAND = { edge: 'M0-69 C28-69 50-54 58-24 L52-17 C44-44 26-58 0-58' };
+const HOOD_OPENING = 'M0-68 C36-68 60-40 60-2 C60 30 34 52 0 56';
+/** Where a hat leaves no room for hair. */
+const UNDER_HAT = 'M-54-30 L0-44 L54-30 L110 60 V-150 H-110 V60';
 
-function createHeadReaders(space, results) {
-    const readers = createReaders(space, results);
-    const measureReach = (point, { origin, scale }) => getDistance(space.toPicture(point), origin) / scale;
-    const isOwn = (point) =>
-        results.portraits.every((other) => measureReach(point, other.space) >= measureReach(point, space));
-    return { ...readers, isHair: (point) => readers.isHair(point) && isOwn(point) };
+const ORNAMENTS = {
+    headband: () => [drawSymmetricTemplate(HEADBAND)],
+    bow: () => drawBow({ x: -34, y: -60, angle: -30 }),
+};
+
+const isWrapped = (hat) => ['hood', 'scarf', 'veil'].includes(hat);
+
+const hidesEars = ({ cut, length }) => cut === 'loose' || (cut === 'curly' && length > 30);
+
+/** Returns the Layers of the hair behind the face, as far as the `hat` shows it. */
+function drawHair(hairstyle, hairlineLines, hat) {
+    if (hairstyle.cut === 'bald' || hat === 'veil') {
+        return [];
+    }
+    if (isWrapped(hat)) {
+        return [createLayer(mirrorCurve(parseCurve(HOOD_OPENING)), hairlineLines)];
+    }
+    const [haircut, strands] = [drawHaircut(hairstyle), createOverlay(hairlineLines)];
+    if (!hat || hat === 'bridalVeil') {
+        return [haircut, strands];
+    }
+    const crown = [parseCurve(UNDER_HAT)];
+    return [subtractFromLayer(haircut, crown), subtractFromLayer(strands, crown)];
 }
 
 /**
- * Returns the Layers of a person's head in face space: the `hair` lies behind the body, and the `hat` in front of the
- * face. The `hairRegion` is where strands may be drawn, and its `locks` fall in front of the shoulders.
+ * Returns the Layers of a head that lie `back` and `front` of the body, in head space. The face still lacks its features, and
+ * ends at `chinY`.
  */
-export function drawHead({ portrait, outfit, isSharp }, results) {
-    const { hair, skullX, outlines, space, photoSpace } = portrait;
-    // Long hair can fall on the far side of a turned head, which its `photoSpace` does not show.
-    const readers = {
-        ...createHeadReaders(photoSpace, results),
-        isUnturnedHair: createHeadReaders(space, results).isHair,
-    };
-    const hat = outfit.hat ? drawHat(outfit.hat, portrait) : NO_HAT;
-    const { cap, region = [], locks = [], tufts = [] } = hair ? outlineHair(portrait, isSharp, readers) : {};
-    const hairRegion =
-        hat === NO_HAT
-            ? region
-            : intersectContours(region, [positionShape(mirrorCurve(BELOW_HAT), { x: skullX, y: outfit.hat.edgeY }, 1)]);
-    // The outline of a bald head that is turned or bowed lacks its skull.
-    const skull = hair || outlines[0].isClosed ? [] : [createEllipse({ x: skullX, y: -26 }, 50, 56, 48)];
-    const back = stackLayers([
-        hat.back,
-        ...(outfit.hasBridalVeil ? [drawBridalVeil(portrait)] : []),
-        ...(hat === NO_HAT ? tufts : []),
-        ...hairRegion.map((points) => createLayer(points)),
-        ...skull.map((points) => createLayer(points, { outlines: [] })),
-    ]);
-    return {
-        hair: back,
-        hat: hair && !outfit.hat ? drawHeadband(cap, portrait, readers) : hat.front,
-        hairRegion,
-        locks,
-    };
+export function drawHead({ likeness, hairstyle, outfit: { hat } }) {
+    const isMirrored = hairstyle.side < 0;
+    const sweepLayer = (layer) => transformLayer(layer, { isMirrored });
+    const { edge, lines } = outlineHairline(hat === 'veil' ? 'pulledBack' : hairstyle.hairline);
+    const face = createLayer([...(isMirrored ? reverseCurve(flipCurve(edge)) : edge), ...outlineJaw(likeness)]);
+    const hair = drawHair(hairstyle, lines, hat).map(sweepLayer);
+    const ears = isWrapped(hat) || hidesEars(hairstyle) ? [] : drawEars(likeness);
+    const tiedHair = drawTiedHair(isWrapped(hat) || (hat && hairstyle.tie === 'bun') ? null : hairstyle.tie);
+    const hatLayers = drawHat(hat);
+    const hasBabyCurl = hairstyle.cut === 'bald' && likeness.maturity < 0.5;
+    const back = [...hatLayers.back, ...tiedHair.back.map(sweepLayer), ...(isWrapped(hat) ? [] : drawNape(hairstyle))];
+    const front = [
+        ...hatLayers.under,
+        ...tiedHair.front,
+        ...hair,
+        ...ears,
+        face,
+        ...(hasBabyCurl ? [createOverlay(parseLines({ seams: BABY_CURL }))] : []),
+        ...(likeness.beard ? [drawBeard(likeness.beard)] : []),
+        ...(hairstyle.ornament && !hat ? ORNAMENTS[hairstyle.ornament]() : []).map(sweepLayer),
+        ...hatLayers.over,
+    ];
+    const warpPoint = createHeadWarp(likeness);
+    const warpLayer = (layer) => ({
+        ...mapLayer(layer, warpPoint),
+        ...(layer === face && { likeness, axis: HEAD_AXIS }),
+        isSkin: layer === face || ears.includes(layer),
+        isHair: layer === hair[0],
+    });
+    return { back: back.map(warpLayer), front: front.map(warpLayer), chinY: warpPoint({ x: 0, y: 50 }).y };
 }

@@ -1,32 +1,53 @@
-// Lengths are in the face space of a portrait.
-import { clamp } from '../../../../utilities/clamp';
+// Lengths are in the face space of a head.
 import { createRange, getMedian } from '../../../../utilities/math/series';
+import { getBounds } from '../../../drawing/curves';
 import { SIDES } from '../../featureKit/faceSpace';
 import { createReaders, measureReach } from './photoReaders';
 
 const STEP = 3;
-/** Where the lower edge of a hat can cross the forehead. */
-const EDGE_RANGE = [-48, -38];
 const MIN_HEIGHT = 22;
+/** The segmenter can miss all the hair of a smaller face. */
+const MIN_PIXEL_COUNT = 40;
 /** From the middle of the skull. */
-const REACHES = { crown: 55, brim: 70 };
+const CROWN_RADIUS = 55;
 
-/** Returns `{ edgeY, brimSideCount }` of the hat on a portrait, or null. A visor counts as a brim on one side. */
-export function findHat({ space, hair, skullX }, results) {
-    const { isCloth, isAccessory } = createReaders(space, results);
-    const isHat = (point) => isCloth(point) && (hair?.isCovered || isAccessory(point));
-    const columns = [-25, 0, 25].map((dx) => createRange(-110, -25, STEP).filter((y) => isHat({ x: skullX + dx, y })));
-    const heights = columns.map(({ length }) => STEP * length);
+const listColumns = (skullX) =>
+    [-25, 0, 25].map((dx) => createRange(-110, -25, STEP).map((y) => ({ x: skullX + dx, y })));
+
+/** Returns what covers the top of a head, or null. Its `brimWidths` are those on the left and the right. */
+export function findHat({ space, skullX }, pixelCount, results) {
+    const { isCloth, isAccessory, isHair } = createReaders(space, results);
+    const columns = listColumns(skullX);
+    const showsHair = getMedian(columns.map((column) => STEP * column.filter(isHair).length)) > MIN_HEIGHT / 2;
+    const isHat = (point) => isCloth(point) && (isAccessory(point) || (!showsHair && pixelCount > MIN_PIXEL_COUNT));
+    const heights = columns.map((column) => STEP * column.filter(isHat).length);
     if (Math.min(...heights) < MIN_HEIGHT / 2 || getMedian(heights) < MIN_HEIGHT) {
         return null;
     }
-    const edgeY = clamp(getMedian(columns.map((column) => Math.max(...column))), ...EDGE_RANGE);
-    const brimWidth = REACHES.brim - REACHES.crown;
-    const hasBrim = (side) =>
-        createRange(edgeY - 20, edgeY + 30, 5).some(
-            (y) =>
-                measureReach(isAccessory, { x: skullX + REACHES.crown * side, y }, { x: side, y: 0 }, 2 * brimWidth) >
-                brimWidth,
+    const measureBrim = (side) =>
+        Math.max(
+            ...createRange(-70, 0, 5).map((y) =>
+                measureReach(isAccessory, { x: skullX + CROWN_RADIUS * side, y }, { x: side, y: 0 }, 60),
+            ),
         );
-    return { edgeY, brimSideCount: SIDES.filter(hasBrim).length };
+    return {
+        brimWidths: SIDES.map(measureBrim),
+    };
+}
+
+/** A bow or a clip is a small accessory on one side of the hair. */
+export function detectHairBow({ space, skullX }, { picture }) {
+    return picture.accessories.some((contour) => {
+        const { left, right, top, bottom } = getBounds(contour.map(space.fromPicture));
+        const offset = Math.abs((left + right) / 2 - skullX);
+        return right - left < 60 && offset > 20 && offset < 75 && top > -130 && bottom < -20;
+    });
+}
+
+/** A headband shows as a strip of cloth across the hair. */
+export function detectHeadband({ space, skullX }, results) {
+    const { isCloth, isAccessory } = createReaders(space, results);
+    return listColumns(skullX).every(
+        (column) => column.filter((point) => point.y < -45 && isCloth(point) && isAccessory(point)).length > 1,
+    );
 }

@@ -29,7 +29,7 @@ function classifyShape(points) {
  * Returns the largest accessory that touches the bare skin of a person above the hips, or null. It has an `area` in
  * square face sizes, the `armIndex` of the nearer wrist, and a `shape`.
  */
-export function findHeldThing({ space, portrait, arms, torsoLength, isSkin }, picture) {
+export function findHeldThing({ space, head, arms, torsoLength, isSkin }, picture) {
     function measureThing(contour) {
         const points = contour.map(space.fromPicture);
         const area = getRegionArea(intersectContours([contour], picture.silhouette)) / (FACE_SIZE * space.scale) ** 2;
@@ -39,7 +39,7 @@ export function findHeldThing({ space, portrait, arms, torsoLength, isSkin }, pi
     const isHeld = ({ points, center, area }) =>
         area > MIN_AREA &&
         center.y < torsoLength &&
-        getDistance(center, space.fromPicture(portrait.space.origin)) > HEAD_RADIUS * FACE_SIZE &&
+        getDistance(center, space.fromPicture(head.space.origin)) > HEAD_RADIUS * FACE_SIZE &&
         points.some((point) => isSkin(interpolatePoints(center, point, 1.3)));
     // What leaves the picture is a swing or a handlebar.
     const contours = picture.accessories.filter((contour) => !contour.some((point) => isOnEdge(point, picture)));

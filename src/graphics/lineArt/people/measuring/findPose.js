@@ -6,7 +6,7 @@ import { createFaceSpace, FACE_SIZE } from '../../featureKit/faceSpace';
 // prettier-ignore
 const USUAL_ROOTS = createShape([[66, 112], [40, 345]]);
 
-/** Returns the one of `poses` that belongs to `portrait`. If there is none, a body stands under the head. */
+/** Returns the one of `poses` that belongs to a head. If there is none, a body stands under the head. */
 export function findPose({ space: { origin, scale, toPicture } }, poses) {
     const faceSize = FACE_SIZE * scale;
     const down = getDirection(origin, movePoint(toPicture({ x: 0, y: FACE_SIZE }), 0, faceSize));

@@ -1,56 +1,87 @@
 import { clamp } from '../../../../utilities/clamp';
-import { getMean, interpolateValues } from '../../../../utilities/math/series';
+import { findBest, getMean } from '../../../../utilities/math/series';
 import { getDistance } from '../../../drawing/curves';
+import { isBaby, isChild } from '../../../subject/classes/classifyFaces';
+import { readFace } from '../../faces/measuring/readFace';
 import { FACE_SIZE, SIDES } from '../../featureKit/faceSpace';
-import { isBaby, measurePerson } from './measurePerson';
+import { applyLook, chooseFemininity, chooseMaturity } from '../looks';
+import { measureHair } from './measureHair';
+import { measurePerson } from './measurePerson';
+import { rateFemininity } from './rateFemininity';
+import { readHairstyle } from './readHairstyle';
+import { readLikeness } from './readLikeness';
 import { readOutfit } from './readOutfit';
 
 /** A face with less than this share of the largest one's size is a bystander's. */
 const MIN_FACE_SHARE = 0.55;
+const MIN_TILT_COSINE = 0.3;
 /** In face sizes, between the faces of two people who touch. */
 const MAX_TOUCHING_DISTANCE = 2.6;
-/** How much more mature a person is whose face is higher by one face size. */
-const MATURITY_PER_FACE = 0.2;
-/** An arm behind a much taller neighbor would show below their torso. */
-const MAX_TOUCHING_MATURITY_GAP = 0.2;
 
-/** Who is taller tells more about age than a face does, except for a baby, who may be carried. */
-function rankByHeight(people) {
-    const standingPeople = people.filter((person) => !isBaby(person));
-    const averageOf = (getValue) => getMean(standingPeople.map(getValue));
-    const faceSize = FACE_SIZE * averageOf(({ portrait }) => portrait.space.scale);
-    return people.map((person) => {
-        const rise = (averageOf(({ portrait }) => portrait.space.origin.y) - person.portrait.space.origin.y) / faceSize;
-        const expected = clamp(averageOf(({ maturity }) => maturity) + MATURITY_PER_FACE * rise, 0.3, 1);
-        return isBaby(person) ? person : { ...person, maturity: interpolateValues(person.maturity, expected, 0.75) };
-    });
+/** Leaves out reflections and people in the background, and a ball or a fist that passed for a face. */
+function excludeBystanders(people) {
+    const showsSkin = ({ head, space, isCloth }) => !isCloth(space.fromPicture(head.space.toPicture({ x: 0, y: 12 })));
+    const { item: main } = findBest(
+        people,
+        (person) => (1 + showsSkin(person)) * person.head.space.scale * (1 + person.head.space.down.y),
+    );
+    const { scale, down } = main.head.space;
+    const isAlike = ({ head: { space } }) =>
+        space.scale > MIN_FACE_SHARE * scale && space.down.x * down.x + space.down.y * down.y > MIN_TILT_COSINE;
+    return people.filter((person) => person === main || (showsSkin(person) && isAlike(person)));
+}
+
+function areTouching({ head: { space } }, other) {
+    const otherSpace = other?.head.space;
+    return (
+        Boolean(other) &&
+        getDistance(space.origin, otherSpace.origin) <
+            (MAX_TOUCHING_DISTANCE * FACE_SIZE * (space.scale + otherSpace.scale)) / 2
+    );
+}
+
+/** A face can mislead. Nobody whose torso is as long as an adult's is a child, and the taller of two children is older. */
+function correctMaturity(person, people) {
+    const measureTorso = ({ stature, space }) => stature * space.scale;
+    const isAsTall = (other) =>
+        person.isGuessed || other.isGuessed
+            ? person.head.space.scale > 0.95 * other.head.space.scale && person.maturity > 0.51
+            : measureTorso(person) > (isChild(person) ? 0.9 : 0) * measureTorso(other) && person.maturity > 0.48;
+    const adult = people.find((other) => other.maturity > person.maturity && !isChild(other) && isAsTall(other));
+    if (adult || !isChild(person) || isBaby(person)) {
+        return (adult ?? person).maturity;
+    }
+    const children = people.filter((other) => isChild(other) && !isBaby(other));
+    const { origin, scale } = person.head.space;
+    const rise = (getMean(children.map(({ head }) => head.space.origin.y)) - origin.y) / (FACE_SIZE * scale);
+    return Math.min(0.65, getMean(children.map(({ maturity }) => maturity)) + 0.1 * clamp(rise, -1, 1));
+}
+
+function addAppearance(measuredPerson, heads, results, renderer) {
+    const { head } = measuredPerson;
+    const hair = measureHair(measuredPerson, heads, results);
+    const femininity = chooseFemininity(rateFemininity({ ...measuredPerson, hair }), measuredPerson.look);
+    const person = { ...measuredPerson, hair, femininity, isFeminine: femininity > 0 };
+    const face = head.landmarks && readFace(results.picture, head, renderer);
+    const outfit = readOutfit(person);
+    const likeness = readLikeness({ ...person, isFeminine: person.isFeminine || outfit.hat === 'veil' }, face);
+    return applyLook({ ...person, hairstyle: readHairstyle(person), outfit, likeness });
 }
 
 /**
- * Returns the results of measurePerson from left to right, each with their `outfit`. `isTouching` tells for their left
- * and their right whether somebody of their size is close beside them.
+ * Returns the results of measurePerson from left to right, each with the `likeness`, the `hairstyle` and the `outfit` of
+ * their cartoon. `isTouching` tells for their left and their right whether somebody is close beside them.
  */
-export function measureGroup(results) {
-    const minScale = MIN_FACE_SHARE * Math.max(...results.portraits.map(({ space }) => space.scale));
-    const portraits = results.portraits
-        .filter(({ space }) => space.scale > minScale)
-        .sort((first, second) => first.space.origin.x - second.space.origin.x);
-    const areTouching = ({ space }, other) =>
-        Boolean(other) &&
-        getDistance(space.origin, other.space.origin) <
-            (MAX_TOUCHING_DISTANCE * FACE_SIZE * (space.scale + other.space.scale)) / 2;
-    const people = rankByHeight(
-        portraits.map((portrait, index) => ({
-            ...measurePerson(portrait, results),
-            isTouching: SIDES.map((side) => areTouching(portrait, portraits[index + side])),
-        })),
+export function measureGroup(results, renderer) {
+    const everybody = results.picture.faces.map((face) => measurePerson(face, results, renderer));
+    const heads = everybody.map(({ head }) => head);
+    const people = excludeBystanders(everybody).sort(
+        (first, second) => first.head.space.origin.x - second.head.space.origin.x,
     );
-    const isOfSameSize = (person, other) => Math.abs(person.maturity - other.maturity) < MAX_TOUCHING_MATURITY_GAP;
-    return people.map((person, index) => ({
-        ...person,
-        outfit: readOutfit(person),
-        isTouching: SIDES.map(
-            (side, sideIndex) => person.isTouching[sideIndex] && isOfSameSize(person, people[index + side]),
-        ),
-    }));
+    return people.map((person, index) => {
+        const look = results.picture.looks[index] ?? {};
+        const maturity = chooseMaturity({ maturity: correctMaturity(person, people) }, look);
+        const isTouching = SIDES.map((side) => areTouching(person, people[index + side]));
+        return addAppearance({ ...person, look, maturity, isTouching }, heads, results, renderer);
+    });
 }

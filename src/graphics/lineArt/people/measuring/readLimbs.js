@@ -30,8 +30,11 @@ export function readArms(person) {
 
 export function readLegs(person) {
     const { legs, stature, isOnSubject } = person;
-    const showsLeg = (leg) => leg.slice(1, 3).every((joint) => joint.isVisible || isOnSubject(joint));
-    return legs.every(showsLeg) && !person.isGuessed
-        ? legs.map((leg) => normalizeLimb(leg, BONE_LENGTHS.leg * stature))
+    const isShown = (joint) => joint.isVisible || isOnSubject(joint);
+    const boneLength = BONE_LENGTHS.leg * stature;
+    // A shin that the photo cuts off hangs down.
+    const completeLeg = ([hip, knee, ankle]) => [hip, knee, isShown(ankle) ? ankle : movePoint(knee, 0, boneLength)];
+    return legs.every(([, knee]) => isShown(knee)) && !person.isGuessed
+        ? legs.map((leg) => normalizeLimb(completeLeg(leg), boneLength))
         : null;
 }

@@ -1,14 +1,17 @@
 import { createRange, findBest, getMean } from '../../../../utilities/math/series';
 import { interpolatePoints } from '../../../drawing/curves';
+import { isChild } from '../../../subject/classes/classifyFaces';
 import { SIDES } from '../../featureKit/faceSpace';
-import { hasSkirt } from '../body/legs';
-import { isAsleep, isBaby, isChild, showsKnee } from './measurePerson';
+import { hasSkirt } from '../body/skirt';
+import { showsKnee } from './measurePerson';
 import { measureReach } from './photoReaders';
+import { readHat } from './readHat';
 import { readTop } from './readTop';
 
 /** In radii of an upper arm. Two legs in trousers are narrower than the first, and a coat or a seat than the second. */
 const MIN_SKIRT_WIDTHS = { likely: 9.8, certain: 15 };
-const GARMENT_PROBABILITIES = { likely: 0.4, certain: 0.6 };
+const MIN_SKIRT_FEMININITY = 0.3;
+const ROBE = { sleeves: 'long', legwear: 'gown', outerwear: null, pattern: 'plain', collar: 'band', hat: 'veil' };
 /** The skin at this `height` above its lowest point. */
 const COLLAR_GAP = { height: 20, maxWidth: 32 };
 
@@ -40,7 +43,7 @@ function hasOpenCollar({ isSkin, isCloth }) {
 }
 
 /** Returns 'skirt', 'gown' for one that reaches the shins, or null. */
-function findSkirt({ legs, torsoLength, radius, portrait, isTouching, isOnSubject, isSkin }) {
+function findSkirt({ legs, torsoLength, radius, isTouching, isOnSubject, isSkin }) {
     const isCovered = (point) => isOnSubject(point) && !isSkin(point);
     const measureWidth = (y) =>
         2 * getMean(SIDES.map((side) => measureReach(isCovered, { x: 0, y }, { x: side, y: 0 }, 0.62 * y)));
@@ -52,96 +55,95 @@ function findSkirt({ legs, torsoLength, radius, portrait, isTouching, isOnSubjec
     const endIndex = rows.findIndex(({ width }) => width < 0.6 * MIN_SKIRT_WIDTHS.likely);
     const { item: hem, score: width } = findBest(endIndex < 0 ? rows : rows.slice(0, endIndex), (row) => row.width);
     const isSeated = legs.some(([hip, knee]) => knee.y - hip.y < Math.max(Math.abs(knee.x - hip.x), 2.5 * radius));
-    // Trousers are widest at the hips.
-    const isLikely = !isSeated && (portrait.hair?.isLong || hem?.y > 1.55 * torsoLength);
     // The legs of a neighbor would pass for a skirt.
-    if (isTouching.includes(true) || width < MIN_SKIRT_WIDTHS[isLikely ? 'likely' : 'certain']) {
+    if (isTouching.includes(true) || width < MIN_SKIRT_WIDTHS[isSeated ? 'certain' : 'likely']) {
         return null;
     }
     return hem.y > 1.9 * torsoLength ? 'gown' : 'skirt';
 }
 
 function readLegwear(person, { pattern, isOnePiece }, isSleeveless) {
-    const { portrait, garments } = person;
-    const isSummerDress = isSleeveless && (isOnePiece || (portrait.hair?.isLong && pattern !== 'plain'));
-    const isDress =
-        garments.dress > GARMENT_PROBABILITIES.certain ||
-        ((portrait.hair?.isLong || isBaby(person)) && (garments.dress > GARMENT_PROBABILITIES.likely || isSummerDress));
+    const { garments, femininity } = person;
     const hasBareLegs = hasBareKnee(person) || (isSleeveless && isChild(person) && !showsKnee(person));
-    if (isDress) {
-        return findSkirt(person) ?? (isChild(person) || hasBareLegs ? 'skirt' : 'gown');
+    const otherLegwear = hasBareLegs ? 'shorts' : 'trousers';
+    if (femininity < MIN_SKIRT_FEMININITY) {
+        return otherLegwear;
     }
-    return findSkirt(person) ?? (hasBareLegs ? 'shorts' : 'trousers');
+    const isSummerDress = isSleeveless && (isOnePiece || pattern !== 'plain');
+    const isDress = isSummerDress || garments.dress > (isOnePiece ? (isChild(person) ? 0.005 : 0.1) : 0.25);
+    const skirt = garments.dress < 0.004 ? null : findSkirt(person);
+    return skirt ?? (isDress ? (isChild(person) || hasBareLegs ? 'skirt' : 'gown') : otherLegwear);
 }
 
-function readClothes(person) {
-    const { arms, portrait, garments, isSkin, isGuessed } = person;
-    const top = readTop(person);
-    const { outerwear } = top;
-    const isLikely = (name) => garments[name] > GARMENT_PROBABILITIES.likely;
-    const isTailored = isLikely('jacket') && !isChild(person);
-    if (isTailored) {
-        return {
-            sleeves: 'long',
-            legwear: 'trousers',
-            outerwear: 'jacket',
-            collar: 'pointed',
-            pattern: 'plain',
-            hasBowTie: isLikely('bowTie'),
-        };
-    }
-    // A child without a shirt is drawn with one.
-    const isSleeveless = hasBareBone(arms, 0, isSkin) && !isGuessed;
-    const legwear = readLegwear(person, top, isSleeveless);
-    const isDress = hasSkirt({ legwear });
-    // The print of a dress covers all of it.
-    const pattern = isDress && top.isOnePiece && ['star', 'heart'].includes(top.pattern) ? 'dots' : top.pattern;
-    if (isSleeveless) {
-        return { sleeves: 'none', legwear, outerwear: null, collar: 'none', pattern };
-    }
-    const sleeves = hasBareBone(arms, 1, isSkin) ? 'short' : 'long';
-    const hasShirtCollar =
-        outerwear === 'jacket' || (hasOpenCollar(person) && !portrait.hair?.isLong && pattern !== 'stripes');
-    return {
-        sleeves,
-        legwear,
-        // With short sleeves, only the collar is of another color.
-        outerwear: outerwear === 'jacket' && sleeves === 'short' ? null : outerwear,
-        collar: hasShirtCollar ? 'pointed' : isDress ? 'round' : 'band',
-        pattern,
+/** The classifier knows some garments, and the colors of the `top` tell others. */
+function readOuterwear(person, top, sleeves) {
+    const { garments } = person;
+    const isLong = sleeves === 'long';
+    const isOpen = top.layering === 'open' && isLong;
+    const conditions = {
+        vest: top.hasLightSleeves && garments.jacket > 0.15,
+        jacket: !isChild(person) && (garments.jacket + garments.coat > 0.4 || isOpen),
+        coat: isLong && (garments.winter > 0.05 || garments.coat > 0.15 || isOpen),
+        hoodie: isLong && garments.hoodie > 0.3,
+        apron: top.layering === 'bib' && !isChild(person),
+        overalls: top.layering === 'bib' && sleeves !== 'none' && !(garments.dress > 0.2),
     };
+    return Object.keys(conditions).find((kind) => conditions[kind]) ?? null;
 }
 
-function hasClothBesideHair({ portrait, space, isCloth }) {
-    const isCovered = (x, y) => isCloth(space.fromPicture(portrait.space.toPicture({ x, y })));
-    return [-90, -75, 75, 90].some((x) => [-10, 15, 40].every((y) => isCovered(x, y)));
+function readCollar(person, { outerwear, sleeves, pattern }, isDress) {
+    const conditions = {
+        bowTie: outerwear === 'jacket' && person.garments.bowTie > 0.4,
+        hood: outerwear === 'coat' || outerwear === 'hoodie',
+        none: sleeves === 'none',
+        pointed:
+            outerwear === 'jacket' ||
+            outerwear === 'vest' ||
+            (hasOpenCollar(person) && !person.isFeminine && pattern !== 'stripes'),
+        round: isDress && isChild(person),
+        band: true,
+    };
+    return Object.keys(conditions).find((kind) => conditions[kind]);
 }
 
-function chooseHatKind(person, { sleeves }) {
-    const { brimSideCount } = person.hat;
-    // From the front, only the season tells a cap from a woolen hat.
-    if (isAsleep(person) || (brimSideCount === 0 && sleeves === 'long')) {
-        return 'beanie';
+/** A boy's busy print is mostly plaid. That of a dress covers all of it, and only a child gets an emblem. */
+function choosePattern(person, { pattern, isOnePiece }, isDress) {
+    if (pattern === 'dots' && !person.isFeminine) {
+        return 'checks';
     }
-    return brimSideCount === 2 ? 'sunHat' : 'cap';
+    if (pattern !== 'star' && pattern !== 'heart') {
+        return pattern;
+    }
+    return isDress && isOnePiece ? 'flowers' : isChild(person) ? pattern : 'plain';
+}
+
+/** A child without a shirt is drawn with one. */
+function readSleeves({ arms, isSkin, isGuessed }) {
+    if (isGuessed) {
+        return 'short';
+    }
+    return hasBareBone(arms, 0, isSkin) ? 'none' : hasBareBone(arms, 1, isSkin) ? 'short' : 'long';
 }
 
 /**
  * Returns what a person of measurePerson.js wears:
  * - `sleeves`: 'none', 'short' or 'long'
  * - `legwear`: 'shorts', 'trousers', 'skirt' or 'gown'
- * - `outerwear`: 'jacket', 'bib' or null
- * - `collar`: 'none', 'band', 'round' or 'pointed', and whether it `hasBowTie`
- * - `pattern`: 'plain', 'stripes', 'dots', or 'star' or 'heart' for a print on the chest
- * - `hat`: its `edgeY` and its `kind`, 'beanie', 'cap' or 'sunHat', or null
- * - `hasBridalVeil`
+ * - `pattern`: 'plain', 'stripes', 'checks', 'dots', 'flowers', or 'star' or 'heart' for a print on the chest
+ * - `outerwear`, `collar` and `hat`: the kinds of body/outerwear.js, body/necklines.js and head/hats.js
  */
 export function readOutfit(person) {
-    const clothes = readClothes(person);
-    const hasBridalVeil = clothes.legwear === 'gown' && hasClothBesideHair(person);
-    return {
-        ...clothes,
-        hasBridalVeil,
-        hat: person.hat && { edgeY: person.hat.edgeY, kind: chooseHatKind(person, clothes) },
-    };
+    const top = readTop(person);
+    const outerwear = readOuterwear(person, top, readSleeves(person));
+    const sleeves = outerwear === 'jacket' ? 'long' : readSleeves(person);
+    const legwear = outerwear
+        ? hasBareKnee(person)
+            ? 'shorts'
+            : 'trousers'
+        : readLegwear(person, top, sleeves === 'none');
+    const isDress = hasSkirt({ legwear });
+    const pattern = choosePattern(person, top, isDress);
+    const clothes = { sleeves, legwear, outerwear, pattern };
+    const hat = readHat(person, clothes);
+    return hat === 'veil' ? ROBE : { ...clothes, collar: readCollar(person, clothes, isDress), hat };
 }

@@ -1,7 +1,9 @@
 // The clothes on a torso are told apart by the colors of its zones.
 import { createRange, getMean, getMedian } from '../../../../utilities/math/series';
+import { interpolatePoints } from '../../../drawing/curves';
 import { movePoint } from '../../../drawing/shapes';
 import { compareMaterials } from '../../materials';
+import { isPink } from './rateFemininity';
 
 /** The columns of each zone, in half widths of the shoulders, and its range of rows, in lengths of the torso. */
 const ZONES = {
@@ -21,6 +23,11 @@ const MIN_CHANGES = { stripes: 0.13, print: 0.2, dots: 0.3 };
 /** Results of compareMaterials. */
 const DIFFERENCES = { same: 0.35, other: 0.6 };
 
+const getMedianColor = (colors) =>
+    Object.fromEntries(
+        ['lightness', 'redness', 'yellowness'].map((name) => [name, getMedian(colors.map((color) => color[name]))]),
+    );
+
 /** Returns the median `color` of the cloth in a zone, and how much it changes `across` and `down`. */
 function readZone({ columns, rows }, { arms: [[left], [right]], torsoLength, radius, isCloth, getColor }) {
     const halfWidth = Math.max(2 * radius, (right.x - left.x) / 2);
@@ -35,11 +42,8 @@ function readZone({ columns, rows }, { arms: [[left], [right]], torsoLength, rad
                 Math.min(1, compareMaterials(colors[index], getColor(movePoint(point, dx, dy)))),
             ),
         );
-    const [lightness, redness, yellowness] = ['lightness', 'redness', 'yellowness'].map((name) =>
-        getMedian(colors.map((color) => color[name])),
-    );
     return {
-        color: { lightness, redness, yellowness },
+        color: getMedianColor(colors),
         across: measureChange(SAMPLE_SPACING, 0),
         down: measureChange(0, SAMPLE_SPACING),
     };
@@ -49,13 +53,26 @@ function readZone({ columns, rows }, { arms: [[left], [right]], torsoLength, rad
 const isSame = (first, second) => compareMaterials(first.color, second.color) < DIFFERENCES.same;
 const isOther = (first, second) => compareMaterials(first.color, second.color) > DIFFERENCES.other;
 
-function findOuterwear({ throat, placket, belly, lap, left, right, leftShoulder, rightShoulder }) {
+/** Returns the zone of each upper arm. */
+function readSleeveZones({ arms, isCloth, isSkin, getColor }) {
+    return arms.map(([shoulder, elbow]) => {
+        const points = createRange(0.1, 0.5, 0.1).map((share) => interpolatePoints(shoulder, elbow, share));
+        return { color: getMedianColor(points.some(isSkin) ? [] : points.filter(isCloth).map(getColor)) };
+    });
+}
+
+/** Returns 'open' for a jacket over another shirt, 'bib' for something without sleeves over one, or null. */
+function findLayering({ throat, placket, belly, lap, left, right, leftShoulder, rightShoulder }, sleeves, { bib }) {
     const shoulders = [leftShoulder, rightShoulder];
-    if (isSame(left, right) && [left, right, ...shoulders].every((zone) => isOther(zone, throat))) {
-        return 'jacket';
+    // Straps can hide the shoulders, and one sleeve alone is little evidence.
+    const hasOtherSleeves =
+        bib > 0.05 && sleeves.some((zone) => isOther(zone, belly)) && !sleeves.some((zone) => isSame(zone, belly));
+    const hasOtherShoulders =
+        isSame(...shoulders) && shoulders.every((zone) => isOther(zone, belly) && isOther(zone, placket));
+    if (isSame(belly, lap) && !isOther(placket, belly) && (hasOtherSleeves || hasOtherShoulders)) {
+        return 'bib';
     }
-    const hasBib = shoulders.every((zone) => isOther(zone, belly) && isOther(zone, placket));
-    return hasBib && isSame(...shoulders) && isSame(placket, belly) && !isOther(belly, lap) ? 'bib' : null;
+    return isSame(left, right) && [left, right, ...shoulders].every((zone) => isOther(zone, throat)) ? 'open' : null;
 }
 
 function findPattern({ chest, belly, left, right, leftShoulder, rightShoulder }) {
@@ -71,18 +88,19 @@ function findPattern({ chest, belly, left, right, leftShoulder, rightShoulder })
     ) {
         return 'dots';
     }
-    const isPink = chest.color.redness > 2.5 * Math.max(6, chest.color.yellowness);
-    return isPink ? 'heart' : 'star';
+    return isPink(chest.color) ? 'heart' : 'star';
 }
 
-/** Returns the `outerwear` and the `pattern` of readOutfit.js, and whether the clothes are of one piece, as `isOnePiece`. */
+/** Returns the `layering` and the `pattern` of readOutfit.js, and whether the clothes are of one piece, as `isOnePiece`. */
 export function readTop(person) {
     const zones = Object.fromEntries(Object.entries(ZONES).map(([name, zone]) => [name, readZone(zone, person)]));
+    const sleeves = readSleeveZones(person);
     const pattern = findPattern(zones);
     return {
         // The median color of stripes is that of either.
-        outerwear: pattern === 'stripes' ? null : findOuterwear(zones),
+        layering: pattern === 'stripes' ? null : findLayering(zones, sleeves, person.garments),
         pattern,
+        hasLightSleeves: sleeves.every(({ color }) => color.lightness > zones.chest.color.lightness + 60),
         isOnePiece: isSame(zones.belly, zones.lap),
     };
 }

@@ -1,12 +1,10 @@
 // A ball lies on the ground beside a person's foot, in the space of builds.js.
 import { createRange } from '../../../../utilities/math/series';
-import { getBounds } from '../../../drawing/curves';
 import { createArch, createEllipse } from '../../../drawing/shapes';
 import { transformLayer } from '../../../drawing/stackLayers';
 import { createLayer } from '../../anatomy/layers';
 
-const RADIUS = 42;
-const FOOT_GAP = 8;
+const RADIUS = 32;
 
 /** `share` is the distance from the center in radii. */
 function locatePoint(share, degrees) {
@@ -31,11 +29,9 @@ function listBasketballSeams() {
 
 const SEAM_LISTERS = { soccerBall: listSoccerSeams, basketball: listBasketballSeams };
 
-export const isBall = (prop) => prop in SEAM_LISTERS;
-
-/** Returns the Layer of the ball `prop` beside the Layers of `legs`. */
-export function drawBall(prop, legs) {
-    const { right, bottom } = getBounds(legs.flatMap(({ cover }) => cover.flat()));
+/** Returns the Layer of the ball `prop` in front of a person of `build` in a `stance` of stances.js. */
+export function drawBall(prop, { lap }, { torsoLength, legBoneLength, legRadius }) {
     const ball = createLayer(createEllipse({ x: 0, y: 0 }, RADIUS, RADIUS, 48), { seams: SEAM_LISTERS[prop]() });
-    return transformLayer(ball, { x: right + FOOT_GAP + RADIUS, y: bottom - RADIUS, angle: 20 });
+    const x = (lap ? 3 * legRadius : 1.15 * legBoneLength) + 3.8 * legRadius + RADIUS;
+    return transformLayer(ball, { x, y: torsoLength + (lap ? legRadius : 1.55 * legBoneLength), angle: 20 });
 }

@@ -1,0 +1,91 @@
+import { isBaby, isChild } from '../../subject/classes/classifyFaces';
+import { FACE_SIZE, SIDES } from '../featureKit/faceSpace';
+import { GESTURES } from './body/gestures';
+import { locatePalm, reachPoint } from './body/limb';
+import { STANCES } from './body/stances';
+import { orderArms } from './figure';
+
+/** In face sizes, how far a baby's face lies above that of an adult who carries or lifts it. */
+const MIN_RISES = { carried: -1.6, lifted: 0.6 };
+
+// Both return the `placement` of a baby on the right of an adult of `build`, and the gestures of the left and the right arms.
+
+function planCradle(build) {
+    const { shoulderX, torsoLength } = build;
+    const wrist = { x: 0.78 * shoulderX, y: 0.8 * torsoLength };
+    const gesture = { angles: reachPoint(wrist, build), hand: 'relaxed', wristAngle: -72, front: 'forearm' };
+    return { placement: { x: 8, y: 0.56 * torsoLength, angle: 14, scale: 0.7 }, gestures: [gesture, gesture] };
+}
+
+/** The adult is seen from the side, so the torso is narrow and the left arm lies on it. */
+function planLift(frontBuild) {
+    const { radius, legRadius, armBoneLength } = frontBuild;
+    const shoulderX = 1.75 * legRadius;
+    const shoulder = { x: shoulderX, y: 2.6 * radius };
+    const build = {
+        ...frontBuild,
+        shoulderX,
+        shoulder,
+        waistX: shoulderX,
+        hipX: legRadius / 2,
+        armBoneLength: 1.15 * armBoneLength,
+    };
+    const nearArm = { angles: [-92, -130], root: { x: 0, y: 3.2 * radius }, hand: 'relaxed', front: 'all' };
+    const farArm = { angles: [104, 130], root: { x: radius, y: 2.6 * radius }, hand: 'fist' };
+    const palm = locatePalm(nearArm, build);
+    return {
+        build,
+        stance: STANCES.walking,
+        placement: { x: 22 - palm.x, y: palm.y - 46, angle: -2, scale: 0.8 },
+        gestures: [nearArm, farArm],
+    };
+}
+
+const measureRise = ({ head: { space } }, adult) =>
+    (adult.head.space.origin.y - space.origin.y) / (FACE_SIZE * adult.head.space.scale);
+
+function addBaby(plan, babyPlan, side) {
+    const isLifted = measureRise(babyPlan.person, plan.person) > MIN_RISES.lifted;
+    const { placement, gestures, ...body } = (isLifted ? planLift : planCradle)(plan.build);
+    return {
+        ...plan,
+        stance: STANCES.standing,
+        ...body,
+        heading: side,
+        backdrop: [],
+        lean: 0,
+        gestures: orderArms(gestures, side),
+        isChestHidden: true,
+        carriedPlan: {
+            ...babyPlan,
+            stance: STANCES.perching,
+            lean: 0,
+            swaddleLength: isLifted ? 0 : 0.55,
+            backdrop: [],
+            headTilt: 0,
+            gestures: orderArms([GESTURES.spread, GESTURES.cheering], side),
+            placement: { ...placement, x: side * placement.x, angle: side * placement.angle },
+        },
+    };
+}
+
+/** Returns `plans` with each baby who is as high as an adult beside them as that adult's `carriedPlan`. */
+export function carryBabies(plans) {
+    const canCarry = (adult, { person }, side) =>
+        Boolean(adult) &&
+        !adult.carriedPlan &&
+        !isChild(adult.person) &&
+        isBaby(person) &&
+        measureRise(person, adult.person) >
+            (person.isTouching[side < 0 ? 1 : 0] ? MIN_RISES.carried : MIN_RISES.lifted);
+    const remainingPlans = [...plans];
+    for (const babyPlan of plans) {
+        const index = remainingPlans.indexOf(babyPlan);
+        const side = SIDES.find((sign) => canCarry(remainingPlans[index - sign], babyPlan, sign));
+        if (side) {
+            remainingPlans[index - side] = addBaby(remainingPlans[index - side], babyPlan, side);
+            remainingPlans.splice(index, 1);
+        }
+    }
+    return remainingPlans;
+}

@@ -1,0 +1,73 @@
+import { transformLayer } from '../../../drawing/stackLayers';
+import { fitGesture, GESTURES } from '../body/gestures';
+import { locatePalm } from '../body/limb';
+import { STANCES } from '../body/stances';
+import { orderArms } from '../figure';
+import { showsKnee } from '../measuring/measurePerson';
+import { drawBall } from './balls';
+import { planGuitar } from './guitar';
+import { HELD_THINGS } from './heldThings';
+import { drawBench, drawSwing } from './seats';
+
+const GRIPPING = { angles: [40, 122], hand: 'fist' };
+
+const isSeated = (stance) => Boolean(stance.lap) || stance === STANCES.perching;
+
+/** The panels of a jersey pass for a bib or a collar. */
+function dressAsPlayer({ person, outfit }) {
+    const legwear = showsKnee(person) ? outfit.legwear : 'shorts';
+    return { ...outfit, legwear, collar: outfit.sleeves === 'none' ? 'none' : 'band', outerwear: null };
+}
+
+function planBall(plan, prop) {
+    const { stance, build } = plan;
+    const isKicking = prop === 'soccerBall' && stance !== STANCES.running && !isSeated(stance);
+    // The ball would be drawn twice.
+    const gestures = plan.gestures.map((gesture) =>
+        isKicking || gesture.hand === 'ball' ? GESTURES.reaching : gesture,
+    );
+    return {
+        outfit: dressAsPlayer(plan),
+        gestures,
+        ...(isKicking && { stance: STANCES.kicking, lean: plan.heading * STANCES.kicking.lean }),
+        backdrop: [...plan.backdrop, drawBall(prop, stance, build)],
+    };
+}
+
+function planHeldThing({ build, heading, stance, backdrop }, prop) {
+    const freeGesture = fitGesture(stance.lap === 'open' ? GESTURES.reaching : GESTURES.onHip, build);
+    return {
+        gestures: orderArms([freeGesture, GRIPPING], heading),
+        backdrop: [
+            ...backdrop,
+            ...HELD_THINGS[prop]().map((layer) => transformLayer(layer, locatePalm(GRIPPING, build))),
+        ],
+    };
+}
+
+/** Each returns the fields that it changes in a plan of planBody.js. */
+const PLANNERS = {
+    soccerBall: planBall,
+    basketball: planBall,
+    guitar: ({ build, stance }) => ({
+        ...planGuitar(build),
+        ...(isSeated(stance)
+            ? { stance: STANCES.perching, backdrop: [drawBench(build)] }
+            : { stance: STANCES.standing }),
+        heading: 1,
+        lean: 0,
+        isChestHidden: true,
+    }),
+    swing: ({ build }) => ({
+        stance: STANCES.perching,
+        lean: 0,
+        gestures: [GRIPPING, GRIPPING],
+        backdrop: [drawSwing(locatePalm(GRIPPING, build).x, build)],
+    }),
+    bubbles: planHeldThing,
+    lolly: planHeldThing,
+    umbrella: planHeldThing,
+};
+
+/** A baby who sleeps plays with nothing. */
+export const addProp = (plan, prop) => (plan.swaddleLength ? plan : { ...plan, ...PLANNERS[prop](plan, prop) });
