@@ -40,7 +40,7 @@ export default function AdjustScreen({ navigation, route }) {
     const confirmDiscard = useConfirmDiscard(getDiscardMessage({ ...draft, isCameraShot }));
     const isKeyboardOpen = useIsKeyboardOpen();
     const { isNarrow } = useWindowLayout();
-    const [panel, setPanel] = useState('style');
+    const [selectedPanel, setSelectedPanel] = useState('style');
     const [editor, setEditor] = useState(null);
     const [isPhotoShown, setIsPhotoShown] = useState(false);
     const hasFailed = !['loading', 'ready'].includes(draft.status);
@@ -105,6 +105,8 @@ export default function AdjustScreen({ navigation, route }) {
     }
 
     const canUsePage = Boolean(draft.page) && !isSaving;
+    const hasLooks = draft.page?.looks.length > 0;
+    const panel = selectedPanel === 'look' && !hasLooks ? 'style' : selectedPanel;
     return (
         <EditorLayout
             title="Adjust"
@@ -131,8 +133,9 @@ export default function AdjustScreen({ navigation, route }) {
                 !isKeyboardOpen && (
                     <AdjustToolbar
                         panel={panel}
+                        hasLooks={hasLooks}
                         canOpenEditor={canUsePage}
-                        onSelectPanel={setPanel}
+                        onSelectPanel={setSelectedPanel}
                         onOpenEditor={setEditor}
                     />
                 )

@@ -119,15 +119,15 @@ describe('Scene', () => {
     });
 });
 
+const getConvertedPicture = () => createConverter.mock.lastCall[1];
+
+async function removeBackground() {
+    await pressControl('Scene', 'tab');
+    await pressControl('None', 'radio');
+    await waitForPreview();
+}
+
 describe('Cartoon', () => {
-    const getConvertedPicture = () => createConverter.mock.lastCall[1];
-
-    async function removeBackground() {
-        await pressControl('Scene', 'tab');
-        await pressControl('None', 'radio');
-        await waitForPreview();
-    }
-
     async function toggleCartoon() {
         await pressControl('Cartoon', 'switch');
         await waitForPreview();
@@ -169,6 +169,66 @@ describe('Cartoon', () => {
         await toggleCartoon();
 
         expect(services.inference.runModel).not.toHaveBeenCalled();
+    });
+});
+
+describe('Look', () => {
+    async function openLook() {
+        await removeBackground();
+        await pressControl('Look', 'tab');
+    }
+
+    async function chooseOption(name, role = 'radio') {
+        await pressControl(name, role);
+        await waitForPreview();
+    }
+
+    beforeEach(openAdjust);
+
+    test('is not offered without a cartoon person', () => {
+        expect(screen.queryByRole('tab', { name: 'Look' })).toBeNull();
+    });
+
+    test.each(['Auto', 'Child', 'Pants'])('starts with %s, as read from the photo', async (name) => {
+        await openLook();
+
+        expect(screen.getByRole('radio', { name })).toBeChecked();
+    });
+
+    test('draws the person with all choices so far', async () => {
+        await openLook();
+
+        await chooseOption('Pigtails');
+        await chooseOption('Dress');
+        await chooseOption('Hat', 'switch');
+
+        expect(getConvertedPicture().looks).toEqual([{ hair: 'pigtails', legwear: 'skirt', hasHat: false }]);
+    });
+
+    test('returns to the hair of the photo with Auto', async () => {
+        await openLook();
+        await chooseOption('Pigtails');
+
+        await chooseOption('Auto');
+
+        expect(getConvertedPicture().looks).toEqual([{}]);
+    });
+
+    test('does not run inference again', async () => {
+        await openLook();
+        services.inference.runModel.mockClear();
+
+        await chooseOption('Bob');
+
+        expect(services.inference.runModel).not.toHaveBeenCalled();
+    });
+
+    test('gives way to Style when Cartoon is turned off', async () => {
+        await openLook();
+
+        await chooseOption('Cartoon', 'switch');
+
+        expect(screen.getByRole('tab', { name: 'Style' })).toBeSelected();
     });
 });
 

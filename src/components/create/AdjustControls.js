@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { opacities } from '../../styles/theme';
 import LoadingView from '../LoadingView';
 import LetteringField from './LetteringField';
+import LookControls from './LookControls';
 import ScenePicker from './ScenePicker';
 import StyleControls from './StyleControls';
 
@@ -12,6 +13,7 @@ export default function AdjustControls({ panel, draft: { recipe, page, image }, 
     return (
         <View aria-disabled={isDisabled} style={isDisabled && styles.disabled}>
             {panel === 'style' && <StyleControls {...panelProps} />}
+            {panel === 'look' && <LookControls {...panelProps} drawnLooks={page.looks} />}
             {panel === 'scene' && page && <ScenePicker {...panelProps} page={page} image={image} />}
             {panel === 'scene' && !page && <LoadingView message="Getting the scenes ready…" />}
             {panel === 'name' && <LetteringField {...panelProps} />}

@@ -3,6 +3,7 @@ import ToolbarButton from './ToolbarButton';
 
 const PANELS = {
     style: { label: 'Style', icon: 'tune-variant' },
+    look: { label: 'Look', icon: 'face-woman-outline' },
     scene: { label: 'Scene', icon: 'flower-outline' },
     name: { label: 'Name', icon: 'format-letter-case' },
 };
@@ -12,11 +13,12 @@ const EDITORS = {
 };
 
 /** A panel opens below the page, and an editor takes the whole screen. */
-export default function AdjustToolbar({ panel, canOpenEditor, onSelectPanel, onOpenEditor }) {
+export default function AdjustToolbar({ panel, hasLooks, canOpenEditor, onSelectPanel, onOpenEditor }) {
+    const panels = Object.entries(PANELS).filter(([name]) => hasLooks || name !== 'look');
     return (
         <View style={styles.toolbar}>
-            <View role="tablist" style={styles.tabs}>
-                {Object.entries(PANELS).map(([name, buttonProps]) => (
+            <View role="tablist" style={[styles.tabs, { flex: panels.length }]}>
+                {panels.map(([name, buttonProps]) => (
                     <ToolbarButton
                         key={name}
                         {...buttonProps}
@@ -41,5 +43,5 @@ export default function AdjustToolbar({ panel, canOpenEditor, onSelectPanel, onO
 
 const styles = StyleSheet.create({
     toolbar: { flexDirection: 'row' },
-    tabs: { flex: Object.keys(PANELS).length, flexDirection: 'row' },
+    tabs: { flexDirection: 'row' },
 });

@@ -11,8 +11,8 @@ import Icon from '../Icon';
 import OptionRow from '../OptionRow';
 import SegmentedControl from '../SegmentedControl';
 import PhotoView from './PhotoView';
-import SceneList from './SceneList';
-import SceneOption from './SceneOption';
+import PictureOption from './PictureOption';
+import PictureOptionList from './PictureOptionList';
 
 const PICTURE_SIZE = { width: 84, height: 119 };
 const SMALL_PICTURE_SIZE = { width: 66, height: 93 };
@@ -58,23 +58,23 @@ export default function ScenePicker({ recipe, page, image, onUpdateRecipe }) {
 
     return (
         <View style={!isCompact && styles.fullHeightPicker}>
-            <SceneList initialOffsetX={(sceneIndex + 1) * (size.width + spacing.md)}>
-                <SceneOption label="None" isDisabled={!hasSubject} {...getOptionProps('none')}>
+            <PictureOptionList label="Scene" initialOffsetX={(sceneIndex + 1) * (size.width + spacing.md)}>
+                <PictureOption label="None" isDisabled={!hasSubject} {...getOptionProps('none')}>
                     {hasSubject ? (
                         <SilhouettePicture silhouette={mask.silhouette} size={size} />
                     ) : (
                         <Icon name="account-off-outline" size={32} />
                     )}
-                </SceneOption>
-                <SceneOption label="Whole photo" {...getOptionProps('photo')}>
+                </PictureOption>
+                <PictureOption label="Whole photo" {...getOptionProps('photo')}>
                     <PhotoView image={image} framing={recipe.framing} size={getCoveringSize(mask.size, size)} />
-                </SceneOption>
+                </PictureOption>
                 {SCENES.map((scene) => (
-                    <SceneOption key={scene.id} label={scene.title} {...getOptionProps(scene.id)}>
+                    <PictureOption key={scene.id} label={scene.title} {...getOptionProps(scene.id)}>
                         <Image source={scene.image} style={size} />
-                    </SceneOption>
+                    </PictureOption>
                 ))}
-            </SceneList>
+            </PictureOptionList>
             <OptionRow label="Page" variant="caption">
                 <SegmentedControl
                     label="Page orientation"

@@ -3,14 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
 import { useWindowLayout } from '../../styles/useWindowLayout';
 
-/** SceneOptions in a row that opens scrolled to `initialOffsetX`, or in a grid beside the page of a tablet. */
-export default function SceneList({ initialOffsetX, children }) {
+/** PictureOptions in a row that opens scrolled to `initialOffsetX`, or in a grid beside the page of a tablet. */
+export default function PictureOptionList({ label, initialOffsetX, children }) {
     const { isLandscape, isPhoneLandscape } = useWindowLayout();
     const [contentOffset] = useState({ x: initialOffsetX, y: 0 });
     const isGrid = isLandscape && !isPhoneLandscape;
 
     const options = (
-        <View role="radiogroup" aria-label="Scene" style={[styles.row, isGrid && styles.grid]}>
+        <View role="radiogroup" aria-label={label} style={[styles.row, isGrid && styles.grid]}>
             {children}
         </View>
     );

@@ -4,8 +4,8 @@ import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
-/** One choice of the scene picker. `children` is its picture, which is centered in and cut to `size`. */
-export default function SceneOption({ label, size, isSelected, isDisabled, onPress, children }) {
+/** One choice of a PictureOptionList. `children` is its picture, which is centered in and cut to `size`. */
+export default function PictureOption({ label, size, isSelected, isDisabled, onPress, children }) {
     return (
         <AppPressable
             role="radio"
