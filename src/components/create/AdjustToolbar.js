@@ -9,7 +9,7 @@ const PANELS = {
 };
 const EDITORS = {
     crop: { label: 'Crop', icon: 'crop-rotate' },
-    lines: { label: 'Edit lines', icon: 'draw' },
+    lines: { label: 'Edit lines', icon: 'draw', flex: 1.3 },
 };
 
 /** A panel opens below the page, and an editor takes the whole screen. */

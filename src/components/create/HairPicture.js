@@ -15,7 +15,7 @@ function HairPicture({ hair, size }) {
     return (
         <Svg
             {...size}
-            viewBox="-125 -115 250 250"
+            viewBox="-108 -110 216 216"
             stroke={colors.text}
             strokeWidth={4}
             strokeLinecap="round"

@@ -10,7 +10,7 @@ import HairPicture from './HairPicture';
 import PictureOption from './PictureOption';
 import PictureOptionList from './PictureOptionList';
 
-const PICTURE_SIZE = { width: 64, height: 64 };
+const PICTURE_SIZE = { width: 56, height: 56 };
 const CHOICE_LABELS = { age: 'Age', legwear: 'Wears' };
 const SWITCH_LABELS = { hasHat: 'Hat', hasGlasses: 'Glasses' };
 
@@ -36,7 +36,7 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
     });
 
     return (
-        <>
+        <View style={styles.controls}>
             {drawnLooks.length > 1 && (
                 <ChoiceRow
                     label="Person, from the left"
@@ -74,10 +74,11 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
                     </OptionRow>
                 ))}
             </View>
-        </>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
+    controls: { gap: spacing.xs },
     switches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg },
 });

@@ -4,15 +4,15 @@ import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
-/** An icon above its label, in a row of equally wide buttons. Other props go to the Pressable. */
-export default function ToolbarButton({ icon, label, isSelected, isDisabled, ...pressableProps }) {
+/** An icon above its label, in a row of buttons that share its width by `flex`. Other props go to the Pressable. */
+export default function ToolbarButton({ icon, label, flex = 1, isSelected, isDisabled, ...pressableProps }) {
     const color = isSelected ? colors.link : colors.text;
     return (
         <AppPressable
             role="button"
             aria-label={label}
             disabled={isDisabled}
-            style={[styles.button, isDisabled && styles.disabled]}
+            style={[styles.button, { flex }, isDisabled && styles.disabled]}
             {...pressableProps}
         >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
@@ -32,9 +32,10 @@ export default function ToolbarButton({ icon, label, isSelected, isDisabled, ...
 }
 
 const styles = StyleSheet.create({
-    button: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: spacing.xxs },
+    button: { minHeight: sizes.touchTarget, alignItems: 'center', gap: spacing.xxs },
     indicator: {
         width: 52,
+        maxWidth: '100%',
         height: 30,
         alignItems: 'center',
         justifyContent: 'center',

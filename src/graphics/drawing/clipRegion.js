@@ -57,8 +57,13 @@ export function indexRegion(contours) {
 
         /** False only if the rectangle lies wholly inside or wholly outside the region. */
         isNearBoundary({ left, top, right, bottom }) {
+            const isInRect = (edge) =>
+                edge.left <= right &&
+                edge.right >= left &&
+                (edge.start.y >= top || edge.end.y >= top) &&
+                (edge.start.y <= bottom || edge.end.y <= bottom);
             for (let bandIndex = getBandIndex(top); bandIndex <= getBandIndex(bottom); bandIndex += 1) {
-                if (bands.get(bandIndex)?.some((edge) => edge.left <= right && edge.right >= left)) {
+                if (bands.get(bandIndex)?.some(isInRect)) {
                     return true;
                 }
             }

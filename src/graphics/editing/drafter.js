@@ -29,8 +29,8 @@ function toMaskStroke({ tool, radius, points }, { width, height }) {
 
 /**
  * Turns one photo into a page for any number of recipes. Each stage runs again only when its own inputs change, so only
- * a new framing repeats the inference, and the first choice of the whole photo adds to it. The drafter takes ownership
- * of `photo.image`.
+ * a new framing and the first tracing of a child repeat the inference, and the first choice of the whole photo adds to it.
+ * The drafter takes ownership of `photo.image`.
  */
 export function createDrafter(skia, photo, { inference, onInferenceError }) {
     const photoSize = getPhotoSize(photo.image);
@@ -38,12 +38,23 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
     const enqueue = createTaskQueue();
 
     // An abort does not cancel the analysis, because the next recipe usually needs the same one.
-    async function analyzeFraming(framing) {
-        const analysis = await analyzePhoto(skia, photo, { inference, framing });
+    async function analyzeFraming(framing, allowsCartoon) {
+        const analysis = await analyzePhoto(skia, photo, { inference, framing, allowsCartoon });
         if (analysis.error) {
             onInferenceError(analysis.error);
         }
         return analysis;
+    }
+
+    async function analyzeSubject({ framing, background, hasManualCrop, isTraced, edits }, onProgress) {
+        const allowsCartoon = !(isTraced || hasManualCrop || background === 'photo' || edits.some(isMaskEdit));
+        const getAnalysis = (stageName) =>
+            cache.getResult(stageName, [framing], () => {
+                onProgress?.(0);
+                return analyzeFraming(framing, allowsCartoon);
+            });
+        const analysis = await getAnalysis('analysis');
+        return analysis.isOnlyForCartoon && !allowsCartoon ? getAnalysis('tracedAnalysis') : analysis;
     }
 
     async function addBackground(analysis) {
@@ -68,14 +79,11 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
     }
 
     async function runStages(recipe, { signal, onProgress }) {
-        const { framing, background, hasManualCrop, hasShading, sceneId, lettering, orientation, edits } = recipe;
+        const { background, hasManualCrop, hasShading, sceneId, lettering, orientation, edits } = recipe;
         const { threshold, thickness, blur } = recipe.filter;
         const maskEdits = edits.filter(isMaskEdit);
 
-        const subjectAnalysis = await cache.getResult('analysis', [framing], () => {
-            onProgress?.(0);
-            return analyzeFraming(framing);
-        });
+        const subjectAnalysis = await analyzeSubject(recipe, onProgress);
         const analysis =
             background === 'photo'
                 ? await cache.getResult('background', [subjectAnalysis], () => addBackground(subjectAnalysis))

@@ -31,8 +31,9 @@ async function convertAnalysis(
  * without a frame.
  */
 export async function convertPhoto(skia, photo, options) {
-    const { inference, signal, isCropped = true, page } = options;
-    const analysis = await analyzePhoto(skia, photo, { inference, signal });
+    const { inference, signal, background, isCropped = true, isTraced, page } = options;
+    const allowsCartoon = isCropped && !isTraced && background !== 'photo';
+    const analysis = await analyzePhoto(skia, photo, { inference, allowsCartoon, signal });
     const figure = await convertAnalysis(skia, analysis, options).finally(analysis.dispose);
     if (!figure) {
         return null;

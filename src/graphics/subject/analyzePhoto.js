@@ -2,7 +2,7 @@ import { DEFAULT_FRAMING } from '../../utilities/create/framing';
 import { getRasterSize } from '../page/pageSize';
 import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
 import { addPets } from './addPets';
-import { classifyFaces } from './classes/classifyFaces';
+import { classifyFaces, isChild } from './classes/classifyFaces';
 import { addGarments } from './classes/garments';
 import { identifySubject } from './classes/identifySubject';
 import { findCutoutSubject, traceCutout } from './cutout';
@@ -13,35 +13,45 @@ import { isFlowerDisk, isPartOfScene } from './isDistinctSubject';
 import { findSheetRect, isLineDrawing } from './isLineDrawing';
 import { createModelRunner } from './modelRunner';
 import { refineSilhouette } from './refineSilhouette';
+import { containsFace } from './removeSpecks';
 import { segmentHeads } from './segmentPeople';
+import { shouldRedrawPeople } from './shouldRedrawPeople';
 
-/** Resolves to `roughSubject` with its pets, boundaries, exact silhouette, heads and hands. */
-async function addDetails(runner, layers, roughSubject) {
+/** A child without a dog or a cat is drawn from its pose and its parts alone. */
+function showsCartoonChild(subject) {
+    const faces = subject.faces.filter((face) => containsFace(subject.silhouette, face));
+    return faces.some(isChild) && subject.pets.length === 0 && shouldRedrawPeople(faces, subject);
+}
+
+/** Resolves to `roughSubject` with its pets, heads and clothes, and its hands, boundaries and exact silhouette if needed. */
+async function addDetails(runner, layers, roughSubject, allowsCartoon) {
     const [photo, closeUp = photo] = layers;
     const { classes, probabilities } = await identifySubject(runner, layers, roughSubject);
     const { masks, coats, ...subject } = await addPets(runner, layers, { ...roughSubject, classes }, probabilities);
     subject.isDistinct &&= !(masks && (isFlowerDisk(subject) || isPartOfScene(subject, photo.rect)));
+    subject.faces = await addGarments(
+        runner,
+        layers,
+        await classifyFaces(runner, layers, subject.faces),
+        subject.accessories,
+    );
+    subject.parts = [...subject.parts, ...(await segmentHeads(runner, layers, subject.faces))];
+    if (allowsCartoon && subject.isDistinct && showsCartoonChild(subject)) {
+        return { ...subject, isOnlyForCartoon: true };
+    }
     subject.hands = await findHands(runner, closeUp, subject);
     const { boundaries, objectMask } = await (subject.isDistinct
         ? findSubjectBoundaries(runner, layers, subject)
         : findSceneBoundaries(runner, photo, subject));
-    const headParts = await segmentHeads(runner, layers, subject.faces);
     return {
         ...subject,
         ...(masks && (await refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }))),
-        faces: await addGarments(
-            runner,
-            layers,
-            await classifyFaces(runner, layers, subject.faces),
-            subject.accessories,
-        ),
         boundaries: [boundaries],
-        parts: [...subject.parts, ...headParts],
     };
 }
 
 /** Resolves to the subject in the first of `layers`, or to `{ drawingRect }` if it shows a line drawing. */
-async function findContent(runner, layers, { cutout, loadCloseUp }) {
+async function findContent(runner, layers, { cutout, loadCloseUp, allowsCartoon }) {
     const [photo] = layers;
     if (isLineDrawing(runner, photo)) {
         return { drawingRect: photo.rect };
@@ -51,14 +61,19 @@ async function findContent(runner, layers, { cutout, loadCloseUp }) {
     }
     const subject = await findSubject(runner, photo, loadCloseUp);
     const drawingRect = subject.silhouette?.length === 1 && findSheetRect(runner, photo, subject.silhouette);
-    return drawingRect ? { drawingRect } : addDetails(runner, layers, subject);
+    return drawingRect ? { drawingRect } : addDetails(runner, layers, subject, allowsCartoon);
 }
 
 /**
  * Runs all inference for what `framing` shows of `photo`, and resolves to the analysis that `createPicture` takes. If
  * inference fails or `signal` aborts, the analysis has no subject and holds the `error`. The caller disposes of it.
+ * If the picture's options `allowsCartoon`, a child's analysis skips what only tracing needs, and `isOnlyForCartoon`.
  */
-export async function analyzePhoto(skia, photo, { inference, framing = DEFAULT_FRAMING, signal }) {
+export async function analyzePhoto(
+    skia,
+    photo,
+    { inference, framing = DEFAULT_FRAMING, allowsCartoon = false, signal },
+) {
     const runner = createModelRunner(skia, inference, signal);
     const framedImage = await cropPhoto(skia, photo, framing);
     const rect = { x: 0, y: 0, ...getRasterSize({ width: framedImage.width(), height: framedImage.height() }) };
@@ -85,7 +100,7 @@ export async function analyzePhoto(skia, photo, { inference, framing = DEFAULT_F
         dispose: () => layers.forEach(({ image }) => image.dispose()),
     };
     try {
-        return { ...analysis, ...(await findContent(runner, layers, { cutout, loadCloseUp })) };
+        return { ...analysis, ...(await findContent(runner, layers, { cutout, loadCloseUp, allowsCartoon })) };
     } catch (error) {
         return { ...analysis, silhouette: cutout, isDistinct: cutout !== null, error };
     } finally {

@@ -1,21 +1,23 @@
-// The detector misses a face that is bowed, in shadow or behind a hand. The pose of its body still locates it.
+// The detector misses a face that is bowed, turned away, in shadow or behind a hand. The pose of its body still locates it.
 import { findBest } from '../../utilities/math/series';
 import { getDistance, getRegionArea, getSignedArea } from '../drawing/curves';
 import { getCentroid } from '../drawing/shapes';
-import { createSquare, getArea, getBoundingRect, getCenter, isInsideRect } from '../photo/rects';
+import { createSquare, getArea, getBoundingRect, getCenter, getCorners, isInsideRect } from '../photo/rects';
 import { redetectFace } from './detectFaces';
 import { JOINTS, runPoseModel } from './findPoses';
 import { fitLandmarks } from './fitLandmarks';
 
-/** Of the photo. A smaller person is a part of the scene. */
-const MIN_BODY_SHARE = 0.025;
+/** Of the photo. A smaller person is a part of the scene, as one who looks at it usually is. */
+const MIN_BODY_SHARES = { front: 0.025, back: 0.08 };
 const MIN_PRESENCE = 0.9;
 /** The size of a face, in distances from the hips to the crown and from the nose to the farther ear. */
 const FACE_SIZES = { perAxis: 0.22, perCheek: 1.25 };
 
 const readAxis = ({ readPoint }) => ({ hips: readPoint(JOINTS.hips), crown: readPoint(JOINTS.crown) });
 
-/** Returns a detection of detectFaces.js for the head of a pose, or null if that faces away. */
+const facesAway = ({ readPoint }) => JOINTS.ears.every((index) => readPoint(index).z < readPoint(JOINTS.nose).z);
+
+/** Returns a detection of detectFaces.js for the head of a pose. */
 function locateFace(pose) {
     // The pose lists the person's own left side first.
     const [eyes, ears, lips] = [JOINTS.eyes, JOINTS.ears, JOINTS.lips].map((indexes) =>
@@ -28,17 +30,16 @@ function locateFace(pose) {
         ...ears.map((ear) => FACE_SIZES.perCheek * getDistance(ear, nose)),
     );
     const keypoints = [...eyes, nose, getCentroid(lips), ...ears];
-    const facesAway = ears.every(({ z }) => z < nose.z);
-    return facesAway ? null : { score: 0, bounds: createSquare(getCentroid(keypoints), size), keypoints };
+    return { score: 0, bounds: createSquare(getCentroid(keypoints), size), keypoints };
 }
 
 /**
- * Resolves to the face of the largest of the contours of `people`, in a list that is empty if the region of `animals` is
- * larger. The face `isGuessed` unless a close view shows it.
+ * Resolves to a list with the face of the largest of the contours of `people`, or to an empty one. Somebody faceless beside
+ * `animals` only holds them. The face `isGuessed` unless a close view shows it.
  */
 export async function findHiddenFaces(runner, photo, { people, animals }) {
     const { item: body, score: area } = findBest(people, getSignedArea);
-    if (area < Math.max(MIN_BODY_SHARE * getArea(photo.rect), getRegionArea(animals))) {
+    if (area < MIN_BODY_SHARES.front * getArea(photo.rect) || getRegionArea(animals) > area / 10) {
         return [];
     }
     const rect = getBoundingRect(body);
@@ -46,8 +47,13 @@ export async function findHiddenFaces(runner, photo, { people, animals }) {
     const uprightAxis = { hips: { x, y: rect.y + 0.6 * rect.height }, crown: { x, y: rect.y } };
     const firstPose = await runPoseModel(runner, photo, uprightAxis);
     const pose = await runPoseModel(runner, photo, readAxis(firstPose));
-    const guess = pose.presence > MIN_PRESENCE && locateFace(pose);
-    if (!guess || !guess.keypoints.every((point) => isInsideRect(photo.rect, point))) {
+    const guess = locateFace(pose);
+    const isInScene = facesAway(pose) && area < MIN_BODY_SHARES.back * getArea(photo.rect);
+    if (
+        pose.presence < MIN_PRESENCE ||
+        isInScene ||
+        !getCorners(guess.bounds).every((point) => isInsideRect(photo.rect, point))
+    ) {
         return [];
     }
     const detection = (await redetectFace(runner, photo, guess)) ?? { ...guess, isGuessed: true };

@@ -1,8 +1,8 @@
-// Tracing keeps most of a likeness, which suits the sharp portrait of an adult. Limbs and hands come out tangled, though,
+// Tracing keeps most of a likeness, which suits the sharp portrait of one adult. Groups and limbs come out tangled, though,
 // a veil shapeless, and a child's clothes as scraps of prints and folds.
 import { getBounds, getSignedArea } from '../drawing/curves';
 import { getCentroid } from '../drawing/shapes';
-import { isChild } from './classes/classifyFaces';
+import { isChild, isClassified } from './classes/classifyFaces';
 import { findProp, findSmallPetSpecies } from './classes/identifySubject';
 
 /** In pixels of the photo. Below this width of a face, its head is too blurred to fill a page. */
@@ -36,5 +36,6 @@ export function shouldRedrawPeople(faces, analysis) {
     if (hasOtherAnimal && !findSmallPetSpecies(analysis)) {
         return false;
     }
-    return faces.some((face) => face.maturity !== undefined && (needsCartoon(face) || findProp(analysis) !== null));
+    const people = faces.filter(isClassified);
+    return people.length > 1 || people.some((face) => needsCartoon(face) || findProp(analysis) !== null);
 }

@@ -39,9 +39,13 @@ test('guesses a face at the head of the pose', async () => {
 
 test.each([
     ['a distant person', {}, { people: [getCorners({ x: 0, y: 0, width: 40, height: 100 })] }],
-    ['a person behind a larger pet', {}, { animals: [getCorners({ x: 0, y: 0, width: 500, height: 500 })] }],
+    ['a person who holds a pet', {}, { animals: [getCorners({ x: 0, y: 0, width: 150, height: 150 })] }],
     ['a shape without a pose', { presence: 0.5 }, {}],
-    ['a person who faces away', { noseZ: 50 }, {}],
+    [
+        'a small person who faces away',
+        { noseZ: 50 },
+        { people: [getCorners({ x: 400, y: 200, width: 120, height: 400 })] },
+    ],
 ])('finds none for %s', async (_, pose, regions) => {
     expect(await findHiddenFaces(createRunner(pose), PHOTO, { people: [BODY], animals: [], ...regions })).toEqual([]);
 });

@@ -32,7 +32,14 @@ test.each([
     ['an adult with a hand at the chin', {}, { hands: [{ joints: [{ x: 150, y: 155 }] }] }],
     ['an adult with a bouquet', {}, { hands: HANDS, accessories: [createEllipse({ x: 150, y: 280 }, 70, 70)] }],
     ['a child with a horse', { maturity: 0.4 }, { animals: [{ kind: 'hoofed' }] }],
-    ['a face in a crowd', { maturity: undefined, pixelCount: undefined }, { hands: HANDS }],
 ])('traces %s', (_, face, analysis) => {
     expect(shouldRedrawPeople([{ ...ADULT, ...face }], { ...PORTRAIT, ...analysis })).toBe(false);
+});
+
+test('redraws two adults', () => {
+    expect(shouldRedrawPeople([ADULT, ADULT], PORTRAIT)).toBe(true);
+});
+
+test('traces a crowd, whose faces are not classified', () => {
+    expect(shouldRedrawPeople(new Array(12).fill({ bounds: ADULT.bounds }), PORTRAIT)).toBe(false);
 });

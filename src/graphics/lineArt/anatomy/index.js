@@ -11,7 +11,7 @@ import { arrangeSmallPets } from '../smallPets';
 import { getLineScale } from '../style';
 import { getPixelLength, toWorkingPixels } from '../workingPixels';
 
-const NO_LAYERS = { ink: mergeInk([]), faces: [], hairRegion: [], palms: [], looks: [] };
+const NO_LAYERS = { ink: mergeInk([]), faces: [], findHairRegion: () => [], palms: [], looks: [] };
 
 function arrangeSubject(results, renderer) {
     if (results.picture.hasCartoonPeople) {
@@ -24,7 +24,7 @@ function arrangeSubject(results, renderer) {
  * Returns the `pets` as they are drawn, the `lineScale` of style.js, and the `anatomy`:
  * - `silhouette`: that of the picture, fitted to the parts, and its `cutEdges` if they differ from the picture's
  * - `ink`: that of the stacked layers of layers.js
- * - `faces`, `palms`, `hairRegion` and `looks`: those of people/arrangePeople.js. The rest is in working pixels.
+ * - `faces`, `palms`, `findHairRegion` and `looks`: those of people/arrangePeople.js. The rest is in working pixels.
  * - `lines`: the visible stretches of the parts, each with the `unit` of its space
  * - `clefts` and `folds`: their brush strokes
  * - `redrawnRegion`: where lines may lie if the bodies are drawn anew, or else null

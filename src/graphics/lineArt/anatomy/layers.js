@@ -1,7 +1,7 @@
 // People, soft toys and flowers are drawn as Layers (see drawing/stackLayers.js). Instead of a width, each stroke has
 // one of the KINDS, so that the sliders need not stack the layers again.
 import { intersectContours, intersectInk, subtractContours, subtractFromInk } from '../../drawing/clipping';
-import { getLength, interpolateSpline, resampleCurve } from '../../drawing/curves';
+import { getLength, interpolateSpline, resampleCurve, simplifyCurve } from '../../drawing/curves';
 import { mapInk, mergeInk } from '../../drawing/drawing';
 import { parsePath } from '../../drawing/parseLineArt';
 import { createShape, mapRegion, positionShape, reverseCurve } from '../../drawing/shapes';
@@ -19,13 +19,12 @@ const KINDS = {
 };
 /** In the units of a face space. */
 const POINT_SPACING = 3;
-const PATH_TOLERANCE = 0.08;
+const PATH_TOLERANCE = 0.11;
 
 export const NO_LAYER = { ink: { strokes: [], fills: [] }, cover: [] };
 
-export const createCurve = (controlPoints) => interpolateSpline(controlPoints, POINT_SPACING);
-
-export const createLoop = (controlPoints) => interpolateSpline(controlPoints, POINT_SPACING, true);
+export const createCurve = (controlPoints) =>
+    simplifyCurve(interpolateSpline(controlPoints, POINT_SPACING), PATH_TOLERANCE);
 
 /** Returns the line through `curves`, with a corner between each two. Each lists its control points as `[x, y]`. */
 export const traceEdge = (curves, spacing = POINT_SPACING) =>

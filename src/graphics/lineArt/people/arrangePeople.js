@@ -15,7 +15,11 @@ import { measureGroup } from './measuring/measureGroup';
 import { planGroup } from './planGroup';
 import { stackPeople } from './stackPeople';
 
-const SMALL_PET_SCALE = 0.75;
+const createPetFigure = (layer) => ({
+    layers: [transformLayer(layer, { scale: 0.75 })],
+    palms: [],
+    hips: { x: 0, y: 0 },
+});
 
 /** Returns the arrangement of anatomy/index.js for the people of the picture and their pets. */
 export function arrangePeople(results, renderer) {
@@ -26,11 +30,12 @@ export function arrangePeople(results, renderer) {
     );
     const { plans, cutDepth } = planGroup(people, picture);
     const smallPets = drawSmallPets(picture);
-    const petFigures = smallPets
-        ? [{ layers: [transformLayer(smallPets, { scale: SMALL_PET_SCALE })], palms: [], hips: { x: 0, y: 0 } }]
-        : [];
     const companions = redrawCompanions(smallPets ? { ...results, pets: [] } : results, renderer);
-    const { space, figures } = lineUpPeople([...plans.map(drawPerson), ...petFigures], plans, companions);
+    const { space, figures } = lineUpPeople(
+        [...plans.map(drawPerson), ...(smallPets ? [createPetFigure(smallPets)] : [])],
+        plans,
+        companions,
+    );
     return {
         ...stackPeople(figures, { space, cutDepth, petRegion: companions.silhouette }),
         isCut: cutDepth !== null,

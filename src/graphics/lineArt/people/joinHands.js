@@ -3,7 +3,7 @@ import { isChild } from '../../subject/classes/classifyFaces';
 import { STANCES } from './body/stances';
 
 // In degrees from straight down.
-const ARM_ANGLES = { tall: 32, max: 75 };
+const ARM_ANGLES = { tall: 38, max: 75 };
 const ELBOW_BEND = 9;
 
 const measureArm = ({ armBoneLength, radius }) => 1.9 * armBoneLength + 1.1 * radius;

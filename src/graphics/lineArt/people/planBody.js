@@ -7,7 +7,7 @@ import { hasSkirt } from './body/skirt';
 import { chooseStance, STANCES } from './body/stances';
 import { drawBasket } from './body/swaddle';
 import { orderArms } from './figure';
-import { readArms, readLegs } from './measuring/readLimbs';
+import { isSeatedInFront, readArms, readLegs } from './measuring/readLimbs';
 import { drawBench } from './props/seats';
 
 /** The builds of the youngest and the oldest in a row that is cut off or whole. */
@@ -18,17 +18,25 @@ const SKIRT_CLEARANCE = 11;
 const MAX_HEAD_TILT = 12;
 const HOLDING_ANGLES = [44, 150];
 
+function refineStance(name, person) {
+    if (name === 'sitting') {
+        return person.maturity > 0.42 && !hasSkirt(person.outfit) ? 'crossLegged' : name;
+    }
+    return isSeatedInFront(person) ? 'perching' : name;
+}
+
 function readStance(person) {
     // The pose model also finds legs for a baby who lies in a seat, and takes those of a neighbor.
     const hasSureLegs =
-        !(isBaby(person) || person.isTouching.includes(true)) || person.legs.every(([, , ankle]) => ankle.isVisible);
+        !(isBaby(person) || person.isTouching.includes(true)) ||
+        person.legs.every(
+            ([, , ankle]) => ankle.isVisible || (person.isOnSubject(ankle) && !person.isTouching.includes(true)),
+        );
     const legs = hasSureLegs && readLegs(person);
     const { name, heading = 1 } = legs ? chooseStance(legs) : { name: isBaby(person) ? 'sitting' : 'standing' };
     const { turn } = person.likeness;
     return {
-        stance: STANCES[
-            name === 'sitting' && person.maturity > 0.42 && !hasSkirt(person.outfit) ? 'crossLegged' : name
-        ],
+        stance: STANCES[refineStance(name, person)],
         heading: Math.abs(turn) > 0.6 ? Math.sign(turn) : heading,
     };
 }

@@ -35,7 +35,7 @@ export function shadeCartoon({ silhouette, anatomy, pets }, renderer) {
         });
     const headContours = [...anatomy.faces.map(({ contour }) => contour), ...pets.flatMap(({ contours }) => contours)];
     const heads = renderRegion(uniteContours(headContours.map((contour) => [contour])));
-    const hair = renderRegion(anatomy.hairRegion);
+    const hair = renderRegion(anatomy.findHairRegion());
     const blurredMasks = [renderRegion(silhouette), heads].map((mask) => renderer.blurImage(mask, SIGMA));
     return { grays: renderer.runShader(GRAY_SHADER, [...blurredMasks, heads, hair]), rect };
 }

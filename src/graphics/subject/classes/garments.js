@@ -1,6 +1,7 @@
 import { containsPoint } from '../../drawing/curves';
 import { movePoint } from '../../drawing/shapes';
 import { createSquare, getCenter } from '../../photo/rects';
+import { isClassified } from './classifyFaces';
 import { classifyRect, sumGroups } from './classifyRect';
 
 export const GARMENT_CLASSES = {
@@ -43,7 +44,10 @@ async function classifyGarments(runner, layers, { bounds }, accessories) {
 export async function addGarments(runner, layers, faces, accessories = []) {
     const facesWithGarments = [];
     for (const face of faces) {
-        const garments = faces.length > MAX_FACE_COUNT ? {} : await classifyGarments(runner, layers, face, accessories);
+        const garments =
+            isClassified(face) && faces.filter(isClassified).length <= MAX_FACE_COUNT
+                ? await classifyGarments(runner, layers, face, accessories)
+                : {};
         facesWithGarments.push({ ...face, garments });
     }
     return facesWithGarments;

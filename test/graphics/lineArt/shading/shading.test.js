@@ -49,7 +49,7 @@ describe('a redrawn subject', () => {
     const shadeSubject = (hairRegion = []) =>
         createShading(
             { silhouette, isRedrawn: true },
-            { anatomy: { faces: [], hairRegion }, pets: [] },
+            { anatomy: { faces: [], findHairRegion: () => hairRegion }, pets: [] },
             createRenderer(skia),
         );
 

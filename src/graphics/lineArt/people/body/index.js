@@ -8,7 +8,7 @@ import { drawTorso, outlineShirt } from './torso';
 
 /** Returns the Layers of a right `arm` as one, without the round end that would lie on the chest. */
 function trimShoulder(arm, { outfit, build }) {
-    const armhole = outlineShirt(outfit, build).filter(({ y }) => y > 0 && y < build.shoulder.y + 0.5 * build.radius);
+    const armhole = outlineShirt(outfit, build).filter(({ y }) => y > 0 && y < build.shoulder.y + 1.9 * build.radius);
     const armpit = movePoint(getLastPoint(armhole), -1.3 * build.radius, 1.3 * build.radius);
     return subtractFromLayer(stackLayers(arm), [[{ x: 0, y: 0 }, { x: armhole[0].x, y: 0 }, ...armhole, armpit]]);
 }

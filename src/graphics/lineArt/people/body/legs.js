@@ -41,7 +41,7 @@ function drawTrousers(legs, legwear, { legRadius: radius, shoulderX, torsoLength
     return createLayer(findBest(region, getSignedArea).item, {
         seams: intersectInk({ strokes: [{ points: inseam }], fills: [] }, [far]).strokes.map(({ points }) => points),
         trims: [
-            ...tubes.map((tube) => outlineHem(tube, RADII[legwear].at(-1) * 1.04 * radius, 0.6 * radius)),
+            ...tubes.map((tube) => outlineHem(tube, (legwear === 'shorts' ? 1.55 : 1.15) * radius, 0.6 * radius)),
             ...addFlippedCurve(pocket).filter((_, index) => Math.abs(legs[1 - index][1].x) < 3.2 * radius),
         ],
     });

@@ -1,6 +1,13 @@
 // A limb is a list of joints. The angle of a bone is in degrees from straight down, and positive toward the right.
 import { createRange, interpolateSeries } from '../../../../utilities/math/series';
-import { getDirection, getDistance, interpolatePoints, resampleCurve, smoothCurve } from '../../../drawing/curves';
+import {
+    getDirection,
+    getDistance,
+    interpolatePoints,
+    resampleCurve,
+    simplifyCurve,
+    smoothCurve,
+} from '../../../drawing/curves';
 import { getLastPoint, movePoint, reverseCurve } from '../../../drawing/shapes';
 import { createCurve } from '../../anatomy/layers';
 import { SIDES } from '../../featureKit/faceSpace';
@@ -66,5 +73,5 @@ export function outlineTube(limb, radii) {
     const cap = createRange(0.6, 1.4, 0.1).map((turn) =>
         moveToward(limb[0], measureAngle(limb[0], limb[1]) + turn * Math.PI, radii[0]),
     );
-    return [...left, ...outlineHem(limb, getLastPoint(radii)), ...reverseCurve(right), ...cap];
+    return simplifyCurve([...left, ...outlineHem(limb, getLastPoint(radii)), ...reverseCurve(right), ...cap], 0.1);
 }

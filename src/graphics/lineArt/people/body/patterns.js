@@ -76,8 +76,11 @@ export function drawEmblem(pattern, contour, { radius, shoulderX }) {
         heart: () => mirrorCurve(createCurve(positionShape(HEART, chest, radius, radius))),
         plain: () => positionShape(POCKET, movePoint(chest, 0, -radius / 2), radius, radius),
     };
+    const { bottom } = getBounds(contour);
+    const isClear = (point) =>
+        getDistance(point, chest) > 1.7 * radius && point.y > 1.9 * radius && point.y < bottom - 1.1 * radius;
     return {
         trims: [emblems[pattern]()],
-        ornaments: listDots(contour, radius).filter(([point]) => getDistance(point, chest) > 2.2 * radius),
+        ornaments: listDots(contour, radius).filter((dot) => dot.every(isClear)),
     };
 }

@@ -1,7 +1,7 @@
 import { createRange } from '../../../../utilities/math/series';
-import { createArch, reverseCurve } from '../../../drawing/shapes';
-import { createCurve, createLayer } from '../../anatomy/layers';
-import { drawCover, listDots } from './patterns';
+import { createArch, createEllipse, reverseCurve } from '../../../drawing/shapes';
+import { closeCurve, createCurve, createLayer } from '../../anatomy/layers';
+import { drawCover } from './patterns';
 
 const PLEAT_COUNT = 5;
 
@@ -35,7 +35,20 @@ export function drawSkirt(legs, { legwear, pattern }, { radius, waistX, torsoLen
         drawCover(pattern, contour, radius) ?? {
             seams: [createHem(hemShare)],
             folds: pleats.slice(1, -1).map((across) => createPleat(across, [0.05, 0.4, hemShare])),
-            ornaments: listDots(contour, radius),
+            ornaments: pleats
+                .slice(1)
+                .flatMap((across) =>
+                    [0.55, 0.85].map((share) =>
+                        closeCurve(
+                            createEllipse(
+                                placePoint(across - 1 / PLEAT_COUNT, share * hemShare),
+                                radius / 3,
+                                radius / 3,
+                                14,
+                            ),
+                        ),
+                    ),
+                ),
         },
     );
 }

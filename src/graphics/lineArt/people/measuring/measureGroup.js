@@ -1,7 +1,7 @@
 import { clamp } from '../../../../utilities/clamp';
 import { findBest, getMean } from '../../../../utilities/math/series';
 import { getDistance } from '../../../drawing/curves';
-import { isBaby, isChild } from '../../../subject/classes/classifyFaces';
+import { isBaby, isChild, isClassified } from '../../../subject/classes/classifyFaces';
 import { readFace } from '../../faces/measuring/readFace';
 import { FACE_SIZE, SIDES } from '../../featureKit/faceSpace';
 import { applyLook, chooseFemininity, chooseMaturity } from '../looks';
@@ -45,8 +45,8 @@ function correctMaturity(person, people) {
     const measureTorso = ({ stature, space }) => stature * space.scale;
     const isAsTall = (other) =>
         person.isGuessed || other.isGuessed
-            ? person.head.space.scale > 0.95 * other.head.space.scale && person.maturity > 0.51
-            : measureTorso(person) > (isChild(person) ? 0.9 : 0) * measureTorso(other) && person.maturity > 0.48;
+            ? person.head.space.scale > 0.8 * other.head.space.scale && person.maturity > 0.51
+            : measureTorso(person) > 0.9 * measureTorso(other) && person.maturity > 0.48;
     const adult = people.find((other) => other.maturity > person.maturity && !isChild(other) && isAsTall(other));
     if (adult || !isChild(person) || isBaby(person)) {
         return (adult ?? person).maturity;
@@ -73,7 +73,7 @@ function addAppearance(measuredPerson, heads, results, renderer) {
  * their cartoon. `isTouching` tells for their left and their right whether somebody is close beside them.
  */
 export function measureGroup(results, renderer) {
-    const everybody = results.picture.faces.map((face) => measurePerson(face, results, renderer));
+    const everybody = results.picture.faces.filter(isClassified).map((face) => measurePerson(face, results, renderer));
     const heads = everybody.map(({ head }) => head);
     const people = excludeBystanders(everybody).sort(
         (first, second) => first.head.space.origin.x - second.head.space.origin.x,

@@ -26,5 +26,5 @@ export function createReaders(space, results) {
 /** Returns how far `isInside` holds from `start` along a unit vector, up to `maxDistance`. */
 export function measureReach(isInside, start, { x, y }, maxDistance) {
     const isOutside = (distance) => !isInside(movePoint(start, distance * x, distance * y));
-    return createRange(0, maxDistance, 3).find(isOutside) ?? maxDistance;
+    return createRange(0, maxDistance, maxDistance / 20).find(isOutside) ?? maxDistance;
 }

@@ -28,6 +28,13 @@ export function readArms(person) {
     });
 }
 
+/** In the pose model's units, in which a torso is about 65 long. */
+const MIN_SEATED_KNEE_DEPTH = 150;
+
+/** The thighs of somebody who sits and faces the camera point at it. */
+export const isSeatedInFront = ({ legs }) =>
+    legs.every(([hip, knee]) => knee.isVisible && hip.z - knee.z > MIN_SEATED_KNEE_DEPTH);
+
 export function readLegs(person) {
     const { legs, stature, isOnSubject } = person;
     const isShown = (joint) => joint.isVisible || isOnSubject(joint);

@@ -48,7 +48,7 @@ function findSkirt({ legs, torsoLength, radius, isTouching, isOnSubject, isSkin 
     const measureWidth = (y) =>
         2 * getMean(SIDES.map((side) => measureReach(isCovered, { x: 0, y }, { x: side, y: 0 }, 0.62 * y)));
     const maxY = Math.max(...legs.map(([, , ankle]) => (ankle.isVisible ? ankle.y : 2 * torsoLength))) - radius;
-    const rows = createRange(torsoLength + radius, maxY, radius / 2).map((y) => ({
+    const rows = createRange(torsoLength + radius, maxY, radius).map((y) => ({
         y,
         width: measureWidth(y) / radius,
     }));

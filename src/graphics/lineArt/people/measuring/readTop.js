@@ -68,7 +68,7 @@ function findLayering({ throat, placket, belly, lap, left, right, leftShoulder, 
     const hasOtherSleeves =
         bib > 0.05 && sleeves.some((zone) => isOther(zone, belly)) && !sleeves.some((zone) => isSame(zone, belly));
     const hasOtherShoulders =
-        isSame(...shoulders) && shoulders.every((zone) => isOther(zone, belly) && isOther(zone, placket));
+        !isOther(...shoulders) && shoulders.every((zone) => isOther(zone, belly) && isOther(zone, placket));
     if (isSame(belly, lap) && !isOther(placket, belly) && (hasOtherSleeves || hasOtherShoulders)) {
         return 'bib';
     }
@@ -76,7 +76,8 @@ function findLayering({ throat, placket, belly, lap, left, right, leftShoulder, 
 }
 
 function findPattern({ chest, belly, left, right, leftShoulder, rightShoulder }) {
-    if (chest.down > Math.max(MIN_CHANGES.stripes, 1.8 * chest.across)) {
+    const isStriped = ({ across, down }) => down > Math.max(MIN_CHANGES.stripes, 1.8 * across);
+    if (isStriped(chest) || (chest.down > chest.across && [left, right].every(isStriped))) {
         return 'stripes';
     }
     if (!(getMean([chest.across, chest.down]) > MIN_CHANGES.print)) {

@@ -1,4 +1,3 @@
-// A ball lies on the ground beside a person's foot, in the space of builds.js.
 import { createRange } from '../../../../utilities/math/series';
 import { createArch, createEllipse } from '../../../drawing/shapes';
 import { transformLayer } from '../../../drawing/stackLayers';
@@ -29,9 +28,15 @@ function listBasketballSeams() {
 
 const SEAM_LISTERS = { soccerBall: listSoccerSeams, basketball: listBasketballSeams };
 
-/** Returns the Layer of the ball `prop` in front of a person of `build` in a `stance` of stances.js. */
-export function drawBall(prop, { lap }, { torsoLength, legBoneLength, legRadius }) {
+/** Returns where a ball lies in front of a person of `build` in a `stance` of stances.js. */
+export const locateBall = ({ lap }, { torsoLength, legBoneLength, legRadius }) => ({
+    x: (lap ? 3 * legRadius : 1.15 * legBoneLength) + 4.4 * legRadius + RADIUS,
+    y: torsoLength + (lap ? legRadius : 1.55 * legBoneLength),
+});
+
+export const locateBounce = (palm) => ({ x: palm.x, y: palm.y + 1.7 * RADIUS });
+
+export function drawBall(prop, center) {
     const ball = createLayer(createEllipse({ x: 0, y: 0 }, RADIUS, RADIUS, 48), { seams: SEAM_LISTERS[prop]() });
-    const x = (lap ? 3 * legRadius : 1.15 * legBoneLength) + 3.8 * legRadius + RADIUS;
-    return transformLayer(ball, { x, y: torsoLength + (lap ? legRadius : 1.55 * legBoneLength), angle: 20 });
+    return transformLayer(ball, { ...center, angle: 20 });
 }

@@ -4,7 +4,7 @@ import { locatePalm } from '../body/limb';
 import { STANCES } from '../body/stances';
 import { orderArms } from '../figure';
 import { showsKnee } from '../measuring/measurePerson';
-import { drawBall } from './balls';
+import { drawBall, locateBall, locateBounce } from './balls';
 import { planGuitar } from './guitar';
 import { HELD_THINGS } from './heldThings';
 import { drawBench, drawSwing } from './seats';
@@ -19,18 +19,24 @@ function dressAsPlayer({ person, outfit }) {
     return { ...outfit, legwear, collar: outfit.sleeves === 'none' ? 'none' : 'band', outerwear: null };
 }
 
-function planBall(plan, prop) {
-    const { stance, build } = plan;
-    const isKicking = prop === 'soccerBall' && stance !== STANCES.running && !isSeated(stance);
-    // The ball would be drawn twice.
-    const gestures = plan.gestures.map((gesture) =>
-        isKicking || gesture.hand === 'ball' ? GESTURES.reaching : gesture,
-    );
+function planSoccer(plan, prop) {
+    const { build, heading, backdrop } = plan;
+    const stance = plan.stance === STANCES.running || isSeated(plan.stance) ? plan.stance : STANCES.kicking;
+    return {
+        stance,
+        outfit: dressAsPlayer(plan),
+        gestures: orderArms(stance.gestures ?? [GESTURES.reaching, GESTURES.spread], heading),
+        lean: heading * (stance.lean ?? 0),
+        backdrop: [...backdrop, drawBall(prop, locateBall(stance, build))],
+    };
+}
+
+function planBasketball(plan, prop) {
+    const { stance, build, heading, backdrop } = plan;
     return {
         outfit: dressAsPlayer(plan),
-        gestures,
-        ...(isKicking && { stance: STANCES.kicking, lean: plan.heading * STANCES.kicking.lean }),
-        backdrop: [...plan.backdrop, drawBall(prop, stance, build)],
+        gestures: orderArms([stance.gestures?.[0] ?? GESTURES.reaching, GESTURES.spread], heading),
+        backdrop: [...backdrop, drawBall(prop, locateBounce(locatePalm(GESTURES.spread, build)))],
     };
 }
 
@@ -47,8 +53,8 @@ function planHeldThing({ build, heading, stance, backdrop }, prop) {
 
 /** Each returns the fields that it changes in a plan of planBody.js. */
 const PLANNERS = {
-    soccerBall: planBall,
-    basketball: planBall,
+    soccerBall: planSoccer,
+    basketball: planBasketball,
     guitar: ({ build, stance }) => ({
         ...planGuitar(build),
         ...(isSeated(stance)
