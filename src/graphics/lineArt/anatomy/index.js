@@ -5,6 +5,7 @@ import { getDistance, interpolateSpline, simplifyRegion } from '../../drawing/cu
 import { mergeInk } from '../../drawing/drawing';
 import { arrangeToy } from '../animals/arrangeToy';
 import { POINT_SPACING, resampleLine } from '../lines/line';
+import { arrangeBust } from '../people/arrangeBust';
 import { arrangePeople } from '../people/arrangePeople';
 import { arrangePets } from '../pets/arrangePets';
 import { arrangeSmallPets } from '../smallPets';
@@ -17,7 +18,12 @@ function arrangeSubject(results, renderer) {
     if (results.picture.hasCartoonPeople) {
         return arrangePeople(results, renderer);
     }
-    return arrangeToy(results) ?? arrangeSmallPets(results) ?? arrangePets(results, renderer);
+    return (
+        arrangeBust(results, renderer) ??
+        arrangeToy(results) ??
+        arrangeSmallPets(results) ??
+        arrangePets(results, renderer)
+    );
 }
 
 /**

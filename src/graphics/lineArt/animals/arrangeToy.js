@@ -63,7 +63,7 @@ function drawToy({ hasNose, hasHat, hasBow, isPlush }) {
         drawPart(PARTS.head, isPlush),
         ...(hasNose ? [drawPart(PARTS.muzzle, false)] : []),
         drawFace(hasNose),
-        ...(hasHat ? drawHat('beanie').over.map((layer) => transformLayer(layer, { y: 14, scale: 1.2 })) : []),
+        ...(hasHat ? drawHat('beanie').over.map((layer) => transformLayer(layer, { y: 16, scale: 1.24 })) : []),
         ...(hasBow ? bow : []),
     ]);
 }

@@ -4,7 +4,6 @@
 //   features/   draws what lies inside the face
 //   body/       draws everything below the chin
 //   props/      draws what a person holds or sits on
-import { indexRegion } from '../../drawing/clipRegion';
 import { transformLayer } from '../../drawing/stackLayers';
 import { redrawCompanions } from '../pets/arrangePets';
 import { drawSmallPets } from '../smallPets';
@@ -24,10 +23,7 @@ const createPetFigure = (layer) => ({
 /** Returns the arrangement of anatomy/index.js for the people of the picture and their pets. */
 export function arrangePeople(results, renderer) {
     const { picture } = results;
-    const people = measureGroup(
-        { ...results, isInSilhouette: indexRegion(picture.silhouette).containsPoint },
-        renderer,
-    );
+    const people = measureGroup(results, renderer);
     const { plans, cutDepth } = planGroup(people, picture);
     const smallPets = drawSmallPets(picture);
     const companions = redrawCompanions(smallPets ? { ...results, pets: [] } : results, renderer);

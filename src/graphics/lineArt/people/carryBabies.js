@@ -12,9 +12,15 @@ const MIN_RISES = { carried: -1.6, lifted: 0.6 };
 
 function planCradle(build) {
     const { shoulderX, torsoLength } = build;
-    const wrist = { x: 0.78 * shoulderX, y: 0.8 * torsoLength };
-    const gesture = { angles: reachPoint(wrist, build), hand: 'relaxed', wristAngle: -72, front: 'forearm' };
-    return { placement: { x: 8, y: 0.56 * torsoLength, angle: 14, scale: 0.7 }, gestures: [gesture, gesture] };
+    const holdAt = (across, down) => ({
+        angles: reachPoint({ x: across * shoulderX, y: down * torsoLength }, build),
+        hand: 'relaxed',
+        front: 'forearm',
+    });
+    return {
+        placement: { x: 14, y: 0.5 * torsoLength, angle: 22, scale: 0.7 },
+        gestures: [holdAt(0.85, 0.82), holdAt(0.7, 0.68)],
+    };
 }
 
 /** The adult is seen from the side, so the torso is narrow and the left arm lies on it. */
@@ -30,13 +36,13 @@ function planLift(frontBuild) {
         hipX: legRadius / 2,
         armBoneLength: 1.15 * armBoneLength,
     };
-    const nearArm = { angles: [-92, -130], root: { x: 0, y: 3.2 * radius }, hand: 'relaxed', front: 'all' };
-    const farArm = { angles: [104, 130], root: { x: radius, y: 2.6 * radius }, hand: 'fist' };
+    const nearArm = { angles: [-84, -124], root: { x: radius / 2, y: 2.7 * radius }, hand: 'relaxed', front: 'all' };
+    const farArm = { angles: [100, 124], root: { x: radius, y: 2.6 * radius }, hand: 'fist' };
     const palm = locatePalm(nearArm, build);
     return {
         build,
         stance: STANCES.walking,
-        placement: { x: 22 - palm.x, y: palm.y - 46, angle: -2, scale: 0.8 },
+        placement: { x: 20 - palm.x, y: palm.y - 46, angle: -2, scale: 0.8 },
         gestures: [nearArm, farArm],
     };
 }
@@ -60,7 +66,7 @@ function addBaby(plan, babyPlan, side) {
             ...babyPlan,
             stance: STANCES.perching,
             lean: 0,
-            swaddleLength: isLifted ? 0 : 0.55,
+            swaddleLength: isLifted ? 0 : 0.75,
             backdrop: [],
             headTilt: 0,
             gestures: orderArms([GESTURES.spread, GESTURES.cheering], side),

@@ -21,18 +21,18 @@ export function drawPerson(plan) {
     const { build, gestures, heading, lean, carriedPlan, backdrop = [], held = [] } = plan;
     const head = placeHead(plan);
     const turnBody = (layers) => (heading < 0 ? mapLayers(layers, ({ x, y }) => ({ x: -x, y })) : layers);
-    const { trunk, frontArms, frontHands } = plan.swaddleLength
+    const { trunk, frontArms } = plan.swaddleLength
         ? { trunk: [drawSwaddle(plan.swaddleLength)], frontArms: [] }
         : drawBody({ ...plan, gestures: orderArms(gestures, heading) });
+    const carried = carriedPlan ? placeFigure(drawPerson(carriedPlan), carriedPlan.placement).layers : [];
     const layers = [
         ...turnBody(backdrop),
         ...head.back,
         ...turnBody(trunk),
+        ...carried.filter(({ isHead }) => !isHead),
         ...turnBody([...held, ...frontArms]),
-        ...head.front,
-        ...(carriedPlan
-            ? [...placeFigure(drawPerson(carriedPlan), carriedPlan.placement).layers, ...turnBody(frontHands)]
-            : []),
+        ...head.front.map((layer) => ({ ...layer, isHead: true })),
+        ...carried.filter(({ isHead }) => isHead),
     ];
     const palms = gestures
         .map((gesture) => locatePalm(gesture, build))

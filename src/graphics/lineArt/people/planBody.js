@@ -22,7 +22,12 @@ function refineStance(name, person) {
     if (name === 'sitting') {
         return person.maturity > 0.42 && !hasSkirt(person.outfit) ? 'crossLegged' : name;
     }
-    return isSeatedInFront(person) ? 'perching' : name;
+    if (isSeatedInFront(person)) {
+        return 'perching';
+    }
+    // A foot that the photo cuts off is squeezed into it, as if it were raised.
+    const showsFoot = person.legs.some(([, , ankle]) => ankle.isVisible);
+    return name === 'running' && !showsFoot ? 'walking' : name;
 }
 
 function readStance(person) {

@@ -1,8 +1,8 @@
 import * as skia from '@shopify/react-native-skia';
 import { SIDES } from '../../../../src/graphics/lineArt/faces/landmarks';
 import { readFace } from '../../../../src/graphics/lineArt/faces/measuring/readFace';
-import { createPen } from '../../../../src/graphics/lineArt/featureKit/pen';
 import { createProfileLandmarks } from '../../../../src/graphics/lineArt/faces/profileTemplate';
+import { createPen } from '../../../../src/graphics/lineArt/featureKit/pen';
 import { drawFeatures } from '../../../../src/graphics/lineArt/people/features';
 import { locateHead } from '../../../../src/graphics/lineArt/people/measuring/locateHead';
 import { readLikeness } from '../../../../src/graphics/lineArt/people/measuring/readLikeness';

@@ -4,12 +4,15 @@ import { stackLayers, transformLayer } from '../../../drawing/stackLayers';
 import { subtractFromLayer } from '../../anatomy/layers';
 import { drawArm } from './arms';
 import { drawLegs } from './legs';
+import { bendArm } from './limb';
 import { drawTorso, outlineShirt } from './torso';
 
 /** Returns the Layers of a right `arm` as one, without the round end that would lie on the chest. */
-function trimShoulder(arm, { outfit, build }) {
-    const armhole = outlineShirt(outfit, build).filter(({ y }) => y > 0 && y < build.shoulder.y + 1.9 * build.radius);
-    const armpit = movePoint(getLastPoint(armhole), -1.3 * build.radius, 1.3 * build.radius);
+function trimShoulder(arm, gesture, { outfit, build }) {
+    const [shoulder, elbow] = bendArm(gesture, build);
+    const armpitY = Math.max(shoulder.y + 1.9 * build.radius, elbow.y - 1.2 * build.radius);
+    const armhole = outlineShirt(outfit, build).filter(({ y }) => y > 0 && y < armpitY);
+    const armpit = movePoint(getLastPoint(armhole), -1.3 * build.radius, 0.6 * build.radius);
     return subtractFromLayer(stackLayers(arm), [[{ x: 0, y: 0 }, { x: armhole[0].x, y: 0 }, ...armhole, armpit]]);
 }
 
@@ -26,16 +29,15 @@ function splitArm({ layers, hand }, gesture, plan) {
     if (front === 'forearm' || front === 'all') {
         return {
             back: [],
-            front: [front === 'all' ? blendShoulder(layers, gesture, plan) : trimShoulder(layers, plan)],
-            hand: [hand],
+            front: [(front === 'all' ? blendShoulder : trimShoulder)(layers, gesture, plan)],
         };
     }
-    return { back: layers, front: front === 'hand' ? [hand] : [], hand: [] };
+    return { back: layers, front: front === 'hand' ? [hand] : [] };
 }
 
 /**
  * Returns the Layers of a body in the space of builds.js, from back to front: the `trunk` with the limbs, and the
- * `frontArms` that lie in front of it and of whatever it holds, with their `frontHands`.
+ * `frontArms` that lie in front of it and of whatever it holds.
  */
 export function drawBody(plan) {
     const { build, outfit, gestures, stance, isChestHidden } = plan;
@@ -49,6 +51,5 @@ export function drawBody(plan) {
             ...drawTorso(outfit, build, isChestHidden),
         ],
         frontArms: listArmLayers('front'),
-        frontHands: listArmLayers('hand'),
     };
 }

@@ -1,6 +1,6 @@
 // A mouth is drawn from between its corners.
-import { reverseCurve } from '../../../drawing/shapes';
 import { intersectContours } from '../../../drawing/clipping';
+import { reverseCurve } from '../../../drawing/shapes';
 import { addFlippedCurve, parseCurve } from '../../anatomy/layers';
 import { TAPERS } from '../../faces/lineStyle';
 

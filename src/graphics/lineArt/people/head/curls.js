@@ -8,8 +8,8 @@ const ARC_SHARES = [0.04, 0.14, 0.3, 0.5, 0.7, 0.86, 0.96, 1];
 const HEIGHTS = [0.3, 0.22, 0.34, 0.25];
 
 /** Returns `curve` as a row of curls that bulge to its left. */
-export function curlCurve(curve) {
-    const cusps = resampleCurve(curve, CURL_WIDTH);
+export function curlCurve(curve, curlWidth = CURL_WIDTH) {
+    const cusps = resampleCurve(curve, curlWidth);
     const arcs = cusps.slice(1).flatMap((end, index) => {
         const start = cusps[index];
         return ARC_SHARES.map((share) => {

@@ -1,5 +1,6 @@
 import { clamp } from '../../../../utilities/clamp';
 import { findBest, getMean } from '../../../../utilities/math/series';
+import { indexRegion } from '../../../drawing/clipRegion';
 import { getDistance } from '../../../drawing/curves';
 import { isBaby, isChild, isClassified } from '../../../subject/classes/classifyFaces';
 import { readFace } from '../../faces/measuring/readFace';
@@ -72,7 +73,8 @@ function addAppearance(measuredPerson, heads, results, renderer) {
  * Returns the results of measurePerson from left to right, each with the `likeness`, the `hairstyle` and the `outfit` of
  * their cartoon. `isTouching` tells for their left and their right whether somebody is close beside them.
  */
-export function measureGroup(results, renderer) {
+export function measureGroup(earlierResults, renderer) {
+    const results = { ...earlierResults, isInSilhouette: indexRegion(earlierResults.picture.silhouette).containsPoint };
     const everybody = results.picture.faces.filter(isClassified).map((face) => measurePerson(face, results, renderer));
     const heads = everybody.map(({ head }) => head);
     const people = excludeBystanders(everybody).sort(

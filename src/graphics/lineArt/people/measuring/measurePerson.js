@@ -3,6 +3,7 @@
 import { clamp } from '../../../../utilities/clamp';
 import { getDirection, getDistance } from '../../../drawing/curves';
 import { getCentroid } from '../../../drawing/shapes';
+import { isChild } from '../../../subject/classes/classifyFaces';
 import { createFaceSpace, FACE_SIZE } from '../../featureKit/faceSpace';
 import { detectHairBow, detectHeadband, findHat } from './findHat';
 import { findHeldThing } from './findHeldThing';
@@ -41,7 +42,7 @@ export function measurePerson(detectedFace, results, renderer) {
         detectedFace,
         head,
         hat: findHat(head, pixelCount, results),
-        hasHairBow: detectHairBow(head, results),
+        hasHairBow: isChild(detectedFace) && detectHairBow(head, results),
         hasHeadband: detectHeadband(head, results),
         // Only the view of the whole subject shows a skirt, or snow.
         garments: {

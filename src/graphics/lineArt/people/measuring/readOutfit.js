@@ -99,6 +99,7 @@ function readCollar(person, { outerwear, sleeves, pattern }, isDress) {
         pointed:
             outerwear === 'jacket' ||
             outerwear === 'vest' ||
+            (person.garments.jacket > 0.15 && !isChild(person)) ||
             (hasOpenCollar(person) && !person.isFeminine && pattern !== 'stripes'),
         round: isDress && isChild(person),
         band: true,

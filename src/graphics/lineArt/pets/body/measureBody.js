@@ -53,7 +53,9 @@ export function isBust(pet, { picture, supportMap }) {
     const { isOnSubject, isInPicture } = createEdgeReader(supportMap, space);
     const { left, top, right, bottom } = getBounds(picture.silhouette.flat().map(space.fromPicture));
     const baseline = createRange(left, right, 4).map((x) => ({ x, y: bottom - 10 }));
-    const cutShare = picture.cutEdges.bottom ? baseline.filter(isOnSubject).length / baseline.length : 0;
+    // Above the photo's own edge, only grass or leaves cut a pet off, and long fur leaves it no shape there.
+    const isCut = picture.cutEdges.bottom && (!pet.breed.hasLongFur || picture.framing.crop.bottom > 0.95);
+    const cutShare = isCut ? baseline.filter(isOnSubject).length / baseline.length : 0;
     const risesBesideHead = [left, right].some((x) => isOnSubject({ x, y: top }) && !isInPicture({ x, y: top - 1 }));
     const isHeadCut = [left - 1, right + 1].some((x) => isOnSubject({ x, y: 0 }) && !isInPicture({ x, y: 0 }));
     const isBlurred = (EYE_DISTANCE * space.scale * picture.image.width()) / picture.width < BUST.minEyePixels;

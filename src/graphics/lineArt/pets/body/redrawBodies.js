@@ -15,7 +15,7 @@ function redrawBody(body) {
     const limbs = outlinePosture(fitPosture(body), body);
     const limbRegions = limbs
         .filter(({ contour }) => contour.length > 0)
-        .map(({ contour }) => simplifyRegion([contour.map(body.space.toPicture)], 0.5));
+        .map(({ contour }) => simplifyRegion([contour.map(body.space.toPicture)], 0.25));
     // The last of the contours only surrounds the muzzle.
     const headRegions = body.pet.contours.slice(0, -1).map((contour) => [contour]);
     return { ...body, limbs, region: [findBest(uniteContours([...headRegions, ...limbRegions]), getSignedArea).item] };
