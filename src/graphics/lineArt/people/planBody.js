@@ -26,8 +26,11 @@ function refineStance(name, person) {
         return 'perching';
     }
     // A foot that the photo cuts off is squeezed into it, as if it were raised.
-    const showsFoot = person.legs.some(([, , ankle]) => ankle.isVisible);
-    return name === 'running' && !showsFoot ? 'walking' : name;
+    const footCount = person.legs.filter(([, , ankle]) => ankle.isVisible).length;
+    if (name === 'perching' && footCount < 2) {
+        return isChild(person) ? 'sitting' : 'standing';
+    }
+    return name === 'running' && footCount === 0 ? 'walking' : name;
 }
 
 function readStance(person) {

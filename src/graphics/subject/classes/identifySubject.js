@@ -27,8 +27,8 @@ const SUBJECT_CLASSES = {
     bubbles: [971],
     swing: [843],
     basketball: [430],
-    // A small soccer ball is also taken for a rugby ball or a volleyball.
-    soccerBall: [768, 805, 890],
+    // A small soccer ball is also taken for a volleyball.
+    soccerBall: [805, 890],
     // Bobsled, dogsled, ski, ski mask, snowmobile and snowplow
     winter: [450, 537, 795, 796, 802, 803],
     dress: GARMENT_CLASSES.dress,
@@ -37,7 +37,7 @@ const MIN_PROP_PROBABILITIES = {
     swing: 0.95,
     guitar: 0.3,
     basketball: 0.7,
-    soccerBall: 0.6,
+    soccerBall: 0.5,
     bubbles: 0.6,
     lolly: 0.9,
     umbrella: 0.9,

@@ -41,7 +41,11 @@ export function fitGesture({ angles, wrist, ...gesture }, build, armDrop = build
 
 /** Returns the gesture of the left and the right of `arms`, whose joints are in bone lengths. A missing arm rests. */
 export function chooseGestures(arms, build, { isSeated, armDrop }) {
-    const gestures = Object.values(GESTURES).filter(({ isLow }) => !(isSeated && isLow));
+    // A short, thick arm has no room to fold across the belly.
+    const canFold = build.armBoneLength > 4.1 * build.radius;
+    const gestures = Object.values(GESTURES).filter(
+        ({ isLow, isExclusive }) => !(isSeated && isLow) && (canFold || !isExclusive),
+    );
 
     function rateGesture({ angles, bonus = 0 }, index) {
         const [, elbow, wrist] = positionShape(bendLimb(ORIGIN, angles, 1), ORIGIN, SIDES[index]);

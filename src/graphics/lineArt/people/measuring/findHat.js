@@ -2,6 +2,7 @@
 import { createRange, getMedian } from '../../../../utilities/math/series';
 import { getBounds } from '../../../drawing/curves';
 import { SIDES } from '../../featureKit/faceSpace';
+import { isOnEdge } from '../../workingPixels';
 import { createReaders, measureReach } from './photoReaders';
 
 const STEP = 3;
@@ -40,7 +41,14 @@ export function detectHairBow({ space, skullX }, { picture }) {
     return picture.accessories.some((contour) => {
         const { left, right, top, bottom } = getBounds(contour.map(space.fromPicture));
         const offset = Math.abs((left + right) / 2 - skullX);
-        return right - left < 60 && offset > 20 && offset < 75 && top > -130 && bottom < -20;
+        return (
+            !contour.some((point) => isOnEdge(point, picture)) &&
+            right - left < 60 &&
+            offset > 20 &&
+            offset < 75 &&
+            top > -130 &&
+            bottom < -20
+        );
     });
 }
 

@@ -66,7 +66,7 @@ function addAppearance(measuredPerson, heads, results, renderer) {
     const face = head.landmarks && readFace(results.picture, head, renderer);
     const outfit = readOutfit(person);
     const likeness = readLikeness({ ...person, isFeminine: person.isFeminine || outfit.hat === 'veil' }, face);
-    return applyLook({ ...person, hairstyle: readHairstyle(person), outfit, likeness });
+    return applyLook({ ...person, hairstyle: readHairstyle({ ...person, hat: outfit.hat }), outfit, likeness });
 }
 
 /**

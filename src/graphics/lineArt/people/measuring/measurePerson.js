@@ -37,13 +37,14 @@ export function measurePerson(detectedFace, results, renderer) {
     const torsoLength = getDistance(top, base) / space.scale;
     // A torso that leans toward the camera is as long as its shoulders suggest.
     const stature = clamp(Math.max(torsoLength, 1.35 * getDistance(arms[0][0], arms[1][0])), ...TORSO_LENGTHS);
+    const hat = findHat(head, pixelCount, results);
     const person = {
         ...createReaders(space, results),
         detectedFace,
         head,
-        hat: findHat(head, pixelCount, results),
-        hasHairBow: isChild(detectedFace) && detectHairBow(head, results),
-        hasHeadband: detectHeadband(head, results),
+        hat,
+        hasHairBow: !hat && isChild(detectedFace) && detectHairBow(head, results),
+        hasHeadband: !hat && detectHeadband(head, results),
         // Only the view of the whole subject shows a skirt, or snow.
         garments: {
             ...garments,

@@ -80,7 +80,7 @@ function readCut(person) {
     const { hair, femininity, isFeminine, hat } = person;
     const { lowArea, bottom, earCover, sideAreas, area } = hair;
     const isFlying = area > 220 && femininity > -1 && !person.head.profileDirection && lowArea < 14;
-    if (hasCurls(person) && !hat) {
+    if (hasCurls(person)) {
         return readCurls(person);
     }
     if (earCover < 0.3 && Math.min(...hair.chestAreas) > 12 && hair.amplitude > 0.5) {
@@ -102,7 +102,7 @@ function readCut(person) {
             ? { cut: 'shaggy', hairline: 'sweep' }
             : { cut: 'smooth', hairline: chooseLongHairline(hair, true), tie: chooseTie(person) };
     }
-    return { ...readShortHair(person), ornament: femininity > MIN_TIED_FEMININITY && !hat ? 'bow' : null };
+    return { ...readShortHair(person), ornament: femininity > 2 * MIN_TIED_FEMININITY && !hat ? 'bow' : null };
 }
 
 /**

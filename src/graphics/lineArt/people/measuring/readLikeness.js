@@ -84,7 +84,8 @@ const SIZES = {
 };
 /** The mesh of a smaller face, in pixels, mostly repeats the model's average. */
 const TRUSTED_WIDTH_RAMP = [15, 70];
-const MIN_GLASSES_PIXEL_COUNT = 30;
+/** Of a face from the front and in profile. On a smaller one, shadows pass for glasses. */
+const MIN_GLASSES_PIXEL_COUNTS = { front: 34, profile: 60 };
 /** Eyes that are less open are closed. */
 const MIN_EYE_OPENING = 2.4;
 const MIN_MOUTH_OPENING = 2;
@@ -181,7 +182,8 @@ export function readLikeness(person, face) {
         ...sizes,
         ...traits,
         ...(isWoman && { jaw: sizes.jaw - 0.2, faceLength: sizes.faceLength - 0.06, eyeHeight: sizes.eyeHeight + 1.4 }),
-        glasses: pixelCount > MIN_GLASSES_PIXEL_COUNT ? traits.glasses : null,
+        glasses:
+            pixelCount > MIN_GLASSES_PIXEL_COUNTS[face?.profileDirection ? 'profile' : 'front'] ? traits.glasses : null,
         mouthY: 26.5 + 2 * maturity - 0.22 * traits.mouthOpening,
         maturity,
         turn: clamp(-person.head.skullX / 20, -1, 1),
