@@ -44,8 +44,8 @@ async function classifyFace(runner, layers, { bounds, keypoints, isGuessed }) {
 }
 
 /**
- * Resolves to `faces`. Each that `isClassified` has its width as a `pixelCount`, which is 0 if it is hidden, its `femininity` (0-1), whether it `isSenior`, and its
- * `maturity`: 0 for a baby, 0.5 for a child and 1 for an adult.
+ * Resolves to `faces`. Each that `isClassified` has its width as a `pixelCount`, which is 0 if it is hidden, its
+ * `femininity` (0-1), whether it `isSenior`, and its `maturity`: 0 for a baby, 0.5 for a child and 1 for an adult.
  */
 export async function classifyFaces(runner, layers, faces) {
     const foregroundFaces = selectForegroundFaces(faces);
