@@ -21,8 +21,6 @@ const KINDS = {
 const POINT_SPACING = 3;
 const PATH_TOLERANCE = 0.11;
 
-export const NO_LAYER = { ink: { strokes: [], fills: [] }, cover: [] };
-
 export const createCurve = (controlPoints) =>
     simplifyCurve(interpolateSpline(controlPoints, POINT_SPACING), PATH_TOLERANCE);
 
