@@ -47,6 +47,14 @@ test.each([
     );
 });
 
+test.each([0, 0.5])('draws no arm across the belly at maturity %s', (maturity) => {
+    const arms = [createLimb([-10, 90]), createLimb([10, -90])];
+
+    const gestures = chooseGestures(arms, createBuild(maturity), { armDrop: 0 });
+
+    expect(gestures.filter(({ isExclusive }) => isExclusive)).toEqual([]);
+});
+
 test('draws only one of two folded arms across the belly', () => {
     const gestures = chooseGestures([createLimb([-10, 90]), createLimb([10, -90])], createBuild(1), { armDrop: 0 });
 
