@@ -14,6 +14,7 @@ import {
     buildPoseLandmarker,
     buildSubjectSegmenter,
 } from './modelGraphs.mjs';
+import { buildObjectDetector } from './objectDetector.mjs';
 import { buildPetPartDetector } from './petPartDetector.mjs';
 
 const OUTPUT_URL = new URL('../../assets/models/', import.meta.url);
@@ -26,6 +27,7 @@ const MODEL_BUILDERS = {
     handLandmarker: buildHandLandmarker,
     imageClassifier: buildImageClassifier,
     maskRefiner: buildMaskRefiner,
+    objectDetector: buildObjectDetector,
     palmDetector: buildPalmDetector,
     personSegmenter: buildPersonSegmenter,
     petPartDetector: buildPetPartDetector,

@@ -1,14 +1,12 @@
 // Every model takes RGBA bytes as `pixels`, and a mask comes back as bytes, so the app runs no loop over pixels.
 import { addTfliteModel } from './addTfliteModel.mjs';
-import { createImageOperators } from './imageOperators.mjs';
 import { MODEL_SOURCES, readModelSource } from './modelSources.mjs';
 import { createGraph } from './onnxGraph.mjs';
-import { addColorInput, addImageNetScaling, addMaskOutput } from './pixelNodes.mjs';
+import { addColorInput, addExposureCorrection, addImageNetScaling, addMaskOutput } from './pixelNodes.mjs';
 
 const U2NET_OPSET_VERSION = 11;
 /** What the model doubts on a person is more often a patterned sleeve than the background. */
 const PERSON_MASK_EXPONENT = 0.7;
-const EXPOSURE = { level: 0.45, minLevel: 0.17 };
 const PERSON_CLASSES = { background: 0, hair: 1, bodySkin: 2, faceSkin: 3, accessories: 5 };
 const ANIMAL_CLASSES = { bird: 3, cat: 8, cow: 10, dog: 12, horse: 13, sheep: 17 };
 const ANIMAL_SEGMENTER_PERSON_CLASS = 15;
@@ -17,15 +15,6 @@ const LANDMARK_OUTPUTS = ['mesh', 'lips', 'leftEye', 'rightEye', 'leftIris', 'ri
 /** Scales `colors` so that the brightest is 1. */
 function addBrightening({ addNode, addFloats }, colors) {
     return addNode('Div', [colors, addNode('Max', [addNode('ReduceMax', [colors]), addFloats([1 / 255])])]);
-}
-
-/** Lifts the shadows of a dark photo. Its level is a mean that is weighted by itself, so black margins do not count. */
-function addExposureCorrection(graph, colors) {
-    const { addNode } = graph;
-    const { add, divide, clip, square } = createImageOperators(graph);
-    const level = divide(addNode('ReduceMean', [square(colors)]), add(addNode('ReduceMean', [colors]), 1e-4));
-    const gamma = divide(Math.log(EXPOSURE.level), addNode('Log', [clip(level, EXPOSURE.minLevel, EXPOSURE.level)]));
-    return addNode('Pow', [colors, gamma]);
 }
 
 /** Scales `colors` to run from -1 to 1. */

@@ -34,7 +34,15 @@ export const MODEL_SOURCES = {
     },
     faceClassifierGraph: {
         path: '@vladmandic/human/models/faceres.json',
-        sha256: '5b83d49c0385d2e68a05122441b94226313677cae9fcc40b9587ad50079eb4df',
+        sha256: '93a1c6da5b41a0d9a4269266c8d05bbf44bee13f2fe37eabc73ce9d11f3a95c3',
+    },
+    objectDetector: {
+        path: '@vladmandic/human/models/nanodet.bin',
+        sha256: '5d0e4f8c4eded666287330be03017d494787d35f523fd77ca23f59db984a4ad9',
+    },
+    objectDetectorGraph: {
+        path: '@vladmandic/human/models/nanodet.json',
+        sha256: '13fd80e63375bc0f825f471faaa22c79a304a9b365b18037513c03cf5e83a4b8',
     },
     faceDetector: {
         path: '@mediapipe/face_detection/face_detection_full_range.tflite',

@@ -11,6 +11,7 @@ const MODEL_ASSETS = {
     handLandmarker: () => require('../../assets/models/handLandmarker.onnx'),
     imageClassifier: () => require('../../assets/models/imageClassifier.onnx'),
     maskRefiner: () => require('../../assets/models/maskRefiner.onnx'),
+    objectDetector: () => require('../../assets/models/objectDetector.onnx'),
     palmDetector: () => require('../../assets/models/palmDetector.onnx'),
     personSegmenter: () => require('../../assets/models/personSegmenter.onnx'),
     petPartDetector: () => require('../../assets/models/petPartDetector.onnx'),

@@ -21,7 +21,9 @@ export function createFakeConverter(_skia, { width, height, silhouette, cutEdges
             cutEdges,
             hasBackground,
             isRedrawn: canComplete,
-            looks: canComplete ? [{ age: 'child', legwear: 'trousers', hasHat: true, hasGlasses: false }] : [],
+            looks: canComplete
+                ? [{ kind: 'person', age: 'child', legwear: 'trousers', hasHat: true, hasGlasses: false }]
+                : [],
             edgeRatio: 0.05,
         };
     }

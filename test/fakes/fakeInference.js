@@ -20,6 +20,7 @@ export function createFakeInference({ hasSubject = false } = {}) {
         imageClassifier: () => ({ probabilities: new Float32Array(1000) }),
         // Passes on the mask, which is the second image.
         maskRefiner: (pixels) => ({ mask: pixels.subarray(pixels.length / 2).filter((_, offset) => offset % 4 === 0) }),
+        objectDetector: () => ({ scores: new Float32Array(0) }),
         petPartDetector: () => Object.fromEntries(PET_PART_NAMES.map((name) => [name, new Float32Array(0)])),
         subjectSegmenter: (pixels) => ({
             mask: new Uint8Array(pixels.length / 4).map((_, index) =>

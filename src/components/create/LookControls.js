@@ -1,18 +1,38 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
-import { LOOK_LABELS, updateLook } from '../../utilities/create/looks';
+import { LOOK_LABELS, LOOK_SWITCH_LABELS, updateLook } from '../../utilities/create/looks';
 import Icon from '../Icon';
 import OptionRow from '../OptionRow';
 import SegmentedControl from '../SegmentedControl';
 import Toggle from '../Toggle';
+import BreedPicture from './BreedPicture';
 import HairPicture from './HairPicture';
 import PictureOption from './PictureOption';
 import PictureOptionList from './PictureOptionList';
 
 const PICTURE_SIZE = { width: 56, height: 56 };
-const CHOICE_LABELS = { age: 'Age', legwear: 'Wears' };
-const SWITCH_LABELS = { hasHat: 'Hat', hasGlasses: 'Glasses' };
+/** For each kind of look: the field that is chosen from pictures, and the labels of the other choices. */
+const KINDS = {
+    person: {
+        pictured: { name: 'hair', label: 'Hair', Picture: HairPicture },
+        choiceLabels: { age: 'Age', legwear: 'Wears' },
+    },
+    pet: {
+        pictured: { name: 'breed', label: 'Breed', Picture: BreedPicture },
+        choiceLabels: { posture: 'Pose', pattern: 'Coat' },
+    },
+};
+
+function listMemberOptions(looks) {
+    const petCount = looks.filter(({ kind }) => kind === 'pet').length;
+    const personCount = looks.length - petCount;
+    const getPetLabel = (index) => (petCount > 1 ? `Pet ${index + 1 - personCount}` : 'Pet');
+    return looks.map(({ kind }, index) => ({
+        value: index,
+        label: kind === 'pet' && personCount > 0 ? getPetLabel(index) : String(index + 1),
+    }));
+}
 
 function ChoiceRow({ label, ...controlProps }) {
     return (
@@ -22,40 +42,50 @@ function ChoiceRow({ label, ...controlProps }) {
     );
 }
 
-/** Corrects the cartoon people of a page, who are drawn with `drawnLooks`. */
+function PictureChoice({ name, label, Picture, value, onChange }) {
+    const getOptionProps = (key) => ({ size: PICTURE_SIZE, isSelected: key === value, onPress: () => onChange(key) });
+    return (
+        <PictureOptionList label={label} initialOffsetX={0}>
+            <PictureOption label="Auto" {...getOptionProps(undefined)}>
+                <Icon name="auto-fix" size={28} />
+            </PictureOption>
+            {Object.entries(LOOK_LABELS[name]).map(([key, optionLabel]) => (
+                <PictureOption key={key} label={optionLabel} {...getOptionProps(key)}>
+                    <Picture name={key} size={PICTURE_SIZE} />
+                </PictureOption>
+            ))}
+        </PictureOptionList>
+    );
+}
+
+/** Corrects the cartoon people and pets of a page, who are drawn with `drawnLooks`. */
 export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
     const [selectedIndex, setSelectedIndex] = useState(0);
-    const personIndex = Math.min(selectedIndex, drawnLooks.length - 1);
+    const memberIndex = Math.min(selectedIndex, drawnLooks.length - 1);
+    const drawnLook = drawnLooks[memberIndex];
     // A choice shows at once, before its page is drawn.
-    const look = { ...drawnLooks[personIndex], ...recipe.looks[personIndex] };
-    const changeLook = (changes) => onUpdateRecipe(({ looks }) => ({ looks: updateLook(looks, personIndex, changes) }));
-    const getHairProps = (hair) => ({
-        size: PICTURE_SIZE,
-        isSelected: hair === look.hair,
-        onPress: () => changeLook({ hair }),
-    });
+    const look = { ...drawnLook, ...recipe.looks[memberIndex] };
+    const changeLook = (changes) => onUpdateRecipe(({ looks }) => ({ looks: updateLook(looks, memberIndex, changes) }));
+    const { pictured, choiceLabels } = KINDS[look.kind];
+    const switches = Object.entries(LOOK_SWITCH_LABELS).filter(([name]) => name in drawnLook);
 
     return (
         <View style={styles.controls}>
             {drawnLooks.length > 1 && (
                 <ChoiceRow
-                    label="Person, from the left"
-                    options={drawnLooks.map((_, index) => ({ value: index, label: String(index + 1) }))}
-                    value={personIndex}
+                    label="From the left"
+                    options={listMemberOptions(drawnLooks)}
+                    value={memberIndex}
                     onChange={setSelectedIndex}
                 />
             )}
-            <PictureOptionList label="Hair" initialOffsetX={0}>
-                <PictureOption label="Auto" {...getHairProps(undefined)}>
-                    <Icon name="auto-fix" size={28} />
-                </PictureOption>
-                {Object.entries(LOOK_LABELS.hair).map(([hair, label]) => (
-                    <PictureOption key={hair} label={label} {...getHairProps(hair)}>
-                        <HairPicture hair={hair} size={PICTURE_SIZE} />
-                    </PictureOption>
-                ))}
-            </PictureOptionList>
-            {Object.entries(CHOICE_LABELS).map(([name, label]) => (
+            <PictureChoice
+                key={pictured.name}
+                {...pictured}
+                value={look[pictured.name]}
+                onChange={(value) => changeLook({ [pictured.name]: value })}
+            />
+            {Object.entries(choiceLabels).map(([name, label]) => (
                 <ChoiceRow
                     key={name}
                     label={label}
@@ -68,7 +98,7 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
                 />
             ))}
             <View style={styles.switches}>
-                {Object.entries(SWITCH_LABELS).map(([name, label]) => (
+                {switches.map(([name, label]) => (
                     <OptionRow key={name} label={label} variant="caption">
                         <Toggle label={label} value={look[name]} onChange={(isOn) => changeLook({ [name]: isOn })} />
                     </OptionRow>

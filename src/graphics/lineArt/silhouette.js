@@ -42,10 +42,7 @@ function finishContour(contour, results, shapeLine) {
 export function finishSilhouette(results) {
     const { picture, portraits, hands, coat, size } = results;
     if (results.anatomy.redrawnRegion) {
-        const frayContour = (contour) => finishContour(contour, results, (line) => line);
-        return coat && results.pets.length > 0
-            ? results.anatomy.silhouette.map(frayContour)
-            : results.anatomy.silhouette;
+        return results.anatomy.silhouette;
     }
     // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
     const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);

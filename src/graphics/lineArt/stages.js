@@ -3,6 +3,7 @@ import { readSupportMap } from './anatomy/supportMap';
 import { hasNoCreases, measureAnimals } from './animals';
 import { separateHeads } from './bodies/separateHeads';
 import { excludePartEdges, tracePartOutlines } from './bodies/tracePartOutlines';
+import { arrangeCartoon } from './cartoons';
 import { closeSmallCuts } from './closeSmallCuts';
 import { collectCreases } from './creases/collectCreases';
 import { detectCreases } from './creases/detectCreases';
@@ -46,7 +47,7 @@ const DRAWING_STAGES = [...FIRST_STAGES, ({ picture }, renderer) => ({ tracing: 
 
 const needsTracing = ({ anatomy, picture }) => !anatomy.isComplete || picture.hasBackground;
 
-const PHOTO_STAGES = [
+const MEASURING_STAGES = [
     ...FIRST_STAGES,
     (results) => ({ isOnSubject: createSubjectTest(results) }),
     (results, renderer) => ({ mask: renderMask(renderer, results) }),
@@ -54,13 +55,17 @@ const PHOTO_STAGES = [
     ({ planes }, renderer) => ({ denoisedPlanes: denoisePlanes(renderer, planes) }),
     (results, renderer) => readSmallMaps(results, renderer),
     ({ planes }, renderer) => ({ textureMap: measureTexture(renderer, planes) }),
-    ({ picture }, renderer) => ({ portraits: picture.hasCartoonPeople ? [] : measureFaces(picture, renderer) }),
-    ({ picture }, renderer) => ({ hands: picture.hasCartoonPeople ? [] : measureHands(picture, renderer) }),
+    ({ picture }, renderer) => ({ portraits: picture.isCartoon ? [] : measureFaces(picture, renderer) }),
+    ({ picture }, renderer) => ({ hands: picture.isCartoon ? [] : measureHands(picture, renderer) }),
     (results, renderer) => ({ maskMap: readMaskMap(results, renderer) }),
     (results) => ({ coat: measureCoat(results) }),
     (results, renderer) => ({ supportMap: readSupportMap(results, renderer) }),
     (results, renderer) => ({ pets: measurePets(results, renderer) }),
-    (results, renderer) => measureAnatomy(results, renderer),
+    arrangeCartoon,
+];
+
+const TRACING_STAGES = [
+    measureAnatomy,
     (results) => ({ petHeads: locatePetHeads(results) }),
     (results) => measureFur(results),
     (results, renderer) => (needsTracing(results) ? measureGradients(renderer, results.denoisedPlanes) : {}),
@@ -103,9 +108,14 @@ const BLUR_STAGES = [
     (results) => ({ creases: results.creaseMap ? collectCreases(results) : [] }),
 ];
 
+const skipForCartoon = (stage) => (results, renderer) => (results.cartoon ? {} : stage(results, renderer));
+
 /** `pictureStages` run once, starting from `{ picture }`. `blurStages` follow them, once per value of `blur`. */
 export function getStages({ isDrawing }) {
     return isDrawing
         ? { pictureStages: DRAWING_STAGES, blurStages: [] }
-        : { pictureStages: PHOTO_STAGES, blurStages: BLUR_STAGES };
+        : {
+              pictureStages: [...MEASURING_STAGES, ...TRACING_STAGES.map(skipForCartoon)],
+              blurStages: BLUR_STAGES.map(skipForCartoon),
+          };
 }

@@ -37,7 +37,7 @@ export function samplePart({ partMap, size }, part, { x, y }) {
     return partMap.data[4 * getPixel(partMap, size, x, y) + PART_CHANNELS[part]] / 255;
 }
 
-/** True where lines may lie. A redrawn pet can reach beyond the picture. */
+/** True where lines may lie. Redrawn shoulders can reach beyond the picture. */
 export function isInMask({ anatomy, maskMap, size }, { x, y }) {
     if (anatomy?.redrawnRegion) {
         return anatomy.redrawnRegion.containsPoint({ x, y });

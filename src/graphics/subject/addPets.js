@@ -1,8 +1,11 @@
 import { containsPoint } from '../drawing/curves';
 import { createSquare, getBoundingRect, getCorners, intersectRects } from '../photo/rects';
-import { identifyHeads } from './classes/breeds';
+import { identifyHeads } from './classes/identifyHeads';
+import { findPetKind } from './classes/identifySubject';
+import { isPet } from './detectObjects';
+import { addBodies } from './pets/addBodies';
 import { findAnimals } from './pets/findAnimals';
-import { excludeProps } from './segmentAnimals';
+import { guessHead } from './pets/guessHead';
 
 /** Beside more people than this, a pet is too small to draw its face, and the people use up the inference time. */
 const MAX_FACES_BESIDE_PETS = 6;
@@ -11,7 +14,6 @@ const BODY_SIZE = 8;
 
 /** Dogs and cats have templates of their own. */
 function groupHeads(heads) {
-    const isPet = ({ kind }) => kind === 'dog' || kind === 'cat';
     return {
         pets: heads.filter(isPet).map((head) => ({ ...head, isCat: head.kind === 'cat' })),
         animals: heads.filter((head) => !isPet(head)),
@@ -24,17 +26,21 @@ function groupHeads(heads) {
  */
 export async function addPets(runner, layers, subject, probabilities) {
     const [photo, closeUp = photo] = layers;
-    const findHeads = async (layer, area) =>
-        identifyHeads(runner, layers, await findAnimals(runner, layer, area), probabilities);
-    const { silhouette, faces, furRegion, isDistinct } = subject;
-    // A cutout has no `furRegion`, since the animal segmenter does not see it.
-    const maxFaceCount = furRegion?.length === 0 ? 0 : MAX_FACES_BESIDE_PETS;
-    if (faces.length > maxFaceCount) {
+    const { silhouette, faces, furRegion, objects, isDistinct } = subject;
+    if (faces.length > MAX_FACES_BESIDE_PETS) {
         return { ...subject, ...groupHeads([]) };
     }
+    // A cutout has no `furRegion`, since the animal segmenter does not see it.
+    const canShowFace = faces.length === 0 || furRegion?.length !== 0;
+
+    async function findHeads(layer, area) {
+        const heads = addBodies(canShowFace ? await findAnimals(runner, layer, area) : [], objects, photo.rect);
+        const missedKind = isDistinct && heads.length === 0 && findPetKind(subject.classes);
+        return identifyHeads(runner, layers, missedKind ? [guessHead(silhouette, missedKind)] : heads, probabilities);
+    }
+
     if (isDistinct) {
-        const subjectWithPets = { ...subject, ...groupHeads(await findHeads(closeUp, subject)) };
-        return { ...subjectWithPets, ...excludeProps(runner, subjectWithPets) };
+        return { ...subject, ...groupHeads(await findHeads(closeUp, subject)) };
     }
     const heads = await findHeads(photo, { silhouette: null, faces });
     // A doubtful silhouette is a subject after all if it holds a whole face, as that of a curled-up cat does.
@@ -45,7 +51,7 @@ export async function addPets(runner, layers, subject, probabilities) {
     }
     // The segmenter has missed the bodies, or marked only the eyes, so the boundary detector alone will outline them.
     const bodyRect = getBoundingRect(
-        heads.flatMap(({ center, size }) => getCorners(createSquare(center, BODY_SIZE * size))),
+        heads.flatMap((head) => getCorners(head.bodyRect ?? createSquare(head.center, BODY_SIZE * head.size))),
     );
     return {
         ...subject,

@@ -2,52 +2,62 @@ import { DEFAULT_FRAMING } from '../../utilities/create/framing';
 import { getRasterSize } from '../page/pageSize';
 import { cropPhoto, narrowFraming } from '../photo/cropPhoto';
 import { addPets } from './addPets';
-import { classifyFaces, isChild } from './classes/classifyFaces';
+import { classifyFaces } from './classes/classifyFaces';
 import { addGarments } from './classes/garments';
 import { identifySubject } from './classes/identifySubject';
 import { findCutoutSubject, traceCutout } from './cutout';
 import { findSceneBoundaries, findSubjectBoundaries } from './findBoundaries';
+import { findProp } from './findProp';
 import { findSubject, NO_SUBJECT } from './findSubject';
 import { findHands } from './hands/findHands';
 import { isFlowerDisk, isPartOfScene } from './isDistinctSubject';
 import { findSheetRect, isLineDrawing } from './isLineDrawing';
 import { createModelRunner } from './modelRunner';
+import { canBePetPortrait, endsLevel } from './pets/isPetPortrait';
 import { refineSilhouette } from './refineSilhouette';
-import { containsFace } from './removeSpecks';
+import { excludeProps } from './segmentAnimals';
 import { segmentHeads } from './segmentPeople';
-import { shouldRedrawPeople } from './shouldRedrawPeople';
+import { mustRedraw, selectCartoonFaces } from './shouldRedraw';
 
-/** A child without a dog or a cat is drawn from its pose and its parts alone. */
-function showsCartoonChild(subject) {
-    const faces = subject.faces.filter((face) => containsFace(subject.silhouette, face));
-    return faces.some(isChild) && subject.pets.length === 0 && shouldRedrawPeople(faces, subject);
+/** Resolves to `roughSubject` with its pets, the ages and the clothes of its people, and close views of their heads. */
+async function describeSubject(runner, layers, roughSubject) {
+    const { classes, probabilities } = await identifySubject(runner, layers, roughSubject);
+    const subject = await addPets(runner, layers, { ...roughSubject, classes }, probabilities);
+    const isInScene = () => isFlowerDisk(subject) || isPartOfScene(subject, layers[0].rect);
+    const isDistinct = subject.isDistinct && !(subject.masks && isInScene());
+    const faces = await classifyFaces(runner, layers, subject.faces);
+    return {
+        ...subject,
+        isDistinct,
+        faces: await addGarments(runner, layers, faces, subject.accessories),
+        parts: [...subject.parts, ...(await segmentHeads(runner, layers, faces))],
+        prop: findProp(subject),
+        isPetPortrait: isDistinct && canBePetPortrait(subject, layers),
+    };
 }
 
-/** Resolves to `roughSubject` with its pets, heads and clothes, and its hands, boundaries and exact silhouette if needed. */
-async function addDetails(runner, layers, roughSubject, allowsCartoon) {
+/** Resolves to `describedSubject` with what only tracing needs: its hands, its boundaries and its exact silhouette. */
+async function traceSubject(runner, layers, describedSubject) {
     const [photo, closeUp = photo] = layers;
-    const { classes, probabilities } = await identifySubject(runner, layers, roughSubject);
-    const { masks, coats, ...subject } = await addPets(runner, layers, { ...roughSubject, classes }, probabilities);
-    subject.isDistinct &&= !(masks && (isFlowerDisk(subject) || isPartOfScene(subject, photo.rect)));
-    subject.faces = await addGarments(
-        runner,
-        layers,
-        await classifyFaces(runner, layers, subject.faces),
-        subject.accessories,
-    );
-    subject.parts = [...subject.parts, ...(await segmentHeads(runner, layers, subject.faces))];
-    if (allowsCartoon && subject.isDistinct && showsCartoonChild(subject)) {
-        return { ...subject, isOnlyForCartoon: true };
-    }
+    const maskedSubject = { ...describedSubject, ...(await describedSubject.completeMasks?.()) };
+    const { masks, coats, ...subject } = { ...maskedSubject, ...excludeProps(runner, maskedSubject) };
     subject.hands = await findHands(runner, closeUp, subject);
     const { boundaries, objectMask } = await (subject.isDistinct
         ? findSubjectBoundaries(runner, layers, subject)
         : findSceneBoundaries(runner, photo, subject));
-    return {
+    const exactSubject = {
         ...subject,
         ...(masks && (await refineSilhouette(runner, subject, { masks, coats, objectMask, boundaries }))),
         boundaries: [boundaries],
     };
+    return { ...exactSubject, isPetPortrait: subject.isPetPortrait && endsLevel(exactSubject, photo.rect) };
+}
+
+async function addDetails(runner, layers, roughSubject, allowsCartoon) {
+    const subject = await describeSubject(runner, layers, roughSubject);
+    return allowsCartoon && subject.isDistinct && mustRedraw(selectCartoonFaces(subject), subject)
+        ? { ...subject, isOnlyForCartoon: true }
+        : traceSubject(runner, layers, subject);
 }
 
 /** Resolves to the subject in the first of `layers`, or to `{ drawingRect }` if it shows a line drawing. */
@@ -57,7 +67,11 @@ async function findContent(runner, layers, { cutout, loadCloseUp, allowsCartoon 
         return { drawingRect: photo.rect };
     }
     if (cutout) {
-        return addDetails(runner, layers, await findCutoutSubject(runner, photo, cutout));
+        return addDetails(runner, layers, {
+            objects: [],
+            poses: [],
+            ...(await findCutoutSubject(runner, photo, cutout)),
+        });
     }
     const subject = await findSubject(runner, photo, loadCloseUp);
     const drawingRect = subject.silhouette?.length === 1 && findSheetRect(runner, photo, subject.silhouette);
@@ -67,7 +81,7 @@ async function findContent(runner, layers, { cutout, loadCloseUp, allowsCartoon 
 /**
  * Runs all inference for what `framing` shows of `photo`, and resolves to the analysis that `createPicture` takes. If
  * inference fails or `signal` aborts, the analysis has no subject and holds the `error`. The caller disposes of it.
- * If the picture's options `allowsCartoon`, a child's analysis skips what only tracing needs, and `isOnlyForCartoon`.
+ * If the picture's options `allowsCartoon`, the analysis of most cartoons skips what only tracing needs, and `isOnlyForCartoon`.
  */
 export async function analyzePhoto(
     skia,

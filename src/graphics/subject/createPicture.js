@@ -12,7 +12,7 @@ import { findCutEdges } from './findCutEdges';
 import { transformHead } from './pets/findAnimals';
 import { renderBoundaries, renderMask, renderParts } from './pictureImages';
 import { containsFace } from './removeSpecks';
-import { shouldRedrawPeople } from './shouldRedrawPeople';
+import { selectCartoonFaces, shouldRedraw } from './shouldRedraw';
 
 /** The space around a cropped subject, as a share of its long edge. */
 const SUBJECT_MARGIN = 0.04;
@@ -41,9 +41,6 @@ function shouldCut({ cutLine, silhouette, faces, pets }, subject) {
 function containsHand(contours, joints) {
     return joints.filter((joint) => containsPoint(contours, joint)).length > joints.length / 5;
 }
-
-/** At the same distance, a person's face is at least twice as wide as a pet's eyes are apart. */
-const isFarBehindPets = ({ bounds }, { pets }) => pets.some(({ size }) => bounds.width < 0.9 * size);
 
 /** A cartoon is drawn after the whole of its subject, so `canCut` is false for it. */
 function getSubjectRect(analysis, subject, canCut) {
@@ -102,8 +99,8 @@ function transformFace(face, placement) {
  * - `accessories`, `furRegion`: the rough contours of hats and what people hold, and of animals.
  * - `faces`, `hands`, `pets`, `animals`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and addPets.js.
  * - `canComplete`: true unless it `isTraced`, or the user's crop, strokes or alpha channel gave it its outline.
- * - `hasCartoonPeople`: true if it can, and its people are better redrawn than traced. See people/looks.js for `looks`.
- * - `classes`: see classes/identifySubject.js.
+ * - `isCartoon`: true if it can, and its people and pets are better redrawn than traced. See utilities/create/looks.js for `looks`.
+ * - `classes`, `prop`, `isPetPortrait`: see classes/identifySubject.js, findProp.js and pets/isPetPortrait.js.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
 export function createPicture(
@@ -117,10 +114,10 @@ export function createPicture(
     const hasBackground = !subject || background === 'photo';
     const canCrop = isCropped && background !== 'photo' && !hasManualCrop(analysis.framing);
     const canRedraw = isCropped && !hasBackground && !isTraced && !analysis.isCutout && maskStrokes.length === 0;
-    const faces = analysis.faces
-        .filter((face) => hasBackground || containsFace(subject, face))
-        .filter((face) => !canRedraw || !isFarBehindPets(face, analysis));
-    const suitsCartoon = canRedraw && shouldRedrawPeople(faces, analysis);
+    const faces = canRedraw
+        ? selectCartoonFaces(analysis)
+        : analysis.faces.filter((face) => hasBackground || containsFace(subject, face));
+    const suitsCartoon = canRedraw && shouldRedraw(faces, analysis);
     const contentRect = hasBackground ? analysis.drawingRect : getSubjectRect(analysis, subject, !suitsCartoon);
     const requestedRect = (canCrop && contentRect) || analysis.rect;
     const layer = findSharpestLayer(analysis.layers, requestedRect);
@@ -142,6 +139,7 @@ export function createPicture(
     const cutEdges = findCutEdges(silhouette ?? [getCorners(pictureRect)], size);
     const isCutByHand = !canCrop && Object.values(cutEdges).includes(true);
     const canComplete = canRedraw && !isCutByHand;
+    const isCartoon = suitsCartoon && canComplete;
 
     return {
         ...size,
@@ -160,15 +158,16 @@ export function createPicture(
             .filter(({ joints }) => hasBackground || containsHand(silhouette, joints)),
         pets: analysis.pets
             .map((pet) => transformHead(pet, placement))
-            .filter((pet) => canComplete || !pet.isGuessed)
-            .filter((pet) => hasBackground || containsPoint(silhouette, pet.center)),
+            .filter((pet) => isCartoon || (!pet.isGuessed && (hasBackground || containsPoint(silhouette, pet.center)))),
         animals: analysis.animals
             .map((animal) => transformHead(animal, placement))
             .filter((animal) => hasBackground || containsPoint(silhouette, animal.center)),
         cutEdges,
         hasBackground,
         canComplete,
-        hasCartoonPeople: suitsCartoon && canComplete,
+        isCartoon,
+        isPetPortrait: analysis.isPetPortrait,
+        prop: analysis.prop,
         looks,
         classes: analysis.classes,
         hasInferenceError: Boolean(analysis.error),

@@ -10,7 +10,7 @@ import { containsFace } from './removeSpecks';
 /** Bounds the inference time in a crowd. */
 const MAX_FACE_COUNT = 16;
 // A face needs one of these. The detector gives some pets a middling score, and landmarks do not fit every profile.
-const MIN_PRESENCE_LOGIT = 12;
+export const MIN_PRESENCE_LOGIT = 12;
 const MIN_PROFILE_SCORE = 0.8;
 /** Landmarks also fit the two dots of a snowman, which the detector scores lower than this. */
 const MIN_FITTED_SCORE = 0.62;
@@ -70,8 +70,8 @@ export function excludeAnimalFaces(faces, { animals, people }) {
 
 export function selectForegroundFaces(faces) {
     const largest = findBest(faces, ({ bounds }) => bounds.width).item?.bounds;
-    return faces.filter(({ bounds }) => {
+    return faces.filter(({ bounds, bodyRect }) => {
         const isBeside = getDistance(getCenter(bounds), getCenter(largest)) < 2 * largest.width;
-        return bounds.width >= MIN_RELATIVE_FACE_SIZES[isBeside ? 'beside' : 'apart'] * largest.width;
+        return bounds.width >= MIN_RELATIVE_FACE_SIZES[isBeside || bodyRect ? 'beside' : 'apart'] * largest.width;
     });
 }

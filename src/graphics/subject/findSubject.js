@@ -1,15 +1,17 @@
+import { intersectContours } from '../drawing/clipping';
 import { getRegionArea } from '../drawing/curves';
 import { findSharpestLayer, snapToPixels } from '../photo/layers';
-import { expandRect, getArea, getBoundingRect, getLongEdge, intersectRects } from '../photo/rects';
+import { expandRect, getArea, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
+import { removeDuplicates } from './detections';
+import { detectObjects, isPet } from './detectObjects';
 import { excludeAnimalFaces, findFaces, selectForegroundFaces } from './findFaces';
-import { findHiddenFaces } from './findHiddenFaces';
+import { addBodyRect, findMissedFaces } from './findPeople';
+import { findPoses } from './findPoses';
 import { fitLandmarks } from './fitLandmarks';
 import { isDistinctSubject } from './isDistinctSubject';
-import { isolatePeople } from './isolatePeople';
-import { removeProps } from './removeProps';
 import { containsFace } from './removeSpecks';
 import { segmentAnimals } from './segmentAnimals';
-import { getBodyRect, segmentPeople } from './segmentPeople';
+import { combineViews, segmentView } from './segmentSubject';
 import { traceUnion } from './traceSilhouette';
 
 export const NO_SUBJECT = {
@@ -25,18 +27,13 @@ export const NO_SUBJECT = {
     hands: [],
     pets: [],
     animals: [],
+    objects: [],
     classes: {},
+    prop: null,
+    isPetPortrait: false,
     isDistinct: false,
 };
 
-/**
- * For the whole photo and the close-up: what each model's mask counts toward the silhouette, which needs about 0.5.
- * The subject segmenter sees a subject more completely at an `inputSize` below its native one.
- */
-const VIEWS = {
-    wide: { personVote: 0.27, subjectVote: 0.34, inputSize: 192 },
-    close: { personVote: 0.42, subjectVote: 0.34, inputSize: 224 },
-};
 /** The surroundings that the close-up includes, as a share of the subject's long edge. */
 const CLOSE_UP_MARGIN = 0.12;
 /** A wide view can miss the head of a tiny subject, so a close-up spans at least this share of the photo. */
@@ -45,16 +42,8 @@ const MIN_CLOSE_UP_SHARE = 0.22;
 const MAX_SEARCHED_SHARE = 0.75;
 /** The animal segmenter marks smaller areas in photos without an animal too. */
 const MIN_ANIMAL_SHARE = 0.06;
-
-/** Resolves to the mask of the people who have `faces`. Without any, it is the mask of whatever stands out. */
-async function segmentSubject(runner, layer, faces, view) {
-    if (faces.length === 0) {
-        const { mask } = await runner.runSegmenter('subjectSegmenter', layer, view.inputSize);
-        return { ...mask, weight: view.subjectVote };
-    }
-    const rect = view === VIEWS.wide ? getBodyRect(faces, layer.rect) : layer.rect;
-    return { ...(await segmentPeople(runner, layer, { rect })), weight: view.personVote };
-}
+/** Of a pet's box. If it marks less, it has missed some of the pet. */
+const MIN_FUR_SHARE = 0.35;
 
 function getCloseUpRect(contours, rect) {
     const bounds = getBoundingRect(contours.flat());
@@ -62,43 +51,69 @@ function getCloseUpRect(contours, rect) {
     return intersectRects(rect, expandRect(bounds, Math.max(minMargin, CLOSE_UP_MARGIN * getLongEdge(bounds))));
 }
 
-/**
- * Resolves to the subject of the layer `photo`, with a rough `silhouette` and the `masks` that will refine it. It looks
- * at the whole photo to locate the subject, then at the layer that `loadCloseUp(rect)` resolves to, for its outline and
- * for faces too small at first.
- */
-export async function findSubject(runner, photo, loadCloseUp) {
+/** Resolves to the `objects` and the `faces` in the whole `photo`, its `animalMask`, and the regions of `animals` and `people`. */
+async function surveyPhoto(runner, photo) {
+    const objects = await detectObjects(runner, photo);
     const animalMask = await segmentAnimals(runner, photo);
     const [animals, people] = [animalMask, animalMask.personMask].map((mask) => traceUnion(runner, [mask], photo.rect));
-    const allFaces = excludeAnimalFaces(await findFaces(runner, photo), { animals, people });
-    if (allFaces.length === 0) {
-        allFaces.push(...(await findHiddenFaces(runner, photo, { people, animals })));
-    }
-    const wideMask = await segmentSubject(runner, photo, selectForegroundFaces(allFaces), VIEWS.wide);
-    const contours = traceUnion(runner, [wideMask, animalMask], photo.rect, selectForegroundFaces(allFaces));
+    const shownFaces = excludeAnimalFaces(await findFaces(runner, photo), { animals, people });
+    // Somebody faceless beside a pet only holds it.
+    const isOfPet =
+        shownFaces.length === 0 && objects.some(isPet) && getRegionArea(animals) > getRegionArea(people) / 10;
+    const missedFaces = await findMissedFaces(runner, photo, { faces: shownFaces, objects, people });
+    const faces = [...shownFaces, ...missedFaces]
+        .filter(({ isGuessed }) => !(isGuessed && isOfPet))
+        .map((face) => addBodyRect(face, objects, photo.rect));
+    return { objects, faces, animalMask, animals, people };
+}
+
+/** Returns contours around a person or a pet who is alone, or else null. The object detector merges the bodies of a group. */
+function locateBody({ objects, animals }, faces) {
+    const isFurry = ({ bounds }) =>
+        getRegionArea(intersectContours(animals, [getCorners(bounds)])) > MIN_FUR_SHARE * getArea(bounds);
+    const petRects = removeDuplicates(objects.filter(isPet)).map((pet) => isFurry(pet) && pet.bounds);
+    const rects = [...faces.map(({ bodyRect }) => bodyRect), ...petRects];
+    return rects.length === 1 && rects[0] ? [getCorners(rects[0]), ...animals] : null;
+}
+
+/**
+ * Resolves to the subject of the layer `photo`, with a rough `silhouette`. It looks at the whole photo to locate the subject,
+ * then at the layer that `loadCloseUp(rect)` resolves to, for its outline and for faces too small at first. Tracing also needs
+ * the result of its `completeMasks()`, see combineViews.
+ */
+export async function findSubject(runner, photo, loadCloseUp) {
+    const survey = await surveyPhoto(runner, photo);
+    const { objects, animalMask, animals } = survey;
+    const wideFaces = selectForegroundFaces(survey.faces);
+    const body = locateBody(survey, wideFaces);
+    const wideMask = body ? null : await segmentView(runner, photo, wideFaces, 'wide');
+    const contours = body ?? traceUnion(runner, [wideMask, animalMask], photo.rect, wideFaces);
     if (contours.length === 0) {
-        return NO_SUBJECT;
+        return { ...NO_SUBJECT, objects };
     }
 
-    const closeUp = await loadCloseUp(snapToPixels(photo, getCloseUpRect(contours, photo.rect)));
-    if (allFaces.length > 0 || getLongEdge(closeUp.rect) < MAX_SEARCHED_SHARE * getLongEdge(photo.rect)) {
-        allFaces.push(...excludeAnimalFaces(await findFaces(runner, closeUp, allFaces), { animals, people }));
-    }
+    const heads = wideFaces.map(({ bounds }) => getCorners(expandRect(bounds, body ? bounds.width / 2 : 0)));
+    const closeUp = await loadCloseUp(snapToPixels(photo, getCloseUpRect([...contours, ...heads], photo.rect)));
+    const isSearched = wideFaces.length > 0 || getLongEdge(closeUp.rect) < MAX_SEARCHED_SHARE * getLongEdge(photo.rect);
+    const smallFaces = excludeAnimalFaces(isSearched ? await findFaces(runner, closeUp, survey.faces) : [], survey);
+    const allFaces = [...survey.faces, ...smallFaces.map((face) => addBodyRect(face, objects, photo.rect))];
     const faces = selectForegroundFaces(allFaces);
-    const closeMask = await segmentSubject(runner, closeUp, faces, VIEWS.close);
+    const closeMask = body && faces.length === 0 ? null : await segmentView(runner, closeUp, faces, 'close');
     const closeAnimalMask = await segmentAnimals(runner, closeUp);
-    const views = [
-        { subjectMask: closeMask, animalMask: closeAnimalMask },
-        { subjectMask: wideMask, animalMask },
-    ];
-    const segmentation =
-        faces.length > 0
-            ? await isolatePeople(runner, photo, faces, views)
-            : { masks: views.flatMap(Object.values), coats: traceUnion(runner, [closeAnimalMask], closeUp.rect) };
-    const { masks, coats } = segmentation;
-    const silhouette = removeProps(traceUnion(runner, masks, closeUp.rect, faces), { faces, coats });
+    const poses = await findPoses(runner, photo, faces);
+
+    function combineMasks(closeSubjectMask, wideSubjectMask) {
+        const views = [
+            { subjectMask: closeSubjectMask, animalMask: closeAnimalMask },
+            { subjectMask: wideSubjectMask, animalMask },
+        ];
+        return combineViews(runner, views, { rect: closeUp.rect, faces, poses });
+    }
+
+    const segmentation = combineMasks(closeMask, wideMask);
+    const { silhouette } = segmentation;
     if (silhouette.length === 0) {
-        return NO_SUBJECT;
+        return { ...NO_SUBJECT, objects };
     }
 
     const refitFace = (face) => fitLandmarks(runner, findSharpestLayer([photo, closeUp], face.bounds), face);
@@ -107,9 +122,16 @@ export async function findSubject(runner, photo, loadCloseUp) {
     return {
         ...NO_SUBJECT,
         ...segmentation,
-        silhouette,
+        objects,
         furRegion: traceUnion(runner, [animalMask, closeAnimalMask], closeUp.rect),
         faces: await Promise.all(allFaces.map(refitFace)),
-        isDistinct: hasFace || hasAnimal || isDistinctSubject(runner, silhouette, [wideMask, closeMask]),
+        isDistinct:
+            body !== null || hasFace || hasAnimal || isDistinctSubject(runner, silhouette, [wideMask, closeMask]),
+        completeMasks: async () =>
+            body &&
+            combineMasks(
+                closeMask ?? (await segmentView(runner, closeUp, faces, 'close')),
+                await segmentView(runner, photo, wideFaces, 'wide'),
+            ),
     };
 }

@@ -4,7 +4,6 @@ import { offsetContours, uniteContours } from '../drawing/clipping';
 import { containsPoint, getDistance, getSignedArea, simplifyRegion } from '../drawing/curves';
 import { createEllipse, getCentroid, movePoint } from '../drawing/shapes';
 import { getCenter } from '../photo/rects';
-import { findPoses } from './findPoses';
 import { isBareSkin } from './segmentPeople';
 import { traceUnion } from './traceSilhouette';
 
@@ -41,30 +40,31 @@ function findOwnRegion({ bodies, hair, faces, poses }) {
     return hair.some(isCompanion) ? null : region;
 }
 
-/**
- * Resolves to `{ masks, coats, poses, parts, accessories }` of the people in the layer `photo` who have `faces`. Each
- * of `views` is `{ subjectMask, animalMask }`, and the first is the close-up.
- */
-export async function isolatePeople(runner, photo, faces, views) {
+/** Returns `{ masks, coats, poses, parts, accessories }` of the people with `faces` in the `views` of segmentSubject.js. */
+export function isolatePeople(runner, { faces, poses: allPoses }, views) {
     const [{ subjectMask, animalMask }] = views;
     const { rect, parts, accessoryMask } = subjectMask;
     const traceMasks = (...masks) => traceUnion(runner, masks, rect, faces);
     // As a mask, parts show their first channel, which is hair.
     const hairMask = runner.createMask(parts);
     // The model also guesses the hands in pockets and behind things.
-    const poses = (await findPoses(runner, photo, faces)).map((pose) => ({
+    const poses = allPoses.map((pose) => ({
         ...pose,
         hands: pose.hands.filter(({ wrist, knuckle }) => isBareSkin(parts, wrist) || isBareSkin(parts, knuckle)),
     }));
     // The wide view has no accessories if the faces were too small to be found in it.
-    const accessoryMasks = views.flatMap((view) => view.subjectMask.accessoryMask ?? []);
+    const accessoryMasks = views.flatMap((view) => view.subjectMask?.accessoryMask ?? []);
     const ownMask = runner.uniteMasks([...poses.map(({ mask }) => mask), ...accessoryMasks, animalMask], rect);
     const region =
         poses.length === faces.length
             ? findOwnRegion({ bodies: traceMasks(ownMask), hair: traceMasks(hairMask), faces, poses })
             : null;
     return {
-        masks: [...views.flatMap(Object.values), ownMask, hairMask].map((mask) => ({ weight: VOTE, ...mask, region })),
+        masks: [...views.flatMap(Object.values).filter(Boolean), ownMask, hairMask].map((mask) => ({
+            weight: VOTE,
+            ...mask,
+            region,
+        })),
         coats: traceMasks(hairMask, animalMask),
         poses,
         parts: [parts],

@@ -21,7 +21,7 @@ export async function segmentAnimals(runner, layer) {
  * animal segmenter and of the close-up, which is the first.
  */
 export function excludeProps(runner, { masks, pets, faces, silhouette }) {
-    if (!masks || faces.length > 0 || pets.length === 0) {
+    if (!masks?.length || faces.length > 0 || pets.length === 0) {
         return null;
     }
     const votes = masks.map((mask) => ({ ...mask, weight: VOTE_BESIDE_PROP }));

@@ -12,6 +12,7 @@ export const CREDIT_SECTIONS = [
             { name: 'DeepLabV3 animal model', author: 'Google', license: APACHE },
             { name: 'MediaPipe face, hand, pose and person models', author: 'Google', license: APACHE },
             { name: 'HSE face model', author: 'Andrey Savchenko', license: APACHE },
+            { name: 'NanoDet', author: 'RangiLyu', license: APACHE },
             { name: 'MobileNet and MobileNetV2', author: 'Google', license: APACHE },
             {
                 name: 'MobileNetV2 weights',

@@ -1,5 +1,5 @@
-// A look corrects what was misread about one cartoon person. Each of its fields is optional: `hair`, `age` and `legwear`
-// are keys of these labels, and `hasHat` and `hasGlasses` are booleans.
+// A look corrects what was misread about one cartoon person or pet. Each of its fields is optional: those of LOOK_LABELS are
+// keys of their labels, and those of LOOK_SWITCH_LABELS are booleans.
 export const LOOK_LABELS = {
     hair: {
         short: 'Short',
@@ -18,12 +18,48 @@ export const LOOK_LABELS = {
     },
     age: { baby: 'Baby', child: 'Child', adult: 'Adult' },
     legwear: { trousers: 'Pants', shorts: 'Shorts', skirt: 'Dress' },
+    breed: {
+        labrador: 'Labrador',
+        retriever: 'Retriever',
+        shorthair: 'Cat',
+        longhair: 'Fluffy cat',
+        poodle: 'Poodle',
+        frenchBulldog: 'Frenchie',
+        shepherd: 'Shepherd',
+        beagle: 'Beagle',
+        dachshund: 'Dachshund',
+        spaniel: 'Spaniel',
+        staffordshire: 'Staffy',
+        yorkshire: 'Terrier',
+        schnauzer: 'Schnauzer',
+        maltese: 'Maltese',
+        chihuahua: 'Chihuahua',
+        pug: 'Pug',
+        boxer: 'Boxer',
+        collie: 'Collie',
+        husky: 'Husky',
+        corgi: 'Corgi',
+        pomeranian: 'Spitz',
+        siamese: 'Siamese',
+        persian: 'Persian',
+        sphynx: 'Sphynx',
+    },
+    posture: { sitting: 'Sit', standing: 'Stand', lying: 'Lie' },
+    pattern: { plain: 'Plain', patches: 'Patches', spots: 'Spots', stripes: 'Stripes' },
+};
+export const LOOK_SWITCH_LABELS = {
+    hasHat: 'Hat',
+    hasGlasses: 'Glasses',
+    hasProp: 'Toy',
+    hasCollar: 'Collar',
+    isPanting: 'Tongue',
+    isShown: 'Show',
 };
 
-/** Returns `looks`, which are ordered as their people are from left to right, with `changes` made to one. */
-export function updateLook(looks, personIndex, changes) {
-    return Array.from({ length: Math.max(looks.length, personIndex + 1) }, (_, index) => ({
+/** Returns `looks`, which list the people from left to right and then the pets, with `changes` made to one. */
+export function updateLook(looks, memberIndex, changes) {
+    return Array.from({ length: Math.max(looks.length, memberIndex + 1) }, (_, index) => ({
         ...looks[index],
-        ...(index === personIndex && changes),
+        ...(index === memberIndex && changes),
     }));
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ALL_TOOLS } from './editTools';
 import { FILTER_PRESETS, FILTER_RANGES } from './filterPresets';
-import { LOOK_LABELS } from './looks';
+import { LOOK_LABELS, LOOK_SWITCH_LABELS } from './looks';
 
 const pointsSchema = z.array(z.object({ x: z.number(), y: z.number() })).min(1);
 const boundsSchema = z.object({ left: z.number(), top: z.number(), right: z.number(), bottom: z.number() });
@@ -14,8 +14,7 @@ const slidersSchema = z.object(
 const lookSchema = z
     .object({
         ...Object.fromEntries(Object.entries(LOOK_LABELS).map(([name, labels]) => [name, z.enum(Object.keys(labels))])),
-        hasHat: z.boolean(),
-        hasGlasses: z.boolean(),
+        ...Object.fromEntries(Object.keys(LOOK_SWITCH_LABELS).map((name) => [name, z.boolean()])),
     })
     .partial();
 

@@ -48,7 +48,10 @@ function labelFramedAreas(drawing) {
 }
 
 beforeAll(async () => {
-    picture = await loadPicture(decodeImage(skia, readFileSync('dev/samples/photo.jpg')), { inference: realInference });
+    picture = await loadPicture(decodeImage(skia, readFileSync('dev/samples/photo.jpg')), {
+        inference: realInference,
+        isTraced: true,
+    });
     converter = createConverter(skia, picture);
 });
 

@@ -48,6 +48,17 @@ test('keeps a meandering line between two materials', () => {
     expect(weighOnSubject(ZIGZAG, { planeMap })).toBeGreaterThan(1);
 });
 
+test.each([
+    ['mutes', 'its highlight', [230, 150, 135], true],
+    ['keeps', 'a green stem', [230, 100, 180], false],
+])('%s the blurred line between a red fruit and %s', (_verb, _name, otherColor, isMuted) => {
+    const pixelCount = SIZE.width * SIZE.height;
+    const getPixel = (_, index) => [...(index < pixelCount / 2 ? [120, 210, 150] : otherColor), 255];
+    const planeMap = { ...SIZE, data: Array.from({ length: pixelCount }, getPixel).flat() };
+
+    expect(weighOnSubject(LONG_LINE, { planeMap, subjectKind: 'roundObject' }) < 0.15).toBe(isMuted);
+});
+
 test('keeps a long straight line along a narrow mark, such as a strap', () => {
     expect(weighOnSubject(LONG_LINE, { planeMap: createBandMap(30, 220) })).toBeGreaterThan(1);
 });

@@ -14,6 +14,12 @@ test('reads a stored recipe without looks as having none', () => {
     expect(storedRecipeSchema.parse({ ...STORED_RECIPE, looks: undefined }).looks).toEqual([]);
 });
 
+test('keeps the look of a pet', () => {
+    const looks = [{ breed: 'pug', posture: 'lying', pattern: 'spots', hasCollar: true, isShown: false }];
+
+    expect(storedRecipeSchema.parse({ ...STORED_RECIPE, looks }).looks).toEqual(looks);
+});
+
 test('keeps looks', () => {
     const looks = updateLook([], 1, { hair: 'bob', hasHat: false });
 

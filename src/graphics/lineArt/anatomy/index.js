@@ -1,44 +1,27 @@
-// A pet or a person is drawn as a stack of parts whose usual shapes are fitted to the photo. Traced lines would also
-// follow shadows, prints and whatever lies in front, and miss a limb that has the color of the body behind it.
+// A traced pet, and the shoulders of a traced portrait, are drawn as parts whose usual shapes are fitted to the photo. Its own
+// lines would also follow shadows, prints and whatever lies in front.
 import { indexRegion } from '../../drawing/clipRegion';
-import { getDistance, interpolateSpline, simplifyRegion } from '../../drawing/curves';
+import { interpolateSpline, simplifyRegion } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
-import { arrangeToy } from '../animals/arrangeToy';
 import { POINT_SPACING, resampleLine } from '../lines/line';
-import { arrangeBust } from '../people/arrangeBust';
-import { arrangePeople } from '../people/arrangePeople';
+import { arrangeBust } from './arrangeBust';
 import { arrangePets } from '../pets/arrangePets';
-import { arrangeSmallPets } from '../smallPets';
 import { getLineScale } from '../style';
 import { getPixelLength, toWorkingPixels } from '../workingPixels';
 
-const NO_LAYERS = { ink: mergeInk([]), faces: [], findHairRegion: () => [], palms: [], looks: [] };
-
-function arrangeSubject(results, renderer) {
-    if (results.picture.hasCartoonPeople) {
-        return arrangePeople(results, renderer);
-    }
-    return (
-        arrangeBust(results, renderer) ??
-        arrangeToy(results) ??
-        arrangeSmallPets(results) ??
-        arrangePets(results, renderer)
-    );
-}
-
 /**
- * Returns the `pets` as they are drawn, the `lineScale` of style.js, and the `anatomy`:
+ * Returns the `pets` as they are drawn, the `lineScale` of style.js, no `hands` for a bust, and the `anatomy`:
  * - `silhouette`: that of the picture, fitted to the parts, and its `cutEdges` if they differ from the picture's
- * - `ink`: that of the stacked layers of layers.js
- * - `faces`, `palms`, `findHairRegion` and `looks`: those of people/arrangePeople.js. The rest is in working pixels.
+ * - `ink`: that of the stacked Layers of a bust. The rest is in working pixels.
  * - `lines`: the visible stretches of the parts, each with the `unit` of its space
  * - `clefts` and `folds`: their brush strokes
- * - `redrawnRegion`: where lines may lie if the bodies are drawn anew, or else null
+ * - `redrawnRegion`: where lines may lie on a bust, or else null
  * - `isComplete` if it needs no traced outlines
  */
 export function measureAnatomy(results, renderer) {
     const { size } = results;
-    const { stacks, pets, isRedrawn, ...arrangement } = arrangeSubject(results, renderer);
+    const { stacks, pets, isRedrawn, ...arrangement } =
+        arrangeBust(results, renderer) ?? arrangePets(results, renderer);
     const { silhouette } = arrangement;
     const convertPoints = (points, space) => toWorkingPixels(points.map(space.toPicture), size);
     const listCurves = (name) =>
@@ -55,18 +38,16 @@ export function measureAnatomy(results, renderer) {
         }));
     const indexWorkingRegion = (region) =>
         indexRegion(simplifyRegion(region, 1).map((contour) => toWorkingPixels(contour, size)));
-    const softPoints = stacks.flatMap(({ parts, space }) =>
-        parts.filter(({ isTorso }) => isTorso).flatMap(({ line }) => resampleLine(convertPoints(line, space))),
-    );
     const anatomy = {
-        ...NO_LAYERS,
-        ...(isRedrawn && { cutEdges: { left: false, top: false, right: false, bottom: Boolean(arrangement.isCut) } }),
+        ink: mergeInk([]),
+        ...(isRedrawn && { cutEdges: { left: false, top: false, right: false, bottom: true } }),
         ...arrangement,
         redrawnRegion: isRedrawn ? indexWorkingRegion(silhouette) : null,
-        isOnSoftPart: (point) => softPoints.some((other) => getDistance(point, other) < 2 * POINT_SPACING),
         lines: stacks.flatMap(listLines),
         clefts: listCurves('clefts'),
         folds: listCurves('folds'),
     };
-    return { anatomy, pets, lineScale: isRedrawn ? getLineScale(silhouette, results.picture) : 1 };
+    return isRedrawn
+        ? { anatomy, pets, hands: [], lineScale: getLineScale(silhouette, results.picture) }
+        : { anatomy, pets, lineScale: 1 };
 }

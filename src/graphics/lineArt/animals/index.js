@@ -49,8 +49,7 @@ function measureAnimal({ kind, eyes, nose, center, size, angle }, { picture, sil
 
 /** Fits the features of the picture's `animals` to the photo. */
 export function measureAnimals(results, renderer) {
-    const tracedAnimals = results.anatomy.redrawnRegion ? [] : results.picture.animals;
-    return tracedAnimals.map((animal) => measureAnimal(animal, results, renderer));
+    return results.picture.animals.map((animal) => measureAnimal(animal, results, renderer));
 }
 
 /** True if the page shows only a bird or soft toys, whose feathers, stitches and pile would look like creases. */

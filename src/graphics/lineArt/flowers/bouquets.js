@@ -1,6 +1,6 @@
 import { createRange } from '../../../utilities/math/series';
 import { createEllipse, movePoint } from '../../drawing/shapes';
-import { closeCurve, createLayer } from '../anatomy/layers';
+import { closeCurve, createLayer } from '../layers';
 
 /** Blossoms cycle through these. A `radius` is a share of their spacing. */
 const KINDS = [

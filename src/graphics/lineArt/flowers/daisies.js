@@ -1,7 +1,7 @@
 import { createRange } from '../../../utilities/math/series';
 import { createEllipse, movePoint } from '../../drawing/shapes';
 import { joinLayers, stackLayers, transformLayer } from '../../drawing/stackLayers';
-import { closeCurve, createLayer, mirrorCurve, traceEdge } from '../anatomy/layers';
+import { closeCurve, createLayer, mirrorCurve, traceEdge } from '../layers';
 import { getPixelLength, toPictureUnits } from '../workingPixels';
 import { findDaisies } from './findDaisies';
 

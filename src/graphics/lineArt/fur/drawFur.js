@@ -41,8 +41,7 @@ function listCleftStrokes({ anatomy, silhouette, size }) {
 /** Adds the pets' fine brush strokes to `layout`, and returns their fills in picture units. */
 export function drawFur(layout, results, style) {
     const { petHeads, size } = results;
-    const listCoatStrokes =
-        getLoneKind(results.picture) === 'bird' && !results.anatomy.redrawnRegion ? listFeathers : placeLocks;
+    const listCoatStrokes = getLoneKind(results.picture) === 'bird' ? listFeathers : placeLocks;
     const clefts = listCleftStrokes(results);
     [...clefts.map(({ line }) => line), ...petHeads.flatMap(({ whiskers }) => whiskers)].forEach((line) =>
         layout.addLine(line),

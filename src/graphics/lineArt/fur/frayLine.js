@@ -76,15 +76,14 @@ function growTuft(petHeads, stretch, furSide) {
 
 /** Redraws the soft stretches of a clockwise silhouette `line` as tufts or, for a plush `coat`, as scallops. */
 export function frayLine(line, results) {
-    const { anatomy, coat, textureMap, petHeads, size } = results;
+    const { coat, textureMap, petHeads, size } = results;
     const hasShortFur = createShortFurTest(results);
-    const isSmooth = (point) =>
-        (anatomy.redrawnRegion ? !anatomy.isOnSoftPart(point) : isOnEdge(point, size)) || hasShortFur(point);
+    const isSmooth = (point) => isOnEdge(point, size) || hasShortFur(point);
     const lockLength = getLockLength(results);
     const length = coat === 'plush' ? SCALLOP_LENGTH : LOCKS_PER_TUFT * lockLength;
     return replaceStretches(line, { length, isSmooth }, (stretch, { x, y }) => {
         const middle = getMiddlePoint(stretch);
-        if (!anatomy.redrawnRegion && measureCrispness(textureMap, middle, { x, y }) > MAX_CRISPNESS) {
+        if (measureCrispness(textureMap, middle, { x, y }) > MAX_CRISPNESS) {
             return null;
         }
         if (coat === 'plush') {

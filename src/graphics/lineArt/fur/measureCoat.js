@@ -21,7 +21,7 @@ const listGridPoints = ({ width, height }) =>
 export function measureCoat({ picture, textureMap, size }) {
     const { faces, pets, animals, silhouette, hasBackground } = picture;
     if (faces.length === 0 && pets.length > 0) {
-        return pets.every(({ breed }) => breed.hasLongFur) ? 'long' : 'short';
+        return pets.every(({ breed }) => breed.coat !== 'short') ? 'long' : 'short';
     }
     if (faces.length > 0 || hasBackground || animals.some(({ kind }) => kind !== 'toy')) {
         return null;

@@ -44,9 +44,33 @@ function rateAsLettering(line, results) {
     return (1 - regularity) * getRamp(markCount, 1, 3);
 }
 
+const getSaturation = ({ redness, yellowness }) => Math.hypot(redness, yellowness);
+
+/** Returns 1 where a blurred `line` runs between a strong color and its reflection of a light, which is a pale tint of it. */
+function rateAsHighlight(line, results) {
+    const isHighlight = (sides) => {
+        const [pale, strong] = sides
+            .map((point) => sampleColor(results, point))
+            .sort((first, second) => second.lightness - first.lightness);
+        const [paleSaturation, saturation] = [pale, strong].map(getSaturation);
+        const hueCosine =
+            (pale.redness * strong.redness + pale.yellowness * strong.yellowness) / (paleSaturation * saturation);
+        return (
+            saturation > 55 &&
+            hueCosine > 0.85 &&
+            paleSaturation < 0.7 * saturation &&
+            pale.lightness > strong.lightness + 40
+        );
+    };
+    return getRamp(getMean(sampleSides(line, 9).map(isHighlight)), 0.35, 0.7);
+}
+
 /** On a subject, a line needs a boundary that stands out, unless it is a long, precise seam. */
 function weighOnSubject(line, results) {
-    const weight = 1.05 - rateAsLettering(line, results);
+    // A short line may close a part.
+    const canBeGlare = results.subjectKind === 'roundObject' && !line[0].precision && getSpan(line) > 70;
+    const glare = canBeGlare ? rateAsHighlight(line, results) : 0;
+    const weight = 1.05 - Math.max(glare, rateAsLettering(line, results));
     const spanShare = getRamp(getSpan(line), 50, 130);
     const getLimit = (height) => Math.max(line[0].precision * spanShare, (2.3 + 2.5 * spanShare) * height);
     const limits = measureHeights(line, results).map(getLimit);

@@ -3,11 +3,10 @@ import { containsPoint } from '../../drawing/curves';
 import { mapRegion } from '../../drawing/shapes';
 import { stackParts } from '../anatomy/parts';
 import { getPixelLength } from '../workingPixels';
-import { isBust, locateBridge, measureBody } from './body/measureBody';
+import { locateBridge, measureBody } from './body/measureBody';
 import { outlineCoat } from './body/outlineCoat';
-import { redrawBodies } from './body/redrawBodies';
 import { smoothSilhouette } from './body/smoothSilhouette';
-import { fitHead, redrawHead } from './finishHead';
+import { fitHead } from './finishHead';
 import { placeShape } from './headSpace';
 import { TONGUE } from './measureTongue';
 
@@ -17,15 +16,10 @@ function stackHead({ space, parts, edges, mouth: { tongue } }) {
 }
 
 function stackBody(body) {
-    const { space, edges, frontContours, limbs = [] } = body;
-    const coat = outlineCoat(body);
-    const [nearLegs, otherLimbs] = [true, false].map((isNear) =>
-        limbs.filter((limb) => Boolean(limb.isNear) === isNear),
-    );
-    const [patches, otherMarkings] = [true, false].map((isPatch) =>
-        coat.filter((part) => Boolean(part.isPatch) === isPatch),
-    );
-    const parts = [...otherMarkings, ...nearLegs, ...patches, ...otherLimbs];
+    const { pet, space, edges } = body;
+    const frontContours = mapRegion(pet.contours, space.fromPicture);
+    const skull = pet.skull.contour.map(pet.space.toPicture).map(space.fromPicture);
+    const parts = outlineCoat({ ...body, frontContours, skull });
     return { space, parts, lines: stackParts(parts, frontContours, edges) };
 }
 
@@ -38,48 +32,20 @@ function includeParts(silhouette, { pets, size }) {
     return uniteContours([subtractContours(silhouette, gaps), intersectContours(addedRegion, innerRegion)]);
 }
 
-/** Only dogs and cats have bodies to draw. */
-const canRedrawAnimals = ({ canComplete, animals, pets }) =>
-    canComplete && animals.length === 0 && !pets.some(({ isOtherSpecies }) => isOtherSpecies);
-
-/** Returns the result of redrawBodies for the pets of `results`, whose fur is `region`. */
-function redrawPets(results, region, renderer) {
-    const pets = results.pets.map(redrawHead);
-    return redrawBodies(pets.map((pet) => measureBody(pet, region, { ...results, pets }, renderer)));
-}
-
-/** Returns `{ silhouette, heads, bodies, isRedrawn, isComplete }`. Beside a traced person, a pet has only a head. */
-function listBodies(results, renderer) {
+/** Returns the arrangement of anatomy/index.js for the traced pets of the picture. Beside a person, a pet has only a head. */
+export function arrangePets(results, renderer) {
     const { pets, picture } = results;
     const isSubject = pets.length > 0 && containsPoint(picture.silhouette ?? [], locateBridge(pets[0]));
     const isAlone = isSubject && picture.faces.length === 0;
-    const isPortrait = isAlone && pets.length === 1 && isBust(pets[0], results);
-    if (isAlone && !isPortrait && canRedrawAnimals(picture)) {
-        return { ...redrawPets(results, picture.silhouette, renderer), isRedrawn: true, isComplete: true };
-    }
     const heads = pets.map((pet) => fitHead(pet, picture));
     const fittedResults = { ...results, pets: heads };
     const silhouette = isAlone ? smoothSilhouette(fittedResults) : picture.silhouette;
+    // The bodies of a group share one silhouette, so they get only traced outlines.
+    const bodies = isAlone && heads.length === 1 ? [measureBody(heads[0], silhouette, fittedResults, renderer)] : [];
     return {
         silhouette: isSubject ? includeParts(silhouette, fittedResults) : silhouette,
-        heads,
-        // The bodies of a group share one silhouette, so they get only traced outlines.
-        bodies: isAlone && heads.length === 1 ? [measureBody(heads[0], silhouette, fittedResults, renderer)] : [],
-        isComplete: isPortrait,
+        pets: heads,
+        stacks: [...heads.map(stackHead), ...bodies.map(stackBody)],
+        isComplete: isAlone && picture.isPetPortrait,
     };
-}
-
-const stackPets = ({ heads, bodies, ...arrangement }) => ({
-    ...arrangement,
-    pets: heads,
-    stacks: [...heads.map(stackHead), ...bodies.map(stackBody)],
-});
-
-/** Returns the arrangement of anatomy/index.js for the pets of the picture. */
-export const arrangePets = (results, renderer) => stackPets(listBodies(results, renderer));
-
-/** Returns the `silhouette` and the `stacks` of the pets that are redrawn beside people, from their fur. */
-export function redrawCompanions(results, renderer) {
-    const { furRegion, silhouette } = results.picture;
-    return stackPets(redrawPets(results, intersectContours(furRegion, silhouette), renderer));
 }

@@ -1,10 +1,9 @@
 // A blaze is white fur that covers the muzzle, narrows between the eyes, and can go on over the forehead.
 import { createRange } from '../../../utilities/math/series';
 import { getDistance, interpolatePoints } from '../../drawing/curves';
-import { createEllipse, createShape, getCentroid, movePoint } from '../../drawing/shapes';
+import { createEllipse, getCentroid, movePoint } from '../../drawing/shapes';
 import { SIDES } from '../featureKit/faceSpace';
 import { isFarSide } from './headSpace';
-import { getCorner } from './lips';
 import { sampleMean } from './readHead';
 
 /** The bridge of the nose is this much whiter than the fur above or under each eye. */
@@ -18,9 +17,6 @@ const FOREHEAD_ROWS = [
 ];
 const MAX_MUZZLE_RADIUS = 17;
 const MIN_RADIUS = 2;
-/** The right edge, from between the eyes. */
-// prettier-ignore
-const USUAL_BLAZES = { cat: createShape([[5, 0], [0, -20]]), dog: createShape([[6.5, 2], [5, -16], [9, -36]]) };
 
 /** Returns the control points of the edges of a blaze, from the corners of the mouth up, or none. */
 export function findBlaze(
@@ -88,14 +84,4 @@ export function findBlaze(
         const corner = lip[lip.length - (mouth.tongue ? 3 : 1)];
         return [corner, movePoint(interpolatePoints(corner, edge[0], 0.5), 2.5 * side, 0), ...edge];
     });
-}
-
-/** Returns the edges of findBlaze for a blaze of the usual shape. */
-export function shapeUsualBlaze({ eyes, nose, mouth: { lips }, turn, isCat }) {
-    const bridge = getCentroid(eyes);
-    return SIDES.map((side, index) => [
-        getCorner(lips[index]),
-        movePoint(nose, side * (nose.radiusX + 7), -2),
-        ...USUAL_BLAZES[isCat ? 'cat' : 'dog'].map(({ x, y }) => movePoint(bridge, side * x + turn * (8 + 0.5 * y), y)),
-    ]);
 }

@@ -1,6 +1,5 @@
 import { getQuantile } from '../../../utilities/math/series';
 import { interpolateSpline } from '../../drawing/curves';
-import { movePoint } from '../../drawing/shapes';
 import { fitParameters } from './fitParameters';
 import { CIRCLE, placeShape } from './headSpace';
 import { sampleMean, samplePoints } from './readHead';
@@ -30,9 +29,6 @@ function outlineSpot({ x, y }, eye) {
     const frame = { ...SPOT, x, y: Math.min(y, maxY), slant: -0.35 * Math.sign(eye.radiusX) };
     return interpolateSpline(placeShape(CIRCLE, frame), 1, true);
 }
-
-export const shapeUsualBrowSpots = ({ eyes }) =>
-    eyes.map((eye) => outlineSpot(movePoint(eye, -0.7 * eye.radiusX, -15), eye));
 
 /** Returns the contours of the tan spots over the eyes, as on a Rottweiler, or none. */
 export function findBrowSpots(patch, { eyes }) {

@@ -1,24 +1,18 @@
-// A head whose features are measured is either fitted to the photo, or redrawn for a redrawn body.
-import { findBest } from '../../../utilities/math/series';
 import { intersectContours, offsetContours, uniteContours } from '../../drawing/clipping';
-import { containsPoint, getBounds, simplifyRegion } from '../../drawing/curves';
+import { containsPoint, simplifyRegion } from '../../drawing/curves';
 import { createEllipse, mapRegion, movePoint } from '../../drawing/shapes';
 import { getCorners } from '../../photo/rects';
 import { SIDES } from '../featureKit/faceSpace';
-import { findBlaze, shapeUsualBlaze } from './blaze';
-import { findBrowSpots, shapeUsualBrowSpots } from './browSpots';
-import { fitHangingEars } from './head/fitHangingEars';
+import { findBlaze } from './blaze';
+import { findBrowSpots } from './browSpots';
 import { outlineHead } from './head/outlineHead';
-import { redrawOutline } from './head/redrawOutline';
 import { CIRCLE, placeShape } from './headSpace';
-import { findMask, shapeMask } from './mask';
-import { createMuzzleFold, listFormLines } from './muzzle';
-import { redrawFeatures } from './redrawFeatures';
+import { findMask } from './mask';
+import { listFormLines } from './muzzle';
 import { findStripes, outlineCheekStripes } from './stripes';
 import { listWhiskers } from './whiskers';
 
 const MARGIN = 3;
-const NO_EDGES = { isOnSubject: () => true, isInPicture: () => true };
 
 /** Returns the contours around the drawn features, inside which a traced line would only double them. */
 function surroundFeatures({ eyes, nose, markings, muzzleFold, mouth: { lips, chin, tongue } }) {
@@ -87,42 +81,5 @@ export function fitHead(features, picture) {
             simplifyRegion(subjectRegion, 1),
             intersectContours(missingRegion, pictureRegion),
         ]),
-    });
-}
-
-/** Returns the marking of a face, 'blaze' or 'mask', as the photo shows it or else as its breed has it. */
-function findFaceMarking(features) {
-    const { patch, breed, edges, isTabby, isGuessed } = features;
-    const isShown = (findEdges) => !isGuessed && findEdges(patch, features, edges.isOnSubject).length > 0;
-    if (isTabby || breed.hasBeard || (breed.muzzle === 'flat' && !features.isCat)) {
-        return null;
-    }
-    return isShown(findBlaze) ? 'blaze' : isShown(findMask) ? 'mask' : breed.marking;
-}
-
-/** Returns how far below its eyes the hanging ears of a dog end, or null if the photo does not show it. */
-function measureEarTipY(features) {
-    const { eyes, breed, edges, isProfile, isGuessed } = features;
-    if (isProfile || isGuessed || !['hanging', 'long'].includes(breed.ears)) {
-        return null;
-    }
-    const fits = SIDES.flatMap((side) => fitHangingEars(features, side, edges));
-    return getBounds(findBest(fits, ({ score }) => score).item.points).bottom - eyes[0].y;
-}
-
-/** Returns the head of a result of measurePets as it is drawn on a redrawn body. */
-export function redrawHead(features) {
-    const front = redrawFeatures(features);
-    const head = {
-        ...front,
-        ...redrawOutline(front, measureEarTipY(features)),
-        muzzleFold: front.breed.muzzle === 'flat' ? createMuzzleFold(front) : null,
-    };
-    const hasBrowSpots = !head.isCat && findBrowSpots(features.patch, features).length > 0;
-    const shapeMarking = { blaze: shapeUsualBlaze, mask: shapeMask }[findFaceMarking(features)];
-    return addContours({
-        ...head,
-        markings: hasBrowSpots ? shapeUsualBrowSpots(head) : findStripes(head, createFaceTest(head, NO_EDGES)),
-        patchEdges: shapeMarking?.(head) ?? [],
     });
 }

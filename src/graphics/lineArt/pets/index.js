@@ -26,8 +26,7 @@ function drawPet(head, style) {
     const [face, markings, whiskers] = [faceInk, drawMarkings(head, pen), drawWhiskers(head, pen)].map((ink) =>
         mapInkToPicture(ink, head.space),
     );
-    const visibleWhiskers = head.isWhole ? whiskers : intersectInk(whiskers, head.pictureRegion);
-    return mergeInk([intersectInk(face, head.subjectRegion), markings, visibleWhiskers]);
+    return mergeInk([intersectInk(face, head.subjectRegion), markings, intersectInk(whiskers, head.pictureRegion)]);
 }
 
 /** Returns `{ ink, clearContours, faceBounds }` for the result of measurePets. */

@@ -62,7 +62,7 @@ function outlineChin(lips) {
     return createArch(left, right, { sag, exponent: 0.75 });
 }
 
-export function shapeClosedMouth(nose, parameters, { turn, isCat }) {
+function shapeClosedMouth(nose, parameters, { turn, isCat }) {
     const lips = createLips(getNoseBottom(nose), turn, parameters);
     return { lips: isCat ? lips.map((lip) => lip.slice(0, -1)) : lips, chin: outlineChin(lips) };
 }

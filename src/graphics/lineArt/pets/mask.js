@@ -17,7 +17,7 @@ const EDGE = createShape([[-2, 22], [6, 4], [3, -11], [-12, -18]]);
 const MIN_CONTRAST = 0.16;
 
 /** Returns the control points of the edges of a mask, from the corners of the mouth to the forehead. */
-export function shapeMask({ eyes, mouth }) {
+function shapeMask({ eyes, mouth }) {
     return eyes.map((eye, index) => [
         getCorner(mouth.lips[index]),
         ...positionShape(EDGE, movePoint(eye, eye.radiusX, 0), SIDES[index]),

@@ -59,15 +59,6 @@ function shapeOpenMouth({ lipStart, jawStart, corners, tongue }, turn) {
     return { lips: [left.lip, right.lip], jaw, chin, tongue };
 }
 
-/** Returns the result of measureOpenMouth for the usual smile under `nose`, with lips of `length` and `width`. */
-export function shapeFrontSmile(nose, { length, width }, turn) {
-    const lipStart = movePoint(getNoseBottom(nose), 0, length);
-    const radiusX = 0.42 * width;
-    const tongue = { ...movePoint(lipStart, 0, 4.5 + 1.1 * radiusX), radiusX, radiusY: 1.1 * radiusX };
-    const corners = SIDES.map((side) => movePoint(lipStart, (side - turn) * width, -3));
-    return shapeOpenMouth({ lipStart, jawStart: movePoint(lipStart, 0, 0.8 * width), corners, tongue }, turn);
-}
-
 /**
  * Returns `{ lips, jaw, chin, tongue }`, or null if the photo shows no tongue. `jaw` is the lower edge of
  * the opening from left to right, and `tongue` is a frame.

@@ -56,8 +56,8 @@ function fitTongue({ getOutline }, pinkPoints, isPink, turn) {
     );
 }
 
-/** Returns the frame of the tongue and the test `isPink(x, y)` for it and the gums, or null if the photo shows none. */
-export function measureTongue(patch, head, isOnSubject) {
+/** Returns the `points` of the pink area below the nose, or null. `isTongue(x, y)` tests for its color, and `isPink` for the gums' too. */
+export function findPinkArea(patch, head, isOnSubject) {
     const { getLightness, getPinkness } = patch;
     const { item: seed, score: seedPinkness } = findPinkestPoint(patch, head, isOnSubject);
     const furPinkness = getMedian(samplePoints(listMuzzlePoints(head), getPinkness));
@@ -72,6 +72,17 @@ export function measureTongue(patch, head, isOnSubject) {
     if (points.length < MIN_CELL_COUNT || getHeight(getBounds(points)) > MAX_HEIGHT) {
         return null;
     }
+    const isPink = (x, y) => getPinkness(x, y) > (seedPinkness + 2 * furPinkness) / 3;
+    return { points, isTongue, isPink };
+}
+
+/** Returns the frame of the tongue and the test `isPink(x, y)` for it and the gums, or null if the photo shows none. */
+export function measureTongue(patch, head, isOnSubject) {
+    const area = findPinkArea(patch, head, isOnSubject);
+    if (!area) {
+        return null;
+    }
+    const { points, isTongue, isPink } = area;
     // In profile, only the tip of the tongue stands out from the gums.
     const { score: front } = findBest(points, ({ x }) => Math.sign(head.turn) * x);
     const tipPoints = head.isProfile
@@ -83,6 +94,5 @@ export function measureTongue(patch, head, isOnSubject) {
     }
     const radiusX = Math.max(RADIUS_RANGE[0], fit.radiusX);
     const radiusY = Math.max(RADIUS_RANGE[0], fit.radiusY, head.isProfile ? 0 : MIN_ASPECT * radiusX);
-    const isPink = (x, y) => getPinkness(x, y) > (seedPinkness + 2 * furPinkness) / 3;
     return { ...fit, y: fit.y + radiusY - fit.radiusY, radiusX, radiusY, isPink };
 }

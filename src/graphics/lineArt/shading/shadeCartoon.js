@@ -24,7 +24,7 @@ half4 main(float2 point) {
 }`;
 
 /** Returns the image of the `grays` of a redrawn `silhouette`, and its `rect`, which can reach beyond the picture. */
-export function shadeCartoon({ silhouette, anatomy, pets }, renderer) {
+export function shadeCartoon({ silhouette, cartoon }, renderer) {
     const bounds = getBoundingRect(silhouette.flat());
     const rect = expandRect(bounds, (3 * SIGMA * getLongEdge(bounds)) / LONG_EDGE);
     const renderRegion = (region) =>
@@ -33,9 +33,8 @@ export function shadeCartoon({ silhouette, anatomy, pets }, renderer) {
             size: getRasterSize(rect, LONG_EDGE),
             silhouette: mapRegion(region, (point) => movePoint(point, -rect.x, -rect.y)),
         });
-    const headContours = [...anatomy.faces.map(({ contour }) => contour), ...pets.flatMap(({ contours }) => contours)];
-    const heads = renderRegion(uniteContours(headContours.map((contour) => [contour])));
-    const hair = renderRegion(anatomy.findHairRegion());
+    const heads = renderRegion(uniteContours((cartoon?.faces ?? []).map(({ contour }) => [contour])));
+    const hair = renderRegion(cartoon?.findHairRegion() ?? []);
     const blurredMasks = [renderRegion(silhouette), heads].map((mask) => renderer.blurImage(mask, SIGMA));
     return { grays: renderer.runShader(GRAY_SHADER, [...blurredMasks, heads, hair]), rect };
 }

@@ -1,5 +1,5 @@
 import { createSquare, getBoundingRect, getCenter, getLongEdge } from '../../photo/rects';
-import { PET_CLASSES } from './breeds';
+import { HAIRLESS_CLASSES, SPECIES_CLASSES } from './breeds';
 import { classifyRect, sumGroups } from './classifyRect';
 import { GARMENT_CLASSES } from './garments';
 
@@ -12,7 +12,8 @@ const SMALL_PET_CLASSES = {
 };
 /** The indexes in ImageNet of what is drawn in a way of its own. */
 const SUBJECT_CLASSES = {
-    ...PET_CLASSES,
+    dog: SPECIES_CLASSES.dog.filter((index) => !HAIRLESS_CLASSES.includes(index)),
+    cat: SPECIES_CLASSES.cat,
     ...SMALL_PET_CLASSES,
     angora: [332],
     grayParrot: [87],
@@ -26,21 +27,16 @@ const SUBJECT_CLASSES = {
     umbrella: [879],
     bubbles: [971],
     swing: [843],
+    // Its candles
+    cake: [470],
+    // Tandem, mountain bike, tricycle and unicycle
+    bicycle: [444, 671, 870, 880],
     basketball: [430],
     // A small soccer ball is also taken for a volleyball.
     soccerBall: [805, 890],
     // Bobsled, dogsled, ski, ski mask, snowmobile and snowplow
     winter: [450, 537, 795, 796, 802, 803],
     dress: GARMENT_CLASSES.dress,
-};
-const MIN_PROP_PROBABILITIES = {
-    swing: 0.95,
-    guitar: 0.3,
-    basketball: 0.7,
-    soccerBall: 0.5,
-    bubbles: 0.6,
-    lolly: 0.9,
-    umbrella: 0.9,
 };
 
 /** Resolves to the `probabilities` of all classes for a rough `subject`, and to those of its `classes` by name. */
@@ -54,9 +50,8 @@ export async function identifySubject(runner, layers, { silhouette, isDistinct }
     return { probabilities, classes: sumGroups(SUBJECT_CLASSES, probabilities) };
 }
 
-/** Returns the name of what the people in a photo play with, or null. */
-export const findProp = ({ classes }) =>
-    Object.keys(MIN_PROP_PROBABILITIES).find((name) => classes[name] > MIN_PROP_PROBABILITIES[name]) ?? null;
+/** Returns 'dog' or 'cat' if the subject surely is one. */
+export const findPetKind = (classes) => ['dog', 'cat'].find((kind) => classes[kind] > 0.7);
 
 /** Returns the key in SMALL_PET_CLASSES of the subject, or null. ImageNet lacks most parrots, but their heads are alike. */
 export function findSmallPetSpecies({ classes, animals }) {

@@ -1,11 +1,11 @@
 import { containsPoint, getDistance, getRegionArea } from '../../drawing/curves';
 import { transformPoints } from '../../drawing/drawing';
 import { getRasterSize } from '../../page/pageSize';
-import { getArea, getCenter } from '../../photo/rects';
+import { getArea, getBoundingRect, getCenter, getCorners } from '../../photo/rects';
+import { findPetKind } from '../classes/identifySubject';
 import { assembleHead } from './assembleHead';
 import { combineEvidence } from './combineEvidence';
 import { examineHead, findLyingHeads } from './examineHead';
-import { guessHead } from './guessHead';
 import { measureEvidence } from './partEvidence';
 import { isConfident, isProbable, isSameHead, selectAnimals } from './selectAnimals';
 
@@ -22,7 +22,6 @@ const MIN_CANDIDATE_SCORE = -8;
 const MIN_SECOND_SCORE = -3;
 /** A face that is too small to show its parts scores its own evidence, less this. */
 const PARTLESS_PENALTY = 3;
-const MIN_PET_PROBABILITY = 0.7;
 /** As a share of a human face's width. */
 const HUMAN_HEAD_RADIUS = 0.55;
 
@@ -90,14 +89,14 @@ export async function findAnimals(runner, layer, { silhouette, faces, furRegion 
     if (isExpected && !heads.some(isConfident) && heads.some(isProbable)) {
         heads.push(...(await findLyingHeads(runner, layer, heads.find(isProbable), isOnSubject)));
     }
-    const petKind = (isExpected && ['dog', 'cat'].find((kind) => classes[kind] > MIN_PET_PROBABILITY)) || null;
-    const animals = selectAnimals(heads, { isExpected, petKind });
-    return petKind && animals.length + faces.length === 0 ? [guessHead(silhouette, petKind)] : animals;
+    const petKind = (isExpected && findPetKind(classes)) || null;
+    return selectAnimals(heads, { isExpected, petKind });
 }
 
 /** `placement` is `{ scale, x, y }`. */
 export function transformHead(head, placement) {
     const [center, ...eyes] = transformPoints([head.center, ...head.eyes], placement);
     const nose = head.nose && transformPoints([head.nose], placement)[0];
-    return { ...head, eyes, nose, center, size: head.size * placement.scale };
+    const bodyRect = head.bodyRect && getBoundingRect(transformPoints(getCorners(head.bodyRect), placement));
+    return { ...head, eyes, nose, center, bodyRect, size: head.size * placement.scale };
 }

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { BREEDS } from '../../../../src/graphics/subject/classes/breeds';
 import { createEllipse } from '../../../../src/graphics/drawing/shapes';
 import { FILTER_PRESETS } from '../../../../src/utilities/create/filterPresets';
 import { createRange } from '../../../../src/utilities/math/series';
@@ -18,7 +19,7 @@ const DOG = {
     isCat: false,
     eyeEvidences: [4, 4],
     traits: PLAIN_TRAITS,
-    breed: { ...DOG_BREED, hasLongFur: true },
+    breed: { ...DOG_BREED, coat: 'long' },
 };
 
 const createPicture = (pet, shapes) => ({
@@ -59,24 +60,20 @@ test('draws finite points wherever the detector puts a face', async () => {
         angle: fc.integer({ min: -90, max: 90 }),
         isCat: fc.boolean(),
         traits: fc.constantFrom(PLAIN_TRAITS, { longFur: 4, tabby: 4 }),
-        breed: fc.record({
-            ears: fc.constantFrom('tall', 'pointed', 'folded', 'hanging', 'long'),
-            muzzle: fc.constantFrom('flat', 'short'),
-            size: fc.constantFrom('small', 'large'),
-            tail: fc.constantFrom('plain', 'curled'),
-            marking: fc.constantFrom(null, 'blaze', 'spots'),
-            hasLongFur: fc.boolean(),
-            hasBeard: fc.boolean(),
-        }),
-        isOtherSpecies: fc.boolean(),
+        breed: fc.constantFrom(...Object.values(BREEDS)),
         eyeEvidences: fc.constantFrom([4], [-1]),
     });
-    async function hasFinitePoints(pet) {
-        const { strokes, fills } = (await convertPicture({ ...createPicture(pet, HAIRS), canComplete: true })).drawing;
+    async function hasFinitePoints(pet, isCartoon) {
+        const picture = { ...createPicture(pet, HAIRS), canComplete: true, isCartoon, looks: [] };
+        const { strokes, fills } = (await convertPicture(picture)).drawing;
         return [...strokes.flatMap(({ points }) => points), ...fills.flat(2)].every(({ x, y }) =>
             Number.isFinite(x + y),
         );
     }
 
-    await fc.assert(fc.asyncProperty(pets, hasFinitePoints), { seed: 12, numRuns: 8, endOnFailure: true });
+    await fc.assert(fc.asyncProperty(pets, fc.boolean(), hasFinitePoints), {
+        seed: 12,
+        numRuns: 8,
+        endOnFailure: true,
+    });
 });

@@ -76,7 +76,7 @@ test('gives a spotted cat spots to color', async () => {
 });
 
 test('draws the locks of a beard below the chin', async () => {
-    const page = await convertPet({ contours: [HANGING_HEAD, TALL_BODY], breed: { hasBeard: true } });
+    const page = await convertPet({ contours: [HANGING_HEAD, TALL_BODY], breed: { coat: 'shaggy' } });
 
     expect(countLinesInRow(page, 54, [-25, 25])).toBeGreaterThanOrEqual(4);
 });

@@ -1,5 +1,5 @@
-export const PLAIN_TRAITS = { longFur: -4, tabby: -4 };
+import { BREEDS } from '../../../../src/graphics/subject/classes/breeds';
 
-const PLAIN_BREED = { size: 'medium', tail: 'plain', marking: null, hasLongFur: false, hasBeard: false };
-export const DOG_BREED = { ...PLAIN_BREED, ears: 'hanging', muzzle: 'long' };
-export const CAT_BREED = { ...PLAIN_BREED, ears: 'wide', muzzle: 'short' };
+export const PLAIN_TRAITS = { longFur: -4, tabby: -4 };
+export const DOG_BREED = BREEDS.labrador;
+export const CAT_BREED = BREEDS.shorthair;

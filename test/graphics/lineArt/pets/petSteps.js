@@ -21,31 +21,40 @@ export const TALL_BODY = createSymmetricShape([[0, 0], [36, 0], [36, 100], [42, 
 export const LYING_BODY = createEllipse({ x: 75, y: 45 }, 115, 60, 60);
 
 /** Returns a pet of the Picture whose eyes lie around `x`. */
-export const createPet = ({ x = 0, isCat = false, traits, breed, isOtherSpecies } = {}) => ({
+export const createPet = ({ x = 0, isCat = false, traits, breed } = {}) => ({
     eyes: [-20, 20].map((offset) => toPicture({ x: x + offset, y: 0 })),
     nose: toPicture({ x, y: 26 }),
     size: 36 * UNIT,
     angle: 0,
     eyeEvidences: [4, 4],
     isCat,
-    isOtherSpecies,
     traits: { ...PLAIN_TRAITS, ...traits },
     breed: { ...(isCat ? CAT_BREED : DOG_BREED), ...breed },
 });
 
 /** Resolves to the page, whose `getArea(x, y)` gives the label of the area that Fill would color, or 0 on ink. */
-export async function convertPet({ contours, shapes = [], canComplete = false, pets, ...pet }) {
-    const { drawing, silhouette, isRedrawn } = await convertPicture({
+export async function convertPet({
+    contours,
+    shapes = [],
+    canComplete = false,
+    isCartoon = false,
+    looks = [],
+    pets,
+    ...pet
+}) {
+    const { drawing, ...figure } = await convertPicture({
         ...createWholePicture(drawPhoto('#C08040', shapes, PHOTO_SIZE)),
         boundaries: drawPhoto('#A0A0A0'),
         silhouette: uniteContours(contours.map((contour) => [contour.map(toPicture)])),
         hasBackground: false,
         canComplete,
+        isCartoon,
+        looks,
         cutEdges: {},
         pets: pets ?? [createPet(pet)],
     });
     const { areas, getLabel } = labelPaperAreas(drawing);
-    return { silhouette, isRedrawn, areaCount: areas.length, getArea: (x, y) => getLabel(toPicture({ x, y })) };
+    return { ...figure, areaCount: areas.length, getArea: (x, y) => getLabel(toPicture({ x, y })) };
 }
 
 export function countLinesInRow({ getArea }, y, [left, right]) {

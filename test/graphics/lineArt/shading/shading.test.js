@@ -49,7 +49,7 @@ describe('a redrawn subject', () => {
     const shadeSubject = (hairRegion = []) =>
         createShading(
             { silhouette, isRedrawn: true },
-            { anatomy: { faces: [], findHairRegion: () => hairRegion }, pets: [] },
+            { cartoon: { faces: [], findHairRegion: () => hairRegion } },
             createRenderer(skia),
         );
 

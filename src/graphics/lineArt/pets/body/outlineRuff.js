@@ -2,7 +2,7 @@ import { clamp } from '../../../../utilities/clamp';
 import { createRange, getMean } from '../../../../utilities/math/series';
 import { getBounds, resampleCurve } from '../../../drawing/curves';
 import { createShape, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
-import { traceEdge } from '../../anatomy/layers';
+import { traceEdge } from '../../layers';
 import { createPart, MARGINS, setMargin } from '../../anatomy/parts';
 import { SIDES } from '../../featureKit/faceSpace';
 

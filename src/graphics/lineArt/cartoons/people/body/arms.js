@@ -1,0 +1,44 @@
+import { transformLayer } from '../../../../drawing/stackLayers';
+import { createLayer } from '../../../layers';
+import { drawHand, HAND_RADIUS } from './hands';
+import { bendArm, outlineHem, outlineTube, shortenLimb } from './limb';
+
+/** From the shoulder, in radii of the build. */
+const RADII = { skin: [1.05, 0.98, 0.86, 0.8, 0.62], short: [1.12, 1.22], long: [1.12, 1.14, 1.08, 1, 0.8] };
+
+function drawSleeve(arm, { sleeves: length, pattern }, radius) {
+    const sleeve = length === 'short' ? shortenLimb(arm, 0.56) : arm;
+    const radii = RADII[length].map((share) => share * radius);
+    const cuff = outlineHem(sleeve, 1.4 * radius, (length === 'short' ? 0.45 : 0.65) * radius);
+    const stripes = (pattern === 'stripes' ? [0.02, 0.25] : []).map((share) =>
+        outlineHem(shortenLimb(arm, share), 1.4 * radius),
+    );
+    return createLayer(outlineTube(sleeve, radii), { trims: [cuff, ...stripes] });
+}
+
+/** Returns the `layers` of a right arm in a `gesture` of gestures.js, and the `hand` among them. */
+export function drawArm(gesture, outfit, build) {
+    const { angles, hand, wristAngle = angles[1] } = gesture;
+    const { radius } = build;
+    const { sleeves } = outfit;
+    const arm = bendArm(gesture, build);
+    const skin = outlineTube(
+        arm,
+        RADII.skin.map((share) => share * radius),
+    );
+    const handLayer = transformLayer(drawHand(hand), {
+        ...arm[2],
+        angle: -wristAngle,
+        scale: radius / HAND_RADIUS,
+        isMirrored: hand === 'spread',
+    });
+
+    return {
+        hand: handLayer,
+        layers: [
+            ...(sleeves === 'long' ? [] : [createLayer(skin)]),
+            handLayer,
+            ...(sleeves === 'none' ? [] : [drawSleeve(arm, outfit, radius)]),
+        ],
+    };
+}

@@ -1,0 +1,79 @@
+import { findBest } from '../../../../../utilities/math/series';
+import { intersectInk, uniteContours } from '../../../../drawing/clipping';
+import { getSignedArea } from '../../../../drawing/curves';
+import { createEllipse, positionShape } from '../../../../drawing/shapes';
+import { transformLayer } from '../../../../drawing/stackLayers';
+import { addFlippedCurve, createLayer, drawSymmetricTemplate, drawTemplate, parseCurve } from '../../../layers';
+import { SIDES } from '../../../featureKit/faceSpace';
+import { bendLimb, outlineHem, outlineTube, shortenLimb } from './limb';
+import { drawShoe } from './shoes';
+import { drawSkirt, hasSkirt } from './skirt';
+
+/** From the hip, in radii of the build. */
+const RADII = { skin: [1.3, 1.24, 1.06, 1.02, 0.74], shorts: [1.45, 1.5], trousers: [1.45, 1.42, 1.3, 1.22, 1.1] };
+
+// These are in tenths of a leg's radius. The pocket is from where the shirt's hem crosses the hip, and the laps of
+// legs that point at the viewer are from between the hips.
+const POCKET = 'M-13 0 Q-10 13 6 14.5';
+const OPEN_LAP = { edge: 'M0-10 H24 C40-8 54 4 52 20 C50 36 26 32 0 21', folds: 'M2 20 Q8 10 17 6' };
+const CROSSED_LAP = {
+    edge: 'M-24-10 H24 C44-6 64 2 61 17 C58 32 20 34 0 36 C-20 34-58 32-61 17 C-64 2-44-6-24-10',
+    seams: 'M40 10 Q10 14-19 33.5 M-40 10 Q-18 13 1 22',
+};
+
+function outlineLeg(leg, name, radius) {
+    const radii = RADII[name].map((share) => share * radius);
+    return outlineTube(leg, radii);
+}
+
+function drawBareLeg(leg, radius) {
+    const sock = outlineHem(leg, 1.3 * radius, 0.85 * radius);
+    return createLayer(outlineLeg(leg, 'skin', radius), { trims: [sock] });
+}
+
+function drawTrousers(legs, legwear, { legRadius: radius, shoulderX, torsoLength, legBoneLength }) {
+    const tubes =
+        legwear === 'shorts' ? legs.map((leg) => shortenLimb(leg, 0.45 + (1.3 * radius) / legBoneLength)) : legs;
+    const [near, far] = tubes.map((tube) => outlineLeg(tube, legwear, radius));
+    const region = uniteContours([[createEllipse({ x: 0, y: torsoLength }, shoulderX, radius)], [near], [far]]);
+    const inseam = near.filter(({ y }) => y > torsoLength + (legs[0][1].x > 0 ? 0 : 0.9 * radius));
+    const pocket = positionShape(parseCurve(POCKET), { x: shoulderX, y: torsoLength }, radius / 10, radius / 10);
+    return createLayer(findBest(region, getSignedArea).item, {
+        seams: intersectInk({ strokes: [{ points: inseam }], fills: [] }, [far]).strokes.map(({ points }) => points),
+        trims: [
+            ...tubes.map((tube) => outlineHem(tube, (legwear === 'shorts' ? 1.55 : 1.15) * radius, 0.6 * radius)),
+            ...addFlippedCurve(pocket).filter((_, index) => Math.abs(legs[1 - index][1].x) < 3.2 * radius),
+        ],
+    });
+}
+
+/** Returns the Layers of everything below the waist in a `stance` of stances.js, from back to front. */
+export function drawLegs(stance, outfit, build) {
+    const { legwear } = outfit;
+    const { legRadius: radius, torsoLength, legBoneLength } = build;
+    const boneLength = stance.lap ? 2 * radius : (stance.legScale ?? 1) * legBoneLength;
+    const legs = stance.legs.map(({ angles }, index) =>
+        bendLimb({ x: SIDES[index] * build.hipX, y: torsoLength }, angles, boneLength),
+    );
+    const skirts = hasSkirt(outfit) ? [drawSkirt(legs, outfit, build)] : [];
+    const drawFoot = (kind, index) => drawShoe(kind, stance.legs[index], legs[index][2], radius);
+    const placeLap = (layer) => transformLayer(layer, { y: torsoLength, scale: radius / 10 });
+    if (stance.lap === 'open') {
+        return [placeLap(drawSymmetricTemplate(OPEN_LAP)), ...skirts, drawFoot('sole', 0), drawFoot('sole', 1)];
+    }
+    if (stance.lap === 'crossed') {
+        const drawTuckedFoot = (toeSide) =>
+            drawShoe(
+                'sneaker',
+                { toeSide, shoeAngle: 8 * toeSide },
+                { x: 2.1 * toeSide * radius, y: torsoLength + 2.9 * radius },
+                radius,
+            );
+        return [...SIDES.map(drawTuckedFoot), placeLap(drawTemplate(CROSSED_LAP)), ...skirts];
+    }
+    const drawLowerLeg = (index) => [
+        ...(legwear === 'trousers' ? [] : [drawBareLeg(legs[index], radius)]),
+        drawFoot(hasSkirt(outfit) ? 'strap' : 'sneaker', index),
+    ];
+    return [...[1, 0].flatMap(drawLowerLeg), ...(hasSkirt(outfit) ? skirts : [drawTrousers(legs, legwear, build)])];
+}

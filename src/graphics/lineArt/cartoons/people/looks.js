@@ -1,0 +1,71 @@
+// Applies the looks of utilities/create/looks.js, which the user chooses, over what was read from the photo.
+import { isBaby, isChild } from '../../../subject/classes/classifyFaces';
+import { hasSkirt } from './body/skirt';
+import { PLAIN_GLASSES } from './features/glasses';
+
+const MATURITIES = { baby: 0.05, child: 0.45, adult: 1 };
+
+/** Results of measuring/readHairstyle.js. */
+export const HAIRSTYLES = {
+    short: { cut: 'tousled', hairline: 'tufts' },
+    buzz: { cut: 'cropped', hairline: 'high' },
+    curly: { cut: 'curly', hairline: 'curls', length: 4, width: 63, height: 82 },
+    bob: { cut: 'loose', hairline: 'bangs', length: 54, width: 62 },
+    long: { cut: 'loose', hairline: 'sideParting', length: 98, width: 62 },
+    wavy: { cut: 'loose', hairline: 'centerParting', length: 98, width: 62, isWavy: true },
+    longCurls: { cut: 'curly', hairline: 'curls', length: 95, width: 72, height: 84 },
+    ponytail: { cut: 'smooth', hairline: 'sideParting', tie: 'ponytail' },
+    pigtails: { cut: 'smooth', hairline: 'bangs', tie: 'pigtails' },
+    puffs: { cut: 'smooth', hairline: 'pulledBack', tie: 'puffs' },
+    braids: { cut: 'smooth', hairline: 'centerParting', tie: 'braids' },
+    bun: { cut: 'smooth', hairline: 'pulledBack', tie: 'bun' },
+    bald: { cut: 'bald', hairline: 'bald' },
+};
+
+const getAge = (person) => (isBaby(person) ? 'baby' : isChild(person) ? 'child' : 'adult');
+
+export const chooseMaturity = (person, { age }) => (age && age !== getAge(person) ? MATURITIES[age] : person.maturity);
+
+/** Hair is mostly corrected because a girl was taken for a boy or the reverse, which also decided her lashes and clothes. */
+export function chooseFemininity(femininity, { hair }) {
+    if (hair === 'short' || hair === 'buzz') {
+        return Math.min(femininity, -1);
+    }
+    return HAIRSTYLES[hair]?.tie ? Math.max(femininity, 1) : femininity;
+}
+
+/** Returns a result of measureGroup.js with the hair, the legwear, the hat and the glasses of its `look`. */
+export function applyLook(person) {
+    const { hairstyle, outfit, likeness, look } = person;
+    const {
+        hair,
+        legwear = outfit.legwear,
+        hasHat = Boolean(outfit.hat),
+        hasGlasses = Boolean(likeness.glasses),
+    } = look;
+    return {
+        ...person,
+        hairstyle: hair ? { ...HAIRSTYLES[hair], side: hairstyle.side } : hairstyle,
+        outfit: {
+            ...outfit,
+            legwear: legwear === 'skirt' && hasSkirt(outfit) ? outfit.legwear : legwear,
+            outerwear: hasSkirt({ legwear }) ? null : outfit.outerwear,
+            hat: hasHat ? (outfit.hat ?? 'cap') : null,
+        },
+        likeness: { ...likeness, glasses: hasGlasses ? (likeness.glasses ?? PLAIN_GLASSES) : null },
+    };
+}
+
+/** Returns the look with which a person is drawn. Its `hair` is undefined unless the user chose it. */
+export function describeLook(person) {
+    const { outfit, likeness, look } = person;
+    return {
+        kind: 'person',
+        hair: look.hair,
+        age: getAge(person),
+        legwear: hasSkirt(outfit) ? 'skirt' : outfit.legwear,
+        hasHat: Boolean(outfit.hat),
+        hasGlasses: Boolean(likeness.glasses),
+        ...(person.prop && { hasProp: look.hasProp ?? true }),
+    };
+}

@@ -1,0 +1,115 @@
+import { clamp } from '../../../../../utilities/clamp';
+import { findBest, getMean } from '../../../../../utilities/math/series';
+import { indexRegion } from '../../../../drawing/clipRegion';
+import { getDistance } from '../../../../drawing/curves';
+import { isBaby, isChild, isClassified } from '../../../../subject/classes/classifyFaces';
+import { readFace } from '../../../faces/measuring/readFace';
+import { FACE_SIZE, SIDES } from '../../../featureKit/faceSpace';
+import { applyLook, chooseFemininity, chooseMaturity } from '../looks';
+import { chooseProp } from './chooseProp';
+import { measureHair } from './measureHair';
+import { measurePerson } from './measurePerson';
+import { rateFemininity } from './rateFemininity';
+import { readHairstyle } from './readHairstyle';
+import { readLikeness } from './readLikeness';
+import { readOutfit } from './readOutfit';
+
+/** A face with less than this share of the largest one's size is a bystander's. */
+const MIN_FACE_SHARE = 0.55;
+/** See measureHair.js. */
+const MAX_BABY_HAIR_AREA = 85;
+const MIN_TILT_COSINE = 0.3;
+/** In face sizes, between the faces of two people who touch. */
+const MAX_TOUCHING_DISTANCE = 2.6;
+
+/** Leaves out reflections and people in the background, and a ball or a fist that passed for a face. */
+function excludeBystanders(people) {
+    const showsSkin = ({ head, space, isHead }) =>
+        [-20, 12].some((y) => isHead(space.fromPicture(head.space.toPicture({ x: 0, y }))));
+    const { item: main } = findBest(
+        people,
+        (person) => (1 + showsSkin(person)) * person.head.space.scale * (1 + person.head.space.down.y),
+    );
+    const { scale, down } = main.head.space;
+    const isAlike = ({ head: { space } }) =>
+        space.scale > MIN_FACE_SHARE * scale && space.down.x * down.x + space.down.y * down.y > MIN_TILT_COSINE;
+    const isCompanion = (person) => showsSkin(person) && (isAlike(person) || Boolean(person.detectedFace.bodyRect));
+    return people.filter((person) => person === main || isCompanion(person));
+}
+
+function areTouching({ head: { space } }, other) {
+    const otherSpace = other?.head.space;
+    return (
+        Boolean(other) &&
+        getDistance(space.origin, otherSpace.origin) <
+            (MAX_TOUCHING_DISTANCE * FACE_SIZE * (space.scale + otherSpace.scale)) / 2
+    );
+}
+
+/** A face can mislead. Nobody whose torso is as long as an adult's is a child, and the taller of two children is older. */
+function correctMaturity(person, people) {
+    const measureTorso = ({ stature, space }) => stature * space.scale;
+    const isAsTall = (other) =>
+        person.isGuessed || other.isGuessed
+            ? person.head.space.scale > 0.8 * other.head.space.scale && person.maturity > 0.51
+            : measureTorso(person) > 0.9 * measureTorso(other) && person.maturity > 0.48;
+    const towersOver = ({ detectedFace: { bodyRect }, maturity }) =>
+        maturity > 0.2 && person.detectedFace.bodyRect?.height > 1.6 * bodyRect?.height;
+    if (
+        person.maturity > 0.45 &&
+        people.some(
+            (other) => isChild(other) && other.head.space.scale > 0.7 * person.head.space.scale && towersOver(other),
+        )
+    ) {
+        return 1;
+    }
+    const adult = people.find((other) => other.maturity > person.maturity && !isChild(other) && isAsTall(other));
+    if (adult || !isChild(person) || isBaby(person)) {
+        return (adult ?? person).maturity;
+    }
+    const children = people.filter((other) => isChild(other) && !isBaby(other));
+    const { origin, scale } = person.head.space;
+    const rise = (getMean(children.map(({ head }) => head.space.origin.y)) - origin.y) / (FACE_SIZE * scale);
+    return Math.min(0.65, getMean(children.map(({ maturity }) => maturity)) + 0.1 * clamp(rise, -1, 1));
+}
+
+function addAppearance(measuredPerson, heads, results, renderer) {
+    const { head, look } = measuredPerson;
+    const hair = measureHair(measuredPerson, heads, results);
+    const isToddler = hair.area > MAX_BABY_HAIR_AREA + 2 * Math.abs(head.skullX) || hair.earCover > 0.6;
+    const maturity = chooseMaturity({ maturity: Math.max(measuredPerson.maturity, isToddler ? 0.25 : 0) }, look);
+    const femininity = chooseFemininity(rateFemininity({ ...measuredPerson, maturity, hair }), look);
+    const person = { ...measuredPerson, maturity, hair, femininity, isFeminine: femininity > 0 };
+    const face = head.landmarks && readFace(results.picture, head, renderer);
+    const outfit = readOutfit(person);
+    const likeness = readLikeness({ ...person, isFeminine: person.isFeminine || outfit.hat === 'veil' }, face);
+    return applyLook({ ...person, hairstyle: readHairstyle({ ...person, hat: outfit.hat }), outfit, likeness });
+}
+
+/**
+ * Returns the results of measurePerson from left to right, each with the `likeness`, the `hairstyle` and the `outfit` of
+ * their cartoon. `isTouching` tells for their left and their right whether somebody is close beside them.
+ */
+export function measureGroup(earlierResults, renderer) {
+    const results = { ...earlierResults, isInSilhouette: indexRegion(earlierResults.picture.silhouette).containsPoint };
+    const everybody = results.picture.faces.filter(isClassified).map((face) => measurePerson(face, results, renderer));
+    if (everybody.length === 0) {
+        return [];
+    }
+    const heads = everybody.map(({ head }) => head);
+    const people = excludeBystanders(everybody).sort(
+        (first, second) => first.head.space.origin.x - second.head.space.origin.x,
+    );
+    const maturities = people.map((person) => correctMaturity(person, people));
+    const youngestIndex = maturities.indexOf(Math.min(...maturities));
+    return people.map((measuredPerson, index) => {
+        const person = {
+            ...measuredPerson,
+            look: results.picture.looks[index] ?? {},
+            maturity: maturities[index],
+            isTouching: SIDES.map((side) => areTouching(measuredPerson, people[index + side])),
+        };
+        const prop = chooseProp(person, index === youngestIndex, results, renderer);
+        return addAppearance({ ...person, prop }, heads, results, renderer);
+    });
+}

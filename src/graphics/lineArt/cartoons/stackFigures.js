@@ -1,0 +1,85 @@
+import { subtractContours } from '../../drawing/clipping';
+import { getBounds, getDirection, getDistance, getSignedArea } from '../../drawing/curves';
+import { mapRegion } from '../../drawing/shapes';
+import { stackLayers } from '../../drawing/stackLayers';
+import { expandRect, getBoundingRect, getCenter, getCorners } from '../../photo/rects';
+import { clipLayer, mapLayer } from '../layers';
+import { createFaceSpace, FACE_SIZE } from '../featureKit/faceSpace';
+
+/** In square units of a head. A bold line would fill a smaller gap between limbs. */
+const MIN_HOLE_AREA = 900;
+/** A squarer row fills the paper in neither orientation. */
+const MIN_ASPECT = 1.18;
+
+function isOverlapping(...layers) {
+    const [first, second] = layers.map(({ cover }) => getBounds(cover.flat()));
+    return (
+        first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom
+    );
+}
+
+/** Returns `layer` down to `depth` below the hips of its `figures`, or farther if that would leave it about square. */
+function cutBelowHips(layer, figures, depth) {
+    const bounds = getBoundingRect(layer.cover.flat());
+    const minHeight = depth + Math.max(...figures.map(({ hips }) => hips.y)) - bounds.y;
+    const isSquare = Math.max(bounds.width / minHeight, minHeight / bounds.width) < MIN_ASPECT;
+    const height = isSquare ? MIN_ASPECT ** 1.5 * bounds.width : minHeight;
+    const rect = { ...expandRect(bounds, FACE_SIZE), height: FACE_SIZE + height };
+    // A cut through the shins looks like a mistake.
+    return height > bounds.height - FACE_SIZE ? layer : clipLayer(layer, [getCorners(rect)]);
+}
+
+/** Returns the space that puts `cover` inside the picture, since a silhouette is left open along the picture's edge. */
+function fitSpace(cover, { width, height }) {
+    const bounds = getBoundingRect(cover.flat());
+    const scale = 0.95 * Math.min(width / bounds.width, height / bounds.height);
+    const { x, y } = getCenter(bounds);
+    return createFaceSpace({
+        origin: { x: width / 2 - scale * x, y: height / 2 - scale * y },
+        down: { x: 0, y: 1 },
+        scale,
+    });
+}
+
+/**
+ * Stacks `figures` in picture units, down to `cutDepth` below their hips unless that is null. Returns their `silhouette`,
+ * their `ink`, whether the page's bottom ends them as `isCut`, their `palms`, `findHairRegion()`, and their `faces`, which drawFaces takes.
+ */
+export function stackFigures(figures, picture, cutDepth) {
+    const layers = figures.flatMap((figure) => figure.layers);
+    // The time of a union grows with the square of its edges.
+    const stacks = figures.map((figure) => stackLayers(figure.layers));
+    const whole = stacks.length > 1 ? stackLayers(stacks) : stacks[0];
+    const shown = cutDepth === null ? whole : cutBelowHips(whole, figures, cutDepth);
+    const space = fitSpace(shown.cover, picture);
+    const { ink, cover } = mapLayer(shown, space.toPicture);
+
+    function findVisibleRegion(layer) {
+        const frontLayers = layers.slice(layers.indexOf(layer) + 1).filter((front) => isOverlapping(front, layer));
+        return mapRegion(
+            frontLayers.reduce((rest, front) => subtractContours(rest, front.cover), layer.cover),
+            space.toPicture,
+        );
+    }
+
+    function describeFace(layer) {
+        const axis = layer.axis.map(space.toPicture);
+        return {
+            space: createFaceSpace({ origin: axis[0], down: getDirection(...axis), scale: getDistance(...axis) }),
+            contour: layer.cover[0].map(space.toPicture),
+            // A pet's nose lies on its muzzle, and its whiskers reach past its face.
+            visibleRegion: layer.isSkin ? findVisibleRegion(layer) : null,
+            drawInk: layer.drawFeatures,
+        };
+    }
+
+    const isLarge = (contour) => Math.abs(getSignedArea(contour)) > MIN_HOLE_AREA * space.scale ** 2;
+    return {
+        silhouette: cover.filter(isLarge),
+        ink,
+        isCut: shown !== whole,
+        faces: layers.filter(({ axis }) => axis).map(describeFace),
+        palms: figures.flatMap(({ palms }) => palms.map(space.toPicture)),
+        findHairRegion: () => layers.filter(({ isHair }) => isHair).flatMap(findVisibleRegion),
+    };
+}

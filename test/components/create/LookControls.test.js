@@ -1,0 +1,47 @@
+import { render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import LookControls from '../../../src/components/create/LookControls';
+import { pressControl } from '../../support/renderApp';
+
+const CHILD = { kind: 'person', age: 'child', legwear: 'shorts', hasHat: false, hasGlasses: false, isShown: true };
+const CAT = { kind: 'pet', posture: 'sitting', pattern: 'stripes', hasCollar: false, isShown: true };
+
+function StatefulControls({ onChange }) {
+    const [recipe, setRecipe] = useState({ looks: [] });
+
+    function updateRecipe(getChanges) {
+        onChange(getChanges(recipe).looks);
+        setRecipe(getChanges(recipe));
+    }
+
+    return <LookControls recipe={recipe} drawnLooks={[CHILD, CAT]} onUpdateRecipe={updateRecipe} />;
+}
+
+const onChange = jest.fn();
+
+beforeEach(async () => {
+    render(<StatefulControls onChange={onChange} />);
+    await pressControl('Pet', 'radio');
+});
+
+test.each(['Auto', 'Sit', 'Stripes'])('starts a pet with %s, as read from the photo', (name) => {
+    expect(screen.getByRole('radio', { name })).toBeChecked();
+});
+
+test.each(['Hat', 'Tongue'])('offers a cat no switch for %s', (name) => {
+    expect(screen.queryByRole('switch', { name })).toBeNull();
+});
+
+test('stores the choices for a pet after those for the people', async () => {
+    await pressControl('Persian', 'radio');
+    await pressControl('Lie', 'radio');
+    await pressControl('Collar', 'switch');
+
+    expect(onChange).toHaveBeenLastCalledWith([{}, { breed: 'persian', posture: 'lying', hasCollar: true }]);
+});
+
+test('hides the selected member', async () => {
+    await pressControl('Show', 'switch');
+
+    expect(onChange).toHaveBeenLastCalledWith([{}, { isShown: false }]);
+});

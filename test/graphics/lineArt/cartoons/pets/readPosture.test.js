@@ -1,0 +1,42 @@
+import { uniteContours } from '../../../../../src/graphics/drawing/clipping';
+import { containsPoint } from '../../../../../src/graphics/drawing/curves';
+import { createEllipse, createShape, positionShape } from '../../../../../src/graphics/drawing/shapes';
+import { readPosture } from '../../../../../src/graphics/lineArt/cartoons/pets/measuring/readPosture';
+import { getCorners } from '../../../../../src/graphics/photo/rects';
+import { TALL_BODY } from '../../pets/petSteps';
+
+const LYING = [createEllipse({ x: 85, y: 78 }, 140, 58)];
+// prettier-ignore
+const SITTING = [createShape([[-40, 0], [40, 0], [140, 160], [140, 228], [-40, 228]])];
+const STANDING = [
+    createEllipse({ x: 105, y: 95 }, 150, 60),
+    ...[0, 210].map((x) => getCorners({ x, y: 100, width: 35, height: 140 })),
+];
+
+function createBody(shapes, pictureBottom = Infinity) {
+    const contours = uniteContours(shapes.map((shape) => [shape]));
+    const edges = {
+        isOnSubject: ({ x, y }) => containsPoint(contours, { x, y: Math.min(y, pictureBottom - 1) }),
+        isInPicture: ({ y }) => y < pictureBottom,
+    };
+    return { pet: {}, contours, edges };
+}
+
+test.each([
+    ['lying', LYING],
+    ['sitting', SITTING],
+    ['upright', [TALL_BODY]],
+    ['standing', STANDING],
+])('recognizes the posture %s', (name, shapes) => {
+    expect(readPosture(createBody(shapes)).posture).toBe(name);
+});
+
+test.each([-1, 1])('finds the rump on side %i of the head', (side) => {
+    const shapes = LYING.map((shape) => positionShape(shape, { x: 0, y: 0 }, side));
+
+    expect(readPosture(createBody(shapes)).rumpSide).toBe(side);
+});
+
+test('seats a pet whose body the photo does not show', () => {
+    expect(readPosture(createBody(LYING, 70)).posture).toBe('sitting');
+});

@@ -1,0 +1,74 @@
+import { getCenter, getCorners } from '../../../src/graphics/photo/rects';
+import { addBodyRect, findMissedFaces } from '../../../src/graphics/subject/findPeople';
+import { REFINED_INDEXES } from '../../../src/graphics/subject/landmarkIndexes';
+
+const PHOTO = { rect: { x: 0, y: 0, width: 1000, height: 1000 } };
+const BODY = { kind: 'person', score: 0.8, bounds: { x: 400, y: 200, width: 200, height: 500 } };
+const FACE = { bounds: { x: 460, y: 220, width: 80, height: 80 } };
+
+const createBody = (bounds) => ({ ...BODY, bounds: { ...BODY.bounds, ...bounds } });
+
+/** The pose has its hips in the middle of each view, and its head below the crown. */
+function createRunner({ presence = 1, noseZ = -50 } = {}) {
+    const head = {
+        0: [128, 50, noseZ],
+        2: [133, 45],
+        5: [123, 45],
+        7: [140, 48],
+        8: [116, 48],
+        9: [131, 56],
+        10: [125, 56],
+    };
+    const joints = new Float32Array(5 * 39);
+    Object.entries({ ...head, 33: [128, 128], 34: [128, 25.6] }).forEach(([index, values]) =>
+        joints.set(values, 5 * index),
+    );
+    const outputs = {
+        poseLandmarker: { joints, presence: [presence] },
+        faceDetector: { scores: [] },
+        faceLandmarker: Object.fromEntries(
+            ['mesh', 'presenceLogit', ...Object.keys(REFINED_INDEXES)].map((name) => [name, new Float32Array(1500)]),
+        ),
+    };
+    return { readLayer: () => null, runModel: async (modelName) => outputs[modelName] };
+}
+
+const findFaces = (photoContent, pose) =>
+    findMissedFaces(createRunner(pose), PHOTO, { faces: [], objects: [BODY], people: [], ...photoContent });
+
+test('guesses a face at the head of the pose', async () => {
+    const [face] = await findFaces();
+
+    expect(face.isGuessed).toBe(true);
+    expect(getCenter(face.bounds)).toEqual({ x: expect.closeTo(500, 0), y: expect.closeTo(268, 0) });
+});
+
+test('adds only the companion of somebody whose face shows', async () => {
+    const faces = await findFaces({ faces: [FACE], objects: [BODY, createBody({ x: 100 })] });
+
+    expect(faces.map(({ bounds }) => getCenter(bounds).x)).toEqual([expect.closeTo(200, 0)]);
+});
+
+test('finds one face in two boxes of one person', async () => {
+    expect(await findFaces({ objects: [BODY, createBody({ height: 420 })] })).toHaveLength(1);
+});
+
+test('trusts a doubtful body that the segmenter marks too', async () => {
+    expect(await findFaces({ objects: [{ ...BODY, score: 0.4 }], people: [getCorners(BODY.bounds)] })).toHaveLength(1);
+});
+
+test.each([
+    ['a distant person', createBody({ width: 40, height: 100 }), {}],
+    ['somebody half out of the photo', createBody({ x: 0 }), {}],
+    ['a doubtful body', { ...BODY, score: 0.4 }, {}],
+    ['a shape without a pose', BODY, { presence: 0.5 }],
+    ['a small person who faces away', createBody({ width: 120 }), { noseZ: 50 }],
+])('finds no face for %s', async (_, body, pose) => {
+    expect(await findFaces({ objects: [body] }, pose)).toEqual([]);
+});
+
+test('gives a face the body at whose top it lies', () => {
+    const tallBody = createBody({ y: 0, height: 800 });
+
+    expect(addBodyRect(FACE, [tallBody, BODY], PHOTO.rect).bodyRect).toBe(BODY.bounds);
+});

@@ -1,0 +1,39 @@
+import { findProp } from '../../../src/graphics/subject/findProp';
+
+const CHILD = { classes: {}, objects: [], poses: [], faces: [{ bounds: { x: 500, y: 100, width: 100, height: 100 } }] };
+
+const createObject = (kind, bounds, score = 0.9) => ({
+    kind,
+    score,
+    bounds: { x: 300, y: 400, width: 150, height: 150, ...bounds },
+});
+
+test.each([
+    ['bear', 'teddy'],
+    ['ball', 'soccerBall'],
+    ['bicycle', 'bicycle'],
+])('takes an object of the kind %s beside a child for a %s', (kind, expected) => {
+    expect(findProp({ ...CHILD, objects: [createObject(kind)] })).toBe(expected);
+});
+
+test('prefers a bat to its ball', () => {
+    expect(findProp({ ...CHILD, objects: [createObject('ball'), createObject('bat')] })).toBe('bat');
+});
+
+test.each([
+    ['a doubtful ball', createObject('ball', {}, 0.4)],
+    ['a tiny ball', createObject('ball', { width: 30, height: 30 })],
+    ['a distant bicycle', createObject('bicycle', { x: 2000 })],
+    ['a bear that is the child', createObject('bear', { x: 480, y: 80 })],
+])('ignores %s', (_, object) => {
+    expect(findProp({ ...CHILD, objects: [object] })).toBeNull();
+});
+
+test.each([
+    [1, 'guitar'],
+    [0, null],
+])('with %s visible hands, takes the class guitar for %s', (handCount, expected) => {
+    const poses = [{ hands: new Array(handCount).fill({}) }];
+
+    expect(findProp({ ...CHILD, classes: { guitar: 0.5 }, poses })).toBe(expected);
+});
