@@ -18,7 +18,9 @@ export default function SegmentedControl({ label, options, value, onChange, styl
                         onPress={() => onChange(option.value)}
                         style={styles.target}
                     >
-                        <View style={[styles.segment, isSelected && styles.selected]}>
+                        <View
+                            style={[styles.segment, options.length > 3 && styles.narrow, isSelected && styles.selected]}
+                        >
                             <AppText
                                 variant="label"
                                 color={isSelected ? colors.text : colors.secondaryText}
@@ -44,5 +46,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.md,
         borderRadius: radii.card,
     },
+    narrow: { minWidth: sizes.touchTarget - 2 * spacing.xs, paddingHorizontal: spacing.sm },
     selected: { backgroundColor: colors.surface, ...shadows.card },
 });

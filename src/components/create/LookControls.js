@@ -15,23 +15,26 @@ const PICTURE_SIZE = { width: 56, height: 56 };
 /** For each kind of look: the field that is chosen from pictures, and the labels of the other choices. */
 const KINDS = {
     person: {
+        noun: 'Person',
         pictured: { name: 'hair', label: 'Hair', Picture: HairPicture },
         choiceLabels: { age: 'Age', legwear: 'Wears' },
     },
     pet: {
+        noun: 'Pet',
         pictured: { name: 'breed', label: 'Breed', Picture: BreedPicture },
         choiceLabels: { posture: 'Pose', pattern: 'Coat' },
     },
 };
 
+/** Each kind is numbered from the left, and is named only beside the other kind. */
 function listMemberOptions(looks) {
-    const petCount = looks.filter(({ kind }) => kind === 'pet').length;
-    const personCount = looks.length - petCount;
-    const getPetLabel = (index) => (petCount > 1 ? `Pet ${index + 1 - personCount}` : 'Pet');
-    return looks.map(({ kind }, index) => ({
-        value: index,
-        label: kind === 'pet' && personCount > 0 ? getPetLabel(index) : String(index + 1),
-    }));
+    return looks.map((look, index) => {
+        const peers = looks.filter(({ kind }) => kind === look.kind);
+        const number = String(peers.indexOf(look) + 1);
+        const { noun } = KINDS[look.kind];
+        const isNamed = look.kind === 'pet' && peers.length < looks.length;
+        return { value: index, label: peers.length === 1 ? noun : isNamed ? `${noun} ${number}` : number };
+    });
 }
 
 function ChoiceRow({ label, ...controlProps }) {
@@ -73,7 +76,7 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
         <View style={styles.controls}>
             {drawnLooks.length > 1 && (
                 <ChoiceRow
-                    label="From the left"
+                    label="Who"
                     options={listMemberOptions(drawnLooks)}
                     value={memberIndex}
                     onChange={setSelectedIndex}

@@ -1,5 +1,5 @@
-import { getRamp, interpolateValues, splitIntoRuns } from '../../utilities/math/series';
-import { getDistance, getLength, resampleCurve, simplifyCurve } from '../drawing/curves';
+import { createRange, getRamp, interpolateValues, splitIntoRuns } from '../../utilities/math/series';
+import { getDistance, getLength, interpolatePoints, resampleCurve, simplifyCurve } from '../drawing/curves';
 import { smoothLumps } from './bodies/smoothLumps';
 import { indexEdges, snapToEdges } from './edges/snapToEdges';
 import { fitSilhouette } from './faces';
@@ -14,6 +14,7 @@ const MIN_STROKE_LENGTH = 70;
 /** Over these distances from a face, in its sizes, the silhouette widens from this multiple of the face's outline. */
 const NARROWING_RAMP = [0.6, 1.8];
 const FACE_WIDTH_FACTOR = 1.4;
+const MAX_SEGMENT_LENGTH = 40;
 
 /** Fits each stretch of a closed `line` that is not on the picture's edge. */
 function fitContour(line, size, kind, snapLine) {
@@ -79,6 +80,15 @@ function splitAtEdges(contour, { width, height }) {
     return runs.filter((run) => getLength(run) > MIN_STROKE_LENGTH).map((run) => ({ points: run, isClosed: false }));
 }
 
+/** A width changes only at a point, so a long segment would end in a step. */
+function splitLongSegments(points) {
+    return points.flatMap((end, index) => {
+        const start = points[index - 1] ?? end;
+        const count = Math.ceil(getDistance(start, end) / MAX_SEGMENT_LENGTH);
+        return count > 1 ? createRange(1, count).map((step) => interpolatePoints(start, end, step / count)) : [end];
+    });
+}
+
 /** Splits `stroke` into strokes that narrow to the width of the pen beside each of `features`, which it would swamp. */
 function narrowBesideFeatures(stroke, features) {
     function getWidthBeside(point, { center, size, outlineWidth }) {
@@ -88,7 +98,7 @@ function narrowBesideFeatures(stroke, features) {
 
     const getWidth = (point) =>
         Math.round(features.reduce((width, feature) => Math.min(width, getWidthBeside(point, feature)), stroke.width));
-    const points = stroke.isClosed ? [...stroke.points, stroke.points[0]] : stroke.points;
+    const points = splitLongSegments(stroke.isClosed ? [...stroke.points, stroke.points[0]] : stroke.points);
     const runs = splitIntoRuns(points, getWidth);
     return runs.length === 1
         ? [stroke]

@@ -12,9 +12,9 @@ import { drawSmallPets } from './smallPets';
 import { stackFigures } from './stackFigures';
 
 /** Beside people, by a pet's build. */
-const PET_SCALES = { small: 0.68, stocky: 0.7, low: 0.7, medium: 0.76, large: 0.84 };
+const PET_SCALES = { small: 0.68, stocky: 0.7, low: 0.7, medium: 0.76, broad: 0.76, large: 0.84 };
 /** Of a pet with a smaller head than another's. */
-const MIN_RELATIVE_SCALE = 0.75;
+const MIN_RELATIVE_SCALE = 0.65;
 
 /** A page needs somebody, so the first stays if the user hides all. */
 function selectShown(members) {
@@ -29,7 +29,7 @@ function drawPetInRow(pet, index, { memberCount, hasPeople, maxHeadSize }) {
     }
     const isAtEnd = index === 0 || index === memberCount - 1;
     const posture = pet.look.posture ?? (isAtEnd && !hasPeople ? 'sitting' : 'upright');
-    const scale = PET_SCALES[pet.build] * Math.max(MIN_RELATIVE_SCALE, Math.sqrt(pet.headSize / maxHeadSize));
+    const scale = PET_SCALES[pet.build] * Math.max(MIN_RELATIVE_SCALE, pet.headSize / maxHeadSize);
     return placeFigure(
         drawPet({ ...pet, posture, rumpSide: index === 0 ? -1 : 1, hidesTail: posture === 'upright' && !isAtEnd }),
         { scale },

@@ -8,8 +8,8 @@ import { createFaceSpace, FACE_SIZE } from '../featureKit/faceSpace';
 
 /** In square units of a head. A bold line would fill a smaller gap between limbs. */
 const MIN_HOLE_AREA = 900;
-/** A squarer row fills the paper in neither orientation. */
-const MIN_ASPECT = 1.18;
+/** The height in widths at which a row fills an upright page. */
+const PAGE_ASPECT = 1.42;
 
 function isOverlapping(...layers) {
     const [first, second] = layers.map(({ cover }) => getBounds(cover.flat()));
@@ -18,12 +18,11 @@ function isOverlapping(...layers) {
     );
 }
 
-/** Returns `layer` down to `depth` below the hips of its `figures`, or farther if that would leave it about square. */
+/** Returns `layer` down to `depth` below the hips of its `figures`, or as much farther as fills an upright page. */
 function cutBelowHips(layer, figures, depth) {
     const bounds = getBoundingRect(layer.cover.flat());
     const minHeight = depth + Math.max(...figures.map(({ hips }) => hips.y)) - bounds.y;
-    const isSquare = Math.max(bounds.width / minHeight, minHeight / bounds.width) < MIN_ASPECT;
-    const height = isSquare ? MIN_ASPECT ** 1.5 * bounds.width : minHeight;
+    const height = bounds.width > minHeight ? minHeight : Math.max(minHeight, PAGE_ASPECT * bounds.width);
     const rect = { ...expandRect(bounds, FACE_SIZE), height: FACE_SIZE + height };
     // A cut through the shins looks like a mistake.
     return height > bounds.height - FACE_SIZE ? layer : clipLayer(layer, [getCorners(rect)]);

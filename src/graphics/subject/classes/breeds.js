@@ -6,7 +6,7 @@ import { createRange } from '../../../utilities/math/series';
  * - `ears`: 'small', 'pointed', 'tall', 'round', 'wide', 'folded', 'hanging' or 'long'
  * - `muzzle`: 'flat', 'short' or 'long'
  * - `coat`: 'short', 'long', 'curly', or 'shaggy' with a beard. One that `hasRuff` is thick around the neck.
- * - `build`: 'small', 'medium', 'large', 'stocky' or 'low'
+ * - `build`: 'small', 'medium', 'large', 'stocky', 'broad' or 'low'
  * - `tail`: 'plain', 'curled' or 'stub'
  * - `face` and `pattern`: the usual markings of the head and of the body
  */
@@ -62,12 +62,13 @@ const DOGS = {
         coat: 'shaggy',
     },
     yorkshire: { classes: [186, 187, 192, 193, 199, 201, 203], ...SMALL, ears: 'pointed', coat: 'shaggy' },
-    staffordshire: { classes: [169, 171, 172, 179, 180], ears: 'folded', build: 'medium' },
+    staffordshire: { classes: [169, 171, 172, 179, 180], ears: 'folded', build: 'broad' },
     boxer: { classes: [242, 243], ears: 'folded', muzzle: 'flat' },
     pug: { classes: [254, 262], build: 'stocky', ears: 'folded', muzzle: 'flat', tail: 'curled' },
     collie: { classes: [230, 231, 232], ears: 'folded', coat: 'long', face: 'blaze', pattern: 'patches' },
     frenchBulldog: { classes: [195, 245], build: 'stocky', ears: 'round', muzzle: 'flat', tail: 'stub' },
-    chihuahua: { classes: [151, 158, 237, 268], ...SMALL, ears: 'tall' },
+    chihuahua: { classes: [151, 158, 268], ...SMALL, ears: 'tall' },
+    pinscher: { classes: [237], build: 'small', ears: 'tall' },
     papillon: { classes: [157], ...SMALL, ears: 'tall', coat: 'long', face: 'blaze' },
     shepherd: { classes: [224, 225, 235], ears: 'tall', hasRuff: true },
     doberman: { classes: [173, 227, 236], ears: 'tall' },
@@ -75,7 +76,7 @@ const DOGS = {
     corgi: { classes: [263, 264], ears: 'tall', build: 'low', hasRuff: true, face: 'blaze' },
     husky: { classes: [174, 248, 249, 250], ...SPITZ, face: 'cheeks' },
     // A Shiba Inu is taken for a dingo.
-    shiba: { classes: [223, 273], ...SPITZ, build: 'medium', face: 'cheeks' },
+    shiba: { classes: [223, 273], ears: 'small', tail: 'curled', build: 'medium', face: 'jowls' },
     pomeranian: { classes: [259], ...SPITZ, ...SMALL, ears: 'small', coat: 'long' },
     samoyed: { classes: [258, 260, 261], ...SPITZ, ears: 'small', build: 'medium', muzzle: 'short', coat: 'long' },
 };
@@ -97,4 +98,4 @@ export const SPECIES_CLASSES = {
     cat: Object.values(CATS).flatMap(({ classes }) => classes),
 };
 /** A hairless cat is taken for a small dog with tall ears. */
-export const HAIRLESS_CLASSES = [...DOGS.chihuahua.classes, ...DOGS.frenchBulldog.classes];
+export const HAIRLESS_CLASSES = [...DOGS.chihuahua.classes, ...DOGS.pinscher.classes, ...DOGS.frenchBulldog.classes];

@@ -14,7 +14,7 @@ const measureHead = ({ eyes, size }) => ({
     size: Math.max(0.95 * size, getDistance(...eyes)),
 });
 
-/** True if a rough subject is one sharp dog or cat with both its eyes and all of its head, and little of its body. */
+/** True if a rough subject is one sharp dog or cat from the front, with all of its head, and little of its body. */
 export function canBePetPortrait({ pets, faces, silhouette }, [photo, closeUp = photo]) {
     if (faces.length > 0 || pets.length !== 1 || pets[0].isGuessed || pets[0].eyes.length < 2) {
         return false;
@@ -22,11 +22,15 @@ export function canBePetPortrait({ pets, faces, silhouette }, [photo, closeUp = 
     const { bridge, size } = measureHead(pets[0]);
     const { left, right, bottom } = getBounds(silhouette.flat());
     const depth = (bottom - bridge.y) / size;
+    // Tracing loses the far ear of a turned head.
+    const [leftSpan, rightSpan] = pets[0].eyes.map((eye) => getDistance(eye, pets[0].nose));
+    const isTurned = Math.abs(leftSpan - rightSpan) > size / 4;
     const isHeadCut = [size / 10, photo.rect.width - size / 10].some((x) =>
         containsPoint(silhouette, { x, y: bridge.y }),
     );
     return (
         !isHeadCut &&
+        !isTurned &&
         (size * closeUp.image.width()) / closeUp.rect.width > MIN_PIXEL_COUNT &&
         depth > EXTENT.minDepth &&
         depth < EXTENT.maxDepth &&

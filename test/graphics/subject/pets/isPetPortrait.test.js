@@ -4,14 +4,20 @@ import { canBePetPortrait, endsLevel } from '../../../../src/graphics/subject/pe
 const RECT = { x: 0, y: 0, width: 1000, height: 1000 };
 
 /** The eyes are 200 apart. */
-function createSubject({ eyeY = 450, bottom = 1000, cutLine = null, coat = 'short' } = {}) {
-    const pet = { eyes: [400, 600].map((x) => ({ x, y: eyeY })), size: 200, breed: { coat } };
+function createSubject({ eyeY = 450, noseX = 500, bottom = 1000, cutLine = null, coat = 'short' } = {}) {
+    const pet = {
+        eyes: [400, 600].map((x) => ({ x, y: eyeY })),
+        nose: { x: noseX, y: eyeY + 150 },
+        size: 200,
+        breed: { coat },
+    };
     return { pets: [pet], faces: [], cutLine, silhouette: [getCorners({ x: 200, y: 0, width: 600, height: bottom })] };
 }
 
 test.each([
     ['a sharp head and chest', {}, 1000, true],
     ['a blurred head and chest', {}, 400, false],
+    ['a turned head', { noseX: 620 }, 1000, false],
     ['a pet whose legs show', { eyeY: 100 }, 1000, false],
 ])('tells whether %s can be a portrait', (_, options, pixelWidth, expected) => {
     expect(canBePetPortrait(createSubject(options), [{ rect: RECT, image: { width: () => pixelWidth } }])).toBe(

@@ -27,10 +27,10 @@ function planCradle(build) {
 function planLift(build) {
     const { shoulder, radius, armBoneLength } = build;
     return {
-        placement: { x: shoulder.x + 0.58 * armBoneLength, y: shoulder.y - radius - 82, angle: 8, scale: 0.82 },
+        placement: { x: shoulder.x + 0.5 * armBoneLength, y: shoulder.y - radius - 78, angle: 8, scale: 0.82 },
         gestures: [
             fitGesture(GESTURES.onHip, build),
-            { angles: [66, 186], hand: 'relaxed', front: 'hand', wristAngle: 212 },
+            { angles: [92, 166], hand: 'relaxed', front: 'forearm', wristAngle: 200, isUnderBaby: true },
         ],
     };
 }
@@ -59,7 +59,7 @@ function addBaby(plan, babyPlan, side) {
             backdrop: [],
             held: [],
             headTilt: 0,
-            gestures: orderArms([GESTURES.spread, GESTURES.stretching], side),
+            gestures: orderArms([GESTURES.spread, GESTURES.cheering], side),
             placement: { ...placement, x: side * placement.x, angle: side * placement.angle },
         },
     };

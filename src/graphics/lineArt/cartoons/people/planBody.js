@@ -57,7 +57,7 @@ function readStance(person) {
     };
 }
 
-function planGestures(person, { stance, heading, build }) {
+function planGestures(person, { stance, heading, build, isCut }) {
     const arms = readArms(person);
     if (stance.gestures) {
         return orderArms(stance.gestures, heading);
@@ -73,6 +73,10 @@ function planGestures(person, { stance, heading, build }) {
             heading,
         );
     }
+    // The page would cut through a hand on the hip.
+    if (isCut && !arms.some(Boolean)) {
+        return [GESTURES.resting, GESTURES.resting].map((gesture) => fitGesture(gesture, build));
+    }
     const armDrop = build.armDrop - (hasSkirt(person.outfit) ? SKIRT_CLEARANCE : 0);
     return chooseGestures(arms, build, { isSeated: stance.lap === 'open', armDrop });
 }
@@ -86,7 +90,7 @@ export function planBody(person, isCut) {
     const build = createBuild(interpolateValues(...MATURITY_RANGES[isCut ? 'cut' : 'whole'], maturity), isFeminine);
     const { stance: ownStance, heading } = readStance(person);
     const stance = isCut ? STANCES.standing : ownStance;
-    const freeGestures = planGestures(person, { stance, heading, build });
+    const freeGestures = planGestures(person, { stance, heading, build, isCut });
     return {
         person,
         build,

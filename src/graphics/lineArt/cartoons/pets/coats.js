@@ -30,8 +30,6 @@ const COATS = {
     curly: (curve) => curlCurve(curve, 17),
 };
 
-export const hasMane = ({ coat, hasRuff }) => coat === 'long' && Boolean(hasRuff);
-
 /** Returns the contour of `edge` in a `coat`. */
 export function outlineFur(edge, coat) {
     const curves = parseCurves(edge);

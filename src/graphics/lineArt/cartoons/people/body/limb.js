@@ -35,7 +35,11 @@ export function reachPoint(target, { shoulder, armBoneLength }, elbowSide = 1) {
 export const bendArm = ({ angles }, { shoulder, armBoneLength }) => bendLimb(shoulder, angles, armBoneLength);
 
 export function locatePalm(gesture, build) {
-    return moveToward(bendArm(gesture, build)[2], toRadians(gesture.angles[1]), 1.1 * build.radius);
+    return moveToward(
+        bendArm(gesture, build)[2],
+        toRadians(gesture.wristAngle ?? gesture.angles[1]),
+        1.1 * build.radius,
+    );
 }
 
 /** Returns the first bone of `limb`, up to a `share` of its length. */

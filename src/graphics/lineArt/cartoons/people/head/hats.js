@@ -14,7 +14,11 @@ function drawBeanie() {
         over: [
             transformLayer(bobble, { y: -94, scale: 0.45 }),
             ...drawHalves(
-                { edge: 'M0-86 C32-86 54-66 56-30 H0', folds: 'M10-80 Q22-70 25-55', ornaments: 'M0-68 Q30-68 52-56' },
+                {
+                    edge: 'M0-86 C32-86 54-66 56-30 L0-42',
+                    folds: 'M10-80 Q22-70 25-55',
+                    ornaments: 'M0-68 Q30-68 52-56',
+                },
                 { edge: 'M0-51 Q36-50 58-36 Q62-24 56-14 Q34-31 0-32', trims: ribs.join('') },
             ),
         ],

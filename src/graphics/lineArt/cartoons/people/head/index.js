@@ -33,6 +33,12 @@ const ORNAMENTS = {
 
 const isWrapped = (hat) => ['hood', 'scarf', 'veil'].includes(hat);
 
+function chooseHairline({ hairline }, hat) {
+    // Only slivers of a short fringe would show under a brim.
+    const isHidden = hat && !isWrapped(hat) && hat !== 'bridalVeil' && ['sweep', 'spikes', 'wisps'].includes(hairline);
+    return hat === 'veil' || isHidden ? 'pulledBack' : hairline;
+}
+
 const hidesEars = ({ cut, length }) => cut === 'loose' || (cut === 'curly' && length > 30);
 
 /** Returns the Layers of the hair behind the face, as far as the `hat` shows it. */
@@ -58,7 +64,7 @@ function drawHair(hairstyle, hairlineLines, hat) {
 export function drawHead({ likeness, hairstyle, outfit: { hat } }) {
     const isMirrored = hairstyle.side < 0;
     const sweepLayer = (layer) => transformLayer(layer, { isMirrored });
-    const { edge, lines } = outlineHairline(hat === 'veil' ? 'pulledBack' : hairstyle.hairline);
+    const { edge, lines } = outlineHairline(chooseHairline(hairstyle, hat));
     const face = createLayer([...(isMirrored ? reverseCurve(flipCurve(edge)) : edge), ...outlineJaw(likeness)]);
     const hair = drawHair(hairstyle, lines, hat).map(sweepLayer);
     const ears = isWrapped(hat) || hidesEars(hairstyle) ? [] : drawEars(likeness);

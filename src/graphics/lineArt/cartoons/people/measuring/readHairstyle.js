@@ -90,8 +90,8 @@ function readCut(person) {
     if (earCover < 0.3 && Math.min(...hair.chestAreas) > 12 && hair.amplitude > 0.5) {
         return { cut: 'smooth', hairline: chooseLongHairline(hair, true), tie: 'braids' };
     }
-    // The back of a turned head passes for hair over its ear.
-    const hangsLoose = earCover * (person.head.profileDirection ? 0.4 : 1) + lowArea / 36 > 0.62;
+    // The back of a turned head passes for hair over its ear, and shows all of a ponytail.
+    const hangsLoose = person.head.profileDirection ? earCover > 0.4 && lowArea > 12 : earCover + lowArea / 36 > 0.62;
     if (isFlying || (hangsLoose && (isFeminine || (lowArea > 16 && (femininity > -0.8 || earCover > 0.8))))) {
         return {
             cut: 'loose',
@@ -101,7 +101,7 @@ function readCut(person) {
             isWavy: hasWaves(hair),
         };
     }
-    if (lowArea > 5 ? isFeminine : femininity > MIN_TIED_FEMININITY && person.maturity > 0.3 && !hat) {
+    if (lowArea > 5 ? isFeminine : femininity > MIN_TIED_FEMININITY && person.maturity > (hat ? 0.7 : 0.3)) {
         // Hair that is tied back lies flat.
         const isShort = !isChild(person) && lowArea < 3 && hair.fringe[1] > 2;
         return isShort

@@ -12,7 +12,7 @@ import { HELD_THINGS } from './heldThings';
 import { drawBicycle, drawSkateboard } from './rides';
 import { drawBench, drawSwing } from './seats';
 
-const GRIPPING = { angles: [40, 122], hand: 'fist' };
+const GRIPPING = { angles: [40, 122], hand: 'fist', wristAngle: 98 };
 const STEERING = { angles: [56, 78], hand: 'fist' };
 
 const isSeated = (stance) => Boolean(stance.lap) || stance === STANCES.perching;
@@ -45,12 +45,13 @@ function planBasketball(plan, prop) {
 }
 
 function planHeldThing({ build, heading, stance, backdrop }, prop) {
+    const gripping = { ...GRIPPING, angles: [34 - 4 * build.armDrop, 126] };
     const freeGesture = fitGesture(stance.lap === 'open' ? GESTURES.reaching : GESTURES.onHip, build);
     return {
-        gestures: orderArms([freeGesture, GRIPPING], heading),
+        gestures: orderArms([freeGesture, gripping], heading),
         backdrop: [
             ...backdrop,
-            ...HELD_THINGS[prop]().map((layer) => transformLayer(layer, locatePalm(GRIPPING, build))),
+            ...HELD_THINGS[prop]().map((layer) => transformLayer(layer, locatePalm(gripping, build))),
         ],
     };
 }

@@ -2,7 +2,7 @@ import { clamp } from '../../../../../utilities/clamp';
 import { createEllipse } from '../../../../drawing/shapes';
 import { addMirrorImage, createLayer, drawSymmetricTemplate, mirrorCurve, parseCurve } from '../../../layers';
 import { mapLayers } from '../../figure';
-import { drawFurTemplate, drawSymmetricFur, hasMane } from '../coats';
+import { drawFurTemplate, drawSymmetricFur } from '../coats';
 import { POSTURES } from './postures';
 import { drawSpots } from './spots';
 import { drawTail } from './tails';
@@ -13,6 +13,7 @@ const BUILDS = {
     medium: { scaleX: 0.98, scaleY: 0.98, shinShare: 1 },
     large: { scaleX: 1.08, scaleY: 1.06, shinShare: 1.1 },
     stocky: { scaleX: 1.08, scaleY: 0.9, shinShare: 0.7 },
+    broad: { scaleX: 1.12, scaleY: 0.98, shinShare: 0.9 },
     low: { scaleX: 1.05, scaleY: 0.95, shinShare: 0.4 },
 };
 const NECK_Y = 45;
@@ -28,7 +29,7 @@ const TAG = { x: 0, y: 79 };
 
 function drawChest({ coat, hasRuff, isHairless, pattern }) {
     if (coat === 'long' || hasRuff) {
-        return hasMane({ coat, hasRuff }) ? [] : [drawSymmetricTemplate(RUFF)];
+        return [drawSymmetricTemplate(RUFF)];
     }
     const hasBib = coat === 'short' && !isHairless && pattern !== 'spots';
     return hasBib ? [createLayer(mirrorCurve(parseCurve(BIB)), { outlineKind: 'seam' })] : [];
@@ -51,20 +52,21 @@ export function drawBody(pet) {
         ...lines
     } = POSTURES[pet.posture];
 
-    function drawLeg({ sock = '', stripes, patches, ...template }) {
+    const listTufts = (tufts) =>
+        tufts && pattern === 'plain' && !pet.isHairless && { [coat === 'short' ? 'strands' : 'folds']: tufts };
+
+    function drawLeg({ sock = '', stripes, patches, tufts, ...template }) {
         const seams = (hasSocks ? sock : '') + ({ stripes, patches }[pattern] ?? '');
-        const layer = drawFurTemplate({ ...template, seams }, coat);
+        const layer = drawFurTemplate({ ...template, ...listTufts(tufts), seams }, coat);
         return isSymmetric ? addMirrorImage(layer) : [layer];
     }
 
     const marks = lines[pattern] ?? '';
-    const tufts =
-        pattern === 'plain' && !pet.isHairless ? { [coat === 'short' ? 'strands' : 'folds']: lines.tufts } : {};
     const layers = [
         ...(pet.hidesTail ? [] : [drawTail(pet, tail)]),
         ...back.flatMap(drawLeg),
         (isSymmetric ? drawSymmetricFur : drawFurTemplate)(
-            { ...torso, ...tufts, seams: (torso.seams ?? '') + marks },
+            { ...torso, ...listTufts(lines.tufts), seams: (torso.seams ?? '') + marks },
             isSymmetric && coat === 'long' ? 'short' : coat,
         ),
         ...front.flatMap(drawLeg),

@@ -24,8 +24,10 @@ const TAILS = {
     stub: { edge: 'M-14 11 C10 12 28-4 28-24 Q25-33 18-26 Q8-10-14-11' },
 };
 
-function chooseTail({ tail, isCat, coat, hasRuff }) {
-    if (tail !== 'plain') {
+function chooseTail({ tail, isCat, coat, hasRuff, posture }) {
+    // On the ground, a bushy curl would be squeezed against the rump.
+    const isRelaxed = posture !== 'standing' && (coat !== 'short' || hasRuff);
+    if (tail !== 'plain' && !isRelaxed) {
         return tail;
     }
     const shortTail = isCat ? 'cat' : hasRuff ? 'plume' : 'thin';
@@ -36,9 +38,8 @@ function chooseTail({ tail, isCat, coat, hasRuff }) {
 export function drawTail(pet, placement) {
     const { stripes, tip, ...template } = TAILS[chooseTail(pet)];
     const seams = pet.pattern === 'stripes' || (pet.isCat && pet.pattern === 'spots') ? stripes : pet.hasSocks && tip;
-    const isThin = pet.tail === 'curled' && pet.coat === 'short' && !pet.hasRuff;
+    const isThin = pet.tail === 'curled' && pet.muzzle === 'flat' && pet.coat === 'short';
     const coat = pet.hasRuff && pet.coat === 'short' ? 'long' : pet.coat;
     const layer = drawFurTemplate(seams ? { edge: template.edge, seams } : template, coat);
-    const angle = pet.tail === 'curled' && !isThin ? -14 : placement.angle;
-    return transformLayer(layer, { ...placement, angle, scale: isThin ? 0.72 : pet.coat === 'shaggy' ? 0.8 : 1 });
+    return transformLayer(layer, { ...placement, scale: isThin ? 0.72 : pet.coat === 'shaggy' ? 0.8 : 1 });
 }

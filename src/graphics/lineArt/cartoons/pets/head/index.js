@@ -1,7 +1,7 @@
 // In the head space of a cartoon pet, the eyes lie at x = ±22 and y = 0.
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { addFlippedCurve, addMirrorImage, createLayer, drawTemplate, mirrorCurve, parseLines } from '../../../layers';
-import { drawSymmetricFur, hasMane, outlineFur } from '../coats';
+import { drawSymmetricFur, outlineFur } from '../coats';
 import { drawEars } from './ears';
 import { drawFeatures, TURN_SHIFTS } from './features';
 import { drawMuzzle } from './muzzles';
@@ -12,6 +12,7 @@ const SKULLS = {
     long: 'M0-50 C22-50 41-42 45-14 M45-14 C50 6 48 22 39 35 M39 35 Q26 51 0 52',
     short: 'M0-52 C26-52 45-40 49-14 M49-14 C54 6 51 22 40 34 M40 34 Q24 50 0 51',
     flat: 'M0-48 C28-48 47-38 51-12 M51-12 C57 6 57 24 47 37 M47 37 Q32 56 0 56',
+    fluffy: 'M0-52 C28-52 46-42 53-24 M53-24 C66 2 62 32 38 48 M38 48 Q22 58 0 58',
     cat: 'M0-46 C26-46 45-34 50-10 M50-10 C57 6 54 22 42 32 M42 32 Q24 46 0 46',
 };
 /** Each ends under the muzzle or beyond the skull. */
@@ -19,11 +20,12 @@ const MARKINGS = {
     dog: {
         blaze: 'M12-56 C5-36 5-14 8 2 Q9 10 15 18',
         cheeks: 'M15 18 C2 4 4-29 22-29 C38-29 40-4 66 8',
+        jowls: 'M15 18 Q32 8 66 16',
         browSpots: 'M12-18 C12-25 23-26 24-20 C24-14 13-12 12-18',
     },
     cat: {
         blaze: 'M0-24 C3-6 7 13 22 15 Q44 14 64 8',
-        mask: 'M0-27 C8-24 12-19 24-18 C44-16 44 8 32 24 Q24 36 20 50',
+        mask: 'M0-14 C8-10 6 8 14 13 C28 21 20 39 0 39',
         stripes:
             'M0-18 Q4-32 4.5-50 M11-48 Q13-34 13-23 Q20-32 21-46 M58-14 Q46-9 39-6 Q48-3 60-4 M62 2 Q48 5 39 8 Q50 11 62 10',
     },
@@ -31,15 +33,11 @@ const MARKINGS = {
 const WRINKLES = 'M0-27 Q8-31 15-28 M0-35 Q7-39 12-36';
 const FOREHEAD = 'M3-14 Q3-24 5-32';
 const BUSHY_BROW = { edge: 'M7-10 Q10-25 25-25 Q37-23 41-11 Q36-13 32-16 L31-11 Q26-13 23-17 L20-12 Q14-15 7-10' };
-const MANE = {
-    edge: 'M0-50 Q36-50 50-34 M50-34 C74-4 78 52 44 84 M44 84 Q40 98 28 106 Q24 100 23 94 Q15 110 0 116',
-    folds: 'M34 60 Q36 74 31 86 M12 72 Q13 84 9 96',
-};
 const TOPKNOT = { edge: 'M0-68 L1-68 M1-68 C26-68 42-52 36-38 Q22-28 1-30 M1-30 H0' };
 
-/** A mane or hanging ears would leave slivers beside tufted cheeks. */
+/** Hanging ears would leave slivers beside tufted cheeks. */
 function chooseCheekCoat({ coat, ears, hasRuff }) {
-    if (hasMane({ coat, hasRuff }) || ears === 'hanging' || ears === 'long') {
+    if (ears === 'hanging' || ears === 'long') {
         return 'short';
     }
     return hasRuff ? 'long' : coat;
@@ -47,7 +45,10 @@ function chooseCheekCoat({ coat, ears, hasRuff }) {
 
 function drawSkull(pet) {
     const { isCat, muzzle, coat, isHairless, face, turn } = pet;
-    const edge = outlineFur(SKULLS[isCat ? 'cat' : muzzle], chooseCheekCoat(pet));
+    const edge = outlineFur(
+        SKULLS[pet.hasRuff && coat === 'long' ? 'fluffy' : isCat ? 'cat' : muzzle],
+        chooseCheekCoat(pet),
+    );
     const hasWrinkles = isHairless || (muzzle === 'flat' && coat === 'short');
     const turnCurve = (curve) => curve.map(({ x, y }) => ({ x: x + turn * TURN_SHIFTS.eyes, y }));
     const listCurves = (curve) => addFlippedCurve(curve).map(turnCurve);
@@ -62,7 +63,6 @@ export function drawHead(pet) {
     const ears = drawEars(pet);
     const turnLayers = (layers, shift) => layers.map((layer) => transformLayer(layer, { x: turn * shift }));
     return [
-        ...(hasMane(pet) ? [drawSymmetricFur(MANE, coat)] : []),
         ...ears.behind,
         { ...drawSkull(pet), axis: HEAD_AXIS, drawFeatures: (pen) => drawFeatures(pet, pen) },
         ...turnLayers(coat === 'shaggy' ? addMirrorImage(drawTemplate(BUSHY_BROW)) : [], TURN_SHIFTS.eyes),

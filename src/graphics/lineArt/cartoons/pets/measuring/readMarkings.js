@@ -13,14 +13,16 @@ const CHEST = { x: 0, y: 90 };
 /** Returns the marking of a face as the photo shows it, or else as its `breed` has it. */
 function readFace(head, breed) {
     const { patch, edges, isTabby, isGuessed } = head;
-    const isShown = (findEdges) => findEdges(patch, head, edges.isOnSubject).length > 0;
-    if (isGuessed || breed.face === 'cheeks' || ['shaggy', 'curly'].includes(breed.coat)) {
+    if (isGuessed || ['cheeks', 'jowls'].includes(breed.face) || ['shaggy', 'curly'].includes(breed.coat)) {
         return breed.face;
     }
     const conditions = {
         stripes: isTabby,
-        blaze: isShown(findBlaze),
-        mask: breed.isCat && breed.coat === 'long' && isShown(findMask),
+        // The fold over a flat muzzle does not stop a blaze in long fur.
+        blaze:
+            findBlaze(patch, { ...head, ...(breed.coat === 'long' && { muzzleFold: null }) }, edges.isOnSubject)
+                .length > 0,
+        mask: breed.isCat && breed.coat === 'long' && findMask(patch, head, edges.isOnSubject).length > 0,
         browSpots: !breed.isCat && findBrowSpots(patch, head).length > 0,
     };
     return Object.keys(conditions).find((name) => conditions[name]) ?? breed.face;
@@ -34,7 +36,10 @@ const isDyed = ({ lightness, redness, yellowness }) =>
 function showsCollar({ edges, getColor }) {
     const isOnBand = (point) =>
         isDyed(getColor(point)) && [-8, 8].every((dx) => edges.isOnSubject(movePoint(point, dx, 0)));
-    const columns = createRange(-60, 60, 5).filter((x) => createRange(30, 110, 4).some((y) => isOnBand({ x, y })));
+    const measureBand = (x) => createRange(30, 110, 4).filter((y) => isOnBand({ x, y })).length;
+    const columns = createRange(-60, 60, 5)
+        .map(measureBand)
+        .filter((sampleCount) => sampleCount > 0 && sampleCount < 6);
     return columns.length > 6;
 }
 
@@ -50,11 +55,11 @@ export function readMarkings(body, breed) {
         breed.coat === 'short' && findSpots().filter((spot) => !isHidden(spot)).length >= MIN_SPOT_COUNT;
     const plainPattern =
         bodyPatches.some(isLargePatch) && breed.pattern === 'plain' && face !== 'mask' ? 'patches' : breed.pattern;
-    const isTwoTone = ['blaze', 'browSpots', 'cheeks'].includes(face);
+    const isTwoTone = ['blaze', 'browSpots', 'cheeks', 'jowls'].includes(face);
     return {
         face,
         pattern: face === 'stripes' && breed.isCat ? (isSpotted() ? 'spots' : 'stripes') : plainPattern,
         hasSocks: isTwoTone || (breed.isCat && face === 'mask'),
-        hasCollar: !pet.isGuessed && showsCollar(body),
+        hasCollar: !pet.isGuessed && breed.coat === 'short' && showsCollar(body),
     };
 }
