@@ -52,7 +52,7 @@ export function drawInnerLines(results, { fixedStrokes, clearContours }, style) 
     const layout = createPageLayout(results, { fixedStrokes, clearContours });
     const partOutlines = placePartOutlines(layout, results);
     const outlines = [
-        ...placeAnatomy(layout, results, style),
+        ...placeAnatomy(layout, results),
         ...placeOutlines(layout, results, style),
         ...joinPartOutlines(layout, partOutlines),
     ];

@@ -99,7 +99,8 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const allFaces = [...survey.faces, ...smallFaces.map((face) => addBodyRect(face, objects, photo.rect))];
     const faces = selectForegroundFaces(allFaces);
     const closeMask = body && faces.length === 0 ? null : await segmentView(runner, closeUp, faces, 'close');
-    const closeAnimalMask = await segmentAnimals(runner, closeUp);
+    const isLonePerson = body !== null && animals.length === 0;
+    const closeAnimalMask = isLonePerson ? animalMask : await segmentAnimals(runner, closeUp);
     const poses = await findPoses(runner, photo, faces);
 
     function combineMasks(closeSubjectMask, wideSubjectMask) {

@@ -14,7 +14,7 @@ import { getPixelLength, toWorkingPixels } from '../workingPixels';
  * - `silhouette`: that of the picture, fitted to the parts, and its `cutEdges` if they differ from the picture's
  * - `ink`: that of the stacked Layers of a bust. The rest is in working pixels.
  * - `lines`: the visible stretches of the parts, each with the `unit` of its space
- * - `clefts` and `folds`: their brush strokes
+ * - `folds`: their brush strokes
  * - `redrawnRegion`: where lines may lie on a bust, or else null
  * - `isComplete` if it needs no traced outlines
  */
@@ -24,12 +24,10 @@ export function measureAnatomy(results, renderer) {
         arrangeBust(results, renderer) ?? arrangePets(results, renderer);
     const { silhouette } = arrangement;
     const convertPoints = (points, space) => toWorkingPixels(points.map(space.toPicture), size);
-    const listCurves = (name) =>
-        stacks.flatMap(({ parts, space }) =>
-            parts
-                .flatMap((part) => part[name] ?? [])
-                .map((points) => interpolateSpline(convertPoints(points, space), POINT_SPACING)),
-        );
+    const listFolds = ({ parts, space }) =>
+        parts
+            .flatMap(({ folds = [] }) => folds)
+            .map((points) => interpolateSpline(convertPoints(points, space), POINT_SPACING));
     const listLines = ({ lines, space }) =>
         lines.map((stretch) => ({
             ...stretch,
@@ -44,8 +42,7 @@ export function measureAnatomy(results, renderer) {
         ...arrangement,
         redrawnRegion: isRedrawn ? indexWorkingRegion(silhouette) : null,
         lines: stacks.flatMap(listLines),
-        clefts: listCurves('clefts'),
-        folds: listCurves('folds'),
+        folds: stacks.flatMap(listFolds),
     };
     return isRedrawn
         ? { anatomy, pets, hands: [], lineScale: getLineScale(silhouette, results.picture) }

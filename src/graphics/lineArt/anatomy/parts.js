@@ -4,9 +4,8 @@
 // - `contour`: what hides the parts behind it
 // - `ends`: for each end of the line, 'fixed' on another line, 'free' to taper, or 'cut' short of a line to meet
 // - `isSoft` if long fur frays the line, `isPatch` if short fur does too, and `isFine` if it is thin
-// - `isSpare` if it is drawn only where no other line is near, and `isDetail` if only at Detailed
-// - optionally the `minPointCount` of a visible stretch
-// - optionally `clefts` between toes, fingers or pleats, and free `folds`, as lists of control points
+// - `isSpare` if it is drawn only where no other line is near
+// - optionally free `folds`, as lists of control points
 import {
     containsPoint,
     getBounds,
@@ -55,12 +54,6 @@ export function createCoverTest(contours) {
         );
 }
 
-/** Returns the `edges` of stackParts for a redrawn body: an indexed region, which the picture does not bound. */
-export const createRegionEdges = (regionIndex, space) => ({
-    isOnSubject: (point) => regionIndex.containsPoint(space.toPicture(point)),
-    isInPicture: () => true,
-});
-
 function markDrawnPoints(line, isHidden, { isOnSubject, isInPicture }) {
     const isShown = line.map(
         (point) => !point.isOmitted && isInPicture(point) && isOnSubject(point) && !isHidden(point),
@@ -77,8 +70,8 @@ function markDrawnPoints(line, isHidden, { isOnSubject, isInPicture }) {
 }
 
 function listVisibleLines(part, isHidden, edges) {
-    const { isSoft, isFine, isPatch, isSpare, isDetail } = part;
-    const { minPointCount = (isPatch ? 5 : part.ends[0] === 'free' ? 2.5 : 1) * MIN_POINT_COUNT } = part;
+    const { isSoft, isFine, isPatch, isSpare } = part;
+    const minPointCount = (isPatch ? 5 : part.ends[0] === 'free' ? 2.5 : 1) * MIN_POINT_COUNT;
     const flags = markDrawnPoints(part.line, isHidden, edges);
     // A closed line is opened at one of its gaps.
     const isClosed = flags.length > 0 && getDistance(part.line[0], getLastPoint(part.line)) < 1;
@@ -95,7 +88,6 @@ function listVisibleLines(part, isHidden, edges) {
             isFine,
             isPatch,
             isSpare,
-            isDetail,
             furSide: isSoft ? Math.sign(getSignedArea(line)) : 0,
         }));
 }

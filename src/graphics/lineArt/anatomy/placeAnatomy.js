@@ -72,15 +72,13 @@ function cutSpareLine(layout, stretch) {
 }
 
 /** Adds the lines of the anatomy, and of the pets' inner ears and patches, to `layout`, and returns them as strokes. */
-export function placeAnatomy(layout, results, { isDetailed }) {
+export function placeAnatomy(layout, results) {
     const { anatomy, petHeads, addedInnerEars, size } = results;
     // The mouth is drawn with the features, but other lines must end at it too.
     petHeads.flatMap(({ mouthLines }) => mouthLines).forEach((line) => layout.addLine(line, MARGIN));
     const addedLines = addedInnerEars.map((arch) => outlineInnerEar(resampleLine(toWorkingPixels(arch, size))));
     // Stripes end on the other lines.
-    const partLines = anatomy.lines
-        .filter(({ isDetail }) => isDetailed || !isDetail)
-        .sort((first, second) => Boolean(first.isFine) - Boolean(second.isFine));
+    const partLines = [...anatomy.lines].sort((first, second) => Boolean(first.isFine) - Boolean(second.isFine));
     const placeLines = (stretches) => stretches.map((stretch) => placeLine(layout, stretch, results));
     const strokes = placeLines([
         ...partLines.filter(({ isSpare }) => !isSpare),

@@ -1,6 +1,5 @@
 // Face space has its origin in the middle of a person's or a pet's face, and y pointing to the chin.
 import { mapInk } from '../../drawing/drawing';
-import { movePoint } from '../../drawing/shapes';
 
 /** The height of a person's face. */
 export const FACE_SIZE = 100;
@@ -24,8 +23,6 @@ export function createFaceSpace({ origin, down, scale }) {
         }),
     };
 }
-
-export const moveFaceSpace = (space, dx, dy) => createFaceSpace({ ...space, origin: movePoint(space.origin, dx, dy) });
 
 export function mapInkToPicture(ink, { toPicture, scale }) {
     return mapInk(ink, (points) => points.map(toPicture), scale);

@@ -1,4 +1,3 @@
-import { containsPoint } from '../../drawing/curves';
 import { taperStroke } from '../../drawing/taperStroke';
 import { listFeathers } from '../animals/feathers';
 import { getLoneKind } from '../animals/getLoneKind';
@@ -12,7 +11,6 @@ const FORM_LINE_CLEARANCE = 0.07;
 const MIN_FORM_LINE_LENGTH = 0.17;
 /** A head of this many working pixels has form lines as wide as a crease. They grow more slowly than it does. */
 const REFERENCE_HEAD_SIZE = 60;
-const CLEFT_BRUSH = { weight: 1.6, taper: { startTaper: 0, endTaper: 0.7 } };
 
 /** Adds the lines of the brows, muzzle, ears and chest where `layout` has room, and returns them as strokes. */
 function placeFormLines(layout, { petHeads, anatomy, isOnPet }) {
@@ -30,23 +28,12 @@ function placeFormLines(layout, { petHeads, anatomy, isOnPet }) {
     });
 }
 
-/** A cleft starts on the silhouette, or on its part's own line inside that. */
-function listCleftStrokes({ anatomy, silhouette, size }) {
-    return anatomy.clefts
-        .map((cleft) => cleft.filter((point) => containsPoint(silhouette, toPictureUnits([point], size)[0])))
-        .filter((line) => line.length > 1)
-        .map((line) => ({ line, ...CLEFT_BRUSH }));
-}
-
 /** Adds the pets' fine brush strokes to `layout`, and returns their fills in picture units. */
 export function drawFur(layout, results, style) {
     const { petHeads, size } = results;
     const listCoatStrokes = getLoneKind(results.picture) === 'bird' ? listFeathers : placeLocks;
-    const clefts = listCleftStrokes(results);
-    [...clefts.map(({ line }) => line), ...petHeads.flatMap(({ whiskers }) => whiskers)].forEach((line) =>
-        layout.addLine(line),
-    );
-    return [...clefts, ...placeFormLines(layout, results), ...listCoatStrokes(layout, results, style)].map(
+    petHeads.flatMap(({ whiskers }) => whiskers).forEach((line) => layout.addLine(line));
+    return [...placeFormLines(layout, results), ...listCoatStrokes(layout, results, style)].map(
         ({ line, weight, taper }) => [taperStroke(toPictureUnits(line, size), weight * style.widths.crease, taper)],
     );
 }

@@ -36,7 +36,6 @@ function createShortFurTest({ petHeads, anatomy }) {
                 radius: 0.6 * getLineLength(part),
             })),
         ...anatomy.lines.filter(({ isFine }) => isFine).map(({ line }) => ({ ...line[0], radius: petHeads[0].size })),
-        ...anatomy.clefts.map((toe) => ({ ...toe[0], radius: 1.9 * petHeads[0].size })),
     ];
     return (point) => spots.some((spot) => getDistance(spot, point) < spot.radius);
 }

@@ -1,6 +1,6 @@
 import { containsPoint } from '../../../../src/graphics/drawing/curves';
 import { createEllipse } from '../../../../src/graphics/drawing/shapes';
-import { moveFaceSpace } from '../../../../src/graphics/lineArt/featureKit/faceSpace';
+import { createFaceSpace } from '../../../../src/graphics/lineArt/featureKit/faceSpace';
 import { arrangeBust } from '../../../../src/graphics/lineArt/anatomy/arrangeBust';
 import { createResults, SPACE } from '../cartoons/people/childSteps';
 
@@ -15,7 +15,7 @@ function arrangePortrait(options) {
         isSkin: ({ x, y }) => Math.abs(x) < 25 && y > -50 && y < -10,
         ...options,
     });
-    const space = moveFaceSpace(SPACE, 0, -95 * SPACE.scale);
+    const space = createFaceSpace({ ...SPACE, origin: SPACE.toPicture({ x: 0, y: -95 }) });
     return arrangeBust({
         ...results,
         picture: { ...results.picture, canComplete: true, cutEdges: {} },

@@ -23,15 +23,12 @@ function planCradle(build) {
     };
 }
 
-/** From the front, two short arms cannot lift a baby past a large head, so it sits on one raised arm. */
+/** From the front, two short arms cannot lift a baby past a large head, so it sits on an arm and holds its hand. */
 function planLift(build) {
     const { shoulder, radius, armBoneLength } = build;
     return {
-        placement: { x: shoulder.x + 0.5 * armBoneLength, y: shoulder.y - radius - 78, angle: 8, scale: 0.82 },
-        gestures: [
-            fitGesture(GESTURES.onHip, build),
-            { angles: [92, 166], hand: 'relaxed', front: 'forearm', wristAngle: 200, isUnderBaby: true },
-        ],
+        placement: { x: shoulder.x + 0.56 * armBoneLength, y: shoulder.y - radius - 78, angle: 3, scale: 0.82 },
+        gestures: [fitGesture(GESTURES.onHip, build), { angles: [92, 143], hand: 'fist', front: 'hand' }],
     };
 }
 
@@ -59,7 +56,7 @@ function addBaby(plan, babyPlan, side) {
             backdrop: [],
             held: [],
             headTilt: 0,
-            gestures: orderArms([GESTURES.spread, GESTURES.cheering], side),
+            gestures: orderArms([GESTURES.spread, { ...GESTURES.spread, hand: 'clasped' }], side),
             placement: { ...placement, x: side * placement.x, angle: side * placement.angle },
         },
     };

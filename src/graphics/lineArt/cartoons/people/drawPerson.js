@@ -1,4 +1,3 @@
-import { uniteContours } from '../../../drawing/clipping';
 import { SIDES } from '../../featureKit/faceSpace';
 import { drawBody } from './body';
 import { locatePalm } from './body/limb';
@@ -23,10 +22,9 @@ export function drawPerson(plan) {
     const head = placeHead(plan);
     const turnBody = (layers) => (heading < 0 ? mapLayers(layers, ({ x, y }) => ({ x: -x, y })) : layers);
     const carried = carriedPlan ? placeFigure(drawPerson(carriedPlan), carriedPlan.placement).layers : [];
-    const babyRegion = uniteContours(turnBody(carried).map(({ cover }) => cover));
     const { trunk, frontArms } = plan.swaddleLength
         ? { trunk: [drawSwaddle(plan.swaddleLength)], frontArms: [] }
-        : drawBody({ ...plan, babyRegion, gestures: orderArms(gestures, heading) });
+        : drawBody({ ...plan, gestures: orderArms(gestures, heading) });
     const isOverArms = ({ isHead }) => isHead && carriedPlan.swaddleLength > 0;
     const layers = [
         ...turnBody(backdrop),

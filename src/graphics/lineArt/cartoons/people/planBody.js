@@ -57,7 +57,7 @@ function readStance(person) {
     };
 }
 
-function planGestures(person, { stance, heading, build, isCut }) {
+function planGestures(person, { stance, heading, build }) {
     const arms = readArms(person);
     if (stance.gestures) {
         return orderArms(stance.gestures, heading);
@@ -73,8 +73,8 @@ function planGestures(person, { stance, heading, build, isCut }) {
             heading,
         );
     }
-    // The page would cut through a hand on the hip.
-    if (isCut && !arms.some(Boolean)) {
+    // A portrait's page would cut through a hand on the hip.
+    if (!stance.lap && !person.legs.some(([hip]) => person.isInPicture(hip)) && !arms.some(Boolean)) {
         return [GESTURES.resting, GESTURES.resting].map((gesture) => fitGesture(gesture, build));
     }
     const armDrop = build.armDrop - (hasSkirt(person.outfit) ? SKIRT_CLEARANCE : 0);
@@ -90,7 +90,7 @@ export function planBody(person, isCut) {
     const build = createBuild(interpolateValues(...MATURITY_RANGES[isCut ? 'cut' : 'whole'], maturity), isFeminine);
     const { stance: ownStance, heading } = readStance(person);
     const stance = isCut ? STANCES.standing : ownStance;
-    const freeGestures = planGestures(person, { stance, heading, build, isCut });
+    const freeGestures = planGestures(person, { stance, heading, build });
     return {
         person,
         build,

@@ -13,8 +13,7 @@ const createBodySpace = (pet) =>
     createFaceSpace({ origin: locateBridge(pet), down: { x: 0, y: 1 }, scale: pet.space.scale });
 
 /**
- * Returns the body of a `pet` in its `space`: the `contours` of the silhouette and its `edges`,
- * the `otherHeads` with their `scale`, and readers of the photo.
+ * Returns the body of a `pet` in its `space`: the `contours` of the silhouette and its `edges`, and readers of the photo.
  */
 export function measureBody(pet, silhouette, results, renderer) {
     const { pets, coat, supportMap, picture, size } = results;
@@ -26,14 +25,12 @@ export function measureBody(pet, silhouette, results, renderer) {
     return {
         pet,
         space,
-        coat: coat ?? (pet.hasLongFur ? 'long' : 'short'),
+        coat,
         edges: isCompanion ? { ...edges, isOnSubject: (point) => isInFur(space.toPicture(point)) } : edges,
         contours: mapRegion(silhouette, space.fromPicture),
-        otherHeads: pets
-            .filter((other) => other !== pet)
-            .map((other) => ({ ...space.fromPicture(locateBridge(other)), scale: other.space.scale / space.scale })),
         getColor: (point) => sampleColor(results, toWorkingPixels([space.toPicture(point)], size)[0]),
         findSpots: () => findSpots(results, space, renderer),
-        findPatches: (isHidden) => (isCompanion ? [] : tracePatches(results, { space, isHidden }, renderer)),
+        findPatches: (isHidden) =>
+            isCompanion || pets.length > 1 ? [] : tracePatches(results, { space, isHidden }, renderer),
     };
 }

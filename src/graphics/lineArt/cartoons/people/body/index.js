@@ -1,4 +1,4 @@
-import { intersectContours, uniteContours } from '../../../../drawing/clipping';
+import { intersectContours } from '../../../../drawing/clipping';
 import { getDirection } from '../../../../drawing/curves';
 import { stackLayers, transformLayer } from '../../../../drawing/stackLayers';
 import { getCorners } from '../../../../photo/rects';
@@ -9,8 +9,8 @@ import { drawLegs } from './legs';
 import { bendArm } from './limb';
 import { drawTorso, outlineShirt } from './torso';
 
-/** Returns the Layers of a right `arm` as one, without the part of the upper arm that lies behind the torso or a baby. */
-function hideUpperArm(arm, gesture, { outfit, build, babyRegion }) {
+/** Returns the Layers of a right `arm` as one, without the part of the upper arm that lies behind the torso. */
+function hideUpperArm(arm, gesture, { outfit, build }) {
     const [shoulder, elbow, wrist] = bendArm(gesture, build);
     const [up, down] = [shoulder, wrist].map((end) => getDirection(elbow, end));
     // The line that halves the elbow's angle parts the two bones.
@@ -20,8 +20,7 @@ function hideUpperArm(arm, gesture, { outfit, build, babyRegion }) {
         createFaceSpace({ origin: elbow, down: normal, scale: 1 }).toPicture,
     );
     const torso = mirrorCurve(outlineShirt(outfit, build));
-    const frontRegion = uniteContours([[torso], gesture.isUnderBaby ? babyRegion : []]);
-    return subtractFromLayer(stackLayers(arm), intersectContours(frontRegion, [upperSide]));
+    return subtractFromLayer(stackLayers(arm), intersectContours([torso], [upperSide]));
 }
 
 /** Splits the Layers of an arm by the `front` of its gesture, which lies before the torso: 'forearm' or 'hand'. */

@@ -25,9 +25,8 @@ function drawLooseHair({ length: y, width: x, isWavy }) {
             ? `${top} C${x + 1} 10 ${x + 6} ${y - 26} ${x + 1} ${y - 12} Q${x - 4} ${y - 1} ${x - 16} ${y}
                 M${x - 16} ${y} L${x - 15} ${y - 6} M${x - 15} ${y - 6} Q40 ${y + 1} 30 ${y - 2} M30 ${y - 2} L26 30`
             : `${top} C${x + 1} 14 ${x + 4} ${y - 54} ${x - 2} ${y - 32} Q${x - 6} ${y - 16} ${x - 15} ${y - 8}
-                M${x - 15} ${y - 8} Q${x - 14} ${y - 14} ${x - 15} ${y - 19} M${x - 15} ${y - 19} Q${x - 20} ${y - 4} 31 ${y + 2}
-                M31 ${y + 2} Q35 ${y - 8} 34 ${y - 15} M34 ${y - 15} Q29 ${y - 9} 22 ${y - 8}
-                M22 ${y - 8} C31 ${y - 26} 28 56 27 30`;
+                M${x - 15} ${y - 8} L${x - 17} ${y - 15} M${x - 17} ${y - 15} Q${x - 24} ${y - 2} 24 ${y + 2}
+                M24 ${y + 2} C32 ${y - 20} 28 56 27 30`;
     const shapeCurves = (pathData) =>
         parseCurves(pathData).map((curve) => (isWavy ? resampleCurve(curve, 3).map(addWave) : curve));
     const listPairs = (pathData) => shapeCurves(pathData).flatMap(addFlippedCurve);

@@ -1,12 +1,12 @@
-import { clamp } from '../../../../../utilities/clamp';
-import { findBest, getMean } from '../../../../../utilities/math/series';
+import { findBest } from '../../../../../utilities/math/series';
 import { indexRegion } from '../../../../drawing/clipRegion';
 import { getDistance } from '../../../../drawing/curves';
-import { isBaby, isChild, isClassified } from '../../../../subject/classes/classifyFaces';
+import { isClassified } from '../../../../subject/classes/classifyFaces';
 import { readFace } from '../../../faces/measuring/readFace';
 import { FACE_SIZE, SIDES } from '../../../featureKit/faceSpace';
 import { applyLook, chooseFemininity, chooseMaturity } from '../looks';
 import { chooseProp } from './chooseProp';
+import { correctMaturity } from './correctMaturity';
 import { measureHair } from './measureHair';
 import { measurePerson } from './measurePerson';
 import { rateFemininity } from './rateFemininity';
@@ -44,33 +44,6 @@ function areTouching({ head: { space } }, other) {
         getDistance(space.origin, otherSpace.origin) <
             (MAX_TOUCHING_DISTANCE * FACE_SIZE * (space.scale + otherSpace.scale)) / 2
     );
-}
-
-/** A face can mislead. Nobody whose torso is as long as an adult's is a child, and the taller of two children is older. */
-function correctMaturity(person, people) {
-    const measureTorso = ({ stature, space }) => stature * space.scale;
-    const isAsTall = (other) =>
-        person.isGuessed || other.isGuessed
-            ? person.head.space.scale > 0.8 * other.head.space.scale && person.maturity > 0.51
-            : measureTorso(person) > 0.9 * measureTorso(other) && person.maturity > 0.48;
-    const towersOver = ({ detectedFace: { bodyRect }, maturity }) =>
-        maturity > 0.2 && person.detectedFace.bodyRect?.height > 1.6 * bodyRect?.height;
-    if (
-        person.maturity > 0.45 &&
-        people.some(
-            (other) => isChild(other) && other.head.space.scale > 0.7 * person.head.space.scale && towersOver(other),
-        )
-    ) {
-        return 1;
-    }
-    const adult = people.find((other) => other.maturity > person.maturity && !isChild(other) && isAsTall(other));
-    if (adult || !isChild(person) || isBaby(person)) {
-        return (adult ?? person).maturity;
-    }
-    const children = people.filter((other) => isChild(other) && !isBaby(other));
-    const { origin, scale } = person.head.space;
-    const rise = (getMean(children.map(({ head }) => head.space.origin.y)) - origin.y) / (FACE_SIZE * scale);
-    return Math.min(0.65, getMean(children.map(({ maturity }) => maturity)) + 0.1 * clamp(rise, -1, 1));
 }
 
 function addAppearance(measuredPerson, heads, results, renderer) {

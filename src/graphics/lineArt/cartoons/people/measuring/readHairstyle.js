@@ -101,7 +101,11 @@ function readCut(person) {
             isWavy: hasWaves(hair),
         };
     }
-    if (lowArea > 5 ? isFeminine : femininity > MIN_TIED_FEMININITY && person.maturity > (hat ? 0.7 : 0.3)) {
+    if (
+        lowArea > 5
+            ? femininity > MIN_TIED_FEMININITY / 2
+            : femininity > MIN_TIED_FEMININITY && person.maturity > (hat ? 0.7 : 0.3)
+    ) {
         // Hair that is tied back lies flat.
         const isShort = !isChild(person) && lowArea < 3 && hair.fringe[1] > 2;
         return isShort

@@ -3,7 +3,7 @@ import { transformLayer } from '../../../../drawing/stackLayers';
 import { addFlippedCurve, createLayer, drawSymmetricTemplate, mirrorCurve, parseCurve } from '../../../layers';
 
 /** The `lip` runs from the bridge of the nose around to its underside. The nose has a `radius`, and lies at `y` on the head. */
-export const MUZZLES = {
+const MUZZLES = {
     long: {
         y: 25,
         radius: 11.5,

@@ -45,11 +45,10 @@ function showsCollar({ edges, getColor }) {
 
 /** Returns the `face` and the `pattern` of a `body`, and whether it `hasSocks` and `hasCollar`. */
 export function readMarkings(body, breed) {
-    const { pet, otherHeads, findPatches, findSpots } = body;
+    const { pet, findPatches, findSpots } = body;
     const isHidden = (point) => getDistance(point, HEAD) < HEAD.radius;
     const face = readFace(pet, breed);
-    const isOwnCoat = !pet.isGuessed && otherHeads.length === 0;
-    const patches = isOwnCoat && !breed.isHairless ? findPatches(isHidden) : [];
+    const patches = !pet.isGuessed && !breed.isHairless ? findPatches(isHidden) : [];
     const bodyPatches = patches.filter((line) => line.some((point) => getDistance(point, CHEST) > CHEST_RADIUS));
     const isSpotted = () =>
         breed.coat === 'short' && findSpots().filter((spot) => !isHidden(spot)).length >= MIN_SPOT_COUNT;

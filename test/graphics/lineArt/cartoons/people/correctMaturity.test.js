@@ -1,0 +1,27 @@
+import { correctMaturity } from '../../../../../src/graphics/lineArt/cartoons/people/measuring/correctMaturity';
+import { isChild } from '../../../../../src/graphics/subject/classes/classifyFaces';
+
+const createPerson = ({ maturity, height = 500, scale = 1, youth = 0 }) => ({
+    maturity,
+    isGuessed: true,
+    head: { youth, space: { scale, origin: { y: 0 } } },
+    detectedFace: { bodyRect: { height } },
+});
+
+test.each([
+    ['twice as tall as a child beside them', { height: 1000 }, false],
+    ['as tall as a child beside them', {}, true],
+    ['twice as near as a child', { height: 1000, scale: 2 }, true],
+])('tells whether somebody with an unclear face who is %s is a child', (_, fields, expected) => {
+    const person = createPerson({ maturity: 0.52, ...fields });
+
+    const maturity = correctMaturity(person, [person, createPerson({ maturity: 0.35 })]);
+
+    expect(isChild({ maturity })).toBe(expected);
+});
+
+test('takes a face with the proportions of a child for one', () => {
+    const person = createPerson({ maturity: 0.9, youth: 1 });
+
+    expect(isChild({ maturity: correctMaturity(person, [person]) })).toBe(true);
+});
