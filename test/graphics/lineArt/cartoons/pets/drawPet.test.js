@@ -62,6 +62,14 @@ test.each([
     expect([0, ...otherLabels]).not.toContain(label);
 });
 
+test('draws far more fur at Detailed than at Standard', () => {
+    const [standard, detailed] = [0, -1].map(
+        (simplicity) => applyStyle(transformLayer(stackPet(), PLACEMENT).ink, { ...STYLE, simplicity }).fills.length,
+    );
+
+    expect(detailed).toBeGreaterThan(3 * standard);
+});
+
 test('draws a dachshund lower than a labrador', () => {
     const [low, tall] = [BREEDS.dachshund, BREEDS.labrador].map(
         (breed) => getBounds(stackPet({ ...breed, posture: 'standing' }).cover.flat()).bottom,

@@ -1,10 +1,11 @@
 import { clamp } from '../../../../../utilities/clamp';
 import { createEllipse } from '../../../../drawing/shapes';
+import { stackLayers } from '../../../../drawing/stackLayers';
 import { addMirrorImage, createLayer, drawSymmetricTemplate, mirrorCurve, parseCurve } from '../../../layers';
 import { mapLayers } from '../../figure';
 import { drawFurTemplate, drawSymmetricFur } from '../coats';
+import { drawCoatMarks } from './coatMarks';
 import { POSTURES } from './postures';
-import { drawSpots } from './spots';
 import { drawTail } from './tails';
 
 /** The body's size beside the head, and the share of their length that its shins keep. */
@@ -77,9 +78,9 @@ export function drawBody(pet) {
         x: scaleX * (x + (flankShare - 1) * (clamp(x, ...FLANK) - FLANK[0])),
         y: NECK_Y + scaleY * (y - NECK_Y + (shinShare - 1) * (clamp(y, ...shins) - shins[0])),
     });
-    const shapedLayers = [
+    const body = stackLayers([
         ...mapLayers(layers, shapePoint),
         ...mapLayers(pet.hasCollar ? drawCollar() : [], ({ x, y }) => ({ x: scaleX * x, y })),
-    ];
-    return pattern === 'spots' ? [...shapedLayers, drawSpots(shapedLayers)] : shapedLayers;
+    ]);
+    return [body, drawCoatMarks(body, pet)];
 }
