@@ -4,7 +4,7 @@ import { createRange } from '../../../utilities/math/series';
 
 /**
  * - `ears`: 'small', 'pointed', 'tall', 'round', 'wide', 'folded', 'hanging' or 'long'
- * - `muzzle`: 'flat', 'short' or 'long'
+ * - `muzzle`: 'flat', 'short', 'long' or 'slender'
  * - `coat`: 'short', 'long', 'curly', or 'shaggy' with a beard. One that `hasRuff` is thick around the neck.
  * - `build`: 'small', 'medium', 'large', 'stocky', 'broad' or 'low'
  * - `tail`: 'plain', 'curled' or 'stub'
@@ -26,15 +26,16 @@ const SPITZ = { ears: 'pointed', tail: 'curled', hasRuff: true };
 
 // Each lists the indexes of its `classes` in ImageNet, and how it differs from the usual.
 const DOGS = {
-    labrador: { classes: [159, 168, 178, 206, 208, 209, 211, 246] },
+    labrador: { classes: [206, 208, 209] },
+    hound: { classes: [159, 168, 178, 211, 246], muzzle: 'slender' },
     rottweiler: { classes: [234], face: 'browSpots' },
     retriever: { classes: [205, 207, 216, 222, 244, 255, 256, 257], coat: 'long' },
     mountainDog: { classes: [215, 239, 247], coat: 'long', face: 'blaze', pattern: 'patches' },
     beagle: { classes: [162, 166, 167, 238, 240, 241], build: 'medium', face: 'blaze', pattern: 'patches' },
-    dalmatian: { classes: [164, 210, 251], pattern: 'spots' },
+    dalmatian: { classes: [164, 210, 251], muzzle: 'slender', pattern: 'spots' },
     basset: { classes: [161], build: 'low', ears: 'long', face: 'blaze', pattern: 'patches' },
     // ImageNet lacks it, and takes it for a coonhound.
-    dachshund: { classes: [163, 165], build: 'low', ears: 'long' },
+    dachshund: { classes: [163, 165], muzzle: 'slender', build: 'low', ears: 'long' },
     spaniel: {
         classes: [156, 160, 176, 213, 214, ...createRange(217, 220)],
         ears: 'long',
@@ -62,16 +63,24 @@ const DOGS = {
         coat: 'shaggy',
     },
     yorkshire: { classes: [186, 187, 192, 193, 199, 201, 203], ...SMALL, ears: 'pointed', coat: 'shaggy' },
-    staffordshire: { classes: [169, 171, 172, 179, 180], ears: 'folded', build: 'broad' },
+    staffordshire: { classes: [179, 180], ears: 'folded', build: 'broad' },
+    greyhound: { classes: [169, 171, 172], ears: 'folded', muzzle: 'slender', build: 'medium' },
     boxer: { classes: [242, 243], ears: 'folded', muzzle: 'flat' },
     pug: { classes: [254, 262], build: 'stocky', ears: 'folded', muzzle: 'flat', tail: 'curled' },
-    collie: { classes: [230, 231, 232], ears: 'folded', coat: 'long', face: 'blaze', pattern: 'patches' },
+    collie: {
+        classes: [230, 231, 232],
+        muzzle: 'slender',
+        ears: 'folded',
+        coat: 'long',
+        face: 'blaze',
+        pattern: 'patches',
+    },
     frenchBulldog: { classes: [195, 245], build: 'stocky', ears: 'round', muzzle: 'flat', tail: 'stub' },
     chihuahua: { classes: [151, 158, 268], ...SMALL, ears: 'tall' },
     pinscher: { classes: [237], build: 'small', ears: 'tall' },
     papillon: { classes: [157], ...SMALL, ears: 'tall', coat: 'long', face: 'blaze' },
-    shepherd: { classes: [224, 225, 235], ears: 'tall', hasRuff: true },
-    doberman: { classes: [173, 227, 236], ears: 'tall' },
+    shepherd: { classes: [224, 225, 235], muzzle: 'slender', ears: 'tall', hasRuff: true },
+    doberman: { classes: [173, 227, 236], muzzle: 'slender', ears: 'tall' },
     basenji: { classes: [253], ears: 'pointed', build: 'medium' },
     corgi: { classes: [263, 264], ears: 'tall', build: 'low', hasRuff: true, face: 'blaze' },
     husky: { classes: [174, 248, 249, 250], ...SPITZ, face: 'cheeks' },

@@ -38,7 +38,7 @@ function refineStance(name, person) {
     if (name === 'perching' && footCount < 2) {
         return 'standing';
     }
-    return name === 'running' && footCount === 0 ? 'walking' : name;
+    return name === 'running' && (footCount === 0 || person.isTouching.includes(true)) ? 'walking' : name;
 }
 
 function readStance(person) {

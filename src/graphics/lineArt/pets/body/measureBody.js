@@ -5,6 +5,7 @@ import { createEdgeReader } from '../../anatomy/supportMap';
 import { createFaceSpace } from '../../featureKit/faceSpace';
 import { sampleColor, toWorkingPixels } from '../../workingPixels';
 import { findSpots } from './findSpots';
+import { readWhiteness } from './readWhiteness';
 import { tracePatches } from './tracePatches';
 
 export const locateBridge = ({ eyes, space }) => space.toPicture(getCentroid(eyes));
@@ -22,15 +23,18 @@ export function measureBody(pet, silhouette, results, renderer) {
     // The mask of the support map includes any people.
     const isCompanion = picture.faces.length > 0;
     const isInFur = isCompanion && indexRegion(silhouette).containsPoint;
+    const whiteness = readWhiteness(results, renderer);
+    const convertPoint = (point) => toWorkingPixels([space.toPicture(point)], size)[0];
     return {
         pet,
         space,
         coat,
         edges: isCompanion ? { ...edges, isOnSubject: (point) => isInFur(space.toPicture(point)) } : edges,
         contours: mapRegion(silhouette, space.fromPicture),
-        getColor: (point) => sampleColor(results, toWorkingPixels([space.toPicture(point)], size)[0]),
+        getColor: (point) => sampleColor(results, convertPoint(point)),
+        getWhiteness: (point) => whiteness.getWhiteness(convertPoint(point)),
         findSpots: () => findSpots(results, space, renderer),
         findPatches: (isHidden) =>
-            isCompanion || pets.length > 1 ? [] : tracePatches(results, { space, isHidden }, renderer),
+            isCompanion || pets.length > 1 ? [] : tracePatches(results, { space, isHidden }, whiteness),
     };
 }

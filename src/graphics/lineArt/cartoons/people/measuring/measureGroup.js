@@ -46,10 +46,15 @@ function areTouching({ head: { space } }, other) {
     );
 }
 
+const standsUpright = ({ detectedFace: { bodyRect } }) => bodyRect?.height > 1.9 * bodyRect?.width;
+
 function addAppearance(measuredPerson, heads, results, renderer) {
     const { head, look } = measuredPerson;
     const hair = measureHair(measuredPerson, heads, results);
-    const isToddler = hair.area > MAX_BABY_HAIR_AREA + 2 * Math.abs(head.skullX) || hair.earCover > 0.6;
+    const isToddler =
+        hair.area > MAX_BABY_HAIR_AREA + 2 * Math.abs(head.skullX) ||
+        hair.earCover > 0.6 ||
+        standsUpright(measuredPerson);
     const maturity = chooseMaturity({ maturity: Math.max(measuredPerson.maturity, isToddler ? 0.25 : 0) }, look);
     const femininity = chooseFemininity(rateFemininity({ ...measuredPerson, maturity, hair }), look);
     const person = { ...measuredPerson, maturity, hair, femininity, isFeminine: femininity > 0 };

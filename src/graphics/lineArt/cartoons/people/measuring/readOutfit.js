@@ -80,13 +80,14 @@ function readOuterwear(person, top, sleeves) {
     const { garments } = person;
     const isLong = sleeves === 'long';
     const isOpen = top.layering === 'open' && isLong;
+    const isPinafore = person.isFeminine && top.isOnePiece && garments.bib > 0.1 + garments.dress;
     const conditions = {
         vest: top.hasLightSleeves && garments.jacket > 0.15,
         jacket: !isChild(person) && (garments.jacket + garments.coat > 0.4 || isOpen),
         coat: isLong && (garments.winter > 0.05 || garments.coat > 0.15 || isOpen),
         hoodie: isLong && garments.hoodie > 0.3,
         apron: top.layering === 'bib' && !isChild(person),
-        overalls: top.layering === 'bib' && sleeves !== 'none' && !(garments.dress > 0.2),
+        overalls: (top.layering === 'bib' || isPinafore) && sleeves !== 'none' && !(garments.dress > 0.2),
     };
     return Object.keys(conditions).find((kind) => conditions[kind]) ?? null;
 }

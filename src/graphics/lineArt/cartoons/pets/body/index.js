@@ -28,11 +28,11 @@ const BIB = 'M0 20 H26 C34 56 30 84 19 104 Q16 100 15 95 Q11 112 0 122';
 const COLLAR = { edge: 'M0 30 H38 Q45 40 45 52 Q28 72 0 72' };
 const TAG = { x: 0, y: 79 };
 
-function drawChest({ coat, hasRuff, isHairless, pattern }) {
+function drawChest({ coat, hasRuff, hasCollar, isHairless, pattern, posture }) {
     if (coat === 'long' || hasRuff) {
         return [drawSymmetricTemplate(RUFF)];
     }
-    const hasBib = coat === 'short' && !isHairless && pattern !== 'spots';
+    const hasBib = coat === 'short' && !isHairless && pattern !== 'spots' && !(hasCollar && posture === 'lying');
     return hasBib ? [createLayer(mirrorCurve(parseCurve(BIB)), { outlineKind: 'seam' })] : [];
 }
 
@@ -78,9 +78,11 @@ export function drawBody(pet) {
         x: scaleX * (x + (flankShare - 1) * (clamp(x, ...FLANK) - FLANK[0])),
         y: NECK_Y + scaleY * (y - NECK_Y + (shinShare - 1) * (clamp(y, ...shins) - shins[0])),
     });
+    // A tongue or a long muzzle would crowd it.
+    const collarDrop = (pet.isPanting ? 6 : 0) + ({ short: -5, slender: 4 }[pet.muzzle] ?? 0);
     const body = stackLayers([
         ...mapLayers(layers, shapePoint),
-        ...mapLayers(pet.hasCollar ? drawCollar() : [], ({ x, y }) => ({ x: scaleX * x, y })),
+        ...mapLayers(pet.hasCollar ? drawCollar() : [], ({ x, y }) => ({ x: scaleX * x, y: y + collarDrop })),
     ]);
     return [body, drawCoatMarks(body, pet)];
 }

@@ -9,6 +9,7 @@ import { drawMuzzle } from './muzzles';
 const HEAD_AXIS = [0, 1].map((y) => ({ x: 0, y }));
 // The templates are of the right half.
 const SKULLS = {
+    slender: 'M0-49 C22-49 40-41 44-14 M44-14 C47 4 45 20 37 33 M37 33 Q26 52 0 56',
     long: 'M0-50 C22-50 41-42 45-14 M45-14 C50 6 48 22 39 35 M39 35 Q26 51 0 52',
     short: 'M0-52 C26-52 45-40 49-14 M49-14 C54 6 51 22 40 34 M40 34 Q24 50 0 51',
     flat: 'M0-48 C28-48 47-38 51-12 M51-12 C57 6 57 24 47 37 M47 37 Q32 56 0 56',
@@ -18,7 +19,7 @@ const SKULLS = {
 /** Each ends under the muzzle or beyond the skull. */
 const MARKINGS = {
     dog: {
-        blaze: 'M12-56 C5-36 5-14 8 2 Q9 10 15 18',
+        blaze: 'M12-56 C5-36 5-14 8 2 Q9 10 15 18 V26',
         cheeks: 'M15 18 C2 4 4-29 22-29 C38-29 40-4 66 8',
         jowls: 'M15 18 Q32 8 66 16',
         browSpots: 'M12-18 C12-25 23-26 24-20 C24-14 13-12 12-18',

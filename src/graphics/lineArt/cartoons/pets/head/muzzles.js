@@ -4,6 +4,13 @@ import { addFlippedCurve, createLayer, drawSymmetricTemplate, mirrorCurve, parse
 
 /** The `lip` runs from the bridge of the nose around to its underside. The nose has a `radius`, and lies at `y` on the head. */
 const MUZZLES = {
+    slender: {
+        y: 32,
+        radius: 11,
+        lip: 'M10-19 C13-8 24-1 25 11 C25 23 9 26 0 17 V8',
+        chin: 'M0 10 H16 V19 C15 29 7 33 0 33',
+        mouthY: 17,
+    },
     long: {
         y: 25,
         radius: 11.5,
