@@ -6,7 +6,7 @@ import { composeTransforms, getFramedView, invertTransform, mapPoints } from './
 /** In picture units. The subject's region is stored with the page, and becomes the outline of its cut file. */
 const REGION_TOLERANCE = 0.5;
 
-function getSubjectContours({ width, height, silhouette, hasBackground }) {
+function getSubjectContours({ drawing: { width, height }, silhouette, hasBackground }) {
     if (hasBackground) {
         return [getCorners({ x: 0, y: 0, width, height })];
     }
@@ -14,17 +14,17 @@ function getSubjectContours({ width, height, silhouette, hasBackground }) {
 }
 
 /**
- * Returns the layout of `page`, a result of composePage. `photoTransform` maps photo units to page units, in which
+ * Returns the layout of `page`, which composePage made of `figure`. `photoTransform` maps photo units to page units, in which
  * `frame` and `subjectRegion` are given. `decorationKey` is null for a page without a scene or lettering.
  */
-export function describeLayout({ photoSize, picture, page, recipe }) {
+export function describeLayout({ photoSize, picture, figure, page, recipe }) {
     const { drawing, placement, frame } = page;
     const pictureTransform = { quarterTurns: 0, ...placement };
     const isDecorated = recipe.sceneId !== null || normalizeLettering(recipe.lettering) !== '';
     return {
         photoTransform: composeTransforms(getFramedView(photoSize, picture.framing).transform, pictureTransform),
         frame,
-        subjectRegion: getSubjectContours(picture).map((points) => mapPoints(points, pictureTransform)),
+        subjectRegion: getSubjectContours(figure).map((points) => mapPoints(points, pictureTransform)),
         decorationKey: isDecorated ? `${recipe.sceneId ?? 'none'}/${drawing.width}x${drawing.height}` : null,
     };
 }

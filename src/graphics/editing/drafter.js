@@ -29,7 +29,7 @@ function toMaskStroke({ tool, radius, points }, { width, height }) {
 
 /**
  * Turns one photo into a page for any number of recipes. Each stage runs again only when its own inputs change, so only
- * a new framing and the first tracing of a child repeat the inference, and the first choice of the whole photo adds to it.
+ * a new framing and the first tracing of a cartoon repeat the inference, and the first choice of the whole photo adds to it.
  * The drafter takes ownership of `photo.image`.
  */
 export function createDrafter(skia, photo, { inference, onInferenceError }) {
@@ -105,7 +105,7 @@ export function createDrafter(skia, photo, { inference, onInferenceError }) {
         }
         const composition = await cache.getResult('composition', [figure, sceneId, lettering, orientation], () => {
             const page = composePage(figure, { sceneId, lettering, orientation, hasManualCrop });
-            const layout = describeLayout({ photoSize, picture, page, recipe });
+            const layout = describeLayout({ photoSize, picture, figure, page, recipe });
             const applyEdits = (drawing, newEdits) =>
                 applyLineEdits(drawing, placeLineEdits(newEdits, layout), layout.frame);
             return { layout, getDrawing: createEditCache(page.drawing, applyEdits) };

@@ -1,10 +1,10 @@
 import { mergeInk } from '../drawing/drawing';
 import { findCutEdges } from '../subject/findCutEdges';
-import { applyStyle } from './layers';
 import { drawAnimals } from './animals';
 import { drawInnerLines } from './drawInnerLines';
 import { drawFaces } from './faces';
 import { drawHands, locateHand } from './hands';
+import { applyStyle } from './layers';
 import { drawPets } from './pets';
 import { strokeSilhouette } from './silhouette';
 import { drawTracing } from './tracing';

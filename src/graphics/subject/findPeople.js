@@ -4,6 +4,7 @@ import { intersectContours } from '../drawing/clipping';
 import { getRegionArea } from '../drawing/curves';
 import { expandRect, getArea, getCenter, getCorners, isInsideRect } from '../photo/rects';
 import { isDuplicate } from './detections';
+import { isPet } from './detectObjects';
 import { findHiddenFace } from './findHiddenFace';
 
 /** A companion has at least this share of the area of the largest person, who has at least this share of the photo. */
@@ -54,9 +55,18 @@ export async function findMissedFaces(runner, photo, { faces, objects, people })
     for (const body of selectMainBodies(objects, photo.rect)) {
         const hasFace = faces.some((face) => findBody(face, objects) === body);
         const face = hasFace || !isPerson(body) ? null : await findHiddenFace(runner, photo, body.bounds);
-        if (face && !isKnown(face)) {
+        // Somebody faceless whom the top of a pet's photo cuts off only holds it.
+        const isHolder = face?.isGuessed && objects.some(isPet) && body.bounds.y < face.bounds.width / 4;
+        if (face && !isHolder && !isKnown(face)) {
             allFaces.push(face);
         }
     }
     return allFaces.slice(faces.length);
 }
+
+/** Returns `faces` without each guessed one whose body has a face that shows. */
+export const replaceGuessedFaces = (faces) =>
+    faces.filter(
+        ({ isGuessed, bodyRect }) =>
+            !isGuessed || !faces.some((other) => !other.isGuessed && other.bodyRect === bodyRect),
+    );

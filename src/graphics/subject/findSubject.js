@@ -5,7 +5,7 @@ import { expandRect, getArea, getBoundingRect, getCorners, getLongEdge, intersec
 import { removeDuplicates } from './detections';
 import { detectObjects, isPet } from './detectObjects';
 import { excludeAnimalFaces, findFaces, selectForegroundFaces } from './findFaces';
-import { addBodyRect, findMissedFaces } from './findPeople';
+import { addBodyRect, findMissedFaces, replaceGuessedFaces } from './findPeople';
 import { findPoses } from './findPoses';
 import { fitLandmarks } from './fitLandmarks';
 import { isDistinctSubject } from './isDistinctSubject';
@@ -57,13 +57,10 @@ async function surveyPhoto(runner, photo) {
     const animalMask = await segmentAnimals(runner, photo);
     const [animals, people] = [animalMask, animalMask.personMask].map((mask) => traceUnion(runner, [mask], photo.rect));
     const shownFaces = excludeAnimalFaces(await findFaces(runner, photo), { animals, people });
-    // Somebody faceless beside a pet only holds it.
-    const isOfPet =
-        shownFaces.length === 0 && objects.some(isPet) && getRegionArea(animals) > getRegionArea(people) / 10;
     const missedFaces = await findMissedFaces(runner, photo, { faces: shownFaces, objects, people });
-    const faces = [...shownFaces, ...missedFaces]
-        .filter(({ isGuessed }) => !(isGuessed && isOfPet))
-        .map((face) => addBodyRect(face, objects, photo.rect));
+    const faces = [...shownFaces, ...excludeAnimalFaces(missedFaces, { animals, people })].map((face) =>
+        addBodyRect(face, objects, photo.rect),
+    );
     return { objects, faces, animalMask, animals, people };
 }
 
@@ -96,7 +93,10 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const closeUp = await loadCloseUp(snapToPixels(photo, getCloseUpRect([...contours, ...heads], photo.rect)));
     const isSearched = wideFaces.length > 0 || getLongEdge(closeUp.rect) < MAX_SEARCHED_SHARE * getLongEdge(photo.rect);
     const smallFaces = excludeAnimalFaces(isSearched ? await findFaces(runner, closeUp, survey.faces) : [], survey);
-    const allFaces = [...survey.faces, ...smallFaces.map((face) => addBodyRect(face, objects, photo.rect))];
+    const allFaces = replaceGuessedFaces([
+        ...survey.faces,
+        ...smallFaces.map((face) => addBodyRect(face, objects, photo.rect)),
+    ]);
     const faces = selectForegroundFaces(allFaces);
     const closeMask = body && faces.length === 0 ? null : await segmentView(runner, closeUp, faces, 'close');
     const isLonePerson = body !== null && animals.length === 0;

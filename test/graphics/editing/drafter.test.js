@@ -30,6 +30,25 @@ beforeEach(async () => {
 
 afterEach(() => drafter.dispose());
 
+test('gives the cut file the silhouette that is drawn, not that of the photo', async () => {
+    const triangle = [
+        { x: 900, y: 500 },
+        { x: 1400, y: 2000 },
+        { x: 400, y: 2000 },
+    ];
+    createConverter.mockImplementation((_, picture) => {
+        const converter = createFakeConverter(skia, picture);
+        return {
+            ...converter,
+            convert: async (filter) => ({ ...(await converter.convert(filter)), silhouette: [triangle] }),
+        };
+    });
+
+    const { layout } = await drafter.draftPage({ ...DEFAULT_RECIPE, looks: [{}] });
+
+    expect(layout.subjectRegion.flat()).toHaveLength(triangle.length);
+});
+
 test('looks at the background once, however often the user switches to the whole photo', async () => {
     for (const recipe of [WHOLE_PHOTO_RECIPE, DEFAULT_RECIPE, WHOLE_PHOTO_RECIPE]) {
         await drafter.draftPage(recipe);

@@ -1,5 +1,5 @@
 import { getCenter, getCorners } from '../../../src/graphics/photo/rects';
-import { addBodyRect, findMissedFaces } from '../../../src/graphics/subject/findPeople';
+import { addBodyRect, findMissedFaces, replaceGuessedFaces } from '../../../src/graphics/subject/findPeople';
 import { REFINED_INDEXES } from '../../../src/graphics/subject/landmarkIndexes';
 
 const PHOTO = { rect: { x: 0, y: 0, width: 1000, height: 1000 } };
@@ -65,6 +65,19 @@ test.each([
     ['a small person who faces away', createBody({ width: 120 }), { noseZ: 50 }],
 ])('finds no face for %s', async (_, body, pose) => {
     expect(await findFaces({ objects: [body] }, pose)).toEqual([]);
+});
+
+test.each([
+    ['plays with', 200, 1],
+    ['is cut off above', 0, 0],
+])('counts the faces of somebody who %s a pet', async (_, y, expected) => {
+    expect(await findFaces({ objects: [createBody({ y }), { ...BODY, kind: 'dog' }] })).toHaveLength(expected);
+});
+
+test('drops a guessed face once a face shows on its body', () => {
+    const face = { ...FACE, bodyRect: BODY.bounds };
+
+    expect(replaceGuessedFaces([{ ...face, isGuessed: true }, face])).toEqual([face]);
 });
 
 test('gives a face the body at whose top it lies', () => {

@@ -10,13 +10,13 @@ import { traceContours } from '../../drawing/traceContours';
 import { getCorners } from '../../photo/rects';
 import { isClassified } from '../../subject/classes/classifyFaces';
 import { PART_CHANNELS } from '../../subject/segmentPeople';
-import { clipLayer, closeCurve, createLayer, mapLayer } from '../layers';
-import { createFaceSpace } from '../featureKit/faceSpace';
+import { curlCurve } from '../cartoons/curls';
 import { drawBody } from '../cartoons/people/body';
 import { createBuild } from '../cartoons/people/body/builds';
 import { STANCES } from '../cartoons/people/body/stances';
-import { curlCurve } from '../cartoons/curls';
 import { measureGroup } from '../cartoons/people/measuring/measureGroup';
+import { createFaceSpace } from '../featureKit/faceSpace';
+import { clipLayer, closeCurve, createLayer, mapLayer } from '../layers';
 
 /** A cartoon's head is this much larger than life. */
 const BODY_SCALE = 1.45;

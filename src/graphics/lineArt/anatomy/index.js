@@ -4,10 +4,10 @@ import { indexRegion } from '../../drawing/clipRegion';
 import { interpolateSpline, simplifyRegion } from '../../drawing/curves';
 import { mergeInk } from '../../drawing/drawing';
 import { POINT_SPACING, resampleLine } from '../lines/line';
-import { arrangeBust } from './arrangeBust';
 import { arrangePets } from '../pets/arrangePets';
 import { getLineScale } from '../style';
 import { getPixelLength, toWorkingPixels } from '../workingPixels';
+import { arrangeBust } from './arrangeBust';
 
 /**
  * Returns the `pets` as they are drawn, the `lineScale` of style.js, no `hands` for a bust, and the `anatomy`:

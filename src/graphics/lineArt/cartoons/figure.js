@@ -1,7 +1,7 @@
 // The figure of a person or a pet is `{ layers, palms, hips }`: their Layers from back to front, and three points. The Layer of a
 // face also has `drawFeatures(pen)`, and the `axis` from the origin of its head space to y = 1. That of hair `isHair`.
-import { mapLayer } from '../layers';
 import { createFaceSpace } from '../featureKit/faceSpace';
+import { mapLayer } from '../layers';
 
 /** Returns the function that scales a point, rotates it clockwise by `angle` degrees and moves it. */
 export function createPlacer({ x = 0, y = 0, angle = 0, scale = 1 }) {

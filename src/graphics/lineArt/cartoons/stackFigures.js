@@ -3,8 +3,8 @@ import { getBounds, getDirection, getDistance, getSignedArea } from '../../drawi
 import { mapRegion } from '../../drawing/shapes';
 import { stackLayers } from '../../drawing/stackLayers';
 import { expandRect, getBoundingRect, getCenter, getCorners } from '../../photo/rects';
-import { clipLayer, mapLayer } from '../layers';
 import { createFaceSpace, FACE_SIZE } from '../featureKit/faceSpace';
+import { clipLayer, mapLayer } from '../layers';
 
 /** In square units of a head. A bold line would fill a smaller gap between limbs. */
 const MIN_HOLE_AREA = 900;

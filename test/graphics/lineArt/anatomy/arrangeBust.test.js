@@ -1,7 +1,7 @@
 import { containsPoint } from '../../../../src/graphics/drawing/curves';
 import { createEllipse } from '../../../../src/graphics/drawing/shapes';
-import { createFaceSpace } from '../../../../src/graphics/lineArt/featureKit/faceSpace';
 import { arrangeBust } from '../../../../src/graphics/lineArt/anatomy/arrangeBust';
+import { createFaceSpace } from '../../../../src/graphics/lineArt/featureKit/faceSpace';
 import { createResults, SPACE } from '../cartoons/people/childSteps';
 
 const FACE = createEllipse({ x: 0, y: 0 }, 42, 50);

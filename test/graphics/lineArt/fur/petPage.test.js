@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { BREEDS } from '../../../../src/graphics/subject/classes/breeds';
 import { createEllipse } from '../../../../src/graphics/drawing/shapes';
+import { BREEDS } from '../../../../src/graphics/subject/classes/breeds';
 import { FILTER_PRESETS } from '../../../../src/utilities/create/filterPresets';
 import { createRange } from '../../../../src/utilities/math/series';
 import { convertPicture, createWholePicture, drawPhoto } from '../../../support/lineArtSteps';

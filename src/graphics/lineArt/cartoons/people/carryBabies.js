@@ -1,9 +1,9 @@
 import { isBaby, isChild } from '../../../subject/classes/classifyFaces';
 import { FACE_SIZE, SIDES } from '../../featureKit/faceSpace';
+import { orderArms } from '../figure';
 import { fitGesture, GESTURES } from './body/gestures';
 import { reachPoint } from './body/limb';
 import { STANCES } from './body/stances';
-import { orderArms } from '../figure';
 
 /** In face sizes, how far a baby's face lies above that of an adult who carries or lifts it. */
 const MIN_RISES = { carried: -1.6, lifted: 0.6 };

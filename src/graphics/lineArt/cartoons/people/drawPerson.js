@@ -1,8 +1,8 @@
 import { SIDES } from '../../featureKit/faceSpace';
+import { createPlacer, mapLayers, orderArms, placeFigure } from '../figure';
 import { drawBody } from './body';
 import { locatePalm } from './body/limb';
 import { drawSwaddle } from './body/swaddle';
-import { createPlacer, mapLayers, orderArms, placeFigure } from '../figure';
 import { drawHead } from './head';
 
 /** Where a head turns on its neck, above its chin. */

@@ -1,12 +1,12 @@
 import { clamp } from '../../../../utilities/clamp';
 import { interpolateValues } from '../../../../utilities/math/series';
 import { isBaby, isChild } from '../../../subject/classes/classifyFaces';
+import { orderArms } from '../figure';
 import { createBuild } from './body/builds';
 import { chooseGestures, fitGesture, GESTURES } from './body/gestures';
 import { hasSkirt } from './body/skirt';
 import { chooseStance, STANCES } from './body/stances';
 import { drawBasket } from './body/swaddle';
-import { orderArms } from '../figure';
 import { isSeatedInFront, readArms, readLegs } from './measuring/readLimbs';
 import { drawBench } from './props/seats';
 
@@ -18,20 +18,22 @@ const SKIRT_CLEARANCE = 11;
 const MAX_HEAD_TILT = 12;
 const HOLDING_ANGLES = [44, 150];
 
-function refineStance(name, person) {
-    if (
-        name === 'sitting' &&
-        !isBaby(person) &&
-        !person.legs.some(([, knee]) => knee.isVisible && person.isOnSubject(knee))
-    ) {
+/** Returns the stance of somebody whom the pose model has seated on the ground. It also folds legs that are only hidden. */
+function chooseGroundStance(person) {
+    const { legs, maturity, outfit, isOnSubject } = person;
+    if (!isBaby(person) && !legs.some(([, knee]) => knee.isVisible && isOnSubject(knee))) {
         return 'standing';
     }
-    if (name === 'sitting') {
-        return person.maturity > 0.42 && !hasSkirt(person.outfit) ? 'crossLegged' : name;
+    return maturity > 0.42 && !hasSkirt(outfit) ? 'crossLegged' : 'sitting';
+}
+
+function refineStance(name, person) {
+    // A child who crouches has the same legs as on a seat, and gets no bench.
+    if (name === 'sitting' || (isChild(person) && (name === 'perching' || isSeatedInFront(person)))) {
+        return chooseGroundStance(person);
     }
-    // Somebody who crouches has the same legs as on a seat, and a child is as happy on the ground.
-    if (isSeatedInFront(person) || (name === 'perching' && isChild(person))) {
-        return isChild(person) ? refineStance('sitting', person) : 'perching';
+    if (isSeatedInFront(person)) {
+        return 'perching';
     }
     // A foot that the photo cuts off is squeezed into it, as if it were raised.
     const footCount = person.legs.filter(([, , ankle]) => ankle.isVisible).length;

@@ -2,9 +2,9 @@ import { clamp } from '../../../../utilities/clamp';
 import { createRange, getMean } from '../../../../utilities/math/series';
 import { getBounds, resampleCurve } from '../../../drawing/curves';
 import { createShape, movePoint, positionShape, reverseCurve } from '../../../drawing/shapes';
-import { traceEdge } from '../../layers';
 import { createPart, MARGINS, setMargin } from '../../anatomy/parts';
 import { SIDES } from '../../featureKit/faceSpace';
+import { traceEdge } from '../../layers';
 
 // The right side of a chest, from its tip. x is in half widths of the head, and y is -1 at the chin.
 // prettier-ignore

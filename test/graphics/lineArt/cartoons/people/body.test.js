@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 import { getSignedArea } from '../../../../../src/graphics/drawing/curves';
 import { transformInk } from '../../../../../src/graphics/drawing/drawing';
 import { stackLayers } from '../../../../../src/graphics/drawing/stackLayers';
-import { applyStyle } from '../../../../../src/graphics/lineArt/layers';
 import { drawBody } from '../../../../../src/graphics/lineArt/cartoons/people/body';
 import { createBuild } from '../../../../../src/graphics/lineArt/cartoons/people/body/builds';
 import {
@@ -12,6 +11,7 @@ import {
 } from '../../../../../src/graphics/lineArt/cartoons/people/body/gestures';
 import { bendLimb } from '../../../../../src/graphics/lineArt/cartoons/people/body/limb';
 import { chooseStance, STANCES } from '../../../../../src/graphics/lineArt/cartoons/people/body/stances';
+import { applyStyle } from '../../../../../src/graphics/lineArt/layers';
 import { labelPaperAreas } from '../../../../support/paperAreas';
 
 const PLACEMENT = { scale: 5, x: 900, y: 400 };

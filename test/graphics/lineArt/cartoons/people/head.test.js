@@ -1,8 +1,8 @@
 import { transformInk } from '../../../../../src/graphics/drawing/drawing';
 import { stackLayers } from '../../../../../src/graphics/drawing/stackLayers';
-import { applyStyle } from '../../../../../src/graphics/lineArt/layers';
 import { drawHead } from '../../../../../src/graphics/lineArt/cartoons/people/head';
 import { HAIRSTYLES } from '../../../../../src/graphics/lineArt/cartoons/people/looks';
+import { applyStyle } from '../../../../../src/graphics/lineArt/layers';
 import { LOOK_LABELS } from '../../../../../src/utilities/create/looks';
 import { labelPaperAreas } from '../../../../support/paperAreas';
 

@@ -1,11 +1,11 @@
 import * as skia from '@shopify/react-native-skia';
+import { drawFeatures } from '../../../../../src/graphics/lineArt/cartoons/people/features';
+import { locateHead } from '../../../../../src/graphics/lineArt/cartoons/people/measuring/locateHead';
+import { readLikeness } from '../../../../../src/graphics/lineArt/cartoons/people/measuring/readLikeness';
 import { SIDES } from '../../../../../src/graphics/lineArt/faces/landmarks';
 import { readFace } from '../../../../../src/graphics/lineArt/faces/measuring/readFace';
 import { createProfileLandmarks } from '../../../../../src/graphics/lineArt/faces/profileTemplate';
 import { createPen } from '../../../../../src/graphics/lineArt/featureKit/pen';
-import { drawFeatures } from '../../../../../src/graphics/lineArt/cartoons/people/features';
-import { locateHead } from '../../../../../src/graphics/lineArt/cartoons/people/measuring/locateHead';
-import { readLikeness } from '../../../../../src/graphics/lineArt/cartoons/people/measuring/readLikeness';
 import { createRenderer } from '../../../../../src/graphics/lineArt/pixels/renderer';
 import { loadSamplePicture, STANDARD } from '../../faces/faceSteps';
 

@@ -9,8 +9,8 @@ import {
     smoothCurve,
 } from '../../../../drawing/curves';
 import { getLastPoint, movePoint, reverseCurve } from '../../../../drawing/shapes';
-import { createCurve } from '../../../layers';
 import { SIDES } from '../../../featureKit/faceSpace';
+import { createCurve } from '../../../layers';
 
 const toRadians = (degrees) => (degrees * Math.PI) / 180;
 

@@ -1,8 +1,8 @@
 // Each function draws the right eye, from its middle.
 import { clamp } from '../../../../../utilities/clamp';
 import { createEllipse, getCurveY } from '../../../../drawing/shapes';
-import { parseCurve, parseCurves } from '../../../layers';
 import { TAPERS } from '../../../faces/lineStyle';
+import { parseCurve, parseCurves } from '../../../layers';
 
 const LID_TAPER = [0.45, 0.85, 1, 1.1, 1, 0.5];
 /** In radii of the iris. */

@@ -1,7 +1,7 @@
 import { createEllipse, positionShape } from '../../../../drawing/shapes';
-import { addFlippedCurve, closeCurve, parseCurve, parseCurves } from '../../../layers';
 import { createSuperellipse } from '../../../faces/features/glasses';
 import { SIDES } from '../../../featureKit/faceSpace';
+import { addFlippedCurve, closeCurve, parseCurve, parseCurves } from '../../../layers';
 
 export const PLAIN_GLASSES = { squareness: 3, thickness: 0, isTinted: false };
 

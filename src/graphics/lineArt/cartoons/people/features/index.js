@@ -2,8 +2,8 @@
 import { getRamp } from '../../../../../utilities/math/series';
 import { mapInk, mergeInk } from '../../../../drawing/drawing';
 import { positionShape } from '../../../../drawing/shapes';
-import { parseCurves } from '../../../layers';
 import { SIDES } from '../../../featureKit/faceSpace';
+import { parseCurves } from '../../../layers';
 import { createHeadWarp } from '../head/headShape';
 import { drawBrow, drawCrowsFeet, drawEye } from './eyes';
 import { drawGlasses } from './glasses';

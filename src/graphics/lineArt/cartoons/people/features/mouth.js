@@ -1,8 +1,8 @@
 // A mouth is drawn from between its corners.
 import { intersectContours } from '../../../../drawing/clipping';
 import { reverseCurve } from '../../../../drawing/shapes';
-import { addFlippedCurve, parseCurve } from '../../../layers';
 import { TAPERS } from '../../../faces/lineStyle';
+import { addFlippedCurve, parseCurve } from '../../../layers';
 
 /** An opening that leaves less below the teeth shows no tongue. */
 const MIN_TONGUE_ROOM = 5;

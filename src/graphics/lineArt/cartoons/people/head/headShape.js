@@ -3,8 +3,8 @@
 import { getRamp } from '../../../../../utilities/math/series';
 import { reverseCurve } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
-import { drawTemplate, flipCurve, parseCurve } from '../../../layers';
 import { SIDES } from '../../../featureKit/faceSpace';
+import { drawTemplate, flipCurve, parseCurve } from '../../../layers';
 
 const EAR = { edge: 'M44-2 C52-12 63-8 62 4 C61 14 54 21 42 19', folds: 'M51 3 Q58-5 56 6 Q55 11 51 13' };
 /** How far the middle of the face moves in a full turn, and the distance from it at which nothing does. */

@@ -1,9 +1,9 @@
 import { transformLayer } from '../../../../drawing/stackLayers';
+import { orderArms } from '../../figure';
 import { drawToy } from '../../toys/drawToy';
 import { fitGesture, GESTURES } from '../body/gestures';
 import { locatePalm } from '../body/limb';
 import { STANCES } from '../body/stances';
-import { orderArms } from '../../figure';
 import { showsKnee } from '../measuring/measurePerson';
 import { drawBall, locateBall, locateBounce } from './balls';
 import { drawCake } from './cake';

@@ -1,8 +1,8 @@
 // What a person sits on, in the space of builds.js.
 import { createRoundedRectangle } from '../../../../drawing/rectangles';
 import { stackLayers } from '../../../../drawing/stackLayers';
-import { createLayer } from '../../../layers';
 import { SIDES } from '../../../featureKit/faceSpace';
+import { createLayer } from '../../../layers';
 
 const SWING = { beamY: -175, beamHeight: 20, ropeWidth: 9, seatHeight: 17, overhang: 22 };
 

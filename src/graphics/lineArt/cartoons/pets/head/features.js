@@ -1,7 +1,7 @@
 import { mergeInk } from '../../../../drawing/drawing';
 import { createEllipse, createShape, movePoint } from '../../../../drawing/shapes';
-import { addFlippedCurve, parseCurves } from '../../../layers';
 import { SIDES } from '../../../featureKit/faceSpace';
+import { addFlippedCurve, parseCurves } from '../../../layers';
 import { drawEyes } from '../../../pets/eyes';
 import { drawNose } from '../../../pets/nose';
 import { getMuzzle } from './muzzles';

@@ -29,6 +29,7 @@ function describePet(head, look, results, renderer) {
         ...readMarkings(body, breed),
         ...readPosture(body),
         x: body.space.origin.x,
+        bodyRect: head.bodyRect,
         headSize: space.scale,
         turn: clamp(2 * head.turn, -0.7, 0.7),
         headTilt: isProfile ? -8 * Math.sign(head.turn) : clamp(space.rollDegrees, -MAX_HEAD_TILT, MAX_HEAD_TILT),

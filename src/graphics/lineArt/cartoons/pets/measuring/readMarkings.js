@@ -32,7 +32,12 @@ function showsBlaze({ pet: { eyes, nose, space: headSpace }, space, getWhiteness
 function readFace(body, breed) {
     const { pet: head } = body;
     const { patch, edges, isTabby, isGuessed } = head;
-    if (isGuessed || ['cheeks', 'jowls'].includes(breed.face) || ['shaggy', 'curly'].includes(breed.coat)) {
+    if (
+        isGuessed ||
+        breed.isHairless ||
+        ['cheeks', 'jowls'].includes(breed.face) ||
+        ['shaggy', 'curly'].includes(breed.coat)
+    ) {
         return breed.face;
     }
     const conditions = {

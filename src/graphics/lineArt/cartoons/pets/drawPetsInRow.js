@@ -1,0 +1,40 @@
+// Pets in company sit with their tails at the ends of the row, which leaves it narrow and their faces large.
+import { clamp } from '../../../../utilities/clamp';
+import { getArea } from '../../../photo/rects';
+import { placeFigure } from '../figure';
+import { drawPet } from './drawPet';
+
+/** Beside people, by a pet's build. */
+const USUAL_SCALES = { small: 0.68, stocky: 0.7, low: 0.7, medium: 0.76, broad: 0.76, large: 0.84 };
+/** Of its usual scale, for a pet that the photo shows smaller than its company. */
+const MIN_SCALE_SHARE = 0.65;
+
+function measureScale(pet, pets, people) {
+    const personRect = people[0]?.detectedFace.bodyRect;
+    const share =
+        personRect && pet.bodyRect
+            ? 1.6 * Math.sqrt(getArea(pet.bodyRect) / getArea(personRect))
+            : pet.headSize / Math.max(...pets.map(({ headSize }) => headSize));
+    return USUAL_SCALES[pet.build] * clamp(share, MIN_SCALE_SHARE, 1);
+}
+
+/** Returns the figures of `pets` that go to the `left` and to the `right` of `people`. */
+export function drawPetsInRow(pets, people) {
+    if (pets.length + people.length === 1) {
+        return { left: [], right: pets.map(drawPet) };
+    }
+    const leftCount = pets.filter(({ x }) => x < people[0]?.head.space.origin.x).length;
+    const figures = pets.map((pet, index) => {
+        const rowIndex = index < leftCount ? index : index + people.length;
+        const isAtEnd = rowIndex === 0 || rowIndex === pets.length + people.length - 1;
+        const posture = pet.look.posture ?? (isAtEnd && people.length === 0 ? 'sitting' : 'upright');
+        const seatedPet = {
+            ...pet,
+            posture,
+            rumpSide: rowIndex === 0 ? -1 : 1,
+            hidesTail: posture === 'upright' && !isAtEnd,
+        };
+        return placeFigure(drawPet(seatedPet), { scale: measureScale(pet, pets, people) });
+    });
+    return { left: figures.slice(0, leftCount), right: figures.slice(leftCount) };
+}
