@@ -18,6 +18,7 @@ test.each([
     ['a sharp head and chest', {}, 1000, true],
     ['a blurred head and chest', {}, 400, false],
     ['a turned head', { noseX: 620 }, 1000, false],
+    ['a head whose chin lies below the photo', { eyeY: 827 }, 1000, false],
     ['a pet whose legs show', { eyeY: 100 }, 1000, false],
 ])('tells whether %s can be a portrait', (_, options, pixelWidth, expected) => {
     expect(canBePetPortrait(createSubject(options), [{ rect: RECT, image: { width: () => pixelWidth } }])).toBe(
