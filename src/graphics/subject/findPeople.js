@@ -68,5 +68,5 @@ export async function findMissedFaces(runner, photo, { faces, objects, people })
 export const replaceGuessedFaces = (faces) =>
     faces.filter(
         ({ isGuessed, bodyRect }) =>
-            !isGuessed || !faces.some((other) => !other.isGuessed && other.bodyRect === bodyRect),
+            !isGuessed || !bodyRect || !faces.some((other) => !other.isGuessed && other.bodyRect === bodyRect),
     );

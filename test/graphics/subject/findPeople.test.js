@@ -80,6 +80,12 @@ test('drops a guessed face once a face shows on its body', () => {
     expect(replaceGuessedFaces([{ ...face, isGuessed: true }, face])).toEqual([face]);
 });
 
+test('keeps a guessed face beside a face that shows if neither has a body', () => {
+    const faces = [true, false].map((isGuessed) => ({ ...FACE, bodyRect: null, isGuessed }));
+
+    expect(replaceGuessedFaces(faces)).toEqual(faces);
+});
+
 test('gives a face the body at whose top it lies', () => {
     const tallBody = createBody({ y: 0, height: 800 });
 
