@@ -34,13 +34,14 @@ export function arrangeFamily(results, renderer) {
     const members = selectShown([...allPeople, ...allPets]);
     const [people, pets] = [allPeople, allPets].map((all) => all.filter((member) => members.includes(member)));
     const { plans, cutDepth } = planGroup(people, { canCut: pets.length === 0 && !smallPets });
-    const petFigures = drawPetsInRow(pets, people);
+    const { drawnPets, ...petFigures } = drawPetsInRow(pets, people);
     const figures = lineUpFigures([
         ...petFigures.left,
         ...plans.flatMap(drawPersonInRow),
         ...petFigures.right,
         ...(smallPets ? [createPlainFigure([transformLayer(smallPets, { scale: SMALL_PET_SCALE })])] : []),
     ]);
+    const describeDrawnPet = (pet) => describePetLook(drawnPets[pets.indexOf(pet)] ?? pet);
     // The last one on the page cannot be hidden.
     const addVisibility = (describeMember) => (member) => ({
         ...describeMember(member),
@@ -48,6 +49,6 @@ export function arrangeFamily(results, renderer) {
     });
     return {
         ...stackFigures(figures, picture, cutDepth),
-        looks: [...allPeople.map(addVisibility(describeLook)), ...allPets.map(addVisibility(describePetLook))],
+        looks: [...allPeople.map(addVisibility(describeLook)), ...allPets.map(addVisibility(describeDrawnPet))],
     };
 }

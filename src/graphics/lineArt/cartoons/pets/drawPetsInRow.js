@@ -18,23 +18,22 @@ function measureScale(pet, pets, people) {
     return USUAL_SCALES[pet.build] * clamp(share, MIN_SCALE_SHARE, 1);
 }
 
-/** Returns the figures of `pets` that go to the `left` and to the `right` of `people`. */
+function seatPet(pet, rowIndex, rowLength, isBesidePeople) {
+    const isAtEnd = rowIndex === 0 || rowIndex === rowLength - 1;
+    const posture = pet.look.posture ?? (isAtEnd && !isBesidePeople ? 'sitting' : 'upright');
+    return { ...pet, posture, rumpSide: rowIndex === 0 ? -1 : 1, hidesTail: posture === 'upright' && !isAtEnd };
+}
+
+/** Returns `pets` in their postures as `drawnPets`, and their figures that go to the `left` and to the `right` of `people`. */
 export function drawPetsInRow(pets, people) {
-    if (pets.length + people.length === 1) {
-        return { left: [], right: pets.map(drawPet) };
+    const rowLength = pets.length + people.length;
+    if (rowLength === 1) {
+        return { drawnPets: pets, left: [], right: pets.map(drawPet) };
     }
     const leftCount = pets.filter(({ x }) => x < people[0]?.head.space.origin.x).length;
-    const figures = pets.map((pet, index) => {
-        const rowIndex = index < leftCount ? index : index + people.length;
-        const isAtEnd = rowIndex === 0 || rowIndex === pets.length + people.length - 1;
-        const posture = pet.look.posture ?? (isAtEnd && people.length === 0 ? 'sitting' : 'upright');
-        const seatedPet = {
-            ...pet,
-            posture,
-            rumpSide: rowIndex === 0 ? -1 : 1,
-            hidesTail: posture === 'upright' && !isAtEnd,
-        };
-        return placeFigure(drawPet(seatedPet), { scale: measureScale(pet, pets, people) });
-    });
-    return { left: figures.slice(0, leftCount), right: figures.slice(leftCount) };
+    const drawnPets = pets.map((pet, index) =>
+        seatPet(pet, index < leftCount ? index : index + people.length, rowLength, people.length > 0),
+    );
+    const figures = drawnPets.map((pet) => placeFigure(drawPet(pet), { scale: measureScale(pet, pets, people) }));
+    return { drawnPets, left: figures.slice(0, leftCount), right: figures.slice(leftCount) };
 }

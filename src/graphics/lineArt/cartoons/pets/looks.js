@@ -4,14 +4,14 @@
 export function applyPetLook(pet, look) {
     const { posture = pet.posture, pattern = pet.pattern, hasCollar = pet.hasCollar, isPanting = pet.isPanting } = look;
     const plainFace = pet.face === 'stripes' ? 'plain' : pet.face;
-    const isTabby = pattern === 'stripes' || (pattern === 'spots' && pet.isCat);
+    const isTabby = pet.isCat && ['stripes', 'spots'].includes(pattern);
     return {
         ...pet,
         posture,
         pattern,
         hasCollar,
         isPanting: isPanting && !pet.isCat,
-        face: isTabby && pet.isCat ? 'stripes' : plainFace,
+        face: isTabby ? 'stripes' : plainFace,
         look,
     };
 }

@@ -1,7 +1,7 @@
 import { getBounds } from '../../../../../src/graphics/drawing/curves';
 import { positionShape } from '../../../../../src/graphics/drawing/shapes';
 import { formatRect } from '../../../../support/lineArtSteps';
-import { convertPet, createPet, HANGING_HEAD, TALL_BODY } from '../../pets/petSteps';
+import { convertPet, createPet, HANGING_HEAD, LYING_BODY, TALL_BODY } from '../../pets/petSteps';
 
 const DOG = { contours: [HANGING_HEAD, TALL_BODY], canComplete: true, isCartoon: true };
 const TWO_DOGS = {
@@ -44,6 +44,12 @@ test('seats two dogs that overlap side by side on one line', async () => {
     const [left, right] = silhouette.map(getBounds).sort((first, second) => first.left - second.left);
     expect(right.left).toBeGreaterThan(left.right);
     expect(right.bottom).toBeCloseTo(left.bottom, 0);
+});
+
+test('describes lying dogs as sitting once their group seats them', async () => {
+    const { looks } = await convertPet({ ...TWO_DOGS, contours: [HANGING_HEAD, LYING_BODY] });
+
+    expect(looks.map(({ posture }) => posture)).toEqual(['sitting', 'sitting']);
 });
 
 test('leaves out a dog whose look hides it', async () => {
