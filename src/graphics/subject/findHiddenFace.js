@@ -3,6 +3,7 @@ import { getDistance } from '../drawing/curves';
 import { getCentroid } from '../drawing/shapes';
 import { createSquare, getArea, getCenter, isInsideRect } from '../photo/rects';
 import { redetectFace } from './detectFaces';
+import { findHiddenHead } from './findHiddenHead';
 import { JOINTS, runPoseModel } from './findPoses';
 import { fitLandmarks } from './fitLandmarks';
 
@@ -32,15 +33,23 @@ function locateFace(pose) {
     return { score: 0, bounds: createSquare(getCentroid(keypoints), size), keypoints };
 }
 
-/** Resolves to the face of the person in `rect`, or to null. It `isGuessed` unless a close view shows it. */
-export async function findHiddenFace(runner, photo, rect) {
+/** Resolves to a guessed detection for the person in `rect`, or to null. */
+async function guessFace(runner, photo, rect) {
     const { x } = getCenter(rect);
     const uprightAxis = { hips: { x, y: rect.y + 0.6 * rect.height }, crown: { x, y: rect.y } };
     const firstPose = await runPoseModel(runner, photo, uprightAxis);
     const pose = await runPoseModel(runner, photo, readAxis(firstPose));
-    const guess = locateFace(pose);
-    const isInScene = facesAway(pose) && getArea(rect) < MIN_BACK_SHARE * getArea(photo.rect);
-    if (pose.presence < MIN_PRESENCE || isInScene || !isInsideRect(photo.rect, getCenter(guess.bounds))) {
+    const isLarge = getArea(rect) >= MIN_BACK_SHARE * getArea(photo.rect);
+    if (pose.presence < MIN_PRESENCE) {
+        return isLarge ? findHiddenHead(runner, photo, rect) : null;
+    }
+    return isLarge || !facesAway(pose) ? locateFace(pose) : null;
+}
+
+/** Resolves to the face of the person in `rect`, or to null. It `isGuessed` unless a close view shows it. */
+export async function findHiddenFace(runner, photo, rect) {
+    const guess = await guessFace(runner, photo, rect);
+    if (!guess || !isInsideRect(photo.rect, getCenter(guess.bounds))) {
         return null;
     }
     const detection = (await redetectFace(runner, photo, guess)) ?? { ...guess, isGuessed: true };

@@ -1,4 +1,4 @@
-import { getCenter, getCorners } from '../../../src/graphics/photo/rects';
+import { getCenter, getCorners, isInsideRect } from '../../../src/graphics/photo/rects';
 import { addBodyRect, findMissedFaces, replaceGuessedFaces } from '../../../src/graphics/subject/findPeople';
 import { REFINED_INDEXES } from '../../../src/graphics/subject/landmarkIndexes';
 
@@ -8,8 +8,14 @@ const FACE = { bounds: { x: 460, y: 220, width: 80, height: 80 } };
 
 const createBody = (bounds) => ({ ...BODY, bounds: { ...BODY.bounds, ...bounds } });
 
+function createParts(hairRect) {
+    const isHair = (pixel) =>
+        hairRect !== null && isInsideRect(hairRect, { x: pixel % 256, y: Math.floor(pixel / 256) });
+    return Uint8Array.from({ length: 4 * 256 ** 2 }, (_, index) => (index % 4 === 0 && isHair(index / 4) ? 255 : 0));
+}
+
 /** The pose has its hips in the middle of each view, and its head below the crown. */
-function createRunner({ presence = 1, noseZ = -50 } = {}) {
+function createRunner({ presence = 1, noseZ = -50, hairRect = null } = {}) {
     const head = {
         0: [128, 50, noseZ],
         2: [133, 45],
@@ -26,11 +32,12 @@ function createRunner({ presence = 1, noseZ = -50 } = {}) {
     const outputs = {
         poseLandmarker: { joints, presence: [presence] },
         faceDetector: { scores: [] },
+        personSegmenter: { parts: createParts(hairRect) },
         faceLandmarker: Object.fromEntries(
             ['mesh', 'presenceLogit', ...Object.keys(REFINED_INDEXES)].map((name) => [name, new Float32Array(1500)]),
         ),
     };
-    return { readLayer: () => null, runModel: async (modelName) => outputs[modelName] };
+    return { readLayer: () => null, createMask: () => ({}), runModel: async (modelName) => outputs[modelName] };
 }
 
 const findFaces = (photoContent, pose) =>
@@ -41,6 +48,23 @@ test('guesses a face at the head of the pose', async () => {
 
     expect(face.isGuessed).toBe(true);
     expect(getCenter(face.bounds)).toEqual({ x: expect.closeTo(500, 0), y: expect.closeTo(268, 0) });
+});
+
+describe('a large body without a pose', () => {
+    const objects = [createBody({ x: 100, y: 350, width: 800, height: 300 })];
+
+    test('gets a face where its hair is', async () => {
+        const [face] = await findFaces(
+            { objects },
+            { presence: 0.1, hairRect: { x: 20, y: 108, width: 40, height: 40 } },
+        );
+
+        expect(isInsideRect({ x: 170, y: 480, width: 60, height: 70 }, getCenter(face.bounds))).toBe(true);
+    });
+
+    test('gets no face if it has neither hair nor skin', async () => {
+        expect(await findFaces({ objects }, { presence: 0.1 })).toEqual([]);
+    });
 });
 
 test('adds only the companion of somebody whose face shows', async () => {

@@ -12,6 +12,7 @@ const VIEW_SIZE = 1.4;
 const AGE_GROUPS = { baby: createRange(0, 2), adult: createRange(16, 99), senior: createRange(54, 99) };
 /** A larger group is traced, and needs no ages. */
 const MAX_FACE_COUNT = 6;
+const UNKNOWN_FEMININITY = 0.5;
 
 /** The faces of a crowd and in the background are not. */
 export const isClassified = (face) => 'maturity' in face;
@@ -39,7 +40,7 @@ async function classifyFace(runner, layers, { bounds, keypoints, isGuessed }) {
         pixelCount,
         maturity: estimateMaturity(ageGroups, pixelCount),
         isSenior: ageGroups.senior > 0.45,
-        femininity: 1 - masculinity[0],
+        femininity: isGuessed ? UNKNOWN_FEMININITY : 1 - masculinity[0],
     };
 }
 
