@@ -67,10 +67,16 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
     const memberIndex = Math.min(selectedIndex, drawnLooks.length - 1);
     const drawnLook = drawnLooks[memberIndex];
     // A choice shows at once, before its page is drawn.
-    const look = { ...drawnLook, ...recipe.looks[memberIndex] };
+    const look = {
+        ...drawnLook,
+        ...recipe.looks[memberIndex],
+        isPortrait: recipe.looks[0]?.isPortrait ?? drawnLook.isPortrait,
+    };
     const changeLook = (changes) => onUpdateRecipe(({ looks }) => ({ looks: updateLook(looks, memberIndex, changes) }));
     const { pictured, choiceLabels } = KINDS[look.kind];
-    const switches = Object.entries(LOOK_SWITCH_LABELS).filter(([name]) => name in drawnLook);
+    const [choices, switches] = [choiceLabels, LOOK_SWITCH_LABELS].map((labels) =>
+        Object.entries(labels).filter(([name]) => name in drawnLook),
+    );
 
     return (
         <View style={styles.controls}>
@@ -88,7 +94,7 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
                 value={look[pictured.name]}
                 onChange={(value) => changeLook({ [pictured.name]: value })}
             />
-            {Object.entries(choiceLabels).map(([name, label]) => (
+            {choices.map(([name, label]) => (
                 <ChoiceRow
                     key={name}
                     label={label}

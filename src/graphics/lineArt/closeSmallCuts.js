@@ -66,8 +66,8 @@ function closeSide(silhouette, side, { width, height }) {
 }
 
 /** Returns `silhouette`, completed beyond each side of the picture that clips only a little. */
-export function closeSmallCuts({ silhouette, picture, pets, anatomy }) {
-    const cutEdges = picture.canComplete && !anatomy.redrawnRegion ? findCutEdges(silhouette, picture) : {};
+export function closeSmallCuts({ silhouette, picture, pets }) {
+    const cutEdges = picture.canComplete ? findCutEdges(silhouette, picture) : {};
     // An arc would run through the pointed ears that completeHead could not complete.
     const canClose = (name) => cutEdges[name] && !(name === 'top' && pets.some((pet) => pet.hasPointedEars));
     return Object.keys(SIDES)

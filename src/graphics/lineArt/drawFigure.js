@@ -33,7 +33,7 @@ function drawDrawing({ tracing, picture }, style) {
 }
 
 function drawPhoto(results, style) {
-    const { picture, anatomy, silhouette } = results;
+    const { picture, silhouette } = results;
     const faces = drawFaces(results.portraits, style);
     const pets = drawPets(results.pets, style);
     const flowers = { ink: applyStyle(results.flowers.ink, style), clearContours: results.flowers.contours };
@@ -44,7 +44,6 @@ function drawPhoto(results, style) {
     ]);
     const fixedInk = mergeInk([
         silhouetteInk,
-        applyStyle(anatomy.ink, style),
         drawHands(results.hands, faces.ink, style),
         ...features.map(({ ink }) => ink),
     ]);
@@ -55,7 +54,7 @@ function drawPhoto(results, style) {
         ink: mergeInk([fixedInk, innerInk]),
         faceBounds: [...faces.faceBounds, ...pets.faceBounds],
         silhouette,
-        cutEdges: anatomy.cutEdges ?? (silhouette ? findCutEdges(silhouette, picture) : picture.cutEdges),
+        cutEdges: silhouette ? findCutEdges(silhouette, picture) : picture.cutEdges,
     };
 }
 
@@ -64,7 +63,7 @@ function drawPhoto(results, style) {
  * isRedrawn, looks, edgeRatio, lineScale }`, in picture units and without a frame.
  */
 export function drawFigure(results, style) {
-    const { picture, tracing, cartoon, anatomy, edgeRatio } = results;
+    const { picture, tracing, cartoon, edgeRatio } = results;
     const { width, height, hasBackground } = picture;
     const drawSubject = tracing ? drawDrawing : cartoon ? drawCartoon : drawPhoto;
     const { ink, ...subject } = drawSubject(results, style);
@@ -72,7 +71,7 @@ export function drawFigure(results, style) {
         ...subject,
         drawing: { width, height, ...ink },
         hasBackground,
-        isRedrawn: Boolean(cartoon ?? anatomy?.redrawnRegion),
+        isRedrawn: Boolean(cartoon),
         looks: cartoon?.looks ?? [],
         edgeRatio,
         lineScale: style.lineScale,

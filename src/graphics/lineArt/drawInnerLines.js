@@ -36,9 +36,7 @@ function createPageLayout(results, { fixedStrokes, clearContours }) {
     fixedStrokes.forEach(({ points, isClosed }) =>
         layout.addLine(resampleCurve(convertToWorking(points), POINT_SPACING, isClosed), FIXED_LINE_MARGIN),
     );
-    if (!results.anatomy.redrawnRegion) {
-        layout.addLine(resampleCurve(getCorners({ x: 0, y: 0, ...results.size }), 2 * POINT_SPACING, true));
-    }
+    layout.addLine(resampleCurve(getCorners({ x: 0, y: 0, ...results.size }), 2 * POINT_SPACING, true));
     return layout;
 }
 

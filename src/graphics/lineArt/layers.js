@@ -4,18 +4,21 @@ import { intersectContours, intersectInk, subtractContours, subtractFromInk } fr
 import { getLength, interpolateSpline, resampleCurve, simplifyCurve } from '../drawing/curves';
 import { mapInk, mergeInk } from '../drawing/drawing';
 import { parsePath } from '../drawing/parseLineArt';
+import { roundFacets } from '../drawing/roundFacets';
 import { createShape, mapRegion, positionShape, reverseCurve } from '../drawing/shapes';
 import { transformLayer } from '../drawing/stackLayers';
 import { taperStroke } from '../drawing/taperStroke';
 
-/** The name of each kind's width in style.js, and the simplicity up to which it is drawn. */
+/** The name of each kind's width in style.js, the simplicity up to which it is drawn, and any options of taperStroke. */
 const KINDS = {
     outline: { widthName: 'outline', maxSimplicity: Infinity },
     seam: { widthName: 'detail', maxSimplicity: Infinity },
     trim: { widthName: 'crease', maxSimplicity: 0.5 },
     ornament: { widthName: 'crease', maxSimplicity: -0.5 },
-    fold: { widthName: 'detail', maxSimplicity: 0.5, isTapered: true },
-    strand: { widthName: 'crease', maxSimplicity: -0.5, isTapered: true },
+    notch: { widthName: 'detail', maxSimplicity: Infinity, taper: { startTaper: 0.7, endTaper: 0 } },
+    fold: { widthName: 'detail', maxSimplicity: 0.5, taper: {} },
+    hair: { widthName: 'crease', maxSimplicity: 0.5, taper: {} },
+    strand: { widthName: 'crease', maxSimplicity: -0.5, taper: {} },
 };
 /** In the units of a face space. */
 const POINT_SPACING = 3;
@@ -43,13 +46,16 @@ export const mirrorCurve = (half) => [...half, ...reverseCurve(flipCurve(half))]
 
 const createStrokes = (lines, kind) => lines.map((points) => ({ points, kind, isClosed: false }));
 
-const listInnerStrokes = ({ seams = [], trims = [], ornaments = [], folds = [], strands = [] }) => [
-    ...createStrokes(seams, 'seam'),
-    ...createStrokes(trims, 'trim'),
-    ...createStrokes(ornaments, 'ornament'),
-    ...createStrokes(folds, 'fold'),
-    ...createStrokes(strands, 'strand'),
-];
+const listInnerStrokes = ({ seams, trims, ornaments, notches, folds, hairs, strands }) =>
+    Object.entries({
+        seam: seams,
+        trim: trims,
+        ornament: ornaments,
+        notch: notches,
+        fold: folds,
+        hair: hairs,
+        strand: strands,
+    }).flatMap(([kind, lines = []]) => createStrokes(lines, kind));
 
 /** Returns the Layer that covers `contour`. Its `lines` list curves by the plural of their kind, and end at its edge. */
 export function createLayer(contour, { outlines = [closeCurve(contour)], outlineKind = 'outline', ...lines } = {}) {
@@ -85,6 +91,11 @@ export const mapLayer = ({ ink, cover }, mapPoint) => ({
     cover: mapRegion(cover, mapPoint),
 });
 
+export const roundLayer = ({ ink, cover }) => ({
+    ink: mapInk(ink, (points) => roundFacets(points, 1.5 * PATH_TOLERANCE)),
+    cover: cover.map((contour) => roundFacets(closeCurve(contour), 1.5 * PATH_TOLERANCE).slice(1)),
+});
+
 export const clipLayer = ({ ink, cover }, region) => ({
     ink: intersectInk(ink, region),
     cover: intersectContours(cover, region),
@@ -103,15 +114,15 @@ export function applyStyle({ strokes, fills }, { widths, simplicity }) {
         .map(({ points, kind }) => ({
             points,
             width: widths[KINDS[kind].widthName],
-            isTapered: KINDS[kind].isTapered,
+            taper: KINDS[kind].taper,
         }));
     // A layer in front can leave only a speck of a fold.
     const folds = shownStrokes
-        .filter(({ points, width, isTapered }) => isTapered && getLength(points) > 3 * width)
-        .map(({ points, width }) => [taperStroke(resampleCurve(points, width), width)]);
+        .filter(({ points, width, taper }) => taper && getLength(points) > 3 * width)
+        .map(({ points, width, taper }) => [taperStroke(resampleCurve(points, width), width, taper)]);
     return {
         strokes: shownStrokes
-            .filter(({ isTapered }) => !isTapered)
+            .filter(({ taper }) => !taper)
             .map(({ points, width }) => ({ points, width, isClosed: false })),
         fills: [...fills, ...folds],
     };

@@ -42,9 +42,6 @@ function finishContour(contour, results, shapeLine) {
 /** Returns the picture's silhouette with steady curves, frayed where it has fur, and moved onto jaws and hands. */
 export function finishSilhouette(results) {
     const { picture, portraits, hands, coat, size } = results;
-    if (results.anatomy.redrawnRegion) {
-        return results.anatomy.silhouette;
-    }
     // Scaling there and back must not move a point off the picture's edge, and no lock of fur may cross it.
     const snapToEdge = (value, limit) => (value < 2 ? 0 : value > limit - 2 ? limit : value);
     const snapToPicture = ({ x, y }) => ({ x: snapToEdge(x, picture.width), y: snapToEdge(y, picture.height) });

@@ -76,7 +76,7 @@ const TRACING_STAGES = [
     (results) => ({ silhouette: finishSilhouette(results) }),
     (results) => ({
         hair: findHair(results),
-        partOutlines: results.anatomy.redrawnRegion ? [] : [...tracePartOutlines(results), ...separateHeads(results)],
+        partOutlines: [...tracePartOutlines(results), ...separateHeads(results)],
     }),
     (results) => ({ silhouette: styleSilhouette(results) }),
     (results, renderer) => ({ flowers: measureFlowers(results, renderer) }),
@@ -91,8 +91,8 @@ const TRACING_STAGES = [
 /** In a larger group, each person is too small for folds. */
 const MAX_CREASED_PERSON_COUNT = 6;
 
-const canShowCreases = ({ picture, anatomy, isAllFur }) =>
-    !isAllFur && !anatomy.redrawnRegion && !hasNoCreases(picture) && picture.faces.length <= MAX_CREASED_PERSON_COUNT;
+const canShowCreases = ({ picture, isAllFur }) =>
+    !isAllFur && !hasNoCreases(picture) && picture.faces.length <= MAX_CREASED_PERSON_COUNT;
 
 const BLUR_STAGES = [
     ({ planes, blur }, renderer) => ({ blurredPlanes: blurPlanes(renderer, planes, blur) }),

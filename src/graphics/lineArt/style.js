@@ -22,7 +22,7 @@ export function getStyle({ threshold, thickness, blur }, { faces, width, height,
         lineScale,
         isDetailed: simplicity <= -0.5,
         scoreFactor: SCORE_GROWTH ** simplicity,
-        spacingFactor: lineScale ** 0.7 * SPACING_GROWTH ** simplicity,
+        spacingFactor: SPACING_GROWTH ** simplicity,
         widths: {
             silhouette: 1.55 * outline,
             outline,

@@ -37,11 +37,8 @@ export function samplePart({ partMap, size }, part, { x, y }) {
     return partMap.data[4 * getPixel(partMap, size, x, y) + PART_CHANNELS[part]] / 255;
 }
 
-/** True where lines may lie. Redrawn shoulders can reach beyond the picture. */
-export function isInMask({ anatomy, maskMap, size }, { x, y }) {
-    if (anatomy?.redrawnRegion) {
-        return anatomy.redrawnRegion.containsPoint({ x, y });
-    }
+/** True where lines may lie. */
+export function isInMask({ maskMap, size }, { x, y }) {
     const isInPicture = x >= 0 && y >= 0 && x <= size.width && y <= size.height;
     return isInPicture && maskMap.data[4 * getPixel(maskMap, size, x, y)] >= 128;
 }

@@ -17,7 +17,7 @@ import { canBePetPortrait, endsLevel } from './pets/isPetPortrait';
 import { refineSilhouette } from './refineSilhouette';
 import { excludeProps } from './segmentAnimals';
 import { segmentHeads } from './segmentPeople';
-import { mustRedraw, selectCartoonFaces } from './shouldRedraw';
+import { selectCartoonFaces, shouldRedraw } from './shouldRedraw';
 
 /** Resolves to `roughSubject` with its pets, the ages and the clothes of its people, and close views of their heads. */
 async function describeSubject(runner, layers, roughSubject) {
@@ -55,7 +55,7 @@ async function traceSubject(runner, layers, describedSubject) {
 
 async function addDetails(runner, layers, roughSubject, allowsCartoon) {
     const subject = await describeSubject(runner, layers, roughSubject);
-    return allowsCartoon && subject.isDistinct && mustRedraw(selectCartoonFaces(subject), subject)
+    return allowsCartoon && subject.isDistinct && shouldRedraw(selectCartoonFaces(subject), subject)
         ? { ...subject, isOnlyForCartoon: true }
         : traceSubject(runner, layers, subject);
 }

@@ -1,6 +1,6 @@
-// Tracing keeps most of a likeness, which suits the sharp portrait of one adult or pet. Groups and limbs come out tangled, though,
-// a veil shapeless, and a child's clothes as scraps of prints and folds.
-import { getBounds, getSignedArea } from '../drawing/curves';
+// Traced, groups and limbs come out tangled, hair shapeless, and clothes as scraps of prints and folds. People and pets are
+// therefore redrawn, unless that would lose what the photo is about.
+import { getSignedArea } from '../drawing/curves';
 import { getCentroid } from '../drawing/shapes';
 import { isChild, isClassified } from './classes/classifyFaces';
 import { findSmallPetSpecies } from './classes/identifySubject';
@@ -11,8 +11,6 @@ import { containsFace } from './removeSpecks';
 
 /** In pixels of the photo. Below this width of a face, its head is too blurred to fill a page. */
 const MIN_SHARP_PIXEL_COUNT = 105;
-/** In face sizes: the height of a portrait, and how far below its face a hand can rest on the chin. */
-const MAX_PORTRAIT_SIZES = { height: 5, hand: 1.2 };
 /** In square face sizes. A larger thing, such as a bouquet, is a part of the portrait. */
 const MAX_HELD_AREA = 0.9;
 
@@ -20,19 +18,12 @@ const MAX_HELD_AREA = 0.9;
 const isProfile = ({ keypoints, presenceLogit }) =>
     getProfileDirection(keypoints) !== 0 && presenceLogit < MIN_PRESENCE_LOGIT;
 
-function isPortrait({ bounds, garments }, { silhouette, cutLine, hands, accessories }) {
-    const { top, bottom } = getBounds(silhouette.flat());
-    const isLargeHeldThing = (contour) =>
-        getCentroid(contour).y > bounds.y + 1.5 * bounds.height &&
-        getSignedArea(contour) > MAX_HELD_AREA * bounds.width ** 2;
-    const isAtChin = ({ joints }) =>
-        joints.some(
-            ({ x, y }) =>
-                x > bounds.x && x < bounds.x + bounds.width && y < bounds.y + MAX_PORTRAIT_SIZES.hand * bounds.height,
-        );
-    const isClose = (cutLine ?? bottom) - top < MAX_PORTRAIT_SIZES.height * bounds.width;
-    return accessories.some(isLargeHeldThing) || (isClose && hands.every(isAtChin) && !(garments.veil > 0.6));
-}
+const holdsLargeThing = ({ bounds }, { accessories }) =>
+    accessories.some(
+        (contour) =>
+            getCentroid(contour).y > bounds.y + 1.5 * bounds.height &&
+            getSignedArea(contour) > MAX_HELD_AREA * bounds.width ** 2,
+    );
 
 /** At the same distance, a person's face is at least twice as wide as a pet's eyes are apart. */
 const isFarBehindPets = ({ bounds, bodyRect }, { pets }) =>
@@ -47,20 +38,18 @@ function showsOtherAnimal(analysis) {
     return [...analysis.animals, ...analysis.pets].some(isOtherAnimal) && !findSmallPetSpecies(analysis);
 }
 
-/** As shouldRedraw, but false for one adult whose hands and exact silhouette decide it. */
-export function mustRedraw(faces, analysis) {
+/** True if the people with `faces`, who belong to the subject of `analysis`, and its pets are better redrawn than traced. */
+export function shouldRedraw(faces, analysis) {
     const people = faces.filter(isClassified);
     // A crowd has no cartoon either.
     if (showsOtherAnimal(analysis) || analysis.isPetPortrait || (faces.length > 0 && people.length === 0)) {
         return false;
     }
     const needsCartoon = (face) =>
-        isChild(face) || face.pixelCount < MIN_SHARP_PIXEL_COUNT || Boolean(analysis.prop) || isProfile(face);
+        isChild(face) ||
+        face.pixelCount < MIN_SHARP_PIXEL_COUNT ||
+        Boolean(analysis.prop) ||
+        isProfile(face) ||
+        !holdsLargeThing(face, analysis);
     return analysis.pets.length > 0 || people.length > 1 || people.some(needsCartoon);
-}
-
-/** True if the people with `faces`, who belong to the subject of `analysis`, and its pets are better redrawn than traced. */
-export function shouldRedraw(faces, analysis) {
-    const isFigure = (face) => isClassified(face) && !showsOtherAnimal(analysis) && !isPortrait(face, analysis);
-    return mustRedraw(faces, analysis) || faces.some(isFigure);
 }

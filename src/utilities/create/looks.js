@@ -48,6 +48,7 @@ export const LOOK_LABELS = {
     pattern: { plain: 'Plain', patches: 'Patches', spots: 'Spots', stripes: 'Stripes' },
 };
 export const LOOK_SWITCH_LABELS = {
+    isPortrait: 'Portrait',
     hasHat: 'Hat',
     hasGlasses: 'Glasses',
     hasProp: 'Toy',
@@ -56,10 +57,11 @@ export const LOOK_SWITCH_LABELS = {
     isShown: 'Show',
 };
 
-/** Returns `looks`, which list the people from left to right and then the pets, with `changes` made to one. */
-export function updateLook(looks, memberIndex, changes) {
+/** Returns `looks`, which list the people from left to right and then the pets, with `changes` made to one. The first look holds `isPortrait` for all. */
+export function updateLook(looks, memberIndex, { isPortrait, ...changes }) {
     return Array.from({ length: Math.max(looks.length, memberIndex + 1) }, (_, index) => ({
         ...looks[index],
+        ...(index === 0 && isPortrait !== undefined && { isPortrait }),
         ...(index === memberIndex && changes),
     }));
 }

@@ -6,7 +6,7 @@ import { pressControl } from '../../support/renderApp';
 const CHILD = { kind: 'person', age: 'child', legwear: 'shorts', hasHat: false, hasGlasses: false, isShown: true };
 const CAT = { kind: 'pet', posture: 'sitting', pattern: 'stripes', hasCollar: false, isShown: true };
 
-function StatefulControls({ onChange }) {
+function StatefulControls({ onChange, drawnLooks = [CHILD, CAT] }) {
     const [recipe, setRecipe] = useState({ looks: [] });
 
     function updateRecipe(getChanges) {
@@ -14,34 +14,56 @@ function StatefulControls({ onChange }) {
         setRecipe(getChanges(recipe));
     }
 
-    return <LookControls recipe={recipe} drawnLooks={[CHILD, CAT]} onUpdateRecipe={updateRecipe} />;
+    return <LookControls recipe={recipe} drawnLooks={drawnLooks} onUpdateRecipe={updateRecipe} />;
 }
 
 const onChange = jest.fn();
 
-beforeEach(async () => {
-    render(<StatefulControls onChange={onChange} />);
-    await pressControl('Pet', 'radio');
+describe('a pet beside a child', () => {
+    beforeEach(async () => {
+        render(<StatefulControls onChange={onChange} />);
+        await pressControl('Pet', 'radio');
+    });
+
+    test.each(['Auto', 'Sit', 'Stripes'])('starts a pet with %s, as read from the photo', (name) => {
+        expect(screen.getByRole('radio', { name })).toBeChecked();
+    });
+
+    test.each(['Hat', 'Tongue'])('offers a cat no switch for %s', (name) => {
+        expect(screen.queryByRole('switch', { name })).toBeNull();
+    });
+
+    test('stores the choices for a pet after those for the people', async () => {
+        await pressControl('Persian', 'radio');
+        await pressControl('Lie', 'radio');
+        await pressControl('Collar', 'switch');
+
+        expect(onChange).toHaveBeenLastCalledWith([{}, { breed: 'persian', posture: 'lying', hasCollar: true }]);
+    });
+
+    test('hides the selected member', async () => {
+        await pressControl('Show', 'switch');
+
+        expect(onChange).toHaveBeenLastCalledWith([{}, { isShown: false }]);
+    });
 });
 
-test.each(['Auto', 'Sit', 'Stripes'])('starts a pet with %s, as read from the photo', (name) => {
-    expect(screen.getByRole('radio', { name })).toBeChecked();
-});
+describe('a portrait of two', () => {
+    const bust = { kind: 'person', age: 'child', hasHat: false, hasGlasses: false, isPortrait: true };
 
-test.each(['Hat', 'Tongue'])('offers a cat no switch for %s', (name) => {
-    expect(screen.queryByRole('switch', { name })).toBeNull();
-});
+    beforeEach(() => {
+        render(<StatefulControls onChange={onChange} drawnLooks={[bust, bust]} />);
+    });
 
-test('stores the choices for a pet after those for the people', async () => {
-    await pressControl('Persian', 'radio');
-    await pressControl('Lie', 'radio');
-    await pressControl('Collar', 'switch');
+    test('offers no legwear', () => {
+        expect(screen.queryByRole('radio', { name: 'Shorts' })).toBeNull();
+    });
 
-    expect(onChange).toHaveBeenLastCalledWith([{}, { breed: 'persian', posture: 'lying', hasCollar: true }]);
-});
+    test('switches to whole figures for both from either one', async () => {
+        await pressControl('2', 'radio');
+        await pressControl('Portrait', 'switch');
 
-test('hides the selected member', async () => {
-    await pressControl('Show', 'switch');
-
-    expect(onChange).toHaveBeenLastCalledWith([{}, { isShown: false }]);
+        expect(onChange).toHaveBeenLastCalledWith([{ isPortrait: false }, {}]);
+        expect(screen.getByRole('switch', { name: 'Portrait' })).not.toBeChecked();
+    });
 });

@@ -8,6 +8,8 @@ import { planGroup } from './people/planGroup';
 import { drawPetsInRow } from './pets/drawPetsInRow';
 import { describePetLook } from './pets/looks';
 import { describePets } from './pets/measuring/describePets';
+import { arrangeBusts } from './portraits/arrangeBusts';
+import { suitsBusts } from './portraits/planBusts';
 import { drawSmallPets } from './smallPets';
 import { stackFigures } from './stackFigures';
 
@@ -25,15 +27,9 @@ const drawPersonInRow = (plan) => [
     ...(plan.layersBeside ? [createPlainFigure(plan.layersBeside)] : []),
 ];
 
-/** Returns the cartoon of index.js for the people and the pets of the picture, who stand in a row with the pets at its ends. */
-export function arrangeFamily(results, renderer) {
-    const { picture } = results;
-    const smallPets = drawSmallPets(picture);
-    const allPeople = measureGroup(results, renderer);
-    const allPets = smallPets ? [] : describePets(results, picture.looks.slice(allPeople.length), renderer);
-    const members = selectShown([...allPeople, ...allPets]);
-    const [people, pets] = [allPeople, allPets].map((all) => all.filter((member) => members.includes(member)));
-    const { plans, cutDepth } = planGroup(people, { canCut: pets.length === 0 && !smallPets });
+/** Whole figures stand in a row, with the pets at its ends. */
+function arrangeRow(people, pets, smallPets) {
+    const { plans, cut } = planGroup(people, { canCut: pets.length === 0 && !smallPets });
     const { drawnPets, ...petFigures } = drawPetsInRow(pets, people);
     const figures = lineUpFigures([
         ...petFigures.left,
@@ -41,14 +37,29 @@ export function arrangeFamily(results, renderer) {
         ...petFigures.right,
         ...(smallPets ? [createPlainFigure([transformLayer(smallPets, { scale: SMALL_PET_SCALE })])] : []),
     ]);
-    const describeDrawnPet = (pet) => describePetLook(drawnPets[pets.indexOf(pet)] ?? pet);
+    return { figures, cut, drawnPets };
+}
+
+/** Returns the cartoon of index.js for the people and the pets of the picture. */
+export function arrangeFamily(results, renderer) {
+    const { picture } = results;
+    const smallPets = drawSmallPets(picture);
+    const allPeople = measureGroup(results, renderer);
+    const allPets = smallPets ? [] : describePets(results, picture.looks.slice(allPeople.length), renderer);
+    const members = selectShown([...allPeople, ...allPets]);
+    const [people, pets] = [allPeople, allPets].map((all) => all.filter((member) => members.includes(member)));
+    const canBePortrait = people.length > 0 && !smallPets && people.every(({ portrait }) => portrait);
+    const isPortrait = canBePortrait && (allPeople[0].look.isPortrait ?? suitsBusts(people, picture));
+    const { figures, cut, drawnPets } = isPortrait ? arrangeBusts(people, pets) : arrangeRow(people, pets, smallPets);
+    const describePerson = (person) => ({ ...describeLook(person, isPortrait), ...(canBePortrait && { isPortrait }) });
+    const describeDrawnPet = (pet) => describePetLook(drawnPets[pets.indexOf(pet)] ?? pet, isPortrait);
     // The last one on the page cannot be hidden.
     const addVisibility = (describeMember) => (member) => ({
         ...describeMember(member),
         ...(members.some((other) => other !== member) && { isShown: members.includes(member) }),
     });
     return {
-        ...stackFigures(figures, picture, cutDepth),
-        looks: [...allPeople.map(addVisibility(describeLook)), ...allPets.map(addVisibility(describeDrawnPet))],
+        ...stackFigures(figures, picture, cut),
+        looks: [...allPeople.map(addVisibility(describePerson)), ...allPets.map(addVisibility(describeDrawnPet))],
     };
 }

@@ -19,13 +19,13 @@ function measureRows({ layers }, side) {
     return rows;
 }
 
-/** Returns how far the figure `right` must move to stand clear of `left`. */
-function measureOverlap(left, right) {
+/** Returns how far the figure `right` must move to only touch `left`. */
+export function measureOverlap(left, right) {
     const [leftRows, rightRows] = [measureRows(left, 1), measureRows(right, -1)];
     const overlaps = [...leftRows].flatMap(([row, x]) =>
         [-1, 0, 1].map((step) => x - (rightRows.get(row + step) ?? Infinity)),
     );
-    return GAP + Math.max(...overlaps);
+    return Math.max(...overlaps);
 }
 
 /** Returns `looseFigures` standing on y = 0. One that `isLinked` holds the hand of the one before it. */
@@ -35,7 +35,7 @@ export function lineUpFigures(looseFigures) {
         const figure = placeFigure(looseFigure, { y: -getBounds(listCoverPoints(looseFigure)).bottom });
         const neighbor = figures[index - 1];
         const measureShift = () =>
-            looseFigure.isLinked ? neighbor.palms[1].x - figure.palms[0].x : measureOverlap(neighbor, figure);
+            looseFigure.isLinked ? neighbor.palms[1].x - figure.palms[0].x : GAP + measureOverlap(neighbor, figure);
         figures.push(neighbor ? placeFigure(figure, { x: measureShift() }) : figure);
     });
     return figures;

@@ -13,7 +13,7 @@ export function drawPortrait(portrait, pen) {
     const { head, outlines, skin, wisps, eyes, brows, nose, mouth, profile, glasses, beard } = portrait;
     const traits = {
         hasLashes: mouth?.hasLipColor || (portrait.hair?.isLong && !beard && !profile?.hasStubble),
-        isBaby: portrait.youth > 0.3,
+        isSimplified: portrait.youth > 0.3,
     };
     const features = {
         strokes: head.cheekLines.map((points) => ({ points, width: pen.outlineWidth, isClosed: false })),

@@ -14,8 +14,8 @@ import { BLOSSOM_SPACING, findBouquets } from './findBouquets';
  * people hold, in picture units.
  */
 export function measureFlowers(results, renderer) {
-    const { picture, anatomy, portraits, hands, size } = results;
-    const canHold = picture.accessories.length > 0 && !anatomy.redrawnRegion;
+    const { picture, portraits, hands, size } = results;
+    const canHold = picture.accessories.length > 0;
     const centers = canHold ? toPictureUnits(findBouquets(results, renderer), size) : [];
     const { ink, cover } = stackLayers([
         ...(picture.hasBackground && showsDaisies(picture) ? drawDaisies(results) : []),

@@ -19,8 +19,7 @@ const MAX_LEVEL_COSINE = 0.88;
 /** The number of points that are skipped after a stretch that stays smooth. */
 const SKIPPED_POINT_COUNT = 4;
 
-const getLockLength = ({ petHeads: [head], lineScale }) =>
-    lineScale * clamp((LOCK_LENGTH.share * (head?.size ?? 0)) / lineScale, ...LOCK_LENGTH.range);
+const getLockLength = ({ petHeads: [head] }) => clamp(LOCK_LENGTH.share * (head?.size ?? 0), ...LOCK_LENGTH.range);
 
 /** Returns a test for the smooth fur of ears, stripes, legs and faces. */
 function createShortFurTest({ petHeads, anatomy }) {

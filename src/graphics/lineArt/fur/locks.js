@@ -23,7 +23,7 @@ const isOnFace = (petHeads, point) =>
     petHeads.some((head) => head.isOnFace(point) || getDistance(head.nose, point) < 1.3 * head.size);
 
 /** Returns fur wherever a seed `isAllowed`. Most seeds find no room, so each is traced only when it first does. */
-function listCover({ anatomy, petHeads, lineScale, size }, { share, range }, isAllowed) {
+function listCover({ anatomy, petHeads, size }, { share, range }, isAllowed) {
     const corners = getCorners({ x: 0, y: 0, ...size });
     const { left, top, right, bottom } = getBounds([
         ...corners,
@@ -37,7 +37,7 @@ function listCover({ anatomy, petHeads, lineScale, size }, { share, range }, isA
         .sort((first, second) => getVariation(second) - getVariation(first))
         .map((seed) => {
             const head = findNearestHead(petHeads, seed);
-            const length = lineScale * clamp((share * head.size) / lineScale, ...range);
+            const length = clamp(share * head.size, ...range);
             let line;
             return {
                 seed,

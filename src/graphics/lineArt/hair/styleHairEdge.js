@@ -79,6 +79,6 @@ export function styleHairEdge(curve, results) {
 
 export function styleSilhouette(results) {
     const { silhouette, hair } = results;
-    const hasStyledHair = !results.anatomy.redrawnRegion && hair.heads.some(({ isCurly, isLong }) => isCurly || isLong);
+    const hasStyledHair = hair.heads.some(({ isCurly, isLong }) => isCurly || isLong);
     return hasStyledHair && silhouette ? silhouette.map((contour) => styleHairEdge(contour, results)) : silhouette;
 }

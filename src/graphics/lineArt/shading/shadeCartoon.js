@@ -33,8 +33,8 @@ export function shadeCartoon({ silhouette, cartoon }, renderer) {
             size: getRasterSize(rect, LONG_EDGE),
             silhouette: mapRegion(region, (point) => movePoint(point, -rect.x, -rect.y)),
         });
-    const heads = renderRegion(uniteContours((cartoon?.faces ?? []).map(({ contour }) => [contour])));
-    const hair = renderRegion(cartoon?.findHairRegion() ?? []);
+    const heads = renderRegion(uniteContours(cartoon.faces.map(({ contour }) => [contour])));
+    const hair = renderRegion(cartoon.findHairRegion());
     const blurredMasks = [renderRegion(silhouette), heads].map((mask) => renderer.blurImage(mask, SIGMA));
     return { grays: renderer.runShader(GRAY_SHADER, [...blurredMasks, heads, hair]), rect };
 }

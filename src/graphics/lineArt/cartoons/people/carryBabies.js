@@ -1,7 +1,7 @@
 import { isBaby, isChild } from '../../../subject/classes/classifyFaces';
 import { FACE_SIZE, SIDES } from '../../featureKit/faceSpace';
 import { orderArms } from '../figure';
-import { fitGesture, GESTURES } from './body/gestures';
+import { GESTURES } from './body/gestures';
 import { reachPoint } from './body/limb';
 import { STANCES } from './body/stances';
 
@@ -23,12 +23,24 @@ function planCradle(build) {
     };
 }
 
-/** From the front, two short arms cannot lift a baby past a large head, so it sits on an arm and holds its hand. */
+/** Two short arms cannot lift a baby past a large head, so they hold it high on the chest. */
 function planLift(build) {
-    const { shoulder, radius, armBoneLength } = build;
+    const { shoulderX, armBoneLength } = build;
     return {
-        placement: { x: shoulder.x + 0.56 * armBoneLength, y: shoulder.y - radius - 78, angle: 3, scale: 0.82 },
-        gestures: [fitGesture(GESTURES.onHip, build), { angles: [92, 143], hand: 'fist', front: 'hand' }],
+        placement: { x: shoulderX + 30, y: 26, angle: 8, scale: 0.8 },
+        gestures: [
+            {
+                angles: reachPoint({ x: shoulderX - 1.25 * armBoneLength, y: 84 }, build),
+                hand: 'relaxed',
+                front: 'arm',
+            },
+            {
+                angles: reachPoint({ x: shoulderX + 58, y: 98 }, build),
+                wristAngle: -30,
+                hand: 'relaxed',
+                front: 'hand',
+            },
+        ],
     };
 }
 
@@ -56,7 +68,7 @@ function addBaby(plan, babyPlan, side) {
             backdrop: [],
             held: [],
             headTilt: 0,
-            gestures: orderArms([GESTURES.spread, { ...GESTURES.spread, hand: 'clasped' }], side),
+            gestures: orderArms([GESTURES.reaching, GESTURES.cheering], side),
             placement: { ...placement, x: side * placement.x, angle: side * placement.angle },
         },
     };

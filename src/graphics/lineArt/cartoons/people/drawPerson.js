@@ -1,25 +1,15 @@
 import { SIDES } from '../../featureKit/faceSpace';
-import { createPlacer, mapLayers, orderArms, placeFigure } from '../figure';
+import { mapLayers, orderArms, placeFigure } from '../figure';
 import { drawBody } from './body';
 import { locatePalm } from './body/limb';
 import { drawSwaddle } from './body/swaddle';
 import { drawHead } from './head';
-
-/** Where a head turns on its neck, above its chin. */
-const PIVOT_HEIGHT = 14;
-
-/** Returns the Layers of a head on its neck. */
-function placeHead({ person, build, headTilt }) {
-    const { back, front, chinY } = drawHead(person);
-    const placePoint = createPlacer({ y: -build.neckLength - PIVOT_HEIGHT, angle: headTilt });
-    const placeLayers = (layers) => mapLayers(layers, ({ x, y }) => placePoint({ x, y: y - chinY + PIVOT_HEIGHT }));
-    return { back: placeLayers(back), front: placeLayers(front) };
-}
+import { placeHead } from './head/placeHead';
 
 /** Returns the figure (see figure.js) of a `plan` of planGroup.js, in the space of builds.js. */
 export function drawPerson(plan) {
-    const { build, gestures, heading, lean, carriedPlan, backdrop = [], held = [] } = plan;
-    const head = placeHead(plan);
+    const { person, build, gestures, heading, lean, carriedPlan, backdrop = [], held = [] } = plan;
+    const head = placeHead(drawHead(person), person, { neckLength: build.neckLength, tilt: plan.headTilt });
     const turnBody = (layers) => (heading < 0 ? mapLayers(layers, ({ x, y }) => ({ x: -x, y })) : layers);
     const carried = carriedPlan ? placeFigure(drawPerson(carriedPlan), carriedPlan.placement).layers : [];
     const { trunk, frontArms } = plan.swaddleLength

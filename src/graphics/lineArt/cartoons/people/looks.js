@@ -1,5 +1,6 @@
 // Applies the looks of utilities/create/looks.js, which the user chooses, over what was read from the photo.
 import { isBaby, isChild } from '../../../subject/classes/classifyFaces';
+import { createStockHairdo } from '../portraits/hair/hairdo';
 import { hasSkirt } from './body/skirt';
 import { PLAIN_GLASSES } from './features/glasses';
 
@@ -36,16 +37,18 @@ export function chooseFemininity(femininity, { hair }) {
 
 /** Returns a result of measureGroup.js with the hair, the legwear, the hat and the glasses of its `look`. */
 export function applyLook(person) {
-    const { hairstyle, outfit, likeness, look } = person;
+    const { hairstyle, outfit, likeness, portrait, look } = person;
     const {
         hair,
         legwear = outfit.legwear,
         hasHat = Boolean(outfit.hat),
         hasGlasses = Boolean(likeness.glasses),
     } = look;
+    const chosenHairstyle = hair && { ...HAIRSTYLES[hair], side: hairstyle.side };
     return {
         ...person,
-        hairstyle: hair ? { ...HAIRSTYLES[hair], side: hairstyle.side } : hairstyle,
+        hairstyle: chosenHairstyle ?? hairstyle,
+        portrait: portrait && hair ? { ...portrait, hairdo: createStockHairdo(chosenHairstyle) } : portrait,
         outfit: {
             ...outfit,
             legwear: legwear === 'skirt' && hasSkirt(outfit) ? outfit.legwear : legwear,
@@ -57,15 +60,15 @@ export function applyLook(person) {
 }
 
 /** Returns the look with which a person is drawn. Its `hair` is undefined unless the user chose it. */
-export function describeLook(person) {
+export function describeLook(person, isPortrait) {
     const { outfit, likeness, look } = person;
     return {
         kind: 'person',
         hair: look.hair,
         age: getAge(person),
-        legwear: hasSkirt(outfit) ? 'skirt' : outfit.legwear,
+        ...(!isPortrait && { legwear: hasSkirt(outfit) ? 'skirt' : outfit.legwear }),
         hasHat: Boolean(outfit.hat),
         hasGlasses: Boolean(likeness.glasses),
-        ...(person.prop && { hasProp: look.hasProp ?? true }),
+        ...(person.prop && !isPortrait && { hasProp: look.hasProp ?? true }),
     };
 }

@@ -1,4 +1,3 @@
-import { clamp } from '../../../../utilities/clamp';
 import { interpolateValues } from '../../../../utilities/math/series';
 import { isBaby, isChild } from '../../../subject/classes/classifyFaces';
 import { orderArms } from '../figure';
@@ -15,7 +14,6 @@ const MATURITY_RANGES = { cut: [0.08, 0.95], whole: [0.08, 0.85] };
 // In degrees.
 /** Arms hang this much farther out beside a skirt. */
 const SKIRT_CLEARANCE = 11;
-const MAX_HEAD_TILT = 12;
 const HOLDING_ANGLES = [44, 150];
 
 /** Returns the stance of somebody whom the pose model has seated on the ground. It also folds legs that are only hidden. */
@@ -39,6 +37,10 @@ function refineStance(name, person) {
     const footCount = person.legs.filter(([, , ankle]) => ankle.isVisible).length;
     if (name === 'perching' && footCount < 2) {
         return 'standing';
+    }
+    // A baby who crawls or kneels has the legs of a runner.
+    if (name === 'running' && isBaby(person)) {
+        return 'sitting';
     }
     return name === 'running' && (footCount === 0 || person.isTouching.includes(true)) ? 'walking' : name;
 }
@@ -88,7 +90,7 @@ function planGestures(person, { stance, heading, build }) {
  * the body `isCut`. Its `gestures` are those of the left and the right arm on the page, whatever its `heading`.
  */
 export function planBody(person, isCut) {
-    const { head, outfit, maturity, isFeminine, heldThing, likeness } = person;
+    const { outfit, maturity, isFeminine, heldThing, likeness } = person;
     const build = createBuild(interpolateValues(...MATURITY_RANGES[isCut ? 'cut' : 'whole'], maturity), isFeminine);
     const { stance: ownStance, heading } = readStance(person);
     const stance = isCut ? STANCES.standing : ownStance;
@@ -105,7 +107,6 @@ export function planBody(person, isCut) {
                 : gesture,
         ),
         lean: heading * (stance.lean ?? 0),
-        headTilt: head.profileDirection ? 0 : clamp(0.7 * head.space.rollDegrees, -MAX_HEAD_TILT, MAX_HEAD_TILT),
         backdrop: stance === STANCES.perching ? [drawBench(build)] : [],
         isChestHidden: outfit.hat === 'scarf' || (person.hairstyle.length > 70 && outfit.pattern === 'plain'),
         ...(likeness.eyeState === 'asleep' && {

@@ -4,13 +4,13 @@ import { joinHands } from './joinHands';
 import { planBody } from './planBody';
 import { addProp } from './props';
 
-/** How far below their hips adults are cut off, in the units of a head. */
-const CUT_DEPTHS = { portrait: -26, thighs: 58 };
+/** Where adults are cut off. See stackFigures.js. A cut through the shins looks like a mistake. */
+const CUTS = { waist: { depth: -26, minHiddenHeight: 100 }, thighs: { depth: 58, minHiddenHeight: 100 } };
 
 const showsFoot = ({ legs, isInPicture, isOnSubject }) =>
     legs.some(([, , ankle]) => ankle.isVisible && isInPicture(ankle) && isOnSubject(ankle));
 
-/** Returns the `plans` of planBody.js for `people`, from left to right, and their `cutDepth`, or null if they are whole. */
+/** Returns the `plans` of planBody.js for `people`, from left to right, and their `cut`, or null if they are whole. */
 export function planGroup(people, { canCut }) {
     const planPeople = (isCut) => carryBabies(people.map((person) => addProp(planBody(person, isCut))));
     const wholePlans = planPeople(false);
@@ -18,6 +18,6 @@ export function planGroup(people, { canCut }) {
     const isCut =
         canCut && wholePlans.every(({ person, isGrounded }) => !isChild(person) && !showsFoot(person) && !isGrounded);
     const plans = joinHands(isCut ? planPeople(true) : wholePlans);
-    const isPortrait = people.length === 1 && !people[0].legs.some(([hip]) => people[0].isInPicture(hip));
-    return { plans, cutDepth: isCut ? CUT_DEPTHS[isPortrait ? 'portrait' : 'thighs'] : null };
+    const hidesHips = people.length === 1 && !people[0].legs.some(([hip]) => people[0].isInPicture(hip));
+    return { plans, cut: isCut ? CUTS[hidesHips ? 'waist' : 'thighs'] : null };
 }

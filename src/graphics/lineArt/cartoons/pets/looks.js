@@ -17,11 +17,11 @@ export function applyPetLook(pet, look) {
 }
 
 /** Returns the look with which a pet is drawn. Its `breed` is undefined unless the user chose it. */
-export function describePetLook({ look, isCat, posture, pattern, hasCollar, isPanting }) {
+export function describePetLook({ look, isCat, posture, pattern, hasCollar, isPanting }, isPortrait) {
     return {
         kind: 'pet',
         breed: look.breed,
-        posture: posture === 'upright' ? 'sitting' : posture,
+        ...(!isPortrait && { posture: posture === 'upright' ? 'sitting' : posture }),
         pattern,
         hasCollar,
         ...(!isCat && { isPanting }),

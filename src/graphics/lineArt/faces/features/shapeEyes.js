@@ -24,7 +24,7 @@ const IRIS_ASPECT = { fullWidth: 2.8, min: 0.6 };
 /** The share of the eye's width by which the iris moves toward the nose, since the eye is widened only outward. */
 const IRIS_INSET = 0.04;
 
-function readEye(side, landmarks) {
+export function readEye(side, landmarks) {
     const [upperLid, lowerLid] = [side.upperLid, side.lowerLid].map((indexes) => selectPoints(landmarks, indexes));
     const [irisCenter, , irisTop, , irisBottom] = selectPoints(landmarks, side.iris);
     const [innerCorner, outerCorner] = [upperLid[0], upperLid[upperLid.length - 1]];
@@ -46,7 +46,7 @@ const getDrawnCorners = ({ innerCorner, outerCorner }) => [
     interpolatePoints(innerCorner, outerCorner, WIDTH_FACTOR),
 ];
 
-function shapeClosedEye(eye, isLaughing) {
+export function shapeClosedEye(eye, isLaughing) {
     const sag = eye.width * (isLaughing ? CLOSED_LID_SAGS.laughing : CLOSED_LID_SAGS.asleep);
     const [start, end] = getDrawnCorners(eye);
     return { direction: eye.direction, isOpen: false, isLaughing, upperLid: createArch(start, end, { sag }) };

@@ -8,7 +8,7 @@ const RIM_DIRECTIONS = createEllipse({ x: 0, y: 0 }, 1, 1, 16);
 const RIM_TAP_DISTANCE = 2;
 
 // The search for the shape of a lens starts from TYPICAL_SHAPE and tries the SHAPE_VALUES, one parameter at a time.
-const TYPICAL_SHAPE = { bottom: 13, outer: 17, top: 8, inner: 14, squareness: 3 };
+export const TYPICAL_SHAPE = { bottom: 13, outer: 17, top: 8, inner: 14, squareness: 3 };
 const SHAPE_VALUES = {
     bottom: createRange(8, 23),
     outer: createRange(13, 22),
@@ -30,7 +30,7 @@ function measureBridge({ x, y }, { getOther }) {
 }
 
 /** Returns the anchor of each visible lens. Lenses stand in front of the eyes, so they turn with the nose's `root`. */
-function locateLenses(root, { landmarks, visibleSides }) {
+export function locateLenses(root, { landmarks, visibleSides }) {
     const centers = SIDES.map(({ upperLid, lowerLid }) =>
         getCentroid(selectPoints(landmarks, [...upperLid, ...lowerLid])),
     );

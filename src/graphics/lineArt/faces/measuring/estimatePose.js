@@ -51,7 +51,7 @@ function estimateYouth(landmarks, yaw, { scale }) {
     return getRamp(elongation - IRIS.weight * (irisDiameter - IRIS.adultDiameter), ELONGATION.adult, ELONGATION.baby);
 }
 
-function readMeshPose({ landmarks: pictureLandmarks, yaw }) {
+export function readMeshPose({ landmarks: pictureLandmarks, yaw }) {
     const space = createMeshSpace(pictureLandmarks);
     const landmarks = pictureLandmarks.map((point) => {
         const { x, y } = space.fromPicture(point);

@@ -13,7 +13,7 @@ const SECTION_OFFSETS = createRange(-6, 6, SECTION_STEP);
 const CORE_STEP_COUNT = 3;
 const CONTRASTS = { faint: 0.03, strong: 0.24 };
 
-function traceBrow(side, { landmarks }) {
+export function traceBrow(side, { landmarks }) {
     const [top, bottom] = [side.browTop, side.browBottom].map((indexes) => selectPoints(landmarks, indexes));
     return resampleCurve(blendCurves(top, bottom, 0.5), POINT_SPACING);
 }

@@ -102,13 +102,9 @@ function completeEars(silhouette, pet) {
 }
 
 /** Returns the `silhouette` and the arches of the `addedInnerEars`. */
-export function completeHead({ silhouette, pets: [pet], anatomy, isAllFur, picture }) {
+export function completeHead({ silhouette, pets: [pet], isAllFur, picture }) {
     const { width, canComplete } = picture;
-    const results = { silhouette, addedInnerEars: [] };
-    if (anatomy.redrawnRegion) {
-        return results;
-    }
     const isInCorner = ({ x, y }) => y === 0 && x % width === 0;
     const ears = isAllFur && canComplete && !silhouette.flat().some(isInCorner) && completeEars(silhouette, pet);
-    return ears ? { ...results, ...ears } : results;
+    return ears || { silhouette, addedInnerEars: [] };
 }

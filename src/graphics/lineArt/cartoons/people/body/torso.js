@@ -12,7 +12,7 @@ const DRESS_WAIST = 0.66;
 /** Returns the right half of a shirt, from the neck to the middle of its hem. That of a dress ends at the waist. */
 export function outlineShirt(outfit, { neckRadius, shoulder: { x, y }, waistX, torsoLength, radius }) {
     const isDress = hasSkirt(outfit);
-    const top = { x: x + 0.1 * radius, y: y - 1.1 * radius };
+    const top = { x: x + 0.32 * radius, y: y - 1.07 * radius };
     const hem = isDress ? { x: 0.95 * waistX, y: DRESS_WAIST * torsoLength } : { x: x + 0.45 * radius, y: torsoLength };
     const waist = { x: isDress ? (waistX + x) / 2.04 : waistX, y: 0.65 * hem.y };
     return [
@@ -22,7 +22,7 @@ export function outlineShirt(outfit, { neckRadius, shoulder: { x, y }, waistX, t
     ];
 }
 
-function listButtons(bottom, { neckRadius, radius }) {
+export function listButtons(bottom, { neckRadius, radius }) {
     const placket = [0, 2 * bottom].map((y) => ({ x: 0.5 * radius, y }));
     const buttons = createRange(2.1 * neckRadius, bottom, 1.6 * radius).map((y) =>
         closeCurve(createEllipse({ x: 0, y }, radius / 4.5, radius / 4.5, 14)),

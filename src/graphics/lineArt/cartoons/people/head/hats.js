@@ -94,3 +94,7 @@ const HATS = {
 };
 
 export const drawHat = (kind) => ({ back: [], under: [], over: [], ...HATS[kind]?.() });
+
+export const isWrapped = (hat) => ['hood', 'scarf', 'veil'].includes(hat);
+
+export const coversCrown = (hat) => Boolean(hat) && !isWrapped(hat) && hat !== 'bridalVeil';

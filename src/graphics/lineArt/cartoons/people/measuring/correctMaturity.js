@@ -12,7 +12,7 @@ const measureTorso = ({ stature, space }) => stature * space.scale;
 
 function isAsTall(person, other) {
     return person.isGuessed || other.isGuessed
-        ? person.head.space.scale > 0.8 * other.head.space.scale && person.maturity > 0.51
+        ? person.detectedFace.bounds.width > 0.8 * other.detectedFace.bounds.width && person.maturity > 0.51
         : measureTorso(person) > 0.9 * measureTorso(other) && person.maturity > 0.48;
 }
 

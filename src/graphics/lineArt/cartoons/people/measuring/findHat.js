@@ -17,11 +17,13 @@ const listColumns = (skullX) =>
 
 /** Returns what covers the top of a head, or null. Its `brimWidths` are those on the left and the right. */
 export function findHat({ space, skullX }, pixelCount, results) {
-    const { isCloth, isAccessory, isHair } = createReaders(space, results);
+    const { isCloth, isAccessory, isHair, isInPicture } = createReaders(space, results);
     const columns = listColumns(skullX);
     const showsHair = getMedian(columns.map((column) => STEP * column.filter(isHair).length)) > MIN_HEIGHT / 2;
     const isHat = (point) => isCloth(point) && (isAccessory(point) || (!showsHair && pixelCount > MIN_PIXEL_COUNT));
-    const heights = columns.map((column) => STEP * column.filter(isHat).length);
+    // A hat goes on above the photo's edge.
+    const measureHeight = (column) => STEP * column.filter(isHat).length * (column.every(isInPicture) ? 1 : 2);
+    const heights = columns.map(measureHeight);
     if (Math.min(...heights) < MIN_HEIGHT / 2 || getMedian(heights) < MIN_HEIGHT) {
         return null;
     }

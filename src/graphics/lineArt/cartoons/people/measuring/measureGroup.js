@@ -4,12 +4,14 @@ import { getDistance } from '../../../../drawing/curves';
 import { isClassified } from '../../../../subject/classes/classifyFaces';
 import { readFace } from '../../../faces/measuring/readFace';
 import { FACE_SIZE, SIDES } from '../../../featureKit/faceSpace';
-import { applyLook, chooseFemininity, chooseMaturity } from '../looks';
+import { isClearFace, measurePortrait } from '../../portraits/measuring/measurePortrait';
+import { applyLook, chooseFemininity, chooseMaturity, HAIRSTYLES } from '../looks';
 import { chooseProp } from './chooseProp';
 import { correctMaturity } from './correctMaturity';
 import { measureHair } from './measureHair';
 import { measurePerson } from './measurePerson';
 import { rateFemininity } from './rateFemininity';
+import { readFabric } from './readFabric';
 import { readHairstyle } from './readHairstyle';
 import { readLikeness } from './readLikeness';
 import { readOutfit } from './readOutfit';
@@ -48,6 +50,14 @@ function areTouching({ head: { space } }, other) {
 
 const standsUpright = ({ detectedFace: { bodyRect } }) => bodyRect?.height > 1.9 * bodyRect?.width;
 
+/** A portrait's `hairdo` tells curls and a buzz cut more surely. */
+function refineHairstyle(hairstyle, hairdo) {
+    const name = { curly: hairdo?.falls[0] ? 'longCurls' : 'curly', cropped: 'buzz' }[hairdo?.front];
+    return name && hairstyle.cut !== hairdo.front
+        ? { ...HAIRSTYLES[name], side: hairstyle.side, ornament: hairstyle.ornament }
+        : hairstyle;
+}
+
 function addAppearance(measuredPerson, heads, results, renderer) {
     const { head, look } = measuredPerson;
     const hair = measureHair(measuredPerson, heads, results);
@@ -59,9 +69,18 @@ function addAppearance(measuredPerson, heads, results, renderer) {
     const femininity = chooseFemininity(rateFemininity({ ...measuredPerson, maturity, hair }), look);
     const person = { ...measuredPerson, maturity, hair, femininity, isFeminine: femininity > 0 };
     const face = head.landmarks && readFace(results.picture, head, renderer);
-    const outfit = readOutfit(person);
+    const isClear = isClearFace(person, face);
+    const outfit = readOutfit({ ...person, fabric: isClear ? readFabric(person, results.picture, renderer) : null });
     const likeness = readLikeness({ ...person, isFeminine: person.isFeminine || outfit.hat === 'veil' }, face);
-    return applyLook({ ...person, hairstyle: readHairstyle({ ...person, hat: outfit.hat }), outfit, likeness });
+    const hairstyle = readHairstyle({ ...person, hat: outfit.hat });
+    const portrait = isClear ? measurePortrait({ ...person, hairstyle, hat: outfit.hat }, face, heads, results) : null;
+    return applyLook({
+        ...person,
+        portrait,
+        hairstyle: refineHairstyle(hairstyle, portrait?.hairdo),
+        outfit,
+        likeness,
+    });
 }
 
 /**

@@ -8,13 +8,13 @@ import { isOnEdge, sampleColor, samplePart, toWorkingPixels } from '../../../wor
 /** Returns functions that read the photo at a point of `space`. */
 export function createReaders(space, results) {
     const convertPoint = (point) => toWorkingPixels([space.toPicture(point)], results.size)[0];
-    const isPart = (part, point) => samplePart(results, part, convertPoint(point)) > 0.4;
-    const isOnSubject = (point) => results.isInSilhouette(space.toPicture(point));
     const isInPicture = (point) => !isOnEdge(space.toPicture(point), results.picture);
+    const isPart = (part, point) => isInPicture(point) && samplePart(results, part, convertPoint(point)) > 0.4;
+    const isOnSubject = (point) => results.isInSilhouette(space.toPicture(point));
     return {
         isOnSubject,
         isInPicture,
-        isSkin: (point) => isInPicture(point) && isPart('body', point),
+        isSkin: (point) => isPart('body', point),
         isAccessory: (point) => containsPoint(results.picture.accessories, space.toPicture(point)),
         isHair: (point) => isPart('hair', point),
         isHead: (point) => isPart('hair', point) || isPart('face', point),

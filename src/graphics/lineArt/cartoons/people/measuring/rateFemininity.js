@@ -14,7 +14,8 @@ export function rateFemininity(person) {
     );
     const pinkShare = getMean(chestPoints.filter(isCloth).map((point) => isPink(getColor(point)))) || 0;
     return (
-        6 * (detectedFace.femininity - (isChild(person) ? 0.74 : 0.45)) +
+        6 * (detectedFace.femininity - (isChild(person) ? 0.74 : 0.45)) -
+        3 * getRamp(detectedFace.femininity, 0.2, 0.04) * getRamp(person.pixelCount, 50, 110) +
         3 * Math.max(getRamp(hair.lowArea - (head.profileDirection ? 8 : 0), 1, 14), person.hasHairBow) +
         3 * getRamp(pinkShare, 0.08, 0.3) +
         2.5 * getRamp(Math.sqrt(garments.dress ?? 0), 0.05, 0.4)

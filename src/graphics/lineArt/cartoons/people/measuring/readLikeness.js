@@ -87,7 +87,7 @@ const TRUSTED_WIDTH_RAMP = [15, 70];
 /** Of a face from the front and in profile. On a smaller one, shadows pass for glasses. */
 const MIN_GLASSES_PIXEL_COUNTS = { front: 34, profile: 60 };
 /** Eyes that are less open are closed. */
-const MIN_EYE_OPENING = 2.4;
+const MIN_EYE_OPENINGS = { open: 0, asleep: 2.4, laughing: 3.2 };
 const MIN_MOUTH_OPENING = 2;
 const UNSEEN_TRAITS = {
     eyeState: 'open',
@@ -101,40 +101,38 @@ const UNSEEN_TRAITS = {
 
 const measureLipGap = (landmarks) => measureSpan(landmarks, LIPS.innerUpper[LIP_MIDDLE], LIPS.innerLower[LIP_MIDDLE]);
 
-function readExpression(face, { maturity, arms, isSkin }) {
+function readExpression(face, person) {
+    const { maturity, arms, isSkin } = person;
     const { landmarks, yaw } = face;
     const [nearSide] = orderSides(yaw);
     const gap = measureLipGap(landmarks);
     const isOpen = gap > MIN_MOUTH_OPENING;
     const smile = rateSmile(face);
     const showsTeeth = maturity > 0.7 || (maturity > 0.2 && measureMouthColors(face).teethShare > 0);
-    const hasClosedEyes = measureSpan(landmarks, ...SIZES.eyeHeight.select(nearSide)) < MIN_EYE_OPENING;
+    const eyeOpening = measureSpan(landmarks, ...SIZES.eyeHeight.select(nearSide));
     // Closed eyes are mostly a blink or a downward look. A baby who sleeps has no hand below its belly.
     const isAtPlay = arms.some(([shoulder, , wrist]) => wrist.isVisible && isSkin(wrist) && wrist.y - shoulder.y > 90);
     const closedState =
-        gap > 8 && smile > 0.5 ? 'laughing' : maturity < 0.1 && face.youth === 1 && !isAtPlay ? 'asleep' : 'open';
+        (gap > 8 || isChild(person)) && smile > 0.5
+            ? 'laughing'
+            : maturity < 0.1 && face.youth === 1 && !isAtPlay
+              ? 'asleep'
+              : 'open';
     return {
         smile,
         showsTeeth,
         mouthOpening: isOpen ? clamp(4 - 2.5 * maturity + 0.85 * gap, showsTeeth ? 6 : 9, 14) : 0,
-        eyeState: hasClosedEyes ? closedState : 'open',
+        eyeState: eyeOpening < MIN_EYE_OPENINGS[closedState] ? closedState : 'open',
     };
 }
 
 function readBeard(face, { maturity, isFeminine }) {
-    const beard = maturity > 0.85 && !isFeminine ? detectBeard(face) : null;
+    const beard = maturity > 0.85 && !isFeminine ? detectBeard({ ...face, youth: 0 }) : null;
     if (!beard) {
         return null;
     }
     const { isStubble, coversChin, coversJaw } = beard;
     return isStubble ? 'stubble' : coversJaw ? 'full' : coversChin ? 'goatee' : 'moustache';
-}
-
-function readGlasses(face) {
-    const glasses = detectGlasses(face);
-    return (
-        glasses && { squareness: glasses.shape.squareness, thickness: glasses.thickness, isTinted: glasses.isTinted }
-    );
 }
 
 /** The landmarks of a profile are those of a template, which has only the opening of the real mouth. */
@@ -161,7 +159,7 @@ function readTraits(face, person) {
         eyeSlant: clamp((face.landmarks[upperLid[0]].y - face.landmarks[upperLid[8]].y) / 2, 0, 1),
         browWeight: clamp(thickness * interpolateValues(0.35, 0.85, strength), 1.5, 2.5 + 2 * maturity),
         browArch: isFeminine ? 2.8 : 2.1,
-        glasses: readGlasses(face),
+        glasses: detectGlasses(face),
         beard: readBeard(face, person),
     };
 }

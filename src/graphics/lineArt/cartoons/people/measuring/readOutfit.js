@@ -1,6 +1,7 @@
 import { createRange, findBest, getMean } from '../../../../../utilities/math/series';
 import { interpolatePoints } from '../../../../drawing/curves';
-import { isChild } from '../../../../subject/classes/classifyFaces';
+import { movePoint } from '../../../../drawing/shapes';
+import { isBaby, isChild } from '../../../../subject/classes/classifyFaces';
 import { SIDES } from '../../../featureKit/faceSpace';
 import { hasSkirt } from '../body/skirt';
 import { showsKnee } from './measurePerson';
@@ -20,6 +21,8 @@ function hasBareBone(arms, boneIndex, isSkin) {
     const isBare = ([start, end]) => [0.1, 0.25, 0.4].every((share) => isSkin(interpolatePoints(start, end, share)));
     return arms.some((joints) => isBare(joints.slice(boneIndex)));
 }
+
+const showsElbow = ({ arms, isInPicture }) => arms.some(([, elbow]) => isInPicture(elbow));
 
 function hasBareKnee({ legs, isSkin }) {
     const listPoints = ([hip, knee, ankle]) => [
@@ -84,8 +87,8 @@ function readOuterwear(person, top, sleeves) {
     const conditions = {
         vest: top.hasLightSleeves && garments.jacket > 0.15,
         jacket: !isChild(person) && (garments.jacket + garments.coat > 0.4 || isOpen),
-        coat: isLong && (garments.winter > 0.05 || garments.coat > 0.15 || isOpen),
-        hoodie: isLong && garments.hoodie > 0.3,
+        coat: isLong && (garments.winter > 0.05 || garments.coat > 0.15 || (isOpen && showsKnee(person))),
+        hoodie: (isLong || !showsElbow(person)) && garments.hoodie > 0.3,
         apron: top.layering === 'bib' && !isChild(person),
         overalls: (top.layering === 'bib' || isPinafore) && sleeves !== 'none' && !(garments.dress > 0.2),
     };
@@ -110,8 +113,8 @@ function readCollar(person, { outerwear, sleeves, pattern }, isDress) {
 
 /** A boy's busy print is mostly plaid. That of a dress covers all of it, and only a child gets an emblem. */
 function choosePattern(person, { pattern, isOnePiece }, isDress) {
-    if (pattern === 'dots' && !person.isFeminine) {
-        return 'checks';
+    if ((pattern === 'flowers' || (pattern === 'dots' && !person.fabric)) && !person.isFeminine) {
+        return isBaby(person) ? 'dots' : 'checks';
     }
     if (pattern !== 'star' && pattern !== 'heart') {
         return pattern;
@@ -119,10 +122,20 @@ function choosePattern(person, { pattern, isOnePiece }, isDress) {
     return isDress && isOnePiece ? 'flowers' : isChild(person) ? pattern : 'plain';
 }
 
+/** For a close photo, whose pose is unsure. */
+function hasBareShoulders({ head, space, isSkin, isCloth }) {
+    const { origin, scale } = head.space;
+    const points = createRange(75, 135, 10)
+        .flatMap((y) => [-88, -76, -64, 64, 76, 88].map((x) => movePoint(origin, (head.skullX + x) * scale, y * scale)))
+        .map(space.fromPicture);
+    return points.filter(isSkin).length > Math.max(2, 0.7 * points.filter(isCloth).length);
+}
+
 /** A child without a shirt is drawn with one. */
-function readSleeves({ arms, isSkin, isGuessed }) {
-    if (isGuessed) {
-        return 'short';
+function readSleeves(person) {
+    const { arms, isSkin, isGuessed } = person;
+    if (isGuessed || !showsElbow(person)) {
+        return hasBareShoulders(person) ? 'none' : isChild(person) ? 'short' : 'long';
     }
     return hasBareBone(arms, 0, isSkin) ? 'none' : hasBareBone(arms, 1, isSkin) ? 'short' : 'long';
 }
@@ -137,7 +150,7 @@ function readSleeves({ arms, isSkin, isGuessed }) {
 export function readOutfit(person) {
     const top = readTop(person);
     const outerwear = readOuterwear(person, top, readSleeves(person));
-    const sleeves = outerwear === 'jacket' ? 'long' : readSleeves(person);
+    const sleeves = outerwear === 'jacket' || outerwear === 'hoodie' ? 'long' : readSleeves(person);
     const legwear = outerwear
         ? hasBareKnee(person)
             ? 'shorts'

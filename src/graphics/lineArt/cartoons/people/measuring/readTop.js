@@ -18,6 +18,8 @@ const ZONES = {
     rightShoulder: { columns: [0.95, 1.1], rows: [0, 0.12] },
 };
 const SAMPLE_SPACING = 7;
+/** In fewer samples, one hem or the top of a print passes for stripes. */
+const MIN_STRIPED_COUNT = 20;
 /** The mean change of material between two samples of a print. Folds and shadows cause less. */
 const MIN_CHANGES = { stripes: 0.13, print: 0.2, dots: 0.3 };
 /** Results of compareMaterials. */
@@ -44,6 +46,7 @@ function readZone({ columns, rows }, { arms: [[left], [right]], torsoLength, rad
         );
     return {
         color: getMedianColor(colors),
+        count: colors.length,
         across: measureChange(SAMPLE_SPACING, 0),
         down: measureChange(0, SAMPLE_SPACING),
     };
@@ -77,7 +80,10 @@ function findLayering({ throat, placket, belly, lap, left, right, leftShoulder, 
 
 function findPattern({ chest, belly, left, right, leftShoulder, rightShoulder }) {
     const isStriped = ({ across, down }) => down > Math.max(MIN_CHANGES.stripes, 1.8 * across);
-    if (isStriped(chest) || (chest.down > chest.across && [left, right].every(isStriped))) {
+    if (
+        (isStriped(chest) && chest.count > MIN_STRIPED_COUNT) ||
+        (chest.down > chest.across && [left, right].every(isStriped))
+    ) {
         return 'stripes';
     }
     if (!(getMean([chest.across, chest.down]) > MIN_CHANGES.print)) {
@@ -89,14 +95,16 @@ function findPattern({ chest, belly, left, right, leftShoulder, rightShoulder })
     ) {
         return 'dots';
     }
-    return isPink(chest.color) ? 'heart' : 'star';
+    return 'emblem';
 }
 
 /** Returns the `layering` and the `pattern` of readOutfit.js, and whether the clothes are of one piece, as `isOnePiece`. */
 export function readTop(person) {
     const zones = Object.fromEntries(Object.entries(ZONES).map(([name, zone]) => [name, readZone(zone, person)]));
     const sleeves = readSleeveZones(person);
-    const pattern = findPattern(zones);
+    const emblem = isPink(zones.chest.color) ? 'heart' : 'star';
+    const fabric = person.fabric ?? findPattern(zones);
+    const pattern = fabric === 'emblem' ? emblem : fabric;
     return {
         // The median color of stripes is that of either.
         layering: pattern === 'stripes' ? null : findLayering(zones, sleeves, person.garments),

@@ -28,12 +28,15 @@ export function planGuitar(build) {
     const placement = { x: 0.06 * torsoLength, y: 0.7 * torsoLength, angle: TILT, scale: torsoLength / 140 };
     const [sine, cosine] = [Math.sin, Math.cos].map((getRatio) => getRatio((TILT * Math.PI) / 180));
     const fretDistance = 112 * placement.scale;
-    const fretWrist = { x: placement.x + fretDistance * sine, y: placement.y - fretDistance * cosine + 1.3 * radius };
+    const fretWrist = {
+        x: placement.x + fretDistance * sine - radius,
+        y: placement.y - fretDistance * cosine + 1.6 * radius,
+    };
     const strumWrist = { x: 0.12 * torsoLength + radius, y: 0.68 * torsoLength };
     return {
         gestures: [
             { angles: reachPoint(strumWrist, build), hand: 'relaxed', front: 'forearm' },
-            { angles: reachPoint(fretWrist, build, -1), hand: 'fist', front: 'hand', wristAngle: 190 },
+            { angles: reachPoint(fretWrist, build, -1), hand: 'fist', front: 'hand', wristAngle: 140 },
         ],
         held: drawUprightGuitar().map((layer) => transformLayer(layer, placement)),
     };
