@@ -52,7 +52,7 @@ describe('a portrait of two', () => {
     const bust = { kind: 'person', age: 'child', hasHat: false, hasGlasses: false, isPortrait: true };
 
     beforeEach(() => {
-        render(<StatefulControls onChange={onChange} drawnLooks={[bust, bust]} />);
+        render(<StatefulControls onChange={onChange} drawnLooks={[bust, { ...bust }]} />);
     });
 
     test('offers no legwear', () => {

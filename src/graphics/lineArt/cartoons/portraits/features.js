@@ -25,6 +25,18 @@ function outlineSkin(head) {
     return createOutline(RAYS, [...jaw.slice(jaw.length >> 1), ...forehead, ...jaw.slice(0, jaw.length >> 1)]);
 }
 
+/** The large eyes of a child need more room, and a wire frame would look faint beside them. */
+const enlargeGlasses = ({ shape, thickness, isTinted }, youth) => ({
+    shape: {
+        ...shape,
+        top: Math.max(shape.top, 10 + 5 * youth),
+        inner: Math.max(shape.inner, 13),
+        bottom: Math.min(shape.bottom, 13),
+    },
+    thickness: Math.max(thickness, 0.4),
+    isTinted,
+});
+
 const describeBeard = (kind) => ({
     isStubble: kind === 'stubble',
     coversChin: kind !== 'moustache',
@@ -36,7 +48,7 @@ export function shapeFeatures({ mesh, head, hairdo, brows, teethShare }, likenes
     const { landmarks, visibleSides, youth } = mesh;
     const skin = outlineSkin(head);
     const anchors = locateLenses(landmarks[NOSE_ROOT], mesh);
-    const glasses = likeness.glasses && shapeGlasses({ ...likeness.glasses, anchors }, mesh);
+    const glasses = likeness.glasses && shapeGlasses({ ...enlargeGlasses(likeness.glasses, youth), anchors }, mesh);
     const mouth = shapeSmile(mesh, {
         teethShare,
         smile: rateSmile(mesh),

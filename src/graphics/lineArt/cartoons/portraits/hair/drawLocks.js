@@ -7,14 +7,17 @@ import { blendCurves, getLastPoint, movePoint, positionShape, reverseCurve } fro
 import { SIDES } from '../../../featureKit/faceSpace';
 import { createCurve, parseCurve } from '../../../layers';
 import { outlineCurls } from './curls';
+import { listFineLines } from './fineLines';
 import { FRONTS } from './fronts';
 import { MAX_BOB_LENGTH } from './hairdo';
-import { listFineLines, outlineLocks, outlineTufts } from './locks';
+import { outlineLocks, outlineTufts } from './locks';
 import { createStrand, getJitter, sliceStrand } from './strands';
 
+const LINE_KINDS = ['seams', 'notches', 'folds', 'hairs', 'strands'];
 const LOCK_WIDTH = 13;
 /** In radians per unit of y. */
 const WAVE_FREQUENCY = 0.135;
+const FLICK_SHARES = [0.56, 0.69, 0.8, 0.88];
 /** From the crown. */
 const COWLICK = 'M-5 4 Q-12 0-16-7 Q-8-7-3-3 Q-4-8-1-12 Q2-5 8-1 V6';
 const MIN_COWLICK_HEIGHT = 3.2;
@@ -70,17 +73,33 @@ function drawShortSide(guide, rim, index, { front, tuftHeight }) {
         edge: tuftHeight > 0 ? tufts.edge : createCurve(rim),
         folds,
         notches: tufts.notches,
-        hairs: listFineLines(strands),
+        ...listFineLines(strands),
     };
 }
 
-function drawLongSide(guide, rim, fall, side, { waveHeight }) {
+/** The layers of shaggy hair flick outward. */
+function drawLayeredSide([inner, outer], side, tuftHeight) {
+    const strands = spreadStrands(inner, outer, 3);
+    const { edge, notches } = outlineTufts(
+        createStrand([...outer, getLastPoint(inner)]),
+        side,
+        FLICK_SHARES,
+        1.3 * tuftHeight,
+    );
+    const folds = strands.slice(1, -1).map((strand) => sliceStrand(strand, 0.15, 0.85));
+    return { edge, notches, folds, ...listFineLines(strands, 0.45) };
+}
+
+function drawLongSide(guide, rim, fall, side, { waveHeight, tuftHeight }) {
     const length = getLastPoint(fall.inner).y;
     const isBob = length < MAX_BOB_LENGTH;
     const bounds = [
         smoothCurve([...guide, ...fall.inner.slice(1)], 2),
         smoothCurve([...rim, ...fall.outer.slice(1)], 1.2),
     ];
+    if (isBob && tuftHeight > 0) {
+        return drawLayeredSide(bounds, side, tuftHeight);
+    }
     const strands = addWaves(spreadStrands(...bounds, isBob ? 3 : 5), side * waveHeight, length, isBob ? 3.6 : 0.9);
     const { edge, notches } = isBob
         ? outlineRoundEnds(strands, side)
@@ -89,7 +108,7 @@ function drawLongSide(guide, rim, fall, side, { waveHeight }) {
         [strands[0].slice(guide.length), edge[0]],
         [getLastPoint(strands), getLastPoint(edge)],
     ].map(([strand, end]) => createCurve([...strand.filter(({ y }) => y < end.y - 1), end]));
-    return { edge: [...outer, ...reverseCurve([...inner, ...edge])], notches, hairs: listFineLines(strands) };
+    return { edge: [...outer, ...reverseCurve([...inner, ...edge])], notches, ...listFineLines(strands) };
 }
 
 /** Returns the `contour` of a `mass` of outlineMass.js, the `hairline` that is drawn, and the `lines` of createLayer. */
@@ -110,11 +129,6 @@ export function drawLocks({ hairline, rims, falls }, hairdo) {
     return {
         contour: crest ? findBest(uniteContours([[contour], [crest]]), getSignedArea).item : contour,
         hairline: front.edge,
-        lines: {
-            seams: listLines('seams'),
-            notches: listLines('notches'),
-            folds: listLines('folds'),
-            hairs: listLines('hairs'),
-        },
+        lines: Object.fromEntries(LINE_KINDS.map((kind) => [kind, listLines(kind)])),
     };
 }

@@ -6,7 +6,8 @@ import { createRange, interpolateValues } from '../../../../../utilities/math/se
 import { getDirection, getLength, interpolatePoints } from '../../../../drawing/curves';
 import { blendCurves, getLastPoint, movePoint, reverseCurve } from '../../../../drawing/shapes';
 import { createCurve, parseCurve } from '../../../layers';
-import { listFineLines, outlineLocks } from './locks';
+import { listFineLines } from './fineLines';
+import { outlineLocks } from './locks';
 import { createStrand, getJitter, getStrandPoint, SEGMENT_COUNT, sliceStrand } from './strands';
 
 /** The share of the hairline at each end that lies beside the forehead. */
@@ -66,7 +67,7 @@ function drawFringe(hairline, rims, { sweep, lockDepth }) {
             ...edge,
             ...reverseCurve(outlineTemple(getLastPoint(line), getLastPoint(edge))),
         ],
-        lines: { notches, hairs: listFineLines(strands, 0.86) },
+        lines: { notches, ...listFineLines(strands, 0.86) },
         guides: listGuides(strands, line),
     };
 }

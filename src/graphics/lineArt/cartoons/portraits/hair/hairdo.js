@@ -40,11 +40,14 @@ const STOCK_THICKNESSES = {
     curly: 20,
 };
 
+/** Hair that ends on the line of the shoulders tangles with it. */
+export const avoidShoulders = (length) => (length < 76 ? Math.min(length, 31 + length / 8) : Math.max(length, 84));
+
 /** Returns the hairdo of a hairstyle of people/measuring/readHairstyle.js. */
 export function createStockHairdo({ cut, hairline, length, isWavy, side, tie }) {
     const [front, drop, partingOffset] = STOCK_FRONTS[hairline];
     const partingIndex = MIDDLE_INDEX - side * partingOffset;
-    const fall = length > 30 ? { length, flare: 4, coversEar: true } : null;
+    const fall = length > 30 ? { length: avoidShoulders(length), flare: 4, coversEar: true } : null;
     return {
         front,
         thicknesses: CROWN_ANGLES.map(

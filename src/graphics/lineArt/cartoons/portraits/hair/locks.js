@@ -1,43 +1,13 @@
-// The edges and the lines that make a shape read as hair.
+// The edges that make a shape read as hair.
 import { clamp } from '../../../../../utilities/clamp';
 import { createRange, interpolateValues } from '../../../../../utilities/math/series';
 import { getDirection, getDistance, getLength, interpolatePoints } from '../../../../drawing/curves';
-import { blendCurves, movePoint, reverseCurve } from '../../../../drawing/shapes';
-import { findRuns } from '../../../lines/line';
+import { movePoint, reverseCurve } from '../../../../drawing/shapes';
 import { getJitter, getStrandPoint, sliceStrand } from './strands';
 
 const EDGE_SHARES = createRange(0, 1, 0.2);
 /** Closer lines would merge into a blot. */
 const MIN_GAP = 4.2;
-
-/** Returns the longest stretch of `strand` between two shares that keeps clear of both `neighbors`. */
-function sliceClearStretch(strand, neighbors, [startShare, endShare]) {
-    const lastIndex = strand.length - 1;
-    const isClear = (point, index) =>
-        index >= startShare * lastIndex &&
-        index <= endShare * lastIndex &&
-        neighbors.every((neighbor) => getDistance(point, neighbor[index]) > MIN_GAP);
-    return findRuns(strand, isClear)
-        .filter(({ start, end }) => end - start > 3)
-        .map(({ start, end }) => strand.slice(start, end));
-}
-
-/** Returns the fine lines between each two of `strands`. A long lock gets two, with a gap that differs from its neighbors'. */
-export function listFineLines(strands, endShare = 0.9) {
-    return strands.slice(1).flatMap((second, index) => {
-        const first = strands[index];
-        const middle = blendCurves(first, second, 0.5 + 0.06 * getJitter(index, 1));
-        const gapShare = 0.45 + 0.16 * getJitter(index, 2);
-        const ranges =
-            getLength(middle) > 110
-                ? [
-                      [0.03, gapShare - 0.1],
-                      [gapShare + 0.14, endShare],
-                  ]
-                : [index % 2 === 0 ? [0.08, 0.72 * endShare] : [0.52, endShare]];
-        return ranges.flatMap((range) => sliceClearStretch(middle, [first, second], range));
-    });
-}
 
 /**
  * Returns the `edge` of pointed locks between each two of `strands`, and the lines that run down into the `notches` between them.

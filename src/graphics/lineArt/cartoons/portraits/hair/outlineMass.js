@@ -38,7 +38,7 @@ function outlineFall({ skull }, side, temple, rimEnd, { length, flare }) {
         ),
         outer: createStrand(
             isBob
-                ? [rimEnd, locatePoint(width, 0.5), locatePoint(width - 3, 0.76), locatePoint(width - 10, 0.93)]
+                ? [rimEnd, locatePoint(width, 0.5), locatePoint(width - 3, 0.76), locatePoint(width - 9, 0.9)]
                 : [rimEnd, locatePoint(width - 2, 0.36), locatePoint(width + 4, 0.7), locatePoint(width - 4, 0.92)],
             2,
         ),

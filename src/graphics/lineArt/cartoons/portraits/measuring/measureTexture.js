@@ -1,4 +1,5 @@
 import { createRange, sumValues } from '../../../../../utilities/math/series';
+import { getCorners } from '../../../../photo/rects';
 
 const CELL_SIZE = 18;
 const CELL_OFFSETS = createRange(0, CELL_SIZE - 2, 2);
@@ -25,11 +26,12 @@ export function measureTexture({ patch: { getLightness }, parts: { getHair } }, 
         (getLightness(x + far * dx, y + far * dy) - getLightness(x - far * dx, y - far * dy)) / far;
 
     function measureCell({ x: left, y: top }) {
+        const isWhole = getCorners({ x: left, y: top, width: CELL_SIZE, height: CELL_SIZE }).every(isShown);
         let [count, cosine, sine, energy] = [0, 0, 0, 0];
         for (let index = 0; index < CELL_OFFSETS.length ** 2; index += 1) {
             const x = left + CELL_OFFSETS[index % CELL_OFFSETS.length];
             const y = top + CELL_OFFSETS[(index / CELL_OFFSETS.length) | 0];
-            if (isDeep(x, y) && isShown({ x, y })) {
+            if (isDeep(x, y) && (isWhole || isShown({ x, y }))) {
                 const slopeX = getSlope(x, y, 1, 0);
                 const slopeY = getSlope(x, y, 0, 1);
                 const slope = Math.sqrt(slopeX * slopeX + slopeY * slopeY) || 1e-9;

@@ -2,7 +2,7 @@ import { clamp } from '../../../../../utilities/clamp';
 import { createRange, findBest, getRamp, interpolateValues, smoothSeries } from '../../../../../utilities/math/series';
 import { isChild } from '../../../../subject/classes/classifyFaces';
 import { SIDES } from '../../../featureKit/faceSpace';
-import { MAX_BOB_LENGTH, MIDDLE_INDEX } from '../hair/hairdo';
+import { avoidShoulders, MAX_BOB_LENGTH, MIDDLE_INDEX } from '../hair/hairdo';
 import { CROWN_ANGLES } from '../hair/scalp';
 import { chooseFront } from './chooseFront';
 
@@ -28,9 +28,6 @@ function chooseTie({ falls, thicknesses, topThickness, drop, raggedness, texture
         thicknesses.some((thickness, index) => thickness > 28 && Math.abs(CROWN_ANGLES[index]) > 40);
     return showsTail ? 'shortPonytail' : 'behind';
 }
-
-/** Hair that ends on the line of the shoulders tangles with it. */
-const avoidShoulders = (length) => (length < 76 ? Math.min(length, 36 + length / 8) : Math.max(length, 84));
 
 function readFalls({ falls, earSides, sideThickness, fallThickness, drop }, person) {
     const { hairstyle, isFeminine, detectedFace } = person;
@@ -101,7 +98,10 @@ export function readHairdo(hair, person) {
         partingIndex: front === 'parted' && !isBarbered ? findParting(hair) : MIDDLE_INDEX - 3 * direction,
         sweep: clamp(1.4 * slant + 0.25 * direction, -1, 1),
         lockDepth: clamp(6.5 + drop / 4 + sideThickness / 4, 7.5, 16),
-        tuftHeight: isBarbered ? clamp(0.8 + sideThickness / 4, 1.8, 4.5) : 0,
+        tuftHeight:
+            isBarbered || (length === 'bob' && person.detectedFace.femininity < 0.28)
+                ? clamp(0.8 + sideThickness / 4, 1.8, 4.5)
+                : 0,
         waveHeight: measureWaves(texture, falls[0]),
         curlWidth: texture.coherence < (front === 'cropped' ? 0.26 : 0.2) ? 10 : 19,
         falls,
