@@ -19,13 +19,14 @@ const BUILD = { neckRadius: 21, shoulderX: 52, radius: 11 };
 const SHOULDER = 'M23-2 C32 5 45 8 55 14';
 const TORSO = `${SHOULDER} C47 34 51 60 49 170 H0`;
 const BARE_ARMS = { edge: 'M22 0 C32 6 45 9 54 15 C69 25 70 50 72 170 H0' };
+/** Below the collar. */
+const PRINT_AREA = 'M0 28 Q30 27 36 8 L55 14 C47 34 51 60 49 170 H0';
 const CHEST = 'M24 26 H50 V118';
 /** By the length of the sleeves. */
 const TOPS = {
     long: {
         edge: `${SHOULDER} C70 24 73 50 77 170 H0`,
         seams: 'M55 14 C47 34 51 60 49 170',
-        hairs: 'M51 52 Q58 58 66 56',
     },
     short: {
         edge: `${SHOULDER} C68 22 73 36 77 52 Q63 61 50 60 L49 170 H0`,
@@ -72,33 +73,31 @@ const COLLARS = {
     ],
 };
 
+const isWoven = (pattern) => pattern === 'stripes' || pattern === 'checks';
+
+/** Returns the lines of the buttons or the print on the top with `contour`. */
 function decorateTop(contour, { collar, pattern, outerwear }) {
-    const buttons = ['pointed', 'bowTie'].includes(collar) ? listButtons(150, BUILD) : null;
-    const hasEmblem = !outerwear && pattern !== 'plain' && collar === 'band';
-    const print =
-        drawCover(pattern, contour, BUILD.radius) ??
-        (hasEmblem && drawEmblem(pattern, mirrorCurve(parseCurve(CHEST)), BUILD));
-    return buttons ?? print.trims ?? [];
+    if (collar === 'pointed' || collar === 'bowTie') {
+        return listButtons(150, BUILD);
+    }
+    if (pattern === 'star' || pattern === 'heart') {
+        return collar === 'band' && !outerwear ? drawEmblem(pattern, mirrorCurve(parseCurve(CHEST)), BUILD).trims : [];
+    }
+    return (
+        drawCover(pattern, isWoven(pattern) ? contour : mirrorCurve(parseCurve(PRINT_AREA)), BUILD.radius)?.trims ?? []
+    );
 }
 
 /** Returns the Layers of the neck and the shoulders in an `outfit`, from back to front. */
 export function drawBust(outfit, scale) {
-    const { sleeves, outerwear, collar } = outfit;
+    const { sleeves, outerwear, collar, pattern } = outfit;
     const { edge, ...paths } = TOPS[sleeves];
     const contour = mirrorCurve(parseCurve(edge));
-    const decorations = decorateTop(
-        mirrorCurve(parseCurve(outfit.pattern === 'stripes' || outfit.pattern === 'checks' ? edge : TORSO)),
-        outfit,
-    );
-    const { seams, trims = [], hairs } = parseLines(paths, addFlippedCurve);
+    const { seams, trims: hems = [] } = parseLines(paths, addFlippedCurve);
+    const trims = [...(isWoven(pattern) ? [] : hems), ...decorateTop(contour, outfit)];
     return [
         ...(sleeves === 'long' ? [] : [drawSymmetricTemplate(BARE_ARMS)]),
-        createLayer(
-            contour,
-            decorations.length > 1
-                ? { seams, trims: decorations }
-                : { seams, hairs, trims: [...trims, ...decorations] },
-        ),
+        createLayer(contour, { seams, trims }),
         ...(outerwear && outerwear !== 'hoodie' ? drawOuterwear(outerwear, parseCurve(TORSO), BUILD) : []),
         ...COLLARS[collar](),
     ].map((layer) => transformLayer(layer, { scale }));

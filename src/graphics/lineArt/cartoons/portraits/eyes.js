@@ -22,7 +22,7 @@ export function shapeEyes({ landmarks, visibleSides, youth, yaw }, smile, eyeSta
     const height =
         1.25 * clamp(Math.max(...eyes.map(({ opening }) => opening)), 3.4, 7.2) + addedHeight * (1 - smile / 5);
     const upperShare = interpolateValues(UPPER_SHARES.resting, UPPER_SHARES.smiling, smile);
-    const gaze = interpolateValues(-yaw / 250, getMean(eyes.map((eye) => eye.gaze)), 0.4);
+    const gaze = interpolateValues(-yaw / 300, getMean(eyes.map((eye) => eye.gaze)), 0.15);
     return eyes.map(({ direction, innerCorner, outerCorner, width }) => {
         const [start, middle, end] = [-widening / 2, 0.47, 1 + widening].map((share) =>
             interpolatePoints(innerCorner, outerCorner, share),

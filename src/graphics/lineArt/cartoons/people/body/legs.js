@@ -4,7 +4,7 @@ import { getSignedArea } from '../../../../drawing/curves';
 import { createEllipse, positionShape } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { SIDES } from '../../../featureKit/faceSpace';
-import { addFlippedCurve, createLayer, drawSymmetricTemplate, drawTemplate, parseCurve } from '../../../layers';
+import { addFlippedCurve, createLayer, drawTemplate, parseCurve } from '../../../layers';
 import { bendLimb, outlineHem, outlineTube, shortenLimb } from './limb';
 import { drawShoe } from './shoes';
 import { drawSkirt, hasSkirt } from './skirt';
@@ -12,13 +12,13 @@ import { drawSkirt, hasSkirt } from './skirt';
 /** From the hip, in radii of the build. */
 const RADII = { skin: [1.3, 1.24, 1.06, 1.02, 0.74], shorts: [1.45, 1.5], trousers: [1.45, 1.42, 1.3, 1.22, 1.1] };
 
-// These are in tenths of a leg's radius. The pocket is from where the shirt's hem crosses the hip, and the laps of
-// legs that point at the viewer are from between the hips.
+// These are in tenths of a leg's radius. The pocket is from where the shirt's hem crosses the hip, and the right leg of
+// somebody who sits cross-legged is from between the hips.
 const POCKET = 'M-13 0 Q-10 13 6 14.5';
-const OPEN_LAP = { edge: 'M0-10 H24 C40-8 54 4 52 20 C50 36 26 32 0 21', folds: 'M2 20 Q8 10 17 6' };
-const CROSSED_LAP = {
-    edge: 'M-24-10 H24 C44-6 64 2 61 17 C58 32 20 34 0 36 C-20 34-58 32-61 17 C-64 2-44-6-24-10',
-    seams: 'M40 10 Q10 14-19 33.5 M-40 10 Q-18 13 1 22',
+const CROSSED_LEG = {
+    edge: 'M0-10 H24 C44-6 66 0 63 17 C60 32 22 41-8 44 L-13 24 Q-6 21 0 19',
+    folds: 'M44 11 Q16 12-6 21',
+    trims: 'M-7 20 L-2 45',
 };
 
 function outlineLeg(leg, name, radius) {
@@ -51,25 +51,20 @@ function drawTrousers(legs, legwear, { legRadius: radius, shoulderX, torsoLength
 export function drawLegs(stance, outfit, build) {
     const { legwear } = outfit;
     const { legRadius: radius, torsoLength, legBoneLength } = build;
-    const boneLength = stance.lap ? 2 * radius : (stance.legScale ?? 1) * legBoneLength;
+    const boneLength = stance.lap === 'crossed' ? 2 * radius : (stance.legScale ?? 1) * legBoneLength;
     const legs = stance.legs.map(({ angles }, index) =>
-        bendLimb({ x: SIDES[index] * build.hipX, y: torsoLength }, angles, boneLength),
+        bendLimb({ x: SIDES[index] * build.hipX, y: torsoLength + (stance.hipDrop ?? 0) * radius }, angles, boneLength),
     );
     const skirts = hasSkirt(outfit) ? [drawSkirt(legs, outfit, build)] : [];
     const drawFoot = (kind, index) => drawShoe(kind, stance.legs[index], legs[index][2], radius);
     const placeLap = (layer) => transformLayer(layer, { y: torsoLength, scale: radius / 10 });
-    if (stance.lap === 'open') {
-        return [placeLap(drawSymmetricTemplate(OPEN_LAP)), ...skirts, drawFoot('sole', 0), drawFoot('sole', 1)];
-    }
     if (stance.lap === 'crossed') {
-        const drawTuckedFoot = (toeSide) =>
-            drawShoe(
-                'sneaker',
-                { toeSide, shoeAngle: 8 * toeSide },
-                { x: 2.1 * toeSide * radius, y: torsoLength + 2.9 * radius },
-                radius,
-            );
-        return [...SIDES.map(drawTuckedFoot), placeLap(drawTemplate(CROSSED_LAP)), ...skirts];
+        const ankle = { x: -1.1 * radius, y: torsoLength + 3.3 * radius };
+        const leg = [
+            drawShoe('sneaker', { toeSide: -1, shoeAngle: -58 }, ankle, 0.9 * radius),
+            placeLap(drawTemplate(CROSSED_LEG)),
+        ];
+        return [...leg.map((layer) => transformLayer(layer, { isMirrored: true })), ...leg, ...skirts];
     }
     const drawLowerLeg = (index) => [
         ...(legwear === 'trousers' ? [] : [drawBareLeg(legs[index], radius)]),

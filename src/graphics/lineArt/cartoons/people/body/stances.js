@@ -4,11 +4,20 @@ import { getMean } from '../../../../../utilities/math/series';
 /** `toeSide` is the sign of x toward which the shoe points, and `shoeAngle` is the angle of its ankle. */
 const createLeg = (angles, toeSide, shoeAngle = 0) => ({ angles, toeSide, shoeAngle });
 
-/** A stance has its left and its right leg, can `lean` clockwise by some degrees, and can come with its own `gestures`. */
+/** A stance has its left and its right leg, can `lean` clockwise by some degrees, can sink by a `hipDrop` in radii of a leg, and can come with its own `gestures`. */
 export const STANCES = {
     standing: { legs: [createLeg([-3, -1], -1), createLeg([8, 3], 1)] },
     straddling: { legs: [createLeg([-17, -9], -1), createLeg([17, 9], 1)] },
-    sitting: { legs: [createLeg([-62, -62], -1, 18), createLeg([62, 62], 1, -18)], lap: 'open' },
+    sitting: {
+        legs: [createLeg([68, 86], 1, 80), createLeg([98, 86], 1, 86)],
+        legScale: 0.92,
+        hipDrop: 0.5,
+        lap: 'open',
+        gestures: [
+            { angles: [30, 22], hand: 'relaxed' },
+            { angles: [54, 146], hand: 'spread' },
+        ],
+    },
     crossLegged: { legs: [createLeg([-62, -62], -1), createLeg([62, 62], 1)], lap: 'crossed' },
     // The thighs of a person on a seat point at the viewer.
     perching: { legs: [createLeg([-30, 4], -1, 12), createLeg([32, -2], 1, -12)], legScale: 0.75 },

@@ -1,7 +1,7 @@
 // A cartoon's features differ from those of a usual face of its age by as much as the person's own do.
 import { clamp } from '../../../../../utilities/clamp';
 import { getRamp, interpolateSeries, interpolateValues } from '../../../../../utilities/math/series';
-import { isChild } from '../../../../subject/classes/classifyFaces';
+import { isBaby, isChild } from '../../../../subject/classes/classifyFaces';
 import { rateSmile } from '../../../faces/features/shapeMouth';
 import { CHIN, LIP_MIDDLE, LIPS, measureSpan, NOSE_ROOT, orderSides, SIDES } from '../../../faces/landmarks';
 import { detectBeard } from '../../../faces/measuring/detectBeard';
@@ -112,12 +112,8 @@ function readExpression(face, person) {
     const eyeOpening = measureSpan(landmarks, ...SIZES.eyeHeight.select(nearSide));
     // Closed eyes are mostly a blink or a downward look. A baby who sleeps has no hand below its belly.
     const isAtPlay = arms.some(([shoulder, , wrist]) => wrist.isVisible && isSkin(wrist) && wrist.y - shoulder.y > 90);
-    const closedState =
-        (gap > 8 || isChild(person)) && smile > 0.5
-            ? 'laughing'
-            : maturity < 0.1 && face.youth === 1 && !isAtPlay
-              ? 'asleep'
-              : 'open';
+    const isLaughing = smile > 0.5 && (gap > 8 || (isChild(person) && !isBaby(person)));
+    const closedState = isLaughing ? 'laughing' : maturity < 0.1 && face.youth === 1 && !isAtPlay ? 'asleep' : 'open';
     return {
         smile,
         showsTeeth,

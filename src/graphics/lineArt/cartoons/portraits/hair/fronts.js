@@ -58,7 +58,7 @@ const outlineTemple = (temple, notch) =>
 
 function drawFringe(hairline, rims, { sweep, lockDepth }) {
     const line = createStrand(hairline, 1.5);
-    const strands = spreadMeridians(line, rims, 7 + 0.45 * lockDepth, sweep * (6 + lockDepth));
+    const strands = spreadMeridians(line, rims, 8 + 0.5 * lockDepth, sweep * (6 + lockDepth));
     const getLean = (index) => 0.65 * sweep + 0.3 * (0.5 - (index + 0.5) / (strands.length - 1));
     const { edge, notches } = outlineLocks(strands, { depth: lockDepth, getLean });
     return {

@@ -4,7 +4,7 @@ import { isBaby, isChild } from '../../../../subject/classes/classifyFaces';
 function hasCurls({ texture, sideThickness, drop }, person) {
     return (
         texture.area > 600 &&
-        sideThickness >= (isBaby(person) || person.pixelCount < 80 ? 15 : 9) &&
+        sideThickness >= (isBaby(person) || person.pixelCount < 100 ? 18 : 10) &&
         drop < 12 &&
         texture.coherence < Math.min(0.33, 0.205 + 0.004 * sideThickness)
     );

@@ -5,12 +5,12 @@ import { getMean, getRamp, interpolateValues } from '../../../../../utilities/ma
 import { CHIN, FOREHEAD_TOP, LIPS, MIDLINE, NOSE_ROOT, NOSE_TIP, orderSides, SIDES } from '../../../faces/landmarks';
 
 /** The share of each angle that is kept, and its limit in degrees. */
-const YAW = { share: 0.85, max: 19 };
+const YAW = { share: 0.85, max: 16 };
 const PITCH = { share: 0.6, max: 10, bias: 3 };
 /** Each half of a face is drawn with this share of the other one's shape. */
 const MIRRORED_SHARE = 0.3;
-/** In lines alone a child looks older, so its eyes are drawn lower and its chin higher by these distances. */
-const YOUTH_SHIFTS = { eyes: 3.5, chin: 4 };
+/** In lines alone a child looks older, so its crown and eyes are drawn lower and its chin higher by these distances. */
+const YOUTH_SHIFTS = { crown: 6, eyes: 3.5, chin: 4 };
 /** A child's face below the eyes, in its widths. The model gives an unclear face an adult's length. */
 const CHILD_LENGTH = 0.76;
 /** The model overrates depth, which would widen a face that is turned. */
@@ -74,7 +74,7 @@ function shortenFace(points, youth) {
     }));
 }
 
-/** Returns the `landmarks` and the `yaw` with which a face of `youth` (0-1) is drawn. */
+/** Returns the `landmarks`, the `yaw` and the `crownDrop` with which a face of `youth` (0-1) is drawn. */
 export function poseMesh({ landmarks, yaw }, youth) {
     const turned = turnPoints(landmarks, 'x', toRadians(-yaw));
     const pitch = Math.atan2(turned[CHIN].z - turned[FOREHEAD_TOP].z, turned[CHIN].y - turned[FOREHEAD_TOP].y);
@@ -86,5 +86,6 @@ export function poseMesh({ landmarks, yaw }, youth) {
     return {
         landmarks: centerPoints(turnPoints(turnPoints(frontal, 'y', drawnPitch), 'x', toRadians(drawnYaw))),
         yaw: drawnYaw,
+        crownDrop: YOUTH_SHIFTS.crown * youth,
     };
 }

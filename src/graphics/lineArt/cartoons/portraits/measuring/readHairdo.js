@@ -1,6 +1,6 @@
 import { clamp } from '../../../../../utilities/clamp';
 import { createRange, findBest, getRamp, interpolateValues, smoothSeries } from '../../../../../utilities/math/series';
-import { isChild } from '../../../../subject/classes/classifyFaces';
+import { isBaby, isChild } from '../../../../subject/classes/classifyFaces';
 import { SIDES } from '../../../featureKit/faceSpace';
 import { avoidShoulders, MAX_BOB_LENGTH, MIDDLE_INDEX } from '../hair/hairdo';
 import { CROWN_ANGLES } from '../hair/scalp';
@@ -90,14 +90,14 @@ export function readHairdo(hair, person) {
     const front = chooseFront(hair, person, length);
     const maxThickness = MAX_THICKNESSES[person.hat ? 'underHat' : front] ?? MAX_THICKNESSES[tie ? 'tied' : 'straight'];
     const direction = slant < 0 ? -1 : 1;
-    const isBarbered = length === 'short' && person.femininity < (front === 'fringe' ? 0 : -1.5);
+    const isBarbered = length === 'short' && !isBaby(person) && person.femininity < (front === 'fringe' ? 0 : -1.5);
     return {
         front,
         thicknesses: limitThicknesses(hair, front, maxThickness),
         drops: front === 'parted' ? hair.drops : hair.smoothDrops.map((each) => Math.min(each, drop + 6)),
         partingIndex: front === 'parted' && !isBarbered ? findParting(hair) : MIDDLE_INDEX - 3 * direction,
-        sweep: clamp(1.4 * slant + 0.25 * direction, -1, 1),
-        lockDepth: clamp(6.5 + drop / 4 + sideThickness / 4, 7.5, 16),
+        sweep: clamp(1.4 * slant + 0.25 * direction, -1, 1) * (0.6 + 0.4 * getRamp(drop, 0, 16)),
+        lockDepth: clamp(6.5 + drop / 4 + sideThickness / 4, isBaby(person) ? 12 : 8, 16),
         tuftHeight:
             isBarbered || (length === 'bob' && person.detectedFace.femininity < 0.28)
                 ? clamp(0.8 + sideThickness / 4, 1.8, 4.5)

@@ -40,7 +40,7 @@ function outlineJaw(landmarks, temples, maturity) {
  * Returns the head of a mesh: its `jaw`, its left and right `temples` and `ears`, the ellipse of its `skull`, its `brow` above the
  * nose, its `eyeBounds` and the sine of its yaw as `turn`. An ear is null behind a cheek. `earFits` are those of detectEars.js.
  */
-export function shapeHead({ landmarks, yaw }, earFits, maturity) {
+export function shapeHead({ landmarks, yaw, crownDrop = 0 }, earFits, maturity) {
     const turn = Math.sin((yaw * Math.PI) / 180);
     const tragusY = getCentroid(SIDES.map(({ tragus }) => landmarks[tragus])).y;
     const rim = getBounds(
@@ -67,7 +67,8 @@ export function shapeHead({ landmarks, yaw }, earFits, maturity) {
         ({ direction }, index) => temples[index].x + direction * (5 + SKULL_DEPTH * Math.max(0, -direction * turn)),
     );
     const { middle, baby, adult } = SKULL_HEIGHTS;
-    const top = Math.min(landmarks[FOREHEAD_TOP].y - middle, tragusY - interpolateValues(baby, adult, maturity));
+    const top =
+        crownDrop + Math.min(landmarks[FOREHEAD_TOP].y - middle, tragusY - interpolateValues(baby, adult, maturity));
     return {
         jaw: outlineJaw(landmarks, temples, maturity),
         temples,
