@@ -9,6 +9,8 @@ import { fitLandmarks } from './fitLandmarks';
 
 /** Of the photo. A smaller person who faces away is a part of the scene that they look at. */
 const MIN_BACK_SHARE = 0.12;
+/** A larger person is mostly a head, into which the model fits a whole body. */
+const MAX_POSED_SHARE = 0.6;
 const MIN_PRESENCE = 0.9;
 /** The size of a face, in distances from the hips to the crown and from the nose to the farther ear. */
 const FACE_SIZES = { perAxis: 0.22, perCheek: 1.25 };
@@ -40,7 +42,7 @@ async function guessFace(runner, photo, rect) {
     const firstPose = await runPoseModel(runner, photo, uprightAxis);
     const pose = await runPoseModel(runner, photo, readAxis(firstPose));
     const isLarge = getArea(rect) >= MIN_BACK_SHARE * getArea(photo.rect);
-    if (pose.presence < MIN_PRESENCE) {
+    if (pose.presence < MIN_PRESENCE || getArea(rect) > MAX_POSED_SHARE * getArea(photo.rect)) {
         return isLarge ? findHiddenHead(runner, photo, rect) : null;
     }
     return isLarge || !facesAway(pose) ? locateFace(pose) : null;

@@ -67,6 +67,15 @@ describe('a large body without a pose', () => {
     });
 });
 
+test('trusts the hair over the pose of somebody who fills the photo', async () => {
+    const [face] = await findFaces(
+        { objects: [createBody(PHOTO.rect)] },
+        { hairRect: { x: 30, y: 20, width: 190, height: 190 } },
+    );
+
+    expect(face.bounds.width).toBeGreaterThan(600);
+});
+
 test('adds only the companion of somebody whose face shows', async () => {
     const faces = await findFaces({ faces: [FACE], objects: [BODY, createBody({ x: 100 })] });
 

@@ -159,6 +159,12 @@ describe('what a face wears', () => {
         expect(measurePortraits(markPart(picture, 'other', { path: 'M150 96V10H300V96Z' }))[0].glasses).toBeNull();
     });
 
+    test('draws no glasses for a mark across the nose', () => {
+        const path = 'M221 100H228';
+
+        expect(measurePortraits(markPart(picture, 'other', { path, strokeWidth: 3 }))[0].glasses).toBeNull();
+    });
+
     test('draws no beard on a chin in shadow', () => {
         const [{ beard }] = measurePortraits(paintOver(picture, [{ path: 'M0 133H512V512H0Z', color: '#00000090' }]));
 

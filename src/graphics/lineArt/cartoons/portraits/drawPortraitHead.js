@@ -1,7 +1,7 @@
 import { findBest, getRamp, interpolateValues } from '../../../../utilities/math/series';
 import { getBounds, getDistance, interpolatePoints, resampleCurve, smoothCurve } from '../../../drawing/curves';
 import { getLastPoint } from '../../../drawing/shapes';
-import { clipLayer, createLayer, createOverlay, drawTemplate, mapLayer, parseLines } from '../../layers';
+import { createLayer, drawTemplate } from '../../layers';
 import { drawFeatures, shapeFeatures } from './features';
 import { drawCrop, drawCurls, drawScalp } from './hair/drawCurls';
 import { drawLocks } from './hair/drawLocks';
@@ -9,13 +9,7 @@ import { outlineMass } from './hair/outlineMass';
 import { HAIRLINE_ANGLES, locateOnForehead } from './hair/scalp';
 
 const TEMPLE_RADIUS = 8;
-/** A baby's first hair lies flat on its skull. */
-const DOWN = {
-    seams: 'M-62-8 Q-47-22-41-42 Q-38-37-32-35 Q-33-43-28-50 Q-23-40-12-36 Q-16-44-13-51 Q-6-39 7-37 Q1-43 2-51 Q11-41 23-41 Q19-45 19-50 Q42-44 62-8',
-    folds: 'M-28-48 Q-26-58-16-66 M-13-49 Q-13-59-7-68 M2-49 Q-2-58 0-68 M20-49 Q11-56 7-67',
-    hairs: 'M-45-38 Q-41-54-28-63 M44-38 Q36-56 18-65',
-};
-const HAIR_DRAWERS = { bald: drawScalp, down: drawScalp, cropped: drawCrop, curly: drawCurls };
+const HAIR_DRAWERS = { bald: drawScalp, cropped: drawCrop, curly: drawCurls };
 /** The smooth hair, the brows and the chin of a stock head, which hats and tied hair are drawn for. */
 const STOCK_HEAD = { halfWidth: 55, top: -73, browY: -21, chinY: 50 };
 
@@ -54,19 +48,16 @@ export function drawPortraitHead({ portrait, likeness, outfit }) {
     const { item: chin } = findBest(head.jaw, ({ y }) => y);
     const neckX = 0.6 * head.skull.x;
     const napeY = Math.min(...hairdo.falls.map((fall) => fall?.length ?? 0)) - 14;
-    const face = createLayer(outlineFace(hairline, head));
-    const fitPoint = createStockFitter(head, chin, getBounds(mass.rims.flat()));
     const drawEar = ({ rim, fold }) => createLayer(roundCurve(rim), { folds: [roundCurve(fold)] });
     return {
-        face,
+        face: createLayer(outlineFace(hairline, head)),
         ears: head.ears.filter((ear, index) => ear && !hairdo.falls[index]?.coversEar).map(drawEar),
         hair: contour ? [createLayer(contour, lines)] : [],
         nape: napeY > chin.y ? [drawTemplate({ edge: `M${neckX - 40} 0 h80 V${napeY} h-80` })] : [],
-        marks:
-            hairdo.front === 'down' ? [clipLayer(mapLayer(createOverlay(parseLines(DOWN)), fitPoint), face.cover)] : [],
+        marks: [],
         tie: hairdo.tie,
         neck: { x: neckX, y: chin.y },
         drawFeatures: (pen) => drawFeatures(features, pen),
-        fitPoint,
+        fitPoint: createStockFitter(head, chin, getBounds(mass.rims.flat())),
     };
 }

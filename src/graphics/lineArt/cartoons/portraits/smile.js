@@ -23,9 +23,11 @@ const CUPIDS_BOW = [0.88, 1, 0.8, 0.48, 0.18, 0];
 const MIN_OPENINGS = [5.5, 2.2];
 /** From the right corner. */
 const DIMPLE = 'M-1.2-1.9 Q1.2-1.2 2 1.4';
+/** Of both lips together. */
+const MIN_FULLNESS = 11;
 const TEETH_HEIGHTS = [4.4, 6.4];
 
-/** Returns the four curves of LIPS for a `mesh`. `smile` is that of rateSmile. An outline looks like lipstick, so only a woman `hasLips`. */
+/** Returns the four curves of LIPS for a `mesh`. `smile` is that of rateSmile. An outline looks like lipstick, so only a woman `hasLips`, and an adult with full ones. */
 export function shapeSmile({ landmarks, youth }, { smile, teethShare, hasLips }) {
     const lips = Object.values(LIPS).map((indexes) => selectPoints(landmarks, indexes));
     const [top, upper, lower, bottom] = lips.map((lip) => lip[LIP_MIDDLE]);
@@ -60,7 +62,7 @@ export function shapeSmile({ landmarks, youth }, { smile, teethShare, hasLips })
             youth < 0.85 || (teethShare > 0 && opening < 9)
                 ? Math.min(opening - 0.7, clamp(teethShare * opening, ...TEETH_HEIGHTS))
                 : 0,
-        hasOutline: hasLips && opening === 0,
+        hasOutline: opening === 0 && (hasLips || (youth === 0 && upperThickness + lowerThickness > MIN_FULLNESS)),
     };
 }
 

@@ -9,9 +9,9 @@ const MAX_YOUTH = 0.5;
 const GRAIN_WEIGHT = 8;
 /**
  * Shadow alone also darkens a chin, so `stubble` must show in the moustache too. Only a `beard` darkens the front of the
- * chin, which is lit like the cheeks.
+ * chin, which is lit like the cheeks. The moustache `besideBeard` can be faint.
  */
-const MIN_DENSITIES = { stubble: 0.25, beard: 0.26, loneMoustache: 0.6 };
+const MIN_DENSITIES = { stubble: 0.25, beard: 0.26, besideBeard: 0.05, loneMoustache: 0.6 };
 /** A gray beard lacks redness. A pale scarf does too, but hides the lips as well. */
 const GRAYNESS = { minBeard: 0.12, minMoustache: 0.04, maxLip: 0.06 };
 
@@ -51,24 +51,22 @@ function hasGrayBeard({ getGrayness }) {
     );
 }
 
-/** Returns `{ isStubble, coversChin, coversJaw }`, or null for a face without facial hair. */
-export function detectBeard(face) {
-    if (face.youth >= MAX_YOUTH || measureMouthColors(face).hasRedLips) {
-        return null;
-    }
+/** Returns `{ isStubble, coversChin, coversJaw }` for the face of a man, or null if it has no facial hair. */
+export function measureBeard(face) {
     const measures = createZoneMeasures(face);
     if (hasGrayBeard(measures)) {
         return { isStubble: false, coversChin: true, coversJaw: true };
     }
-    const moustache = measures.getDensity('moustache');
-    if (moustache <= MIN_DENSITIES.stubble) {
-        return null;
-    }
-    const [chin, chinFront, jaw] = ['chin', 'chinFront', 'jaw'].map(measures.getDensity);
-    if (chin > MIN_DENSITIES.stubble) {
-        const isStubble = chinFront < MIN_DENSITIES.beard;
-        // Stubble on a child is far worse than none on a man.
-        return isStubble && face.youth > 0 ? null : { isStubble, coversChin: true, coversJaw: jaw > chin / 2 };
+    const [moustache, chin, chinFront, jaw] = ['moustache', 'chin', 'chinFront', 'jaw'].map(measures.getDensity);
+    const isStubble = chinFront < MIN_DENSITIES.beard;
+    if (chin > MIN_DENSITIES.stubble && moustache > (isStubble ? MIN_DENSITIES.stubble : MIN_DENSITIES.besideBeard)) {
+        return { isStubble, coversChin: true, coversJaw: jaw > chin / 2 };
     }
     return moustache > MIN_DENSITIES.loneMoustache ? { isStubble: false, coversChin: false, coversJaw: false } : null;
+}
+
+/** As measureBeard, for a face of unknown age and gender. Stubble on a child is far worse than none on a man. */
+export function detectBeard(face) {
+    const beard = face.youth < MAX_YOUTH && !measureMouthColors(face).hasRedLips ? measureBeard(face) : null;
+    return beard?.isStubble && face.youth > 0 ? null : beard;
 }

@@ -21,6 +21,8 @@ const UNIT_RIMS = new Map(SHAPE_VALUES.squareness.map((value) => [value, createS
 const BRIDGE_OFFSETS = createRange(-8, 10);
 /** A thinner bridge than `min` is the model's noise. */
 const BRIDGE_THICKNESSES = { min: 0.35, wire: 1.5, heavy: 4.5 };
+/** A shadow or paint on the nose passes for a bridge, but has no rims. */
+const MIN_RIM_CONTRAST = 0.03;
 
 /** Returns the thickness of what crosses the root of the nose, with skin below it and skin or hair above. */
 function measureBridge({ x, y }, { getOther }) {
@@ -79,10 +81,8 @@ export function detectGlasses(face) {
     }
     const anchors = locateLenses(root, face);
     const isTinted = anchors.every(({ x, y }) => face.parts.getOther(x, y) > 0.5);
-    return {
-        anchors,
-        isTinted,
-        shape: fitShape((shape) => getMean(anchors.map((anchor) => rateRim(anchor, shape, isTinted, face.parts)))),
-        thickness: getRamp(bridgeThickness, BRIDGE_THICKNESSES.wire, BRIDGE_THICKNESSES.heavy),
-    };
+    const rateShape = (shape) => getMean(anchors.map((anchor) => rateRim(anchor, shape, isTinted, face.parts)));
+    const shape = fitShape(rateShape);
+    const thickness = getRamp(bridgeThickness, BRIDGE_THICKNESSES.wire, BRIDGE_THICKNESSES.heavy);
+    return rateShape(shape) > MIN_RIM_CONTRAST ? { anchors, isTinted, shape, thickness } : null;
 }

@@ -34,7 +34,12 @@ test.each([
     ['fringe', 'short, straight hair', {}, BOY],
     ['curly', 'thick hair without a direction', { thickness: 24, coherence: 0.24 }, BOY],
     ['cropped', 'thin hair without a direction', { thickness: 0, coherence: 0.24 }, BOY],
-    ['down', 'the thin, high hair of a baby', { thickness: 2, getDrop: () => -6 }, { ...BOY, maturity: 0 }],
+    [
+        'cropped',
+        'a shaved head',
+        { thickness: 0, area: 50 },
+        { ...GIRL, hairstyle: { cut: 'smooth', tie: 'ponytail' } },
+    ],
     ['parted', 'long hair above a bare forehead', { length: 95 }, GIRL],
     ['fringe', 'long hair that covers the forehead', { length: 95, getDrop: () => 22 }, GIRL],
 ])('reads the front %s from %s', (expected, _, hair, person) => {

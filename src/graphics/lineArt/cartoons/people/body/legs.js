@@ -4,7 +4,7 @@ import { getSignedArea } from '../../../../drawing/curves';
 import { createEllipse, positionShape } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { SIDES } from '../../../featureKit/faceSpace';
-import { addFlippedCurve, createLayer, drawTemplate, parseCurve } from '../../../layers';
+import { addFlippedCurve, addMirrorImage, createLayer, drawTemplate, parseCurve } from '../../../layers';
 import { bendLimb, outlineHem, outlineTube, shortenLimb } from './limb';
 import { drawShoe } from './shoes';
 import { drawSkirt, hasSkirt } from './skirt';
@@ -16,9 +16,9 @@ const RADII = { skin: [1.3, 1.24, 1.06, 1.02, 0.74], shorts: [1.45, 1.5], trouse
 // somebody who sits cross-legged is from between the hips.
 const POCKET = 'M-13 0 Q-10 13 6 14.5';
 const CROSSED_LEG = {
-    edge: 'M0-10 H24 C44-6 66 0 63 17 C60 32 22 41-8 44 L-13 24 Q-6 21 0 19',
-    folds: 'M44 11 Q16 12-6 21',
-    trims: 'M-7 20 L-2 45',
+    edge: 'M0-10 H24 C44-8 66-2 63 14 C60 28 14 38-20 46 L-26 27 Q-12 22 0 19',
+    folds: 'M44 9 Q20 12-4 20',
+    trims: 'M-20 23 L-13 46',
 };
 
 function outlineLeg(leg, name, radius) {
@@ -52,19 +52,18 @@ export function drawLegs(stance, outfit, build) {
     const { legwear } = outfit;
     const { legRadius: radius, torsoLength, legBoneLength } = build;
     const boneLength = stance.lap === 'crossed' ? 2 * radius : (stance.legScale ?? 1) * legBoneLength;
+    const { hips = SIDES.map((x) => ({ x, y: 0 })) } = stance;
     const legs = stance.legs.map(({ angles }, index) =>
-        bendLimb({ x: SIDES[index] * build.hipX, y: torsoLength + (stance.hipDrop ?? 0) * radius }, angles, boneLength),
+        bendLimb({ x: hips[index].x * build.hipX, y: torsoLength + hips[index].y * radius }, angles, boneLength),
     );
     const skirts = hasSkirt(outfit) ? [drawSkirt(legs, outfit, build)] : [];
     const drawFoot = (kind, index) => drawShoe(kind, stance.legs[index], legs[index][2], radius);
     const placeLap = (layer) => transformLayer(layer, { y: torsoLength, scale: radius / 10 });
     if (stance.lap === 'crossed') {
-        const ankle = { x: -1.1 * radius, y: torsoLength + 3.3 * radius };
-        const leg = [
-            drawShoe('sneaker', { toeSide: -1, shoeAngle: -58 }, ankle, 0.9 * radius),
-            placeLap(drawTemplate(CROSSED_LEG)),
-        ];
-        return [...leg.map((layer) => transformLayer(layer, { isMirrored: true })), ...leg, ...skirts];
+        const ankle = { x: -2.3 * radius, y: torsoLength + 3.65 * radius };
+        const shoe = drawShoe('sneaker', { toeSide: -1, shoeAngle: -52 }, ankle, 0.9 * radius);
+        const leg = placeLap(drawTemplate(CROSSED_LEG));
+        return [...addMirrorImage(leg), ...skirts, ...addMirrorImage(shoe)];
     }
     const drawLowerLeg = (index) => [
         ...(legwear === 'trousers' ? [] : [drawBareLeg(legs[index], radius)]),

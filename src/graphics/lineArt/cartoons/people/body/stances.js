@@ -4,14 +4,17 @@ import { getMean } from '../../../../../utilities/math/series';
 /** `toeSide` is the sign of x toward which the shoe points, and `shoeAngle` is the angle of its ankle. */
 const createLeg = (angles, toeSide, shoeAngle = 0) => ({ angles, toeSide, shoeAngle });
 
-/** A stance has its left and its right leg, can `lean` clockwise by some degrees, can sink by a `hipDrop` in radii of a leg, and can come with its own `gestures`. */
+/** A stance has its left and its right leg, can `lean` clockwise by some degrees, can move its `hips` by multiples of their x and of a leg's radius, and can come with its own `gestures`. */
 export const STANCES = {
     standing: { legs: [createLeg([-3, -1], -1), createLeg([8, 3], 1)] },
     straddling: { legs: [createLeg([-17, -9], -1), createLeg([17, 9], 1)] },
     sitting: {
-        legs: [createLeg([68, 86], 1, 80), createLeg([98, 86], 1, 86)],
-        legScale: 0.92,
-        hipDrop: 0.5,
+        legs: [createLeg([76, 88], 1, 82), createLeg([104, 90], 1, 90)],
+        legScale: 1.05,
+        hips: [
+            { x: -1.1, y: 0.7 },
+            { x: -0.2, y: 0.2 },
+        ],
         lap: 'open',
         gestures: [
             { angles: [30, 22], hand: 'relaxed' },

@@ -60,7 +60,7 @@ export function drawHead(person, head = drawStockHead(person)) {
     const { tie } = head;
     const tiedHair = drawTiedHair(isWrapped(hat) || (hat && tie === 'bun') ? null : tie);
     const hatLayers = drawHat(hat);
-    const hasBabyCurl = head.hair.length + head.marks.length === 0 && !hat && likeness.maturity < 0.5;
+    const hasBabyCurl = head.hair.length === 0 && !hat && likeness.maturity < 0.5;
     const hair = coverHair(head, hat).map((layer, index) => ({ ...layer, isHair: index === 0 }));
     return {
         back: [...fitLayers(hatLayers.back), ...sweepLayers(tiedHair.back), ...(isWrapped(hat) ? [] : head.nape)],

@@ -57,7 +57,7 @@ function readShortHair(person) {
     if (!isChild(person)) {
         return middle > 0
             ? { cut: 'neat', hairline: 'sweep' }
-            : hair.deepArea < 3 && area < 24
+            : hair.deepArea < 3 + Math.abs(head.skullX) / 3 && area < 24
               ? { cut: 'cropped', hairline: 'high' }
               : { cut: 'neat', hairline: 'quiff' };
     }

@@ -4,7 +4,7 @@ import { getRamp, interpolateSeries, interpolateValues } from '../../../../../ut
 import { isBaby, isChild } from '../../../../subject/classes/classifyFaces';
 import { rateSmile } from '../../../faces/features/shapeMouth';
 import { CHIN, LIP_MIDDLE, LIPS, measureSpan, NOSE_ROOT, orderSides, SIDES } from '../../../faces/landmarks';
-import { detectBeard } from '../../../faces/measuring/detectBeard';
+import { measureBeard } from '../../../faces/measuring/detectBeard';
 import { detectGlasses } from '../../../faces/measuring/detectGlasses';
 import { detectGlassesArm } from '../../../faces/measuring/detectGlassesArm';
 import { measureBrows } from '../../../faces/measuring/measureBrows';
@@ -123,7 +123,7 @@ function readExpression(face, person) {
 }
 
 function readBeard(face, { maturity, isFeminine }) {
-    const beard = maturity > 0.85 && !isFeminine ? detectBeard({ ...face, youth: 0 }) : null;
+    const beard = maturity > 0.85 && !isFeminine ? measureBeard(face) : null;
     if (!beard) {
         return null;
     }

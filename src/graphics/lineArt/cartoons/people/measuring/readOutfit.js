@@ -125,10 +125,17 @@ function choosePattern(person, { pattern, isOnePiece }, isDress) {
 /** For a close photo, whose pose is unsure. */
 function hasBareShoulders({ head, space, isSkin, isCloth }) {
     const { origin, scale } = head.space;
-    const points = createRange(75, 135, 10)
-        .flatMap((y) => [-88, -76, -64, 64, 76, 88].map((x) => movePoint(origin, (head.skullX + x) * scale, y * scale)))
-        .map(space.fromPicture);
-    return points.filter(isSkin).length > Math.max(2, 0.7 * points.filter(isCloth).length);
+    const listPoints = (columns, rows) =>
+        rows.flatMap((y) =>
+            columns.map((x) => space.fromPicture(movePoint(origin, (head.skullX + x) * scale, y * scale))),
+        );
+    const isBare = (points, minCount) =>
+        points.filter(isSkin).length >= Math.max(minCount, 0.7 * points.filter(isCloth).length);
+    // Raised hands pass for shoulders, but not for a low neckline.
+    return (
+        isBare(listPoints([-88, -76, -64, 64, 76, 88], createRange(75, 135, 10)), 3) &&
+        isBare(listPoints([-15, 0, 15], [62, 70]), 0)
+    );
 }
 
 /** A child without a shirt is drawn with one. */

@@ -1,5 +1,5 @@
 // A hairdo describes hair relative to any head:
-// - `front`: 'bald', 'down', 'cropped', 'curly', or a kind of fronts.js
+// - `front`: 'bald', 'cropped', 'curly', or a kind of fronts.js
 // - `thicknesses` over the skull and `drops` below the usual hairline, at the angles of scalp.js
 // - `partingIndex`: the point of the hairline at which it parts
 // - `sweep` (-1 to 1) and `lockDepth`: where the locks in front point, and how long their tips are
@@ -59,7 +59,7 @@ export function createStockHairdo({ cut, hairline, length, isWavy, side, tie }) 
         partingIndex,
         sweep: (side * partingOffset) / 6,
         lockDepth: 13,
-        tuftHeight: ['fine', 'neat', 'tousled', 'shaggy'].includes(cut) ? 3.5 : 0,
+        tuftHeight: cut === 'neat' || cut === 'tousled' ? 3.5 : 0,
         waveHeight: isWavy ? 3.5 : 0,
         curlWidth: 17,
         falls: [fall, fall],

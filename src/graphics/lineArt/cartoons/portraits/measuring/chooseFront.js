@@ -10,6 +10,12 @@ function hasCurls({ texture, sideThickness, drop }, person) {
     );
 }
 
+/** A buzz cut has no direction. */
+function isCropped({ texture, sideThickness, drop, isShaved }, person) {
+    const isThin = sideThickness <= (isChild(person) || drop >= 0 ? 4 : 14) && texture.area < 1200;
+    return drop < 6 && isThin && ((isShaved && !isBaby(person)) || texture.coherence < 0.3);
+}
+
 /** Returns the `front` of a hairdo for the `hair` of summarizeHair.js. Its `length` is 'short', 'tied', 'bob' or 'long'. */
 export function chooseFront(hair, person, length) {
     const { texture, sideThickness, topThickness, drop, minDrop, steepness, raggedness } = hair;
@@ -18,9 +24,8 @@ export function chooseFront(hair, person, length) {
     const isCombedAside = !isBaby(person) && steepness < -0.1 && raggedness < 1.3 && texture.coherence > 0.38;
     const conditions = {
         bald: person.hairstyle.cut === 'bald' && (!isBaby(person) || (texture.area < 250 && drop < 5)),
-        down: isBaby(person) && isShort && drop < 0 && sideThickness < 5,
         curly: hasCurls(hair, person) && length !== 'tied' && !(length === 'long' && texture.straightness > 0.15),
-        cropped: isUncovered && drop < 6 && texture.coherence < 0.3 && sideThickness <= 4 && texture.area < 1200,
+        cropped: isUncovered && isCropped(hair, person),
         fringe: minDrop > 9 || (isShort && !isCombedAside && (isChild(person) || drop > -1)),
         pulledBack: (length === 'tied' || (isUncovered && person.femininity > -1.5)) && steepness > 0.15,
         brushedUp:

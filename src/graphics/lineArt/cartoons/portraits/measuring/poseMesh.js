@@ -10,7 +10,7 @@ const PITCH = { share: 0.6, max: 10, bias: 3 };
 /** Each half of a face is drawn with this share of the other one's shape. */
 const MIRRORED_SHARE = 0.3;
 /** In lines alone a child looks older, so its crown and eyes are drawn lower and its chin higher by these distances. */
-const YOUTH_SHIFTS = { crown: 6, eyes: 3.5, chin: 4 };
+const YOUTH_SHIFTS = { crown: 4.5, eyes: 3.5, chin: 4 };
 /** A child's face below the eyes, in its widths. The model gives an unclear face an adult's length. */
 const CHILD_LENGTH = 0.76;
 /** The model overrates depth, which would widen a face that is turned. */

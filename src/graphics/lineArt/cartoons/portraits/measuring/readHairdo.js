@@ -6,7 +6,7 @@ import { avoidShoulders, MAX_BOB_LENGTH, MIDDLE_INDEX } from '../hair/hairdo';
 import { CROWN_ANGLES } from '../hair/scalp';
 import { chooseFront } from './chooseFront';
 
-const MAX_THICKNESSES = { bald: 0, down: 0, cropped: 4, underHat: 5, tied: 9, straight: 22, curly: 44 };
+const MAX_THICKNESSES = { bald: 0, cropped: 4, underHat: 5, tied: 9, straight: 22, curly: 44 };
 const NO_FALLS = [null, null];
 
 /** Returns the `tie` of a hairdo. Hair that is tied 'behind' the head shows only as a flat, even hairline. */
@@ -14,7 +14,8 @@ function chooseTie({ falls, thicknesses, topThickness, drop, raggedness, texture
     const { hairstyle, detectedFace, maturity } = person;
     const lengths = falls.map(({ length }) => length);
     if (!hairstyle.tie) {
-        const isSleek = drop < 3 && raggedness < 1.3 && texture.coherence > 0.33 && Math.max(...lengths) < 40;
+        const isSleek =
+            drop < 3 && raggedness < 1.3 && texture.area > 400 && texture.coherence > 0.33 && Math.max(...lengths) < 40;
         return isSleek && detectedFace.femininity > 0.5 && maturity > 0.35 && !person.hat ? 'behind' : null;
     }
     if (['pigtails', 'puffs', 'braids'].includes(hairstyle.tie) || (hairstyle.tie === 'bun' && topThickness > 34)) {
@@ -38,10 +39,11 @@ function readFalls({ falls, earSides, sideThickness, fallThickness, drop }, pers
     const maxLength = Math.max(...lengths);
     const isMop = sideThickness > 15 && drop > 24;
     const hidesEars = person.hair.earCover > 0.4 || isMop;
+    // On a boy or a man whose ears show, a dark scarf or a neighbor passes for long hair.
     const isLoose =
-        maxLength >= 60 ||
-        (maxLength >= 40 && (person.femininity > -0.5 || hidesEars)) ||
-        (maxLength >= 30 && hidesEars && (isFeminine || isChild(person)));
+        maxLength >= 40
+            ? hidesEars || person.femininity > 0.5
+            : maxLength >= 30 && hidesEars && (isFeminine || isChild(person));
     if (!isLoose || hairstyle.cut === 'bald') {
         return NO_FALLS;
     }
@@ -84,7 +86,7 @@ function nameLength(fall, tie) {
 /** Returns the hairdo of hair/hairdo.js for the `hair` of summarizeHair.js, which also has the `earSides` on which an ear shows. */
 export function readHairdo(hair, person) {
     const { drop, slant, texture, sideThickness } = hair;
-    const tie = chooseTie(hair, person);
+    const tie = hair.isShaved && !person.hat ? null : chooseTie(hair, person);
     const falls = tie ? NO_FALLS : readFalls(hair, person);
     const length = nameLength(falls[0], tie);
     const front = chooseFront(hair, person, length);

@@ -25,7 +25,7 @@ function outlineJaw(landmarks, temples, maturity) {
     const ratio =
         measureWidth(landmarks, ({ lowerJaw }) => lowerJaw[0]) / measureWidth(landmarks, ({ tragus }) => tragus);
     const squareness = getRamp(ratio, ...JAW_RAMP) + 0.25 * getRamp(maturity, 0.5, 0);
-    const bulge = 7 * getRamp(maturity, 0.45, 0) + (maturity < 0.7 ? 1 : -1);
+    const bulge = 3.5 * getRamp(maturity, 0.45, 0) + (maturity < 0.7 ? 1 : -1);
     const [left, right] = temples.map(({ x, y }, index) => {
         const cheekY = interpolateValues(y, chin.y, 0.6 + 0.16 * squareness);
         const chinX = chin.x + SIDES[index].direction * (16 + 8 * squareness);

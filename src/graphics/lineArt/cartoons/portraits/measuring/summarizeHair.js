@@ -1,6 +1,9 @@
 import { getMean, getMedian, smoothSeries, sumValues } from '../../../../../utilities/math/series';
 import { CROWN_ANGLES, HAIRLINE_ANGLES } from '../hair/scalp';
 
+/** The segmenter marks hardly any hair on a shaved head. */
+const MIN_HAIR_AREA = 200;
+
 const isKnown = (value) => value !== null;
 
 /** Returns those of `values` whose angle, to either side, lies between the two limits. */
@@ -15,6 +18,7 @@ function completeSeries(values, usualValue) {
 
 /**
  * Returns a result of traceHair.js without gaps, and with these measures:
+ * - whether it `isShaved`
  * - `sideThickness`, `topThickness` and `fallThickness`
  * - `drop`, `minDrop` and `raggedness` of the hairline on the forehead
  * - `steepness` above it: 1 for hair that runs down, and -1 for hair that runs across
@@ -34,6 +38,8 @@ export function summarizeHair(trace) {
         drops,
         smoothDrops,
         thicknesses,
+        isShaved:
+            trace.texture.area < MIN_HAIR_AREA && selectAngles(trace.thicknesses, CROWN_ANGLES, 0, 45).some(isKnown),
         sideThickness: getMedian(selectAngles(thicknesses, CROWN_ANGLES, 60, 90)),
         topThickness: Math.max(...selectAngles(thicknesses, CROWN_ANGLES, 0, 30)),
         fallThickness: getMedian([...trace.falls.flatMap((fall) => fall.thicknesses.slice(1, 5)).filter(isKnown), 12]),
