@@ -159,10 +159,11 @@ describe('what a face wears', () => {
         expect(measurePortraits(markPart(picture, 'other', { path: 'M150 96V10H300V96Z' }))[0].glasses).toBeNull();
     });
 
-    test('draws no glasses for a mark across the nose', () => {
+    test('draws no glasses for a mark across the nose of a bare face', () => {
+        const bareFace = markPart(picture, 'face', { path: 'M170 70H280V130H170Z' });
         const path = 'M221 100H228';
 
-        expect(measurePortraits(markPart(picture, 'other', { path, strokeWidth: 3 }))[0].glasses).toBeNull();
+        expect(measurePortraits(markPart(bareFace, 'other', { path, strokeWidth: 3 }))[0].glasses).toBeNull();
     });
 
     test('draws no beard on a chin in shadow', () => {
