@@ -16,8 +16,8 @@ function measureCurvature(points, index) {
 }
 
 /**
- * Returns an open curve that was flattened to `tolerance` with a point added on the arc over each segment, since enlarging
- * it shows its facets. Corners and straight segments stay.
+ * Returns an open curve that was flattened to `tolerance` with a point added on the arc over each segment, since
+ * enlarging it shows its facets. Corners and straight segments stay.
  */
 export function roundFacets(points, tolerance) {
     const curvatures = points.map((_, index) => measureCurvature(points, index));

@@ -26,7 +26,9 @@ function measureSine(approach, otherEnd, outward) {
     return isConverging ? direction.x * outward.x + direction.y * outward.y : 1;
 }
 
-/** Returns the arc that continues the outline `before` and `after` the `cut` over it, or null if too much is missing. */
+/**
+ * Returns the arc that continues the outline `before` and `after` the `cut` over it, or null if too much is missing.
+ */
 function createCap(before, cut, after, { outward, maxHeight }) {
     const [start, end] = [cut[0], cut[cut.length - 1]];
     const sine =

@@ -9,7 +9,9 @@ import { createShape, mapRegion, positionShape, reverseCurve } from '../drawing/
 import { transformLayer } from '../drawing/stackLayers';
 import { taperStroke } from '../drawing/taperStroke';
 
-/** The name of each kind's width in style.js, the simplicity up to which it is drawn, and any options of taperStroke. */
+/**
+ * The name of each kind's width in style.js, the simplicity up to which it is drawn, and any options of taperStroke.
+ */
 const KINDS = {
     outline: { widthName: 'outline', maxSimplicity: Infinity },
     seam: { widthName: 'detail', maxSimplicity: Infinity },
@@ -57,7 +59,9 @@ const listInnerStrokes = ({ seams, trims, ornaments, notches, folds, hairs, stra
         strand: strands,
     }).flatMap(([kind, lines = []]) => createStrokes(lines, kind));
 
-/** Returns the Layer that covers `contour`. Its `lines` list curves by the plural of their kind, and end at its edge. */
+/**
+ * Returns the Layer that covers `contour`. Its `lines` list curves by the plural of their kind, and end at its edge.
+ */
 export function createLayer(contour, { outlines = [closeCurve(contour)], outlineKind = 'outline', ...lines } = {}) {
     const innerStrokes = listInnerStrokes(lines);
     const strokes =
@@ -74,7 +78,9 @@ export const parseLines = (paths, mapCurve = (points) => [points]) =>
 
 export const addFlippedCurve = (points) => [points, flipCurve(points)];
 
-/** A template has SVG path data for the `edge` of a Layer and for its lines. A limb `isOpen` between its edge's ends. */
+/**
+ * A template has SVG path data for the `edge` of a Layer and for its lines. A limb `isOpen` between its edge's ends.
+ */
 export function drawTemplate({ edge, isOpen, ...paths }) {
     const contour = parseCurve(edge);
     return createLayer(contour, { ...parseLines(paths), ...(isOpen && { outlines: [contour] }) });

@@ -106,7 +106,9 @@ function narrowBesideFeatures(stroke, features) {
           }));
 }
 
-/** Returns the ink of a picture's `silhouette`. Its faces and hands are `features`: `{ center, size, outlineWidth }`. */
+/**
+ * Returns the ink of a picture's `silhouette`. Its faces and hands are `features`: `{ center, size, outlineWidth }`.
+ */
 export function strokeSilhouette(silhouette, size, width, features = []) {
     const strokes = silhouette
         .flatMap((contour) => splitAtEdges(contour, size))

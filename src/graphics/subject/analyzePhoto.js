@@ -81,7 +81,8 @@ async function findContent(runner, layers, { cutout, loadCloseUp, allowsCartoon 
 /**
  * Runs all inference for what `framing` shows of `photo`, and resolves to the analysis that `createPicture` takes. If
  * inference fails or `signal` aborts, the analysis has no subject and holds the `error`. The caller disposes of it.
- * If the picture's options `allowsCartoon`, the analysis of most cartoons skips what only tracing needs, and `isOnlyForCartoon`.
+ * If the picture's options `allowsCartoon`, the analysis of most cartoons skips what only tracing needs, and
+ * `isOnlyForCartoon`.
  */
 export async function analyzePhoto(
     skia,

@@ -1,4 +1,5 @@
-// The detector misses a face that is bowed, turned away, in shadow or behind a hand. The pose of its body still locates it.
+// The detector misses a face that is bowed, turned away, in shadow or behind a hand. The pose of its body still locates
+// it.
 import { getDistance } from '../drawing/curves';
 import { getCentroid } from '../drawing/shapes';
 import { createSquare, getArea, getCenter, isInsideRect } from '../photo/rects';

@@ -1,4 +1,5 @@
-// The pose model misses a body that lies, bends over or fills the photo. The person segmenter still marks its hair and its face.
+// The pose model misses a body that lies, bends over or fills the photo. The person segmenter still marks its hair and
+// its face.
 import { findBest } from '../../utilities/math/series';
 import { offsetContours, uniteContours } from '../drawing/clipping';
 import { getSignedArea } from '../drawing/curves';

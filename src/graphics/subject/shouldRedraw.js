@@ -1,5 +1,5 @@
-// Traced, groups and limbs come out tangled, hair shapeless, and clothes as scraps of prints and folds. People and pets are
-// therefore redrawn, unless that would lose what the photo is about.
+// Traced, groups and limbs come out tangled, hair shapeless, and clothes as scraps of prints and folds. People and pets
+// are therefore redrawn, unless that would lose what the photo is about.
 import { getSignedArea } from '../drawing/curves';
 import { getCentroid } from '../drawing/shapes';
 import { isChild, isClassified } from './classes/classifyFaces';
@@ -38,7 +38,10 @@ function showsOtherAnimal(analysis) {
     return [...analysis.animals, ...analysis.pets].some(isOtherAnimal) && !findSmallPetSpecies(analysis);
 }
 
-/** True if the people with `faces`, who belong to the subject of `analysis`, and its pets are better redrawn than traced. */
+/**
+ * True if the people with `faces`, who belong to the subject of `analysis`, and its pets are better redrawn than
+ * traced.
+ */
 export function shouldRedraw(faces, analysis) {
     const people = faces.filter(isClassified);
     // A crowd has no cartoon either.

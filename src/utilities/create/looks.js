@@ -1,5 +1,5 @@
-// A look corrects what was misread about one cartoon person or pet. Each of its fields is optional: those of LOOK_LABELS are
-// keys of their labels, and those of LOOK_SWITCH_LABELS are booleans.
+// A look corrects what was misread about one cartoon person or pet. Each of its fields is optional: those of
+// LOOK_LABELS are keys of their labels, and those of LOOK_SWITCH_LABELS are booleans.
 export const LOOK_LABELS = {
     hair: {
         short: 'Short',
@@ -57,7 +57,10 @@ export const LOOK_SWITCH_LABELS = {
     isShown: 'Show',
 };
 
-/** Returns `looks`, which list the people from left to right and then the pets, with `changes` made to one. The first look holds `isPortrait` for all. */
+/**
+ * Returns `looks`, which list the people from left to right and then the pets, with `changes` made to one. The first
+ * look holds `isPortrait` for all.
+ */
 export function updateLook(looks, memberIndex, { isPortrait, ...changes }) {
     return Array.from({ length: Math.max(looks.length, memberIndex + 1) }, (_, index) => ({
         ...looks[index],

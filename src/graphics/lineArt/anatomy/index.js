@@ -1,5 +1,5 @@
-// A traced pet is drawn as parts whose usual shapes are fitted to the photo. Its own lines would also follow shadows and
-// whatever lies in front.
+// A traced pet is drawn as parts whose usual shapes are fitted to the photo. Its own lines would also follow shadows
+// and whatever lies in front.
 import { interpolateSpline } from '../../drawing/curves';
 import { POINT_SPACING, resampleLine } from '../lines/line';
 import { arrangePets } from '../pets/arrangePets';

@@ -1,5 +1,6 @@
 // A cartoon is drawn from templates, which what the photo shows chooses and shapes:
 //   people/     children and adults
+//   portraits/  their heads and shoulders, from their own face and hair
 //   pets/       dogs and cats
 //   smallPets/  rabbits, rodents, parrots and turtles
 //   toys/       soft toys
@@ -11,8 +12,8 @@ import { arrangeToy } from './toys/arrangeToy';
 const DEFAULTS = { faces: [], palms: [], looks: [], isCut: false, findHairRegion: () => [] };
 
 /**
- * Returns the `cartoon` and its `lineScale` of style.js, or a null `cartoon` if the picture is traced. See stackFigures.js
- * for its fields. It also has the `looks` of its people and pets.
+ * Returns the `cartoon` and its `lineScale` of style.js, or a null `cartoon` if the picture is traced. See
+ * stackFigures.js for its fields. It also has the `looks` of its people and pets.
  */
 export function arrangeCartoon(results, renderer) {
     const cartoon =

@@ -1,5 +1,5 @@
-// A redrawn body is smaller than the real one, and lacks what it sat or leaned on. People and pets therefore stand side by side on
-// one line.
+// A redrawn body is smaller than the real one, and lacks what it sat or leaned on. People and pets therefore stand side
+// by side on one line.
 import { getBounds, resampleCurve } from '../../drawing/curves';
 import { listCoverPoints, placeFigure } from './figure';
 

@@ -21,7 +21,10 @@ function isOverlapping(...layers) {
     );
 }
 
-/** Returns `layer` down to `depth` below the hips of its `figures`, or up to `maxDepth` if that fills an upright page. It stays whole if that would take less than `minHiddenHeight` from it. */
+/**
+ * Returns `layer` down to `depth` below the hips of its `figures`, or up to `maxDepth` if that fills an upright page.
+ * It stays whole if that would take less than `minHiddenHeight` from it.
+ */
 function cutBelowHips(layer, figures, { depth, maxDepth = Infinity, minHiddenHeight }) {
     const bounds = getBoundingRect(layer.cover.flat());
     const minHeight = depth + Math.max(...figures.map(({ hips }) => hips.y)) - bounds.y;
@@ -47,7 +50,8 @@ function fitSpace(cover, { width, height }) {
 
 /**
  * Stacks `figures` in picture units, down to a `cut` of cutBelowHips unless that is null. Returns their `silhouette`,
- * their `ink`, whether the page's bottom ends them as `isCut`, their `palms`, `findHairRegion()`, and their `faces`, which drawFaces takes.
+ * their `ink`, whether the page's bottom ends them as `isCut`, their `palms`, `findHairRegion()`, and their `faces`,
+ * which drawFaces takes.
  */
 export function stackFigures(figures, picture, cut) {
     const layers = figures.flatMap((figure) => figure.layers);

@@ -8,7 +8,8 @@ import { STANCES } from './body/stances';
 /** In face sizes, how far a baby's face lies above that of an adult who carries or lifts it. */
 const MIN_RISES = { carried: -1.6, lifted: 0.6 };
 
-// Both return the `placement` of a baby on the right of an adult of `build`, and the gestures of the left and the right arms.
+// Both return the `placement` of a baby on the right of an adult of `build`, and the gestures of the left and the right
+// arms.
 
 function planCradle(build) {
     const { shoulderX, torsoLength } = build;

@@ -27,7 +27,10 @@ const getAge = (person) => (isBaby(person) ? 'baby' : isChild(person) ? 'child' 
 
 export const chooseMaturity = (person, { age }) => (age && age !== getAge(person) ? MATURITIES[age] : person.maturity);
 
-/** Hair is mostly corrected because a girl was taken for a boy or the reverse, which also decided her lashes and clothes. */
+/**
+ * Hair is mostly corrected because a girl was taken for a boy or the reverse, which also decided her lashes and
+ * clothes.
+ */
 export function chooseFemininity(femininity, { hair }) {
     if (hair === 'short' || hair === 'buzz') {
         return Math.min(femininity, -1);

@@ -16,7 +16,9 @@ const MATURITY_RANGES = { cut: [0.08, 0.95], whole: [0.08, 0.85] };
 const SKIRT_CLEARANCE = 11;
 const HOLDING_ANGLES = [44, 150];
 
-/** Returns the stance of somebody whom the pose model has seated on the ground. It also folds legs that are only hidden. */
+/**
+ * Returns the stance of somebody whom the pose model has seated on the ground. It also folds legs that are only hidden.
+ */
 function chooseGroundStance(person) {
     const { legs, maturity, outfit, isOnSubject } = person;
     if (!isBaby(person) && !legs.some(([, knee]) => knee.isVisible && isOnSubject(knee))) {

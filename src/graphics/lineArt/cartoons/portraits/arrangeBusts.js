@@ -1,3 +1,7 @@
+// A portrait is drawn from the person's own face mesh and hair mask:
+//   measuring/  reads the photo; start at readPortrait.js
+//   hair/       draws a hairdo, which hairdo.js describes
+// Lengths in this directory are in face space, where a face is about 100 units tall.
 import { transformLayer } from '../../../drawing/stackLayers';
 import { createPlainFigure, placeFigure } from '../figure';
 import { measureOverlap } from '../lineUpFigures';
@@ -40,7 +44,10 @@ function drawPetBust(pet) {
     return { figure, head: figure, rise: -1, clearance: CLEARANCES.pet, photoX: pet.x };
 }
 
-/** Returns the `figures` of the heads and shoulders of `people` and `pets`, cheek to cheek, their `cut` and the `drawnPets`. */
+/**
+ * Returns the `figures` of the heads and shoulders of `people` and `pets`, cheek to cheek, their `cut` and the
+ * `drawnPets`.
+ */
 export function arrangeBusts(people, pets) {
     const drawnPets = pets.map((pet) => ({ ...pet, posture: 'upright', hidesTail: true }));
     const members = [...planBusts(people).map(drawPersonBust), ...drawnPets.map(drawPetBust)];

@@ -18,22 +18,22 @@ import { listButtons } from '../people/body/torso';
 const BUILD = { neckRadius: 21, shoulderX: 52, radius: 11 };
 const SHOULDER = 'M23-2 C32 5 45 8 55 14';
 const TORSO = `${SHOULDER} C47 34 51 60 49 170 H0`;
-const BARE_ARMS = { edge: 'M22 0 C32 6 45 9 54 15 C69 25 70 50 72 170 H0' };
+const BARE_ARMS = { edge: 'M22 0 C32 6 45 9 54 15 C69 25 70 50 72 170 V260 H0' };
 /** Below the collar. */
 const PRINT_AREA = 'M0 28 Q30 27 36 8 L55 14 C47 34 51 60 49 170 H0';
 const CHEST = 'M24 26 H50 V118';
 /** By the length of the sleeves. */
 const TOPS = {
     long: {
-        edge: `${SHOULDER} C70 24 73 50 77 170 H0`,
-        seams: 'M55 14 C47 34 51 60 49 170',
+        edge: `${SHOULDER} C70 24 73 50 77 170 V260 H0`,
+        seams: 'M55 14 C47 34 51 60 49 170 V260',
     },
     short: {
-        edge: `${SHOULDER} C68 22 73 36 77 52 Q63 61 50 60 L49 170 H0`,
+        edge: `${SHOULDER} C68 22 73 36 77 52 Q63 61 50 60 L49 260 H0`,
         seams: 'M55 14 Q47 34 50 60',
         trims: 'M49 53 Q63 54 76 45',
     },
-    none: { edge: 'M23-2 Q32 4 43 8 C40 30 42 46 50 56 L49 170 H0', trims: 'M38.5 6 C35 32 38 52 50 63' },
+    none: { edge: 'M23-2 Q32 4 43 8 C40 30 42 46 50 56 L49 260 H0', trims: 'M38.5 6 C35 32 38 52 50 63' },
 };
 
 const NECKLINES = { round: 'C21 12 12 18 0 18', scoop: 'L28 1.5 C29 22 16 31 0 31', open: 'Q15 12 0 23' };

@@ -13,7 +13,9 @@ const HAIR_DRAWERS = { bald: drawScalp, cropped: drawCrop, curly: drawCurls };
 /** The smooth hair, the brows and the chin of a stock head, which hats and tied hair are drawn for. */
 const STOCK_HEAD = { halfWidth: 55, top: -73, browY: -21, chinY: 50 };
 
-/** Returns the function that moves a point of a stock head to the same place on a `head` with hair within `bounds`. */
+/**
+ * Returns the function that moves a point of a stock head to the same position on a `head` with hair within `bounds`.
+ */
 function createStockFitter({ brow }, chin, { left, right, top }) {
     return ({ x, y }) => {
         const [stockEnd, end] = y < STOCK_HEAD.browY ? [STOCK_HEAD.top, top] : [STOCK_HEAD.chinY, chin.y];

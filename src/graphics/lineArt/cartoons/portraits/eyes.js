@@ -11,7 +11,7 @@ const STYLES = { widening: [0.06, 0.07], addedHeight: [0.9, 3.7], exponent: [0.7
 const UPPER_SHARES = { resting: 0.64, smiling: 0.8 };
 
 /** Returns the eyes that drawEye.js takes for a `mesh`. `smile` is that of rateSmile. */
-export function shapeEyes({ landmarks, visibleSides, youth, yaw }, smile, eyeState) {
+export function shapeLargeEyes({ landmarks, visibleSides, youth, yaw }, smile, eyeState) {
     const eyes = visibleSides.map((side) => readEye(side, landmarks));
     if (eyeState !== 'open') {
         return eyes.map((eye) => shapeClosedEye(eye, eyeState === 'laughing'));

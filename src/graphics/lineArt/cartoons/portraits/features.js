@@ -1,4 +1,5 @@
-// The features of a portrait lie on the mesh of measuring/poseMesh.js. Its brows, glasses and beard are those of a traced face.
+// The features of a portrait lie on the mesh of measuring/poseMesh.js. Its brows, glasses and beard are those of a
+// traced face.
 import { mergeInk } from '../../../drawing/drawing';
 import { drawBeard, shapeBeard } from '../../faces/features/beard';
 import { drawBrow, shapeBrows } from '../../faces/features/brows';
@@ -10,7 +11,7 @@ import { WEIGHTS } from '../../faces/lineStyle';
 import { locateLenses } from '../../faces/measuring/detectGlasses';
 import { traceBrow } from '../../faces/measuring/measureBrows';
 import { createOutline, createRays } from '../../featureKit/rays';
-import { shapeEyes } from './eyes';
+import { shapeLargeEyes } from './eyes';
 import { HAIRLINE_ANGLES, locateOnForehead } from './hair/scalp';
 import { drawNose } from './nose';
 import { drawSmile, shapeSmile } from './smile';
@@ -54,7 +55,7 @@ export function shapeFeatures({ mesh, head, hairdo, brows, teethShare }, likenes
         smile: rateSmile(mesh),
         hasLips: likeness.hasLashes && youth < MIN_CHILD_YOUTH,
     });
-    const eyes = shapeEyes(mesh, mouth.smile, likeness.eyeState);
+    const eyes = shapeLargeEyes(mesh, mouth.smile, likeness.eyeState);
     const traces = visibleSides.map((side) => traceBrow(side, mesh));
     const hasSmileLines = likeness.isSenior && !likeness.beard;
     return {

@@ -7,7 +7,9 @@ import { FACE_SIZE } from '../../featureKit/faceSpace';
 /** Of a baby, a child and a man. */
 const BUILDS = { scale: [0.85, 0.92, 1], shoulderScale: [0.76, 0.93, 1.14], neckLength: [-7, 4, 11] };
 const FEMININE_MATURITY = 0.75;
-/** In face sizes below the face of a baby, a child and an adult. A photo that reaches farther shows what the body does. */
+/**
+ * In face sizes below the face of a baby, a child and an adult. A photo that reaches farther shows what the body does.
+ */
 const MAX_SHOWN_DEPTHS = [2.2, 4, 4];
 /** How much higher than its neighbor's a head can be. */
 const MAX_RISE = 50;

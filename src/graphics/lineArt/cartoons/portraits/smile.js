@@ -1,4 +1,5 @@
-// The lips of a snapshot pout, chew or are about to speak. A portrait keeps their width, fullness and opening in a smile.
+// The lips of a snapshot pout, chew or are about to speak. A portrait keeps their width, fullness and opening in a
+// smile.
 import { clamp } from '../../../../utilities/clamp';
 import { createRange, getRamp, interpolateValues } from '../../../../utilities/math/series';
 import { intersectContours, subtractContours } from '../../../drawing/clipping';
@@ -27,7 +28,10 @@ const DIMPLE = 'M-1.2-1.9 Q1.2-1.2 2 1.4';
 const MIN_FULLNESS = 11;
 const TEETH_HEIGHTS = [4.4, 6.4];
 
-/** Returns the four curves of LIPS for a `mesh`. `smile` is that of rateSmile. An outline looks like lipstick, so only a woman `hasLips`, and an adult with full ones. */
+/**
+ * Returns the four curves of LIPS for a `mesh`. `smile` is that of rateSmile. An outline looks like lipstick, so only a
+ * woman `hasLips`, and an adult with full ones.
+ */
 export function shapeSmile({ landmarks, youth }, { smile, teethShare, hasLips }) {
     const lips = Object.values(LIPS).map((indexes) => selectPoints(landmarks, indexes));
     const [top, upper, lower, bottom] = lips.map((lip) => lip[LIP_MIDDLE]);

@@ -8,8 +8,8 @@ const MAX_YOUTH = 0.5;
 /** A density is the darkness and the grayness of a zone, plus this multiple of its grain. A shadow has none. */
 const GRAIN_WEIGHT = 8;
 /**
- * Shadow alone also darkens a chin, so `stubble` must show in the moustache too. Only a `beard` darkens the front of the
- * chin, which is lit like the cheeks. The moustache `besideBeard` can be faint.
+ * Shadow alone also darkens a chin, so `stubble` must show in the moustache too. Only a `beard` darkens the front of
+ * the chin, which is lit like the cheeks. The moustache `besideBeard` can be faint.
  */
 const MIN_DENSITIES = { stubble: 0.25, beard: 0.26, besideBeard: 0.05, loneMoustache: 0.6 };
 /** A gray beard lacks redness. A pale scarf does too, but hides the lips as well. */

@@ -7,7 +7,9 @@ const SPACE = createFaceSpace({ origin: { x: 0, y: 0 }, down: { x: 0, y: 1 }, sc
 // prettier-ignore
 const FLANK_PATCH = createShape([[120, 20], [120, 120]]);
 
-/** Reads a dark cat with a light patch on its flank, and the whiteness `bridgeLevel` from between its eyes to `right`. */
+/**
+ * Reads a dark cat with a light patch on its flank, and the whiteness `bridgeLevel` from between its eyes to `right`.
+ */
 function readCat(bridgeLevel, right = 8) {
     const eyes = [-1, 1].map((side) => ({ x: 20 * side, y: 0, radiusX: 8 * side }));
     const body = {

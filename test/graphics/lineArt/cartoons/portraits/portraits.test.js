@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { containsPoint, getBounds, getSignedArea } from '../../../../../src/graphics/drawing/curves';
 import { arrangeCartoon } from '../../../../../src/graphics/lineArt/cartoons';
+import { listCoverPoints } from '../../../../../src/graphics/lineArt/cartoons/figure';
 import { measureGroup } from '../../../../../src/graphics/lineArt/cartoons/people/measuring/measureGroup';
 import { arrangeBusts } from '../../../../../src/graphics/lineArt/cartoons/portraits/arrangeBusts';
 import { drawPortraitHead } from '../../../../../src/graphics/lineArt/cartoons/portraits/drawPortraitHead';
@@ -129,6 +130,19 @@ describe('a group', () => {
 
         expect(faces).toHaveLength(3);
         expect(silhouette.filter((contour) => getSignedArea(contour) > 0)).toHaveLength(1);
+    });
+
+    test('ends a baby who is held high at the frame too', () => {
+        const { space } = person.head;
+        const baby = {
+            ...person,
+            maturity: 0,
+            head: { ...person.head, space: { ...space, origin: { x: 0, y: -5000 } } },
+        };
+
+        const { figures, cut } = arrangeBusts([baby, person], []);
+
+        expect(getBounds(listCoverPoints(figures[0])).bottom).toBeGreaterThan(cut.maxDepth);
     });
 
     test('hides no feature of any face', () => {

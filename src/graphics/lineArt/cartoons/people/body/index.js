@@ -23,7 +23,9 @@ function hideUpperArm(arm, gesture, { outfit, build }) {
     return subtractFromLayer(stackLayers(arm), intersectContours([torso], [upperSide]));
 }
 
-/** Splits the Layers of an arm by the `front` of its gesture, which lies before the torso: 'arm', 'forearm' or 'hand'. */
+/**
+ * Splits the Layers of an arm by the `front` of its gesture, which lies before the torso: 'arm', 'forearm' or 'hand'.
+ */
 function splitArm({ layers, hand }, gesture, plan) {
     if (gesture.front === 'forearm') {
         return { back: layers, front: [hideUpperArm(layers, gesture, plan)] };

@@ -4,7 +4,10 @@ import { getMean } from '../../../../../utilities/math/series';
 /** `toeSide` is the sign of x toward which the shoe points, and `shoeAngle` is the angle of its ankle. */
 const createLeg = (angles, toeSide, shoeAngle = 0) => ({ angles, toeSide, shoeAngle });
 
-/** A stance has its left and its right leg, can `lean` clockwise by some degrees, can move its `hips` by multiples of their x and of a leg's radius, and can come with its own `gestures`. */
+/**
+ * A stance has its left and its right leg, can `lean` clockwise by some degrees, can move its `hips` by multiples of
+ * their x and of a leg's radius, and can come with its own `gestures`.
+ */
 export const STANCES = {
     standing: { legs: [createLeg([-3, -1], -1), createLeg([8, 3], 1)] },
     straddling: { legs: [createLeg([-17, -9], -1), createLeg([17, 9], 1)] },
@@ -39,8 +42,8 @@ export const STANCES = {
 };
 
 /**
- * Returns the `name` of the stance of `legs`, whose joints are in bone lengths from their hips, and the `heading` of the
- * knees: 1 for right, and -1 for left.
+ * Returns the `name` of the stance of `legs`, whose joints are in bone lengths from their hips, and the `heading` of
+ * the knees: 1 for right, and -1 for left.
  */
 export function chooseStance(legs) {
     const [knees, ankles] = [1, 2].map((index) => legs.map((leg) => leg[index]));

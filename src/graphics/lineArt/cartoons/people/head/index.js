@@ -1,6 +1,7 @@
-// A bare head is a portrait or a stock head. It has the Layer of its `face`, lists of Layers for its `ears`, its `hair`, the hair at its
-// `nape` and the `marks` on its face, any `tie` of tiedHair.js, `drawFeatures(pen)`, the point at the height of the chin where its `neck` is, and `fitPoint`, which
-// moves a point of the head space of headShape.js onto it.
+// A bare head is a portrait or a stock head. It has the Layer of its `face`, lists of Layers for its `ears`, its
+// `hair`, the hair at its `nape` and the `marks` on its face, any `tie` of tiedHair.js, `drawFeatures(pen)`, the point
+// at the height of the chin where its `neck` is, and `fitPoint`, which moves a point of the head space of headShape.js
+// onto it.
 import { transformLayer } from '../../../../drawing/stackLayers';
 import {
     clipLayer,
@@ -47,7 +48,10 @@ function coverHair({ hair, fitPoint }, hat) {
     return coversCrown(hat) ? hair.map((layer) => subtractFromLayer(layer, crown)) : hair;
 }
 
-/** Adds what a person wears to their bare `head`. Returns the Layers that lie `back` and `front` of the body, and its `neck`. The face still lacks its features. */
+/**
+ * Adds what a person wears to their bare `head`. Returns the Layers that lie `back` and `front` of the body, and its
+ * `neck`. The face still lacks its features.
+ */
 export function drawHead(person, head = drawStockHead(person)) {
     const {
         likeness,

@@ -24,7 +24,9 @@ function isFarTaller(person, child) {
     );
 }
 
-/** Returns the maturity of a `person` of measurePerson.js, who is one of `people`. The taller of two children is older. */
+/**
+ * Returns the maturity of a `person` of measurePerson.js, who is one of `people`. The taller of two children is older.
+ */
 export function correctMaturity(person, people) {
     if (!isChild(person) && hasChildProportions(person)) {
         return OLDEST_CHILD_MATURITY;

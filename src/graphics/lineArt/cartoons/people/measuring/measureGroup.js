@@ -4,7 +4,7 @@ import { getDistance } from '../../../../drawing/curves';
 import { isClassified } from '../../../../subject/classes/classifyFaces';
 import { readFace } from '../../../faces/measuring/readFace';
 import { FACE_SIZE, SIDES } from '../../../featureKit/faceSpace';
-import { isClearFace, measurePortrait } from '../../portraits/measuring/measurePortrait';
+import { isClearFace, readPortrait } from '../../portraits/measuring/readPortrait';
 import { applyLook, chooseFemininity, chooseMaturity, HAIRSTYLES } from '../looks';
 import { chooseProp } from './chooseProp';
 import { correctMaturity } from './correctMaturity';
@@ -73,7 +73,7 @@ function addAppearance(measuredPerson, heads, results, renderer) {
     const outfit = readOutfit({ ...person, fabric: isClear ? readFabric(person, results.picture, renderer) : null });
     const likeness = readLikeness({ ...person, isFeminine: person.isFeminine || outfit.hat === 'veil' }, face);
     const hairstyle = readHairstyle({ ...person, hat: outfit.hat });
-    const portrait = isClear ? measurePortrait({ ...person, hairstyle, hat: outfit.hat }, face, heads, results) : null;
+    const portrait = isClear ? readPortrait({ ...person, hairstyle, hat: outfit.hat }, face, heads, results) : null;
     return applyLook({
         ...person,
         portrait,
@@ -84,8 +84,8 @@ function addAppearance(measuredPerson, heads, results, renderer) {
 }
 
 /**
- * Returns the results of measurePerson from left to right, each with the `likeness`, the `hairstyle` and the `outfit` of
- * their cartoon. `isTouching` tells for their left and their right whether somebody is close beside them.
+ * Returns the results of measurePerson from left to right, each with the `likeness`, the `hairstyle` and the `outfit`
+ * of their cartoon. `isTouching` tells for their left and their right whether somebody is close beside them.
  */
 export function measureGroup(earlierResults, renderer) {
     const results = { ...earlierResults, isInSilhouette: indexRegion(earlierResults.picture.silhouette).containsPoint };

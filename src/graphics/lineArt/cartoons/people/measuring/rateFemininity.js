@@ -4,8 +4,8 @@ import { isChild } from '../../../../subject/classes/classifyFaces';
 export const isPink = ({ redness, yellowness }) => redness > Math.max(16, 4 * yellowness);
 
 /**
- * Returns the log odds that a person looks like a girl or a woman. A child's face alone often tells little, and hair that
- * is tied back hardly shows from the front.
+ * Returns the log odds that a person looks like a girl or a woman. A child's face alone often tells little, and hair
+ * that is tied back hardly shows from the front.
  */
 export function rateFemininity(person) {
     const { detectedFace, head, hair, garments, torsoLength, isCloth, getColor } = person;

@@ -13,7 +13,10 @@ const TENSOR_OFFSETS = createRange(-6, 6, 3);
 const MIN_CELL_COUNT = 5;
 const MIN_CONTRASTS = { stripes: 0.015, print: 0.035, emblem: 0.06 };
 
-/** Returns 'stripes', 'dots', 'flowers', 'emblem' or 'plain' for the cloth on a person's chest, or null if too little of it shows. */
+/**
+ * Returns 'stripes', 'dots', 'flowers', 'emblem' or 'plain' for the cloth on a person's chest, or null if too little of
+ * it shows.
+ */
 export function readFabric({ head, space, isCloth }, picture, renderer) {
     const { origin, scale } = head.space;
     const chest = createFaceSpace({

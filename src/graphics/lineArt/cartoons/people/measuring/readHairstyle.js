@@ -116,8 +116,8 @@ function readCut(person) {
 }
 
 /**
- * Returns the hairstyle of a person: the `cut` of head/haircuts.js with its sizes, the `hairline`, the sign of the `side`
- * to which it is swept, and optionally a `tie` of head/tiedHair.js and an `ornament`.
+ * Returns the hairstyle of a person: the `cut` of head/haircuts.js with its sizes, the `hairline`, the sign of the
+ * `side` to which it is swept, and optionally a `tie` of head/tiedHair.js and an `ornament`.
  */
 export function readHairstyle(person) {
     const { hair, head } = person;

@@ -98,7 +98,9 @@ function findPattern({ chest, belly, left, right, leftShoulder, rightShoulder })
     return 'emblem';
 }
 
-/** Returns the `layering` and the `pattern` of readOutfit.js, and whether the clothes are of one piece, as `isOnePiece`. */
+/**
+ * Returns the `layering` and the `pattern` of readOutfit.js, and whether the clothes are of one piece, as `isOnePiece`.
+ */
 export function readTop(person) {
     const zones = Object.fromEntries(Object.entries(ZONES).map(([name, zone]) => [name, readZone(zone, person)]));
     const sleeves = readSleeveZones(person);

@@ -21,8 +21,8 @@ export function traceSpiral(center, [startRadius, endRadius], [startAngle, endAn
 }
 
 /**
- * Returns the `edge` of uneven curls that bulge to the left of `curve`, and the lines that wind from inside them into their
- * `notches`. Each curl is about `width` wide, and an arc of twice `halfAngle` radians.
+ * Returns the `edge` of uneven curls that bulge to the left of `curve`, and the lines that wind from inside them into
+ * their `notches`. Each curl is about `width` wide, and an arc of twice `halfAngle` radians.
  */
 export function outlineCurls(curve, width, halfAngle) {
     const points = resampleCurve(curve, 2);
@@ -56,7 +56,10 @@ export function outlineCurls(curve, width, halfAngle) {
     return { edge: curls.flatMap(({ arc }) => arc), notches: curls.map(({ notch }) => notch) };
 }
 
-/** Returns uneven points that are about `spacing` apart, and keep `margin` inside a `contour` and outside a `face`, and from `obstacles`. */
+/**
+ * Returns uneven points that are about `spacing` apart, and keep `margin` inside a `contour` and outside a `face`, and
+ * from `obstacles`.
+ */
 export function scatterPoints(contour, face, { spacing, margin, obstacles = [] }) {
     const { left, top, right, bottom } = getBounds(contour);
     const edge = [...contour, ...face, ...obstacles];

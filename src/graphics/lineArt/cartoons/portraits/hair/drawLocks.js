@@ -111,7 +111,9 @@ function drawLongSide(guide, rim, fall, side, { waveHeight, tuftHeight }) {
     return { edge: [...outer, ...reverseCurve([...inner, ...edge])], notches, ...listFineLines(strands) };
 }
 
-/** Returns the `contour` of a `mass` of outlineMass.js, the `hairline` that is drawn, and the `lines` of createLayer. */
+/**
+ * Returns the `contour` of a `mass` of outlineMass.js, the `hairline` that is drawn, and the `lines` of createLayer.
+ */
 export function drawLocks({ hairline, rims, falls }, hairdo) {
     const front = FRONTS[hairdo.front](hairline, rims, hairdo);
     const [left, right] = falls.map((fall, index) =>

@@ -1,6 +1,6 @@
-// The hair over the forehead. Each kind takes the `hairline` between the temples and the left and right `rims` of the hair,
-// which are strands. It returns the drawn `edge` in place of the hairline, its `lines`, and for each side the inner `guide` of the
-// hair beside it, which ends at the temple.
+// The hair over the forehead. Each kind takes the `hairline` between the temples and the left and right `rims` of the
+// hair, which are strands. It returns the drawn `edge` in place of the hairline, its `lines`, and for each side the
+// inner `guide` of the hair beside it, which ends at the temple.
 import { clamp } from '../../../../../utilities/clamp';
 import { createRange, interpolateValues } from '../../../../../utilities/math/series';
 import { getDirection, getLength, interpolatePoints } from '../../../../drawing/curves';

@@ -10,8 +10,9 @@ const EDGE_SHARES = createRange(0, 1, 0.2);
 const MIN_GAP = 4.2;
 
 /**
- * Returns the `edge` of pointed locks between each two of `strands`, and the lines that run down into the `notches` between them.
- * A notch is about `depth` deep. `getLean(index)` moves a tip from the middle of its lock, by shares of its width.
+ * Returns the `edge` of pointed locks between each two of `strands`, and the lines that run down into the `notches`
+ * between them. A notch is about `depth` deep. `getLean(index)` moves a tip from the middle of its lock, by shares of
+ * its width.
  */
 export function outlineLocks(strands, { depth, getLean }) {
     const lastIndex = strands.length - 1;
@@ -49,8 +50,8 @@ export function outlineLocks(strands, { depth, getLean }) {
 }
 
 /**
- * Returns the `edge` of a `strand` from which tufts stand out by about `height`, and the lines into their `notches`. Each ends at one of
- * `tipShares`. `side` is the sign of x on the strand's half of the head.
+ * Returns the `edge` of a `strand` from which tufts stand out by about `height`, and the lines into their `notches`.
+ * Each ends at one of `tipShares`. `side` is the sign of x on the strand's half of the head.
  */
 export function outlineTufts(strand, side, tipShares, height) {
     function offsetPoint(share, distance) {

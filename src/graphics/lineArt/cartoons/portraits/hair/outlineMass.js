@@ -45,7 +45,10 @@ function outlineFall({ skull }, side, temple, rimEnd, { length, flare }) {
     };
 }
 
-/** Without shading a forehead looks higher than it is. Hair stays above the middle of the brows, though, and beside the eyes. */
+/**
+ * Without shading a forehead looks higher than it is. Hair stays above the middle of the brows, though, and beside the
+ * eyes.
+ */
 function outlineHairline(head, { front, drops, partingIndex, lockDepth }) {
     const { brow, eyeBounds } = head;
     const isClear = ({ x, y }) => y < brow.y - 1 || x < eyeBounds.left - 6 || x > eyeBounds.right + 6;
@@ -63,8 +66,8 @@ function outlineHairline(head, { front, drops, partingIndex, lockDepth }) {
 }
 
 /**
- * Returns the `hairline` of a `hairdo` on a `head`, and for its left and its right side the `rims` from the crown to the ears and
- * the `falls` below them, which are null on short hair.
+ * Returns the `hairline` of a `hairdo` on a `head`, and for its left and its right side the `rims` from the crown to
+ * the ears and the `falls` below them, which are null on short hair.
  */
 export function outlineMass(head, hairdo) {
     const { thicknesses, partingIndex, falls } = hairdo;

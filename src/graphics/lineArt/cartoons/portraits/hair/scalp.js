@@ -1,4 +1,5 @@
-// Hair is measured and drawn relative to the bare head of measuring/shapeHead.js. Angles are in degrees, clockwise from up.
+// Hair is measured and drawn relative to the bare head of measuring/shapeHead.js. Angles are in degrees, clockwise from
+// up.
 import { createRange, interpolateValues } from '../../../../../utilities/math/series';
 
 export const CROWN_ANGLES = createRange(-105, 105, 15);

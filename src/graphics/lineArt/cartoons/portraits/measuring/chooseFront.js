@@ -16,7 +16,9 @@ function isCropped({ texture, sideThickness, drop, isShaved }, person) {
     return drop < 6 && isThin && ((isShaved && !isBaby(person)) || texture.coherence < 0.3);
 }
 
-/** Returns the `front` of a hairdo for the `hair` of summarizeHair.js. Its `length` is 'short', 'tied', 'bob' or 'long'. */
+/**
+ * Returns the `front` of a hairdo for the `hair` of summarizeHair.js. Its `length` is 'short', 'tied', 'bob' or 'long'.
+ */
 export function chooseFront(hair, person, length) {
     const { texture, sideThickness, topThickness, drop, minDrop, steepness, raggedness } = hair;
     const isShort = length === 'short';

@@ -1,5 +1,5 @@
-// A snapshot catches a face from above, from the side or in the middle of a word, which looks distorted as lines. The mesh
-// has depth, so it is turned toward the viewer, and its halves are evened out.
+// A snapshot catches a face from above, from the side or in the middle of a word, which looks distorted as lines. The
+// mesh has depth, so it is turned toward the viewer, and its halves are evened out.
 import { clamp } from '../../../../../utilities/clamp';
 import { getMean, getRamp, interpolateValues } from '../../../../../utilities/math/series';
 import { CHIN, FOREHEAD_TOP, LIPS, MIDLINE, NOSE_ROOT, NOSE_TIP, orderSides, SIDES } from '../../../faces/landmarks';

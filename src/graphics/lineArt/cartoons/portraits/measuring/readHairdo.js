@@ -83,7 +83,10 @@ function nameLength(fall, tie) {
     return tie ? 'tied' : 'short';
 }
 
-/** Returns the hairdo of hair/hairdo.js for the `hair` of summarizeHair.js, which also has the `earSides` on which an ear shows. */
+/**
+ * Returns the hairdo of hair/hairdo.js for the `hair` of summarizeHair.js, which also has the `earSides` on which an
+ * ear shows.
+ */
 export function readHairdo(hair, person) {
     const { drop, slant, texture, sideThickness } = hair;
     const tie = hair.isShaved && !person.hat ? null : chooseTie(hair, person);

@@ -37,8 +37,9 @@ function outlineJaw(landmarks, temples, maturity) {
 }
 
 /**
- * Returns the head of a mesh: its `jaw`, its left and right `temples` and `ears`, the ellipse of its `skull`, its `brow` above the
- * nose, its `eyeBounds` and the sine of its yaw as `turn`. An ear is null behind a cheek. `earFits` are those of detectEars.js.
+ * Returns the head of a mesh: its `jaw`, its left and right `temples` and `ears`, the ellipse of its `skull`, its
+ * `brow` above the nose, its `eyeBounds` and the sine of its yaw as `turn`. An ear is null behind a cheek. `earFits`
+ * are those of detectEars.js.
  */
 export function shapeHead({ landmarks, yaw, crownDrop = 0 }, earFits, maturity) {
     const turn = Math.sin((yaw * Math.PI) / 180);

@@ -5,7 +5,7 @@ import { measureTensor } from '../../../faces/measuring/measureTensor';
 import { SIDES } from '../../../featureKit/faceSpace';
 import { createReaders } from '../../people/measuring/photoReaders';
 import { CROWN_ANGLES, HAIRLINE_ANGLES, locateOnForehead, locateOnSkull } from '../hair/scalp';
-import { measureTexture } from './measureTexture';
+import { measureHairTexture } from './measureHairTexture';
 
 const STEP = 2;
 const THICKNESSES = createRange(-16, 56, STEP);
@@ -21,7 +21,9 @@ function findEdge(offsets, locatePoint, isEnd, isShown) {
     return offset !== undefined && isShown(locatePoint(offset)) ? offset : null;
 }
 
-/** Returns the `length` of the hair on one `side`, whether its end `isHidden`, and its `thicknesses` at the FALL_ROWS. */
+/**
+ * Returns the `length` of the hair on one `side`, whether its end `isHidden`, and its `thicknesses` at the FALL_ROWS.
+ */
 function traceFall({ skull }, side, { isOwnHair, isShown }) {
     const thicknesses = [];
     for (const y of FALL_ROWS) {
@@ -81,7 +83,7 @@ export function traceHair(head, face, heads, results) {
     const hairline = HAIRLINE_ANGLES.map(traceHairline);
     return {
         thicknesses: CROWN_ANGLES.map(traceCrown),
-        texture: measureTexture(face, isShown),
+        texture: measureHairTexture(face, isShown),
         drops: hairline.map(({ drop }) => drop),
         flows: hairline.map(({ flow }) => flow),
         falls: SIDES.map((side) => traceFall(head, side, { isOwnHair, isShown })),

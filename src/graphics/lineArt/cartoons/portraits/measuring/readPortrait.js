@@ -23,10 +23,10 @@ export const isClearFace = ({ pixelCount, detectedFace }, face) =>
 
 /**
  * Returns the portrait of a `person` of measureGroup.js with a clear `face` of readFace.js. It has the
- * `mesh` as it is drawn, the `head` of shapeHead.js, the `hairdo` of hair/hairdo.js, the `brows` of measureBrows.js and the
- * `teethShare` of measureMouthColors.js.
+ * `mesh` as it is drawn, the `head` of shapeHead.js, the `hairdo` of hair/hairdo.js, the `brows` of measureBrows.js and
+ * the `teethShare` of measureMouthColors.js.
  */
-export function measurePortrait(person, face, heads, results) {
+export function readPortrait(person, face, heads, results) {
     const { maturity, detectedFace, hairstyle } = person;
     const youth = getRamp(maturity, 0.95, 0.1);
     const mesh = {

@@ -11,10 +11,10 @@ const MIN_CELL_AREA = 16;
 const MIN_LOW_AREA = 60;
 
 /**
- * Returns how well the locks of the hair around a `face` agree on a direction (0-1) as its `coherence`, how straight it hangs
- * beside the face (-1 to 1) as its `straightness`, and the `area` that was measured.
+ * Returns how well the locks of the hair around a `face` agree on a direction (0-1) as its `coherence`, how straight it
+ * hangs beside the face (-1 to 1) as its `straightness`, and the `area` that was measured.
  */
-export function measureTexture({ patch: { getLightness }, parts: { getHair } }, isShown) {
+export function measureHairTexture({ patch: { getLightness }, parts: { getHair } }, isShown) {
     const { near, far } = TAPS;
     const isDeep = (x, y) =>
         getHair(x - far, y) > 0.5 &&
