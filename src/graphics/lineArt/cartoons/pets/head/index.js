@@ -1,8 +1,6 @@
 // In the head space of a cartoon pet, the eyes lie at x = ±22 and y = 0.
-import { positionShape } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
-import { SIDES } from '../../../featureKit/faceSpace';
-import { addMirrorImage, createLayer, drawTemplate, mirrorCurve, parseLines } from '../../../layers';
+import { addFlippedCurve, addMirrorImage, createLayer, drawTemplate, mirrorCurve, parseLines } from '../../../layers';
 import { drawSymmetricFur, outlineFur } from '../coats';
 import { drawEars } from './ears';
 import { drawFeatures, TURN_SHIFTS } from './features';
@@ -33,8 +31,6 @@ const MARKINGS = {
             'M0-18 Q4-32 4.5-50 M11-48 Q13-34 13-23 Q20-32 21-46 M58-14 Q46-9 39-6 Q48-3 60-4 M62 2 Q48 5 39 8 Q50 11 62 10',
     },
 };
-const EYE_PATCH = 'M10-58 C2-36 3-12 7 4 C12 20 36 24 68 10';
-const PATCH_SIDES = { leftPatch: [-1], rightPatch: [1] };
 const WRINKLES = 'M0-27 Q8-31 15-28 M0-35 Q7-39 12-36';
 const FOREHEAD = 'M3-14 Q3-24 5-32';
 const BUSHY_BROW = { edge: 'M7-10 Q10-25 25-25 Q37-23 41-11 Q36-13 32-16 L31-11 Q26-13 23-17 L20-12 Q14-15 7-10' };
@@ -55,9 +51,9 @@ function drawSkull(pet) {
         chooseCheekCoat(pet),
     );
     const hasWrinkles = isHairless || (muzzle === 'flat' && coat === 'short');
-    const listCurves = (curve) =>
-        (PATCH_SIDES[face] ?? SIDES).map((side) => positionShape(curve, { x: turn * TURN_SHIFTS.eyes, y: 0 }, side));
-    const seams = face in PATCH_SIDES ? EYE_PATCH : MARKINGS[isCat ? 'cat' : 'dog'][face];
+    const turnCurve = (curve) => curve.map(({ x, y }) => ({ x: x + turn * TURN_SHIFTS.eyes, y }));
+    const listCurves = (curve) => addFlippedCurve(curve).map(turnCurve);
+    const seams = MARKINGS[isCat ? 'cat' : 'dog'][face];
     const paths = seams ? { seams } : { folds: hasWrinkles ? WRINKLES : '', strands: hasWrinkles ? '' : FOREHEAD };
     return createLayer(mirrorCurve(edge), parseLines(paths, listCurves));
 }

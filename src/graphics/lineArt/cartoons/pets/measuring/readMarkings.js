@@ -10,7 +10,7 @@ import { findMask } from '../../../pets/mask';
 const HEAD = { x: 0, y: 2, radius: 46 };
 const CHEST = { x: 0, y: 90 };
 /** In levels of whiteness. The gleam on a black muzzle is darker. */
-const BLAZE = { minLevel: 195, minContrast: 100, maxWhiteContrast: 55 };
+const BLAZE = { minLevel: 195, minContrast: 100 };
 /** From the right eye. */
 // prettier-ignore
 const EYE_SURROUND = createShape([[0, -13], [9, -9], [12, 0], [9, 10], [0, 14]]);
@@ -19,21 +19,13 @@ const SUPPORT_GAIN = 2;
 
 const isOnHead = (point) => getDistance(point, HEAD) < HEAD.radius;
 
-/** Returns the sign of x of each eye that lies in a dark patch on a white face, and of each that lies in the white. */
-function readEyePatches({ pet: { eyes, nose, space: headSpace }, space, getWhiteness }) {
+function showsBlaze({ pet: { eyes, nose, space: headSpace }, space, getWhiteness }) {
     const readLevels = (points) => points.map((point) => getWhiteness(space.fromPicture(headSpace.toPicture(point))));
     const bridge = getCentroid(eyes);
     const level = Math.max(...readLevels([movePoint(bridge, 0, -14), bridge, interpolatePoints(bridge, nose, 0.4)]));
-    const measureContrast = (eye) =>
-        level - getMedian(readLevels(positionShape(EYE_SURROUND, eye, Math.sign(eye.radiusX))));
-    const listSides = (isListed) =>
-        (eyes.length === 2 && level > BLAZE.minLevel ? eyes : [])
-            .filter((eye) => isListed(measureContrast(eye)))
-            .map(({ x }) => Math.sign(x - bridge.x));
-    return {
-        darkSides: listSides((contrast) => contrast > BLAZE.minContrast),
-        whiteSides: listSides((contrast) => contrast < BLAZE.maxWhiteContrast),
-    };
+    const isDarker = (eye) =>
+        level - getMedian(readLevels(positionShape(EYE_SURROUND, eye, Math.sign(eye.radiusX)))) > BLAZE.minContrast;
+    return eyes.length === 2 && level > BLAZE.minLevel && eyes.some(isDarker);
 }
 
 /** Returns the marking of a face as the photo shows it, or else as its `breed` has it. */
@@ -48,12 +40,9 @@ function readFace(body, breed) {
     ) {
         return breed.face;
     }
-    const { darkSides, whiteSides } = readEyePatches(body);
     const conditions = {
         stripes: isTabby && breed.isCat,
-        leftPatch: darkSides.includes(-1) && whiteSides.includes(1),
-        rightPatch: darkSides.includes(1) && whiteSides.includes(-1),
-        blaze: darkSides.length > 0,
+        blaze: showsBlaze(body),
         mask: breed.isCat && breed.coat === 'long' && findMask(patch, head, edges.isOnSubject).length > 0,
         browSpots: !breed.isCat && findBrowSpots(patch, head).length > 0,
     };
@@ -68,9 +57,7 @@ function readPattern({ findPatches, findSpots }, breed, face) {
         return isSpotted ? 'spots' : 'stripes';
     }
     const isOnFlank = (line) => isLargePatch(line) && line.some((point) => getDistance(point, CHEST) > CHEST_RADIUS);
-    return breed.pattern === 'plain' &&
-        ['blaze', 'leftPatch', 'rightPatch'].includes(face) &&
-        findPatches(isOnHead).some(isOnFlank)
+    return breed.pattern === 'plain' && face === 'blaze' && findPatches(isOnHead).some(isOnFlank)
         ? 'patches'
         : breed.pattern;
 }
