@@ -84,7 +84,7 @@ function planGestures(person, { stance, heading, build }) {
         return [GESTURES.resting, GESTURES.resting].map((gesture) => fitGesture(gesture, build));
     }
     const armDrop = build.armDrop - (hasSkirt(person.outfit) ? SKIRT_CLEARANCE : 0);
-    return chooseGestures(arms, build, armDrop);
+    return chooseGestures(arms, build, { isSeated: stance.lap === 'open', armDrop });
 }
 
 /**

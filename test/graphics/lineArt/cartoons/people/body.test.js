@@ -46,13 +46,13 @@ test.each([
     ['cheering', [130, 175]],
     ['onHip', [45, -35]],
 ])('draws an arm %s at the angles %j', (name, angles) => {
-    expect(chooseGestures([createLimb([-50, -170]), createLimb(angles)], BUILD, 0)[1]).toEqual(
+    expect(chooseGestures([createLimb([-50, -170]), createLimb(angles)], BUILD, { armDrop: 0 })[1]).toEqual(
         fitGesture(GESTURES[name], BUILD, 0),
     );
 });
 
 test('puts one of two resting arms on the hip', () => {
-    expect(chooseGestures([], BUILD, 0)[1]).toEqual(fitGesture(GESTURES.onHip, BUILD));
+    expect(chooseGestures([], BUILD, { armDrop: 0 })[1]).toEqual(fitGesture(GESTURES.onHip, BUILD));
 });
 
 test('leaves no notch in the shirt under an arm on the hip', () => {
@@ -64,13 +64,13 @@ test('leaves no notch in the shirt under an arm on the hip', () => {
 test.each([0, 0.5])('draws no arm across the belly at maturity %s', (maturity) => {
     const arms = [createLimb([-10, 90]), createLimb([10, -90])];
 
-    const gestures = chooseGestures(arms, createBuild(maturity), 0);
+    const gestures = chooseGestures(arms, createBuild(maturity), { armDrop: 0 });
 
     expect(gestures.filter(({ isExclusive }) => isExclusive)).toEqual([]);
 });
 
 test('draws only one of two folded arms across the belly', () => {
-    const gestures = chooseGestures([createLimb([-10, 90]), createLimb([10, -90])], createBuild(1), 0);
+    const gestures = chooseGestures([createLimb([-10, 90]), createLimb([10, -90])], createBuild(1), { armDrop: 0 });
 
     expect(gestures.filter(({ front }) => front)).toHaveLength(1);
 });
@@ -131,7 +131,7 @@ test('joins all limbs to the torso, in any pose and outfit', () => {
     function isOneShape(arms, legs, outfit, maturityPercent) {
         const build = createBuild(maturityPercent / 100);
         const stance = STANCES[chooseStance(legs).name];
-        const gestures = stance.gestures ?? chooseGestures(arms, build, build.armDrop);
+        const gestures = chooseGestures(arms, build, { isSeated: stance.lap === 'open', armDrop: build.armDrop });
         const { cover } = stackBody({ build, outfit, gestures, stance });
         return cover.filter((contour) => getSignedArea(contour) > 0).length === 1;
     }

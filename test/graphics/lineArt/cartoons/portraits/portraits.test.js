@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { containsPoint, getBounds, getSignedArea } from '../../../../../src/graphics/drawing/curves';
 import { arrangeCartoon } from '../../../../../src/graphics/lineArt/cartoons';
 import { listCoverPoints } from '../../../../../src/graphics/lineArt/cartoons/figure';

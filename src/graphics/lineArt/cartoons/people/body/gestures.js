@@ -9,15 +9,15 @@ import { bendLimb, reachPoint } from './limb';
 /** Of a right arm, with the `angles` of limb.js. The forearm of some lies in front of the torso, with its
  * `wrist` at these shares of the shoulder and the torso. */
 export const GESTURES = {
-    resting: { angles: [23, 11], hand: 'relaxed', bonus: 0.1 },
-    lifted: { angles: [32, 48], hand: 'spread' },
+    resting: { angles: [23, 11], hand: 'relaxed', isLow: true, bonus: 0.1 },
+    lifted: { angles: [32, 48], hand: 'spread', isLow: true },
     offering: { angles: [32, 112], hand: 'spread' },
     reaching: { angles: [52, 72], hand: 'spread' },
     spread: { angles: [78, 98], hand: 'spread' },
     waving: { angles: [54, 146], hand: 'spread' },
     cheering: { angles: [106, 148], hand: 'spread' },
     stretching: { angles: [114, 128], hand: 'spread' },
-    onHip: { angles: [44, -40], hand: 'relaxed', front: 'forearm', wrist: { x: 1.3, y: 0.72 } },
+    onHip: { angles: [44, -40], hand: 'relaxed', isLow: true, front: 'forearm', wrist: { x: 1.3, y: 0.72 } },
     onBelly: {
         angles: [26, -62],
         hand: 'relaxed',
@@ -40,10 +40,12 @@ export function fitGesture({ angles, wrist, ...gesture }, build, armDrop = build
 }
 
 /** Returns the gesture of the left and the right of `arms`, whose joints are in bone lengths. A missing arm rests. */
-export function chooseGestures(arms, build, armDrop) {
+export function chooseGestures(arms, build, { isSeated, armDrop }) {
     // A short, thick arm has no room to fold across the belly.
     const canFold = build.armBoneLength > 4.1 * build.radius;
-    const gestures = Object.values(GESTURES).filter(({ isExclusive }) => canFold || !isExclusive);
+    const gestures = Object.values(GESTURES).filter(
+        ({ isLow, isExclusive }) => !(isSeated && isLow) && (canFold || !isExclusive),
+    );
 
     function rateGesture({ angles, bonus = 0 }, index) {
         const [, elbow, wrist] = positionShape(bendLimb(ORIGIN, angles, 1), ORIGIN, SIDES[index]);
@@ -55,10 +57,10 @@ export function chooseGestures(arms, build, armDrop) {
     const fits = SIDES.map((_, index) => chooseGesture(gestures, index));
     // Two hands on the belly would overlap.
     if (fits.every(({ item }) => item.isExclusive)) {
-        fits[fits[0].score < fits[1].score ? 0 : 1] = { item: GESTURES.resting };
+        fits[fits[0].score < fits[1].score ? 0 : 1] = { item: isSeated ? GESTURES.reaching : GESTURES.resting };
     }
     // Two equal arms look like a doll's.
-    if (fits.every(({ item }) => item === GESTURES.reaching) || fits.every(({ item }) => item === GESTURES.offering)) {
+    if ([GESTURES.reaching, GESTURES.offering].some((gesture) => fits.every(({ item }) => item === gesture))) {
         return [GESTURES.reaching, GESTURES.waving].map((gesture) => fitGesture(gesture, build, armDrop));
     }
     if (fits.every(({ item }) => item === GESTURES.resting)) {

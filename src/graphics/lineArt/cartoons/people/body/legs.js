@@ -4,7 +4,14 @@ import { getSignedArea } from '../../../../drawing/curves';
 import { createEllipse, positionShape } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { SIDES } from '../../../featureKit/faceSpace';
-import { addFlippedCurve, addMirrorImage, createLayer, drawTemplate, parseCurve } from '../../../layers';
+import {
+    addFlippedCurve,
+    addMirrorImage,
+    createLayer,
+    drawSymmetricTemplate,
+    drawTemplate,
+    parseCurve,
+} from '../../../layers';
 import { bendLimb, outlineHem, outlineTube, shortenLimb } from './limb';
 import { drawShoe } from './shoes';
 import { drawSkirt, hasSkirt } from './skirt';
@@ -12,9 +19,10 @@ import { drawSkirt, hasSkirt } from './skirt';
 /** From the hip, in radii of the build. */
 const RADII = { skin: [1.3, 1.24, 1.06, 1.02, 0.74], shorts: [1.45, 1.5], trousers: [1.45, 1.42, 1.3, 1.22, 1.1] };
 
-// These are in tenths of a leg's radius. The pocket is from where the shirt's hem crosses the hip, and the right leg of
-// somebody who sits cross-legged is from between the hips.
+// These are in tenths of a leg's radius. The pocket is from where the shirt's hem crosses the hip, and the laps of
+// legs that point at the viewer are from between the hips.
 const POCKET = 'M-13 0 Q-10 13 6 14.5';
+const OPEN_LAP = { edge: 'M0-10 H24 C40-8 54 4 52 20 C50 36 26 32 0 21', folds: 'M2 20 Q8 10 17 6' };
 const CROSSED_LEG = {
     edge: 'M0-10 H24 C44-8 66-2 63 14 C60 28 14 38-20 46 L-26 27 Q-12 22 0 19',
     folds: 'M44 9 Q20 12-4 20',
@@ -51,19 +59,20 @@ function drawTrousers(legs, legwear, { legRadius: radius, shoulderX, torsoLength
 export function drawLegs(stance, outfit, build) {
     const { legwear } = outfit;
     const { legRadius: radius, torsoLength, legBoneLength } = build;
-    const boneLength = stance.lap === 'crossed' ? 2 * radius : (stance.legScale ?? 1) * legBoneLength;
-    const { hips = SIDES.map((x) => ({ x, y: 0 })) } = stance;
+    const boneLength = stance.lap ? 2 * radius : (stance.legScale ?? 1) * legBoneLength;
     const legs = stance.legs.map(({ angles }, index) =>
-        bendLimb({ x: hips[index].x * build.hipX, y: torsoLength + hips[index].y * radius }, angles, boneLength),
+        bendLimb({ x: SIDES[index] * build.hipX, y: torsoLength }, angles, boneLength),
     );
     const skirts = hasSkirt(outfit) ? [drawSkirt(legs, outfit, build)] : [];
     const drawFoot = (kind, index) => drawShoe(kind, stance.legs[index], legs[index][2], radius);
     const placeLap = (layer) => transformLayer(layer, { y: torsoLength, scale: radius / 10 });
+    if (stance.lap === 'open') {
+        return [placeLap(drawSymmetricTemplate(OPEN_LAP)), ...skirts, drawFoot('sole', 0), drawFoot('sole', 1)];
+    }
     if (stance.lap === 'crossed') {
         const ankle = { x: -2.3 * radius, y: torsoLength + 3.65 * radius };
         const shoe = drawShoe('sneaker', { toeSide: -1, shoeAngle: -52 }, ankle, 0.9 * radius);
-        const leg = placeLap(drawTemplate(CROSSED_LEG));
-        return [...addMirrorImage(leg), ...skirts, ...addMirrorImage(shoe)];
+        return [...addMirrorImage(placeLap(drawTemplate(CROSSED_LEG))), ...skirts, ...addMirrorImage(shoe)];
     }
     const drawLowerLeg = (index) => [
         ...(legwear === 'trousers' ? [] : [drawBareLeg(legs[index], radius)]),

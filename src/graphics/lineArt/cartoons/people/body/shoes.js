@@ -1,6 +1,6 @@
 // The templates are from the ankle, with the toe on the right.
 import { transformLayer } from '../../../../drawing/stackLayers';
-import { drawTemplate } from '../../../layers';
+import { drawSymmetricTemplate, drawTemplate } from '../../../layers';
 
 /** The templates suit a leg of this radius. */
 const LEG_RADIUS = 15;
@@ -15,10 +15,15 @@ const SHOES = {
         seams: 'M-15 8 Q-6 12-1 11 C2 21 16 20 23 8 M-1 11 L13 1 M2 16.5 L17 5',
     },
 };
+const SOLE = {
+    edge: 'M0-33 C26-33 24 0 15 20 Q11 28 0 28',
+    seams: 'M0-26 C18-26 16-2 10 15 Q7 21 0 21',
+    trims: 'M0-12 H13.5 M0-3 H14 M0 9 H12',
+};
 
-/** `kind` is 'sneaker' or 'strap'. */
+/** `kind` is 'sneaker' or 'strap', or 'sole' for a foot that points at the viewer. */
 export function drawShoe(kind, { toeSide, shoeAngle }, ankle, radius) {
-    return transformLayer(drawTemplate(SHOES[kind]), {
+    return transformLayer(kind === 'sole' ? drawSymmetricTemplate(SOLE) : drawTemplate(SHOES[kind]), {
         ...ankle,
         angle: -shoeAngle,
         scale: radius / LEG_RADIUS,

@@ -16,7 +16,7 @@ export function drawSkirt(legs, { legwear, pattern }, { radius, waistX, torsoLen
     const corner = { x: waist.x + 0.9 * radius + 0.3 * (bottom - waist.y), y: bottom };
     const sway = (leftKnee.x + rightKnee.x) / 3;
     const placePoint = (across, down) => ({
-        x: across * (waist.x + (corner.x - waist.x) * down ** 0.8) + down * (sway + (Math.abs(sway) * across) / 2),
+        x: across * (waist.x + (corner.x - waist.x) * down ** 0.8) + sway * down,
         y: waist.y + down * (corner.y - waist.y + 0.16 * corner.x * (1 - across ** 2) - (sway * across) / 3),
     });
     const createPleat = (across, downs = [0, 0.3, 0.65, 1]) =>

@@ -4,26 +4,11 @@ import { getMean } from '../../../../../utilities/math/series';
 /** `toeSide` is the sign of x toward which the shoe points, and `shoeAngle` is the angle of its ankle. */
 const createLeg = (angles, toeSide, shoeAngle = 0) => ({ angles, toeSide, shoeAngle });
 
-/**
- * A stance has its left and its right leg, can `lean` clockwise by some degrees, can move its `hips` by multiples of
- * their x and of a leg's radius, and can come with its own `gestures`.
- */
+/** A stance has its left and its right leg, can `lean` clockwise by some degrees, and can come with its own `gestures`. */
 export const STANCES = {
     standing: { legs: [createLeg([-3, -1], -1), createLeg([8, 3], 1)] },
     straddling: { legs: [createLeg([-17, -9], -1), createLeg([17, 9], 1)] },
-    sitting: {
-        legs: [createLeg([76, 88], 1, 82), createLeg([104, 90], 1, 90)],
-        legScale: 1.05,
-        hips: [
-            { x: -1.1, y: 0.7 },
-            { x: -0.2, y: 0.2 },
-        ],
-        lap: 'open',
-        gestures: [
-            { angles: [30, 22], hand: 'relaxed' },
-            { angles: [54, 146], hand: 'spread' },
-        ],
-    },
+    sitting: { legs: [createLeg([-62, -62], -1, 18), createLeg([62, 62], 1, -18)], lap: 'open' },
     crossLegged: { legs: [createLeg([-62, -62], -1), createLeg([62, 62], 1)], lap: 'crossed' },
     // The thighs of a person on a seat point at the viewer.
     perching: { legs: [createLeg([-30, 4], -1, 12), createLeg([32, -2], 1, -12)], legScale: 0.75 },
@@ -42,8 +27,8 @@ export const STANCES = {
 };
 
 /**
- * Returns the `name` of the stance of `legs`, whose joints are in bone lengths from their hips, and the `heading` of
- * the knees: 1 for right, and -1 for left.
+ * Returns the `name` of the stance of `legs`, whose joints are in bone lengths from their hips, and the `heading` of the
+ * knees: 1 for right, and -1 for left.
  */
 export function chooseStance(legs) {
     const [knees, ankles] = [1, 2].map((index) => legs.map((leg) => leg[index]));

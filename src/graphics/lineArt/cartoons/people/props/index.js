@@ -46,7 +46,7 @@ function planBasketball(plan, prop) {
 
 function planHeldThing({ build, heading, stance, backdrop }, prop) {
     const gripping = { ...GRIPPING, angles: [34 - 4 * build.armDrop, 126] };
-    const freeGesture = fitGesture(stance.lap === 'open' ? GESTURES.resting : GESTURES.onHip, build);
+    const freeGesture = fitGesture(stance.lap === 'open' ? GESTURES.reaching : GESTURES.onHip, build);
     return {
         gestures: orderArms([freeGesture, gripping], heading),
         backdrop: [
