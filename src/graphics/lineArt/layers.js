@@ -92,6 +92,8 @@ export const drawSymmetricTemplate = ({ edge, ...paths }) =>
 
 export const addMirrorImage = (layer) => [layer, transformLayer(layer, { isMirrored: true })];
 
+export const drawTemplatePair = (template) => addMirrorImage(drawTemplate(template));
+
 export const mapLayer = ({ ink, cover }, mapPoint) => ({
     ink: mapInk(ink, (points) => points.map(mapPoint)),
     cover: mapRegion(cover, mapPoint),

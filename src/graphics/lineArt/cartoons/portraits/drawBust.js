@@ -1,16 +1,15 @@
 // The templates are of the right side of a child, from the base of the neck. The page's frame ends them.
-import { createEllipse } from '../../../drawing/shapes';
 import { transformLayer } from '../../../drawing/stackLayers';
 import {
     addFlippedCurve,
-    addMirrorImage,
     createLayer,
     drawSymmetricTemplate,
-    drawTemplate,
+    drawTemplatePair,
     mirrorCurve,
     parseCurve,
     parseLines,
 } from '../../layers';
+import { drawBowTie } from '../people/body/necklines';
 import { drawOuterwear } from '../people/body/outerwear';
 import { drawCover, drawEmblem } from '../people/body/patterns';
 import { listButtons } from '../people/body/torso';
@@ -40,11 +39,9 @@ const NECKLINES = { round: 'C21 12 12 18 0 18', scoop: 'L28 1.5 C29 22 16 31 0 3
 
 const drawNeck = (neckline) => drawSymmetricTemplate({ edge: `M21-50 C17-24 17-8 23-2 ${NECKLINES[neckline]}` });
 
-const drawPair = (template) => addMirrorImage(drawTemplate(template));
-
 const drawShirtCollar = () => [
     drawNeck('open'),
-    ...drawPair({ edge: 'M19-10 Q32-2 34 7 Q29 22 18 34 L0 23 C10 14 20 4 19-10' }),
+    ...drawTemplatePair({ edge: 'M19-10 Q32-2 34 7 Q29 22 18 34 L0 23 C10 14 20 4 19-10' }),
 ];
 
 const COLLARS = {
@@ -56,17 +53,16 @@ const COLLARS = {
         }),
         drawNeck('round'),
     ],
-    round: () => [drawNeck('round'), ...drawPair({ edge: 'M22-4 C48 2 40 36 15 36 Q3 34 0 18 C12 18 21 12 22-4' })],
-    pointed: drawShirtCollar,
-    bowTie: () => [
-        ...drawShirtCollar(),
-        ...drawPair({ edge: 'M0 25 Q12 16 20 17 Q24 27 20 37 Q12 38 0 29' }),
-        createLayer(createEllipse({ x: 0, y: 27 }, 5, 5.6, 16)),
+    round: () => [
+        drawNeck('round'),
+        ...drawTemplatePair({ edge: 'M22-4 C48 2 40 36 15 36 Q3 34 0 18 C12 18 21 12 22-4' }),
     ],
+    pointed: drawShirtCollar,
+    bowTie: () => [...drawShirtCollar(), ...drawBowTie(27)],
     hood: () => [
-        ...drawPair({ edge: 'M11 24 Q9 40 11 52 Q13 55 15 52 Q13 40 15 22' }),
+        ...drawTemplatePair({ edge: 'M11 24 Q9 40 11 52 Q13 55 15 52 Q13 40 15 22' }),
         drawNeck('open'),
-        ...drawPair({
+        ...drawTemplatePair({
             edge: 'M18-20 C34-24 50-8 50 6 C42 18 20 28 0 32 V23 C12 14 21 2 18-20',
             folds: 'M28-14 C38-2 26 16 10 24',
         }),

@@ -6,7 +6,7 @@ import { drawFeatures, shapeFeatures } from './features';
 import { drawCrop, drawCurls, drawScalp } from './hair/drawCurls';
 import { drawLocks } from './hair/drawLocks';
 import { outlineMass } from './hair/outlineMass';
-import { HAIRLINE_ANGLES, locateOnForehead } from './hair/scalp';
+import { outlineBareForehead } from './hair/scalp';
 
 const TEMPLE_RADIUS = 8;
 const HAIR_DRAWERS = { bald: drawScalp, cropped: drawCrop, curly: drawCurls };
@@ -44,7 +44,7 @@ export function drawPortraitHead({ portrait, likeness, outfit }) {
     const mass = outlineMass(head, hairdo);
     const { contour, hairline, lines } =
         outfit.hat === 'veil'
-            ? { hairline: HAIRLINE_ANGLES.map((angle) => locateOnForehead(head, angle, 0)) }
+            ? { hairline: outlineBareForehead(head) }
             : (HAIR_DRAWERS[hairdo.front] ?? drawLocks)(mass, hairdo, head);
     const features = shapeFeatures(portrait, likeness);
     const { item: chin } = findBest(head.jaw, ({ y }) => y);

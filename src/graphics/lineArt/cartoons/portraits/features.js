@@ -12,7 +12,7 @@ import { locateLenses } from '../../faces/measuring/detectGlasses';
 import { traceBrow } from '../../faces/measuring/measureBrows';
 import { createOutline, createRays } from '../../featureKit/rays';
 import { shapeLargeEyes } from './eyes';
-import { HAIRLINE_ANGLES, locateOnForehead } from './hair/scalp';
+import { outlineBareForehead } from './hair/scalp';
 import { drawNose } from './nose';
 import { drawSmile, shapeSmile } from './smile';
 
@@ -22,7 +22,7 @@ const MIN_CHILD_YOUTH = 0.3;
 
 function outlineSkin(head) {
     const { jaw } = head;
-    const forehead = HAIRLINE_ANGLES.map((angle) => locateOnForehead(head, angle, 0));
+    const forehead = outlineBareForehead(head);
     return createOutline(RAYS, [...jaw.slice(jaw.length >> 1), ...forehead, ...jaw.slice(0, jaw.length >> 1)]);
 }
 

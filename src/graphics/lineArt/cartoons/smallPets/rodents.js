@@ -1,4 +1,4 @@
-import { addMirrorImage, drawSymmetricTemplate, drawTemplate } from '../../layers';
+import { drawSymmetricTemplate, drawTemplate, drawTemplatePair } from '../../layers';
 import { drawEye } from './eye';
 
 const HAMSTER = {
@@ -38,7 +38,7 @@ const GUINEA_PIG = [
 ];
 
 export function drawHamster() {
-    const drawPair = (name) => addMirrorImage(drawTemplate(HAMSTER[name]));
+    const drawPair = (name) => drawTemplatePair(HAMSTER[name]);
     return [
         ...drawPair('ear'),
         drawSymmetricTemplate(HAMSTER.body),

@@ -7,6 +7,7 @@ import {
     createOverlay,
     drawSymmetricTemplate,
     drawTemplate,
+    drawTemplatePair,
     mapLayer,
     mirrorCurve,
     parseCurve,
@@ -61,13 +62,13 @@ const KINDS = {
                 mirrorCurve([...parseCurve('M0 35 H60 C60 60 70 74 101 77'), ...edge.filter(({ y }) => y > 80)]),
                 parseLines({ trims: BIB_POCKET }, addFlippedCurve),
             ),
-            ...addMirrorImage(drawTemplate({ edge: 'M60 2 L88 5 L60 42 H32' })),
+            ...drawTemplatePair({ edge: 'M60 2 L88 5 L60 42 H32' }),
         ],
         buttons: [-46, 46].map((x) => ({ x, y: 41 })),
     }),
     apron: () => ({
         layers: [
-            ...addMirrorImage(drawTemplate({ edge: 'M46 0 L64 2 L58 32 H40' })),
+            ...drawTemplatePair({ edge: 'M46 0 L64 2 L58 32 H40' }),
             drawSymmetricTemplate({
                 edge: 'M0 30 H58 C60 52 72 62 94 66 Q116 110 118 150 Q60 160 0 159',
                 seams: 'M0 67 H96 M0 75 H104',

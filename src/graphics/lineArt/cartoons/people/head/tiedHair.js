@@ -2,7 +2,14 @@
 import { createRange } from '../../../../../utilities/math/series';
 import { createEllipse } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
-import { addMirrorImage, closeCurve, createLayer, drawSymmetricTemplate, drawTemplate } from '../../../layers';
+import {
+    addMirrorImage,
+    closeCurve,
+    createLayer,
+    drawSymmetricTemplate,
+    drawTemplate,
+    drawTemplatePair,
+} from '../../../layers';
 import { curlCurve } from '../../curls';
 
 const PIGTAIL = {
@@ -22,7 +29,7 @@ const BOW = { edge: 'M0 0 Q10-14 20-12 Q25 0 20 12 Q10 14 0 0', folds: 'M3 0 H14
 const drawBand = (placement) => transformLayer(createLayer(createEllipse({ x: 0, y: 0 }, 12, 5.5)), placement);
 
 export const drawBow = (placement) =>
-    [...addMirrorImage(drawTemplate(BOW)), createLayer(createEllipse({ x: 0, y: 0 }, 5, 5.5, 16))].map((layer) =>
+    [...drawTemplatePair(BOW), createLayer(createEllipse({ x: 0, y: 0 }, 5, 5.5, 16))].map((layer) =>
         transformLayer(layer, placement),
     );
 

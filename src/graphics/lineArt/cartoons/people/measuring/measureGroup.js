@@ -85,7 +85,8 @@ function addAppearance(measuredPerson, heads, results, renderer) {
 
 /**
  * Returns the results of measurePerson from left to right, each with the `likeness`, the `hairstyle` and the `outfit`
- * of their cartoon. `isTouching` tells for their left and their right whether somebody is close beside them.
+ * of their cartoon, and a `portrait` if their face is clear. `isTouching` tells for their left and their right whether
+ * somebody is close beside them.
  */
 export function measureGroup(earlierResults, renderer) {
     const results = { ...earlierResults, isInSilhouette: indexRegion(earlierResults.picture.silhouette).containsPoint };

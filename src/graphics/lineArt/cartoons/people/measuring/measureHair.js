@@ -1,11 +1,11 @@
 // Lengths are in the face space of a head, where the ears lie at y = 0 and the chin at y = 50. Areas are counts of cells.
 import { createRange, getMean, getMedian } from '../../../../../utilities/math/series';
-import { getBounds, getDistance } from '../../../../drawing/curves';
+import { getBounds } from '../../../../drawing/curves';
 import { movePoint } from '../../../../drawing/shapes';
 import { isBaby } from '../../../../subject/classes/classifyFaces';
 import { FOREHEAD_TOP } from '../../../faces/landmarks';
 import { SIDES } from '../../../featureKit/faceSpace';
-import { createReaders } from './photoReaders';
+import { createReaders, isNearestHead } from './photoReaders';
 
 const CELL_SIZE = 10;
 const MAX_GAP = 45;
@@ -14,11 +14,11 @@ const MAX_BABY_LENGTH = 30;
 const TURNED_SHIFT = 8;
 
 function listCells({ space, skullX }, heads, isHair) {
-    const measureReach = (point, { origin, scale }) => getDistance(space.toPicture(point), origin) / scale;
-    const isOwn = (point) => heads.every((other) => measureReach(point, other.space) >= measureReach(point, space));
     const columns = createRange(skullX - 135, skullX + 135, CELL_SIZE);
     const rows = createRange(-145, 135, CELL_SIZE)
-        .map((y) => columns.map((x) => ({ x, y })).filter((point) => isHair(point) && isOwn(point)))
+        .map((y) =>
+            columns.map((x) => ({ x, y })).filter((point) => isHair(point) && isNearestHead(space, point, heads)),
+        )
         .filter((row) => row.length > 0);
     // What starts below the chin, far from the rest, is wool or a beard.
     const gapIndex = rows.findIndex(([{ y }], index) => y > 30 && y - (rows[index - 1]?.[0].y ?? 10) > MAX_GAP);

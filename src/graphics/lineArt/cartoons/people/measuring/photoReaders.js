@@ -1,5 +1,5 @@
 import { createRange } from '../../../../../utilities/math/series';
-import { containsPoint } from '../../../../drawing/curves';
+import { containsPoint, getDistance } from '../../../../drawing/curves';
 import { movePoint } from '../../../../drawing/shapes';
 import { PART_CHANNELS } from '../../../../subject/segmentPeople';
 import { sampleFibers } from '../../../strands/fibers';
@@ -22,6 +22,12 @@ export function createReaders(space, results) {
         getFibers: (point) => sampleFibers(results.textureMap, convertPoint(point)),
         getColor: (point) => sampleColor(results, convertPoint(point)),
     };
+}
+
+/** Returns whether a `point` of a head's `space` is no nearer to any other of the `heads`, relative to their sizes. */
+export function isNearestHead(space, point, heads) {
+    const getRelativeDistance = ({ origin, scale }) => getDistance(space.toPicture(point), origin) / scale;
+    return heads.every((other) => getRelativeDistance(other.space) >= getRelativeDistance(space));
 }
 
 /** Returns how far `isInside` holds from `start` along a unit vector, up to `maxDistance`. */

@@ -3,14 +3,7 @@ import { createRange } from '../../../../../utilities/math/series';
 import { createEllipse, createShape } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { drawBouquet } from '../../../flowers/bouquets';
-import {
-    addMirrorImage,
-    closeCurve,
-    createLayer,
-    drawSymmetricTemplate,
-    drawTemplate,
-    parseLines,
-} from '../../../layers';
+import { closeCurve, createLayer, drawSymmetricTemplate, drawTemplatePair, parseLines } from '../../../layers';
 
 const BUBBLES = [
     { x: 24, y: -82, radius: 17 },
@@ -56,7 +49,7 @@ function drawRacket() {
 }
 
 const drawFlowers = () => [
-    ...addMirrorImage(drawTemplate(LEAF)),
+    ...drawTemplatePair(LEAF),
     drawSymmetricTemplate(WRAPPER),
     ...drawBouquet(BLOSSOM_CENTERS, 32),
 ];

@@ -1,6 +1,6 @@
 // In the head space of a cartoon pet, the eyes lie at x = ±22 and y = 0.
 import { transformLayer } from '../../../../drawing/stackLayers';
-import { addFlippedCurve, addMirrorImage, createLayer, drawTemplate, mirrorCurve, parseLines } from '../../../layers';
+import { addFlippedCurve, createLayer, drawTemplatePair, mirrorCurve, parseLines } from '../../../layers';
 import { drawSymmetricFur, outlineFur } from '../coats';
 import { drawEars } from './ears';
 import { drawFeatures, TURN_SHIFTS } from './features';
@@ -66,7 +66,7 @@ export function drawHead(pet) {
     return [
         ...ears.behind,
         { ...drawSkull(pet), axis: HEAD_AXIS, drawFeatures: (pen) => drawFeatures(pet, pen) },
-        ...turnLayers(coat === 'shaggy' ? addMirrorImage(drawTemplate(BUSHY_BROW)) : [], TURN_SHIFTS.eyes),
+        ...turnLayers(coat === 'shaggy' ? drawTemplatePair(BUSHY_BROW) : [], TURN_SHIFTS.eyes),
         ...ears.front,
         ...(coat === 'curly' ? [drawSymmetricFur(TOPKNOT, coat)] : []),
         ...turnLayers(drawMuzzle(pet), TURN_SHIFTS.nose),

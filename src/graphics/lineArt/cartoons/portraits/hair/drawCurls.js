@@ -9,6 +9,8 @@ import { createStrand, getJitter } from './strands';
 /** Narrower curls are coils, which show only in clusters. */
 const MIN_RINGLET_WIDTH = 15;
 
+const isCoilWidth = (curlWidth) => curlWidth < MIN_RINGLET_WIDTH;
+
 function outlineContour({ rims, falls }) {
     const [left, right] = rims.map((rim, index) =>
         falls[index] ? [...rim, ...falls[index].outer, ...reverseCurve(falls[index].inner)] : rim,
@@ -34,7 +36,7 @@ function drawCoils(center, angle, index) {
 export function drawCurls(mass, { curlWidth }, { jaw, skull }) {
     const contour = outlineContour(mass);
     const hairline = createStrand(mass.hairline, 1.5);
-    const isCoiled = curlWidth < MIN_RINGLET_WIDTH;
+    const isCoiled = isCoilWidth(curlWidth);
     const [outer, inner] = [contour, reverseCurve(hairline)].map((curve, index) =>
         outlineCurls(curve, curlWidth * (1 - index / 5), isCoiled ? 0.85 : 1.15),
     );
@@ -64,7 +66,7 @@ export function drawCrop(mass, { curlWidth }, { jaw, skull }) {
         [3, 16],
         [15, 19],
     ].map((range) => createCurve(smoothCurve(mass.hairline.slice(...range), 0.8)));
-    const isCoiled = curlWidth < MIN_RINGLET_WIDTH;
+    const isCoiled = isCoilWidth(curlWidth);
 
     function drawStubble(center) {
         const angle = getOutwardAngle(center, skull);

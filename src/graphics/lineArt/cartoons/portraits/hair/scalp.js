@@ -32,3 +32,5 @@ export function locateOnForehead({ skull, temples, brow }, angle, drop) {
     const height = temple.y - interpolateValues(brow.y, skull.y - skull.radiusY, FOREHEAD_SHARE);
     return { x: middleX + x * (Math.abs(temple.x - middleX) - drop), y: temple.y + y * (height - drop) };
 }
+
+export const outlineBareForehead = (head) => HAIRLINE_ANGLES.map((angle) => locateOnForehead(head, angle, 0));

@@ -14,9 +14,9 @@ function chooseTie({ falls, thicknesses, topThickness, drop, raggedness, texture
     const { hairstyle, detectedFace, maturity } = person;
     const lengths = falls.map(({ length }) => length);
     if (!hairstyle.tie) {
-        const isSleek =
+        const hasEvenHairline =
             drop < 3 && raggedness < 1.3 && texture.area > 400 && texture.coherence > 0.33 && Math.max(...lengths) < 40;
-        return isSleek && detectedFace.femininity > 0.5 && maturity > 0.35 && !person.hat ? 'behind' : null;
+        return hasEvenHairline && detectedFace.femininity > 0.5 && maturity > 0.35 && !person.hat ? 'behind' : null;
     }
     if (['pigtails', 'puffs', 'braids'].includes(hairstyle.tie) || (hairstyle.tie === 'bun' && topThickness > 34)) {
         return hairstyle.tie;
@@ -37,8 +37,8 @@ function readFalls({ falls, earSides, sideThickness, fallThickness, drop }, pers
         isHidden && detectedFace.femininity > 0.65 ? length + 30 : length,
     );
     const maxLength = Math.max(...lengths);
-    const isMop = sideThickness > 15 && drop > 24;
-    const hidesEars = person.hair.earCover > 0.4 || isMop;
+    const hasThickLowFringe = sideThickness > 15 && drop > 24;
+    const hidesEars = person.hair.earCover > 0.4 || hasThickLowFringe;
     // On a boy or a man whose ears show, a dark scarf or a neighbor passes for long hair.
     const isLoose =
         maxLength >= 40
@@ -50,7 +50,7 @@ function readFalls({ falls, earSides, sideThickness, fallThickness, drop }, pers
     return lengths.map((length, index) => ({
         length: avoidShoulders(clamp(maxLength + (isFeminine ? 8 : -8), 28, 108)) - (length < maxLength ? 3 : 0),
         flare: isFeminine ? clamp(fallThickness - sideThickness / 2, 0, 6) : -4,
-        coversEar: isMop || !earSides.includes(SIDES[index]),
+        coversEar: hasThickLowFringe || !earSides.includes(SIDES[index]),
     }));
 }
 
@@ -95,16 +95,17 @@ export function readHairdo(hair, person) {
     const front = chooseFront(hair, person, length);
     const maxThickness = MAX_THICKNESSES[person.hat ? 'underHat' : front] ?? MAX_THICKNESSES[tie ? 'tied' : 'straight'];
     const direction = slant < 0 ? -1 : 1;
-    const isBarbered = length === 'short' && !isBaby(person) && person.femininity < (front === 'fringe' ? 0 : -1.5);
+    const isShortMasculineCut =
+        length === 'short' && !isBaby(person) && person.femininity < (front === 'fringe' ? 0 : -1.5);
     return {
         front,
         thicknesses: limitThicknesses(hair, front, maxThickness),
         drops: front === 'parted' ? hair.drops : hair.smoothDrops.map((each) => Math.min(each, drop + 6)),
-        partingIndex: front === 'parted' && !isBarbered ? findParting(hair) : MIDDLE_INDEX - 3 * direction,
+        partingIndex: front === 'parted' && !isShortMasculineCut ? findParting(hair) : MIDDLE_INDEX - 3 * direction,
         sweep: clamp(1.4 * slant + 0.25 * direction, -1, 1) * (0.6 + 0.4 * getRamp(drop, 0, 16)),
         lockDepth: clamp(6.5 + drop / 4 + sideThickness / 4, isBaby(person) ? 12 : 8, 16),
         tuftHeight:
-            isBarbered || (length === 'bob' && person.detectedFace.femininity < 0.28)
+            isShortMasculineCut || (length === 'bob' && person.detectedFace.femininity < 0.28)
                 ? clamp(0.8 + sideThickness / 4, 1.8, 4.5)
                 : 0,
         waveHeight: measureWaves(texture, falls[0]),

@@ -1,9 +1,8 @@
 // Where the photo's edge, a hand or a neighbor hides the hair, a measure is null.
 import { createRange } from '../../../../../utilities/math/series';
-import { getDistance } from '../../../../drawing/curves';
 import { measureTensor } from '../../../faces/measuring/measureTensor';
 import { SIDES } from '../../../featureKit/faceSpace';
-import { createReaders } from '../../people/measuring/photoReaders';
+import { createReaders, isNearestHead } from '../../people/measuring/photoReaders';
 import { CROWN_ANGLES, HAIRLINE_ANGLES, locateOnForehead, locateOnSkull } from '../hair/scalp';
 import { measureHairTexture } from './measureHairTexture';
 
@@ -49,9 +48,7 @@ function traceFall({ skull }, side, { isOwnHair, isShown }) {
 export function traceHair(head, face, heads, results) {
     const { space } = face;
     const { isInPicture, isHair, isHead } = createReaders(space, results);
-    const measureReach = (point, { origin, scale }) => getDistance(space.toPicture(point), origin) / scale;
-    const isShown = (point) =>
-        isInPicture(point) && heads.every((other) => measureReach(point, other.space) >= measureReach(point, space));
+    const isShown = (point) => isInPicture(point) && isNearestHead(space, point, heads);
     const isOwnHair = (point) => isShown(point) && isHair(point);
     const isPastHead = (point) => !isShown(point) || !isHead(point);
     const isPastSkin = (point) => !isShown(point) || face.parts.getFace(point.x, point.y) < 0.5;
