@@ -2,23 +2,26 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { drawHead } from '../../graphics/lineArt/cartoons/people/head';
 import { HAIRSTYLES } from '../../graphics/lineArt/cartoons/people/looks';
-import HeadPicture from './HeadPicture';
+import { createSquare } from '../../graphics/photo/rects';
+import LayersPicture, { Eyes } from './LayersPicture';
 
 const LIKENESS = { maturity: 0.5, turn: 0, faceWidth: 1, faceLength: 1, jaw: 0.5 };
 const SMILE = 'M-13 24q13 12 26 0';
 
 /** A head with the hair of a look by its `name`. */
 function HairPicture({ name, size }) {
-    const { back, front } = drawHead({ likeness: LIKENESS, hairstyle: HAIRSTYLES[name], outfit: {} });
+    const hairstyle = HAIRSTYLES[name];
+    const { back, front } = drawHead({ likeness: LIKENESS, hairstyle, outfit: { hat: hairstyle.hat } });
     return (
-        <HeadPicture
+        <LayersPicture
             layers={[...back, ...front]}
             isLight={({ isSkin }) => isSkin}
             size={size}
-            viewBox="-108 -110 216 216"
+            viewBox={createSquare({ x: 0, y: -2 }, 216)}
         >
+            <Eyes />
             <Path d={SMILE} fill="none" />
-        </HeadPicture>
+        </LayersPicture>
     );
 }
 

@@ -6,23 +6,44 @@ import Icon from '../Icon';
 import OptionRow from '../OptionRow';
 import SegmentedControl from '../SegmentedControl';
 import Toggle from '../Toggle';
+import ActivityPicture from './ActivityPicture';
 import BreedPicture from './BreedPicture';
 import HairPicture from './HairPicture';
 import PictureOption from './PictureOption';
 import PictureOptionList from './PictureOptionList';
 
 const PICTURE_SIZE = { width: 56, height: 56 };
-/** For each kind of look: the field that is chosen from pictures, and the labels of the other choices. */
+/**
+ * The controls of each kind of look are split into `sections`, of which one shows. Each has a field that is `pictured`,
+ * the labels of its other choices, and its switches.
+ */
 const KINDS = {
     person: {
         noun: 'Person',
-        pictured: { name: 'hair', label: 'Hair', Picture: HairPicture },
-        choiceLabels: { age: 'Age', legwear: 'Wears' },
+        sections: [
+            {
+                label: 'Head',
+                pictured: { name: 'hair', label: 'Hair', Picture: HairPicture },
+                choiceLabels: { age: 'Age' },
+                switchNames: ['isPortrait', 'hasHat', 'hasGlasses'],
+            },
+            {
+                label: 'Body',
+                pictured: { name: 'activity', label: 'Activity', Picture: ActivityPicture },
+                choiceLabels: { legwear: 'Wears' },
+                switchNames: ['isPortrait', 'hasProp', 'isShown'],
+            },
+        ],
     },
     pet: {
         noun: 'Pet',
-        pictured: { name: 'breed', label: 'Breed', Picture: BreedPicture },
-        choiceLabels: { posture: 'Pose', pattern: 'Coat' },
+        sections: [
+            {
+                pictured: { name: 'breed', label: 'Breed', Picture: BreedPicture },
+                choiceLabels: { posture: 'Pose', pattern: 'Coat' },
+                switchNames: ['hasCollar', 'isPanting', 'hasPatches', 'hasHorns', 'isShown'],
+            },
+        ],
     },
 };
 
@@ -64,6 +85,7 @@ function PictureChoice({ name, label, Picture, value, onChange }) {
 /** Corrects the cartoon people and pets of a page, who are drawn with `drawnLooks`. */
 export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
     const [selectedIndex, setSelectedIndex] = useState(0);
+    const [sectionIndex, setSectionIndex] = useState(0);
     const memberIndex = Math.min(selectedIndex, drawnLooks.length - 1);
     const drawnLook = drawnLooks[memberIndex];
     // A choice shows at once, before its page is drawn.
@@ -73,10 +95,10 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
         isPortrait: recipe.looks[0]?.isPortrait ?? drawnLook.isPortrait,
     };
     const changeLook = (changes) => onUpdateRecipe(({ looks }) => ({ looks: updateLook(looks, memberIndex, changes) }));
-    const { pictured, choiceLabels } = KINDS[look.kind];
-    const [choices, switches] = [choiceLabels, LOOK_SWITCH_LABELS].map((labels) =>
-        Object.entries(labels).filter(([name]) => name in drawnLook),
-    );
+    const { sections } = KINDS[look.kind];
+    const { pictured, choiceLabels, switchNames } = sections[sectionIndex] ?? sections[0];
+    const choices = Object.entries(choiceLabels).filter(([name]) => name in drawnLook);
+    const switches = switchNames.filter((name) => name in drawnLook).map((name) => [name, LOOK_SWITCH_LABELS[name]]);
 
     return (
         <View style={styles.controls}>
@@ -86,6 +108,14 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
                     options={listMemberOptions(drawnLooks)}
                     value={memberIndex}
                     onChange={setSelectedIndex}
+                />
+            )}
+            {sections.length > 1 && (
+                <ChoiceRow
+                    label="Change"
+                    options={sections.map(({ label }, value) => ({ value, label }))}
+                    value={sectionIndex}
+                    onChange={setSectionIndex}
                 />
             )}
             <PictureChoice

@@ -80,9 +80,11 @@ function transformPose({ nose, arms, legs, faceSize }, placement) {
 }
 
 function transformFace(face, placement) {
+    const transformRect = (rect) => getBoundingRect(transformPoints(getCorners(rect), placement));
     return {
         ...face,
-        bounds: getBoundingRect(transformPoints(getCorners(face.bounds), placement)),
+        bounds: transformRect(face.bounds),
+        bodyRect: face.bodyRect && transformRect(face.bodyRect),
         keypoints: transformPoints(face.keypoints, placement),
         landmarks: transformLandmarks(face.landmarks, placement),
     };
@@ -161,7 +163,7 @@ export function createPicture(
             .filter((pet) => isCartoon || (!pet.isGuessed && (hasBackground || containsPoint(silhouette, pet.center)))),
         animals: analysis.animals
             .map((animal) => transformHead(animal, placement))
-            .filter((animal) => hasBackground || containsPoint(silhouette, animal.center)),
+            .filter((animal) => isCartoon || hasBackground || containsPoint(silhouette, animal.center)),
         cutEdges,
         hasBackground,
         canComplete,

@@ -11,8 +11,12 @@ const MIN_DUPLICATE_OVERLAP = 0.45;
 const KINDS = {
     0: 'person',
     1: 'bicycle',
+    14: 'bird',
     15: 'cat',
     16: 'dog',
+    17: 'horse',
+    18: 'sheep',
+    19: 'cow',
     // Bear and teddy bear
     21: 'bear',
     77: 'bear',
@@ -26,6 +30,8 @@ const KINDS = {
 };
 
 export const isPet = ({ kind }) => kind === 'dog' || kind === 'cat';
+
+export const isAnimal = (object) => isPet(object) || ['bird', 'horse', 'sheep', 'cow'].includes(object.kind);
 
 function measureOverlap(first, second) {
     const sharedArea = getArea(intersectRects(first, second));
@@ -44,7 +50,7 @@ function removeDuplicateObjects(candidates) {
     return objects;
 }
 
-/** Resolves to the `{ kind, score, bounds }` of each person, pet and plaything in `layer`, likeliest first. */
+/** Resolves to the `{ kind, score, bounds }` of each person, animal and plaything in `layer`, likeliest first. */
 export async function detectObjects(runner, layer) {
     const { rect } = layer;
     const largestCellSize = Math.max(...CELL_SIZES);

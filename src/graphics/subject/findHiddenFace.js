@@ -4,15 +4,17 @@ import { getDistance } from '../drawing/curves';
 import { getCentroid } from '../drawing/shapes';
 import { createSquare, getArea, getCenter, isInsideRect } from '../photo/rects';
 import { redetectFace } from './detectFaces';
-import { findHiddenHead } from './findHiddenHead';
+import { findHiddenHead, guessCoveredHead } from './findHiddenHead';
 import { JOINTS, runPoseModel } from './findPoses';
 import { fitLandmarks } from './fitLandmarks';
 
 /** Of the photo. A smaller person who faces away is a part of the scene that they look at. */
-const MIN_BACK_SHARE = 0.12;
+const MIN_BACK_SHARE = 0.06;
 /** A larger person is mostly a head, into which the model fits a whole body. */
 const MAX_POSED_SHARE = 0.6;
 const MIN_PRESENCE = 0.9;
+/** With this score, a body needs neither a pose nor hair. */
+const MIN_SURE_SCORE = 0.55;
 /** The size of a face, in distances from the hips to the crown and from the nose to the farther ear. */
 const FACE_SIZES = { perAxis: 0.22, perCheek: 1.25 };
 
@@ -36,22 +38,24 @@ function locateFace(pose) {
     return { score: 0, bounds: createSquare(getCentroid(keypoints), size), keypoints };
 }
 
-/** Resolves to a guessed detection for the person in `rect`, or to null. */
-async function guessFace(runner, photo, rect) {
+/** Resolves to a guessed detection for a `body` of detectObjects.js, or to null. */
+async function guessFace(runner, photo, { bounds: rect, score }) {
     const { x } = getCenter(rect);
     const uprightAxis = { hips: { x, y: rect.y + 0.6 * rect.height }, crown: { x, y: rect.y } };
     const firstPose = await runPoseModel(runner, photo, uprightAxis);
     const pose = await runPoseModel(runner, photo, readAxis(firstPose));
     const isLarge = getArea(rect) >= MIN_BACK_SHARE * getArea(photo.rect);
+    const isSure = score > MIN_SURE_SCORE;
     if (pose.presence < MIN_PRESENCE || getArea(rect) > MAX_POSED_SHARE * getArea(photo.rect)) {
-        return isLarge ? findHiddenHead(runner, photo, rect) : null;
+        const head = isLarge && (await findHiddenHead(runner, photo, rect));
+        return head || (isLarge && isSure ? guessCoveredHead(rect, photo.rect) : null);
     }
     return isLarge || !facesAway(pose) ? locateFace(pose) : null;
 }
 
-/** Resolves to the face of the person in `rect`, or to null. It `isGuessed` unless a close view shows it. */
-export async function findHiddenFace(runner, photo, rect) {
-    const guess = await guessFace(runner, photo, rect);
+/** Resolves to the face of a `body` of detectObjects.js, or to null. It `isGuessed` unless a close view shows it. */
+export async function findHiddenFace(runner, photo, body) {
+    const guess = await guessFace(runner, photo, body);
     if (!guess || !isInsideRect(photo.rect, getCenter(guess.bounds))) {
         return null;
     }

@@ -14,6 +14,8 @@ const HEAD_MARGIN = 0.4;
 /** The detector and the pose model can both take a rose for a person. Below this score, a segmenter must mark it too. */
 const SURE_BODY = { score: 0.7, markedShare: 0.25 };
 
+export const isSurePerson = ({ kind, score }) => kind === 'person' && score > SURE_BODY.score;
+
 const listBodies = (objects) => objects.filter(({ kind }) => kind === 'person');
 
 /** A face belongs to the body at whose top it lies. */
@@ -49,12 +51,13 @@ export async function findMissedFaces(runner, photo, { faces, objects, people })
     const allFaces = [...faces];
     const isKnown = (face) =>
         allFaces.some(({ bounds }) => isDuplicate({ bounds: expandRect(bounds, HEAD_MARGIN * bounds.width) }, face));
-    const isPerson = ({ score, bounds }) =>
-        score > SURE_BODY.score ||
-        getRegionArea(intersectContours(people, [getCorners(bounds)])) > SURE_BODY.markedShare * getArea(bounds);
+    const isPerson = (body) =>
+        isSurePerson(body) ||
+        getRegionArea(intersectContours(people, [getCorners(body.bounds)])) >
+            SURE_BODY.markedShare * getArea(body.bounds);
     for (const body of selectMainBodies(objects, photo.rect)) {
         const hasFace = faces.some((face) => findBody(face, objects) === body);
-        const face = hasFace || !isPerson(body) ? null : await findHiddenFace(runner, photo, body.bounds);
+        const face = hasFace || !isPerson(body) ? null : await findHiddenFace(runner, photo, body);
         // Somebody faceless whom the top of a pet's photo cuts off only holds it.
         const isHolder = face?.isGuessed && objects.some(isPet) && body.bounds.y < face.bounds.width / 4;
         if (face && !isHolder && !isKnown(face)) {

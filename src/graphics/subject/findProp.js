@@ -10,6 +10,8 @@ const PROPS = {
     guitar: { probability: 0.3 },
     cake: { probability: 0.45, kind: 'cake', score: 0.65 },
     bicycle: { probability: 0.6, kind: 'bicycle', score: 0.48 },
+    sled: { probability: 0.36 },
+    skis: { probability: 0.94 },
     skateboard: { kind: 'skateboard', score: 0.47 },
     racket: { kind: 'racket', score: 0.6 },
     bat: { kind: 'bat', score: 0.55 },

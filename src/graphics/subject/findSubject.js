@@ -3,9 +3,9 @@ import { getRegionArea } from '../drawing/curves';
 import { findSharpestLayer, snapToPixels } from '../photo/layers';
 import { expandRect, getArea, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
 import { removeDuplicates } from './detections';
-import { detectObjects, isPet } from './detectObjects';
+import { detectObjects, isAnimal } from './detectObjects';
 import { excludeAnimalFaces, findFaces, selectForegroundFaces } from './findFaces';
-import { addBodyRect, findMissedFaces, replaceGuessedFaces } from './findPeople';
+import { addBodyRect, findMissedFaces, isSurePerson, replaceGuessedFaces } from './findPeople';
 import { findPoses } from './findPoses';
 import { fitLandmarks } from './fitLandmarks';
 import { isDistinctSubject } from './isDistinctSubject';
@@ -58,9 +58,10 @@ async function surveyPhoto(runner, photo) {
     const [animals, people] = [animalMask, animalMask.personMask].map((mask) => traceUnion(runner, [mask], photo.rect));
     const shownFaces = excludeAnimalFaces(await findFaces(runner, photo), { animals, people });
     const missedFaces = await findMissedFaces(runner, photo, { faces: shownFaces, objects, people });
-    const faces = [...shownFaces, ...excludeAnimalFaces(missedFaces, { animals, people })].map((face) =>
-        addBodyRect(face, objects, photo.rect),
-    );
+    // The segmenter also marks some people in coats, which the detector then contradicts.
+    const isSurelyHuman = !objects.some(isAnimal) && objects.some(isSurePerson);
+    const hiddenFaces = isSurelyHuman ? missedFaces : excludeAnimalFaces(missedFaces, { animals, people });
+    const faces = [...shownFaces, ...hiddenFaces].map((face) => addBodyRect(face, objects, photo.rect));
     return { objects, faces, animalMask, animals, people };
 }
 
@@ -68,7 +69,7 @@ async function surveyPhoto(runner, photo) {
 function locateBody({ objects, animals }, faces) {
     const isFurry = ({ bounds }) =>
         getRegionArea(intersectContours(animals, [getCorners(bounds)])) > MIN_FUR_SHARE * getArea(bounds);
-    const petRects = removeDuplicates(objects.filter(isPet)).map((pet) => isFurry(pet) && pet.bounds);
+    const petRects = removeDuplicates(objects.filter(isAnimal)).map((pet) => isFurry(pet) && pet.bounds);
     const rects = [...faces.map(({ bodyRect }) => bodyRect), ...petRects];
     return rects.length === 1 && rects[0] ? [getCorners(rects[0]), ...animals] : null;
 }

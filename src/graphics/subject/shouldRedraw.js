@@ -3,8 +3,6 @@
 import { getSignedArea } from '../drawing/curves';
 import { getCentroid } from '../drawing/shapes';
 import { isChild, isClassified } from './classes/classifyFaces';
-import { findSmallPetSpecies } from './classes/identifySubject';
-import { isPet } from './detectObjects';
 import { getProfileDirection } from './faceKeypoints';
 import { MIN_PRESENCE_LOGIT } from './findFaces';
 import { containsFace } from './removeSpecks';
@@ -29,14 +27,19 @@ const holdsLargeThing = ({ bounds }, { accessories }) =>
 const isFarBehindPets = ({ bounds, bodyRect }, { pets }) =>
     !bodyRect && pets.some(({ size, isGuessed }) => !isGuessed && bounds.width < 0.9 * size);
 
-export const selectCartoonFaces = (analysis) =>
-    analysis.faces.filter((face) => containsFace(analysis.silhouette, face) && !isFarBehindPets(face, analysis));
+/** The position of such a face is too rough to test against a mask. */
+export const isGuessedFromBody = ({ isGuessed, bodyRect }) => Boolean(isGuessed && bodyRect);
 
-/** A horse or a fox has no cartoon, so it is traced with whoever is beside it. */
-function showsOtherAnimal(analysis) {
-    const isOtherAnimal = (head) => head.kind !== 'toy' && (head.isOtherSpecies || !isPet(head));
-    return [...analysis.animals, ...analysis.pets].some(isOtherAnimal) && !findSmallPetSpecies(analysis);
-}
+export const selectCartoonFaces = (analysis) =>
+    analysis.faces.filter(
+        (face) =>
+            (isGuessedFromBody(face) || containsFace(analysis.silhouette, face)) && !isFarBehindPets(face, analysis),
+    );
+
+const listAnimals = ({ pets, animals }) => [...pets, ...animals].filter(({ kind, breed }) => breed || kind !== 'toy');
+
+/** A fox or an eagle has no cartoon, so it is traced with whoever is beside it. */
+const lacksCartoon = ({ breed, isWild }) => !breed || isWild;
 
 /**
  * True if the people with `faces`, who belong to the subject of `analysis`, and its pets are better redrawn than
@@ -44,8 +47,9 @@ function showsOtherAnimal(analysis) {
  */
 export function shouldRedraw(faces, analysis) {
     const people = faces.filter(isClassified);
+    const animals = listAnimals(analysis);
     // A crowd has no cartoon either.
-    if (showsOtherAnimal(analysis) || analysis.isPetPortrait || (faces.length > 0 && people.length === 0)) {
+    if (animals.some(lacksCartoon) || analysis.isPetPortrait || (faces.length > 0 && people.length === 0)) {
         return false;
     }
     const needsCartoon = (face) =>
@@ -54,5 +58,5 @@ export function shouldRedraw(faces, analysis) {
         Boolean(analysis.prop) ||
         isProfile(face) ||
         !holdsLargeThing(face, analysis);
-    return analysis.pets.length > 0 || people.length > 1 || people.some(needsCartoon);
+    return animals.length > 0 || people.length > 1 || people.some(needsCartoon);
 }

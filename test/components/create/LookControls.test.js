@@ -19,6 +19,14 @@ function StatefulControls({ onChange, drawnLooks = [CHILD, CAT] }) {
 
 const onChange = jest.fn();
 
+test('starts the body of a child with the legwear that was read from the photo', async () => {
+    render(<StatefulControls onChange={onChange} />);
+
+    await pressControl('Body', 'radio');
+
+    expect(screen.getByRole('radio', { name: 'Shorts' })).toBeChecked();
+});
+
 describe('a pet beside a child', () => {
     beforeEach(async () => {
         render(<StatefulControls onChange={onChange} />);
@@ -55,7 +63,16 @@ describe('a portrait of two', () => {
         render(<StatefulControls onChange={onChange} drawnLooks={[bust, { ...bust }]} />);
     });
 
-    test('offers no legwear', () => {
+    test('switches to whole figures for an activity', async () => {
+        await pressControl('Body', 'radio');
+        await pressControl('Scooter', 'radio');
+
+        expect(onChange).toHaveBeenLastCalledWith([{ isPortrait: false, activity: 'scooter' }]);
+    });
+
+    test('offers no legwear', async () => {
+        await pressControl('Body', 'radio');
+
         expect(screen.queryByRole('radio', { name: 'Shorts' })).toBeNull();
     });
 

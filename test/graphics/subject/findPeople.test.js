@@ -67,6 +67,12 @@ describe('a large body without a pose', () => {
     });
 });
 
+test('guesses a face at the top of a whole body without a pose or hair', async () => {
+    const [face] = await findFaces({}, { presence: 0.5 });
+
+    expect(getCenter(face.bounds)).toEqual({ x: expect.closeTo(500, 0), y: expect.closeTo(271, 0) });
+});
+
 test('trusts the hair over the pose of somebody who fills the photo', async () => {
     const [face] = await findFaces(
         { objects: [createBody(PHOTO.rect)] },
@@ -94,8 +100,8 @@ test.each([
     ['a distant person', createBody({ width: 40, height: 100 }), {}],
     ['somebody half out of the photo', createBody({ x: 0 }), {}],
     ['a doubtful body', { ...BODY, score: 0.4 }, {}],
-    ['a shape without a pose', BODY, { presence: 0.5 }],
-    ['a small person who faces away', createBody({ width: 120 }), { noseZ: 50 }],
+    ['a shape without a pose that the photo cuts off', createBody({ y: 500 }), { presence: 0.5 }],
+    ['a small person who faces away', createBody({ width: 100 }), { noseZ: 50 }],
 ])('finds no face for %s', async (_, body, pose) => {
     expect(await findFaces({ objects: [body] }, pose)).toEqual([]);
 });

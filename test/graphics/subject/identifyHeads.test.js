@@ -2,6 +2,8 @@ import { identifyHeads } from '../../../src/graphics/subject/classes/identifyHea
 import { createRange } from '../../../src/utilities/math/series';
 
 const CLASSES = {
+    goldfish: 1,
+    lorikeet: 90,
     chihuahua: 151,
     basset: 161,
     pug: 254,
@@ -9,16 +11,24 @@ const CLASSES = {
     dingo: 273,
     redFox: 277,
     persianCat: 283,
+    hare: 331,
+    sorrel: 339,
+    zebra: 340,
+    ox: 345,
     balloon: 417,
     daisy: 985,
 };
 const LAYERS = [{ rect: { x: 0, y: 0, width: 1000, height: 1000 } }];
+const HEAD = { center: { x: 500, y: 500 }, size: 100, traits: { longFur: 0 } };
+
+const createProbabilities = (classIndex, probability) =>
+    new Float32Array(1000).map((_, index) => (index === classIndex ? probability : 0));
 
 /** Resolves to the head of a `kind` after a classifier that gives the class at `classIndex`, if any, this `probability`. */
 async function identifyHead(kind, classIndex, probability = 1, fields = {}) {
-    const probabilities = new Float32Array(1000).map((_, index) => (index === classIndex ? probability : 0));
+    const probabilities = createProbabilities(classIndex, probability);
     const runner = { readLayer: () => null, runModel: async () => ({ probabilities }) };
-    const head = { kind, center: { x: 500, y: 500 }, size: 100, traits: { longFur: 0 }, ...fields };
+    const head = { ...HEAD, kind, ...fields };
     return (await identifyHeads(runner, LAYERS, [head], probabilities))[0];
 }
 
@@ -34,7 +44,7 @@ test.each([
 test('knows each of the 118 breeds of dog', async () => {
     const heads = await Promise.all(createRange(151, 268).map((classIndex) => identifyHead('dog', classIndex)));
 
-    expect(heads.filter(({ isOtherSpecies }) => !isOtherSpecies)).toHaveLength(118);
+    expect(heads.filter(({ isWild }) => !isWild)).toHaveLength(118);
 });
 
 test.each([
@@ -55,8 +65,8 @@ test.each([
     expect((await identifyHead('dog', CLASSES[className], 1, { isGuessed: true }))?.kind).toBe(expected);
 });
 
-test('marks a fox as another species', async () => {
-    expect((await identifyHead('dog', CLASSES.redFox)).isOtherSpecies).toBe(true);
+test('marks a fox as wild', async () => {
+    expect((await identifyHead('dog', CLASSES.redFox)).isWild).toBe(true);
 });
 
 test.each([
@@ -68,4 +78,40 @@ test.each([
 
 test('keeps the face of a toy that is of no class', async () => {
     expect(await identifyHead('toy')).toMatchObject({ kind: 'toy' });
+});
+
+test.each([
+    ['hoofed', 'ox', 'cow'],
+    ['cat', 'hare', 'rabbit'],
+    ['bird', 'goldfish', 'fish'],
+])('takes the face of a %s of the class %s for that of a %s', async (kind, className, expected) => {
+    expect((await identifyHead(kind, CLASSES[className])).breed.species).toBe(expected);
+});
+
+test('takes a bird whose head is only likeliest a lorikeet for a parrot', async () => {
+    expect((await identifyHead('bird', CLASSES.lorikeet, 0.3)).breed.species).toBe('parrot');
+});
+
+test.each([
+    ['sorrel', 0.2, 'horse'],
+    ['zebra', 1, undefined],
+])(
+    'takes the body of a horse of the class %s with probability %s for a %s',
+    async (className, probability, expected) => {
+        const fields = { isGuessed: true, body: { kind: 'horse', score: 0.6 } };
+
+        expect((await identifyHead('dog', CLASSES[className], probability, fields))?.breed.species).toBe(expected);
+    },
+);
+
+test('gives all of a herd the breed of its surest animal', async () => {
+    const outputs = [CLASSES.ox, CLASSES.basset].map((classIndex) => ({
+        probabilities: createProbabilities(classIndex, 1),
+    }));
+    const runner = { readLayer: () => null, runModel: async () => outputs.shift() };
+    const head = { ...HEAD, kind: 'dog', body: { kind: 'cow', score: 0.6 } };
+
+    const herd = await identifyHeads(runner, LAYERS, [head, { ...head }]);
+
+    expect(herd.map(({ breed }) => breed.species)).toEqual(['cow', 'cow']);
 });

@@ -1,4 +1,5 @@
 import { createEllipse, createShape } from '../../../src/graphics/drawing/shapes';
+import { BREEDS } from '../../../src/graphics/subject/classes/breeds';
 import { shouldRedraw } from '../../../src/graphics/subject/shouldRedraw';
 
 // prettier-ignore
@@ -13,17 +14,17 @@ const PORTRAIT = {
     accessories: [],
     pets: [],
     animals: [],
-    classes: {},
 };
+const DOG = { kind: 'dog', breed: BREEDS.labrador };
 const BOUQUET = { accessories: [createEllipse({ x: 150, y: 280 }, 70, 70)] };
 
 test.each([
     ['a child', { maturity: 0.4 }, {}],
-    ['a child with a parrot', { maturity: 0.4 }, { animals: [{ kind: 'bird' }], classes: { parrot: 1 } }],
+    ['a child with a parrot', { maturity: 0.4 }, { animals: [{ kind: 'bird', breed: BREEDS.parrot }] }],
     ['an adult', {}, {}],
     ['a child with a bouquet', { maturity: 0.4 }, BOUQUET],
     ['a blurred adult with a bouquet', { pixelCount: 40 }, BOUQUET],
-    ['an adult with a dog', {}, { pets: [{ kind: 'dog' }] }],
+    ['an adult with a dog', {}, { pets: [DOG] }],
     ['an adult with a guitar', {}, { prop: 'guitar' }],
 ])('redraws %s', (_, face, analysis) => {
     expect(shouldRedraw([{ ...ADULT, ...face }], { ...PORTRAIT, ...analysis })).toBe(true);
@@ -31,15 +32,16 @@ test.each([
 
 test.each([
     ['an adult with a bouquet', {}, BOUQUET],
-    ['a child with a horse', { maturity: 0.4 }, { animals: [{ kind: 'hoofed' }] }],
+    ['a child with a deer', { maturity: 0.4 }, { animals: [{ kind: 'hoofed' }] }],
 ])('traces %s', (_, face, analysis) => {
     expect(shouldRedraw([{ ...ADULT, ...face }], { ...PORTRAIT, ...analysis })).toBe(false);
 });
 
 test.each([
-    ['a dog', { pets: [{ kind: 'dog' }] }, true],
-    ['the portrait of a dog', { pets: [{ kind: 'dog' }], isPetPortrait: true }, false],
-    ['a fox', { pets: [{ kind: 'dog', isOtherSpecies: true }] }, false],
+    ['a dog', { pets: [DOG] }, true],
+    ['the portrait of a dog', { pets: [DOG], isPetPortrait: true }, false],
+    ['a fox', { pets: [{ ...DOG, isWild: true }] }, false],
+    ['a cow', { animals: [{ kind: 'hoofed', breed: BREEDS.cow }] }, true],
 ])('tells whether to redraw %s', (_, analysis, expected) => {
     expect(shouldRedraw([], { ...PORTRAIT, ...analysis })).toBe(expected);
 });

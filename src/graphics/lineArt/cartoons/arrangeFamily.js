@@ -1,20 +1,16 @@
-import { transformLayer } from '../../drawing/stackLayers';
 import { createPlainFigure } from './figure';
 import { lineUpFigures } from './lineUpFigures';
 import { drawPerson } from './people/drawPerson';
 import { describeLook } from './people/looks';
 import { measureGroup } from './people/measuring/measureGroup';
+import { patPets } from './people/patPets';
 import { planGroup } from './people/planGroup';
 import { drawPetsInRow } from './pets/drawPetsInRow';
 import { describePetLook } from './pets/looks';
 import { describePets } from './pets/measuring/describePets';
 import { arrangeBusts } from './portraits/arrangeBusts';
 import { suitsBusts } from './portraits/planBusts';
-import { drawSmallPets } from './smallPets';
 import { stackFigures } from './stackFigures';
-
-/** Beside people. */
-const SMALL_PET_SCALE = 0.75;
 
 /** A page needs somebody, so the first stays if the looks hide all. */
 function selectShown(members) {
@@ -27,30 +23,41 @@ const drawPersonInRow = (plan) => [
     ...(plan.layersBeside ? [createPlainFigure(plan.layersBeside)] : []),
 ];
 
-/** Whole figures stand in a row, with the pets at its ends. */
-function arrangeRow(people, pets, smallPets) {
-    const { plans, cut } = planGroup(people, { canCut: pets.length === 0 && !smallPets });
+/** Whole figures stand in a row, with the pets that nobody rides at its ends. */
+function arrangeRow(people, allPets) {
+    const riders = people.filter(({ prop }) => prop === 'horse');
+    const mounts = allPets.filter(({ species }) => species === 'horse').slice(0, riders.length);
+    const pets = allPets.filter((pet) => !mounts.includes(pet));
+    const { plans, cut } = planGroup(
+        people.map((person) => ({ ...person, mount: mounts[riders.indexOf(person)] })),
+        { canCut: pets.length === 0 },
+    );
     const { drawnPets, ...petFigures } = drawPetsInRow(pets, people);
-    const figures = lineUpFigures([
-        ...petFigures.left,
-        ...plans.flatMap(drawPersonInRow),
-        ...petFigures.right,
-        ...(smallPets ? [createPlainFigure([transformLayer(smallPets, { scale: SMALL_PET_SCALE })])] : []),
+    const { left, right } = petFigures;
+    const pattingPlans = patPets(plans, petFigures);
+    const personFigures = pattingPlans.flatMap(drawPersonInRow);
+    const isPatted = pattingPlans[plans.length - 1]?.gestures[1].isLinked;
+    const row = lineUpFigures([
+        ...left,
+        ...personFigures,
+        ...right.map((figure, index) => ({ ...figure, isLinked: index === 0 && isPatted })),
     ]);
-    return { figures, cut, drawnPets };
+    // A hand lies in front of the pet that it pats.
+    const figures = [...row.slice(row.length - right.length), ...row.slice(0, row.length - right.length)];
+    return { figures, cut, drawnPets: allPets.map((pet) => drawnPets[pets.indexOf(pet)] ?? pet) };
 }
 
 /** Returns the cartoon of index.js for the people and the pets of the picture. */
 export function arrangeFamily(results, renderer) {
     const { picture } = results;
-    const smallPets = drawSmallPets(picture);
     const allPeople = measureGroup(results, renderer);
-    const allPets = smallPets ? [] : describePets(results, picture.looks.slice(allPeople.length), renderer);
+    const allPets = describePets(results, picture.looks.slice(allPeople.length), renderer);
     const members = selectShown([...allPeople, ...allPets]);
     const [people, pets] = [allPeople, allPets].map((all) => all.filter((member) => members.includes(member)));
-    const canBePortrait = people.length > 0 && !smallPets && people.every(({ portrait }) => portrait);
+    const canBePortrait =
+        people.length > 0 && !pets.some(({ species }) => species) && people.every(({ portrait }) => portrait);
     const isPortrait = canBePortrait && (allPeople[0].look.isPortrait ?? suitsBusts(people, picture));
-    const { figures, cut, drawnPets } = isPortrait ? arrangeBusts(people, pets) : arrangeRow(people, pets, smallPets);
+    const { figures, cut, drawnPets } = isPortrait ? arrangeBusts(people, pets) : arrangeRow(people, pets);
     const describePerson = (person) => ({ ...describeLook(person, isPortrait), ...(canBePortrait && { isPortrait }) });
     const describeDrawnPet = (pet) => describePetLook(drawnPets[pets.indexOf(pet)] ?? pet, isPortrait);
     // The last one on the page cannot be hidden.

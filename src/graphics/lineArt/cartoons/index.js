@@ -2,11 +2,10 @@
 //   people/     children and adults
 //   portraits/  their heads and shoulders, from their own face and hair
 //   pets/       dogs and cats
-//   smallPets/  rabbits, rodents, parrots and turtles
+//   species/    other pets and farm animals
 //   toys/       soft toys
 import { getLineScale } from '../style';
 import { arrangeFamily } from './arrangeFamily';
-import { arrangeSmallPets } from './smallPets';
 import { arrangeToy } from './toys/arrangeToy';
 
 const DEFAULTS = { faces: [], palms: [], looks: [], isCut: false, findHairRegion: () => [] };
@@ -16,10 +15,7 @@ const DEFAULTS = { faces: [], palms: [], looks: [], isCut: false, findHairRegion
  * stackFigures.js for its fields. It also has the `looks` of its people and pets.
  */
 export function arrangeCartoon(results, renderer) {
-    const cartoon =
-        arrangeToy(results) ??
-        arrangeSmallPets(results) ??
-        (results.picture.isCartoon && arrangeFamily(results, renderer));
+    const cartoon = results.picture.isCartoon ? arrangeFamily(results, renderer) : arrangeToy(results);
     return cartoon
         ? { cartoon: { ...DEFAULTS, ...cartoon }, lineScale: getLineScale(cartoon.silhouette, results.picture) }
         : { cartoon: null };

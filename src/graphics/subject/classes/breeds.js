@@ -1,6 +1,7 @@
 // The classifier knows 118 breeds of dog, which are grouped here by how they are drawn. A mixed breed joins the group that
 // it resembles most.
 import { createRange } from '../../../utilities/math/series';
+import { OTHER_SPECIES } from './species';
 
 /**
  * - `ears`: 'small', 'pointed', 'tall', 'round', 'wide', 'folded', 'hanging' or 'long'
@@ -100,7 +101,12 @@ const CATS = {
 
 const completeBreeds = (breeds, usual) => Object.entries(breeds).map(([name, breed]) => [name, { ...usual, ...breed }]);
 
-export const BREEDS = Object.fromEntries([...completeBreeds(DOGS, USUAL_DOG), ...completeBreeds(CATS, USUAL_CAT)]);
+/** That of any animal but a dog or a cat names its `species`. */
+export const BREEDS = Object.fromEntries([
+    ...completeBreeds(DOGS, USUAL_DOG),
+    ...completeBreeds(CATS, USUAL_CAT),
+    ...Object.entries(OTHER_SPECIES).flatMap(([species, breeds]) => completeBreeds(breeds, { ...USUAL_DOG, species })),
+]);
 
 export const SPECIES_CLASSES = {
     dog: Object.values(DOGS).flatMap(({ classes }) => classes),

@@ -3,22 +3,10 @@ import { HAIRLESS_CLASSES, SPECIES_CLASSES } from './breeds';
 import { classifyRect, sumGroups } from './classifyRect';
 import { GARMENT_CLASSES } from './garments';
 
-const SMALL_PET_CLASSES = {
-    rabbit: [330, 331, 332],
-    hamster: [333],
-    guineaPig: [338],
-    parrot: [87, 88, 89, 90],
-    turtle: [35, 36, 37],
-};
 /** The indexes in ImageNet of what is drawn in a way of its own. */
 const SUBJECT_CLASSES = {
     dog: SPECIES_CLASSES.dog.filter((index) => !HAIRLESS_CLASSES.includes(index)),
     cat: SPECIES_CLASSES.cat,
-    ...SMALL_PET_CLASSES,
-    angora: [332],
-    grayParrot: [87],
-    macaw: [88],
-    cockatoo: [89],
     teddy: [850],
     daisy: [985],
     // Acoustic guitar, banjo and electric guitar
@@ -34,6 +22,9 @@ const SUBJECT_CLASSES = {
     basketball: [430],
     // A small soccer ball is also taken for a volleyball.
     soccerBall: [805, 890],
+    // Bobsled and snowmobile
+    sled: [450, 802],
+    skis: [795],
     // Bobsled, dogsled, ski, ski mask, snowmobile and snowplow
     winter: [450, 537, 795, 796, 802, 803],
     dress: GARMENT_CLASSES.dress,
@@ -52,13 +43,5 @@ export async function identifySubject(runner, layers, { silhouette, isDistinct }
 
 /** Returns 'dog' or 'cat' if the subject surely is one. */
 export const findPetKind = (classes) => ['dog', 'cat'].find((kind) => classes[kind] > 0.7);
-
-/** Returns the key in SMALL_PET_CLASSES of the subject, or null. ImageNet lacks most parrots, but their heads are alike. */
-export function findSmallPetSpecies({ classes, animals }) {
-    if (animals.some(({ topClass }) => SMALL_PET_CLASSES.parrot.includes(topClass))) {
-        return 'parrot';
-    }
-    return Object.keys(SMALL_PET_CLASSES).find((name) => classes[name] > 0.8) ?? null;
-}
 
 export const showsDaisies = ({ classes, faces }) => classes.daisy > 0.8 && faces.length === 0;

@@ -16,7 +16,13 @@ const measureHead = ({ eyes, size }) => ({
 
 /** True if a rough subject is one sharp dog or cat from the front, with all of its head, and little of its body. */
 export function canBePetPortrait({ pets, faces, silhouette }, [photo, closeUp = photo]) {
-    if (faces.length > 0 || pets.length !== 1 || pets[0].isGuessed || pets[0].eyes.length < 2) {
+    if (
+        faces.length > 0 ||
+        pets.length !== 1 ||
+        pets[0].isGuessed ||
+        pets[0].breed.species ||
+        pets[0].eyes.length < 2
+    ) {
         return false;
     }
     const { bridge, size } = measureHead(pets[0]);

@@ -1,8 +1,9 @@
-import { containsPoint, getBounds, getSignedArea } from '../../../../src/graphics/drawing/curves';
+import { containsPoint, getBounds } from '../../../../src/graphics/drawing/curves';
 import { createEllipse, movePoint } from '../../../../src/graphics/drawing/shapes';
 import { arrangeFamily } from '../../../../src/graphics/lineArt/cartoons/arrangeFamily';
 import { createFaceSpace } from '../../../../src/graphics/lineArt/featureKit/faceSpace';
-import { createResults, SPACE } from './people/childSteps';
+import { BREEDS } from '../../../../src/graphics/subject/classes/breeds';
+import { BLANK_RENDERER, countShapes, createResults, SPACE } from './people/childSteps';
 
 const HANGING_ARMS = [-1, 1].map((side) => [0, 100, 200].map((y) => ({ x: side * (65 + y / 5), y })));
 
@@ -12,7 +13,6 @@ const getSpace = ({ faces: [{ space }] }) =>
     createFaceSpace({ origin: movePoint(space.origin, 0, 95 * space.scale), down: SPACE.down, scale: space.scale });
 const measureBounds = (cartoon) => getBounds(cartoon.silhouette.flat().map(getSpace(cartoon).fromPicture));
 const coversPoint = (cartoon, x, y) => containsPoint(cartoon.silhouette, getSpace(cartoon).toPicture({ x, y }));
-const countShapes = ({ silhouette }) => silhouette.filter((contour) => getSignedArea(contour) > 0).length;
 const locateFaces = (cartoon) => cartoon.faces.map(({ space }) => getSpace(cartoon).fromPicture(space.origin));
 
 test('draws a child as one closed shape', () => {
@@ -69,7 +69,9 @@ describe('props', () => {
 });
 
 test('draws a small pet beside its child', () => {
-    expect(countShapes(arrangeChild({ classes: { rabbit: 1 } }))).toBe(2);
+    const rabbit = { breed: BREEDS.rabbit, center: { x: 1800, y: 1800 }, size: 100 };
+
+    expect(countShapes(arrangeFamily(createResults({ animals: [rabbit] }), BLANK_RENDERER))).toBe(2);
 });
 
 describe('two people', () => {
@@ -113,11 +115,18 @@ describe('an adult with a baby', () => {
         expect(y).toBeGreaterThan(0);
     });
 
-    test('holds it upright at the shoulder if its face is higher', () => {
-        const { x, y } = locateBaby({ x: 300, y: -190 });
+    test('carries it on one arm if their faces are level', () => {
+        const { x, y } = locateBaby({ x: 130, y: -90 });
 
         expect(x).toBeGreaterThan(60);
-        expect(y).toBeLessThan(-20);
+        expect(y).toBeGreaterThan(-60);
+    });
+
+    test('lifts it if its face is higher', () => {
+        const { x, y } = locateBaby({ x: 300, y: -190 });
+
+        expect(x).toBeGreaterThan(100);
+        expect(y).toBeLessThan(-120);
     });
 });
 

@@ -24,6 +24,7 @@ export const LYING_BODY = createEllipse({ x: 75, y: 45 }, 115, 60, 60);
 export const createPet = ({ x = 0, isCat = false, traits, breed } = {}) => ({
     eyes: [-20, 20].map((offset) => toPicture({ x: x + offset, y: 0 })),
     nose: toPicture({ x, y: 26 }),
+    center: toPicture({ x, y: 9 }),
     size: 36 * UNIT,
     angle: 0,
     eyeEvidences: [4, 4],

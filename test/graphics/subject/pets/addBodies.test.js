@@ -9,7 +9,7 @@ test('guesses a head for a body without one', () => {
 });
 
 test('gives a head the body around it', () => {
-    expect(addBodies([HEAD], [CAT], PHOTO_RECT)).toEqual([{ ...HEAD, bodyRect: CAT.bounds }]);
+    expect(addBodies([HEAD], [CAT], PHOTO_RECT)).toEqual([{ ...HEAD, body: CAT, bodyRect: CAT.bounds }]);
 });
 
 test('counts a body that is taken for both a cat and a dog once', () => {
@@ -21,6 +21,16 @@ test.each([
     [12, 'dog'],
 ])('takes the head of a dog with the score %s on the body of a cat for a %s', (score, expected) => {
     expect(addBodies([{ ...HEAD, kind: 'dog', score }], [CAT], PHOTO_RECT)[0].kind).toBe(expected);
+});
+
+test('guesses heads for at most three of a herd', () => {
+    const herd = [0, 200, 400, 600, 800].map((x) => ({
+        kind: 'sheep',
+        score: 0.6,
+        bounds: { x, y: 0, width: 200, height: 200 },
+    }));
+
+    expect(addBodies([], herd, PHOTO_RECT)).toHaveLength(3);
 });
 
 test('leaves out a faceless pet in the background', () => {

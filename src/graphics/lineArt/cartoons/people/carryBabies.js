@@ -1,15 +1,16 @@
 import { isBaby, isChild } from '../../../subject/classes/classifyFaces';
 import { FACE_SIZE, SIDES } from '../../featureKit/faceSpace';
 import { orderArms } from '../figure';
-import { GESTURES } from './body/gestures';
-import { reachPoint } from './body/limb';
+import { fitGesture, GESTURES } from './body/gestures';
+import { locatePalm, reachPoint } from './body/limb';
 import { STANCES } from './body/stances';
+import { listTurnedGestures } from './body/turned/gestures';
 
-/** In face sizes, how far a baby's face lies above that of an adult who carries or lifts it. */
-const MIN_RISES = { carried: -1.6, lifted: 0.6 };
+/** In face sizes, how far a child's face lies above that of an adult who holds it in each way. */
+const MIN_RISES = { cradled: -1.6, carried: -0.8, lifted: 0.6 };
+const MAX_CARRIED_MATURITY = 0.4;
 
-// Both return the `placement` of a baby on the right of an adult of `build`, and the gestures of the left and the right
-// arms.
+// Each returns the fields of the plans of an `adult` of `build` and of the `child` on their right.
 
 function planCradle(build) {
     const { shoulderX, torsoLength } = build;
@@ -19,77 +20,103 @@ function planCradle(build) {
         front: 'forearm',
     });
     return {
-        placement: { x: 14, y: 0.5 * torsoLength, angle: 22, scale: 0.7 },
-        gestures: [holdAt(0.85, 0.82), holdAt(0.7, 0.68)],
+        adult: { stance: STANCES.standing, gestures: [holdAt(0.85, 0.82), holdAt(0.7, 0.68)] },
+        child: {
+            stance: STANCES.sitting,
+            gestures: [GESTURES.resting, GESTURES.resting],
+            swaddleLength: 0.75,
+            placement: { x: 14, y: 0.5 * torsoLength, angle: 22, scale: 0.7 },
+        },
     };
 }
 
-/** Two short arms cannot lift a baby past a large head, so they hold it high on the chest. */
-function planLift(build) {
-    const { shoulderX, armBoneLength } = build;
+/** The child sits on one forearm, and faces the adult. */
+function planCarry(build, childBuild) {
+    const { shoulderX, torsoLength } = build;
+    const scale = 0.82;
+    const seatY = 0.86 * torsoLength;
+    const placement = { x: shoulderX + 40, y: seatY - scale * (childBuild.torsoLength + 28), angle: 0, scale };
     return {
-        placement: { x: shoulderX + 30, y: 26, angle: 8, scale: 0.8 },
-        gestures: [
-            {
-                angles: reachPoint({ x: shoulderX - 1.25 * armBoneLength, y: 84 }, build),
-                hand: 'relaxed',
-                front: 'arm',
-            },
-            {
-                angles: reachPoint({ x: shoulderX + 58, y: 98 }, build),
-                wristAngle: -30,
-                hand: 'relaxed',
-                front: 'hand',
-            },
-        ],
+        adult: {
+            stance: STANCES.standing,
+            gestures: [
+                fitGesture(GESTURES.resting, build),
+                {
+                    angles: reachPoint({ x: placement.x + 14, y: seatY - 4 }, build),
+                    wristAngle: -70,
+                    hand: 'relaxed',
+                    front: 'hand',
+                },
+            ],
+        },
+        child: { stance: STANCES.carried, gestures: listTurnedGestures(STANCES.carried, childBuild), placement },
+    };
+}
+
+function planLift(build, childBuild) {
+    const gestures = listTurnedGestures(STANCES.lifting, build);
+    const palm = locatePalm(gestures[0], build);
+    return {
+        adult: { stance: STANCES.lifting, gestures },
+        child: {
+            stance: STANCES.flying,
+            gestures: listTurnedGestures(STANCES.flying, childBuild),
+            placement: { x: -palm.x - 2, y: palm.y - 40, angle: 0, scale: 0.8 },
+        },
     };
 }
 
 const measureRise = ({ head: { space } }, adult) =>
     (adult.head.space.origin.y - space.origin.y) / (FACE_SIZE * adult.head.space.scale);
 
-function addBaby(plan, babyPlan, side) {
-    const isLifted = measureRise(babyPlan.person, plan.person) > MIN_RISES.lifted;
-    const { placement, gestures } = (isLifted ? planLift : planCradle)(plan.build);
+/** Returns the function that plans how an adult holds the child on their `side`, or undefined if they do not. */
+function choosePlanner(plan, { person, hasProp }, side) {
+    if (!plan || plan.carriedPlan || isChild(plan.person) || [plan.person, person].some(({ look }) => look.activity)) {
+        return undefined;
+    }
+    const rise = measureRise(person, plan.person);
+    const isTouching = person.isTouching[side < 0 ? 1 : 0];
+    const planners = [
+        isBaby(person) && rise > MIN_RISES.lifted && planLift,
+        isBaby(person) && isTouching && rise > MIN_RISES.cradled && rise < MIN_RISES.carried / 2 && planCradle,
+        person.maturity < MAX_CARRIED_MATURITY && !hasProp && isTouching && rise > MIN_RISES.carried && planCarry,
+    ];
+    return planners.find(Boolean);
+}
+
+function addChild(plan, childPlan, side) {
+    const { adult, child } = choosePlanner(plan, childPlan, side)(plan.build, childPlan.build);
+    const { x, angle } = child.placement;
+    const sharedFields = { backdrop: [], held: [], lean: 0, isChestHidden: true };
     return {
         ...plan,
-        stance: STANCES.standing,
+        ...sharedFields,
+        stance: adult.stance,
         heading: side,
-        backdrop: [],
-        lean: 0,
-        gestures: orderArms(gestures, side),
-        isChestHidden: true,
-        ...(isLifted && { headTilt: -8 * side }),
-        layersBeside: babyPlan.layersBeside,
+        headTilt: (adult.stance.isTurned ? -12 : 5) * side,
+        gestures: orderArms(adult.gestures, side),
+        layersBeside: childPlan.layersBeside,
         carriedPlan: {
-            ...babyPlan,
-            stance: STANCES.perching,
-            lean: 0,
-            swaddleLength: isLifted ? 0 : 0.75,
-            backdrop: [],
-            held: [],
-            headTilt: 0,
-            gestures: orderArms([GESTURES.reaching, GESTURES.cheering], side),
-            placement: { ...placement, x: side * placement.x, angle: side * placement.angle },
+            ...childPlan,
+            ...sharedFields,
+            swaddleLength: 0,
+            ...child,
+            heading: -side,
+            headTilt: child.swaddleLength ? 0 : 6 * side,
+            gestures: orderArms(child.gestures, -side),
+            placement: { ...child.placement, x: side * x, angle: side * angle },
         },
     };
 }
 
-/** Returns `plans` with each baby who is as high as an adult beside them as that adult's `carriedPlan`. */
+/** Returns `plans` with each small child who is as high as an adult beside them as that adult's `carriedPlan`. */
 export function carryBabies(plans) {
-    const canCarry = (adult, { person }, side) =>
-        Boolean(adult) &&
-        !adult.carriedPlan &&
-        !isChild(adult.person) &&
-        isBaby(person) &&
-        measureRise(person, adult.person) >
-            (person.isTouching[side < 0 ? 1 : 0] ? MIN_RISES.carried : MIN_RISES.lifted);
     const remainingPlans = [...plans];
-    for (const babyPlan of plans) {
-        const index = remainingPlans.indexOf(babyPlan);
-        const side = SIDES.find((sign) => canCarry(remainingPlans[index - sign], babyPlan, sign));
+    for (const childPlan of plans) {
+        const index = remainingPlans.indexOf(childPlan);
+        const side = SIDES.find((sign) => choosePlanner(remainingPlans[index - sign], childPlan, sign));
         if (side) {
-            remainingPlans[index - side] = addBaby(remainingPlans[index - side], babyPlan, side);
+            remainingPlans[index - side] = addChild(remainingPlans[index - side], childPlan, side);
             remainingPlans.splice(index, 1);
         }
     }

@@ -6,10 +6,19 @@ import { drawSwaddle } from './body/swaddle';
 import { drawHead } from './head';
 import { placeHead } from './head/placeHead';
 
+/** Somebody who is seen from the side looks ahead, with any ponytail behind them. */
+const lookAhead = ({ likeness, hairstyle }, heading) => ({
+    likeness: { ...likeness, turn: heading * Math.max(0.6, heading * likeness.turn) },
+    hairstyle: { ...hairstyle, side: -heading },
+});
+
 /** Returns the figure (see figure.js) of a `plan` of planGroup.js, in the space of builds.js. */
 export function drawPerson(plan) {
-    const { person, build, gestures, heading, lean, carriedPlan, backdrop = [], held = [] } = plan;
-    const head = placeHead(drawHead(person), person, { neckLength: build.neckLength, tilt: plan.headTilt });
+    const { person, build, stance, gestures, heading, lean, carriedPlan, backdrop = [], held = [] } = plan;
+    const head = placeHead(drawHead({ ...person, ...(stance.isTurned && lookAhead(person, heading)) }), person, {
+        neckLength: build.neckLength,
+        tilt: plan.headTilt,
+    });
     const turnBody = (layers) => (heading < 0 ? mapLayers(layers, ({ x, y }) => ({ x: -x, y })) : layers);
     const carried = carriedPlan ? placeFigure(drawPerson(carriedPlan), carriedPlan.placement).layers : [];
     const { trunk, frontArms } = plan.swaddleLength

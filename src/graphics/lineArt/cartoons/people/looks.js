@@ -2,6 +2,7 @@
 import { isBaby, isChild } from '../../../subject/classes/classifyFaces';
 import { createStockHairdo } from '../portraits/hair/hairdo';
 import { hasSkirt } from './body/skirt';
+import { STANCES } from './body/stances';
 import { PLAIN_GLASSES } from './features/glasses';
 
 const MATURITIES = { baby: 0.05, child: 0.45, adult: 1 };
@@ -20,6 +21,11 @@ export const HAIRSTYLES = {
     puffs: { cut: 'smooth', hairline: 'pulledBack', tie: 'puffs' },
     braids: { cut: 'smooth', hairline: 'centerParting', tie: 'braids' },
     bun: { cut: 'smooth', hairline: 'pulledBack', tie: 'bun' },
+    cornrows: { cut: 'smooth', hairline: 'pulledBack', braiding: 'cornrows' },
+    boxBraids: { cut: 'smooth', hairline: 'centerParting', braiding: 'boxBraids' },
+    locs: { cut: 'smooth', hairline: 'centerParting', braiding: 'locs' },
+    headWrap: { cut: 'smooth', hairline: 'pulledBack', hat: 'headWrap' },
+    hijab: { cut: 'smooth', hairline: 'pulledBack', hat: 'veil' },
     bald: { cut: 'bald', hairline: 'bald' },
 };
 
@@ -35,12 +41,21 @@ export function chooseFemininity(femininity, { hair }) {
     if (hair === 'short' || hair === 'buzz') {
         return Math.min(femininity, -1);
     }
-    return HAIRSTYLES[hair]?.tie ? Math.max(femininity, 1) : femininity;
+    return HAIRSTYLES[hair]?.tie || ['boxBraids', 'hijab'].includes(hair) ? Math.max(femininity, 1) : femininity;
 }
 
-/** Returns a result of measureGroup.js with the hair, the legwear, the hat and the glasses of its `look`. */
+/** An `activity` is a stance or a prop. */
+function chooseProp({ prop, look: { activity, hasProp = true } }) {
+    if (activity) {
+        return activity in STANCES ? null : activity;
+    }
+    return hasProp ? prop : null;
+}
+
+/** Returns a result of measureGroup.js with the hair, the prop, the legwear, the hat and the glasses of its `look`. */
 export function applyLook(person) {
-    const { hairstyle, outfit, likeness, portrait, look } = person;
+    const { hairstyle, likeness, portrait, look } = person;
+    const outfit = { ...person.outfit, ...(look.hair === 'hijab' && { sleeves: 'long', legwear: 'trousers' }) };
     const {
         hair,
         legwear = outfit.legwear,
@@ -50,13 +65,15 @@ export function applyLook(person) {
     const chosenHairstyle = hair && { ...HAIRSTYLES[hair], side: hairstyle.side };
     return {
         ...person,
+        prop: chooseProp(person),
+        hasOwnProp: Boolean(person.prop),
         hairstyle: chosenHairstyle ?? hairstyle,
         portrait: portrait && hair ? { ...portrait, hairdo: createStockHairdo(chosenHairstyle) } : portrait,
         outfit: {
             ...outfit,
             legwear: legwear === 'skirt' && hasSkirt(outfit) ? outfit.legwear : legwear,
             outerwear: hasSkirt({ legwear }) ? null : outfit.outerwear,
-            hat: hasHat ? (outfit.hat ?? 'cap') : null,
+            hat: chosenHairstyle?.hat ?? (hasHat ? (outfit.hat ?? 'cap') : null),
         },
         likeness: { ...likeness, glasses: hasGlasses ? (likeness.glasses ?? PLAIN_GLASSES) : null },
     };
@@ -68,10 +85,11 @@ export function describeLook(person, isPortrait) {
     return {
         kind: 'person',
         hair: look.hair,
+        activity: look.activity,
         age: getAge(person),
         ...(!isPortrait && { legwear: hasSkirt(outfit) ? 'skirt' : outfit.legwear }),
-        hasHat: Boolean(outfit.hat),
+        ...(!person.hairstyle.hat && { hasHat: Boolean(outfit.hat) }),
         hasGlasses: Boolean(likeness.glasses),
-        ...(person.prop && !isPortrait && { hasProp: look.hasProp ?? true }),
+        ...(person.hasOwnProp && !look.activity && !isPortrait && { hasProp: look.hasProp ?? true }),
     };
 }

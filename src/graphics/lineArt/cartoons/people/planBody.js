@@ -1,12 +1,16 @@
 import { interpolateValues } from '../../../../utilities/math/series';
-import { isBaby, isChild } from '../../../subject/classes/classifyFaces';
+import { positionShape } from '../../../drawing/shapes';
+import { isChild } from '../../../subject/classes/classifyFaces';
+import { SIDES } from '../../featureKit/faceSpace';
 import { orderArms } from '../figure';
 import { createBuild } from './body/builds';
 import { chooseGestures, fitGesture, GESTURES } from './body/gestures';
 import { hasSkirt } from './body/skirt';
-import { chooseStance, STANCES } from './body/stances';
+import { STANCES } from './body/stances';
 import { drawBasket } from './body/swaddle';
-import { isSeatedInFront, readArms, readLegs } from './measuring/readLimbs';
+import { chooseTurnedArms, listTurnedGestures } from './body/turned/gestures';
+import { readArms } from './measuring/readLimbs';
+import { chooseSeatedStance, isSideways, readStance } from './measuring/readStance';
 import { drawBench } from './props/seats';
 
 /** The builds of the youngest and the oldest in a row that is cut off or whole. */
@@ -16,57 +20,37 @@ const MATURITY_RANGES = { cut: [0.08, 0.95], whole: [0.08, 0.85] };
 const SKIRT_CLEARANCE = 11;
 const HOLDING_ANGLES = [44, 150];
 
-/**
- * Returns the stance of somebody whom the pose model has seated on the ground. It also folds legs that are only hidden.
- */
-function chooseGroundStance(person) {
-    const { legs, maturity, outfit, isOnSubject } = person;
-    if (!isBaby(person) && !legs.some(([, knee]) => knee.isVisible && isOnSubject(knee))) {
-        return 'standing';
-    }
-    return maturity > 0.42 && !hasSkirt(outfit) ? 'crossLegged' : 'sitting';
-}
+const crossesChest = ({ front, angles: [, forearm] }) => front === 'shoulder' && forearm < -30;
 
-function refineStance(name, person) {
-    // A child who crouches has the same legs as on a seat, and gets no bench.
-    if (name === 'sitting' || (isChild(person) && (name === 'perching' || isSeatedInFront(person)))) {
-        return chooseGroundStance(person);
-    }
-    if (isSeatedInFront(person)) {
-        return 'perching';
-    }
-    // A foot that the photo cuts off is squeezed into it, as if it were raised.
-    const footCount = person.legs.filter(([, , ankle]) => ankle.isVisible).length;
-    if (name === 'perching' && footCount < 2) {
-        return 'standing';
-    }
-    // A baby who crawls or kneels has the legs of a runner.
-    if (name === 'running' && isBaby(person)) {
-        return 'sitting';
-    }
-    return name === 'running' && (footCount === 0 || person.isTouching.includes(true)) ? 'walking' : name;
-}
+/** Arms that are raised or spread show only from the front. */
+const hasOpenArms = (person) =>
+    readArms(person).every((arm, index) => arm && arm[2].y < 1.3 && (arm[2].y < -0.8 || SIDES[index] * arm[2].x > 0.5));
 
-function readStance(person) {
-    // The pose model also finds legs for a baby who lies in a seat, and takes those of a neighbor.
-    const hasSureLegs =
-        !(isBaby(person) || person.isTouching.includes(true)) ||
-        person.legs.every(
-            ([, , ankle]) => ankle.isVisible || (person.isOnSubject(ankle) && !person.isTouching.includes(true)),
-        );
-    const legs = hasSureLegs && readLegs(person);
-    const { name, heading = 1 } = legs ? chooseStance(legs) : { name: isBaby(person) ? 'sitting' : 'standing' };
-    const { turn } = person.likeness;
-    return {
-        stance: STANCES[refineStance(name, person)],
-        heading: Math.abs(turn) > 0.6 ? Math.sign(turn) : heading,
-    };
+/** A look's `activity` can name a stance. */
+function chooseStance(person, isCut) {
+    const { name, heading } = readStance(person);
+    const { activity } = person.look;
+    if (activity in STANCES) {
+        return { stance: STANCES[activity === 'sitting' ? chooseSeatedStance(person) : activity], heading };
+    }
+    if (!isCut && name !== 'standing' && name !== 'walking') {
+        return { stance: STANCES[name], heading };
+    }
+    const canTurn = !hasOpenArms(person) && !person.heldThing?.shape && person.outfit.hat !== 'veil';
+    const isWalking = !isCut && name === 'walking';
+    const frontName = isWalking ? 'straddling' : 'standing';
+    const turnedName = isWalking ? 'walking' : 'facing';
+    return { stance: STANCES[canTurn && (isWalking || isSideways(person)) ? turnedName : frontName], heading };
 }
 
 function planGestures(person, { stance, heading, build }) {
     const arms = readArms(person);
-    if (stance.gestures) {
-        return orderArms(stance.gestures, heading);
+    if (stance.isTurned) {
+        const forwardArms = arms.map((arm) => arm && positionShape(arm, arm[0], heading));
+        return orderArms(listTurnedGestures(stance, build, stance.arms ?? chooseTurnedArms(forwardArms)), heading);
+    }
+    if (stance === STANCES.jumping) {
+        return [GESTURES.spread, GESTURES.stretching];
     }
     // A veil hides the arms down to the elbows.
     if (person.outfit.hat === 'veil') {
@@ -94,8 +78,7 @@ function planGestures(person, { stance, heading, build }) {
 export function planBody(person, isCut) {
     const { outfit, maturity, isFeminine, heldThing, likeness } = person;
     const build = createBuild(interpolateValues(...MATURITY_RANGES[isCut ? 'cut' : 'whole'], maturity), isFeminine);
-    const { stance: ownStance, heading } = readStance(person);
-    const stance = isCut ? STANCES.standing : ownStance;
+    const { stance, heading } = chooseStance(person, isCut);
     const freeGestures = planGestures(person, { stance, heading, build });
     return {
         person,
@@ -104,13 +87,16 @@ export function planBody(person, isCut) {
         stance,
         heading,
         gestures: freeGestures.map((gesture, index) =>
-            heldThing?.shape && heldThing.armIndex === index
+            heldThing?.shape && heldThing.armIndex === index && !stance.isTurned
                 ? { angles: HOLDING_ANGLES, hand: heldThing.shape }
                 : gesture,
         ),
         lean: heading * (stance.lean ?? 0),
         backdrop: stance === STANCES.perching ? [drawBench(build)] : [],
-        isChestHidden: outfit.hat === 'scarf' || (person.hairstyle.length > 70 && outfit.pattern === 'plain'),
+        isChestHidden:
+            freeGestures.some(crossesChest) ||
+            outfit.hat === 'scarf' ||
+            (person.hairstyle.length > 70 && outfit.pattern === 'plain'),
         ...(likeness.eyeState === 'asleep' && {
             swaddleLength: 1,
             stance: STANCES.sitting,

@@ -16,7 +16,10 @@ export function planGroup(people, { canCut }) {
     const wholePlans = planPeople(false);
     // A child is short enough to gain the legs that the photo cuts off.
     const isCut =
-        canCut && wholePlans.every(({ person, isGrounded }) => !isChild(person) && !showsFoot(person) && !isGrounded);
+        canCut &&
+        wholePlans.every(
+            ({ person, isGrounded }) => !isChild(person) && !showsFoot(person) && !isGrounded && !person.look.activity,
+        );
     const plans = joinHands(isCut ? planPeople(true) : wholePlans);
     const hidesHips = people.length === 1 && !people[0].legs.some(([hip]) => people[0].isInPicture(hip));
     return { plans, cut: isCut ? CUTS[hidesHips ? 'waist' : 'thighs'] : null };

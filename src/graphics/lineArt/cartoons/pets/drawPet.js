@@ -1,16 +1,26 @@
+import { SIDES } from '../../featureKit/faceSpace';
 import { createPlacer, createPlainFigure, mapLayers } from '../figure';
+import { SPECIES } from '../species';
 import { drawBody } from './body';
 import { drawHead } from './head';
 
 /** Where a head turns on its neck, below its eyes. */
 const PIVOT_Y = 30;
+const CROWN_Y = -58;
 
-/** Returns the figure (see figure.js) of a `pet` of measuring/describePets.js. */
+/** Returns the figure (see figure.js) of a `pet` of measuring/describePets.js. Its `palms` are where it is patted. */
 export function drawPet(pet) {
+    if (pet.species) {
+        const layers = SPECIES[pet.species].drawLayers(pet);
+        return createPlainFigure(mapLayers(layers, ({ x, y }) => ({ x: -pet.rumpSide * x, y })));
+    }
     const tiltPoint = createPlacer({ y: PIVOT_Y, angle: pet.headTilt });
     const layers = [
         ...mapLayers(drawBody(pet), ({ x, y }) => ({ x: pet.rumpSide * x, y })),
         ...mapLayers(drawHead(pet), ({ x, y }) => tiltPoint({ x, y: y - PIVOT_Y })),
     ];
-    return createPlainFigure(layers);
+    return {
+        ...createPlainFigure(layers),
+        palms: SIDES.map((side) => tiltPoint({ x: 12 * side, y: CROWN_Y - PIVOT_Y })),
+    };
 }

@@ -2,12 +2,13 @@
 import { clamp } from '../../../../utilities/clamp';
 import { getArea } from '../../../photo/rects';
 import { placeFigure } from '../figure';
+import { SPECIES } from '../species';
 import { drawPet } from './drawPet';
 
 /** Beside people, by a pet's build. */
 const USUAL_SCALES = { small: 0.68, stocky: 0.7, low: 0.7, medium: 0.76, broad: 0.76, large: 0.84 };
 /** Of its usual scale, for a pet that the photo shows smaller than its company. */
-const MIN_SCALE_SHARE = 0.65;
+const MIN_SCALE_SHARE = 0.72;
 
 function measureScale(pet, pets, people) {
     const personRect = people[0]?.detectedFace.bodyRect;
@@ -15,13 +16,18 @@ function measureScale(pet, pets, people) {
         personRect && pet.bodyRect
             ? 1.6 * Math.sqrt(getArea(pet.bodyRect) / getArea(personRect))
             : pet.headSize / Math.max(...pets.map(({ headSize }) => headSize));
-    return USUAL_SCALES[pet.build] * clamp(share, MIN_SCALE_SHARE, 1);
+    return (SPECIES[pet.species]?.scale ?? USUAL_SCALES[pet.build]) * clamp(share, MIN_SCALE_SHARE, 1);
 }
 
 function seatPet(pet, rowIndex, rowLength, isBesidePeople) {
     const isAtEnd = rowIndex === 0 || rowIndex === rowLength - 1;
     const posture = pet.look.posture ?? (isAtEnd && !isBesidePeople ? 'sitting' : 'upright');
-    return { ...pet, posture, rumpSide: rowIndex === 0 ? -1 : 1, hidesTail: posture === 'upright' && !isAtEnd };
+    return {
+        ...pet,
+        posture,
+        rumpSide: rowIndex < (rowLength - 1) / 2 ? -1 : 1,
+        hidesTail: posture === 'upright' && !isAtEnd,
+    };
 }
 
 /** Returns `pets` in their postures as `drawnPets`, and their figures that go to the `left` and to the `right` of `people`. */

@@ -1,8 +1,16 @@
 // Applies the looks of utilities/create/looks.js, which the user chooses, over what was read from the photo.
+import { SPECIES } from '../species';
 
-/** Returns a `pet` with the posture, the pattern, the collar and the tongue of its `look`. */
+function choosePattern(pet, look) {
+    const { hasPatches = pet.pattern === 'patches', pattern = pet.pattern } = look;
+    const speciesPattern = hasPatches ? 'patches' : 'plain';
+    return pet.species ? speciesPattern : pattern;
+}
+
+/** Returns a `pet` with the posture, the pattern, the collar, the horns and the tongue of its `look`. */
 export function applyPetLook(pet, look) {
-    const { posture = pet.posture, pattern = pet.pattern, hasCollar = pet.hasCollar, isPanting = pet.isPanting } = look;
+    const { posture = pet.posture, hasCollar = pet.hasCollar, isPanting = pet.isPanting } = look;
+    const pattern = choosePattern(pet, look);
     const plainFace = pet.face === 'stripes' ? 'plain' : pet.face;
     const isTabby = pet.isCat && ['stripes', 'spots'].includes(pattern);
     return {
@@ -10,14 +18,27 @@ export function applyPetLook(pet, look) {
         posture,
         pattern,
         hasCollar,
+        hasHorns: look.hasHorns ?? pet.hasHorns,
         isPanting: isPanting && !pet.isCat,
         face: isTabby ? 'stripes' : plainFace,
         look,
     };
 }
 
+function describeSpeciesLook({ species, pattern, hasHorns }) {
+    const { canHavePatches, canHaveHorns } = SPECIES[species];
+    return {
+        ...(canHavePatches && { hasPatches: pattern === 'patches' }),
+        ...(canHaveHorns && { hasHorns: Boolean(hasHorns) }),
+    };
+}
+
 /** Returns the look with which a pet is drawn. Its `breed` is undefined unless the user chose it. */
-export function describePetLook({ look, isCat, posture, pattern, hasCollar, isPanting }, isPortrait) {
+export function describePetLook(pet, isPortrait) {
+    const { look, isCat, posture, pattern, hasCollar, isPanting } = pet;
+    if (pet.species) {
+        return { kind: 'pet', breed: look.breed, ...describeSpeciesLook(pet) };
+    }
     return {
         kind: 'pet',
         breed: look.breed,

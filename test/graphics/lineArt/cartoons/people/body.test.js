@@ -10,7 +10,11 @@ import {
     GESTURES,
 } from '../../../../../src/graphics/lineArt/cartoons/people/body/gestures';
 import { bendLimb } from '../../../../../src/graphics/lineArt/cartoons/people/body/limb';
-import { chooseStance, STANCES } from '../../../../../src/graphics/lineArt/cartoons/people/body/stances';
+import { STANCES } from '../../../../../src/graphics/lineArt/cartoons/people/body/stances';
+import {
+    chooseTurnedArms,
+    listTurnedGestures,
+} from '../../../../../src/graphics/lineArt/cartoons/people/body/turned/gestures';
 import { applyStyle } from '../../../../../src/graphics/lineArt/layers';
 import { labelPaperAreas } from '../../../../support/paperAreas';
 
@@ -75,16 +79,6 @@ test('draws only one of two folded arms across the belly', () => {
     expect(gestures.filter(({ front }) => front)).toHaveLength(1);
 });
 
-test.each([
-    ['standing', [-3, 0], [3, 0]],
-    ['running', [-10, -75], [35, 5]],
-    ['jumping', [10, -70], [20, -60]],
-    ['sitting', [-80, -80], [80, 80]],
-    ['perching', [-60, 0], [60, 0]],
-])('draws legs %s at the angles %j and %j', (name, left, right) => {
-    expect(chooseStance([left, right].map(createLimb)).name).toBe(name);
-});
-
 test('gives each part of a child a fill of its own', () => {
     const { getArea } = renderBody(CHILD);
     const points = {
@@ -97,6 +91,14 @@ test('gives each part of a child a fill of its own', () => {
         shorts: [16, 130],
         leg: [26, 190],
     };
+
+    expect(new Set([0, ...Object.values(points).map(getArea)]).size).toBe(1 + Object.keys(points).length);
+});
+
+test('gives each part of a child who is seen from the side a fill of its own', () => {
+    const stance = STANCES.running;
+    const { getArea } = renderBody({ ...CHILD, stance, gestures: listTurnedGestures(stance, BUILD) });
+    const points = { paper: [150, 300], shirt: [-20, 88], nearArm: [-62, 60], shorts: [-44, 130], nearLeg: [-66, 172] };
 
     expect(new Set([0, ...Object.values(points).map(getArea)]).size).toBe(1 + Object.keys(points).length);
 });
@@ -128,13 +130,17 @@ test('joins all limbs to the torso, in any pose and outfit', () => {
         pattern: fc.constantFrom('plain', 'stripes', 'checks', 'dots', 'flowers', 'star', 'heart'),
     });
 
-    function isOneShape(arms, legs, outfit, maturityPercent) {
+    function isOneShape(arms, stance, outfit, maturityPercent) {
         const build = createBuild(maturityPercent / 100);
-        const stance = STANCES[chooseStance(legs).name];
-        const gestures = chooseGestures(arms, build, { isSeated: stance.lap === 'open', armDrop: build.armDrop });
+        const gestures = stance.isTurned
+            ? listTurnedGestures(stance, build, stance.arms ?? chooseTurnedArms(arms))
+            : chooseGestures(arms, build, { isSeated: stance.lap === 'open', armDrop: build.armDrop });
         const { cover } = stackBody({ build, outfit, gestures, stance });
         return cover.filter((contour) => getSignedArea(contour) > 0).length === 1;
     }
 
-    fc.assert(fc.property(limbs, limbs, outfits, fc.nat(100), isOneShape), { seed: 12, numRuns: 40 });
+    fc.assert(fc.property(limbs, fc.constantFrom(...Object.values(STANCES)), outfits, fc.nat(100), isOneShape), {
+        seed: 12,
+        numRuns: 80,
+    });
 });

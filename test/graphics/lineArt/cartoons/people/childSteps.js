@@ -1,6 +1,7 @@
 // Positions are in the space of a person: from between the shoulders, with a face of 100.
 import { offsetPolyline, uniteContours } from '../../../../../src/graphics/drawing/clipping';
 import { indexRegion } from '../../../../../src/graphics/drawing/clipRegion';
+import { getSignedArea } from '../../../../../src/graphics/drawing/curves';
 import { createEllipse, createShape, positionShape } from '../../../../../src/graphics/drawing/shapes';
 import { createFaceSpace } from '../../../../../src/graphics/lineArt/featureKit/faceSpace';
 import { createSquare } from '../../../../../src/graphics/photo/rects';
@@ -28,6 +29,16 @@ const BODY = uniteContours([
     ),
     ...[...ARMS, ...LEGS].map((limb) => offsetPolyline(limb, 33)),
 ]);
+
+/** Renders nothing, and reads every image as black. */
+export const BLANK_RENDERER = {
+    resizeImage: () => null,
+    runShader: () => null,
+    blurImage: () => null,
+    readPixelMap: () => ({ width: 0, height: 0, data: [] }),
+};
+
+export const countShapes = ({ silhouette }) => silhouette.filter((contour) => getSignedArea(contour) > 0).length;
 
 /** Returns the pixel map whose channels are `getChannels(point)`. */
 function createMap(getChannels) {
@@ -64,6 +75,7 @@ export function createResults({
     classes = {},
     prop = null,
     otherHeads = [],
+    animals = [],
     isSkin = () => false,
     isHair = () => false,
     getLightness = () => 128,
@@ -104,7 +116,7 @@ export function createResults({
             furRegion: [],
             hands: [],
             pets: [],
-            animals: [],
+            animals,
         },
         size: { width: 800, height: 800 },
         pets: [],

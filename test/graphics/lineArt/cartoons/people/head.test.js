@@ -28,13 +28,16 @@ test('has a hairstyle for each that Adjust offers', () => {
 
 describe.each([0, 1])('on a head that is turned by %s', (turn) => {
     test.each(Object.keys(HAIRSTYLES).filter((hair) => hair !== 'bald'))('%s hair holds a fill of its own', (hair) => {
-        expect(countAreas([PAPER, CHEEK, { x: 24, y: -56 }], { hair, turn })).toBe(3);
+        // The usual point lies between two box braids.
+        const point = { x: 24, y: hair === 'boxBraids' ? -60 : -56 };
+
+        expect(countAreas([PAPER, CHEEK, point], { hair, turn })).toBe(3);
     });
 });
 
-test.each(['beanie', 'cap', 'sunHat', 'fedora', 'helmet', 'hood', 'scarf'])(
+test.each(['beanie', 'cap', 'sunHat', 'fedora', 'helmet', 'headWrap', 'hood', 'scarf'])(
     'a %s holds a fill apart from the face and the hair',
     (hat) => {
-        expect(countAreas([PAPER, CHEEK, { x: 55, y: 4 }, { x: 16, y: -76 }], { hair: 'long', hat })).toBe(4);
+        expect(countAreas([PAPER, CHEEK, { x: 55, y: 4 }, { x: 17, y: -77 }], { hair: 'long', hat })).toBe(4);
     },
 );

@@ -18,7 +18,7 @@ function drawSleeve(arm, { sleeves: length, pattern }, radius) {
 
 /** Returns the `layers` of a right arm in a `gesture` of gestures.js, and the `hand` among them. */
 export function drawArm(gesture, outfit, build) {
-    const { angles, hand, wristAngle = angles[1] } = gesture;
+    const { angles, hand, wristAngle = angles[1], isThumbOut = hand === 'spread' } = gesture;
     const { radius } = build;
     const { sleeves } = outfit;
     const arm = bendArm(gesture, build);
@@ -30,7 +30,7 @@ export function drawArm(gesture, outfit, build) {
         ...arm[2],
         angle: -wristAngle,
         scale: radius / HAND_RADIUS,
-        isMirrored: hand === 'spread',
+        isMirrored: isThumbOut,
     });
 
     return {

@@ -17,12 +17,16 @@ import { drawShoe } from './shoes';
 import { drawSkirt, hasSkirt } from './skirt';
 
 /** From the hip, in radii of the build. */
-const RADII = { skin: [1.3, 1.24, 1.06, 1.02, 0.74], shorts: [1.45, 1.5], trousers: [1.45, 1.42, 1.3, 1.22, 1.1] };
+export const LEG_RADII = {
+    skin: [1.3, 1.24, 1.06, 1.02, 0.74],
+    shorts: [1.45, 1.5],
+    trousers: [1.45, 1.42, 1.3, 1.22, 1.1],
+};
 
 // These are in tenths of a leg's radius. The pocket is from where the shirt's hem crosses the hip, and the laps of
 // legs that point at the viewer are from between the hips.
 const POCKET = 'M-13 0 Q-10 13 6 14.5';
-const OPEN_LAP = { edge: 'M0-10 H24 C40-8 54 4 52 20 C50 36 26 32 0 21', folds: 'M2 20 Q8 10 17 6' };
+const OPEN_LAP = { edge: 'M0-10 H26 C36-4 52 12 52 28 C50 44 28 44 18 32 Q10 22 0 22', notches: 'M24 4 Q12 10 9 25' };
 const CROSSED_LEG = {
     edge: 'M0-10 H24 C44-8 66-2 63 14 C60 28 14 38-20 46 L-26 27 Q-12 22 0 19',
     folds: 'M44 9 Q20 12-4 20',
@@ -30,7 +34,7 @@ const CROSSED_LEG = {
 };
 
 function outlineLeg(leg, name, radius) {
-    const radii = RADII[name].map((share) => share * radius);
+    const radii = LEG_RADII[name].map((share) => share * radius);
     return outlineTube(leg, radii);
 }
 
@@ -59,7 +63,7 @@ function drawTrousers(legs, legwear, { legRadius: radius, shoulderX, torsoLength
 export function drawLegs(stance, outfit, build) {
     const { legwear } = outfit;
     const { legRadius: radius, torsoLength, legBoneLength } = build;
-    const boneLength = stance.lap ? 2 * radius : (stance.legScale ?? 1) * legBoneLength;
+    const boneLength = stance.lap ? 2.25 * radius : (stance.legScale ?? 1) * legBoneLength;
     const legs = stance.legs.map(({ angles }, index) =>
         bendLimb({ x: SIDES[index] * build.hipX, y: torsoLength }, angles, boneLength),
     );

@@ -32,7 +32,8 @@ export function reachPoint(target, { shoulder, armBoneLength }, elbowSide = 1) {
 }
 
 /** Returns the joints of the right arm in a gesture. */
-export const bendArm = ({ angles }, { shoulder, armBoneLength }) => bendLimb(shoulder, angles, armBoneLength);
+export const bendArm = ({ angles, shoulder }, build) =>
+    bendLimb(shoulder ?? build.shoulder, angles, build.armBoneLength);
 
 export function locatePalm(gesture, build) {
     return moveToward(

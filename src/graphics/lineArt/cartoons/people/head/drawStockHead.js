@@ -11,7 +11,8 @@ import { createHeadWarp, drawEars, outlineJaw } from './headShape';
 function chooseHairline({ hairline }, hat) {
     // Only slivers of a short fringe would show under a brim.
     const isHidden = coversCrown(hat) && ['sweep', 'spikes', 'wisps'].includes(hairline);
-    return hat === 'veil' || isHidden ? 'pulledBack' : hairline;
+    const shownHairline = isHidden ? 'tufts' : hairline;
+    return hat === 'veil' ? 'pulledBack' : shownHairline;
 }
 
 const hidesEars = ({ cut, length }) => cut === 'loose' || (cut === 'curly' && length > 30);

@@ -14,6 +14,7 @@ import {
     parseLines,
     subtractFromLayer,
 } from '../../../layers';
+import { drawBraidedHair } from './braidedHair';
 import { drawStockHead } from './drawStockHead';
 import { coversCrown, drawHat, isWrapped } from './hats';
 import { drawBow, drawTiedHair } from './tiedHair';
@@ -48,16 +49,24 @@ function coverHair({ hair, fitPoint }, hat) {
     return coversCrown(hat) ? hair.map((layer) => subtractFromLayer(layer, crown)) : hair;
 }
 
+function braidHair(head, braiding) {
+    const [hair, nape] = Object.values(drawBraidedHair(braiding)).map((layers) =>
+        layers.map((layer) => mapLayer(layer, head.fitPoint)),
+    );
+    return { ...head, hair, nape, ears: braiding === 'cornrows' ? head.ears : [] };
+}
+
 /**
  * Adds what a person wears to their bare `head`. Returns the Layers that lie `back` and `front` of the body, and its
  * `neck`. The face still lacks its features.
  */
-export function drawHead(person, head = drawStockHead(person)) {
+export function drawHead(person, bareHead = drawStockHead(person)) {
     const {
         likeness,
         hairstyle,
         outfit: { hat },
     } = person;
+    const head = hairstyle.braiding ? braidHair(bareHead, hairstyle.braiding) : bareHead;
     const fitLayers = (layers) => layers.map((layer) => mapLayer(layer, head.fitPoint));
     const sweepLayers = (layers) =>
         fitLayers(layers.map((layer) => transformLayer(layer, { isMirrored: hairstyle.side < 0 })));

@@ -2,6 +2,7 @@ import { findBest } from '../../../../../utilities/math/series';
 import { indexRegion } from '../../../../drawing/clipRegion';
 import { getDistance } from '../../../../drawing/curves';
 import { isClassified } from '../../../../subject/classes/classifyFaces';
+import { isGuessedFromBody } from '../../../../subject/shouldRedraw';
 import { readFace } from '../../../faces/measuring/readFace';
 import { FACE_SIZE, SIDES } from '../../../featureKit/faceSpace';
 import { isClearFace, readPortrait } from '../../portraits/measuring/readPortrait';
@@ -36,7 +37,7 @@ function excludeBystanders(people) {
     const isAlike = ({ head: { space } }) =>
         space.scale > MIN_FACE_SHARE * scale && space.down.x * down.x + space.down.y * down.y > MIN_TILT_COSINE;
     const isCompanion = (person) => showsSkin(person) && (isAlike(person) || Boolean(person.detectedFace.bodyRect));
-    return people.filter((person) => person === main || isCompanion(person));
+    return people.filter((person) => person === main || isGuessedFromBody(person.detectedFace) || isCompanion(person));
 }
 
 function areTouching({ head: { space } }, other) {

@@ -31,6 +31,10 @@ export function readHat(person, { sleeves, legwear }) {
         return 'veil';
     }
     if (!hat) {
+        // A hat is missed on a small head, but in snow no hair then shows either.
+        if (garments.winter > 0.2 && person.hair.area < 8) {
+            return 'beanie';
+        }
         if (isWoman && garments.veil > 0.6 && hasClothBeside(person, [50, 62, 74, 86])) {
             return 'scarf';
         }

@@ -30,7 +30,7 @@ const SEAM_LISTERS = { soccerBall: listSoccerSeams, basketball: listBasketballSe
 
 /** Returns where a ball lies in front of a person of `build` in a `stance` of stances.js. */
 export const locateBall = ({ lap }, { torsoLength, legBoneLength, legRadius }) => ({
-    x: (lap ? 3 * legRadius : 1.15 * legBoneLength) + 4.4 * legRadius + RADIUS,
+    x: (lap ? 3 * legRadius : 1.25 * legBoneLength) + 4.4 * legRadius + RADIUS,
     y: torsoLength + (lap ? legRadius : 1.55 * legBoneLength),
 });
 

@@ -3,7 +3,15 @@ import { createRange } from '../../../../../utilities/math/series';
 import { createEllipse, createShape } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { drawBouquet } from '../../../flowers/bouquets';
-import { closeCurve, createLayer, drawSymmetricTemplate, drawTemplatePair, parseLines } from '../../../layers';
+import {
+    closeCurve,
+    createLayer,
+    createOverlay,
+    drawSymmetricTemplate,
+    drawTemplate,
+    drawTemplatePair,
+    parseLines,
+} from '../../../layers';
 
 const BUBBLES = [
     { x: 24, y: -82, radius: 17 },
@@ -25,6 +33,12 @@ const WRAPPER = { edge: 'M0-70 H40 L9 0 L17 34 Q8 39 0 39', folds: 'M14-52 L4-16
 const LEAF = { edge: 'M22-50 Q40-72 64-58 Q48-34 22-50', seams: 'M22-50 Q42-52 54-56' };
 // prettier-ignore
 const BLOSSOM_CENTERS = createShape([[-20, -122], [20, -122], [-42, -90], [42, -90], [-20, -62], [0, -92], [20, -62]]);
+const BALLOON = {
+    edge: 'M-3 30 C-44 14-30-34 0-34 C30-34 44 14 3 30 L7 38 H-7 Z',
+    folds: 'M-18-6 Q-17-20-6-24',
+};
+// prettier-ignore
+const BALLOON_CENTERS = createShape([[34, -206], [2, -160], [62, -146]]);
 
 const drawStick = (length) => drawSymmetricTemplate({ edge: `M0 ${-length} H3.5 V20 Q2 24 0 24` });
 
@@ -54,9 +68,16 @@ const drawFlowers = () => [
     ...drawBouquet(BLOSSOM_CENTERS, 32),
 ];
 
+function drawBalloons() {
+    const strings = BALLOON_CENTERS.map(({ x, y }) => `M0 10 Q${x / 4} ${y / 2} ${x} ${y + 36}`);
+    const balloons = BALLOON_CENTERS.map((center) => transformLayer(drawTemplate(BALLOON), center));
+    return [createOverlay(parseLines({ seams: strings.join('') })), ...balloons];
+}
+
 const tiltLayers = (layers, angle) => layers.map((layer) => transformLayer(layer, { angle }));
 
 export const HELD_THINGS = {
+    balloons: drawBalloons,
     bat: () => tiltLayers([drawSymmetricTemplate(BAT)], 16),
     bouquet: () => tiltLayers(drawFlowers(), 16),
     racket: () => tiltLayers(drawRacket(), 16),

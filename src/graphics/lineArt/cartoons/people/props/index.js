@@ -1,45 +1,82 @@
+import { movePoint } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { orderArms } from '../../figure';
 import { drawToy } from '../../toys/drawToy';
 import { fitGesture, GESTURES } from '../body/gestures';
 import { locatePalm } from '../body/limb';
 import { STANCES } from '../body/stances';
+import { listTurnedGestures } from '../body/turned/gestures';
+import { bendTurnedLegs } from '../body/turned/legs';
 import { showsKnee } from '../measuring/measurePerson';
+import { chooseSeatedStance } from '../measuring/readStance';
 import { drawBall, locateBall, locateBounce } from './balls';
+import { planBook } from './book';
 import { drawCake } from './cake';
 import { planGuitar } from './guitar';
 import { HELD_THINGS } from './heldThings';
-import { drawBicycle, drawSkateboard } from './rides';
+import {
+    drawBicycle,
+    drawMount,
+    drawScooter,
+    drawSkateboard,
+    drawSkiPole,
+    drawSkis,
+    drawSled,
+    drawSlide,
+} from './rides';
 import { drawBench, drawSwing } from './seats';
 
 const GRIPPING = { angles: [40, 122], hand: 'fist', wristAngle: 98 };
-const STEERING = { angles: [56, 78], hand: 'fist' };
 
 const isSeated = (stance) => Boolean(stance.lap) || stance === STANCES.perching;
 
 /** The panels of a jersey pass for a bib or a collar. */
 function dressAsPlayer({ person, outfit }) {
-    const legwear = showsKnee(person) ? outfit.legwear : 'shorts';
+    const legwear = showsKnee(person) || person.look.legwear ? outfit.legwear : 'shorts';
     return { ...outfit, legwear, collar: outfit.sleeves === 'none' ? 'none' : 'band', outerwear: null };
 }
 
+const planTurn = ({ build, heading }, stance) => ({
+    stance,
+    lean: 0,
+    isChestHidden: true,
+    gestures: orderArms(listTurnedGestures(stance, build), heading),
+});
+
 function planSoccer(plan, prop) {
-    const { build, heading, backdrop } = plan;
+    const { build, backdrop } = plan;
     const stance = plan.stance === STANCES.running || isSeated(plan.stance) ? plan.stance : STANCES.kicking;
     return {
-        stance,
+        ...(stance.isTurned && planTurn(plan, stance)),
         outfit: dressAsPlayer(plan),
-        gestures: orderArms(stance.gestures ?? [GESTURES.reaching, GESTURES.spread], heading),
-        lean: heading * (stance.lean ?? 0),
         backdrop: [...backdrop, drawBall(prop, locateBall(stance, build))],
     };
 }
 
+/** Returns the planner that puts a person in `stance` on what `drawRide` of rides.js draws. */
+const createRidePlanner =
+    (stance, drawRide, drawHeld = () => []) =>
+    (plan) => {
+        const { build, person } = plan;
+        const legs = bendTurnedLegs(stance, build);
+        const palm = locatePalm(listTurnedGestures(stance, build)[0], build);
+        const points = {
+            seat: movePoint(legs[0][0], 0.5 * build.legRadius, 1.35 * build.legRadius),
+            grip: { x: -palm.x, y: palm.y },
+            sole: movePoint(legs[legs.length - 1][2], 0, 1.9 * build.legRadius),
+        };
+        return { ...planTurn(plan, stance), backdrop: drawRide(points, build, person.mount), held: drawHeld(points) };
+    };
+
+/** Whoever holds something faces the viewer. */
+const faceViewer = (stance) => (stance.isTurned ? STANCES.standing : stance);
+
 function planBasketball(plan, prop) {
     const { stance, build, heading, backdrop } = plan;
     return {
+        stance: faceViewer(stance),
         outfit: dressAsPlayer(plan),
-        gestures: orderArms([stance.gestures?.[0] ?? GESTURES.reaching, GESTURES.spread], heading),
+        gestures: orderArms([GESTURES.reaching, GESTURES.spread], heading),
         backdrop: [...backdrop, drawBall(prop, locateBounce(locatePalm(GESTURES.spread, build)))],
     };
 }
@@ -48,6 +85,7 @@ function planHeldThing({ build, heading, stance, backdrop }, prop) {
     const gripping = { ...GRIPPING, angles: [34 - 4 * build.armDrop, 126] };
     const freeGesture = fitGesture(stance.lap === 'open' ? GESTURES.reaching : GESTURES.onHip, build);
     return {
+        stance: faceViewer(stance),
         gestures: orderArms([freeGesture, gripping], heading),
         backdrop: [
             ...backdrop,
@@ -75,11 +113,18 @@ const PLANNERS = {
         gestures: [GRIPPING, GRIPPING],
         backdrop: [drawSwing(locatePalm(GRIPPING, build).x, build)],
     }),
-    bicycle: ({ build, heading }) => ({
-        stance: STANCES.pedaling,
+    bicycle: createRidePlanner(STANCES.pedaling, drawBicycle),
+    scooter: createRidePlanner(STANCES.scooting, drawScooter),
+    sled: createRidePlanner(STANCES.sledding, drawSled),
+    skis: createRidePlanner(STANCES.skiing, drawSkis, drawSkiPole),
+    slide: createRidePlanner(STANCES.sliding, drawSlide),
+    horse: createRidePlanner(STANCES.riding, drawMount),
+    book: ({ build, person }) => ({
+        ...planBook(build),
+        stance: STANCES[chooseSeatedStance(person)],
         lean: 0,
-        gestures: orderArms([GESTURES.waving, STEERING], heading),
-        backdrop: drawBicycle(locatePalm(STEERING, build), build),
+        backdrop: [],
+        isChestHidden: true,
     }),
     skateboard: ({ build, heading }) => ({
         stance: STANCES.straddling,
@@ -88,7 +133,10 @@ const PLANNERS = {
         backdrop: drawSkateboard(build),
     }),
     cake: () => ({ layersBeside: drawCake() }),
-    teddy: () => ({ layersBeside: [transformLayer(drawToy({ hasNose: true, hasBow: true }), { scale: 0.5 })] }),
+    teddy: () => ({
+        layersBeside: [transformLayer(drawToy({ hasNose: true, hasBow: true, isPlush: true }), { scale: 0.62 })],
+    }),
+    balloons: planHeldThing,
     bat: planHeldThing,
     bouquet: planHeldThing,
     racket: planHeldThing,
@@ -99,8 +147,8 @@ const PLANNERS = {
 
 /** Returns a `plan` with the prop of its person, if any. A baby who sleeps plays with nothing. */
 export function addProp(plan) {
-    const { prop, look } = plan.person;
-    if (!prop || look.hasProp === false || plan.swaddleLength) {
+    const { prop } = plan.person;
+    if (!prop || plan.swaddleLength) {
         return plan;
     }
     return { ...plan, hasProp: true, isGrounded: prop !== 'bouquet', ...PLANNERS[prop](plan, prop) };

@@ -1,13 +1,16 @@
 import { clamp } from '../../../../../utilities/clamp';
 import { intersectContours } from '../../../../drawing/clipping';
 import { getBounds } from '../../../../drawing/curves';
+import { getBoundingRect, getCenter } from '../../../../photo/rects';
 import { BREEDS } from '../../../../subject/classes/breeds';
 import { measureBody } from '../../../pets/body/measureBody';
+import { EYE_DISTANCE } from '../../../pets/headSpace';
 import { findPinkArea } from '../../../pets/measureTongue';
 import { applyPetLook } from '../looks';
 import { readEars } from './readEars';
 import { readMarkings } from './readMarkings';
 import { readPosture } from './readPosture';
+import { readWhiteMarks } from './readWhiteMarks';
 
 const MAX_HEAD_TILT = 12;
 /** From the nose, in the space of pets/headSpace.js. What starts lower is a red collar. */
@@ -18,13 +21,13 @@ function showsTongue(head) {
     return Boolean(area) && getBounds(area.points).top - head.nose.y < MAX_TONGUE_DISTANCE;
 }
 
-function describePet(head, look, results, renderer) {
+function describeDogOrCat(head, look, results, renderer) {
     const { faces, furRegion, silhouette } = results.picture;
     const { isProfile, space } = head;
     const region = faces.length > 0 ? intersectContours(furRegion, silhouette) : silhouette;
     const body = measureBody(head, region, results, renderer);
     const breed = BREEDS[look.breed] ?? { ...head.breed, ears: readEars(head) };
-    const pet = {
+    return {
         ...breed,
         ...readMarkings(body, breed),
         ...readPosture(body),
@@ -35,15 +38,44 @@ function describePet(head, look, results, renderer) {
         headTilt: isProfile ? -8 * Math.sign(head.turn) : clamp(space.rollDegrees, -MAX_HEAD_TILT, MAX_HEAD_TILT),
         isPanting: showsTongue(head),
     };
-    return applyPetLook(pet, look);
+}
+
+/** A look can turn it into a dog or a cat, so it has their fields too. */
+function describeOtherAnimal(head, look, results, renderer) {
+    const { center, size, bodyRect } = head;
+    const marks = readWhiteMarks(head, results, renderer);
+    return {
+        ...(BREEDS[look.breed] ?? head.breed),
+        ...marks,
+        x: center.x,
+        bodyRect,
+        headSize: size / EYE_DISTANCE,
+        rumpSide: center.x < getCenter(bodyRect ?? getBoundingRect(results.picture.silhouette.flat())).x ? 1 : -1,
+        posture: 'sitting',
+        turn: 0,
+        headTilt: 0,
+        hasSocks: marks.face === 'blaze',
+        hasCollar: false,
+        isPanting: false,
+    };
 }
 
 /**
- * Returns the dogs and cats of the picture from left to right, as drawPet takes them: each has the traits of its breed
+ * Returns the animals of the picture from left to right, as drawPet takes them: each has the traits of its breed
  * (see subject/classes/breeds.js), its markings and its posture. `looks` are in the same order.
  */
 export function describePets(results, looks, renderer) {
-    return [...results.pets]
-        .sort((first, second) => first.space.origin.x - second.space.origin.x)
-        .map((head, index) => describePet(head, looks[index] ?? {}, results, renderer));
+    const { pets, animals } = results.picture;
+    const dogsAndCats = results.pets
+        .filter(({ breed }) => !breed.species)
+        .map((head) => ({ head, x: head.space.origin.x, describeAnimal: describeDogOrCat }));
+    const others = [...pets, ...animals]
+        .filter(({ breed }) => breed?.species)
+        .map((head) => ({ head, x: head.center.x, describeAnimal: describeOtherAnimal }));
+    return [...dogsAndCats, ...others]
+        .sort((first, second) => first.x - second.x)
+        .map(({ head, describeAnimal }, index) => {
+            const look = looks[index] ?? {};
+            return applyPetLook(describeAnimal(head, look, results, renderer), look);
+        });
 }

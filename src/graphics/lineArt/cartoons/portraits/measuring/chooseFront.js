@@ -16,6 +16,10 @@ function isCropped({ texture, sideThickness, drop, isShaved }, person) {
     return drop < 6 && isThin && ((isShaved && !isBaby(person)) || texture.coherence < 0.3);
 }
 
+/** Short coils and twists have the texture of a buzz cut, but stand high. */
+export const hasHighCoils = (hair, person) =>
+    isCropped(hair, person) && !hair.isShaved && hair.sideThickness > 6 && hair.topThickness > 26;
+
 /**
  * Returns the `front` of a hairdo for the `hair` of summarizeHair.js. Its `length` is 'short', 'tied', 'bob' or 'long'.
  */
@@ -26,7 +30,9 @@ export function chooseFront(hair, person, length) {
     const isCombedAside = !isBaby(person) && steepness < -0.1 && raggedness < 1.3 && texture.coherence > 0.38;
     const conditions = {
         bald: person.hairstyle.cut === 'bald' && (!isBaby(person) || (texture.area < 250 && drop < 5)),
-        curly: hasCurls(hair, person) && length !== 'tied' && !(length === 'long' && texture.straightness > 0.15),
+        curly:
+            (isUncovered && hasHighCoils(hair, person)) ||
+            (hasCurls(hair, person) && length !== 'tied' && !(length === 'long' && texture.straightness > 0.15)),
         cropped: isUncovered && isCropped(hair, person),
         fringe: minDrop > 9 || (isShort && !isCombedAside && (isChild(person) || drop > -1)),
         pulledBack: (length === 'tied' || (isUncovered && person.femininity > -1.5)) && steepness > 0.15,

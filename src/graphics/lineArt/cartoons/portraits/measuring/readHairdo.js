@@ -4,7 +4,7 @@ import { isBaby, isChild } from '../../../../subject/classes/classifyFaces';
 import { SIDES } from '../../../featureKit/faceSpace';
 import { avoidShoulders, MAX_BOB_LENGTH, MIDDLE_INDEX } from '../hair/hairdo';
 import { CROWN_ANGLES } from '../hair/scalp';
-import { chooseFront } from './chooseFront';
+import { chooseFront, hasHighCoils } from './chooseFront';
 
 const MAX_THICKNESSES = { bald: 0, cropped: 4, underHat: 5, tied: 9, straight: 22, curly: 44 };
 const NO_FALLS = [null, null];
@@ -109,7 +109,7 @@ export function readHairdo(hair, person) {
                 ? clamp(0.8 + sideThickness / 4, 1.8, 4.5)
                 : 0,
         waveHeight: measureWaves(texture, falls[0]),
-        curlWidth: texture.coherence < (front === 'cropped' ? 0.26 : 0.2) ? 10 : 19,
+        curlWidth: texture.coherence < (front === 'cropped' ? 0.26 : 0.2) || hasHighCoils(hair, person) ? 10 : 19,
         falls,
         tie,
     };

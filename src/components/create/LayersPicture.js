@@ -2,16 +2,19 @@ import Svg, { Path } from 'react-native-svg';
 import { formatContours } from '../../graphics/drawing/formatLineArt';
 import { colors } from '../../styles/theme';
 
-const EYES = 'M-20-2v4M20-2v4';
+/** The eyes of a head whose origin lies between them. */
+export function Eyes() {
+    return <Path d="M-20-2v4M20-2v4" strokeWidth={11} />;
+}
 
-/** The `layers` of a cartoon's head, with two eyes and the paths of its `children`. */
-export default function HeadPicture({ layers, isLight, size, viewBox, children }) {
+/** The `layers` of a cartoon, under the paths of its `children`. */
+export default function LayersPicture({ layers, isLight, size, viewBox, children }) {
     return (
         <Svg
             {...size}
-            viewBox={viewBox}
+            viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`}
             stroke={colors.text}
-            strokeWidth={4}
+            strokeWidth={viewBox.width / 52}
             strokeLinecap="round"
             strokeLinejoin="round"
         >
@@ -22,7 +25,6 @@ export default function HeadPicture({ layers, isLight, size, viewBox, children }
                     fill={isLight(layer) ? colors.surface : colors.control}
                 />
             ))}
-            <Path d={EYES} strokeWidth={11} />
             {children}
         </Svg>
     );

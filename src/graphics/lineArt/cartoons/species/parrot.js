@@ -28,13 +28,13 @@ const drawFeathers = (root, length, angles) =>
         return transformLayer(feather, { ...root, angle });
     });
 
-export function drawParrot({ cockatoo, macaw, grayParrot }) {
+export function drawParrot({ hasCrest, hasBareFace, hasShortTail }) {
     const toes = [-12, -5, 12, 19].map((x) => createLayer(createEllipse({ x, y: -5 }, 4, 10, 16)));
     return [
-        ...drawFeathers({ x: -32, y: -24 }, cockatoo + grayParrot > 0.5 ? 84 : 132, [28, -2, 13]),
-        ...(cockatoo > 0.5 ? drawFeathers({ x: 16, y: -172 }, 62, [105, 130, 155]) : []),
+        ...drawFeathers({ x: -32, y: -24 }, hasShortTail ? 84 : 132, [28, -2, 13]),
+        ...(hasCrest ? drawFeathers({ x: 16, y: -172 }, 62, [105, 130, 155]) : []),
         ...[BRANCH, { edge: 'M-14-30 H21 V-8 H11 V-22 H-3 V-8 H-14' }, BODY, WING].map(drawTemplate),
-        ...[...(macaw + grayParrot > 0.5 ? [FACE_PATCH] : []), ...BEAK].map(drawTemplate),
+        ...[...(hasBareFace ? [FACE_PATCH] : []), ...BEAK].map(drawTemplate),
         ...toes,
         createLayer(createEllipse({ x: 24, y: -156 }, 10.5, 11.5), { outlineKind: 'seam' }),
         drawEye(25, -156, 6),

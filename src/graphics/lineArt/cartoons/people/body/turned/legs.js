@@ -1,0 +1,126 @@
+import { createRange, findBest } from '../../../../../../utilities/math/series';
+import { uniteContours } from '../../../../../drawing/clipping';
+import {
+    containsPoint,
+    getDirection,
+    getDistance,
+    getSignedArea,
+    interpolatePoints,
+    resampleCurve,
+} from '../../../../../drawing/curves';
+import { createEllipse, mapRegion, movePoint } from '../../../../../drawing/shapes';
+import { createFaceSpace, SIDES } from '../../../../featureKit/faceSpace';
+import { createCurve, createLayer, mapLayer } from '../../../../layers';
+import { filterLine } from '../../../../lines/line';
+import { curlCurve } from '../../../curls';
+import { LEG_RADII } from '../legs';
+import { bendLimb, outlineHem, outlineTube, shortenLimb } from '../limb';
+import { drawShoe } from '../shoes';
+import { drawSkirt, hasSkirt } from '../skirt';
+import { createTorsoPlacer, locateJoint } from './stances';
+
+/** In degrees, between the torso and the near thigh. */
+const MAX_UPRIGHT_BEND = 20;
+
+const uniteShapes = (...contours) => findBest(uniteContours(contours.map((contour) => [contour])), getSignedArea).item;
+
+/** Returns the `contour` of a `leg` of `radii`, and the `folds` between its thigh and its calf if it is folded. */
+function outlineLeg(leg, radii) {
+    const [, knee, ankle] = leg;
+    const thigh = outlineTube(shortenLimb(leg, 1), radii.slice(0, 3));
+    const shin = outlineTube(shortenLimb([knee, ankle], 1), radii.slice(2));
+    const isInFold = (point) => getDistance(point, knee) > 1.25 * radii[2] && containsPoint([shin], point);
+    return {
+        contour: uniteShapes(thigh, shin, createEllipse(knee, radii[2], radii[2])),
+        seams: filterLine(resampleCurve(thigh, 1), isInFold),
+    };
+}
+
+/** Returns the Layers of one `leg`. Its trousers include the contours of the `seat`. */
+function drawLeg(leg, shoe, { legwear }, radius, seat) {
+    const listRadii = (name) => LEG_RADII[name].map((share) => share * radius);
+    const shoeLayer = drawShoe(hasSkirt({ legwear }) ? 'strap' : 'sneaker', shoe, leg[2], radius);
+    const { contour, seams } = outlineLeg(leg, listRadii(legwear === 'trousers' ? 'trousers' : 'skin'));
+    const trims = [outlineHem(leg, 1.15 * radius, 0.7 * radius)];
+    if (legwear === 'trousers') {
+        return [shoeLayer, createLayer(uniteShapes(contour, ...seat), { seams, trims })];
+    }
+    const thigh = shortenLimb(leg, 0.72);
+    const shorts = createLayer(uniteShapes(outlineTube(thigh, listRadii('shorts')), ...seat), {
+        trims: [outlineHem(thigh, 1.55 * radius, 0.6 * radius)],
+    });
+    return [createLayer(contour, { seams, trims }), shoeLayer, ...(legwear === 'shorts' ? [shorts] : [])];
+}
+
+/** On bent hips, a skirt runs from the waist around the seat, and ends across the thighs of `legs`. */
+function drawDrapedSkirt(legs, placePoint, { waistX, torsoLength, legRadius: radius }) {
+    const locateHem = ([hip, knee], side) =>
+        createFaceSpace({
+            origin: interpolatePoints(hip, knee, 0.8),
+            down: getDirection(hip, knee),
+            scale: radius,
+        }).toPicture({ x: 2 * side, y: 0 });
+    const [backLeg, frontLeg = backLeg] = legs;
+    const [back, front] = [locateHem(backLeg, -1), locateHem(frontLeg, 1)];
+    const [backWaist, frontWaist] = [-0.76, 0.88].map((share) =>
+        placePoint({ x: share * waistX, y: 0.62 * torsoLength }),
+    );
+    const [hip] = backLeg;
+    const seat = createCurve([
+        backWaist,
+        placePoint({ x: -1.25 * waistX, y: torsoLength }),
+        interpolatePoints(
+            back,
+            movePoint(back, hip.x - backLeg[1].x, hip.y - backLeg[1].y),
+            back.x > hip.x ? 0.9 : 0.1,
+        ),
+        back,
+    ]);
+    const lap = createCurve([
+        front,
+        interpolatePoints(interpolatePoints(front, frontWaist, 0.6), hip, 0.1),
+        frontWaist,
+    ]);
+    const middle = interpolatePoints(hip, interpolatePoints(back, front, 0.5), 1.15);
+    const hem = createCurve([front, middle, back]);
+    const pleatWidth = getDistance(front, back) / 4;
+    const folds = resampleCurve(hem, pleatWidth)
+        .slice(1, -1)
+        .map((end) =>
+            createRange(0.3, 1, 0.35).map((share) =>
+                interpolatePoints(placePoint({ x: 0, y: 0.8 * torsoLength }), end, share),
+            ),
+        );
+    return createLayer([...seat, ...curlCurve(hem, pleatWidth).reverse(), ...lap], { notches: folds });
+}
+
+/** Returns the joints of the near and the far leg in a turned `stance`. */
+export function bendTurnedLegs(stance, { shoulderX, torsoLength, legBoneLength, legRadius }) {
+    return stance.legs.map(({ angles }, index) => {
+        const hip = locateJoint(stance, 0.38 * SIDES[index] * shoulderX, torsoLength + 0.7 * legRadius);
+        return bendLimb(hip, angles, 0.92 * legBoneLength);
+    });
+}
+
+/** Returns the Layers of everything below the waist in a turned `stance`, from back to front. */
+export function drawTurnedLegs(stance, outfit, build) {
+    const { shoulderX, torsoLength, legRadius: radius } = build;
+    const placePoint = createTorsoPlacer(stance);
+    const legs = bendTurnedLegs(stance, build);
+    const seat = createEllipse({ x: 0, y: torsoLength }, 0.92 * shoulderX, 1.5 * radius, 32).map(placePoint);
+    const isUpright = Math.abs(stance.legs[0].angles[0] + stance.torsoAngle) < MAX_UPRIGHT_BEND;
+    const [near, far = []] = legs.map((leg, index) =>
+        drawLeg(leg, stance.legs[index], outfit, radius, isUpright && index === 0 ? [] : [seat]),
+    );
+    if (!hasSkirt(outfit)) {
+        return [...far, ...near];
+    }
+    const uprightLegs = mapRegion(legs, createTorsoPlacer({ torsoAngle: -stance.torsoAngle }));
+    return [
+        ...far,
+        ...near,
+        isUpright
+            ? mapLayer(drawSkirt(uprightLegs, outfit, { ...build, waistX: 0.9 * build.waistX }), placePoint)
+            : drawDrapedSkirt(legs, placePoint, build),
+    ];
+}

@@ -1,0 +1,48 @@
+// Somebody who walks, crouches or rides is seen from the side, heading right. Only the torso of such a stance leans,
+// about the neck, so all angles are from straight down.
+import { getRamp } from '../../../../../../utilities/math/series';
+import { movePoint } from '../../../../../drawing/shapes';
+import { createPlacer } from '../../../figure';
+
+/**
+ * The near and the far limb each list the angles of their two bones, and then that of the foot or the hand. Without
+ * `arms`, the photo's are drawn.
+ */
+const createStance = (torsoAngle, legs, arms, hand = 'relaxed') => ({
+    isTurned: true,
+    torsoAngle,
+    legs: legs.map(([thigh, shin, shoeAngle]) => ({ angles: [thigh, shin], toeSide: 1, shoeAngle })),
+    arms,
+    hand,
+});
+
+// prettier-ignore
+export const TURNED_STANCES = {
+    facing: createStance(0, [[-2, -4, 0], [7, 2, 0]]),
+    walking: createStance(3, [[-10, -26, -20], [22, 8, 10]], [[-26, -10], [22, 48]]),
+    running: createStance(13, [[-14, -88, -84], [58, 10, 14]], [[-62, 8], [42, 128]], 'fist'),
+    kicking: createStance(-5, [[2, -14, -4], [52, 34, 22]], [[-58, -30], [52, 100]], 'spread'),
+    lounging: createStance(-9, [[90, 84, 64], [120, 82, 66]], [[-18, -10, -40], [48, 128]], 'spread'),
+    crouching: createStance(18, [[86, -42, 0], [94, -22, 0]], [[10, 66, 50], [44, 66]]),
+    kneeling: createStance(6, [[56, -90, -104], [68, -88, -104]], [[4, 44], [30, 122]]),
+    crawling: createStance(74, [[-16, -94, -112], [44, -80, -100]], [[-2, 0, 30], [28, 20, 46]]),
+    lifting: { ...createStance(-3, [[-6, -8, 0], [10, 4, 0]], [[100, 132], [112, 140, 110]]), shoulderShare: 0.15 },
+    carried: createStance(-2, [[70, -4, -20], [84, 14, -4]], [[4, 78], [52, 108]]),
+    flying: createStance(30, [[-34, -78, -84], [8, -44, -50]], [[-88, -116], [84, 108]], 'spread'),
+    pedaling: createStance(14, [[34, -10, -8], [76, -22, 0]], [[44, 82], [62, 140]], 'fist'),
+    scooting: createStance(12, [[-26, -66, -60], [14, -4, 0]], [[44, 82], [62, 140]], 'fist'),
+    riding: createStance(2, [[48, -2, 4]], [[14, 72], [-4, -10]], 'fist'),
+    sledding: createStance(-6, [[104, 74, 56], [118, 78, 60]], [[18, 84], [58, 136]], 'fist'),
+    skiing: createStance(16, [[26, -16, 0], [30, -10, 0]], [[-16, 66], [44, 96]], 'fist'),
+    sliding: createStance(-14, [[64, 54, 40], [80, 60, 46]], [[-92, -140], [88, 138]], 'spread'),
+};
+
+/** Returns the function that moves a point of an upright torso to where it lies in a `stance`. */
+export const createTorsoPlacer = ({ torsoAngle }) => createPlacer({ angle: torsoAngle });
+
+/** Returns where a shoulder or a hip lies. Those of a level torso lie behind each other, not one above the other. */
+export function locateJoint(stance, x, y) {
+    const levelness = getRamp(stance.torsoAngle, 30, 70);
+    const point = createTorsoPlacer(stance)({ x: x * (1 - levelness) + 0.3 * levelness * Math.abs(x), y });
+    return movePoint(point, (levelness * x) / 3, 0);
+}
