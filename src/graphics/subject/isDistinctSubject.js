@@ -68,8 +68,8 @@ export function isDistinctSubject(runner, silhouette, [wideMask, closeMask]) {
     );
 }
 
-/** Scattered objects need their surroundings, and so does one that would hang from the side of the page. */
-export function isPartOfScene({ silhouette, faces, pets }, { width, height }) {
+/** A mountain and scattered objects need their surroundings, as does an object that would hang from the side of the page. */
+export function isPartOfScene({ silhouette, faces, pets, classes }, { width, height }) {
     const { left, top, right, bottom } = getBounds(silhouette.flat());
     const sideCut = getBounds(silhouette.flat().filter(({ x }) => x < 1 || x > width - 1));
     const isHanging =
@@ -77,7 +77,7 @@ export function isPartOfScene({ silhouette, faces, pets }, { width, height }) {
         bottom < height - 1 &&
         sideCut.bottom - sideCut.top > (bottom - top) / 2;
     const isScattered = silhouette.filter((contour) => getSignedArea(contour) > 0).length > 2;
-    return faces.length + pets.length === 0 && (isHanging || isScattered);
+    return faces.length + pets.length === 0 && (isHanging || isScattered || classes.landscape > 0.5);
 }
 
 /** In the close-up of a flower, only its round disk stands out. */

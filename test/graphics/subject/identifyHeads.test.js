@@ -88,6 +88,10 @@ test.each([
     expect((await identifyHead(kind, CLASSES[className])).breed.species).toBe(expected);
 });
 
+test('gives a dog the breed of a dog, even if a rabbit is slightly likelier', async () => {
+    expect((await identifyHead('dog', CLASSES.hare, 0.3)).breed.species).toBeUndefined();
+});
+
 test('takes a bird whose head is only likeliest a lorikeet for a parrot', async () => {
     expect((await identifyHead('bird', CLASSES.lorikeet, 0.3)).breed.species).toBe('parrot');
 });

@@ -22,7 +22,7 @@ function chooseDogBreed(sumClasses, { longFur }) {
     const isSleek = longFur < MAX_SLEEK_EVIDENCE;
     const rateBreed = ({ classes, coat }) => sumClasses(classes) * (isSleek && coat !== 'short' ? 0.2 : 1);
     const { item: breed } = findBest(
-        Object.values(BREEDS).filter(({ isCat }) => !isCat),
+        Object.values(BREEDS).filter(({ isCat, species }) => !isCat && !species),
         rateBreed,
     );
     return isSleek && breed === BREEDS.shiba ? BREEDS.basenji : breed;

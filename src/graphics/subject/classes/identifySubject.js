@@ -27,6 +27,8 @@ const SUBJECT_CLASSES = {
     skis: [795],
     // Bobsled, dogsled, ski, ski mask, snowmobile and snowplow
     winter: [450, 537, 795, 796, 802, 803],
+    // Alp, cliff, lakeside, promontory, sandbar, seashore, valley and volcano
+    landscape: [970, 972, 975, 976, 977, 978, 979, 980],
     dress: GARMENT_CLASSES.dress,
 };
 

@@ -27,12 +27,12 @@ export const OTHER_SPECIES = {
     duck: { duck: { classes: [97, 98] } },
 };
 
-/** An animal needs the `total` of its species' probability and its detector's score, and the `least` of the first. */
+/** The evidence for a species is its probability, plus the detector's score if that probability is above the `least`. */
 const MIN_EVIDENCE = { total: 0.55, least: 0.01 };
 
 /**
- * Returns the `name` of an animal's breed in OTHER_SPECIES and its `evidence`, or null.
- * `sumClasses(indexes)` gives their probability, and its `body` is an object of detectObjects.js, if it has one.
+ * Returns the `name` of an animal's breed in OTHER_SPECIES and its `evidence`, or null. `sumClasses(indexes)` gives their
+ * probability, and its `body` is an object of detectObjects.js, if it has one.
  */
 export function findOtherBreed(sumClasses, body) {
     function rateSpecies([name, breeds]) {

@@ -3,6 +3,7 @@ import { mapLayers, orderArms, placeFigure } from '../figure';
 import { drawBody } from './body';
 import { locatePalm } from './body/limb';
 import { drawSwaddle } from './body/swaddle';
+import { isLevel } from './body/turned/stances';
 import { drawHead } from './head';
 import { placeHead } from './head/placeHead';
 
@@ -16,7 +17,7 @@ const lookAhead = ({ likeness, hairstyle }, heading) => ({
 export function drawPerson(plan) {
     const { person, build, stance, gestures, heading, lean, carriedPlan, backdrop = [], held = [] } = plan;
     const head = placeHead(drawHead({ ...person, ...(stance.isTurned && lookAhead(person, heading)) }), person, {
-        neckLength: build.neckLength,
+        neckLength: isLevel(stance) ? -build.radius : build.neckLength,
         tilt: plan.headTilt,
     });
     const turnBody = (layers) => (heading < 0 ? mapLayers(layers, ({ x, y }) => ({ x: -x, y })) : layers);

@@ -4,7 +4,7 @@ import { listCoverPoints } from '../figure';
 import { hasFreeHand, reachHeight, standWithGestures } from './joinHands';
 
 /** Of an arm, in degrees from straight down. A steeper one would put the pet in front of the legs. */
-const ARM_ANGLES = { min: 24, max: 100 };
+const ARM_ANGLES = { min: 24, max: 84 };
 
 function reachPet(plan, petFigure, side) {
     if (!(petFigure?.palms.length > 0 && hasFreeHand(plan, side))) {
@@ -12,7 +12,7 @@ function reachPet(plan, petFigure, side) {
     }
     const gesture = reachHeight(plan.build, getBounds(listCoverPoints(petFigure)).bottom - petFigure.palms[0].y);
     const [angle] = gesture.angles;
-    return angle > ARM_ANGLES.min && angle < ARM_ANGLES.max ? { ...gesture, hand: 'relaxed' } : null;
+    return angle > ARM_ANGLES.min && angle < ARM_ANGLES.max ? { ...gesture, hand: 'relaxed', wristAngle: 68 } : null;
 }
 
 /** Returns `plans` with the first patting the last of the pets' figures on the `left`, and the last the first on the `right`. */

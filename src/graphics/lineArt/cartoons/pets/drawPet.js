@@ -6,7 +6,7 @@ import { drawHead } from './head';
 
 /** Where a head turns on its neck, below its eyes. */
 const PIVOT_Y = 30;
-const CROWN_Y = -58;
+const CROWN_Y = -52;
 
 /** Returns the figure (see figure.js) of a `pet` of measuring/describePets.js. Its `palms` are where it is patted. */
 export function drawPet(pet) {
@@ -21,6 +21,6 @@ export function drawPet(pet) {
     ];
     return {
         ...createPlainFigure(layers),
-        palms: SIDES.map((side) => tiltPoint({ x: 12 * side, y: CROWN_Y - PIVOT_Y })),
+        palms: SIDES.map((side) => tiltPoint({ x: 8 * side, y: CROWN_Y - PIVOT_Y })),
     };
 }

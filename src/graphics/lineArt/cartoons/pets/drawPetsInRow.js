@@ -6,7 +6,7 @@ import { SPECIES } from '../species';
 import { drawPet } from './drawPet';
 
 /** Beside people, by a pet's build. */
-const USUAL_SCALES = { small: 0.68, stocky: 0.7, low: 0.7, medium: 0.76, broad: 0.76, large: 0.84 };
+const USUAL_SCALES = { small: 0.68, stocky: 0.7, low: 0.7, medium: 0.76, broad: 0.76, large: 0.8 };
 /** Of its usual scale, for a pet that the photo shows smaller than its company. */
 const MIN_SCALE_SHARE = 0.72;
 

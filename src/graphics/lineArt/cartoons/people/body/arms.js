@@ -1,5 +1,7 @@
+import { getRamp } from '../../../../../utilities/math/series';
 import { transformLayer } from '../../../../drawing/stackLayers';
-import { createLayer } from '../../../layers';
+import { createLayer, mapLayer } from '../../../layers';
+import { createPlacer } from '../../figure';
 import { drawHand, HAND_RADIUS } from './hands';
 import { bendArm, outlineHem, outlineTube, shortenLimb } from './limb';
 
@@ -16,6 +18,12 @@ function drawSleeve(arm, { sleeves: length, pattern }, radius) {
     return createLayer(outlineTube(sleeve, radii), { trims: [cuff, ...stripes] });
 }
 
+/** Turns the Layer of a `hand` clockwise by `angle` degrees, except at its wrist, which must still meet the arm. */
+function bendWrist(hand, angle) {
+    const turnPoint = (point) => createPlacer({ angle: angle * getRamp(point.y, -1, HAND_RADIUS) })(point);
+    return angle === 0 ? hand : mapLayer(hand, turnPoint);
+}
+
 /** Returns the `layers` of a right arm in a `gesture` of gestures.js, and the `hand` among them. */
 export function drawArm(gesture, outfit, build) {
     const { angles, hand, wristAngle = angles[1], isThumbOut = hand === 'spread' } = gesture;
@@ -26,11 +34,11 @@ export function drawArm(gesture, outfit, build) {
         arm,
         RADII.skin.map((share) => share * radius),
     );
-    const handLayer = transformLayer(drawHand(hand), {
+    const straightHand = transformLayer(drawHand(hand), { isMirrored: isThumbOut });
+    const handLayer = transformLayer(bendWrist(straightHand, angles[1] - wristAngle), {
         ...arm[2],
-        angle: -wristAngle,
+        angle: -angles[1],
         scale: radius / HAND_RADIUS,
-        isMirrored: isThumbOut,
     });
 
     return {

@@ -26,11 +26,11 @@ export const LEG_RADII = {
 // These are in tenths of a leg's radius. The pocket is from where the shirt's hem crosses the hip, and the laps of
 // legs that point at the viewer are from between the hips.
 const POCKET = 'M-13 0 Q-10 13 6 14.5';
-const OPEN_LAP = { edge: 'M0-10 H26 C36-4 52 12 52 28 C50 44 28 44 18 32 Q10 22 0 22', notches: 'M24 4 Q12 10 9 25' };
+const OPEN_LAP = { edge: 'M0-10 H26 C36-4 52 12 52 28 C50 44 28 44 16 32 Q6 22 0 15', seams: 'M0 0 V15' };
 const CROSSED_LEG = {
-    edge: 'M0-10 H24 C44-8 66-2 63 14 C60 28 14 38-20 46 L-26 27 Q-12 22 0 19',
-    folds: 'M44 9 Q20 12-4 20',
-    trims: 'M-20 23 L-13 46',
+    edge: 'M0-10 H24 C42-8 64-2 62 15 C60 31 20 40-16 45 L-22 26 Q-10 22 0 21',
+    folds: 'M44 10 Q20 14-2 22',
+    trims: 'M-16 22 L-9 46',
 };
 
 function outlineLeg(leg, name, radius) {
@@ -68,15 +68,18 @@ export function drawLegs(stance, outfit, build) {
         bendLimb({ x: SIDES[index] * build.hipX, y: torsoLength }, angles, boneLength),
     );
     const skirts = hasSkirt(outfit) ? [drawSkirt(legs, outfit, build)] : [];
-    const drawFoot = (kind, index) => drawShoe(kind, stance.legs[index], legs[index][2], radius);
+    const drawFoot = (kind, index) =>
+        drawShoe(kind, stance.legs[index], legs[index][2], kind === 'sole' ? 0.88 * radius : radius);
     const placeLap = (layer) => transformLayer(layer, { y: torsoLength, scale: radius / 10 });
     if (stance.lap === 'open') {
         return [placeLap(drawSymmetricTemplate(OPEN_LAP)), ...skirts, drawFoot('sole', 0), drawFoot('sole', 1)];
     }
     if (stance.lap === 'crossed') {
-        const ankle = { x: -2.3 * radius, y: torsoLength + 3.65 * radius };
-        const shoe = drawShoe('sneaker', { toeSide: -1, shoeAngle: -52 }, ankle, 0.9 * radius);
-        return [...addMirrorImage(placeLap(drawTemplate(CROSSED_LEG))), ...skirts, ...addMirrorImage(shoe)];
+        const ankle = { x: -2.1 * radius, y: torsoLength + 3.6 * radius };
+        const shoe = drawShoe('sneaker', { toeSide: -1, shoeAngle: -62 }, ankle, 0.9 * radius);
+        const [frontLeg, backLeg] = addMirrorImage(placeLap(drawTemplate(CROSSED_LEG)));
+        const [frontShoe, backShoe] = addMirrorImage(shoe);
+        return [backShoe, backLeg, frontShoe, frontLeg, ...skirts];
     }
     const drawLowerLeg = (index) => [
         ...(legwear === 'trousers' ? [] : [drawBareLeg(legs[index], radius)]),

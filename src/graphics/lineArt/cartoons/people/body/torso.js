@@ -46,13 +46,15 @@ function decorateShirt(contour, outfit, build, isChestHidden) {
     );
 }
 
-/** Returns the Layers of the clothes on a torso and of the neck, from back to front. */
+/** Returns the Layers of the `clothes` on a torso and of its `neck`, from back to front. */
 export function drawTorso(outfit, build, isChestHidden) {
     const edge = outlineShirt(outfit, build);
     const contour = mirrorCurve(edge);
-    return [
-        createLayer(contour, decorateShirt(contour, outfit, build, isChestHidden)),
-        ...(outfit.outerwear ? drawOuterwear(outfit.outerwear, edge, build) : []),
-        ...drawNeck(outfit, build),
-    ];
+    return {
+        clothes: [
+            createLayer(contour, decorateShirt(contour, outfit, build, isChestHidden)),
+            ...(outfit.outerwear ? drawOuterwear(outfit.outerwear, edge, build) : []),
+        ],
+        neck: drawNeck(outfit, build),
+    };
 }

@@ -10,8 +10,8 @@ import { createHeadWarp, drawEars, outlineJaw } from './headShape';
 
 function chooseHairline({ hairline }, hat) {
     // Only slivers of a short fringe would show under a brim.
-    const isHidden = coversCrown(hat) && ['sweep', 'spikes', 'wisps'].includes(hairline);
-    const shownHairline = isHidden ? 'tufts' : hairline;
+    const isHidden = coversCrown(hat) && ['tufts', 'sweep', 'spikes', 'wisps'].includes(hairline);
+    const shownHairline = isHidden ? 'underHat' : hairline;
     return hat === 'veil' ? 'pulledBack' : shownHairline;
 }
 

@@ -54,7 +54,6 @@ const HATS = {
         ),
     }),
     helmet: () => ({
-        under: drawHalves({ edge: 'M0 0 H55 C55 36 30 58 0 58' }),
         over: drawHalves({
             edge: 'M0-86 C42-86 68-58 62-14 Q38-32 0-32',
             seams: 'M0-41 Q40-41 64-25',

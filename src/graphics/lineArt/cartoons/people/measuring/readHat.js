@@ -42,7 +42,7 @@ export function readHat(person, { sleeves, legwear }) {
     }
     const hasBrim = garments.brim > 0.35;
     const conditions = {
-        helmet: garments.helmet > 0.4,
+        helmet: garments.helmet > 0.4 || (['bicycle', 'skis', 'horse'].includes(person.prop) && !hasBrim),
         fedora: hasBrim && !isFeminine && !isChild(person),
         sunHat: hasBrim || (!hasClothAroundJaw(person) && Math.min(...hat.brimWidths) > MIN_BRIM_WIDTH),
         hood: hasClothAroundJaw(person) && matchesShoulders(person) && sleeves === 'long' && !isBaby(person),

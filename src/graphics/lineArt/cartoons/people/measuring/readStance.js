@@ -60,8 +60,13 @@ function readLowStance({ legs, space, isGuessed, isOnSubject }) {
     return name && space.down.y > 0.5 && thighs.every(({ x }) => heading * x > 0.6) ? { name, heading } : null;
 }
 
-export const chooseSeatedStance = ({ maturity, outfit }) =>
-    maturity > (hasSkirt(outfit) ? 0.7 : 0.42) ? 'crossLegged' : 'sitting';
+/** A skirt would hide crossed legs. Legs that point at the viewer suit only a baby, but leave room for a neighbor. */
+export function chooseSeatedStance({ maturity, outfit, isTouching }) {
+    if (maturity > 0.42 && !hasSkirt(outfit)) {
+        return 'crossLegged';
+    }
+    return maturity < 0.25 || isTouching.includes(true) ? 'sitting' : 'lounging';
+}
 
 function refineStance(name, person) {
     const { legs, isOnSubject, isTouching } = person;

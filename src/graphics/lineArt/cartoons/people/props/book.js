@@ -1,6 +1,6 @@
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { drawSymmetricTemplate } from '../../../layers';
-import { reachPoint } from '../body/limb';
+import { locatePalm } from '../body/limb';
 
 // The templates are of the right half, for a shoulder at x = 32.
 const PAGES = { edge: 'M0-18 Q14-34 38-32 L40 16 H0' };
@@ -8,9 +8,9 @@ const COVER = { edge: 'M0-15 L44-25 V23 L0 32', seams: 'M4-17 V32', trims: 'M12-
 
 /** An open book is held at its edges, with its cover toward the viewer. */
 export function planBook(build) {
-    const placement = { y: build.shoulder.y + 1.15 * build.armBoneLength, scale: (build.shoulderX / 32) ** 0.7 };
-    const wrist = { x: 52 * placement.scale, y: placement.y + 14 };
-    const gesture = { angles: reachPoint(wrist, build), hand: 'relaxed', front: 'hand', wristAngle: -84 };
+    const gesture = { angles: [36, -14], hand: 'relaxed', front: 'hand', wristAngle: -66 };
+    const palm = locatePalm(gesture, build);
+    const placement = { y: palm.y - 1.1 * build.radius, scale: palm.x / 42 };
     return {
         gestures: [gesture, gesture],
         held: [PAGES, COVER].map((part) => transformLayer(drawSymmetricTemplate(part), placement)),

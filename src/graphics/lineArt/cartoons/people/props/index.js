@@ -1,5 +1,6 @@
 import { movePoint } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
+import { isBaby } from '../../../../subject/classes/classifyFaces';
 import { orderArms } from '../../figure';
 import { drawToy } from '../../toys/drawToy';
 import { fitGesture, GESTURES } from '../body/gestures';
@@ -8,7 +9,6 @@ import { STANCES } from '../body/stances';
 import { listTurnedGestures } from '../body/turned/gestures';
 import { bendTurnedLegs } from '../body/turned/legs';
 import { showsKnee } from '../measuring/measurePerson';
-import { chooseSeatedStance } from '../measuring/readStance';
 import { drawBall, locateBall, locateBounce } from './balls';
 import { planBook } from './book';
 import { drawCake } from './cake';
@@ -59,10 +59,11 @@ const createRidePlanner =
     (plan) => {
         const { build, person } = plan;
         const legs = bendTurnedLegs(stance, build);
-        const palm = locatePalm(listTurnedGestures(stance, build)[0], build);
+        const [palm, farGrip] = listTurnedGestures(stance, build).map((gesture) => locatePalm(gesture, build));
         const points = {
             seat: movePoint(legs[0][0], 0.5 * build.legRadius, 1.35 * build.legRadius),
             grip: { x: -palm.x, y: palm.y },
+            farGrip,
             sole: movePoint(legs[legs.length - 1][2], 0, 1.9 * build.legRadius),
         };
         return { ...planTurn(plan, stance), backdrop: drawRide(points, build, person.mount), held: drawHeld(points) };
@@ -121,7 +122,7 @@ const PLANNERS = {
     horse: createRidePlanner(STANCES.riding, drawMount),
     book: ({ build, person }) => ({
         ...planBook(build),
-        stance: STANCES[chooseSeatedStance(person)],
+        stance: isBaby(person) ? STANCES.sitting : STANCES.crossLegged,
         lean: 0,
         backdrop: [],
         isChestHidden: true,

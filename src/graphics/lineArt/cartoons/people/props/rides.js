@@ -10,7 +10,7 @@ import { drawHorse } from '../../species/horse';
 
 /** In lengths of a leg's bone from the seat: the rear hub, the crank, the saddle and the front hub. */
 // prettier-ignore
-const BICYCLE_JOINTS = createShape([[-0.85, 1.42], [0.6, 1.42], [-0.12, 0.02], [2.6, 1.42]]);
+const BICYCLE_JOINTS = createShape([[-1.05, 1.42], [0.62, 1.42], [-0.12, 0.02], [2.75, 1.42]]);
 const WHEEL_RADIUS = 0.88;
 const SADDLE = { edge: 'M-28-8 Q0-4 32-4 Q36 4 24 7 Q-10 14-26 8 Q-36 0-28-8' };
 const DECK = { edge: 'M0 0 H78 Q92 0 102-10 Q110-10 108-2 Q98 13 78 13 H0' };
@@ -56,6 +56,8 @@ const drawTube = (points, width = 9) =>
         ),
     );
 
+const drawHandlebar = (grip, farGrip) => drawTube([grip, interpolatePoints(grip, farGrip, 1.35)], 11);
+
 function drawWheel(center, radius) {
     const rim = outlineCircle(center, 0.8 * radius);
     return createLayer(outlineCircle(center, radius), {
@@ -70,16 +72,15 @@ const drawSmallWheel = (center, radius) =>
 const placeAtSeat = (layers, seat, { legBoneLength }) =>
     layers.map((layer) => transformLayer(layer, { ...seat, scale: (legBoneLength / 60) ** 0.8 }));
 
-// Each of these takes the points of a rider: their `seat`, the `grip` of their near hand and the `sole` of their far foot.
+// Each of these takes the points of a rider: their `seat`, their `grip` and `farGrip`, and the `sole` of their far foot.
 
-export function drawBicycle({ seat, grip }, { legBoneLength }) {
+export function drawBicycle({ seat, grip, farGrip }, { legBoneLength }) {
     const [rear, crank, saddle, front] = positionShape(BICYCLE_JOINTS, seat, legBoneLength, legBoneLength);
-    const stem = movePoint(grip, 24, 4);
+    const stem = interpolatePoints(grip, farGrip, 0.6);
     const [seatLug, headLug] = [interpolatePoints(saddle, crank, 0.28), interpolatePoints(stem, front, 0.42)];
     const tubes = [
         [rear, crank],
         [rear, seatLug],
-        [seatLug, headLug],
         [crank, headLug],
         [saddle, crank],
         [stem, front],
@@ -87,20 +88,20 @@ export function drawBicycle({ seat, grip }, { legBoneLength }) {
     return [
         ...[rear, front].map((hub) => drawWheel(hub, WHEEL_RADIUS * legBoneLength)),
         ...tubes.map((tube) => drawTube(tube)),
-        drawTube([grip, movePoint(stem, 12, -2)], 12),
+        drawHandlebar(grip, farGrip),
         ...[rear, front, crank].map((hub) => createLayer(outlineCircle(hub, hub === crank ? 17 : 9))),
         transformLayer(drawTemplate(SADDLE), saddle),
     ];
 }
 
-export function drawScooter({ grip, sole }) {
-    const stem = movePoint(grip, 24, 2);
+export function drawScooter({ grip, farGrip, sole }) {
+    const stem = interpolatePoints(grip, farGrip, 0.6);
     const [rear, front] = [sole.x - 62, stem.x + 24].map((x) => ({ x, y: sole.y + 10 }));
     const deck = [movePoint(rear, 0, -4), movePoint(front, -38, -4), interpolatePoints(front, stem, 0.2)];
     return [
         drawTube(deck, 12),
         drawTube([stem, front], 11),
-        drawTube([grip, movePoint(stem, 16, 0)], 12),
+        drawHandlebar(grip, farGrip),
         ...[rear, front].map((hub) => drawSmallWheel(hub, 20)),
     ];
 }

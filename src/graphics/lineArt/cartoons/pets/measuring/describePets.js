@@ -1,7 +1,8 @@
 import { clamp } from '../../../../../utilities/clamp';
+import { findBest } from '../../../../../utilities/math/series';
 import { intersectContours } from '../../../../drawing/clipping';
 import { getBounds } from '../../../../drawing/curves';
-import { getBoundingRect, getCenter } from '../../../../photo/rects';
+import { getBoundingRect, getCenter, getCorners } from '../../../../photo/rects';
 import { BREEDS } from '../../../../subject/classes/breeds';
 import { measureBody } from '../../../pets/body/measureBody';
 import { EYE_DISTANCE } from '../../../pets/headSpace';
@@ -40,6 +41,13 @@ function describeDogOrCat(head, look, results, renderer) {
     };
 }
 
+/** Returns the sign of x on the side of an animal where its `head` is. One that does not show is at its highest point. */
+function findHeadSide({ center, bodyRect, isGuessed }, silhouette) {
+    const rect = bodyRect ?? getBoundingRect(silhouette.flat());
+    const { item: top = center } = findBest(intersectContours(silhouette, [getCorners(rect)]).flat(), ({ y }) => -y);
+    return (isGuessed ? top : center).x < getCenter(rect).x ? -1 : 1;
+}
+
 /** A look can turn it into a dog or a cat, so it has their fields too. */
 function describeOtherAnimal(head, look, results, renderer) {
     const { center, size, bodyRect } = head;
@@ -50,7 +58,7 @@ function describeOtherAnimal(head, look, results, renderer) {
         x: center.x,
         bodyRect,
         headSize: size / EYE_DISTANCE,
-        rumpSide: center.x < getCenter(bodyRect ?? getBoundingRect(results.picture.silhouette.flat())).x ? 1 : -1,
+        rumpSide: -findHeadSide(head, results.picture.silhouette),
         posture: 'sitting',
         turn: 0,
         headTilt: 0,

@@ -1,4 +1,4 @@
-import { findBest } from '../../../../../../utilities/math/series';
+import { findBest, getRamp } from '../../../../../../utilities/math/series';
 import { getDistance } from '../../../../../drawing/curves';
 import { bendLimb } from '../limb';
 import { locateJoint } from './stances';
@@ -9,6 +9,8 @@ const FREE_ARMS = [
     [[-10, 2], [-36, -14], [0, 62]],
     [[14, 26], [30, 70], [24, 104], [38, 140], [74, 100], [104, 142]],
 ];
+/** A near arm that swings farther back shows only behind the torso. */
+const MIN_FRONT_ANGLE = -70;
 
 /**
  * Returns the angles of the near and the far arm for `arms`, whose joints are in bone lengths. A missing arm rests. From
@@ -27,7 +29,9 @@ export function chooseTurnedArms(arms) {
 /** Returns the gestures of ../gestures.js for the near and the far arm in a turned `stance`. The first is mirrored. */
 export function listTurnedGestures(stance, { shoulder }, arms = stance.arms) {
     const createGesture = ([upperArm, forearm, wrist = forearm], side) => {
-        const { x, y } = locateJoint(stance, (stance.shoulderShare ?? 0.62) * side * shoulder.x, 1.18 * shoulder.y);
+        // The near shoulder moves forward with its arm.
+        const share = side > 0 ? 0.62 : 0.62 - 0.47 * Math.sqrt(getRamp(upperArm, -4, 90));
+        const { x, y } = locateJoint(stance, share * side * shoulder.x, 1.18 * shoulder.y);
         return {
             angles: [side * upperArm, side * forearm],
             wristAngle: side * wrist,
@@ -36,7 +40,7 @@ export function listTurnedGestures(stance, { shoulder }, arms = stance.arms) {
         };
     };
     return [
-        { ...createGesture(arms[0], -1), front: 'shoulder' },
+        { ...createGesture(arms[0], -1), front: arms[0][0] > MIN_FRONT_ANGLE ? 'shoulder' : null },
         { ...createGesture(arms[1], 1), isThumbOut: true },
     ];
 }

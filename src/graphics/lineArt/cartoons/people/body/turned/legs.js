@@ -17,7 +17,7 @@ import { LEG_RADII } from '../legs';
 import { bendLimb, outlineHem, outlineTube, shortenLimb } from '../limb';
 import { drawShoe } from '../shoes';
 import { drawSkirt, hasSkirt } from '../skirt';
-import { createTorsoPlacer, locateJoint } from './stances';
+import { createTorsoPlacer, isLevel, locateJoint } from './stances';
 
 /** In degrees, between the torso and the near thigh. */
 const MAX_UPRIGHT_BEND = 20;
@@ -29,7 +29,7 @@ function outlineLeg(leg, radii) {
     const [, knee, ankle] = leg;
     const thigh = outlineTube(shortenLimb(leg, 1), radii.slice(0, 3));
     const shin = outlineTube(shortenLimb([knee, ankle], 1), radii.slice(2));
-    const isInFold = (point) => getDistance(point, knee) > 1.25 * radii[2] && containsPoint([shin], point);
+    const isInFold = (point) => getDistance(point, knee) > 1.5 * radii[2] && containsPoint([shin], point);
     return {
         contour: uniteShapes(thigh, shin, createEllipse(knee, radii[2], radii[2])),
         seams: filterLine(resampleCurve(thigh, 1), isInFold),
@@ -41,7 +41,8 @@ function drawLeg(leg, shoe, { legwear }, radius, seat) {
     const listRadii = (name) => LEG_RADII[name].map((share) => share * radius);
     const shoeLayer = drawShoe(hasSkirt({ legwear }) ? 'strap' : 'sneaker', shoe, leg[2], radius);
     const { contour, seams } = outlineLeg(leg, listRadii(legwear === 'trousers' ? 'trousers' : 'skin'));
-    const trims = [outlineHem(leg, 1.15 * radius, 0.7 * radius)];
+    // The hem of a folded leg would cross its thigh.
+    const trims = seams.length > 0 ? [] : [outlineHem(leg, 1.15 * radius, 0.7 * radius)];
     if (legwear === 'trousers') {
         return [shoeLayer, createLayer(uniteShapes(contour, ...seat), { seams, trims })];
     }
@@ -59,7 +60,7 @@ function drawDrapedSkirt(legs, placePoint, { waistX, torsoLength, legRadius: rad
             origin: interpolatePoints(hip, knee, 0.8),
             down: getDirection(hip, knee),
             scale: radius,
-        }).toPicture({ x: 2 * side, y: 0 });
+        }).toPicture({ x: 0.2 + 1.7 * side, y: 0 });
     const [backLeg, frontLeg = backLeg] = legs;
     const [back, front] = [locateHem(backLeg, -1), locateHem(frontLeg, 1)];
     const [backWaist, frontWaist] = [-0.76, 0.88].map((share) =>
@@ -107,7 +108,12 @@ export function drawTurnedLegs(stance, outfit, build) {
     const { shoulderX, torsoLength, legRadius: radius } = build;
     const placePoint = createTorsoPlacer(stance);
     const legs = bendTurnedLegs(stance, build);
-    const seat = createEllipse({ x: 0, y: torsoLength }, 0.92 * shoulderX, 1.5 * radius, 32).map(placePoint);
+    const seat = createEllipse(
+        { x: 0, y: torsoLength },
+        0.96 * shoulderX,
+        (isLevel(stance) ? 2.3 : 1.5) * radius,
+        32,
+    ).map(placePoint);
     const isUpright = Math.abs(stance.legs[0].angles[0] + stance.torsoAngle) < MAX_UPRIGHT_BEND;
     const [near, far = []] = legs.map((leg, index) =>
         drawLeg(leg, stance.legs[index], outfit, radius, isUpright && index === 0 ? [] : [seat]),
@@ -115,7 +121,10 @@ export function drawTurnedLegs(stance, outfit, build) {
     if (!hasSkirt(outfit)) {
         return [...far, ...near];
     }
-    const uprightLegs = mapRegion(legs, createTorsoPlacer({ torsoAngle: -stance.torsoAngle }));
+    const uprightLegs = mapRegion(
+        legs.map((leg) => shortenLimb(leg, 1.5)),
+        createTorsoPlacer({ torsoAngle: -stance.torsoAngle }),
+    );
     return [
         ...far,
         ...near,

@@ -22,20 +22,22 @@ export const TURNED_STANCES = {
     walking: createStance(3, [[-10, -26, -20], [22, 8, 10]], [[-26, -10], [22, 48]]),
     running: createStance(13, [[-14, -88, -84], [58, 10, 14]], [[-62, 8], [42, 128]], 'fist'),
     kicking: createStance(-5, [[2, -14, -4], [52, 34, 22]], [[-58, -30], [52, 100]], 'spread'),
-    lounging: createStance(-9, [[90, 84, 64], [120, 82, 66]], [[-18, -10, -40], [48, 128]], 'spread'),
-    crouching: createStance(18, [[86, -42, 0], [94, -22, 0]], [[10, 66, 50], [44, 66]]),
-    kneeling: createStance(6, [[56, -90, -104], [68, -88, -104]], [[4, 44], [30, 122]]),
-    crawling: createStance(74, [[-16, -94, -112], [44, -80, -100]], [[-2, 0, 30], [28, 20, 46]]),
-    lifting: { ...createStance(-3, [[-6, -8, 0], [10, 4, 0]], [[100, 132], [112, 140, 110]]), shoulderShare: 0.15 },
+    lounging: createStance(-9, [[90, 84, 64], [110, 90, 70]], [[-16, -8, -24], [48, 132]]),
+    crouching: createStance(18, [[76, -34, -4], [84, -22, 0]], [[2, 56, 44], [46, 72]]),
+    kneeling: createStance(6, [[56, -90, -104], [62, -90, -104]], [[4, 44], [30, 122]]),
+    crawling: createStance(74, [[-6, -92, -112], [20, -92, -112]], [[-2, 0, 30], [28, 20, 46]]),
+    lifting: createStance(-3, [[-6, -8, 0], [10, 4, 0]], [[84, 134], [116, 128]]),
     carried: createStance(-2, [[70, -4, -20], [84, 14, -4]], [[4, 78], [52, 108]]),
-    flying: createStance(30, [[-34, -78, -84], [8, -44, -50]], [[-88, -116], [84, 108]], 'spread'),
-    pedaling: createStance(14, [[34, -10, -8], [76, -22, 0]], [[44, 82], [62, 140]], 'fist'),
-    scooting: createStance(12, [[-26, -66, -60], [14, -4, 0]], [[44, 82], [62, 140]], 'fist'),
-    riding: createStance(2, [[48, -2, 4]], [[14, 72], [-4, -10]], 'fist'),
+    flying: createStance(30, [[-34, -78, -84], [8, -44, -50]], [[-100, -132], [70, 100]], 'spread'),
+    pedaling: createStance(14, [[36, -4, -4], [80, 0, 4]], [[24, 74], [44, 78]], 'fist'),
+    scooting: createStance(10, [[-18, -64, -56], [14, -4, 0]], [[22, 76], [40, 78]], 'fist'),
+    riding: createStance(2, [[48, -2, 4]], [[14, 72], [-10, -6]], 'fist'),
     sledding: createStance(-6, [[104, 74, 56], [118, 78, 60]], [[18, 84], [58, 136]], 'fist'),
-    skiing: createStance(16, [[26, -16, 0], [30, -10, 0]], [[-16, 66], [44, 96]], 'fist'),
-    sliding: createStance(-14, [[64, 54, 40], [80, 60, 46]], [[-92, -140], [88, 138]], 'spread'),
+    skiing: createStance(16, [[26, -16, 0], [30, -10, 0]], [[-34, 44], [40, 90]], 'fist'),
+    sliding: createStance(-4, [[62, 54, 44], [76, 52, 44]], [[-74, -136], [74, 136]], 'spread'),
 };
+
+export const isLevel = ({ torsoAngle }) => torsoAngle > 45;
 
 /** Returns the function that moves a point of an upright torso to where it lies in a `stance`. */
 export const createTorsoPlacer = ({ torsoAngle }) => createPlacer({ angle: torsoAngle });
