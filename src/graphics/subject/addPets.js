@@ -1,9 +1,8 @@
-import { sumValues } from '../../utilities/math/series';
 import { containsPoint } from '../drawing/curves';
 import { createSquare, getBoundingRect, getCorners, intersectRects } from '../photo/rects';
 import { identifyHeads } from './classes/identifyHeads';
 import { findPetKind } from './classes/identifySubject';
-import { findOtherBreed } from './classes/species';
+import { findSureBreed } from './classes/species';
 import { isPet } from './detectObjects';
 import { addBodies } from './pets/addBodies';
 import { findAnimals } from './pets/findAnimals';
@@ -34,11 +33,14 @@ export async function addPets(runner, layers, subject, probabilities) {
     }
     // A cutout has no `furRegion`, since the animal segmenter does not see it.
     const canShowFace = faces.length === 0 || furRegion?.length !== 0;
-    const otherBreed = findOtherBreed((classes) => sumValues(classes.map((index) => probabilities[index])));
 
     async function findHeads(layer, area) {
         const heads = addBodies(canShowFace ? await findAnimals(runner, layer, area) : [], objects, photo.rect);
-        const missedKind = isDistinct && heads.length === 0 && (findPetKind(subject.classes) ?? (otherBreed && 'dog'));
+        // Any other animal gets the guessed head of a dog, and its own breed.
+        const missedKind =
+            isDistinct &&
+            heads.length === 0 &&
+            (findPetKind(subject.classes) ?? (findSureBreed(probabilities) && 'dog'));
         return identifyHeads(runner, layers, missedKind ? [guessHead(silhouette, missedKind)] : heads, probabilities);
     }
 

@@ -3,7 +3,7 @@ import { createSquare, getCenter, getLongEdge } from '../../photo/rects';
 import { isPet } from '../detectObjects';
 import { BREEDS, HAIRLESS_CLASSES, SPECIES_CLASSES } from './breeds';
 import { classifyRect } from './classifyRect';
-import { findOtherBreed, isParrotHead } from './species';
+import { findOtherBreed, findSureBreed, isParrotHead } from './species';
 
 /** All animals, and the teddy bear. */
 const ANIMAL_CLASSES = [...createRange(0, 397), 850];
@@ -61,7 +61,7 @@ async function classifyHead(runner, layers, head, subjectProbabilities) {
         head,
         sumClasses,
         topProbability: Math.max(...ofBody),
-        otherBreed: findOtherBreed(sumClasses, head.body) ?? parrot,
+        otherBreed: findOtherBreed(sumClasses, head.body) ?? parrot ?? findSureBreed(subjectProbabilities ?? ofBody),
     };
 }
 

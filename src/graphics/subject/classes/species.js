@@ -1,5 +1,5 @@
 // The animals besides dogs and cats that have a cartoon.
-import { createRange, findBest } from '../../../utilities/math/series';
+import { createRange, findBest, sumValues } from '../../../utilities/math/series';
 
 /** Each species lists its breeds, with the indexes of their `classes` in ImageNet and what sets them apart. */
 export const OTHER_SPECIES = {
@@ -28,7 +28,7 @@ export const OTHER_SPECIES = {
 };
 
 /** The evidence for a species is its probability, plus the detector's score if that probability is above the `least`. */
-const MIN_EVIDENCE = { total: 0.55, least: 0.01 };
+const MIN_EVIDENCE = { total: 0.55, sure: 0.7, least: 0.01 };
 
 /**
  * Returns the `name` of an animal's breed in OTHER_SPECIES and its `evidence`, or null. `sumClasses(indexes)` gives their
@@ -43,6 +43,12 @@ export function findOtherBreed(sumClasses, body) {
     const { item, score: evidence } = findBest(Object.entries(OTHER_SPECIES), rateSpecies);
     const [name] = findBest(Object.entries(item[1]), ([, { classes }]) => sumClasses(classes)).item;
     return evidence > MIN_EVIDENCE.total ? { name, evidence } : null;
+}
+
+/** The same from the `probabilities` of one view alone, which must then be surer. */
+export function findSureBreed(probabilities) {
+    const breed = findOtherBreed((classes) => sumValues(classes.map((index) => probabilities[index])));
+    return breed?.evidence > MIN_EVIDENCE.sure ? breed : null;
 }
 
 /** ImageNet lacks most parrots, but their heads are alike. */
