@@ -13,6 +13,7 @@ import PictureOption from './PictureOption';
 import PictureOptionList from './PictureOptionList';
 
 const PICTURE_SIZE = { width: 56, height: 56 };
+const OPTION_STEP = PICTURE_SIZE.width + spacing.md;
 /**
  * The controls of each kind of look are split into `sections`, of which one shows. Each has a field that is `pictured`,
  * the labels of its other choices, and its switches.
@@ -67,9 +68,10 @@ function ChoiceRow({ label, ...controlProps }) {
 }
 
 function PictureChoice({ name, label, Picture, value, onChange }) {
+    const selectedIndex = Object.keys(LOOK_LABELS[name]).indexOf(value);
     const getOptionProps = (key) => ({ size: PICTURE_SIZE, isSelected: key === value, onPress: () => onChange(key) });
     return (
-        <PictureOptionList label={label} initialOffsetX={0}>
+        <PictureOptionList label={label} initialOffsetX={Math.max(0, selectedIndex - 1) * OPTION_STEP}>
             <PictureOption label="Auto" {...getOptionProps(undefined)}>
                 <Icon name="auto-fix" size={28} />
             </PictureOption>
@@ -119,7 +121,7 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
                 />
             )}
             <PictureChoice
-                key={pictured.name}
+                key={`${memberIndex} ${pictured.name}`}
                 {...pictured}
                 value={look[pictured.name]}
                 onChange={(value) => changeLook({ [pictured.name]: value })}
