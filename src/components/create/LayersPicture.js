@@ -1,6 +1,12 @@
-import Svg, { Path } from 'react-native-svg';
-import { formatContours } from '../../graphics/drawing/formatLineArt';
+import Svg, { G, Path } from 'react-native-svg';
+import { formatContours, formatPolyline } from '../../graphics/drawing/formatLineArt';
 import { colors } from '../../styles/theme';
+
+const formatSeams = ({ ink }) =>
+    ink.strokes
+        .filter(({ kind }) => kind === 'seam')
+        .map(({ points }) => formatPolyline(points))
+        .join('');
 
 /** The eyes of a head whose origin lies between them. */
 export function Eyes() {
@@ -19,11 +25,10 @@ export default function LayersPicture({ layers, isLight, size, viewBox, children
             strokeLinejoin="round"
         >
             {layers.map((layer, index) => (
-                <Path
-                    key={index}
-                    d={formatContours(layer.cover)}
-                    fill={isLight(layer) ? colors.surface : colors.control}
-                />
+                <G key={index}>
+                    <Path d={formatContours(layer.cover)} fill={isLight(layer) ? colors.surface : colors.control} />
+                    <Path d={formatSeams(layer)} fill="none" strokeWidth={viewBox.width / 80} />
+                </G>
             ))}
             {children}
         </Svg>

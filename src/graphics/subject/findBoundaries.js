@@ -37,11 +37,13 @@ function measureGamma({ width, data }, cells) {
     return clamp(Math.log(0.45) / Math.log((getMean(levels) + 1) / 257), ...GAMMA_RANGE);
 }
 
-/** A pet is drawn from fitted parts, which need only rough boundaries. */
+/** A dog or a cat is drawn from fitted parts, which need only rough boundaries. */
 function countTiles({ faces, pets }, rect) {
     const headWidth = Math.max(0, ...faces.map(({ bounds }) => bounds.width));
     const count =
-        pets.length > 0 && faces.length === 0 ? 0 : (TILE_COUNTS.perHeadWidth * getLongEdge(rect)) / headWidth;
+        pets.some(({ breed }) => !breed.species) && faces.length === 0
+            ? 0
+            : (TILE_COUNTS.perHeadWidth * getLongEdge(rect)) / headWidth;
     return clamp(count, TILE_COUNTS.min, TILE_COUNTS.max);
 }
 

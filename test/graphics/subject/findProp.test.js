@@ -16,6 +16,14 @@ test.each([
     expect(findProp({ ...CHILD, objects: [createObject(kind)] })).toBe(expected);
 });
 
+test.each([
+    [{ sled: 0.5 }, 'sled'],
+    [{ skis: 1 }, 'skis'],
+    [{ skis: 0.6 }, null],
+])('takes the classes %j of a child in snow for %s', (classes, expected) => {
+    expect(findProp({ ...CHILD, classes })).toBe(expected);
+});
+
 test('prefers a bat to its ball', () => {
     expect(findProp({ ...CHILD, objects: [createObject('ball'), createObject('bat')] })).toBe('bat');
 });

@@ -23,6 +23,17 @@ describe('the subject', () => {
         expect(Object.values(framing.crop).map((edge) => Math.round(20 * edge) / 20)).toEqual([0.2, 0.2, 0.6, 0.75]);
     });
 
+    test('has the box of its body in picture units', async () => {
+        const inference = createFakeInference({ hasSubject: true });
+        const analysis = await analyzePhoto(skia, { image: paintPhoto(FIGURE) }, { inference });
+        const rect = { x: 900, y: 650, width: 200, height: 200 };
+        const face = { bounds: rect, bodyRect: rect, keypoints: [], landmarks: [], isGuessed: true };
+
+        const [{ bounds, bodyRect }] = createPicture(skia, { ...analysis, faces: [face] }).faces;
+
+        expect(bodyRect).toEqual(bounds);
+    });
+
     test('is white in the mask', async () => {
         const { mask } = await loadPicture(paintPhoto(FIGURE));
 

@@ -37,7 +37,9 @@ const MIN_EVIDENCE = { total: 0.55, sure: 0.7, least: 0.01 };
 export function findOtherBreed(sumClasses, body) {
     function rateSpecies([name, breeds]) {
         const probability = sumClasses(Object.values(breeds).flatMap(({ classes }) => classes));
-        return probability + (body?.kind === name && probability > MIN_EVIDENCE.least ? body.score : 0);
+        // The classifier takes much else on a farm for a hog.
+        const weight = name === 'pig' ? 0.6 : 1;
+        return weight * probability + (body?.kind === name && probability > MIN_EVIDENCE.least ? body.score : 0);
     }
 
     const { item, score: evidence } = findBest(Object.entries(OTHER_SPECIES), rateSpecies);

@@ -42,8 +42,8 @@ function planCarry(build, childBuild) {
             gestures: [
                 fitGesture(GESTURES.resting, build),
                 {
-                    angles: reachPoint({ x: placement.x + 34, y: seatY - 22 }, build),
-                    wristAngle: -64,
+                    angles: reachPoint({ x: placement.x + 32, y: seatY - 18 }, build),
+                    wristAngle: -50,
                     hand: 'relaxed',
                     front: 'hand',
                 },
@@ -61,7 +61,7 @@ function planLift(build, childBuild) {
         child: {
             stance: STANCES.flying,
             gestures: listTurnedGestures(STANCES.flying, childBuild),
-            placement: { x: -palm.x + 14, y: palm.y - 44, angle: 0, scale: 0.8 },
+            placement: { x: -palm.x + 2, y: palm.y - 62, angle: 0, scale: 0.8 },
         },
     };
 }

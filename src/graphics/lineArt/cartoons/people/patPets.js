@@ -1,7 +1,7 @@
 // Whoever stands beside a dog or a cat rests a hand on its head.
 import { getBounds } from '../../../drawing/curves';
 import { listCoverPoints } from '../figure';
-import { hasFreeHand, reachHeight, standWithGestures } from './joinHands';
+import { hasFreeHand, reachHeight, standWithGestures } from './reach';
 
 /** Of an arm, in degrees from straight down. A steeper one would put the pet in front of the legs. */
 const ARM_ANGLES = { min: 24, max: 84 };

@@ -27,7 +27,7 @@ const hasOpenArms = (person) =>
     readArms(person).every((arm, index) => arm && arm[2].y < 1.3 && (arm[2].y < -0.8 || SIDES[index] * arm[2].x > 0.5));
 
 /** A look's `activity` can name a stance. */
-function chooseStance(person, isCut) {
+function planStance(person, isCut) {
     const { name, heading } = readStance(person);
     const { activity } = person.look;
     if (activity in STANCES) {
@@ -78,7 +78,7 @@ function planGestures(person, { stance, heading, build }) {
 export function planBody(person, isCut) {
     const { outfit, maturity, isFeminine, heldThing, likeness } = person;
     const build = createBuild(interpolateValues(...MATURITY_RANGES[isCut ? 'cut' : 'whole'], maturity), isFeminine);
-    const { stance, heading } = chooseStance(person, isCut);
+    const { stance, heading } = planStance(person, isCut);
     const freeGestures = planGestures(person, { stance, heading, build });
     return {
         person,
@@ -97,11 +97,12 @@ export function planBody(person, isCut) {
             freeGestures.some(crossesChest) ||
             outfit.hat === 'scarf' ||
             (person.hairstyle.length > 70 && outfit.pattern === 'plain'),
-        ...(likeness.eyeState === 'asleep' && {
-            swaddleLength: 1,
-            stance: STANCES.sitting,
-            lean: 0,
-            backdrop: [drawBasket()],
-        }),
+        ...(likeness.eyeState === 'asleep' &&
+            !person.look.activity && {
+                swaddleLength: 1,
+                stance: STANCES.sitting,
+                lean: 0,
+                backdrop: [drawBasket()],
+            }),
     };
 }

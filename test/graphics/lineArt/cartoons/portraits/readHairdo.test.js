@@ -15,12 +15,22 @@ const BOY = {
 const GIRL = { ...BOY, femininity: 3, isFeminine: true, detectedFace: { femininity: 0.9 } };
 
 function readHair(
-    { thickness = 8, getDrop = () => 0, length = 25, isHidden = false, angle = 0, ...texture },
+    {
+        thickness = 8,
+        topThickness = thickness,
+        getDrop = () => 0,
+        length = 25,
+        isHidden = false,
+        angle = 0,
+        ...texture
+    },
     person = BOY,
 ) {
     const fall = { length, isHidden, thicknesses: [] };
     const trace = {
-        thicknesses: CROWN_ANGLES.map((crownAngle) => (crownAngle < 0 ? thickness : null)),
+        thicknesses: CROWN_ANGLES.map((crownAngle) =>
+            crownAngle < 0 ? (crownAngle < -30 ? thickness : topThickness) : null,
+        ),
         drops: HAIRLINE_ANGLES.map(getDrop),
         flows: HAIRLINE_ANGLES.map(() => ({ angle, coherence: 0.6 })),
         texture: { area: 1000, coherence: 0.45, straightness: 0.6, ...texture },
@@ -39,6 +49,12 @@ test.each([
         'a shaved head',
         { thickness: 0, area: 50 },
         { ...GIRL, hairstyle: { cut: 'smooth', tie: 'ponytail' } },
+    ],
+    [
+        'curly',
+        'short coils that stand high',
+        { thickness: 10, topThickness: 30, coherence: 0.28, getDrop: () => -4 },
+        { ...BOY, maturity: 1 },
     ],
     ['parted', 'long hair above a bare forehead', { length: 95 }, GIRL],
     ['fringe', 'long hair that covers the forehead', { length: 95, getDrop: () => 22 }, GIRL],

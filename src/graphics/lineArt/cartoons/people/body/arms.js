@@ -1,3 +1,4 @@
+import { clamp } from '../../../../../utilities/clamp';
 import { getRamp } from '../../../../../utilities/math/series';
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { createLayer, mapLayer } from '../../../layers';
@@ -7,6 +8,8 @@ import { bendArm, outlineHem, outlineTube, shortenLimb } from './limb';
 
 /** From the shoulder, in radii of the build. */
 const RADII = { skin: [1.05, 0.98, 0.86, 0.8, 0.62], short: [1.12, 1.22], long: [1.12, 1.14, 1.08, 1, 0.8] };
+/** In degrees. More would crumple the thumb, so the whole hand turns by the rest. */
+const MAX_WRIST_BEND = 32;
 
 function drawSleeve(arm, { sleeves: length, pattern }, radius) {
     const sleeve = length === 'short' ? shortenLimb(arm, 0.56) : arm;
@@ -20,7 +23,8 @@ function drawSleeve(arm, { sleeves: length, pattern }, radius) {
 
 /** Turns the Layer of a `hand` clockwise by `angle` degrees, except at its wrist, which must still meet the arm. */
 function bendWrist(hand, angle) {
-    const turnPoint = (point) => createPlacer({ angle: angle * getRamp(point.y, -1, HAND_RADIUS) })(point);
+    const bend = clamp(angle, -MAX_WRIST_BEND, MAX_WRIST_BEND);
+    const turnPoint = (point) => createPlacer({ angle: angle - bend * getRamp(point.y, HAND_RADIUS, -1) })(point);
     return angle === 0 ? hand : mapLayer(hand, turnPoint);
 }
 

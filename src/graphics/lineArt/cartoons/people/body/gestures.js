@@ -27,7 +27,6 @@ export const GESTURES = {
         wrist: { x: 0.42, y: 0.68 },
     },
 };
-const ON_KNEE = { angles: [22, 4], hand: 'relaxed', bonus: 0.2 };
 const ORIGIN = { x: 0, y: 0 };
 
 /** Returns one of the GESTURES for an arm of `build`, which hangs closer to the body by `armDrop` degrees. */
@@ -44,7 +43,7 @@ export function fitGesture({ angles, wrist, ...gesture }, build, armDrop = build
 export function chooseGestures(arms, build, { isSeated, armDrop }) {
     // A short, thick arm has no room to fold across the belly.
     const canFold = build.armBoneLength > 4.1 * build.radius;
-    const gestures = [...Object.values(GESTURES), ...(isSeated ? [ON_KNEE] : [])].filter(
+    const gestures = Object.values(GESTURES).filter(
         ({ isLow, isExclusive }) => !(isSeated && isLow) && (canFold || !isExclusive),
     );
 

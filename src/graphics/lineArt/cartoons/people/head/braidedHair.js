@@ -2,6 +2,7 @@
 import { createRange } from '../../../../../utilities/math/series';
 import { getDirection, resampleCurve } from '../../../../drawing/curves';
 import { createEllipse, getLastPoint, movePoint } from '../../../../drawing/shapes';
+import { stackLayers } from '../../../../drawing/stackLayers';
 import { outlineStroke } from '../../../../drawing/taperStroke';
 import { createFaceSpace } from '../../../featureKit/faceSpace';
 import { addMirrorImage, createLayer, drawSymmetricTemplate, parseCurves } from '../../../layers';
@@ -37,7 +38,6 @@ const MIN_BEAD_Y = 40;
 
 function drawStrand(path, { width, mark }) {
     const points = resampleCurve(path, width / 5);
-    const widths = points.map(() => width);
     const placeMark = (index) => {
         const down = getDirection(points[index - 1], points[index + 1]);
         const { toPicture } = createFaceSpace({ origin: points[index], down, scale: width / 10 });
@@ -49,7 +49,13 @@ function drawStrand(path, { width, mark }) {
         createLayer(createEllipse(movePoint(end, 0, dy), 6.2, 5.6), { outlineKind: 'seam' }),
     );
     return [
-        createLayer(outlineStroke(points, widths), { outlineKind: 'seam', [mark ? 'trims' : 'hairs']: marks }),
+        createLayer(
+            outlineStroke(
+                path,
+                path.map(() => width),
+            ),
+            { outlineKind: 'seam', [mark ? 'trims' : 'hairs']: marks },
+        ),
         ...beads,
     ];
 }
@@ -57,10 +63,9 @@ function drawStrand(path, { width, mark }) {
 /** Returns the Layers of the `hair` and the `nape` for the `braiding` of a hairstyle. */
 export function drawBraidedHair(braiding) {
     const style = STYLES[braiding];
+    // Stacking takes most of the time, so one side is stacked and then mirrored.
     const drawSides = (pathData) =>
-        parseCurves(pathData)
-            .flatMap((path) => drawStrand(path, style))
-            .flatMap(addMirrorImage);
+        pathData ? addMirrorImage(stackLayers(parseCurves(pathData).flatMap((path) => drawStrand(path, style)))) : [];
     return {
         hair: [drawSymmetricTemplate({ edge: style.mass }), ...drawSides(style.head)],
         nape: drawSides(style.behind),

@@ -1,4 +1,3 @@
-import { movePoint } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { isBaby } from '../../../../subject/classes/classifyFaces';
 import { orderArms } from '../../figure';
@@ -6,24 +5,14 @@ import { drawToy } from '../../toys/drawToy';
 import { fitGesture, GESTURES } from '../body/gestures';
 import { locatePalm } from '../body/limb';
 import { STANCES } from '../body/stances';
-import { listTurnedGestures } from '../body/turned/gestures';
-import { bendTurnedLegs } from '../body/turned/legs';
 import { showsKnee } from '../measuring/measurePerson';
 import { drawBall, locateBall, locateBounce } from './balls';
 import { planBook } from './book';
 import { drawCake } from './cake';
 import { planGuitar } from './guitar';
 import { HELD_THINGS } from './heldThings';
-import {
-    drawBicycle,
-    drawMount,
-    drawScooter,
-    drawSkateboard,
-    drawSkiPole,
-    drawSkis,
-    drawSled,
-    drawSlide,
-} from './rides';
+import { planRide, planTurn } from './planRide';
+import { drawSkateboard } from './rides';
 import { drawBench, drawSwing } from './seats';
 
 const GRIPPING = { angles: [40, 122], hand: 'fist', wristAngle: 98 };
@@ -36,13 +25,6 @@ function dressAsPlayer({ person, outfit }) {
     return { ...outfit, legwear, collar: outfit.sleeves === 'none' ? 'none' : 'band', outerwear: null };
 }
 
-const planTurn = ({ build, heading }, stance) => ({
-    stance,
-    lean: 0,
-    isChestHidden: true,
-    gestures: orderArms(listTurnedGestures(stance, build), heading),
-});
-
 function planSoccer(plan, prop) {
     const { build, backdrop } = plan;
     const stance = plan.stance === STANCES.running || isSeated(plan.stance) ? plan.stance : STANCES.kicking;
@@ -52,22 +34,6 @@ function planSoccer(plan, prop) {
         backdrop: [...backdrop, drawBall(prop, locateBall(stance, build))],
     };
 }
-
-/** Returns the planner that puts a person in `stance` on what `drawRide` of rides.js draws. */
-const createRidePlanner =
-    (stance, drawRide, drawHeld = () => []) =>
-    (plan) => {
-        const { build, person } = plan;
-        const legs = bendTurnedLegs(stance, build);
-        const [palm, farGrip] = listTurnedGestures(stance, build).map((gesture) => locatePalm(gesture, build));
-        const points = {
-            seat: movePoint(legs[0][0], 0.5 * build.legRadius, 1.35 * build.legRadius),
-            grip: { x: -palm.x, y: palm.y },
-            farGrip,
-            sole: movePoint(legs[legs.length - 1][2], 0, 1.9 * build.legRadius),
-        };
-        return { ...planTurn(plan, stance), backdrop: drawRide(points, build, person.mount), held: drawHeld(points) };
-    };
 
 /** Whoever holds something faces the viewer. */
 const faceViewer = (stance) => (stance.isTurned ? STANCES.standing : stance);
@@ -101,7 +67,7 @@ const PLANNERS = {
     basketball: planBasketball,
     guitar: ({ build, stance }) => ({
         ...planGuitar(build),
-        ...(isSeated(stance)
+        ...(isSeated(stance) || stance === STANCES.lounging || stance === STANCES.crouching
             ? { stance: STANCES.perching, backdrop: [drawBench(build)] }
             : { stance: STANCES.standing }),
         heading: 1,
@@ -114,12 +80,12 @@ const PLANNERS = {
         gestures: [GRIPPING, GRIPPING],
         backdrop: [drawSwing(locatePalm(GRIPPING, build).x, build)],
     }),
-    bicycle: createRidePlanner(STANCES.pedaling, drawBicycle),
-    scooter: createRidePlanner(STANCES.scooting, drawScooter),
-    sled: createRidePlanner(STANCES.sledding, drawSled),
-    skis: createRidePlanner(STANCES.skiing, drawSkis, drawSkiPole),
-    slide: createRidePlanner(STANCES.sliding, drawSlide),
-    horse: createRidePlanner(STANCES.riding, drawMount),
+    bicycle: planRide,
+    scooter: planRide,
+    sled: planRide,
+    skis: planRide,
+    slide: planRide,
+    horse: planRide,
     book: ({ build, person }) => ({
         ...planBook(build),
         stance: isBaby(person) ? STANCES.sitting : STANCES.crossLegged,

@@ -22,15 +22,15 @@ export function chooseTurnedArms(arms) {
     const chooseAngles = (arm, candidates) =>
         findBest(candidates, (angles) => (arm ? -getDistance(arm[2], bendLimb(arm[0], angles, 1)[2]) : 0)).item;
     const near = chooseAngles(nearArm, FREE_ARMS[0]);
-    // A near hand in front of the belly would meet a far one that rests, and two resting arms look stiff.
-    return [near, chooseAngles(farArm, FREE_ARMS[1].slice(near[1] > 45 || !farArm ? 1 : 0))];
+    // A near hand in front of the belly would meet a far one that rests.
+    return [near, chooseAngles(farArm, FREE_ARMS[1].slice(near[1] > 45 ? 1 : 0))];
 }
 
 /** Returns the gestures of ../gestures.js for the near and the far arm in a turned `stance`. The first is mirrored. */
 export function listTurnedGestures(stance, { shoulder }, arms = stance.arms) {
     const createGesture = ([upperArm, forearm, wrist = forearm], side) => {
         // The near shoulder moves forward with its arm.
-        const share = side > 0 ? 0.62 : 0.62 - 0.47 * Math.sqrt(getRamp(upperArm, -4, 90));
+        const share = side > 0 ? 0.62 : 0.62 - 0.36 * Math.sqrt(getRamp(upperArm, -4, 90));
         const { x, y } = locateJoint(stance, share * side * shoulder.x, 1.18 * shoulder.y);
         return {
             angles: [side * upperArm, side * forearm],

@@ -1,22 +1,15 @@
-import { createRange, findBest } from '../../../../../../utilities/math/series';
+import { findBest } from '../../../../../../utilities/math/series';
 import { uniteContours } from '../../../../../drawing/clipping';
-import {
-    containsPoint,
-    getDirection,
-    getDistance,
-    getSignedArea,
-    interpolatePoints,
-    resampleCurve,
-} from '../../../../../drawing/curves';
-import { createEllipse, mapRegion, movePoint } from '../../../../../drawing/shapes';
-import { createFaceSpace, SIDES } from '../../../../featureKit/faceSpace';
-import { createCurve, createLayer, mapLayer } from '../../../../layers';
+import { containsPoint, getDistance, getSignedArea, resampleCurve } from '../../../../../drawing/curves';
+import { createEllipse } from '../../../../../drawing/shapes';
+import { SIDES } from '../../../../featureKit/faceSpace';
+import { createLayer } from '../../../../layers';
 import { filterLine } from '../../../../lines/line';
-import { curlCurve } from '../../../curls';
 import { LEG_RADII } from '../legs';
 import { bendLimb, outlineHem, outlineTube, shortenLimb } from '../limb';
 import { drawShoe } from '../shoes';
-import { drawSkirt, hasSkirt } from '../skirt';
+import { hasSkirt } from '../skirt';
+import { drawDrapedSkirt, drawHangingSkirt } from './skirts';
 import { createTorsoPlacer, isLevel, locateJoint } from './stances';
 
 /** In degrees, between the torso and the near thigh. */
@@ -24,7 +17,7 @@ const MAX_UPRIGHT_BEND = 20;
 
 const uniteShapes = (...contours) => findBest(uniteContours(contours.map((contour) => [contour])), getSignedArea).item;
 
-/** Returns the `contour` of a `leg` of `radii`, and the `folds` between its thigh and its calf if it is folded. */
+/** Returns the `contour` of a `leg` of `radii`, and the `seams` between its thigh and its calf if it is folded. */
 function outlineLeg(leg, radii) {
     const [, knee, ankle] = leg;
     const thigh = outlineTube(shortenLimb(leg, 1), radii.slice(0, 3));
@@ -53,48 +46,6 @@ function drawLeg(leg, shoe, { legwear }, radius, seat) {
     return [createLayer(contour, { seams, trims }), shoeLayer, ...(legwear === 'shorts' ? [shorts] : [])];
 }
 
-/** On bent hips, a skirt runs from the waist around the seat, and ends across the thighs of `legs`. */
-function drawDrapedSkirt(legs, placePoint, { waistX, torsoLength, legRadius: radius }) {
-    const locateHem = ([hip, knee], side) =>
-        createFaceSpace({
-            origin: interpolatePoints(hip, knee, 0.8),
-            down: getDirection(hip, knee),
-            scale: radius,
-        }).toPicture({ x: 0.2 + 1.7 * side, y: 0 });
-    const [backLeg, frontLeg = backLeg] = legs;
-    const [back, front] = [locateHem(backLeg, -1), locateHem(frontLeg, 1)];
-    const [backWaist, frontWaist] = [-0.76, 0.88].map((share) =>
-        placePoint({ x: share * waistX, y: 0.62 * torsoLength }),
-    );
-    const [hip] = backLeg;
-    const seat = createCurve([
-        backWaist,
-        placePoint({ x: -1.25 * waistX, y: torsoLength }),
-        interpolatePoints(
-            back,
-            movePoint(back, hip.x - backLeg[1].x, hip.y - backLeg[1].y),
-            back.x > hip.x ? 0.9 : 0.1,
-        ),
-        back,
-    ]);
-    const lap = createCurve([
-        front,
-        interpolatePoints(interpolatePoints(front, frontWaist, 0.6), hip, 0.1),
-        frontWaist,
-    ]);
-    const middle = interpolatePoints(hip, interpolatePoints(back, front, 0.5), 1.15);
-    const hem = createCurve([front, middle, back]);
-    const pleatWidth = getDistance(front, back) / 4;
-    const folds = resampleCurve(hem, pleatWidth)
-        .slice(1, -1)
-        .map((end) =>
-            createRange(0.3, 1, 0.35).map((share) =>
-                interpolatePoints(placePoint({ x: 0, y: 0.8 * torsoLength }), end, share),
-            ),
-        );
-    return createLayer([...seat, ...curlCurve(hem, pleatWidth).reverse(), ...lap], { notches: folds });
-}
-
 /** Returns the joints of the near and the far leg in a turned `stance`. */
 export function bendTurnedLegs(stance, { shoulderX, torsoLength, legBoneLength, legRadius }) {
     return stance.legs.map(({ angles }, index) => {
@@ -121,15 +72,6 @@ export function drawTurnedLegs(stance, outfit, build) {
     if (!hasSkirt(outfit)) {
         return [...far, ...near];
     }
-    const uprightLegs = mapRegion(
-        legs.map((leg) => shortenLimb(leg, 1.5)),
-        createTorsoPlacer({ torsoAngle: -stance.torsoAngle }),
-    );
-    return [
-        ...far,
-        ...near,
-        isUpright
-            ? mapLayer(drawSkirt(uprightLegs, outfit, { ...build, waistX: 0.9 * build.waistX }), placePoint)
-            : drawDrapedSkirt(legs, placePoint, build),
-    ];
+    const skirt = isUpright ? drawHangingSkirt(legs, stance, outfit, build) : drawDrapedSkirt(legs, stance, build);
+    return [...far, ...near, skirt];
 }

@@ -26,7 +26,7 @@ export const TURNED_STANCES = {
     crouching: createStance(18, [[76, -34, -4], [84, -22, 0]], [[2, 56, 44], [46, 72]]),
     kneeling: createStance(6, [[56, -90, -104], [62, -90, -104]], [[4, 44], [30, 122]]),
     crawling: createStance(74, [[-6, -92, -112], [20, -92, -112]], [[-2, 0, 30], [28, 20, 46]]),
-    lifting: createStance(-3, [[-6, -8, 0], [10, 4, 0]], [[84, 134], [116, 128]]),
+    lifting: createStance(-3, [[-6, -8, 0], [10, 4, 0]], [[58, 122], [96, 142]]),
     carried: createStance(-2, [[70, -4, -20], [84, 14, -4]], [[4, 78], [52, 108]]),
     flying: createStance(30, [[-34, -78, -84], [8, -44, -50]], [[-100, -132], [70, 100]], 'spread'),
     pedaling: createStance(14, [[36, -4, -4], [80, 0, 4]], [[24, 74], [44, 78]], 'fist'),
