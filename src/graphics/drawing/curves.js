@@ -1,4 +1,5 @@
 // A curve is a polyline of `{ x, y }`. A closed curve does not repeat its first point.
+import { findBest } from '../../utilities/math/series';
 import { clamp } from '../../utilities/clamp';
 
 export function getDistance(first, second) {
@@ -196,3 +197,5 @@ export function simplifyCurve(points, tolerance) {
 export function simplifyRegion(region, tolerance) {
     return region.map((points) => simplifyCurve(points, tolerance));
 }
+
+export const getLargestContour = (region) => findBest(region, getSignedArea).item;

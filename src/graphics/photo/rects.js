@@ -1,5 +1,6 @@
 // A rect is `{ x, y, width, height }`.
 import { getBounds } from '../drawing/curves';
+import { transformPoints } from '../drawing/drawing';
 
 export const getCenter = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 export const getLongEdge = ({ width, height }) => Math.max(width, height);
@@ -65,3 +66,5 @@ export function uniteRects(first, second) {
 export function isInsideRect(rect, { x, y }) {
     return x >= rect.x && y >= rect.y && x < rect.x + rect.width && y < rect.y + rect.height;
 }
+
+export const transformRect = (rect, placement) => getBoundingRect(transformPoints(getCorners(rect), placement));

@@ -6,7 +6,7 @@ import { movePoint } from '../drawing/shapes';
 import { getRasterSize, RASTER_LONG_EDGE } from '../page/pageSize';
 import { narrowFraming } from '../photo/cropPhoto';
 import { findSharpestLayer, flattenLayer, snapToPixels } from '../photo/layers';
-import { expandRect, getBoundingRect, getCorners, getLongEdge, intersectRects } from '../photo/rects';
+import { expandRect, getBoundingRect, getCorners, getLongEdge, intersectRects, transformRect } from '../photo/rects';
 import { applyMaskStrokes } from './applyMaskStrokes';
 import { findCutEdges } from './findCutEdges';
 import { transformHead } from './pets/findAnimals';
@@ -80,11 +80,10 @@ function transformPose({ nose, arms, legs, faceSize }, placement) {
 }
 
 function transformFace(face, placement) {
-    const transformRect = (rect) => getBoundingRect(transformPoints(getCorners(rect), placement));
     return {
         ...face,
-        bounds: transformRect(face.bounds),
-        bodyRect: face.bodyRect && transformRect(face.bodyRect),
+        bounds: transformRect(face.bounds, placement),
+        bodyRect: face.bodyRect && transformRect(face.bodyRect, placement),
         keypoints: transformPoints(face.keypoints, placement),
         landmarks: transformLandmarks(face.landmarks, placement),
     };

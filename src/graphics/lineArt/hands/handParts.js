@@ -1,13 +1,13 @@
 // A hand is a palm and its fingers. Each part is a Layer (see drawing/stackLayers.js) with a `depth`. Its strokes get
 // their width when the hand is drawn.
-import { findBest, getMean, interpolateSeries } from '../../../utilities/math/series';
+import { getMean, interpolateSeries } from '../../../utilities/math/series';
 import { offsetContours, offsetPolyline } from '../../drawing/clipping';
 import {
     getDirection,
     getDistance,
     interpolatePoints,
     getLength,
-    getSignedArea,
+    getLargestContour,
     interpolateSpline,
     resampleCurve,
     simplifyCurve,
@@ -46,7 +46,7 @@ export function createFinger({ joints, fingerWidth }, finger, boneCount) {
         finger === THUMB ? [THUMB_PROFILE, WEB_SHARE.thumb] : [FINGER_PROFILE, WEB_SHARE.finger];
     const fingerJoints = finger.slice(0, boneCount + 1).map((index) => joints[index]);
     const spine = smoothCurve(resampleCurve(fingerJoints, getLength(fingerJoints) / SPINE_SEGMENT_COUNT), 0.7);
-    const tube = findBest(offsetPolyline(spine, (profile[0] * fingerWidth) / 2), getSignedArea).item;
+    const tube = getLargestContour(offsetPolyline(spine, (profile[0] * fingerWidth) / 2));
     const contour = tube.map((point) => {
         const index = findNearestIndex(spine, point);
         const share = index / SPINE_SEGMENT_COUNT;

@@ -1,7 +1,14 @@
 import { clamp } from '../../../utilities/clamp';
-import { findBest, getMean } from '../../../utilities/math/series';
+import { getMean } from '../../../utilities/math/series';
 import { intersectInk, uniteContours } from '../../drawing/clipping';
-import { getDirection, getDistance, getLength, getSignedArea, resampleCurve, smoothCurve } from '../../drawing/curves';
+import {
+    getDirection,
+    getDistance,
+    getLength,
+    getLargestContour,
+    resampleCurve,
+    smoothCurve,
+} from '../../drawing/curves';
 import { getVisibleInk } from '../../drawing/stackLayers';
 import { getCorners } from '../../photo/rects';
 import { FINGERS, MIDDLE_KNUCKLE, WRIST } from '../../subject/hands/joints';
@@ -18,7 +25,7 @@ const POINTS_PER_FINGER_WIDTH = 5;
 
 /** Returns the outer contour of `parts` inside the picture. Each of its points tells whether it `isOnWrist`. */
 function traceContour({ joints, fingerWidth }, parts, { width, height }) {
-    const outerContour = findBest(uniteContours(parts.map(({ cover }) => cover)), getSignedArea).item;
+    const outerContour = getLargestContour(uniteContours(parts.map(({ cover }) => cover)));
     const points = resampleCurve(outerContour, fingerWidth / POINTS_PER_FINGER_WIDTH, true);
     const wrist = joints[WRIST];
     const up = getDirection(wrist, joints[MIDDLE_KNUCKLE]);

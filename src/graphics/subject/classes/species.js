@@ -22,7 +22,8 @@ export const OTHER_SPECIES = {
     sheep: { sheep: { classes: [348, 349] } },
     // ImageNet lacks it, and takes it for an ibex.
     goat: { goat: { classes: [350], hasHorns: true } },
-    pig: { pig: { classes: [341] } },
+    // The classifier takes much else on a farm for a hog, so that class counts less.
+    pig: { pig: { classes: [341], weight: 0.6 } },
     chicken: { hen: { classes: [8] }, rooster: { classes: [7], isRooster: true } },
     duck: { duck: { classes: [97, 98] } },
 };
@@ -35,15 +36,15 @@ const MIN_EVIDENCE = { total: 0.55, sure: 0.7, least: 0.01 };
  * probability, and its `body` is an object of detectObjects.js, if it has one.
  */
 export function findOtherBreed(sumClasses, body) {
+    const rateBreed = ({ classes, weight = 1 }) => weight * sumClasses(classes);
+
     function rateSpecies([name, breeds]) {
-        const probability = sumClasses(Object.values(breeds).flatMap(({ classes }) => classes));
-        // The classifier takes much else on a farm for a hog.
-        const weight = name === 'pig' ? 0.6 : 1;
-        return weight * probability + (body?.kind === name && probability > MIN_EVIDENCE.least ? body.score : 0);
+        const probability = sumValues(Object.values(breeds).map(rateBreed));
+        return probability + (body?.kind === name && probability > MIN_EVIDENCE.least ? body.score : 0);
     }
 
     const { item, score: evidence } = findBest(Object.entries(OTHER_SPECIES), rateSpecies);
-    const [name] = findBest(Object.entries(item[1]), ([, { classes }]) => sumClasses(classes)).item;
+    const [name] = findBest(Object.entries(item[1]), ([, breed]) => rateBreed(breed)).item;
     return evidence > MIN_EVIDENCE.total ? { name, evidence } : null;
 }
 

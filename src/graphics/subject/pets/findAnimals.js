@@ -1,7 +1,7 @@
 import { containsPoint, getDistance, getRegionArea } from '../../drawing/curves';
 import { transformPoints } from '../../drawing/drawing';
 import { getRasterSize } from '../../page/pageSize';
-import { getArea, getBoundingRect, getCenter, getCorners } from '../../photo/rects';
+import { getArea, getCenter, transformRect } from '../../photo/rects';
 import { findPetKind } from '../classes/identifySubject';
 import { assembleHead } from './assembleHead';
 import { combineEvidence } from './combineEvidence';
@@ -97,6 +97,6 @@ export async function findAnimals(runner, layer, { silhouette, faces, furRegion 
 export function transformHead(head, placement) {
     const [center, ...eyes] = transformPoints([head.center, ...head.eyes], placement);
     const nose = head.nose && transformPoints([head.nose], placement)[0];
-    const bodyRect = head.bodyRect && getBoundingRect(transformPoints(getCorners(head.bodyRect), placement));
+    const bodyRect = head.bodyRect && transformRect(head.bodyRect, placement);
     return { ...head, eyes, nose, center, bodyRect, size: head.size * placement.scale };
 }

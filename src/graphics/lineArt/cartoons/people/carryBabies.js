@@ -87,7 +87,7 @@ function choosePlanner(plan, { person, hasProp }, side) {
 function addChild(plan, childPlan, side) {
     const { adult, child } = choosePlanner(plan, childPlan, side)(plan.build, childPlan.build);
     const { x, angle } = child.placement;
-    const sharedFields = { backdrop: [], held: [], lean: 0, isChestHidden: true };
+    const sharedFields = { backdrop: [], held: [], isChestHidden: true };
     return {
         ...plan,
         ...sharedFields,

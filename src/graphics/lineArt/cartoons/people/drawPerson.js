@@ -15,7 +15,7 @@ const lookAhead = ({ likeness, hairstyle }, heading) => ({
 
 /** Returns the figure (see figure.js) of a `plan` of planGroup.js, in the space of builds.js. */
 export function drawPerson(plan) {
-    const { person, build, stance, gestures, heading, lean, carriedPlan, backdrop = [], held = [] } = plan;
+    const { person, build, stance, gestures, heading, carriedPlan, backdrop = [], held = [] } = plan;
     const head = placeHead(drawHead({ ...person, ...(stance.isTurned && lookAhead(person, heading)) }), person, {
         neckLength: isLevel(stance) ? -build.radius : build.neckLength,
         tilt: plan.headTilt,
@@ -38,5 +38,8 @@ export function drawPerson(plan) {
     const palms = gestures
         .map((gesture) => locatePalm(gesture, build))
         .map(({ x, y }, index) => ({ x: SIDES[index] * x, y }));
-    return placeFigure({ layers, palms, hips: { x: 0, y: build.torsoLength } }, { angle: lean });
+    return placeFigure(
+        { layers, palms, hips: { x: 0, y: build.torsoLength } },
+        { angle: heading * (stance.lean ?? 0) },
+    );
 }

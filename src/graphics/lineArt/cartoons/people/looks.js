@@ -45,7 +45,7 @@ export function chooseFemininity(femininity, { hair }) {
 }
 
 /** An `activity` is a stance or a prop. */
-function chooseProp({ prop, look: { activity, hasProp = true } }) {
+function overrideProp({ prop, look: { activity, hasProp = true } }) {
     if (activity) {
         return activity in STANCES ? null : activity;
     }
@@ -65,7 +65,7 @@ export function applyLook(person) {
     const chosenHairstyle = hair && { ...HAIRSTYLES[hair], side: hairstyle.side };
     return {
         ...person,
-        prop: chooseProp(person),
+        prop: overrideProp(person),
         hasOwnProp: Boolean(person.prop),
         hairstyle: chosenHairstyle ?? hairstyle,
         portrait: portrait && hair ? { ...portrait, hairdo: createStockHairdo(chosenHairstyle) } : portrait,

@@ -91,7 +91,6 @@ export function planBody(person, isCut) {
                 ? { angles: HOLDING_ANGLES, hand: heldThing.shape }
                 : gesture,
         ),
-        lean: heading * (stance.lean ?? 0),
         backdrop: stance === STANCES.perching ? [drawBench(build)] : [],
         isChestHidden:
             freeGestures.some(crossesChest) ||
@@ -101,7 +100,6 @@ export function planBody(person, isCut) {
             !person.look.activity && {
                 swaddleLength: 1,
                 stance: STANCES.sitting,
-                lean: 0,
                 backdrop: [drawBasket()],
             }),
     };

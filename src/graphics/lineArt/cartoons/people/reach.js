@@ -34,7 +34,6 @@ export function standWithGestures(plan, gestures) {
               gestures: gestures.map((gesture, side) => gesture ?? keepGesture(side)),
               stance: STANCES.standing,
               backdrop: [],
-              lean: 0,
           }
         : plan;
 }

@@ -1,6 +1,6 @@
 // Plush hides the seams of a soft toy, so it is redrawn sitting. It keeps its kind of face, its pile, a hat and a bow.
-import { createRange, findBest } from '../../../../utilities/math/series';
-import { containsPoint, getSignedArea } from '../../../drawing/curves';
+import { createRange } from '../../../../utilities/math/series';
+import { containsPoint, getLargestContour } from '../../../drawing/curves';
 import { getCentroid } from '../../../drawing/shapes';
 import { getLoneKind } from '../../animals/getLoneKind';
 import { createFaceSpace } from '../../featureKit/faceSpace';
@@ -32,6 +32,6 @@ export function arrangeToy(results) {
         isPlush: coat === 'plush',
     });
     const { ink, cover } = mapLayer(toy, space.toPicture);
-    const silhouette = [findBest(cover, getSignedArea).item];
+    const silhouette = [getLargestContour(cover)];
     return { silhouette, ink };
 }

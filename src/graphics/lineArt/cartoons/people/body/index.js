@@ -26,8 +26,8 @@ function hideUpperArm(arm, gesture, { outfit, build }) {
 }
 
 /**
- * Splits the Layers of an arm by the `front` of its gesture, which lies before the torso: 'shoulder', 'arm',
- * 'forearm' or 'hand'.
+ * Splits the Layers of an arm by the `front` of its gesture, which lies before the torso: 'shoulder', 'forearm'
+ * or 'hand'.
  */
 function splitArm({ layers, hand }, gesture, plan, shirt) {
     if (gesture.front === 'shoulder') {
@@ -36,7 +36,7 @@ function splitArm({ layers, hand }, gesture, plan, shirt) {
     if (gesture.front === 'forearm') {
         return { back: layers, front: [hideUpperArm(layers, gesture, plan)] };
     }
-    return { back: layers, front: { arm: layers, hand: [hand] }[gesture.front] ?? [] };
+    return { back: layers, front: gesture.front === 'hand' ? [hand] : [] };
 }
 
 /**

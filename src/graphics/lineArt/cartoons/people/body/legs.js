@@ -1,6 +1,5 @@
-import { findBest } from '../../../../../utilities/math/series';
 import { intersectInk, uniteContours } from '../../../../drawing/clipping';
-import { getSignedArea } from '../../../../drawing/curves';
+import { getLargestContour } from '../../../../drawing/curves';
 import { createEllipse, positionShape } from '../../../../drawing/shapes';
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { SIDES } from '../../../featureKit/faceSpace';
@@ -50,7 +49,7 @@ function drawTrousers(legs, legwear, { legRadius: radius, shoulderX, torsoLength
     const region = uniteContours([[createEllipse({ x: 0, y: torsoLength }, shoulderX, radius)], [near], [far]]);
     const inseam = near.filter(({ y }) => y > torsoLength + (legs[0][1].x > 0 ? 0 : 0.9 * radius));
     const pocket = positionShape(parseCurve(POCKET), { x: shoulderX, y: torsoLength }, radius / 10, radius / 10);
-    return createLayer(findBest(region, getSignedArea).item, {
+    return createLayer(getLargestContour(region), {
         seams: intersectInk({ strokes: [{ points: inseam }], fills: [] }, [far]).strokes.map(({ points }) => points),
         trims: [
             ...tubes.map((tube) => outlineHem(tube, (legwear === 'shorts' ? 1.55 : 1.15) * radius, 0.6 * radius)),

@@ -40,10 +40,12 @@ function isCrawling({ arms, legs, space, torsoLength }) {
     );
 }
 
+const hasVisibleKnee = ({ legs, isOnSubject }) => legs.some(([, knee]) => knee.isVisible && isOnSubject(knee));
+
 /** Returns the stance and the heading of somebody who is on the ground and seen from the side, or null. */
-function readLowStance({ legs, space, isGuessed, isOnSubject }) {
-    const shownLegs = legs.filter(([, knee]) => knee.isVisible && isOnSubject(knee));
-    if (isGuessed || shownLegs.length === 0) {
+function readLowStance(person) {
+    const { legs, space, isGuessed } = person;
+    if (isGuessed || !hasVisibleKnee(person)) {
         return null;
     }
     // These are directions in the photo, where y points to the ground.
@@ -69,11 +71,11 @@ export function chooseSeatedStance({ maturity, outfit, isTouching }) {
 }
 
 function refineStance(name, person) {
-    const { legs, isOnSubject, isTouching } = person;
+    const { legs, isTouching } = person;
     // A child who crouches has the same legs as on a seat, and gets no bench.
     if (name === 'sitting' || (isChild(person) && (name === 'perching' || isSeatedInFront(person)))) {
         // The pose model also folds legs that are only hidden.
-        const isSure = isBaby(person) || legs.some(([, knee]) => knee.isVisible && isOnSubject(knee));
+        const isSure = isBaby(person) || hasVisibleKnee(person);
         return isSure ? chooseSeatedStance(person) : 'standing';
     }
     if (isSeatedInFront(person)) {

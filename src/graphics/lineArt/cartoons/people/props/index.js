@@ -71,12 +71,10 @@ const PLANNERS = {
             ? { stance: STANCES.perching, backdrop: [drawBench(build)] }
             : { stance: STANCES.standing }),
         heading: 1,
-        lean: 0,
         isChestHidden: true,
     }),
     swing: ({ build }) => ({
         stance: STANCES.perching,
-        lean: 0,
         gestures: [GRIPPING, GRIPPING],
         backdrop: [drawSwing(locatePalm(GRIPPING, build).x, build)],
     }),
@@ -89,13 +87,11 @@ const PLANNERS = {
     book: ({ build, person }) => ({
         ...planBook(build),
         stance: isBaby(person) ? STANCES.sitting : STANCES.crossLegged,
-        lean: 0,
         backdrop: [],
         isChestHidden: true,
     }),
     skateboard: ({ build, heading }) => ({
         stance: STANCES.straddling,
-        lean: 0,
         gestures: orderArms([GESTURES.reaching, GESTURES.spread], heading),
         backdrop: drawSkateboard(build),
     }),

@@ -19,7 +19,6 @@ const RIDES = {
 /** Returns the fields of a plan for a turned `stance`. */
 export const planTurn = ({ build, heading }, stance) => ({
     stance,
-    lean: 0,
     isChestHidden: true,
     gestures: orderArms(listTurnedGestures(stance, build), heading),
 });

@@ -1,8 +1,8 @@
 // Straight and wavy hair.
 import { clamp } from '../../../../../utilities/clamp';
-import { createRange, findBest, getRamp } from '../../../../../utilities/math/series';
+import { createRange, getRamp } from '../../../../../utilities/math/series';
 import { uniteContours } from '../../../../drawing/clipping';
-import { getDistance, getSignedArea, smoothCurve } from '../../../../drawing/curves';
+import { getDistance, getLargestContour, smoothCurve } from '../../../../drawing/curves';
 import { blendCurves, getLastPoint, movePoint, positionShape, reverseCurve } from '../../../../drawing/shapes';
 import { SIDES } from '../../../featureKit/faceSpace';
 import { createCurve, parseCurve } from '../../../layers';
@@ -129,7 +129,7 @@ export function drawLocks({ hairline, rims, falls }, hairdo) {
         ? positionShape(parseCurve(COWLICK), rims[0][0], (hairdo.sweep < 0 ? -1 : 1) * cowlickScale, cowlickScale)
         : front.crest;
     return {
-        contour: crest ? findBest(uniteContours([[contour], [crest]]), getSignedArea).item : contour,
+        contour: crest ? getLargestContour(uniteContours([[contour], [crest]])) : contour,
         hairline: front.edge,
         lines: Object.fromEntries(LINE_KINDS.map((kind) => [kind, listLines(kind)])),
     };

@@ -1,6 +1,5 @@
-import { findBest } from '../../../../../../utilities/math/series';
 import { uniteContours } from '../../../../../drawing/clipping';
-import { containsPoint, getDistance, getSignedArea, resampleCurve } from '../../../../../drawing/curves';
+import { containsPoint, getDistance, getLargestContour, resampleCurve } from '../../../../../drawing/curves';
 import { createEllipse } from '../../../../../drawing/shapes';
 import { SIDES } from '../../../../featureKit/faceSpace';
 import { createLayer } from '../../../../layers';
@@ -15,7 +14,7 @@ import { createTorsoPlacer, isLevel, locateJoint } from './stances';
 /** In degrees, between the torso and the near thigh. */
 const MAX_UPRIGHT_BEND = 20;
 
-const uniteShapes = (...contours) => findBest(uniteContours(contours.map((contour) => [contour])), getSignedArea).item;
+const uniteShapes = (...contours) => getLargestContour(uniteContours(contours.map((contour) => [contour])));
 
 /** Returns the `contour` of a `leg` of `radii`, and the `seams` between its thigh and its calf if it is folded. */
 function outlineLeg(leg, radii) {
