@@ -69,7 +69,7 @@ export function isDistinctSubject(runner, silhouette, [wideMask, closeMask]) {
 }
 
 /** A mountain and scattered objects need their surroundings, as does an object that would hang from the side of the page. */
-export function isPartOfScene({ silhouette, faces, pets, classes }, { width, height }) {
+export function isPartOfScene({ silhouette, faces, pets, animals, classes }, { width, height }) {
     const { left, top, right, bottom } = getBounds(silhouette.flat());
     const sideCut = getBounds(silhouette.flat().filter(({ x }) => x < 1 || x > width - 1));
     const isHanging =
@@ -77,7 +77,8 @@ export function isPartOfScene({ silhouette, faces, pets, classes }, { width, hei
         bottom < height - 1 &&
         sideCut.bottom - sideCut.top > (bottom - top) / 2;
     const isScattered = silhouette.filter((contour) => getSignedArea(contour) > 0).length > 2;
-    return faces.length + pets.length === 0 && (isHanging || isScattered || classes.landscape > 0.5);
+    const hasFigure = faces.length + pets.length > 0 || animals.some(({ breed }) => breed);
+    return !hasFigure && (isHanging || isScattered || classes.landscape > 0.5);
 }
 
 /** In the close-up of a flower, only its round disk stands out. */

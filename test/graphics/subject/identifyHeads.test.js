@@ -108,14 +108,18 @@ test.each([
     },
 );
 
-test('gives all of a herd the breed of its surest animal', async () => {
-    const outputs = [CLASSES.ox, CLASSES.basset].map((classIndex) => ({
-        probabilities: createProbabilities(classIndex, 1),
-    }));
+/** Resolves to the species of animals that each list the kind of their body and their class. */
+async function identifySpecies(...animals) {
+    const outputs = animals.map(([, className]) => ({ probabilities: createProbabilities(CLASSES[className], 1) }));
     const runner = { readLayer: () => null, runModel: async () => outputs.shift() };
-    const head = { ...HEAD, kind: 'dog', body: { kind: 'cow', score: 0.6 } };
+    const heads = animals.map(([kind]) => ({ ...HEAD, kind: 'dog', body: { kind, score: 0.6 } }));
+    return (await identifyHeads(runner, LAYERS, heads)).map(({ breed }) => breed.species);
+}
 
-    const herd = await identifyHeads(runner, LAYERS, [head, { ...head }]);
+test('gives all of a herd the breed of its surest animal', async () => {
+    expect(await identifySpecies(['cow', 'ox'], ['cow', 'basset'])).toEqual(['cow', 'cow']);
+});
 
-    expect(herd.map(({ breed }) => breed.species)).toEqual(['cow', 'cow']);
+test('keeps a horse apart from the cow beside it', async () => {
+    expect(await identifySpecies(['cow', 'ox'], ['horse', 'sorrel'])).toEqual(['cow', 'horse']);
 });

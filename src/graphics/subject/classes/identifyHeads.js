@@ -88,6 +88,12 @@ function identifyHead({ head, sumClasses, topProbability, otherBreed }) {
     };
 }
 
+/** The animals of a herd are small and hide each other, so all with one kind of `body` get the surest one's breed. */
+function findHerdBreed({ body }, classifications) {
+    const herd = classifications.filter(({ head }) => head.body?.kind === body.kind);
+    return findBest(herd, ({ otherBreed }) => otherBreed?.evidence ?? -1).item.otherBreed;
+}
+
 /**
  * Resolves to those `heads` of pets/findAnimals.js that the classifier also takes for an animal's or a toy's. One that
  * has a cartoon has a `breed`, and is not `isWild`. The `subjectProbabilities` are of all of the subject.
@@ -99,10 +105,10 @@ export async function identifyHeads(runner, layers, heads, subjectProbabilities)
             await classifyHead(runner, layers, head, heads.length === 1 ? subjectProbabilities : null),
         );
     }
-    // The animals of a herd are small and hide each other, so all get the breed of the surest one.
-    const herd = classifications.filter(({ head }) => hasOtherBody(head));
-    const herdBreed = findBest(herd, ({ otherBreed }) => otherBreed?.evidence ?? -1).item?.otherBreed;
     return classifications
-        .map((each) => identifyHead(herd.includes(each) ? { ...each, otherBreed: herdBreed } : each))
+        .map((each) =>
+            hasOtherBody(each.head) ? { ...each, otherBreed: findHerdBreed(each.head, classifications) } : each,
+        )
+        .map(identifyHead)
         .filter(Boolean);
 }
