@@ -1,6 +1,6 @@
 // A curve is a polyline of `{ x, y }`. A closed curve does not repeat its first point.
-import { findBest } from '../../utilities/math/series';
 import { clamp } from '../../utilities/clamp';
+import { findBest } from '../../utilities/math/series';
 
 export function getDistance(first, second) {
     const dx = second.x - first.x;
