@@ -123,3 +123,7 @@ test('gives all of a herd the breed of its surest animal', async () => {
 test('keeps a horse apart from the cow beside it', async () => {
     expect(await identifySpecies(['cow', 'ox'], ['horse', 'sorrel'])).toEqual(['cow', 'horse']);
 });
+
+test('adds a hoofed animal of no species to the herd beside it', async () => {
+    expect(await identifySpecies(['horse', 'sorrel'], ['sheep', 'basset'])).toEqual(['horse', 'horse']);
+});

@@ -88,10 +88,19 @@ function identifyHead({ head, sumClasses, topProbability, otherBreed }) {
     };
 }
 
-/** The animals of a herd are small and hide each other, so all with one kind of `body` get the surest one's breed. */
-function findHerdBreed({ body }, classifications) {
-    const herd = classifications.filter(({ head }) => head.body?.kind === body.kind);
-    return findBest(herd, ({ otherBreed }) => otherBreed?.evidence ?? -1).item.otherBreed;
+/**
+ * The animals of a herd are small and hide each other, so all with one kind of body get the surest one's breed. The
+ * detector mixes up hoofed animals, so one that then has no breed joins the others.
+ */
+function findHerdBreed(head, classifications) {
+    const findSurestBreed = (isInHerd) =>
+        findBest(
+            classifications.filter((each) => each.otherBreed && isInHerd(each.head)),
+            ({ otherBreed }) => otherBreed.evidence,
+        ).item?.otherBreed;
+    const isHoofed = (other) => hasOtherBody(other) && other.body.kind !== 'bird';
+    const ownBreed = findSurestBreed(({ body }) => body?.kind === head.body.kind);
+    return ownBreed ?? (isHoofed(head) ? findSurestBreed(isHoofed) : null);
 }
 
 /**
