@@ -81,6 +81,23 @@ describe('before playing', () => {
     });
 });
 
+test("a slow response from before the start does not report this device's attempt as another's", async () => {
+    quizApi.getQuizDay.mockRejectedValueOnce(new RequestError('Failed', { kind: 'timeout' }));
+    await renderApp(services);
+    await screen.findByRole('button', { name: /Color Quiz, not played yet/ });
+    quizApi.getQuizResult.mockImplementation(async ({ date, attemptId }) => {
+        const delayMs = date ? 0 : 5000;
+        await new Promise((resolve) => setTimeout(resolve, delayMs));
+        return { ...PLAYED_TODAY, result: null, isStartedElsewhere: attemptId === null };
+    });
+    await pressControl('Quiz', 'tab');
+    await pressControl('Start quiz');
+
+    await advanceTime(6000);
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
 describe('during a slow start', () => {
     beforeEach(async () => {
         quizApi.getQuizDay.mockImplementationOnce(

@@ -38,7 +38,10 @@ export function useStartQuiz() {
 
     async function startQuiz() {
         const { reserveAttemptId, startAttempt } = quizAttempt.getState();
-        const quizDay = await fetchQuizDay(await reserveAttemptId());
+        const attemptId = await reserveAttemptId();
+        // A pending request lacks `attemptId`, so the server would report this attempt as another device's.
+        await queryClient.cancelQueries({ queryKey: QUIZ_RESULT_KEY });
+        const quizDay = await fetchQuizDay(attemptId);
         // A user who has left sees no question, and can start again under the reserved id.
         if (isFocusedRef.current && focusManager.isFocused()) {
             await startAttempt(quizDay);
