@@ -2,15 +2,14 @@
 import { findBest } from '../../utilities/math/series';
 import { intersectContours } from '../drawing/clipping';
 import { getRegionArea } from '../drawing/curves';
-import { expandRect, getArea, getCenter, getCorners, isInsideRect } from '../photo/rects';
+import { expandRect, findOverlap, getArea, getCenter, getCorners, getLongEdge, isInsideRect } from '../photo/rects';
 import { isDuplicate } from './detections';
-import { isPet } from './detectObjects';
-import { findHiddenFace } from './findHiddenFace';
+import { isAnimal, isPet } from './detectObjects';
+import { examineGuess, findHiddenFace, HEAD_MARGIN } from './findHiddenFace';
+import { findNeighborHeads } from './findHiddenHead';
 
-/** A companion has at least this share of the area of the largest person, who has at least this share of the photo. */
-const MIN_AREA_SHARES = { companion: 0.22, largest: 0.025 };
-/** In face sizes. The box of a body, and a face that is guessed from it, can be off by this much. */
-const HEAD_MARGIN = 0.4;
+/** Of the `photo`, and of the largest person for a companion who stands `beside` them or `apart`. */
+const MIN_AREA_SHARES = { photo: 0.022, beside: 0.12, apart: 0.25 };
 /** The detector and the pose model can both take a rose for a person. Below this score, a segmenter must mark it too. */
 const SURE_BODY = { score: 0.7, markedShare: 0.25 };
 
@@ -30,14 +29,26 @@ function findBody({ bounds }, objects) {
     return findBest(bodies, (body) => body.score - measureOffset(body) / (3 * bounds.width)).item;
 }
 
+/** True if the feet of a person in `rect` are near those of a larger one, as a toddler's are and a distant person's are not. */
+function standsBeside(rect, largerRect) {
+    const reach = largerRect.height / 6;
+    const rise = largerRect.y + largerRect.height - rect.y - rect.height;
+    return rise < reach && findOverlap(rect, expandRect(largerRect, reach)) !== null;
+}
+
 /** Somebody half out of the photo only passes by. */
 function selectMainBodies(objects, photoRect) {
     const isAtSide = ({ x, width }) =>
         Math.min(x, photoRect.width - x - width) < width / 20 && width < photoRect.width / 3;
     const bodies = listBodies(objects).filter(({ bounds }) => !isAtSide(bounds));
-    const largestArea = Math.max(0, ...bodies.map(({ bounds }) => getArea(bounds)));
-    const minArea = Math.max(MIN_AREA_SHARES.companion * largestArea, MIN_AREA_SHARES.largest * getArea(photoRect));
-    return bodies.filter(({ bounds }) => getArea(bounds) > minArea);
+    const { item: largest, score: largestArea } = findBest(bodies, ({ bounds }) => getArea(bounds));
+    const minArea = MIN_AREA_SHARES.photo * getArea(photoRect);
+    const isCompanion = ({ bounds }) =>
+        standsBeside(bounds, largest.bounds)
+            ? getArea(bounds) > MIN_AREA_SHARES.beside * largestArea
+            : getArea(bounds) > Math.max(minArea, MIN_AREA_SHARES.apart * largestArea) &&
+              getLongEdge(bounds) > getLongEdge(largest.bounds) / 2;
+    return largestArea > minArea ? bodies.filter(isCompanion) : [];
 }
 
 /** Returns `face` with the `bodyRect` of its owner among `objects` if the photo is of them, or else null. */
@@ -49,22 +60,38 @@ export function addBodyRect(face, objects, photoRect) {
 /** Resolves to the faces of those main people among `objects` who have none of `faces`. `people` is a segmenter's region. */
 export async function findMissedFaces(runner, photo, { faces, objects, people }) {
     const allFaces = [...faces];
-    const isKnown = (face) =>
-        allFaces.some(({ bounds }) => isDuplicate({ bounds: expandRect(bounds, HEAD_MARGIN * bounds.width) }, face));
     const isPerson = (body) =>
         isSurePerson(body) ||
         getRegionArea(intersectContours(people, [getCorners(body.bounds)])) >
             SURE_BODY.markedShare * getArea(body.bounds);
-    for (const body of selectMainBodies(objects, photo.rect)) {
-        const hasFace = faces.some((face) => findBody(face, objects) === body);
-        const face = hasFace || !isPerson(body) ? null : await findHiddenFace(runner, photo, body);
+    const mainBodies = selectMainBodies(objects, photo.rect);
+    const hasCompany = mainBodies.length > 1 || objects.some(isPet);
+    const hasFace = (body) => faces.some((face) => findBody(face, objects) === body);
+    // The detector can box one thing as both.
+    const isAnimalToo = (body) =>
+        !isPerson(body) && objects.filter(isAnimal).some((animal) => isDuplicate(animal, body));
+    for (const body of mainBodies.filter((each) => !hasFace(each) && !isAnimalToo(each))) {
+        const face = await findHiddenFace(
+            runner,
+            photo,
+            { ...body, isConfirmed: isPerson(body), hasCompany },
+            allFaces,
+        );
         // Somebody faceless whom the top of a pet's photo cuts off only holds it.
         const isHolder = face?.isGuessed && objects.some(isPet) && body.bounds.y < face.bounds.width / 4;
-        if (face && !isHolder && !isKnown(face)) {
+        if (face && !isHolder) {
             allFaces.push(face);
         }
     }
     return allFaces.slice(faces.length);
+}
+
+/** Resolves to the faces of whoever is so close to one of `faces` that the detector gave both one body. */
+export async function findNeighborFaces(runner, photo, faces, parts) {
+    const guesses = findNeighborHeads(parts, faces, photo.rect);
+    const neighbors = await Promise.all(guesses.map((guess) => examineGuess(runner, photo, guess)));
+    // Unless a face shows there, it is mostly the ear and the hair of somebody in profile.
+    return neighbors.filter((face) => !face.isGuessed && !faces.some((other) => isDuplicate(other, face)));
 }
 
 /** Returns `faces` without each guessed one whose body has a face that shows. */

@@ -5,7 +5,7 @@ import { expandRect, getArea, getBoundingRect, getCorners, getLongEdge, intersec
 import { removeDuplicates } from './detections';
 import { detectObjects, isAnimal } from './detectObjects';
 import { excludeAnimalFaces, findFaces, selectForegroundFaces } from './findFaces';
-import { addBodyRect, findMissedFaces, isSurePerson, replaceGuessedFaces } from './findPeople';
+import { addBodyRect, findMissedFaces, findNeighborFaces, isSurePerson, replaceGuessedFaces } from './findPeople';
 import { findPoses } from './findPoses';
 import { fitLandmarks } from './fitLandmarks';
 import { isDistinctSubject } from './isDistinctSubject';
@@ -94,12 +94,14 @@ export async function findSubject(runner, photo, loadCloseUp) {
     const closeUp = await loadCloseUp(snapToPixels(photo, getCloseUpRect([...contours, ...heads], photo.rect)));
     const isSearched = wideFaces.length > 0 || getLongEdge(closeUp.rect) < MAX_SEARCHED_SHARE * getLongEdge(photo.rect);
     const smallFaces = excludeAnimalFaces(isSearched ? await findFaces(runner, closeUp, survey.faces) : [], survey);
-    const allFaces = replaceGuessedFaces([
+    const knownFaces = replaceGuessedFaces([
         ...survey.faces,
         ...smallFaces.map((face) => addBodyRect(face, objects, photo.rect)),
     ]);
+    const closeMask = body && knownFaces.length === 0 ? null : await segmentView(runner, closeUp, knownFaces, 'close');
+    const neighborFaces = closeMask?.parts ? await findNeighborFaces(runner, photo, knownFaces, closeMask.parts) : [];
+    const allFaces = [...knownFaces, ...excludeAnimalFaces(neighborFaces, survey)];
     const faces = selectForegroundFaces(allFaces);
-    const closeMask = body && faces.length === 0 ? null : await segmentView(runner, closeUp, faces, 'close');
     const isLonePerson = body !== null && animals.length === 0;
     const closeAnimalMask = isLonePerson ? animalMask : await segmentAnimals(runner, closeUp);
     const poses = await findPoses(runner, photo, faces);

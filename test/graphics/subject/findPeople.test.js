@@ -96,12 +96,44 @@ test('trusts a doubtful body that the segmenter marks too', async () => {
     expect(await findFaces({ objects: [{ ...BODY, score: 0.4 }], people: [getCorners(BODY.bounds)] })).toHaveLength(1);
 });
 
+test('trusts a doubtful body with a sure pose', async () => {
+    expect(await findFaces({ objects: [{ ...BODY, score: 0.4 }] })).toHaveLength(1);
+});
+
+test("finds no face on a doubtful body that is also a dog's", async () => {
+    const objects = ['person', 'dog'].map((kind) => ({ ...BODY, kind, score: 0.4 }));
+
+    expect(await findFaces({ objects })).toEqual([]);
+});
+
+test.each([
+    ['at the feet of', { x: 610, y: 500 }, 1],
+    ['far behind', { x: 610, y: 150 }, 0],
+])('counts the faces of a small person who faces away %s an adult', async (_, position, expected) => {
+    const objects = [BODY, createBody({ ...position, width: 80, height: 200 })];
+
+    expect(await findFaces({ faces: [FACE], objects }, { noseZ: 50 })).toHaveLength(expected);
+});
+
+test('finds the hair of somebody whose pose the model fits to their neighbor', async () => {
+    const objects = [BODY, createBody({ x: 300, y: 200, width: 400, height: 520 })];
+
+    const [face] = await findFaces({ faces: [FACE], objects }, { hairRect: { x: 45, y: 20, width: 40, height: 40 } });
+
+    expect(getCenter(face.bounds).x).toBeCloseTo(360, -1);
+});
+
 test.each([
     ['a distant person', createBody({ width: 40, height: 100 }), {}],
     ['somebody half out of the photo', createBody({ x: 0 }), {}],
-    ['a doubtful body', { ...BODY, score: 0.4 }, {}],
+    ['a doubtful body with a doubtful pose', { ...BODY, score: 0.4 }, { presence: 0.92 }],
+    [
+        'a doubtful body that fills half the photo',
+        { ...createBody({ x: 100, width: 850, height: 600 }), score: 0.4 },
+        {},
+    ],
     ['a shape without a pose that the photo cuts off', createBody({ y: 500 }), { presence: 0.5 }],
-    ['a small person who faces away', createBody({ width: 100 }), { noseZ: 50 }],
+    ['a small person who faces away', createBody({ width: 70 }), { noseZ: 50 }],
 ])('finds no face for %s', async (_, body, pose) => {
     expect(await findFaces({ objects: [body] }, pose)).toEqual([]);
 });

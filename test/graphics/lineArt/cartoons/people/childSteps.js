@@ -70,6 +70,7 @@ export function createResults({
     legs = LEGS,
     maturity = 0.45,
     femininity = 0.2,
+    pixelCount = 300,
     looks = [],
     garments = {},
     classes = {},
@@ -90,7 +91,7 @@ export function createResults({
         ...createFace(center),
         maturity: center.maturity ?? maturity,
         femininity,
-        pixelCount: 300,
+        pixelCount,
         garments: { dress: 0, ...garments },
     }));
     const isOnHead = indexRegion([HEAD, ...otherHeads].map((center) => createEllipse(center, 46, 70))).containsPoint;

@@ -30,6 +30,13 @@ test('ties no hair on a child who may as well be a boy', () => {
     expect(readHairstyle(createCap(10, -55), { femininity: 0.7 }).tie).toBeUndefined();
 });
 
+test.each([
+    [200, true],
+    [30, false],
+])('tells whether an adult without visible hair is bald at pixelCount=%i', (pixelCount, expected) => {
+    expect(readHairstyle(() => false, { maturity: 1, pixelCount }).cut === 'bald').toBe(expected);
+});
+
 test('does not take a woolen sweater for long hair', () => {
     expect(readHairstyle((x, y) => hasBangs(x, y) || (y > 70 && Math.abs(x) < 70)).cut).toBe('tousled');
 });

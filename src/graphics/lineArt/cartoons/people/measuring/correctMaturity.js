@@ -5,22 +5,37 @@ import { isBaby, isChild } from '../../../../subject/classes/classifyFaces';
 import { FACE_SIZE } from '../../../featureKit/faceSpace';
 
 const OLDEST_CHILD_MATURITY = 0.65;
+/** The `adultProbability` from which an unclear face is an adult's beside somebody `shorter`, and beside an `equal` adult. */
+const MIN_ADULT_PROBABILITIES = { shorter: 0.865, equal: 0.75 };
 
 const hasChildProportions = ({ head, detectedFace }) => head.youth > 0.55 && !detectedFace.isSenior;
 
 const measureTorso = ({ stature, space }) => stature * space.scale;
 
+const measureHeight = ({ detectedFace }) => detectedFace.bodyRect?.height;
+
 function isAsTall(person, other) {
+    if (measureHeight(person) < 0.8 * measureHeight(other)) {
+        return false;
+    }
     return person.isGuessed || other.isGuessed
-        ? person.detectedFace.bounds.width > 0.8 * other.detectedFace.bounds.width && person.maturity > 0.51
-        : measureTorso(person) > 0.9 * measureTorso(other) && person.maturity > 0.48;
+        ? person.detectedFace.bounds.width > 0.8 * other.detectedFace.bounds.width
+        : measureTorso(person) > 0.9 * measureTorso(other);
 }
+
+/** The pose of somebody whose face is hidden is too rough to compare. */
+const hasExactPose = ({ isGuessed, pixelCount }) => !isGuessed && pixelCount > 0;
+
+const isTaller = (person, other) =>
+    measureHeight(person) > 1.3 * measureHeight(other) ||
+    ([person, other].every(hasExactPose) && measureTorso(person) > 1.35 * measureTorso(other));
 
 /** True if `person` is far taller than a `child` at about the same distance. */
 function isFarTaller(person, child) {
-    const [height, childHeight] = [person, child].map(({ detectedFace }) => detectedFace.bodyRect?.height);
     return (
-        person.maturity > 0.45 && child.head.space.scale > 0.7 * person.head.space.scale && height > 1.6 * childHeight
+        person.maturity > 0.45 &&
+        child.head.space.scale > 0.7 * person.head.space.scale &&
+        measureHeight(person) > 1.6 * measureHeight(child)
     );
 }
 
@@ -32,11 +47,16 @@ export function correctMaturity(person, people) {
         return OLDEST_CHILD_MATURITY;
     }
     const children = people.filter((other) => isChild(other) && !isBaby(other));
-    if (children.some((child) => isFarTaller(person, child))) {
+    const { adultProbability } = person.detectedFace;
+    const isParent =
+        adultProbability > MIN_ADULT_PROBABILITIES.shorter &&
+        people.some((other) => isChild(other) && isTaller(person, other));
+    if (isParent || children.some((child) => isFarTaller(person, child))) {
         return 1;
     }
     const isOlderAdult = (other) => other.maturity > person.maturity && !isChild(other) && !hasChildProportions(other);
-    const adult = people.find((other) => isOlderAdult(other) && isAsTall(person, other));
+    const adults = adultProbability > MIN_ADULT_PROBABILITIES.equal ? people.filter(isOlderAdult) : [];
+    const adult = adults.find((other) => isAsTall(person, other));
     if (adult || !children.includes(person)) {
         return (adult ?? person).maturity;
     }

@@ -61,7 +61,8 @@ function measureTexture(cells, { isHair, getFibers }) {
 export function measureHair(person, heads, results) {
     const { head } = person;
     const readers = createReaders(head.space, results);
-    const earCover = measureEarCover(head, readers.isHair);
+    // From behind, even short hair lies where the ears of a guessed face would be.
+    const earCover = person.detectedFace.isGuessed ? 0 : measureEarCover(head, readers.isHair);
     const cells = listCells(head, heads, readers.isHair).filter(
         ({ y }) => !isBaby(person) || earCover > 0 || y < MAX_BABY_LENGTH,
     );

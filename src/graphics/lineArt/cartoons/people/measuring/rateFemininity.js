@@ -13,8 +13,11 @@ export function rateFemininity(person) {
         [-40, -20, 0, 20, 40].map((x) => ({ x, y })),
     );
     const pinkShare = getMean(chestPoints.filter(isCloth).map((point) => isPink(getColor(point)))) || 0;
+    const faceOdds = isChild(person)
+        ? 6 * (detectedFace.femininity - 0.74) + 1.5 * hair.earCover
+        : 10 * (detectedFace.femininity - 0.42);
     return (
-        6 * (detectedFace.femininity - (isChild(person) ? 0.74 : 0.45)) -
+        faceOdds -
         3 * getRamp(detectedFace.femininity, 0.2, 0.04) * getRamp(person.pixelCount, 50, 110) +
         3 * Math.max(getRamp(hair.lowArea - (head.profileDirection ? 8 : 0), 1, 14), person.hasHairBow) +
         3 * getRamp(pinkShare, 0.08, 0.3) +

@@ -6,6 +6,8 @@ import { isBaby, isChild } from '../../../../subject/classes/classifyFaces';
 const MIN_TIED_FEMININITY = 0.9;
 /** From this, short hair gets a cut that suits both a girl and a boy. */
 const MIN_NEUTRAL_FEMININITY = -1.2;
+/** The segmenter often misses the hair around a smaller face. */
+const MIN_BALD_PIXEL_COUNT = 45;
 
 /** Curls have distinct fibers that agree on no direction. So has noise, so a small head needs volume too. */
 function hasCurls({ hair: { amplitude, coherence, deepArea }, head, pixelCount }) {
@@ -51,7 +53,8 @@ function readShortHair(person) {
     // A turned head shows more of its hair.
     const area = hair.area - 2 * Math.abs(head.skullX);
     const [left, middle, right] = fringe;
-    if (!hat && middle < -8 && (isBaby(person) ? area < 22 : !isChild(person) && hair.area < 6)) {
+    const isBaldAdult = !isChild(person) && hair.area < 6 && person.pixelCount > MIN_BALD_PIXEL_COUNT;
+    if (!hat && middle < -8 && (isBaby(person) ? area < 22 : isBaldAdult)) {
         return { cut: 'bald', hairline: 'bald' };
     }
     if (!isChild(person)) {
