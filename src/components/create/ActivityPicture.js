@@ -14,6 +14,7 @@ const ICON_NAMES = {
     skateboard: 'skateboarding',
     swing: 'seesaw',
     slide: 'slide',
+    swimRing: 'swim',
     sled: 'sledding',
     skis: 'ski',
     horse: 'horse-human',

@@ -42,7 +42,7 @@ const KINDS = {
             {
                 pictured: { name: 'breed', label: 'Breed', Picture: BreedPicture },
                 choiceLabels: { posture: 'Pose', pattern: 'Coat' },
-                switchNames: ['hasCollar', 'isPanting', 'hasPatches', 'hasHorns', 'isShown'],
+                switchNames: ['hasCollar', 'isPanting', 'hasBall', 'hasPatches', 'hasHorns', 'isShown'],
             },
         ],
     },

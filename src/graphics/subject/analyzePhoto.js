@@ -7,7 +7,7 @@ import { addGarments } from './classes/garments';
 import { identifySubject } from './classes/identifySubject';
 import { findCutoutSubject, traceCutout } from './cutout';
 import { findSceneBoundaries, findSubjectBoundaries } from './findBoundaries';
-import { findProp } from './findProp';
+import { findProp, showsPetBall } from './findProp';
 import { findSubject, NO_SUBJECT } from './findSubject';
 import { findHands } from './hands/findHands';
 import { isFlowerDisk, isPartOfScene } from './isDistinctSubject';
@@ -32,6 +32,7 @@ async function describeSubject(runner, layers, roughSubject) {
         faces: await addGarments(runner, layers, faces, subject.accessories),
         parts: [...subject.parts, ...(await segmentHeads(runner, layers, faces))],
         prop: findProp(subject),
+        hasPetBall: faces.length === 0 && showsPetBall(subject),
         isPetPortrait: isDistinct && canBePetPortrait(subject, layers),
     };
 }

@@ -101,7 +101,7 @@ function transformFace(face, placement) {
  * - `faces`, `hands`, `pets`, `animals`: those that are drawn. See fitLandmarks.js, hands/fitJoints.js and addPets.js.
  * - `canComplete`: true unless it `isTraced`, or the user's crop, strokes or alpha channel gave it its outline.
  * - `isCartoon`: true if it can, and its people and pets are better redrawn than traced. See utilities/create/looks.js for `looks`.
- * - `classes`, `prop`, `isPetPortrait`: see classes/identifySubject.js, findProp.js and pets/isPetPortrait.js.
+ * - `classes`, `prop`, `hasPetBall`, `isPetPortrait`: see classes/identifySubject.js, findProp.js and pets/isPetPortrait.js.
  * - `cutEdges`: `{ left, top, right, bottom }`, true where the picture's edge cuts the subject.
  */
 export function createPicture(
@@ -169,6 +169,7 @@ export function createPicture(
         isCartoon,
         isPetPortrait: analysis.isPetPortrait,
         prop: analysis.prop,
+        hasPetBall: analysis.hasPetBall,
         looks,
         classes: analysis.classes,
         hasInferenceError: Boolean(analysis.error),

@@ -7,6 +7,7 @@ import { isDuplicate } from './detections';
  */
 const PROPS = {
     swing: { probability: 0.95 },
+    swimRing: { probability: 0.15 },
     guitar: { probability: 0.3 },
     cake: { probability: 0.45, kind: 'cake', score: 0.65 },
     bicycle: { probability: 0.6, kind: 'bicycle', score: 0.48 },
@@ -43,4 +44,20 @@ export function findProp({ classes, objects, faces, poses }) {
         (classes[name] > probability && (showsHand || name !== 'guitar')) ||
         nearObjects.some((object) => object.kind === kind && object.score > score);
     return Object.entries(PROPS).find(isShown)?.[0] ?? null;
+}
+
+/** For the ball of a pet, whose size is at most `maxShare` of the pet's. */
+const PET_BALL = { probability: 0.04, score: 0.42, maxShare: 0.4 };
+
+/** True if one of the pets of a subject plays with a ball. */
+export function showsPetBall({ classes, objects, pets }) {
+    const isInReach = ({ bounds }, { bodyRect }) => {
+        const reach = PET_BALL.maxShare * getLongEdge(bodyRect);
+        return getLongEdge(bounds) < reach && findOverlap(bounds, expandRect(bodyRect, 2 * reach));
+    };
+    const balls = objects.filter(({ kind, score }) => kind === 'ball' && score > PET_BALL.score);
+    return (
+        classes.tennisBall > PET_BALL.probability ||
+        pets.some((pet) => pet.bodyRect && balls.some((ball) => isInReach(ball, pet)))
+    );
 }

@@ -30,6 +30,7 @@ export const NO_SUBJECT = {
     objects: [],
     classes: {},
     prop: null,
+    hasPetBall: false,
     isPetPortrait: false,
     isDistinct: false,
 };

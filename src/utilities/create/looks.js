@@ -37,6 +37,7 @@ export const LOOK_LABELS = {
         skateboard: 'Skate',
         swing: 'Swing',
         slide: 'Slide',
+        swimRing: 'Swim',
         sled: 'Sled',
         skis: 'Ski',
         horse: 'Ride',
@@ -94,7 +95,7 @@ export const LOOK_LABELS = {
         rooster: 'Rooster',
         duck: 'Duck',
     },
-    posture: { sitting: 'Sit', standing: 'Stand', lying: 'Lie' },
+    posture: { sitting: 'Sit', standing: 'Stand', running: 'Run', lying: 'Lie', sleeping: 'Sleep' },
     pattern: { plain: 'Plain', patches: 'Patches', spots: 'Spots', stripes: 'Stripes' },
 };
 export const LOOK_SWITCH_LABELS = {
@@ -103,6 +104,7 @@ export const LOOK_SWITCH_LABELS = {
     hasGlasses: 'Glasses',
     hasProp: 'Toy',
     hasCollar: 'Collar',
+    hasBall: 'Ball',
     isPanting: 'Tongue',
     hasPatches: 'Patches',
     hasHorns: 'Horns',

@@ -34,7 +34,7 @@ export function arrangeRow(people, allPets) {
         people.map((person) => ({ ...person, mount: mounts[riders.indexOf(person)] })),
         { canCut: pets.length === 0 },
     );
-    const { drawnPets, ...petFigures } = drawPetsInRow(pets, people);
+    const { drawnPets, ...petFigures } = drawPetsInRow(pets, people, plans);
     return {
         figures: lineUpWithPets(patPets(plans, petFigures), petFigures),
         cut,

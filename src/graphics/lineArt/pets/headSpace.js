@@ -34,6 +34,7 @@ export function locateHead(pet) {
         isProfile,
         isCat: pet.isCat,
         bodyRect: pet.bodyRect,
+        isDistant: pet.isDistant,
         isGuessed: pet.isGuessed,
         isTabby: pet.isCat && pet.traits.tabby > 0,
         breed: pet.breed,

@@ -15,6 +15,8 @@ const SUBJECT_CLASSES = {
     umbrella: [879],
     bubbles: [971],
     swing: [843],
+    // Bathing cap, snorkel, swimming trunks, sandbar and scuba diver
+    swimRing: [433, 801, 842, 977, 983],
     // Its candles
     cake: [470],
     // Tandem, mountain bike, tricycle and unicycle
@@ -22,6 +24,7 @@ const SUBJECT_CLASSES = {
     basketball: [430],
     // A small soccer ball is also taken for a volleyball.
     soccerBall: [805, 890],
+    tennisBall: [852],
     // Bobsled and snowmobile
     sled: [450, 802],
     skis: [795],

@@ -8,12 +8,14 @@ import { guessHead } from './guessHead';
 const MIN_AREA_SHARES = { pet: 0.3, person: 0.06, photo: 0.01 };
 /** A head with a lower score tells a dog from a cat less well than its body does. */
 const MIN_SURE_SCORE = 8;
+/** Of the photo. */
+const MAX_DISTANT_SHARE = 0.4;
 /** A page has room for no more of a herd. */
 const MAX_FACELESS_COUNT = 3;
 
 /**
  * Returns `heads`, those of animals with the `body` that is theirs alone and its `bodyRect`,
- * and a guessed head for each other body.
+ * and a guessed head for each other body. An animal `isDistant` if the photo shows the ground around its feet.
  */
 export function addBodies(heads, objects, photoRect) {
     const bodies = removeDuplicates(objects.filter(isAnimal));
@@ -26,7 +28,9 @@ export function addBodies(heads, objects, photoRect) {
         ),
     );
 
-    const joinBody = (head, body) => ({ ...head, body, bodyRect: body.bounds });
+    const isDistant = ({ bounds }) =>
+        getArea(bounds) < MAX_DISTANT_SHARE * getArea(photoRect) && bounds.y + bounds.height < 0.98 * photoRect.height;
+    const joinBody = (head, body) => ({ ...head, body, bodyRect: body.bounds, isDistant: isDistant(body) });
 
     function addBody(head) {
         const isOwn = (body) => listHeads(body).length === 1 && listHeads(body)[0] === head;

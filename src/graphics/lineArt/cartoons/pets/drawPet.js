@@ -1,6 +1,7 @@
 import { SIDES } from '../../featureKit/faceSpace';
 import { createPlacer, createPlainFigure, mapLayers } from '../figure';
 import { SPECIES } from '../species';
+import { drawBall } from './ball';
 import { drawBody } from './body';
 import { drawHead } from './head';
 
@@ -15,8 +16,9 @@ export function drawPet(pet) {
         return createPlainFigure(mapLayers(layers, ({ x, y }) => ({ x: -pet.rumpSide * x, y })));
     }
     const tiltPoint = createPlacer({ y: PIVOT_Y, angle: pet.headTilt });
+    const body = drawBody(pet);
     const layers = [
-        ...mapLayers(drawBody(pet), ({ x, y }) => ({ x: pet.rumpSide * x, y })),
+        ...mapLayers(pet.hasBall ? [...body, drawBall(body)] : body, ({ x, y }) => ({ x: pet.rumpSide * x, y })),
         ...mapLayers(drawHead(pet), ({ x, y }) => tiltPoint({ x, y: y - PIVOT_Y })),
     ];
     return {

@@ -1,7 +1,8 @@
-// Pets in company sit with their tails at the ends of the row, which leaves it narrow and their faces large.
+// Pets in company have their tails at the ends of the row. Most sit, which leaves it narrow and their faces large.
 import { clamp } from '../../../../utilities/clamp';
 import { getArea } from '../../../photo/rects';
 import { placeFigure } from '../figure';
+import { STANCES } from '../people/body/stances';
 import { SPECIES } from '../species';
 import { drawPet } from './drawPet';
 
@@ -19,9 +20,24 @@ function measureScale(pet, pets, people) {
     return (SPECIES[pet.species]?.scale ?? USUAL_SCALES[pet.build]) * clamp(share, MIN_SCALE_SHARE, 1);
 }
 
-function seatPet(pet, rowIndex, rowLength, isBesidePeople) {
+/** Trotting takes no more room than sitting from the side. */
+function choosePosture({ posture, look }, isAtEnd, isBesidePeople) {
+    if (look.posture || !isAtEnd) {
+        return look.posture ?? 'upright';
+    }
+    if (['standing', 'running', 'trotting'].includes(posture)) {
+        return 'trotting';
+    }
+    return isBesidePeople ? 'upright' : posture === 'lying' ? 'lying' : 'sitting';
+}
+
+/** A dog at an end of the row keeps up with a `runner` among the people. */
+function arrangePet(pet, { rowIndex, rowLength, isBesidePeople, runner }) {
     const isAtEnd = rowIndex === 0 || rowIndex === rowLength - 1;
-    const posture = pet.look.posture ?? (isAtEnd && !isBesidePeople ? 'sitting' : 'upright');
+    if (runner && isAtEnd && !pet.isCat && !pet.species && !pet.look.posture) {
+        return { ...pet, posture: 'running', rumpSide: -runner.heading };
+    }
+    const posture = choosePosture(pet, isAtEnd, isBesidePeople);
     return {
         ...pet,
         posture,
@@ -30,15 +46,20 @@ function seatPet(pet, rowIndex, rowLength, isBesidePeople) {
     };
 }
 
-/** Returns `pets` in their postures as `drawnPets`, and their figures that go to the `left` and to the `right` of `people`. */
-export function drawPetsInRow(pets, people) {
+/** Returns `pets` in their postures as `drawnPets`, and their figures that go to the `left` and to the `right` of `people`, who have `plans`. */
+export function drawPetsInRow(pets, people, plans) {
     const rowLength = pets.length + people.length;
     if (rowLength === 1) {
         return { drawnPets: pets, left: [], right: pets.map(drawPet) };
     }
     const leftCount = pets.filter(({ x }) => x < people[0]?.head.space.origin.x).length;
     const drawnPets = pets.map((pet, index) =>
-        seatPet(pet, index < leftCount ? index : index + people.length, rowLength, people.length > 0),
+        arrangePet(pet, {
+            rowIndex: index < leftCount ? index : index + people.length,
+            rowLength,
+            isBesidePeople: people.length > 0,
+            runner: plans.find(({ stance }) => stance === STANCES.running),
+        }),
     );
     const figures = drawnPets.map((pet) => placeFigure(drawPet(pet), { scale: measureScale(pet, pets, people) }));
     return { drawnPets, left: figures.slice(0, leftCount), right: figures.slice(leftCount) };

@@ -49,7 +49,7 @@ function drawPetBust(pet) {
  * `drawnPets`.
  */
 export function arrangeBusts(people, pets) {
-    const drawnPets = pets.map((pet) => ({ ...pet, posture: 'upright', hidesTail: true }));
+    const drawnPets = pets.map((pet) => ({ ...pet, posture: 'upright', hidesTail: true, hasBall: false }));
     const members = [...planBusts(people).map(drawPersonBust), ...drawnPets.map(drawPetBust)];
     const row = [];
     for (const member of members.sort((first, second) => first.photoX - second.photoX)) {

@@ -17,7 +17,8 @@ const MAX_RISE = 50;
 const isClose = ({ head: { space }, maturity }, { height }) =>
     height - space.origin.y < interpolateSeries(MAX_SHOWN_DEPTHS, maturity) * FACE_SIZE * space.scale;
 
-const hasPlaything = ({ prop, heldThing }) => Boolean(prop ?? heldThing?.shape);
+/** A swim ring stands only for the water. */
+const hasPlaything = ({ prop, heldThing }) => prop !== 'swimRing' && Boolean(prop ?? heldThing?.shape);
 
 /** Whole figures keep what somebody plays with, and a baby in a basket or in an adult's arms. */
 export const suitsBusts = (people, picture) =>

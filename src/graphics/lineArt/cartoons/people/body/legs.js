@@ -60,6 +60,9 @@ function drawTrousers(legs, legwear, { legRadius: radius, shoulderX, torsoLength
 
 /** Returns the Layers of everything below the waist in a `stance` of stances.js, from back to front. */
 export function drawLegs(stance, outfit, build) {
+    if (stance.legs.length === 0) {
+        return [];
+    }
     const { legwear } = outfit;
     const { legRadius: radius, torsoLength, legBoneLength } = build;
     const boneLength = stance.lap ? 2.25 * radius : (stance.legScale ?? 1) * legBoneLength;

@@ -13,5 +13,6 @@ export const STANCES = {
     // The thighs of a person on a seat point at the viewer.
     perching: { legs: [createLeg([-30, 4], -1, 12), createLeg([32, -2], 1, -12)], legScale: 0.75 },
     jumping: { legs: [createLeg([6, -72], 1, -76), createLeg([42, -34], 1, -44)], lean: -4 },
+    floating: { legs: [] },
     ...TURNED_STANCES,
 };

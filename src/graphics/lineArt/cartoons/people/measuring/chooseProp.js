@@ -18,14 +18,20 @@ function ridesAnimal({ head, space, torsoLength }, { breed, bodyRect }) {
     );
 }
 
-/** Returns the name in props/index.js of what a person holds or rides, or null. In a group, the youngest has it, but all children get a swing. */
-export function chooseProp(person, isYoungest, results, renderer) {
+/**
+ * Returns the name in props/index.js of what a person holds or rides, or null. In a group, the `youngest` has it, but all
+ * children get a swing, and everybody swims with a child.
+ */
+export function chooseProp(person, youngest, results, renderer) {
     const { prop, pets, animals } = results.picture;
     if ([...pets, ...animals].some((animal) => ridesAnimal(person, animal))) {
         return 'horse';
     }
+    if (prop === 'swimRing') {
+        return isChild(youngest) ? prop : null;
+    }
     if (prop) {
-        return isYoungest || (prop === 'swing' && isChild(person)) ? prop : null;
+        return person === youngest || (prop === 'swing' && isChild(person)) ? prop : null;
     }
     return person.heldThing?.area > MIN_BOUQUET_AREA && findBouquets(results, renderer).length > 0 ? 'bouquet' : null;
 }

@@ -99,16 +99,15 @@ export function measureGroup(earlierResults, renderer) {
     const people = excludeBystanders(everybody).sort(
         (first, second) => first.head.space.origin.x - second.head.space.origin.x,
     );
-    const maturities = people.map((person) => correctMaturity(person, people));
-    const youngestIndex = maturities.indexOf(Math.min(...maturities));
-    return people.map((measuredPerson, index) => {
-        const person = {
-            ...measuredPerson,
-            look: results.picture.looks[index] ?? {},
-            maturity: maturities[index],
-            isTouching: SIDES.map((side) => areTouching(measuredPerson, people[index + side])),
-        };
-        const prop = chooseProp(person, index === youngestIndex, results, renderer);
+    const members = people.map((person, index) => ({
+        ...person,
+        look: results.picture.looks[index] ?? {},
+        maturity: correctMaturity(person, people),
+        isTouching: SIDES.map((side) => areTouching(person, people[index + side])),
+    }));
+    const { item: youngest } = findBest(members, ({ maturity }) => -maturity);
+    return members.map((person) => {
+        const prop = chooseProp(person, youngest, results, renderer);
         return addAppearance({ ...person, prop }, heads, results, renderer);
     });
 }

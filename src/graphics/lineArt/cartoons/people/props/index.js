@@ -14,6 +14,7 @@ import { HELD_THINGS } from './heldThings';
 import { planRide, planTurn } from './planRide';
 import { drawSkateboard } from './rides';
 import { drawBench, drawSwing } from './seats';
+import { planSwimRing } from './swimRing';
 
 const GRIPPING = { angles: [40, 122], hand: 'fist', wristAngle: 98 };
 
@@ -94,6 +95,12 @@ const PLANNERS = {
         stance: STANCES.straddling,
         gestures: orderArms([GESTURES.reaching, GESTURES.spread], heading),
         backdrop: drawSkateboard(build),
+    }),
+    swimRing: ({ build, heading, outfit }) => ({
+        ...planSwimRing(build),
+        stance: STANCES.floating,
+        outfit: { ...outfit, outerwear: null, collar: 'band', sleeves: 'short', legwear: 'shorts' },
+        gestures: orderArms([GESTURES.stretching, GESTURES.cheering], heading),
     }),
     cake: () => ({ layersBeside: drawCake() }),
     teddy: () => ({

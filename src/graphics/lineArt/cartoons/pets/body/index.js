@@ -32,7 +32,11 @@ function drawChest({ coat, hasRuff, hasCollar, isHairless, pattern, posture }) {
     if (coat === 'long' || hasRuff) {
         return [drawSymmetricTemplate(RUFF)];
     }
-    const hasBib = coat === 'short' && !isHairless && pattern !== 'spots' && !(hasCollar && posture === 'lying');
+    const hasBib =
+        coat === 'short' &&
+        !isHairless &&
+        pattern !== 'spots' &&
+        !(hasCollar && ['lying', 'running'].includes(posture));
     return hasBib ? [createLayer(mirrorCurve(parseCurve(BIB)), { outlineKind: 'seam' })] : [];
 }
 
@@ -48,6 +52,7 @@ export function drawBody(pet) {
         tail,
         shins,
         isSymmetric,
+        hidesChest,
         chestScale = 1,
         flankShare = 1,
         ...lines
@@ -71,7 +76,7 @@ export function drawBody(pet) {
             isSymmetric && coat === 'long' ? 'short' : coat,
         ),
         ...front.flatMap(drawLeg),
-        ...mapLayers(drawChest(pet), ({ x, y }) => ({ x, y: NECK_Y + chestScale * (y - NECK_Y) })),
+        ...mapLayers(hidesChest ? [] : drawChest(pet), ({ x, y }) => ({ x, y: NECK_Y + chestScale * (y - NECK_Y) })),
     ];
     const { scaleX, scaleY, shinShare } = BUILDS[pet.build];
     const shapePoint = ({ x, y }) => ({
@@ -82,7 +87,10 @@ export function drawBody(pet) {
     const collarDrop = (pet.isPanting ? 6 : 0) + ({ short: -5, slender: 4 }[pet.muzzle] ?? 0);
     const body = stackLayers([
         ...mapLayers(layers, shapePoint),
-        ...mapLayers(pet.hasCollar ? drawCollar() : [], ({ x, y }) => ({ x: scaleX * x, y: y + collarDrop })),
+        ...mapLayers(pet.hasCollar && !hidesChest ? drawCollar() : [], ({ x, y }) => ({
+            x: scaleX * x,
+            y: y + collarDrop,
+        })),
     ]);
     return [body, drawCoatMarks(body, pet)];
 }

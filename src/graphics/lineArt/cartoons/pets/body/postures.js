@@ -3,7 +3,9 @@
 // - `patches`, `stripes` and `tufts`: lines on the torso, of which the coat chooses
 // - `tail`: the placement of the tail's root
 // - optionally `chestScale` and `flankShare`: the shares of their usual lengths that a ruff and the flank keep
+// - optionally `hidesChest`, which leaves out the ruff and the collar
 // - `shins`: the range of y that is shorter on a dachshund
+import { running, trotting } from './movingPostures';
 
 const sitting = {
     back: [
@@ -144,4 +146,38 @@ const lying = {
     shins: [150, 151],
 };
 
-export const POSTURES = { sitting, upright, standing, lying };
+/** The head rests on the paws, and hides the chest. */
+const sleeping = {
+    back: [],
+    torso: {
+        edge: `M0 10 L-20 56 L60 78 L146 76 Q168 70 172 48 M172 48 C180 0 144-44 96-44
+            M96-44 C66-44 40-32 20-20`,
+        seams: 'M146 2 C114-10 96 20 104 44 Q108 56 118 60',
+    },
+    front: [
+        {
+            edge: 'M122 60 C106 56 90 62 90 73 C90 85 108 84 126 82 Q156 81 166 63',
+            isOpen: true,
+            folds: 'M100 83 Q98 75 103 70 M112 83 Q110 76 115 71',
+        },
+        {
+            edge: 'M-10 40 C-26 46-38 48-48 50 C-66 52-68 76-50 78 C-34 79-12 76 6 70',
+            folds: 'M-56 76 Q-58 67-52 62 M-43 78 Q-45 69-39 64',
+        },
+        {
+            edge: 'M50 40 C40 54 26 58 14 60 C-4 61-7 84 10 86 C34 88 56 86 68 78 C78 70 80 56 76 46',
+            isOpen: true,
+            folds: 'M7 85 Q5 76 11 71 M20 87 Q18 78 24 73',
+        },
+    ],
+    patches: 'M70-50 C62-24 72-6 88-8 C104-10 114-28 112-52 M182 16 C154 8 134 26 142 42 Q152 54 182 48',
+    stripes: `M74-48 Q80-24 76-6 Q90-22 88-50 M104-50 Q106-28 99-10 Q116-24 118-48 M136-42 Q132-24 124-12 Q140-18 149-34
+        M180 14 Q162 26 142 28 Q162 37 182 30`,
+    tufts: 'M78-14 Q86-6 86 6 M90-20 Q98-12 98-2 M136 24 Q143 32 142 44 M148 22 Q155 30 154 42',
+    tail: { x: 162, y: 54, angle: 22 },
+    hidesChest: true,
+    flankShare: 0.8,
+    shins: [150, 151],
+};
+
+export const POSTURES = { sitting, upright, standing, lying, sleeping, running, trotting };

@@ -26,7 +26,7 @@ const TAILS = {
 
 function chooseTail({ tail, isCat, coat, hasRuff, posture }) {
     // On the ground, a bushy curl would be squeezed against the rump.
-    const isRelaxed = posture !== 'standing' && (coat !== 'short' || hasRuff);
+    const isRelaxed = !['standing', 'running', 'trotting'].includes(posture) && (coat !== 'short' || hasRuff);
     if (tail !== 'plain' && !isRelaxed) {
         return tail;
     }

@@ -12,6 +12,7 @@ export const TURN_SHIFTS = { eyes: 5, nose: 9 };
 // These are of the right side.
 const BROW = 'M13-17 Q20-23 29-18';
 const WHISKERS = 'M22 20 Q42 15 66 18 M23 24 Q44 23 65 30 M22 28 Q40 31 57 41';
+const CLOSED_EYE = 'M12 0 Q22 11 33 0';
 // prettier-ignore
 const WHISKER_ROOTS = createShape([[1.15, 0.85], [1.7, 0.75], [1.5, 1.3]]);
 /** In radii of a dog's eye. */
@@ -37,10 +38,11 @@ function drawDogEye(center, side, pen) {
 
 /** Returns the ink of the eyes, the nose and the whiskers of a pet, in its head space. */
 export function drawFeatures(pet, pen) {
-    const { isCat, turn, coat, face } = pet;
+    const { isCat, turn, coat, face, posture } = pet;
     const { y, radius } = getMuzzle(pet);
     const nose = { x: turn * TURN_SHIFTS.nose, y, radiusX: radius, radiusY: 0.76 * radius, shift: 0.15 * turn };
-    const eyes = SIDES.map((side) => ({
+    const isAsleep = posture === 'sleeping';
+    const eyes = (isAsleep ? [] : SIDES).map((side) => ({
         x: side * EYE_X + turn * TURN_SHIFTS.eyes,
         y: 0,
         radiusX: 11 * side,
@@ -70,6 +72,7 @@ export function drawFeatures(pet, pen) {
           ];
     return mergeInk([
         { strokes: [], fills },
+        { strokes: [], fills: isAsleep ? drawPair(CLOSED_EYE, turn * TURN_SHIFTS.eyes, 1.8, [0.5, 1, 1, 0.5]) : [] },
         drawEyes({ eyes: isCat ? eyes : [], isCat, turn }, pen),
         drawNose({ nose, isCat, turn }, pen),
     ]);

@@ -28,16 +28,17 @@ function describeDogOrCat(head, look, results, renderer) {
     const region = faces.length > 0 ? intersectContours(furRegion, silhouette) : silhouette;
     const body = measureBody(head, region, results, renderer);
     const breed = BREEDS[look.breed] ?? { ...head.breed, ears: readEars(head) };
+    const isPanting = showsTongue(head);
     return {
         ...breed,
         ...readMarkings(body, breed),
-        ...readPosture(body),
+        ...readPosture(body, isPanting),
         x: body.space.origin.x,
         bodyRect: head.bodyRect,
         headSize: space.scale,
         turn: clamp(2 * head.turn, -0.7, 0.7),
         headTilt: isProfile ? -8 * Math.sign(head.turn) : clamp(space.rollDegrees, -MAX_HEAD_TILT, MAX_HEAD_TILT),
-        isPanting: showsTongue(head),
+        isPanting,
     };
 }
 
@@ -84,6 +85,7 @@ export function describePets(results, looks, renderer) {
         .sort((first, second) => first.x - second.x)
         .map(({ head, describeAnimal }, index) => {
             const look = looks[index] ?? {};
-            return applyPetLook(describeAnimal(head, look, results, renderer), look);
+            const hasBall = index === 0 && Boolean(results.picture.hasPetBall);
+            return applyPetLook({ ...describeAnimal(head, look, results, renderer), hasBall }, look);
         });
 }

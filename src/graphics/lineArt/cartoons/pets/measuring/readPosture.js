@@ -1,15 +1,34 @@
 // Lengths are in the space of pets/body/measureBody.js, where the eyes are 40 apart.
-import { createRange, getMean } from '../../../../../utilities/math/series';
+import { createRange, getMean, interpolateValues } from '../../../../../utilities/math/series';
 import { getBounds } from '../../../../drawing/curves';
 import { getCorners } from '../../../../photo/rects';
 
 /** Of a whole pet, in its heights. */
 const MIN_LEVEL_WIDTH = 1.05;
+/** The same. A dog's open eyes are often missed too, so it must lie flat. */
+const MIN_SLEEPING_WIDTHS = { cat: MIN_LEVEL_WIDTH, dog: 1.45 };
 const CHEST_DEPTH = 120;
 /** Of a dog from the side and from the front, and of a cat, whose tail leaves a gap too. */
 const MIN_LEG_GAPS = { side: 0.1, front: 0.22, cat: 0.28 };
 /** The body of a pet that faces the camera lies no farther beside its head. */
 const MAX_UPRIGHT_OFFSET = 18;
+
+/** A dog on the move has one or two paws down, so its lowest quarter has at most this share of the width of its middle. */
+const MAX_MOVING_TAPER = 0.66;
+/** The eyes of a distant pet give as little when they are open. */
+const MAX_CLOSED_EYE_EVIDENCE = 0.35;
+
+function measureTaper({ left, top, right, bottom }, { isOnSubject }) {
+    const measureCover = (shares) =>
+        getMean(
+            shares.flatMap((share) =>
+                createRange(left, right, (right - left) / 20).map((x) =>
+                    isOnSubject({ x, y: interpolateValues(top, bottom, share) }),
+                ),
+            ),
+        );
+    return measureCover([0.78, 0.87, 0.96]) / measureCover([0.38, 0.5, 0.62]);
+}
 
 /** Returns the share of the background in the rows through the legs. */
 function measureLegGaps({ left, right, bottom }, { isOnSubject }) {
@@ -21,7 +40,7 @@ function measureLegGaps({ left, right, bottom }, { isOnSubject }) {
 }
 
 /** Returns the `posture` of body/postures.js for a `body`, and the sign of x on its `rumpSide`. */
-export function readPosture({ pet, space, contours, edges }) {
+export function readPosture({ pet, space, contours, edges }, isPanting) {
     const ownRegion = pet.bodyRect ? [getCorners(pet.bodyRect).map(space.fromPicture)] : contours;
     const bounds = getBounds(ownRegion.flat());
     const { left, top, right, bottom } = bounds;
@@ -30,9 +49,15 @@ export function readPosture({ pet, space, contours, edges }) {
     const isShown = edges.isInPicture(chest) || !edges.isOnSubject(chest);
     const isLevel = right - left > MIN_LEVEL_WIDTH * (bottom - top);
     const gaps = measureLegGaps(bounds, edges);
+    const isMoving = !pet.isCat && pet.isDistant && measureTaper(bounds, edges) < MAX_MOVING_TAPER;
+    const hasClosedEyes = !pet.isDistant && !isPanting && pet.eyeEvidence < MAX_CLOSED_EYE_EVIDENCE;
     const conditions = {
+        running: isMoving && isLevel,
+        trotting: isMoving,
         standing:
             isShown && bottom > CHEST_DEPTH && gaps > MIN_LEG_GAPS[pet.isCat ? 'cat' : isLevel ? 'side' : 'front'],
+        sleeping:
+            isShown && hasClosedEyes && right - left > MIN_SLEEPING_WIDTHS[pet.isCat ? 'cat' : 'dog'] * (bottom - top),
         lying: isShown && isLevel,
         upright: Math.abs(offset) < MAX_UPRIGHT_OFFSET && !pet.isGuessed,
         sitting: true,
