@@ -4,6 +4,7 @@ import { createFakeConverter } from '../fakes/fakeConverter';
 import { createFakeInference } from '../fakes/fakeInference';
 import { createFakeServices } from '../fakes/fakeServices';
 import { openAdjust, waitForPreview } from '../support/createSteps';
+import { answerActionSheets } from '../support/pageSteps';
 import { pressControl, renderApp } from '../support/renderApp';
 
 jest.mock('../../src/graphics/lineArt/createConverter');
@@ -117,6 +118,16 @@ describe('Look', () => {
         await chooseOption('Bob');
 
         expect(services.inference.runModel).not.toHaveBeenCalled();
+    });
+
+    test('adds a pet after the person', async () => {
+        await openLook();
+        await pressControl('Body', 'radio');
+        answerActionSheets(['Pet']);
+
+        await chooseOption('Add someone', 'button');
+
+        expect(getConvertedPicture().looks).toEqual([{}, { addedKind: 'pet' }]);
     });
 
     test('gives way to Style when Cartoon is turned off', async () => {

@@ -7,6 +7,7 @@ import OptionRow from '../OptionRow';
 import SegmentedControl from '../SegmentedControl';
 import Toggle from '../Toggle';
 import ActivityPicture from './ActivityPicture';
+import AddMemberButton from './AddMemberButton';
 import BreedPicture from './BreedPicture';
 import HairPicture from './HairPicture';
 import PictureOption from './PictureOption';
@@ -14,6 +15,7 @@ import PictureOptionList from './PictureOptionList';
 
 const PICTURE_SIZE = { width: 56, height: 56 };
 const OPTION_STEP = PICTURE_SIZE.width + spacing.md;
+const MAX_MEMBER_COUNT = 6;
 /**
  * The controls of each kind of look are split into `sections`, of which one shows. Each has a field that is `pictured`,
  * the labels of its other choices, and its switches.
@@ -101,6 +103,13 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
     const { pictured, choiceLabels, switchNames } = sections[sectionIndex] ?? sections[0];
     const choices = Object.entries(choiceLabels).filter(([name]) => name in drawnLook);
     const switches = switchNames.filter((name) => name in drawnLook).map((name) => [name, LOOK_SWITCH_LABELS[name]]);
+    const canAddMember = switchNames.includes('isShown') && drawnLooks.length < MAX_MEMBER_COUNT;
+
+    function addMember(addedKind) {
+        onUpdateRecipe(({ looks }) => ({ looks: updateLook(looks, drawnLooks.length, { addedKind }) }));
+        setSelectedIndex(drawnLooks.length);
+        setSectionIndex(0);
+    }
 
     return (
         <View style={styles.controls}>
@@ -144,6 +153,7 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
                         <Toggle label={label} value={look[name]} onChange={(isOn) => changeLook({ [name]: isOn })} />
                     </OptionRow>
                 ))}
+                {canAddMember && <AddMemberButton onAdd={addMember} />}
             </View>
         </View>
     );

@@ -28,7 +28,8 @@ const HEAD = { width: 1.15, faceDepth: 0.8, radius: 0.9 };
 const MIN_NEIGHBOR_AREAS = { head: 0.6, skin: 0.12 };
 const FACES_PER_BODY = 7;
 
-const createDetection = (center, size) => ({
+/** Returns a detection of detectFaces.js for an upright face. */
+export const createDetection = (center, size) => ({
     score: 0,
     bounds: createSquare(center, size),
     keypoints: positionShape(KEYPOINTS, center, size, size),

@@ -9,7 +9,9 @@ import { examineGuess, findHiddenFace, HEAD_MARGIN } from './findHiddenFace';
 import { findNeighborHeads } from './findHiddenHead';
 
 /** Of the `photo`, and of the largest person for a companion who stands `beside` them or `apart`. */
-const MIN_AREA_SHARES = { photo: 0.022, beside: 0.12, apart: 0.25 };
+const MIN_AREA_SHARES = { photo: 0.022, beside: 0.12, apart: 0.22 };
+/** Of the largest person. Seated spectators are wide, but short. */
+const MIN_APART_LENGTH_SHARE = 0.4;
 /** The detector and the pose model can both take a rose for a person. Below this score, a segmenter must mark it too. */
 const SURE_BODY = { score: 0.7, markedShare: 0.25 };
 
@@ -47,7 +49,7 @@ function selectMainBodies(objects, photoRect) {
         standsBeside(bounds, largest.bounds)
             ? getArea(bounds) > MIN_AREA_SHARES.beside * largestArea
             : getArea(bounds) > Math.max(minArea, MIN_AREA_SHARES.apart * largestArea) &&
-              getLongEdge(bounds) > getLongEdge(largest.bounds) / 2;
+              getLongEdge(bounds) > MIN_APART_LENGTH_SHARE * getLongEdge(largest.bounds);
     return largestArea > minArea ? bodies.filter(isCompanion) : [];
 }
 

@@ -95,6 +95,7 @@ export const LOOK_LABELS = {
         rooster: 'Rooster',
         duck: 'Duck',
     },
+    addedKind: { person: 'Person', pet: 'Pet' },
     posture: { sitting: 'Sit', standing: 'Stand', running: 'Run', lying: 'Lie', sleeping: 'Sleep' },
     pattern: { plain: 'Plain', patches: 'Patches', spots: 'Spots', stripes: 'Stripes' },
 };
@@ -112,7 +113,7 @@ export const LOOK_SWITCH_LABELS = {
 };
 
 /**
- * Returns `looks`, which list the people from left to right and then the pets, with `changes` made to one. The first
+ * Returns `looks`, which list the people from left to right, then the pets, then those with an `addedKind`, with `changes` made to one. The first
  * look holds `isPortrait` for all. An activity needs whole figures.
  */
 export function updateLook(looks, memberIndex, { isPortrait: isPortraitChosen, ...changes }) {

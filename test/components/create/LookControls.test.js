@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import LookControls from '../../../src/components/create/LookControls';
+import { DialogContext } from '../../../src/hooks/useDialog';
 import { pressControl } from '../../support/renderApp';
 
 const CHILD = { kind: 'person', age: 'child', legwear: 'shorts', hasHat: false, hasGlasses: false, isShown: true };
@@ -14,7 +15,11 @@ function StatefulControls({ onChange, drawnLooks = [CHILD, CAT] }) {
         setRecipe(getChanges(recipe));
     }
 
-    return <LookControls recipe={recipe} drawnLooks={drawnLooks} onUpdateRecipe={updateRecipe} />;
+    return (
+        <DialogContext value={{}}>
+            <LookControls recipe={recipe} drawnLooks={drawnLooks} onUpdateRecipe={updateRecipe} />
+        </DialogContext>
+    );
 }
 
 const onChange = jest.fn();
@@ -25,6 +30,15 @@ test('starts the body of a child with the legwear that was read from the photo',
     await pressControl('Body', 'radio');
 
     expect(screen.getByRole('radio', { name: 'Shorts' })).toBeChecked();
+});
+
+test.each([
+    [5, 1],
+    [6, 0],
+])('beside %i pets, shows %i buttons that add someone', (length, expected) => {
+    render(<StatefulControls onChange={onChange} drawnLooks={Array.from({ length }, () => ({ ...CAT }))} />);
+
+    expect(screen.queryAllByRole('button', { name: 'Add someone' })).toHaveLength(expected);
 });
 
 describe('a pet beside a child', () => {

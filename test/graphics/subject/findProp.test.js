@@ -1,4 +1,4 @@
-import { findProp } from '../../../src/graphics/subject/findProp';
+import { findProp, showsPetBall } from '../../../src/graphics/subject/findProp';
 
 const CHILD = { classes: {}, objects: [], poses: [], faces: [{ bounds: { x: 500, y: 100, width: 100, height: 100 } }] };
 
@@ -22,6 +22,20 @@ test.each([
     [{ skis: 0.6 }, null],
 ])('takes the classes %j of a child in snow for %s', (classes, expected) => {
     expect(findProp({ ...CHILD, classes })).toBe(expected);
+});
+
+test('takes swimming gear for a swim ring', () => {
+    expect(findProp({ ...CHILD, classes: { swimRing: 0.3 } })).toBe('swimRing');
+});
+
+test.each([
+    ['beside it', {}, true],
+    ['far from it', { x: 2000 }, false],
+    ['nearly as large as it', { width: 450 }, false],
+])('tells whether a dog plays with a ball that is %s', (_, bounds, expected) => {
+    const pets = [{ bodyRect: { x: 500, y: 200, width: 500, height: 400 } }];
+
+    expect(showsPetBall({ classes: {}, objects: [createObject('ball', bounds)], pets })).toBe(expected);
 });
 
 test('prefers a bat to its ball', () => {

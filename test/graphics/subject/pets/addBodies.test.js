@@ -9,7 +9,9 @@ test('guesses a head for a body without one', () => {
 });
 
 test('gives a head the body around it', () => {
-    expect(addBodies([HEAD], [CAT], PHOTO_RECT)).toEqual([{ ...HEAD, body: CAT, bodyRect: CAT.bounds }]);
+    expect(addBodies([HEAD], [CAT], PHOTO_RECT)).toEqual([
+        { ...HEAD, body: CAT, bodyRect: CAT.bounds, isDistant: true },
+    ]);
 });
 
 test('counts a body that is taken for both a cat and a dog once', () => {

@@ -25,15 +25,14 @@ export function drawPerson(plan) {
     const { trunk, frontArms } = plan.swaddleLength
         ? { trunk: [drawSwaddle(plan.swaddleLength)], frontArms: [] }
         : drawBody({ ...plan, gestures: orderArms(gestures, heading) });
-    const isOverArms = ({ isHead }) => isHead && carriedPlan.swaddleLength > 0;
     const layers = [
         ...turnBody(backdrop),
         ...head.back,
         ...turnBody(trunk),
-        ...carried.filter((layer) => !isOverArms(layer)),
+        ...carried.filter(({ isHead }) => !isHead),
         ...turnBody([...held, ...frontArms]),
         ...head.front.map((layer) => ({ ...layer, isHead: true })),
-        ...carried.filter(isOverArms),
+        ...carried.filter(({ isHead }) => isHead),
     ];
     const palms = gestures
         .map((gesture) => locatePalm(gesture, build))

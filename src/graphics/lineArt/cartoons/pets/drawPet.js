@@ -9,6 +9,9 @@ import { drawHead } from './head';
 const PIVOT_Y = 30;
 const CROWN_Y = -52;
 
+/** The paws or the ball of any other would lie behind the legs of whoever pats it. */
+const canBePatted = ({ posture, hasBall }) => !hasBall && !['running', 'lying', 'sleeping'].includes(posture);
+
 /** Returns the figure (see figure.js) of a `pet` of measuring/describePets.js. Its `palms` are where it is patted. */
 export function drawPet(pet) {
     if (pet.species) {
@@ -23,6 +26,6 @@ export function drawPet(pet) {
     ];
     return {
         ...createPlainFigure(layers),
-        palms: SIDES.map((side) => tiltPoint({ x: 8 * side, y: CROWN_Y - PIVOT_Y })),
+        palms: (canBePatted(pet) ? SIDES : []).map((side) => tiltPoint({ x: 8 * side, y: CROWN_Y - PIVOT_Y })),
     };
 }

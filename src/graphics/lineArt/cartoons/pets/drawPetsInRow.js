@@ -28,7 +28,7 @@ function choosePosture({ posture, look }, isAtEnd, isBesidePeople) {
     if (['standing', 'running', 'trotting'].includes(posture)) {
         return 'trotting';
     }
-    return isBesidePeople ? 'upright' : posture === 'lying' ? 'lying' : 'sitting';
+    return isBesidePeople ? 'upright' : 'sitting';
 }
 
 /** A dog at an end of the row keeps up with a `runner` among the people. */

@@ -6,6 +6,7 @@ import { transformLayer } from '../../../drawing/stackLayers';
 import { createPlainFigure, placeFigure } from '../figure';
 import { measureOverlap } from '../lineUpFigures';
 import { drawHead } from '../people/head';
+import { drawStockHead } from '../people/head/drawStockHead';
 import { placeHead } from '../people/head/placeHead';
 import { drawPet } from '../pets/drawPet';
 import { drawBust } from './drawBust';
@@ -23,7 +24,8 @@ const PET = { scale: 0.85, eyeY: -22 };
 // Both return a member of the row: its `figure` and its `head` alone at x = 0, its `rise` and its `clearance`.
 
 function drawPersonBust({ person, scale, shoulderScale, neckLength, rise }) {
-    const { back, front, tilt } = placeHead(drawHead(person, drawPortraitHead(person)), person, { neckLength });
+    const bareHead = person.portrait ? drawPortraitHead(person) : drawStockHead(person);
+    const { back, front, tilt } = placeHead(drawHead(person, bareHead), person, { neckLength });
     const shoulders = drawBust(person.outfit, shoulderScale).map((layer) => transformLayer(layer, { angle: tilt / 3 }));
     const [figure, head] = [shoulders, []].map((layers) =>
         placeFigure(createPlainFigure([...back, ...layers, ...front]), { y: -rise, scale }),

@@ -23,7 +23,7 @@ const hasPlaything = ({ prop, heldThing }) => prop !== 'swimRing' && Boolean(pro
 /** Whole figures keep what somebody plays with, and a baby in a basket or in an adult's arms. */
 export const suitsBusts = (people, picture) =>
     people.every((person) => !hasPlaything(person) && person.likeness.eyeState !== 'asleep') &&
-    people.some((person) => isClose(person, picture)) &&
+    people.some((person) => person.portrait && isClose(person, picture)) &&
     !(people.some(isBaby) && !people.every(isChild));
 
 /** Returns for each of `people` the plan that drawBust.js takes. Its `rise` is above the lowest of them. */

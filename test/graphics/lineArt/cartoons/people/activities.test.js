@@ -52,6 +52,23 @@ test('draws the legs that the photo cuts off for a chosen activity', () => {
     expect(arrangeChild({ bottom: 200, maturity: 1, looks: [{ activity: 'running' }] }).isCut).toBe(false);
 });
 
+describe('in the water', () => {
+    test('an adult floats beside a child', () => {
+        const otherHeads = [{ x: 380, y: -95, maturity: 1 }];
+        const looks = [{ activity: 'swimRing' }, { activity: 'swimRing' }];
+
+        expect(arrangeChild({ prop: 'swimRing', otherHeads }).silhouette).toEqual(
+            arrangeChild({ looks, otherHeads }).silhouette,
+        );
+    });
+
+    test('an adult alone gets no swim ring', () => {
+        expect(arrangeChild({ prop: 'swimRing', maturity: 1 }).silhouette).toEqual(
+            arrangeChild({ maturity: 1 }).silhouette,
+        );
+    });
+});
+
 describe('a child with a horse', () => {
     function arrangeWithHorse(left, top) {
         const corners = [

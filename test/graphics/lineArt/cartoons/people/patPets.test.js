@@ -9,8 +9,8 @@ import { drawPet } from '../../../../../src/graphics/lineArt/cartoons/pets/drawP
 import { BREEDS } from '../../../../../src/graphics/subject/classes/breeds';
 import { createResults } from './childSteps';
 
-const drawDog = (scale) =>
-    placeFigure(drawPet({ ...BREEDS.labrador, posture: 'upright', turn: 0, headTilt: 0, rumpSide: 1 }), { scale });
+const drawDog = (scale, posture = 'upright') =>
+    placeFigure(drawPet({ ...BREEDS.labrador, posture, turn: 0, headTilt: 0, rumpSide: 1 }), { scale });
 
 const planChild = (options) => planGroup(measureGroup(createResults(options)), { canCut: false }).plans;
 
@@ -24,10 +24,11 @@ test('rests a hand on the head of the dog beside it', () => {
 });
 
 test.each([
-    ['a dog out of reach', 0.3, {}],
-    ['a child with a guitar', 0.7, { prop: 'guitar' }],
-])('keeps the plan for %s', (_, scale, options) => {
+    ['a dog out of reach', 0.3, {}, 'upright'],
+    ['a child with a guitar', 0.7, { prop: 'guitar' }, 'upright'],
+    ['a running dog', 0.7, {}, 'running'],
+])('keeps the plan for %s', (_, scale, options, posture) => {
     const plans = planChild(options);
 
-    expect(patPets(plans, { left: [], right: [drawDog(scale)] })[0]).toBe(plans[0]);
+    expect(patPets(plans, { left: [], right: [drawDog(scale, posture)] })[0]).toBe(plans[0]);
 });

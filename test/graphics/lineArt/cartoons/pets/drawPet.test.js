@@ -43,6 +43,10 @@ test('draws any pet as one shape', () => {
     );
 });
 
+test.each(Object.keys(POSTURES))('keeps a ball apart from a pet that is %s', (posture) => {
+    expect(stackPet({ posture, hasBall: true }).cover.filter((contour) => getSignedArea(contour) > 0)).toHaveLength(2);
+});
+
 test('knows each breed that Look offers', () => {
     expect(Object.keys(BREEDS)).toEqual(expect.arrayContaining(Object.keys(LOOK_LABELS.breed)));
 });

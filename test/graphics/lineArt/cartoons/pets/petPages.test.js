@@ -12,7 +12,7 @@ const TWO_DOGS = {
 
 test('describes the look that it read from the photo', async () => {
     expect((await convertPet(DOG)).looks).toEqual([
-        { kind: 'pet', posture: 'sitting', pattern: 'plain', hasCollar: false, isPanting: false },
+        { kind: 'pet', posture: 'sitting', pattern: 'plain', hasCollar: false, hasBall: false, isPanting: false },
     ]);
 });
 

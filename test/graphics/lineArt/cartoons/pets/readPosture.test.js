@@ -13,13 +13,13 @@ const STANDING = [
     ...[0, 210].map((x) => getCorners({ x, y: 100, width: 35, height: 140 })),
 ];
 
-function createBody(shapes, pictureBottom = Infinity) {
+function createBody(shapes, { pictureBottom = Infinity, ...pet } = {}) {
     const contours = uniteContours(shapes.map((shape) => [shape]));
     const edges = {
         isOnSubject: ({ x, y }) => containsPoint(contours, { x, y: Math.min(y, pictureBottom - 1) }),
         isInPicture: ({ y }) => y < pictureBottom,
     };
-    return { pet: {}, contours, edges };
+    return { pet, contours, edges };
 }
 
 test.each([
@@ -31,6 +31,22 @@ test.each([
     expect(readPosture(createBody(shapes)).posture).toBe(name);
 });
 
+test.each([
+    ['running', 'a level dog with one leg down', STANDING.slice(0, 2)],
+    ['trotting', 'an upright dog with one leg down', [createEllipse({ x: 0, y: 80 }, 60, 90), STANDING[1]]],
+    ['sitting', 'a dog on its haunches', SITTING],
+])('reads %s for %s in the distance', (expected, _, shapes) => {
+    expect(readPosture(createBody(shapes, { isDistant: true })).posture).toBe(expected);
+});
+
+test.each([
+    ['sleeping', { eyeEvidence: -1 }],
+    ['lying', { eyeEvidence: 2 }],
+    ['lying', { eyeEvidence: -1, isDistant: true, isCat: true }],
+])('reads %s for a flat body with %j', (expected, pet) => {
+    expect(readPosture(createBody(LYING, pet)).posture).toBe(expected);
+});
+
 test.each([-1, 1])('finds the rump on side %i of the head', (side) => {
     const shapes = LYING.map((shape) => positionShape(shape, { x: 0, y: 0 }, side));
 
@@ -38,5 +54,5 @@ test.each([-1, 1])('finds the rump on side %i of the head', (side) => {
 });
 
 test('seats a pet whose body the photo does not show', () => {
-    expect(readPosture(createBody(LYING, 70)).posture).toBe('sitting');
+    expect(readPosture(createBody(LYING, { pictureBottom: 70 })).posture).toBe('sitting');
 });

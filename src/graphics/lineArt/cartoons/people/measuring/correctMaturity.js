@@ -55,8 +55,8 @@ export function correctMaturity(person, people) {
         return 1;
     }
     const isOlderAdult = (other) => other.maturity > person.maturity && !isChild(other) && !hasChildProportions(other);
-    const adults = adultProbability > MIN_ADULT_PROBABILITIES.equal ? people.filter(isOlderAdult) : [];
-    const adult = adults.find((other) => isAsTall(person, other));
+    const canBeAdult = !isChild(person) || adultProbability > MIN_ADULT_PROBABILITIES.equal;
+    const adult = people.find((other) => canBeAdult && isOlderAdult(other) && isAsTall(person, other));
     if (adult || !children.includes(person)) {
         return (adult ?? person).maturity;
     }

@@ -59,7 +59,8 @@ function refineHairstyle(hairstyle, hairdo) {
         : hairstyle;
 }
 
-function addAppearance(measuredPerson, heads, results, renderer) {
+/** Returns a result of measurePerson.js with its `look` as measureGroup does. `heads` are those of everybody. */
+export function addAppearance(measuredPerson, heads, results, renderer) {
     const { head, look } = measuredPerson;
     const hair = measureHair(measuredPerson, heads, results);
     const isToddler =

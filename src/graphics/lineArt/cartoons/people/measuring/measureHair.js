@@ -10,6 +10,7 @@ import { createReaders, isNearestHead } from './photoReaders';
 const CELL_SIZE = 10;
 const MAX_GAP = 45;
 const MAX_BABY_LENGTH = 30;
+const NAPE_Y = 45;
 /** A skull that lies this far beside its face shows only one ear. */
 const TURNED_SHIFT = 8;
 
@@ -61,8 +62,9 @@ function measureTexture(cells, { isHair, getFibers }) {
 export function measureHair(person, heads, results) {
     const { head } = person;
     const readers = createReaders(head.space, results);
-    // From behind, even short hair lies where the ears of a guessed face would be.
-    const earCover = person.detectedFace.isGuessed ? 0 : measureEarCover(head, readers.isHair);
+    // From behind, even short hair lies where the ears and the cheeks of a guessed face would be.
+    const { isGuessed } = person.detectedFace;
+    const earCover = isGuessed ? 0 : measureEarCover(head, readers.isHair);
     const cells = listCells(head, heads, readers.isHair).filter(
         ({ y }) => !isBaby(person) || earCover > 0 || y < MAX_BABY_LENGTH,
     );
@@ -71,7 +73,7 @@ export function measureHair(person, heads, results) {
     return {
         ...measureTexture(cells, readers),
         area: cells.length,
-        lowArea: countCells((x, y) => y > 8 + 1.1 * shift),
+        lowArea: countCells((x, y) => y > (isGuessed ? NAPE_Y : 8 + 1.1 * shift)),
         sideAreas: SIDES.map((side) => countCells((x, y) => side * x > 62 + shift && y < 40)),
         chestAreas: SIDES.map((side) => countCells((x, y) => side * x > 0 && y > 60)),
         top: getBounds(cells.filter(({ x }) => Math.abs(x - head.skullX) < 20)).top,

@@ -16,6 +16,15 @@ import { readWhiteMarks } from './readWhiteMarks';
 const MAX_HEAD_TILT = 12;
 /** From the nose, in the space of pets/headSpace.js. What starts lower is a red collar. */
 const MAX_TONGUE_DISTANCE = 33;
+const PLAIN_PET = {
+    posture: 'sitting',
+    rumpSide: 1,
+    turn: 0,
+    headTilt: 0,
+    hasCollar: false,
+    hasBall: false,
+    isPanting: false,
+};
 
 function showsTongue(head) {
     const area = !head.isGuessed && !head.isCat && findPinkArea(head.patch, head, head.edges.isOnSubject);
@@ -54,19 +63,23 @@ function describeOtherAnimal(head, look, results, renderer) {
     const { center, size, bodyRect } = head;
     const marks = readWhiteMarks(head, results, renderer);
     return {
+        ...PLAIN_PET,
         ...(BREEDS[look.breed] ?? head.breed),
         ...marks,
         x: center.x,
         bodyRect,
         headSize: size / EYE_DISTANCE,
         rumpSide: -findHeadSide(head, results.picture.silhouette),
-        posture: 'sitting',
-        turn: 0,
-        headTilt: 0,
         hasSocks: marks.face === 'blaze',
-        hasCollar: false,
-        isPanting: false,
     };
+}
+
+/** Returns a pet of describePets that the photo does not show, to the right of any other `pets` and as large as they are. */
+export function createAddedPet(look, pets) {
+    const breed = look.breed ?? 'labrador';
+    const headSize = pets[0]?.headSize ?? 1;
+    const pet = { ...PLAIN_PET, ...BREEDS[breed], x: Number.MAX_SAFE_INTEGER, headSize };
+    return applyPetLook({ ...pet, hasSocks: !['plain', 'stripes'].includes(pet.face) }, { ...look, breed });
 }
 
 /**
