@@ -36,12 +36,15 @@ export async function addPets(runner, layers, subject, probabilities) {
 
     async function findHeads(layer, area) {
         const heads = addBodies(canShowFace ? await findAnimals(runner, layer, area) : [], objects, photo.rect);
+        const identifiedHeads = await identifyHeads(runner, layers, heads, probabilities);
         // Any other animal gets the guessed head of a dog, and its own breed.
         const missedKind =
             isDistinct &&
-            heads.length === 0 &&
-            (findPetKind(subject.classes) ?? (findSureBreed(probabilities) && 'dog'));
-        return identifyHeads(runner, layers, missedKind ? [guessHead(silhouette, missedKind)] : heads, probabilities);
+            identifiedHeads.length === 0 &&
+            (findPetKind(subject.classes) ?? (heads.length === 0 && findSureBreed(probabilities) && 'dog'));
+        return missedKind
+            ? identifyHeads(runner, layers, [guessHead(silhouette, missedKind)], probabilities)
+            : identifiedHeads;
     }
 
     if (isDistinct) {

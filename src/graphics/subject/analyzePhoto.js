@@ -13,6 +13,7 @@ import { findHands } from './hands/findHands';
 import { isFlowerDisk, isPartOfScene } from './isDistinctSubject';
 import { findSheetRect, isLineDrawing } from './isLineDrawing';
 import { createModelRunner } from './modelRunner';
+import { findMistakenDogs } from './pets/findMistakenDogs';
 import { canBePetPortrait, endsLevel } from './pets/isPetPortrait';
 import { refineSilhouette } from './refineSilhouette';
 import { excludeProps } from './segmentAnimals';
@@ -22,7 +23,8 @@ import { selectCartoonFaces, shouldRedraw } from './shouldRedraw';
 /** Resolves to `roughSubject` with its pets, the ages and the clothes of its people, and close views of their heads. */
 async function describeSubject(runner, layers, roughSubject) {
     const { classes, probabilities } = await identifySubject(runner, layers, roughSubject);
-    const subject = await addPets(runner, layers, { ...roughSubject, classes }, probabilities);
+    const objects = await findMistakenDogs(runner, layers, roughSubject);
+    const subject = await addPets(runner, layers, { ...roughSubject, classes, objects }, probabilities);
     const isInScene = () => isFlowerDisk(subject) || isPartOfScene(subject, layers[0].rect);
     const isDistinct = subject.isDistinct && !(subject.masks && isInScene());
     const faces = await classifyFaces(runner, layers, subject.faces);

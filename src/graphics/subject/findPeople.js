@@ -8,8 +8,8 @@ import { isAnimal, isPet } from './detectObjects';
 import { examineGuess, findHiddenFace, HEAD_MARGIN } from './findHiddenFace';
 import { findNeighborHeads } from './findHiddenHead';
 
-/** Of the `photo`, and of the largest person for a companion who stands `beside` them or `apart`. */
-const MIN_AREA_SHARES = { photo: 0.022, beside: 0.12, apart: 0.22 };
+/** Of the photo, and of the largest person for a companion who stands `beside` them or `apart`. */
+const MIN_AREA_SHARES = { photo: 0.022, photoWithPet: 0.01, beside: 0.12, apart: 0.22 };
 /** Of the largest person. Seated spectators are wide, but short. */
 const MIN_APART_LENGTH_SHARE = 0.4;
 /** The detector and the pose model can both take a rose for a person. Below this score, a segmenter must mark it too. */
@@ -38,13 +38,14 @@ function standsBeside(rect, largerRect) {
     return rise < reach && findOverlap(rect, expandRect(largerRect, reach)) !== null;
 }
 
-/** Somebody half out of the photo only passes by. */
+/** Somebody half out of the photo only passes by, unless they are alone with a pet. */
 function selectMainBodies(objects, photoRect) {
     const isAtSide = ({ x, width }) =>
         Math.min(x, photoRect.width - x - width) < width / 20 && width < photoRect.width / 3;
-    const bodies = listBodies(objects).filter(({ bounds }) => !isAtSide(bounds));
+    const innerBodies = listBodies(objects).filter(({ bounds }) => !isAtSide(bounds));
+    const bodies = innerBodies.length === 0 && objects.some(isPet) ? objects.filter(isSurePerson) : innerBodies;
     const { item: largest, score: largestArea } = findBest(bodies, ({ bounds }) => getArea(bounds));
-    const minArea = MIN_AREA_SHARES.photo * getArea(photoRect);
+    const minArea = MIN_AREA_SHARES[objects.some(isPet) ? 'photoWithPet' : 'photo'] * getArea(photoRect);
     const isCompanion = ({ bounds }) =>
         standsBeside(bounds, largest.bounds)
             ? getArea(bounds) > MIN_AREA_SHARES.beside * largestArea

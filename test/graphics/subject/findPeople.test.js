@@ -145,6 +145,10 @@ test.each([
     expect(await findFaces({ objects: [createBody({ y }), { ...BODY, kind: 'dog' }] })).toHaveLength(expected);
 });
 
+test('finds somebody at the side of the photo who is alone with a pet', async () => {
+    expect(await findFaces({ objects: [createBody({ x: 0 }), { ...BODY, kind: 'dog' }] })).toHaveLength(1);
+});
+
 test('drops a guessed face once a face shows on its body', () => {
     const face = { ...FACE, bodyRect: BODY.bounds };
 

@@ -52,7 +52,9 @@ const hasOtherBody = ({ body }) => Boolean(body) && !isPet(body);
 async function classifyHead(runner, layers, head, subjectProbabilities) {
     const { bodyRect, isGuessed } = head;
     const classifySquare = (center, size) => classifyRect(runner, layers, createSquare(center, size));
-    const ofOwnBody = bodyRect && (await classifySquare(getCenter(bodyRect), 1.1 * getLongEdge(bodyRect)));
+    const ofOwnBody =
+        bodyRect &&
+        (head.body.probabilities ?? (await classifySquare(getCenter(bodyRect), 1.1 * getLongEdge(bodyRect))));
     const ofHead = isGuessed ? null : await classifySquare(head.center, HEAD_SQUARE_SIZE * head.size);
     const ofBody = ofOwnBody ?? subjectProbabilities ?? ofHead;
     const sumClasses = (classes) => sumValues(classes.map((index) => ((ofHead ?? ofBody)[index] + ofBody[index]) / 2));
