@@ -15,7 +15,7 @@ const MIN_BACK_SHARE = 0.04;
  * For a pose to count. A person with more of the photo is mostly a head, into which the model fits a whole body. It also fits
  * one into a large flower that the detector took for a person.
  */
-const POSE_LIMITS = { confirmed: { minPresence: 0.9, maxShare: 0.6 }, doubtful: { minPresence: 0.95, maxShare: 0.4 } };
+const POSE_LIMITS = { confirmed: { minPresence: 0.9, maxShare: 0.6 }, doubtful: { minPresence: 0.97, maxShare: 0.4 } };
 /** With this score, a body needs neither a pose nor hair. */
 const MIN_SURE_SCORE = 0.55;
 /** The size of a face, in distances from the hips to the crown and from the nose to the farther ear. */
