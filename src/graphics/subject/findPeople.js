@@ -14,6 +14,10 @@ const MIN_AREA_SHARES = { photo: 0.022, photoWithPet: 0.01, beside: 0.12, apart:
 const MIN_APART_LENGTH_SHARE = 0.4;
 /** The detector and the pose model can both take a rose for a person. Below this score, a segmenter must mark it too. */
 const SURE_BODY = { score: 0.7, markedShare: 0.25 };
+/** Among this many bodies, a doubtful one without a face is a passer-by's. */
+const CROWD_BODY_COUNT = 5;
+/** No face is guessed beyond this. */
+const MAX_GROUP_SIZE = 4;
 
 export const isSurePerson = ({ kind, score }) => kind === 'person' && score > SURE_BODY.score;
 
@@ -73,13 +77,13 @@ export async function findMissedFaces(runner, photo, { faces, objects, people })
     // The detector can box one thing as both.
     const isAnimalToo = (body) =>
         !isPerson(body) && objects.filter(isAnimal).some((animal) => isDuplicate(animal, body));
-    for (const body of mainBodies.filter((each) => !hasFace(each) && !isAnimalToo(each))) {
-        const face = await findHiddenFace(
-            runner,
-            photo,
-            { ...body, isConfirmed: isPerson(body), hasCompany },
-            allFaces,
-        );
+    const facelessBodies = mainBodies
+        .filter((body) => !hasFace(body) && !isAnimalToo(body))
+        .map((body) => ({ ...body, isConfirmed: isPerson(body), hasCompany }))
+        .filter(({ isConfirmed }) => isConfirmed || listBodies(objects).length < CROWD_BODY_COUNT)
+        .slice(0, Math.max(0, MAX_GROUP_SIZE - faces.length));
+    for (const body of facelessBodies) {
+        const face = await findHiddenFace(runner, photo, body, allFaces);
         // Somebody faceless whom the top of a pet's photo cuts off only holds it.
         const isHolder = face?.isGuessed && objects.some(isPet) && body.bounds.y < face.bounds.width / 4;
         if (face && !isHolder) {

@@ -7,7 +7,7 @@ import { isDuplicate } from './detections';
  */
 const PROPS = {
     swing: { probability: 0.95 },
-    swimRing: { probability: 0.15 },
+    swimRing: { probability: 0.22 },
     guitar: { probability: 0.3 },
     cake: { probability: 0.45, kind: 'cake', score: 0.65 },
     bicycle: { probability: 0.6, kind: 'bicycle', score: 0.48 },
@@ -47,7 +47,7 @@ export function findProp({ classes, objects, faces, poses }) {
 }
 
 /** For the ball of a pet, whose size is at most `maxShare` of the pet's. */
-const PET_BALL = { probability: 0.04, score: 0.42, maxShare: 0.4 };
+const PET_BALL = { probability: 0.1, score: 0.5, maxShare: 0.4 };
 
 /** True if one of the pets of a subject plays with a ball. */
 export function showsPetBall({ classes, objects, pets }) {

@@ -88,6 +88,12 @@ test('adds only the companion of somebody whose face shows', async () => {
     expect(faces.map(({ bounds }) => getCenter(bounds).x)).toEqual([expect.closeTo(200, 0)]);
 });
 
+test('guesses no more faces in a group of four', async () => {
+    const faces = [100, 200, 700, 800].map((x) => ({ bounds: { ...FACE.bounds, x } }));
+
+    expect(await findFaces({ faces })).toEqual([]);
+});
+
 test('finds one face in two boxes of one person', async () => {
     expect(await findFaces({ objects: [BODY, createBody({ height: 420 })] })).toHaveLength(1);
 });

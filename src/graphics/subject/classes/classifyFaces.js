@@ -12,7 +12,7 @@ const VIEW_SIZE = 1.4;
 const AGE_GROUPS = { baby: createRange(0, 2), adult: createRange(16, 99), senior: createRange(54, 99) };
 /** A larger group is traced, and needs no ages. */
 const MAX_FACE_COUNT = 6;
-const UNKNOWN_FEMININITY = 0.35;
+const UNKNOWN_FEMININITY = 0.5;
 
 /** The faces of a crowd and in the background are not. */
 export const isClassified = (face) => 'maturity' in face;

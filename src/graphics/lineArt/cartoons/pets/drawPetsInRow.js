@@ -25,7 +25,7 @@ function choosePosture({ posture, look }, isAtEnd, isBesidePeople) {
     if (look.posture || !isAtEnd) {
         return look.posture ?? 'upright';
     }
-    if (['standing', 'running', 'trotting'].includes(posture)) {
+    if (posture === 'running' || posture === 'trotting') {
         return 'trotting';
     }
     return isBesidePeople ? 'upright' : 'sitting';

@@ -26,13 +26,11 @@ const TOPS = {
     long: {
         edge: `${SHOULDER} C70 24 73 50 77 170 V260 H0`,
         seams: 'M55 14 C47 34 51 60 49 170 V260',
-        folds: 'M49 58 Q42 66 39 80 M54 62 Q60 66 64 76',
     },
     short: {
         edge: `${SHOULDER} C68 22 73 36 77 52 Q63 61 50 60 L49 260 H0`,
         seams: 'M55 14 Q47 34 50 60',
         trims: 'M49 53 Q63 54 76 45',
-        folds: 'M49 56 Q42 63 39 76',
     },
     none: { edge: 'M23-2 Q32 4 43 8 C40 30 42 46 50 56 L49 260 H0', trims: 'M38.5 6 C35 32 38 52 50 63' },
 };
@@ -91,11 +89,11 @@ export function drawBust(outfit, scale) {
     const { sleeves, outerwear, collar, pattern } = outfit;
     const { edge, ...paths } = TOPS[sleeves];
     const contour = mirrorCurve(parseCurve(edge));
-    const { seams, folds, trims: hems = [] } = parseLines(paths, addFlippedCurve);
+    const { seams, trims: hems = [] } = parseLines(paths, addFlippedCurve);
     const trims = [...(isWoven(pattern) ? [] : hems), ...decorateTop(contour, outfit)];
     return [
         ...(sleeves === 'long' ? [] : [drawSymmetricTemplate(BARE_ARMS)]),
-        createLayer(contour, { seams, trims, folds: pattern === 'plain' ? folds : [] }),
+        createLayer(contour, { seams, trims }),
         ...(outerwear && outerwear !== 'hoodie' ? drawOuterwear(outerwear, parseCurve(TORSO), BUILD) : []),
         ...COLLARS[collar](),
     ].map((layer) => transformLayer(layer, { scale }));

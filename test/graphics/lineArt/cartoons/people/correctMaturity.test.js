@@ -5,7 +5,7 @@ const createPerson = ({ maturity, height = 500, scale = 1, youth = 0, adultProba
     maturity,
     isGuessed: true,
     head: { youth, space: { scale, origin: { y: 0 } } },
-    detectedFace: { bounds: { width: 100 * scale }, bodyRect: { height }, adultProbability },
+    detectedFace: { bounds: { width: 100 * scale }, bodyRect: { width: 200, height }, adultProbability },
 });
 
 test.each([

@@ -40,8 +40,9 @@ test.each([
 });
 
 test.each([
-    ['sleeping', { eyeEvidence: -1 }],
-    ['lying', { eyeEvidence: 2 }],
+    ['sleeping', { eyeEvidence: -1, isCat: true }],
+    ['lying', { eyeEvidence: 2, isCat: true }],
+    ['lying', { eyeEvidence: -1 }],
     ['lying', { eyeEvidence: -1, isDistant: true, isCat: true }],
 ])('reads %s for a flat body with %j', (expected, pet) => {
     expect(readPosture(createBody(LYING, pet)).posture).toBe(expected);

@@ -5,8 +5,11 @@ import { isBaby, isChild } from '../../../../subject/classes/classifyFaces';
 import { FACE_SIZE } from '../../../featureKit/faceSpace';
 
 const OLDEST_CHILD_MATURITY = 0.65;
-/** The `adultProbability` from which an unclear face is an adult's beside somebody `shorter`, and beside an `equal` adult. */
-const MIN_ADULT_PROBABILITIES = { shorter: 0.865, equal: 0.75 };
+/**
+ * The `adultProbability` from which an unclear face is an adult's beside somebody `shorter`, and beside an `equal` adult. A
+ * `hidden` face gets nearly as much at any age.
+ */
+const MIN_ADULT_PROBABILITIES = { shorter: 0.865, equal: 0.75, hidden: 0.91 };
 
 const hasChildProportions = ({ head, detectedFace }) => head.youth > 0.55 && !detectedFace.isSenior;
 
@@ -23,11 +26,13 @@ function isAsTall(person, other) {
         : measureTorso(person) > 0.9 * measureTorso(other);
 }
 
+export const standsUpright = ({ detectedFace: { bodyRect } }) => bodyRect?.height > 1.9 * bodyRect?.width;
+
 /** The pose of somebody whose face is hidden is too rough to compare. */
 const hasExactPose = ({ isGuessed, pixelCount }) => !isGuessed && pixelCount > 0;
 
 const isTaller = (person, other) =>
-    measureHeight(person) > 1.3 * measureHeight(other) ||
+    ((person.pixelCount > 0 || standsUpright(person)) && measureHeight(person) > 1.3 * measureHeight(other)) ||
     ([person, other].every(hasExactPose) && measureTorso(person) > 1.35 * measureTorso(other));
 
 /** True if `person` is far taller than a `child` at about the same distance. */
@@ -55,7 +60,8 @@ export function correctMaturity(person, people) {
         return 1;
     }
     const isOlderAdult = (other) => other.maturity > person.maturity && !isChild(other) && !hasChildProportions(other);
-    const canBeAdult = !isChild(person) || adultProbability > MIN_ADULT_PROBABILITIES.equal;
+    const canBeAdult =
+        !isChild(person) || adultProbability > MIN_ADULT_PROBABILITIES[person.pixelCount === 0 ? 'hidden' : 'equal'];
     const adult = people.find((other) => canBeAdult && isOlderAdult(other) && isAsTall(person, other));
     if (adult || !children.includes(person)) {
         return (adult ?? person).maturity;

@@ -8,7 +8,7 @@ import { FACE_SIZE, SIDES } from '../../../featureKit/faceSpace';
 import { isClearFace, readPortrait } from '../../portraits/measuring/readPortrait';
 import { applyLook, chooseFemininity, chooseMaturity, HAIRSTYLES } from '../looks';
 import { chooseProp } from './chooseProp';
-import { correctMaturity } from './correctMaturity';
+import { correctMaturity, standsUpright } from './correctMaturity';
 import { measureHair } from './measureHair';
 import { measurePerson } from './measurePerson';
 import { rateFemininity } from './rateFemininity';
@@ -48,8 +48,6 @@ function areTouching({ head: { space } }, other) {
             (MAX_TOUCHING_DISTANCE * FACE_SIZE * (space.scale + otherSpace.scale)) / 2
     );
 }
-
-const standsUpright = ({ detectedFace: { bodyRect } }) => bodyRect?.height > 1.9 * bodyRect?.width;
 
 /** A portrait's `hairdo` tells curls and a buzz cut more surely. */
 function refineHairstyle(hairstyle, hairdo) {

@@ -10,7 +10,7 @@ import { createReaders, isNearestHead } from './photoReaders';
 const CELL_SIZE = 10;
 const MAX_GAP = 45;
 const MAX_BABY_LENGTH = 30;
-const NAPE_Y = 45;
+const NAPE_Y = 32;
 /** A skull that lies this far beside its face shows only one ear. */
 const TURNED_SHIFT = 8;
 

@@ -1,6 +1,9 @@
 import { createRange, getMean, getRamp } from '../../../../../utilities/math/series';
 import { isChild } from '../../../../subject/classes/classifyFaces';
 
+/** From the `femininity` of a face to log odds. */
+const FACE_ODDS = { child: { slope: 6, midpoint: 0.74 }, adult: { slope: 10, midpoint: 0.42 } };
+
 export const isPink = ({ redness, yellowness }) => redness > Math.max(16, 4 * yellowness);
 
 /**
@@ -13,11 +16,10 @@ export function rateFemininity(person) {
         [-40, -20, 0, 20, 40].map((x) => ({ x, y })),
     );
     const pinkShare = getMean(chestPoints.filter(isCloth).map((point) => isPink(getColor(point)))) || 0;
-    const faceOdds = isChild(person)
-        ? 6 * (detectedFace.femininity - 0.74) + 1.5 * hair.earCover
-        : 10 * (detectedFace.femininity - 0.42);
+    // A hidden face tells nothing, so the hair and the clothes must suggest a girl or a woman.
+    const { slope, midpoint } = FACE_ODDS[isChild(person) || detectedFace.isGuessed ? 'child' : 'adult'];
     return (
-        faceOdds -
+        slope * (detectedFace.femininity - midpoint) -
         3 * getRamp(detectedFace.femininity, 0.2, 0.04) * getRamp(person.pixelCount, 50, 110) +
         3 * Math.max(getRamp(hair.lowArea - (head.profileDirection ? 8 : 0), 1, 14), person.hasHairBow) +
         3 * getRamp(pinkShare, 0.08, 0.3) +

@@ -37,17 +37,16 @@ function describeDogOrCat(head, look, results, renderer) {
     const region = faces.length > 0 ? intersectContours(furRegion, silhouette) : silhouette;
     const body = measureBody(head, region, results, renderer);
     const breed = BREEDS[look.breed] ?? { ...head.breed, ears: readEars(head) };
-    const isPanting = showsTongue(head);
     return {
         ...breed,
         ...readMarkings(body, breed),
-        ...readPosture(body, isPanting),
+        ...readPosture(body),
         x: body.space.origin.x,
         bodyRect: head.bodyRect,
         headSize: space.scale,
         turn: clamp(2 * head.turn, -0.7, 0.7),
         headTilt: isProfile ? -8 * Math.sign(head.turn) : clamp(space.rollDegrees, -MAX_HEAD_TILT, MAX_HEAD_TILT),
-        isPanting,
+        isPanting: showsTongue(head),
     };
 }
 

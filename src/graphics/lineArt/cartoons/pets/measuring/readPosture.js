@@ -5,8 +5,6 @@ import { getCorners } from '../../../../photo/rects';
 
 /** Of a whole pet, in its heights. */
 const MIN_LEVEL_WIDTH = 1.05;
-/** The same. A dog's open eyes are often missed too, so it must lie flat. */
-const MIN_SLEEPING_WIDTHS = { cat: MIN_LEVEL_WIDTH, dog: 1.45 };
 const CHEST_DEPTH = 120;
 /** Of a dog from the side and from the front, and of a cat, whose tail leaves a gap too. */
 const MIN_LEG_GAPS = { side: 0.1, front: 0.22, cat: 0.28 };
@@ -15,7 +13,7 @@ const MAX_UPRIGHT_OFFSET = 18;
 
 /** A dog on the move has one or two paws down, so its lowest quarter has at most this share of the width of its middle. */
 const MAX_MOVING_TAPER = 0.66;
-/** The eyes of a distant pet give as little when they are open. */
+/** The open eyes of many dogs, and of a distant cat, give as little. */
 const MAX_CLOSED_EYE_EVIDENCE = 0.35;
 
 function measureTaper({ left, top, right, bottom }, { isOnSubject }) {
@@ -40,7 +38,7 @@ function measureLegGaps({ left, right, bottom }, { isOnSubject }) {
 }
 
 /** Returns the `posture` of body/postures.js for a `body`, and the sign of x on its `rumpSide`. */
-export function readPosture({ pet, space, contours, edges }, isPanting) {
+export function readPosture({ pet, space, contours, edges }) {
     const ownRegion = pet.bodyRect ? [getCorners(pet.bodyRect).map(space.fromPicture)] : contours;
     const bounds = getBounds(ownRegion.flat());
     const { left, top, right, bottom } = bounds;
@@ -49,15 +47,14 @@ export function readPosture({ pet, space, contours, edges }, isPanting) {
     const isShown = edges.isInPicture(chest) || !edges.isOnSubject(chest);
     const isLevel = right - left > MIN_LEVEL_WIDTH * (bottom - top);
     const gaps = measureLegGaps(bounds, edges);
-    const isMoving = !pet.isCat && pet.isDistant && measureTaper(bounds, edges) < MAX_MOVING_TAPER;
-    const hasClosedEyes = !pet.isDistant && !isPanting && pet.eyeEvidence < MAX_CLOSED_EYE_EVIDENCE;
+    // The face of a dog that poses shows.
+    const isMoving = !pet.isCat && pet.isDistant && (pet.isGuessed || measureTaper(bounds, edges) < MAX_MOVING_TAPER);
     const conditions = {
         running: isMoving && isLevel,
         trotting: isMoving,
         standing:
             isShown && bottom > CHEST_DEPTH && gaps > MIN_LEG_GAPS[pet.isCat ? 'cat' : isLevel ? 'side' : 'front'],
-        sleeping:
-            isShown && hasClosedEyes && right - left > MIN_SLEEPING_WIDTHS[pet.isCat ? 'cat' : 'dog'] * (bottom - top),
+        sleeping: isShown && isLevel && pet.isCat && !pet.isDistant && pet.eyeEvidence < MAX_CLOSED_EYE_EVIDENCE,
         lying: isShown && isLevel,
         upright: Math.abs(offset) < MAX_UPRIGHT_OFFSET && !pet.isGuessed,
         sitting: true,
