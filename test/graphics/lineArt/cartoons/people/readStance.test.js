@@ -40,3 +40,13 @@ describe.each([-1, 1])('a child who heads toward the sign %s', (heading) => {
         expect(readChild({ arms, legs })).toEqual({ name: 'crawling', heading });
     });
 });
+
+test.each([
+    ['jumping', 'flung wide', [85, 95]],
+    ['running', 'close to the body', [15, 5]],
+])('reads %s for a child with one foot raised and the arms %s', (expected, _, armAngles) => {
+    const arms = [-1, 1].map((side) => positionShape(bendLimb({ x: 65, y: 0 }, armAngles, 100), ORIGIN, side));
+    const legs = [createLegs([-10, -75])[0], createLegs([35, 5])[1]];
+
+    expect(readChild({ arms, legs, isSkin: ({ x }) => Math.abs(x) > 90 }).name).toBe(expected);
+});

@@ -1,8 +1,9 @@
 import { getMean } from '../../../../../utilities/math/series';
 import { getDirection } from '../../../../drawing/curves';
 import { isBaby, isChild } from '../../../../subject/classes/classifyFaces';
+import { SIDES } from '../../../featureKit/faceSpace';
 import { hasSkirt } from '../body/skirt';
-import { isSeatedInFront, readLegs } from './readLimbs';
+import { isSeatedInFront, readArms, readLegs } from './readLimbs';
 
 /** In lengths of the torso. Narrower shoulders are seen from the side. */
 const MAX_TURNED_WIDTH = 0.7;
@@ -20,7 +21,7 @@ export function chooseStance(legs) {
         sitting: lowY < 1.05,
         perching: legs.every(([, knee, ankle]) => knee.y < 0.8 && ankle.y > knee.y + 0.7),
         jumping: legs.every(([, knee, ankle]) => knee.y > 0.75 && ankle.y < knee.y + 0.6),
-        running: lowY - highY > 0.27 || (stride > 1.3 && Math.abs(bend) > 0.25),
+        running: lowY - highY > 0.27 || (stride > 1.1 && Math.abs(bend) > 0.15),
         walking: stride > 0.4 && Math.abs(bend) > 0.15,
         straddling: stride > 0.55 && knees[1].x > knees[0].x,
         standing: true,
@@ -70,6 +71,10 @@ export function chooseSeatedStance({ maturity, outfit, isTouching }) {
     return maturity < 0.25 || isTouching.includes(true) ? 'sitting' : 'lounging';
 }
 
+/** Whoever jumps spreads or raises both arms, whereas a runner keeps them close. */
+const hasFlungArms = (person) =>
+    readArms(person).every((arm, index) => arm && (arm[2].y < -1 || (arm[2].y < 1.3 && SIDES[index] * arm[2].x > 1.1)));
+
 function refineStance(name, person) {
     const { legs, isTouching } = person;
     // A child who crouches has the same legs as on a seat, and gets no bench.
@@ -89,6 +94,10 @@ function refineStance(name, person) {
     // A baby who crawls or kneels has the legs of a runner.
     if (name === 'running' && isBaby(person)) {
         return 'sitting';
+    }
+    const isInAir = ['running', 'walking', 'straddling'].includes(name) && footCount === 2 && hasFlungArms(person);
+    if (isChild(person) && isInAir && !isTouching.includes(true)) {
+        return 'jumping';
     }
     return name === 'running' && (footCount === 0 || isTouching.includes(true)) ? 'walking' : name;
 }
