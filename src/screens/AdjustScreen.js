@@ -16,6 +16,7 @@ import { useSaveDraft } from '../hooks/create/useSaveDraft';
 import { CREATE_PAGE_FAILURE } from '../hooks/pages/useCreatePage';
 import { useAction } from '../hooks/useAction';
 import { useBackHandler } from '../hooks/useBackHandler';
+import { useChoiceSheet } from '../hooks/useChoiceSheet';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { useWindowLayout } from '../styles/useWindowLayout';
 import { applyFraming } from '../utilities/create/recipe';
@@ -38,6 +39,7 @@ export default function AdjustScreen({ navigation, route }) {
     const draft = usePageDraft({ photo, pageId });
     const saveDraft = useSaveDraft();
     const confirmDiscard = useConfirmDiscard(getDiscardMessage({ ...draft, isCameraShot }));
+    const showChoices = useChoiceSheet();
     const isKeyboardOpen = useIsKeyboardOpen();
     const { isNarrow } = useWindowLayout();
     const [selectedPanel, setSelectedPanel] = useState('style');
@@ -141,7 +143,13 @@ export default function AdjustScreen({ navigation, route }) {
                 )
             }
         >
-            <AdjustControls panel={panel} draft={draft} isDisabled={isSaving} onUpdateRecipe={updateRecipe} />
+            <AdjustControls
+                panel={panel}
+                draft={draft}
+                isDisabled={isSaving}
+                onUpdateRecipe={updateRecipe}
+                onShowChoices={showChoices}
+            />
         </EditorLayout>
     );
 }

@@ -1,12 +1,10 @@
-import { useChoiceSheet } from '../../hooks/useChoiceSheet';
 import { LOOK_LABELS } from '../../utilities/create/looks';
 import Button from '../Button';
 
 const ICON_NAMES = { person: 'account-plus-outline', pet: 'paw' };
 
-/** Asks whom to add to a cartoon, and calls `onAdd(kind)`. */
-export default function AddMemberButton({ onAdd }) {
-    const showChoices = useChoiceSheet();
+/** Asks whom to add to a cartoon, and calls `onAdd(kind)`. `onShowChoices` is a result of useChoiceSheet. */
+export default function AddMemberButton({ onShowChoices, onAdd }) {
     const choices = Object.entries(LOOK_LABELS.addedKind).map(([kind, label]) => ({
         label,
         icon: ICON_NAMES[kind],
@@ -18,7 +16,7 @@ export default function AddMemberButton({ onAdd }) {
             isCompact
             icon="plus"
             label="Add someone"
-            onPress={() => showChoices('Who is missing?', choices)}
+            onPress={() => onShowChoices('Who is missing?', choices)}
         />
     );
 }

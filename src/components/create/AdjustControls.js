@@ -7,13 +7,19 @@ import ScenePicker from './ScenePicker';
 import StyleControls from './StyleControls';
 
 /** The controls of one `panel` of AdjustToolbar. `draft` is a result of usePageDraft. */
-export default function AdjustControls({ panel, draft: { recipe, page, image }, isDisabled, onUpdateRecipe }) {
+export default function AdjustControls({
+    panel,
+    draft: { recipe, page, image },
+    isDisabled,
+    onUpdateRecipe,
+    onShowChoices,
+}) {
     const panelProps = { recipe, onUpdateRecipe };
 
     return (
         <View aria-disabled={isDisabled} style={isDisabled && styles.disabled}>
             {panel === 'style' && <StyleControls {...panelProps} />}
-            {panel === 'look' && <LookControls {...panelProps} drawnLooks={page.looks} />}
+            {panel === 'look' && <LookControls {...panelProps} drawnLooks={page.looks} onShowChoices={onShowChoices} />}
             {panel === 'scene' && page && <ScenePicker {...panelProps} page={page} image={image} />}
             {panel === 'scene' && !page && <LoadingView message="Getting the scenes ready…" />}
             {panel === 'name' && <LetteringField {...panelProps} />}

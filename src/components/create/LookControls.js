@@ -87,7 +87,7 @@ function PictureChoice({ name, label, Picture, value, onChange }) {
 }
 
 /** Corrects the cartoon people and pets of a page, who are drawn with `drawnLooks`. */
-export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
+export default function LookControls({ recipe, drawnLooks, onUpdateRecipe, onShowChoices }) {
     const [selectedIndex, setSelectedIndex] = useState(0);
     const [sectionIndex, setSectionIndex] = useState(0);
     const memberIndex = Math.min(selectedIndex, drawnLooks.length - 1);
@@ -153,7 +153,7 @@ export default function LookControls({ recipe, drawnLooks, onUpdateRecipe }) {
                         <Toggle label={label} value={look[name]} onChange={(isOn) => changeLook({ [name]: isOn })} />
                     </OptionRow>
                 ))}
-                {canAddMember && <AddMemberButton onAdd={addMember} />}
+                {canAddMember && <AddMemberButton onShowChoices={onShowChoices} onAdd={addMember} />}
             </View>
         </View>
     );

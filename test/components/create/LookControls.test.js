@@ -1,7 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import LookControls from '../../../src/components/create/LookControls';
-import { DialogContext } from '../../../src/hooks/useDialog';
 import { pressControl } from '../../support/renderApp';
 
 const CHILD = { kind: 'person', age: 'child', legwear: 'shorts', hasHat: false, hasGlasses: false, isShown: true };
@@ -15,11 +14,7 @@ function StatefulControls({ onChange, drawnLooks = [CHILD, CAT] }) {
         setRecipe(getChanges(recipe));
     }
 
-    return (
-        <DialogContext value={{}}>
-            <LookControls recipe={recipe} drawnLooks={drawnLooks} onUpdateRecipe={updateRecipe} />
-        </DialogContext>
-    );
+    return <LookControls recipe={recipe} drawnLooks={drawnLooks} onUpdateRecipe={updateRecipe} />;
 }
 
 const onChange = jest.fn();

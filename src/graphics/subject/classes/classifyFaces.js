@@ -24,7 +24,7 @@ export const isChild = ({ maturity }) => maturity < 0.7;
 /** The model takes any unclear face for an adult's, so a small or a hidden one needs more evidence. */
 function estimateMaturity({ baby, adult }, pixelCount) {
     const sharpness = getRamp(pixelCount, 50, 150);
-    const minAdult = pixelCount === 0 ? 0.94 : interpolateValues(0.905, 0.62, getRamp(pixelCount, 90, 150));
+    const minAdult = pixelCount === 0 ? 0.94 : interpolateValues(0.92, 0.62, getRamp(pixelCount, 90, 150));
     const asChild = 0.42 - 0.42 * getRamp(baby, 0.05, 0.95) + (0.12 + 0.2 * sharpness) * adult;
     return interpolateValues(asChild, 1, getRamp(adult, minAdult, interpolateValues(minAdult, 1, 0.8)));
 }
