@@ -95,7 +95,7 @@ export async function findMissedFaces(runner, photo, { faces, objects, people })
 
 /** Resolves to the faces of whoever is so close to one of `faces` that the detector gave both one body. */
 export async function findNeighborFaces(runner, photo, faces, parts) {
-    const guesses = findNeighborHeads(parts, faces, photo.rect);
+    const guesses = faces.length < MAX_GROUP_SIZE ? findNeighborHeads(parts, faces, photo.rect) : [];
     const neighbors = await Promise.all(guesses.map((guess) => examineGuess(runner, photo, guess)));
     // Unless a face shows there, it is mostly the ear and the hair of somebody in profile.
     return neighbors.filter((face) => !face.isGuessed && !faces.some((other) => isDuplicate(other, face)));
