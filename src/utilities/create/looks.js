@@ -113,8 +113,8 @@ export const LOOK_SWITCH_LABELS = {
 };
 
 /**
- * Returns `looks`, which list the people from left to right, then the pets, then those with an `addedKind`, with `changes` made to one. The first
- * look holds `isPortrait` for all. An activity needs whole figures.
+ * Returns `looks`, which list the people from left to right, then the pets, then those with an `addedKind`, with
+ * `changes` made to one. The first look holds `isPortrait` for all. An activity needs whole figures.
  */
 export function updateLook(looks, memberIndex, { isPortrait: isPortraitChosen, ...changes }) {
     const isPortrait = changes.activity ? false : isPortraitChosen;

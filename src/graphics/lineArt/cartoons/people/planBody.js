@@ -1,7 +1,6 @@
 import { interpolateValues } from '../../../../utilities/math/series';
 import { positionShape } from '../../../drawing/shapes';
 import { isChild } from '../../../subject/classes/classifyFaces';
-import { SIDES } from '../../featureKit/faceSpace';
 import { orderArms } from '../figure';
 import { createBuild } from './body/builds';
 import { chooseGestures, fitGesture, GESTURES } from './body/gestures';
@@ -9,22 +8,20 @@ import { hasSkirt } from './body/skirt';
 import { STANCES } from './body/stances';
 import { drawBasket } from './body/swaddle';
 import { chooseTurnedArms, listTurnedGestures } from './body/turned/gestures';
-import { readArms } from './measuring/readLimbs';
+import { hasOpenArms, readArms } from './measuring/readLimbs';
 import { chooseSeatedStance, isSideways, readStance } from './measuring/readStance';
 import { drawBench } from './props/seats';
 
 /** The builds of the youngest and the oldest in a row that is cut off or whole. */
 const MATURITY_RANGES = { cut: [0.08, 0.95], whole: [0.08, 0.85] };
+/** See hasOpenArms. Arms that are spread wider show only from the front. */
+const MAX_TURNED_REACH = 0.5;
 // In degrees.
 /** Arms hang this much farther out beside a skirt. */
 const SKIRT_CLEARANCE = 11;
 const HOLDING_ANGLES = [44, 150];
 
 const crossesChest = ({ front, angles: [, forearm] }) => front === 'shoulder' && forearm < -30;
-
-/** Arms that are raised or spread show only from the front. */
-const hasOpenArms = (person) =>
-    readArms(person).every((arm, index) => arm && arm[2].y < 1.3 && (arm[2].y < -0.8 || SIDES[index] * arm[2].x > 0.5));
 
 /** A look's `activity` can name a stance. */
 function planStance(person, isCut) {
@@ -36,7 +33,7 @@ function planStance(person, isCut) {
     if (!isCut && name !== 'standing' && name !== 'walking') {
         return { stance: STANCES[name], heading };
     }
-    const canTurn = !hasOpenArms(person) && !person.heldThing?.shape && person.outfit.hat !== 'veil';
+    const canTurn = !hasOpenArms(person, MAX_TURNED_REACH) && !person.heldThing?.shape && person.outfit.hat !== 'veil';
     const isWalking = !isCut && name === 'walking';
     const frontName = isWalking ? 'straddling' : 'standing';
     const turnedName = isWalking ? 'walking' : 'facing';

@@ -3,14 +3,15 @@ import { createPlacer, createPlainFigure, mapLayers } from '../figure';
 import { SPECIES } from '../species';
 import { drawBall } from './ball';
 import { drawBody } from './body';
+import { POSTURES } from './body/postures';
 import { drawHead } from './head';
 
 /** Where a head turns on its neck, below its eyes. */
 const PIVOT_Y = 30;
 const CROWN_Y = -52;
 
-/** The paws or the ball of any other would lie behind the legs of whoever pats it. */
-const canBePatted = ({ posture, hasBall }) => !hasBall && !['running', 'lying', 'sleeping'].includes(posture);
+/** Forward paws or a ball would lie behind the legs of whoever pats it. */
+const canBePatted = ({ posture, hasBall }) => !hasBall && !POSTURES[posture].hasForwardPaws;
 
 /** Returns the figure (see figure.js) of a `pet` of measuring/describePets.js. Its `palms` are where it is patted. */
 export function drawPet(pet) {

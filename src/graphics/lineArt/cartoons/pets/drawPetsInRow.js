@@ -46,7 +46,10 @@ function arrangePet(pet, { rowIndex, rowLength, isBesidePeople, runner }) {
     };
 }
 
-/** Returns `pets` in their postures as `drawnPets`, and their figures that go to the `left` and to the `right` of `people`, who have `plans`. */
+/**
+ * Returns `pets` in their postures as `drawnPets`, and their figures that go to the `left` and to the `right` of `people`,
+ * who have `plans`.
+ */
 export function drawPetsInRow(pets, people, plans) {
     const rowLength = pets.length + people.length;
     if (rowLength === 1) {

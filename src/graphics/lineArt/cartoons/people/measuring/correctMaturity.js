@@ -53,10 +53,10 @@ export function correctMaturity(person, people) {
     }
     const children = people.filter((other) => isChild(other) && !isBaby(other));
     const { adultProbability } = person.detectedFace;
-    const isParent =
+    const isTallerAdult =
         adultProbability > MIN_ADULT_PROBABILITIES.shorter &&
         people.some((other) => isChild(other) && isTaller(person, other));
-    if (isParent || children.some((child) => isFarTaller(person, child))) {
+    if (isTallerAdult || children.some((child) => isFarTaller(person, child))) {
         return 1;
     }
     const isOlderAdult = (other) => other.maturity > person.maturity && !isChild(other) && !hasChildProportions(other);

@@ -1,6 +1,7 @@
 // The pose model also guesses joints that are hidden or not there at all. Such a limb is null.
 import { getDistance, interpolatePoints } from '../../../../drawing/curves';
 import { movePoint } from '../../../../drawing/shapes';
+import { SIDES } from '../../../featureKit/faceSpace';
 
 /** As shares of the stature. A shorter bone points at the camera. */
 const BONE_LENGTHS = { arm: 0.4, leg: 0.5 };
@@ -27,6 +28,12 @@ export function readArms(person) {
         return isSure ? normalizeLimb(arm, BONE_LENGTHS.arm * stature) : null;
     });
 }
+
+/** True if both wrists are raised, or lie at least `minReach` bone lengths out from the shoulders. */
+export const hasOpenArms = (person, minReach) =>
+    readArms(person).every(
+        (arm, index) => arm && arm[2].y < 1.3 && (arm[2].y < -0.8 || SIDES[index] * arm[2].x > minReach),
+    );
 
 /** In the pose model's units, in which a torso is about 65 long. */
 const MIN_SEATED_KNEE_DEPTH = 150;

@@ -1,12 +1,13 @@
 import { getMean } from '../../../../../utilities/math/series';
 import { getDirection } from '../../../../drawing/curves';
 import { isBaby, isChild } from '../../../../subject/classes/classifyFaces';
-import { SIDES } from '../../../featureKit/faceSpace';
 import { hasSkirt } from '../body/skirt';
-import { isSeatedInFront, readArms, readLegs } from './readLimbs';
+import { hasOpenArms, isSeatedInFront, readLegs } from './readLimbs';
 
 /** In lengths of the torso. Narrower shoulders are seen from the side. */
 const MAX_TURNED_WIDTH = 0.7;
+/** See hasOpenArms. A runner keeps their arms closer. */
+const MIN_JUMPING_REACH = 1.1;
 
 /**
  * Returns the `name` of the stance of `legs`, whose joints are in bone lengths from their hips, and the `heading` of the
@@ -71,10 +72,6 @@ export function chooseSeatedStance({ maturity, outfit, isTouching }) {
     return maturity < 0.25 || isTouching.includes(true) ? 'sitting' : 'lounging';
 }
 
-/** Whoever jumps spreads or raises both arms, whereas a runner keeps them close. */
-const hasFlungArms = (person) =>
-    readArms(person).every((arm, index) => arm && (arm[2].y < -1 || (arm[2].y < 1.3 && SIDES[index] * arm[2].x > 1.1)));
-
 function refineStance(name, person) {
     const { legs, isTouching } = person;
     // A child who crouches has the same legs as on a seat, and gets no bench.
@@ -95,7 +92,10 @@ function refineStance(name, person) {
     if (name === 'running' && isBaby(person)) {
         return 'sitting';
     }
-    const isInAir = ['running', 'walking', 'straddling'].includes(name) && footCount === 2 && hasFlungArms(person);
+    const isInAir =
+        ['running', 'walking', 'straddling'].includes(name) &&
+        footCount === 2 &&
+        hasOpenArms(person, MIN_JUMPING_REACH);
     if (isChild(person) && isInAir && !isTouching.includes(true)) {
         return 'jumping';
     }

@@ -33,10 +33,7 @@ function drawChest({ coat, hasRuff, hasCollar, isHairless, pattern, posture }) {
         return [drawSymmetricTemplate(RUFF)];
     }
     const hasBib =
-        coat === 'short' &&
-        !isHairless &&
-        pattern !== 'spots' &&
-        !(hasCollar && ['lying', 'running'].includes(posture));
+        coat === 'short' && !isHairless && pattern !== 'spots' && !(hasCollar && POSTURES[posture].hasForwardPaws);
     return hasBib ? [createLayer(mirrorCurve(parseCurve(BIB)), { outlineKind: 'seam' })] : [];
 }
 

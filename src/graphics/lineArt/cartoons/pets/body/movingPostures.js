@@ -1,6 +1,8 @@
 // See postures.js for the fields.
 
 export const running = {
+    isOnLegs: true,
+    hasForwardPaws: true,
     back: [
         {
             edge: 'M-20 58 C-38 72-54 77-70 77 C-80 66-98 72-97 87 C-96 101-82 103-70 103 C-52 107-30 108-10 104',
@@ -43,6 +45,7 @@ export const running = {
 
 /** Toward the viewer, with one paw raised. */
 export const trotting = {
+    isOnLegs: true,
     back: [
         {
             edge: 'M62 116 C64 134 73 146 73 170 C61 173 60 190 72 191 H86 C97 191 96 180 96 170 L100 116',

@@ -3,7 +3,7 @@
 // - `patches`, `stripes` and `tufts`: lines on the torso, of which the coat chooses
 // - `tail`: the placement of the tail's root
 // - optionally `chestScale` and `flankShare`: the shares of their usual lengths that a ruff and the flank keep
-// - optionally `hidesChest`, which leaves out the ruff and the collar
+// - optionally `isOnLegs`, `hasForwardPaws`, and `hidesChest`, which leaves out the ruff and the collar
 // - `shins`: the range of y that is shorter on a dachshund
 import { running, trotting } from './movingPostures';
 
@@ -74,6 +74,7 @@ const upright = {
 };
 
 const standing = {
+    isOnLegs: true,
     back: [
         {
             edge: 'M-28 100 C-24 130-21 156-21 178 C-35 180-38 198-25 200 H16 V120',
@@ -113,6 +114,7 @@ const standing = {
 };
 
 const lying = {
+    hasForwardPaws: true,
     back: [
         {
             edge: 'M-20 88 C-34 102-50 103-61 105 C-78 105-83 126-68 129 C-50 131-20 128 10 122',
@@ -148,6 +150,7 @@ const lying = {
 
 /** The head rests on the paws, and hides the chest. */
 const sleeping = {
+    hasForwardPaws: true,
     back: [],
     torso: {
         edge: `M0 10 L-20 56 L60 78 L146 76 Q168 70 172 48 M172 48 C180 0 144-44 96-44

@@ -1,6 +1,7 @@
 // Each template starts at the root of a tail that rises to the right.
 import { transformLayer } from '../../../../drawing/stackLayers';
 import { drawFurTemplate } from '../coats';
+import { POSTURES } from './postures';
 
 const TAILS = {
     thin: { edge: 'M-14 12 C24 16 52-14 47-58 Q44-68 38-58 C35-30 18-10-14-12', tip: 'M28-40 l9 5 l4-6 l12 6' },
@@ -26,7 +27,7 @@ const TAILS = {
 
 function chooseTail({ tail, isCat, coat, hasRuff, posture }) {
     // On the ground, a bushy curl would be squeezed against the rump.
-    const isRelaxed = !['standing', 'running', 'trotting'].includes(posture) && (coat !== 'short' || hasRuff);
+    const isRelaxed = !POSTURES[posture].isOnLegs && (coat !== 'short' || hasRuff);
     if (tail !== 'plain' && !isRelaxed) {
         return tail;
     }

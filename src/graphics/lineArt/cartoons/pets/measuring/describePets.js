@@ -9,7 +9,7 @@ import { EYE_DISTANCE } from '../../../pets/headSpace';
 import { findPinkArea } from '../../../pets/measureTongue';
 import { applyPetLook } from '../looks';
 import { readEars } from './readEars';
-import { readMarkings } from './readMarkings';
+import { impliesSocks, readMarkings } from './readMarkings';
 import { readPosture } from './readPosture';
 import { readWhiteMarks } from './readWhiteMarks';
 
@@ -69,7 +69,7 @@ function describeOtherAnimal(head, look, results, renderer) {
         bodyRect,
         headSize: size / EYE_DISTANCE,
         rumpSide: -findHeadSide(head, results.picture.silhouette),
-        hasSocks: marks.face === 'blaze',
+        hasSocks: impliesSocks(marks.face),
     };
 }
 
@@ -78,7 +78,7 @@ export function createAddedPet(look, pets) {
     const breed = look.breed ?? 'labrador';
     const headSize = pets[0]?.headSize ?? 1;
     const pet = { ...PLAIN_PET, ...BREEDS[breed], x: Number.MAX_SAFE_INTEGER, headSize };
-    return applyPetLook({ ...pet, hasSocks: !['plain', 'stripes'].includes(pet.face) }, { ...look, breed });
+    return applyPetLook({ ...pet, hasSocks: impliesSocks(pet.face) }, { ...look, breed });
 }
 
 /**

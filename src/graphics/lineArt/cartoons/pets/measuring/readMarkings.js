@@ -70,13 +70,16 @@ function showsCollar({ pet, edges, getColor }) {
     );
 }
 
+/** A pet with a second color on its `face` has it on its paws too. */
+export const impliesSocks = (face) => face !== 'plain' && face !== 'stripes';
+
 /** Returns the `face` and the `pattern` of a `body`, and whether it `hasSocks` and `hasCollar`. */
 export function readMarkings(body, breed) {
     const face = readFace(body, breed);
     return {
         face,
         pattern: readPattern(body, breed, face),
-        hasSocks: face !== 'plain' && face !== 'stripes',
+        hasSocks: impliesSocks(face),
         hasCollar: showsCollar(body),
     };
 }

@@ -47,7 +47,7 @@ export function readPosture({ pet, space, contours, edges }) {
     const isShown = edges.isInPicture(chest) || !edges.isOnSubject(chest);
     const isLevel = right - left > MIN_LEVEL_WIDTH * (bottom - top);
     const gaps = measureLegGaps(bounds, edges);
-    // The face of a dog that poses shows.
+    // A dog at rest mostly faces the camera, so a hidden face suggests motion.
     const isMoving = !pet.isCat && pet.isDistant && (pet.isGuessed || measureTaper(bounds, edges) < MAX_MOVING_TAPER);
     const conditions = {
         running: isMoving && isLevel,
